@@ -1,0 +1,15 @@
+export * from './api';
+export * from './auth';
+export * from './billing';
+export * from './ids';
+export * from './limits';
+export * from './records';
+export * from './stamps';
+export * from './subscription';
+export * from './text';
+export * from './urls';
+export * from './values';
+export * from './writes/account';
+export * from './writes/applyEdits';
+export * from './writes/refusal';
+export { liveDelta, type Write, type WriteOutcome } from './writes/rules';

@@ -1,0 +1,32 @@
+const MEGABYTE = 1024 * 1024;
+
+export const DAY_MS = 86_400_000;
+
+export const LIMITS = {
+  classesPerAccount: 200,
+  propertiesPerClass: 200,
+  classNameLength: 60,
+  propertyNameLength: 40,
+  viewNameLength: 40,
+  rulerLabelLength: 20,
+  filtersPerSlot: 20,
+  stringLength: 2_000,
+  textLength: 100_000,
+  urlLength: 2_000,
+  importBytes: 25 * MEGABYTE,
+  feedReplyBytes: 10 * MEGABYTE,
+  jsonDepth: 32,
+  pictureBytes: 10 * MEGABYTE,
+  movieBytes: 200 * MEGABYTE,
+  // The largest import, once every cell carries its property's id.
+  objectRequestBytes: 100 * MEGABYTE,
+  recordRequestBytes: 10 * MEGABYTE,
+  editsPerRequest: 100_000,
+  recentlyDeletedDays: 30,
+  recentlyDeletedObjects: 50_000,
+  clockLeadMs: 60_000,
+} as const;
+
+export function toMegabytes(bytes: number): number {
+  return Math.round(bytes / MEGABYTE);
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { classIdSchema, idSchema, propertyIdSchema } from '../ids';
+import { propertyTypeSchema, type Values } from '../values/value';
+import { recordBaseSchema } from './base';
+
+const writtenAsSchema = z.object({ type: propertyTypeSchema, retypeId: idSchema });
+
+export type WrittenAs = z.infer<typeof writtenAsSchema>;
+
+export const storedObjectSchema = recordBaseSchema.extend({
+  classId: classIdSchema,
+  // Each value is checked against its property when it is written.
+  values: z.custom<Values>(
+    (values) => typeof values === 'object' && values !== null && !Array.isArray(values),
+    'Expected an object from property ids to values.',
+  ),
+  /** The type that each value was written under. Values of their property's first type are not listed. */
+  writtenAs: z.record(propertyIdSchema, writtenAsSchema),
+  /** The feed that made this object, until a person edits it. */
+  feedId: idSchema.nullable(),
+});
+
+/** An object as it was written. `createObjectReader` turns it into what its class shows today. */
+export type StoredObject = z.infer<typeof storedObjectSchema>;
+
+/** An object whose values have the current types of its class's live properties. */
+export type DataObject = Omit<StoredObject, 'writtenAs'>;

@@ -1,0 +1,49 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import { z } from 'zod';
+import { createId } from '../ids';
+import { LIMITS } from '../limits';
+import { httpUrlSchema } from '../urls';
+
+const MEDIA_KEY = /^(?:url|file)-[A-Za-z0-9]{16,32}$/;
+
+export const mediaKindSchema = z.enum(['picture', 'movie']);
+export const mediaKeySchema = z.string().regex(MEDIA_KEY, 'Expected a media key.');
+
+export const mediaSourceSchema = z.object({ kind: mediaKindSchema, sourceUrl: httpUrlSchema });
+
+export const mediaAssetSchema = z.object({
+  key: mediaKeySchema,
+  kind: mediaKindSchema,
+  sourceUrl: z.string().nullable(),
+  byteSize: z.int(),
+  status: z.enum(['pending', 'stored', 'failed']),
+  /** Why the asset failed. */
+  failure: z.string().nullable(),
+});
+
+export type MediaKind = z.infer<typeof mediaKindSchema>;
+export type MediaSource = z.infer<typeof mediaSourceSchema>;
+export type MediaAsset = z.infer<typeof mediaAssetSchema>;
+
+export const MEDIA_BYTE_LIMITS: Record<MediaKind, number> = {
+  picture: LIMITS.pictureBytes,
+  movie: LIMITS.movieBytes,
+};
+
+export function isMediaKey(text: string): boolean {
+  return MEDIA_KEY.test(text);
+}
+
+/** The same URL always gets the same key, so it is downloaded once and a second import finds it unchanged. */
+export function mediaKeyForUrl({ kind, sourceUrl }: MediaSource): string {
+  return `url-${bytesToHex(sha256(`${kind} ${sourceUrl}`)).slice(0, 24)}`;
+}
+
+export function createUploadKey(): string {
+  return `file-${createId()}`;
+}
+
+export function pendingAssetFor(source: MediaSource): MediaAsset {
+  return { ...source, key: mediaKeyForUrl(source), byteSize: 0, status: 'pending', failure: null };
+}

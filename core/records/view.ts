@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { classIdSchema, propertyIdSchema } from '../ids';
+import { LIMITS } from '../limits';
+import { textUpTo } from '../text';
+import { PROPERTY_TYPES } from '../values/propertyTypes';
+import type { PropertyType } from '../values/value';
+import { colorSchema, isLive, recordBaseSchema } from './base';
+import type { Property } from './property';
+
+export const VIEW_INDEXES = [0, 1, 2] as const;
+
+export const filterSchema = z.object({
+  op: z.enum(['contains', 'containedIn', 'gt', 'lt', 'eq', 'neq']),
+  operand: textUpTo(LIMITS.stringLength),
+});
+
+export const aggregationSchema = z.enum(['count', 'sum', 'min', 'max', 'average', 'median']);
+
+export const slotSchema = z.object({
+  propertyId: propertyIdSchema.nullable(),
+  filters: z.array(filterSchema).max(LIMITS.filtersPerSlot),
+  sort: z.enum(['asc', 'desc']),
+  color: colorSchema,
+  precision: z.int().min(0).max(6),
+  aggregation: aggregationSchema.nullable(),
+});
+
+export const rulerSchema = z.object({
+  axis: z.enum(['x', 'y']),
+  value: z.number(),
+  label: textUpTo(LIMITS.rulerLabelLength),
+});
+
+export const viewSchema = recordBaseSchema.extend({
+  classId: classIdSchema,
+  index: z.int().min(0).max(2),
+  name: textUpTo(LIMITS.viewNameLength),
+  slots: z.tuple([slotSchema, slotSchema, slotSchema, slotSchema, slotSchema]),
+  displayMode: z.enum(['list', 'chart']),
+  chartKind: z.enum(['line', 'bar', 'point', 'area', 'sector', 'groupBar']),
+  sectorMode: z.enum(['count', 'aggregate']),
+  sectorSlot: z.int().min(1).max(4).nullable(),
+  /** Plots slots 3 and 4 on the Y axis beside slot 2. */
+  plotsExtraSlots: z.boolean(),
+  rulers: z.array(rulerSchema).max(2),
+});
+
+export type Filter = z.infer<typeof filterSchema>;
+export type Aggregation = z.infer<typeof aggregationSchema>;
+export type Slot = z.infer<typeof slotSchema>;
+export type Ruler = z.infer<typeof rulerSchema>;
+export type ViewSetting = z.infer<typeof viewSchema>;
+
+function emptySlot(color: string): Slot {
+  return { propertyId: null, filters: [], sort: 'asc', color, precision: 2, aggregation: null };
+}
+
+export const VIEW_DEFAULTS = {
+  name: '',
+  slots: ['#2563EB', '#0F172A', '#047857', '#475569', '#5B6B82'].map(emptySlot) as ViewSetting['slots'],
+  displayMode: 'list',
+  chartKind: 'line',
+  sectorMode: 'count',
+  sectorSlot: null,
+  plotsExtraSlots: false,
+  rulers: [],
+} satisfies Partial<ViewSetting>;
+
+export function viewIdOf(classId: string, index: number): string {
+  return `${classId}-v${index}`;
+}
+
+export function aggregationsFor(type: PropertyType): readonly Aggregation[] {
+  return PROPERTY_TYPES[type].family === 'number' ? aggregationSchema.options : ['count'];
+}
+
+/**
+ * A stored view as it applies to today's properties: the slot of a deleted property is cleared, and an
+ * aggregation that its type no longer offers is reset. Nothing is rewritten, so undoing the change brings both back.
+ */
+export function readView(view: ViewSetting, properties: readonly Property[]): ViewSetting {
+  const slots = view.slots.map((slot) => {
+    if (slot.propertyId === null) return slot;
+    const property = properties.find(({ id }) => id === slot.propertyId);
+    if (!isLive(property)) return emptySlot(slot.color);
+    const applies = slot.aggregation === null || aggregationsFor(property.type).includes(slot.aggregation);
+    return applies ? slot : { ...slot, aggregation: null };
+  });
+  return slots.every((slot, i) => slot === view.slots[i])
+    ? view
+    : { ...view, slots: slots as ViewSetting['slots'] };
+}

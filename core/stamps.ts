@@ -1,0 +1,37 @@
+import type { Presence } from './records/base';
+
+/** Orders the versions of one record. `changeId` breaks ties between equal times. */
+export interface Stamp {
+  updatedAt: string;
+  changeId: string;
+}
+
+interface Version extends Stamp {
+  feedId?: string | null;
+}
+
+/** Positive when `a` wins over `b`. The later stamp wins, except that a hand edit always beats a feed's write. */
+export function compareVersions(a: Version, b: Version): number {
+  if (!a.feedId !== !b.feedId) return a.feedId ? -1 : 1;
+  if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? 1 : -1;
+  if (a.changeId !== b.changeId) return a.changeId > b.changeId ? 1 : -1;
+  return 0;
+}
+
+/** `stamp`, moved past the version being edited so that a slow clock cannot make an edit lose to its base. */
+export function stampAfter(base: Stamp | undefined, stamp: Stamp): Stamp {
+  if (!base || base.updatedAt < stamp.updatedAt) return stamp;
+  return { updatedAt: new Date(Date.parse(base.updatedAt) + 1).toISOString(), changeId: stamp.changeId };
+}
+
+/**
+ * A record's share of the account's checksum, which is the plain sum of the shares (31-bit FNV-1a).
+ * Erased records count nothing, so that either side may forget them.
+ */
+export function checksumShare(record: Stamp & { id: string; presence: Presence }): number {
+  if (record.presence === 'erased') return 0;
+  const text = record.id + record.updatedAt + record.changeId;
+  let hash = 0x811c9dc5;
+  for (let i = 0; i < text.length; i++) hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193);
+  return hash >>> 1;
+}

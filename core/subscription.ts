@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+export const PAID_TIERS = ['t99', 't999', 't9999'] as const;
+export const tierSchema = z.enum(['none', ...PAID_TIERS]);
+
+export type Tier = z.infer<typeof tierSchema>;
+export type PaidTier = (typeof PAID_TIERS)[number];
+
+export const OBJECT_CAPS: Record<Tier, number> = { none: 0, t99: 99, t999: 999, t9999: 9_999 };
+
+export const profileSchema = z.object({
+  id: z.string(),
+  email: z.string().nullable(),
+  tier: tierSchema,
+  subscriptionExpiresAt: z.iso.datetime().nullable(),
+  willRenew: z.boolean(),
+  createdAt: z.iso.datetime(),
+});
+
+export type UserProfile = z.infer<typeof profileSchema>;
+
+export function isSubscribed(
+  { tier, subscriptionExpiresAt }: Pick<UserProfile, 'tier' | 'subscriptionExpiresAt'>,
+  now: number,
+): boolean {
+  return tier !== 'none' && subscriptionExpiresAt !== null && Date.parse(subscriptionExpiresAt) > now;
+}

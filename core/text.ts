@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+// Below the combining marks, every character but NUL is already in its stored form.
+const MAY_NEED_CLEANING = /[^\u0001-\u02ff]/;
+const SURROGATE_PAIR_OR_HALF = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+/** The stored form of any text: NFC, without the NULs and lone surrogates that PostgreSQL refuses. */
+export function cleanText(text: string): string {
+  if (!MAY_NEED_CLEANING.test(text)) return text;
+  return text
+    .replaceAll('\0', '')
+    .replace(SURROGATE_PAIR_OR_HALF, (match) => (match.length === 2 ? match : ''))
+    .normalize('NFC');
+}
+
+export function textUpTo(length: number): z.ZodString {
+  return z.string().overwrite(cleanText).max(length);
+}
+
+export function nameUpTo(length: number): z.ZodString {
+  return z.string().overwrite(cleanText).trim().min(1).max(length);
+}
+
+/** Two names with the same key count as the same name. */
+export function nameKey(name: string): string {
+  return cleanText(name).trim().toLowerCase();
+}
+
+/** "Price", or else "Price (2)", "Price (3)"…, shortened to fit. `takenKeys` holds `nameKey`s. */
+export function uniqueName(wanted: string, takenKeys: ReadonlySet<string>, maxLength: number): string {
+  for (let attempt = 1; ; attempt++) {
+    const suffix = attempt === 1 ? '' : ` (${attempt})`;
+    const name = cleanText(wanted.slice(0, maxLength - suffix.length)).trimEnd() + suffix;
+    if (!takenKeys.has(nameKey(name))) return name;
+  }
+}

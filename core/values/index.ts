@@ -1,0 +1,5 @@
+export * from './dates';
+export * from './notation';
+export * from './numbers';
+export * from './propertyTypes';
+export * from './value';

@@ -1,0 +1,88 @@
+import type { StoredObject, WrittenAs } from '../records/dataObject';
+import type { Edit } from '../records/kinds';
+import { firstTypeOf, type Property } from '../records/property';
+import { readValue } from '../records/readObject';
+import { PROPERTY_TYPES } from '../values/propertyTypes';
+import type { Values } from '../values/value';
+import { countUsedObjects } from './account';
+import type { Refusal } from './refusal';
+import { admitEach, liveDelta, type WriteRules } from './rules';
+
+function currentType({ type, retypes }: Property): WrittenAs | undefined {
+  const latest = retypes[retypes.length - 1];
+  return latest && { type, retypeId: latest.id };
+}
+
+/**
+ * Fills `object` with the edit's values. A property that the edit leaves out keeps its stored value, since the
+ * sender may never have known of it. An edit without `writtenAs` is written in the current types.
+ */
+function writeValues(
+  object: StoredObject,
+  edit: Edit<'objects'>,
+  stored: StoredObject | undefined,
+  properties: readonly Property[],
+): Refusal | undefined {
+  const given: Values = edit.values ?? {};
+  let unmatched = Object.keys(given).length;
+  for (const property of properties) {
+    const { id } = property;
+    let value = given[id];
+    let written: WrittenAs | undefined;
+    if (value !== undefined) unmatched--;
+    if (property.presence === 'erased') continue;
+
+    if (value !== undefined && value !== null) {
+      written = edit.writtenAs ? edit.writtenAs[id] : currentType(property);
+      const rules = PROPERTY_TYPES[written?.type ?? firstTypeOf(property)];
+      value = rules.check(value);
+      if (value === undefined) {
+        return { id: object.id, reason: 'invalid', detail: `${property.name} must be ${rules.expects}.` };
+      }
+    }
+    // An unchanged value keeps its original, so that undoing a change of type still finds it.
+    if (stored && (value === undefined || (!edit.writtenAs && value === readValue(stored, property)))) {
+      value = stored.values[id];
+      written = stored.writtenAs[id];
+    }
+    object.values[id] = value ?? null;
+    if (written) object.writtenAs[id] = written;
+  }
+  return unmatched > 0 ? { id: object.id, reason: 'unknownProperty' } : undefined;
+}
+
+export const objectRules: WriteRules<'objects'> = {
+  idFor: (_edit, nextId) => nextId(),
+
+  merge(edit, base, stored, account) {
+    const classId = stored?.classId ?? edit.classId;
+    if (classId === undefined) return { id: base.id, reason: 'invalid', detail: 'classId: Required.' };
+    const object: StoredObject = {
+      id: base.id,
+      presence: base.presence,
+      createdAt: base.createdAt,
+      updatedAt: base.updatedAt,
+      changeId: base.changeId,
+      classId,
+      values: {},
+      writtenAs: {},
+      feedId: edit.feedId ?? null,
+    };
+    if (base.presence === 'erased') return object;
+    return writeValues(object, edit, stored, account.propertiesOf(classId)) ?? object;
+  },
+
+  admit(writes, account) {
+    const adds = writes.filter((write) => liveDelta(write) > 0);
+    if (adds.length === 0) return { writes, refused: [] };
+    const used = countUsedObjects(account);
+    const removals = writes.filter((write) => liveDelta(write) < 0).length;
+    // Over the cap, a feed's replace would remove objects that it could not put back.
+    const isShortReplace =
+      used > account.cap && removals > 0 && adds.some(({ after }) => after.feedId !== null);
+    let room = account.cap - used + removals;
+    return admitEach(writes, (write) =>
+      isShortReplace || (liveDelta(write) > 0 && room-- <= 0) ? 'limit' : undefined,
+    );
+  },
+};

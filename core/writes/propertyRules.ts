@@ -1,0 +1,72 @@
+import { createShortId } from '../ids';
+import { LIMITS } from '../limits';
+import { isLive } from '../records/base';
+import { firstTypeOf, propertySchema, retype, type Property } from '../records/property';
+import { nameKey, uniqueName } from '../text';
+import { NEUTRAL_NOTATION } from '../values/notation';
+import type { AccountState } from './account';
+import { isRefusal } from './refusal';
+import {
+  admitEach,
+  ERASED_NAME,
+  liveDelta,
+  validated,
+  type Write,
+  type WriteOutcome,
+  type WriteRules,
+} from './rules';
+
+function nextOrder(siblings: readonly Property[]): number {
+  return siblings.reduce((highest, { order }) => Math.max(highest, order), -1) + 1;
+}
+
+function keepsItsName({ before, after }: Write<'properties'>): boolean {
+  return isLive(before) && isLive(after) && before.name === after.name;
+}
+
+function admitToClass(
+  classId: string,
+  writes: Write<'properties'>[],
+  account: AccountState,
+): WriteOutcome<'properties'> {
+  const live = account.propertiesOf(classId).filter(isLive);
+  let room = LIMITS.propertiesPerClass - live.length + writes.filter((write) => liveDelta(write) < 0).length;
+  const outcome = admitEach(writes, (write) =>
+    liveDelta(write) > 0 && room-- <= 0 ? 'tooManyProperties' : undefined,
+  );
+
+  // Two devices may pick one name while apart. Both properties stay, and the later arrival is numbered.
+  const moving = outcome.writes.filter((write) => !keepsItsName(write));
+  const movingIds = new Set(moving.map(({ after }) => after.id));
+  const taken = new Set(live.filter(({ id }) => !movingIds.has(id)).map(({ name }) => nameKey(name)));
+  for (const write of moving.filter(({ after }) => isLive(after))) {
+    write.after = { ...write.after, name: uniqueName(write.after.name, taken, LIMITS.propertyNameLength) };
+    taken.add(nameKey(write.after.name));
+  }
+  return outcome;
+}
+
+export const propertyRules: WriteRules<'properties'> = {
+  idFor: createShortId,
+
+  merge(edit, base, stored, account) {
+    const current = stored
+      ? { ...stored, ...retype(stored, edit.type ?? stored.type, NEUTRAL_NOTATION) }
+      : { retypes: [], order: nextOrder(account.propertiesOf(edit.classId ?? '')) };
+    const erasure = base.presence === 'erased' && { name: ERASED_NAME };
+    const property = validated(propertySchema, { ...current, ...edit, ...erasure, ...base });
+    if (isRefusal(property) || !stored || firstTypeOf(property) === firstTypeOf(stored)) return property;
+    return { id: base.id, reason: 'invalid', detail: "retypes: Must start from the property's first type." };
+  },
+
+  admit(writes, account) {
+    const outcomes = [...new Set(writes.map(({ after }) => after.classId))].map((classId) =>
+      admitToClass(
+        classId,
+        writes.filter(({ after }) => after.classId === classId),
+        account,
+      ),
+    );
+    return { writes: outcomes.flatMap((o) => o.writes), refused: outcomes.flatMap((o) => o.refused) };
+  },
+};

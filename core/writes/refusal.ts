@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+
+export const refusalReasonSchema = z.enum([
+  'limit',
+  'lapsed',
+  'classDeleted',
+  'unknownProperty',
+  'tooManyClasses',
+  'tooManyProperties',
+  'invalid',
+]);
+
+export const refusalSchema = z.object({
+  id: z.string(),
+  reason: refusalReasonSchema,
+  /** What was wrong with an invalid edit. */
+  detail: z.string().optional(),
+});
+
+export type RefusalReason = z.infer<typeof refusalReasonSchema>;
+export type Refusal = z.infer<typeof refusalSchema>;
+
+/** How the API answers each refusal. */
+export const REFUSALS: Record<RefusalReason, { status: number; message: string }> = {
+  limit: { status: 409, message: "The plan's object limit is reached." },
+  lapsed: { status: 402, message: 'Without an active subscription, data can only be read and exported.' },
+  classDeleted: { status: 404, message: 'The class does not exist or was deleted.' },
+  unknownProperty: { status: 422, message: 'A value names a property that the class does not have.' },
+  tooManyClasses: { status: 409, message: `An account holds at most ${LIMITS.classesPerAccount} classes.` },
+  tooManyProperties: {
+    status: 409,
+    message: `A class holds at most ${LIMITS.propertiesPerClass} properties.`,
+  },
+  invalid: { status: 422, message: 'The record is not valid.' },
+};
+
+export function isRefusal(outcome: object): outcome is Refusal {
+  return 'reason' in outcome;
+}
+
+/** The first thing that is wrong, and where. */
+export function describeZodError({ issues: [issue] }: z.ZodError): string {
+  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ').slice(0, 300);
+}

@@ -1,0 +1,58 @@
+import type { z } from 'zod';
+import type { RecordBase } from '../records/base';
+import type { Edit, RecordKind, RecordOf } from '../records/kinds';
+import type { AccountState } from './account';
+import { describeZodError, type Refusal } from './refusal';
+
+export interface Write<K extends RecordKind> {
+  before: RecordOf<K> | undefined;
+  /** The same record as `before` when the edit lost to it. */
+  after: RecordOf<K>;
+}
+
+export interface WriteOutcome<K extends RecordKind> {
+  writes: Write<K>[];
+  refused: Refusal[];
+}
+
+/** What is particular to writing one kind of record. */
+export interface WriteRules<K extends RecordKind> {
+  /** The id of an edit that brings none. `nextId` gives ids in creation order. */
+  idFor(edit: Edit<K>, nextId: () => string): string;
+  /** The record that an edit makes of the stored one. `base` holds its id, presence and stamp. */
+  merge(
+    edit: Edit<K>,
+    base: RecordBase,
+    stored: RecordOf<K> | undefined,
+    account: AccountState,
+  ): RecordOf<K> | Refusal;
+  /** Applies the rules that concern the batch as a whole, such as the cap. */
+  admit?(writes: Write<K>[], account: AccountState): WriteOutcome<K>;
+}
+
+/** Stands in for the name of an erased record, which keeps nothing that a person wrote. */
+export const ERASED_NAME = '-';
+
+export function validated<R>(schema: z.ZodType<R>, candidate: { id: string }): R | Refusal {
+  const { data, error } = schema.safeParse(candidate);
+  return error ? { id: candidate.id, reason: 'invalid', detail: describeZodError(error) } : data;
+}
+
+/** 1 when a write brings a record to life, -1 when it ends one, else 0. */
+export function liveDelta({ before, after }: Write<RecordKind>): number {
+  return Number(after.presence === 'live') - Number(before?.presence === 'live');
+}
+
+/** Keeps the writes for which `objection`, asked in order, finds no reason to refuse. */
+export function admitEach<K extends RecordKind>(
+  writes: Write<K>[],
+  objection: (write: Write<K>) => Refusal['reason'] | undefined,
+): WriteOutcome<K> {
+  const outcome: WriteOutcome<K> = { writes: [], refused: [] };
+  for (const write of writes) {
+    const reason = objection(write);
+    if (reason) outcome.refused.push({ id: write.after.id, reason });
+    else outcome.writes.push(write);
+  }
+  return outcome;
+}

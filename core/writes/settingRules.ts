@@ -1,0 +1,26 @@
+import { FEED_DEFAULTS, feedIdOf, feedSchema } from '../records/feed';
+import { VIEW_DEFAULTS, viewIdOf, viewSchema } from '../records/view';
+import { validated, type WriteRules } from './rules';
+
+// Ids that follow from the class mean that two devices can never make a fourth view or a second feed.
+const placedViewSchema = viewSchema.refine(({ id, classId, index }) => id === viewIdOf(classId, index), {
+  path: ['id'],
+  error: 'Must be the class id, "-v" and the index.',
+});
+
+const placedFeedSchema = feedSchema.refine(({ id, classId }) => id === feedIdOf(classId), {
+  path: ['id'],
+  error: 'Must be the class id and "-feed".',
+});
+
+export const viewRules: WriteRules<'views'> = {
+  idFor: ({ classId = '', index = 0 }) => viewIdOf(classId, index),
+  merge: (edit, base, stored) =>
+    validated(placedViewSchema, { ...VIEW_DEFAULTS, ...stored, ...edit, ...base }),
+};
+
+export const feedRules: WriteRules<'feeds'> = {
+  idFor: ({ classId = '' }) => feedIdOf(classId),
+  merge: (edit, base, stored) =>
+    validated(placedFeedSchema, { ...FEED_DEFAULTS, ...stored, ...edit, ...base }),
+};
