@@ -9,6 +9,10 @@ import type { Property } from './property';
 
 export const VIEW_INDEXES = [0, 1, 2] as const;
 
+/** Two decimals for a number, and the day for a date. */
+export const DEFAULT_PRECISION = 2;
+export const MAX_PRECISION = 6;
+
 export const filterSchema = z.object({
   op: z.enum(['contains', 'containedIn', 'gt', 'lt', 'eq', 'neq']),
   operand: textUpTo(LIMITS.stringLength),
@@ -21,7 +25,7 @@ export const slotSchema = z.object({
   filters: z.array(filterSchema).max(LIMITS.filtersPerSlot),
   sort: z.enum(['asc', 'desc']),
   color: colorSchema,
-  precision: z.int().min(0).max(6),
+  precision: z.int().min(0).max(MAX_PRECISION),
   aggregation: aggregationSchema.nullable(),
 });
 
@@ -52,7 +56,14 @@ export type Ruler = z.infer<typeof rulerSchema>;
 export type ViewSetting = z.infer<typeof viewSchema>;
 
 function emptySlot(color: string): Slot {
-  return { propertyId: null, filters: [], sort: 'asc', color, precision: 2, aggregation: null };
+  return {
+    propertyId: null,
+    filters: [],
+    sort: 'asc',
+    color,
+    precision: DEFAULT_PRECISION,
+    aggregation: null,
+  };
 }
 
 export const VIEW_DEFAULTS = {
@@ -74,18 +85,27 @@ export function aggregationsFor(type: PropertyType): readonly Aggregation[] {
   return PROPERTY_TYPES[type].family === 'number' ? aggregationSchema.options : ['count'];
 }
 
+/** A picture or movie can only be shown and counted: it cannot be the group, and takes no filters. */
+export function isComparable(type: PropertyType): boolean {
+  return PROPERTY_TYPES[type].family !== 'media';
+}
+
+function readSlot(slot: Slot, index: number, properties: readonly Property[]): Slot {
+  if (slot.propertyId === null) return slot;
+  const property = properties.find(({ id }) => id === slot.propertyId);
+  if (!isLive(property) || (index === 0 && !isComparable(property.type))) return emptySlot(slot.color);
+  const aggregation = aggregationsFor(property.type).find((offered) => offered === slot.aggregation) ?? null;
+  const filters = isComparable(property.type) ? slot.filters : [];
+  const isIntact = aggregation === slot.aggregation && filters.length === slot.filters.length;
+  return isIntact ? slot : { ...slot, aggregation, filters };
+}
+
 /**
- * A stored view as it applies to today's properties: the slot of a deleted property is cleared, and an
- * aggregation that its type no longer offers is reset. Nothing is rewritten, so undoing the change brings both back.
+ * A stored view as it applies to today's properties: the slot of a deleted property is cleared, and whatever
+ * its type no longer offers is reset. Nothing is rewritten, so undoing the change brings both back.
  */
 export function readView(view: ViewSetting, properties: readonly Property[]): ViewSetting {
-  const slots = view.slots.map((slot) => {
-    if (slot.propertyId === null) return slot;
-    const property = properties.find(({ id }) => id === slot.propertyId);
-    if (!isLive(property)) return emptySlot(slot.color);
-    const applies = slot.aggregation === null || aggregationsFor(property.type).includes(slot.aggregation);
-    return applies ? slot : { ...slot, aggregation: null };
-  });
+  const slots = view.slots.map((slot, index) => readSlot(slot, index, properties));
   return slots.every((slot, i) => slot === view.slots[i])
     ? view
     : { ...view, slots: slots as ViewSetting['slots'] };

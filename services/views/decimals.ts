@@ -1,0 +1,54 @@
+import Big from 'big.js';
+
+const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6];
+
+// Quotients are cut rather than rounded, so that the final rounding is the only one.
+const Exact = Big();
+Exact.RM = Big.roundDown;
+
+/** Rounds a float that is within `error` of the true value, unless it is too near a half to tell which way. */
+function roundEstimate(estimate: number, error: number, decimals: number): number | undefined {
+  const scale = POWERS_OF_TEN[decimals] ?? 10 ** decimals;
+  const scaled = estimate * scale;
+  const rounded = Math.round(scaled);
+  const distance = scaled < rounded ? rounded - scaled : scaled - rounded;
+  // Adding zero turns -0 into 0.
+  return distance + error * scale < 0.5 ? rounded / scale + 0 : undefined;
+}
+
+function roundExactly(terms: ArrayLike<number>, divisor: number, decimals: number): number {
+  const sum = Array.from(terms).reduce((total, term) => total.plus(term), Exact(0));
+  return sum.div(divisor).round(decimals, Big.roundHalfUp).toNumber() + 0;
+}
+
+/** Rounds half away from zero as the number is written in decimal, so 1.005 gives 1.01. Never gives -0. */
+export function roundDecimal(value: number, decimals: number): number {
+  const error = (value < 0 ? -value : value) * 2 * Number.EPSILON;
+  return roundEstimate(value, error, decimals) ?? roundExactly([value], 1, decimals);
+}
+
+/** The decimal sum of `terms`, divided by `divisor` and rounded once. */
+export function roundSum(terms: ArrayLike<number>, divisor: number, decimals: number): number {
+  let sum = 0;
+  let magnitude = 0;
+  for (let i = 0; i < terms.length; i++) {
+    const term = terms[i] as number;
+    sum += term;
+    magnitude += term < 0 ? -term : term;
+  }
+  const error = (magnitude / divisor) * (terms.length + 2) * Number.EPSILON;
+  return roundEstimate(sum / divisor, error, decimals) ?? roundExactly(terms, divisor, decimals);
+}
+
+export function countDecimals(value: number): number {
+  const { c: digits, e: exponent } = Exact(value);
+  return Math.max(0, digits.length - exponent - 1);
+}
+
+/** With a point, no separators and at least `minDecimals` decimals. Unlike `toFixed`, it adds no binary noise. */
+export function plainNumber(value: number, minDecimals = 0): string {
+  const text = String(value);
+  if (minDecimals === 0 || text.includes('e') || !Number.isFinite(value)) return text;
+  const point = text.indexOf('.');
+  return point < 0 ? `${text}.${'0'.repeat(minDecimals)}` : text.padEnd(point + 1 + minDecimals, '0');
+}

@@ -1,0 +1,86 @@
+import type { Filter } from '@rowlark/core';
+import { filledColumns, type Column, type Columns, type Key } from './columns';
+import type { Row } from './rows';
+
+interface Operator {
+  /** Takes the operand as text, whatever the property's type, and looks at the value's plain form. */
+  isTextual?: true;
+  acceptsNull?: true;
+  prepare(operand: Key, column: Column): (key: Key) => boolean;
+}
+
+// Upper case, because lower case has two forms of the Greek sigma.
+export function foldCase(text: string): string {
+  return text.toUpperCase();
+}
+
+export const OPERATORS: Record<Filter['op'], Operator> = {
+  contains: {
+    isTextual: true,
+    prepare(operand, { plain }) {
+      const part = foldCase(String(operand));
+      return (key) => foldCase(plain(key)).includes(part);
+    },
+  },
+  containedIn: {
+    isTextual: true,
+    prepare(operand, { plain }) {
+      const whole = foldCase(String(operand));
+      return (key) => whole.includes(foldCase(plain(key)));
+    },
+  },
+  gt: { prepare: (operand, column) => (key) => column.compare(key, operand) > 0 },
+  lt: { prepare: (operand, column) => (key) => column.compare(key, operand) < 0 },
+  eq: { prepare: (operand) => (key) => key === operand },
+  neq: { acceptsNull: true, prepare: (operand) => (key) => key !== operand },
+};
+
+/** One filter of one slot. */
+export interface Condition {
+  column: Column;
+  filter: Filter;
+  /** Its place among the slot's filters. */
+  position: number;
+  /** At the slot's precision. Null while blank and undefined when unreadable: then it is not applied. */
+  operand: Key | null | undefined;
+}
+
+function readOperand({ op, operand }: Filter, column: Column, now: number): Condition['operand'] {
+  if (operand.trim() === '') return null;
+  return OPERATORS[op].isTextual && column.family !== 'media' ? operand : column.readOperand(operand, now);
+}
+
+export function readConditions(columns: Columns, now: number): Condition[] {
+  return filledColumns(columns).flatMap((column) =>
+    column.slot.filters.map((filter, position) => ({
+      column,
+      filter,
+      position,
+      operand: readOperand(filter, column, now),
+    })),
+  );
+}
+
+export interface RowFilter {
+  /** Equal for two filters that let the same rows pass. */
+  signature: string;
+  apply(rows: readonly Row[]): readonly Row[];
+}
+
+export function createRowFilter(conditions: readonly Condition[]): RowFilter {
+  const tests = conditions.flatMap(({ column, filter: { op }, operand }) => {
+    if (operand === null || operand === undefined) return [];
+    const { index } = column;
+    const { prepare, acceptsNull = false } = OPERATORS[op];
+    const accepts = prepare(operand, column);
+    const passes = (row: Row): boolean => {
+      const key = row.keys[index] ?? null;
+      return key === null ? acceptsNull : accepts(key);
+    };
+    return { identity: [index, op, operand], passes };
+  });
+  return {
+    signature: JSON.stringify(tests.map(({ identity }) => identity)),
+    apply: (rows) => tests.reduce((passing, { passes }) => passing.filter(passes), rows),
+  };
+}

@@ -1,0 +1,18 @@
+export { aggregate } from './aggregations';
+export { createColumns, filledColumns, type Column, type Columns, type Key } from './columns';
+export { plainNumber, roundDecimal } from './decimals';
+export { adaptViews, defaultViews, type NewView } from './defaultViews';
+export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } from './engine';
+export { OPERATORS, type Condition } from './filters';
+export { formatterFor, type Formatter } from './formatter';
+export type { Group, Summary } from './group';
+export type { Row } from './rows';
+export { assignSlot, mapSlots, type Slots } from './slots';
+export {
+  DATE_PRECISIONS,
+  granularityOf,
+  plainWallTime,
+  toWallTime,
+  truncateWallTime,
+  type WallTime,
+} from './wallTime';

@@ -1,0 +1,60 @@
+import { DAY_MS } from '@rowlark/core';
+import { DATE_PRECISIONS, HOUR_MS, MINUTE_MS, toWallTime, truncateWallTime, type WallTime } from './wallTime';
+
+export const RELATIVE_UNITS = ['minute', 'hour', 'day', 'week', 'month', 'year'] as const;
+
+export type RelativeUnit = (typeof RELATIVE_UNITS)[number];
+
+export interface RelativeDate {
+  /** Negative in the past. */
+  amount: number;
+  unit: RelativeUnit;
+}
+
+const NAMED = new Map<string, RelativeDate>([
+  ['now', { amount: 0, unit: 'minute' }],
+  ['today', { amount: 0, unit: 'day' }],
+  ['yesterday', { amount: -1, unit: 'day' }],
+  ['tomorrow', { amount: 1, unit: 'day' }],
+]);
+
+const COUNTED = new RegExp(`^(in )?(\\d{1,3}) (${RELATIVE_UNITS.join('|')})s?( ago)?$`);
+
+/** Reads a stored operand such as "today", "30 days ago" or "in 2 weeks". */
+export function readRelativeDate(operand: string): RelativeDate | undefined {
+  const text = operand.trim().toLowerCase();
+  const [, ahead, count, unit, ago] = COUNTED.exec(text) ?? [];
+  if (!ahead === !ago) return NAMED.get(text);
+  return { amount: ago ? 0 - Number(count) : Number(count), unit: unit as RelativeUnit };
+}
+
+/** The stored operand, which is the same in every language. */
+export function writeRelativeDate({ amount, unit }: RelativeDate): string {
+  const span = `${Math.abs(amount)} ${unit}${Math.abs(amount) === 1 ? '' : 's'}`;
+  return amount > 0 ? `in ${span}` : `${span} ago`;
+}
+
+/** A month before 31 March is the last day of February. */
+function addMonths(day: WallTime, months: number): WallTime {
+  const month = new Date(day).getUTCMonth() + months;
+  return Math.min(new Date(day).setUTCMonth(month), new Date(day).setUTCMonth(month + 1, 0));
+}
+
+/** Minutes and hours count from the instant `now`. Longer units give the start of a calendar day. */
+export function resolveRelativeDate({ amount, unit }: RelativeDate, now: number): WallTime {
+  const today = truncateWallTime(toWallTime(now), DATE_PRECISIONS.day);
+  switch (unit) {
+    case 'minute':
+      return toWallTime(now + amount * MINUTE_MS);
+    case 'hour':
+      return toWallTime(now + amount * HOUR_MS);
+    case 'day':
+      return today + amount * DAY_MS;
+    case 'week':
+      return today + amount * 7 * DAY_MS;
+    case 'month':
+      return addMonths(today, amount);
+    case 'year':
+      return addMonths(today, amount * 12);
+  }
+}

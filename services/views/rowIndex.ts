@@ -1,0 +1,68 @@
+import type { DataObject } from '@rowlark/core';
+import { Bucket } from './bucket';
+import type { Columns, Key } from './columns';
+import { createRows, keyComparison, mergeSorted, rowComparison, type Comparison, type Row } from './rows';
+
+/** What one snapshot has that the other lacks. Most changes touch a short stretch, so equal ends are skipped. */
+function difference<T>(before: readonly T[], after: readonly T[]): { removed: T[]; added: readonly T[] } {
+  if (before.length === 0) return { removed: [], added: after };
+  const shorter = Math.min(before.length, after.length);
+  let start = 0;
+  while (start < shorter && before[start] === after[start]) start++;
+  let beforeEnd = before.length;
+  let afterEnd = after.length;
+  while (beforeEnd > start && afterEnd > start && before[beforeEnd - 1] === after[afterEnd - 1]) {
+    beforeEnd--;
+    afterEnd--;
+  }
+  const removed = new Set(before.slice(start, beforeEnd));
+  const added = after.slice(start, afterEnd).filter((item) => !removed.delete(item));
+  return { removed: [...removed], added };
+}
+
+function byGroupKey(rows: readonly Row[]): Map<Key | null, Row[]> {
+  const groups = new Map<Key | null, Row[]>();
+  rows.forEach((row) => {
+    const key = row.keys[0] ?? null;
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  });
+  return groups;
+}
+
+/** A class's objects as rows in buckets, for one choice of properties, precisions and directions. */
+export class RowIndex {
+  private objects: readonly DataObject[] = [];
+  private buckets: readonly Bucket[] = [];
+  private readonly compareRows: Comparison<Row>;
+  private readonly compareBuckets: Comparison<Bucket>;
+
+  constructor(private readonly columns: Columns) {
+    const compareKeys = columns[0] ? keyComparison(columns[0]) : () => 0;
+    this.compareRows = rowComparison(columns);
+    // A collator may find two different strings equal, such as "7" and "07".
+    this.compareBuckets = (a, b) => compareKeys(a.key, b.key) || (String(a.key) < String(b.key) ? -1 : 1);
+  }
+
+  /** The buckets of a snapshot, in the view's order. Those that it did not change are kept. */
+  bucketsOf(objects: readonly DataObject[]): readonly Bucket[] {
+    if (objects === this.objects) return this.buckets;
+    const { removed, added } = difference(this.objects, objects);
+    const gone = new Set(removed);
+    const leaving = byGroupKey(createRows(removed, this.columns));
+    const arriving = byGroupKey(createRows(added, this.columns));
+
+    const kept = this.buckets
+      .map((bucket) => {
+        const arrivals = arriving.get(bucket.key);
+        arriving.delete(bucket.key);
+        return arrivals || leaving.has(bucket.key) ? bucket.changed(gone, arrivals ?? []) : bucket;
+      })
+      .filter(({ rows }) => rows.length > 0);
+    const created = Array.from(arriving, ([key, rows]) => new Bucket(key, rows, this.compareRows));
+
+    this.objects = objects;
+    return (this.buckets = mergeSorted(kept, created, this.compareBuckets));
+  }
+}

@@ -1,0 +1,48 @@
+import {
+  aggregationsFor,
+  DEFAULT_PRECISION,
+  isCalendarDay,
+  MAX_PRECISION,
+  type Property,
+  type Slot,
+  type Values,
+  type ViewSetting,
+} from '@rowlark/core';
+import { countDecimals } from './decimals';
+import { DATE_PRECISIONS } from './wallTime';
+
+export type Slots = ViewSetting['slots'];
+
+/** All that a view needs to know of a property, which may not be saved yet. */
+export type PropertyShape = Pick<Property, 'id' | 'type'>;
+
+export function mapSlots(slots: Slots, change: (slot: Slot, index: number) => Slot): Slots {
+  return slots.map(change) as Slots;
+}
+
+/** The precision that shows the data: as many decimals as the numbers have, and minutes for dates with times. */
+function fittingPrecision({ id, type }: PropertyShape, rows: readonly Values[]): number {
+  if (type !== 'date' && type !== 'double') return DEFAULT_PRECISION;
+  const values = [...new Set(rows.map((row) => row[id] ?? null))].filter((value) => value !== null);
+  if (values.length === 0) return DEFAULT_PRECISION;
+  if (type === 'date')
+    return values.every((date) => isCalendarDay(String(date))) ? DATE_PRECISIONS.day : DATE_PRECISIONS.minute;
+  const decimals = values.reduce<number>((most, value) => Math.max(most, countDecimals(Number(value))), 0);
+  return Math.min(decimals || DEFAULT_PRECISION, MAX_PRECISION);
+}
+
+/** The slot with another property in it. Its colour, its direction and an aggregation that still applies stay. */
+export function assignSlot(
+  slot: Slot,
+  property: PropertyShape | undefined,
+  rows: readonly Values[] = [],
+): Slot {
+  const offered = property ? aggregationsFor(property.type) : [];
+  return {
+    ...slot,
+    propertyId: property?.id ?? null,
+    filters: [],
+    precision: property ? fittingPrecision(property, rows) : DEFAULT_PRECISION,
+    aggregation: offered.find((aggregation) => aggregation === slot.aggregation) ?? null,
+  };
+}
