@@ -1,4 +1,5 @@
 import {
+  isCalendarDay,
   NEUTRAL_NOTATION,
   parseValue,
   PROPERTY_TYPES,
@@ -6,11 +7,12 @@ import {
   type PropertyType,
   type Slot,
   type TypeFamily,
+  type Value,
 } from '@rowlark/core';
 import { plainNumber, roundDecimal } from './decimals';
 import type { Formatter } from './formatter';
 import { readRelativeDate, resolveRelativeDate } from './relativeDates';
-import { plainWallTime, toWallTime, truncateWallTime, type WallTime } from './wallTime';
+import { DATE_PRECISIONS, plainWallTime, toWallTime, truncateWallTime, type WallTime } from './wallTime';
 
 /** A value at its slot's precision: a rounded number, a truncated `WallTime`, or the text or media key itself. */
 export type Key = number | string;
@@ -21,8 +23,8 @@ interface KeyRules<K extends Key = Key, V extends Key = Key> {
   readOperand(operand: string, now: number): K | undefined;
   /** Ascending. */
   compare(a: K, b: K): number;
-  /** As the locale shows it. */
-  format(key: K): string;
+  /** As the locale shows it. Given the stored value too, it shows a calendar day without a time. */
+  format(key: K, stored?: Value): string;
   /** The same in every locale: `1200.50`, `2024-03`. */
   plain(key: K): string;
 }
@@ -69,7 +71,10 @@ const KEY_RULES: Record<TypeFamily, RulesFactory> = {
       return time === undefined ? undefined : truncateWallTime(time, precision);
     },
     compare: (a, b) => a - b,
-    format: (key) => formatter.date(key, precision),
+    format(key, stored) {
+      const hasNoTime = typeof stored === 'string' && isCalendarDay(stored);
+      return formatter.date(key, hasNoTime ? Math.min(precision, DATE_PRECISIONS.day) : precision);
+    },
     plain: (key) => plainWallTime(key, precision),
   }),
   text: (_precision, formatter): KeyRules<string, string> => ({

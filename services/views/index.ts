@@ -6,6 +6,7 @@ export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } fr
 export { OPERATORS, type Condition } from './filters';
 export { formatterFor, type Formatter } from './formatter';
 export type { Group, Summary } from './group';
+export { aggregateLabel, formatAggregate, groupLabel, viewLabel } from './labels';
 export type { Row } from './rows';
 export { assignSlot, mapSlots, type Slots } from './slots';
 export {

@@ -24,10 +24,10 @@ export type TextReader = (row: Row) => string;
 /** Reads a row's slots, both as they are shown and in their plain form. */
 export function createSlotTextReader(columns: Columns): TextReader {
   const filled = filledColumns(columns);
-  const build = ({ keys }: Row): string =>
-    filled.reduce((text, { index, plain, format }) => {
+  const build = ({ keys, object }: Row): string =>
+    filled.reduce((text, { index, property, plain, format }) => {
       const key = keys[index] ?? null;
-      return key === null ? text : text + bothForms(plain(key), format(key));
+      return key === null ? text : text + bothForms(plain(key), format(key, object.values[property.id]));
     }, '');
   return (row) => (row.searchText ??= fold(build(row)));
 }

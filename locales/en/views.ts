@@ -1,0 +1,13 @@
+export const views = {
+  defaultName: 'V{{number}}',
+  allGroup: 'All',
+  emptyGroup: '(empty)',
+  aggregateOf: {
+    count: '{{property}} count',
+    sum: '{{property}} sum',
+    min: '{{property}} min',
+    max: '{{property}} max',
+    average: '{{property}} average',
+    median: '{{property}} median',
+  },
+};

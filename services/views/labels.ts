@@ -1,0 +1,29 @@
+import type { Aggregation, ViewSetting } from '@rowlark/core';
+import type { TFunction } from 'i18next';
+import type { Column, Columns, Key } from './columns';
+import type { Formatter } from './formatter';
+
+/** The view's own name, or else V1, V2 or V3. */
+export function viewLabel({ name, index }: Pick<ViewSetting, 'name' | 'index'>, t: TFunction): string {
+  return name.trim() || t('views.defaultName', { number: index + 1 });
+}
+
+export function groupLabel(key: Key | null, [groupColumn]: Columns, t: TFunction): string {
+  if (!groupColumn) return t('views.allGroup');
+  return key === null ? t('views.emptyGroup') : groupColumn.format(key);
+}
+
+/** "Pages average". */
+export function aggregateLabel({ property }: Column, aggregation: Aggregation, t: TFunction): string {
+  return t(`views.aggregateOf.${aggregation}`, { property: property.name });
+}
+
+/** A count is a whole number. Every other aggregate is shown like the slot's own values. */
+export function formatAggregate(
+  value: number,
+  column: Column,
+  aggregation: Aggregation,
+  formatter: Formatter,
+): string {
+  return aggregation === 'count' ? formatter.number(value) : column.format(value);
+}
