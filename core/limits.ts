@@ -14,6 +14,7 @@ export const LIMITS = {
   textLength: 100_000,
   urlLength: 2_000,
   importBytes: 25 * MEGABYTE,
+  importColumns: 1_000,
   feedReplyBytes: 10 * MEGABYTE,
   jsonDepth: 32,
   pictureBytes: 10 * MEGABYTE,

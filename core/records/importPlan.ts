@@ -3,12 +3,55 @@ import { propertyIdSchema } from '../ids';
 import { LIMITS } from '../limits';
 import { textUpTo } from '../text';
 
+export const SEPARATORS = [',', ';', '\t', '|'] as const;
+
+/** Where a table lies in a JSON document: a list of rows, one array per column, or one object per key. */
+const jsonLocationSchema = z.object({
+  path: z.array(textUpTo(LIMITS.stringLength)).max(LIMITS.jsonDepth),
+  shape: z.enum(['rows', 'columns', 'keyed']),
+});
+
+/** How to find the table in a file. Whatever is left out is worked out from the file. */
+const tableLayoutSchema = z
+  .object({
+    format: z.enum(['csv', 'json']),
+    encoding: textUpTo(40),
+    separator: z.enum(SEPARATORS),
+    /** Counted from 1. With 0 there is no header. */
+    headerLine: z.int().min(0),
+    location: jsonLocationSchema,
+  })
+  .partial();
+
+/** A number's decimal mark, a date's order, or the kind of count that stands for a date. */
+const cellFormatSchema = z.enum([
+  '.',
+  ',',
+  'dmy',
+  'mdy',
+  'ymd',
+  'epochSeconds',
+  'epochMilliseconds',
+  'serialDays',
+]);
+
 /** How the columns of one kind of file or feed reply become properties. */
 export const importPlanSchema = z.object({
+  layout: tableLayoutSchema,
   columns: z
-    .array(z.object({ header: textUpTo(LIMITS.stringLength), propertyId: propertyIdSchema.nullable() }))
-    .max(1_000),
+    .array(
+      z.object({
+        header: textUpTo(LIMITS.stringLength),
+        propertyId: propertyIdSchema.nullable(),
+        format: cellFormatSchema.nullable(),
+      }),
+    )
+    .max(LIMITS.importColumns),
   keyPropertyId: propertyIdSchema.nullable(),
 });
 
+export type Separator = (typeof SEPARATORS)[number];
+export type JsonLocation = z.infer<typeof jsonLocationSchema>;
+export type TableLayout = z.infer<typeof tableLayoutSchema>;
+export type CellFormat = z.infer<typeof cellFormatSchema>;
 export type ImportPlan = z.infer<typeof importPlanSchema>;

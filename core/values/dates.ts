@@ -1,17 +1,19 @@
+import { DAY_MS } from '../limits';
+import { isRealDay, readDayParts, type DayParts } from './calendarDays';
+import { findClockTime } from './clockTimes';
 import { wallTimeToInstant, type Notation } from './notation';
+import { withPlainDigits } from './plainDigits';
 
-const STORED_DATE = /^(\d{4})-(\d\d)-(\d\d)(?:T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z)?$/;
-const ISO_DATE = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)(?:\.(\d+))?)?(Z|[-+]\d\d:\d\d)?)?$/;
-
-export function isRealDay(year: number, month: number, day: number): boolean {
-  const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
-  const monthLength = [31, isLeapYear ? 29 : 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31][month - 1] ?? 0;
-  return year >= 1 && day >= 1 && day <= monthLength;
-}
+const STORED_DATE =
+  /^(?!0000)\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])(?:T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ)?$/;
+const LONGEST_DATE = 80;
+const SHORTEST_DATE_WITH_TIME = '1/1/24 9am'.length;
+const FOUR_CENTURIES_MS = 146_097 * DAY_MS;
 
 export function isStoredDate(text: string): boolean {
-  const match = STORED_DATE.exec(text);
-  return match !== null && isRealDay(Number(match[1]), Number(match[2]), Number(match[3]));
+  if (!STORED_DATE.test(text)) return false;
+  const day = text.slice(8, 10);
+  return day < '29' || isRealDay(+text.slice(0, 4), +text.slice(5, 7), +day);
 }
 
 /** Whether a stored date is a calendar day, which no time zone shifts, rather than an instant. */
@@ -19,13 +21,29 @@ export function isCalendarDay(storedDate: string): boolean {
   return storedDate.length === 10;
 }
 
-/** Reads a date into its stored form. */
+function startOfDay({ year, month, day }: DayParts): number {
+  // Date.UTC takes the years below 100 for 19xx, and the calendar repeats every 400 years.
+  return Date.UTC(year + 400, month - 1, day) - FOUR_CENTURIES_MS;
+}
+
+/**
+ * Reads a date into its stored form: ISO 8601, three numbers in the notation's order, or one with a month's
+ * name, each with or without a time.
+ */
 export function readDate(text: string, notation: Notation): string | undefined {
-  const [, day, clock, seconds = '00', fraction = '', zone] = ISO_DATE.exec(text.trim()) ?? [];
-  if (!day || !isStoredDate(day)) return undefined;
-  if (!clock) return day;
-  const wall = `${day}T${clock}:${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}`;
-  if (!isStoredDate(`${wall}Z`)) return undefined;
-  const instant = zone ? Date.parse(wall + zone) : wallTimeToInstant(Date.parse(`${wall}Z`), notation);
-  return new Date(instant).toISOString();
+  if (isStoredDate(text)) return text;
+  if (text.trim().length > LONGEST_DATE) return undefined;
+  const plain = withPlainDigits(text);
+  const time = plain.length < SHORTEST_DATE_WITH_TIME ? undefined : findClockTime(plain);
+  const parts = readDayParts(time?.rest ?? plain, notation.dateOrder);
+  if (!parts || !isRealDay(parts.year, parts.month, parts.day)) return undefined;
+  if (!time) return new Date(startOfDay(parts)).toISOString().slice(0, 10);
+
+  const wallTime = startOfDay(parts) + time.sinceMidnight;
+  const instant =
+    time.offset === undefined ? wallTimeToInstant(wallTime, notation) : wallTime - time.offset * 60_000;
+  if (Number.isNaN(instant)) return undefined;
+  const stored = new Date(instant).toISOString();
+  // An offset can push the calendar's first or last day out of it.
+  return stored >= '0001' ? stored : undefined;
 }
