@@ -42,7 +42,7 @@ export interface ViewResult {
 export interface ViewEngine {
   run(query: ViewQuery): ViewResult;
   /** Builds the text that a search will read, one object at each step, for a caller with time to spare. */
-  prepareSearch(query: ViewQuery): Iterator<void>;
+  prepareSearch(query: ViewQuery): Generator<void>;
 }
 
 function layoutOf(columns: Columns): string {
