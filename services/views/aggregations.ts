@@ -4,19 +4,11 @@ import { roundDecimal, roundSum } from './decimals';
 import type { Row } from './rows';
 
 /** Each is given at least one value. */
-const AGGREGATIONS: Record<Aggregation, (values: number[], decimals: number) => number> = {
+const AGGREGATIONS: Record<Aggregation, (values: readonly number[], decimals: number) => number> = {
   count: (values) => values.length,
   sum: (values, decimals) => roundSum(values, 1, decimals),
-  min: (values, decimals) =>
-    roundDecimal(
-      values.reduce((a, b) => (b < a ? b : a)),
-      decimals,
-    ),
-  max: (values, decimals) =>
-    roundDecimal(
-      values.reduce((a, b) => (b > a ? b : a)),
-      decimals,
-    ),
+  min: (values, decimals) => roundDecimal(values.reduce(lesser), decimals),
+  max: (values, decimals) => roundDecimal(values.reduce(greater), decimals),
   average: (values, decimals) => roundSum(values, values.length, decimals),
   median(values, decimals) {
     const sorted = new Float64Array(values).sort();
@@ -25,18 +17,39 @@ const AGGREGATIONS: Record<Aggregation, (values: number[], decimals: number) => 
   },
 };
 
+function lesser(a: number, b: number): number {
+  return b < a ? b : a;
+}
+
+function greater(a: number, b: number): number {
+  return b > a ? b : a;
+}
+
+/** The stored values that are not null. They pass for numbers, since other types are only ever counted. */
+export function storedValues(rows: readonly Row[], { index, property }: Column): number[] {
+  const values: number[] = [];
+  for (let i = 0; i < rows.length; i++) {
+    const row = rows[i] as Row;
+    // A key is much quicker to reach than the value that it was made from.
+    const value = (row.isRounded ? row.object.values[property.id] : row.keys[index]) ?? null;
+    if (value !== null) values.push(value as number);
+  }
+  return values;
+}
+
+export function aggregateValues(
+  values: readonly number[],
+  column: Column,
+  aggregation: Aggregation,
+): number | null {
+  if (values.length === 0) return aggregation === 'count' ? 0 : null;
+  return AGGREGATIONS[aggregation](values, column.slot.precision);
+}
+
 /**
  * Aggregates the stored values that are not null, and rounds once to the slot's precision. With no values the
  * count is 0 and every other aggregate is null.
  */
 export function aggregate(rows: readonly Row[], column: Column, aggregation: Aggregation): number | null {
-  const { id } = column.property;
-  const values: number[] = [];
-  for (let i = 0; i < rows.length; i++) {
-    const value = (rows[i] as Row).object.values[id] ?? null;
-    // Other types offer only the count, which does not look at the values.
-    if (value !== null) values.push(value as number);
-  }
-  if (values.length === 0 && aggregation !== 'count') return null;
-  return AGGREGATIONS[aggregation](values, column.slot.precision);
+  return aggregateValues(storedValues(rows, column), column, aggregation);
 }

@@ -1,19 +1,17 @@
 import type { DataObject } from '@rowlark/core';
-import type { Key } from './columns';
+import type { Columns, Key } from './columns';
 import type { RowFilter } from './filters';
+import { Group } from './group';
 import { mergeSorted, type Comparison, type Row } from './rows';
-import type { Matches } from './search';
+import type { Matches, RowSearch } from './search';
 
-export interface RowSearch {
-  /** The keywords, joined by spaces. */
-  text: string;
-  apply(candidates: Matches): Matches;
-}
-
-/** All rows with one group key. It keeps its last filter, last search and known order for the next run. */
+/** All rows with one group key. Each step keeps its last outcome, and redoes only what a new query changes. */
 export class Bucket {
+  /** What was left after each test of the last filter, in the order they were applied. */
+  private stages: { signature: string; rows: readonly Row[] }[] = [];
   private filtered?: { signature: string; matches: Matches };
   private searched?: { text: string; matches: Matches };
+  private grouped?: { aggregations: string; group: Group };
 
   constructor(
     readonly key: Key | null,
@@ -25,27 +23,30 @@ export class Bucket {
 
   changed(removed: ReadonlySet<DataObject>, added: readonly Row[]): Bucket {
     const stays = (row: Row): boolean => !removed.has(row.object);
-    return new Bucket(
-      this.key,
-      this.rows.filter(stays).concat(added),
-      this.compare,
-      this.sorted.filter(stays),
-    );
+    const rows = this.rows.filter(stays).concat(added);
+    return new Bucket(this.key, rows, this.compare, this.sorted.filter(stays));
   }
 
   select(filter: RowFilter, search: RowSearch): Matches {
     if (this.filtered?.signature !== filter.signature) {
-      const passing = filter.apply(this.rows);
-      this.filtered = { signature: filter.signature, matches: { inSlots: passing, anywhere: passing } };
+      const passing = this.applyFilter(filter);
+      this.filtered = { signature: filter.signature, matches: { inSlots: passing, elsewhere: [] } };
       this.searched = undefined;
     }
     if (this.searched?.text !== search.text) {
       // Typing on can only narrow what has already matched.
-      const base =
-        this.searched && search.text.startsWith(this.searched.text) ? this.searched : this.filtered;
-      this.searched = { text: search.text, matches: search.apply(base.matches) };
+      const last = this.searched && search.text.startsWith(this.searched.text) ? this.searched : undefined;
+      const matches = search.apply((last ?? this.filtered).matches, last?.text ?? '');
+      this.searched = { text: search.text, matches };
     }
     return this.searched.matches;
+  }
+
+  /** `aggregations` is equal for two runs whose slots aggregate alike. */
+  groupOf(members: readonly Row[], columns: Columns, aggregations: string): Group {
+    if (this.grouped?.group.members !== members || this.grouped.aggregations !== aggregations)
+      this.grouped = { aggregations, group: new Group(this.key, members, columns, this) };
+    return this.grouped.group;
   }
 
   /** Orders some of the rows, comparing only those that were never sorted before. */
@@ -56,5 +57,21 @@ export class Bucket {
     if (unplaced.size === 0) return placed;
     this.sorted = mergeSorted(this.sorted, unplaced, this.compare);
     return this.sort(rows);
+  }
+
+  /** New tests go last, so that while one operand is being typed only its own test runs again. */
+  private applyFilter({ tests }: RowFilter): readonly Row[] {
+    const known = this.stages.flatMap(
+      (stage) => tests.find((test) => test.signature === stage.signature) ?? [],
+    );
+    let { rows } = this;
+    let isUnchanged = true;
+    this.stages = [...new Set([...known, ...tests])].map(({ signature, passes }, step) => {
+      const last = this.stages[step];
+      isUnchanged &&= last?.signature === signature;
+      rows = last && isUnchanged ? last.rows : rows.filter(passes);
+      return { signature, rows };
+    });
+    return rows;
   }
 }

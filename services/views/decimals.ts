@@ -24,14 +24,16 @@ function roundExactly(terms: ArrayLike<number>, divisor: number, decimals: numbe
 /** Rounds half away from zero as the number is written in decimal, so 1.005 gives 1.01. Never gives -0. */
 export function roundDecimal(value: number, decimals: number): number {
   const error = (value < 0 ? -value : value) * 2 * Number.EPSILON;
-  return roundEstimate(value, error, decimals) ?? roundExactly([value], 1, decimals);
+  const rounded = roundEstimate(value, error, decimals) ?? roundExactly([value], 1, decimals);
+  // A browser keeps each fraction in a box of its own, so an equal copy would cost memory.
+  return rounded === value ? value : rounded;
 }
 
 /** The decimal sum of `terms`, divided by `divisor` and rounded once. */
 export function roundSum(terms: ArrayLike<number>, divisor: number, decimals: number): number {
   let sum = 0;
   let magnitude = 0;
-  for (let i = 0; i < terms.length; i++) {
+  for (let i = terms.length - 1; i >= 0; i--) {
     const term = terms[i] as number;
     sum += term;
     magnitude += term < 0 ? -term : term;

@@ -61,10 +61,10 @@ export function readConditions(columns: Columns, now: number): Condition[] {
   );
 }
 
+/** A signature is equal for two tests, or filters, that let the same rows pass. */
 export interface RowFilter {
-  /** Equal for two filters that let the same rows pass. */
   signature: string;
-  apply(rows: readonly Row[]): readonly Row[];
+  tests: readonly { signature: string; passes(row: Row): boolean }[];
 }
 
 export function createRowFilter(conditions: readonly Condition[]): RowFilter {
@@ -77,10 +77,7 @@ export function createRowFilter(conditions: readonly Condition[]): RowFilter {
       const key = row.keys[index] ?? null;
       return key === null ? acceptsNull : accepts(key);
     };
-    return { identity: [index, op, operand], passes };
+    return { signature: JSON.stringify([index, op, operand]), passes };
   });
-  return {
-    signature: JSON.stringify(tests.map(({ identity }) => identity)),
-    apply: (rows) => tests.reduce((passing, { passes }) => passing.filter(passes), rows),
-  };
+  return { signature: tests.map(({ signature }) => signature).join(), tests };
 }

@@ -1,46 +1,76 @@
-import { aggregate } from './aggregations';
-import type { Columns, Key } from './columns';
+import { aggregateValues, storedValues } from './aggregations';
+import type { Column, Columns, Key } from './columns';
 import type { Row } from './rows';
 
-/** A set of rows and their aggregates, which are worked out when first read. */
-export class Summary {
+/** A number of rows and their aggregates, which are worked out when first read. */
+export abstract class Summary {
   private aggregated: (number | null)[] | undefined;
 
   constructor(
-    /** In no particular order. */
-    readonly members: readonly Row[],
+    readonly count: number,
     private readonly columns: Columns,
   ) {}
 
-  get count(): number {
-    return this.members.length;
-  }
+  abstract valuesOf(column: Column): readonly number[];
 
   /** One for each slot: null where it has no aggregation, or nothing to aggregate. */
   get aggregates(): readonly (number | null)[] {
     return (this.aggregated ??= this.columns.map((column) =>
       column?.slot.aggregation && column.index > 0
-        ? aggregate(this.members, column, column.slot.aggregation)
+        ? aggregateValues(this.valuesOf(column), column, column.slot.aggregation)
         : null,
     ));
   }
 }
 
 export class Group extends Summary {
+  private readonly values: number[][] = [];
   private sorted: readonly Row[] | undefined;
 
   constructor(
     /** Null for the objects without a value, and for the one group of a view that has no slot 0. */
     readonly key: Key | null,
-    members: readonly Row[],
+    /** In no particular order. */
+    readonly members: readonly Row[],
     columns: Columns,
     private readonly sorter: { sort(rows: readonly Row[]): readonly Row[] },
   ) {
-    super(members, columns);
+    super(members.length, columns);
+  }
+
+  valuesOf(column: Column): readonly number[] {
+    return (this.values[column.index] ??= storedValues(this.members, column));
   }
 
   /** In the view's order. Sorted when first read, so that a chart or a group off screen never pays for it. */
   get rows(): readonly Row[] {
     return (this.sorted ??= this.sorter.sort(this.members));
+  }
+}
+
+/** Many times faster than `flat` without a JIT. The batches keep within the engine's limit on arguments. */
+function concatenate<T>(lists: readonly (readonly T[])[]): T[] {
+  let all: T[] = [];
+  for (let start = 0; start < lists.length; start += 1_000)
+    all = all.concat(...lists.slice(start, start + 1_000));
+  return all;
+}
+
+export class Total extends Summary {
+  constructor(
+    private readonly groups: readonly Group[],
+    columns: Columns,
+  ) {
+    const count = groups.reduce((sum, group) => sum + group.count, 0);
+    super(count, columns);
+  }
+
+  /** In no particular order. */
+  get members(): readonly Row[] {
+    return concatenate(this.groups.map(({ members }) => members));
+  }
+
+  valuesOf(column: Column): readonly number[] {
+    return concatenate(this.groups.map((group) => group.valuesOf(column)));
   }
 }

@@ -5,22 +5,32 @@ export interface Row {
   readonly object: DataObject;
   /** One for each slot. */
   readonly keys: readonly (Key | null)[];
+  /** Whether any of its numbers differs from the stored one. */
+  readonly isRounded: boolean;
   /** Filled in by the first search that reaches the row. */
-  searchText: string | undefined;
+  slotText: string | undefined;
+  objectText: string | undefined;
 }
 
 export type Comparison<T> = (a: T, b: T) => number;
 
 export function createRows(objects: readonly DataObject[], columns: Columns): Row[] {
-  const filled = filledColumns(columns);
+  const filled = filledColumns(columns).map(({ index, property, keyOf }) => ({
+    index,
+    id: property.id,
+    keyOf,
+  }));
   return objects.map((object) => {
+    const { values } = object;
     const keys: (Key | null)[] = [null, null, null, null, null];
-    for (let i = 0; i < filled.length; i++) {
-      const column = filled[i] as Column;
-      const value = object.values[column.property.id] ?? null;
-      if (value !== null) keys[column.index] = column.keyOf(value);
+    let isRounded = false;
+    for (let i = 0, column = filled[0]; column; column = filled[++i]) {
+      const value = values[column.id] ?? null;
+      if (value === null) continue;
+      const key = (keys[column.index] = column.keyOf(value));
+      if (typeof value === 'number' && key !== value) isRounded = true;
     }
-    return { object, keys, searchText: undefined };
+    return { object, keys, isRounded, slotText: undefined, objectText: undefined };
   });
 }
 
@@ -36,7 +46,7 @@ export function rowComparison(columns: Columns): Comparison<Row> {
     (breakTie, column) => {
       const { index } = column;
       const compare = keyComparison(column);
-      return (a, b) => compare(a.keys[index] ?? null, b.keys[index] ?? null) || breakTie(a, b);
+      return (a, b) => compare(a.keys[index] as Key | null, b.keys[index] as Key | null) || breakTie(a, b);
     },
     (a, b) => byCreation(a.object, b.object),
   );

@@ -2,16 +2,22 @@ import type { DataObject, Property } from '@rowlark/core';
 import { filledColumns, type Columns } from './columns';
 import { foldCase } from './filters';
 import type { Formatter } from './formatter';
+import { memoize } from './memo';
 import type { Row } from './rows';
 import { DATE_PRECISIONS, plainWallTime, toWallTime } from './wallTime';
 
+// Unicode gives no plainer form for these. An iPhone types the curly apostrophe by itself.
+const PLAIN_FORMS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', '’': "'" };
+
+// One character at a time, because on a phone `normalize` is a call to the operating system.
+const foldCharacter = memoize((character: string) => {
+  const folded = foldCase(character.normalize('NFKD').replace(/[\u0300-\u036f]/g, '')).toLowerCase();
+  return PLAIN_FORMS[folded] ?? folded;
+});
+
 /** Search ignores accents as well as case. */
 function fold(text: string): string {
-  return foldCase(text.normalize('NFKD').replace(/[\u0300-\u036f]/g, ''));
-}
-
-export function readKeywords(search: string): string[] {
-  return fold(search).split(/\s+/).filter(Boolean);
+  return text.replace(/[\u00a0-\uffff]/g, foldCharacter).toLowerCase();
 }
 
 // No keyword holds a line break, so none can match across two values.
@@ -29,7 +35,7 @@ export function createSlotTextReader(columns: Columns): TextReader {
       const key = keys[index] ?? null;
       return key === null ? text : text + bothForms(plain(key), format(key, object.values[property.id]));
     }, '');
-  return (row) => (row.searchText ??= fold(build(row)));
+  return (row) => (row.slotText ??= fold(build(row)));
 }
 
 /** Reads every property of a row's object. The text is kept by object, so that a class's views share it. */
@@ -42,34 +48,45 @@ export function createObjectTextReader(properties: readonly Property[], formatte
       const plain = type === 'date' ? plainWallTime(toWallTime(value), DATE_PRECISIONS.day) : String(value);
       return text + bothForms(plain, formatter.value(type, value));
     }, '');
-  return ({ object }) => {
+  const textOf = (object: DataObject): string => {
     let text = texts.get(object);
     if (text === undefined) texts.set(object, (text = fold(build(object))));
     return text;
   };
+  return (row) => (row.objectText ??= textOf(row.object));
 }
 
 export interface Matches {
   inSlots: readonly Row[];
-  /** Also the rows that match only with the help of properties in no slot. */
-  anywhere: readonly Row[];
+  /** The rows that match only with the help of properties in no slot. */
+  elsewhere: readonly Row[];
 }
 
-/** Keeps the rows that hold every keyword. Without `objectText`, no other properties are searched. */
-export function matchRows(
-  candidates: Matches,
-  keywords: readonly string[],
-  slotText: TextReader,
-  objectText: TextReader | undefined,
-): Matches {
-  return keywords.reduce((matches, keyword) => {
-    const inSlots = matches.inSlots.filter((row) => slotText(row).includes(keyword));
-    if (!objectText) return { inSlots, anywhere: inSlots };
-    // Both lists are in one order, so a cursor tells which rows have just matched.
-    let next = 0;
-    const anywhere = matches.anywhere.filter((row) =>
-      row === inSlots[next] ? ++next : objectText(row).includes(keyword),
+export interface RowSearch {
+  /** The folded keywords, joined by spaces. */
+  text: string;
+  /** Keeps the rows that hold every keyword, out of those that already match the search `earlier`. */
+  apply(candidates: Matches, earlier: string): Matches;
+}
+
+/** Without `objectText`, only the slots are searched. */
+export function createRowSearch(search: string, slotText: TextReader, objectText?: TextReader): RowSearch {
+  const keywords = fold(search).split(/\s+/).filter(Boolean);
+  const narrow = (matches: Matches, keyword: string): Matches => {
+    const elsewhere = matches.elsewhere.filter(
+      (row) => objectText?.(row).includes(keyword) || slotText(row).includes(keyword),
     );
-    return { inSlots, anywhere };
-  }, candidates);
+    const inSlots = matches.inSlots.filter((row) => {
+      if (slotText(row).includes(keyword)) return true;
+      if (objectText?.(row).includes(keyword)) elsewhere.push(row);
+      return false;
+    });
+    // The same list again lets its group keep its order and aggregates.
+    return { inSlots: inSlots.length < matches.inSlots.length ? inSlots : matches.inSlots, elsewhere };
+  };
+  const keywordsSince = memoize((earlier: string) => keywords.filter((word) => !earlier.includes(word)));
+  return {
+    text: keywords.join(' '),
+    apply: (candidates, earlier) => keywordsSince(earlier).reduce(narrow, candidates),
+  };
 }

@@ -1,0 +1,131 @@
+import { aggregationsFor, filterSchema } from '@rowlark/core';
+import fc from 'fast-check';
+import { plainView } from '../../test/support/plainView';
+import { inTimeZone } from '../../test/support/timeZone';
+import { tableOf, viewOf } from '../../test/support/viewFixtures';
+import { createViewEngine } from './engine';
+
+const TYPES = { Name: 'string', Note: 'text', Count: 'integer', Amount: 'double', When: 'date' };
+
+// New Year, a leap day, and the nights on which the zones below change their clocks.
+const TURNING_POINTS = ['2024-01-01', '2024-03-01', '2024-03-10', '2024-04-07', '2024-10-06', '2024-11-03'];
+
+const text = fc.constantFrom(
+  'Book 2',
+  'book 2',
+  'Book 10',
+  'Book 02',
+  'Zoë',
+  'zoe k',
+  'Ärk',
+  'k',
+  '__proto__',
+);
+const integer = fc.integer({ min: -3, max: 12 });
+const double = fc
+  .tuple(
+    fc.oneof(fc.constantFrom(0, 5, -5, 1005, 2675, -4, 15), fc.integer({ min: -999, max: 999 })),
+    fc.integer({ min: 1, max: 7 }),
+  )
+  .map(([digits, decimals]) => Number(`${digits}e-${decimals}`));
+const date = fc
+  .tuple(fc.constantFrom(...TURNING_POINTS), fc.integer({ min: -60, max: 60 }), fc.nat(59), fc.boolean())
+  .map(([day, quarterHours, seconds, isInstant]) => {
+    const instant = new Date(Date.parse(day) + quarterHours * 900_000 + seconds * 1000).toISOString();
+    return isInstant ? instant : instant.slice(0, 10);
+  });
+const VALUES = { string: text, text, integer, double, date };
+
+const row = fc.tuple(...Object.values(TYPES).map((type) => fc.option(VALUES[type])));
+
+function filtersOf(type) {
+  const operand = type === 'integer' ? fc.oneof(integer, double) : VALUES[type];
+  const filter = fc.record({
+    op: fc.constantFrom(...filterSchema.shape.op.options),
+    operand: operand.map(String),
+  });
+  return fc.oneof(
+    { weight: 3, arbitrary: fc.constant([]) },
+    fc.array(filter, { minLength: 1, maxLength: 2 }),
+  );
+}
+
+const layout = fc.array(
+  fc.record({
+    propertyId: fc.option(fc.constantFrom(...Object.keys(TYPES))),
+    sort: fc.constantFrom('asc', 'desc'),
+    precision: fc.nat(6),
+  }),
+  { minLength: 5, maxLength: 5 },
+);
+
+// Keywords that no month name holds, since the plain version knows only the ISO form of a date.
+const search = fc.constantFrom(
+  '',
+  '',
+  'k',
+  'k z',
+  'k zo',
+  'book',
+  'BOOK 1',
+  'book 10',
+  '2',
+  '2.',
+  '.0',
+  '-0',
+  '-03',
+);
+
+/** One thing that happens while a view is open. */
+const change = fc.oneof(
+  fc.record({ search }),
+  fc.record({ layout }),
+  fc.record({ position: fc.nat(), row: fc.option(row) }),
+  ...Object.entries(TYPES).map(([propertyId, type]) =>
+    fc.record({
+      propertyId: fc.constant(propertyId),
+      filters: filtersOf(type),
+      aggregation: fc.constantFrom(...aggregationsFor(type)),
+    }),
+  ),
+);
+
+function applyChange(state, { position, row, propertyId, ...rest }) {
+  if (propertyId) return { ...state, settings: { ...state.settings, [propertyId]: rest } };
+  if (position === undefined) return { ...state, ...rest };
+  const [{ values, ...blank }] = tableOf(TYPES, [row ?? []]).objects;
+  const index = position % (state.objects.length + 1);
+  const id = state.objects[index]?.id ?? `${state.objects.at(-1)?.id}+`;
+  const objects = [...state.objects];
+  objects.splice(index, 1, ...(row ? [{ ...blank, id, values }] : []));
+  return { ...state, objects };
+}
+
+test.each(['UTC', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe', 'Pacific/Kiritimati'])(
+  'agrees with the plain rules after every change, in %s',
+  (timeZone) => {
+    const agrees = fc.property(
+      fc.array(row, { maxLength: 25, size: 'max' }),
+      layout,
+      fc.array(change, { minLength: 12, maxLength: 12 }),
+      (rows, firstLayout, changes) => {
+        const engine = createViewEngine('en-US');
+        let state = { ...tableOf(TYPES, rows), layout: firstLayout, settings: {}, search: '' };
+        for (const next of changes) {
+          state = applyChange(state, next);
+          const view = viewOf(state.layout.map((slot) => ({ ...slot, ...state.settings[slot.propertyId] })));
+          const { groups, total, columns } = engine.run({ ...state, view });
+          expect({
+            total: total.aggregates.slice(1),
+            groups: groups.map((group) => ({
+              value: group.key === null ? null : columns[0].plain(group.key),
+              ids: group.rows.map(({ object }) => object.id),
+              aggregates: group.aggregates.slice(1),
+            })),
+          }).toEqual(plainView({ ...state, slots: view.slots, timeZone }));
+        }
+      },
+    );
+    inTimeZone(timeZone, () => fc.assert(agrees, { seed: timeZone.length, numRuns: 60 }));
+  },
+);

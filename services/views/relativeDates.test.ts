@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { inTimeZone } from '../../test/support/timeZone';
+import { readRelativeDate, RELATIVE_UNITS, resolveRelativeDate, writeRelativeDate } from './relativeDates';
+import { plainWallTime } from './wallTime';
+
+// 31 March, 22:30 in New York, where it is not yet April.
+const now = Date.parse('2024-04-01T02:30:00Z');
+
+test.each([
+  ['now', '2024-03-31T22:30'],
+  ['Today', '2024-03-31T00:00'],
+  ['yesterday', '2024-03-30T00:00'],
+  ['6 hours ago', '2024-03-31T16:30'],
+  ['30 days ago', '2024-03-01T00:00'],
+  ['1 month ago', '2024-02-29T00:00'],
+  ['13 months ago', '2023-02-28T00:00'],
+  ['in 2 weeks', '2024-04-14T00:00'],
+  ['in 1 year', '2025-03-31T00:00'],
+])('"%s" is %s', (operand, time) => {
+  const resolved = inTimeZone('America/New_York', () => resolveRelativeDate(readRelativeDate(operand), now));
+  expect(plainWallTime(resolved, 4)).toBe(time);
+});
+
+test.each(['30 days', 'in 3 days ago', '2024-03-01', 'constructor'])(
+  '"%s" is no relative date',
+  (operand) => {
+    expect(readRelativeDate(operand)).toBeUndefined();
+  },
+);
+
+test('what is written is read back', () => {
+  const relative = fc.record({
+    amount: fc.integer({ min: -999, max: 999 }),
+    unit: fc.constantFrom(...RELATIVE_UNITS),
+  });
+  fc.assert(
+    fc.property(relative, (date) => {
+      expect(readRelativeDate(writeRelativeDate(date))).toEqual(date);
+    }),
+    { seed: 1 },
+  );
+});
