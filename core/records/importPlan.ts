@@ -44,6 +44,8 @@ export const importPlanSchema = z.object({
         header: textUpTo(LIMITS.stringLength),
         propertyId: propertyIdSchema.nullable(),
         format: cellFormatSchema.nullable(),
+        /** Ignored on purpose, so it stays ignored even where a property has its name. */
+        isDeclined: z.boolean(),
       }),
     )
     .max(LIMITS.importColumns),

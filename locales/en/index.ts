@@ -1,2 +1,3 @@
 export { common } from './common';
+export { importing } from './importing';
 export { views } from './views';

@@ -1,0 +1,89 @@
+import { notationOfLocale, PROPERTY_TYPES, type PropertyType, type Value } from '@rowlark/core';
+import { createI18n } from '../../services/i18n';
+import {
+  countWarnings,
+  describeFormat,
+  describeMessage,
+  describeQuestion,
+  describeWarning,
+  findObstruction,
+  leftOutNotices,
+  listWarnings,
+  readImportNow,
+  textAt,
+  type ImportSource,
+} from '../../services/importing';
+
+const LISTED_WARNINGS = 20;
+
+export interface InspectOptions {
+  locale?: string;
+  encoding?: string;
+  /** Without them, types are suggested as for a new class. */
+  properties?: { name: string; type: PropertyType }[];
+}
+
+/** A refused file has only `messages`. */
+export interface Report {
+  properties?: { name: string; type: PropertyType; column: string | null }[];
+  rows?: Value[][];
+  warnings?: number;
+  messages: string[];
+}
+
+/** What Import would make of a file, with the preselected answer to every question. */
+export function inspect(
+  source: ImportSource,
+  { locale = 'en-US', encoding, properties = [] }: InspectOptions = {},
+): Report {
+  const { t } = createI18n(locale);
+  const given = properties.map(({ name, type }, index) => ({ id: `p${index}`, name, type }));
+  const { reading, problem } = readImportNow(
+    source,
+    { properties: given, notation: notationOfLocale(locale), t },
+    { encoding },
+  );
+  if (problem) return { messages: [describeMessage(problem, t)] };
+
+  const messages = [...leftOutNotices(reading.table), ...reading.notices].map((notice) =>
+    describeMessage(notice, t),
+  );
+  const obstruction = findObstruction(reading);
+  if (obstruction) return { messages: [describeMessage(obstruction, t), ...messages] };
+
+  for (const question of reading.questions) {
+    const { format } = question.column;
+    const answer = question.answers.find((candidate) => candidate.format === format)?.value;
+    messages.push(
+      `${describeQuestion(question, t)} ${t('importing.assumedAnswer', { answer, format: describeFormat(format, t) })}`,
+    );
+  }
+  for (const warning of listWarnings(reading, LISTED_WARNINGS)) {
+    const { place, fault } = describeWarning(warning, reading.table, t);
+    messages.push(`${place}: ${fault}`);
+  }
+
+  const shown = (given.length > 0 ? given : reading.columns.map(({ property }) => property)).map(
+    (property) => ({
+      ...property,
+      column: reading.columns.find((column) => column.property.id === property.id),
+    }),
+  );
+  return {
+    properties: shown.map(({ name, type, column }) => ({
+      name,
+      type,
+      column: column?.source.header ?? null,
+    })),
+    rows: reading.table.lines.map((_, row) =>
+      shown.map(({ type, column }) => {
+        const value = column?.values[row] ?? null;
+        return column && value !== null && PROPERTY_TYPES[type].family === 'media'
+          ? textAt(column, row)
+          : value;
+      }),
+    ),
+    warnings: countWarnings(reading),
+    messages,
+  };
+}

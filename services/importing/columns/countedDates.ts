@@ -1,0 +1,44 @@
+import {
+  DAY_MS,
+  NEUTRAL_NOTATION,
+  readDate,
+  wallTimeToInstant,
+  type CellFormat,
+  type Notation,
+} from '@rowlark/core';
+
+export type CountFormat = Extract<CellFormat, 'serialDays' | 'epochSeconds' | 'epochMilliseconds'>;
+
+/** Spreadsheets count days from 30 December 1899. */
+const SERIAL_DAY_OF_1970 = 25_569;
+
+/** The sizes that tell the counts apart. Each spans at least the years 1973 to 2100. */
+const RANGES: [CountFormat, number, number][] = [
+  ['serialDays', 10_000, 80_000],
+  ['epochSeconds', 1e8, 1e10],
+  ['epochMilliseconds', 1e10, 1e13],
+];
+
+function readCount(text: string): number {
+  return /^-?\d{1,13}(?:[.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+}
+
+/** The kind of count that a cell would be if it stood for a date. */
+export function countFormatOf(text: string): CountFormat | undefined {
+  const size = Math.abs(readCount(text));
+  const format = RANGES.find(([, least, most]) => size >= least && size < most)?.[0];
+  // 202403011015 spells a date out.
+  return format && !(text.length === 12 && readDate(text, NEUTRAL_NOTATION)) ? format : undefined;
+}
+
+/** A spreadsheet turns only some dates of a column into counts, so the others are read as they are written. */
+export function readCountedDate(format: CountFormat, text: string, notation: Notation): string | undefined {
+  if (countFormatOf(text) !== format) return /^\d{4}/.test(text) ? readDate(text, notation) : undefined;
+  const count = readCount(text);
+  if (format !== 'serialDays')
+    return new Date(Math.round(format === 'epochSeconds' ? count * 1000 : count)).toISOString();
+  const wallTime = Math.round(((count - SERIAL_DAY_OF_1970) * DAY_MS) / 1000) * 1000;
+  return Number.isInteger(count)
+    ? new Date(wallTime).toISOString().slice(0, 10)
+    : new Date(wallTimeToInstant(wallTime, notation)).toISOString();
+}

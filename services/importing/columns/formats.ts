@@ -1,0 +1,117 @@
+import { PROPERTY_TYPES, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
+import { cellText, firstTexts } from '../cells';
+import { holdsForAll, type Steps } from '../steps';
+import type { SourceColumn } from '../table';
+import { cellReader, convertColumn, type Converted } from './convert';
+import { countFormatOf } from './countedDates';
+
+const PROBED_CELLS = 50;
+
+/** What a column's own cells say about its format. */
+export interface Evidence {
+  /** The formats that read the most cells. */
+  best: CellFormat[];
+  /** Those, and any other that reads a cell which they cannot. */
+  possible: CellFormat[];
+  /** No one format reads every cell that some format reads. */
+  isMixed: boolean;
+  /** A row that the possible formats read differently. */
+  disputedRow: number | undefined;
+}
+
+interface Attempt extends Converted {
+  format: CellFormat;
+}
+
+function undisputed(...formats: CellFormat[]): Evidence {
+  return { best: formats, possible: formats, isMixed: false, disputedRow: undefined };
+}
+
+function* attempt(column: SourceColumn, format: CellFormat): Steps<Attempt> {
+  return { format, ...(yield* convertColumn(column, format)) };
+}
+
+/** Whether a few cells already show that `rival` reads less than `first`, which spares reading them all twice. */
+function isOutdone(rival: CellFormat, first: Attempt, column: SourceColumn): boolean {
+  const read = cellReader(column, rival);
+  const reads = (row: number): boolean => read(cellText(column.cells[row] ?? '')) !== undefined;
+  return (
+    first.unreadable.length <= PROBED_CELLS &&
+    !first.unreadable.some(reads) &&
+    first.values.slice(0, PROBED_CELLS).some((value, row) => value !== null && !reads(row))
+  );
+}
+
+function findDispute(attempts: readonly Attempt[]): number | undefined {
+  const [first, ...others] = attempts;
+  const row = first?.values.findIndex(
+    (value, at) => value !== null && others.some(({ values }) => values[at] !== null && values[at] !== value),
+  );
+  return row === -1 ? undefined : row;
+}
+
+function weigh(first: Attempt, second: Attempt): Evidence {
+  const [winner, loser] =
+    second.unreadable.length < first.unreadable.length ? [second, first] : [first, second];
+  const isTie = winner.unreadable.length === loser.unreadable.length;
+  const isMixed = winner.unreadable.some((row) => loser.values[row] !== null);
+  if (!isTie && !isMixed) return undisputed(winner.format);
+  const possible = [first.format, second.format];
+  return {
+    best: isTie ? possible : [winner.format],
+    possible,
+    isMixed,
+    disputedRow: findDispute([first, second]),
+  };
+}
+
+function* compare(
+  column: SourceColumn,
+  [format, rival]: [CellFormat, CellFormat],
+  readsAlike: (cell: string) => boolean,
+): Steps<Evidence> {
+  const first = yield* attempt(column, format);
+  if (isOutdone(rival, first, column)) return undisputed(format);
+  if (yield* holdsForAll(column.cells, readsAlike)) return undisputed(format, rival);
+  return weigh(first, yield* attempt(column, rival));
+}
+
+export function* weighNumberFormats(column: SourceColumn): Steps<Evidence> {
+  if (column.holdsJsonNumbers) return undisputed('.');
+  return yield* compare(column, ['.', ','], (cell) => !cell.includes('.') && !cell.includes(','));
+}
+
+function countYears({ values }: Attempt): number {
+  return new Set(values.slice(0, 1_000).flatMap((value) => (value === null ? [] : String(value).slice(0, 4))))
+    .size;
+}
+
+export function* weighDateFormats(column: SourceColumn, localOrder: DateOrder): Steps<Evidence> {
+  const texts = firstTexts(column.cells, 9);
+  const counts = texts.flatMap((text) => countFormatOf(text) ?? []);
+  if (counts[0] && counts.length * 2 > texts.length) return undisputed(counts[0]);
+
+  const evidence = yield* compare(
+    column,
+    ['dmy', 'mdy'],
+    (cell) => cell === '' || (cell[4] === '-' && cell[7] === '-'),
+  );
+  if (!texts.some((text) => /^\d\d[-/.] ?\d\d?[-/.] ?\d\d?(?!\d)/.test(text))) return evidence;
+
+  // Nearly every 25/03/24 could also be 24 March 2025. That is worth asking only where people write the year
+  // first, or where it brings the dates closer together.
+  const yearFirst = yield* attempt(column, 'ymd');
+  const yearLast = yield* attempt(column, evidence.best[0] ?? 'dmy');
+  const surplus = yearLast.unreadable.length - yearFirst.unreadable.length;
+  if (surplus < 0 || (localOrder !== 'ymd' && countYears(yearFirst) >= countYears(yearLast))) return evidence;
+  return {
+    best: surplus > 0 ? ['ymd'] : [...evidence.best, 'ymd'],
+    possible: [...evidence.possible, 'ymd'],
+    isMixed: evidence.isMixed && surplus === 0,
+    disputedRow: evidence.disputedRow ?? findDispute([yearLast, yearFirst]),
+  };
+}
+
+export function suitsType(format: CellFormat, type: PropertyType): boolean {
+  return PROPERTY_TYPES[type].family === (format === '.' || format === ',' ? 'number' : 'date');
+}

@@ -1,0 +1,88 @@
+import { readNumberWith } from '@rowlark/core';
+import { cellText, isBlank } from '../cells';
+import { isUnitLabel } from '../units';
+import { countFilled } from './rows';
+import { isValueKind, kindOf, type CellKind } from './sample';
+
+const LONGEST_FOOTER = 20;
+
+const TOTAL_WORDS =
+  '(?:(?:grand |sub-?)?totals?|sum|(?:gesamt|end|zwischen)?summe|(?:ins)?gesamt|gesamt(?:betrag|ergebnis)|totaal|totale|totalt|' +
+  'summa|suma|somme|razem|celkem|итого|всего|合計|合计|总计|합계|' +
+  '(?:closing|opening|ending|beginning|final) balance|(?:end|anfangs|schluss)saldo|(?:alter |neuer )?kontostand)';
+const STARTS_AS_TOTAL = new RegExp(`^${TOTAL_WORDS}(?![a-z])`, 'i');
+const TOTAL_LABEL = new RegExp(`^${TOTAL_WORDS}(?: (?:amount|general|général|geral|\\(.*\\)))? ?:?$`, 'i');
+const SOURCE_NOTE =
+  /^(?:[#*] |©|(?:sources?|notes?|quelle) ?:|(?:generated|exported|printed|downloaded) (?:on|at|by|from)\b|end of (?:report|statement|file))/i;
+
+export type FooterReason = 'totalRow' | 'closingNote';
+
+interface Body {
+  columns: readonly string[][];
+  kinds: readonly CellKind[];
+  /** The first row after the last empty line that has rows on both sides. */
+  rowAfterGap: number | undefined;
+}
+
+function addsUp(cells: readonly string[], row: number): boolean {
+  return (['.', ','] as const).some((mark) => {
+    const read = (cell = ''): number | undefined => readNumberWith(mark, cellText(cell));
+    const total = read(cells[row]);
+    if (total === undefined) return false;
+    const sum = cells.slice(0, row).reduce((soFar, cell) => soFar + (read(cell) ?? 0), 0);
+    // The parts may have been rounded after they were added.
+    return Math.abs(sum - total) <= Math.abs(total) * 0.002 + 0.005;
+  });
+}
+
+function isTotal({ columns, kinds }: Body, cells: readonly string[], row: number): boolean {
+  const cellKinds = cells.map(kindOf);
+  const labelColumn = cellKinds.indexOf('text');
+  const isSumOfColumn = (): boolean => columns.some((column) => addsUp(column, row));
+  if (labelColumn === -1) {
+    const lacksName = isBlank(cells[0] ?? '') && !columns[0]?.slice(0, row).some(isBlank);
+    return row > 2 && lacksName && !cellKinds.includes('date') && isSumOfColumn();
+  }
+  const label = cellText(cells[labelColumn] ?? '');
+  if (isValueKind(kinds[labelColumn])) return STARTS_AS_TOTAL.test(label);
+
+  // Among names, "Total" may be a petrol station or a category like any other.
+  const hasOtherText = cells.some(
+    (cell, column) => column > labelColumn && cellKinds[column] === 'text' && !isUnitLabel(cell.trim()),
+  );
+  if (!TOTAL_LABEL.test(label) || hasOtherText || cellKinds.includes('date') || !cellKinds.some(isValueKind))
+    return false;
+  if (columns[labelColumn]?.indexOf(cells[labelColumn] ?? '') !== row) return false;
+  const leavesGaps = countFilled(cells) < kinds.filter((kind) => kind !== 'blank').length;
+  return leavesGaps || !/^(?:total|sum)$/i.test(label) || isSumOfColumn();
+}
+
+function isNote({ columns, kinds }: Body, cells: readonly string[], isSetApart: boolean): boolean {
+  const first = cellText(cells[0] ?? '');
+  const filled = countFilled(cells);
+  if (kindOf(first) !== 'text' || filled === columns.length) return false;
+  const isSentence = /:|\S+ \S+ \S+ /.test(first.slice(0, 200));
+  if (isValueKind(kinds[0]))
+    return isSetApart || (filled * 2 <= columns.length && (isSentence || first.includes(' ')));
+  return filled === 1 && (SOURCE_NOTE.test(first) || (isSetApart && isSentence));
+}
+
+/** Why each of the last rows is not data, from the very last one upwards. */
+export function findFooter(body: Body): FooterReason[] {
+  const rowCount = body.columns[0]?.length ?? 0;
+  const cellsOf = (row: number): string[] => body.columns.map((cells) => cells[row] ?? '');
+  const firstRow = Math.max(1, rowCount - LONGEST_FOOTER);
+  const gap = body.rowAfterGap ?? 0;
+  const hasClosingBlock = gap >= firstRow && isNote(body, cellsOf(gap), true);
+
+  const reasons: FooterReason[] = [];
+  for (let row = rowCount - 1; row >= firstRow; row--) {
+    const cells = cellsOf(row);
+    const isSetApart = hasClosingBlock && row >= gap;
+    if (isTotal(body, cells, row)) reasons.push('totalRow');
+    else if (isNote(body, cells, isSetApart) || (isSetApart && countFilled(cells) === 1))
+      reasons.push('closingNote');
+    else break;
+  }
+  return reasons;
+}

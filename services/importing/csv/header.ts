@@ -1,0 +1,108 @@
+import { cellText, isBlank } from '../cells';
+import { headerKey } from '../table';
+import { isUnitLabel } from '../units';
+import { isValueKind, kindsBelow, type SampleRow } from './sample';
+
+const LONGEST_USUAL_PREAMBLE = 20;
+
+/** Where a table starts among the sampled rows. */
+export interface TableStart {
+  index: number;
+  /** False when that row is already data, as some banks write it. */
+  isHeader: boolean;
+}
+
+interface Candidate extends SampleRow {
+  index: number;
+  knownCount: number;
+}
+
+/** As in "Name, 1, 2, 3". */
+function countsUp({ cells, kinds }: SampleRow): boolean {
+  const numbers = cells.filter((_, column) => isValueKind(kinds()[column])).map(Number);
+  return numbers.length > 2 && numbers.every((number, step) => number - step === numbers[0]);
+}
+
+/** Data has a number over numbers or a date over dates. A clear header has only names over them. */
+function roleOf(row: Candidate, rows: readonly SampleRow[]): 'data' | 'header' | 'unclear' {
+  let role: 'header' | 'unclear' = 'unclear';
+  for (const [column, below] of kindsBelow(rows, row.index).entries()) {
+    const kind = row.kinds()[column];
+    if (!isValueKind(below)) continue;
+    if (kind === below && !countsUp(row)) return 'data';
+    if (kind === 'text' || kind === 'date') role = 'header';
+  }
+  return role;
+}
+
+export function isUnitsRow(rows: readonly SampleRow[], index: number): boolean {
+  const row = rows[index];
+  if (!row || row.kinds().some(isValueKind)) return false;
+  const below = kindsBelow(rows, index);
+  const texts = row.cells.flatMap((cell, column) =>
+    row.kinds()[column] === 'text'
+      ? { isUnit: isUnitLabel(cellText(cell)), isOverValues: isValueKind(below[column]) }
+      : [],
+  );
+  const units = texts.filter(({ isUnit }) => isUnit);
+  return units.some(({ isOverValues }) => isOverValues) && units.length * 2 >= texts.length;
+}
+
+function looksLikeTitle({ cells, filled }: SampleRow, next: SampleRow): boolean {
+  const names = cells.filter((cell) => !isBlank(cell));
+  const isGroupNames = new Set(names).size * 1.5 <= filled;
+  return (filled === 1 && next.filled > 1) || isGroupNames || /^#.|:$/.test(names[0]?.trim() ?? '');
+}
+
+/** Whether the rows between the two belong to `current`, so that `row` is only part of its table or an appendix. */
+function headsItsOwnTable(current: Candidate, row: Candidate, rows: readonly SampleRow[]): boolean {
+  const between = rows.slice(current.index + 1, row.index);
+  if (between.length === 0 || roleOf(current, rows) === 'data') return false;
+  if (between[0]?.kinds().join() === rows[row.index + 1]?.kinds().join()) return true;
+  const isShorter = between.length < rows.length - row.index;
+  const isNarrower = between.filter(({ filled }) => filled < row.filled).length * 2 > between.length;
+  if (isNarrower) return !isShorter && between.length > LONGEST_USUAL_PREAMBLE;
+  return !(isShorter && (row.followsGap || looksLikeTitle(current, row)));
+}
+
+function isBetterStart(row: Candidate, current: Candidate, rows: readonly SampleRow[]): boolean {
+  const isKnown = row.knownCount > 1 || (row.knownCount === row.filled && row.filled >= current.filled);
+  if (isKnown && row.knownCount > current.knownCount) return true;
+  if (current.knownCount > 1) return false;
+
+  const isWider = row.filled > current.filled;
+  const isSetApart = row.followsGap || looksLikeTitle(current, row);
+  // "Account, 12345" may be as wide as the header right under it.
+  const followsDetails = row.index - current.index < 5 && roleOf(current, rows) === 'data';
+  if (!isWider && !isSetApart && !followsDetails) return false;
+  if (headsItsOwnTable(current, row, rows) || isUnitsRow(rows, row.index)) return false;
+
+  const body = rows.slice(row.index + 1, row.index + 10);
+  const holdsForMost = (test: (below: SampleRow) => boolean): boolean =>
+    body.filter(test).length * 2 >= body.length;
+  const role = roleOf(row, rows);
+  if (role === 'header') return holdsForMost(({ filled }) => filled < row.filled * 2);
+  if (!isWider) return false;
+  if (role === 'unclear' && current.filled === 1 && row.filled > 2) return true;
+  const outgrowsCurrent =
+    row.extent > current.extent && holdsForMost(({ extent }) => extent > current.extent);
+  return outgrowsCurrent && (isSetApart || (body.length > 0 && row.filled > current.filled * 2));
+}
+
+/** The first row is the header, unless a later one is clearly the start of the table. */
+export function findTableStart(rows: readonly SampleRow[], knownHeaders: ReadonlySet<string>): TableStart {
+  let best: Candidate | undefined;
+  for (const [index, row] of rows.entries()) {
+    const knownCount = new Set(row.cells.map(headerKey).filter((key) => knownHeaders.has(key))).size;
+    const candidate = { ...row, index, knownCount };
+    if (!best || isBetterStart(candidate, best, rows)) best = candidate;
+    if (best.knownCount > 2) break;
+  }
+  if (!best) return { index: 0, isHeader: true };
+  const { index, knownCount, kinds } = best;
+  // "Size, 0.5, 1.5" is a header all the same if it has a name over values.
+  const namesValues = kindsBelow(rows, index).some(
+    (below, column) => isValueKind(below) && kinds()[column] === 'text',
+  );
+  return { index, isHeader: knownCount > 0 || namesValues || roleOf(best, rows) !== 'data' };
+}

@@ -1,0 +1,78 @@
+import { LIMITS, NEUTRAL_NOTATION, readDate, readNumberWith } from '@rowlark/core';
+import { cellText, isNoValueMark } from '../cells';
+import { unitAfterNumber } from '../units';
+import { countFilled, extentOf, visitFirstRows } from './rows';
+
+const SAMPLE_ROWS = 120;
+const ROWS_THAT_SHOW_A_KIND = 8;
+
+/** Years stand apart from other numbers because they often head columns. */
+export type CellKind = 'blank' | 'text' | 'year' | 'number' | 'date';
+
+export interface SampleRow {
+  line: number;
+  cells: string[];
+  filled: number;
+  extent: number;
+  followsGap: boolean;
+  kinds: () => CellKind[];
+}
+
+export function kindOf(cell: string): CellKind {
+  const text = cellText(cell);
+  if (text === '' || isNoValueMark(text)) return 'blank';
+  if (!/\d/.test(text)) return 'text';
+  if (/^(?:1[89]|2[01])\d\d$/.test(text)) return 'year';
+  if ((readNumberWith('.', text) ?? readNumberWith(',', text) ?? unitAfterNumber(text)) !== undefined)
+    return 'number';
+  const isDate = (['dmy', 'mdy'] as const).some((dateOrder) =>
+    readDate(text, { ...NEUTRAL_NOTATION, dateOrder }),
+  );
+  return isDate ? 'date' : 'text';
+}
+
+export function isValueKind(kind: CellKind | undefined): boolean {
+  return kind === 'number' || kind === 'year' || kind === 'date';
+}
+
+/** The first rows that are not empty. */
+export function sampleRows(text: string, separator: string): SampleRow[] {
+  const rows: SampleRow[] = [];
+  let followsGap = false;
+  visitFirstRows(text, separator, (allCells, line) => {
+    if (rows.length === SAMPLE_ROWS) return;
+    const cells = allCells.slice(0, LIMITS.importColumns + 1);
+    const filled = countFilled(cells);
+    let kinds: CellKind[] | undefined;
+    if (filled > 0)
+      rows.push({
+        line,
+        cells,
+        filled,
+        extent: extentOf(cells),
+        followsGap,
+        kinds: () => (kinds ??= cells.map(kindOf)),
+      });
+    followsGap = filled === 0;
+  });
+  return rows;
+}
+
+function commonKind(kinds: readonly CellKind[]): CellKind {
+  const filled = kinds.filter((kind) => kind !== 'blank');
+  const share = (...wanted: CellKind[]): number =>
+    filled.filter((kind) => wanted.includes(kind)).length / filled.length;
+  if (filled.length === 0) return 'blank';
+  if (share('year') === 1) return 'year';
+  if (share('year', 'number') > 0.5) return 'number';
+  return share('date') > 0.5 ? 'date' : 'text';
+}
+
+/** What each column mostly holds in the rows under row `index`. */
+export function kindsBelow(rows: readonly SampleRow[], index: number): CellKind[] {
+  const below = rows.slice(index + 1, index + 1 + ROWS_THAT_SHOW_A_KIND).map((row) => row.kinds());
+  const width = Math.max(0, ...below.map(({ length }) => length));
+  return Array.from({ length: width }, (_, column) =>
+    commonKind(below.map((kinds) => kinds[column] ?? 'blank')),
+  );
+}

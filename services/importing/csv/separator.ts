@@ -1,0 +1,73 @@
+import { SEPARATORS, type Separator } from '@rowlark/core';
+import { findTableStart, type TableStart } from './header';
+import { isValueKind, kindOf, sampleRows, type SampleRow } from './sample';
+
+const ROWS_TO_WEIGH = 10;
+
+/** The top of a file as one separator splits it. */
+export interface Split {
+  separator: Separator;
+  rows: SampleRow[];
+  start: TableStart;
+}
+
+export function splitWith(text: string, separator: Separator, knownHeaders: ReadonlySet<string>): Split {
+  const rows = sampleRows(text, separator);
+  return { separator, rows, start: findTableStart(rows, knownHeaders) };
+}
+
+/** Whether the separator only occurs inside the cells of a single column, such as "1,5" or "Smith, Jo". */
+function isOneColumn({ separator, rows, start }: Split): boolean {
+  const [first, ...body] = rows.slice(start.index);
+  if (!first || first.cells.length === 1) return true;
+  if (start.index === 0 || first.followsGap || rows[0]?.cells.length !== 1) return false;
+  const isProse = ({ cells, kinds }: SampleRow): boolean =>
+    cells.slice(1).every((cell) => cell.startsWith(' ')) && (!start.isHeader || !kinds().some(isValueKind));
+  const isValue = ({ cells }: SampleRow): boolean => isValueKind(kindOf(cells.join(separator)));
+  const splitCount = body.filter(({ cells }) => cells.length > 1).length;
+  return splitCount * 2 <= body.length || [first, ...body].every((row) => isProse(row) || isValue(row));
+}
+
+function countInText({ cells, kinds }: SampleRow, mark: string): number {
+  return cells.reduce(
+    (sum, cell, column) => sum + (kinds()[column] === 'text' ? cell.split(mark).length - 1 : 0),
+    0,
+  );
+}
+
+/** High when the rows are as wide as the header and little is left in their cells that could be a separator. */
+function score({ separator, rows, start }: Split): number {
+  const table = rows.slice(start.index);
+  const width = table[0]?.cells.length;
+  const evenness =
+    table.reduce((sum, { cells }) => sum + Number(cells.length > 1) + Number(cells.length === width), 0) /
+    table.length;
+
+  const top = table.slice(0, ROWS_TO_WEIGH);
+  const others = SEPARATORS.filter((other) => other !== separator);
+  const used = top.reduce((sum, { cells }) => sum + cells.length - 1, 0);
+  const leftOver = top
+    .flatMap((row) => others.map((other) => countInText(row, other)))
+    .reduce((a, b) => a + b);
+  // Tags such as "a|b" split every row but the true header.
+  const unsplit = rows.slice(0, start.index + ROWS_TO_WEIGH).filter(({ cells }) => cells.length === 1);
+  const missesHeader = others.some(
+    (other) =>
+      unsplit.some((row) => countInText(row, other) > 0) &&
+      top.filter((row) => countInText(row, other) > 0).length * 2 > top.length,
+  );
+  return evenness * (0.5 + used / (used + leftOver)) * (missesHeader ? 0.3 : 1);
+}
+
+export function findSeparator(text: string, knownHeaders: ReadonlySet<string>): Split {
+  const present = SEPARATORS.filter((separator) => text.includes(separator));
+  const splits = present
+    .map((separator) => splitWith(text, separator, knownHeaders))
+    .filter((split) => !isOneColumn(split));
+  // On a tie the comma loses, since it is the one that also occurs in ordinary text.
+  const [best] = splits.reverse().sort((a, b) => score(b) - score(a));
+  return (
+    best ??
+    splitWith(text, SEPARATORS.find((separator) => !present.includes(separator)) ?? '\t', knownHeaders)
+  );
+}

@@ -1,0 +1,52 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { LIMITS, toMegabytes } from '@rowlark/core';
+import { ImportError, type Problem } from './messages';
+
+/** A file's bytes, or pasted text. */
+export type ImportSource = Uint8Array | string;
+
+export const ENCODINGS = [
+  'utf-8',
+  'windows-1252',
+  'windows-1250',
+  'windows-1251',
+  'windows-1253',
+  'windows-1254',
+  'windows-1255',
+  'windows-1256',
+  'windows-1257',
+  'macintosh',
+  'shift_jis',
+  'gb18030',
+  'big5',
+  'euc-kr',
+  'utf-16le',
+  'utf-16be',
+] as const;
+
+export const TOO_LARGE: Problem = { code: 'tooLarge', limit: toMegabytes(LIMITS.importBytes) };
+
+// How zip archives (.xlsx, .ods, .numbers) and .xls files start; then PDF, PNG, JPEG, gzip and SQLite.
+const WORKBOOK_STARTS = ['PK\x03\x04', '\xd0\xcf\x11\xe0'];
+const BINARY_STARTS = ['%PDF-', '\x89PNG', '\xff\xd8\xff', '\x1f\x8b', 'SQLite format'];
+
+function refuseBinary(bytes: Uint8Array): void {
+  const start = String.fromCharCode(...bytes.subarray(0, 16));
+  if (WORKBOOK_STARTS.some((mark) => start.startsWith(mark))) throw new ImportError({ code: 'workbook' });
+  if (BINARY_STARTS.some((mark) => start.startsWith(mark))) throw new ImportError({ code: 'notText' });
+}
+
+/** A byte order mark decides the encoding, else the one chosen. Garbled text waits for a choice. */
+export function decode(
+  source: ImportSource,
+  encoding: string | undefined,
+): { text: string; isGarbled: boolean } {
+  if (source.length > LIMITS.importBytes) throw new ImportError(TOO_LARGE);
+  const isFile = typeof source !== 'string';
+  if (isFile) refuseBinary(source);
+  const text = isFile ? legacyHookDecode(source, encoding ?? 'utf-8') : source.replace(/^\ufeff/, '');
+  // UTF-16 read as anything else has a NUL beside each letter.
+  const isGarbled = text.includes('\ufffd') || /^\0?(?:[^\0]\0){3}/.test(text);
+  if (isGarbled && isFile && !encoding) throw new ImportError({ code: 'needsEncoding' });
+  return { text, isGarbled };
+}

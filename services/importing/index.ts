@@ -1,0 +1,10 @@
+export { ENCODINGS, TOO_LARGE, type ImportSource } from './decode';
+export type { Destination, ImportTarget, TargetProperty } from './mapping';
+export { matchRows, type RowMatch } from './matchRows';
+export { describeMessage, type Notice, type Problem } from './messages';
+export { leftOutNotices } from './notices';
+export * from './read';
+export * from './reading';
+export { runInSlices, runNow, type Steps } from './steps';
+export { columnLabel, type LayoutChoices, type SourceColumn, type Table } from './table';
+export * from './wording';

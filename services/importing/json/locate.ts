@@ -1,0 +1,116 @@
+import type { JsonLocation } from '@rowlark/core';
+import type { JsonTableChoice } from '../table';
+import { isObject, isScalar, type Json, type JsonObject } from './parseJson';
+
+const MOST_CHOICES = 12;
+const MOST_KEYS_SEARCHED = 200;
+/** With fewer, objects under an object are more likely the parts of one record than rows. */
+const FEWEST_KEYED_ROWS = 5;
+/** Keys that hold a list of rows even on a day when it has one row or none. */
+const LIST_KEY = /^(?:data|results?|items|rows|records|features|entries|values?|list|feeds|hits|objects)$/i;
+
+interface Found extends JsonTableChoice {
+  /** Its number of cells if it is clearly a table, else 0. */
+  weight: number;
+}
+
+function countCells(row: Json | undefined): number {
+  if (Array.isArray(row)) return row.length;
+  if (!isObject(row)) return 1;
+  return Object.values(row).reduce<number>(
+    (sum, value) => sum + (isObject(value) ? countCells(value) : 1),
+    0,
+  );
+}
+
+function isList(value: Json): value is Json[] {
+  return Array.isArray(value) && value.every(isScalar);
+}
+
+/** The arrays of an object that holds one for each column. */
+export function columnArrays(object: JsonObject): [string, Json[]][] {
+  return Object.entries(object).filter((entry): entry is [string, Json[]] => isList(entry[1]));
+}
+
+function findInArray(array: Json[], path: string[]): Found[] {
+  const children = (): Found[] => array.flatMap((item, index) => findIn(item, [...path, String(index)]));
+  // As in [{"page": 1}, [rows]].
+  const isWrapper = array.length < 5 && array.some((item) => Array.isArray(item) && item.some(isObject));
+  if (isWrapper) return children();
+
+  const firstRow = array.find((item) => !isScalar(item));
+  const isNamedList = path.length === 0 || LIST_KEY.test(path.at(-1) ?? '');
+  // A list of plain values under any other key is one column of a table, or one cell.
+  if (!isNamedList && firstRow === undefined && array.length > 0) return [];
+  const isTable = isNamedList || array.length > 1;
+  const weight = isTable ? Math.max(1, array.length * countCells(firstRow)) : 0;
+  const own: Found = { location: { path, shape: 'rows' }, rowCount: array.length, weight };
+  if (array.length !== 1) return [own];
+  return [own, ...children().map((found) => (path.length === 0 ? { ...found, weight: 0 } : found))];
+}
+
+function findInObject(object: JsonObject, path: string[]): Found[] {
+  const entries = Object.entries(object);
+  const found: Found[] = [];
+
+  const lists = columnArrays(object);
+  const rowCount = lists[0]?.[1].length ?? 0;
+  const isOnlyLists = lists.length === entries.length;
+  const areParallel = lists.length > 1 && lists.every(([, { length }]) => length === rowCount);
+  if (lists.length > 0 && (isOnlyLists || areParallel)) {
+    const isTable =
+      (isOnlyLists && (areParallel || path.length === 0)) || rowCount > entries.length - lists.length + 1;
+    found.push({
+      location: { path, shape: 'columns' },
+      rowCount,
+      weight: isTable ? rowCount * lists.length : 0,
+    });
+  }
+
+  const first = entries[0]?.[1];
+  const sharedKey = isObject(first) ? Object.keys(first)[0] : undefined;
+  if (
+    sharedKey !== undefined &&
+    entries.length > 1 &&
+    entries.every(([, row]) => isObject(row) && sharedKey in row)
+  ) {
+    const isTable = entries.length >= FEWEST_KEYED_ROWS;
+    const weight = isTable ? entries.length * countCells(first) : 0;
+    found.push({ location: { path, shape: 'keyed' }, rowCount: entries.length, weight });
+    if (isTable) return found;
+  }
+  return found.concat(
+    entries.slice(0, MOST_KEYS_SEARCHED).flatMap(([key, value]) => findIn(value, [...path, key])),
+  );
+}
+
+function findIn(value: Json, path: string[]): Found[] {
+  if (Array.isArray(value)) return findInArray(value, path);
+  return isObject(value) ? findInObject(value, path) : [];
+}
+
+export function valueAt(root: Json, path: JsonLocation['path']): Json | undefined {
+  return path.reduce<Json | undefined>(
+    (parent, key) =>
+      parent && typeof parent === 'object' && Object.hasOwn(parent, key)
+        ? (parent as JsonObject)[key]
+        : undefined,
+    root,
+  );
+}
+
+/** The tables in a document, the largest first. An object by itself is a table of one row. */
+export function locateTables(root: Json): JsonTableChoice[] {
+  const found = findIn(root, []);
+  if (isObject(root)) {
+    // {"books": [one book]} is a list, while a weather report with one entry under "weather" is not.
+    const isEnvelope =
+      Object.keys(root).length <= 3 &&
+      Object.values(root).some((value) => Array.isArray(value) && isObject(value[0]));
+    found.push({ location: { path: [], shape: 'rows' }, rowCount: 1, weight: isEnvelope ? 0 : 0.5 });
+  }
+  return found
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, MOST_CHOICES)
+    .map(({ location, rowCount }) => ({ location, rowCount }));
+}

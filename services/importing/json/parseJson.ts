@@ -1,0 +1,86 @@
+import { LIMITS } from '@rowlark/core';
+import { parse as parseWithPositions } from 'lossless-json';
+import { excerpt, ImportError, lineAt } from '../messages';
+import type { Steps } from '../steps';
+import { oneLine } from '../table';
+
+export type Json = string | number | boolean | null | Json[] | JsonObject;
+export interface JsonObject {
+  [key: string]: Json;
+}
+
+const TOKENS_PER_STEP = 5_000;
+/** A quote or bracket; a number too long for a double, or Python's NaN; a comment or a trailing comma. */
+const TOKEN = /["[\]{}]|-?\d[\d.]{15,}(?:[eE][-+]?\d+)?|NaN|-?Infinity|\/\/.*|,(?=\s*[\]}])/g;
+
+function endOfString(text: string, open: number): number {
+  for (let quote = text.indexOf('"', open + 1); quote !== -1; quote = text.indexOf('"', quote + 1)) {
+    let backslashes = 0;
+    while (text[quote - 1 - backslashes] === '\\') backslashes++;
+    if (backslashes % 2 === 0) return quote + 1;
+  }
+  return text.length;
+}
+
+/** What `JSON.parse` is given in a token's place. A long id becomes a string, so that it keeps every digit. */
+function standardForm(token: string): string {
+  if (token === ',' || token.startsWith('//')) return '';
+  return /[.eE]/.test(token) ? token : `"${token}"`;
+}
+
+/** `JSON.parse` names no position on a phone, so a second parser is asked where the fault is. */
+function locateFault(document: string, firstLine: number): ImportError {
+  let position = 0;
+  try {
+    parseWithPositions(document, null, { onDuplicateKey: () => undefined });
+  } catch (error) {
+    position = Number(/at position (\d+)$/.exec(String(error))?.[1] ?? 0);
+  }
+  if (position >= document.trimEnd().length) return new ImportError({ code: 'jsonCutOff' });
+  const text = excerpt(oneLine(document.slice(position, position + 100)).trim(), 24);
+  return new ImportError({ code: 'invalidJson', line: firstLine - 1 + lineAt(document, position), text });
+}
+
+/** Parses one document. Several in a row, as in JSON Lines, give an array of them. */
+export function* parseJson(text: string): Steps<Json> {
+  const tokens = new RegExp(TOKEN);
+  const documents: Json[] = [];
+  let [start, copied, depth, count] = [0, 0, 0, 0];
+  let mended = '';
+
+  const finishDocument = (end: number): void => {
+    const document = mended + text.slice(copied, end);
+    try {
+      if (document.trim() !== '') documents.push(JSON.parse(document) as Json);
+    } catch {
+      throw locateFault(document, lineAt(text, start));
+    }
+    mended = '';
+    start = copied = text[end] === ',' ? end + 1 : end;
+    tokens.lastIndex = start;
+  };
+
+  for (let match = tokens.exec(text); match; match = tokens.exec(text)) {
+    const token = match[0];
+    if (token === '"') tokens.lastIndex = endOfString(text, match.index);
+    else if (token === '[' || token === '{') {
+      if (++depth > LIMITS.jsonDepth) throw new ImportError({ code: 'tooDeep', limit: LIMITS.jsonDepth });
+    } else if (token === ']' || token === '}') {
+      if (--depth <= 0) finishDocument(tokens.lastIndex);
+    } else {
+      mended += text.slice(copied, match.index) + standardForm(token);
+      copied = tokens.lastIndex;
+    }
+    if (++count % TOKENS_PER_STEP === 0) yield match.index / text.length;
+  }
+  finishDocument(text.length);
+  return documents.length === 1 ? (documents[0] ?? null) : documents;
+}
+
+export function isObject(value: Json | undefined): value is JsonObject {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function isScalar(value: Json): value is string | number | boolean | null {
+  return typeof value !== 'object' || value === null;
+}

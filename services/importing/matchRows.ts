@@ -1,0 +1,92 @@
+import type { Value, Values } from '@rowlark/core';
+import type { Rows } from './reading';
+import { asPart, inBatches, type Steps } from './steps';
+
+interface HasValues {
+  values: Values;
+}
+
+/** Rows are given by their index, and every list is in file order. */
+export interface RowMatch<O> {
+  /** Rows that no object stands for. */
+  fresh: number[];
+  /** `values` holds only what differs. A blank cell is no difference. */
+  changed: { row: number; object: O; values: Values }[];
+  unchanged: { row: number; object: O }[];
+  /** Objects that no row stands for. */
+  unmatched: O[];
+}
+
+/** Pairs rows and objects that are still single and have the same signature, first with first. Null pairs nothing. */
+function* pairUp<O>(
+  partners: (O | undefined)[],
+  single: Set<O>,
+  ofObject: (object: O) => Value,
+  ofRow: (row: number) => Value,
+): Steps<void> {
+  const waiting = new Map<Value, O[]>();
+  const lastFirst = [...single].reverse();
+  yield* inBatches(lastFirst.length, (from, to) => {
+    for (const object of lastFirst.slice(from, to)) {
+      const signature = ofObject(object);
+      if (signature !== null && !waiting.get(signature)?.push(object)) waiting.set(signature, [object]);
+    }
+  });
+  yield* inBatches(partners.length, (from, to) => {
+    for (let row = from; row < to && single.size > 0; row++) {
+      const object = partners[row] ? undefined : waiting.get(ofRow(row))?.pop();
+      if (!object) continue;
+      partners[row] = object;
+      single.delete(object);
+    }
+  });
+}
+
+function differences({ columns }: Rows, row: number, object: HasValues): Values | undefined {
+  let values: Values | undefined;
+  for (const column of columns) {
+    const value = column.values[row] ?? null;
+    if (value !== null && value !== object.values[column.property.id])
+      (values ??= {})[column.property.id] = value;
+  }
+  return values;
+}
+
+/**
+ * Finds the rows that are already there. Each object stands for one row at most, so of two equal fares in a file
+ * and one in the class, one is fresh. Rows pair by their values first, and the rest by the key, if there is one.
+ */
+export function* matchRows<O extends HasValues>(
+  rows: Rows,
+  objects: readonly O[],
+  keyPropertyId: string | null,
+): Steps<RowMatch<O>> {
+  const partners = new Array<O | undefined>(rows.rowCount).fill(undefined);
+  const single = new Set(objects);
+  const compared = rows.columns.filter(({ isNew }) => !isNew);
+  const key = compared.find(({ property }) => property.id === keyPropertyId);
+
+  if (compared.length > 0) {
+    const ofObject = ({ values }: O): string =>
+      JSON.stringify(compared.map(({ property }) => values[property.id] ?? null));
+    const ofRow = (row: number): string => JSON.stringify(compared.map(({ values }) => values[row]));
+    yield* asPart(0, 2, pairUp(partners, single, ofObject, ofRow));
+  }
+  if (key) {
+    const ofObject = ({ values }: O): Value => values[key.property.id] ?? null;
+    yield* asPart(
+      1,
+      2,
+      pairUp(partners, single, ofObject, (row) => key.values[row] ?? null),
+    );
+  }
+
+  const match: RowMatch<O> = { fresh: [], changed: [], unchanged: [], unmatched: [...single] };
+  partners.forEach((object, row) => {
+    const values = object && key && differences(rows, row, object);
+    if (!object) match.fresh.push(row);
+    else if (values) match.changed.push({ row, object, values });
+    else match.unchanged.push({ row, object });
+  });
+  return match;
+}

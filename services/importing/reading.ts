@@ -1,0 +1,93 @@
+import {
+  cleanText,
+  type CellFormat,
+  type ImportPlan,
+  type MediaSource,
+  type Value,
+  type Values,
+} from '@rowlark/core';
+import { cellText } from './cells';
+import type { Converted } from './columns/convert';
+import type { TargetProperty } from './mapping';
+import { excerpt, type Notice } from './messages';
+import type { SourceColumn, Table } from './table';
+
+export interface ReadColumn extends Converted {
+  source: SourceColumn;
+  property: TargetProperty;
+  /** The property has yet to be saved. */
+  isNew: boolean;
+  format: CellFormat | null;
+}
+
+/** A table with every cell checked. Columns that are ignored are not among `columns`. */
+export interface Rows {
+  table: Table;
+  rowCount: number;
+  columns: ReadColumn[];
+}
+
+/** A column that reads more than one way. */
+export interface Question {
+  column: ReadColumn;
+  /** A cell that shows the difference. */
+  text: string;
+  answers: { format: CellFormat; value: Value }[];
+}
+
+export interface Reading extends Rows {
+  questions: Question[];
+  notices: Notice[];
+  /** Reads the next file of this kind the same way. Its key is the one remembered for these headers. */
+  plan: ImportPlan;
+}
+
+export interface Warning {
+  line: number;
+  column: ReadColumn;
+  text: string;
+}
+
+export function valuesAt({ columns }: Rows, row: number): Values {
+  const values: Values = {};
+  for (const column of columns) values[column.property.id] = column.values[row] ?? null;
+  return values;
+}
+
+export function textAt({ source }: Pick<ReadColumn, 'source'>, row: number): string {
+  return cellText(source.cells[row] ?? '');
+}
+
+/** The URLs behind the picture and movie values of the given rows, each once. */
+export function mediaAt({ columns }: Rows, rows: readonly number[]): MediaSource[] {
+  const sources = new Map<Value, MediaSource>();
+  for (const column of columns) {
+    const kind = column.property.type;
+    if (kind !== 'picture' && kind !== 'movie') continue;
+    for (const row of rows) {
+      const key = column.values[row];
+      if (key) sources.set(key, { kind, sourceUrl: cleanText(textAt(column, row)).trim() });
+    }
+  }
+  return [...sources.values()];
+}
+
+export function newPropertiesOf({ columns }: Rows): TargetProperty[] {
+  return columns.filter(({ isNew }) => isNew).map(({ property }) => property);
+}
+
+export function countWarnings({ columns }: Rows): number {
+  return columns.reduce((sum, { unreadable }) => sum + unreadable.length, 0);
+}
+
+/** The first cells that could not be read, in file order. */
+export function listWarnings({ table, columns }: Rows, limit: number): Warning[] {
+  return columns
+    .flatMap((column) =>
+      column.unreadable
+        .slice(0, limit)
+        .map((row) => ({ line: table.lines[row] ?? 0, column, text: excerpt(textAt(column, row)) })),
+    )
+    .sort((a, b) => a.line - b.line)
+    .slice(0, limit);
+}

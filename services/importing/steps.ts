@@ -1,0 +1,58 @@
+/** Long work that can pause. Each pause reports how much is done, from 0 to 1. */
+export type Steps<T> = Generator<number, T, void>;
+
+export interface SliceOptions {
+  signal?: AbortSignal;
+  onProgress?: (done: number) => void;
+}
+
+const BATCH_SIZE = 500;
+const SLICE_MS = 40;
+
+export function runNow<T>(steps: Steps<T>): T {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Runs the steps in slices, between which the screen draws and takes taps. Rejects once `signal` aborts. */
+export async function runInSlices<T>(steps: Steps<T>, { signal, onProgress }: SliceOptions = {}): Promise<T> {
+  let sliceEnd = Date.now() + SLICE_MS;
+  while (!signal?.aborted) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    if (Date.now() < sliceEnd) continue;
+    onProgress?.(step.value);
+    await new Promise((resolve) => setTimeout(resolve));
+    sliceEnd = Date.now() + SLICE_MS;
+  }
+  throw new Error('The work was cancelled.');
+}
+
+/** Runs `steps` as part number `index`, from 0, of `count` equal parts. */
+export function* asPart<T>(index: number, count: number, steps: Steps<T>): Steps<T> {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    yield (index + step.value) / count;
+  }
+}
+
+/** Hands `work` the indexes below `count` as ranges, and pauses after each. */
+export function* inBatches(count: number, work: (from: number, to: number) => void): Steps<void> {
+  for (let from = 0; from < count; from += BATCH_SIZE) {
+    const to = Math.min(from + BATCH_SIZE, count);
+    work(from, to);
+    yield to / count;
+  }
+}
+
+/** `items.every(test)`, with pauses. */
+export function* holdsForAll<T>(items: readonly T[], test: (item: T) => boolean): Steps<boolean> {
+  for (let from = 0; from < items.length; from += BATCH_SIZE) {
+    if (!items.slice(from, from + BATCH_SIZE).every(test)) return false;
+    yield from / items.length;
+  }
+  return true;
+}

@@ -1,0 +1,93 @@
+import {
+  cleanText,
+  createShortId,
+  LIMITS,
+  nameKey,
+  uniqueName,
+  type JsonLocation,
+  type TableLayout,
+} from '@rowlark/core';
+import type { TFunction } from 'i18next';
+import { cellText, isBlank } from './cells';
+import { ImportError, type LeftOutReason } from './messages';
+
+export interface SourceColumn {
+  /** The id that a property made from this column gets. */
+  id: string;
+  /** Counted from 1. */
+  position: number;
+  /** The file's own header or dotted JSON key. It may be blank or repeated. */
+  header: string;
+  /** Unique in its table, and the same in the next file of its kind. */
+  key: string;
+  /** A better name than the header, where the format has one. */
+  shortName?: string;
+  /** Its numbers were JSON numbers, so their decimal mark is not in question. */
+  holdsJsonNumbers?: boolean;
+  cells: string[];
+}
+
+export interface LeftOutLines {
+  reason: LeftOutReason;
+  line: number;
+  lastLine: number;
+  text: string;
+}
+
+export interface JsonTableChoice {
+  location: JsonLocation;
+  rowCount: number;
+}
+
+export interface Table {
+  /** As chosen or worked out. */
+  layout: TableLayout;
+  columns: SourceColumn[];
+  /** For each row, the line that it starts on. In JSON, its number in the list. */
+  lines: number[];
+  leftOut: LeftOutLines[];
+  /** Rows with more cells than the header. */
+  skippedLines: number[];
+  /** The tables of a JSON document, the likeliest first. */
+  jsonTables: JsonTableChoice[];
+  isGarbled?: boolean;
+}
+
+export interface LayoutChoices extends TableLayout {
+  /** Lines to read as data although they look like something else. */
+  keptLines?: readonly number[];
+}
+
+export type RawColumn = Omit<SourceColumn, 'id' | 'position' | 'key'>;
+
+export function oneLine(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
+/** Headers and property names with the same key match. */
+export function headerKey(header: string): string {
+  return nameKey(oneLine(header));
+}
+
+export function toSourceColumns(rawColumns: readonly RawColumn[]): SourceColumn[] {
+  const takenKeys = new Set<string>();
+  return rawColumns.flatMap((raw, index) => {
+    const header = cellText(cleanText(raw.header));
+    if (header === '' && raw.cells.every(isBlank)) return [];
+    const key = uniqueName(oneLine(header) || `#${index + 1}`, takenKeys, LIMITS.stringLength);
+    takenKeys.add(nameKey(key));
+    return { ...raw, id: createShortId(), position: index + 1, header, key };
+  });
+}
+
+/** What a column is called on screen and in messages. */
+export function columnLabel({ header, key, position }: SourceColumn, t: TFunction): string {
+  return header === '' ? t('importing.unnamedColumn', { position }) : key;
+}
+
+/** Short rows are padded, so a small file could otherwise ask for a vast table. */
+export function checkTableSize(rowCount: number, columnCount: number): void {
+  if (columnCount > LIMITS.importColumns)
+    throw new ImportError({ code: 'tooManyColumns', limit: LIMITS.importColumns });
+  if (rowCount * columnCount > LIMITS.importBytes) throw new ImportError({ code: 'tooSparse' });
+}
