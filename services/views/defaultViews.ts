@@ -86,6 +86,17 @@ export function defaultViews(
   }));
 }
 
+/** A class's three views. One that was never saved, as in a class made through the API, is its default. */
+export function viewsOf(
+  dataClass: RecordBase & { properties: readonly PropertyShape[]; views: readonly ViewSetting[] },
+): ViewSetting[] {
+  const { id, presence, createdAt, changeId, properties, views } = dataClass;
+  const base = { presence, createdAt, updatedAt: createdAt, changeId };
+  return defaultViews(id, properties).map(
+    (unsaved) => views.find(({ index }) => index === unsaved.index) ?? { ...base, ...unsaved },
+  );
+}
+
 /**
  * The edits that keep a class's views in step with its properties: added ones go into empty slots, and a slot
  * whose property now holds another kind of value starts afresh. `rows` give added properties their precision.

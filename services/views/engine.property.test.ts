@@ -129,3 +129,21 @@ test.each(['UTC', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe', '
     inTimeZone(timeZone, () => fc.assert(agrees, { seed: timeZone.length, numRuns: 60 }));
   },
 );
+
+test('conditions that are edited, added and removed in any order always let the right objects pass', () => {
+  const table = tableOf({ Count: 'integer' }, [[0], [1], [2], [3], [4]]);
+  const excluded = fc.array(fc.nat(4), { maxLength: 4 });
+  fc.assert(
+    fc.property(fc.array(excluded), (steps) => {
+      const engine = createViewEngine('en-US');
+      for (const counts of steps) {
+        const filters = counts.map((count) => ({ op: 'neq', operand: String(count) }));
+        const { total } = engine.run({ ...table, view: viewOf([null, { propertyId: 'Count', filters }]) });
+        expect(total.members.map(({ keys }) => keys[1])).toEqual(
+          [0, 1, 2, 3, 4].filter((count) => !counts.includes(count)),
+        );
+      }
+    }),
+    { seed: 1 },
+  );
+});

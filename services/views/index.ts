@@ -1,7 +1,7 @@
 export { aggregate } from './aggregations';
 export { createColumns, filledColumns, type Column, type Columns, type Key } from './columns';
 export { plainNumber, roundDecimal } from './decimals';
-export { adaptViews, defaultViews, type NewView } from './defaultViews';
+export { adaptViews, defaultViews, viewsOf, type NewView } from './defaultViews';
 export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } from './engine';
 export { OPERATORS, type Condition } from './filters';
 export { formatterFor, type Formatter } from './formatter';
