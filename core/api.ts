@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './ids';
 import { LIMITS } from './limits';
-import { EDIT_SCHEMAS, type RecordKind, type RecordOf } from './records/kinds';
+import { EDIT_SCHEMAS, type Edit, type RecordKind, type RecordOf } from './records/kinds';
 import { mediaAssetSchema, mediaSourceSchema } from './records/media';
 import { profileSchema } from './subscription';
 import { refusalReasonSchema, refusalSchema } from './writes/refusal';
@@ -50,3 +50,7 @@ export type ErrorBody = z.infer<typeof errorBodySchema>;
 export type BulkRequest = z.infer<typeof bulkRequestSchema>;
 export type WriteReport = z.infer<typeof writeReportSchema>;
 export type ChangesPage = z.infer<typeof changesPageSchema>;
+
+export function editsOfBulkRequest({ puts, deletes }: BulkRequest): Edit<'objects'>[] {
+  return deletes.map((id): Edit<'objects'> => ({ id, presence: 'deleted' })).concat(puts);
+}

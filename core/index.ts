@@ -1,6 +1,7 @@
 export * from './api';
 export * from './auth';
 export * from './billing';
+export * from './collections';
 export * from './ids';
 export * from './limits';
 export * from './records';
@@ -13,3 +14,5 @@ export * from './writes/account';
 export * from './writes/applyEdits';
 export * from './writes/refusal';
 export { liveDelta, type Write, type WriteOutcome } from './writes/rules';
+export * from './writes/report';
+export * from './writes/recordIndex';

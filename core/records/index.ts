@@ -8,3 +8,4 @@ export * from './media';
 export * from './property';
 export * from './readObject';
 export * from './view';
+export * from './present';

@@ -2,7 +2,7 @@ import { LIMITS } from '../limits';
 import { isMediaKey, mediaKeyForUrl, type MediaKind } from '../records/media';
 import { cleanText } from '../text';
 import { isHttpUrl } from '../urls';
-import { isStoredDate, readDate } from './dates';
+import { readDate } from './dates';
 import { NEUTRAL_NOTATION, type Notation } from './notation';
 import { readNumber } from './numbers';
 import type { PropertyType, Value } from './value';
@@ -37,17 +37,12 @@ function numberType(expects: string, fits: (value: unknown) => boolean): TypeRul
 function textType(isBasic: boolean, maxLength: number): TypeRules {
   const check = (value: unknown): Value | undefined => {
     if (typeof value !== 'string') return undefined;
-    const text = cleanText(value);
-    if (text.trim() === '') return null;
+    // Phone keyboards add a space after a word, which would make "Dune " a group of its own.
+    const text = cleanText(value).trim();
+    if (text === '') return null;
     return text.length <= maxLength ? text : undefined;
   };
   return { family: 'text', isBasic, expects: `text of at most ${maxLength} characters`, check, parse: check };
-}
-
-function parseDate(text: string, notation: Notation): string | undefined {
-  if (isStoredDate(text)) return text;
-  const date = readDate(text, notation);
-  return date !== undefined && isStoredDate(date) ? date : undefined;
 }
 
 function mediaType(kind: MediaKind): TypeRules {
@@ -71,8 +66,8 @@ export const PROPERTY_TYPES: Record<PropertyType, TypeRules> = {
     family: 'date',
     isBasic: true,
     expects: 'an ISO 8601 date',
-    check: (value) => (typeof value === 'string' ? parseDate(value, NEUTRAL_NOTATION) : undefined),
-    parse: parseDate,
+    check: (value) => (typeof value === 'string' ? readDate(value, NEUTRAL_NOTATION) : undefined),
+    parse: readDate,
   },
   text: textType(false, LIMITS.textLength),
   picture: mediaType('picture'),

@@ -56,7 +56,15 @@ export const objectRules: WriteRules<'objects'> = {
 
   merge(edit, base, stored, account) {
     const classId = stored?.classId ?? edit.classId;
-    if (classId === undefined) return { id: base.id, reason: 'invalid', detail: 'classId: Required.' };
+    if (classId === undefined) {
+      return {
+        id: base.id,
+        reason: 'invalid',
+        detail: 'No object has this id, and a new one needs a classId.',
+      };
+    }
+    // Deleting it again must not put an empty object into Recently deleted.
+    if (stored?.presence === 'erased' && base.presence === 'deleted' && !edit.values) return stored;
     const object: StoredObject = {
       id: base.id,
       presence: base.presence,

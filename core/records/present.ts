@@ -1,0 +1,37 @@
+import { groupBy } from '../collections';
+import { byCreation, isLive } from './base';
+import { classIdOf, type RecordKind, type RecordOf } from './kinds';
+import { byOrder, type Property } from './property';
+import { createObjectReader } from './readObject';
+import { readView } from './view';
+
+type Presenter<K extends RecordKind> = (records: RecordOf<K>[], properties: Property[]) => object[];
+
+const PRESENTERS: { [K in RecordKind]: Presenter<K> } = {
+  classes: (classes) => classes,
+  feeds: (feeds) => feeds,
+  properties: (properties) => properties.sort(byOrder),
+  views: (views, properties) =>
+    views.sort((a, b) => a.index - b.index).map((view) => readView(view, properties)),
+  objects(objects, properties) {
+    const read = createObjectReader(properties);
+    const blanks = Object.fromEntries(properties.filter(isLive).map(({ id }) => [id, null]));
+    return objects.map((object) => ({
+      ...object,
+      values: { ...blanks, ...read(object).values },
+      writtenAs: undefined,
+    }));
+  },
+};
+
+/** Stored records as the API shows them: converted, class by class and in their natural order. */
+export function presentRecords<K extends RecordKind>(
+  kind: K,
+  records: readonly RecordOf<K>[],
+  properties: readonly Property[],
+): object[] {
+  const propertiesByClass = groupBy(properties, classIdOf);
+  return [...groupBy([...records].sort(byCreation), classIdOf)].flatMap(([classId, members]) =>
+    PRESENTERS[kind](members, propertiesByClass.get(classId) ?? []),
+  );
+}

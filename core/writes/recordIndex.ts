@@ -1,0 +1,87 @@
+import { byCreation, isLive } from '../records/base';
+import { classIdOf, RECORD_KINDS, type RecordKind, type RecordOf } from '../records/kinds';
+import type { AccountState } from './account';
+
+interface ClassGroup<R> {
+  members: Map<string, R>;
+  liveCount: number;
+  list?: R[];
+}
+
+/** The records of one kind, by id and by class. */
+export class RecordSet<R extends RecordOf> {
+  private readonly byId = new Map<string, R>();
+  private readonly byClass = new Map<string, ClassGroup<R>>();
+
+  get(id: string): R | undefined {
+    return this.byId.get(id);
+  }
+
+  all(): R[] {
+    return [...this.byId.values()];
+  }
+
+  countLive(classId: string): number {
+    return this.byClass.get(classId)?.liveCount ?? 0;
+  }
+
+  /** In creation order. The same array comes back until one of them changes. */
+  ofClass(classId: string): readonly R[] {
+    const group = this.groupOf(classId);
+    if (group.list) return group.list;
+    const list = [...group.members.values()];
+    // Records nearly always arrive in order, and checking costs far less than sorting on Hermes.
+    if (list.some((record, i) => i > 0 && byCreation(list[i - 1] as R, record) > 0)) {
+      group.members = new Map(list.sort(byCreation).map((record) => [record.id, record]));
+    }
+    return (group.list = list);
+  }
+
+  /** Undefined removes the record. */
+  set(id: string, record: R | undefined): void {
+    const previous = this.byId.get(id);
+    if (record === previous) return;
+    const group = this.groupOf(classIdOf((record ?? previous) as R));
+    group.liveCount += Number(isLive(record)) - Number(isLive(previous));
+    group.list = undefined;
+    for (const map of [this.byId, group.members]) {
+      if (record) map.set(id, record);
+      else map.delete(id);
+    }
+  }
+
+  private groupOf(classId: string): ClassGroup<R> {
+    let group = this.byClass.get(classId);
+    if (!group) this.byClass.set(classId, (group = { members: new Map(), liveCount: 0 }));
+    return group;
+  }
+}
+
+/** An account's records, held in memory. */
+export type RecordIndex = { [K in RecordKind]: RecordSet<RecordOf<K>> };
+
+export function createRecordIndex(): RecordIndex {
+  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new RecordSet()])) as RecordIndex;
+}
+
+/** The set of a kind that is only known at run time. */
+export function setOf(index: RecordIndex, kind: RecordKind): RecordSet<RecordOf> {
+  return index[kind];
+}
+
+export function accountStateOf(
+  index: RecordIndex,
+  plan: Pick<AccountState, 'isSubscribed' | 'cap'>,
+): AccountState {
+  return {
+    ...plan,
+    find: (kind, id) => index[kind].get(id),
+    propertiesOf: (classId) => index.properties.ofClass(classId),
+    liveClassIds: () =>
+      index.classes
+        .all()
+        .filter(isLive)
+        .map(({ id }) => id),
+    countLiveObjects: (classId) => index.objects.countLive(classId),
+  };
+}

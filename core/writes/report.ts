@@ -1,0 +1,43 @@
+import type { ErrorBody, WriteReport } from '../api';
+import { LIMITS } from '../limits';
+import type { RecordKind } from '../records/kinds';
+import { REFUSALS } from './refusal';
+import { liveDelta, type WriteOutcome } from './rules';
+
+export function reportOf({ writes, refused }: WriteOutcome<RecordKind>): WriteReport {
+  const report = { added: 0, updated: 0, deleted: 0 };
+  for (const write of writes) {
+    const delta = liveDelta(write);
+    if (delta > 0) report.added++;
+    else if (delta < 0) report.deleted++;
+    else if (write.after !== write.before) report.updated++;
+  }
+  return { ...report, skipped: refused.length, reason: refused[0]?.reason ?? null, refused };
+}
+
+export interface ErrorAnswer {
+  status: number;
+  body: ErrorBody;
+}
+
+/** How the API answers a write of which some part was refused. The rest of it is stored. */
+export function answerToRefusals(report: WriteReport): ErrorAnswer | undefined {
+  const [first] = report.refused;
+  if (!first) return undefined;
+  const { status, message } = REFUSALS[first.reason];
+  return { status, body: { error: { code: first.reason, message: first.detail ?? message }, ...report } };
+}
+
+export function isStampAhead({ updatedAt }: { updatedAt?: string }, now: number): boolean {
+  return updatedAt !== undefined && Date.parse(updatedAt) > now + LIMITS.clockLeadMs;
+}
+
+/** A stamp from the future would beat every honest edit until then, so its whole request is refused. */
+export function answerToFutureStamps(
+  edits: readonly { updatedAt?: string }[],
+  now: number,
+): ErrorAnswer | undefined {
+  if (!edits.some((edit) => isStampAhead(edit, now))) return undefined;
+  const error = { code: 'clockAhead', message: "updatedAt is over a minute ahead of the server's clock." };
+  return { status: 422, body: { error, serverTime: new Date(now).toISOString() } };
+}

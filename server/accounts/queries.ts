@@ -1,0 +1,43 @@
+import type { UserProfile } from '@rowlark/core';
+import type { Queryable } from '../database/pool';
+import { unauthorized } from '../auth/sessions';
+
+export interface VersionedProfile {
+  profile: UserProfile;
+  version: number;
+}
+
+const PROFILE_COLUMNS = `id, email, tier, iso_instant(subscription_expires_at) AS "subscriptionExpiresAt",
+  will_renew AS "willRenew", iso_instant(created_at) AS "createdAt", version::float8`;
+
+async function queryProfile(db: Queryable, sql: string, value: string): Promise<VersionedProfile> {
+  const { rows } = await db.query<UserProfile & { version: number }>(sql, [value]);
+  // The account was deleted while this request was under way.
+  if (!rows[0]) throw unauthorized();
+  const { version, ...profile } = rows[0];
+  return { profile, version };
+}
+
+export function findAccount(db: Queryable, userId: string): Promise<VersionedProfile> {
+  return queryProfile(db, `SELECT ${PROFILE_COLUMNS} FROM users WHERE id = $1`, userId);
+}
+
+export function findOrCreateAccount(db: Queryable, email: string): Promise<VersionedProfile> {
+  return queryProfile(
+    db,
+    `INSERT INTO users (email) VALUES ($1) ON CONFLICT (email) DO UPDATE SET email = $1 RETURNING ${PROFILE_COLUMNS}`,
+    email,
+  );
+}
+
+/**
+ * The first statement of every transaction that changes what devices pull. It locks the account, so versions
+ * commit in order, and whatever the later statements count stays true until the commit.
+ */
+export function lockAccount(transaction: Queryable, userId: string): Promise<VersionedProfile> {
+  return queryProfile(
+    transaction,
+    `UPDATE users SET version = version + 1 WHERE id = $1 RETURNING ${PROFILE_COLUMNS}`,
+    userId,
+  );
+}

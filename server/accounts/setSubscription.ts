@@ -1,0 +1,15 @@
+import type { UserProfile } from '@rowlark/core';
+import type { Queryable } from '../database/pool';
+
+export type Subscription = Pick<UserProfile, 'tier' | 'subscriptionExpiresAt' | 'willRenew'>;
+
+export async function setSubscription(
+  db: Queryable,
+  userId: string,
+  { tier, subscriptionExpiresAt, willRenew }: Subscription,
+): Promise<void> {
+  await db.query(
+    'UPDATE users SET tier = $2, subscription_expires_at = $3, will_renew = $4, version = version + 1 WHERE id = $1',
+    [userId, tier, subscriptionExpiresAt, willRenew],
+  );
+}

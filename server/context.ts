@@ -1,0 +1,22 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Mailer } from './mail/mailer';
+
+/** What an entry point hands to the server. */
+export interface ServerServices {
+  databaseUrl: string;
+  /** Keys the hashes of sign-in codes. */
+  secret: string;
+  /** Pages on other origins that may call the API. */
+  allowedOrigins: (string | RegExp)[];
+  /** The web build to serve beside the API, if any. */
+  webRoot?: string;
+  mailer: Mailer;
+  logger: Logger;
+  now(): number;
+}
+
+/** What routes and chores work with. */
+export interface ServerContext extends ServerServices {
+  pool: Pool;
+}

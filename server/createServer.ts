@@ -1,0 +1,56 @@
+import express, { type Express } from 'express';
+import cors from 'cors';
+import { authRoutes } from './auth/routes';
+import { requireSession } from './auth/sessions';
+import { changesRoutes } from './changes/routes';
+import type { ServerContext, ServerServices } from './context';
+import { migrate } from './database/migrate';
+import { createPool } from './database/pool';
+import { startHousekeeping } from './housekeeping';
+import { answerErrors, notFound } from './http/errors';
+import { webAppRoutes } from './http/webApp';
+import { objectRoutes } from './objects/routes';
+import { eraseExpiredRecords } from './records/expiry';
+import { recordRoutes } from './records/routes';
+
+export interface RowlarkServer {
+  app: Express;
+  context: ServerContext;
+  /** Ends background work and the database connections. */
+  close(): Promise<void>;
+}
+
+function createApp(context: ServerContext): Express {
+  const app = express();
+  const signedIn = requireSession(context.pool);
+  app.set('etag', false);
+  app.use(cors({ origin: context.allowedOrigins, maxAge: 3_600 }));
+
+  app.use('/auth', authRoutes(context));
+  app.use('/changes', signedIn, changesRoutes(context));
+  app.use('/classes', signedIn, recordRoutes(context, 'classes'));
+  app.use('/properties', signedIn, recordRoutes(context, 'properties'));
+  app.use('/views', signedIn, recordRoutes(context, 'views'));
+  app.use('/feeds', signedIn, recordRoutes(context, 'feeds'));
+  app.use('/objects', signedIn, objectRoutes(context));
+
+  if (context.webRoot) app.use(webAppRoutes(context.webRoot));
+  app.use((_request, _response, next) => next(notFound()));
+  app.use(answerErrors(context.logger));
+  return app;
+}
+
+/** Migrates the database and builds the server from the services that an entry point hands in. */
+export async function createServer(services: ServerServices): Promise<RowlarkServer> {
+  await migrate(services.databaseUrl, services.logger);
+  const context = { ...services, pool: createPool(services.databaseUrl, services.logger) };
+  const stopHousekeeping = startHousekeeping(context, [eraseExpiredRecords]);
+  return {
+    app: createApp(context),
+    context,
+    async close() {
+      await stopHousekeeping();
+      await context.pool.end();
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { defineTable } from '../records/table';
+
+export const propertyTable = defineTable('properties', {
+  columns: {
+    classId: ['class_id', 'text'],
+    name: ['name', 'text'],
+    type: ['type', 'text'],
+    order: ['position', 'integer'],
+    retypes: ['retypes', 'jsonb'],
+  },
+  afterErase: ({ db, ownerId, version }, properties) =>
+    db.query(
+      `UPDATE objects
+       SET property_values = property_values - $3::text[], written_as = written_as - $3::text[], version = $2
+       WHERE owner_id = $1 AND property_values ?| $3`,
+      [ownerId, version, properties.map(({ id }) => id)],
+    ),
+});

@@ -1,0 +1,52 @@
+import {
+  answerToFutureStamps,
+  answerToRefusals,
+  applyEdits,
+  assignIds,
+  createShortId,
+  reportOf,
+  type Edit,
+  type MediaSource,
+  type RecordKind,
+  type RecordOf,
+  type WriteReport,
+} from '@rowlark/core';
+import { lockAccount } from '../accounts/queries';
+import type { ServerContext } from '../context';
+import { inTransaction } from '../database/pool';
+import { HttpError } from '../http/errors';
+import { registerSources } from '../media/queries';
+import { loadAccountState } from './loadAccountState';
+import { TABLES } from './tables';
+
+/**
+ * The one way in which a request changes records: one transaction under the account's lock. What the rules
+ * admit is committed; if they refuse a part, the answer that says so is thrown afterwards.
+ */
+export async function writeRecords<K extends RecordKind>(
+  { pool, now }: ServerContext,
+  ownerId: string,
+  kind: K,
+  givenEdits: readonly Edit<K>[],
+  media: readonly MediaSource[] = [],
+): Promise<{ report: WriteReport; records: RecordOf<K>[] }> {
+  const stampedAhead = answerToFutureStamps(givenEdits, now());
+  if (stampedAhead) throw new HttpError(stampedAhead);
+  const edits = assignIds(kind, givenEdits);
+
+  const result = await inTransaction(pool, async (db) => {
+    const { profile, version } = await lockAccount(db, ownerId);
+    const account = await loadAccountState(db, profile, kind, edits, now());
+    const stamp = { updatedAt: new Date(now()).toISOString(), changeId: createShortId() };
+    const outcome = applyEdits(kind, edits, account, stamp);
+    // A record that beat its edit is stored again too, so that the sender's next pull is sure to show it.
+    const records = outcome.writes.map(({ after }) => after);
+    await TABLES[kind].store({ db, ownerId, version }, records);
+    if (account.isSubscribed && media.length > 0) await registerSources({ db, ownerId, version }, media);
+    return { report: reportOf(outcome), records };
+  });
+
+  const refusal = answerToRefusals(result.report);
+  if (refusal) throw new HttpError(refusal);
+  return result;
+}
