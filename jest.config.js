@@ -5,7 +5,39 @@ const logic = {
   displayName: 'logic',
   testEnvironment: '<rootDir>/test/support/logicEnvironment.js',
   testMatch: sourceRoots.map((root) => `<rootDir>/${root}/**/*.test.ts`),
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
+  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble)'],
 };
 
-module.exports = { projects: [logic] };
+const untranspiled = [
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+  'victory',
+  'color',
+  'nanoid',
+  '@noble',
+];
+
+/** Renders the real routes as the phone would, with the native modules mocked. */
+function native(platform) {
+  const [expoPattern, ...otherPatterns] = require(
+    `jest-expo/${platform}/jest-preset`,
+  ).transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/native/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['<rootDir>/test/native/setup.ts'],
+    transformIgnorePatterns: [
+      expoPattern.replace('(?!(', `(?!(${untranspiled.join('|')}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  projects: [logic, native('ios'), native('android')],
+  // With a cold cache, a file's first test also compiles the whole app.
+  testTimeout: 300_000,
+};

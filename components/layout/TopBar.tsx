@@ -1,0 +1,70 @@
+import type { Href } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '../../hooks/goBack';
+import { themedStyles } from '../../hooks/themedStyles';
+import { SIZES } from '../../theme';
+import { IconButton, Text } from '../ui';
+
+const EXIT_ICONS = { back: 'chevron-back', close: 'close' } as const;
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** "close" suits a form. The first screen has "none", and a large title. */
+  exit?: 'back' | 'close' | 'none';
+  /** Where the exit leads when there is no screen to go back to. */
+  parent?: Href;
+  actions?: ReactNode;
+}
+
+/** Its children, such as tabs or a search field, go under the title. */
+export function TopBar({
+  title,
+  subtitle,
+  exit = 'back',
+  parent,
+  actions,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.bar, { paddingTop: top + 10 }]}>
+      <View style={styles.row}>
+        {exit === 'none' ? null : (
+          <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={() => goBack(parent)} />
+        )}
+        <View style={styles.titles}>
+          <Text role="heading" variant={exit === 'none' ? 'display' : 'title'} numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    paddingHorizontal: SIZES.margin,
+    paddingBottom: 10,
+    gap: 8,
+    backgroundColor: palette.card,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+  },
+  row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+}));

@@ -1,0 +1,4 @@
+export * from './DeadEnd';
+export * from './Screen';
+export * from './TopBar';
+export * from './withRouteClass';

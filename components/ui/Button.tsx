@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
+import { usePalette } from '../../context/appearance';
+import { CORNERS, FONTS, SIZES, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+
+const LOOKS = {
+  filled: { fill: 'primary', ink: 'onPrimary' },
+  tonal: { fill: 'primaryTint', ink: 'onPrimaryTint' },
+  plain: { fill: undefined, ink: 'primary' },
+  danger: { fill: undefined, ink: 'error' },
+} satisfies Record<string, { fill: Tone | undefined; ink: Tone }>;
+
+interface Props {
+  label: string;
+  onPress(): void;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  /** Shows a spinner and takes no presses. */
+  isBusy?: boolean;
+  disabled?: boolean;
+  /** For screen readers, where the label alone would be unclear. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({ label, onPress, look = 'filled', icon, isBusy, style, ...props }: Props): ReactNode {
+  const palette = usePalette();
+  const { fill, ink } = LOOKS[look];
+  const renderIcon = ({ color }: { color: string }): ReactNode =>
+    icon && !isBusy ? (
+      <Icon name={icon} size={18} color={color} />
+    ) : (
+      <ActivityIndicator aria-hidden size={16} color={color} />
+    );
+  return (
+    <PaperButton
+      {...props}
+      mode={fill ? 'contained' : 'text'}
+      buttonColor={fill && palette[fill]}
+      textColor={palette[ink]}
+      icon={icon || isBusy ? renderIcon : undefined}
+      onPress={() => isBusy || onPress()}
+      style={[styles.pill, style]}
+      contentStyle={look === 'filled' ? styles.tall : styles.regular}
+      labelStyle={styles.label}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: CORNERS.pill },
+  tall: { minHeight: 48 },
+  regular: { minHeight: SIZES.target },
+  label: { fontFamily: FONTS.bold, fontSize: 15, letterSpacing: 0 },
+});

@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { themedStyles } from '../../hooks/themedStyles';
+import { CORNERS, SIZES } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** Tints the chip. A radio or checkbox reports it as its state. */
+  isChosen?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  leading?: ReactNode;
+  trailingIcon?: IconName;
+  accessibilityLabel?: string;
+}
+
+/** Looks 34 points tall, within a target of 44. */
+export function Chip({
+  label,
+  onPress,
+  isChosen = false,
+  role = 'button',
+  leading,
+  trailingIcon,
+  accessibilityLabel,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const tone = isChosen ? 'onPrimaryTint' : 'secondary';
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : isChosen}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isChosen && styles.chosen]}>
+        {leading}
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon ? <Icon name={trailingIcon} size={16} tone={tone} /> : null}
+      </View>
+    </Touchable>
+  );
+}
+
+export function ChipRow({ style, ...props }: PropsWithChildren<ViewProps>): ReactNode {
+  return <View {...props} style={[useStyles().row, style]} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  target: { minHeight: SIZES.target, maxWidth: '100%', justifyContent: 'center', borderRadius: CORNERS.pill },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderRadius: CORNERS.pill,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  chosen: { backgroundColor: palette.primaryTint, borderColor: palette.primaryTint },
+  label: { flexShrink: 1 },
+}));

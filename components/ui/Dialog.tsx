@@ -1,0 +1,77 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { themedStyles } from '../../hooks/themedStyles';
+import { cardSurface, CORNERS } from '../../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** Called by the cancel button, a tap outside, Android's Back and the Escape key. */
+  onDismiss(): void;
+  cancelLabel?: string;
+  /** The buttons after Cancel. */
+  actions?: ReactNode;
+}
+
+/** Open for as long as it is mounted. Built on the system's modal, which keeps focus and screen readers inside. */
+export function Dialog({
+  title,
+  onDismiss,
+  cancelLabel,
+  actions,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onDismiss}
+        />
+        <View style={styles.box}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {children}
+          <View style={styles.actions}>
+            <Button look="plain" label={cancelLabel ?? t('common.cancel')} onPress={onDismiss} />
+            {actions}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 20,
+    backgroundColor: palette.backdrop,
+  },
+  box: {
+    ...cardSurface(palette),
+    borderRadius: CORNERS.sheet,
+    width: '100%',
+    maxWidth: 440,
+    maxHeight: '82%',
+    padding: 24,
+    paddingBottom: 14,
+    gap: 12,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, marginRight: -10 },
+}));

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  note?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** A row that can be pressed ends in a chevron, unless this is given. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** One line of a card, as in Settings. */
+export function ListRow({ title, note, icon, tone, trailing, onPress }: Props): ReactNode {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} size={22} tone={tone} /> : null}
+      <View style={styles.texts}>
+        <Text variant="strong" tone={tone}>
+          {title}
+        </Text>
+        {note ? (
+          <Text variant="caption" tone="muted">
+            {note}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ?? (onPress ? <Icon name="chevron-forward" size={18} tone="muted" /> : null)}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles } from '../../hooks/themedStyles';
+import { CORNERS, SIZES } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Choice<T> {
+  value: T;
+  label: string;
+}
+
+interface Props<T> {
+  /** Names the group for screen readers. */
+  label: string;
+  choices: readonly Choice<T>[];
+  value: T;
+  onChange(value: T): void;
+  /** "tab" switches what is shown; "radio" sets a value. */
+  role?: 'tab' | 'radio';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PillTabs<T>({ label, choices, value, onChange, role = 'radio', style }: Props<T>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
+      {choices.map((choice) => {
+        const isChosen = choice.value === value;
+        const state = role === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen };
+        return (
+          <Touchable
+            key={String(choice.value)}
+            role={role}
+            {...state}
+            onPress={() => onChange(choice.value)}
+            style={styles.target}
+          >
+            <View style={[styles.pill, isChosen && styles.chosen]}>
+              <Text
+                variant="strong"
+                tone={isChosen ? 'onPrimaryTint' : 'secondary'}
+                numberOfLines={1}
+                style={styles.label}
+              >
+                {choice.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: { flexDirection: 'row', backgroundColor: palette.tonal, borderRadius: CORNERS.pill },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.target,
+    minHeight: SIZES.target,
+    padding: 3,
+    borderRadius: CORNERS.pill,
+  },
+  pill: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 9,
+    borderRadius: CORNERS.pill,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  chosen: { backgroundColor: palette.primaryTint, borderColor: `${palette.primary}55` },
+  label: { fontSize: 14, textAlign: 'center' },
+}));

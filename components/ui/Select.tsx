@@ -1,0 +1,118 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { themedStyles } from '../../hooks/themedStyles';
+import { CORNERS } from '../../theme';
+import { Dialog } from './Dialog';
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import type { Choice } from './PillTabs';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SelectChoice<T> extends Choice<T> {
+  /** Shown after the label in smaller type, such as a property's type. */
+  note?: string;
+}
+
+interface Props<T> extends FieldProps {
+  choices: readonly SelectChoice<T>[];
+  value: T;
+  onChange(value: T): void;
+  placeholder?: string;
+  look?: 'field' | 'pill';
+  disabled?: boolean;
+}
+
+/** One of many. The choices open in a dialog, which scrolls and stays clear of the keyboard and of sheets. */
+export function Select<T>({
+  choices,
+  value,
+  onChange,
+  placeholder,
+  look = 'field',
+  disabled,
+  ...field
+}: Props<T>): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  const chosen = choices.find((choice) => choice.value === value);
+  const shown = chosen?.label ?? placeholder ?? '';
+  const isPill = look === 'pill';
+  const noteTone = isPill ? 'onPrimaryTint' : 'muted';
+
+  function choose(choice: Choice<T>): void {
+    setOpen(false);
+    if (choice !== chosen) onChange(choice.value);
+  }
+
+  return (
+    <Field {...field}>
+      <Touchable
+        aria-label={`${field.label}: ${shown}`}
+        aria-expanded={isOpen}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        style={[styles.anchor, styles[look]]}
+      >
+        <Text
+          variant={isPill ? 'label' : 'body'}
+          tone={chosen && !isPill ? 'text' : noteTone}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {shown}
+        </Text>
+        {chosen?.note ? (
+          <Text variant="caption" tone={noteTone}>
+            {chosen.note}
+          </Text>
+        ) : null}
+        <Icon name="chevron-down" size={16} tone={noteTone} />
+      </Touchable>
+      {isOpen ? (
+        <Dialog title={field.label} onDismiss={() => setOpen(false)}>
+          <ScrollView
+            role="menu"
+            aria-label={field.label}
+            keyboardShouldPersistTaps="handled"
+            style={styles.menu}
+          >
+            {choices.map((choice, index) => (
+              <Touchable
+                key={index}
+                role="menuitem"
+                onPress={() => choose(choice)}
+                style={[styles.anchor, styles.item, choice === chosen && styles.chosen]}
+              >
+                <Text variant={choice === chosen ? 'strong' : 'body'} style={styles.label}>
+                  {choice.label}
+                </Text>
+                {choice.note ? (
+                  <Text variant="caption" tone="secondary">
+                    {choice.note}
+                  </Text>
+                ) : null}
+              </Touchable>
+            ))}
+          </ScrollView>
+        </Dialog>
+      ) : null}
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  anchor: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14 },
+  field: {
+    minHeight: 48,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: CORNERS.input,
+    backgroundColor: palette.card,
+  },
+  pill: { minHeight: 44, borderRadius: CORNERS.pill, backgroundColor: palette.primaryTint },
+  label: { flex: 1 },
+  menu: { marginHorizontal: -14 },
+  item: { minHeight: 48, paddingVertical: 8, borderRadius: CORNERS.row },
+  chosen: { backgroundColor: palette.primaryTint },
+}));

@@ -1,0 +1,40 @@
+import type { ReactNode, Ref } from 'react';
+import type { TextInput as NativeInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { usePalette } from '../../context/appearance';
+import { themedStyles } from '../../hooks/themedStyles';
+import { CORNERS } from '../../theme';
+import { Field, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, keyof FieldProps | 'ref'> {
+  ref?: Ref<NativeInput>;
+}
+
+export function TextField({ label, hidesLabel, hint, error, style, ...input }: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <Field label={label} hidesLabel={hidesLabel} hint={hint} error={error} style={style}>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        error={Boolean(error)}
+        placeholderTextColor={palette.muted}
+        outlineStyle={styles.outline}
+        style={[styles.input, input.multiline ? styles.lines : styles.line]}
+        {...(input as TextInputProps)}
+        contentStyle={[styles.content, input.multiline && styles.paragraph, input.contentStyle]}
+      />
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  // Under 16 points, a phone's browser zooms in on focus.
+  input: { backgroundColor: palette.card, fontSize: 16 },
+  line: { height: 48 },
+  lines: { minHeight: 120 },
+  outline: { borderRadius: CORNERS.input },
+  content: { minWidth: 0 },
+  paragraph: { minHeight: 120, paddingTop: 12, paddingBottom: 12 },
+}));

@@ -1,0 +1,47 @@
+import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PALETTES, type Palette, type Scheme } from '../theme';
+import { useRequiredContext } from './requiredContext';
+import { useServices } from './services';
+
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+
+const CHOICE_KEY = 'rowlark.theme';
+
+export type ThemeChoice = (typeof THEME_CHOICES)[number];
+
+interface Appearance {
+  choice: ThemeChoice;
+  choose(choice: ThemeChoice): void;
+  scheme: Scheme;
+}
+
+const AppearanceContext = createContext<Appearance | undefined>(undefined);
+
+export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
+  const { preferences } = useServices();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [choice, setChoice] = useState(
+    () => THEME_CHOICES.find((known) => known === preferences.get(CHOICE_KEY)) ?? 'system',
+  );
+  const appearance = useMemo<Appearance>(
+    () => ({
+      choice,
+      scheme: choice === 'system' ? systemScheme : choice,
+      choose(chosen) {
+        preferences.set(CHOICE_KEY, chosen);
+        setChoice(chosen);
+      },
+    }),
+    [choice, preferences, systemScheme],
+  );
+  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+}
+
+export function useAppearance(): Appearance {
+  return useRequiredContext(AppearanceContext);
+}
+
+export function usePalette(): Palette {
+  return PALETTES[useAppearance().scheme];
+}

@@ -1,0 +1,29 @@
+import { createContext } from 'react';
+import { useRequiredContext } from './requiredContext';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+export interface Question<Answer> {
+  title: string;
+  message?: string;
+  /** A destructive answer shows in red, and gives haptic feedback when chosen. */
+  answers: { label: string; value: Answer; isDestructive?: boolean }[];
+  cancelLabel?: string;
+}
+
+export interface Feedback {
+  toast(toast: Toast): void;
+  /** Resolves with undefined when the user cancels. */
+  ask<Answer>(question: Question<Answer>): Promise<Answer | undefined>;
+  /** Asks before something destructive. */
+  confirm(question: Omit<Question<never>, 'answers'> & { confirmLabel: string }): Promise<boolean>;
+}
+
+export const FeedbackContext = createContext<Feedback | undefined>(undefined);
+
+export function useFeedback(): Feedback {
+  return useRequiredContext(FeedbackContext);
+}

@@ -1,0 +1,71 @@
+import { LIMITS } from '@rowlark/core';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
+import { useOpenAccount } from './account';
+import { useFeedback } from './feedback';
+
+interface SaveOptions {
+  /** Shown with an Undo button once the change is stored. */
+  undoMessage?: string | ((result: SaveResult) => string);
+}
+
+/** Resolves once the device has stored the change, or with undefined after telling the user why it did not. */
+export type Save = (change: Change, options?: SaveOptions) => Promise<SaveResult | undefined>;
+
+type Attempt = (write: Promise<SaveResult>) => Promise<SaveResult | undefined>;
+
+/** Tells the user what stopped a write: the paywall for the cap or a lapse, else a message. */
+function useAttempt(): Attempt {
+  const { toast } = useFeedback();
+  const { t } = useTranslation();
+  return useCallback(
+    async (write) => {
+      try {
+        const result = await write;
+        const { added, skipped } = result;
+        if (skipped > 0) router.push({ pathname: '/paywall', params: { reason: 'limit', added, skipped } });
+        return result;
+      } catch (error) {
+        const refusal = error instanceof SaveRefusedError ? error.refusal : undefined;
+        if (!refusal) toast({ message: t('common.saveFailed') });
+        else if (['limit', 'lapsed'].includes(refusal.reason))
+          router.push({ pathname: '/paywall', params: { reason: refusal.reason } });
+        else
+          toast({ message: t(`common.refusals.${refusal.reason}`, { ...LIMITS, detail: refusal.detail }) });
+        return undefined;
+      }
+    },
+    [t, toast],
+  );
+}
+
+/** Takes a save back. It is itself a save, so it works offline and syncs like any other. */
+export function useUndo(): (saved: SaveResult) => Promise<SaveResult | undefined> {
+  const { store } = useOpenAccount();
+  const attempt = useAttempt();
+  return useCallback((saved) => attempt(store.undo(saved)), [attempt, store]);
+}
+
+/** The only way from a screen to stored data. */
+export function useSave(): Save {
+  const { store } = useOpenAccount();
+  const { toast } = useFeedback();
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const undo = useUndo();
+  return useCallback(
+    async (change, { undoMessage } = {}) => {
+      const result = await attempt(store.save(change));
+      if (result && undoMessage) {
+        const onPress = (): void =>
+          void undo(result).then((undone) => undone && toast({ message: t('common.undone') }));
+        const message = typeof undoMessage === 'string' ? undoMessage : undoMessage(result);
+        toast({ message, action: { label: t('common.undo'), onPress } });
+      }
+      return result;
+    },
+    [attempt, store, t, toast, undo],
+  );
+}

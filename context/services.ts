@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { AppServices } from '../services/appServices';
+import { useRequiredContext } from './requiredContext';
+
+export const ServicesContext = createContext<AppServices | undefined>(undefined);
+
+export function useServices(): AppServices {
+  return useRequiredContext(ServicesContext);
+}

@@ -1,0 +1,15 @@
+import '@expo/metro-runtime';
+import Constants from 'expo-constants';
+import { registerApp } from '../registerApp';
+import { createHttpBackend } from '../services/backend/httpBackend';
+import { deviceServices } from '../services/platform/deviceServices';
+import { portsBeside } from './ports';
+
+function apiUrl(): string {
+  // The browser tests serve an export of this entry from the API's own origin.
+  if (!__DEV__) return location.origin;
+  const { hostname, port } = new URL(`http://${Constants.expoConfig?.hostUri ?? location.host}`);
+  return `http://${hostname}:${portsBeside(Number(port)).api}`;
+}
+
+registerApp({ ...deviceServices, backend: createHttpBackend(apiUrl()) });

@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const release = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.join(__dirname, '..')];
+config.resolver.assetExts = release.resolver.assetExts;
+
+module.exports = config;

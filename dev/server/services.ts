@@ -1,0 +1,15 @@
+import pino from 'pino';
+import type { ServerServices } from '../../server/context';
+import { createSmtpMailer } from '../../server/mail/mailer';
+
+/** The server's services as `npm run dev` and the tests hand them in. */
+export function devServices(databaseUrl: string, smtpUrl: string): ServerServices {
+  return {
+    databaseUrl,
+    secret: 'a secret for development only',
+    allowedOrigins: [],
+    mailer: createSmtpMailer(smtpUrl, 'Rowlark <rowlark@example.com>'),
+    logger: pino({ level: 'error' }),
+    now: Date.now,
+  };
+}

@@ -1,0 +1,81 @@
+import type { Session } from '@rowlark/core';
+import { reloadAppAsync } from 'expo';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+import { Screen } from '../../components/layout';
+import { BlankSlate, Button, Spinner } from '../../components/ui';
+import { AccountProvider, useOpenAccount, useSnapshot, useSyncState } from '../../context/account';
+import { useSession } from '../../context/session';
+import { NewerStoreError } from '../../services/store/migrations';
+import { FeedbackHost } from './FeedbackHost';
+import { useAccountOpening } from './useAccountOpening';
+
+/** Shown once per device, so that an account with data never looks empty. */
+function FirstPull({ session }: { session: Session }): ReactNode {
+  const { sync } = useOpenAccount();
+  const { isServerReachable } = useSyncState();
+  const { end } = useSession();
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      {isServerReachable ? (
+        <Spinner message={t('shell.firstPull.loading')} />
+      ) : (
+        <BlankSlate
+          icon="cloud-offline-outline"
+          title={t('shell.firstPull.title')}
+          message={t('shell.firstPull.message')}
+        >
+          <Button label={t('common.retry')} onPress={() => void sync.syncNow()} />
+          <Button look="plain" label={t('shell.firstPull.leave')} onPress={() => end(session.token)} />
+        </BlankSlate>
+      )}
+    </Screen>
+  );
+}
+
+function AccountStack({ session }: { session: Session }): ReactNode {
+  const hasPulled = useSnapshot((snapshot) => snapshot.hasPulled);
+  return hasPulled ? <Stack screenOptions={{ headerShown: false }} /> : <FirstPull session={session} />;
+}
+
+function OpenedAccount({ session }: { session: Session }): ReactNode {
+  const { account, error } = useAccountOpening(session);
+  const { t } = useTranslation();
+  if (!account) {
+    const message = t(
+      error instanceof NewerStoreError ? 'shell.cannotOpen.newer' : 'shell.cannotOpen.message',
+    );
+    return (
+      <Screen>
+        {error ? (
+          <BlankSlate icon="albums-outline" title={t('shell.cannotOpen.title')} message={message}>
+            <Button label={t('shell.reload')} onPress={() => void reloadAppAsync()} />
+          </BlankSlate>
+        ) : (
+          <Spinner />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <AccountProvider account={account}>
+      <FeedbackHost>
+        <Portal.Host>
+          <AccountStack session={session} />
+        </Portal.Host>
+      </FeedbackHost>
+    </AccountProvider>
+  );
+}
+
+/** Each session gets a fresh tree, so that no state passes from one account to the next. */
+export function AccountLayout(): ReactNode {
+  const { session } = useSession();
+  return session ? <OpenedAccount key={session.token} session={session} /> : null;
+}
+
+/** Keeps Classes behind a screen that was opened by its address. */
+export const accountLayoutSettings = { anchor: 'index' };

@@ -1,0 +1,83 @@
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { Button, Dialog, Text } from '../../components/ui';
+import { FeedbackContext, type Feedback, type Question, type Toast } from '../../context/feedback';
+import { signalDestruction } from '../../services/platform/haptics';
+import { SIZES } from '../../theme';
+
+const TOAST_MS = 4_000;
+const ACTION_TOAST_MS = 10_000;
+// Clears a screen's footer or toolbar.
+const TOAST_LIFT = 76;
+
+interface OpenQuestion extends Question<unknown> {
+  resolve(answer: unknown): void;
+}
+
+/** Shows the questions and toasts that screens ask for through `useFeedback`. */
+export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
+  const [toast, setToast] = useState<Toast & { serial: number }>();
+  const [question, setQuestion] = useState<OpenQuestion>();
+
+  const feedback = useMemo((): Feedback => {
+    const ask: Feedback['ask'] = (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve }));
+    return {
+      ask,
+      toast: (next) => setToast((shown) => ({ ...next, serial: (shown?.serial ?? 0) + 1 })),
+      confirm: async ({ confirmLabel, ...asked }) =>
+        (await ask({ ...asked, answers: [{ label: confirmLabel, value: true, isDestructive: true }] })) ??
+        false,
+    };
+  }, []);
+
+  function answer(value?: unknown, isDestructive = false): void {
+    if (isDestructive) signalDestruction();
+    setQuestion(undefined);
+    question?.resolve(value);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {question ? (
+        <Dialog
+          title={question.title}
+          cancelLabel={question.cancelLabel}
+          onDismiss={() => answer()}
+          actions={question.answers.map(({ label, value, isDestructive }) => (
+            <Button
+              key={label}
+              label={label}
+              look={isDestructive ? 'danger' : 'plain'}
+              onPress={() => answer(value, isDestructive)}
+            />
+          ))}
+        >
+          {question.message ? (
+            <ScrollView>
+              <Text tone="secondary">{question.message}</Text>
+            </ScrollView>
+          ) : null}
+        </Dialog>
+      ) : null}
+      {toast ? (
+        <Snackbar
+          key={toast.serial}
+          visible
+          action={toast.action}
+          duration={toast.action ? ACTION_TOAST_MS : TOAST_MS}
+          onDismiss={() => setToast(undefined)}
+          elevation={0}
+          wrapperStyle={styles.toast}
+        >
+          {toast.message}
+        </Snackbar>
+      ) : null}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { bottom: TOAST_LIFT, maxWidth: SIZES.readableWidth, alignSelf: 'center' },
+});

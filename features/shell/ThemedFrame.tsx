@@ -1,0 +1,33 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { useAppearance } from '../../context/appearance';
+import { PALETTES } from '../../theme';
+import { PAPER_THEMES } from './paperTheme';
+
+/** Gives the libraries that draw, and the system's own bars, the current scheme. */
+export function ThemedFrame({ children }: PropsWithChildren): ReactNode {
+  const { scheme } = useAppearance();
+  const background = PALETTES[scheme].ground;
+  const navigationTheme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background } };
+  }, [background, scheme]);
+
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <PaperProvider theme={PAPER_THEMES[scheme]}>
+        <ActionSheetProvider>
+          <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+        </ActionSheetProvider>
+      </PaperProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,16 @@
+export const shell = {
+  reload: 'Reload',
+  firstPull: {
+    loading: 'Fetching your classes',
+    title: 'Cannot reach Rowlark',
+    message: 'This device needs a connection once to fetch your classes. After that it works offline.',
+    leave: 'Back to Sign-in',
+  },
+  cannotOpen: {
+    title: 'Your data could not be opened',
+    message: 'If Rowlark is open in another tab or window, close that one and reload.',
+    newer: 'It was saved by a newer version of Rowlark. Update the app to open it.',
+  },
+  notFound: { title: 'There is no such page', message: 'The link may be old or mistyped.' },
+  crash: { title: 'Something went wrong', message: 'Everything that you saved is still there.' },
+};

@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// SQLite runs as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

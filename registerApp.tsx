@@ -1,0 +1,16 @@
+/// <reference types="expo/types" />
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { ServicesContext } from './context/services';
+import type { AppServices } from './services/appServices';
+
+/** Starts the app on the services that an entry point hands in. */
+export function registerApp(services: AppServices): void {
+  registerRootComponent(function Rowlark() {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={require.context('./app')} />
+      </ServicesContext>
+    );
+  });
+}

@@ -1,0 +1,11 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { AppServices } from '../appServices';
+import { systemClock } from '../store/serverClock';
+import { preferences, secrets } from './textStores';
+
+export const deviceServices = {
+  clock: systemClock,
+  databases: { open: (name) => openDatabaseAsync(name), remove: (name) => deleteDatabaseAsync(name) },
+  preferences,
+  secrets,
+} satisfies Partial<AppServices>;

@@ -1,0 +1,4 @@
+/** The server serves the web build itself. */
+export function serverUrl(): string {
+  return location.origin;
+}

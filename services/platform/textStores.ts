@@ -1,0 +1,14 @@
+import * as SecureStore from 'expo-secure-store';
+import { Storage } from 'expo-sqlite/kv-store';
+import type { TextStore } from '../appServices';
+
+export const preferences: TextStore = {
+  get: (key) => Storage.getItemSync(key),
+  set: (key, value) => (value === null ? Storage.removeItemSync(key) : Storage.setItemSync(key, value)),
+};
+
+export const secrets: TextStore = {
+  get: (key) => SecureStore.getItem(key),
+  set: (key, value) =>
+    value === null ? void SecureStore.deleteItemAsync(key) : SecureStore.setItem(key, value),
+};

@@ -1,0 +1,9 @@
+import type { TextStore } from '../appServices';
+
+export const preferences: TextStore = {
+  get: (key) => localStorage.getItem(key),
+  set: (key, value) => (value === null ? localStorage.removeItem(key) : localStorage.setItem(key, value)),
+};
+
+// A browser has no keychain. Its storage is private to the origin.
+export const secrets: TextStore = preferences;

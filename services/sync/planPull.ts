@@ -1,0 +1,109 @@
+import {
+  classIdOf,
+  compareVersions,
+  isSubscribed,
+  mediaKeyForUrl,
+  RECORD_KINDS,
+  type MediaAsset,
+  type RecordKind,
+  type RecordOf,
+} from '@rowlark/core';
+import { appended, mediaUsedBy } from '../store/batches';
+import { lostValueEntries, moveToNotSaved, withoutSuperseded } from '../store/notSaved';
+import type { DeviceState, MirrorChanges, OutboxItem, PullState, StateChange } from '../store/types';
+import type { Pulled } from './fetchChanges';
+import {
+  checksumAfter,
+  dropOldTombstones,
+  erasedClassIds,
+  mirrorChangesFor,
+  recordsLostByServer,
+} from './mirrorChanges';
+
+function pullStateAfter({ clockOffset }: PullState, pulled: Pulled): PullState {
+  const [least, most] = pulled.offsetRange;
+  return {
+    cursor: pulled.version,
+    checksum: pulled.checksum,
+    profile: pulled.profile,
+    wasSubscribed: isSubscribed(pulled.profile, Date.parse(pulled.serverTime)),
+    // Moved only as far as the evidence demands, so that network delay does not make a right clock jitter.
+    clockOffset: Math.min(Math.max(clockOffset, least), most),
+  };
+}
+
+/** Ahead of the outbox, since what waits there may build on them. */
+function itemsToSendAgain(
+  state: DeviceState,
+  mirror: MirrorChanges,
+  erased: ReadonlySet<string>,
+  savedAt: number,
+): OutboxItem[] {
+  const firstPosition = (state.outbox[0]?.position ?? 0) - RECORD_KINDS.length;
+  return RECORD_KINDS.flatMap((kind, i) => {
+    const records = recordsLostByServer(state, mirror, kind, erased);
+    if (records.length === 0) return [];
+    const sources = [...state.assets.values()].flatMap((asset) =>
+      asset.sourceUrl === null ? [] : [{ kind: asset.kind, sourceUrl: asset.sourceUrl }],
+    );
+    return [{ position: firstPosition + i, kind, records, media: mediaUsedBy(records, sources), savedAt }];
+  });
+}
+
+/** Done before the pull is applied, while the device still knows the class and properties as the user saw them. */
+function keepUnsentWork(state: DeviceState, pulled: Pulled, erased: ReadonlySet<string>): DeviceState {
+  const lostValues = pulled.properties.flatMap((property) => {
+    const shown = state.visible.properties.get(property.id);
+    const isNews = shown !== undefined && compareVersions(property, shown) > 0;
+    return isNews ? state.outbox.flatMap((item) => lostValueEntries(state, item, shown, property)) : [];
+  });
+  let result = { ...state, notSaved: appended(state.notSaved, lostValues) };
+  const isOrphan = (record: RecordOf): boolean => 'classId' in record && erased.has(classIdOf(record));
+  for (const item of erased.size > 0 ? state.outbox : []) {
+    result = {
+      ...result,
+      ...moveToNotSaved(result, item, (record) =>
+        isOrphan(record) ? { reason: 'classDeleted' } : undefined,
+      ),
+    };
+  }
+  return result;
+}
+
+function assetChanges(
+  { assets }: DeviceState,
+  { media, isWhole }: Pulled,
+): Map<string, MediaAsset | undefined> {
+  const changes = new Map<string, MediaAsset | undefined>();
+  if (isWhole) for (const key of assets.keys()) changes.set(key, undefined);
+  for (const asset of media) changes.set(asset.key, asset);
+  return changes;
+}
+
+/**
+ * What a pull changes on the device: undefined for nothing, and "diverged" when the mirror cannot be brought in
+ * line by these changes alone, as after the server was restored from a backup.
+ */
+export function planPull(state: DeviceState, pulled: Pulled): StateChange | 'diverged' | undefined {
+  const mirror = mirrorChangesFor(state, pulled);
+  const addsUp =
+    pulled.version >= (state.pull.cursor ?? 0) && checksumAfter(state, mirror) === pulled.checksum;
+  if (!addsUp && !pulled.isWhole) return 'diverged';
+
+  const pull = pullStateAfter(state.pull, pulled);
+  if (!pulled.isWhole && JSON.stringify(pull) === JSON.stringify(state.pull)) return undefined;
+
+  const serverTime = Date.parse(pulled.serverTime);
+  const erased = erasedClassIds(pulled);
+  const kept = keepUnsentWork(state, pulled, erased);
+  const onServer = (kind: RecordKind, id: string): RecordOf | undefined =>
+    (mirror[kind].has(id) ? mirror[kind] : state.mirror[kind]).get(id);
+  const assets = assetChanges(state, pulled);
+  const unconfirmed = withoutSuperseded(kept.outbox, onServer).filter(
+    ({ records, media }) => records.length > 0 || media.some((source) => !assets.get(mediaKeyForUrl(source))),
+  );
+  const outbox = [...itemsToSendAgain(state, mirror, erased, serverTime - pull.clockOffset), ...unconfirmed];
+  const notSaved = withoutSuperseded(kept.notSaved, onServer);
+  dropOldTombstones(state, mirror, serverTime);
+  return { mirror, outbox, notSaved, pull, assets };
+}

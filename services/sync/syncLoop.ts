@@ -1,0 +1,134 @@
+import type { Backend } from '../backend/backend';
+import type { AccountStore } from '../store/accountStore';
+import { sendableItems } from '../store/outbox';
+import type { OutboxItem } from '../store/types';
+import { backoffDelay, LONGEST_BACKOFF_MS } from './backoff';
+import { runSyncRound } from './syncRound';
+
+const POLL_MS = 3_000;
+// Lets the screen paint a save first, and a burst of saves travel together.
+const AFTER_SAVE_MS = 100;
+const FAILURES_UNTIL_STUCK = 3;
+
+export interface SyncState {
+  isOnline: boolean;
+  /** False from a round whose pull failed until one succeeds. */
+  isServerReachable: boolean;
+  /** The item that keeps failing although the server answers. */
+  stuckItem: OutboxItem | undefined;
+}
+
+/** Decides when to sync: after a save, on launch, foreground and reconnect, and by a timer that backs off. */
+export class SyncLoop {
+  /** By the device's clock. Kept apart from `state`, which would otherwise change with every poll. */
+  lastSyncedAt: number | undefined;
+
+  private current: SyncState = { isOnline: true, isServerReachable: true, stuckItem: undefined };
+  private readonly listeners = new Set<() => void>();
+  private readonly stopWatchingStore: () => void;
+  private isForeground = true;
+  private isStopped = false;
+  private failedRounds = 0;
+  private itemFailures = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private running: Promise<void> | undefined;
+  private queued: Promise<void> | undefined;
+
+  constructor(
+    private readonly store: AccountStore,
+    private readonly backend: Backend,
+  ) {
+    let { outbox } = store.state;
+    this.stopWatchingStore = store.subscribe(() => {
+      if (store.state.outbox === outbox) return;
+      outbox = store.state.outbox;
+      if (this.current.stuckItem && !outbox.includes(this.current.stuckItem)) this.forgetFailures();
+      // While backing off, a save waits its turn like the rest.
+      if (!this.running && this.failedRounds === 0) this.schedule();
+    });
+    void this.syncNow();
+  }
+
+  readonly state = (): SyncState => this.current;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Resolves after a round that began after this call. */
+  syncNow(): Promise<void> {
+    if (this.isStopped) return Promise.resolve();
+    if (!this.running) return (this.running = this.runRound());
+    return (this.queued ??= this.running.then(() => {
+      this.queued = undefined;
+      return this.syncNow();
+    }));
+  }
+
+  setOnline(isOnline: boolean): void {
+    if (isOnline === this.current.isOnline) return;
+    this.publish({ isOnline });
+    this.wakeIf(isOnline);
+  }
+
+  setForeground(isForeground: boolean): void {
+    if (isForeground === this.isForeground) return;
+    this.isForeground = isForeground;
+    this.wakeIf(isForeground && this.current.isOnline);
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.stopWatchingStore();
+    clearTimeout(this.timer);
+  }
+
+  private wakeIf(shouldWake: boolean): void {
+    if (!shouldWake) return this.schedule();
+    this.failedRounds = 0;
+    void this.syncNow();
+  }
+
+  private forgetFailures(): void {
+    this.failedRounds = this.itemFailures = 0;
+    this.publish({ stuckItem: undefined });
+  }
+
+  private async runRound(): Promise<void> {
+    clearTimeout(this.timer);
+    const beganOffline = !this.current.isOnline;
+    const { hasPulled, failedItem } = await runSyncRound(this.store, this.backend);
+    this.running = undefined;
+    this.failedRounds = hasPulled && !failedItem ? 0 : this.failedRounds + 1;
+    this.itemFailures = failedItem ? this.itemFailures + Number(hasPulled) : 0;
+    if (hasPulled) this.lastSyncedAt = this.store.clock.now();
+    if (hasPulled && beganOffline) this.publish({ isOnline: true });
+    const isStuck =
+      this.itemFailures >= FAILURES_UNTIL_STUCK &&
+      this.store.state.outbox.some((item) => item === failedItem);
+    this.publish({ isServerReachable: hasPulled, stuckItem: isStuck ? failedItem : undefined });
+    this.schedule();
+  }
+
+  private schedule(): void {
+    clearTimeout(this.timer);
+    const hasWork = sendableItems(this.store.state).length > 0;
+    if (this.isStopped || !(this.isForeground || hasWork)) return;
+    this.timer = setTimeout(() => void this.syncNow(), this.nextDelay(hasWork));
+  }
+
+  private nextDelay(hasWork: boolean): number {
+    // The system can be wrong about being offline, so it is still tried now and then.
+    if (!this.current.isOnline) return LONGEST_BACKOFF_MS;
+    if (this.failedRounds > 0) return backoffDelay(this.failedRounds);
+    return hasWork ? AFTER_SAVE_MS : POLL_MS;
+  }
+
+  private publish(change: Partial<SyncState>): void {
+    const keys = Object.keys(change) as (keyof SyncState)[];
+    if (keys.every((key) => change[key] === this.current[key])) return;
+    this.current = { ...this.current, ...change };
+    this.listeners.forEach((listener) => listener());
+  }
+}

@@ -1,0 +1,87 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { SIGN_IN_CODE_LENGTH, signInRequestSchema, type Tier } from '@rowlark/core';
+import type { Backend, BackendAnswer, BackendRequest } from '../../services/backend/backend';
+import { freshEmail, subscriptionFor } from '../support/accounts';
+import { apiClient } from '../support/apiClient';
+import { withFaults } from './faults';
+import { MemoryAccount } from './memoryAccount';
+import { errorAnswer, parse, routeRecords } from './recordRoutes';
+
+const throughJson = <T>(value: T): T => JSON.parse(JSON.stringify(value));
+
+/** The server's routes in memory, with the controls of `startTestServer`. `interfere` delays or fails requests. */
+export function createMemoryServer({ now = () => Date.now() } = {}) {
+  const accounts: MemoryAccount[] = [];
+  const sessions = new Map<string, MemoryAccount>();
+  const codes = new Map<string, string>();
+
+  function startSession(email: string) {
+    let account = accounts.find(({ profile }) => profile.email === email);
+    const newProfile = {
+      id: randomUUID(),
+      email,
+      createdAt: new Date(now()).toISOString(),
+      ...subscriptionFor('none', now()),
+    };
+    if (!account) accounts.push((account = new MemoryAccount(newProfile)));
+    const token = randomUUID();
+    sessions.set(token, account);
+    return { token, profile: account.profile };
+  }
+
+  function signIn(body: unknown): BackendAnswer {
+    const { email, code } = parse(signInRequestSchema, body);
+    if (code === undefined) {
+      codes.set(email, String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0'));
+      return { status: 202, body: { sent: true } };
+    }
+    if (codes.get(email) !== code) return errorAnswer(400, 'wrongCode');
+    codes.delete(email);
+    return { status: 200, body: startSession(email) };
+  }
+
+  function route(request: BackendRequest): BackendAnswer {
+    const { path, token = '' } = request;
+    if (path === '/auth/signin') return signIn(request.body);
+    const account = sessions.get(token);
+    if (!account) return errorAnswer(401, 'unauthorized');
+    if (path !== '/auth/signout') return routeRecords(account, request, now());
+    sessions.delete(token);
+    return { status: 204, body: '' };
+  }
+
+  const reliable: Backend = {
+    baseUrl: 'https://rowlark.invalid',
+    async request(request) {
+      try {
+        return throughJson(route(throughJson(request)));
+      } catch (thrown) {
+        if (thrown instanceof Error) throw thrown;
+        return throughJson(thrown as BackendAnswer);
+      }
+    },
+  };
+
+  const accountOf = (userId: string) => accounts.find(({ profile }) => profile.id === userId)!;
+
+  async function setPlan(userId: string, tier: Tier, days?: number) {
+    const account = accountOf(userId);
+    account.profile = { ...account.profile, ...subscriptionFor(tier, now(), days) };
+  }
+
+  return {
+    ...withFaults(reliable),
+    accountOf,
+    setPlan,
+    codeFor: (email: string) => codes.get(email),
+    async createAccount(tier: Tier = 't9999') {
+      const email = freshEmail();
+      const {
+        token,
+        profile: { id },
+      } = startSession(email);
+      await setPlan(id, tier);
+      return { id, email, token, profile: accountOf(id).profile, api: apiClient(reliable, token) };
+    },
+  };
+}
