@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon, Text, Touchable } from '../../components/ui';
+import { CORNERS, SIZES } from '../../theme';
+import { useSyncStatus } from './useSyncStatus';
+
+// An ordinary save reaches the server sooner, so the cloud does not flicker at each one.
+const QUIET_MS = 1_500;
+const LARGEST_COUNT = 99;
+
+/** The cloud in a header, which opens Sync. */
+export function SyncStatusButton(): ReactNode {
+  const { kind, icon, tone, title, waiting } = useSyncStatus(QUIET_MS);
+  const { t } = useTranslation();
+  const isQuiet = kind === 'saved';
+  return (
+    <Touchable
+      aria-label={t('syncStatus.button', { status: title })}
+      onPress={() => router.push('/sync')}
+      style={styles.target}
+    >
+      <Icon name={icon} size={22} tone={isQuiet ? 'secondary' : tone} />
+      {isQuiet || waiting === 0 ? null : (
+        <Text variant="label" tone={tone} isNumeric>
+          {waiting > LARGEST_COUNT ? `${LARGEST_COUNT}+` : waiting}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: SIZES.target,
+    height: SIZES.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: CORNERS.pill,
+  },
+});

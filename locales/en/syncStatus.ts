@@ -1,0 +1,35 @@
+export const syncStatus = {
+  title: 'Sync',
+  button: 'Sync: {{status}}',
+  titles: {
+    saved: 'Saved',
+    waiting: '{{waiting, number}} waiting',
+    offline: 'Offline',
+    unreachable: 'Offline',
+    attention: 'Needs attention',
+  },
+  offlineWaiting: 'Offline, {{waiting, number}} waiting',
+  messages: {
+    saved: 'Everything on this device is also in your account.',
+    waiting: 'Your changes are safe on this device, and on their way to your account.',
+    offline: 'Keep working. Changes are safe on this device, and are sent when you are back online.',
+    unreachable:
+      'Rowlark’s server is not answering. Changes are safe on this device, and are sent as soon as it does.',
+    attention: 'Some changes are only on this device. Nothing is thrown away unless you say so.',
+  },
+  lastSync: 'Last sync',
+  justNow: 'Just now',
+  notSinceLaunch: 'Not since the app was opened',
+  waitingRow: 'Waiting to be sent',
+  none: 'None',
+  changeCount_one: '{{count, number}} change',
+  changeCount_other: '{{count, number}} changes',
+  syncNow: 'Sync now',
+  upToDate: 'Up to date',
+  stillUnreachable: 'Rowlark cannot be reached. It will keep trying.',
+  stuck: {
+    title: 'One item keeps failing',
+    message: '{{what}}. Setting it aside moves it to Not saved, and lets the changes behind it go.',
+    setAside: 'Set aside',
+  },
+};

@@ -1,0 +1,37 @@
+import { cleanText } from '@rowlark/core';
+
+const CHUNK_BYTES = 512 * 1024;
+// Besides what file systems refuse, "%" and "#" have a meaning in the file's URI.
+const UNFIT_FOR_A_NAME = /[\u0000-\u001f\u007f/\\:*?"<>|%#]+/g;
+
+/** A file on its way out of the app. */
+export interface OutgoingFile {
+  /** Any text, such as a class's name. */
+  title: string;
+  extension: string;
+  mimeType: string;
+  /** Chunks are written as they come, so a file may be larger than memory. */
+  content: string | Uint8Array | AsyncIterable<Uint8Array>;
+}
+
+/** A file that is read by ranges, and never as a whole. */
+export interface FileBytes {
+  size: number;
+  /** Gives fewer bytes where the file ends sooner. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+/** The title as every file system takes it. */
+export function safeFileName(title: string): string {
+  const words = cleanText(title.replace(UNFIT_FOR_A_NAME, ' ').replace(/\s+/g, ' ').slice(0, 80));
+  return words.replace(/^[. ]+|[. ]+$/g, '') || 'Rowlark';
+}
+
+export function fileNameOf({ title, extension }: OutgoingFile): string {
+  return `${safeFileName(title)}.${extension}`;
+}
+
+export async function* chunksOf(file: FileBytes, chunkBytes = CHUNK_BYTES): AsyncGenerator<Uint8Array> {
+  for (let offset = 0; offset < file.size; offset += chunkBytes)
+    yield await file.read(offset, Math.min(chunkBytes, file.size - offset));
+}
