@@ -1,6 +1,7 @@
 export { classes } from './classes';
 export { common } from './common';
 export { exporting } from './exporting';
+export { fields } from './fields';
 export { importing } from './importing';
 export { shell } from './shell';
 export { signIn } from './signIn';

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, TextField } from '../ui';
+import { DateField } from './DateField';
+import type { TypedType } from './drafts';
+import { fieldButton } from './fieldButton';
+import type { DraftFieldProps } from './props';
+
+function NumberField({ onChange, ...field }: DraftFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const digits = field.value.trim();
+  // An iPhone's number pads have no minus key, and neither have some on Android.
+  const signButton = fieldButton({
+    accessibilityLabel: t('fields.changeSign', { label: field.label }),
+    forceTextInputFocus: true,
+    icon: () => <Text tone="muted">+/−</Text>,
+    onPress: () => onChange(digits.startsWith('-') ? digits.slice(1) : `-${digits}`),
+  });
+  return <TextField autoComplete="off" {...field} onChangeText={onChange} right={signButton} />;
+}
+
+/** The input for a value of any type but picture and movie. `useDrafts` writes and reads its text. */
+export function ValueField({ type, ...props }: DraftFieldProps & { type: TypedType }): ReactNode {
+  const { onChange, ...field } = props;
+  switch (type) {
+    case 'integer':
+      return <NumberField {...props} inputMode="numeric" />;
+    case 'double':
+      return <NumberField {...props} inputMode="decimal" />;
+    case 'date':
+      return <DateField {...props} />;
+    default:
+      return <TextField autoComplete="off" {...field} onChangeText={onChange} multiline={type === 'text'} />;
+  }
+}

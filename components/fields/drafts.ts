@@ -1,0 +1,66 @@
+import {
+  isCalendarDay,
+  parseValue,
+  type MediaKind,
+  type Notation,
+  type PropertyType,
+  type Value,
+} from '@rowlark/core';
+import { DATE_PRECISIONS, formatterFor, plainWallTime, toWallTime } from '../../services/views';
+
+/** The types whose values are entered as text. */
+export type TypedType = Exclude<PropertyType, MediaKind>;
+
+/** A draft is a value as the text of its field. */
+export interface Drafts {
+  write(type: TypedType, value: Value): string;
+  /** Null when the draft is blank, undefined when it is no value of the type. */
+  read(type: TypedType, draft: string): Value | undefined;
+}
+
+// A date and its time have a field each, neither of which can hold a line break.
+const TIME_SEPARATOR = '\n';
+// "9", "930" and "9.30" are quicker to type than "9:30".
+const SHORT_TIME = /^(\d\d?)[.,h]?(\d\d)?(?=\D*$)/;
+
+/** The time is undefined while its field is closed. */
+export function splitDateDraft(draft: string): { day: string; time: string | undefined } {
+  const [day = '', time] = draft.split(TIME_SEPARATOR);
+  return { day, time };
+}
+
+export function joinDateDraft(day: string, time: string | undefined): string {
+  return time === undefined ? day : day + TIME_SEPARATOR + time;
+}
+
+export function createDrafts(locale: string, notation: Notation): Drafts {
+  const clock = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
+
+  function readDate(draft: string): Value | undefined {
+    const { day, time = '' } = splitDateDraft(draft);
+    const fullTime = time.trim().replace(SHORT_TIME, (_, hour, minute = '00') => `${hour}:${minute}`);
+    return parseValue('date', `${day} ${fullTime}`.trim(), notation);
+  }
+
+  /** In the locale's own form where that reads back as the same date, and else in ISO's. */
+  function writeDate(date: string): string {
+    const wallTime = toWallTime(date);
+    const [isoDay = '', isoTime] = plainWallTime(wallTime, DATE_PRECISIONS.minute).split('T');
+    const localDay = formatterFor(locale).date(wallTime, DATE_PRECISIONS.day);
+    const day = readDate(localDay) === isoDay ? localDay : isoDay;
+    if (isCalendarDay(date)) return day;
+    const iso = joinDateDraft(isoDay, isoTime);
+    const local = [clock.format(wallTime).replace(/\s/g, ' '), isoTime].map((time) =>
+      joinDateDraft(day, time),
+    );
+    return local.find((draft) => readDate(draft) === readDate(iso)) ?? iso;
+  }
+
+  return {
+    write(type, value) {
+      if (typeof value === 'number') return String(value).replace('.', notation.decimalMark);
+      return type === 'date' && value !== null ? writeDate(value) : (value ?? '');
+    },
+    read: (type, draft) => (type === 'date' ? readDate(draft) : parseValue(type, draft, notation)),
+  };
+}

@@ -1,0 +1,30 @@
+import { nameKey, type DataObject } from '@rowlark/core';
+
+const MOST_SUGGESTIONS = 8;
+
+/** Makes the function that completes typed text from a property's values, the most used first, then the newest. */
+export function createSuggester(
+  objects: readonly Pick<DataObject, 'values'>[],
+  propertyId: string,
+): (typed: string) => string[] {
+  const counts = new Map<string, number>();
+  for (const { values } of [...objects].reverse()) {
+    const value = values[propertyId];
+    if (typeof value === 'string') counts.set(value, (counts.get(value) ?? 0) + 1);
+  }
+  const ranked = [...counts]
+    .map(([value, count]) => ({ value, count, words: ` ${nameKey(value)}` }))
+    .sort((a, b) => b.count - a.count);
+
+  return (typed) => {
+    const entered = typed.trim();
+    const wordStart = ` ${nameKey(entered)}`;
+    // Before anything is typed, a value that was used only once is no likely choice.
+    return ranked
+      .filter(({ value, count, words }) =>
+        entered ? words.includes(wordStart) && value !== entered : count > 1,
+      )
+      .slice(0, MOST_SUGGESTIONS)
+      .map(({ value }) => value);
+  };
+}

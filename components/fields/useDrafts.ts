@@ -1,0 +1,35 @@
+import { LIMITS } from '@rowlark/core';
+import memoizeOne from 'memoize-one';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../context/locale';
+import { useNotation } from '../../hooks/useNotation';
+import { createDrafts, splitDateDraft, type Drafts, type TypedType } from './drafts';
+
+const draftsFor = memoizeOne(createDrafts);
+
+interface CheckedDrafts extends Drafts {
+  /** What to enter instead, when the draft cannot be read. */
+  errorOf(type: TypedType, draft: string): string | undefined;
+}
+
+/** Writes and reads what `ValueField` holds, as this device's locale does. */
+export function useDrafts(): CheckedDrafts {
+  const drafts = draftsFor(useLocale(), useNotation());
+  const { t } = useTranslation();
+  return useMemo(
+    () => ({
+      ...drafts,
+      errorOf(type, draft) {
+        if (drafts.read(type, draft) !== undefined) return undefined;
+        if (type !== 'date')
+          return t(`fields.errors.${type}`, { ...LIMITS, example: drafts.write('double', 12.5) });
+        const { day, time } = splitDateDraft(drafts.write('date', new Date().toISOString()));
+        return drafts.read('date', splitDateDraft(draft).day)
+          ? t('fields.errors.time', { example: time })
+          : t('fields.errors.date', { example: day });
+      },
+    }),
+    [drafts, t],
+  );
+}

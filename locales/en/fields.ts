@@ -1,0 +1,20 @@
+export const fields = {
+  changeSign: 'Change the sign of {{label}}',
+  pickDate: 'Pick {{label}} from a calendar',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  now: 'Now',
+  addTime: 'Add time',
+  removeTime: 'Remove the time of {{label}}',
+  timeOf: 'Time of {{label}}',
+  suggestions: 'Suggestions',
+  calendar: { previous: 'Previous month', next: 'Next month' },
+  errors: {
+    integer: 'Enter a whole number, such as 412.',
+    double: 'Enter a number, such as {{example}}.',
+    date: 'Enter a date, such as {{example}}.',
+    time: 'Enter a time, such as {{example}}.',
+    string: 'Use at most {{stringLength, number}} characters.',
+    text: 'Use at most {{textLength, number}} characters.',
+  },
+};
