@@ -1,4 +1,5 @@
 export { classes } from './classes';
+export { classView } from './classView';
 export { common } from './common';
 export { exporting } from './exporting';
 export { fields } from './fields';
@@ -7,3 +8,4 @@ export { shell } from './shell';
 export { signIn } from './signIn';
 export { syncStatus } from './syncStatus';
 export { views } from './views';
+export { viewSettings } from './viewSettings';

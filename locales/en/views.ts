@@ -1,5 +1,6 @@
 export const views = {
   defaultName: 'V{{number}}',
+  matching: '{{matchCount, number}} of {{objects}}',
   allGroup: 'All',
   emptyGroup: '(empty)',
   aggregateOf: {

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+// More decimals than these are left to exact arithmetic.
 const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6];
 
 // Quotients are cut rather than rounded, so that the final rounding is the only one.
@@ -8,7 +9,7 @@ Exact.RM = Big.roundDown;
 
 /** Rounds a float that is within `error` of the true value, unless it is too near a half to tell which way. */
 function roundEstimate(estimate: number, error: number, decimals: number): number | undefined {
-  const scale = POWERS_OF_TEN[decimals] ?? 10 ** decimals;
+  const scale = POWERS_OF_TEN[decimals] ?? NaN;
   const scaled = estimate * scale;
   const rounded = Math.round(scaled);
   const distance = scaled < rounded ? rounded - scaled : scaled - rounded;
@@ -23,10 +24,11 @@ function roundExactly(terms: ArrayLike<number>, divisor: number, decimals: numbe
 
 /** Rounds half away from zero as the number is written in decimal, so 1.005 gives 1.01. Never gives -0. */
 export function roundDecimal(value: number, decimals: number): number {
-  const error = (value < 0 ? -value : value) * 2 * Number.EPSILON;
-  const rounded = roundEstimate(value, error, decimals) ?? roundExactly([value], 1, decimals);
-  // A browser keeps each fraction in a box of its own, so an equal copy would cost memory.
-  return rounded === value ? value : rounded;
+  const scale = POWERS_OF_TEN[decimals] ?? NaN;
+  // Most values have no more decimals than they are shown with.
+  if (value !== 0 && Math.round(value * scale) / scale === value) return value;
+  const error = Math.abs(value) * 2 * Number.EPSILON;
+  return roundEstimate(value, error, decimals) ?? roundExactly([value], 1, decimals);
 }
 
 /** The decimal sum of `terms`, divided by `divisor` and rounded once. */

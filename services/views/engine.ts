@@ -1,11 +1,13 @@
 import { isComparable, type DataObject, type Property, type ViewSetting } from '@rowlark/core';
+import memoizeOne from 'memoize-one';
+import { inBatches, type Steps } from '../importing/steps';
 import { createColumns, filledColumns, type Columns } from './columns';
 import { createRowFilter, readConditions, type Condition } from './filters';
 import { formatterFor } from './formatter';
 import { Total, type Group } from './group';
-import { Latest, memoize } from './memo';
+import { memoize } from './memo';
 import { RowIndex } from './rowIndex';
-import { createObjectTextReader, createRowSearch, createSlotTextReader, type TextReader } from './search';
+import { createObjectTextReader, createRowSearch, createSlotTextReader } from './search';
 
 export interface ViewQuery {
   /** The class's live properties. */
@@ -29,12 +31,22 @@ export interface ViewResult {
   total: Total;
   /** How many objects pass the filters and match the search only thanks to properties in no slot. */
   matchesElsewhere: number;
-  /** Builds the text that a search will read, one object at each step, for a caller with time to spare. */
-  prepareSearch(): Generator<void>;
+  /** Builds the text that a search will read, for a caller with time to spare. */
+  prepareSearch(): Steps<void>;
 }
 
 export interface ViewEngine {
   run(query: ViewQuery): ViewResult;
+}
+
+/** Computes again only when its first argument, a summary of the others, changes. */
+function memoizeBySignature<A extends unknown[], R>(
+  compute: (...args: A) => R,
+): (signature: string, ...args: A) => R {
+  return memoizeOne(
+    (_signature: string, ...args: A) => compute(...args),
+    ([a], [b]) => a === b,
+  );
 }
 
 function layoutOf(columns: Columns): string {
@@ -46,8 +58,11 @@ function layoutOf(columns: Columns): string {
 /** Runs the views of one class. Keep it between runs: each redoes only what its query has changed. */
 export function createViewEngine(locale: string): ViewEngine {
   const formatter = formatterFor(locale);
-  const indexOfView = memoize((_viewIndex: number) => new Latest<RowIndex>());
-  const objectTexts = new Latest<TextReader>();
+  const columnsFor = memoizeOne(createColumns);
+  const objectTextFor = memoizeBySignature(createObjectTextReader);
+  const indexOfView = memoize((_viewIndex: number) =>
+    memoizeBySignature((columns: Columns) => new RowIndex(columns)),
+  );
 
   function run({
     properties,
@@ -57,18 +72,17 @@ export function createViewEngine(locale: string): ViewEngine {
     searchesAllProperties,
     now,
   }: ViewQuery): ViewResult {
-    const columns = createColumns(view.slots, properties, formatter);
-    const shape = properties.map(({ id, type }) => [id, type]).join(';');
-    const index = indexOfView(view.index).get(`${shape} ${layoutOf(columns)}`, () => new RowIndex(columns));
+    const columns = columnsFor(view.slots, properties, formatter);
+    const shape = properties.map(({ id, type }) => id + type).join();
+    const index = indexOfView(view.index)(`${shape} ${layoutOf(columns)}`, columns);
 
     const conditions = readConditions(columns, now ?? Date.now());
     const filter = createRowFilter(conditions);
 
     const searchable = properties.filter(({ type }) => isComparable(type));
+    const isAllShown = searchable.every(({ id }) => view.slots.some(({ propertyId }) => propertyId === id));
     const slotText = createSlotTextReader(columns);
-    const objectText = searchable.every(({ id }) => view.slots.some(({ propertyId }) => propertyId === id))
-      ? undefined
-      : objectTexts.get(shape, () => createObjectTextReader(searchable, formatter));
+    const objectText = isAllShown ? () => '' : objectTextFor(shape, searchable, formatter);
     const rowSearch = createRowSearch(search, slotText, objectText);
 
     const aggregations = view.slots.map(({ aggregation }) => aggregation).join();
@@ -82,12 +96,14 @@ export function createViewEngine(locale: string): ViewEngine {
     }
 
     const total = new Total(groups, columns);
-    function* prepareSearch(): Generator<void> {
-      for (const row of total.members) {
-        slotText(row);
-        objectText?.(row);
-        yield;
-      }
+    function prepareSearch(): Steps<void> {
+      const rows = total.members;
+      return inBatches(rows.length, (from, to) => {
+        for (const row of rows.slice(from, to)) {
+          slotText(row);
+          objectText(row);
+        }
+      });
     }
     return { columns, conditions, groups, total, matchesElsewhere, prepareSearch };
   }

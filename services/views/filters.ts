@@ -71,13 +71,15 @@ export function createRowFilter(conditions: readonly Condition[]): RowFilter {
   const tests = conditions.flatMap(({ column, filter: { op }, operand }) => {
     if (operand === null || operand === undefined) return [];
     const { index } = column;
-    const { prepare, acceptsNull = false } = OPERATORS[op];
+    const { prepare, isTextual = false, acceptsNull = false } = OPERATORS[op];
     const accepts = prepare(operand, column);
     const passes = (row: Row): boolean => {
       const key = row.keys[index] ?? null;
       return key === null ? acceptsNull : accepts(key);
     };
-    return { signature: JSON.stringify([index, op, operand]), passes };
+    return { signature: JSON.stringify([index, op, operand]), passes, isTextual };
   });
+  // Comparing is far cheaper than folding case, so it goes first.
+  tests.sort((a, b) => Number(a.isTextual) - Number(b.isTextual));
   return { signature: tests.map(({ signature }) => signature).join(), tests };
 }

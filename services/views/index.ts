@@ -6,11 +6,13 @@ export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } fr
 export { OPERATORS, type Condition } from './filters';
 export { formatterFor, type Formatter } from './formatter';
 export type { Group, Summary } from './group';
-export { aggregateLabel, formatAggregate, groupLabel, viewLabel } from './labels';
+export { aggregateLabel, formatAggregate, groupLabel, matchLabel, viewLabel } from './labels';
+export { readRelativeDate } from './relativeDates';
 export type { Row } from './rows';
-export { assignSlot, mapSlots, type Slots } from './slots';
+export { assignSlot, changeSlot, mapSlots, type Slots } from './slots';
 export {
   DATE_PRECISIONS,
+  GRANULARITIES,
   granularityOf,
   plainWallTime,
   toWallTime,

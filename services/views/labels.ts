@@ -8,6 +8,12 @@ export function viewLabel({ name, index }: Pick<ViewSetting, 'name' | 'index'>, 
   return name.trim() || t('views.defaultName', { number: index + 1 });
 }
 
+/** "298 of 412 objects", or "412 objects" when all match. */
+export function matchLabel(matchCount: number, objectCount: number, t: TFunction): string {
+  const objects = t('common.objectCount', { count: objectCount });
+  return matchCount === objectCount ? objects : t('views.matching', { matchCount, objects });
+}
+
 export function groupLabel(key: Key | null, [groupColumn]: Columns, t: TFunction): string {
   if (!groupColumn) return t('views.allGroup');
   return key === null ? t('views.emptyGroup') : groupColumn.format(key);

@@ -7,17 +7,3 @@ export function memoize<K, V>(compute: (key: K) => V): (key: K) => V {
     return result;
   };
 }
-
-/** Holds one value for as long as it is asked for under the same key. */
-export class Latest<V> {
-  private key: unknown;
-  private value: V | undefined;
-
-  get(key: unknown, compute: () => V): V {
-    if (this.value === undefined || this.key !== key) {
-      this.value = compute();
-      this.key = key;
-    }
-    return this.value;
-  }
-}

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@rowlark/core';
 import { DATE_PRECISIONS, HOUR_MS, MINUTE_MS, toWallTime, truncateWallTime, type WallTime } from './wallTime';
 
-export const RELATIVE_UNITS = ['minute', 'hour', 'day', 'week', 'month', 'year'] as const;
+const RELATIVE_UNITS = ['minute', 'hour', 'day', 'week', 'month', 'year'] as const;
 
-export type RelativeUnit = (typeof RELATIVE_UNITS)[number];
+type RelativeUnit = (typeof RELATIVE_UNITS)[number];
 
-export interface RelativeDate {
+interface RelativeDate {
   /** Negative in the past. */
   amount: number;
   unit: RelativeUnit;
@@ -18,20 +18,14 @@ const NAMED = new Map<string, RelativeDate>([
   ['tomorrow', { amount: 1, unit: 'day' }],
 ]);
 
-const COUNTED = new RegExp(`^(in )?(\\d{1,3}) (${RELATIVE_UNITS.join('|')})s?( ago)?$`);
+const COUNTED = new RegExp(`^(in )?(\\d{1,4}) (${RELATIVE_UNITS.join('|')})s?( ago)?$`);
 
-/** Reads a stored operand such as "today", "30 days ago" or "in 2 weeks". */
+/** Reads an operand such as "today", "30 days ago" or "in 2 weeks". */
 export function readRelativeDate(operand: string): RelativeDate | undefined {
   const text = operand.trim().toLowerCase();
   const [, ahead, count, unit, ago] = COUNTED.exec(text) ?? [];
   if (!ahead === !ago) return NAMED.get(text);
   return { amount: ago ? 0 - Number(count) : Number(count), unit: unit as RelativeUnit };
-}
-
-/** The stored operand, which is the same in every language. */
-export function writeRelativeDate({ amount, unit }: RelativeDate): string {
-  const span = `${Math.abs(amount)} ${unit}${Math.abs(amount) === 1 ? '' : 's'}`;
-  return amount > 0 ? `in ${span}` : `${span} ago`;
 }
 
 /** A month before 31 March is the last day of February. */

@@ -1,7 +1,7 @@
-import type { DataObject } from '@rowlark/core';
+import { groupBy, type DataObject } from '@rowlark/core';
 import { Bucket } from './bucket';
 import type { Columns, Key } from './columns';
-import { createRows, keyComparison, mergeSorted, rowComparison, type Comparison, type Row } from './rows';
+import { createRows, mergeSorted, rowComparison, slotComparison, type Comparison, type Row } from './rows';
 
 /** What one snapshot has that the other lacks. Most changes touch a short stretch, so equal ends are skipped. */
 function difference<T>(before: readonly T[], after: readonly T[]): { removed: T[]; added: readonly T[] } {
@@ -21,14 +21,12 @@ function difference<T>(before: readonly T[], after: readonly T[]): { removed: T[
 }
 
 function byGroupKey(rows: readonly Row[]): Map<Key | null, Row[]> {
-  const groups = new Map<Key | null, Row[]>();
-  rows.forEach((row) => {
-    const key = row.keys[0] ?? null;
-    const group = groups.get(key);
-    if (group) group.push(row);
-    else groups.set(key, [row]);
-  });
-  return groups;
+  return groupBy(rows, ({ keys }) => keys[0] ?? null);
+}
+
+/** A collator may find two different strings equal, such as "7" and "07". */
+function byExactGroupKey(a: Row, b: Row): number {
+  return String(a.keys[0]) < String(b.keys[0]) ? -1 : 1;
 }
 
 /** A class's objects as rows in buckets, for one choice of properties, precisions and directions. */
@@ -39,10 +37,9 @@ export class RowIndex {
   private readonly compareBuckets: Comparison<Bucket>;
 
   constructor(private readonly columns: Columns) {
-    const compareKeys = columns[0] ? keyComparison(columns[0]) : () => 0;
+    const compareGroups = columns[0] ? slotComparison(columns[0], byExactGroupKey) : byExactGroupKey;
     this.compareRows = rowComparison(columns);
-    // A collator may find two different strings equal, such as "7" and "07".
-    this.compareBuckets = (a, b) => compareKeys(a.key, b.key) || (String(a.key) < String(b.key) ? -1 : 1);
+    this.compareBuckets = (a, b) => compareGroups(a.rows[0] as Row, b.rows[0] as Row);
   }
 
   /** The buckets of a snapshot, in the view's order. Those that it did not change are kept. */

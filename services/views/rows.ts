@@ -34,20 +34,22 @@ export function createRows(objects: readonly DataObject[], columns: Columns): Ro
   });
 }
 
-/** In the slot's direction, with nulls last either way. */
-export function keyComparison({ compare, slot }: Column): Comparison<Key | null> {
+/** By one slot in its direction, with nulls last either way. */
+export function slotComparison({ index, slot, compare }: Column, breakTie: Comparison<Row>): Comparison<Row> {
   const direction = slot.sort === 'asc' ? 1 : -1;
-  return (a, b) => (a === b ? 0 : a === null ? 1 : b === null ? -1 : direction * compare(a, b));
+  return (rowA, rowB) => {
+    const a = rowA.keys[index] ?? null;
+    const b = rowB.keys[index] ?? null;
+    if (a === b) return breakTie(rowA, rowB);
+    if (a === null || b === null) return a === null ? 1 : -1;
+    return direction * compare(a, b) || breakTie(rowA, rowB);
+  };
 }
 
 /** By slots 1 to 4, then by creation. */
 export function rowComparison(columns: Columns): Comparison<Row> {
   return filledColumns(columns.slice(1)).reduceRight<Comparison<Row>>(
-    (breakTie, column) => {
-      const { index } = column;
-      const compare = keyComparison(column);
-      return (a, b) => compare(a.keys[index] as Key | null, b.keys[index] as Key | null) || breakTie(a, b);
-    },
+    (breakTie, column) => slotComparison(column, breakTie),
     (a, b) => byCreation(a.object, b.object),
   );
 }

@@ -69,16 +69,15 @@ export interface RowSearch {
   apply(candidates: Matches, earlier: string): Matches;
 }
 
-/** Without `objectText`, only the slots are searched. */
-export function createRowSearch(search: string, slotText: TextReader, objectText?: TextReader): RowSearch {
+export function createRowSearch(search: string, slotText: TextReader, objectText: TextReader): RowSearch {
   const keywords = fold(search).split(/\s+/).filter(Boolean);
   const narrow = (matches: Matches, keyword: string): Matches => {
     const elsewhere = matches.elsewhere.filter(
-      (row) => objectText?.(row).includes(keyword) || slotText(row).includes(keyword),
+      (row) => (row.objectText ?? objectText(row)).includes(keyword) || slotText(row).includes(keyword),
     );
     const inSlots = matches.inSlots.filter((row) => {
-      if (slotText(row).includes(keyword)) return true;
-      if (objectText?.(row).includes(keyword)) elsewhere.push(row);
+      if ((row.slotText ?? slotText(row)).includes(keyword)) return true;
+      if (objectText(row).includes(keyword)) elsewhere.push(row);
       return false;
     });
     // The same list again lets its group keep its order and aggregates.

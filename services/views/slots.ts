@@ -20,6 +20,10 @@ export function mapSlots(slots: Slots, change: (slot: Slot, index: number) => Sl
   return slots.map(change) as Slots;
 }
 
+export function changeSlot(slots: Slots, index: number, patch: Partial<Slot>): Slots {
+  return mapSlots(slots, (slot, other) => (other === index ? { ...slot, ...patch } : slot));
+}
+
 /** The precision that shows the data: as many decimals as the numbers have, and minutes for dates with times. */
 function fittingPrecision({ id, type }: PropertyShape, rows: readonly Values[]): number {
   if (type !== 'date' && type !== 'double') return DEFAULT_PRECISION;

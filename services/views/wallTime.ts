@@ -14,7 +14,7 @@ export const DATE_PRECISIONS = { year: 0, month: 1, day: 2, hour: 3, minute: 4 }
 
 export type Granularity = keyof typeof DATE_PRECISIONS;
 
-const GRANULARITIES = Object.keys(DATE_PRECISIONS) as Granularity[];
+export const GRANULARITIES = Object.keys(DATE_PRECISIONS) as Granularity[];
 
 export function granularityOf(precision: number): Granularity {
   return GRANULARITIES[precision] ?? 'minute';

@@ -1,0 +1,1 @@
+export { ClassViewScreen as default } from '../../../../features/classView';

@@ -1,0 +1,55 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { BlankSlate, Button } from '../../../components/ui';
+import type { ClassRoutes } from '../useClassRoutes';
+import { READABLE_COLUMN } from './readableColumn';
+
+interface Props {
+  hasObjects: boolean;
+  search: string;
+  routes: ClassRoutes;
+  onClearSearch(): void;
+  onOpenSettings(): void;
+}
+
+/** Says why there is nothing to show. Its children go above. */
+export function EmptyResult({
+  hasObjects,
+  search,
+  routes,
+  onClearSearch,
+  onOpenSettings,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {children}
+      {hasObjects ? (
+        <BlankSlate
+          icon={search ? 'search-outline' : 'funnel-outline'}
+          title={t('classView.noMatches.title')}
+          message={search ? t('classView.noMatches.search', { search }) : t('classView.noMatches.filters')}
+        >
+          <Button
+            look="tonal"
+            label={t(search ? 'classView.noMatches.clear' : 'classView.noMatches.change')}
+            onPress={search ? onClearSearch : onOpenSettings}
+          />
+        </BlankSlate>
+      ) : (
+        <BlankSlate
+          icon="file-tray-outline"
+          title={t('classView.noObjects.title')}
+          message={t('classView.noObjects.message')}
+        >
+          <Button icon="add" label={t('classView.noObjects.add')} onPress={routes.addObject} />
+          <Button look="tonal" label={t('classView.noObjects.import')} onPress={routes.importObjects} />
+        </BlankSlate>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { ...READABLE_COLUMN, flexGrow: 1, paddingTop: 8, gap: 8 } });

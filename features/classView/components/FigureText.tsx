@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+import { Text } from '../../../components/ui';
+import { useAccent } from '../../../hooks/useAccent';
+import { TEXT_STYLES } from '../../../theme';
+import type { Figure } from '../listModel';
+
+interface Props {
+  figure: Figure;
+  variant: keyof typeof TEXT_STYLES;
+  lines?: number;
+  style?: StyleProp<TextStyle>;
+}
+
+/** A value in its slot's colour, after its caption if it has one. */
+export function FigureText({ figure: { column, caption, text }, variant, lines, style }: Props): ReactNode {
+  const color = useAccent()(column.slot.color);
+  const { lineHeight } = TEXT_STYLES[variant];
+  return (
+    // A number is never cut short, however long its caption.
+    <Text
+      variant={variant === 'small' ? 'small' : 'caption'}
+      tone="muted"
+      numberOfLines={caption ? undefined : lines}
+      style={[{ lineHeight }, style]}
+    >
+      {caption ? `${caption} ` : null}
+      <Text variant={variant} isNumeric={caption !== undefined} style={{ color }}>
+        {text}
+      </Text>
+    </Text>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ViewSetting } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip, Icon } from '../../../components/ui';
+import { changeSlot, type Condition } from '../../../services/views';
+import { SIZES } from '../../../theme';
+import { conditionLabel } from '../listModel';
+import type { ChangeView } from '../useEditableView';
+import { READABLE_COLUMN } from './readableColumn';
+
+interface Props {
+  view: ViewSetting;
+  conditions: readonly Condition[];
+  onChangeView: ChangeView;
+  onOpenSettings(): void;
+}
+
+export function FilterChips({ view, conditions, onChangeView, onOpenSettings }: Props): ReactNode {
+  const { t } = useTranslation();
+  const filled = conditions.filter(({ operand }) => operand !== null);
+  if (filled.length === 0) return null;
+
+  function remove({ column, position }: Condition): void {
+    const filters = column.slot.filters.filter((_, other) => other !== position);
+    onChangeView(
+      { slots: changeSlot(view.slots, column.index, { filters }) },
+      t('classView.conditionRemoved'),
+    );
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {filled.map((shown, index) => {
+        const condition = conditionLabel(shown, t);
+        return shown.operand === undefined ? (
+          <Chip
+            key={index}
+            label={t('classView.notApplied', { condition })}
+            leading={<Icon name="warning-outline" size={16} tone="warning" />}
+            onPress={onOpenSettings}
+          />
+        ) : (
+          <Chip
+            key={index}
+            isChosen
+            label={condition}
+            trailingIcon="close"
+            accessibilityLabel={t('classView.removeCondition', { condition })}
+            onPress={() => remove(shown)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { ...READABLE_COLUMN, paddingHorizontal: 0, flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 6, paddingTop: 6, paddingHorizontal: SIZES.margin },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../../../components/ui';
+import { themedStyles } from '../../../hooks/themedStyles';
+import { groupLabel, type Columns, type Group } from '../../../services/views';
+import { SIZES } from '../../../theme';
+import { shortened } from '../listModel';
+import type { Selection } from '../useSelection';
+import { Aggregates } from './Aggregates';
+import { READABLE_COLUMN } from './readableColumn';
+import { SelectionMark } from './SelectionMark';
+
+interface Props {
+  group: Group;
+  columns: Columns;
+  color: string;
+  isFolded: boolean;
+  selection: Selection;
+  onFold(): void;
+}
+
+export function GroupHeader({ group, columns, color, isFolded, selection, onFold }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const title = shortened(groupLabel(group.key, columns, t));
+  const isSelected = group.members.every(({ object }) => selection.ids.has(object.id));
+  return (
+    <View style={styles.header}>
+      {selection.isActive ? (
+        <Touchable
+          role="checkbox"
+          aria-checked={isSelected}
+          aria-label={t('classView.selection.group', { group: title })}
+          onPress={() => selection.toggle(group.members)}
+          style={styles.check}
+        >
+          <SelectionMark isSelected={isSelected} />
+        </Touchable>
+      ) : (
+        <View style={[styles.bar, { backgroundColor: color }]} />
+      )}
+      <Touchable aria-expanded={!isFolded} onPress={() => onFold()} style={styles.summary}>
+        <View style={styles.line}>
+          <Text
+            variant="section"
+            tone={group.key === null && columns[0] ? 'muted' : 'text'}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <Text variant="caption" tone="muted" isNumeric>
+            {t('common.objectCount', { count: group.count })}
+          </Text>
+          <Icon name={isFolded ? 'chevron-forward' : 'chevron-down'} size={16} tone="muted" />
+        </View>
+        <Aggregates summary={group} columns={columns} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  header: { ...READABLE_COLUMN, flexDirection: 'row', backgroundColor: palette.ground },
+  bar: { width: 4, height: 18, borderRadius: 2, marginTop: 13, marginRight: 10 },
+  check: { width: SIZES.target + 7, height: SIZES.target, paddingLeft: 15, justifyContent: 'center' },
+  summary: { flex: 1, minHeight: SIZES.target, paddingTop: 11, paddingBottom: 8, gap: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,108 @@
+import type { ViewSetting } from '@rowlark/core';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useLayoutEffect, useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccent } from '../../../hooks/useAccent';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import type { ViewResult } from '../../../services/views';
+import { itemKey, layOutList, rowOf, type ListItem } from '../listModel';
+import type { Folds } from '../useFolds';
+import type { Selection } from '../useSelection';
+import { GroupHeader } from './GroupHeader';
+import { ObjectRow } from './ObjectRow';
+import { READABLE_COLUMN } from './readableColumn';
+import { TotalsLine } from './TotalsLine';
+
+interface Props {
+  view: ViewSetting;
+  result: ViewResult;
+  search: string;
+  folds: Folds;
+  selection: Selection;
+  onOpen(objectId: string): void;
+}
+
+const itemType = ({ kind }: ListItem): string => kind;
+
+/** Its children go above the first group, and scroll with it. */
+export function ObjectList({
+  view,
+  result,
+  search,
+  folds,
+  selection,
+  onOpen,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const refreshControl = usePullToRefresh();
+  const groupColor = useAccent()(view.slots[0].color);
+  const { columns, groups } = result;
+  const { items, headerIndices } = useMemo(() => layOutList(groups, folds.ids), [groups, folds.ids]);
+
+  // When only the objects change, the list holds on to the first item in sight instead.
+  useLayoutEffect(() => list.current?.scrollToTop(), [view.id, search]);
+
+  const renderItem: ListRenderItem<ListItem> = ({ item, index, target }) => {
+    switch (item.kind) {
+      case 'intro':
+        return (
+          <View style={styles.intro}>
+            {children}
+            {columns[0] ? <TotalsLine result={result} folds={folds} /> : null}
+          </View>
+        );
+      case 'header': {
+        const fold = (): void => {
+          // Folding from deep inside a long group would otherwise land far down the list.
+          if (target === 'StickyHeader')
+            list.current?.scrollToOffset({ offset: list.current.getLayout(index)?.y ?? 0 });
+          folds.toggle([item.group]);
+        };
+        return (
+          <GroupHeader
+            group={item.group}
+            isFolded={item.isFolded}
+            columns={columns}
+            color={groupColor}
+            selection={selection}
+            onFold={fold}
+          />
+        );
+      }
+      case 'row': {
+        const row = rowOf(item);
+        const isSelected = selection.isActive ? selection.ids.has(row.object.id) : undefined;
+        return (
+          <ObjectRow
+            row={row}
+            columns={columns}
+            color={groupColor}
+            isSelected={isSelected}
+            onOpen={onOpen}
+            onSelect={selection.toggle}
+          />
+        );
+      }
+    }
+  };
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={itemKey}
+      getItemType={itemType}
+      stickyHeaderIndices={headerIndices}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 12 },
+  intro: { ...READABLE_COLUMN, paddingTop: 8, gap: 8 },
+});

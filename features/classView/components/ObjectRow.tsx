@@ -1,0 +1,107 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text, Touchable } from '../../../components/ui';
+import { themedStyles } from '../../../hooks/themedStyles';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { filledColumns, type Columns, type Row } from '../../../services/views';
+import { cardSurface, CORNERS } from '../../../theme';
+import { figureOf, spoken, type Figure } from '../listModel';
+import { FigureText } from './FigureText';
+import { READABLE_COLUMN } from './readableColumn';
+import { SelectionMark } from './SelectionMark';
+
+/** For slots 1 to 4. */
+const EMPHASIS = ['headline', 'strong', 'caption', 'small'] as const;
+
+interface Props {
+  row: Row;
+  columns: Columns;
+  color: string;
+  /** Undefined unless objects are being selected. */
+  isSelected: boolean | undefined;
+  onOpen(objectId: string): void;
+  onSelect(rows: readonly Row[]): void;
+}
+
+export const ObjectRow = memo(function ObjectRow({
+  row,
+  columns,
+  color,
+  isSelected,
+  onOpen,
+  onSelect,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { t } = useTranslation();
+  const shown = filledColumns(columns.slice(1));
+  const figures = shown.filter(({ family }) => family !== 'media').map((column) => figureOf(row, column));
+  const [first, second, third, fourth] = figures;
+  const description = figures.flatMap((figure) => (figure ? spoken(figure) : [])).join(', ');
+  const placeholder = description
+    ? t('views.emptyGroup')
+    : t('classView.addedOn', { date: formatter.value('date', row.object.createdAt) });
+  const isSelecting = isSelected !== undefined;
+
+  const cell = (figure: Figure | undefined, side: 'start' | 'end'): ReactNode =>
+    figure && (
+      <FigureText
+        figure={figure}
+        variant={EMPHASIS[figure.column.index - 1] ?? 'small'}
+        lines={2}
+        style={styles[side]}
+      />
+    );
+
+  return (
+    <View style={styles.frame}>
+      <Touchable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        aria-label={description || placeholder}
+        onPress={() => (isSelecting ? onSelect([row]) : onOpen(row.object.id))}
+        onLongPress={() => onSelect([row])}
+        style={[styles.card, isSelected && styles.selected, { borderLeftColor: color }]}
+      >
+        {isSelecting ? <SelectionMark isSelected={isSelected} /> : null}
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            {cell(first, 'start') ?? (
+              <Text tone="muted" style={styles.start}>
+                {placeholder}
+              </Text>
+            )}
+            {cell(second, 'end')}
+          </View>
+          {third || fourth ? (
+            <View style={styles.line}>
+              {cell(third, 'start')}
+              {cell(fourth, 'end')}
+            </View>
+          ) : null}
+        </View>
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  frame: { ...READABLE_COLUMN, paddingBottom: 8 },
+  card: {
+    ...cardSurface(palette),
+    borderRadius: CORNERS.row,
+    borderLeftWidth: 3,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 10,
+    paddingHorizontal: 12,
+  },
+  selected: { borderColor: palette.primary },
+  lines: { flex: 1, gap: 3 },
+  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'flex-end', gap: 12 },
+  start: { flex: 1 },
+  end: { maxWidth: '55%', textAlign: 'right' },
+}));

@@ -1,0 +1,1 @@
+export { ClassViewScreen } from './ClassViewScreen';

@@ -1,0 +1,114 @@
+import type { TFunction } from 'i18next';
+import {
+  aggregateLabel,
+  filledColumns,
+  formatAggregate,
+  OPERATORS,
+  readRelativeDate,
+  type Column,
+  type Columns,
+  type Condition,
+  type Formatter,
+  type Group,
+  type Row,
+  type Summary,
+} from '../../services/views';
+
+export type ListItem =
+  | { kind: 'intro' }
+  | { kind: 'header'; group: Group; isFolded: boolean }
+  /** It names its row by position, so that a group is sorted only when it comes on screen. */
+  | { kind: 'row'; group: Group; position: number };
+
+export function groupId({ key }: Group): string {
+  return JSON.stringify([key]);
+}
+
+export function layOutList(
+  groups: readonly Group[],
+  foldedIds: ReadonlySet<string>,
+): { items: ListItem[]; headerIndices: number[] } {
+  const items: ListItem[] = [{ kind: 'intro' }];
+  const headerIndices: number[] = [];
+  for (const group of groups) {
+    const isFolded = foldedIds.has(groupId(group));
+    headerIndices.push(items.length);
+    items.push({ kind: 'header', group, isFolded });
+    const rowCount = isFolded ? 0 : group.count;
+    for (let position = 0; position < rowCount; position++) items.push({ kind: 'row', group, position });
+  }
+  return { items, headerIndices };
+}
+
+export function rowOf({ group, position }: ListItem & { kind: 'row' }): Row {
+  return group.rows[position] as Row;
+}
+
+export function itemKey(item: ListItem): string {
+  if (item.kind === 'row') return rowOf(item).object.id;
+  return item.kind === 'header' ? groupId(item.group) : '[]';
+}
+
+/** With all of `items` added, or removed if the set already holds them all. */
+export function toggled<T>(set: ReadonlySet<T>, items: readonly T[]): ReadonlySet<T> {
+  const next = new Set([...set, ...items]);
+  if (next.size === set.size) items.forEach((item) => next.delete(item));
+  return next;
+}
+
+/** A value as the list shows it. */
+export interface Figure {
+  column: Column;
+  /** What a bare number is a number of. */
+  caption: string | undefined;
+  text: string;
+}
+
+/** A text may run to many pages, of which a row has room for two lines. */
+export function shortened(text: string): string {
+  return text.slice(0, 300).replace(/[\r\n]+/g, ' ');
+}
+
+export function spoken({ caption, text }: Figure): string {
+  return caption ? `${caption} ${text}` : text;
+}
+
+export function figureOf({ keys, object }: Row, column: Column): Figure | undefined {
+  const key = keys[column.index] ?? null;
+  if (key === null) return undefined;
+  const { id, name } = column.property;
+  return {
+    column,
+    caption: column.family === 'number' ? name : undefined,
+    text: shortened(column.format(key, object.values[id])),
+  };
+}
+
+/** An aggregate of no values is left out. */
+export function aggregateFigures(
+  { aggregates }: Summary,
+  columns: Columns,
+  formatter: Formatter,
+  t: TFunction,
+): Figure[] {
+  return filledColumns(columns).flatMap((column) => {
+    const { aggregation } = column.slot;
+    const value = aggregates[column.index] ?? null;
+    if (aggregation === null || value === null) return [];
+    return {
+      column,
+      caption: aggregateLabel(column, aggregation, t),
+      text: formatAggregate(value, column, aggregation, formatter),
+    };
+  });
+}
+
+/** "Pages > 150", with the operand as it is compared. A relative date stays relative. */
+export function conditionLabel({ column, filter, operand }: Condition, t: TFunction): string {
+  const isShownAsTyped = OPERATORS[filter.op].isTextual || readRelativeDate(filter.operand);
+  const shown =
+    operand === undefined || operand === null || isShownAsTyped
+      ? filter.operand
+      : column.format(operand, filter.operand);
+  return t(`classView.conditions.${filter.op}`, { property: column.property.name, operand: shown });
+}

@@ -1,0 +1,32 @@
+import type { ViewSetting } from '@rowlark/core';
+import { useMemo, useState } from 'react';
+import { useSave } from '../../context/save';
+import type { ClassData } from '../../services/store/snapshot';
+import { viewsOf } from '../../services/views';
+
+export type ChangeView = (patch: Partial<ViewSetting>, undoMessage?: string) => void;
+
+interface Draft {
+  view: ViewSetting;
+  /** The stamp that its save was given. */
+  savedAt?: string;
+}
+
+/** One of the class's views. A change shows at once, from a draft that stands in until the store holds it. */
+export function useEditableView(dataClass: ClassData, index: number): [ViewSetting, ChangeView] {
+  const save = useSave();
+  const [draft, setDraft] = useState<Draft>();
+  const stored = useMemo(() => viewsOf(dataClass)[index] as ViewSetting, [dataClass, index]);
+  const isDraftAhead = draft?.view.id === stored.id && !(draft.savedAt && stored.updatedAt >= draft.savedAt);
+  const view = isDraftAhead ? draft.view : stored;
+
+  const change: ChangeView = async (patch, undoMessage) => {
+    const next = { view: { ...view, ...patch } };
+    setDraft(next);
+    const { updatedAt: _updatedAt, changeId: _changeId, ...edit } = next.view;
+    const result = await save({ views: [edit] }, { undoMessage });
+    const savedAt = result?.writes.views?.[0]?.after.updatedAt;
+    setDraft((latest) => (latest !== next ? latest : savedAt ? { ...next, savedAt } : undefined));
+  };
+  return [view, change];
+}

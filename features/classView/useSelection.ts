@@ -1,0 +1,45 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import type { Row, ViewResult } from '../../services/views';
+import { toggled } from './listModel';
+
+export interface Selection {
+  isActive: boolean;
+  /** Only objects that the view shows now, so that nothing out of sight is ever changed. */
+  ids: ReadonlySet<string>;
+  /** Selects the rows, or unselects them if all are selected. It starts a selection if there is none. */
+  toggle(rows: readonly Row[]): void;
+  end(): void;
+}
+
+const NOTHING: ReadonlySet<string> = new Set();
+
+const idsOf = (rows: readonly Row[]): string[] => rows.map(({ object }) => object.id);
+
+export function useSelection({ total }: ViewResult): Selection {
+  const [chosen, setChosen] = useState<ReadonlySet<string>>();
+  const isActive = chosen !== undefined;
+  const ids = useMemo(
+    () => (chosen ? new Set(idsOf(total.members).filter((id) => chosen.has(id))) : NOTHING),
+    [chosen, total],
+  );
+  const toggle = useCallback(
+    (rows: readonly Row[]) => setChosen((before = NOTHING) => toggled(before, idsOf(rows))),
+    [],
+  );
+  const end = useCallback(() => setChosen(undefined), []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive || Platform.OS !== 'android') return undefined;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        end();
+        return true;
+      });
+      return () => listener.remove();
+    }, [end, isActive]),
+  );
+
+  return useMemo(() => ({ isActive, ids, toggle, end }), [isActive, ids, toggle, end]);
+}

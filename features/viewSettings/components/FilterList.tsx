@@ -1,0 +1,81 @@
+import { filterSchema, LIMITS, type DataObject, type Filter } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Field, IconButton, Select, Text } from '../../../components/ui';
+import type { Column, Condition } from '../../../services/views';
+import { OperandField } from './OperandField';
+
+interface Props {
+  column: Column;
+  conditions: readonly Condition[];
+  objects: readonly DataObject[];
+  onChange(filters: Filter[]): void;
+}
+
+export function FilterList({ column, conditions, objects, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { filters } = column.slot;
+  const operators = filterSchema.shape.op.options.map((value) => ({
+    value,
+    label: t(`viewSettings.filters.operators.${value}`),
+  }));
+  return (
+    <Field label={t('viewSettings.filters.title')}>
+      {conditions.map((condition, position) => {
+        const number = position + 1;
+        const change = (patch: Partial<Filter>): void =>
+          onChange(filters.map((filter, other) => (other === position ? { ...filter, ...patch } : filter)));
+        return (
+          <View key={position} style={styles.condition}>
+            {position > 0 ? (
+              <Text variant="label" tone="muted">
+                {t('viewSettings.filters.and')}
+              </Text>
+            ) : null}
+            <View style={styles.line}>
+              <Select
+                hidesLabel
+                label={t('viewSettings.filters.operator', { number })}
+                choices={operators}
+                value={condition.filter.op}
+                onChange={(op) => change({ op })}
+                style={styles.fill}
+              />
+              <IconButton
+                isBare
+                icon="close"
+                label={t('viewSettings.filters.remove', { number })}
+                onPress={() => onChange(filters.filter((_, other) => other !== position))}
+              />
+            </View>
+            <OperandField
+              label={t('viewSettings.filters.operand', { number })}
+              condition={condition}
+              objects={objects}
+              onChange={(operand) => change({ operand })}
+            />
+          </View>
+        );
+      })}
+      {filters.length < LIMITS.filtersPerSlot ? (
+        <Button
+          look="plain"
+          icon="add"
+          label={t('viewSettings.filters.add')}
+          onPress={() =>
+            onChange([...filters, { op: column.family === 'text' ? 'contains' : 'gt', operand: '' }])
+          }
+          style={styles.add}
+        />
+      ) : null}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  condition: { gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  fill: { flex: 1 },
+  add: { alignSelf: 'flex-start', marginLeft: -10 },
+});

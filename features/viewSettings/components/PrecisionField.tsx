@@ -1,0 +1,76 @@
+import { MAX_PRECISION, type DataObject } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, ChipRow, Field, IconButton, Text } from '../../../components/ui';
+import { themedStyles } from '../../../hooks/themedStyles';
+import { GRANULARITIES, granularityOf, type Column } from '../../../services/views';
+import { CORNERS } from '../../../theme';
+import { exampleKey } from '../examples';
+
+interface Props {
+  column: Column;
+  objects: readonly DataObject[];
+  onChange(precision: number): void;
+}
+
+export function PrecisionField({ column, objects, onChange }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  if (column.family === 'text') return null;
+  const { precision } = column.slot;
+  const label = t('viewSettings.precision.title');
+  const example = column.format(exampleKey(column, objects));
+  const hint = t(
+    `viewSettings.precision.${column.property.type === 'integer' ? 'averageExample' : 'example'}`,
+    { example },
+  );
+
+  if (column.family === 'date') {
+    return (
+      <Field label={label} hint={hint}>
+        <ChipRow role="radiogroup" aria-label={label}>
+          {GRANULARITIES.map((granularity, value) => (
+            <Chip
+              key={granularity}
+              role="radio"
+              label={t(`viewSettings.precision.${granularity}`)}
+              isChosen={granularity === granularityOf(precision)}
+              onPress={() => onChange(value)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+    );
+  }
+  return (
+    <View style={styles.line}>
+      <Field label={label} hint={hint} style={styles.texts} />
+      <View role="group" aria-label={label} style={[styles.line, styles.stepper]}>
+        <IconButton
+          isBare
+          icon="remove"
+          label={t('viewSettings.precision.fewer')}
+          disabled={precision === 0}
+          onPress={() => onChange(precision - 1)}
+        />
+        <Text variant="strong" aria-live="polite" isNumeric>
+          {precision}
+        </Text>
+        <IconButton
+          isBare
+          icon="add"
+          label={t('viewSettings.precision.more')}
+          disabled={precision === MAX_PRECISION}
+          onPress={() => onChange(precision + 1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, gap: 0 },
+  stepper: { borderWidth: 1, borderColor: palette.outline, borderRadius: CORNERS.pill },
+}));

@@ -1,0 +1,120 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Text } from '../../../components/ui';
+import { themedStyles } from '../../../hooks/themedStyles';
+import { CORNERS, MOTION_MS, SIZES } from '../../../theme';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  onClose(): void;
+}
+
+const SNAP_POINTS = ['94%'];
+const ANIMATION = { duration: MOTION_MS.slow };
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+    />
+  );
+}
+
+/** Open for as long as it is mounted. The modal around it keeps focus inside, and answers Back and Escape. */
+export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<Props>): ReactNode {
+  const styles = useStyles();
+  const sheet = useRef<BottomSheet>(null);
+  const { top, bottom } = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const close = (): void => sheet.current?.close();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <GestureHandlerRootView>
+          <BottomSheet
+            ref={sheet}
+            snapPoints={SNAP_POINTS}
+            topInset={top}
+            enableDynamicSizing={false}
+            enablePanDownToClose
+            animationConfigs={ANIMATION}
+            backdropComponent={Backdrop}
+            backgroundComponent={null}
+            handleComponent={null}
+            // Otherwise a screen reader takes the whole sheet for one slider.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            onClose={onClose}
+          >
+            <View style={styles.panel}>
+              <View style={styles.header}>
+                <View style={styles.handle} />
+                <View style={styles.heading}>
+                  <View style={styles.fill}>
+                    <Text role="heading" variant="title">
+                      {title}
+                    </Text>
+                    <Text variant="caption" tone="muted" aria-live="polite">
+                      {subtitle}
+                    </Text>
+                  </View>
+                  <Button look="tonal" label={t('common.done')} onPress={close} />
+                </View>
+              </View>
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View style={[styles.content, { paddingBottom: bottom + 24 }]}>{children}</View>
+              </BottomSheetScrollView>
+            </View>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  fill: { flex: 1 },
+  panel: {
+    flex: 1,
+    width: '100%',
+    maxWidth: SIZES.readableWidth,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderTopLeftRadius: CORNERS.sheet,
+    borderTopRightRadius: CORNERS.sheet,
+    backgroundColor: palette.ground,
+  },
+  header: {
+    paddingHorizontal: SIZES.margin,
+    paddingVertical: 10,
+    gap: 6,
+    backgroundColor: palette.card,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+  },
+  handle: { width: 36, height: 4, borderRadius: 2, alignSelf: 'center', backgroundColor: palette.outline },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  content: { padding: SIZES.margin, gap: 10 },
+}));

@@ -1,0 +1,100 @@
+import { aggregationsFor, isComparable, slotSchema, type Slot } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow, ColorSwatches, Field, PillTabs, Select } from '../../../components/ui';
+import type { ClassData } from '../../../services/store/snapshot';
+import { assignSlot, type Column, type Condition } from '../../../services/views';
+import { FilterList } from './FilterList';
+import { PrecisionField } from './PrecisionField';
+
+interface Props {
+  dataClass: ClassData;
+  isGroup: boolean;
+  slot: Slot;
+  column: Column | null;
+  conditions: readonly Condition[];
+  onChange(patch: Partial<Slot>): void;
+}
+
+function AggregationField({ column, onChange }: { column: Column } & Pick<Props, 'onChange'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Field label={t('viewSettings.aggregation.title')}>
+      <ChipRow role="radiogroup" aria-label={t('viewSettings.aggregation.title')}>
+        {[null, ...aggregationsFor(column.property.type)].map((aggregation) => (
+          <Chip
+            key={String(aggregation)}
+            role="radio"
+            label={t(aggregation ? `viewSettings.aggregation.${aggregation}` : 'viewSettings.none')}
+            isChosen={aggregation === column.slot.aggregation}
+            onPress={() => onChange({ aggregation })}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
+export function SlotEditor({ dataClass, isGroup, slot, column, conditions, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { properties, objects } = dataClass;
+  const choices = properties
+    .filter(({ type }) => !isGroup || isComparable(type))
+    .map((property) => ({ value: property, label: property.name, note: t(`common.types.${property.type}`) }));
+  const directions = slotSchema.shape.sort.options.map((value) => ({
+    value,
+    label: t(`viewSettings.sort.${value}`),
+  }));
+  const compared = column && isComparable(column.property.type) ? column : undefined;
+  return (
+    <>
+      <Select
+        label={t('viewSettings.property')}
+        choices={[{ value: undefined, label: t('viewSettings.none') }, ...choices]}
+        value={column?.property}
+        onChange={(property) =>
+          onChange(
+            assignSlot(
+              slot,
+              property,
+              objects.map(({ values }) => values),
+            ),
+          )
+        }
+      />
+      {compared ? (
+        <FilterList
+          column={compared}
+          conditions={conditions}
+          objects={objects}
+          onChange={(filters) => onChange({ filters })}
+        />
+      ) : null}
+      {column && !isGroup ? <AggregationField column={column} onChange={onChange} /> : null}
+      {compared ? (
+        <>
+          <Field label={t('viewSettings.sort.title')}>
+            <PillTabs
+              label={t('viewSettings.sort.title')}
+              choices={directions}
+              value={slot.sort}
+              onChange={(sort) => onChange({ sort })}
+            />
+          </Field>
+          <PrecisionField
+            column={compared}
+            objects={objects}
+            onChange={(precision) => onChange({ precision })}
+          />
+        </>
+      ) : null}
+      <Field label={t('viewSettings.color')}>
+        <ColorSwatches
+          label={t('viewSettings.color')}
+          value={slot.color}
+          onChange={(color) => onChange({ color })}
+        />
+      </Field>
+    </>
+  );
+}

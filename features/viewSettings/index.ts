@@ -1,0 +1,1 @@
+export { ViewSettingsSheet } from './ViewSettingsSheet';
