@@ -5,7 +5,7 @@ const logic = {
   displayName: 'logic',
   testEnvironment: '<rootDir>/test/support/logicEnvironment.js',
   testMatch: sourceRoots.map((root) => `<rootDir>/${root}/**/*.test.ts`),
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble)'],
+  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble|d3-|internmap)'],
 };
 
 const untranspiled = [
@@ -13,6 +13,8 @@ const untranspiled = [
   '@shopify/flash-list',
   '@exodus/bytes',
   'victory',
+  'd3-',
+  'internmap',
   'color',
   'nanoid',
   '@noble',
