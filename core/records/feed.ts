@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { classIdSchema, propertyIdSchema } from '../ids';
+import { classIdSchema, idSchema, propertyIdSchema } from '../ids';
 import { OBJECT_CAPS } from '../subscription';
 import { textUpTo } from '../text';
 import { httpUrlSchema } from '../urls';
@@ -9,11 +9,15 @@ import { importPlanSchema } from './importPlan';
 export const FEED_INTERVAL_SEC = { min: 5, max: 3_600 } as const;
 
 const feedOptionsSchema = z.object({
-  plan: importPlanSchema.nullable(),
+  /** How replies are read. It is settled by Test, or else by the first reply from a new address. */
+  mapping: z.object({ url: httpUrlSchema, plan: importPlanSchema }).nullable(),
+  keyPropertyId: propertyIdSchema.nullable(),
   keepNewest: z.int().min(1).max(OBJECT_CAPS.t9999).nullable(),
   fetchTimePropertyId: propertyIdSchema.nullable(),
   /** "Replace all" rather than "Keep mine". */
   replacesAll: z.boolean(),
+  /** New at each Start. Only the device that made it polls. */
+  runId: idSchema.nullable(),
 });
 
 export const feedSchema = recordBaseSchema.extend({
@@ -37,7 +41,14 @@ export const FEED_DEFAULTS = {
   state: 'stopped',
   lastRunAt: null,
   lastMessage: '',
-  options: { plan: null, keepNewest: null, fetchTimePropertyId: null, replacesAll: false },
+  options: {
+    mapping: null,
+    keyPropertyId: null,
+    keepNewest: null,
+    fetchTimePropertyId: null,
+    replacesAll: false,
+    runId: null,
+  },
 } satisfies Partial<Feed>;
 
 export function feedIdOf(classId: string): string {

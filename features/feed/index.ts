@@ -1,0 +1,1 @@
+export { LiveMark } from './components/LiveMark';

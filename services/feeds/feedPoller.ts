@@ -1,0 +1,146 @@
+import { createId, type Feed } from '@rowlark/core';
+import type { FeedClock } from './feedClock';
+import type { fetchReply } from './fetchReply';
+import { FAILURES_UNTIL_ERROR, type TickOutcome, type TickReport } from './outcome';
+import { feedsPolledHere, statusOf, type LocalRun, type LocalRuns } from './status';
+import { storeReply, type TickContext } from './storeReply';
+import { Ticker } from './ticker';
+import { lastRunOf } from './wording';
+
+const RUNS_KEY = 'feedRuns';
+
+interface PollerServices extends TickContext {
+  clock: FeedClock;
+  fetchReply: typeof fetchReply;
+  /** Called once for a feed that the cap or a lapse has stopped. */
+  onHalt(halt: NonNullable<TickReport['halt']> & { added: number }): void;
+}
+
+interface PollerState {
+  isOnline: boolean;
+  isForeground: boolean;
+  /** Stored only when a run begins or ends, so that a tick with no news writes nothing. */
+  runs: LocalRuns;
+}
+
+/** Polls the feeds that were started on this device. */
+export class FeedPoller {
+  private current: PollerState;
+  private readonly listeners = new Set<() => void>();
+  /** By run id. */
+  private readonly tickers = new Map<string | null, Ticker>();
+  private isOpen = false;
+
+  constructor(private readonly services: PollerServices) {
+    const runs = services.store.snapshot().local.get(RUNS_KEY) as LocalRuns | undefined;
+    this.current = { isOnline: true, isForeground: true, runs: runs ?? {} };
+  }
+
+  readonly state = (): PollerState => this.current;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Polls until the returned function is called. */
+  open(): () => void {
+    const stopWatching = this.services.store.subscribe(() => this.arrangeTickers());
+    this.isOpen = true;
+    this.arrangeTickers();
+    return () => {
+      stopWatching();
+      this.isOpen = false;
+      this.arrangeTickers();
+    };
+  }
+
+  setDeviceStatus(status: Partial<Omit<PollerState, 'runs'>>): void {
+    this.publish(status);
+  }
+
+  /** The id of a new run. This device polls once the feed is saved with it, as running. */
+  async claimRun(feedId: string): Promise<string> {
+    const runId = createId();
+    this.setRun(feedId, { runId, state: 'running', failures: 0 });
+    await this.rememberRuns();
+    return runId;
+  }
+
+  /** Stops the feed on whichever device polls it. */
+  async stop(feed: Feed, state: 'stopped' | 'error' = 'stopped'): Promise<void> {
+    const run = this.current.runs[feed.id];
+    const { last } = statusOf(feed, this.current.runs);
+    if (run) this.setRun(feed.id, { ...run, state });
+    const edit = { id: feed.id, state, lastRunAt: last?.at ?? null, lastMessage: last?.message ?? '' };
+    // A lapse or a full disk refuses the save. The run has ended on this device all the same.
+    await Promise.allSettled([this.rememberRuns(), this.services.store.save({ feeds: [edit] })]);
+  }
+
+  private polledFeeds(): Feed[] {
+    return feedsPolledHere(this.services.store.snapshot(), this.current.runs);
+  }
+
+  private arrangeTickers(): void {
+    const feeds = this.isOpen ? this.polledFeeds() : [];
+    this.tickers.forEach((ticker, runId) => {
+      if (feeds.some(({ options }) => options.runId === runId)) return;
+      ticker.pause();
+      this.tickers.delete(runId);
+    });
+    for (const { id, intervalSec, options } of feeds) {
+      const ticker =
+        this.tickers.get(options.runId) ?? new Ticker(this.services.clock, (signal) => this.tick(id, signal));
+      this.tickers.set(options.runId, ticker);
+      if (this.current.isOnline && this.current.isForeground) ticker.runEvery(intervalSec * 1_000);
+      else ticker.pause();
+    }
+  }
+
+  private async fetchAndStore(feed: Feed, signal: AbortSignal): Promise<TickOutcome> {
+    const reply = await this.services.fetchReply(feed.url, signal, this.services.clock);
+    if (reply.failure) return reply;
+    return storeReply(this.services, feed, reply.body, signal).catch(() => ({
+      failure: { code: 'notStored' },
+    }));
+  }
+
+  private async tick(feedId: string, signal: AbortSignal): Promise<boolean> {
+    const { clock, t, onHalt } = this.services;
+    const feed = this.polledFeeds().find(({ id }) => id === feedId);
+    const run = this.current.runs[feedId];
+    if (!feed || !run) return false;
+
+    const outcome = await this.fetchAndStore(feed, signal);
+    const wasCutShort = signal.aborted && outcome.failure !== undefined;
+    if (wasCutShort || run !== this.current.runs[feedId]) return false;
+
+    const failures = outcome.failure ? run.failures + 1 : 0;
+    this.setRun(feedId, {
+      ...run,
+      failures,
+      last: lastRunOf(outcome, new Date(clock.now()).toISOString(), t),
+    });
+    if (failures >= FAILURES_UNTIL_ERROR) await this.stop(feed, 'error');
+    if (!outcome.failure && outcome.halt) {
+      await this.stop(feed);
+      onHalt({ ...outcome.halt, added: outcome.added });
+    }
+    return true;
+  }
+
+  /** Where the device cannot store them, the runs last until the app is closed. */
+  private rememberRuns(): Promise<void> {
+    return this.services.store.setLocal(RUNS_KEY, this.current.runs).catch(() => undefined);
+  }
+
+  private setRun(feedId: string, run: LocalRun): void {
+    this.publish({ runs: { ...this.current.runs, [feedId]: run } });
+  }
+
+  private publish(change: Partial<PollerState>): void {
+    this.current = { ...this.current, ...change };
+    this.arrangeTickers();
+    this.listeners.forEach((listener) => listener());
+  }
+}

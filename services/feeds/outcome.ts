@@ -1,0 +1,26 @@
+import type { Problem } from '../importing';
+
+export const FETCH_TIMEOUT_SEC = 15;
+export const FAILURES_UNTIL_ERROR = 3;
+
+/** Why a tick changed nothing. */
+export type FeedFailure =
+  | { code: 'timeout' | 'tooLarge' | 'unreachable' | 'blocked' | 'keyMissing' | 'notStored' }
+  | { code: 'http'; status: number }
+  | { code: 'unreadable'; problem: Problem };
+
+export type OrFailure<T> = (T & { failure?: undefined }) | { failure: FeedFailure };
+
+export interface TickReport {
+  rowCount: number;
+  added: number;
+  updated: number;
+  removed: number;
+  /** Rows with more cells than the header. */
+  brokenRows: number;
+  unreadableCells: number;
+  /** Why the feed cannot go on, and how many rows that cost. */
+  halt?: { reason: 'limit' | 'lapsed'; skipped: number };
+}
+
+export type TickOutcome = OrFailure<TickReport>;

@@ -1,0 +1,38 @@
+import { LIMITS, toMegabytes } from '@rowlark/core';
+import type { TFunction } from 'i18next';
+import { describeMessage } from '../importing';
+import { FETCH_TIMEOUT_SEC, type FeedFailure, type TickOutcome, type TickReport } from './outcome';
+import type { LastRun } from './status';
+
+/** API keys travel in query strings and before the host. A reply that is quoted in a message may echo them. */
+export function hideSecrets(text: string): string {
+  return text.replace(/\/\/[^\s/?]*@/g, '//').replace(/\?[^\s”]+/g, '?…');
+}
+
+export function describeFailure(failure: FeedFailure, t: TFunction): string {
+  if (failure.code === 'http') return t('feed.failures.http', { status: failure.status });
+  if (failure.code !== 'unreadable') {
+    const limits = { seconds: FETCH_TIMEOUT_SEC, megabytes: toMegabytes(LIMITS.feedReplyBytes) };
+    return t(`feed.failures.${failure.code}`, limits);
+  }
+  const { code } = failure.problem;
+  return code === 'empty' || code === 'nothingMapped' || code === 'needsEncoding'
+    ? t(`feed.failures.${code}`)
+    : hideSecrets(describeMessage(failure.problem, t));
+}
+
+function describeReport(report: TickReport, t: TFunction): string {
+  const { halt } = report;
+  const counts = (['added', 'updated', 'removed', 'brokenRows', 'unreadableCells'] as const)
+    .filter((name) => report[name] > 0 || (halt && name === 'added'))
+    .map((name): string => t(`feed.report.${name}`, { count: report[name] }));
+  if (halt) counts.splice(1, 0, t(`feed.report.${halt.reason}`, { count: halt.skipped }));
+  return counts.join(', ') || t('feed.report.unchanged');
+}
+
+export function lastRunOf(outcome: TickOutcome, at: string, t: TFunction): LastRun {
+  if (outcome.failure) return { at, message: describeFailure(outcome.failure, t), isTrouble: true };
+  const { rowCount, halt, brokenRows, unreadableCells } = outcome;
+  const isTrouble = halt !== undefined || brokenRows + unreadableCells > 0;
+  return { at, message: describeReport(outcome, t), rowCount, isTrouble };
+}
