@@ -7,6 +7,7 @@ import { Portal } from 'react-native-paper';
 import { Screen } from '../../components/layout';
 import { BlankSlate, Button, Spinner } from '../../components/ui';
 import { AccountProvider, useOpenAccount, useSnapshot, useSyncState } from '../../context/account';
+import { FeedsProvider } from '../../context/feeds';
 import { useSession } from '../../context/session';
 import { NewerStoreError } from '../../services/store/migrations';
 import { FeedbackHost } from './FeedbackHost';
@@ -63,9 +64,11 @@ function OpenedAccount({ session }: { session: Session }): ReactNode {
   return (
     <AccountProvider account={account}>
       <FeedbackHost>
-        <Portal.Host>
-          <AccountStack session={session} />
-        </Portal.Host>
+        <FeedsProvider>
+          <Portal.Host>
+            <AccountStack session={session} />
+          </Portal.Host>
+        </FeedsProvider>
       </FeedbackHost>
     </AccountProvider>
   );

@@ -2,6 +2,7 @@ export { classes } from './classes';
 export { classView } from './classView';
 export { common } from './common';
 export { exporting } from './exporting';
+export { feed } from './feed';
 export { fields } from './fields';
 export { importing } from './importing';
 export { shell } from './shell';
