@@ -4,16 +4,22 @@ import { findClockTime } from './clockTimes';
 import { wallTimeToInstant, type Notation } from './notation';
 import { withPlainDigits } from './plainDigits';
 
-const STORED_DATE =
-  /^(?!0000)\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])(?:T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ)?$/;
+const DAY_OF_EVERY_YEAR =
+  '(?:0[1-9]|1[0-2])-(?:0[1-9]|1\\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31';
+const MULTIPLE_OF_FOUR = '(?:0[48]|[2468][048]|[13579][26])';
+const LEAP_YEAR = `\\d\\d${MULTIPLE_OF_FOUR}|${MULTIPLE_OF_FOUR}00`;
+const TIME_IN_UTC = 'T(?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d\\.\\d\\d\\dZ';
+
+/** One pattern and no arithmetic, because every date of an import or a bulk write passes through it. */
+export const STORED_DATE = new RegExp(
+  `^(?!0000)(?:\\d\\d\\d\\d-(?:${DAY_OF_EVERY_YEAR})|(?:${LEAP_YEAR})-02-29)(?:${TIME_IN_UTC})?$`,
+);
 const LONGEST_DATE = 80;
 const SHORTEST_DATE_WITH_TIME = '1/1/24 9am'.length;
 const FOUR_CENTURIES_MS = 146_097 * DAY_MS;
 
 export function isStoredDate(text: string): boolean {
-  if (!STORED_DATE.test(text)) return false;
-  const day = text.slice(8, 10);
-  return day < '29' || isRealDay(+text.slice(0, 4), +text.slice(5, 7), +day);
+  return STORED_DATE.test(text);
 }
 
 /** Whether a stored date is a calendar day, which no time zone shifts, rather than an instant. */

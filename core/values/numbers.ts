@@ -35,12 +35,13 @@ const AMOUNTS: Record<DecimalMark, RegExp> = {
 };
 
 /** Most numbers are bare digits, which `Number` reads far sooner than a pattern does. */
-function readBare(text: string): number | undefined {
-  const value = +text;
-  // Blanks and "0x1F" are numbers to `Number` alone.
-  return value - value === 0 && text.charCodeAt(0) > 42 && text < ':' && !(text.charCodeAt(1) > 57)
-    ? value
-    : undefined;
+function readBareNumber(text: string): number | undefined {
+  // Adding zero turns -0 into 0.
+  const value = +text + 0;
+  // Blanks, "Infinity" and "0x1F" are numbers to `Number` alone.
+  const first = text.charCodeAt(0);
+  const isBare = first > 48 ? first < 58 : first > 42 && !(text.charCodeAt(1) > 57);
+  return isBare && value - value === 0 ? value : undefined;
 }
 
 function readDecorated(text: string, decimalMark: DecimalMark): number | undefined {
@@ -50,13 +51,15 @@ function readDecorated(text: string, decimalMark: DecimalMark): number | undefin
   const [, before, whole = '', fraction = '', exponent = '', after] = match;
   const sign = SIGNS.get(`${before}n${after}`.replace(/[¤ ]/g, '').toLowerCase());
   const value = Number(`${whole.replace(/\D/g, '')}.${fraction}${exponent}`);
-  return sign && Number.isFinite(value) ? sign * value : undefined;
+  return sign && Number.isFinite(value) ? sign * value + 0 : undefined;
 }
 
 /** Reads a number whose decimal mark is known, with any thousands marks, currency and accounting sign. */
 export function readNumberWith(decimalMark: DecimalMark, text: string): number | undefined {
-  if (decimalMark === '.') return readBare(text) ?? readDecorated(text, '.');
-  return (text.includes('.') ? undefined : readBare(text.replace(',', '.'))) ?? readDecorated(text, ',');
+  if (decimalMark === '.') return readBareNumber(text) ?? readDecorated(text, '.');
+  return (
+    (text.includes('.') ? undefined : readBareNumber(text.replace(',', '.'))) ?? readDecorated(text, ',')
+  );
 }
 
 /**

@@ -16,6 +16,11 @@ export function cellText(cell: string): string {
   return first === "'" && ESCAPED_FORMULA.test(text) ? text.slice(1) : text;
 }
 
+/** False where `cellText` would only trim, whichever way the text is cut into cells. */
+export function mayHoldSpreadsheetMarks(text: string): boolean {
+  return text.includes('="') || (text.includes("'") && /'[=+\-@\t\r]/.test(text));
+}
+
 /** "-", "n/a", a spreadsheet's "#DIV/0!" and the like. */
 export function isNoValueMark(text: string): boolean {
   return NO_VALUE.test(text);

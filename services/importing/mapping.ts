@@ -22,6 +22,8 @@ export interface ImportTarget {
   plans?: readonly ImportPlan[];
   /** Whether columns that match no property become new ones. By default only where there are no properties yet. */
   addsProperties?: boolean;
+  /** Suggests doubles for whole numbers too. A feed that says 21 now may say 21.5 a minute later. */
+  expectsFractions?: boolean;
   notation: Notation;
   t: TFunction;
 }
@@ -51,17 +53,31 @@ export interface Mapping {
   isOverLimit: boolean;
 }
 
-/** The names that a column's property may have, the surest first. */
-function namesFor(column: SourceColumn, t: TFunction): string[] {
-  const label = columnLabel(column, t);
-  const withoutUnit = column.key === oneLine(column.header) ? label.replace(/[([][^()[\]]*[)\]]$/, '') : '';
-  return [
-    label,
-    column.shortName ?? '',
-    label.slice(0, LIMITS.propertyNameLength),
-    label.replaceAll('_', ' '),
-    withoutUnit,
-  ];
+/** "Date read", "date_read" and "dateRead" share one. */
+function looseKey(name: string): string {
+  return headerKey(name).replace(/[ _-]/g, '');
+}
+
+/** The "Amount" of "Amount (€)". The number of a repeated header is no unit. */
+function withoutUnit({ header, key }: SourceColumn): string {
+  return key === oneLine(header) ? key.replace(/[([][^()[\]]*[)\]]$/, '') : key;
+}
+
+/** Names new properties after their columns, shortened and numbered where they must be. */
+function createNamer(
+  properties: readonly TargetProperty[],
+  t: TFunction,
+): (column: SourceColumn, typed?: string) => string {
+  const taken = new Set(properties.map(({ name }) => nameKey(name)));
+  return (column, typed) => {
+    const name = uniqueName(
+      typed?.trim() || column.shortName || columnLabel(column, t),
+      taken,
+      LIMITS.propertyNameLength,
+    );
+    taken.add(nameKey(name));
+    return name;
+  };
 }
 
 /** Each property goes to one column: by a person's choice, else as remembered, else by name. */
@@ -85,26 +101,31 @@ function findDestinations(
   const plan = findPlan(plans, table);
   const inThisPlan = plannedColumns(plan ? [plan] : []);
   const inAnyPlan = plannedColumns(plans);
-  const idsByName = new Map(properties.map(({ id, name }) => [headerKey(name), id]));
-  const byName = (rank: number) => (column: SourceColumn) =>
-    to(idsByName.get(headerKey(namesFor(column, t)[rank] ?? '')));
+  const assignByName = (toKey: (name: string) => string, nameOf: (column: SourceColumn) => string): void => {
+    const ids = new Map(properties.map(({ id, name }) => [toKey(name), id]));
+    assign((column) => to(ids.get(toKey(nameOf(column)))));
+  };
 
   assign(({ key }) => choices.get(key)?.destination);
   assign(({ key }) => {
     const planned = inThisPlan.get(headerKey(key));
     return planned?.isDeclined ? { kind: 'ignore' } : to(planned?.propertyId);
   });
-  assign(byName(0));
+  assignByName(headerKey, (column) => columnLabel(column, t));
   // The third nameless column of one bank has nothing to do with another's.
   assign(({ header, key }) => (header === '' ? undefined : to(inAnyPlan.get(headerKey(key))?.propertyId)));
-  for (const rank of [1, 2, 3, 4]) assign(byName(rank));
+  const nameProperty = createNamer([], t);
+  const namesInNewClass = new Map(table.columns.map((column) => [column, nameProperty(column)]));
+  assignByName(looseKey, (column) => namesInNewClass.get(column) ?? '');
+  assignByName(looseKey, withoutUnit);
   return destinations;
 }
 
 export function mapColumns(table: Table, target: ImportTarget, choices: ColumnChoices): Mapping {
   const { properties, addsProperties = properties.length === 0, t } = target;
   const destinations = findDestinations(table, target, choices);
-  const takenNames = new Set(properties.map(({ name }) => nameKey(name)));
+  const nameProperty = createNamer(properties, t);
+  let room = LIMITS.propertiesPerClass - properties.length;
   const mapping: Mapping = { mapped: [], declined: [], unmatched: [], isOverLimit: false };
 
   for (const source of table.columns) {
@@ -121,11 +142,9 @@ export function mapColumns(table: Table, target: ImportTarget, choices: ColumnCh
           type: property.type,
           isNew: false,
         });
-    } else if (takenNames.size >= LIMITS.propertiesPerClass) mapping.isOverLimit = true;
+    } else if (room-- <= 0) mapping.isOverLimit = true;
     else {
-      const wanted = destination.name?.trim() || source.shortName || columnLabel(source, t);
-      const name = uniqueName(wanted, takenNames, LIMITS.propertyNameLength);
-      takenNames.add(nameKey(name));
+      const name = nameProperty(source, destination.name);
       mapping.mapped.push({ source, id: source.id, name, type: destination.type, isNew: true });
     }
   }

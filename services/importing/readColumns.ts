@@ -1,6 +1,6 @@
 import { PROPERTY_TYPES, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
 import { firstTexts } from './cells';
-import { cellReader, convertColumn, isWhole, onlyIntegers } from './columns/convert';
+import { areAllWhole, cellReader, convertColumn, onlyIntegers } from './columns/convert';
 import { weighDateFormats, weighNumberFormats, type Evidence } from './columns/formats';
 import { suggestType } from './columns/suggestType';
 import { mapColumns, type ColumnChoices, type ImportTarget, type MappedColumn } from './mapping';
@@ -43,7 +43,7 @@ export function* readColumn(column: Omit<ReadColumn, 'values' | 'unreadable'>): 
 /** Whole numbers make an integer property, unless they are written like 12.00: the next file will have cents. */
 function narrowed(column: ReadColumn): ReadColumn {
   const { source, property, values, format } = column;
-  if (property.type !== 'double' || !values.every(isWhole)) return column;
+  if (property.type !== 'double' || !areAllWhole(values)) return column;
   const decimals = format === ',' ? /,\d+(?![\de])/i : /\.\d+(?![\de])/i;
   if (firstTexts(source.cells, 100).some((text) => decimals.test(text))) return column;
   return { ...column, property: { ...property, type: 'integer' } };
@@ -102,7 +102,7 @@ export function* readColumns(table: Table, target: ImportTarget, choices: Column
     const format = evidence ? chooseFormat(source, evidence) : null;
     const steps = readColumn({ source, property: { id, name, type }, isNew, format });
     const read = yield* asPart(weighed.length + columns.length, partCount, steps);
-    const column = mapped.type ? read : narrowed(read);
+    const column = mapped.type || target.expectsFractions ? read : narrowed(read);
     columns.push(column);
     questions.push(...questionFor(column, evidence, fileUsesPoint));
     notices.push(...columnNotices(column, evidence?.isMixed ?? false, obstacle, t));

@@ -12,6 +12,7 @@ import { inBatches, type Steps } from '../steps';
 import type { SourceColumn } from '../table';
 import { unitAfterNumber } from '../units';
 import { readCountedDate } from './countedDates';
+import { plainDates, plainNumbers, plainStrings } from './plainBatches';
 
 export interface Converted {
   /** One for each row. */
@@ -38,14 +39,8 @@ export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
     case '.':
     case ',': {
       const unit = unitOf(column);
-      return (text) => {
-        const value = readNumberWith(
-          readAs,
-          unit && text.endsWith(unit) ? text.slice(0, -unit.length) : text,
-        );
-        // Adding zero turns -0 into 0.
-        return value === undefined ? value : value + 0;
-      };
+      return (text) =>
+        readNumberWith(readAs, unit && text.endsWith(unit) ? text.slice(0, -unit.length) : text);
     }
     case 'dmy':
     case 'mdy':
@@ -64,6 +59,12 @@ export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
   }
 }
 
+const PLAIN_BATCH_READERS: Partial<Record<ReadAs, typeof plainNumbers>> = {
+  '.': plainNumbers,
+  dmy: plainDates,
+  string: plainStrings,
+};
+
 // Suggesting a type, weighing formats and each change in the preview all ask for the same conversions.
 const conversions = new WeakMap<SourceColumn, Partial<Record<ReadAs, Converted>>>();
 
@@ -73,31 +74,40 @@ export function* convertColumn(column: SourceColumn, readAs: ReadAs): Steps<Conv
 
   const { cells } = column;
   const read = cellReader(column, readAs);
-  const values = new Array<Value>(cells.length).fill(null);
+  const values: Value[] = [];
   const unreadable: number[] = [];
+  let isPlain = true;
+  const readCell = (cell: string, row: number): Value => {
+    isPlain = false;
+    const text = cellText(cell);
+    const value = text === '' ? null : read(text);
+    if (value === undefined) unreadable.push(row);
+    return value ?? null;
+  };
   yield* inBatches(cells.length, (from, to) => {
-    for (let row = from; row < to; row++) {
-      const text = cellText(cells[row] ?? '');
-      if (text === '') continue;
-      const value = read(text);
-      if (value === undefined) unreadable.push(row);
-      else values[row] = value;
-    }
+    const batch = cells.slice(from, to);
+    values.push(
+      ...(PLAIN_BATCH_READERS[readAs]?.(batch) ?? batch.map((cell, index) => readCell(cell, from + index))),
+    );
   });
-  conversions.set(column, { ...conversions.get(column), [readAs]: { values, unreadable } });
-  return { values, unreadable };
+
+  const converted = { values, unreadable };
+  // ISO dates are the same in every order.
+  const alike = isPlain && readAs === 'dmy' && { mdy: converted, ymd: converted };
+  conversions.set(column, { ...conversions.get(column), ...alike, [readAs]: converted });
+  return converted;
 }
 
-export function isWhole(value: Value): boolean {
-  return value === null || Number.isSafeInteger(value);
+export function areAllWhole(values: readonly Value[]): boolean {
+  return values.filter(Boolean).every(Number.isSafeInteger);
 }
 
 /** Numbers as an integer property takes them. */
 export function onlyIntegers(numbers: Converted): Converted {
-  if (numbers.values.every(isWhole)) return numbers;
+  if (areAllWhole(numbers.values)) return numbers;
   const unreadable = [...numbers.unreadable];
   const values = numbers.values.map((value, row) => {
-    if (isWhole(value)) return value;
+    if (value === null || Number.isSafeInteger(value)) return value;
     unreadable.push(row);
     return null;
   });

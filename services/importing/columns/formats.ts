@@ -1,6 +1,6 @@
 import { PROPERTY_TYPES, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
 import { cellText, firstTexts } from '../cells';
-import { holdsForAll, type Steps } from '../steps';
+import type { Steps } from '../steps';
 import type { SourceColumn } from '../table';
 import { cellReader, convertColumn, type Converted } from './convert';
 import { countFormatOf } from './countedDates';
@@ -65,20 +65,17 @@ function weigh(first: Attempt, second: Attempt): Evidence {
   };
 }
 
-function* compare(
-  column: SourceColumn,
-  [format, rival]: [CellFormat, CellFormat],
-  readsAlike: (cell: string) => boolean,
-): Steps<Evidence> {
+function* compare(column: SourceColumn, format: CellFormat, rival: CellFormat): Steps<Evidence> {
   const first = yield* attempt(column, format);
   if (isOutdone(rival, first, column)) return undisputed(format);
-  if (yield* holdsForAll(column.cells, readsAlike)) return undisputed(format, rival);
-  return weigh(first, yield* attempt(column, rival));
+  if (format === '.' && !/[.,]/.test(column.cells.join(''))) return undisputed(format, rival);
+  const second = yield* attempt(column, rival);
+  return second.values === first.values ? undisputed(format, rival) : weigh(first, second);
 }
 
 export function* weighNumberFormats(column: SourceColumn): Steps<Evidence> {
   if (column.holdsJsonNumbers) return undisputed('.');
-  return yield* compare(column, ['.', ','], (cell) => !cell.includes('.') && !cell.includes(','));
+  return yield* compare(column, '.', ',');
 }
 
 function countYears({ values }: Attempt): number {
@@ -91,11 +88,7 @@ export function* weighDateFormats(column: SourceColumn, localOrder: DateOrder): 
   const counts = texts.flatMap((text) => countFormatOf(text) ?? []);
   if (counts[0] && counts.length * 2 > texts.length) return undisputed(counts[0]);
 
-  const evidence = yield* compare(
-    column,
-    ['dmy', 'mdy'],
-    (cell) => cell === '' || (cell[4] === '-' && cell[7] === '-'),
-  );
+  const evidence = yield* compare(column, 'dmy', 'mdy');
   if (!texts.some((text) => /^\d\d[-/.] ?\d\d?[-/.] ?\d\d?(?!\d)/.test(text))) return evidence;
 
   // Nearly every 25/03/24 could also be 24 March 2025. That is worth asking only where people write the year

@@ -1,4 +1,11 @@
-import { isHttpUrl, LIMITS, type DateOrder, type PropertyType } from '@rowlark/core';
+import {
+  isHttpUrl,
+  LIMITS,
+  NEUTRAL_NOTATION,
+  readDate,
+  type DateOrder,
+  type PropertyType,
+} from '@rowlark/core';
 import { cellText, firstTexts, isNoValueMark } from '../cells';
 import { kindOf } from '../csv/sample';
 import { holdsForAll, type Steps } from '../steps';
@@ -8,9 +15,10 @@ import { convertColumn } from './convert';
 import { countFormatOf } from './countedDates';
 import { weighDateFormats, weighNumberFormats, type Evidence } from './formats';
 
-const DAY_HEADER = /\b(?:date|datum|fecha|day|when)\b/;
-const MOMENT_HEADER =
-  /\b(?:date|datum|time|timestamp|datetime|epoch|unix|ts|dt|t|at|when|created|updated|modified|sunrise|sunset)\b/;
+const DAY_HEADER = /\b(?:date|dato|data|fecha|day|when|yyyymmdd|buchungstag)\b|datum\b/;
+const MOMENT_HEADER = new RegExp(
+  `${DAY_HEADER.source}|\\b(?:time|timestamp|datetime|epoch|unix|ts|dt|t|at$|created|updated|modified|sunrise|sunset)\\b`,
+);
 /** Like the version 1.2.12 or the shelf 3-4-15. Dates with such short years have their zeros. */
 const VERSION = /^(?:\d[-.]\d\d?|\d\d[-.]\d)[-.]\d\d?$/;
 
@@ -29,8 +37,11 @@ export interface Suggestion {
   obstacle?: string;
 }
 
-/** Counts look like any other number, so it takes the header to make dates of them. */
-function areCountedDates(column: SourceColumn, texts: readonly string[]): boolean {
+/** 20240301 and 1709298000 look like any other number, so it takes the header to make dates of them. */
+function areNumericDates(column: SourceColumn, texts: readonly string[]): boolean {
+  const spellsDate = (text: string): boolean =>
+    /^\d{8,14}$/.test(text) && readDate(text, NEUTRAL_NOTATION) !== undefined;
+  if (texts.every(spellsDate)) return MOMENT_HEADER.test(headerWords(column));
   const format = countFormatOf(texts[0] ?? '');
   if (!format || !texts.every((text) => countFormatOf(text) === format)) return false;
   if (format !== 'serialDays') return MOMENT_HEADER.test(headerWords(column));
@@ -68,7 +79,7 @@ function* suggestByContent(column: SourceColumn, localOrder: DateOrder): Steps<S
     texts.some((text) => /^[^.]*\d[.,]\d\d$/.test(text)) && !/version/i.test(column.header);
   if (texts.length === 0 || (hasCodeHeader(column) && !holdsAmounts)) return { type: 'string' };
 
-  if (areCountedDates(column, texts) || mostlyAre('date')) {
+  if (areNumericDates(column, texts) || mostlyAre('date')) {
     if (texts.some((text) => VERSION.test(text)) && !DAY_HEADER.test(headerWords(column)))
       return { type: 'string' };
     const obstacle = yield* findObstacle(column, yield* weighDateFormats(column, localOrder));

@@ -4,47 +4,16 @@ import { excerpt, type LeftOutReason } from '../messages';
 import type { Steps } from '../steps';
 import { checkTableSize, toSourceColumns, type LayoutChoices, type LeftOutLines, type Table } from '../table';
 import { findFooter } from './footer';
-import { isUnitsRow } from './header';
-import { extentOf, visitRows } from './rows';
-import { kindsBelow, type CellKind } from './sample';
+import { readHead, type Head } from './head';
+import { extentOf, rowBatchesOf } from './rows';
 import { findSeparator, splitWith, type Split } from './separator';
 
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?=[\r\n])/i;
-const MARKDOWN_RULE = /^[|: ]*---[-|: ]*$/;
-
-interface Head {
-  /** 0 without a header. */
-  headerLine: number;
-  headers: string[];
-  firstDataLine: number;
-  unitsLine: number | undefined;
-  kinds: CellKind[];
-}
-
-function readHead({ rows, start }: Split, chosenLine: number | undefined): Head {
-  const index = chosenLine
-    ? rows.findLastIndex(({ line }, at) => at === 0 || line <= chosenLine)
-    : start.index;
-  const { line = 1, cells = [] } = rows[index] ?? {};
-  const kinds = kindsBelow(rows, index);
-  if (chosenLine === 0 || (chosenLine === undefined && !start.isHeader)) {
-    return { headerLine: 0, headers: cells.map(() => ''), firstDataLine: line, unitsLine: undefined, kinds };
-  }
-  const next = rows[index + 1];
-  const hasUnits = isUnitsRow(rows, index + 1) || MARKDOWN_RULE.test(next?.cells.join('|') ?? '');
-  return {
-    headerLine: line,
-    headers: cells,
-    firstDataLine: line + 1,
-    unitsLine: hasUnits ? next?.line : undefined,
-    kinds,
-  };
-}
 
 function reasonToLeaveOut(cells: readonly string[], line: number, head: Head): LeftOutReason | undefined {
   if (line < head.firstDataLine) return 'aboveHeader';
   if (line === head.unitsLine) return 'unitsRow';
-  if (cells.every(isBlank)) return 'emptyLines';
+  if (!cells[0]?.trim() && cells.every(isBlank)) return 'emptyLines';
   const { headers } = head;
   return headers.length > 1 && cells[0] === headers[0] && cells.join() === headers.join()
     ? 'repeatedHeader'
@@ -61,6 +30,15 @@ function leaveOut(
   const last = leftOut[leftOut.length - 1];
   if (text === '' && last?.text === '' && last.lastLine === line - 1) last.lastLine = line;
   else leftOut.push({ reason, line, lastLine: line, text });
+}
+
+/** Pads short rows, and drops the empty surplus of long ones. */
+function appendRows(columns: readonly string[][], rows: readonly string[][]): void {
+  const count = rows.length;
+  columns.forEach((cells, column) => {
+    for (let row = 0, at = cells.length; row < count; row++)
+      cells[at++] = (rows[row] as string[])[column] ?? '';
+  });
 }
 
 export function* readCsvTable(
@@ -83,16 +61,20 @@ export function* readCsvTable(
   const lines: number[] = [];
   const skippedLines: number[] = [];
   const leftOut: LeftOutLines[] = [];
-  yield* visitRows(text, split.separator, (cells, line) => {
-    if (line === headerLine || (line === 1 && separatorLine)) return;
-    const reason = reasonToLeaveOut(cells, line, head);
-    if (reason && !kept.has(line)) leaveOut(leftOut, reason, cells, line);
-    else if (cells.length > width && extentOf(cells) > namedWidth) skippedLines.push(line);
-    else {
-      checkTableSize(lines.push(line), width);
-      for (let column = 0; column < width; column++) columns[column]?.push(cells[column] ?? '');
-    }
-  });
+  for (const batch of rowBatchesOf(text, split.separator)) {
+    const rows = batch.rows.filter((cells, index) => {
+      const line = batch.lines[index] ?? 0;
+      if (line === headerLine || (line === 1 && separatorLine)) return false;
+      const reason = reasonToLeaveOut(cells, line, head);
+      if (reason && !kept.has(line)) leaveOut(leftOut, reason, cells, line);
+      else if (cells.length > width && extentOf(cells) > namedWidth) skippedLines.push(line);
+      else return lines.push(line);
+      return false;
+    });
+    checkTableSize(lines.length, width);
+    appendRows(columns, rows);
+    yield batch.done;
+  }
 
   const lastGap = leftOut.findLast(
     ({ reason, line }) => reason === 'emptyLines' && line < (lines.at(-1) ?? 0),

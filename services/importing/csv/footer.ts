@@ -35,14 +35,21 @@ function addsUp(cells: readonly string[], row: number): boolean {
   });
 }
 
+/** The only row without a first cell, and nothing but sums. Small numbers may add up by chance. */
+function isUnlabelledTotal(columns: Body['columns'], cells: readonly string[], row: number): boolean {
+  return (
+    row > 1 &&
+    isBlank(cells[0] ?? '') &&
+    cells.join('').length > 3 &&
+    columns[0]?.findIndex(isBlank) === row &&
+    columns.every((column) => isBlank(column[row] ?? '') || addsUp(column, row))
+  );
+}
+
 function isTotal({ columns, kinds }: Body, cells: readonly string[], row: number): boolean {
   const cellKinds = cells.map(kindOf);
   const labelColumn = cellKinds.indexOf('text');
-  const isSumOfColumn = (): boolean => columns.some((column) => addsUp(column, row));
-  if (labelColumn === -1) {
-    const lacksName = isBlank(cells[0] ?? '') && !columns[0]?.slice(0, row).some(isBlank);
-    return row > 2 && lacksName && !cellKinds.includes('date') && isSumOfColumn();
-  }
+  if (labelColumn === -1) return isUnlabelledTotal(columns, cells, row);
   const label = cellText(cells[labelColumn] ?? '');
   if (isValueKind(kinds[labelColumn])) return STARTS_AS_TOTAL.test(label);
 
@@ -54,7 +61,7 @@ function isTotal({ columns, kinds }: Body, cells: readonly string[], row: number
     return false;
   if (columns[labelColumn]?.indexOf(cells[labelColumn] ?? '') !== row) return false;
   const leavesGaps = countFilled(cells) < kinds.filter((kind) => kind !== 'blank').length;
-  return leavesGaps || !/^(?:total|sum)$/i.test(label) || isSumOfColumn();
+  return leavesGaps || !/^(?:total|sum)$/i.test(label) || columns.some((column) => addsUp(column, row));
 }
 
 function isNote({ columns, kinds }: Body, cells: readonly string[], isSetApart: boolean): boolean {

@@ -44,6 +44,8 @@ export function isUnitsRow(rows: readonly SampleRow[], index: number): boolean {
       ? { isUnit: isUnitLabel(cellText(cell)), isOverValues: isValueKind(below[column]) }
       : [],
   );
+  // Nothing but dashes: columns without units, or the rule under a Markdown header.
+  if (row.cells.every((cell) => /^[-: ]*$/.test(cell))) return row.cells.length > 1;
   const units = texts.filter(({ isUnit }) => isUnit);
   return units.some(({ isOverValues }) => isOverValues) && units.length * 2 >= texts.length;
 }

@@ -1,33 +1,44 @@
 import Papa from 'papaparse';
 import { isBlank } from '../cells';
-import type { Steps } from '../steps';
-import { tidyChunks } from './tidy';
 
-type RowVisitor = (cells: string[], line: number) => void;
+import { chunksOf, type Chunk } from './chunks';
 
-/** Returns the number of the line after the chunk. */
-function visitChunk(chunk: string, separator: string, firstLine: number, visit: RowVisitor): number {
-  const text = chunk.endsWith('\n') ? chunk.slice(0, -1) : chunk;
-  const rows = Papa.parse<string[]>(text, { delimiter: separator, newline: '\n' }).data;
-  const hasTallRows = text.includes('"') && text.split('\n').length > rows.length;
+/** The rows of one chunk, and the line that each starts on. The last line is the one after them. */
+export interface RowBatch {
+  rows: string[][];
+  lines: number[];
+  done: number;
+}
+
+function parseChunk({ plain, quoted }: Chunk, delimiter: string, firstLine: number): Omit<RowBatch, 'done'> {
+  const rows = Papa.parse<string[]>(plain, { delimiter, newline: '\n', fastMode: true }).data;
+  if (plain.endsWith('\n')) rows.pop();
+  const allQuoted = quoted.join(delimiter);
+  const [contents = []] = Papa.parse<string[]>(allQuoted, { delimiter, newline: '\n' }).data;
+  const hasTallRows = allQuoted.includes('\n');
+
+  let next = 0;
   let line = firstLine;
-  rows.forEach((cells) => {
-    visit(cells, line);
-    line += hasTallRows ? cells.join('').split('\n').length : 1;
+  const lines = rows.map((cells) => {
+    const start = line++;
+    for (let at = cells.indexOf('"'); at !== -1; at = cells.indexOf('"', at + 1)) {
+      const content = contents[next++] ?? '';
+      cells[at] = content;
+      if (hasTallRows) line += content.split('\n').length - 1;
+    }
+    return start;
   });
-  return line;
+  return { rows, lines: [...lines, line] };
 }
 
-export function* visitRows(text: string, separator: string, visit: RowVisitor): Steps<void> {
+export function* rowBatchesOf(text: string, separator: string): Generator<RowBatch, undefined> {
   let line = 1;
-  for (const chunk of tidyChunks(text, separator)) {
-    line = visitChunk(chunk.text, separator, line, visit);
-    yield chunk.end / text.length;
+  for (const chunk of chunksOf(text, separator)) {
+    const batch = parseChunk(chunk, separator, line);
+    line = batch.lines.at(-1) ?? line;
+    yield { ...batch, done: chunk.end / text.length };
   }
-}
-
-export function visitFirstRows(text: string, separator: string, visit: RowVisitor): void {
-  visitChunk(tidyChunks(text, separator).next().value?.text ?? '', separator, 1, visit);
+  return undefined;
 }
 
 export function countFilled(cells: readonly string[]): number {

@@ -1,7 +1,7 @@
 import { LIMITS, NEUTRAL_NOTATION, readDate, readNumberWith } from '@rowlark/core';
 import { cellText, isNoValueMark } from '../cells';
 import { unitAfterNumber } from '../units';
-import { countFilled, extentOf, visitFirstRows } from './rows';
+import { countFilled, extentOf, rowBatchesOf } from './rows';
 
 const SAMPLE_ROWS = 120;
 const ROWS_THAT_SHOW_A_KIND = 8;
@@ -39,8 +39,10 @@ export function isValueKind(kind: CellKind | undefined): boolean {
 export function sampleRows(text: string, separator: string): SampleRow[] {
   const rows: SampleRow[] = [];
   let followsGap = false;
-  visitFirstRows(text, separator, (allCells, line) => {
+  const batch = rowBatchesOf(text, separator).next().value;
+  batch?.rows.forEach((allCells, index) => {
     if (rows.length === SAMPLE_ROWS) return;
+    const line = batch.lines[index] ?? 0;
     const cells = allCells.slice(0, LIMITS.importColumns + 1);
     const filled = countFilled(cells);
     let kinds: CellKind[] | undefined;
@@ -70,7 +72,10 @@ function commonKind(kinds: readonly CellKind[]): CellKind {
 
 /** What each column mostly holds in the rows under row `index`. */
 export function kindsBelow(rows: readonly SampleRow[], index: number): CellKind[] {
-  const below = rows.slice(index + 1, index + 1 + ROWS_THAT_SHOW_A_KIND).map((row) => row.kinds());
+  const next = rows.slice(index + 1, index + 1 + ROWS_THAT_SHOW_A_KIND);
+  // What follows an empty line may be notes under a short table.
+  const gap = next.findIndex(({ followsGap }, at) => followsGap && at > 1);
+  const below = next.slice(0, gap === -1 ? undefined : gap).map((row) => row.kinds());
   const width = Math.max(0, ...below.map(({ length }) => length));
   return Array.from({ length: width }, (_, column) =>
     commonKind(below.map((kinds) => kinds[column] ?? 'blank')),

@@ -1,0 +1,221 @@
+import { readText } from '../../../test/support/importing';
+
+const lines = (...all) => all.join('\r\n');
+
+describe('bank statements', () => {
+  const entries = [
+    ['2024-03-01', 'Rent', -1200],
+    ['2024-03-15', 'Bakery', -8.67],
+  ];
+
+  it.each([
+    [
+      'account details, semicolons and a closing balance',
+      lines(
+        '"Kontonummer:";"DE02 1203 0000";',
+        '"Kontostand vom 31.03.2024:";"1.234,56 EUR";',
+        '',
+        '"Buchungstag";"Empfänger";"Betrag (EUR)";',
+        '"01.03.2024";"Rent";"-1.200";',
+        '"15.03.2024";"Bakery";"-8,67";',
+        '"Endsaldo";"";"25,89";',
+      ),
+    ],
+    [
+      'balances with decimal commas right above the header',
+      lines(
+        'Saldo alt;1.234,56',
+        'Saldo neu;25,89',
+        'Tag;Text;Betrag',
+        '01.03.24;Rent;-1200,00',
+        '15.03.24;Bakery;-8,67',
+      ),
+    ],
+    [
+      'a title with a comma above semicolons',
+      lines(
+        'Export, March',
+        'Date;Payee;Amount, EUR',
+        '2024-03-01;Rent;-1 200,00',
+        '2024-03-15;Bakery;-8,67',
+      ),
+    ],
+    [
+      'a summary table above the entries',
+      lines(
+        'Description,,Summary Amt.',
+        'Beginning balance as of 03/01/2024,,"1,234.56"',
+        'Total debits,,"-1,208.67"',
+        'Total credits,,"0.00"',
+        'Ending balance as of 03/31/2024,,"25.89"',
+        '',
+        'Date,Description,Amount',
+        '03/01/2024,Rent,"-1,200.00"',
+        '03/15/2024,Bakery,-8.67',
+      ),
+    ],
+    [
+      'a wider account table above the entries',
+      lines(
+        'Account,Holder,Currency,Balance',
+        '4711,Jo Lee,GBP,25.89',
+        '',
+        'Date,Payee,Amount',
+        '01 Mar 2024,Rent,"(1,200.00)"',
+        '15 Mar 2024,Bakery,(8.67)',
+      ),
+    ],
+    ['no header', lines('"03/01/2024","Rent","-1200.00"', '"03/15/2024","Bakery","-8.67"')],
+    [
+      'a title and no header',
+      lines('Everyday account', '', '01/03/2024,Rent,1200.00 DR', '15/03/2024,Bakery,8.67 DR'),
+    ],
+    [
+      'dates without separators',
+      lines('Datum;Naam;Bedrag', '20240301;Rent;1200,00-', '20240315;Bakery;8,67-'),
+    ],
+    [
+      'two downloads joined',
+      lines('Date,Payee,Amount', '2024-03-01,Rent,-1200', 'Date,Payee,Amount', '2024-03-15,Bakery,-8.67'),
+    ],
+    [
+      'padding and a notice at the end',
+      lines(
+        'Date, Payee, Amount',
+        '2024-03-01, "Rent    " , -1200',
+        '2024-03-15, "Bakery", -8.67',
+        '',
+        'Please check this statement, and keep it.',
+        'Page 1',
+      ),
+    ],
+    [
+      'a total without a label',
+      lines('Date,Payee,Amount', '2024-03-01,Rent,-1200', '2024-03-15,Bakery,-8.67', ',,-1208.67'),
+    ],
+    ['doubled line ends', 'Date,Payee,Amount\r\r\n2024-03-01,Rent,-1200\r\r\n2024-03-15,Bakery,-8.67\r\r\n'],
+    [
+      'comments with commas',
+      lines(
+        '# Made by Ledger, version 2, on Monday, at noon',
+        '# All amounts in EUR',
+        'Date,Payee,Amount',
+        '2024-03-01,Rent,-1200',
+        '2024-03-15,Bakery,-8.67',
+      ),
+    ],
+    [
+      'group names and units around the header',
+      lines(
+        'Entry\t\tMoney',
+        'Date\tPayee\tAmount',
+        'yyyy-mm-dd\t\t[EUR]',
+        '2024-03-01\tRent\t-1200',
+        '2024-03-15\tBakery\t-8.67',
+      ),
+    ],
+    [
+      'a Markdown table from a chat',
+      lines(
+        'Here it is:',
+        '```',
+        '| Date | Payee | Amount |',
+        '|---|:--|--:|',
+        '| 2024-03-01 | Rent | -$1,200.00 |',
+        '| 2024-03-15 | Bakery | -$8.67 |',
+        '```',
+        'Anything else?',
+      ),
+    ],
+  ])('%s', (_, text) => expect(readText(text)).toMatchObject({ rows: entries, warnings: 0 }));
+});
+
+describe('the separator', () => {
+  it.each([
+    [
+      'bars inside cells',
+      'Film,Genres\nUp,Family|Comedy|Drama\nJaws,Horror|Thriller|Sea',
+      [
+        ['Up', 'Family|Comedy|Drama'],
+        ['Jaws', 'Horror|Thriller|Sea'],
+      ],
+    ],
+    [
+      'commas inside cells',
+      'Name;Tags\nAnn;a,b,c\nBo;d,e,f',
+      [
+        ['Ann', 'a,b,c'],
+        ['Bo', 'd,e,f'],
+      ],
+    ],
+    ['one column of decimal commas', 'Weight\n1,5\n2,25\n3', [[1.5], [2.25], [3]]],
+    ['one column of names', 'Author\nLee, Ann\nLi, Bo\nRay, Cy', [['Lee, Ann'], ['Li, Bo'], ['Ray, Cy']]],
+    [
+      'one column with a comma here and there',
+      'Item\nMilk\nEggs, large\nTea',
+      [['Milk'], ['Eggs, large'], ['Tea']],
+    ],
+    ['one column of dates', 'Seen\nMarch 1, 2024\nApril 2, 2024', [['2024-03-01'], ['2024-04-02']]],
+  ])('is not misled by %s', (_, text, rows) => expect(readText(text).rows).toEqual(rows));
+});
+
+describe('rows that only look like something else stay', () => {
+  it.each([
+    ['a film called Total Recall', 'Film,Year\nUp,2009\nTotal Recall,1990'],
+    ['a petrol station called Total', 'Payee,Amount\nShell,40.5\nTotal,61.2'],
+    ['a category called Total', 'Sex,Year,Count\nTotal,2020,5\nMale,2021,2\nTotal,2021,'],
+    ['a word in the first row of numbers', 'Title,Pages\nA,abc\nB,20\nC,30'],
+    ['a word after an empty line', 'Title,Pages\nA,10\n\nB,many\nC,30\nD,40\nE,50'],
+    ['a short last row after an empty line', 'Game,Players\nChess,2\n\nPatience'],
+    ['rows under years', 'Country,2022,2023\nPeru,1999,2001\nChad,17.5,18'],
+    ['rows under numbered columns', 'Name,1,2,3\nAnn,7,9,4\nBo,3,5,8'],
+    ['rows under dates', 'Town,1/22/20,1/23/20\nOslo,0,1\nRome,2,5'],
+    ['words under blank headers', 'Name,City,,\nAnn,Oslo,x,y\nBo,Rome,z,w'],
+    ['a header that starts with #', '#,Name\n1,Ann\n2,Bo'],
+    ['a size that is also a unit', 'Size,Stock\nM,\nL,4\nXL,2'],
+  ])('%s', (_, text) => {
+    expect(readText(text).rows).toHaveLength(text.split('\n').filter(Boolean).length - 1);
+  });
+});
+
+describe('quotes', () => {
+  it.each([
+    ['12" pizza', '12" pizza'],
+    ['"Weird Al" Yankovic', '"Weird Al" Yankovic'],
+    ['"He said "hi" twice"', 'He said "hi" twice'],
+    ['"a \\"b\\" c"', 'a "b" c'],
+    ['"one\r\ntwo"', 'one\r\ntwo'],
+    ["'=1+1", '=1+1'],
+    ["'tis", "'tis"],
+  ])('%j is %j', (cell, text) => {
+    expect(readText(`Name,Count\n${cell},1\n"x, y",2`).rows).toEqual([
+      [text, 1],
+      ['x, y', 2],
+    ]);
+  });
+
+  it('names an unclosed quote even where a later one could close it', () => {
+    expect(readText('Film,Year\n"Up,2009\nJaws,1975\n"Me, Myself",2000').messages).toEqual([
+      expect.stringContaining('opens on line 2'),
+    ]);
+  });
+});
+
+it('skips a row with too many cells, and counts the lines inside cells', () => {
+  const { rows, said } = readText('Item,Price\n"two\nlines",5\nSofa,1,200\nLamp,30');
+  expect(rows).toEqual([
+    ['two\nlines', 5],
+    ['Lamp', 30],
+  ]);
+  expect(said).toContain('Line 4 has more cells');
+});
+
+it('does not take a shifted cell for a column after a trailing comma', () => {
+  expect(readText('Item,Price,\nSofa,1,200,\nLamp,30,').rows).toEqual([['Lamp', 30]]);
+});
+
+it("finds a header by the class's names where nothing else sets it apart", () => {
+  expect(readText('Club,Rowers\nName,City\nAnn,Oslo', { into: 'Name:string,City:string' }).rows).toEqual([
+    ['Ann', 'Oslo'],
+  ]);
+});

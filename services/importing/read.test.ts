@@ -1,0 +1,219 @@
+import { importPlanSchema, LIMITS, notationOfLocale, PROPERTY_TYPES } from '@rowlark/core';
+import fc from 'fast-check';
+import { propertiesOf } from '../../test/support/importing';
+import { createI18n } from '../i18n';
+import {
+  createReader,
+  matchRows,
+  newPropertiesOf,
+  readImportNow,
+  readWithPlan,
+  runInSlices,
+  runNow,
+  NO_CHOICES,
+  valuesAt,
+} from '.';
+
+const device = { notation: notationOfLocale('en-US'), t: createI18n('en-US').t };
+const properties = propertiesOf('Date:date,Payee:string,Amount:double');
+const bytesOf = (text) => Uint8Array.from(text, (character) => character.charCodeAt(0));
+const rowsOf = (reading) => reading.table.lines.map((_, row) => valuesAt(reading, row));
+
+function read(text, { columns = {}, layout = {}, ...target } = {}) {
+  const choices = { layout, columns: new Map(Object.entries(columns)) };
+  return runNow(createReader(text)({ ...device, properties, ...target }, choices)).reading;
+}
+
+describe('any input', () => {
+  const pieces = [
+    ...',;\t|"\n\r []{}:-.=\'\\\0é\ud800',
+    '""',
+    '```',
+    'sep=',
+    'Date',
+    'Total',
+    'kg',
+    '1',
+    '1.200',
+    '3/4/24',
+    '10:30',
+    'null',
+    '"__proto__"',
+    '1709298000',
+  ];
+  const sources = fc.oneof(fc.uint8Array(), fc.json(), {
+    weight: 3,
+    arbitrary: fc.array(fc.constantFrom(...pieces), { size: 'medium' }).map((parts) => parts.join('')),
+  });
+
+  it('gives a problem, or values and a plan that can be saved', () => {
+    const layouts = fc.constantFrom(
+      {},
+      { encoding: 'windows-1252' },
+      { format: 'json' },
+      { headerLine: 2 },
+      { headerLine: 0 },
+    );
+    fc.assert(
+      fc.property(sources, fc.constantFrom([], properties), layouts, (source, given, layout) => {
+        const { reading, problem } = readImportNow(source, { ...device, properties: given }, layout);
+        if (problem) return;
+        importPlanSchema.parse(reading.plan);
+        for (const { property, values } of reading.columns) {
+          expect(property.name).toMatch(/^\S.{0,39}$/s);
+          expect(values).toHaveLength(reading.rowCount);
+          expect(values.map((value) => value && PROPERTY_TYPES[property.type].check(value))).toEqual(values);
+        }
+      }),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+
+  // A pattern or a search that grew with the square of the size would take minutes on these.
+  it.each([' ', '"', '" "', ',', '1', '1,', '\\', '\r', '"a"b,', ', ', '="', "'", '(', '/', '{}', '<a'])(
+    'ends on a long run of %j',
+    (unit) => {
+      const run = unit.repeat(100_000);
+      const outcomes = [run, `a,b\n${run}x,1`, `[{"a":"${run}"}]`, `[{"a":${run}}]`].map((text) =>
+        readImportNow(text, { ...device, properties: [] }),
+      );
+      expect(outcomes.every(({ reading, problem }) => reading ?? problem)).toBe(true);
+    },
+  );
+
+  it.each([
+    ['workbook', bytesOf('PK\x03\x04\x14\0')],
+    ['notText', bytesOf('%PDF-1.7')],
+    ['needsEncoding', bytesOf('a\0,\0b\0\n\0')],
+    ['xml', '<?xml version="1.0"?><rows/>'],
+    ['empty', ' \n'],
+    ['tooLarge', new Uint8Array(LIMITS.importBytes + 1)],
+    ['tooManyColumns', 'a,'.repeat(2000)],
+  ])('refuses with %s', (code, source) => {
+    expect(readImportNow(source, { ...device, properties }).problem.code).toBe(code);
+  });
+
+  it('can be cancelled', async () => {
+    const steps = createReader('a\n1')({ ...device, properties }, NO_CHOICES);
+    await expect(runInSlices(steps, { signal: AbortSignal.abort() })).rejects.toThrow('cancelled');
+  });
+});
+
+describe('choices', () => {
+  it('set the header line and take a line back in', () => {
+    const text = 'Payee,Amount\nName,Sum\nShell,5\nTotal,5';
+    const reading = read(text, {
+      properties: propertiesOf('Name:string'),
+      layout: { headerLine: 2, keptLines: [4] },
+    });
+    expect(rowsOf(reading)).toEqual([{ Name: 'Shell' }, { Name: 'Total' }]);
+  });
+
+  it('read Shift JIS once it is chosen', () => {
+    expect(rowsOf(read(bytesOf('Payee\n\x93\x8c\x8b\x9e'), { layout: { encoding: 'shift_jis' } }))).toEqual([
+      { Payee: '東京' },
+    ]);
+  });
+});
+
+describe('plans', () => {
+  const to = (propertyId) => ({ kind: 'property', propertyId });
+  const { plan } = read('Booked,Text,Payee\n03/04/2024,Rent,x', {
+    columns: { Booked: { destination: to('Date'), format: 'dmy' }, Text: { destination: to('Payee') } },
+  });
+
+  it('keep the mapping and formats of each set of headers apart', () => {
+    const plans = [read('Date,Payee\n03/25/2024,Gas').plan, plan];
+    expect(rowsOf(read('text,Payee,BOOKED\nTea,y,05/06/2024', { plans }))).toEqual([
+      { Date: '2024-06-05', Payee: 'Tea' },
+    ]);
+    expect(rowsOf(read('Date,Payee\n05/06/2024,Tea', { plans }))).toEqual([
+      { Date: '2024-05-06', Payee: 'Tea' },
+    ]);
+  });
+
+  it('give way to what a later file shows', () => {
+    expect(rowsOf(read('Booked,Text,Payee\n05/26/2024,Tea,y', { plans: [plan] }))[0].Date).toBe('2024-05-26');
+  });
+
+  it('match long headers to their shortened properties, with or without a plan', () => {
+    const long = 'How satisfied were you with the service at ';
+    const text = `${long}lunch,${long}dinner\n1,2`;
+    const first = read(text, { properties: [] });
+    const created = newPropertiesOf(first);
+    expect(
+      rowsOf(read(`${long}dinner,${long}lunch\n2,1`, { properties: created, plans: [first.plan] })),
+    ).toEqual(rowsOf(first));
+    expect(rowsOf(read(text, { properties: created }))).toEqual(rowsOf(first));
+  });
+
+  describe('followed without asking', () => {
+    const follow = (text, fixed) => runNow(readWithPlan(text, fixed, properties, device.notation));
+    const jsonPlan = read('{"data":[{"Payee":"a","Date":null}]}').plan;
+
+    it('never switch a format', () => {
+      const { reading } = follow('Statement\nBooked,Text\n05/06/2024,Tea\n05/26/2024,Gas', plan);
+      expect(rowsOf(reading).map((row) => row.Date)).toEqual(['2024-06-05', null]);
+    });
+
+    it('find the format of a column that was empty', () => {
+      expect(rowsOf(follow('{"data":[{"Date":1709298000}]}', jsonPlan).reading)).toEqual([
+        { Date: '2024-03-01T13:00:00.000Z' },
+      ]);
+    });
+
+    it('tell an empty list from a reply without the table', () => {
+      expect(follow('{"data":[]}', jsonPlan).reading.rowCount).toBe(0);
+      expect(follow('{"error":"busy"}', jsonPlan).problem.code).toBe('tableMissing');
+      expect(follow('{"data":[{"other":1}]}', jsonPlan).problem.code).toBe('nothingMapped');
+      expect(follow('Too many requests', plan).problem.code).toBe('nothingMapped');
+    });
+  });
+});
+
+describe('matching rows to objects', () => {
+  const objectsOf = (text) => rowsOf(read(text)).map((values) => ({ values }));
+
+  it('counts occurrences, so that two equal fares both survive', () => {
+    const match = runNow(
+      matchRows(
+        read('Payee,Amount\nTram,2.9\nTram,2.9\nTea,3'),
+        objectsOf('Payee,Amount\nTram,2.9\nGas,9'),
+        null,
+      ),
+    );
+    expect(match).toMatchObject({
+      fresh: [1, 2],
+      changed: [],
+      unchanged: [{ row: 0 }],
+      unmatched: [{ values: { Payee: 'Gas' } }],
+    });
+  });
+
+  it('updates by a key, where blank cells and unmapped properties erase nothing', () => {
+    const objects = objectsOf('Payee,Amount,Date\nRent,900,2024-03-01\nTea,3,2024-03-02');
+    const match = runNow(matchRows(read('Payee,Amount\nRent,950\nTea,\nGas,9'), objects, 'Payee'));
+    expect(match).toMatchObject({ fresh: [2], unchanged: [{ row: 1 }] });
+    expect(match.changed).toEqual([{ row: 0, object: objects[0], values: { Amount: 950 } }]);
+  });
+
+  it('finds nothing to do in the same rows again, whatever their order and keys', () => {
+    const row = fc.tuple(fc.constantFrom('a', 'b', ''), fc.nat(3)).map((cells) => cells.join());
+    fc.assert(
+      fc.property(fc.array(row), fc.constantFrom('Payee', null), (rows, key) => {
+        const again = read(
+          JSON.stringify([['Payee', 'Amount'], ...[...rows].reverse().map((line) => line.split(','))]),
+        );
+        const objects = rowsOf(again)
+          .reverse()
+          .map((values) => ({ values }));
+        expect(runNow(matchRows(again, objects, key))).toMatchObject({
+          fresh: [],
+          changed: [],
+          unmatched: [],
+        });
+      }),
+      { seed: 1 },
+    );
+  });
+});
