@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useLocale } from '../../context/locale';
-import { runInSlices } from '../../services/importing/steps';
+import { runInSlices } from '../../services/steps';
 import { createViewEngine, type ViewQuery, type ViewResult } from '../../services/views';
 
 const CLOCK_TICK_MS = 60_000;

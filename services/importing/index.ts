@@ -5,6 +5,6 @@ export { describeMessage, type Notice, type Problem } from './messages';
 export { leftOutNotices } from './notices';
 export * from './read';
 export * from './reading';
-export { runInSlices, runNow, type Steps } from './steps';
+export { runInSlices, runNow, type Steps } from '../steps';
 export { columnLabel, type LayoutChoices, type SourceColumn, type Table } from './table';
 export * from './wording';

@@ -1,6 +1,6 @@
 import type { Value, Values } from '@rowlark/core';
 import type { Rows } from './reading';
-import { asPart, inBatches, type Steps } from './steps';
+import { asPart, inBatches, type Steps } from '../steps';
 
 interface HasValues {
   values: Values;

@@ -166,6 +166,9 @@ describe('plans', () => {
       expect(follow('{"data":[]}', jsonPlan).reading.rowCount).toBe(0);
       expect(follow('{"error":"busy"}', jsonPlan).problem.code).toBe('tableMissing');
       expect(follow('{"data":[{"other":1}]}', jsonPlan).problem.code).toBe('nothingMapped');
+      expect(follow('{"error":"busy"}', read('{"Payee":["a"],"Amount":[1]}').plan).problem.code).toBe(
+        'tableMissing',
+      );
       expect(follow('Too many requests', plan).problem.code).toBe('nothingMapped');
     });
   });

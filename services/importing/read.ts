@@ -7,7 +7,7 @@ import { ImportError, type Problem } from './messages';
 import { plannedColumns } from './plans';
 import { readColumn, readColumns, weighFormats } from './readColumns';
 import type { ReadColumn, Reading, Rows } from './reading';
-import { asPart, runNow, type Steps } from './steps';
+import { asPart, runNow, type Steps } from '../steps';
 import { headerKey, type LayoutChoices, type Table } from './table';
 
 export interface ImportChoices {

@@ -7,7 +7,7 @@ import { mapColumns, type ColumnChoices, type ImportTarget, type MappedColumn } 
 import { columnNotices, tableNotices } from './notices';
 import { findPlan, plannedColumns, toPlan } from './plans';
 import { textAt, type Question, type ReadColumn, type Reading } from './reading';
-import { asPart, type Steps } from './steps';
+import { asPart, type Steps } from '../steps';
 import { headerKey, type SourceColumn, type Table } from './table';
 
 interface Weighed {

@@ -1,6 +1,6 @@
 import { isComparable, type DataObject, type Property, type ViewSetting } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
-import { inBatches, type Steps } from '../importing/steps';
+import { inBatches, type Steps } from '../steps';
 import { createColumns, filledColumns, type Columns } from './columns';
 import { createRowFilter, readConditions, type Condition } from './filters';
 import { formatterFor } from './formatter';

@@ -1,5 +1,5 @@
 import { cellText, firstTexts, isEqualsQuoted } from '../cells';
-import { holdsForAll, type Steps } from '../steps';
+import { holdsForAll, type Steps } from '../../steps';
 import type { SourceColumn } from '../table';
 
 const CODE_HEADER =

@@ -8,7 +8,7 @@ import {
   type Value,
 } from '@rowlark/core';
 import { cellText, firstTexts } from '../cells';
-import { inBatches, type Steps } from '../steps';
+import { inBatches, type Steps } from '../../steps';
 import type { SourceColumn } from '../table';
 import { unitAfterNumber } from '../units';
 import { readCountedDate } from './countedDates';

@@ -1,6 +1,6 @@
 import { PROPERTY_TYPES, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
 import { cellText, firstTexts } from '../cells';
-import type { Steps } from '../steps';
+import type { Steps } from '../../steps';
 import type { SourceColumn } from '../table';
 import { cellReader, convertColumn, type Converted } from './convert';
 import { countFormatOf } from './countedDates';

@@ -8,7 +8,7 @@ import {
 } from '@rowlark/core';
 import { cellText, firstTexts, isNoValueMark } from '../cells';
 import { kindOf } from '../csv/sample';
-import { holdsForAll, type Steps } from '../steps';
+import { holdsForAll, type Steps } from '../../steps';
 import type { SourceColumn } from '../table';
 import { hasCodeHeader, headerWords, holdsCodes } from './codes';
 import { convertColumn } from './convert';

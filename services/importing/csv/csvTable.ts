@@ -1,12 +1,12 @@
 import { SEPARATORS } from '@rowlark/core';
 import { isBlank } from '../cells';
 import { excerpt, type LeftOutReason } from '../messages';
-import type { Steps } from '../steps';
+import type { Steps } from '../../steps';
 import { checkTableSize, toSourceColumns, type LayoutChoices, type LeftOutLines, type Table } from '../table';
 import { findFooter } from './footer';
 import { readHead, type Head } from './head';
 import { extentOf, rowBatchesOf } from './rows';
-import { findSeparator, splitWith, type Split } from './separator';
+import { findSeparator, splitWith } from './separator';
 
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?=[\r\n])/i;
 

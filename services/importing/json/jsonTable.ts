@@ -1,10 +1,10 @@
 import type { JsonLocation } from '@rowlark/core';
 import { kindOf } from '../csv/sample';
 import { ImportError } from '../messages';
-import { asPart, inBatches, type Steps } from '../steps';
+import { asPart, inBatches, type Steps } from '../../steps';
 import { checkTableSize, toSourceColumns, type RawColumn, type Table } from '../table';
 import { columnArrays, locateTables, valueAt } from './locate';
-import { isObject, isScalar, parseJson, type Json } from './parseJson';
+import { isObject, isScalar, parseJson, type Json, type JsonObject } from './parseJson';
 
 /** Short lists of numbers, such as coordinates, get a column for each place. */
 const LONGEST_TUPLE = 4;
@@ -41,11 +41,18 @@ function listedRows(list: Json[], parent: Json | undefined): Rows {
   };
 }
 
+/** An error message where a table used to be must not pass for an empty table. */
+function hasShape(object: JsonObject, shape: JsonLocation['shape']): boolean {
+  if (shape === 'columns') return columnArrays(object).length > 0;
+  return shape === 'rows' || Object.values(object).every(isObject);
+}
+
 function rowsAt(root: Json, { path, shape }: JsonLocation): Rows {
   const value = valueAt(root, path);
   if (Array.isArray(value)) return listedRows(value, valueAt(root, path.slice(0, -1)));
   if (Array.isArray(root) && root.length === 0) return listedRows(root, undefined);
-  if (!isObject(value)) throw new ImportError({ code: 'tableMissing', path: path.join('.') });
+  if (!isObject(value) || !hasShape(value, shape))
+    throw new ImportError({ code: 'tableMissing', path: path.join('.') });
   if (shape === 'rows') return { count: 1, at: () => value };
   if (shape === 'keyed') {
     const rows = Object.entries(value).map(([key, row]): Json =>
