@@ -6,6 +6,7 @@ import { portsBeside } from './ports';
 import { ensureDatabase } from './server/database';
 import { inboxPage, startMailInbox } from './server/mailInbox';
 import { SAMPLE_EMAIL, seedSampleAccount } from './server/sampleAccount';
+import { sampleFeedsApp } from './server/sampleFeeds';
 import { devServices } from './server/services';
 
 async function runUntilStopped(): Promise<void> {
@@ -17,9 +18,10 @@ async function runUntilStopped(): Promise<void> {
     allowedOrigins: [new RegExp(`^http://[^/]+:${ports.expo}$`)],
   });
   await seedSampleAccount(server.context);
-  // The API listens on every interface, so that a phone on the same network reaches it.
+  // The API and the feeds listen on every interface, so that a phone on the same network reaches them.
   const listeners = [
     await listen(server.app, ports.api),
+    await listen(sampleFeedsApp(), ports.feeds),
     await listen(inboxPage(inbox), ports.inbox, '127.0.0.1'),
   ];
 
@@ -28,6 +30,7 @@ Rowlark
   App    http://localhost:${ports.expo}
   API    http://localhost:${ports.api}
   Inbox  http://127.0.0.1:${ports.inbox}
+  Feeds  http://localhost:${ports.feeds}
 Sign in as ${SAMPLE_EMAIL} for sample data, or with any other address. The code appears here and in the inbox.
 `);
 
