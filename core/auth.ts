@@ -1,16 +1,50 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { profileSchema } from './subscription';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_MINUTES = 10;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
+/** Spaces are what a code picks up when it is copied from a mail. */
+export const mailedCodeSchema = z
+  .string()
+  .overwrite((code) => code.replace(/\s/g, ''))
+  .length(SIGN_IN_CODE_LENGTH)
+  .regex(/^\d+$/);
+
 /** Without `code`, the server mails one. With it, the server answers with a session. */
-export const signInRequestSchema = z.object({
-  email: emailSchema,
-  code: z.string().trim().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/).optional(),
+export const signInRequestSchema = z.object({ email: emailSchema, code: mailedCodeSchema.optional() });
+
+export const providerNameSchema = z.enum(['apple', 'google']);
+
+/** `code` came back through the browser. `mailedCode` proves an address that the provider does not vouch for. */
+export const socialRequestSchema = z.object({
+  code: z.string().min(1).max(128),
+  verifier: z.string().min(32).max(128),
+  mailedCode: mailedCodeSchema.optional(),
 });
 
 export const sessionSchema = z.object({ token: z.string(), profile: profileSchema });
 
+/** `email` is given where the caller did not name the address. */
+export const codeSentSchema = z.object({ sent: z.literal(true), email: z.string().optional() });
+
+export const serverInfoSchema = z.object({
+  signInProviders: z.array(providerNameSchema),
+  contactEmail: z.string(),
+});
+
+export type SignInRequest = z.infer<typeof signInRequestSchema>;
+export type ProviderName = z.infer<typeof providerNameSchema>;
+export type SocialRequest = z.infer<typeof socialRequestSchema>;
 export type Session = z.infer<typeof sessionSchema>;
+export type CodeSent = z.infer<typeof codeSentSchema>;
+export type ServerInfo = z.infer<typeof serverInfoSchema>;
+
+/** Travels through the browser in the verifier's place, so that only the app that began a sign-in can finish it. */
+export function challengeOf(verifier: string): string {
+  return bytesToHex(sha256(utf8ToBytes(verifier)));
+}

@@ -1,9 +1,25 @@
 import { z } from 'zod';
+import { tierSchema } from './subscription';
+
+const storeNameSchema = z.enum(['appStore', 'googlePlay']);
 
 /** The body of `POST /subscription/verify`: Apple's signed transaction or Google's purchase token. */
 export const receiptSchema = z.object({
-  store: z.enum(['appStore', 'googlePlay']),
-  receipt: z.string().min(1).max(50_000),
+  store: storeNameSchema,
+  receipt: z
+    .string()
+    .max(50_000)
+    .regex(/^[!-~]+$/, 'A receipt is made of visible ASCII characters.'),
 });
 
+export const subscriptionStatusSchema = z.object({
+  tier: tierSchema,
+  expiresAt: z.iso.datetime().nullable(),
+  willRenew: z.boolean(),
+  /** Where the subscription is managed, unless no store ever billed the account. */
+  store: storeNameSchema.nullable(),
+});
+
+export type StoreName = z.infer<typeof storeNameSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
+export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;

@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { registerApp } from '../registerApp';
 import { createHttpBackend } from '../services/backend/httpBackend';
 import { deviceServices } from '../services/platform/deviceServices';
+import { offerResultControls } from './billing/controls';
+import { createStandInBilling } from './billing/standIn';
 import { portsBeside } from './ports';
 
 function apiUrl(): string {
@@ -12,4 +14,9 @@ function apiUrl(): string {
   return `http://${hostname}:${portsBeside(Number(port)).api}`;
 }
 
-registerApp({ ...deviceServices, backend: createHttpBackend(apiUrl()) });
+offerResultControls(deviceServices.preferences);
+registerApp({
+  ...deviceServices,
+  billing: createStandInBilling(deviceServices.preferences),
+  backend: createHttpBackend(apiUrl()),
+});

@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Mailer } from './mail/mailer';
+import type { StoreVerifiers } from './subscriptions/storeVerifier';
 
 /** What an entry point hands to the server. */
 export interface ServerServices {
@@ -11,7 +12,10 @@ export interface ServerServices {
   allowedOrigins: (string | RegExp)[];
   /** The web build to serve beside the API, if any. */
   webRoot?: string;
+  /** Where users reach whoever runs this server. */
+  contactEmail: string;
   mailer: Mailer;
+  stores: StoreVerifiers;
   logger: Logger;
   now(): number;
 }

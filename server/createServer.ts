@@ -8,10 +8,13 @@ import { migrate } from './database/migrate';
 import { createPool } from './database/pool';
 import { startHousekeeping } from './housekeeping';
 import { answerErrors, notFound } from './http/errors';
+import { statusRoutes } from './http/statusRoutes';
 import { webAppRoutes } from './http/webApp';
 import { objectRoutes } from './objects/routes';
 import { eraseExpiredRecords } from './records/expiry';
 import { recordRoutes } from './records/routes';
+import { recheckPurchases } from './subscriptions/recheck';
+import { subscriptionRoutes } from './subscriptions/routes';
 
 export interface RowlarkServer {
   app: Express;
@@ -26,7 +29,9 @@ function createApp(context: ServerContext): Express {
   app.set('etag', false);
   app.use(cors({ origin: context.allowedOrigins, maxAge: 3_600 }));
 
+  app.use(statusRoutes(context));
   app.use('/auth', authRoutes(context));
+  app.use('/subscription', subscriptionRoutes(context));
   app.use('/changes', signedIn, changesRoutes(context));
   app.use('/classes', signedIn, recordRoutes(context, 'classes'));
   app.use('/properties', signedIn, recordRoutes(context, 'properties'));
@@ -44,7 +49,7 @@ function createApp(context: ServerContext): Express {
 export async function createServer(services: ServerServices): Promise<RowlarkServer> {
   await migrate(services.databaseUrl, services.logger);
   const context = { ...services, pool: createPool(services.databaseUrl, services.logger) };
-  const stopHousekeeping = startHousekeeping(context, [eraseExpiredRecords]);
+  const stopHousekeeping = startHousekeeping(context, [recheckPurchases, eraseExpiredRecords]);
   return {
     app: createApp(context),
     context,

@@ -1,23 +1,29 @@
 import type { ServerContext } from './context';
 
-const INTERVAL_MS = 10 * 60_000;
+export const CHORE_INTERVAL_MS = 10 * 60_000;
 
-/** Periodic work. Every process runs it, so a chore must be safe to run twice at once. */
-export type Chore = (context: ServerContext) => Promise<void>;
+/** Periodic work. Every process runs it, so a chore must be safe to run twice at once. A long one heeds `stop`. */
+export type Chore = (context: ServerContext, stop: AbortSignal) => Promise<void>;
 
-/** Returns a function that stops the rounds and waits for one that is under way. */
+/** A slow chore delays no other. Returns a function that stops them all and waits for those under way. */
 export function startHousekeeping(context: ServerContext, chores: readonly Chore[]): () => Promise<void> {
-  async function runChores(): Promise<void> {
-    for (const chore of chores) {
-      await chore(context).catch((error: unknown) =>
-        context.logger.error({ err: error, chore: chore.name }, 'A chore failed'),
-      );
+  const stop = new AbortController();
+  const underWay = new Map<Chore, Promise<void>>();
+
+  function startRound(): void {
+    for (const chore of chores.filter((candidate) => !underWay.has(candidate))) {
+      const run = chore(context, stop.signal)
+        .catch((err: unknown) => context.logger.error({ err, chore: chore.name }, 'A chore failed'))
+        .finally(() => underWay.delete(chore));
+      underWay.set(chore, run);
     }
   }
-  let round = runChores();
-  const timer = setInterval(() => (round = round.then(runChores)), INTERVAL_MS);
-  return () => {
+
+  startRound();
+  const timer = setInterval(startRound, CHORE_INTERVAL_MS);
+  return async () => {
     clearInterval(timer);
-    return round;
+    stop.abort();
+    await Promise.all(underWay.values());
   };
 }

@@ -1,4 +1,5 @@
 import type { Backend } from './backend/backend';
+import type { Billing } from './billing/billing';
 import type { Clock } from './store/serverClock';
 import type { SqlDatabases } from './store/sqlDatabase';
 
@@ -11,6 +12,8 @@ export interface TextStore {
 /** What an entry point hands to the app. */
 export interface AppServices {
   backend: Backend;
+  /** Without it, as on the web, plans cannot be bought. */
+  billing?: Billing;
   clock: Clock;
   databases: SqlDatabases;
   preferences: TextStore;

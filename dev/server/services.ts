@@ -1,6 +1,7 @@
 import pino from 'pino';
 import type { ServerServices } from '../../server/context';
 import { createSmtpMailer } from '../../server/mail/mailer';
+import { standInVerifier } from '../billing/verifier';
 
 /** The server's services as `npm run dev` and the tests hand them in. */
 export function devServices(databaseUrl: string, smtpUrl: string): ServerServices {
@@ -8,7 +9,9 @@ export function devServices(databaseUrl: string, smtpUrl: string): ServerService
     databaseUrl,
     secret: 'a secret for development only',
     allowedOrigins: [],
+    contactEmail: 'rowlark@example.com',
     mailer: createSmtpMailer(smtpUrl, 'Rowlark <rowlark@example.com>'),
+    stores: { appStore: standInVerifier },
     logger: pino({ level: 'error' }),
     now: Date.now,
   };

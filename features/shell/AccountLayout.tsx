@@ -10,6 +10,7 @@ import { AccountProvider, useOpenAccount, useSnapshot, useSyncState } from '../.
 import { FeedsProvider } from '../../context/feeds';
 import { useSession } from '../../context/session';
 import { NewerStoreError } from '../../services/store/migrations';
+import { SubscriptionWatcher } from '../paywall';
 import { FeedbackHost } from './FeedbackHost';
 import { useAccountOpening } from './useAccountOpening';
 
@@ -39,7 +40,13 @@ function FirstPull({ session }: { session: Session }): ReactNode {
 
 function AccountStack({ session }: { session: Session }): ReactNode {
   const hasPulled = useSnapshot((snapshot) => snapshot.hasPulled);
-  return hasPulled ? <Stack screenOptions={{ headerShown: false }} /> : <FirstPull session={session} />;
+  if (!hasPulled) return <FirstPull session={session} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <SubscriptionWatcher />
+    </>
+  );
 }
 
 function OpenedAccount({ session }: { session: Session }): ReactNode {

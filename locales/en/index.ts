@@ -1,12 +1,15 @@
-export { classes } from './classes';
 export { classView } from './classView';
+export { classes } from './classes';
 export { common } from './common';
 export { exporting } from './exporting';
 export { feed } from './feed';
 export { fields } from './fields';
 export { importing } from './importing';
+export { legal } from './legal';
+export { paywall } from './paywall';
+export { settings } from './settings';
 export { shell } from './shell';
 export { signIn } from './signIn';
 export { syncStatus } from './syncStatus';
-export { views } from './views';
 export { viewSettings } from './viewSettings';
+export { views } from './views';

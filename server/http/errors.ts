@@ -1,16 +1,28 @@
+import { STATUS_CODES } from 'node:http';
 import { describeZodError, type ErrorAnswer } from '@rowlark/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import { isDatabaseOutage } from '../database/outage';
+
+interface Extras extends ErrorOptions {
+  headers?: Record<string, string>;
+}
 
 export class HttpError extends Error {
-  constructor(readonly answer: ErrorAnswer) {
-    super(answer.body.error.message);
+  readonly headers: Record<string, string>;
+
+  constructor(
+    readonly answer: ErrorAnswer,
+    { headers = {}, ...options }: Extras = {},
+  ) {
+    super(answer.body.error.message, options);
+    this.headers = headers;
   }
 }
 
-export function httpError(status: number, code: string, message: string): HttpError {
-  return new HttpError({ status, body: { error: { code, message } } });
+export function httpError(status: number, code: string, message: string, extras?: Extras): HttpError {
+  return new HttpError({ status, body: { error: { code, message } } }, extras);
 }
 
 export function notFound(): HttpError {
@@ -24,28 +36,43 @@ export function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {
   return data;
 }
 
-/** Express and its body parser mark a caller's mistakes with a 4xx `status`. */
-function asCallerError(error: unknown): HttpError | undefined {
+/** Turns the failure of a call to an outside service into a 503. */
+export function orUnavailable<T>(call: Promise<T>, code: string, message: string): Promise<T> {
+  return call.catch((cause: unknown) => {
+    throw cause instanceof HttpError ? cause : httpError(503, code, message, { cause });
+  });
+}
+
+function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
-  if (!(error instanceof Error) || !('status' in error) || typeof error.status !== 'number') return undefined;
-  if (error.status === 413)
-    return httpError(
-      413,
-      'tooLarge',
-      `The request is over the limit of ${'limit' in error ? String(error.limit) : '?'} bytes.`,
-    );
-  return error.status >= 400 && error.status < 500
-    ? httpError(error.status, 'badRequest', error.message)
-    : undefined;
+  // Express and its body parser mark a caller's mistakes with a 4xx status, and the messages fit to show.
+  const {
+    status = 500,
+    limit,
+    expose,
+    message,
+  } = error as Error & { status?: number; limit?: number; expose?: boolean };
+  if (status === 413 && limit)
+    return httpError(413, 'tooLarge', `The request is over the limit of ${limit} bytes.`);
+  if (status === 404) return notFound();
+  if (status >= 400 && status < 500)
+    return httpError(status, 'badRequest', expose ? message : `${STATUS_CODES[status]}.`);
+  return isDatabaseOutage(error)
+    ? httpError(503, 'databaseUnavailable', 'The database cannot be reached.')
+    : httpError(500, 'serverError', 'Something went wrong on the server.');
 }
 
 export function answerErrors(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
-    if (response.headersSent) return next(error);
-    const known = asCallerError(error);
-    if (!known) logger.error({ err: error }, 'A request failed');
-    const { status, body } = (known ?? httpError(500, 'serverError', 'Something went wrong on the server.'))
-      .answer;
-    response.status(status).json(body);
+  return (err: unknown, _request, response, next) => {
+    if (response.headersSent) return next(err);
+    const { answer, headers } = toHttpError(err);
+    if (answer.status === 500) logger.error({ err }, 'A request failed');
+    if (answer.status === 503) logger.warn({ err }, 'A service is away');
+    // The route may already have set the headers of a file.
+    response
+      .status(answer.status)
+      .type('json')
+      .set({ 'Cache-Control': 'no-store', ...headers })
+      .json(answer.body);
   };
 }

@@ -29,6 +29,25 @@ CREATE TABLE sign_in_codes (
   expires_at timestamptz NOT NULL
 );
 
+-- All that has given an account a tier. The subscription columns of users are worked out from these rows.
+CREATE TABLE purchases (
+  store text NOT NULL CHECK (store IN ('appStore', 'googlePlay', 'operator')),
+  id text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- What the store needs to be asked about it again.
+  reference text NOT NULL,
+  tier text NOT NULL,
+  -- Null for a purchase that is not paid yet, or that another has replaced.
+  expires_at timestamptz,
+  will_renew boolean NOT NULL,
+  -- When the store was asked. An older answer never overwrites a newer one, so 'infinity' retires a row for good.
+  checked_at timestamptz NOT NULL,
+  next_check_at timestamptz,
+  PRIMARY KEY (store, id)
+);
+CREATE INDEX ON purchases (user_id);
+CREATE INDEX ON purchases (next_check_at);
+
 -- The layout that rate-limiter-flexible expects.
 CREATE TABLE rate_limits (
   key varchar(255) PRIMARY KEY,

@@ -1,0 +1,45 @@
+import { subscriptionStatusSchema, type StoreName, type Tier } from '@rowlark/core';
+import { useQuery } from '@tanstack/react-query';
+import { call } from '../services/backend/backend';
+import { standingOf, type Standing } from '../services/billing/standing';
+import { DATE_PRECISIONS, formatterFor, toWallTime } from '../services/views';
+import { useOpenAccount, useSnapshot } from './account';
+import { useLocale } from './locale';
+
+export interface Plan {
+  tier: Tier;
+  standing: Standing;
+  isActive: boolean;
+  /** The day on which it renews, ends or ended, written for the locale. */
+  date: string;
+  cap: number;
+  used: number;
+}
+
+export function usePlan(): Plan {
+  const { store } = useOpenAccount();
+  const { profile, canWrite, cap, usedObjects } = useSnapshot((snapshot) => snapshot);
+  const { date } = formatterFor(useLocale());
+  const end = profile.subscriptionExpiresAt;
+  return {
+    tier: profile.tier,
+    standing: standingOf(profile, canWrite, store.now()),
+    isActive: canWrite,
+    date: end === null ? '' : date(toWallTime(end), DATE_PRECISIONS.day),
+    cap,
+    used: usedObjects,
+  };
+}
+
+/** The store that bills the account, once the server has said that one does. */
+export function useBillingStore(): StoreName | undefined {
+  const { backend } = useOpenAccount();
+  const expiresAt = useSnapshot(({ profile }) => profile.subscriptionExpiresAt);
+  const { data } = useQuery({
+    queryKey: ['subscription', expiresAt],
+    queryFn: () => call(backend, { method: 'GET', path: '/subscription' }, subscriptionStatusSchema),
+    enabled: expiresAt !== null,
+    gcTime: 0,
+  });
+  return data?.store ?? undefined;
+}

@@ -1,0 +1,2 @@
+export { FooterLink, LegalLinks } from './LegalLinks';
+export { PrivacyScreen, TermsScreen } from './LegalScreens';

@@ -1,0 +1,121 @@
+import { OBJECT_CAPS, PAID_TIERS } from '@rowlark/core';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { Screen, TopBar } from '../../components/layout';
+import { Button, IconButton, Notice, Text } from '../../components/ui';
+import { useServices } from '../../context/services';
+import { useBillingStore, usePlan } from '../../context/subscription';
+import { FooterLink, LegalLinks } from '../legal';
+import { LapseNotice } from './components/LapseNotice';
+import { LimitNotice } from './components/LimitNotice';
+import { Pitch } from './components/Pitch';
+import { PlanCard } from './components/PlanCard';
+import { suggestTier } from './suggestTier';
+import { useCheckout, type Setback } from './useCheckout';
+
+const countSchema = z.coerce.number().int().min(0).catch(0);
+const paramsSchema = z.object({ reason: z.string().catch(''), added: countSchema, skipped: countSchema });
+
+const MILD_SETBACKS: Setback[] = ['pending', 'nothingToRestore', 'unconfirmed'];
+
+export function PaywallScreen(): ReactNode {
+  const { reason, added, skipped } = paramsSchema.parse(useLocalSearchParams());
+  const { billing } = useServices();
+  const { t } = useTranslation();
+  const plan = usePlan();
+  const billedBy = useBillingStore();
+  const { place, underWay, setback } = useCheckout();
+  const [tier, setTier] = useState(() => suggestTier(plan, skipped));
+  const offers = useQuery({
+    queryKey: ['offers'],
+    queryFn: billing ? () => billing.getOffers() : skipToken,
+    gcTime: 0,
+  });
+
+  const chosen = offers.data?.find((offer) => offer.tier === tier);
+  const hasOffers = Boolean(offers.data?.length);
+  const isRenewing = plan.standing === 'renewing';
+  const otherStore = billing && isRenewing && billedBy !== billing.store ? billedBy : undefined;
+
+  const footer = (
+    <>
+      {setback ? (
+        <Notice
+          kind={MILD_SETBACKS.includes(setback) ? 'info' : 'error'}
+          message={t(`paywall.outcomes.${setback}`)}
+        />
+      ) : null}
+      {billing ? (
+        <Button
+          label={t('paywall.subscribe')}
+          disabled={!chosen || otherStore !== undefined || (isRenewing && tier === plan.tier)}
+          isBusy={offers.isFetching || (underWay !== undefined && underWay !== 'restore')}
+          onPress={() => place(billing, tier)}
+        />
+      ) : null}
+      <LegalLinks>
+        {billing ? (
+          <FooterLink
+            label={t('paywall.restore')}
+            disabled={underWay !== undefined}
+            onPress={() => place(billing, 'restore')}
+          />
+        ) : null}
+      </LegalLinks>
+    </>
+  );
+  const settings = (
+    <IconButton
+      icon="settings-outline"
+      label={t('settings.title')}
+      onPress={() => router.dismissTo('/settings')}
+    />
+  );
+
+  return (
+    <Screen header={<TopBar exit="close" title={t('paywall.title')} actions={settings} />} footer={footer}>
+      {reason === 'limit' && plan.isActive ? (
+        <LimitNotice added={added} skipped={skipped} />
+      ) : (
+        <LapseNotice offersPlans={false} />
+      )}
+      <Pitch />
+      {billing ? null : (
+        <Notice title={t('paywall.noBilling.title')} message={t('paywall.noBilling.message')} />
+      )}
+      {otherStore ? (
+        <Notice message={t('paywall.otherStore', { store: t(`paywall.stores.${otherStore}`) })} />
+      ) : null}
+      {offers.isFetched && !hasOffers ? (
+        <Notice kind="error" message={t('paywall.noOffers')}>
+          <Button look="tonal" label={t('common.retry')} onPress={() => void offers.refetch()} />
+        </Notice>
+      ) : null}
+      <View role={hasOffers ? 'radiogroup' : 'group'} aria-label={t('paywall.plans')} style={styles.plans}>
+        {PAID_TIERS.map((paid) => (
+          <PlanCard
+            key={paid}
+            tier={paid}
+            offer={offers.data?.find((offer) => offer.tier === paid)}
+            isChosen={paid === tier}
+            onChoose={() => setTier(paid)}
+          />
+        ))}
+      </View>
+      {chosen && plan.used > OBJECT_CAPS[tier] ? (
+        <Notice kind="warning" message={t('paywall.downgrade', { cap: OBJECT_CAPS[tier] })} />
+      ) : null}
+      {chosen ? (
+        <Text variant="caption" tone="muted">
+          {t(`paywall.renewal.${chosen.period}`, { price: chosen.price })}
+        </Text>
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ plans: { gap: 10 } });

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Notice } from '../../../components/ui';
+import { usePlan } from '../../../context/subscription';
+
+/** Says that there is no plan, that it has lapsed, or that it soon will. Otherwise it shows nothing. */
+export function LapseNotice({ offersPlans = true }: { offersPlans?: boolean }): ReactNode {
+  const { standing, date } = usePlan();
+  const { t } = useTranslation();
+  if (standing === 'renewing' || standing === 'ending' || (standing === 'none' && !offersPlans)) return null;
+  return (
+    <Notice
+      kind="warning"
+      icon={standing === 'endingSoon' ? 'time-outline' : 'lock-closed-outline'}
+      title={t(`paywall.lapse.${standing}.title`, { date })}
+      message={t(`paywall.lapse.${standing}.message`)}
+    >
+      <View style={styles.actions}>
+        {standing === 'none' ? null : (
+          <Button look="plain" label={t('paywall.lapse.export')} onPress={() => router.push('/backup')} />
+        )}
+        {offersPlans ? (
+          <Button look="plain" label={t('paywall.lapse.plans')} onPress={() => router.push('/paywall')} />
+        ) : null}
+      </View>
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', marginVertical: -8 },
+});

@@ -1,0 +1,82 @@
+import { OBJECT_CAPS, type PaidTier } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../../../components/ui';
+import { usePlan } from '../../../context/subscription';
+import { themedStyles } from '../../../hooks/themedStyles';
+import type { Offer } from '../../../services/billing/billing';
+import { cardSurface } from '../../../theme';
+
+interface Props {
+  tier: PaidTier;
+  /** Without one, the plan is shown but cannot be chosen. */
+  offer: Offer | undefined;
+  isChosen: boolean;
+  onChoose(): void;
+}
+
+export function PlanCard({ tier, offer, isChosen, onChoose }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { tier: ownTier, isActive, used } = usePlan();
+  const name = (
+    <View style={styles.name}>
+      <Text variant="headline">{t('common.objectCount', { count: OBJECT_CAPS[tier] })}</Text>
+      {isActive && tier === ownTier ? (
+        <Text variant="label" tone="success">
+          {t('paywall.current')}
+        </Text>
+      ) : null}
+      {used > OBJECT_CAPS[tier] ? (
+        <Text variant="caption" tone="muted">
+          {t('paywall.tooSmall', { used })}
+        </Text>
+      ) : null}
+    </View>
+  );
+  if (!offer)
+    return (
+      <View style={styles.card}>
+        <Icon name="layers-outline" size={22} tone="primary" />
+        {name}
+      </View>
+    );
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={onChoose}
+      style={[styles.card, isChosen && styles.chosen]}
+    >
+      <Icon
+        name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+        size={22}
+        tone={isChosen ? 'primary' : 'muted'}
+      />
+      <View style={styles.terms}>
+        {name}
+        <Text variant="title">
+          {offer.price}{' '}
+          <Text variant="caption" tone="muted">
+            {t(`paywall.period.${offer.period}`)}
+          </Text>
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    ...cardSurface(palette),
+    minHeight: 58,
+    padding: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  chosen: { borderColor: palette.primary, borderWidth: 2, padding: 13 },
+  terms: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  name: { flexGrow: 1, flexBasis: 110 },
+}));

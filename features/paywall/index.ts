@@ -1,0 +1,3 @@
+export { LapseNotice } from './components/LapseNotice';
+export { PaywallScreen } from './PaywallScreen';
+export { SubscriptionWatcher } from './SubscriptionWatcher';

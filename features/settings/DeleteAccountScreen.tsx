@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, TopBar } from '../../components/layout';
+import { Button, Card, ListRow, Notice, Text } from '../../components/ui';
+import { useSnapshot } from '../../context/account';
+import { useFeedback } from '../../context/feedback';
+import { ManageSubscriptionRow } from './components/ManageSubscriptionRow';
+import { useAccountDeletion } from './leaving';
+
+export function DeleteAccountScreen(): ReactNode {
+  const { profile, classes, usedObjects } = useSnapshot((snapshot) => snapshot);
+  const { mutate, isPending, isError } = useAccountDeletion();
+  const { confirm } = useFeedback();
+  const { t } = useTranslation();
+
+  async function askAndDelete(): Promise<void> {
+    const isSure = await confirm({
+      title: t('settings.deletion.confirmTitle'),
+      message: t('settings.deletion.confirmMessage'),
+      confirmLabel: t('settings.deletion.confirm'),
+    });
+    if (isSure) mutate();
+  }
+
+  return (
+    <Screen
+      header={<TopBar title={t('settings.deletion.title')} subtitle={profile.email ?? undefined} />}
+      footer={
+        <>
+          {isError ? <Notice kind="error" message={t('settings.deletion.failed')} /> : null}
+          <Button look="tonal" label={t('settings.deletion.backUp')} onPress={() => router.push('/backup')} />
+          <Button
+            look="danger"
+            label={t('settings.deletion.title')}
+            isBusy={isPending}
+            onPress={askAndDelete}
+          />
+        </>
+      }
+    >
+      <Text tone="secondary">{t('settings.deletion.intro')}</Text>
+      <Card>
+        <ListRow icon="grid-outline" title={t('settings.deletion.classes', { count: classes.length })} />
+        <ListRow
+          icon="list-outline"
+          title={t('common.objectCount', { count: usedObjects })}
+          note={t('settings.deletion.objectsNote')}
+        />
+        <ListRow icon="images-outline" title={t('settings.deletion.media')} />
+        <ListRow icon="key-outline" title={t('settings.deletion.sessions')} />
+      </Card>
+      <Notice
+        kind="warning"
+        title={t('settings.deletion.billingTitle')}
+        message={t('settings.deletion.billing')}
+      >
+        <ManageSubscriptionRow />
+      </Notice>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, IconBadge, Meter, Text } from '../../../components/ui';
+import { usePlan } from '../../../context/subscription';
+import { ManageSubscriptionRow } from './ManageSubscriptionRow';
+
+export function SubscriptionCard(): ReactNode {
+  const { standing, isActive, date, cap, used } = usePlan();
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconBadge icon={isActive ? 'layers-outline' : 'lock-closed-outline'} />
+        <View style={styles.fill}>
+          <Text variant="headline">
+            {cap > 0 ? t('settings.plan.name', { cap }) : t('settings.plan.noName')}
+          </Text>
+          <Text variant="caption" tone={isActive ? 'success' : 'muted'}>
+            {t(`settings.plan.standing.${standing}`, { date })}
+          </Text>
+        </View>
+      </View>
+      {cap > 0 ? (
+        <View style={styles.usage}>
+          <View style={styles.row}>
+            <Text variant="caption" tone="muted" style={styles.fill}>
+              {t('settings.plan.usage')}
+            </Text>
+            <Text variant="strong" isNumeric>
+              {t('settings.plan.usedOfCap', { used, cap })}
+            </Text>
+          </View>
+          <Meter
+            label={t('settings.plan.usage')}
+            fraction={used / cap}
+            tone={used >= cap ? 'warning' : 'primary'}
+          />
+        </View>
+      ) : null}
+      <Button
+        look="tonal"
+        label={t(isActive ? 'settings.plan.change' : 'paywall.lapse.plans')}
+        onPress={() => router.push('/paywall')}
+      />
+      <ManageSubscriptionRow />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fill: { flex: 1 },
+  usage: { gap: 8 },
+});

@@ -1,0 +1,64 @@
+export const paywall = {
+  title: 'Choose a plan',
+  headline: 'Room for everything you keep track of',
+  benefits: [
+    'Lists and charts that work offline',
+    'CSV, JSON and live feeds',
+    'Always yours to read and export',
+  ],
+  plans: 'Plans',
+  current: 'Your plan',
+  tooSmall: 'Fewer than the {{used, number}} you have',
+  downgrade:
+    'All your objects stay, and you can edit and delete them. You cannot add any until you are under {{cap, number}}.',
+  period: { month: 'a month', year: 'a year' },
+  renewal: {
+    month:
+      'Renews each month at {{price}} until you cancel in your store account, at least a day before it is due.',
+    year: 'Renews each year at {{price}} until you cancel in your store account, at least a day before it is due.',
+  },
+  subscribe: 'Subscribe',
+  restore: 'Restore purchases',
+  stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
+  otherStore: 'Your plan is billed by {{store}}. Change it there, so that you do not pay twice.',
+  noBilling: {
+    title: 'Plans cannot be bought in this build',
+    message:
+      'Subscribe in the Rowlark app from your phone’s store, or ask whoever runs this server. Your plan then works here too.',
+  },
+  noOffers: 'The store’s prices could not be loaded. Check your connection.',
+  limit: {
+    title: 'Your plan is full',
+    summary: '{{added}} added, {{skipped}} skipped (limit)',
+    upgrade:
+      'Your plan holds {{cap, number}} objects. Choose a larger one, or delete objects that you no longer need.',
+    largest: 'The largest plan holds {{cap, number}} objects. Export and delete some to make room.',
+  },
+  lapse: {
+    none: { title: 'No plan yet', message: 'Choose a plan to create classes and add objects.' },
+    lapsed: {
+      title: 'Your plan ended on {{date}}',
+      message: 'Nothing was deleted. Your data is read-only, and you can still export it.',
+    },
+    endingSoon: {
+      title: 'Your plan ends on {{date}}',
+      message: 'Export your data before then. Afterwards it is read-only.',
+    },
+    export: 'Export my data',
+    plans: 'See plans',
+  },
+  subscribed: 'Your plan now holds {{cap, number}} objects.',
+  changesLater: 'Your plan changes to {{cap, number}} objects when the current one ends.',
+  outcomes: {
+    failed: 'The store could not complete this. Your plan is unchanged.',
+    pending: 'The store is waiting for approval or payment. Your plan starts as soon as it goes through.',
+    nothingToRestore: 'This store account has no Rowlark subscription to restore.',
+    unconfirmed:
+      'The store has your purchase, but Rowlark could not confirm it yet. It keeps trying, so do not buy again.',
+    purchaseEnded: 'That subscription has expired. Choose a plan to start a new one.',
+    otherAccount: 'That subscription belongs to another Rowlark account. Sign in to that account to use it.',
+    invalidReceipt: 'The store did not confirm that purchase. Your plan is unchanged.',
+    storeNotConfigured:
+      'This server is not set up for purchases from this store. Restore your purchase once it is.',
+  },
+};

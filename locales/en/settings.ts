@@ -1,0 +1,61 @@
+export const settings = {
+  title: 'Settings',
+  plan: {
+    title: 'Subscription',
+    name: '{{cap, number}}-object plan',
+    noName: 'No subscription',
+    standing: {
+      none: 'Choose a plan to create classes and add objects.',
+      renewing: 'Active · renews on {{date}}',
+      ending: 'Active · ends on {{date}}',
+      endingSoon: 'Active · ends on {{date}}',
+      lapsed: 'Expired · read-only',
+    },
+    usage: 'Objects used',
+    usedOfCap: '{{used, number}} of {{cap, number}}',
+    change: 'Change plan',
+    manage: 'Manage subscription',
+    manageNote: 'Cancel or change payment in {{store}}',
+  },
+  theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  data: {
+    title: 'Your data',
+    sync: 'Sync',
+    syncNote: 'What has reached the server, and what is waiting',
+    backup: 'Backup and restore',
+    backupNote: 'Everything in one file of your own',
+    deleted: 'Recently deleted',
+    deletedNote: 'Kept for {{days, number}} days',
+  },
+  account: { title: 'Account', signedInAs: 'Signed in as', noEmail: 'An Apple or Google account' },
+  version: 'Rowlark {{version}}',
+  signOut: {
+    label: 'Sign out',
+    synced: {
+      title: 'Sign out?',
+      message: 'Your data is safe on the server. It is removed from this device until you sign in again.',
+    },
+    unsent: {
+      title: 'Sign out with unsent changes?',
+      message:
+        'Some changes have not reached the server. They stay on this device and are sent when you next sign in to this account here.',
+    },
+  },
+  deletion: {
+    title: 'Delete account',
+    intro: 'This removes your account from the server and from this device, at once and for good.',
+    classes_one: '{{count, number}} class, with its views and feed',
+    classes_other: '{{count, number}} classes, with their views and feeds',
+    objectsNote: 'And everything in Recently deleted',
+    media: 'All pictures and movies',
+    sessions: 'Your sign-in on every device',
+    billingTitle: 'This does not end store billing',
+    billing:
+      'If you subscribed through the App Store or Google Play, cancel there too, or you will still be charged.',
+    backUp: 'Back up first',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: 'This cannot be undone.',
+    confirm: 'Delete for good',
+    failed: 'Rowlark did not confirm the deletion. Check your connection and try again.',
+  },
+};

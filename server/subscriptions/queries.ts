@@ -1,0 +1,73 @@
+import { DAY_MS, OBJECT_CAPS, type PaidTier, type StoreName, type SubscriptionStatus } from '@rowlark/core';
+import { findAccount } from '../accounts/queries';
+import { setSubscription } from '../accounts/setSubscription';
+import type { Queryable } from '../database/pool';
+import { CHORE_INTERVAL_MS } from '../housekeeping';
+import type { StorePurchase } from './storeVerifier';
+
+export type Seller = StoreName | 'operator';
+
+// From this long before its expiry, a purchase is checked in every round of chores.
+const WATCH_MS = 3 * CHORE_INTERVAL_MS;
+const RENEWAL_HOLD_MS = 2 * WATCH_MS;
+// Both stores retry a failed payment for up to 60 days.
+const RECOVERY_MS = 60 * DAY_MS;
+
+function nextCheckOf({ expiresAt, acknowledge }: StorePurchase, now: number): Date | null {
+  if (acknowledge || expiresAt === null) return new Date(now);
+  if (expiresAt > now) return new Date(Math.min(now + DAY_MS, Math.max(now, expiresAt - WATCH_MS)));
+  return expiresAt + RECOVERY_MS > now ? new Date(now + DAY_MS) : null;
+}
+
+/** `askedAt` is when the store was asked, since answers can arrive out of order. */
+export async function storePurchase(
+  db: Queryable,
+  seller: Seller,
+  userId: string,
+  purchase: StorePurchase,
+  askedAt: number,
+): Promise<void> {
+  const { id, reference, tier, expiresAt, willRenew, replaces } = purchase;
+  const upsert = `
+    INSERT INTO purchases (store, user_id, tier, id, reference, expires_at, will_renew, checked_at, next_check_at)
+    VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+    ON CONFLICT (store, id) DO UPDATE
+    SET user_id = $2, tier = $3, reference = $5, expires_at = $6, will_renew = $7, checked_at = $8, next_check_at = $9
+    WHERE purchases.checked_at <= $8`;
+  const expiry = expiresAt === null ? null : new Date(expiresAt);
+  const checks = [new Date(askedAt), nextCheckOf(purchase, askedAt)];
+  await db.query(upsert, [seller, userId, tier, id, reference, expiry, willRenew, ...checks]);
+  if (replaces) await db.query(upsert, [seller, userId, tier, replaces, '', null, false, 'infinity', null]);
+}
+
+/**
+ * Gives a locked account the highest tier among its running purchases, until the last of them ends. One that is due
+ * to renew is held a little past each check, so that neither the renewal itself nor a store's outage is a lapse.
+ */
+export async function settleSubscription(db: Queryable, userId: string, now: number): Promise<void> {
+  const { rows } = await db.query<{ tier: PaidTier; endsAt: Date; willRenew: boolean }>(
+    `SELECT tier, will_renew AS "willRenew",
+       CASE WHEN will_renew THEN greatest(expires_at, $2) ELSE expires_at END AS "endsAt"
+     FROM purchases WHERE user_id = $1 AND expires_at IS NOT NULL ORDER BY "endsAt" DESC`,
+    [userId, new Date(now + RENEWAL_HOLD_MS)],
+  );
+  const [last] = rows;
+  const running = rows
+    .filter(({ endsAt }) => endsAt.getTime() > now)
+    .sort((a, b) => OBJECT_CAPS[b.tier] - OBJECT_CAPS[a.tier]);
+  await setSubscription(db, userId, {
+    tier: (running[0] ?? last)?.tier ?? 'none',
+    subscriptionExpiresAt: last?.endsAt.toISOString() ?? null,
+    willRenew: running.some(({ willRenew }) => willRenew),
+  });
+}
+
+export async function subscriptionStatus(db: Queryable, userId: string): Promise<SubscriptionStatus> {
+  const { tier, subscriptionExpiresAt, willRenew } = (await findAccount(db, userId)).profile;
+  const { rows } = await db.query<{ store: StoreName }>(
+    `SELECT store FROM purchases WHERE user_id = $1 AND store <> 'operator'
+     ORDER BY will_renew DESC, expires_at DESC NULLS LAST LIMIT 1`,
+    [userId],
+  );
+  return { tier, expiresAt: subscriptionExpiresAt, willRenew, store: rows[0]?.store ?? null };
+}

@@ -1,0 +1,73 @@
+import { lockAccount } from '../accounts/queries';
+import type { ServerContext } from '../context';
+import { inTransaction } from '../database/pool';
+import { HttpError } from '../http/errors';
+import { settleSubscription, type Seller } from './queries';
+import { recordPurchase } from './recordPurchase';
+
+interface DuePurchase {
+  store: Seller;
+  id: string;
+  reference: string;
+  userId: string;
+}
+
+/** Moves the check past the start of this round, so that it is made once, and again next round if it fails. */
+async function takeDue({ pool, now }: ServerContext, roundStart: number): Promise<DuePurchase | undefined> {
+  const { rows } = await pool.query<DuePurchase>(
+    `UPDATE purchases SET next_check_at = $2 WHERE (store, id) = (
+       SELECT store, id FROM purchases WHERE next_check_at < $1 ORDER BY next_check_at LIMIT 1 FOR UPDATE SKIP LOCKED
+     ) RETURNING store, id, reference, user_id AS "userId"`,
+    [new Date(roundStart), new Date(now())],
+  );
+  return rows[0];
+}
+
+/** With no store to answer for it, a purchase runs to its known end and is then left alone. */
+function letRunOut({ pool, now }: ServerContext, { store, id, userId }: DuePurchase): Promise<void> {
+  return inTransaction(pool, async (db) => {
+    await lockAccount(db, userId);
+    await db.query(
+      `UPDATE purchases SET will_renew = false, next_check_at = CASE WHEN expires_at > $3 THEN expires_at END
+       WHERE store = $1 AND id = $2`,
+      [store, id, new Date(now())],
+    );
+    await settleSubscription(db, userId, now());
+  });
+}
+
+async function recheck(context: ServerContext, due: DuePurchase): Promise<unknown> {
+  if (due.store === 'operator') return letRunOut(context, due);
+  const askedAt = context.now();
+  const purchase = await context.stores[due.store]?.refresh(due.reference).catch((error: unknown) => {
+    if (!(error instanceof HttpError)) throw error;
+  });
+  return purchase ? recordPurchase(context, due.store, purchase, askedAt) : letRunOut(context, due);
+}
+
+/** Done before any store is asked, since one that hangs could keep the last account waiting past its expiry. */
+async function holdRenewals({ pool, now }: ServerContext): Promise<void> {
+  const { rows } = await pool.query<{ user_id: string }>(
+    'SELECT DISTINCT user_id FROM purchases WHERE will_renew AND next_check_at < $1',
+    [new Date(now())],
+  );
+  for (const { user_id: userId } of rows) {
+    await inTransaction(pool, async (db) => {
+      await lockAccount(db, userId);
+      await settleSubscription(db, userId, now());
+    });
+  }
+}
+
+/** Asks the stores again, daily and around each expiry. Google tells of renewals and refunds in no other way. */
+export async function recheckPurchases(context: ServerContext, stop?: AbortSignal): Promise<void> {
+  const roundStart = context.now();
+  await holdRenewals(context);
+  while (!stop?.aborted) {
+    const due = await takeDue(context, roundStart);
+    if (!due) return;
+    await recheck(context, due).catch((err: unknown) =>
+      context.logger.warn({ err, store: due.store }, 'Could not check a purchase'),
+    );
+  }
+}
