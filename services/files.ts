@@ -35,3 +35,16 @@ export async function* chunksOf(file: FileBytes, chunkBytes = CHUNK_BYTES): Asyn
   for (let offset = 0; offset < file.size; offset += chunkBytes)
     yield await file.read(offset, Math.min(chunkBytes, file.size - offset));
 }
+
+/** Text as UTF-8. Between its parts the screen gets a turn to draw and take taps. */
+export async function* encodeInTurns(parts: Iterable<string>): AsyncGenerator<Uint8Array> {
+  const encoder = new TextEncoder();
+  for (const part of parts) {
+    yield encoder.encode(part);
+    await nextTurn();
+  }
+}
+
+export function nextTurn(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SIZES } from '../theme';
+import { Icon, Text, Touchable } from './ui';
+
+const MARKS = {
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+  checkbox: { on: 'checkmark-circle', off: 'ellipse-outline' },
+} as const;
+
+interface Props {
+  role: keyof typeof MARKS;
+  title: string;
+  note?: string;
+  /** Cuts the title and the note short, for a row of a long list. */
+  numberOfLines?: number;
+  isChosen: boolean;
+  onPress(): void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** One of several lines to choose from, where a label alone would not say enough. */
+export function ChoiceRow({
+  role,
+  title,
+  note,
+  numberOfLines,
+  isChosen,
+  onPress,
+  disabled,
+  style,
+}: Props): ReactNode {
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isChosen}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.row, style]}
+    >
+      <Icon name={MARKS[role][isChosen ? 'on' : 'off']} size={24} tone={isChosen ? 'primary' : 'muted'} />
+      <View style={styles.texts}>
+        <Text variant="strong" numberOfLines={numberOfLines}>
+          {title}
+        </Text>
+        {note ? (
+          <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1 },
+});

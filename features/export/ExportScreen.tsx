@@ -1,0 +1,103 @@
+import { PROPERTY_TYPES, type ViewSetting } from '@rowlark/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { Screen, TopBar, withRouteClass } from '../../components/layout';
+import { Card, ListRow, Notice, SwitchRow } from '../../components/ui';
+import { useLocale } from '../../context/locale';
+import type { ClassData } from '../../services/store/snapshot';
+import { createViewEngine, viewLabel, viewsOf } from '../../services/views';
+import { CsvPreview } from './components/CsvPreview';
+import { ExportActions } from './components/ExportActions';
+import { EXPORT_KINDS, prepareExport, type ExportKind } from './exportModel';
+import { useDialect } from './useDialect';
+
+function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
+  const {
+    view: viewIndex,
+    search,
+    searchAll,
+  } = useLocalSearchParams<{ view?: string; search?: string; searchAll?: string }>();
+  const locale = useLocale();
+  const { t } = useTranslation();
+  const [engine] = useState(() => createViewEngine(locale));
+  const [kind, setKind] = useState<ExportKind>('objects');
+  const [isEverything, setEverything] = useState(false);
+  const [dialect, setDialect] = useDialect();
+
+  const { id, name: className, properties, objects } = dataClass;
+  const views = useMemo(() => viewsOf(dataClass), [dataClass]);
+  const view = (views[Number(viewIndex)] ?? views[0]) as ViewSetting;
+  const { sheet, scope } = useMemo(() => {
+    const query = { properties, objects, view, search, searchesAllProperties: searchAll === '1' };
+    return prepareExport(engine, query, { kind, isEverything }, t);
+  }, [engine, properties, objects, view, search, searchAll, kind, isEverything, t]);
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          title={t('exporting.title')}
+          subtitle={t('exporting.subtitle', { className, view: viewLabel(view, t) })}
+          parent={`/class/${id}`}
+        />
+      }
+      footer={
+        <ExportActions
+          fileTitle={t(`exporting.fileTitles.${kind}`, { className })}
+          sheet={sheet}
+          dialect={dialect}
+        />
+      }
+    >
+      <Card role="radiogroup" aria-label={t('exporting.what')}>
+        {EXPORT_KINDS.map((offered) => (
+          <ChoiceRow
+            key={offered}
+            role="radio"
+            title={t(`exporting.kinds.${offered}`)}
+            note={t(`exporting.kindNotes.${offered}`)}
+            isChosen={offered === kind}
+            onPress={() => setKind(offered)}
+          />
+        ))}
+      </Card>
+      <Card>
+        <SwitchRow
+          label={t(`exporting.everything.${kind}`)}
+          note={t(`exporting.everythingNotes.${kind}`)}
+          value={isEverything}
+          onChange={setEverything}
+        />
+        <SwitchRow
+          label={t('exporting.semicolons')}
+          note={t('exporting.semicolonsNote')}
+          value={dialect === 'semicolon'}
+          onChange={(isOn) => setDialect(isOn ? 'semicolon' : 'comma')}
+        />
+      </Card>
+      {sheet.columns.length > 0 ? (
+        <CsvPreview sheet={sheet} dialect={dialect} scope={scope} />
+      ) : (
+        <Notice
+          kind="warning"
+          title={t('exporting.nothingBasic.title')}
+          message={t('exporting.nothingBasic.message')}
+        />
+      )}
+      {properties.every(({ type }) => PROPERTY_TYPES[type].isBasic) ? null : (
+        <Card>
+          <ListRow
+            icon="archive-outline"
+            title={t('exporting.backup')}
+            note={t('exporting.backupNote')}
+            onPress={() => router.push({ pathname: '/backup', params: { classId: id } })}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+export const ExportScreen = withRouteClass(Export);

@@ -1,0 +1,46 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Button } from '../../../components/ui';
+import { useFeedback } from '../../../context/feedback';
+import { useShareFile } from '../../../hooks/useShareFile';
+import { csvFile, csvText, type Dialect, type Sheet } from '../../../services/exporting';
+
+interface Props {
+  fileTitle: string;
+  sheet: Sheet;
+  dialect: Dialect;
+}
+
+export function ExportActions({ fileTitle, sheet, dialect }: Props): ReactNode {
+  const { share, isSharing } = useShareFile();
+  const { toast } = useFeedback();
+  const { t } = useTranslation();
+  const disabled = sheet.columns.length === 0;
+
+  async function copy(): Promise<void> {
+    // Android's clipboard refuses a long text.
+    const isCopied = await setStringAsync(csvText(sheet, dialect)).catch(() => false);
+    toast({ message: t(isCopied ? 'exporting.copied' : 'exporting.copyFailed') });
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        look="tonal"
+        icon="copy-outline"
+        label={t('exporting.copy')}
+        disabled={disabled}
+        onPress={copy}
+      />
+      <Button
+        icon="share-outline"
+        label={t('exporting.share')}
+        disabled={disabled}
+        isBusy={isSharing}
+        onPress={() => share(() => csvFile(fileTitle, sheet, dialect))}
+      />
+    </ButtonRow>
+  );
+}

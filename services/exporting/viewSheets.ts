@@ -1,0 +1,76 @@
+import { PROPERTY_TYPES, type DataObject, type Property } from '@rowlark/core';
+import type { TFunction } from 'i18next';
+import {
+  aggregateLabel,
+  filledColumns,
+  groupLabel,
+  mapSlots,
+  type Column,
+  type Columns,
+  type Group,
+  type ViewQuery,
+  type ViewResult,
+} from '../views';
+import type { Sheet, SheetColumn } from './csv';
+import { objectSheet } from './objectSheet';
+
+/** The same groups and order, with no filter or search. */
+export function unfiltered(query: ViewQuery): ViewQuery {
+  const slots = mapSlots(query.view.slots, (slot) => ({ ...slot, filters: [] }));
+  return { ...query, view: { ...query.view, slots }, search: '' };
+}
+
+export function objectsInOrder({ groups }: ViewResult): DataObject[] {
+  return groups.flatMap(({ rows }) => rows.map(({ object }) => object));
+}
+
+/** The slots that round a number. A property that is in several takes the finest. */
+export function roundingColumns(columns: Columns): Column[] {
+  const finestLast = filledColumns(columns)
+    .filter(({ property }) => property.type === 'double')
+    .sort((a, b) => a.slot.precision - b.slot.precision);
+  return [...new Map(finestLast.map((column) => [column.property, column])).values()];
+}
+
+export function basicSheet(
+  properties: readonly Property[],
+  objects: readonly DataObject[],
+  rounding: readonly Column[] = [],
+): Sheet {
+  return objectSheet(
+    properties.filter(({ type }) => PROPERTY_TYPES[type].isBasic),
+    objects,
+    ({ id }) => rounding.find(({ property }) => property.id === id)?.keyOf,
+  );
+}
+
+function groupColumn(columns: Columns, t: TFunction): SheetColumn<Group> {
+  const [grouping] = columns;
+  const name = grouping?.property.name ?? t('exporting.groupHeader');
+  const unnamed = groupLabel(null, columns, t);
+  if (grouping?.family === 'number') return { name, type: 'double', cellOf: ({ key }) => key ?? unnamed };
+  return {
+    name,
+    type: 'string',
+    cellOf: ({ key }) => (grouping && key !== null ? grouping.plain(key) : unnamed),
+  };
+}
+
+function aggregateColumn(column: Column, t: TFunction): SheetColumn<Group> | [] {
+  const { aggregation } = column.slot;
+  if (!aggregation) return [];
+  const name = aggregateLabel(column, aggregation, t);
+  return { name, type: 'double', cellOf: ({ aggregates }) => aggregates[column.index] ?? null };
+}
+
+/** One row for each group: its value, its count, and the aggregate of each slot that has one. */
+export function summarySheet({ columns, groups }: ViewResult, t: TFunction): Sheet<Group> {
+  return {
+    items: groups,
+    columns: [
+      groupColumn(columns, t),
+      { name: t('exporting.countHeader'), type: 'integer', cellOf: ({ count }) => count },
+      ...filledColumns(columns.slice(1)).flatMap((column) => aggregateColumn(column, t)),
+    ],
+  };
+}
