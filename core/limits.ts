@@ -18,7 +18,11 @@ export const LIMITS = {
   feedReplyBytes: 10 * MEGABYTE,
   jsonDepth: 32,
   pictureBytes: 10 * MEGABYTE,
+  pictureMegapixels: 100,
   movieBytes: 200 * MEGABYTE,
+  // Unless the server's settings say otherwise.
+  mediaBytesPerAccount: 5 * 1024 * MEGABYTE,
+  mediaRedirects: 5,
   // The largest import, once every cell carries its property's id.
   objectRequestBytes: 100 * MEGABYTE,
   recordRequestBytes: 10 * MEGABYTE,

@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Mailer } from './mail/mailer';
+import type { MediaSettings } from './media/settings';
 import type { StoreVerifiers } from './subscriptions/storeVerifier';
 
 /** What an entry point hands to the server. */
@@ -15,6 +16,7 @@ export interface ServerServices {
   /** Where users reach whoever runs this server. */
   contactEmail: string;
   mailer: Mailer;
+  media: MediaSettings;
   stores: StoreVerifiers;
   logger: Logger;
   now(): number;

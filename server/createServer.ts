@@ -10,6 +10,9 @@ import { startHousekeeping } from './housekeeping';
 import { answerErrors, notFound } from './http/errors';
 import { statusRoutes } from './http/statusRoutes';
 import { webAppRoutes } from './http/webApp';
+import { mediaRoutes } from './media/routes';
+import { removeUnusedMedia } from './media/sweep';
+import { startMediaWorker } from './media/worker';
 import { objectRoutes } from './objects/routes';
 import { eraseExpiredRecords } from './records/expiry';
 import { recordRoutes } from './records/routes';
@@ -38,6 +41,7 @@ function createApp(context: ServerContext): Express {
   app.use('/views', signedIn, recordRoutes(context, 'views'));
   app.use('/feeds', signedIn, recordRoutes(context, 'feeds'));
   app.use('/objects', signedIn, objectRoutes(context));
+  app.use('/media', mediaRoutes(context, signedIn));
 
   if (context.webRoot) app.use(webAppRoutes(context.webRoot));
   app.use((_request, _response, next) => next(notFound()));
@@ -49,12 +53,18 @@ function createApp(context: ServerContext): Express {
 export async function createServer(services: ServerServices): Promise<RowlarkServer> {
   await migrate(services.databaseUrl, services.logger);
   const context = { ...services, pool: createPool(services.databaseUrl, services.logger) };
-  const stopHousekeeping = startHousekeeping(context, [recheckPurchases, eraseExpiredRecords]);
+  const stopMediaWorker = await startMediaWorker(context);
+  const stopHousekeeping = startHousekeeping(context, [
+    recheckPurchases,
+    eraseExpiredRecords,
+    removeUnusedMedia,
+  ]);
   return {
     app: createApp(context),
     context,
     async close() {
       await stopHousekeeping();
+      await stopMediaWorker();
       await context.pool.end();
     },
   };

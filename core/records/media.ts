@@ -8,9 +8,30 @@ import { httpUrlSchema } from '../urls';
 const MEDIA_KEY = /^(?:url|file)-[A-Za-z0-9]{16,32}$/;
 
 export const mediaKindSchema = z.enum(['picture', 'movie']);
+export const pictureSizeSchema = z.enum(['thumbnail', 'preview', 'original']);
 export const mediaKeySchema = z.string().regex(MEDIA_KEY, 'Expected a media key.');
 
 export const mediaSourceSchema = z.object({ kind: mediaKindSchema, sourceUrl: httpUrlSchema });
+
+/** What can be wrong with a file itself, whether it was uploaded or downloaded. */
+export const fileFailureSchema = z.enum(['tooLarge', 'overQuota', 'wrongType', 'damaged', 'tooManyPixels']);
+
+const mediaFailureSchema = z.enum([
+  ...fileFailureSchema.options,
+  'badAddress',
+  'privateAddress',
+  'tooManyRedirects',
+  'unreachable',
+  'stalled',
+  'notFound',
+  'forbidden',
+  'hostBusy',
+  'hostError',
+  'notStored',
+]);
+
+/** An address on our server, from which a movie can be played for a while without a token. */
+export const mediaLinkSchema = z.object({ path: z.string().startsWith('/media/') });
 
 export const mediaAssetSchema = z.object({
   key: mediaKeySchema,
@@ -18,11 +39,14 @@ export const mediaAssetSchema = z.object({
   sourceUrl: z.string().nullable(),
   byteSize: z.int(),
   status: z.enum(['pending', 'stored', 'failed']),
-  /** Why the asset failed. */
-  failure: z.string().nullable(),
+  // A reason that only a newer server knows must not stop an older app from pulling.
+  failure: mediaFailureSchema.nullable().catch('notStored'),
 });
 
 export type MediaKind = z.infer<typeof mediaKindSchema>;
+export type PictureSize = z.infer<typeof pictureSizeSchema>;
+export type FileFailure = z.infer<typeof fileFailureSchema>;
+export type MediaFailure = z.infer<typeof mediaFailureSchema>;
 export type MediaSource = z.infer<typeof mediaSourceSchema>;
 export type MediaAsset = z.infer<typeof mediaAssetSchema>;
 
@@ -30,6 +54,12 @@ export const MEDIA_BYTE_LIMITS: Record<MediaKind, number> = {
   picture: LIMITS.pictureBytes,
   movie: LIMITS.movieBytes,
 };
+
+export const MAX_PICTURE_PIXELS = LIMITS.pictureMegapixels * 1_000_000;
+
+export function isMediaKind(type: string): type is MediaKind {
+  return type === 'picture' || type === 'movie';
+}
 
 export function isMediaKey(text: string): boolean {
   return MEDIA_KEY.test(text);

@@ -2,6 +2,7 @@ import pino from 'pino';
 import type { ServerServices } from '../../server/context';
 import { createSmtpMailer } from '../../server/mail/mailer';
 import { standInVerifier } from '../billing/verifier';
+import { devMedia } from './media';
 
 /** The server's services as `npm run dev` and the tests hand them in. */
 export function devServices(databaseUrl: string, smtpUrl: string): ServerServices {
@@ -11,6 +12,7 @@ export function devServices(databaseUrl: string, smtpUrl: string): ServerService
     allowedOrigins: [],
     contactEmail: 'rowlark@example.com',
     mailer: createSmtpMailer(smtpUrl, 'Rowlark <rowlark@example.com>'),
+    media: devMedia(databaseUrl),
     stores: { appStore: standInVerifier },
     logger: pino({ level: 'error' }),
     now: Date.now,

@@ -1,18 +1,22 @@
-import { pendingAssetFor, type MediaAsset, type MediaSource } from '@rowlark/core';
-import type { Queryable } from '../database/pool';
+import type { MediaAsset, MediaFailure, MediaKind } from '@rowlark/core';
+import type { Pool } from 'pg';
+import { lockAccount } from '../accounts/queries';
+import { inTransaction, type Queryable } from '../database/pool';
 import type { AccountTransaction } from '../records/table';
+import type { AssetId } from './folders';
 
-/** Adds a pending asset for each new URL. Known ones take the new version, so that the sender's next pull shows them. */
-export async function registerSources(
-  { db, ownerId, version }: AccountTransaction,
-  sources: readonly MediaSource[],
-): Promise<void> {
-  await db.query(
-    `INSERT INTO media_assets (owner_id, version, key, kind, source_url)
-     SELECT DISTINCT $1::uuid, $2::bigint, key, kind, "sourceUrl"
-     FROM jsonb_to_recordset($3) AS source (key text, kind text, "sourceUrl" text)
-     ON CONFLICT (owner_id, key) DO UPDATE SET version = excluded.version`,
-    [ownerId, version, JSON.stringify(sources.map(pendingAssetFor))],
+const ASSET_FIELDS = 'key, kind, source_url AS "sourceUrl", byte_size AS "byteSize", status, failure';
+
+export type Outcome = { byteSize: number; contentType: string } | { failure: MediaFailure };
+
+/** Every change to an account's assets runs under its lock, and takes its new version. */
+export function changeAssets<T>(
+  pool: Pool,
+  ownerId: string,
+  work: (transaction: AccountTransaction) => Promise<T>,
+): Promise<T> {
+  return inTransaction(pool, async (db) =>
+    work({ db, ownerId, version: (await lockAccount(db, ownerId)).version }),
   );
 }
 
@@ -21,10 +25,48 @@ export async function assetsChangedSince(
   ownerId: string,
   since: number,
 ): Promise<MediaAsset[]> {
-  const { rows } = await db.query<MediaAsset>(
-    `SELECT key, kind, source_url AS "sourceUrl", byte_size AS "byteSize", status, failure
-     FROM media_assets WHERE owner_id = $1 AND version > $2`,
-    [ownerId, since],
+  const sql = `SELECT ${ASSET_FIELDS} FROM media_assets WHERE owner_id = $1 AND version > $2`;
+  return (await db.query<MediaAsset>(sql, [ownerId, since])).rows;
+}
+
+export async function findAsset(db: Queryable, { ownerId, key }: AssetId): Promise<MediaAsset | undefined> {
+  const sql = `SELECT ${ASSET_FIELDS} FROM media_assets WHERE owner_id = $1 AND key = $2`;
+  return (await db.query<MediaAsset>(sql, [ownerId, key])).rows[0];
+}
+
+/** Undefined unless the asset is stored. */
+export async function findContentType(db: Queryable, { ownerId, key }: AssetId): Promise<string | undefined> {
+  const { rows } = await db.query<{ content_type: string }>(
+    "SELECT content_type FROM media_assets WHERE owner_id = $1 AND key = $2 AND status = 'stored'",
+    [ownerId, key],
   );
-  return rows;
+  return rows[0]?.content_type;
+}
+
+export async function countStoredBytes(db: Queryable, ownerId: string): Promise<number> {
+  const { rows } = await db.query<{ bytes: string | null }>(
+    'SELECT sum(byte_size) AS bytes FROM media_assets WHERE owner_id = $1',
+    [ownerId],
+  );
+  return Number(rows[0]?.bytes);
+}
+
+/** Sets an asset to stored or failed. One that is stored never changes again. */
+export async function recordOutcome(
+  { db, ownerId, version }: AccountTransaction,
+  { key, kind }: { key: string; kind: MediaKind },
+  outcome: Outcome,
+): Promise<void> {
+  const columns =
+    'failure' in outcome
+      ? ['failed', outcome.failure, 0, null]
+      : ['stored', null, outcome.byteSize, outcome.contentType];
+  await db.query(
+    `INSERT INTO media_assets (owner_id, key, version, kind, status, failure, byte_size, content_type)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT (owner_id, key) DO UPDATE
+     SET (version, kind, status, failure, byte_size, content_type, has_job) = ($3, $4, $5, $6, $7, $8, false)
+     WHERE media_assets.status <> 'stored'`,
+    [ownerId, key, version, kind, ...columns],
+  );
 }

@@ -15,7 +15,7 @@ import { lockAccount } from '../accounts/queries';
 import type { ServerContext } from '../context';
 import { inTransaction } from '../database/pool';
 import { HttpError } from '../http/errors';
-import { registerSources } from '../media/queries';
+import { registerSources } from '../media/downloadQueue';
 import { loadAccountState } from './loadAccountState';
 import { TABLES } from './tables';
 
@@ -24,7 +24,7 @@ import { TABLES } from './tables';
  * admit is committed; if they refuse a part, the answer that says so is thrown afterwards.
  */
 export async function writeRecords<K extends RecordKind>(
-  { pool, now }: ServerContext,
+  { pool, now, media: { downloads } }: ServerContext,
   ownerId: string,
   kind: K,
   givenEdits: readonly Edit<K>[],
@@ -42,7 +42,8 @@ export async function writeRecords<K extends RecordKind>(
     // A record that beat its edit is stored again too, so that the sender's next pull is sure to show it.
     const records = outcome.writes.map(({ after }) => after);
     await TABLES[kind].store({ db, ownerId, version }, records);
-    if (account.isSubscribed && media.length > 0) await registerSources({ db, ownerId, version }, media);
+    if (account.isSubscribed && media.length > 0)
+      await registerSources({ db, ownerId, version }, media, downloads);
     return { report: reportOf(outcome), records };
   });
 

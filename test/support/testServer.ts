@@ -1,6 +1,7 @@
 import { createId, type Tier } from '@rowlark/core';
 import { dropDatabase, ensureDatabase } from '../../dev/server/database';
 import { startMailInbox } from '../../dev/server/mailInbox';
+import { devMedia } from '../../dev/server/media';
 import { devServices } from '../../dev/server/services';
 import { findAccount, findOrCreateAccount } from '../../server/accounts/queries';
 import { setSubscription } from '../../server/accounts/setSubscription';
@@ -8,6 +9,7 @@ import { startSession } from '../../server/auth/sessions';
 import type { ServerServices } from '../../server/context';
 import { createServer } from '../../server/createServer';
 import { listen } from '../../server/http/listen';
+import { removeFolder } from '../../server/media/folders';
 import { createHttpBackend } from '../../services/backend/httpBackend';
 import { freshEmail, subscriptionFor } from './accounts';
 import { apiClient } from './apiClient';
@@ -54,6 +56,7 @@ export async function startTestServer(overrides: Partial<ServerServices> = {}) {
     async close() {
       for (const part of [listener, server, inbox]) await part.close();
       await dropDatabase(databaseName);
+      await removeFolder(devMedia(databaseUrl).directory);
     },
   };
 }

@@ -1,0 +1,38 @@
+import { createUploadKey, fileFailureSchema, mediaKeySchema, mediaKindSchema } from '@rowlark/core';
+import type { RequestHandler } from 'express';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import { httpError, parseInput } from '../http/errors';
+import { MediaError, uploadRefusal } from './failures';
+import { findAsset } from './queries';
+import { storeFailure, storeFile } from './storeFile';
+
+const STALL_MS = 60_000;
+
+const querySchema = z.object({
+  kind: mediaKindSchema,
+  key: mediaKeySchema.startsWith('file-').default(createUploadKey),
+});
+
+/** The body is the file. A device names the key itself, so it can refer to it offline and repeat the upload. */
+export function receiveUpload(context: ServerContext): RequestHandler {
+  return async (request, response) => {
+    const target = { ownerId: response.locals.userId, ...parseInput(querySchema, request.query) };
+    request.setTimeout(STALL_MS);
+    try {
+      await storeFile(context, target, {
+        chunks: request.iterator({ destroyOnReturn: false }),
+        declaredBytes: Number(request.get('content-length') ?? 0),
+      });
+    } catch (error) {
+      if (error === request.errored) throw httpError(400, 'badRequest', 'The upload was cut off.');
+      // Most clients read no answer until they have sent everything.
+      request.resume();
+      if (!(error instanceof MediaError)) throw error;
+      // The sender's object already refers to the key, so its other devices should learn why there is no file.
+      if (request.query.key) await storeFailure(context, target, error.failure);
+      throw uploadRefusal(fileFailureSchema.parse(error.failure));
+    }
+    response.status(201).json(await findAsset(context.pool, target));
+  };
+}
