@@ -32,6 +32,8 @@ export const slotSchema = z.object({
 export const rulerSchema = z.object({
   axis: z.enum(['x', 'y']),
   value: z.number(),
+  /** What the value was set as. The ruler is not drawn while its axis holds the other kind. */
+  scale: z.enum(['number', 'date']).optional(),
   label: textUpTo(LIMITS.rulerLabelLength),
 });
 

@@ -1,10 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useSnapshot } from '../../context/account';
 import type { Row, ViewResult } from '../../services/views';
 import { toggled } from './listModel';
 
 export interface Selection {
+  /** False while the account is read-only. */
+  isAllowed: boolean;
   isActive: boolean;
   /** Only objects that the view shows now, so that nothing out of sight is ever changed. */
   ids: ReadonlySet<string>;
@@ -19,14 +22,16 @@ const idsOf = (rows: readonly Row[]): string[] => rows.map(({ object }) => objec
 
 export function useSelection({ total }: ViewResult): Selection {
   const [chosen, setChosen] = useState<ReadonlySet<string>>();
-  const isActive = chosen !== undefined;
+  const isAllowed = useSnapshot(({ canWrite }) => canWrite);
+  const isActive = isAllowed && chosen !== undefined;
   const ids = useMemo(
     () => (chosen ? new Set(idsOf(total.members).filter((id) => chosen.has(id))) : NOTHING),
     [chosen, total],
   );
   const toggle = useCallback(
-    (rows: readonly Row[]) => setChosen((before = NOTHING) => toggled(before, idsOf(rows))),
-    [],
+    (rows: readonly Row[]) =>
+      setChosen((before = NOTHING) => (isAllowed ? toggled(before, idsOf(rows)) : undefined)),
+    [isAllowed],
   );
   const end = useCallback(() => setChosen(undefined), []);
 
@@ -41,5 +46,5 @@ export function useSelection({ total }: ViewResult): Selection {
     }, [end, isActive]),
   );
 
-  return useMemo(() => ({ isActive, ids, toggle, end }), [isActive, ids, toggle, end]);
+  return useMemo(() => ({ isAllowed, isActive, ids, toggle, end }), [isAllowed, isActive, ids, toggle, end]);
 }

@@ -26,8 +26,11 @@ export const viewSettings = {
     placeholders: { number: 'Number', date: 'A date, or 30 days ago', text: 'Text' },
     unreadable: {
       number: 'Not applied. Enter a number, such as 150.',
-      date: 'Not applied. Pick a date, or enter one such as 2024-03-14 or 30 days ago.',
+      date: 'Not applied. Enter a date, or words such as 30 days ago.',
     },
+    pickDate: 'Pick a date',
+    // Each is also the operand that it enters.
+    relativeDates: ['today', '7 days ago', '30 days ago', '1 year ago'],
     plainForm: 'Compared with the value written as {{example}}.',
   },
   aggregation: {

@@ -38,12 +38,12 @@ export interface Column extends KeyRules {
   family: TypeFamily;
 }
 
-/** Reads a relative date, an ISO date, or just a year or month. */
-export function readDateOperand(operand: string, now: number): WallTime | undefined {
+/** Reads a relative date, an ISO date, or just a year or month. Any other form would depend on the locale. */
+function readDateOperand(operand: string, now: number): WallTime | undefined {
   const relative = readRelativeDate(operand);
   if (relative) return resolveRelativeDate(relative, now);
   const text = /^\d{4}(-\d\d)?$/.test(operand) ? `${operand}-01-01`.slice(0, 10) : operand;
-  const date = parseValue('date', text, { decimalMark: '.', dateOrder: 'ymd' });
+  const date = /^\d{4}-/.test(text) && parseValue('date', text, { decimalMark: '.', dateOrder: 'ymd' });
   return date ? toWallTime(date) : undefined;
 }
 

@@ -9,6 +9,7 @@ export type { Group, Summary } from './group';
 export { aggregateLabel, formatAggregate, groupLabel, matchLabel, viewLabel } from './labels';
 export { readRelativeDate } from './relativeDates';
 export type { Row } from './rows';
+export { foldForSearch } from './search';
 export { assignSlot, changeSlot, mapSlots, type Slots } from './slots';
 export {
   DATE_PRECISIONS,

@@ -16,7 +16,7 @@ const foldCharacter = memoize((character: string) => {
 });
 
 /** Search ignores accents as well as case. */
-function fold(text: string): string {
+export function foldForSearch(text: string): string {
   return text.replace(/[\u00a0-\uffff]/g, foldCharacter).toLowerCase();
 }
 
@@ -35,7 +35,7 @@ export function createSlotTextReader(columns: Columns): TextReader {
       const key = keys[index] ?? null;
       return key === null ? text : text + bothForms(plain(key), format(key, object.values[property.id]));
     }, '');
-  return (row) => (row.slotText ??= fold(build(row)));
+  return (row) => (row.slotText ??= foldForSearch(build(row)));
 }
 
 /** Reads every property of a row's object. The text is kept by object, so that a class's views share it. */
@@ -50,7 +50,7 @@ export function createObjectTextReader(properties: readonly Property[], formatte
     }, '');
   const textOf = (object: DataObject): string => {
     let text = texts.get(object);
-    if (text === undefined) texts.set(object, (text = fold(build(object))));
+    if (text === undefined) texts.set(object, (text = foldForSearch(build(object))));
     return text;
   };
   return (row) => (row.objectText ??= textOf(row.object));
@@ -70,7 +70,7 @@ export interface RowSearch {
 }
 
 export function createRowSearch(search: string, slotText: TextReader, objectText: TextReader): RowSearch {
-  const keywords = fold(search).split(/\s+/).filter(Boolean);
+  const keywords = foldForSearch(search).split(/\s+/).filter(Boolean);
   const narrow = (matches: Matches, keyword: string): Matches => {
     const elsewhere = matches.elsewhere.filter(
       (row) => (row.objectText ?? objectText(row)).includes(keyword) || slotText(row).includes(keyword),

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TopBar } from '../../../components/layout';
 import { IconButton, PillTabs } from '../../../components/ui';
-import { useSnapshot } from '../../../context/account';
 import type { ClassData } from '../../../services/store/snapshot';
 import { matchLabel, viewLabel } from '../../../services/views';
+import { SyncStatusButton } from '../../syncStatus';
 import type { ChangeView } from '../useEditableView';
 import type { Selection } from '../useSelection';
 import { SearchField } from './SearchField';
@@ -25,8 +25,7 @@ interface Props {
 
 export function ClassHeader({ dataClass, view, matchCount, search, selection, ...on }: Props): ReactNode {
   const { t } = useTranslation();
-  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
-  const canSelect = canWrite && view.displayMode === 'list' && dataClass.objects.length > 0;
+  const canSelect = selection.isAllowed && view.displayMode === 'list' && dataClass.objects.length > 0;
   const tabs = VIEW_INDEXES.map((index) => {
     const name = [view, ...dataClass.views].find((known) => known.index === index)?.name ?? '';
     return { value: index, label: viewLabel({ index, name }, t) };
@@ -52,6 +51,7 @@ export function ClassHeader({ dataClass, view, matchCount, search, selection, ..
       subtitle={matchLabel(matchCount, dataClass.objects.length, t)}
       actions={
         <>
+          <SyncStatusButton />
           <IconButton icon="create-outline" label={t('classView.editClass')} onPress={on.onEditClass} />
         </>
       }
@@ -77,7 +77,7 @@ export function ClassHeader({ dataClass, view, matchCount, search, selection, ..
           <SearchField value={search} onChange={on.onSearch} />
           {canSelect && !selection.isActive ? (
             <IconButton
-              icon="checkmark-done-outline"
+              icon="checkmark-circle-outline"
               label={t('classView.selection.start')}
               onPress={() => selection.toggle([])}
             />

@@ -57,6 +57,7 @@ export const ObjectRow = memo(function ObjectRow({
   return (
     <View style={styles.frame}>
       <Touchable
+        testID="object-row"
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         aria-label={description || placeholder}

@@ -1,13 +1,12 @@
-import { LIMITS } from '@rowlark/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/ui';
-import { useFeedback } from '../../../context/feedback';
-import { useSave } from '../../../context/save';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { ViewResult } from '../../../services/views';
+import { useBulkActions } from '../useBulkActions';
 import type { Selection } from '../useSelection';
+import { BulkEditDialog } from './BulkEditDialog';
 
 interface Props {
   dataClass: ClassData;
@@ -15,23 +14,11 @@ interface Props {
   selection: Selection;
 }
 
-export function SelectionBar({ result: { total }, selection }: Props): ReactNode {
-  const save = useSave();
-  const { confirm } = useFeedback();
+export function SelectionBar({ dataClass, result: { total }, selection }: Props): ReactNode {
+  const actions = useBulkActions(selection);
   const { t } = useTranslation();
+  const [isEditing, setEditing] = useState(false);
   const count = selection.ids.size;
-
-  async function deleteSelected(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('classView.bulkDelete.title', { count }),
-      message: t('classView.bulkDelete.message', { days: LIMITS.recentlyDeletedDays }),
-      confirmLabel: t('common.delete'),
-    });
-    if (!isConfirmed) return;
-    const objects = Array.from(selection.ids, (id) => ({ id, presence: 'deleted' as const }));
-    if (await save({ objects }, { undoMessage: t('classView.bulkDelete.done', { count }) })) selection.end();
-  }
-
   return (
     <>
       <View style={styles.line}>
@@ -52,14 +39,31 @@ export function SelectionBar({ result: { total }, selection }: Props): ReactNode
       </View>
       <View style={styles.line}>
         <Button
+          look="tonal"
+          label={t('classView.bulkEdit.start')}
+          disabled={count === 0}
+          onPress={() => setEditing(true)}
+          style={styles.fill}
+        />
+        <Button
           look="danger"
           icon="trash-outline"
           label={t('common.delete')}
           disabled={count === 0}
-          onPress={deleteSelected}
-          style={styles.fill}
+          isBusy={actions.isBusy && !isEditing}
+          onPress={actions.remove}
+          style={styles.delete}
         />
       </View>
+      {isEditing ? (
+        <BulkEditDialog
+          dataClass={dataClass}
+          count={count}
+          isBusy={actions.isBusy}
+          onApply={actions.setProperty}
+          onDismiss={() => setEditing(false)}
+        />
+      ) : null}
     </>
   );
 }
@@ -67,4 +71,5 @@ export function SelectionBar({ result: { total }, selection }: Props): ReactNode
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },
+  delete: { minWidth: 120 },
 });

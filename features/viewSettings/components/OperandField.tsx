@@ -1,11 +1,11 @@
-import { LIMITS, notationOfLocale, type DataObject } from '@rowlark/core';
-import { useMemo, useState, type ReactNode } from 'react';
+import { LIMITS, type DataObject } from '@rowlark/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../../components/ui';
-import { useLocale } from '../../../context/locale';
+import { Suggestions, useDrafts, ValueField } from '../../../components/fields';
 import { OPERATORS, type Condition } from '../../../services/views';
 import { exampleKey } from '../examples';
 import { storedOperand, typedOperand } from '../operands';
+import { DateOperandField } from './DateOperandField';
 
 interface Props {
   label: string;
@@ -14,44 +14,64 @@ interface Props {
   onChange(operand: string): void;
 }
 
-export function OperandField({
-  label,
-  condition: { column, filter, operand },
-  objects,
-  onChange,
-}: Props): ReactNode {
-  const locale = useLocale();
-  const notation = useMemo(() => notationOfLocale(locale), [locale]);
+const INPUT = {
+  hidesLabel: true,
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  maxLength: LIMITS.stringLength,
+} as const;
+
+function TextOperand({ label, condition: { column, filter }, objects, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { id, type } = column.property;
+  const isShownOtherwise = type === 'date' || type === 'double';
+  return (
+    <>
+      <ValueField
+        {...INPUT}
+        type="string"
+        label={label}
+        placeholder={t('viewSettings.filters.placeholders.text')}
+        hint={
+          isShownOtherwise
+            ? t('viewSettings.filters.plainForm', { example: column.plain(exampleKey(column, objects)) })
+            : undefined
+        }
+        value={filter.operand}
+        onChange={onChange}
+      />
+      {type === 'string' ? (
+        <Suggestions objects={objects} propertyId={id} typed={filter.operand} onPick={onChange} />
+      ) : null}
+    </>
+  );
+}
+
+function NumberOrDateOperand({ label, condition: { column, filter, operand }, onChange }: Props): ReactNode {
+  const drafts = useDrafts();
   const { t } = useTranslation();
   const [typed, setTyped] = useState<{ text: string; stored: string }>();
-  const { family } = column;
-  const kind = OPERATORS[filter.op].isTextual || family === 'media' ? 'text' : family;
+  const kind = column.family === 'date' ? 'date' : 'number';
+  const field = {
+    ...INPUT,
+    label,
+    placeholder: t(`viewSettings.filters.placeholders.${kind}`),
+    error: operand === undefined ? t(`viewSettings.filters.unreadable.${kind}`) : undefined,
+    value: typed?.stored === filter.operand ? typed.text : typedOperand(filter.operand, column, drafts),
+    onChange(text: string) {
+      const stored = storedOperand(text, column, drafts);
+      setTyped({ text, stored });
+      onChange(stored);
+    },
+  };
+  return kind === 'date' ? <DateOperandField {...field} /> : <ValueField type="double" {...field} />;
+}
 
-  function type(text: string): void {
-    const stored = kind === 'text' ? text : storedOperand(text, column, notation);
-    setTyped({ text, stored });
-    onChange(stored);
-  }
-
-  const untouched = kind === 'text' ? filter.operand : typedOperand(filter.operand, column, notation);
-  return (
-    <TextField
-      hidesLabel
-      label={label}
-      placeholder={t(`viewSettings.filters.placeholders.${kind}`)}
-      value={typed?.stored === filter.operand ? typed.text : untouched}
-      onChangeText={type}
-      maxLength={LIMITS.stringLength}
-      autoCapitalize="none"
-      autoCorrect={false}
-      hint={
-        kind !== family && column.property.type !== 'integer'
-          ? t('viewSettings.filters.plainForm', { example: column.plain(exampleKey(column, objects)) })
-          : undefined
-      }
-      error={
-        operand === undefined && kind !== 'text' ? t(`viewSettings.filters.unreadable.${kind}`) : undefined
-      }
-    />
+export function OperandField(props: Props): ReactNode {
+  const { column, filter } = props.condition;
+  return column.family === 'text' || OPERATORS[filter.op].isTextual ? (
+    <TextOperand {...props} />
+  ) : (
+    <NumberOrDateOperand {...props} />
   );
 }

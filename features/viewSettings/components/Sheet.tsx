@@ -58,6 +58,9 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
             topInset={top}
             enableDynamicSizing={false}
             enablePanDownToClose
+            enableOverDrag={false}
+            // An attached sheet clips its frame, which a browser then scrolls to reach the focused button.
+            detached
             animationConfigs={ANIMATION}
             backdropComponent={Backdrop}
             backgroundComponent={null}

@@ -1,0 +1,87 @@
+import type { Property, Value } from '@rowlark/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Suggestions, useDrafts, ValueField } from '../../../components/fields';
+import { Button, Dialog, Select, Text } from '../../../components/ui';
+import type { ClassData } from '../../../services/store/snapshot';
+
+interface Props {
+  dataClass: ClassData;
+  count: number;
+  isBusy: boolean;
+  onApply(property: Property, value: Value): void;
+  onDismiss(): void;
+}
+
+export function BulkEditDialog({
+  dataClass: { properties, objects },
+  count,
+  isBusy,
+  onApply,
+  onDismiss,
+}: Props): ReactNode {
+  const drafts = useDrafts();
+  const { t } = useTranslation();
+  const [form, setForm] = useState<{ propertyId?: string; draft: string; error?: string }>({ draft: '' });
+  const { propertyId, draft, error } = form;
+  const property = properties.find(({ id }) => id === propertyId);
+  const type = property?.type === 'picture' || property?.type === 'movie' ? undefined : property?.type;
+  const value = type ? drafts.read(type, draft) : null;
+  const changeDraft = (typed: string): void => setForm({ propertyId, draft: typed });
+
+  function apply(): void {
+    if (value === undefined) setForm({ ...form, error: type && drafts.errorOf(type, draft) });
+    else if (property) onApply(property, value);
+  }
+
+  return (
+    <Dialog
+      title={t('classView.bulkEdit.title', { count })}
+      onDismiss={onDismiss}
+      actions={
+        <Button
+          look="plain"
+          label={t(property && value === null ? 'classView.bulkEdit.clear' : 'classView.bulkEdit.set')}
+          disabled={!property || count === 0}
+          isBusy={isBusy}
+          onPress={apply}
+        />
+      }
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <Select
+          label={t('classView.bulkEdit.property')}
+          placeholder={t('classView.bulkEdit.choose')}
+          choices={properties.map((choice) => ({
+            value: choice.id,
+            label: choice.name,
+            note: t(`common.types.${choice.type}`),
+          }))}
+          value={propertyId}
+          onChange={(chosen) => setForm({ propertyId: chosen, draft: '' })}
+        />
+        {type ? (
+          <ValueField
+            type={type}
+            label={t('classView.bulkEdit.value')}
+            hint={t('classView.bulkEdit.blankClears')}
+            error={error}
+            value={draft}
+            onChange={changeDraft}
+          />
+        ) : null}
+        {property && !type ? (
+          <Text variant="caption" tone="muted">
+            {t('classView.bulkEdit.mediaClears')}
+          </Text>
+        ) : null}
+        {property?.type === 'string' ? (
+          <Suggestions objects={objects} propertyId={property.id} typed={draft} onPick={changeDraft} />
+        ) : null}
+      </ScrollView>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: 12 } });

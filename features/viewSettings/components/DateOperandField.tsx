@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { CalendarDialog, useDrafts, ValueField } from '../../../components/fields';
+import type { DraftFieldProps } from '../../../components/fields/props';
+import { Chip, ChipRow, Icon } from '../../../components/ui';
+
+/** A date that is typed, picked or relative. */
+export function DateOperandField(field: DraftFieldProps): ReactNode {
+  const drafts = useDrafts();
+  const { t } = useTranslation();
+  const [isPicking, setPicking] = useState(false);
+  const { value, onChange } = field;
+
+  function openCalendar(): void {
+    Keyboard.dismiss();
+    setPicking(true);
+  }
+
+  return (
+    <>
+      <ValueField type="string" {...field} />
+      <ChipRow>
+        <Chip
+          label={t('viewSettings.filters.pickDate')}
+          leading={<Icon name="calendar-outline" size={16} />}
+          onPress={openCalendar}
+        />
+        {t('viewSettings.filters.relativeDates', { returnObjects: true }).map((relative) => (
+          <Chip
+            key={relative}
+            label={relative}
+            isChosen={relative === value}
+            onPress={() => onChange(relative)}
+          />
+        ))}
+      </ChipRow>
+      {isPicking ? (
+        <CalendarDialog
+          title={t('viewSettings.filters.pickDate')}
+          date={drafts.read('date', value)?.toString()}
+          onPick={(day) => onChange(drafts.write('date', day))}
+          onClose={() => setPicking(false)}
+        />
+      ) : null}
+    </>
+  );
+}
