@@ -1,4 +1,5 @@
 export { classView } from './classView';
+export { chart } from './chart';
 export { classes } from './classes';
 export { common } from './common';
 export { exporting } from './exporting';

@@ -1,0 +1,138 @@
+import { viewSchema, type ViewSetting } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  Chip,
+  ChipRow,
+  Field,
+  Icon,
+  PillTabs,
+  Select,
+  SwitchRow,
+  Text,
+  type IconName,
+} from '../../components/ui';
+import {
+  groupMeasureOf,
+  isGroupKind,
+  listNames,
+  measureLabel,
+  plotOf,
+  sectorColumnOf,
+} from '../../services/charts';
+import { filledColumns } from '../../services/views';
+import { RulerList } from './components/RulerList';
+import type { ChartSettingsProps } from './props';
+
+const KIND_ICONS: Record<ViewSetting['chartKind'], IconName> = {
+  line: 'analytics-outline',
+  bar: 'bar-chart-outline',
+  point: 'keypad-outline',
+  area: 'triangle-outline',
+  sector: 'pie-chart-outline',
+  groupBar: 'filter-outline',
+};
+
+function GroupOptions({ view, result: { columns }, onChange }: ChartSettingsProps): ReactNode {
+  const { t } = useTranslation();
+  const sectorSlot = sectorColumnOf(view, columns)?.index ?? null;
+  const label = t('chart.settings.sectorMode');
+  return (
+    <>
+      <Field label={label}>
+        <PillTabs
+          label={label}
+          choices={viewSchema.shape.sectorMode.options.map((value) => ({
+            value,
+            label: t(`chart.settings.sectorModes.${value}`),
+          }))}
+          value={view.sectorMode}
+          onChange={(sectorMode) => onChange({ sectorMode, sectorSlot })}
+        />
+      </Field>
+      {view.sectorMode === 'aggregate' && sectorSlot ? (
+        <Select
+          label={t('chart.settings.sectorSlot')}
+          hint={t('chart.settings.sectorSlotHint')}
+          choices={filledColumns(columns.slice(1)).map((column) => ({
+            value: column.index,
+            label: measureLabel(groupMeasureOf(column), t),
+          }))}
+          value={sectorSlot}
+          onChange={(chosen) => onChange({ sectorSlot: chosen })}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function SeriesOptions({ view, result, onChange }: ChartSettingsProps): ReactNode {
+  const { t } = useTranslation();
+  const plot = plotOf({ ...view, plotsExtraSlots: true }, result.columns);
+  if (!plot) {
+    return (
+      <Text variant="caption" tone="warning">
+        {t('chart.settings.needsAxes')}
+      </Text>
+    );
+  }
+  const [y, ...extras] = plot.ys.map(({ column }) => column.property.name);
+  const hasExtras = extras.length > 0;
+  return (
+    <>
+      <Text variant="caption" tone="muted">
+        {t('chart.settings.plots', { x: plot.x.column.property.name, y })}
+      </Text>
+      <SwitchRow
+        label={t('chart.settings.extraSlots')}
+        note={
+          hasExtras
+            ? t('chart.settings.extraSlotsNote', { names: listNames(extras, t) })
+            : t('chart.settings.noExtraSlots')
+        }
+        value={view.plotsExtraSlots}
+        disabled={!hasExtras && !view.plotsExtraSlots}
+        onChange={(plotsExtraSlots) => onChange({ plotsExtraSlots })}
+      />
+    </>
+  );
+}
+
+export function ChartSettings(props: ChartSettingsProps): ReactNode {
+  const { view, onChange } = props;
+  const { t } = useTranslation();
+  const hasAxes = !isGroupKind(view.chartKind);
+  const label = t('chart.settings.kind');
+  return (
+    <>
+      <Card>
+        <Field label={label}>
+          <ChipRow role="radiogroup" aria-label={label}>
+            {viewSchema.shape.chartKind.options.map((chartKind) => {
+              const isChosen = chartKind === view.chartKind;
+              return (
+                <Chip
+                  key={chartKind}
+                  role="radio"
+                  label={t(`chart.kinds.${chartKind}`)}
+                  leading={
+                    <Icon
+                      name={KIND_ICONS[chartKind]}
+                      size={16}
+                      tone={isChosen ? 'onPrimaryTint' : 'secondary'}
+                    />
+                  }
+                  isChosen={isChosen}
+                  onPress={() => onChange({ chartKind })}
+                />
+              );
+            })}
+          </ChipRow>
+        </Field>
+        {hasAxes ? <SeriesOptions {...props} /> : <GroupOptions {...props} />}
+      </Card>
+      {hasAxes ? <RulerList {...props} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { Icon, IconButton, Text } from '../../../components/ui';
+import { useClass } from '../../../context/account';
+import { themedStyles } from '../../../hooks/themedStyles';
+import { useShareFile } from '../../../hooks/useShareFile';
+import type { Description, Reading } from '../../../services/charts';
+import { cardSurface, SIZES } from '../../../theme';
+import type { ChartProps } from '../props';
+import { ReadingCard } from './ReadingCard';
+
+interface Props extends ChartProps, Description {
+  reading: Reading | undefined;
+  onStep(by: 1 | -1): void;
+  /** Buttons below the notes. They are no part of a shared image. */
+  actions?: ReactNode;
+}
+
+/** The card around a drawing, which is its child, and the tapped values below it. */
+export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
+  const { classId, result, title, notes, reading, onStep, actions, children } = props;
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { share, isSharing } = useShareFile();
+  const name = useClass(classId)?.name;
+  const picture = useRef<View>(null);
+
+  const shareImage = (): void =>
+    share(async () => ({
+      title: `${name} - ${title}`,
+      extension: 'png',
+      mimeType: 'image/png',
+      content: fromBase64(await captureRef(picture, { format: 'png', result: 'base64' })),
+    }));
+
+  return (
+    <View style={styles.panel}>
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.card}>
+          <View ref={picture} collapsable={false} style={styles.picture}>
+            <View style={styles.titles}>
+              <Text role="heading" variant="headline">
+                {title}
+              </Text>
+              <Text variant="small" tone="muted">
+                {t('chart.subtitle', { name, count: result.total.count })}
+              </Text>
+            </View>
+            {children ?? (
+              <Text tone="secondary" style={styles.nothing}>
+                {t('chart.nothingToDraw')}
+              </Text>
+            )}
+            {notes.map((note) => (
+              <View key={note} style={styles.note}>
+                <Icon name="information-circle-outline" size={16} tone="muted" />
+                <Text variant="small" tone="muted" style={styles.panel}>
+                  {note}
+                </Text>
+              </View>
+            ))}
+          </View>
+          {children ? (
+            <View style={styles.share}>
+              <IconButton
+                isBare
+                icon="share-outline"
+                label={t('chart.shareImage')}
+                disabled={isSharing}
+                onPress={shareImage}
+              />
+            </View>
+          ) : null}
+        </View>
+        {actions}
+      </ScrollView>
+      {children ? (
+        <ReadingCard classId={classId} columns={result.columns} reading={reading} onStep={onStep} />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  panel: { flex: 1 },
+  // The tapped values follow a short chart directly, and stay in sight below a long one.
+  scroller: { flexGrow: 0 },
+  content: { paddingHorizontal: SIZES.margin, paddingTop: 12, paddingBottom: 4, gap: 8 },
+  card: { ...cardSurface(palette), overflow: 'hidden' },
+  picture: { padding: 14, gap: 6, backgroundColor: palette.card },
+  titles: { marginRight: SIZES.target - 8 },
+  share: { position: 'absolute', top: 4, right: 4 },
+  nothing: { paddingVertical: 48, textAlign: 'center' },
+  note: { flexDirection: 'row', gap: 6 },
+}));

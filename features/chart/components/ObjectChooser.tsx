@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Dialog, Icon, Text, Touchable } from '../../../components/ui';
+import { rowLabel, type Reading } from '../../../services/charts';
+import type { Columns, Row } from '../../../services/views';
+import { rowComparison } from '../../../services/views/rows';
+
+const ROW_HEIGHT = 52;
+const ROWS_IN_SIGHT = 7.5;
+
+interface Props {
+  reading: Reading;
+  columns: Columns;
+  onChoose(row: Row): void;
+  onClose(): void;
+}
+
+/** The objects behind a mark that stands for several. */
+export function ObjectChooser({ reading: { rows, cells }, columns, onChoose, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const sorted = useMemo(() => [...rows].sort(rowComparison(columns)), [rows, columns]);
+  return (
+    <Dialog
+      title={t('common.objectCount', { count: rows.length })}
+      cancelLabel={t('common.close')}
+      onDismiss={onClose}
+    >
+      <Text variant="caption" tone="muted" numberOfLines={2}>
+        {cells.map(({ value }) => value).join(' · ')}
+      </Text>
+      <View style={[styles.list, { height: Math.min(rows.length, ROWS_IN_SIGHT) * ROW_HEIGHT }]}>
+        <FlashList
+          data={sorted}
+          keyExtractor={({ object }) => object.id}
+          renderItem={({ item }) => (
+            <Touchable onPress={() => onChoose(item)} style={styles.row}>
+              <Text numberOfLines={2} style={styles.label}>
+                {rowLabel(item, columns.slice(1)) || t('views.emptyGroup')}
+              </Text>
+              <Icon name="chevron-forward" size={18} tone="muted" />
+            </Touchable>
+          )}
+        />
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1 },
+  row: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { flex: 1 },
+});

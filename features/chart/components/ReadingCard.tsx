@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, IconButton, Text } from '../../../components/ui';
+import { themedStyles } from '../../../hooks/themedStyles';
+import type { Reading } from '../../../services/charts';
+import type { Columns, Row } from '../../../services/views';
+import { cardSurface, SIZES } from '../../../theme';
+import { ObjectChooser } from './ObjectChooser';
+
+interface Props {
+  classId: string;
+  columns: Columns;
+  reading: Reading | undefined;
+  onStep(by: 1 | -1): void;
+}
+
+/** The tapped values. Its arrows reach every mark, also by keyboard and with a screen reader. */
+export function ReadingCard({ classId, columns, reading, onStep }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [isChoosing, setChoosing] = useState(false);
+
+  function openRow({ object }: Row): void {
+    setChoosing(false);
+    router.navigate(`/class/${classId}/object/${object.id}`);
+  }
+
+  return (
+    <View role="region" aria-label={t('chart.reading.label')} style={styles.card}>
+      <View aria-live="polite">
+        <View style={styles.row}>
+          {reading?.cells.map(({ label, value }, index) => (
+            <View key={index} accessible style={[styles.cell, index > 0 && styles.divided]}>
+              <Text variant="small" tone="muted" numberOfLines={1}>
+                {label}
+              </Text>
+              <Text isNumeric variant="strong" numberOfLines={2} style={styles.centred}>
+                {value}
+              </Text>
+            </View>
+          ))}
+        </View>
+        {reading?.caption ? (
+          <Text variant="small" tone="secondary" numberOfLines={1} style={[styles.centred, styles.caption]}>
+            {reading.caption}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.row, styles.actions]}>
+        <IconButton
+          isBare
+          icon="chevron-back"
+          label={t('chart.reading.previous')}
+          onPress={() => onStep(-1)}
+        />
+        {reading ? (
+          <Button
+            look="plain"
+            label={t('chart.reading.open', { count: reading.rows.length })}
+            onPress={() => (reading.rows.length > 1 ? setChoosing(true) : openRow(reading.rows[0] as Row))}
+          />
+        ) : (
+          <Text variant="caption" tone="muted" style={styles.hint}>
+            {t('chart.reading.hint')}
+          </Text>
+        )}
+        <IconButton isBare icon="chevron-forward" label={t('chart.reading.next')} onPress={() => onStep(1)} />
+      </View>
+      {reading && isChoosing ? (
+        <ObjectChooser
+          reading={reading}
+          columns={columns}
+          onChoose={openRow}
+          onClose={() => setChoosing(false)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { ...cardSurface(palette), marginHorizontal: SIZES.margin, marginTop: 4, marginBottom: 8 },
+  row: { width: '100%', maxWidth: SIZES.readableWidth, alignSelf: 'center', flexDirection: 'row' },
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '24%',
+    alignItems: 'center',
+    marginTop: 10,
+    paddingHorizontal: 8,
+  },
+  divided: { borderLeftWidth: 1, borderLeftColor: palette.hairline },
+  centred: { textAlign: 'center' },
+  caption: { marginTop: 4, paddingHorizontal: 14 },
+  actions: { alignItems: 'center', justifyContent: 'space-between' },
+  hint: { flexShrink: 1, textAlign: 'center' },
+}));

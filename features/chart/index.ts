@@ -1,0 +1,2 @@
+export { ChartPanel } from './ChartPanel';
+export { ChartSettings } from './ChartSettings';

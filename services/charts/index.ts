@@ -1,0 +1,30 @@
+export { clamp, LABEL_GAP, LINE_HEIGHT } from './axes';
+export {
+  buildGroupChart,
+  groupBarsOf,
+  groupMeasureOf,
+  isGroupKind,
+  sectorAt,
+  sectorColumnOf,
+  sectorsOf,
+  totalOf,
+  valuesOfSign,
+  type GroupChart,
+  type GroupValue,
+  type Span,
+} from './groups';
+export {
+  describeGroupChart,
+  formatGroupValue,
+  formatShare,
+  readGroup,
+  readSector,
+  summarizeSectors,
+} from './groupWording';
+export { layOutSeries, nearestSpot, spotId, type Point, type SeriesLayout, type Spot } from './layout';
+export { legendOf, type LegendEntry } from './legend';
+export { moveRuler, rulerValue, scaleOn, suggestRuler, type PlacedRuler } from './rulers';
+export { buildSeriesChart, plotOf, type Plot, type Series, type SeriesChart } from './series';
+export { describeSeriesChart, readSpot, seriesLabel, summarizeSeries } from './seriesWording';
+export { barsPath, dotsPath, thinLine } from './shapes';
+export { listNames, measureLabel, rowLabel, type Description, type Language, type Reading } from './wording';

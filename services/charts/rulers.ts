@@ -1,0 +1,110 @@
+import { NEUTRAL_NOTATION, parseValue, type Ruler, type Value } from '@rowlark/core';
+import { DATE_PRECISIONS, formatterFor, plainWallTime, toWallTime, truncateWallTime } from '../views';
+import type { Axis, Box } from './axes';
+import { isDrawable, scaleOf, type Measure, type Scale } from './measures';
+import type { Plot, SeriesChart } from './series';
+
+export interface PlacedRuler {
+  line: { x1: number; y1: number; x2: number; y2: number };
+  label: string;
+  value: string;
+  /** The label has a strip across the plot to itself, and starts `indent` in from one side where it can. */
+  strip: { top: number; height: number; side: 'left' | 'right'; indent: number };
+}
+
+function measureOn(axis: Ruler['axis'], { x, ys }: Plot): Measure {
+  return axis === 'x' ? x : ys[0];
+}
+
+export function scaleOn(axis: Ruler['axis'], plot: Plot | undefined): Scale {
+  return plot ? scaleOf(measureOn(axis, plot)) : 'number';
+}
+
+/** False for a ruler that was set as a number on what is now a date axis, and the other way round. */
+export function fitsAxis({ axis, value, scale }: Ruler, plot: Plot | undefined): boolean {
+  const actual = scaleOn(axis, plot);
+  return (scale ?? actual) === actual && isDrawable(value, actual);
+}
+
+/** A ruler that starts in the middle of the data, where it can be seen. */
+export function suggestRuler(axis: Ruler['axis'], chart: SeriesChart | undefined): Ruler {
+  const values = Float64Array.from(
+    chart?.series.flatMap(({ marks }) => marks) ?? [],
+    (mark) => mark[axis],
+  ).sort();
+  return { axis, value: values[values.length >> 1] ?? 0, label: '', scale: scaleOn(axis, chart) };
+}
+
+/** A ruler's place as a stored number or date. Null when it does not fit its axis. */
+export function rulerValue(ruler: Ruler, plot: Plot | undefined): Value {
+  const { axis, value } = ruler;
+  if (!fitsAxis(ruler, plot)) return null;
+  if (scaleOn(axis, plot) === 'number') return value;
+  const { day, minute } = DATE_PRECISIONS;
+  const plain = plainWallTime(value, truncateWallTime(value, day) === value ? day : minute);
+  return parseValue('date', plain, NEUTRAL_NOTATION) ?? null;
+}
+
+/** The ruler at a stored number or date. Undefined when it cannot be drawn there. */
+export function moveRuler(ruler: Ruler, to: Value, plot: Plot | undefined): Ruler | undefined {
+  if (to === null) return undefined;
+  const moved = {
+    ...ruler,
+    scale: scaleOn(ruler.axis, plot),
+    value: typeof to === 'string' ? toWallTime(to) : to,
+  };
+  return fitsAxis(moved, plot) ? moved : undefined;
+}
+
+/** As it was set: a ruler is not rounded to its slot's precision. */
+function formatRuler(ruler: Ruler, plot: Plot, locale: string): string {
+  return formatterFor(locale).value(
+    measureOn(ruler.axis, plot).column.property.type,
+    rulerValue(ruler, plot),
+  );
+}
+
+interface Surface {
+  plot: Box;
+  x: Axis;
+  y: Axis;
+  fontSize: number;
+}
+
+export function placeRulers(
+  rulers: readonly Ruler[],
+  chart: Plot,
+  { plot, x, y, fontSize }: Surface,
+  locale: string,
+): PlacedRuler[] {
+  const height = Math.ceil(fontSize * 1.45);
+  const step = height + 2;
+  const taken = rulers
+    .filter(({ axis }) => axis === 'y')
+    .map(({ value }) => ({ top: y.place(value), bottom: y.place(value) }));
+
+  function takeStrip(tops: number[]): number {
+    const isFree = (top: number): boolean =>
+      top >= 0 &&
+      top + height <= plot.bottom &&
+      taken.every((other) => top + height <= other.top || top >= other.bottom);
+    const top = tops.find(isFree) ?? plot.top;
+    taken.push({ top, bottom: top + height });
+    return top;
+  }
+
+  return rulers.map((ruler) => {
+    const texts = { label: ruler.label.trim(), value: formatRuler(ruler, chart, locale) };
+    if (ruler.axis === 'y') {
+      const at = y.place(ruler.value);
+      const top = takeStrip([-1, 0, -2, 1, -3, 2].map((steps) => at + 1 + steps * step));
+      const line = { x1: plot.left, x2: plot.right, y1: at, y2: at };
+      return { ...texts, line, strip: { top, height, side: 'right', indent: 0 } };
+    }
+    const at = x.place(ruler.value);
+    const top = takeStrip([0, 1, 2, 3].map((steps) => plot.top + steps * step));
+    const side = at - plot.left < plot.right - at ? 'left' : 'right';
+    const line = { x1: at, x2: at, y1: plot.top, y2: plot.bottom };
+    return { ...texts, line, strip: { top, height, side, indent: Math.abs(at - plot[side]) + 2 } };
+  });
+}

@@ -1,0 +1,141 @@
+import { DAY_MS, MAX_PRECISION } from '@rowlark/core';
+import { max } from 'd3-array';
+import { scaleLinear, scaleUtc } from 'd3-scale';
+import { DATE_PRECISIONS, formatterFor, granularityOf, truncateWallTime } from '../views';
+import { countDecimals } from '../views/decimals';
+import { memoize } from '../views/memo';
+import { HOUR_MS, MINUTE_MS } from '../views/wallTime';
+import { scaleOf, type Measure } from './measures';
+import type { Language } from './wording';
+
+export type Domain = [number, number];
+
+export interface Tick {
+  value: number;
+  /** A date's second line holds its year or day, where that changes. */
+  lines: string[];
+}
+
+export interface TickRules {
+  /** Gives a lone value room on both sides. */
+  around(value: number): Domain;
+  /** Widens a domain to round ends. */
+  round(domain: Domain, count: number): Domain;
+  /** About `count` round values, never finer than the data. */
+  ticks(domain: Domain, count: number): Tick[];
+}
+
+const UNITS = [
+  ['trillions', 1e12],
+  ['billions', 1e9],
+  ['millions', 1e6],
+  ['thousands', 1e3],
+] as const;
+const ABBREVIATED_FROM = 1e4;
+const EXPONENTS_FROM = 1e15;
+
+const PERIOD_MS = { year: 365 * DAY_MS, month: 30 * DAY_MS, day: DAY_MS, hour: HOUR_MS, minute: MINUTE_MS };
+
+function limitCount(count: number, [low, high]: Domain, finestStep: number): number {
+  return Math.max(1, Math.min(count, Math.floor((high - low) / finestStep)));
+}
+
+function withoutNoise(value: number): number {
+  return Number(value.toPrecision(15));
+}
+
+function numberLabels(values: number[], isInteger: boolean, { t, locale }: Language): string[] {
+  const formatter = formatterFor(locale);
+  const largest = max(values, Math.abs) ?? 0;
+  if (largest >= EXPONENTS_FROM)
+    return values.map((value) => (value ? withoutNoise(value).toExponential().replace('+', '') : '0'));
+
+  const decimalsIn = (size: number): number =>
+    max(values, (value) => countDecimals(withoutNoise(value / size))) ?? 0;
+  const unit = UNITS.find(([, size]) => largest >= Math.max(size, ABBREVIATED_FROM));
+  if (unit && decimalsIn(unit[1]) <= 2) {
+    const [name, size] = unit;
+    return values.map((value) =>
+      value ? t(`chart.units.${name}`, { value: formatter.number(withoutNoise(value / size)) }) : '0',
+    );
+  }
+  const decimals = decimalsIn(1);
+  return values.map((value) =>
+    isInteger && decimals === 0 ? formatter.value('integer', value) : formatter.number(value, decimals),
+  );
+}
+
+function numberRules({ column, aggregation }: Measure, language: Language): TickRules {
+  const isInteger = aggregation === 'count' || column.property.type === 'integer';
+  const limited = (domain: Domain, count: number): number =>
+    limitCount(count, domain, isInteger && domain.every(Number.isInteger) ? 1 : 10 ** -MAX_PRECISION);
+  return {
+    around(value) {
+      if (value === 0) return [0, 1];
+      const size = Math.abs(value);
+      const room =
+        Number.isInteger(value) && size < ABBREVIATED_FROM ? 1 : Math.max(size / 10, 10 ** -MAX_PRECISION);
+      return [value - room, value + room];
+    },
+    round: (domain, count) => scaleLinear().domain(domain).nice(limited(domain, count)).domain() as Domain,
+    ticks(domain, count) {
+      const values = scaleLinear().domain(domain).ticks(limited(domain, count));
+      return numberLabels(values, isInteger, language).map((label, i) => ({
+        value: values[i] as number,
+        lines: [label],
+      }));
+    },
+  };
+}
+
+/** The part of a date that changes from tick to tick, and the precision of the rest. */
+const datePartsFor = memoize((locale: string) => {
+  const part = (options: Intl.DateTimeFormatOptions, rest?: number) => ({
+    format: new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' }),
+    rest,
+  });
+  return {
+    year: part({ year: 'numeric' }),
+    month: part({ month: 'short' }, DATE_PRECISIONS.year),
+    day: part({ month: 'short', day: 'numeric' }, DATE_PRECISIONS.year),
+    hour: part({ hour: 'numeric' }, DATE_PRECISIONS.day),
+    minute: part({ hour: 'numeric', minute: '2-digit' }, DATE_PRECISIONS.day),
+  };
+});
+
+function dateTicks(values: number[], locale: string): Tick[] {
+  const coarsest = Object.values(DATE_PRECISIONS).find((precision) =>
+    values.every((value) => truncateWallTime(value, precision) === value),
+  );
+  const { format, rest } = datePartsFor(locale)[granularityOf(coarsest ?? DATE_PRECISIONS.minute)];
+  const rests = rest === undefined ? [] : values.map((value) => formatterFor(locale).date(value, rest));
+  return values.map((value, i) => ({
+    value,
+    lines: [format.format(value), ...(rests[i] === rests[i - 1] ? [] : [rests[i] as string])],
+  }));
+}
+
+function dateRules({ column }: Measure, { locale }: Language): TickRules {
+  const period = PERIOD_MS[granularityOf(column.slot.precision)];
+  return {
+    around: (value) => [value - period, value + period],
+    round: (domain, count) =>
+      scaleUtc()
+        .domain(domain)
+        .nice(limitCount(count, domain, period))
+        .domain()
+        .map(Number) as Domain,
+    ticks: (domain, count) =>
+      dateTicks(
+        scaleUtc()
+          .domain(domain)
+          .ticks(limitCount(count, domain, period))
+          .map(Number),
+        locale,
+      ),
+  };
+}
+
+export function tickRulesFor(measure: Measure, language: Language): TickRules {
+  return (scaleOf(measure) === 'date' ? dateRules : numberRules)(measure, language);
+}
