@@ -2,6 +2,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Screen, withRouteClass } from '../../components/layout';
 import type { ClassData } from '../../services/store/snapshot';
+import { ChartPanel } from '../chart';
 import { ViewSettingsSheet } from '../viewSettings';
 import { ClassHeader } from './components/ClassHeader';
 import { ClassNotices } from './components/ClassNotices';
@@ -53,6 +54,17 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
         >
           {notices}
         </EmptyResult>
+      );
+    }
+    if (view.displayMode === 'chart') {
+      return (
+        <ChartPanel
+          key={view.id}
+          classId={dataClass.id}
+          view={view}
+          result={result}
+          onOpenSettings={openSettings}
+        />
       );
     }
     return (

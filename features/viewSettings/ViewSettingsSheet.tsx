@@ -1,9 +1,10 @@
 import { LIMITS, type ViewSetting } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/ui';
+import { SectionTitle, TextField } from '../../components/ui';
 import type { ClassData } from '../../services/store/snapshot';
 import { changeSlot, matchLabel, viewLabel, type ViewResult } from '../../services/views';
+import { ChartSettings } from '../chart';
 import { Sheet } from './components/Sheet';
 import { SlotCard } from './components/SlotCard';
 import { SlotEditor } from './components/SlotEditor';
@@ -57,6 +58,8 @@ export function ViewSettingsSheet({ dataClass, view, result, onChange, onClose }
         maxLength={LIMITS.viewNameLength}
         onChangeText={(name) => onChange({ name })}
       />
+      <SectionTitle title={t('viewSettings.chart')} />
+      <ChartSettings view={view} result={result} onChange={onChange} />
     </Sheet>
   );
 }
