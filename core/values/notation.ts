@@ -25,13 +25,13 @@ export function wallTimeToInstant(wallTime: number, { offsets }: Notation): numb
     return wallTime - (inForce?.[1] ?? 0) * 60_000;
   }
   const wall = new Date(wallTime);
-  return new Date(
-    wall.getUTCFullYear(),
-    wall.getUTCMonth(),
-    wall.getUTCDate(),
+  // Set step by step, because Date's constructor takes the years 1 to 99 for 1901 to 1999.
+  const local = new Date(2000, 0, 1, 12);
+  local.setFullYear(wall.getUTCFullYear(), wall.getUTCMonth(), wall.getUTCDate());
+  return local.setHours(
     wall.getUTCHours(),
     wall.getUTCMinutes(),
     wall.getUTCSeconds(),
     wall.getUTCMilliseconds(),
-  ).getTime();
+  );
 }

@@ -69,7 +69,9 @@ export function applyEdits<K extends RecordKind>(
 
   const resolve = (edit: IdentifiedEdit<K>, stored: RecordOf<K> | undefined): RecordOf<K> | Refusal => {
     const base = baseFor(edit, stored, now);
-    if (stored && compareVersions({ ...base, feedId: edit.feedId }, stored) <= 0) return stored;
+    if (stored && compareVersions({ ...base, feedId: edit.feedId }, stored) <= 0) {
+      return (account.isSubscribed && rules.salvage?.(edit, stored, account)) || stored;
+    }
     if (!account.isSubscribed) return { id: edit.id, reason: 'lapsed' };
     return checkClass(edit, stored, account) ?? rules.merge(edit, base, stored, account);
   };

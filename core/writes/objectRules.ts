@@ -5,7 +5,7 @@ import { readValue } from '../records/readObject';
 import { PROPERTY_TYPES } from '../values/propertyTypes';
 import type { Values } from '../values/value';
 import { countUsedObjects } from './account';
-import type { Refusal } from './refusal';
+import { isRefusal, type Refusal } from './refusal';
 import { admitEach, liveDelta, type WriteRules } from './rules';
 
 function currentType({ type, retypes }: Property): WrittenAs | undefined {
@@ -45,7 +45,8 @@ function writeValues(
       value = stored.values[id];
       written = stored.writtenAs[id];
     }
-    object.values[id] = value ?? null;
+    // A device lists every property that it knows, so a missing one marks a property that it never knew.
+    if (value !== undefined || !edit.writtenAs) object.values[id] = value ?? null;
     if (written) object.writtenAs[id] = written;
   }
   return unmatched > 0 ? { id: object.id, reason: 'unknownProperty' } : undefined;
@@ -78,6 +79,17 @@ export const objectRules: WriteRules<'objects'> = {
     };
     if (base.presence === 'erased') return object;
     return writeValues(object, edit, stored, account.propertiesOf(classId)) ?? object;
+  },
+
+  // Whichever of two edits arrives first, values that the later one never knew of are kept.
+  salvage(edit, stored, account) {
+    const unknown = Object.entries(edit.values ?? {}).filter(
+      ([id, value]) => value !== null && stored.values[id] === undefined,
+    );
+    if (unknown.length === 0 || edit.feedId || stored.presence === 'erased') return stored;
+    const addition = { values: Object.fromEntries(unknown), writtenAs: edit.writtenAs };
+    const merged = objectRules.merge(addition, stored, stored, account);
+    return isRefusal(merged) ? stored : merged;
   },
 
   admit(writes, account) {

@@ -26,6 +26,8 @@ export interface WriteRules<K extends RecordKind> {
     stored: RecordOf<K> | undefined,
     account: AccountState,
   ): RecordOf<K> | Refusal;
+  /** What an edit that lost to the stored record can still add to it. */
+  salvage?(edit: Edit<K>, stored: RecordOf<K>, account: AccountState): RecordOf<K>;
   /** Applies the rules that concern the batch as a whole, such as the cap. */
   admit?(writes: Write<K>[], account: AccountState): WriteOutcome<K>;
 }

@@ -9,7 +9,10 @@ export function watchOnline(onChange: (isOnline: boolean) => void): () => void {
   return addEventListener(({ isConnected }) => onChange(isConnected !== false));
 }
 
+/** Calls back at once and on every change, until the returned function is called. */
 export function watchForeground(onChange: (isForeground: boolean) => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => onChange(state !== 'background'));
+  const report = (state: string): void => onChange(state !== 'background');
+  const subscription = AppState.addEventListener('change', report);
+  report(AppState.currentState);
   return () => subscription.remove();
 }

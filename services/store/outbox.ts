@@ -42,13 +42,13 @@ export function enqueue(
     const tickClass = tickClassOf(batch);
     if (tickClass === undefined) return appended(outbox, [{ ...batch, savedAt }]);
 
-    const sentIds = new Set([...underWay].flatMap(({ records }) => records.map(({ id }) => id)));
     const earlier = outbox.filter((item) => tickClassOf(item) === tickClass);
+    const others = outbox.filter((item) => !earlier.includes(item));
+    const arriving = new Set([...underWay, ...others].flatMap(({ records }) => records.map(({ id }) => id)));
     const tick = foldTicks(
       [...earlier, batch],
-      (id) => sentIds.has(id) || state.mirror.objects.get(id) !== undefined,
+      (id) => arriving.has(id) || state.mirror.objects.get(id) !== undefined,
     );
-    const others = outbox.filter((item) => !earlier.includes(item));
     return appended(others, tick.records.length > 0 ? [{ ...tick, savedAt }] : []);
   }, state.outbox);
 }
