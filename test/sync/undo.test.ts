@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { notSavedOn, numbered, setUpWorld, twice } from './world';
+
+const world = setUpWorld();
+
+test('undoing a change of type brings back the cleared values, and keeps edits to other properties', async () => {
+  const { phone, tablet, ids, setPages, syncBoth, rowsOnBoth } = await world.twoDevices([
+    ['Dune', 412],
+    ['1984', 328],
+  ]);
+  const retyped = await phone.store.save({ properties: [{ id: ids.Title, type: 'integer' }] });
+  await syncBoth();
+  await setPages(tablet, 500);
+  assert.deepEqual(
+    await rowsOnBoth(),
+    twice([
+      [null, 500],
+      [1984, 328],
+    ]),
+  );
+  await phone.store.undo(retyped);
+  assert.deepEqual(
+    await rowsOnBoth(),
+    twice([
+      ['Dune', 500],
+      ['1984', 328],
+    ]),
+  );
+});
+
+test('a value entered under a change of type is converted back when the change is undone', async () => {
+  const { phone, ids, setPages, rowsOnBoth } = await world.twoDevices();
+  const retyped = await phone.store.save({ properties: [{ id: ids.Pages, type: 'string' }] });
+  await setPages(phone, '500');
+  await phone.store.undo(retyped);
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 500]]));
+});
+
+test('undoing a bulk edit leaves an object that was edited since', async () => {
+  const { phone, ids, objectIds, setPages, rowsOnBoth } = await world.twoDevices([
+    ['Dune', 412],
+    ['Emma', null],
+  ]);
+  const edited = await phone.store.save({
+    objects: objectIds.map((id) => ({ id, values: { [ids.Pages]: 1 } })),
+  });
+  await setPages(phone, 2);
+  await phone.store.undo(edited);
+  assert.deepEqual(
+    await rowsOnBoth(),
+    twice([
+      ['Dune', 2],
+      ['Emma', null],
+    ]),
+  );
+});
+
+test('undoing an import also takes back the rows that wait in Not saved', async () => {
+  const { account, phone, tablet, add, syncBoth, rowsOnBoth } = await world.twoDevices(numbered(97));
+  await add(phone, 'A');
+  const imported = await add(tablet, 'B', 'C');
+  await syncBoth();
+  await tablet.store.undo(imported);
+  await world.server.setPlan(account.id, 't999');
+  assert.deepEqual(
+    (await rowsOnBoth()).map((rows) => rows.slice(97)),
+    twice([['A', null]]),
+  );
+  assert.deepEqual(notSavedOn(tablet), []);
+});
+
+test('deleting many objects is one request, and so is undoing it', async () => {
+  const { phone, objectIds, rowsOnBoth } = await world.twoDevices(numbered(999), 't999');
+  const deleted = await phone.store.save({ objects: objectIds.map((id) => ({ id, presence: 'deleted' })) });
+  assert.deepEqual(await rowsOnBoth(), twice([]));
+  await phone.store.undo(deleted);
+  assert.deepEqual(await rowsOnBoth(), twice(numbered(999)));
+  assert.equal(phone.network.requests.filter(({ method }) => method === 'POST').length, 2);
+});
