@@ -8,6 +8,7 @@ export type ImportSource = Uint8Array | string;
 export const ENCODINGS = [
   'utf-8',
   'windows-1252',
+  'macintosh',
   'windows-1250',
   'windows-1251',
   'windows-1253',
@@ -15,8 +16,7 @@ export const ENCODINGS = [
   'windows-1255',
   'windows-1256',
   'windows-1257',
-  'macintosh',
-  'shift_jis',
+  'shift-jis',
   'gb18030',
   'big5',
   'euc-kr',

@@ -1,5 +1,11 @@
 export { ENCODINGS, TOO_LARGE, type ImportSource } from './decode';
-export type { Destination, ImportTarget, TargetProperty } from './mapping';
+export {
+  withChoice,
+  type ColumnChoice,
+  type Destination,
+  type ImportTarget,
+  type TargetProperty,
+} from './mapping';
 export { matchRows, type RowMatch } from './matchRows';
 export { describeMessage, type Notice, type Problem } from './messages';
 export { leftOutNotices } from './notices';
@@ -8,3 +14,5 @@ export * from './reading';
 export { runInSlices, runNow, type Steps } from '../steps';
 export { columnLabel, type LayoutChoices, type SourceColumn, type Table } from './table';
 export * from './wording';
+export { rememberPlan } from './plans';
+export { propertyEditsFor } from './propertyEdits';

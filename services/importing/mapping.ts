@@ -33,8 +33,14 @@ export type Destination =
   | { kind: 'new'; name?: string; type?: PropertyType }
   | { kind: 'ignore' };
 
-/** What a person chose in the preview, by column key. */
-export type ColumnChoices = ReadonlyMap<string, { destination?: Destination; format?: CellFormat }>;
+/** What a person chose for a column in the preview. */
+export interface ColumnChoice {
+  destination?: Destination;
+  format?: CellFormat;
+}
+
+/** By column key. */
+export type ColumnChoices = ReadonlyMap<string, ColumnChoice>;
 
 export interface MappedColumn {
   source: SourceColumn;
@@ -149,4 +155,12 @@ export function mapColumns(table: Table, target: ImportTarget, choices: ColumnCh
     }
   }
   return mapping;
+}
+
+/** Adds a choice. A property that it names is taken from whichever column had been given it. */
+export function withChoice(choices: ColumnChoices, key: string, choice: ColumnChoice): ColumnChoices {
+  const idOf = ({ destination }: ColumnChoice): string | undefined =>
+    destination?.kind === 'property' ? destination.propertyId : undefined;
+  const others = [...choices].filter(([, other]) => !idOf(choice) || idOf(other) !== idOf(choice));
+  return new Map(others).set(key, { ...choices.get(key), ...choice });
 }

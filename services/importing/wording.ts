@@ -1,4 +1,4 @@
-import type { CellFormat } from '@rowlark/core';
+import type { CellFormat, Separator } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { Question, Warning } from './reading';
 import { columnLabel, type Table } from './table';
@@ -22,4 +22,10 @@ export function describeWarning(
     place: t(`importing.warning.${layout.format ?? 'csv'}`, { line, column: columnLabel(column.source, t) }),
     fault: t(`importing.warning.${column.property.type}`, { text }),
   };
+}
+
+const SEPARATOR_NAMES = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const;
+
+export function describeSeparator(separator: Separator, t: TFunction): string {
+  return t(`importing.options.separators.${SEPARATOR_NAMES[separator]}`);
 }

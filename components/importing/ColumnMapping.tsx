@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Reading } from '../../services/importing';
+import { Button, Card, SectionTitle } from '../ui';
+import { ColumnRow } from './ColumnRow';
+import type { ImportSession } from './useImportSession';
+
+const COLUMNS_AT_FIRST = 12;
+// Hiding only a few would save no room.
+const FEWEST_HIDDEN = 4;
+
+export function ColumnMapping({ session, reading }: { session: ImportSession; reading: Reading }): ReactNode {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const all = reading.table.columns;
+  const shown =
+    showsAll || all.length < COLUMNS_AT_FIRST + FEWEST_HIDDEN ? all : all.slice(0, COLUMNS_AT_FIRST);
+  if (all.length === 0) return null;
+  return (
+    <>
+      <SectionTitle
+        title={t('importing.columns.title')}
+        note={t('importing.columns.used', { used: reading.columns.length, total: all.length })}
+      />
+      <Card style={styles.card}>
+        {shown.map((source) => (
+          <ColumnRow
+            key={source.key}
+            session={session}
+            source={source}
+            column={reading.columns.find((column) => column.source === source)}
+          />
+        ))}
+        {shown === all ? null : (
+          <Button
+            look="plain"
+            label={t('importing.columns.showAll', { count: all.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 6, paddingVertical: 10, paddingRight: 10 } });

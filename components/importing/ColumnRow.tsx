@@ -1,0 +1,126 @@
+import { propertyTypeSchema, type PropertyType } from '@rowlark/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { columnLabel, type Destination, type ReadColumn, type SourceColumn } from '../../services/importing';
+import { SIZES } from '../../theme';
+import { Icon, Select, Text, Touchable } from '../ui';
+import { RenameDialog } from './RenameDialog';
+import type { ImportSession } from './useImportSession';
+
+// No property's id starts with a colon.
+const NEW = ':new';
+const IGNORE = ':ignore';
+
+interface Props {
+  session: ImportSession;
+  source: SourceColumn;
+  /** Undefined while the column is ignored. */
+  column: ReadColumn | undefined;
+}
+
+function toDestination(choice: string): Destination {
+  if (choice === NEW) return { kind: 'new' };
+  return choice === IGNORE ? { kind: 'ignore' } : { kind: 'property', propertyId: choice };
+}
+
+function NewPropertyRow({ session, source, column }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isRenaming, setRenaming] = useState(false);
+  const name = column?.property.name ?? columnLabel(source, t);
+  const chosen = session.choices.columns.get(source.key)?.destination;
+  const change = (wish: { name?: string; type?: PropertyType }): void =>
+    session.chooseForColumn(source, {
+      destination: { ...(chosen?.kind === 'new' && chosen), ...wish, kind: 'new' },
+    });
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={t('importing.columns.rename', { name })}
+        disabled={!column}
+        onPress={() => setRenaming(true)}
+        style={[styles.row, styles.name]}
+      >
+        <Text numberOfLines={2} style={styles.label}>
+          {name}
+        </Text>
+        <Icon name="create-outline" size={16} tone="muted" />
+      </Touchable>
+      <Select<PropertyType | undefined>
+        hidesLabel
+        look="pill"
+        label={t('importing.columns.typeOf', { name })}
+        choices={[
+          ...propertyTypeSchema.options.map((value) => ({ value, label: t(`common.types.${value}`) })),
+          { value: undefined, label: t('importing.columns.ignore') },
+        ]}
+        value={column?.property.type}
+        onChange={(type) =>
+          type ? change({ type }) : session.chooseForColumn(source, { destination: toDestination(IGNORE) })
+        }
+        style={styles.type}
+      />
+      {isRenaming ? (
+        <RenameDialog
+          name={name}
+          onRename={(typed) => change({ name: typed })}
+          onClose={() => setRenaming(false)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+/** Where one column goes. Without existing properties there is only a name and a type to choose. */
+export function ColumnRow(props: Props): ReactNode {
+  const { session, source, column } = props;
+  const { t } = useTranslation();
+  if (session.properties.length === 0) return <NewPropertyRow {...props} />;
+
+  const label = columnLabel(source, t);
+  return (
+    <>
+      <View style={styles.row}>
+        <Text tone="secondary" numberOfLines={2} style={styles.name}>
+          {label}
+        </Text>
+        <Icon name={column ? 'arrow-forward' : 'remove'} size={16} tone="muted" />
+        <Select
+          hidesLabel
+          look="pill"
+          label={t('importing.columns.propertyFor', { column: label })}
+          choices={[
+            ...session.properties.map(({ id, name, type }) => ({
+              value: id,
+              label: name,
+              note: t(`common.types.${type}`),
+            })),
+            { value: NEW, label: t('importing.columns.newProperty') },
+            { value: IGNORE, label: t('importing.columns.ignore') },
+          ]}
+          value={column?.isNew ? NEW : (column?.property.id ?? IGNORE)}
+          onChange={(choice) => session.chooseForColumn(source, { destination: toDestination(choice) })}
+          style={styles.destination}
+        />
+      </View>
+      {column?.isNew ? (
+        <View style={[styles.row, styles.nested]}>
+          <Icon name="return-down-forward" size={16} tone="muted" />
+          <View style={styles.name}>
+            <NewPropertyRow {...props} />
+          </View>
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  nested: { paddingLeft: 6 },
+  name: { flex: 1 },
+  label: { flexShrink: 1 },
+  destination: { width: '58%' },
+  type: { minWidth: 112 },
+});

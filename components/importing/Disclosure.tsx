@@ -1,0 +1,32 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../theme';
+import { Card, Icon, ListRow, Touchable, type IconName } from '../ui';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  note?: string;
+  tone?: Tone;
+}
+
+/** A card that opens to show its children. */
+export function Disclosure({ children, ...row }: PropsWithChildren<Props>): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <Card style={styles.card}>
+      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+        <ListRow
+          {...row}
+          trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />}
+        />
+      </Touchable>
+      {isOpen ? <View style={styles.content}>{children}</View> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 6, gap: 6 },
+  content: { gap: 10, paddingBottom: 8 },
+});

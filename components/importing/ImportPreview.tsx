@@ -1,0 +1,93 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  describeMessage,
+  findObstruction,
+  type Notice as ReadingNotice,
+  type Reading,
+} from '../../services/importing';
+import { Notice } from '../ui';
+import { ColumnMapping } from './ColumnMapping';
+import { LeftOutList } from './LeftOutList';
+import { PreviewTable } from './PreviewTable';
+import { QuestionCard } from './QuestionCard';
+import { EncodingChoice, FormatChoice, ReadingOptions, TableChoice } from './ReadingOptions';
+import { SourceCard } from './SourceCard';
+import type { ImportSession } from './useImportSession';
+import { WarningList } from './WarningList';
+
+/** Notices that mean that something in the file will be lost. */
+const LOSSES = new Set<ReadingNotice['code']>([
+  'garbled',
+  'tooManyCells',
+  'tooManyProperties',
+  'mixedDateOrders',
+  'mixedDecimalMarks',
+  'mixedCurrencies',
+]);
+
+interface Props {
+  session: ImportSession;
+  /** Of the file. */
+  name?: string;
+  /** For a screen that has its own choice between CSV and JSON. */
+  hidesFormat?: boolean;
+  onRemove?(): void;
+}
+
+function Notices({ reading, kind }: { reading: Reading; kind: 'warning' | 'info' }): ReactNode {
+  const { t } = useTranslation();
+  const notices = reading.notices.filter(({ code }) => LOSSES.has(code) === (kind === 'warning'));
+  if (notices.length === 0) return null;
+  return <Notice kind={kind} message={notices.map((notice) => describeMessage(notice, t)).join('\n')} />;
+}
+
+/** What the reader made of a source, and every choice that changes it. Children go above the columns. */
+export function ImportPreview({
+  session,
+  name,
+  hidesFormat,
+  onRemove,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const { t } = useTranslation();
+  const { reading, choices } = session;
+  const problem = session.problem ?? (reading && findObstruction(reading));
+  const needsEncoding = problem?.code === 'needsEncoding';
+  // It stays in sight once it has been chosen, since the first guess is often wrong.
+  const showsEncoding = needsEncoding || choices.layout.encoding !== undefined;
+
+  return (
+    <>
+      <SourceCard session={session} name={name} onRemove={onRemove} />
+      {hidesFormat ? null : <FormatChoice session={session} />}
+      {problem ? (
+        <Notice kind={needsEncoding || reading ? 'warning' : 'error'} message={describeMessage(problem, t)} />
+      ) : null}
+      {showsEncoding ? <EncodingChoice session={session} /> : null}
+      {reading ? (
+        <>
+          <TableChoice session={session} table={reading.table} />
+          <Notices reading={reading} kind="warning" />
+          {reading.questions.map((question) => (
+            <QuestionCard
+              key={question.column.source.key}
+              question={question}
+              onAnswer={session.chooseForColumn}
+            />
+          ))}
+          {children}
+          <ColumnMapping session={session} reading={reading} />
+          <Notices reading={reading} kind="info" />
+          {problem ? null : <PreviewTable reading={reading} />}
+          <WarningList reading={reading} />
+          <LeftOutList session={session} table={reading.table} />
+        </>
+      ) : null}
+      <ReadingOptions
+        session={session}
+        offersEncoding={session.isFile && !showsEncoding && reading !== undefined}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import { describeFormat, describeQuestion, type Question } from '../../services/importing';
+import { DATE_PRECISIONS, toWallTime } from '../../services/views';
+import { Chip, ChipRow, Notice, PillTabs } from '../ui';
+import type { ImportSession } from './useImportSession';
+
+interface Props {
+  question: Question;
+  onAnswer: ImportSession['chooseForColumn'];
+}
+
+export function QuestionCard({ question, onAnswer }: Props): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { source, format: chosen } = question.column;
+  const title = describeQuestion(question, t);
+
+  const choices = question.answers.map(({ format, value }) => {
+    // Without thousands marks, or the answers would be as unclear as the question.
+    const shown = typeof value === 'string' ? formatter.date(toWallTime(value), DATE_PRECISIONS.day) : value;
+    return { value: format, label: String(shown ?? describeFormat(format, t)) };
+  });
+
+  return (
+    <Notice kind="warning" icon="help-circle-outline" title={title}>
+      {choices.length === 2 ? (
+        <PillTabs
+          label={title}
+          choices={choices}
+          value={chosen ?? undefined}
+          onChange={(format) => onAnswer(source, { format })}
+        />
+      ) : (
+        <ChipRow role="radiogroup" aria-label={title}>
+          {choices.map(({ value: format, label }) => (
+            <Chip
+              key={format}
+              role="radio"
+              label={label}
+              isChosen={format === chosen}
+              onPress={() => onAnswer(source, { format })}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </Notice>
+  );
+}

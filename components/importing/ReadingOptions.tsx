@@ -1,0 +1,105 @@
+import { SEPARATORS, type TableLayout } from '@rowlark/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeSeparator, ENCODINGS, type Table } from '../../services/importing';
+import { PillTabs, Select, TextField } from '../ui';
+import { Disclosure } from './Disclosure';
+import type { ImportSession } from './useImportSession';
+
+interface Props {
+  session: ImportSession;
+}
+
+export function FormatChoice({ session }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PillTabs<TableLayout['format']>
+      label={t('importing.options.format')}
+      choices={([undefined, 'csv', 'json'] as const).map((value) => ({
+        value,
+        label: t(`importing.options.${value ?? 'auto'}`),
+      }))}
+      value={session.choices.layout.format}
+      onChange={(format) => session.chooseLayout({ format })}
+    />
+  );
+}
+
+export function EncodingChoice({ session: { choices, problem, chooseLayout } }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Select<string | undefined>
+      label={t('importing.options.encoding')}
+      placeholder={t('importing.options.chooseEncoding')}
+      choices={ENCODINGS.map((value) => ({ value, label: t(`importing.options.encodings.${value}`) }))}
+      value={choices.layout.encoding ?? (problem?.code === 'needsEncoding' ? undefined : 'utf-8')}
+      onChange={(encoding) => chooseLayout({ encoding })}
+    />
+  );
+}
+
+export function TableChoice({ session, table: { jsonTables, layout } }: Props & { table: Table }): ReactNode {
+  const { t } = useTranslation();
+  if (jsonTables.length < 2) return null;
+  return (
+    <Select
+      label={t('importing.options.table')}
+      choices={jsonTables.map(({ location, rowCount }, value) => ({
+        value,
+        label: location.path.join('.') || t('importing.options.wholeDocument'),
+        note: t('importing.source.rows', { count: rowCount }),
+      }))}
+      value={jsonTables.findIndex(
+        ({ location: { path, shape } }) =>
+          shape === layout.location?.shape && path.join() === layout.location.path.join(),
+      )}
+      onChange={(index) => session.chooseLayout({ location: jsonTables[index]?.location })}
+    />
+  );
+}
+
+function CsvOptions({ session: { reading, choices, chooseLayout } }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [typedLine, setTypedLine] = useState<string>();
+  const found = reading?.table.layout;
+
+  function typeLine(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    setTypedLine(digits);
+    chooseLayout({ headerLine: digits === '' ? undefined : Number(digits) });
+  }
+
+  return (
+    <>
+      <Select
+        label={t('importing.options.separator')}
+        placeholder={t('importing.options.auto')}
+        choices={SEPARATORS.map((value) => ({ value, label: describeSeparator(value, t) }))}
+        value={choices.layout.separator ?? found?.separator}
+        onChange={(separator) => chooseLayout({ separator })}
+      />
+      <TextField
+        label={t('importing.options.headerLine')}
+        hint={t('importing.options.headerLineHint')}
+        inputMode="numeric"
+        maxLength={4}
+        value={typedLine ?? String(found?.headerLine ?? '')}
+        onChangeText={typeLine}
+        onBlur={() => setTypedLine(undefined)}
+      />
+    </>
+  );
+}
+
+/** What is rarely needed, because the reader works it out. */
+export function ReadingOptions({ session, offersEncoding }: Props & { offersEncoding: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const isCsv = session.reading?.table.layout.format === 'csv' || session.problem?.code === 'unclosedQuote';
+  if (!isCsv && !offersEncoding) return null;
+  return (
+    <Disclosure icon="options-outline" title={t('importing.options.title')}>
+      {offersEncoding ? <EncodingChoice session={session} /> : null}
+      {isCsv ? <CsvOptions session={session} /> : null}
+    </Disclosure>
+  );
+}

@@ -1,0 +1,3 @@
+export { ImportPreview } from './ImportPreview';
+export { useImportSession, type ImportSession } from './useImportSession';
+export { WarningList } from './WarningList';

@@ -1,0 +1,85 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNotation } from '../../hooks/useNotation';
+import { useSteps } from '../../hooks/useSteps';
+import {
+  createReader,
+  NO_CHOICES,
+  withChoice,
+  type ColumnChoice,
+  type ImportChoices,
+  type ImportSource,
+  type ImportTarget,
+  type LayoutChoices,
+  type Problem,
+  type Reading,
+  type SourceColumn,
+} from '../../services/importing';
+
+type SessionTarget = Omit<ImportTarget, 'notation' | 't'>;
+
+export interface ImportSession {
+  /** While `isReading`, these are still those from before the latest choice. */
+  reading: Reading | undefined;
+  problem: Problem | undefined;
+  isReading: boolean;
+  progress: number | undefined;
+  /** Only bytes have an encoding to choose. */
+  isFile: boolean;
+  properties: ImportTarget['properties'];
+  choices: ImportChoices;
+  chooseLayout(layout: LayoutChoices): void;
+  chooseForColumn(column: SourceColumn, choice: ColumnChoice): void;
+}
+
+/** Keeps one identity for as long as the content is the same, so that a sync does not start the reading over. */
+function useStable<T>(value: T): T {
+  const content = JSON.stringify(value);
+  return useMemo(() => JSON.parse(content) as T, [content]);
+}
+
+/** Reads a source in the background, and again after each choice. Choices outlast a change of source. */
+export function useImportSession(
+  source: ImportSource | undefined,
+  givenTarget: SessionTarget,
+  givenLayout: LayoutChoices = {},
+): ImportSession {
+  const { t } = useTranslation();
+  const notation = useNotation();
+  const [choices, setChoices] = useState(NO_CHOICES);
+  const target = useStable(givenTarget);
+  const layout = useStable({ ...givenLayout, ...choices.layout });
+  const { columns } = choices;
+
+  const read = useMemo(() => (source === undefined ? undefined : createReader(source)), [source]);
+  const start = useMemo(
+    () =>
+      read &&
+      function* () {
+        return { read, outcome: yield* read({ ...target, notation, t }, { layout, columns }) };
+      },
+    [read, target, notation, t, layout, columns],
+  );
+  const { result, isWorking, progress } = useSteps(start);
+  const outcome = result?.read === read ? result?.outcome : undefined;
+
+  const chooseLayout = useCallback((chosen: LayoutChoices) => {
+    setChoices((before) => ({ ...before, layout: { ...before.layout, ...chosen } }));
+  }, []);
+
+  const chooseForColumn = useCallback(({ key }: SourceColumn, choice: ColumnChoice) => {
+    setChoices((before) => ({ ...before, columns: withChoice(before.columns, key, choice) }));
+  }, []);
+
+  return {
+    reading: outcome?.reading,
+    problem: outcome?.problem,
+    isReading: isWorking,
+    progress,
+    isFile: typeof source !== 'string',
+    properties: target.properties,
+    choices,
+    chooseLayout,
+    chooseForColumn,
+  };
+}

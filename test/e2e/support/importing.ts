@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+import { button } from '../fixtures';
+
+/** On Import: puts `content` on the clipboard and presses Paste, which opens the preview. */
+export async function pasteForImport(page: Page, content: string) {
+  await button(page, 'Paste').waitFor();
+  await page.evaluate((copied) => navigator.clipboard.writeText(copied), content);
+  await button(page, 'Paste').click();
+}
+
+export async function pickForImport(page: Page, name: string, content: string | Buffer) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  await (
+    await choosing
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+/** The preview's rows, without its header. */
+export function previewRows(page: Page) {
+  return page
+    .getByRole('table', { name: 'Preview' })
+    .getByRole('row')
+    .filter({ has: page.getByRole('cell') });
+}
+
+export async function startImport(page: Page) {
+  await button(page, /^Import [\d,]+ objects?$/).click();
+}
