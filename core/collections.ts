@@ -9,3 +9,10 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K,
   }
   return groups;
 }
+
+/** With all of `items` added, or removed if the set already holds them all. */
+export function toggled<T>(set: ReadonlySet<T>, items: readonly T[]): ReadonlySet<T> {
+  const next = new Set([...set, ...items]);
+  if (next.size === set.size) items.forEach((item) => next.delete(item));
+  return next;
+}

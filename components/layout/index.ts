@@ -1,4 +1,5 @@
 export * from './DeadEnd';
+export * from './readableColumn';
 export * from './Screen';
 export * from './TopBar';
 export * from './withRouteClass';

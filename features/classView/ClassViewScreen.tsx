@@ -1,6 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Screen, withRouteClass } from '../../components/layout';
+import { useSelection } from '../../hooks/useSelection';
 import type { ClassData } from '../../services/store/snapshot';
 import { ChartPanel } from '../chart';
 import { ViewSettingsSheet } from '../viewSettings';
@@ -15,7 +16,6 @@ import { Toolbar } from './components/Toolbar';
 import { useClassRoutes } from './useClassRoutes';
 import { useEditableView } from './useEditableView';
 import { useFolds } from './useFolds';
-import { useSelection } from './useSelection';
 import { useViewResult } from './useViewResult';
 
 function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
@@ -27,7 +27,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   const search = useDeferredValue(typedSearch).trim();
   const [view, changeView] = useEditableView(dataClass, viewIndex);
   const result = useViewResult({ ...dataClass, view, search, searchesAllProperties });
-  const selection = useSelection(result);
+  const selection = useSelection(result.total.members);
   const folds = useFolds(view, search);
   const routes = useClassRoutes(dataClass.id);
 

@@ -49,13 +49,6 @@ export function itemKey(item: ListItem): string {
   return item.kind === 'header' ? groupId(item.group) : '[]';
 }
 
-/** With all of `items` added, or removed if the set already holds them all. */
-export function toggled<T>(set: ReadonlySet<T>, items: readonly T[]): ReadonlySet<T> {
-  const next = new Set([...set, ...items]);
-  if (next.size === set.size) items.forEach((item) => next.delete(item));
-  return next;
-}
-
 /** A value as the list shows it. */
 export interface Figure {
   column: Column;

@@ -1,7 +1,7 @@
-import type { ViewSetting } from '@rowlark/core';
+import { toggled, type ViewSetting } from '@rowlark/core';
 import { useMemo, useState } from 'react';
 import type { Group } from '../../services/views';
-import { groupId, toggled } from './listModel';
+import { groupId } from './listModel';
 
 export interface Folds {
   ids: ReadonlySet<string>;

@@ -2,16 +2,21 @@ import { aggregateValues, storedValues } from './aggregations';
 import type { Column, Columns, Key } from './columns';
 import type { Row } from './rows';
 
-/** A number of rows and their aggregates, which are worked out when first read. */
+/** Some rows and their aggregates, which are worked out when first read. */
 export abstract class Summary {
   private aggregated: (number | null)[] | undefined;
 
   constructor(
-    readonly count: number,
+    /** In no particular order. */
+    readonly members: readonly Row[],
     private readonly columns: Columns,
   ) {}
 
   abstract valuesOf(column: Column): readonly number[];
+
+  get count(): number {
+    return this.members.length;
+  }
 
   /** One for each slot: null where it has no aggregation, or nothing to aggregate. */
   get aggregates(): readonly (number | null)[] {
@@ -30,12 +35,11 @@ export class Group extends Summary {
   constructor(
     /** Null for the objects without a value, and for the one group of a view that has no slot 0. */
     readonly key: Key | null,
-    /** In no particular order. */
-    readonly members: readonly Row[],
+    members: readonly Row[],
     columns: Columns,
     private readonly sorter: { sort(rows: readonly Row[]): readonly Row[] },
   ) {
-    super(members.length, columns);
+    super(members, columns);
   }
 
   valuesOf(column: Column): readonly number[] {
@@ -61,13 +65,7 @@ export class Total extends Summary {
     private readonly groups: readonly Group[],
     columns: Columns,
   ) {
-    const count = groups.reduce((sum, group) => sum + group.count, 0);
-    super(count, columns);
-  }
-
-  /** In no particular order. */
-  get members(): readonly Row[] {
-    return concatenate(this.groups.map(({ members }) => members));
+    super(concatenate(groups.map(({ members }) => members)), columns);
   }
 
   valuesOf(column: Column): readonly number[] {

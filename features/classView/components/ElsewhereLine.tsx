@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { READABLE_COLUMN } from '../../../components/layout';
 import { Text, Touchable } from '../../../components/ui';
 import { SIZES } from '../../../theme';
-import { READABLE_COLUMN } from './readableColumn';
 
 interface Props {
   /** How many objects match the search only in properties that are in no slot. */

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { READABLE_COLUMN } from '../../../components/layout';
 import { BlankSlate, Button } from '../../../components/ui';
 import type { ClassRoutes } from '../useClassRoutes';
-import { READABLE_COLUMN } from './readableColumn';
 
 interface Props {
   hasObjects: boolean;

@@ -2,12 +2,12 @@ import type { ViewSetting } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { READABLE_COLUMN } from '../../../components/layout';
 import { Chip, Icon } from '../../../components/ui';
 import { changeSlot, type Condition } from '../../../services/views';
 import { SIZES } from '../../../theme';
 import { conditionLabel } from '../listModel';
 import type { ChangeView } from '../useEditableView';
-import { READABLE_COLUMN } from './readableColumn';
 
 interface Props {
   view: ViewSetting;

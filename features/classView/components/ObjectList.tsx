@@ -2,15 +2,15 @@ import type { ViewSetting } from '@rowlark/core';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { READABLE_COLUMN } from '../../../components/layout';
 import { useAccent } from '../../../hooks/useAccent';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import type { Selection } from '../../../hooks/useSelection';
 import type { ViewResult } from '../../../services/views';
 import { itemKey, layOutList, rowOf, type ListItem } from '../listModel';
 import type { Folds } from '../useFolds';
-import type { Selection } from '../useSelection';
 import { GroupHeader } from './GroupHeader';
 import { ObjectRow } from './ObjectRow';
-import { READABLE_COLUMN } from './readableColumn';
 import { TotalsLine } from './TotalsLine';
 
 interface Props {
@@ -55,8 +55,7 @@ export function ObjectList({
       case 'header': {
         const fold = (): void => {
           // Folding from deep inside a long group would otherwise land far down the list.
-          if (target === 'StickyHeader')
-            list.current?.scrollToOffset({ offset: list.current.getLayout(index)?.y ?? 0 });
+          if (target === 'StickyHeader') void list.current?.scrollToIndex({ index });
           folds.toggle([item.group]);
         };
         return (

@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import { SIZES } from '../../../theme';
+import { SIZES } from '../../theme';
 
 export const READABLE_COLUMN = {
   width: '100%',

@@ -1,15 +1,18 @@
+import { toggled } from '@rowlark/core';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { useSnapshot } from '../../context/account';
-import type { Row, ViewResult } from '../../services/views';
-import { toggled } from './listModel';
+import { useSnapshot } from '../context/account';
+
+interface Row {
+  object: { id: string };
+}
 
 export interface Selection {
   /** False while the account is read-only. */
   isAllowed: boolean;
   isActive: boolean;
-  /** Only objects that the view shows now, so that nothing out of sight is ever changed. */
+  /** Only objects that are shown now, so that nothing out of sight is ever changed. */
   ids: ReadonlySet<string>;
   /** Selects the rows, or unselects them if all are selected. It starts a selection if there is none. */
   toggle(rows: readonly Row[]): void;
@@ -20,13 +23,13 @@ const NOTHING: ReadonlySet<string> = new Set();
 
 const idsOf = (rows: readonly Row[]): string[] => rows.map(({ object }) => object.id);
 
-export function useSelection({ total }: ViewResult): Selection {
+export function useSelection(shown: readonly Row[]): Selection {
   const [chosen, setChosen] = useState<ReadonlySet<string>>();
   const isAllowed = useSnapshot(({ canWrite }) => canWrite);
   const isActive = isAllowed && chosen !== undefined;
   const ids = useMemo(
-    () => (chosen ? new Set(idsOf(total.members).filter((id) => chosen.has(id))) : NOTHING),
-    [chosen, total],
+    () => (chosen ? new Set(idsOf(shown).filter((id) => chosen.has(id))) : NOTHING),
+    [chosen, shown],
   );
   const toggle = useCallback(
     (rows: readonly Row[]) =>
