@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 export interface SelectChoice<T> extends Choice<T> {
   /** Shown after the label in smaller type, such as a property's type. */
   note?: string;
+  /** Shown in the list alone, such as what the choice means. */
+  detail?: string;
 }
 
 interface Props<T> extends FieldProps {
@@ -87,9 +89,9 @@ export function Select<T>({
                 <Text variant={choice === chosen ? 'strong' : 'body'} style={styles.label}>
                   {choice.label}
                 </Text>
-                {choice.note ? (
+                {choice.note || choice.detail ? (
                   <Text variant="caption" tone="secondary">
-                    {choice.note}
+                    {choice.detail ?? choice.note}
                   </Text>
                 ) : null}
               </Touchable>
