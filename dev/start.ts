@@ -17,7 +17,7 @@ async function runUntilStopped(): Promise<void> {
     ...devServices(databaseUrl, inbox.smtpUrl),
     allowedOrigins: [new RegExp(`^http://[^/]+:${ports.expo}$`)],
   });
-  await seedSampleAccount(server.context);
+  await seedSampleAccount(server.context, `http://localhost:${ports.feeds}`);
   // The API and the feeds listen on every interface, so that a phone on the same network reaches them.
   const listeners = [
     await listen(server.app, ports.api),

@@ -1,31 +1,94 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, TopBar } from '../../components/layout';
-import { BlankSlate, Card, ListRow } from '../../components/ui';
+import { BlankSlate, Button, IconButton } from '../../components/ui';
 import { useSnapshot } from '../../context/account';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
+import { SIZES } from '../../theme';
+import { LapseNotice } from '../paywall';
+import { SyncStatusButton } from '../syncStatus';
+import { ClassCard } from './components/ClassCard';
+import { OtherStarts } from './components/OtherStarts';
+import { UsageCard } from './components/UsageCard';
+import { useClassMenu } from './useClassMenu';
+
+const ROOM_FOR_FLOATING_BUTTON = 76;
 
 export function ClassesScreen(): ReactNode {
   const classes = useSnapshot((snapshot) => snapshot.classes);
+  const whenSubscribed = useWhenSubscribed();
+  const menu = useClassMenu();
+  const refreshControl = usePullToRefresh();
+  const { bottom } = useSafeAreaInsets();
   const { t } = useTranslation();
+  const hasClasses = classes.length > 0;
+
+  const newClass = (
+    <Button
+      icon="add"
+      label={t('classes.newClass')}
+      onPress={whenSubscribed(() => router.navigate('/class/new'))}
+    />
+  );
+  const actions = (
+    <>
+      <SyncStatusButton />
+      <IconButton
+        icon="settings-outline"
+        label={t('classes.settings')}
+        onPress={() => router.navigate('/settings')}
+      />
+    </>
+  );
+
   return (
-    <Screen header={<TopBar exit="none" title={t('classes.title')} />}>
-      {classes.length === 0 ? (
-        <BlankSlate
-          icon="grid-outline"
-          title={t('classes.empty.title')}
-          message={t('classes.empty.message')}
-        />
+    <Screen scrolls={false} header={<TopBar exit="none" title={t('classes.title')} actions={actions} />}>
+      <FlatList
+        data={classes}
+        renderItem={({ item }) => <ClassCard dataClass={item} onMenu={() => menu.open(item)} />}
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.column, { paddingBottom: bottom + ROOM_FOR_FLOATING_BUTTON }]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <LapseNotice />
+            {hasClasses ? <UsageCard /> : null}
+          </View>
+        }
+        ListEmptyComponent={
+          <BlankSlate
+            icon="grid-outline"
+            title={t('classes.empty.title')}
+            message={t('classes.empty.message')}
+          >
+            {newClass}
+            <OtherStarts look="tonal" />
+          </BlankSlate>
+        }
+        ListFooterComponent={hasClasses ? <OtherStarts look="plain" /> : null}
+        ListFooterComponentStyle={styles.starts}
+      />
+      {hasClasses ? (
+        <View style={[styles.floating, { bottom: bottom + SIZES.margin }]}>{newClass}</View>
       ) : null}
-      {classes.map(({ id, name, objects }) => (
-        <Card key={id}>
-          <ListRow
-            title={name}
-            note={t('common.objectCount', { count: objects.length })}
-            onPress={() => router.push(`/class/${id}`)}
-          />
-        </Card>
-      ))}
+      {menu.dialog}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: SIZES.readableWidth,
+    alignSelf: 'center',
+    padding: SIZES.margin,
+    gap: 8,
+  },
+  header: { gap: 8 },
+  starts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  floating: { position: 'absolute', right: SIZES.margin },
+});

@@ -1,1 +1,2 @@
 export { ClassesScreen } from './ClassesScreen';
+export { useClassMenu } from './useClassMenu';

@@ -1,0 +1,1 @@
+export { EditClassScreen as default } from '../../../../features/classEditor';

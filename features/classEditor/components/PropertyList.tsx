@@ -1,0 +1,50 @@
+import { LIMITS } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, SectionTitle, Text } from '../../../components/ui';
+import { useFirstScreenful } from '../../../hooks/useFirstScreenful';
+import type { ClassData } from '../../../services/store/snapshot';
+import type { ClassForm } from '../classForm';
+import { useDragging } from '../useDragging';
+import { usePropertyRows } from '../usePropertyRows';
+import { PropertyRow } from './PropertyRow';
+
+interface Props {
+  form: UseFormReturn<ClassForm>;
+  dataClass: ClassData | undefined;
+}
+
+export function PropertyList({ form, dataClass }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { order, addedId, actions } = usePropertyRows(form);
+  const { dragging, dropEdgeOf } = useDragging(actions);
+  const saved = new Map(dataClass?.properties.map((property) => [property.id, property]));
+  return (
+    <>
+      <SectionTitle title={t('classEditor.properties')} note={t('classEditor.propertiesHint')} />
+      <View>
+        {useFirstScreenful(order).map((id) => (
+          <PropertyRow
+            key={id}
+            id={id}
+            control={form.control}
+            saved={saved.get(id)}
+            isAdded={id === addedId}
+            actions={actions}
+            dragging={dragging}
+            dropEdge={dropEdgeOf(id)}
+          />
+        ))}
+      </View>
+      {order.length < LIMITS.propertiesPerClass ? (
+        <Button look="tonal" icon="add" label={t('classEditor.addProperty')} onPress={actions.add} />
+      ) : (
+        <Text variant="caption" tone="muted">
+          {t('common.refusals.tooManyProperties', LIMITS)}
+        </Text>
+      )}
+    </>
+  );
+}

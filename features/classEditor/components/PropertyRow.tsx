@@ -1,0 +1,87 @@
+import { LIMITS, type Property, type PropertyType } from '@rowlark/core';
+import { memo, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Select, TextField } from '../../../components/ui';
+import { nameError } from '../../../services/classes';
+import { isBlankRow, type ClassForm } from '../classForm';
+import type { RowActions } from '../usePropertyRows';
+import { DraggableRow, type DraggableRowProps } from './DraggableRow';
+import { RetypeWarning } from './RetypeWarning';
+import { RowMenuButton } from './RowMenuButton';
+
+const TYPES: PropertyType[] = ['string', 'integer', 'double', 'date', 'text', 'picture', 'movie'];
+
+interface Props extends DraggableRowProps {
+  control: Control<ClassForm>;
+  saved: Property | undefined;
+  /** The row that was added last takes the focus. */
+  isAdded: boolean;
+  actions: RowActions;
+}
+
+export const PropertyRow = memo(function PropertyRow({
+  control,
+  saved,
+  isAdded,
+  actions,
+  ...row
+}: Props): ReactNode {
+  const { id } = row;
+  const { t } = useTranslation();
+  const { value: type, onChange: setType } = useController({ control, name: `rows.${id}.type` }).field;
+
+  function validate(name: string, { order, rows }: ClassForm): string | undefined {
+    if (saved ? name === saved.name : isBlankRow({ id, name, type })) return undefined;
+    const taken = order.flatMap((other) => (other === id ? [] : (rows[other]?.name ?? [])));
+    return nameError(t, name, LIMITS.propertyNameLength, taken);
+  }
+
+  const {
+    field: { onChange, ...nameField },
+    fieldState,
+  } = useController({ control, name: `rows.${id}.name`, rules: { validate } });
+
+  return (
+    <DraggableRow {...row}>
+      <View style={styles.inputs}>
+        <TextField
+          {...nameField}
+          hidesLabel
+          label={t('classEditor.propertyName')}
+          placeholder={t('classEditor.propertyName')}
+          autoFocus={isAdded}
+          autoComplete="off"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onChangeText={onChange}
+          onSubmitEditing={() => actions.focusAfter(id)}
+          error={fieldState.error?.message}
+          style={styles.name}
+        />
+        <Select
+          hidesLabel
+          look="pill"
+          label={t('classEditor.propertyType')}
+          choices={TYPES.map((value) => ({
+            value,
+            label: t(`common.types.${value}`),
+            detail: t(`classEditor.typeNotes.${value}`),
+          }))}
+          value={type}
+          onChange={setType}
+          style={styles.type}
+        />
+        <RowMenuButton id={id} name={nameField.value} actions={actions} />
+      </View>
+      {saved && saved.type !== type ? <RetypeWarning property={saved} newType={type} /> : null}
+    </DraggableRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  inputs: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 2 },
+  name: { flex: 1, minWidth: 0, marginTop: -2 },
+  type: { width: 104, marginLeft: 8 },
+});

@@ -1,0 +1,1 @@
+export { EditClassScreen, NewClassScreen } from './ClassEditorScreen';

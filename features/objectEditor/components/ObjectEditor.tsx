@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Screen, TopBar } from '../../../components/layout';
+import { BlankSlate, Button, IconButton, Notice } from '../../../components/ui';
+import { useSnapshot } from '../../../context/account';
+import { useFeedback } from '../../../context/feedback';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { titleOf } from '../objectForm';
+import { useObjectForm, type Subject } from '../useObjectForm';
+import { FieldList } from './FieldList';
+
+export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnother(): void }): ReactNode {
+  const { dataClass, objectId } = subject;
+  const { form, opening, fields, isGone, submit, remove, leave } = useObjectForm(subject);
+  const { errors, isSubmitting } = form.formState;
+  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
+  const { toast } = useFeedback();
+  const { t } = useTranslation();
+  const classPath = `/class/${dataClass.id}` as const;
+  const title = titleOf(opening, useFormatter());
+  const newTitle = title ? t('objectEditor.copy', { title }) : t('objectEditor.newObject');
+
+  function addAnother(): void {
+    toast({ message: t('objectEditor.added') });
+    onAddAnother();
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        isBare
+        icon="copy-outline"
+        label={t('objectEditor.duplicate')}
+        onPress={() => router.replace(`${classPath}/object/new?copyOf=${objectId}`)}
+      />
+      <IconButton icon="trash-outline" tone="error" label={t('objectEditor.delete')} onPress={remove} />
+    </>
+  );
+  // Notices go into the footer, where they cannot push the field that is being typed in out of sight.
+  const footer = (
+    <>
+      {isGone ? <Notice kind="warning" message={t('objectEditor.isGone')} /> : null}
+      {errors.root ? <Notice kind="error" message={errors.root.message} /> : null}
+      <View style={styles.buttons}>
+        {objectId ? null : (
+          <Button look="plain" label={t('objectEditor.saveAndAdd')} onPress={() => submit(addAnother)} />
+        )}
+        <Button
+          label={t('common.save')}
+          isBusy={isSubmitting}
+          onPress={() => submit(leave)}
+          style={styles.save}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          exit="close"
+          parent={classPath}
+          title={objectId ? (title ?? t('objectEditor.untitled')) : newTitle}
+          subtitle={dataClass.name}
+          actions={objectId && canWrite && !isGone ? actions : null}
+        />
+      }
+      footer={canWrite ? fields.length > 0 && footer : <Notice message={t('common.refusals.lapsed')} />}
+    >
+      <FieldList
+        form={form}
+        fields={fields}
+        objects={dataClass.objects}
+        startsFocused={!objectId && !title}
+        isReadOnly={!canWrite}
+        onDone={() => submit(leave)}
+      />
+      {fields.length === 0 ? (
+        <BlankSlate icon="list-outline" {...t('objectEditor.noProperties', { returnObjects: true })}>
+          <Button label={t('classes.edit')} onPress={() => router.navigate(`${classPath}/edit`)} />
+        </BlankSlate>
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  save: { flexGrow: 1 },
+});

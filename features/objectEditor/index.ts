@@ -1,0 +1,1 @@
+export { ObjectEditorScreen } from './ObjectEditorScreen';

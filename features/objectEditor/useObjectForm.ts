@@ -1,0 +1,109 @@
+import { LIMITS, type Values } from '@rowlark/core';
+import { useMemo, useRef, useState } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDrafts } from '../../components/fields';
+import { useFeedback } from '../../context/feedback';
+import { useSave } from '../../context/save';
+import { goBack } from '../../hooks/goBack';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNotation } from '../../hooks/useNotation';
+import type { ClassData } from '../../services/store/snapshot';
+import {
+  changedValues,
+  fieldsOf,
+  isChanged,
+  originalValues,
+  type FormField,
+  type ObjectForm,
+  type Opening,
+} from './objectForm';
+
+export interface Subject {
+  dataClass: ClassData;
+  /** Undefined for a new object. */
+  objectId: string | undefined;
+  /** What the fields start with. */
+  values: Values;
+}
+
+interface ObjectFormControl {
+  form: UseFormReturn<ObjectForm>;
+  opening: Opening;
+  fields: FormField[];
+  isGone: boolean;
+  /** Validates and stores the form, and calls `onSaved` only if both succeed. */
+  submit(onSaved: () => void): void;
+  remove(): Promise<void>;
+  leave(): void;
+}
+
+export function useObjectForm({ dataClass, objectId, values: openedValues }: Subject): ObjectFormControl {
+  const { id: classId, properties, objects } = dataClass;
+  const drafts = useDrafts();
+  const notation = useNotation();
+  const save = useSave();
+  const { confirm } = useFeedback();
+  const { t } = useTranslation();
+  const [opening] = useState({ properties, values: openedValues });
+  const fields = useMemo(() => fieldsOf(opening, properties, drafts), [opening, properties, drafts]);
+  const form = useForm<ObjectForm>({ defaultValues: { entered: {} } });
+  const hasChanges = useWatch({
+    control: form.control,
+    compute: ({ entered }) => fields.some((field) => isChanged(field, entered[field.id])),
+  });
+  const allowLeaving = useLeaveGuard(hasChanges);
+  // A second tap or return key can come before the next render, and must not add the object twice.
+  const isSaving = useRef(false);
+  const isStored = objects.some(({ id }) => id === objectId);
+
+  function leave(): void {
+    allowLeaving();
+    goBack(`/class/${classId}`);
+  }
+
+  async function store(entries: ObjectForm): Promise<boolean> {
+    const changed = changedValues(fields, entries, drafts);
+    // Sending only what changed keeps what another device or a feed wrote into the other properties.
+    const values = isStored ? changed : { ...originalValues(fields, notation), ...changed };
+    if (isStored && Object.keys(values).length === 0) return true;
+    if (!objectId && Object.values(values).every((value) => value === null)) {
+      form.setError('root', { message: t('objectEditor.blank') });
+      return false;
+    }
+    return (await save({ objects: [{ id: objectId, classId, values }] }))?.skipped === 0;
+  }
+
+  async function submit(onSaved: () => void): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    let isSaved = false;
+    await form.handleSubmit(async (entries) => (isSaved = await store(entries)))();
+    if (isSaved) onSaved();
+    else isSaving.current = false;
+  }
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: t('objectEditor.deletion.title'),
+      message: t('objectEditor.deletion.message', LIMITS),
+      confirmLabel: t('common.delete'),
+    });
+    const undoMessage = t('objectEditor.deletion.done');
+    if (
+      isSure &&
+      (await save({ objects: [{ id: objectId, classId, presence: 'deleted' }] }, { undoMessage }))
+    )
+      leave();
+  }
+
+  return {
+    form,
+    opening,
+    fields,
+    isGone: objectId !== undefined && !isStored,
+    submit,
+    remove,
+    leave,
+  };
+}

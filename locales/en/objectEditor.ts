@@ -1,0 +1,25 @@
+export const objectEditor = {
+  newObject: 'New object',
+  copy: 'Copy of {{title}}',
+  untitled: 'Object',
+  saveAndAdd: 'Save and add another',
+  added: 'Object added',
+  duplicate: 'Duplicate',
+  delete: 'Delete object',
+  deletion: {
+    title: 'Delete this object?',
+    message: 'You can restore it from Recently deleted for {{recentlyDeletedDays}} days.',
+    done: 'Object deleted',
+  },
+  missing: 'This object is not here',
+  blank: 'Enter at least one value.',
+  noValue: 'No value',
+  isGone: 'This object was deleted meanwhile. Saving brings it back.',
+  propertyDeleted: 'This property was deleted meanwhile.',
+  propertyRetyped: 'The type was changed to {{type}} meanwhile.',
+  noLongerFits: 'The type was changed to {{type}} meanwhile. Clear this field to save the others.',
+  noProperties: {
+    title: 'This class has no properties',
+    message: 'Add a property, and its objects will have something to hold.',
+  },
+};

@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+import type { PropertyType } from '@rowlark/core';
+import { button, expect, field } from '../fixtures';
+
+/** In the Object editor: fills fields by their property's name. */
+export async function fillObject(page: Page, texts: Record<string, string>) {
+  for (const [name, text] of Object.entries(texts)) await field(page, name).fill(text);
+}
+
+export async function saveObject(page: Page, texts: Record<string, string>) {
+  await fillObject(page, texts);
+  await button(page, 'Save').click();
+}
+
+/** In the Class editor: sets the type in a row, counted from 0, or from -1 at the end. */
+export async function chooseType(page: Page, row: number, type: PropertyType) {
+  await button(page, /^Type: /)
+    .nth(row)
+    .click();
+  await page.getByRole('menuitem', { name: new RegExp(`^${type}`) }).click();
+}
+
+/** Answers the open question. */
+export function answer(page: Page, name: string) {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}
+
+/** Picks from the open action sheet, which takes no taps until it has slid in. */
+export async function chooseAction(page: Page, name: string) {
+  const action = await button(page, name).elementHandle();
+  await expect
+    .poll(() =>
+      action!.evaluate((element: HTMLElement) => {
+        element.click();
+        return element.isConnected;
+      }),
+    )
+    .toBe(false);
+}
+
+export async function undo(page: Page) {
+  await button(page, 'Undo').click();
+  await expect(page.getByText('Undone')).toBeVisible();
+}
