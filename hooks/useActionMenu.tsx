@@ -1,7 +1,7 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance';
 import { CORNERS, PALETTES, SIZES, TEXT_STYLES } from '../theme';
@@ -11,6 +11,11 @@ export interface MenuAction {
   icon: keyof typeof Ionicons.glyphMap;
   onPress?(): void;
   isDestructive?: boolean;
+}
+
+/** The library leaves its dialog unnamed in a browser, and has no option for a name. */
+function nameOpenDialog(name: string): void {
+  document.querySelector('[aria-modal]:not([aria-label])')?.setAttribute('aria-label', name);
 }
 
 /** Opens an action sheet: the system's own on iOS, and one in the app's colours elsewhere. It adds Cancel. */
@@ -56,5 +61,6 @@ export function useActionMenu(): (title: string, actions: readonly MenuAction[])
       },
       (index) => items[index ?? actions.length]?.onPress?.(),
     );
+    if (Platform.OS === 'web') requestAnimationFrame(() => setTimeout(nameOpenDialog, 0, title));
   };
 }

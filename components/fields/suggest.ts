@@ -1,4 +1,5 @@
-import { nameKey, type DataObject } from '@rowlark/core';
+import type { DataObject } from '@rowlark/core';
+import { foldForSearch } from '../../services/views';
 
 const MOST_SUGGESTIONS = 8;
 
@@ -13,12 +14,12 @@ export function createSuggester(
     if (typeof value === 'string') counts.set(value, (counts.get(value) ?? 0) + 1);
   }
   const ranked = [...counts]
-    .map(([value, count]) => ({ value, count, words: ` ${nameKey(value)}` }))
+    .map(([value, count]) => ({ value, count, words: ` ${foldForSearch(value)}` }))
     .sort((a, b) => b.count - a.count);
 
   return (typed) => {
     const entered = typed.trim();
-    const wordStart = ` ${nameKey(entered)}`;
+    const wordStart = ` ${foldForSearch(entered)}`;
     // Before anything is typed, a value that was used only once is no likely choice.
     return ranked
       .filter(({ value, count, words }) =>

@@ -7,7 +7,7 @@ export const classEditor = {
   propertiesHint: 'one for each column',
   addProperty: 'Add property',
   propertyName: 'Property name',
-  propertyType: 'Type',
+  propertyType: 'Type of {{name}}',
   propertyActions: 'Move or delete {{name}}',
   unnamedProperty: 'New property',
   moves: { up: 'Move up', top: 'Move to top', down: 'Move down', bottom: 'Move to bottom' },

@@ -42,6 +42,7 @@ export const PropertyRow = memo(function PropertyRow({
     field: { onChange, ...nameField },
     fieldState,
   } = useController({ control, name: `rows.${id}.name`, rules: { validate } });
+  const title = nameField.value.trim() || t('classEditor.unnamedProperty');
 
   return (
     <DraggableRow {...row}>
@@ -63,7 +64,7 @@ export const PropertyRow = memo(function PropertyRow({
         <Select
           hidesLabel
           look="pill"
-          label={t('classEditor.propertyType')}
+          label={t('classEditor.propertyType', { name: title })}
           choices={TYPES.map((value) => ({
             value,
             label: t(`common.types.${value}`),
@@ -73,7 +74,7 @@ export const PropertyRow = memo(function PropertyRow({
           onChange={setType}
           style={styles.type}
         />
-        <RowMenuButton id={id} name={nameField.value} actions={actions} />
+        <RowMenuButton id={id} name={title} actions={actions} />
       </View>
       {saved && saved.type !== type ? <RetypeWarning property={saved} newType={type} /> : null}
     </DraggableRow>

@@ -15,7 +15,6 @@ export function RowMenuButton({
 }): ReactNode {
   const showMenu = useActionMenu();
   const { t } = useTranslation();
-  const title = name.trim() || t('classEditor.unnamedProperty');
 
   function open(): void {
     const index = actions.ids().indexOf(id);
@@ -26,7 +25,7 @@ export function RowMenuButton({
       { way: 'down', icon: 'arrow-down', to: index + 1, isOffered: index < last },
       { way: 'bottom', icon: 'arrow-down-circle-outline', to: last, isOffered: index < last - 1 },
     ] as const;
-    showMenu(title, [
+    showMenu(name, [
       ...moves
         .filter(({ isOffered }) => isOffered)
         .map(({ way, icon, to }) => ({
@@ -47,7 +46,7 @@ export function RowMenuButton({
     <IconButton
       isBare
       icon="ellipsis-vertical"
-      label={t('classEditor.propertyActions', { name: title })}
+      label={t('classEditor.propertyActions', { name })}
       onPress={open}
     />
   );

@@ -10,8 +10,7 @@ import type { ClassData } from '../../../services/store/snapshot';
 import { cardSurface, SIZES } from '../../../theme';
 import { LiveMark } from '../../feed';
 
-// More than fit on a line, even on a tablet.
-const NAMED_PROPERTIES = 12;
+const NAMED_PROPERTIES = 3;
 
 export function ClassCard({ dataClass, onMenu }: { dataClass: ClassData; onMenu(): void }): ReactNode {
   const styles = useStyles();

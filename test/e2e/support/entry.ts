@@ -14,7 +14,7 @@ export async function saveObject(page: Page, texts: Record<string, string>) {
 
 /** In the Class editor: sets the type in a row, counted from 0, or from -1 at the end. */
 export async function chooseType(page: Page, row: number, type: PropertyType) {
-  await button(page, /^Type: /)
+  await button(page, /^Type of /)
     .nth(row)
     .click();
   await page.getByRole('menuitem', { name: new RegExp(`^${type}`) }).click();
