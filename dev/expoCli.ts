@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
@@ -9,15 +9,20 @@ const WITHOUT_INTERNET = {
   BROWSER: 'none',
 };
 
-export function spawnExpo(...args: string[]): ChildProcess {
+function spawnWith(stdio: StdioOptions, args: string[]): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: path.join(__dirname, '..'),
     env: { ...WITHOUT_INTERNET, ...process.env },
-    stdio: 'inherit',
+    stdio,
   });
 }
 
+export function spawnExpo(...args: string[]): ChildProcess {
+  return spawnWith('inherit', args);
+}
+
+/** Its progress goes to stderr, so that the caller's own output stays clean. */
 export async function runExpo(...args: string[]): Promise<void> {
-  const [exitCode] = await once(spawnExpo(...args), 'exit');
+  const [exitCode] = await once(spawnWith(['inherit', process.stderr, 'inherit'], args), 'exit');
   if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} failed.`);
 }

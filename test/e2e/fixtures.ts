@@ -22,7 +22,7 @@ interface Fixtures {
   consoleGuard: { allow(pattern: RegExp): void; watch(context: BrowserContext): void };
 }
 
-async function openSignedIn(page: Page, path: string, account: TestAccount) {
+export async function openSignedIn(page: Page, path: string, account: TestAccount) {
   const entries: Record<string, string | null> = {};
   const store = { get: () => null, set: (key: string, value: string | null) => void (entries[key] = value) };
   saveSession({ preferences: store, secrets: store }, account);
