@@ -1,13 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { NotSavedEntry, OutboxItem } from '../services/store/types';
+import { hasUnsentWork } from '../services/store/snapshot';
+import type { Batch, NotSavedEntry, OutboxItem } from '../services/store/types';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
 
+/** Each tells the user how it went, and never rejects. */
 interface SyncActions {
-  /** Resolves with whether the server answered. */
-  syncNow(): Promise<boolean>;
-  lastSyncedAt(): number | undefined;
+  syncNow(): Promise<void>;
   setAside(item: OutboxItem): Promise<void>;
   retry(entries: readonly NotSavedEntry[]): Promise<void>;
   discard(entries: readonly NotSavedEntry[]): Promise<void>;
@@ -19,13 +20,44 @@ export function useSyncActions(): SyncActions {
   const { toast } = useFeedback();
   const { t } = useTranslation();
   return useMemo(() => {
+    async function syncNow(): Promise<void> {
+      await sync.syncNow();
+      if (!sync.state().isServerReachable) toast({ message: t('syncStatus.stillUnreachable') });
+      else if (!hasUnsentWork(store.snapshot())) toast({ message: t('syncStatus.upToDate') });
+    }
+
+    async function retry(entries: readonly NotSavedEntry[]): Promise<void> {
+      const ids = new Set(entries.flatMap(({ records }) => records.map(({ id }) => id)));
+      const holdsAny = ({ records }: Batch): boolean => records.some(({ id }) => ids.has(id));
+      await store.retryNotSaved(entries);
+      await sync.syncNow();
+      const { notSaved, outbox } = store.snapshot();
+      const outcome = notSaved.some(holdsAny) ? 'refused' : outbox.some(holdsAny) ? 'waiting' : 'saved';
+      toast({ message: t(`notSaved.retried.${outcome}`) });
+    }
+
     const reportFailure = (): void => toast({ message: t('common.saveFailed') });
     return {
-      syncNow: () => sync.syncNow().then(() => sync.state().isServerReachable),
-      lastSyncedAt: () => sync.lastSyncedAt,
+      syncNow,
       setAside: (item) => store.setAside(item).catch(reportFailure),
-      retry: (entries) => store.retryNotSaved(entries).catch(reportFailure),
+      retry: (entries) => retry(entries).catch(reportFailure),
       discard: (entries) => store.discardNotSaved(entries).catch(reportFailure),
     };
   }, [store, sync, t, toast]);
+}
+
+/** When the last sync ended, by the device's clock, and how long ago that is. Null before the first. */
+export function useLastSync(): { at: number; ageMs: number } | null {
+  const { store, sync } = useOpenAccount();
+  function read(): { at: number; ageMs: number } | null {
+    const at = sync.lastSyncedAt;
+    return at === undefined ? null : { at, ageMs: store.clock.now() - at };
+  }
+  return useQuery({
+    queryKey: ['lastSync'],
+    queryFn: read,
+    initialData: read,
+    refetchInterval: 1_000,
+    gcTime: 0,
+  }).data;
 }

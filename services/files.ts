@@ -14,6 +14,8 @@ export interface OutgoingFile {
   content: string | Uint8Array | AsyncIterable<Uint8Array>;
 }
 
+export type StreamedFile = Omit<OutgoingFile, 'content'> & { content: AsyncIterable<Uint8Array> };
+
 /** A file that is read by ranges, and never as a whole. */
 export interface FileBytes {
   size: number;

@@ -6,12 +6,12 @@ import { ChoiceRow } from '../../components/ChoiceRow';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
 import { Card, ListRow, Notice, SwitchRow } from '../../components/ui';
 import { useLocale } from '../../context/locale';
+import { useDialect } from '../../hooks/useDialect';
 import type { ClassData } from '../../services/store/snapshot';
 import { createViewEngine, viewLabel, viewsOf } from '../../services/views';
 import { CsvPreview } from './components/CsvPreview';
 import { ExportActions } from './components/ExportActions';
 import { EXPORT_KINDS, prepareExport, type ExportKind } from './exportModel';
-import { useDialect } from './useDialect';
 
 function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
   const {

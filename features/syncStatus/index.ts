@@ -1,1 +1,2 @@
 export { SyncStatusButton } from './SyncStatusButton';
+export { SyncScreen } from './SyncScreen';

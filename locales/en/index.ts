@@ -1,5 +1,6 @@
 export { chart } from './chart';
 export { classEditor } from './classEditor';
+export { classView } from './classView';
 export { classes } from './classes';
 export { classView } from './classView';
 export { common } from './common';
@@ -9,7 +10,10 @@ export { fields } from './fields';
 export { importing } from './importing';
 export { legal } from './legal';
 export { objectEditor } from './objectEditor';
+export { notSaved } from './notSaved';
 export { paywall } from './paywall';
+export { recentlyDeleted } from './recentlyDeleted';
+export { records } from './records';
 export { settings } from './settings';
 export { shell } from './shell';
 export { signIn } from './signIn';

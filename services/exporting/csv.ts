@@ -1,6 +1,6 @@
 import { PROPERTY_TYPES, type PropertyType, type Value } from '@rowlark/core';
 import Papa from 'papaparse';
-import { encodeInTurns, type OutgoingFile } from '../files';
+import { encodeInTurns, type StreamedFile } from '../files';
 import { escapeFormula } from '../formulaText';
 
 const CELLS_PER_PART = 6_000;
@@ -61,11 +61,7 @@ export function csvText(sheet: Sheet, dialect: Dialect): string {
 }
 
 /** Starts with a byte order mark, without which Excel misreads accents. */
-export function csvFile(
-  title: string,
-  sheet: Sheet,
-  dialect: Dialect = 'comma',
-): OutgoingFile & { content: AsyncIterable<Uint8Array> } {
+export function csvFile(title: string, sheet: Sheet, dialect: Dialect = 'comma'): StreamedFile {
   const content = encodeInTurns(csvParts(sheet, dialect, BYTE_ORDER_MARK));
   return { title, extension: 'csv', mimeType: 'text/csv', content };
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useServices } from '../../context/services';
-import type { Dialect } from '../../services/exporting';
+import { useServices } from '../context/services';
+import type { Dialect } from '../services/exporting';
 
 const DIALECT_KEY = 'rowlark.csvDialect';
 

@@ -1,0 +1,133 @@
+import { LIMITS, mediaKeyForUrl, OBJECT_CAPS } from '@rowlark/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Button, Card, Notice, Text } from '../../../components/ui';
+import { useSnapshot } from '../../../context/account';
+import { useFeedback } from '../../../context/feedback';
+import { useSyncActions } from '../../../context/syncActions';
+import { themedStyles } from '../../../hooks/themedStyles';
+import { useDialect } from '../../../hooks/useDialect';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useShareFile } from '../../../hooks/useShareFile';
+import { describeBatches, describeObject } from '../../../services/describeRecords';
+import { csvFile, fullSheet } from '../../../services/exporting';
+import type { OutgoingFile } from '../../../services/files';
+import { canRetry } from '../../../services/store/notSaved';
+import type { HeldChanges } from '../notSavedModel';
+
+const SHOWN_OBJECTS = 3;
+
+/** The way to the screen where the cause can be mended, if there is one. */
+function Remedy({ reason, classId }: Pick<HeldChanges, 'reason' | 'classId'>): ReactNode {
+  const hasLargerPlan = useSnapshot(({ cap }) => cap < OBJECT_CAPS.t9999);
+  const isRestorable = useSnapshot(({ deletedClasses }) => deletedClasses.some(({ id }) => id === classId));
+  const { t } = useTranslation();
+  if (reason === 'lapsed' || (reason === 'limit' && hasLargerPlan))
+    return (
+      <Button
+        label={t('notSaved.seePlans')}
+        onPress={() => router.push({ pathname: '/paywall', params: { reason } })}
+      />
+    );
+  if (reason === 'classDeleted' && isRestorable)
+    return <Button label={t('recentlyDeleted.title')} onPress={() => router.push('/recently-deleted')} />;
+  return null;
+}
+
+interface Props {
+  held: HeldChanges;
+  isRetrying: boolean;
+  onRetry(): void;
+}
+
+export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
+  const { entries, reason, detail, properties, objects } = held;
+  const styles = useStyles();
+  const assets = useSnapshot((snapshot) => snapshot.assets);
+  const formatter = useFormatter();
+  const [dialect] = useDialect();
+  const { share, isSharing } = useShareFile();
+  const { discard } = useSyncActions();
+  const { confirm } = useFeedback();
+  const { t } = useTranslation();
+  const className = held.className || t('notSaved.unnamedClass');
+  const what = describeBatches(entries, t);
+
+  function makeFile(): OutgoingFile {
+    const unsent = new Map(
+      entries.flatMap(({ media }) => media.map((source) => [mediaKeyForUrl(source), source])),
+    );
+    const sheet = fullSheet(properties, objects, (key) => (unsent.get(key) ?? assets.get(key))?.sourceUrl);
+    return csvFile(t('notSaved.fileTitle', { className }), sheet, dialect);
+  }
+
+  async function askToDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('notSaved.discard.title', { what }),
+      message: t('notSaved.discard.message'),
+      confirmLabel: t('notSaved.discard.action'),
+    });
+    if (isConfirmed) await discard(entries);
+  }
+
+  return (
+    <Card role="group" aria-label={className}>
+      <View>
+        <Text role="heading" variant="headline">
+          {className}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {what}
+        </Text>
+      </View>
+      <Notice kind="warning" message={t(`notSaved.reasons.${reason}`, { ...LIMITS, detail })} />
+      {objects.slice(0, SHOWN_OBJECTS).map(({ id, values }) => {
+        const { title, note } = describeObject(properties, values, formatter, t);
+        return (
+          <View key={id} style={styles.object}>
+            <Text variant="strong" numberOfLines={1}>
+              {title}
+            </Text>
+            {note ? (
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {note}
+              </Text>
+            ) : null}
+          </View>
+        );
+      })}
+      {objects.length > SHOWN_OBJECTS ? (
+        <Text variant="caption" tone="muted">
+          {t('notSaved.more', { count: objects.length - SHOWN_OBJECTS })}
+        </Text>
+      ) : null}
+      <Remedy reason={reason} classId={held.classId} />
+      <ButtonRow>
+        {entries.some(canRetry) ? (
+          <Button look="tonal" label={t('common.retry')} isBusy={isRetrying} onPress={onRetry} />
+        ) : null}
+        {objects.length > 0 ? (
+          <Button
+            look="tonal"
+            label={t('notSaved.export')}
+            isBusy={isSharing}
+            onPress={() => share(makeFile)}
+          />
+        ) : null}
+        <Button
+          look="danger"
+          label={t('notSaved.discard.action')}
+          disabled={isRetrying}
+          onPress={askToDiscard}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  object: { paddingLeft: 10, borderLeftWidth: 3, borderLeftColor: palette.outline },
+}));

@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Button } from '../../../components/ui';
+import { useSnapshot } from '../../../context/account';
+import { useFeedback } from '../../../context/feedback';
+import { useSave } from '../../../context/save';
+import { useDialect } from '../../../hooks/useDialect';
+import { useShareFile } from '../../../hooks/useShareFile';
+import { csvFile, fullSheet } from '../../../services/exporting';
+import type { OutgoingFile } from '../../../services/files';
+import { entriesOfFiles, zipFile } from '../../../services/zip/writeZip';
+import { changeTo, describeDeletions, type Deletion } from '../deletedModel';
+
+interface Props {
+  chosen: readonly Deletion[];
+  onDone(): void;
+}
+
+export function DeletedActions({ chosen, onDone }: Props): ReactNode {
+  const save = useSave();
+  const assets = useSnapshot((snapshot) => snapshot.assets);
+  const [dialect] = useDialect();
+  const { share, isSharing } = useShareFile();
+  const { confirm, toast } = useFeedback();
+  const { t } = useTranslation();
+  const what = describeDeletions(chosen, t);
+
+  const { mutate, isPending, variables } = useMutation({
+    async mutationFn(presence: 'live' | 'erased') {
+      const result = await save(changeTo(presence, chosen));
+      if (!result) return;
+      onDone();
+      // At the cap, the paywall says how many fitted.
+      if (result.skipped === 0) toast({ message: t(`recentlyDeleted.done.${presence}`, { what }) });
+    },
+  });
+
+  async function askToErase(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('recentlyDeleted.erase.title', { what }),
+      message: t('recentlyDeleted.erase.message'),
+      confirmLabel: t('recentlyDeleted.erase.action'),
+    });
+    if (isConfirmed) mutate('erased');
+  }
+
+  function makeFile(): OutgoingFile {
+    const files = chosen.map(({ dataClass: { name: className, properties }, objects }) => {
+      const sheet = fullSheet(properties, objects, (key) => assets.get(key)?.sourceUrl);
+      return csvFile(t('recentlyDeleted.fileTitle', { className }), sheet, dialect);
+    });
+    const [only] = files;
+    return only && files.length === 1 ? only : zipFile(t('recentlyDeleted.title'), entriesOfFiles(files));
+  }
+
+  return (
+    <>
+      <Button
+        label={t('recentlyDeleted.restore')}
+        icon="arrow-undo-outline"
+        isBusy={isPending && variables === 'live'}
+        disabled={isPending && variables === 'erased'}
+        onPress={() => mutate('live')}
+      />
+      <ButtonRow>
+        <Button
+          look="plain"
+          label={t('recentlyDeleted.export')}
+          isBusy={isSharing}
+          onPress={() => share(makeFile)}
+        />
+        <Button
+          look="danger"
+          label={t('recentlyDeleted.erase.action')}
+          isBusy={isPending && variables === 'erased'}
+          disabled={isPending && variables === 'live'}
+          onPress={askToErase}
+        />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+export const notSaved = {
+  title: 'Not saved',
+  subtitle: 'Only on this device',
+  empty: {
+    title: 'Nothing is held back',
+    message: 'A change that your account cannot take waits here, so it is never lost.',
+  },
+  unnamedClass: 'Deleted class',
+  reasons: {
+    limit: '$t(common.refusals.limit) This is saved as soon as there is room.',
+    lapsed: 'Your subscription has ended. This is saved as soon as you renew it.',
+    classDeleted: '$t(common.refusals.classDeleted) This is saved if the class is restored.',
+    unknownProperty: '$t(common.refusals.unknownProperty) This follows once the property is saved.',
+    tooManyClasses: '$t(common.refusals.tooManyClasses) This is saved once you delete one.',
+    tooManyProperties: '$t(common.refusals.tooManyProperties) This is saved once you delete one.',
+    invalid: 'The server refused this. {{detail}}',
+    setAside: 'You set this aside because it kept failing.',
+    propertyChanged:
+      '{{detail}} was deleted or given another type on another device. The rest was saved, and an export holds the values that no longer fit.',
+  },
+  more: 'and {{count, number}} more',
+  seePlans: 'See plans',
+  export: 'Export',
+  fileTitle: '{{className}} not saved',
+  retried: { saved: 'Saved', refused: 'Still not saved', waiting: 'It will be sent with the next sync' },
+  discard: {
+    action: 'Discard',
+    title: 'Discard {{what}}?',
+    message: 'This is stored nowhere else, and cannot be brought back.',
+  },
+};

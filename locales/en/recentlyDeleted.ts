@@ -1,0 +1,26 @@
+export const recentlyDeleted = {
+  title: 'Recently deleted',
+  subtitle: 'Kept for {{recentlyDeletedDays}} days',
+  empty: {
+    title: 'Nothing deleted',
+    message: 'Classes and objects that you delete can be restored here for {{recentlyDeletedDays}} days.',
+  },
+  hint: 'Choose what to restore, export or delete for good.',
+  titles: { class: '{{className}}', heading: 'From {{className}}' },
+  notes: { class: 'Class with {{objects}} · {{daysLeft}}', heading: '{{objects}} · {{daysLeft}}' },
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  selected: '{{what}} selected',
+  both: '{{classes}} and {{objects}}',
+  restore: 'Restore',
+  export: 'Export',
+  done: { live: '{{what}} restored', erased: '{{what}} deleted for good' },
+  fileTitle: '{{className}} deleted',
+  erase: {
+    action: 'Delete for good',
+    title: 'Delete {{what}} for good?',
+    message: 'This applies to all your devices, and cannot be undone.',
+  },
+};

@@ -1,0 +1,16 @@
+export const records = {
+  blankObject: 'Empty object',
+  classes_one: '{{count, number}} class',
+  classes_other: '{{count, number}} classes',
+  properties_one: '{{count, number}} property',
+  properties_other: '{{count, number}} properties',
+  views_one: '{{count, number}} view setting',
+  views_other: '{{count, number}} view settings',
+  feeds_one: '{{count, number}} feed',
+  feeds_other: '{{count, number}} feeds',
+  objects: '$t(common.objectCount)',
+  deletions_one: '{{count, number}} deletion',
+  deletions_other: '{{count, number}} deletions',
+  downloads_one: '{{count, number}} download',
+  downloads_other: '{{count, number}} downloads',
+};

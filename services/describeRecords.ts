@@ -1,0 +1,38 @@
+import { groupBy, isLive, PROPERTY_TYPES, type Property, type RecordKind, type Values } from '@rowlark/core';
+import type { TFunction } from 'i18next';
+import type { Batch } from './store/types';
+import type { Formatter } from './views';
+
+const SHOWN_VALUES = 5;
+const SHOWN_CHARACTERS = 120;
+
+/** An object outside any view: its first string is its title, and a few other values follow. */
+export function describeObject(
+  properties: readonly Property[],
+  values: Values,
+  formatter: Formatter,
+  t: TFunction,
+): { title: string; note: string } {
+  const filled = properties.filter(({ id }) => (values[id] ?? null) !== null);
+  const titleFirst = new Set([...filled.filter(({ type }) => type === 'string').slice(0, 1), ...filled]);
+  const [title = t('records.blankObject'), ...others] = [...titleFirst]
+    .slice(0, SHOWN_VALUES)
+    .map(({ id, name, type }) => {
+      const { family } = PROPERTY_TYPES[type];
+      const text = formatter.value(type, values[id] ?? null).slice(0, SHOWN_CHARACTERS);
+      return family === 'number' || family === 'media' ? `${name} ${text}`.trim() : text.replace(/\s+/g, ' ');
+    });
+  return { title, note: others.join(' · ') };
+}
+
+/** "1 property, 12 objects, 2 deletions" */
+export function describeBatches(batches: readonly Batch[], t: TFunction): string {
+  const kinds = batches.flatMap<RecordKind | 'deletions' | 'downloads'>(({ kind, records, media }) =>
+    records.length > 0
+      ? records.map((record) => (isLive(record) ? kind : 'deletions'))
+      : media.map(() => 'downloads'),
+  );
+  return [...groupBy(kinds, (kind) => kind)]
+    .map(([kind, { length: count }]) => t(`records.${kind}`, { count }))
+    .join(', ');
+}
