@@ -38,6 +38,11 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }
 
+/** For a surface that is dark whatever the theme, such as a picture viewer. */
+export function DarkAppearance({ children }: PropsWithChildren): ReactNode {
+  return <AppearanceContext value={{ ...useAppearance(), scheme: 'dark' }}>{children}</AppearanceContext>;
+}
+
 export function useAppearance(): Appearance {
   return useRequiredContext(AppearanceContext);
 }

@@ -74,6 +74,11 @@ export function createUploadKey(): string {
   return `file-${createId()}`;
 }
 
+/** False for a key whose file comes from a URL. */
+export function isUploadKey(key: string): boolean {
+  return key.startsWith('file-');
+}
+
 export function pendingAssetFor(source: MediaSource): MediaAsset {
   return { ...source, key: mediaKeyForUrl(source), byteSize: 0, status: 'pending', failure: null };
 }

@@ -1,4 +1,10 @@
-import { createUploadKey, fileFailureSchema, mediaKeySchema, mediaKindSchema } from '@rowlark/core';
+import {
+  createUploadKey,
+  fileFailureSchema,
+  isUploadKey,
+  mediaKeySchema,
+  mediaKindSchema,
+} from '@rowlark/core';
 import type { RequestHandler } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
@@ -11,7 +17,9 @@ const STALL_MS = 60_000;
 
 const querySchema = z.object({
   kind: mediaKindSchema,
-  key: mediaKeySchema.startsWith('file-').default(createUploadKey),
+  key: mediaKeySchema
+    .refine(isUploadKey, 'Expected a key that starts with "file-".')
+    .default(createUploadKey),
 });
 
 /** The body is the file. A device names the key itself, so it can refer to it offline and repeat the upload. */

@@ -1,11 +1,29 @@
 import { errorBodySchema } from '@rowlark/core';
-import type { z } from 'zod';
+import { z } from 'zod';
+import type { FileBytes } from '../files';
+
+interface Transfer {
+  headers: Record<string, string>;
+  signal?: AbortSignal;
+  onProgress?(bytesSent: number): void;
+}
+
+export interface FileToSend extends FileBytes {
+  /** A browser sends a blob from disk. A phone has the system send the file, which keeps it out of memory. */
+  content: Blob | ((url: string, transfer: Transfer) => Promise<BackendAnswer>);
+}
 
 export interface BackendRequest {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   /** With its query string. */
   path: string;
   body?: unknown;
+  /** Sent as it is, in place of `body`. */
+  file?: FileToSend;
+  onProgress?(bytesSent: number): void;
+  /** Makes the body of a success an `AsyncIterable<Uint8Array>`, which gives the bytes as they arrive. */
+  wantsBytes?: boolean;
+  signal?: AbortSignal;
   token?: string;
   /** How long the exchange may go without progress. */
   timeoutMs?: number;
@@ -42,6 +60,19 @@ export async function call<T>(
     if (body.success) return body.data;
   }
   throw new BackendError(errorCodeOf(answer) ?? 'unreachable');
+}
+
+/** The bytes at `path`, as they arrive. */
+export function download(
+  backend: Backend,
+  path: string,
+  signal?: AbortSignal,
+): Promise<AsyncIterable<Uint8Array>> {
+  return call(
+    backend,
+    { method: 'GET', path, signal, wantsBytes: true },
+    z.custom<AsyncIterable<Uint8Array>>(),
+  );
 }
 
 /** Undefined for a body that is not ours, such as a proxy's error page. */

@@ -1,35 +1,98 @@
 import { create } from 'axios';
-import type { Backend } from './backend';
+import { BackendError, type Backend, type BackendAnswer, type BackendRequest } from './backend';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+
+interface Watchdog {
+  signal: AbortSignal;
+  restart(): void;
+  pause(): void;
+  end(): void;
+}
+
+/** Progress restarts the timer, so a large transfer gets through on a slow line while a stalled one ends. */
+function startWatchdog({ timeoutMs = DEFAULT_TIMEOUT_MS, signal }: BackendRequest): Watchdog {
+  const abort = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const pause = (): void => clearTimeout(timer);
+  const end = (): void => {
+    pause();
+    signal?.removeEventListener('abort', end);
+    abort.abort();
+  };
+  const restart = (): void => {
+    pause();
+    if (!abort.signal.aborted) timer = setTimeout(end, timeoutMs);
+  };
+  signal?.addEventListener('abort', end);
+  if (signal?.aborted) end();
+  restart();
+  return { signal: abort.signal, restart, pause, end };
+}
+
+async function* chunksOfReply(
+  body: ReadableStream<Uint8Array>,
+  watchdog: Watchdog,
+): AsyncIterable<Uint8Array> {
+  const reader = body.getReader();
+  try {
+    for (;;) {
+      watchdog.restart();
+      const { done, value } = await reader.read();
+      if (done) return;
+      watchdog.pause();
+      yield value;
+    }
+  } catch {
+    throw new BackendError('unreachable');
+  } finally {
+    watchdog.end();
+  }
+}
+
+/** On a phone, axios would hold the whole reply in memory. Expo's `fetch` streams it. */
+async function fetchBytes(
+  url: string,
+  headers: Record<string, string>,
+  watchdog: Watchdog,
+): Promise<BackendAnswer> {
+  try {
+    const reply = await fetch(url, { headers, signal: watchdog.signal });
+    const body = reply.ok && reply.body ? chunksOfReply(reply.body, watchdog) : await reply.json();
+    return { status: reply.status, body };
+  } finally {
+    watchdog.pause();
+  }
+}
 
 export function createHttpBackend(baseUrl: string): Backend {
   const http = create({ baseURL: baseUrl, validateStatus: null });
   return {
     baseUrl,
-    async request({ method, path, body, token, timeoutMs = DEFAULT_TIMEOUT_MS }) {
-      // Progress restarts the timer, so a large import gets through on a slow line while a stalled call ends.
-      const abort = new AbortController();
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const restartTimer = (): void => {
-        clearTimeout(timer);
-        if (!abort.signal.aborted) timer = setTimeout(() => abort.abort(), timeoutMs);
-      };
-      restartTimer();
+    async request(request) {
+      const { method, path, body, file, token, signal, onProgress } = request;
+      const headers: Record<string, string> = token === undefined ? {} : { Authorization: `Bearer ${token}` };
+      if (typeof file?.content === 'function')
+        return file.content(baseUrl + path, { headers, signal, onProgress });
+
+      const watchdog = startWatchdog(request);
+      if (request.wantsBytes) return fetchBytes(baseUrl + path, headers, watchdog);
       try {
         const { status, data } = await http.request<unknown>({
           method,
           url: path,
-          data: body,
-          headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
-          signal: abort.signal,
-          onUploadProgress: restartTimer,
-          onDownloadProgress: restartTimer,
+          data: file?.content ?? body,
+          headers,
+          signal: watchdog.signal,
+          onUploadProgress({ loaded }) {
+            watchdog.restart();
+            onProgress?.(loaded);
+          },
+          onDownloadProgress: watchdog.restart,
         });
         return { status, body: data };
       } finally {
-        abort.abort();
-        clearTimeout(timer);
+        watchdog.end();
       }
     },
   };

@@ -1,7 +1,9 @@
 import type { Session } from '@rowlark/core';
 import type { AppServices } from '../appServices';
 import { withToken, type Backend } from '../backend/backend';
+import { AccountMedia } from '../media/accountMedia';
 import { watchForeground, watchOnline } from '../platform/deviceStatus';
+import { openMediaFolders } from '../platform/mediaFolders';
 import { AccountStore } from '../store/accountStore';
 import { databaseNameOf } from '../store/sqlDatabase';
 import { SyncLoop } from '../sync/syncLoop';
@@ -10,6 +12,7 @@ import { SyncLoop } from '../sync/syncLoop';
 export interface OpenAccount {
   store: AccountStore;
   sync: SyncLoop;
+  media: AccountMedia;
   /** Sends this session's token with every request. */
   backend: Backend;
   close(): Promise<void>;
@@ -26,10 +29,12 @@ export async function openAccount(
   const store = await AccountStore.open(await services.databases.open(databaseName), profile, services.clock);
   const backend = withToken(services.backend, token, onUnauthorized);
   const sync = new SyncLoop(store, backend);
+  const media = new AccountMedia(store, backend, sync, openMediaFolders(profile.id));
   const stops = [
     watchOnline((isOnline) => sync.setOnline(isOnline)),
     watchForeground((isForeground) => sync.setForeground(isForeground)),
     () => sync.stop(),
+    () => media.stop(),
   ];
 
   async function close(): Promise<void> {
@@ -40,7 +45,8 @@ export async function openAccount(
   async function forget(): Promise<void> {
     await close();
     await services.databases.remove(databaseName);
+    await media.removeAllFiles();
   }
 
-  return { store, sync, backend, close, forget };
+  return { store, sync, media, backend, close, forget };
 }

@@ -4,6 +4,7 @@ import type { Backend, BackendAnswer, BackendRequest } from '../../services/back
 import { freshEmail, subscriptionFor } from '../support/accounts';
 import { apiClient } from '../support/apiClient';
 import { withFaults } from './faults';
+import { routeMedia } from './mediaRoutes';
 import { MemoryAccount } from './memoryAccount';
 import { errorAnswer, parse, routeRecords } from './recordRoutes';
 
@@ -54,6 +55,8 @@ export function createMemoryServer({ now = () => Date.now() } = {}) {
     baseUrl: 'https://rowlark.invalid',
     async request(request) {
       try {
+        const account = sessions.get(request.token ?? '');
+        if (account && request.path.startsWith('/media')) return await routeMedia(account, request, now());
         return throughJson(route(throughJson(request)));
       } catch (thrown) {
         if (thrown instanceof Error) throw thrown;

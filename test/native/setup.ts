@@ -24,3 +24,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+jest.mock('expo-video', () => {
+  const player = { status: 'readyToPlay', play: jest.fn(), addListener: () => ({ remove: jest.fn() }) };
+  return { useVideoPlayer: jest.fn(() => player), VideoView: () => null };
+});

@@ -1,0 +1,78 @@
+import type { MediaKind } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { themedStyles } from '../../hooks/themedStyles';
+import type { MediaOrigin } from '../../services/platform/pickMedia';
+import { cardSurface, CORNERS } from '../../theme';
+import { Button, Field, IconBadge, IconButton } from '../ui';
+import { MediaPreview } from './MediaPreview';
+import { useMediaPicker } from './useMediaPicker';
+
+const KIND_ICONS = { picture: 'image-outline', movie: 'videocam-outline' } as const;
+const ORIGINS: Record<MediaKind, MediaOrigin[]> = { picture: ['library', 'camera'], movie: ['library'] };
+
+interface Props {
+  kind: MediaKind;
+  label: string;
+  /** A media key. */
+  value: string | null;
+  onChange(key: string | null): void;
+  isReadOnly?: boolean;
+  error?: string;
+}
+
+/** Save its value before unmounting it: a picked file to which no save refers is then removed. */
+export function MediaField({ kind, label, value, onChange, isReadOnly, error }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { pick, busyWith, problem } = useMediaPicker(kind, onChange);
+  return (
+    <Field label={label} error={problem ?? error}>
+      <View style={[styles.box, !value && styles.empty]}>
+        {value ? (
+          <MediaPreview kind={kind} mediaKey={value} label={label} />
+        ) : (
+          <IconBadge icon={KIND_ICONS[kind]} size={56} />
+        )}
+        {isReadOnly ? null : (
+          <View style={[styles.actions, value ? styles.footer : null]}>
+            <View style={styles.origins}>
+              {ORIGINS[kind].map((origin) => (
+                <Button
+                  key={origin}
+                  look="tonal"
+                  label={t(`media.${origin}`)}
+                  accessibilityLabel={t(`media.actions.${origin}`, { label })}
+                  isBusy={busyWith === origin}
+                  onPress={() => pick(origin)}
+                />
+              ))}
+            </View>
+            {value ? (
+              <IconButton
+                icon="trash-outline"
+                tone="error"
+                label={t('media.actions.remove', { label })}
+                onPress={() => onChange(null)}
+              />
+            ) : null}
+          </View>
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    ...cardSurface(palette),
+    borderColor: palette.outline,
+    borderRadius: CORNERS.row,
+    overflow: 'hidden',
+  },
+  empty: { borderStyle: 'dashed', alignItems: 'center', padding: 20, gap: 12 },
+  actions: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  footer: { padding: 10, borderTopWidth: 1, borderTopColor: palette.hairline },
+  origins: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+}));

@@ -1,0 +1,50 @@
+import { Image } from 'expo-image';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { themedStyles } from '../../hooks/themedStyles';
+import { CORNERS, SIZES } from '../../theme';
+import { Icon } from '../ui';
+import { useMediaLook, type MediaProps } from './useMediaLook';
+
+/** A small square for a row. It fetches only the thumbnail, and only while it is mounted. */
+export const MediaThumbnail = memo(function MediaThumbnail({
+  size = SIZES.target,
+  ...props
+}: MediaProps & { size?: number }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { look, icon, picture, failure } = useMediaLook(props, 'thumbnail');
+  const isPlayable = look === 'shown' && !picture;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(`media.thumbnail.${failure ? 'failed' : look}`, { label: props.label })}
+      style={[
+        styles.tile,
+        isPlayable && styles.playable,
+        failure && styles.failed,
+        { width: size, height: size },
+      ]}
+    >
+      {picture ? (
+        <Image {...picture} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name={icon} size={size / 2} tone={failure ? 'error' : isPlayable ? 'primary' : 'muted'} />
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  tile: {
+    borderRadius: CORNERS.input,
+    backgroundColor: palette.tonal,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  playable: { backgroundColor: palette.primaryTint },
+  failed: { backgroundColor: palette.errorTint, borderWidth: 1, borderColor: palette.error },
+}));

@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOpenAccount } from '../../context/account';
+import { BlankSlate, Button, Spinner } from '../ui';
+import { FullScreenFrame } from './FullScreenFrame';
+import type { MediaProps } from './useMediaLook';
+
+function Playback({ uri, fallback }: { uri: string; fallback: ReactNode }): ReactNode {
+  const player = useVideoPlayer(uri);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const hasStarted = useRef(false);
+  useEffect(() => {
+    // The player is ready again after each seek, which must not end a pause.
+    if (status !== 'readyToPlay' || hasStarted.current) return;
+    hasStarted.current = true;
+    player.play();
+  }, [player, status]);
+  if (status === 'error') return fallback;
+  return (
+    <VideoView
+      player={player}
+      playsInline
+      contentFit="contain"
+      fullscreenOptions={{ enable: false }}
+      style={styles.video}
+    />
+  );
+}
+
+export function MoviePlayer({ mediaKey, label, onClose }: MediaProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { media } = useOpenAccount();
+  useEffect(() => media.hold(mediaKey), [media, mediaKey]);
+  // A link expires, so each opening and each retry asks for its own. A new one would restart the movie.
+  const {
+    data: uri,
+    isFetching,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['movie', mediaKey],
+    queryFn: () => media.findMovie(mediaKey),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const cannotPlay = (
+    <BlankSlate
+      icon="videocam-off-outline"
+      title={t('media.cannotPlay.title')}
+      message={t('media.cannotPlay.message')}
+    >
+      <Button label={t('common.retry')} onPress={() => void refetch()} />
+    </BlankSlate>
+  );
+  const loaded = uri && !isError ? <Playback uri={uri} fallback={cannotPlay} /> : cannotPlay;
+  return (
+    <FullScreenFrame label={label} onClose={onClose}>
+      {isFetching ? <Spinner /> : loaded}
+    </FullScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ video: { flex: 1, width: '100%', minHeight: 0 } });

@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { IconButton, Spinner } from '../ui';
+import { FullScreenFrame } from './FullScreenFrame';
+import { useMediaLook, type MediaProps } from './useMediaLook';
+import { useZoom } from './useZoom';
+
+const ZOOM_STEP = 2;
+
+export function PictureViewer({ onClose, ...props }: MediaProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { picture } = useMediaLook(props, 'original');
+  const { gesture, onLayout, transform, zoomBy } = useZoom();
+  const zoomButtons = (
+    <>
+      <IconButton icon="remove" label={t('media.actions.zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+      <IconButton icon="add" label={t('media.actions.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
+    </>
+  );
+  return (
+    <FullScreenFrame label={props.label} actions={zoomButtons} onClose={onClose}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} onLayout={onLayout} style={styles.window}>
+          <Animated.View style={[styles.fill, transform]}>
+            {picture ? (
+              <Image
+                {...picture}
+                accessible
+                accessibilityLabel={props.label}
+                contentFit="contain"
+                allowDownscaling={false}
+                draggable={false}
+                style={styles.fill}
+              />
+            ) : (
+              <Spinner />
+            )}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </FullScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ window: { flex: 1, overflow: 'hidden' }, fill: { flex: 1 } });

@@ -1,0 +1,4 @@
+export * from './FailedMediaNotice';
+export * from './MediaField';
+export * from './MediaThumbnail';
+export * from './UploadsNotice';

@@ -1,0 +1,51 @@
+import type { MediaKind } from '@rowlark/core';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useOpenAccount } from '../../context/account';
+import { useFeedback } from '../../context/feedback';
+import { pickMedia, type MediaOrigin } from '../../services/platform/pickMedia';
+import { describeFailure } from './describeFailure';
+
+interface MediaPicker {
+  pick(origin: MediaOrigin): void;
+  busyWith: MediaOrigin | undefined;
+  /** Why the last file was not taken. */
+  problem: string | undefined;
+}
+
+/** The files that were picked and never saved are removed when the caller unmounts. */
+export function useMediaPicker(kind: MediaKind, onPicked: (key: string) => void): MediaPicker {
+  const { media } = useOpenAccount();
+  const { ask } = useFeedback();
+  const { t } = useTranslation();
+  const [pickedKeys] = useState(() => new Set<string>());
+  useEffect(() => () => void media.discard(pickedKeys), [media, pickedKeys]);
+
+  async function explainDenial(origin: MediaOrigin): Promise<void> {
+    const question = t(`media.denied.${origin}`, { returnObjects: true });
+    if (await ask({ ...question, answers: [{ label: t('media.denied.openSettings'), value: true }] }))
+      await Linking.openSettings();
+  }
+
+  const picking = useMutation({
+    async mutationFn(origin: MediaOrigin) {
+      const picked = await pickMedia(kind, origin);
+      if (picked === 'denied') await explainDenial(origin);
+      if (picked === 'denied' || picked === 'cancelled') return undefined;
+      if (typeof picked === 'string') return picked;
+      const key = await media.add(kind, picked);
+      pickedKeys.add(key);
+      onPicked(key);
+      return undefined;
+    },
+  });
+
+  const failure = picking.isError ? 'notPicked' : picking.data;
+  return {
+    pick: picking.mutate,
+    busyWith: picking.isPending ? picking.variables : undefined,
+    problem: failure && describeFailure(failure, kind, t),
+  };
+}

@@ -1,0 +1,74 @@
+import type { PictureSize } from '@rowlark/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackendError } from '../services/backend/backend';
+import { mediaStateOf, type MediaState } from '../services/media/mediaState';
+import { findOwnFile } from '../services/media/ownFiles';
+import { useOpenAccount, useSnapshot, useSyncState } from './account';
+import { useFeedback } from './feedback';
+
+export function useMediaState(key: string): MediaState {
+  const asset = useSnapshot(({ assets }) => assets.get(key));
+  const own = useSnapshot(({ local }) => findOwnFile(local, key));
+  return mediaStateOf(key, asset, own);
+}
+
+interface Picture {
+  uri: string | undefined;
+  /** Whether it, or a better size of it, is still on its way. */
+  isLoading: boolean;
+}
+
+/** Gives at once whatever size the device has, and fetches the one asked for for as long as the caller is mounted. */
+export function usePicture(key: string, size: PictureSize, place: MediaState['place']): Picture {
+  const { media } = useOpenAccount();
+  const { isOnline, isServerReachable } = useSyncState();
+  const fetched = useQuery({
+    queryKey: ['picture', key, size, 'fetched'],
+    async queryFn({ signal }) {
+      await media.fetchPicture(key, size, signal);
+      return (await media.findPicture(key, size)) ?? null;
+    },
+    enabled: place === 'server' && isOnline && isServerReachable,
+    retry: 2,
+    refetchOnWindowFocus: false,
+  });
+  const atHand = useQuery({
+    queryKey: ['picture', key, size, place],
+    queryFn: async () => (await media.findPicture(key, size)) ?? null,
+    enabled: place !== undefined && !fetched.data,
+    // The file moves when its upload is done, which should not make it blink.
+    placeholderData: (uri, query) => (query?.queryKey[1] === key ? uri : undefined),
+  });
+  return { uri: fetched.data ?? atHand.data ?? undefined, isLoading: fetched.isLoading || atHand.isLoading };
+}
+
+/** How much of these files has been sent, from 0 to 1. Undefined while none of them is being sent. */
+export function useUploadProgress(keys: readonly string[]): number | undefined {
+  const { uploads } = useOpenAccount().media;
+  return useSyncExternalStore(uploads.subscribe, () => {
+    const fractions = keys.flatMap((key) => uploads.progressOf(key) ?? []);
+    return fractions.length > 0
+      ? fractions.reduce((sum, fraction) => sum + fraction) / keys.length
+      : undefined;
+  });
+}
+
+export function useMediaRetry(): { retry(keys: readonly string[]): void; isRetrying: boolean } {
+  const { media } = useOpenAccount();
+  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
+  const { toast } = useFeedback();
+  const { t } = useTranslation();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (keys: readonly string[]) =>
+      canWrite ? media.retry(keys) : Promise.reject(new BackendError('lapsed')),
+    onError(error) {
+      if (error instanceof BackendError && error.code === 'lapsed')
+        router.push({ pathname: '/paywall', params: { reason: 'lapsed' } });
+      else toast({ message: t('media.retryFailed') });
+    },
+  });
+  return { retry: mutate, isRetrying: isPending };
+}

@@ -1,0 +1,82 @@
+import type { MediaFailure, MediaKind, RecordOf } from '@rowlark/core';
+import { UNSENT_LOCAL_PREFIX } from '../store/snapshot';
+import type { DeviceState } from '../store/types';
+
+// A file counts as waiting work only once a save has referred to it.
+const SAVED_PREFIX = `${UNSENT_LOCAL_PREFIX}media:`;
+const DRAFT_PREFIX = 'draft:media:';
+
+type Local = DeviceState['local'];
+
+/** A file that was added on this device, of which the device still holds the copy. */
+export interface OwnFile {
+  key: string;
+  kind: MediaKind;
+  isSaved: boolean;
+  /** Why the server refused it. */
+  failure?: MediaFailure;
+}
+
+/** iOS picks a player by the extension, though not the format within it. */
+export function fileNameOf({ key, kind }: Pick<OwnFile, 'key' | 'kind'>): string {
+  return `${key}.${kind === 'movie' ? 'mp4' : 'jpg'}`;
+}
+
+export function findOwnFile(local: Local, key: string): OwnFile | undefined {
+  return (local.get(SAVED_PREFIX + key) ?? local.get(DRAFT_PREFIX + key)) as OwnFile | undefined;
+}
+
+export function listOwnFiles(local: Local): OwnFile[] {
+  return [...local]
+    .filter(([name]) => name.startsWith(SAVED_PREFIX) || name.startsWith(DRAFT_PREFIX))
+    .map(([, file]) => file as OwnFile);
+}
+
+/** The change to the store's local entries that records `kept` and forgets `dropped`. */
+export function localChange(
+  kept: readonly OwnFile[],
+  dropped: readonly OwnFile[] = [],
+): { local: Local } | undefined {
+  const local = new Map<string, OwnFile | undefined>();
+  for (const { key } of [...kept, ...dropped])
+    local.set(SAVED_PREFIX + key, undefined).set(DRAFT_PREFIX + key, undefined);
+  for (const file of kept) local.set((file.isSaved ? SAVED_PREFIX : DRAFT_PREFIX) + file.key, file);
+  return local.size > 0 ? { local } : undefined;
+}
+
+/** Those of `files` to which none of the records refers. */
+function unusedBy(files: readonly OwnFile[], lists: () => (readonly RecordOf[])[]): OwnFile[] {
+  const unused = new Map<unknown, OwnFile>(files.map((file) => [file.key, file]));
+  for (const records of files.length > 0 ? lists() : []) {
+    for (const record of records) {
+      if ('values' in record) for (const id in record.values) unused.delete(record.values[id]);
+    }
+  }
+  return [...unused.values()];
+}
+
+function unsentRecords({ outbox, notSaved }: DeviceState): (readonly RecordOf[])[] {
+  return [...outbox, ...notSaved].map(({ records }) => records);
+}
+
+function unusedFiles(state: DeviceState, files: readonly OwnFile[]): OwnFile[] {
+  return unusedBy(files, () => [...unsentRecords(state), state.visible.objects.all()]);
+}
+
+/**
+ * A draft becomes saved when an object refers to it, and then uploads whatever happens to that object, since an undo
+ * may need it. A refused file that was taken out of its object is a draft again.
+ */
+export function filesThatChangedSides(state: DeviceState): OwnFile[] {
+  const candidates = listOwnFiles(state.local).filter(({ isSaved, failure }) => !isSaved || failure);
+  const unused = new Set(unusedFiles(state, candidates));
+  return candidates
+    .filter((file) => file.isSaved === unused.has(file))
+    .map((file) => ({ ...file, isSaved: !file.isSaved }));
+}
+
+/** The device's copy is no longer needed when both the file and every object with it are on the server. */
+export function deliveredFiles(state: DeviceState): OwnFile[] {
+  const stored = listOwnFiles(state.local).filter(({ key }) => state.assets.get(key)?.status === 'stored');
+  return unusedBy(stored, () => unsentRecords(state));
+}
