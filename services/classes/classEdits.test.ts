@@ -1,0 +1,124 @@
+import {
+  CLASS_DEFAULTS,
+  convertValue,
+  mediaKeyForUrl,
+  notationOfLocale,
+  type PropertyType,
+  type Value,
+} from '@rowlark/core';
+import fc from 'fast-check';
+import { openLocalStore } from '../../test/support/localStore';
+import { inTimeZone } from '../../test/support/timeZone';
+import { lossesOf, planClassEdit, planNewClass, type PropertyDesign } from '.';
+import { pinZone } from './retyping';
+
+const german = notationOfLocale('de-DE');
+
+const property = (id: string, type: PropertyType = 'string', name = id) => ({ id, name, type });
+const [a, b, c, d] = [property('a'), property('b'), property('c'), property('d')];
+
+/** A class of the strings a, b and c with `values` in a, and an editor that has just been opened on it. */
+async function openEditor(values: Value[] = []) {
+  const store = await openLocalStore();
+  const { classId, change } = planNewClass({ ...CLASS_DEFAULTS, name: 'Things', properties: [a, b, c] });
+  await store.save({ ...change, objects: values.map((value) => ({ classId, values: { a: value } })) });
+  const current = () => store.snapshot().classes[0]!;
+  const opened = current();
+  const plan = (properties: PropertyDesign[]) =>
+    planClassEdit(opened, { ...opened, properties }, current(), german);
+  return {
+    store,
+    classId,
+    current,
+    plan,
+    names: () => current().properties.map(({ name }) => name),
+    values: () => current().objects.map((object) => object.values.a),
+  };
+}
+
+test('an untouched class makes no change', async () => {
+  const { plan } = await openEditor();
+  expect(Object.values(plan([a, b, c])).flat()).toEqual([]);
+});
+
+test('any adding, deleting and reordering is stored as it was arranged', async () => {
+  const arrangements = fc.shuffledSubarray([a, b, c, d, property('e')]);
+  await fc.assert(
+    fc.asyncProperty(arrangements, async (arranged) => {
+      const { store, plan, names } = await openEditor();
+      await store.save(plan(arranged));
+      expect(names()).toEqual(arranged.map(({ name }) => name));
+    }),
+    { seed: 3, numRuns: 40 },
+  );
+});
+
+test('two properties can swap their names', async () => {
+  const { store, plan, names } = await openEditor();
+  await store.save(plan([{ ...a, name: 'b' }, { ...b, name: 'a' }, c]));
+  expect(names()).toEqual(['b', 'a', 'c']);
+});
+
+test('what another device did while the editor was open stays', async () => {
+  const { store, classId, current, plan, names } = await openEditor();
+  await store.save({
+    classes: [{ id: classId, name: 'Renamed' }],
+    properties: [
+      { id: 'a', name: 'theirs', order: 7 },
+      { id: 'b', presence: 'deleted' },
+      { ...property('e'), classId, order: 8 },
+    ],
+  });
+  await store.save(plan([property('a', 'text'), { ...b, name: 'revived' }, { ...c, name: 'mine' }, d]));
+  expect(names()).toEqual(['mine', 'theirs', 'e', 'd']);
+  expect([current().name, current().properties[1]!.type]).toEqual(['Renamed', 'text']);
+});
+
+test("a change of type converts in the device's notation, and clears exactly what it warns of", async () => {
+  const { store, current, plan, values } = await openEditor(['12', '2,5', 'many', null, '3,0']);
+  const change = plan([property('a', 'integer'), b, c]);
+  expect(lossesOf(change, current(), german)).toMatchObject([
+    { newType: 'integer', values: ['2,5', 'many'] },
+  ]);
+  await store.save(change);
+  expect(values()).toEqual([12, null, null, null, 3]);
+});
+
+test('deleting warns of the values that go, and not of an empty property', async () => {
+  const { current, plan } = await openEditor(['x', null]);
+  expect(lossesOf(plan([c]), current(), german)).toMatchObject([
+    { property: a, newType: undefined, values: ['x'] },
+  ]);
+});
+
+test('strings that become pictures are sent for download, each address once', async () => {
+  const source = { kind: 'picture', sourceUrl: 'https://example.com/a.jpg' } as const;
+  const { store, plan, values } = await openEditor([source.sourceUrl, 'none', source.sourceUrl]);
+  const change = plan([property('a', 'picture'), b, c]);
+  await store.save(change);
+  expect(change.media).toEqual([source]);
+  expect(values()).toEqual([mediaKeyForUrl(source), null, mediaKeyForUrl(source)]);
+});
+
+test('an added property shows in the views that have room', async () => {
+  const { store, current, plan } = await openEditor();
+  await store.save(plan([a, b, c, d]));
+  expect(current().views[0]!.slots.map(({ propertyId }) => propertyId)).toEqual([null, 'a', 'b', 'c', 'd']);
+});
+
+test.each(['Europe/Berlin', 'America/St_Johns', 'Australia/Lord_Howe'])(
+  'times that were retyped in %s read the same in any other zone',
+  (zone) => {
+    const times = fc.date({ min: new Date('1880-01-01'), max: new Date('2090-01-01'), noInvalidDate: true });
+    fc.assert(
+      fc.property(fc.array(times), (dates) => {
+        const texts = dates.map((date) => date.toISOString().slice(0, 16));
+        const convert = (notation = german) =>
+          texts.map((text) => convertValue(text, 'string', 'date', notation));
+        const pinned = inTimeZone(zone, () => pinZone(german, texts));
+        expect(inTimeZone('Asia/Tokyo', () => convert(pinned))).toEqual(inTimeZone(zone, convert));
+      }),
+      { seed: 5, numRuns: 30 },
+    );
+  },
+);
