@@ -1,13 +1,26 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { useAppearance } from '../../context/appearance';
 import { PALETTES } from '../../theme';
 import { PAPER_THEMES } from './paperTheme';
+
+// Paper's own icons, such as the calendar's arrows, would be announced as pictures without a name.
+const PAPER_SETTINGS: ProviderProps['settings'] = {
+  icon: ({ name, color, size }) => (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name as keyof typeof MaterialCommunityIcons.glyphMap}
+      color={color}
+      size={size}
+    />
+  ),
+};
 
 /** Gives the libraries that draw, and the system's own bars, the current scheme. */
 export function ThemedFrame({ children }: PropsWithChildren): ReactNode {
@@ -23,7 +36,7 @@ export function ThemedFrame({ children }: PropsWithChildren): ReactNode {
   return (
     <GestureHandlerRootView>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <PaperProvider theme={PAPER_THEMES[scheme]}>
+      <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
         <ActionSheetProvider>
           <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
         </ActionSheetProvider>
