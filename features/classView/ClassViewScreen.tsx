@@ -1,9 +1,9 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Screen, withRouteClass } from '../../components/layout';
-import { useSelection } from '../../hooks/useSelection';
 import type { ClassData } from '../../services/store/snapshot';
 import { ChartPanel } from '../chart';
+import { LiveMark } from '../feed';
 import { ViewSettingsSheet } from '../viewSettings';
 import { ClassHeader } from './components/ClassHeader';
 import { ClassNotices } from './components/ClassNotices';
@@ -16,6 +16,7 @@ import { Toolbar } from './components/Toolbar';
 import { useClassRoutes } from './useClassRoutes';
 import { useEditableView } from './useEditableView';
 import { useFolds } from './useFolds';
+import { useSelection } from './useSelection';
 import { useViewResult } from './useViewResult';
 
 function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
@@ -42,7 +43,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   }
 
   function renderResult(): ReactNode {
-    const notices = <ClassNotices />;
+    const notices = <ClassNotices dataClass={dataClass} />;
     if (result.total.count === 0) {
       return (
         <EmptyResult
@@ -108,7 +109,9 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
         conditions={result.conditions}
         onChangeView={changeView}
         onOpenSettings={openSettings}
-      />
+      >
+        <LiveMark feed={dataClass.feed} />
+      </FilterChips>
       <ElsewhereLine
         count={result.matchesElsewhere}
         isShown={searchesAllProperties}

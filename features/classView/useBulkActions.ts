@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/feedback';
 import { useSave } from '../../context/save';
-import type { Selection } from '../../hooks/useSelection';
+import type { Selection } from './useSelection';
 
 interface BulkActions {
   isBusy: boolean;

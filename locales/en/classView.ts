@@ -42,11 +42,6 @@ export const classView = {
     clear: 'Show all in this view',
     change: 'Change the filters',
   },
-  readOnly: {
-    title: 'Read-only',
-    message: 'Without a subscription you can look, chart and export.',
-    action: 'See plans',
-  },
   selection: {
     start: 'Select objects',
     end: 'Stop selecting',

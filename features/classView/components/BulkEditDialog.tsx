@@ -1,4 +1,4 @@
-import type { Property, Value } from '@rowlark/core';
+import { isMediaKind, type Property, type Value } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -26,7 +26,7 @@ export function BulkEditDialog({
   const [form, setForm] = useState<{ propertyId?: string; draft: string; error?: string }>({ draft: '' });
   const { propertyId, draft, error } = form;
   const property = properties.find(({ id }) => id === propertyId);
-  const type = property?.type === 'picture' || property?.type === 'movie' ? undefined : property?.type;
+  const type = property && !isMediaKind(property.type) ? property.type : undefined;
   const value = type ? drafts.read(type, draft) : null;
   const changeDraft = (typed: string): void => setForm({ propertyId, draft: typed });
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TopBar } from '../../../components/layout';
 import { IconButton, PillTabs } from '../../../components/ui';
-import type { Selection } from '../../../hooks/useSelection';
 import type { ClassData } from '../../../services/store/snapshot';
 import { matchLabel, viewLabel } from '../../../services/views';
 import { SyncStatusButton } from '../../syncStatus';
 import type { ChangeView } from '../useEditableView';
+import type { Selection } from '../useSelection';
 import { SearchField } from './SearchField';
 
 interface Props {

@@ -1,23 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '../../../components/ui';
+import { FailedMediaNotice } from '../../../components/media';
 import { useSnapshot } from '../../../context/account';
+import type { ClassData } from '../../../services/store/snapshot';
+import { LapseNotice } from '../../paywall';
 
-export function ClassNotices(): ReactNode {
+export function ClassNotices({ dataClass }: { dataClass: ClassData }): ReactNode {
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
-  const { t } = useTranslation();
-  return canWrite ? null : (
-    <Notice
-      icon="lock-closed-outline"
-      title={t('classView.readOnly.title')}
-      message={t('classView.readOnly.message')}
-    >
-      <Button
-        look="plain"
-        label={t('classView.readOnly.action')}
-        onPress={() => router.navigate('/paywall')}
-      />
-    </Notice>
+  return (
+    <>
+      {canWrite ? null : <LapseNotice />}
+      <FailedMediaNotice dataClass={dataClass} />
+    </>
   );
 }

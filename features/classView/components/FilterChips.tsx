@@ -1,5 +1,5 @@
 import type { ViewSetting } from '@rowlark/core';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
@@ -16,10 +16,16 @@ interface Props {
   onOpenSettings(): void;
 }
 
-export function FilterChips({ view, conditions, onChangeView, onOpenSettings }: Props): ReactNode {
+/** Its children go before the chips. */
+export function FilterChips({
+  view,
+  conditions,
+  onChangeView,
+  onOpenSettings,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
   const filled = conditions.filter(({ operand }) => operand !== null);
-  if (filled.length === 0) return null;
 
   function remove({ column, position }: Condition): void {
     const filters = column.slot.filters.filter((_, other) => other !== position);
@@ -37,6 +43,7 @@ export function FilterChips({ view, conditions, onChangeView, onOpenSettings }: 
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
+      {children}
       {filled.map((shown, index) => {
         const condition = conditionLabel(shown, t);
         return shown.operand === undefined ? (
@@ -63,5 +70,5 @@ export function FilterChips({ view, conditions, onChangeView, onOpenSettings }: 
 
 const styles = StyleSheet.create({
   strip: { ...READABLE_COLUMN, paddingHorizontal: 0, flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingTop: 6, paddingHorizontal: SIZES.margin },
+  chips: { alignItems: 'center', gap: 6, paddingTop: 6, paddingHorizontal: SIZES.margin },
 });

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { useAccent } from '../../../hooks/useAccent';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import type { Selection } from '../../../hooks/useSelection';
 import type { ViewResult } from '../../../services/views';
 import { itemKey, layOutList, rowOf, type ListItem } from '../listModel';
 import type { Folds } from '../useFolds';
+import type { Selection } from '../useSelection';
 import { GroupHeader } from './GroupHeader';
 import { ObjectRow } from './ObjectRow';
 import { TotalsLine } from './TotalsLine';
@@ -103,5 +103,5 @@ export function ObjectList({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 12 },
-  intro: { ...READABLE_COLUMN, paddingTop: 8, gap: 8 },
+  intro: { ...READABLE_COLUMN, paddingTop: 6, gap: 8 },
 });

@@ -1,14 +1,17 @@
+import { isMediaKind } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
-import { SelectionMark, Text, Touchable } from '../../../components/ui';
+import { MediaThumbnail } from '../../../components/media';
+import { Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { filledColumns, type Columns, type Row } from '../../../services/views';
 import { cardSurface, CORNERS } from '../../../theme';
 import { figureOf, spoken, type Figure } from '../listModel';
 import { FigureText } from './FigureText';
+import { SelectionMark } from './SelectionMark';
 
 /** For slots 1 to 4. */
 const EMPHASIS = ['headline', 'strong', 'caption', 'small'] as const;
@@ -65,6 +68,11 @@ export const ObjectRow = memo(function ObjectRow({
         style={[styles.card, isSelected && styles.selected, { borderLeftColor: color }]}
       >
         {isSelecting ? <SelectionMark isSelected={isSelected} /> : null}
+        {shown.map(({ index, property: { type, name } }) =>
+          isMediaKind(type) && row.keys[index] ? (
+            <MediaThumbnail key={index} kind={type} mediaKey={String(row.keys[index])} label={name} />
+          ) : null,
+        )}
         <View style={styles.lines}>
           <View style={styles.line}>
             {cell(first, 'start') ?? (

@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/ui';
-import type { Selection } from '../../../hooks/useSelection';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { ViewResult } from '../../../services/views';
 import { useBulkActions } from '../useBulkActions';
+import type { Selection } from '../useSelection';
 import { BulkEditDialog } from './BulkEditDialog';
 
 interface Props {

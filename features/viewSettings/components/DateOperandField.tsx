@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { CalendarDialog, useDrafts, ValueField } from '../../../components/fields';
-import type { DraftFieldProps } from '../../../components/fields/props';
+import { CalendarDialog, useDrafts, ValueField, type DraftFieldProps } from '../../../components/fields';
 import { Chip, ChipRow, Icon } from '../../../components/ui';
 
 /** A date that is typed, picked or relative. */

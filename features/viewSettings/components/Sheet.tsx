@@ -104,6 +104,8 @@ const useStyles = themedStyles((palette) => ({
     width: '100%',
     maxWidth: SIZES.readableWidth,
     alignSelf: 'center',
+    // Covers the sliver that a fractional height leaves below.
+    marginBottom: -1,
     overflow: 'hidden',
     borderTopLeftRadius: CORNERS.sheet,
     borderTopRightRadius: CORNERS.sheet,

@@ -2,11 +2,8 @@ import { toggled } from '@rowlark/core';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { useSnapshot } from '../context/account';
-
-interface Row {
-  object: { id: string };
-}
+import { useSnapshot } from '../../context/account';
+import type { Row } from '../../services/views';
 
 export interface Selection {
   /** False while the account is read-only. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Icon } from './Icon';
+import { Icon } from '../../../components/ui';
 
 export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
   return (

@@ -1,0 +1,59 @@
+import { createI18n } from '../../services/i18n';
+import { createViewEngine, formatterFor } from '../../services/views';
+import { tableOf, viewOf } from '../../test/support/viewFixtures';
+import {
+  aggregateFigures,
+  conditionLabel,
+  figureOf,
+  groupId,
+  itemKey,
+  layOutList,
+  spoken,
+} from './listModel';
+
+const { t } = createI18n('en-GB');
+const table = tableOf({ Shelf: 'string', Weight: 'double', Added: 'date' }, [
+  ['null', 1234.567, '2024-03-14'],
+  ['null', 2, '2024-03-14T09:30:00.000Z'],
+  [null, null, null],
+]);
+const run = (slots) => createViewEngine('en-GB').run({ ...table, view: viewOf(slots) });
+
+test('a folded group keeps only its header, and no two items share a key', () => {
+  const { groups } = run(['Shelf', 'Weight']);
+  const { items, headerIndices } = layOutList(groups, new Set([groupId(groups[0])]));
+  expect(items.map(({ kind }) => kind)).toEqual(['intro', 'header', 'header', 'row']);
+  expect(headerIndices).toEqual([1, 2]);
+  expect(new Set(items.map(itemKey)).size).toBe(4);
+});
+
+test("a number carries its property's name, and a calendar day gets no time", () => {
+  const { total, columns } = run([null, 'Weight', { propertyId: 'Added', precision: 4 }]);
+  const shown = total.members
+    .slice(0, 2)
+    .map((row) => [1, 2].map((index) => spoken(figureOf(row, columns[index]))));
+  expect(shown).toEqual([
+    ['Weight 1,234.57', '14 Mar 2024'],
+    ['Weight 2.00', '14 Mar 2024, 9:30'],
+  ]);
+});
+
+test('a header counts no values as 0, and leaves their average out', () => {
+  const { groups, columns } = run([
+    'Shelf',
+    ...['count', 'average'].map((aggregation) => ({ propertyId: 'Weight', aggregation })),
+  ]);
+  expect(
+    groups.map((group) => aggregateFigures(group, columns, formatterFor('en-GB'), t).map(spoken)),
+  ).toEqual([['Weight count 2', 'Weight average 618.28'], ['Weight count 0']]);
+});
+
+test.each([
+  ['Weight', 'gt', '2.45', 'Weight > 2.5'],
+  ['Added', 'eq', '2024-03-14', 'Added = Mar 2024'],
+  ['Added', 'gt', '30 days ago', 'Added > 30 days ago'],
+  ['Added', 'contains', '-03', 'Added contains “-03”'],
+])('the chip for %s %s %s shows what is compared', (propertyId, op, operand, label) => {
+  const { conditions } = run([{ propertyId, precision: 1, filters: [{ op, operand }] }]);
+  expect(conditionLabel(conditions[0], t)).toBe(label);
+});
