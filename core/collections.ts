@@ -16,3 +16,7 @@ export function toggled<T>(set: ReadonlySet<T>, items: readonly T[]): ReadonlySe
   if (next.size === set.size) items.forEach((item) => next.delete(item));
   return next;
 }
+
+export function sumOf<T>(items: readonly T[], amountOf: (item: T) => number): number {
+  return items.reduce((sum, item) => sum + amountOf(item), 0);
+}

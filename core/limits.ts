@@ -27,6 +27,9 @@ export const LIMITS = {
   objectRequestBytes: 100 * MEGABYTE,
   recordRequestBytes: 10 * MEGABYTE,
   editsPerRequest: 100_000,
+  backupBytes: 20_000 * MEGABYTE,
+  // Unlike pictures and movies, the objects of a backup are held in memory while it is restored.
+  backupDataBytes: 250 * MEGABYTE,
   recentlyDeletedDays: 30,
   recentlyDeletedObjects: 50_000,
   clockLeadMs: 60_000,

@@ -1,6 +1,7 @@
 import { cleanText } from '@rowlark/core';
 
 const CHUNK_BYTES = 512 * 1024;
+const SLICE_MS = 40;
 // Besides what file systems refuse, "%" and "#" have a meaning in the file's URI.
 const UNFIT_FOR_A_NAME = /[\u0000-\u001f\u007f/\\:*?"<>|%#]+/g;
 
@@ -38,15 +39,18 @@ export async function* chunksOf(file: FileBytes, chunkBytes = CHUNK_BYTES): Asyn
     yield await file.read(offset, Math.min(chunkBytes, file.size - offset));
 }
 
-/** Text as UTF-8. Between its parts the screen gets a turn to draw and take taps. */
-export async function* encodeInTurns(parts: Iterable<string>): AsyncGenerator<Uint8Array> {
-  const encoder = new TextEncoder();
-  for (const part of parts) {
-    yield encoder.encode(part);
-    await nextTurn();
+/** Hands the items on, and now and then gives the screen a turn to draw and take taps. */
+export async function* inTurns<T>(items: Iterable<T> | AsyncIterable<T>): AsyncGenerator<T> {
+  let sliceEnd = Date.now() + SLICE_MS;
+  for await (const item of items) {
+    yield item;
+    if (Date.now() < sliceEnd) continue;
+    await new Promise((resolve) => setTimeout(resolve));
+    sliceEnd = Date.now() + SLICE_MS;
   }
 }
 
-export function nextTurn(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
+export async function* encodeInTurns(parts: Iterable<string>): AsyncGenerator<Uint8Array> {
+  const encoder = new TextEncoder();
+  for await (const part of inTurns(parts)) yield encoder.encode(part);
 }

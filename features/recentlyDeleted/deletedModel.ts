@@ -1,4 +1,12 @@
-import { DAY_MS, groupBy, LIMITS, type DataObject, type Presence, type RecordBase } from '@rowlark/core';
+import {
+  DAY_MS,
+  groupBy,
+  LIMITS,
+  sumOf,
+  type DataObject,
+  type Presence,
+  type RecordBase,
+} from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { Change } from '../../services/store/save';
 import type { AccountSnapshot, ClassData } from '../../services/store/snapshot';
@@ -102,7 +110,7 @@ export function describeDeletions(deletions: readonly Deletion[], t: TFunction):
   const parts = byKind(deletions);
   const classes = t('records.classes', { count: parts.classes.length });
   const objects = t('common.objectCount', {
-    count: parts.objects.reduce((sum, part) => sum + part.objects.length, 0),
+    count: sumOf(parts.objects, (part) => part.objects.length),
   });
   if (parts.classes.length === 0) return objects;
   return parts.objects.length === 0 ? classes : t('recentlyDeleted.both', { classes, objects });

@@ -1,9 +1,11 @@
+import { sumOf } from '@rowlark/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen, TopBar } from '../../components/layout';
+import { UploadsNotice } from '../../components/media';
 import { Button, Card, IconBadge, ListRow, Text } from '../../components/ui';
 import { useSnapshot, useSyncState } from '../../context/account';
 import { usePalette } from '../../context/appearance';
@@ -34,7 +36,7 @@ function LastSyncRow(): ReactNode {
 export function SyncScreen(): ReactNode {
   const { kind, icon, tone, title, waiting } = useSyncStatus();
   const { stuckItem } = useSyncState();
-  const held = useSnapshot(({ notSaved }) => notSaved.reduce((sum, { records }) => sum + records.length, 0));
+  const held = useSnapshot(({ notSaved }) => sumOf(notSaved, ({ records }) => records.length));
   const syncing = useMutation({ mutationFn: useSyncActions().syncNow });
   const refreshControl = usePullToRefresh();
   const palette = usePalette();
@@ -61,6 +63,7 @@ export function SyncScreen(): ReactNode {
           {t(`syncStatus.messages.${kind}`)}
         </Text>
       </Card>
+      <UploadsNotice />
       {stuckItem ? <StuckNotice item={stuckItem} /> : null}
       <Card>
         <LastSyncRow />

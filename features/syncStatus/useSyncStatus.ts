@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/ui';
 import { useSnapshot, useSyncState } from '../../context/account';
+import { listOwnFiles } from '../../services/media/ownFiles';
 import type { Tone } from '../../theme';
 
 const LOOKS = {
@@ -39,12 +40,15 @@ function useHasLasted(isTrue: boolean, milliseconds: number): boolean {
 export function useSyncStatus(quietMs = 0): SyncStatus {
   const { isOnline, isServerReachable, stuckItem } = useSyncState();
   const waiting = useSnapshot((snapshot) => snapshot.waiting);
-  const hasNotSaved = useSnapshot(({ notSaved }) => notSaved.length > 0);
+  const hasRefusals = useSnapshot(
+    ({ notSaved, local }) =>
+      notSaved.length > 0 || listOwnFiles(local).some(({ isSaved, failure }) => isSaved && failure),
+  );
   const isSlow = useHasLasted(waiting > 0, quietMs);
   const { t } = useTranslation();
 
   function kindOf(): StatusKind {
-    if (hasNotSaved || stuckItem) return 'attention';
+    if (hasRefusals || stuckItem) return 'attention';
     if (!isOnline) return 'offline';
     if (!isServerReachable) return 'unreachable';
     return isSlow ? 'waiting' : 'saved';

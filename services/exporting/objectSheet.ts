@@ -1,4 +1,4 @@
-import { isCalendarDay, PROPERTY_TYPES, type Property, type Value, type Values } from '@rowlark/core';
+import { isCalendarDay, isMediaKind, type Property, type Value, type Values } from '@rowlark/core';
 import { memoize } from '../views/memo';
 import { MINUTE_MS } from '../views/wallTime';
 import type { Sheet } from './csv';
@@ -52,6 +52,6 @@ export function fullSheet(
   locate: (mediaKey: string) => string | null | undefined,
 ): Sheet {
   return objectSheet(properties, objects, ({ type }) =>
-    PROPERTY_TYPES[type].family === 'media' ? (key) => locate(String(key)) ?? null : undefined,
+    isMediaKind(type) ? (key) => locate(String(key)) ?? null : undefined,
   );
 }

@@ -1,9 +1,10 @@
-import { LIMITS, mediaKeyForUrl, OBJECT_CAPS } from '@rowlark/core';
+import { LIMITS, mediaKeyForUrl } from '@rowlark/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { SeePlansButton } from '../../../components/SeePlansButton';
 import { Button, Card, Notice, Text } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
@@ -22,19 +23,11 @@ const SHOWN_OBJECTS = 3;
 
 /** The way to the screen where the cause can be mended, if there is one. */
 function Remedy({ reason, classId }: Pick<HeldChanges, 'reason' | 'classId'>): ReactNode {
-  const hasLargerPlan = useSnapshot(({ cap }) => cap < OBJECT_CAPS.t9999);
   const isRestorable = useSnapshot(({ deletedClasses }) => deletedClasses.some(({ id }) => id === classId));
   const { t } = useTranslation();
-  if (reason === 'lapsed' || (reason === 'limit' && hasLargerPlan))
-    return (
-      <Button
-        label={t('notSaved.seePlans')}
-        onPress={() => router.push({ pathname: '/paywall', params: { reason } })}
-      />
-    );
   if (reason === 'classDeleted' && isRestorable)
     return <Button label={t('recentlyDeleted.title')} onPress={() => router.push('/recently-deleted')} />;
-  return null;
+  return <SeePlansButton reason={reason} />;
 }
 
 interface Props {

@@ -1,0 +1,103 @@
+import { sumOf, toMegabytes } from '@rowlark/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, TopBar } from '../../../components/layout';
+import { Button, Card, ListRow, Notice, SectionTitle, Select, SwitchRow, Text } from '../../../components/ui';
+import { useOpenAccount, useSnapshot } from '../../../context/account';
+import { useServices } from '../../../context/services';
+import { usedMedia, writeBackup } from '../../../services/backup';
+import { shareFile } from '../../../services/platform/shareFile';
+import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../../../services/views';
+import { zipFile } from '../../../services/zip/writeZip';
+import { useJob, type Job } from '../useJob';
+import { JobFooter } from './JobFooter';
+
+function Outcome({ result, error }: Job<{ unfetched: number }>): ReactNode {
+  const { t } = useTranslation();
+  if (error) return <Notice kind="error" title={t('backup.failed')} message={t('backup.failedNote')} />;
+  if (!result) return null;
+  return result.unfetched > 0 ? (
+    <Notice
+      kind="warning"
+      title={t('backup.created')}
+      message={t('backup.unfetched', { count: result.unfetched })}
+    />
+  ) : (
+    <Notice kind="success" title={t('backup.created')} message={t('backup.createdNote')} />
+  );
+}
+
+/** Its children are the way to a restore, which is closed while a backup is being made. */
+export function BackUpStep({ children }: PropsWithChildren): ReactNode {
+  const [classId, setClassId] = useState(useLocalSearchParams<{ classId?: string }>().classId);
+  const [withMedia, setWithMedia] = useState(true);
+  const { classes: all, assets } = useSnapshot((snapshot) => snapshot);
+  const account = useOpenAccount();
+  const { clock } = useServices();
+  const { t } = useTranslation();
+
+  const only = all.find(({ id }) => id === classId);
+  const classes = useMemo(() => (only ? [only] : all), [only, all]);
+  const media = useMemo(() => usedMedia(classes, assets), [classes, assets]);
+
+  const job = useJob(async (options) => {
+    const now = clock.now();
+    const day = plainWallTime(toWallTime(now), DATE_PRECISIONS.day);
+    const title = t('backup.fileTitle', { name: only?.name ?? t('common.appName'), day });
+    const mediaSource = withMedia ? account.media : undefined;
+    const { entries, mediaFiles } = writeBackup({ classes, media, mediaSource, now }, options);
+    await shareFile(zipFile(title, entries));
+    return { unfetched: withMedia ? media.length - mediaFiles.size : 0 };
+  });
+  const { isRunning } = job;
+
+  const footer = (
+    <JobFooter job={job} label={t('backup.creating')}>
+      <Button icon="archive-outline" label={t('backup.create')} onPress={job.start} />
+    </JobFooter>
+  );
+
+  return (
+    <Screen header={<TopBar title={t('backup.title')} />} footer={all.length > 0 ? footer : undefined}>
+      <Outcome {...job} />
+      <SectionTitle title={t('backup.backUp')} />
+      {all.length === 0 ? (
+        <Text tone="secondary">{t('backup.noClasses')}</Text>
+      ) : (
+        <Card>
+          <Select
+            label={t('backup.scope')}
+            choices={[
+              { value: undefined, label: t('backup.allClasses') },
+              ...all.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={only?.id}
+            onChange={setClassId}
+            disabled={isRunning}
+          />
+          <ListRow
+            title={t('backup.contents', {
+              classes: t('records.classes', { count: classes.length }),
+              objects: t('common.objectCount', { count: sumOf(classes, ({ objects }) => objects.length) }),
+            })}
+            note={t('backup.contentsNote')}
+          />
+          {media.length > 0 ? (
+            <SwitchRow
+              label={t('backup.withMedia')}
+              note={t('backup.mediaNote', {
+                count: media.length,
+                megabytes: toMegabytes(sumOf(media, ({ byteSize }) => byteSize)) || 1,
+              })}
+              value={withMedia}
+              onChange={setWithMedia}
+              disabled={isRunning}
+            />
+          ) : null}
+        </Card>
+      )}
+      {isRunning ? null : children}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { NEUTRAL_NOTATION, retype } from '@rowlark/core';
+import { describeBatches } from '../../services/describeRecords';
+import { csvText, fullSheet } from '../../services/exporting';
+import { createI18n } from '../../services/i18n';
+import type { NotSavedEntry } from '../../services/store/types';
+import { tableOf } from '../../test/support/viewFixtures';
+import { groupHeldChanges } from './notSavedModel';
+
+const { t } = createI18n('en-US');
+const { properties, objects } = tableOf({ Title: 'string', Shelf: 'string', Notes: 'text', Old: 'integer' }, [
+  ['Dune', 'Top', 'Lent to Ana'],
+  ['Emma', '007'],
+]);
+const [dune, emma] = objects.map((object) => ({ ...object, writtenAs: {} }));
+
+function entry(fields: Partial<NotSavedEntry>): NotSavedEntry {
+  const usual = { position: 1, classId: 'class', className: 'Books', properties, media: [] };
+  return { ...usual, kind: 'objects', records: [dune], reason: 'lapsed', ...fields };
+}
+
+test('saves that one class has waiting for one reason are shown as one', () => {
+  const held = groupHeldChanges([
+    entry({ kind: 'properties', records: properties.slice(0, 1) }),
+    entry({}),
+    entry({ reason: 'setAside' }),
+    entry({ records: [{ ...emma, presence: 'deleted' }] }),
+  ]);
+  expect(
+    held.map(({ reason, entries, objects }) => [reason, describeBatches(entries, t), objects.length]),
+  ).toEqual([
+    ['lapsed', '1 property, 1 object, 1 deletion', 1],
+    ['setAside', '1 object', 1],
+  ]);
+});
+
+test('an export rescues the values that a deleted or retyped property can no longer show', () => {
+  const [title, shelf, notes, old] = properties;
+  const changed = [
+    title,
+    { ...shelf, ...retype(shelf, 'integer', NEUTRAL_NOTATION) },
+    ...[notes, old].map((property) => ({ ...property, presence: 'deleted' as const })),
+  ];
+  const [held] = groupHeldChanges([entry({ records: [dune, emma], properties: changed })]);
+  const sheet = fullSheet(held.properties, held.objects, () => null);
+  expect(csvText(sheet, 'comma')).toBe('Title,Shelf,Notes\r\nDune,Top,Lent to Ana\r\nEmma,007,');
+});

@@ -1,0 +1,52 @@
+import { LIMITS, PROPERTY_TYPES, type Property, type Values } from '@rowlark/core';
+import { backedUpObjectSchema, BackupError, type BackedUpClass, type BackedUpObject } from './format';
+import { decoded, parseJson } from './openBackup';
+
+// JSON spends at most six characters on one.
+const LONGEST_CELL = 7 * LIMITS.textLength;
+
+/** The new properties, by the ids that they have in the backup. */
+export type PropertyMap = ReadonlyMap<string, Pick<Property, 'id' | 'type'>>;
+
+function readValues(given: Values, properties: PropertyMap): Values | undefined {
+  const values: Values = {};
+  for (const oldId of Object.keys(given)) {
+    const property = properties.get(oldId);
+    if (!property) return undefined;
+    const value = given[oldId] === null ? null : PROPERTY_TYPES[property.type].check(given[oldId]);
+    if (value === undefined) return undefined;
+    values[property.id] = value;
+  }
+  return values;
+}
+
+/** A class's objects with every value checked, and keyed by its new property. */
+export async function readObjects(
+  chunks: AsyncIterable<Uint8Array>,
+  { objectsFile, objectCount }: BackedUpClass,
+  properties: PropertyMap,
+): Promise<BackedUpObject[]> {
+  const objects: BackedUpObject[] = [];
+
+  function take(line: string): void {
+    const place = `${objectsFile}:${objects.length + 1}`;
+    const object = backedUpObjectSchema.safeParse(parseJson(line, place)).data;
+    const values = object && readValues(object.values, properties);
+    if (!values || objects.length === objectCount) throw new BackupError('damaged', place);
+    objects.push({ createdAt: object.createdAt, values });
+  }
+
+  let unfinished = '';
+  for await (const text of decoded(chunks)) {
+    const [first, ...others] = text.split('\n');
+    unfinished += first;
+    for (const next of others) {
+      take(unfinished);
+      unfinished = next;
+    }
+    if (unfinished.length > (properties.size + 1) * LONGEST_CELL) throw new BackupError('overblown');
+  }
+  if (unfinished !== '') take(unfinished);
+  if (objects.length < objectCount) throw new BackupError('damaged', objectsFile);
+  return objects;
+}

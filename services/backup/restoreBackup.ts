@@ -1,0 +1,131 @@
+import {
+  createIdSequence,
+  createShortId,
+  FEED_DEFAULTS,
+  LIMITS,
+  mediaKeyForUrl,
+  nameKey,
+  sumOf,
+  uniqueName,
+  type Edit,
+  type MediaSource,
+} from '@rowlark/core';
+import type { AccountMedia } from '../media/accountMedia';
+import type { SliceOptions } from '../steps';
+import type { Change } from '../store/save';
+import type { AccountSnapshot } from '../store/snapshot';
+import type { BackedUpClass, BackedUpObject } from './format';
+import { mediaCellsOf } from './mediaFiles';
+import type { Backup } from './openBackup';
+import { trackProgress } from './progress';
+import { readObjects, type PropertyMap } from './readObjects';
+
+interface RestoreTarget<Result> {
+  classNames: readonly string[];
+  media: Pick<AccountMedia, 'add' | 'discard'>;
+  save(change: Change): Promise<Result>;
+}
+
+interface NewClass {
+  dataClass: Edit<'classes'>;
+  properties: BackedUpClass['properties'];
+  views: Edit<'views'>[];
+  feeds: Edit<'feeds'>[];
+  objects: BackedUpObject[];
+}
+
+/** Why the account cannot take these classes whole. */
+export function findMisfit(
+  chosen: readonly BackedUpClass[],
+  account: Pick<AccountSnapshot, 'canWrite' | 'cap' | 'usedObjects' | 'classes'>,
+): { reason: 'lapsed' | 'tooManyClasses' | 'limit'; count: number; room: number } | undefined {
+  const count = sumOf(chosen, ({ objectCount }) => objectCount);
+  const room = Math.max(account.cap - account.usedObjects, 0);
+  if (!account.canWrite) return { reason: 'lapsed', count, room };
+  if (account.classes.length + chosen.length > LIMITS.classesPerAccount)
+    return { reason: 'tooManyClasses', count, room };
+  return count > room ? { reason: 'limit', count, room } : undefined;
+}
+
+/** Settings refer to a property by a field named `propertyId` or `…PropertyId`, at any depth. */
+function withNewPropertyIds<T>(settings: T, properties: PropertyMap): T {
+  return JSON.parse(JSON.stringify(settings), (field, value) =>
+    /propertyId$/i.test(field) ? (properties.get(value)?.id ?? null) : value,
+  ) as T;
+}
+
+async function readClass(
+  backedUp: BackedUpClass,
+  classId: string,
+  lines: AsyncIterable<Uint8Array>,
+): Promise<NewClass> {
+  const properties = new Map(
+    backedUp.properties.map((property, order) => [
+      property.id,
+      { ...property, id: createShortId(), classId, order },
+    ]),
+  );
+  const { name, icon, color, importPlans, views, feed } = withNewPropertyIds(backedUp, properties);
+  const objects = await readObjects(lines, backedUp, properties);
+  return {
+    dataClass: { id: classId, name, icon, color, importPlans },
+    properties: [...properties.values()],
+    views: views.map((view) => ({ ...view, classId })),
+    feeds: feed
+      ? [{ ...feed, classId, state: 'stopped', options: { ...FEED_DEFAULTS.options, ...feed.options } }]
+      : [],
+    objects: objects.map((object) => ({ ...object, classId })),
+  };
+}
+
+/** Adds the classes under new ids, in one save that comes only after every byte has been checked. */
+export async function restoreBackup<Result>(
+  { manifest, read, sizeOf }: Backup,
+  chosen: readonly BackedUpClass[],
+  target: RestoreTarget<Result>,
+  options: SliceOptions = {},
+): Promise<Result> {
+  const paths = [
+    ...chosen.map(({ objectsFile }) => objectsFile),
+    ...manifest.media.flatMap(({ file }) => file ?? []),
+  ];
+  const track = trackProgress(sumOf(paths, sizeOf), options);
+  const readTracked = (path: string): AsyncIterable<Uint8Array> => track(read(path), sizeOf(path));
+
+  const takenNames = new Set(target.classNames.map(nameKey));
+  const nextClassId = createIdSequence();
+  const classes: NewClass[] = [];
+  for (const backedUp of chosen) {
+    const name = uniqueName(backedUp.name, takenNames, LIMITS.classNameLength);
+    takenNames.add(nameKey(name));
+    classes.push(await readClass({ ...backedUp, name }, nextClassId(), readTracked(backedUp.objectsFile)));
+  }
+
+  const cells = classes.flatMap(mediaCellsOf);
+  const usedKeys = new Set(cells.map(({ key }) => key));
+  const newKeys = new Map<string, string>();
+  const downloads: MediaSource[] = [];
+  try {
+    for (const { key, kind, file, sourceUrl } of manifest.media.filter((listed) =>
+      usedKeys.delete(listed.key),
+    )) {
+      if (file !== null) newKeys.set(key, await target.media.add(kind, readTracked(file)));
+      else if (sourceUrl !== null) {
+        newKeys.set(key, mediaKeyForUrl({ kind, sourceUrl }));
+        downloads.push({ kind, sourceUrl });
+      }
+    }
+    for (const { values, propertyId, key } of cells) values[propertyId] = newKeys.get(key) ?? null;
+    return await target.save({
+      classes: classes.map(({ dataClass }) => dataClass),
+      properties: classes.flatMap(({ properties }) => properties),
+      views: classes.flatMap(({ views }) => views),
+      feeds: classes.flatMap(({ feeds }) => feeds),
+      objects: classes.flatMap(({ objects }) => objects),
+      media: downloads,
+    });
+  } finally {
+    // The files that a saved object refers to stay.
+    await target.media.discard(newKeys.values());
+  }
+}

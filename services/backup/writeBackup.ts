@@ -1,0 +1,111 @@
+import { sumOf, type DataObject } from '@rowlark/core';
+import { csvFile, fullSheet } from '../exporting';
+import { encodeInTurns } from '../files';
+import type { AccountMedia } from '../media/accountMedia';
+import type { SliceOptions } from '../steps';
+import type { ClassData } from '../store/snapshot';
+import { entriesOfFiles, type NewZipEntry } from '../zip/writeZip';
+import { backedUpClassSchema, BACKUP_VERSION, MANIFEST_PATH, type Manifest } from './format';
+import { withExtension, type UsedMedia } from './mediaFiles';
+import { trackProgress } from './progress';
+
+const PART_CHARACTERS = 64 * 1024;
+// Only the progress bar goes by this.
+const TYPICAL_CELL_BYTES = 20;
+
+export interface BackupContent {
+  classes: readonly ClassData[];
+  media: readonly UsedMedia[];
+  /** Without it, the archive lists pictures and movies but holds none. */
+  mediaSource?: Pick<AccountMedia, 'read'>;
+  now: number;
+}
+
+function* objectLines(objects: readonly DataObject[]): Generator<string> {
+  let part = '';
+  for (const { createdAt, values } of objects) {
+    part += `${JSON.stringify({ createdAt, values })}\n`;
+    if (part.length < PART_CHARACTERS) continue;
+    yield part;
+    part = '';
+  }
+  yield part;
+}
+
+function expectedBytesOf({ objects, properties }: ClassData): number {
+  return objects.length * properties.length * TYPICAL_CELL_BYTES;
+}
+
+function objectsFileOf(classIndex: number): string {
+  return `objects/${classIndex + 1}.jsonl`;
+}
+
+function manifestOf(
+  { classes, media, now }: BackupContent,
+  mediaFiles: ReadonlyMap<string, string>,
+): Manifest {
+  return {
+    format: 'rowlark-backup',
+    version: BACKUP_VERSION,
+    createdAt: new Date(now).toISOString(),
+    classes: classes.map((dataClass, index) =>
+      backedUpClassSchema.parse({
+        ...dataClass,
+        objectCount: dataClass.objects.length,
+        objectsFile: objectsFileOf(index),
+      }),
+    ),
+    media: media.map(({ key, kind, sourceUrl }) => ({
+      key,
+      kind,
+      file: mediaFiles.get(key) ?? null,
+      sourceUrl,
+    })),
+  };
+}
+
+/** The entries of a backup. `mediaFiles` fills as they are written, with the path of each picture and movie. */
+export function writeBackup(
+  backup: BackupContent,
+  options: SliceOptions = {},
+): { entries: AsyncIterable<NewZipEntry>; mediaFiles: ReadonlyMap<string, string> } {
+  const { classes, mediaSource } = backup;
+  const wanted = mediaSource ? backup.media : [];
+  const mediaFiles = new Map<string, string>();
+  const track = trackProgress(
+    sumOf(wanted, ({ byteSize }) => byteSize) + 2 * sumOf(classes, expectedBytesOf),
+    options,
+  );
+
+  async function* entries(): AsyncGenerator<NewZipEntry> {
+    // These come first, since the tables and the manifest say which of them could be had.
+    for (const { key, kind, byteSize } of wanted) {
+      const chunks = await mediaSource?.read(key, options.signal);
+      if (!chunks) continue;
+      const { extension, content } = await withExtension(kind, track(chunks, byteSize));
+      const path = `media/${key}.${extension}`;
+      yield { path, content, isStored: true };
+      mediaFiles.set(key, path);
+    }
+
+    const places = new Map(backup.media.map(({ key, sourceUrl }) => [key, mediaFiles.get(key) ?? sourceUrl]));
+    const tables = entriesOfFiles(
+      classes.map(({ name, properties, objects }) =>
+        csvFile(
+          name,
+          fullSheet(properties, objects, (key) => places.get(key)),
+        ),
+      ),
+    );
+    for (const [index, dataClass] of classes.entries()) {
+      const lines = { path: objectsFileOf(index), content: encodeInTurns(objectLines(dataClass.objects)) };
+      for (const { path, content } of [lines, tables[index] as NewZipEntry])
+        yield { path, content: track(content, expectedBytesOf(dataClass)) };
+    }
+
+    const manifest = JSON.stringify(manifestOf(backup, mediaFiles), null, 2);
+    yield { path: MANIFEST_PATH, content: track(encodeInTurns([manifest]), 0) };
+  }
+
+  return { entries: entries(), mediaFiles };
+}

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { createUploadKey, type Tier } from '@rowlark/core';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { openBackup, restoreBackup, usedMedia, writeBackup } from '../../services/backup';
+import { chunksOf, type FileBytes } from '../../services/files';
+import type { SliceOptions } from '../../services/steps';
+import { AccountStore } from '../../services/store/accountStore';
+import { systemClock } from '../../services/store/serverClock';
+import { zipFile } from '../../services/zip/writeZip';
+import { subscriptionFor } from './accounts';
+import { createTestDatabases } from './sqlite';
+
+/** Written by the first release. It is never made again, since users hold files like it. */
+export const VERSION_1_BACKUP = readFileSync(path.join(__dirname, '../fixtures/backup-v1.zip'));
+
+export function inMemory(bytes: Uint8Array): FileBytes {
+  return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
+}
+
+/** The archive unpacked, changed and packed again. */
+export function repacked(archive: Uint8Array, change: (files: Record<string, Uint8Array>) => unknown) {
+  const files = unzipSync(archive);
+  change(files);
+  return zipSync(files);
+}
+
+export function withText(archive: Uint8Array, file: string, from: string | RegExp, to: string) {
+  return repacked(archive, (files) => (files[file] = strToU8(strFromU8(files[file]).replace(from, to))));
+}
+
+/** An account's store on real SQLite, with its pictures and movies in `files`. */
+export async function createKeeper(tier: Tier = 't9999') {
+  const profile = {
+    id: randomUUID(),
+    email: null,
+    createdAt: new Date().toISOString(),
+    ...subscriptionFor(tier, Date.now()),
+  };
+  const store = await AccountStore.open(await createTestDatabases().open('account'), profile, systemClock);
+  const files = new Map<string, Buffer>();
+  const media = {
+    read: async (key: string) => (files.has(key) ? chunksOf(inMemory(files.get(key)!)) : undefined),
+    async add(_kind: string, chunks: any) {
+      const key = createUploadKey();
+      files.set(key, await buffer(chunks));
+      return key;
+    },
+    async discard(keys: Iterable<string>) {
+      const used = usedMedia(store.snapshot().classes, new Map()).map(({ key }) => key);
+      for (const key of keys) if (!used.includes(key)) files.delete(key);
+    },
+  };
+
+  return {
+    store,
+    files,
+    backUp(options?: SliceOptions) {
+      const { classes, assets } = store.snapshot();
+      const content = { classes, media: usedMedia(classes, assets), mediaSource: media, now: Date.now() };
+      return buffer(zipFile('Backup', writeBackup(content, options).entries).content);
+    },
+    async restore(archive: Uint8Array, options?: SliceOptions) {
+      const backup = await openBackup(inMemory(archive));
+      const classNames = store.snapshot().classes.map(({ name }) => name);
+      const target = { classNames, media, save: store.save.bind(store) };
+      return restoreBackup(backup, backup.manifest.classes, target, options);
+    },
+  };
+}
