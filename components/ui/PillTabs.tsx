@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
 import { CORNERS, SIZES } from '../../theme';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,38 +14,50 @@ export interface Choice<T> {
 interface Props<T> {
   /** Names the group for screen readers. */
   label: string;
-  choices: readonly Choice<T>[];
+  /** A choice with an icon shows it in place of its label. */
+  choices: readonly (Choice<T> & { icon?: IconName })[];
   value: T;
   onChange(value: T): void;
   /** "tab" switches what is shown; "radio" sets a value. */
   role?: 'tab' | 'radio';
+  /** Gives the labels all the room there is. For tabs that are stretched to a width. */
+  isDense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function PillTabs<T>({ label, choices, value, onChange, role = 'radio', style }: Props<T>): ReactNode {
+export function PillTabs<T>({
+  label,
+  choices,
+  value,
+  onChange,
+  role = 'radio',
+  isDense,
+  style,
+}: Props<T>): ReactNode {
   const styles = useStyles();
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         const state = role === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen };
+        const tone = isChosen ? 'onPrimaryTint' : 'secondary';
         return (
           <Touchable
             key={String(choice.value)}
             role={role}
             {...state}
+            aria-label={choice.icon && choice.label}
             onPress={() => onChange(choice.value)}
             style={styles.target}
           >
-            <View style={[styles.pill, isChosen && styles.chosen]}>
-              <Text
-                variant="strong"
-                tone={isChosen ? 'onPrimaryTint' : 'secondary'}
-                numberOfLines={1}
-                style={styles.label}
-              >
-                {choice.label}
-              </Text>
+            <View style={[styles.pill, isDense && styles.dense, isChosen && styles.chosen]}>
+              {choice.icon ? (
+                <Icon name={choice.icon} size={18} tone={tone} />
+              ) : (
+                <Text variant="strong" tone={tone} numberOfLines={1} style={styles.label}>
+                  {choice.label}
+                </Text>
+              )}
             </View>
           </Touchable>
         );
@@ -71,6 +84,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  dense: { paddingHorizontal: 2 },
   chosen: { backgroundColor: palette.primaryTint, borderColor: `${palette.primary}55` },
   label: { fontSize: 14, textAlign: 'center' },
 }));
