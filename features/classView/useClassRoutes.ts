@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { useSnapshot } from '../../context/account';
+import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
 
 export interface ClassRoutes {
   openObject(objectId: string): void;
@@ -11,23 +12,24 @@ export interface ClassRoutes {
   editClass(): void;
 }
 
+function open(classId: string, path: string, params = {}): void {
+  router.navigate({ pathname: `/class/${classId}/${path}`, params });
+}
+
 export function useClassRoutes(classId: string): ClassRoutes {
-  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
+  const whenSubscribed = useWhenSubscribed();
   const isFull = useSnapshot(({ usedObjects, cap }) => usedObjects >= cap);
-  return useMemo(() => {
-    const open = (path: string, params = {}): void =>
-      router.navigate({ pathname: `/class/${classId}/${path}`, params });
-    // Before the form, so that nobody fills one in that cannot be saved.
-    const showPaywall = (): void =>
-      router.navigate({ pathname: '/paywall', params: { reason: canWrite ? 'limit' : 'lapsed' } });
-    return {
-      openObject: (objectId) => open(`object/${objectId}`),
-      addObject: () => (canWrite && !isFull ? open('object/new') : showPaywall()),
-      importObjects: () => (canWrite ? open('import') : showPaywall()),
-      exportView: (view, search, searchesAllProperties) =>
-        open('export', { view, search, ...(searchesAllProperties && { searchAll: 1 }) }),
-      openFeed: () => open('feed'),
-      editClass: () => open('edit'),
-    };
-  }, [canWrite, classId, isFull]);
+  return {
+    openObject: useCallback((objectId) => open(classId, `object/${objectId}`), [classId]),
+    addObject: whenSubscribed(() =>
+      isFull
+        ? router.navigate({ pathname: '/paywall', params: { reason: 'limit' } })
+        : open(classId, 'object/new'),
+    ),
+    importObjects: whenSubscribed(() => open(classId, 'import')),
+    exportView: (view, search, searchesAllProperties) =>
+      open(classId, 'export', { view, search, ...(searchesAllProperties && { searchAll: 1 }) }),
+    openFeed: () => open(classId, 'feed'),
+    editClass: () => open(classId, 'edit'),
+  };
 }

@@ -1,7 +1,7 @@
 import { VIEW_INDEXES, viewSchema, type ViewSetting } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TopBar } from '../../../components/layout';
 import { IconButton, PillTabs } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
@@ -10,6 +10,9 @@ import { SyncStatusButton } from '../../syncStatus';
 import type { ChangeView } from '../useEditableView';
 import type { Selection } from '../useSelection';
 import { SearchField } from './SearchField';
+
+const MODE_ICONS = { list: 'list-outline', chart: 'bar-chart-outline' } as const;
+const NARROW_WIDTH = 375;
 
 interface Props {
   dataClass: ClassData;
@@ -26,6 +29,9 @@ interface Props {
 export function ClassHeader({ dataClass, view, matchCount, search, selection, ...on }: Props): ReactNode {
   const { t } = useTranslation();
   const canSelect = selection.isAllowed && view.displayMode === 'list' && dataClass.objects.length > 0;
+  const { width, fontScale } = useWindowDimensions();
+  const isCrowded =
+    width / fontScale < NARROW_WIDTH && (fontScale > 1 || dataClass.views.some(({ name }) => name));
   const tabs = VIEW_INDEXES.map((index) => {
     const name = [view, ...dataClass.views].find((known) => known.index === index)?.name ?? '';
     return { value: index, label: viewLabel({ index, name }, t) };
@@ -33,6 +39,7 @@ export function ClassHeader({ dataClass, view, matchCount, search, selection, ..
   const modes = viewSchema.shape.displayMode.options.map((value) => ({
     value,
     label: t(`classView.display.${value}`),
+    icon: isCrowded ? MODE_ICONS[value] : undefined,
   }));
 
   function changeMode(displayMode: ViewSetting['displayMode']): void {
@@ -60,6 +67,7 @@ export function ClassHeader({ dataClass, view, matchCount, search, selection, ..
         <View style={styles.line}>
           <PillTabs
             role="tab"
+            isDense
             label={t('classView.tabs')}
             choices={tabs}
             value={view.index}

@@ -1,0 +1,34 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createPhone } from './renderApp';
+
+async function openBooks() {
+  const phone = await createPhone();
+  const books = await phone.account.api.createClass('Books', { Title: 'string', Pages: 'integer' }, [
+    ['Dune', 400],
+    ['Emma', 300],
+    ['Kim', 100],
+  ]);
+  phone.open(`/class/${books.id}`);
+  await screen.findByLabelText('Kim, Pages 100');
+}
+
+test('View settings filters and aggregates the list', async () => {
+  await openBooks();
+  for (const label of ['View settings', 'Second · Y axis', 'Average', 'Add condition'])
+    fireEvent.press(await screen.findByText(label));
+  fireEvent.changeText(screen.getByLabelText('Value 1'), '150');
+  expect(await screen.findByText('V1 · 2 of 3 objects')).toBeOnTheScreen();
+  expect(screen.getByText('Pages average 350')).toBeOnTheScreen();
+  expect(screen.queryByText('Kim')).toBeNull();
+});
+
+test('a long press selects objects to delete', async () => {
+  await openBooks();
+  fireEvent(screen.getByText('Kim'), 'longPress');
+  fireEvent.press(screen.getByText('Dune'));
+  fireEvent.press(screen.getByText('Delete'));
+  await screen.findByText('Delete 2 objects?');
+  fireEvent.press(screen.getAllByText('Delete').at(-1));
+  await waitFor(() => expect(screen.getAllByTestId('object-row')).toHaveLength(1));
+  expect(await screen.findByRole('button', { name: 'Emma, Pages 300' })).toBeOnTheScreen();
+});
