@@ -14,6 +14,7 @@ export * from './Notice';
 export * from './PillTabs';
 export * from './SectionTitle';
 export * from './Select';
+export * from './SelectionMark';
 export * from './Spinner';
 export * from './SwitchRow';
 export * from './Text';

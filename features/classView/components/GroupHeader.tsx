@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
-import { Icon, Text, Touchable } from '../../../components/ui';
+import { Icon, SelectionMark, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { groupLabel, type Columns, type Group } from '../../../services/views';
 import { SIZES } from '../../../theme';
 import { shortened } from '../listModel';
 import type { Selection } from '../useSelection';
 import { Aggregates } from './Aggregates';
-import { SelectionMark } from './SelectionMark';
 
 interface Props {
   group: Group;

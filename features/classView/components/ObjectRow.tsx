@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { MediaThumbnail } from '../../../components/media';
-import { Text, Touchable } from '../../../components/ui';
+import { SelectionMark, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { filledColumns, type Columns, type Row } from '../../../services/views';
 import { cardSurface, CORNERS } from '../../../theme';
 import { figureOf, spoken, type Figure } from '../listModel';
 import { FigureText } from './FigureText';
-import { SelectionMark } from './SelectionMark';
 
 /** For slots 1 to 4. */
 const EMPHASIS = ['headline', 'strong', 'caption', 'small'] as const;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Icon } from '../../../components/ui';
+import { Icon } from './Icon';
 
 export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
   return (
