@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZES } from '../theme';
-import { Icon, SelectionMark, Text, Touchable } from './ui';
+import { Icon, Text, Touchable } from './ui';
+
+const MARKS = {
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+  checkbox: { on: 'checkmark-circle', off: 'ellipse-outline' },
+} as const;
 
 interface Props {
-  role: 'radio' | 'checkbox';
+  role: keyof typeof MARKS;
   title: string;
   note?: string;
   /** Cuts the title and the note short, for a row of a long list. */
@@ -34,15 +39,7 @@ export function ChoiceRow({
       onPress={() => onPress()}
       style={[styles.row, style]}
     >
-      {role === 'checkbox' ? (
-        <SelectionMark isSelected={isChosen} />
-      ) : (
-        <Icon
-          name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-          size={24}
-          tone={isChosen ? 'primary' : 'muted'}
-        />
-      )}
+      <Icon name={MARKS[role][isChosen ? 'on' : 'off']} size={24} tone={isChosen ? 'primary' : 'muted'} />
       <View style={styles.texts}>
         <Text variant="strong" numberOfLines={numberOfLines}>
           {title}
