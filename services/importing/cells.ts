@@ -1,5 +1,6 @@
+import { unescapeFormula } from '../formulaText';
+
 const EQUALS_QUOTED = /^="((?:[^"]|"")*)"$/;
-const ESCAPED_FORMULA = /^'+[=+\-@\t\r]/;
 const NO_VALUE =
   /^(?:[-–—−.…?:*]{1,3}|n[/.]?[ad]\.?|k\.a\.|nan|null|nil|none|missing|unknown|\\n|-?inf(?:inity)?|#n\/?[av]|#[a-z/0]+[!?])$/i;
 
@@ -11,14 +12,12 @@ export function isEqualsQuoted(cell: string): boolean {
 /** A cell without its padding, and without the marks that only tell a spreadsheet how to treat it. */
 export function cellText(cell: string): string {
   const text = cell.trim();
-  const first = text[0];
-  if (first === '=') return isEqualsQuoted(text) ? text.slice(2, -1).replaceAll('""', '"').trim() : text;
-  return first === "'" && ESCAPED_FORMULA.test(text) ? text.slice(1) : text;
+  return isEqualsQuoted(text) ? text.slice(2, -1).replaceAll('""', '"').trim() : unescapeFormula(text);
 }
 
-/** False where `cellText` would only trim, whichever way the text is cut into cells. */
-export function mayHoldSpreadsheetMarks(text: string): boolean {
-  return text.includes('="') || (text.includes("'") && /'[=+\-@\t\r]/.test(text));
+/** False where `cellText` would only trim each of some cells, which are given with a space before each. */
+export function mayHoldSpreadsheetMarks(cells: string): boolean {
+  return cells.includes('="') || (cells.includes("'") && /\s'/.test(cells));
 }
 
 /** "-", "n/a", a spreadsheet's "#DIV/0!" and the like. */

@@ -3,7 +3,7 @@ import { decode, type ImportSource } from './decode';
 import { readJsonTable } from './json/jsonTable';
 import { ImportError } from './messages';
 import type { Steps } from '../steps';
-import type { LayoutChoices, Table } from './table';
+import type { KnownHeaders, LayoutChoices, Table } from './table';
 
 // A chat's answer may have a sentence before its fence. After a quote, the fence would be inside a cell.
 const OPENING_FENCE = /^(?:[^"`]{0,300}[\r\n])? {0,8}```[\w-]* {0,8}(?=[\r\n])/;
@@ -23,11 +23,11 @@ function withoutFence(text: string): string {
   );
 }
 
-/** From a file or pasted text to columns of cells. `knownHeaders` holds `headerKey`s that mark the header. */
+/** From a file or pasted text to columns of cells. */
 export function* findTable(
   source: ImportSource,
   layout: LayoutChoices,
-  knownHeaders: ReadonlySet<string>,
+  knownHeaders: KnownHeaders,
 ): Steps<Table> {
   const decoded = decode(source, layout.encoding);
   const text = withoutFence(decoded.text);

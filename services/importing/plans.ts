@@ -1,6 +1,7 @@
 import { REMEMBERED_IMPORT_PLANS, type ImportPlan } from '@rowlark/core';
+import type { TargetProperty } from './mapping';
 import type { ReadColumn } from './reading';
-import { headerKey, type SourceColumn, type Table } from './table';
+import { headerKey, type KnownHeaders, type SourceColumn, type Table } from './table';
 
 function signature(headers: readonly string[]): string {
   return headers.map(headerKey).sort().join('\n');
@@ -26,6 +27,17 @@ export function rememberPlan(plans: readonly ImportPlan[], plan: ImportPlan): Im
 export function plannedColumns(plans: readonly ImportPlan[]): Map<string, ImportPlan['columns'][number]> {
   const columns = plans.flatMap((plan) => plan.columns).reverse();
   return new Map(columns.map((column) => [headerKey(column.header), column]));
+}
+
+export function knownHeadersOf(
+  properties: readonly TargetProperty[],
+  plans: readonly ImportPlan[],
+): KnownHeaders {
+  const types = new Map(properties.map(({ id, type }) => [id, type]));
+  return new Map([
+    ...[...plannedColumns(plans)].map(([key, { propertyId }]) => [key, types.get(propertyId ?? '')] as const),
+    ...properties.map(({ name, type }) => [headerKey(name), type] as const),
+  ]);
 }
 
 export function toPlan(

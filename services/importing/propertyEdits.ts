@@ -1,14 +1,14 @@
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
 import { adaptViews, defaultViews } from '../views';
-import { newPropertiesOf, valuesAt, type Rows } from './reading';
+import { newPropertiesOf, valuesAt, type ValueColumns } from './reading';
 
 // Enough to show which column groups well and how many decimals each has.
 const ROWS_THAT_SHAPE_VIEWS = 2_000;
 
 /** The edits that give a class the new properties of a reading, and show them in its views. */
 export function propertyEditsFor(
-  reading: Rows,
+  reading: ValueColumns,
   { id: classId, properties, views }: Pick<ClassData, 'id' | 'properties' | 'views'>,
 ): Pick<Change, 'properties' | 'views'> {
   const added = newPropertiesOf(reading);

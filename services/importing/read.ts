@@ -4,7 +4,7 @@ import type { ImportSource } from './decode';
 import { findTable } from './findTable';
 import type { ColumnChoices, ImportTarget, TargetProperty } from './mapping';
 import { ImportError, type Problem } from './messages';
-import { plannedColumns } from './plans';
+import { knownHeadersOf, plannedColumns } from './plans';
 import { readColumn, readColumns, weighFormats } from './readColumns';
 import type { ReadColumn, Reading, Rows } from './reading';
 import { asPart, runNow, type Steps } from '../steps';
@@ -36,8 +36,7 @@ export function createReader(
 
   function* read(target: ImportTarget, { layout, columns }: ImportChoices): Steps<Reading> {
     if (parsed?.layout !== layout) {
-      const names = target.properties.map(({ name }) => headerKey(name));
-      const knownHeaders = new Set([...names, ...plannedColumns(target.plans ?? []).keys()]);
+      const knownHeaders = knownHeadersOf(target.properties, target.plans ?? []);
       parsed = { layout, table: yield* asPart(0, 2, findTable(source, layout, knownHeaders)) };
     }
     return yield* asPart(1, 2, readColumns(parsed.table, target, columns));
@@ -69,7 +68,7 @@ function* followPlan(
   const planned = plannedColumns([plan]);
   // The lines above a header come and go, so it is found by its names.
   const layout = { ...plan.layout, headerLine: plan.layout.headerLine === 0 ? 0 : undefined };
-  const table = yield* findTable(source, layout, new Set(planned.keys()));
+  const table = yield* findTable(source, layout, knownHeadersOf(properties, [plan]));
 
   const columns: ReadColumn[] = [];
   for (const column of table.columns) {

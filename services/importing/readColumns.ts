@@ -74,7 +74,7 @@ export function* readColumns(table: Table, target: ImportTarget, choices: Column
   const remembered = plannedColumns(knownPlan ? [knownPlan] : []);
   const answered = [...choices.values()].map(({ format }) => format);
   const shown = weighed.flatMap(({ evidence }) => (evidence?.possible.length === 1 ? evidence.possible : []));
-  const hasSemicolons = table.layout.separator === ';' && table.columns.length > 1;
+  const hasSemicolons = table.layout.separator === ';';
   const fileUsesPoint = shown.includes('.') && !shown.includes(',');
 
   const chooseFormat = (

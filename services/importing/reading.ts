@@ -20,10 +20,15 @@ export interface ReadColumn extends Converted {
   format: CellFormat | null;
 }
 
-/** A table with every cell checked. Columns that are ignored are not among `columns`. */
-export interface Rows {
-  table: Table;
+/** Values by column, wherever they come from. */
+export interface ValueColumns {
   rowCount: number;
+  columns: Pick<ReadColumn, 'property' | 'isNew' | 'values'>[];
+}
+
+/** A table with every cell checked. Columns that are ignored are not among `columns`. */
+export interface Rows extends ValueColumns {
+  table: Table;
   columns: ReadColumn[];
 }
 
@@ -48,7 +53,7 @@ export interface Warning {
   text: string;
 }
 
-export function valuesAt({ columns }: Rows, row: number): Values {
+export function valuesAt({ columns }: ValueColumns, row: number): Values {
   const values: Values = {};
   for (const column of columns) values[column.property.id] = column.values[row] ?? null;
   return values;
@@ -72,7 +77,7 @@ export function mediaAt({ columns }: Rows, rows: readonly number[]): MediaSource
   return [...sources.values()];
 }
 
-export function newPropertiesOf({ columns }: Rows): TargetProperty[] {
+export function newPropertiesOf({ columns }: ValueColumns): TargetProperty[] {
   return columns.filter(({ isNew }) => isNew).map(({ property }) => property);
 }
 

@@ -5,6 +5,7 @@ import {
   nameKey,
   uniqueName,
   type JsonLocation,
+  type PropertyType,
   type TableLayout,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
@@ -57,6 +58,9 @@ export interface LayoutChoices extends TableLayout {
   /** Lines to read as data although they look like something else. */
   keptLines?: readonly number[];
 }
+
+/** By `headerKey`, the headers that a class expects, each with its property's type if it has one. */
+export type KnownHeaders = ReadonlyMap<string, PropertyType | undefined>;
 
 export type RawColumn = Omit<SourceColumn, 'id' | 'position' | 'key'>;
 

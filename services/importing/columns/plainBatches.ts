@@ -21,7 +21,7 @@ export function plainDates(cells: readonly string[]): Value[] | undefined {
 }
 
 export function plainStrings(cells: readonly string[]): Value[] | undefined {
-  const all = cells.join(' ');
+  const all = ['', ...cells].join(' ');
   if (mayHoldSpreadsheetMarks(all) || cleanText(all) !== all) return undefined;
   const { stringLength } = LIMITS;
   const values = cells.map((cell) => (cell.length > stringLength ? NaN : cell.trim() || null));

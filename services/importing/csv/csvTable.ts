@@ -2,7 +2,14 @@ import { SEPARATORS } from '@rowlark/core';
 import { isBlank } from '../cells';
 import { excerpt, type LeftOutReason } from '../messages';
 import type { Steps } from '../../steps';
-import { checkTableSize, toSourceColumns, type LayoutChoices, type LeftOutLines, type Table } from '../table';
+import {
+  checkTableSize,
+  toSourceColumns,
+  type KnownHeaders,
+  type LayoutChoices,
+  type LeftOutLines,
+  type Table,
+} from '../table';
 import { findFooter } from './footer';
 import { readHead, type Head } from './head';
 import { extentOf, rowBatchesOf } from './rows';
@@ -44,13 +51,13 @@ function appendRows(columns: readonly string[][], rows: readonly string[][]): vo
 export function* readCsvTable(
   source: string,
   layout: LayoutChoices,
-  knownHeaders: ReadonlySet<string>,
+  knownHeaders: KnownHeaders,
 ): Steps<Table> {
   const [separatorLine = '', named] = SEPARATOR_LINE.exec(source) ?? [];
   const text = source.slice(separatorLine.length);
   const given = layout.separator ?? SEPARATORS.find((separator) => separator === named);
   const split = given ? splitWith(text, given, knownHeaders) : findSeparator(text, knownHeaders);
-  const head = readHead(split, layout.headerLine);
+  const head = readHead(split, layout.headerLine, knownHeaders);
   const { headers, headerLine } = head;
   const width = headers.length;
   const namedWidth = extentOf(headers) || width;

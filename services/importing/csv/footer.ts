@@ -28,10 +28,10 @@ function addsUp(cells: readonly string[], row: number): boolean {
   return (['.', ','] as const).some((mark) => {
     const read = (cell = ''): number | undefined => readNumberWith(mark, cellText(cell));
     const total = read(cells[row]);
-    if (total === undefined) return false;
+    if (!total) return false;
     const sum = cells.slice(0, row).reduce((soFar, cell) => soFar + (read(cell) ?? 0), 0);
     // The parts may have been rounded after they were added.
-    return Math.abs(sum - total) <= Math.abs(total) * 0.002 + 0.005;
+    return Math.abs(sum - total) <= Math.abs(total) * 0.002;
   });
 }
 

@@ -1,3 +1,6 @@
+import { PROPERTY_TYPES } from '@rowlark/core';
+import { cellText } from '../cells';
+import { headerKey, type KnownHeaders } from '../table';
 import { isUnitsRow } from './header';
 import { kindsBelow, type CellKind } from './sample';
 import type { Split } from './separator';
@@ -12,12 +15,21 @@ export interface Head {
 }
 
 /** The top of the table, as it was found or as a person set it. */
-export function readHead({ rows, start }: Split, chosenLine: number | undefined): Head {
+export function readHead(
+  { rows, start }: Split,
+  chosenLine: number | undefined,
+  knownHeaders: KnownHeaders,
+): Head {
   const index = chosenLine
     ? rows.findLastIndex(({ line }, at) => at === 0 || line <= chosenLine)
     : start.index;
   const { line = 1, cells = [] } = rows[index] ?? {};
-  const kinds = kindsBelow(rows, index);
+  const seen = kindsBelow(rows, index);
+  const kinds = cells.map((header, column) => {
+    const type = knownHeaders.get(headerKey(cellText(header)));
+    const family = type && PROPERTY_TYPES[type].family;
+    return family === 'media' ? 'text' : (family ?? seen[column] ?? 'blank');
+  });
   if (chosenLine === 0 || (chosenLine === undefined && !start.isHeader)) {
     return { headerLine: 0, headers: cells.map(() => ''), firstDataLine: line, unitsLine: undefined, kinds };
   }
@@ -25,7 +37,7 @@ export function readHead({ rows, start }: Split, chosenLine: number | undefined)
     headerLine: line,
     headers: cells,
     firstDataLine: line + 1,
-    unitsLine: isUnitsRow(rows, index + 1) ? rows[index + 1]?.line : undefined,
+    unitsLine: isUnitsRow(rows[index + 1], kinds) ? rows[index + 1]?.line : undefined,
     kinds,
   };
 }

@@ -1,7 +1,7 @@
 import { cellText, isBlank } from '../cells';
-import { headerKey } from '../table';
+import { headerKey, type KnownHeaders } from '../table';
 import { isUnitLabel } from '../units';
-import { isValueKind, kindsBelow, type SampleRow } from './sample';
+import { isValueKind, kindsBelow, type CellKind, type SampleRow } from './sample';
 
 const LONGEST_USUAL_PREAMBLE = 20;
 
@@ -10,6 +10,8 @@ export interface TableStart {
   index: number;
   /** False when that row is already data, as some banks write it. */
   isHeader: boolean;
+  /** How many of its cells are headers that the class expects. */
+  knownCount: number;
 }
 
 interface Candidate extends SampleRow {
@@ -35,17 +37,19 @@ function roleOf(row: Candidate, rows: readonly SampleRow[]): 'data' | 'header' |
   return role;
 }
 
-export function isUnitsRow(rows: readonly SampleRow[], index: number): boolean {
-  const row = rows[index];
+export function isUnitsRow(row: SampleRow | undefined, below: readonly CellKind[]): boolean {
   if (!row || row.kinds().some(isValueKind)) return false;
-  const below = kindsBelow(rows, index);
   const texts = row.cells.flatMap((cell, column) =>
     row.kinds()[column] === 'text'
       ? { isUnit: isUnitLabel(cellText(cell)), isOverValues: isValueKind(below[column]) }
       : [],
   );
   // Nothing but dashes: columns without units, or the rule under a Markdown header.
-  if (row.cells.every((cell) => /^[-: ]*$/.test(cell))) return row.cells.length > 1;
+  if (row.cells.every((cell) => /^[-: ]*$/.test(cell)))
+    return (
+      row.cells.some((cell, column) => cell.includes(isValueKind(below[column]) ? '-' : '---')) &&
+      row.cells.length > 1
+    );
   const units = texts.filter(({ isUnit }) => isUnit);
   return units.some(({ isOverValues }) => isOverValues) && units.length * 2 >= texts.length;
 }
@@ -77,7 +81,7 @@ function isBetterStart(row: Candidate, current: Candidate, rows: readonly Sample
   // "Account, 12345" may be as wide as the header right under it.
   const followsDetails = row.index - current.index < 5 && roleOf(current, rows) === 'data';
   if (!isWider && !isSetApart && !followsDetails) return false;
-  if (headsItsOwnTable(current, row, rows) || isUnitsRow(rows, row.index)) return false;
+  if (headsItsOwnTable(current, row, rows) || isUnitsRow(row, kindsBelow(rows, row.index))) return false;
 
   const body = rows.slice(row.index + 1, row.index + 10);
   const holdsForMost = (test: (below: SampleRow) => boolean): boolean =>
@@ -92,19 +96,24 @@ function isBetterStart(row: Candidate, current: Candidate, rows: readonly Sample
 }
 
 /** The first row is the header, unless a later one is clearly the start of the table. */
-export function findTableStart(rows: readonly SampleRow[], knownHeaders: ReadonlySet<string>): TableStart {
+export function findTableStart(rows: readonly SampleRow[], knownHeaders: KnownHeaders): TableStart {
   let best: Candidate | undefined;
   for (const [index, row] of rows.entries()) {
-    const knownCount = new Set(row.cells.map(headerKey).filter((key) => knownHeaders.has(key))).size;
+    const knownCount = new Set(
+      row.cells
+        .map(cellText)
+        .map(headerKey)
+        .filter((key) => knownHeaders.has(key)),
+    ).size;
     const candidate = { ...row, index, knownCount };
     if (!best || isBetterStart(candidate, best, rows)) best = candidate;
     if (best.knownCount > 2) break;
   }
-  if (!best) return { index: 0, isHeader: true };
+  if (!best) return { index: 0, isHeader: true, knownCount: 0 };
   const { index, knownCount, kinds } = best;
   // "Size, 0.5, 1.5" is a header all the same if it has a name over values.
   const namesValues = kindsBelow(rows, index).some(
     (below, column) => isValueKind(below) && kinds()[column] === 'text',
   );
-  return { index, isHeader: knownCount > 0 || namesValues || roleOf(best, rows) !== 'data' };
+  return { index, knownCount, isHeader: knownCount > 0 || namesValues || roleOf(best, rows) !== 'data' };
 }

@@ -1,4 +1,5 @@
 import { SEPARATORS, type Separator } from '@rowlark/core';
+import type { KnownHeaders } from '../table';
 import { findTableStart, type TableStart } from './header';
 import { isValueKind, kindOf, sampleRows, type SampleRow } from './sample';
 
@@ -11,7 +12,7 @@ export interface Split {
   start: TableStart;
 }
 
-export function splitWith(text: string, separator: Separator, knownHeaders: ReadonlySet<string>): Split {
+export function splitWith(text: string, separator: Separator, knownHeaders: KnownHeaders): Split {
   const rows = sampleRows(text, separator);
   return { separator, rows, start: findTableStart(rows, knownHeaders) };
 }
@@ -59,15 +60,19 @@ function score({ separator, rows, start }: Split): number {
   return evenness * (0.5 + used / (used + leftOver)) * (missesHeader ? 0.3 : 1);
 }
 
-export function findSeparator(text: string, knownHeaders: ReadonlySet<string>): Split {
+export function findSeparator(text: string, knownHeaders: KnownHeaders): Split {
   const present = SEPARATORS.filter((separator) => text.includes(separator));
   const splits = present
     .map((separator) => splitWith(text, separator, knownHeaders))
     .filter((split) => !isOneColumn(split));
   // On a tie the comma loses, since it is the one that also occurs in ordinary text.
-  const [best] = splits.reverse().sort((a, b) => score(b) - score(a));
-  return (
-    best ??
-    splitWith(text, SEPARATORS.find((separator) => !present.includes(separator)) ?? '\t', knownHeaders)
-  );
+  const [best] = splits
+    .reverse()
+    .sort((a, b) => b.start.knownCount - a.start.knownCount || score(b) - score(a));
+  if (best && (best.start.index === 0 || best.start.knownCount > 0)) return best;
+
+  // Semicolons would imply decimal commas, so they never stand in for no separator.
+  const unused = SEPARATORS.find((separator) => separator !== ';' && !present.includes(separator));
+  const whole = splitWith(text, unused ?? '\t', knownHeaders);
+  return best && whole.start.knownCount === 0 ? best : whole;
 }

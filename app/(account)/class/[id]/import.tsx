@@ -1,0 +1,1 @@
+export { ClassImportScreen as default } from '../../../../features/import';

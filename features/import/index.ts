@@ -1,0 +1,1 @@
+export { ClassImportScreen, ImportScreen } from './ImportScreen';
