@@ -2,7 +2,7 @@ import { unescapeFormula } from '../formulaText';
 
 const EQUALS_QUOTED = /^="((?:[^"]|"")*)"$/;
 const NO_VALUE =
-  /^(?:[-–—−.…?:*]{1,3}|n[/.]?[ad]\.?|k\.a\.|nan|null|nil|none|missing|unknown|\\n|-?inf(?:inity)?|#n\/?[av]|#[a-z/0]+[!?])$/i;
+  /^(?:[-–—−.…?:*]{1,3}|n[/.]?[ad]\.?|k\.a\.|nan|null|nil|none|missing|unknown|pending|tb[acd]|\\n|-?inf(?:inity)?|#n\/?[av]|#[a-z/0]+[!?])$/i;
 
 /** Whether a cell is written `="0123"`, which stops a spreadsheet from reading it as a number. */
 export function isEqualsQuoted(cell: string): boolean {

@@ -41,7 +41,7 @@ export interface Suggestion {
 function areNumericDates(column: SourceColumn, texts: readonly string[]): boolean {
   const spellsDate = (text: string): boolean =>
     /^\d{8,14}$/.test(text) && readDate(text, NEUTRAL_NOTATION) !== undefined;
-  if (texts.every(spellsDate)) return MOMENT_HEADER.test(headerWords(column));
+  if (texts.every(spellsDate)) return column.header === '' || MOMENT_HEADER.test(headerWords(column));
   const format = countFormatOf(texts[0] ?? '');
   if (!format || !texts.every((text) => countFormatOf(text) === format)) return false;
   if (format !== 'serialDays') return MOMENT_HEADER.test(headerWords(column));

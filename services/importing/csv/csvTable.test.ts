@@ -130,6 +130,10 @@ describe('bank statements', () => {
   ])('%s', (_, text) => expect(readText(text)).toMatchObject({ rows: entries, warnings: 0 }));
 });
 
+it('reads a statement of one entry and no header', () => {
+  expect(readText('27 Feb 2024,Bakery,7.80').rows).toEqual([['2024-02-27', 'Bakery', 7.8]]);
+});
+
 describe('the separator', () => {
   it.each([
     [

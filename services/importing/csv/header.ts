@@ -95,6 +95,17 @@ function isBetterStart(row: Candidate, current: Candidate, rows: readonly Sample
   return outgrowsCurrent && (isSetApart || (body.length > 0 && row.filled > current.filled * 2));
 }
 
+function isAlreadyData(row: Candidate, rows: readonly SampleRow[]): boolean {
+  if (row.knownCount > 0) return false;
+  const kinds = row.kinds();
+  // Dates may head columns, and so may numbers, but not both.
+  if (kinds.includes('date') && kinds.includes('number')) return true;
+  const namesValues = kindsBelow(rows, row.index).some(
+    (below, column) => isValueKind(below) && kinds[column] === 'text',
+  );
+  return !namesValues && roleOf(row, rows) === 'data';
+}
+
 /** The first row is the header, unless a later one is clearly the start of the table. */
 export function findTableStart(rows: readonly SampleRow[], knownHeaders: KnownHeaders): TableStart {
   let best: Candidate | undefined;
@@ -110,10 +121,5 @@ export function findTableStart(rows: readonly SampleRow[], knownHeaders: KnownHe
     if (best.knownCount > 2) break;
   }
   if (!best) return { index: 0, isHeader: true, knownCount: 0 };
-  const { index, knownCount, kinds } = best;
-  // "Size, 0.5, 1.5" is a header all the same if it has a name over values.
-  const namesValues = kindsBelow(rows, index).some(
-    (below, column) => isValueKind(below) && kinds()[column] === 'text',
-  );
-  return { index, knownCount, isHeader: knownCount > 0 || namesValues || roleOf(best, rows) !== 'data' };
+  return { index: best.index, knownCount: best.knownCount, isHeader: !isAlreadyData(best, rows) };
 }
