@@ -2,7 +2,7 @@ import type { ViewSetting } from '@rowlark/core';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { READABLE_COLUMN } from '../../../components/layout';
+import { ListCell, READABLE_COLUMN } from '../../../components/layout';
 import { useAccent } from '../../../hooks/useAccent';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ViewResult } from '../../../services/views';
@@ -93,6 +93,7 @@ export function ObjectList({
       renderItem={renderItem}
       keyExtractor={itemKey}
       getItemType={itemType}
+      CellRendererComponent={ListCell}
       stickyHeaderIndices={headerIndices}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
