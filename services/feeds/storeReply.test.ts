@@ -1,0 +1,184 @@
+import fc from 'fast-check';
+import { createFeedScene } from '../../test/support/feedScene';
+
+const TYPES = { Id: 'string', Level: 'integer' } as const;
+
+const levels = (byId: Record<string, number | null>) =>
+  Object.entries(byId).map(([id, level]) => ({ id, level }));
+const asText = (rows: unknown[][]) => rows.map((row) => row.join('')).join(' ');
+
+async function scene(...settings: Partial<Parameters<typeof createFeedScene<string>>>) {
+  const made = await createFeedScene<string>(settings[0] ?? TYPES, settings[1]);
+  const { device, clock } = made;
+  /** The class's objects after a tick with this reply, as in "a1 b2". */
+  async function tick(reply: string | object) {
+    device.answerWith(reply);
+    await clock.pass(5);
+    return asText(device.rows());
+  }
+  return { ...made, tick, message: () => device.status().last?.message };
+}
+
+test('append adds every fetched row, the same ones too', async () => {
+  const { device, tick } = await scene();
+  await device.start({ format: 'csv' });
+  await tick('id,level\na,1');
+  expect(await tick('level,id\n1,a\n2,b')).toBe('a1 a1 b2');
+});
+
+test('replace sends only the difference, in one request', async () => {
+  const { device, server, tick, message } = await scene();
+  await device.start({ mode: 'replace' });
+  await tick(levels({ a: 1, b: 2, c: 3 })).then(device.sync);
+  server.requests.length = 0;
+  expect(await tick(levels({ c: 3, a: 1, d: 4 }))).toBe('a1 c3 d4');
+  expect(message()).toBe('1 added, 1 removed');
+  await device.sync();
+  expect(server.requests.filter(({ method }) => method === 'POST')).toMatchObject([
+    { path: '/objects/bulk', body: { puts: [{ presence: 'erased' }, { presence: 'live' }] } },
+  ]);
+  expect(await tick([])).toBe('');
+  expect(device.dataClass().deletedObjects).toEqual([]);
+});
+
+test('"Keep mine" spares objects made or edited by hand, before Start or after', async () => {
+  const { device, ids, tick } = await scene(TYPES, [['mine', 0]]);
+  await device.start({ mode: 'replace' });
+  await tick(levels({ a: 1, b: 2 }));
+  await device.store.save({
+    objects: [{ id: device.dataClass().objects[1]!.id, values: { [ids.Level!]: 9 } }],
+  });
+  expect(await tick(levels({ c: 3 }))).toBe('mine0 a9 c3');
+});
+
+test('"Replace all" sends them to Recently deleted, also with the server away', async () => {
+  const { device, classId, ids, tick } = await scene(TYPES, [['mine', 0]]);
+  device.answerWith(levels({ a: 1 }));
+  await device.start({ mode: 'replace', options: { replacesAll: true } });
+  expect(await tick(levels({ b: 2 }))).toBe('b2');
+  await device.store.save({ objects: [{ classId, values: { [ids.Id!]: 'later' } }] });
+  expect(await tick(levels({ b: 2 }))).toBe('b2');
+  expect(device.dataClass().deletedObjects.map(({ values }) => values[ids.Id!])).toEqual(['mine', 'later']);
+});
+
+test('a key updates its object in place, clears what the source drops and leaves hand edits alone', async () => {
+  const { device, ids, tick, message } = await scene();
+  await device.start({ options: { keyPropertyId: ids.Id } });
+  await tick(levels({ a: 1, b: 2, c: 3 }));
+  const [a] = device.dataClass().objects;
+  expect(await tick(levels({ a: 5, b: null, d: 4 }))).toBe('a5 b c3 d4');
+  expect(message()).toBe('1 added, 2 updated');
+  await device.store.save({ objects: [{ id: a!.id, values: { [ids.Level!]: 9 } }] });
+  expect(await tick([{ id: 'a' }, { id: 'd' }])).toBe('a9 b c3 d');
+});
+
+test('keeping the newest drops the oldest of the feed, and none made by hand', async () => {
+  const { device, tick } = await scene(TYPES, [['mine', 0]]);
+  await device.start({ options: { keepNewest: 3 } });
+  expect(await tick(levels({ a: 1, b: 2, c: 3, d: 4 }))).toBe('mine0 b2 c3 d4');
+  expect(await tick(levels({ e: 5 }))).toBe('mine0 c3 d4 e5');
+});
+
+test('within a reply, a date column says which rows are the newest', async () => {
+  const { device, ids, tick } = await scene({ Day: 'date' });
+  await device.start({ format: 'csv', options: { keepNewest: 2, keyPropertyId: ids.Day } });
+  expect(await tick('day\n2024-03-03\n2024-03-02\n2024-03-01')).toBe('2024-03-02 2024-03-03');
+  expect(await tick('day\n2024-03-04')).toBe('2024-03-03 2024-03-04');
+});
+
+test('the fetch time is stored in the objects that a tick adds or changes', async () => {
+  const { device, ids, tick } = await scene({ ...TYPES, Seen: 'date' });
+  await device.start({ options: { keyPropertyId: ids.Id, fetchTimePropertyId: ids.Seen } });
+  await tick(levels({ a: 1, b: 2 }));
+  await tick(levels({ a: 1, b: 3 }));
+  expect(device.rows().map((row) => row[2])).toEqual([
+    '2030-01-01T00:00:05.000Z',
+    '2030-01-01T00:00:10.000Z',
+  ]);
+});
+
+test('the first reply settles the formats and the table', async () => {
+  const { device, tick } = await scene({ Day: 'date' });
+  await device.start();
+  await tick({ data: [{ day: '03/25/2024' }] });
+  const other = Array.from({ length: 9 }, () => ({ day: '01/01/2000' }));
+  expect(await tick({ data: [{ day: '04/05/2024' }], other })).toBe('2024-03-25 2024-04-05');
+});
+
+test('a new address is mapped anew', async () => {
+  const { device, tick } = await scene();
+  await device.start();
+  await tick({ results: levels({ a: 1 }) });
+  device.answerWith(levels({ b: 2 }));
+  await device.start({ url: 'https://feed.invalid/flat' });
+  expect(device.rows()).toContainEqual(['b', 2]);
+});
+
+test('a key that only some replies have fills its property while it is there', async () => {
+  const { device, tick } = await scene();
+  await device.start({ mode: 'replace' });
+  expect(await tick({ id: 'a' })).toBe('a');
+  expect(await tick({ id: 'a', level: 1 })).toBe('a1');
+  expect(await tick({ id: 'a' })).toBe('a');
+});
+
+test('rows and cells that cannot be read are reported', async () => {
+  const { device, tick, message } = await scene();
+  await device.start({ format: 'csv' });
+  expect(await tick('id,level\na,1\nb,high\nc,3,4,5\nd,4')).toBe('a1 b d4');
+  expect(message()).toBe('3 added, 1 skipped (too many cells), 1 unreadable cell left blank');
+});
+
+test.each([
+  ['<!doctype html><title>Sign in</title>', /web page/],
+  [' \n', /reply is empty/],
+  ['{"error": "quota"}', /No column/],
+  ['{}', /No column/],
+  ['123', /single value/],
+  ['[{"id": "a", "lev', /cut off/],
+  ['[{"level": 2}]', /key property/],
+  ['No /v1?key=secret', /^(?!.*secret).*not valid JSON/],
+])('the reply %j changes nothing and names the cause', async (reply, cause) => {
+  const { device, ids, tick, message } = await scene();
+  await device.start({ mode: 'replace', options: { keyPropertyId: ids.Id } });
+  await tick(levels({ a: 1 }));
+  expect(await tick(reply)).toBe('a1');
+  expect(message()).toMatch(cause);
+  expect(device.status().failures).toBe(1);
+});
+
+test('an error object in place of one array per column is no empty table', async () => {
+  const { device, tick } = await scene();
+  await device.start({ mode: 'replace' });
+  await tick({ id: ['a', 'b'], level: [1, 2] });
+  expect(await tick({ error: 'quota' })).toBe('a1 b2');
+});
+
+test('in replace and key mode, any reply that comes again writes nothing', async () => {
+  const row = fc.record({ id: fc.option(fc.constantFrom(...'abcde')), level: fc.option(fc.nat(2)) });
+  const settings = fc.record({
+    kind: fc.constantFrom('replace', 'replace by key', 'append by key'),
+    keepNewest: fc.option(fc.integer({ min: 1, max: 4 }), { freq: 2 }),
+    mine: fc.array(row, { maxLength: 2 }),
+    replies: fc.array(fc.array(row, { maxLength: 7 }), { minLength: 1, maxLength: 3 }),
+  });
+  const property = fc.asyncProperty(settings, async ({ kind, keepNewest, mine, replies }) => {
+    const { device, ids, tick } = await scene({ ...TYPES, Seen: 'date' }, mine.map(Object.values));
+    const keyPropertyId = kind.endsWith('key') ? ids.Id : null;
+    const mode = kind.startsWith('replace') ? 'replace' : 'append';
+    await device.start({ mode, options: { keyPropertyId, keepNewest, fetchTimePropertyId: ids.Seen } });
+    for (const reply of replies) {
+      await tick(reply);
+      const { state } = device.store;
+      await tick(reply);
+      expect(device.store.state).toBe(state);
+      expect(device.status().failures).toBe(0);
+      const held = device.rows().map((values) => values.slice(0, 2));
+      expect(held.slice(0, mine.length)).toEqual(mine.map(Object.values));
+      expect(held.length - mine.length).toBeLessThanOrEqual(keepNewest ?? Infinity);
+      if (mode === 'replace' && keepNewest === null && mine.length === 0)
+        expect(held.sort()).toEqual(reply.map(Object.values).sort());
+    }
+  });
+  await fc.assert(property, { seed: 7, numRuns: 60 });
+});
