@@ -7,12 +7,13 @@ import { instantSchema, recordBaseSchema } from './base';
 import { importPlanSchema } from './importPlan';
 
 export const FEED_INTERVAL_SEC = { min: 5, max: 3_600 } as const;
+export const FEED_KEEP_NEWEST = { min: 1, max: OBJECT_CAPS.t9999 } as const;
 
 const feedOptionsSchema = z.object({
   /** How replies are read. It is settled by Test, or else by the first reply from a new address. */
   mapping: z.object({ url: httpUrlSchema, plan: importPlanSchema }).nullable(),
   keyPropertyId: propertyIdSchema.nullable(),
-  keepNewest: z.int().min(1).max(OBJECT_CAPS.t9999).nullable(),
+  keepNewest: z.int().min(FEED_KEEP_NEWEST.min).max(FEED_KEEP_NEWEST.max).nullable(),
   fetchTimePropertyId: propertyIdSchema.nullable(),
   /** "Replace all" rather than "Keep mine". */
   replacesAll: z.boolean(),

@@ -1,1 +1,2 @@
 export { LiveMark } from './components/LiveMark';
+export { FeedScreen } from './FeedScreen';

@@ -2,7 +2,7 @@ import { createId, type Feed } from '@rowlark/core';
 import type { FeedClock } from './feedClock';
 import type { fetchReply } from './fetchReply';
 import { FAILURES_UNTIL_ERROR, type TickOutcome, type TickReport } from './outcome';
-import { feedsPolledHere, statusOf, type LocalRun, type LocalRuns } from './status';
+import { feedsPolledHere, runKey, statusOf, type LocalRun, type LocalRuns } from './status';
 import { storeReply, type TickContext } from './storeReply';
 import { Ticker } from './ticker';
 import { lastRunOf } from './wording';
@@ -27,8 +27,8 @@ interface PollerState {
 export class FeedPoller {
   private current: PollerState;
   private readonly listeners = new Set<() => void>();
-  /** By run id. */
-  private readonly tickers = new Map<string | null, Ticker>();
+  /** By `runKey`. */
+  private readonly tickers = new Map<string, Ticker>();
   private isOpen = false;
 
   constructor(private readonly services: PollerServices) {
@@ -62,16 +62,18 @@ export class FeedPoller {
   /** The id of a new run. This device polls once the feed is saved with it, as running. */
   async claimRun(feedId: string): Promise<string> {
     const runId = createId();
-    this.setRun(feedId, { runId, state: 'running', failures: 0 });
+    const inUse = this.services.store.snapshot().classes.map(({ feed }) => feed && runKey(feed));
+    const runs = Object.fromEntries(Object.entries(this.current.runs).filter(([key]) => inUse.includes(key)));
+    runs[runKey({ id: feedId, options: { runId } })] = { state: 'running', failures: 0 };
+    this.publish({ runs });
     await this.rememberRuns();
     return runId;
   }
 
-  /** Stops the feed on whichever device polls it. */
   async stop(feed: Feed, state: 'stopped' | 'error' = 'stopped'): Promise<void> {
-    const run = this.current.runs[feed.id];
+    const run = this.current.runs[runKey(feed)];
     const { last } = statusOf(feed, this.current.runs);
-    if (run) this.setRun(feed.id, { ...run, state });
+    if (run) this.setRun(feed, { ...run, state });
     const edit = { id: feed.id, state, lastRunAt: last?.at ?? null, lastMessage: last?.message ?? '' };
     // A lapse or a full disk refuses the save. The run has ended on this device all the same.
     await Promise.allSettled([this.rememberRuns(), this.services.store.save({ feeds: [edit] })]);
@@ -83,16 +85,17 @@ export class FeedPoller {
 
   private arrangeTickers(): void {
     const feeds = this.isOpen ? this.polledFeeds() : [];
-    this.tickers.forEach((ticker, runId) => {
-      if (feeds.some(({ options }) => options.runId === runId)) return;
+    this.tickers.forEach((ticker, key) => {
+      if (feeds.some((feed) => runKey(feed) === key)) return;
       ticker.pause();
-      this.tickers.delete(runId);
+      this.tickers.delete(key);
     });
-    for (const { id, intervalSec, options } of feeds) {
+    for (const feed of feeds) {
+      const key = runKey(feed);
       const ticker =
-        this.tickers.get(options.runId) ?? new Ticker(this.services.clock, (signal) => this.tick(id, signal));
-      this.tickers.set(options.runId, ticker);
-      if (this.current.isOnline && this.current.isForeground) ticker.runEvery(intervalSec * 1_000);
+        this.tickers.get(key) ?? new Ticker(this.services.clock, (signal) => this.tick(key, signal));
+      this.tickers.set(key, ticker);
+      if (this.current.isOnline && this.current.isForeground) ticker.runEvery(feed.intervalSec * 1_000);
       else ticker.pause();
     }
   }
@@ -105,18 +108,18 @@ export class FeedPoller {
     }));
   }
 
-  private async tick(feedId: string, signal: AbortSignal): Promise<boolean> {
+  private async tick(key: string, signal: AbortSignal): Promise<boolean> {
     const { clock, t, onHalt } = this.services;
-    const feed = this.polledFeeds().find(({ id }) => id === feedId);
-    const run = this.current.runs[feedId];
+    const feed = this.polledFeeds().find((polled) => runKey(polled) === key);
+    const run = this.current.runs[key];
     if (!feed || !run) return false;
 
     const outcome = await this.fetchAndStore(feed, signal);
     const wasCutShort = signal.aborted && outcome.failure !== undefined;
-    if (wasCutShort || run !== this.current.runs[feedId]) return false;
+    if (wasCutShort || run !== this.current.runs[key]) return false;
 
     const failures = outcome.failure ? run.failures + 1 : 0;
-    this.setRun(feedId, {
+    this.setRun(feed, {
       ...run,
       failures,
       last: lastRunOf(outcome, new Date(clock.now()).toISOString(), t),
@@ -134,8 +137,8 @@ export class FeedPoller {
     return this.services.store.setLocal(RUNS_KEY, this.current.runs).catch(() => undefined);
   }
 
-  private setRun(feedId: string, run: LocalRun): void {
-    this.publish({ runs: { ...this.current.runs, [feedId]: run } });
+  private setRun(feed: Feed, run: LocalRun): void {
+    this.publish({ runs: { ...this.current.runs, [runKey(feed)]: run } });
   }
 
   private publish(change: Partial<PollerState>): void {

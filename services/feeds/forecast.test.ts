@@ -11,11 +11,16 @@ const APPEND: Outlook = {
 };
 
 test.each<[Partial<Outlook>, Forecast]>([
-  [{}, { kind: 'fills', seconds: 180 }],
+  [{}, { kind: 'fills', count: 300, seconds: 180 }],
+  [{ rowsPerReply: undefined }, { kind: 'fills', count: 1, seconds: 60_000 }],
+  [
+    { rowsPerReply: undefined, mode: 'replace' },
+    { kind: 'byReplySize', count: 1_000 },
+  ],
   [{ room: 299 }, { kind: 'firstRun' }],
   [{ room: -5 }, { kind: 'firstRun' }],
   [{ keepNewest: 1_000 }, { kind: 'steady', count: 1_000 }],
-  [{ keepNewest: 1_001 }, { kind: 'fills', seconds: 180 }],
+  [{ keepNewest: 1_001 }, { kind: 'fills', count: 300, seconds: 180 }],
   [
     { keepNewest: 50, room: 0, owned: 50 },
     { kind: 'steady', count: 50 },

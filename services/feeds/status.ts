@@ -12,7 +12,6 @@ export interface LastRun {
 
 /** What the device where Start was pressed knows of that run. */
 export interface LocalRun {
-  runId: string;
   /** Ahead of the feed's own state where that cannot be saved, as after a lapse. */
   state: Feed['state'];
   failures: number;
@@ -25,14 +24,18 @@ export interface FeedStatus extends Pick<LocalRun, 'failures' | 'last'> {
   phase: FeedPhase;
 }
 
-/** By feed id. */
+/** By `runKey`. */
 export type LocalRuns = Readonly<Record<string, LocalRun>>;
+
+export function runKey({ id, options }: { id: string; options: Pick<Feed['options'], 'runId'> }): string {
+  return `${id} ${options.runId}`;
+}
 
 export function statusOf(feed: Feed | undefined, runs: LocalRuns, isOnline = true): FeedStatus {
   if (!feed) return { phase: 'stopped', failures: 0 };
   const { state, lastRunAt: at, lastMessage: message } = feed;
-  const run = runs[feed.id];
-  if (run?.runId !== feed.options.runId) {
+  const run = runs[runKey(feed)];
+  if (!run) {
     const last = at === null ? undefined : { at, message, isTrouble: state === 'error' };
     return { phase: state === 'running' ? 'elsewhere' : state, failures: 0, last };
   }

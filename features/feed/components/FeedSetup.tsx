@@ -1,0 +1,90 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Screen } from '../../../components/layout';
+import { Button, Notice } from '../../../components/ui';
+import { useSnapshot } from '../../../context/account';
+import type { FeedStatus } from '../../../services/feeds';
+import type { ClassData } from '../../../services/store/snapshot';
+import { SIZES } from '../../../theme';
+import { useFeedForm } from '../useFeedForm';
+import { CapForecast } from './CapForecast';
+import { FeedTopBar } from './FeedTopBar';
+import { RunFields } from './RunFields';
+import { ScreenOnCard } from './ScreenOnCard';
+import { SourceFields } from './SourceFields';
+import { StatusCard } from './StatusCard';
+import { TestReply } from './TestReply';
+
+/** The screen of a feed that is not running. */
+export function FeedSetup({ dataClass, status }: { dataClass: ClassData; status: FeedStatus }): ReactNode {
+  const { feed, objects, properties } = dataClass;
+  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
+  const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
+  const fieldsTop = useRef(0);
+  const animated = !useReducedMotion();
+  const scrollTo = (top: number): void => scroller.current?.scrollTo({ y: top - SIZES.margin, animated });
+  const form = useFeedForm(dataClass, () => scrollTo(fieldsTop.current));
+  const { control, test, isBusy } = form;
+
+  const saveButton = <Button look="tonal" label={t('common.save')} isBusy={isBusy} onPress={form.save} />;
+  const footer = (
+    <>
+      {canWrite ? (
+        <CapForecast
+          control={control}
+          dataClass={dataClass}
+          rowsPerReply={(test.reading ?? status.last)?.rowCount}
+        />
+      ) : null}
+      <View style={styles.actions}>
+        <Button
+          look="tonal"
+          label={t('feed.test')}
+          isBusy={test.isFetching}
+          onPress={form.runTest}
+          style={styles.test}
+        />
+        <Button
+          icon="play-outline"
+          label={t('feed.start')}
+          isBusy={isBusy}
+          onPress={form.start}
+          style={styles.start}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <FeedTopBar dataClass={dataClass} actions={form.hasChanges || test.reading ? saveButton : null} />
+      }
+      footer={footer}
+      scrollRef={scroller}
+    >
+      {canWrite ? null : <Notice kind="warning" message={t('common.refusals.lapsed')} />}
+      {feed ? (
+        <StatusCard feed={feed} objects={objects} status={status} />
+      ) : (
+        <Notice icon="pulse-outline" title={t('feed.intro.title')} message={t('feed.intro.message')} />
+      )}
+      <View style={styles.part} onLayout={({ nativeEvent }) => (fieldsTop.current = nativeEvent.layout.y)}>
+        <SourceFields control={control} onTest={form.runTest} />
+        <RunFields control={control} choices={form.choices} properties={properties} />
+        <ScreenOnCard />
+      </View>
+      {test.reply ? <TestReply test={test} onAppear={scrollTo} /> : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { gap: 12 },
+  actions: { flexDirection: 'row', gap: 10 },
+  test: { flex: 2, justifyContent: 'center' },
+  start: { flex: 3 },
+});

@@ -1,0 +1,40 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ImportPreview } from '../../../components/importing';
+import { Notice, SectionTitle } from '../../../components/ui';
+import { describeFailure } from '../../../services/feeds';
+import { newPropertiesOf } from '../../../services/importing';
+import type { FeedTest } from '../useFeedTest';
+
+interface Props {
+  test: FeedTest;
+  /** Called with its place on the screen as it grows, until the reply has been read. */
+  onAppear(top: number): void;
+}
+
+export function TestReply({ test: { reply, session, reading }, onAppear }: Props): ReactNode {
+  const { t } = useTranslation();
+  const hasAppeared = useRef(false);
+  const newCount = reading ? newPropertiesOf(reading).length : 0;
+
+  function noteLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (!hasAppeared.current) onAppear(nativeEvent.layout.y);
+    hasAppeared.current ||= !session.isReading;
+  }
+
+  return (
+    <View style={styles.part} onLayout={noteLayout}>
+      <SectionTitle title={t('feed.reply.title')} />
+      {reply?.failure ? (
+        <Notice kind="error" message={describeFailure(reply.failure, t)} />
+      ) : (
+        <ImportPreview session={session} name={t('feed.reply.name')} hidesFormat>
+          {newCount > 0 ? <Notice message={t('feed.reply.newProperties', { count: newCount })} /> : null}
+        </ImportPreview>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ part: { gap: 12 } });

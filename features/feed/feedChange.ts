@@ -1,0 +1,40 @@
+import { FEED_DEFAULTS, type Edit, type Feed } from '@rowlark/core';
+import { propertyEditsFor, type Reading, type TargetProperty } from '../../services/importing';
+import type { Change } from '../../services/store/save';
+import type { ClassData } from '../../services/store/snapshot';
+import type { FeedSettings } from './feedForm';
+
+export interface FeedSetting {
+  settings: FeedSettings;
+  /** What Test read from this address, as the user mapped it. */
+  reading: Reading | undefined;
+  fetchTime: TargetProperty | undefined;
+  /** Given at Start. Without it the feed is only saved. */
+  run?: Pick<Feed['options'], 'runId' | 'replacesAll'>;
+}
+
+function feedEdit({ id: classId, feed }: ClassData, { settings, reading, run }: FeedSetting): Edit<'feeds'> {
+  const { url, intervalSec, format, mode, ...chosen } = settings;
+  const saved = (feed ?? FEED_DEFAULTS).options;
+  const mapping = reading ? { url, plan: reading.plan } : saved.mapping;
+  const edit = { classId, url, intervalSec, format, mode, options: { ...saved, ...chosen, mapping, ...run } };
+  return run
+    ? { ...edit, state: 'running', lastRunAt: null, lastMessage: '' }
+    : { ...edit, state: 'stopped' };
+}
+
+/** The feed, with the properties that it needs and the class lacks. */
+export function feedChange(dataClass: ClassData, setting: FeedSetting): Change {
+  const { reading, fetchTime } = setting;
+  const { rowCount = 1, columns = [] } = reading ?? {};
+  const timeColumns = (fetchTime ? [fetchTime] : []).map((property) => ({
+    property,
+    isNew: !dataClass.properties.some(({ id }) => id === property.id),
+    // Any instant tells the views to show the time of day.
+    values: [dataClass.createdAt],
+  }));
+  return {
+    ...propertyEditsFor({ rowCount, columns: [...timeColumns, ...columns] }, dataClass),
+    feeds: [feedEdit(dataClass, setting)],
+  };
+}

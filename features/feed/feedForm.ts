@@ -1,0 +1,84 @@
+import {
+  FEED_DEFAULTS,
+  feedSchema,
+  LIMITS,
+  nameKey,
+  NEUTRAL_NOTATION,
+  parseValue,
+  uniqueName,
+  type Feed,
+} from '@rowlark/core';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+import { newPropertiesOf, type Reading, type TargetProperty } from '../../services/importing';
+import type { ClassData } from '../../services/store/snapshot';
+
+const { url, intervalSec, format, mode, options } = feedSchema.shape;
+
+function typedInteger(schema: z.ZodInt): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform((text) => Number(parseValue('integer', text, NEUTRAL_NOTATION)))
+    .pipe(schema);
+}
+
+/** An option is null while it is off. */
+export const feedFormSchema = z.object({
+  url: z.string().trim().pipe(url),
+  intervalSec: typedInteger(intervalSec),
+  format,
+  mode,
+  keyPropertyId: options.shape.keyPropertyId,
+  keepNewest: typedInteger(options.shape.keepNewest.unwrap()).nullable(),
+  fetchTimePropertyId: options.shape.fetchTimePropertyId,
+});
+
+export type FeedDraft = z.input<typeof feedFormSchema>;
+export type FeedSettings = z.output<typeof feedFormSchema>;
+export type FeedControl = Control<FeedDraft, unknown, FeedSettings>;
+
+export function draftOf(feed: Feed | undefined): FeedDraft {
+  const saved = feed ?? { ...FEED_DEFAULTS, url: '' };
+  return {
+    url: saved.url,
+    intervalSec: String(saved.intervalSec),
+    format: saved.format,
+    mode: saved.mode,
+    keyPropertyId: saved.options.keyPropertyId,
+    keepNewest: saved.options.keepNewest?.toString() ?? null,
+    fetchTimePropertyId: saved.options.fetchTimePropertyId,
+  };
+}
+
+/** The format that an address gives away, as in "all_day.csv" or "?format=geojson". */
+export function formatNamedIn(address: string): Feed['format'] | undefined {
+  const named = /[.=](csv|tsv|(?:geo|nd)?jsonl?)(?:$|[?&#])/i.exec(address.trim())?.[1];
+  if (!named) return undefined;
+  return /json/i.test(named) ? 'json' : 'csv';
+}
+
+/** What the two property options can be set to. */
+export type PropertyChoices = Record<'keyPropertyId' | 'fetchTimePropertyId', TargetProperty[]>;
+
+/** A key has to come from the reply and a fetch time must not. `spare` is offered as a new date property. */
+export function propertyChoices(
+  { properties, feed }: Pick<ClassData, 'properties' | 'feed'>,
+  reading: Reading | undefined,
+  spare: { id: string; name: string },
+): PropertyChoices {
+  const all = [...properties, ...(reading ? newPropertiesOf(reading) : [])];
+  const columns = (reading ?? feed?.options.mapping)?.plan.columns ?? [];
+  const isMapped = ({ id }: TargetProperty): boolean => columns.some(({ propertyId }) => propertyId === id);
+  const name = uniqueName(
+    spare.name,
+    new Set(all.map((property) => nameKey(property.name))),
+    LIMITS.propertyNameLength,
+  );
+  const freeDates = all.filter((property) => property.type === 'date' && !isMapped(property));
+  return {
+    keyPropertyId: reading ? all.filter(isMapped) : all,
+    fetchTimePropertyId: all.some(({ id }) => id === spare.id)
+      ? freeDates
+      : [...freeDates, { id: spare.id, name, type: 'date' }],
+  };
+}

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { createShortId } from '@rowlark/core';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { goBack } from '../../hooks/goBack';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import type { ClassData } from '../../services/store/snapshot';
+import type { FeedSetting } from './feedChange';
+import { draftOf, feedFormSchema, propertyChoices, type FeedControl, type PropertyChoices } from './feedForm';
+import { useFeedSaving } from './useFeedSaving';
+import { useFeedTest, type FeedTest } from './useFeedTest';
+
+const PROPERTY_OPTIONS = ['keyPropertyId', 'fetchTimePropertyId'] as const;
+
+interface FeedForm {
+  control: FeedControl;
+  choices: PropertyChoices;
+  test: FeedTest;
+  hasChanges: boolean;
+  isBusy: boolean;
+  runTest(): void;
+  save(): void;
+  start(): void;
+}
+
+export function useFeedForm(dataClass: ClassData, onInvalid: () => void): FeedForm {
+  const { t } = useTranslation();
+  const { control, handleSubmit, trigger, setError, formState } = useForm({
+    resolver: zodResolver(feedFormSchema),
+    values: draftOf(dataClass.feed),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const [url, format] = useWatch({ control, name: ['url', 'format'] });
+  const test = useFeedTest(dataClass, url.trim(), format);
+  const { reading, session } = test;
+  const [spareId] = useState(createShortId);
+  const choices = propertyChoices(dataClass, reading, { id: spareId, name: t('feed.options.fetchTimeName') });
+
+  const hasMapped = session.choices.columns.size > 0 || Object.values(session.choices.layout).some(Boolean);
+  const hasChanges = Object.keys(formState.dirtyFields).length > 0 || hasMapped;
+  const allowLeaving = useLeaveGuard(hasChanges);
+  const saving = useFeedSaving(dataClass);
+
+  function submit(action: (setting: FeedSetting) => Promise<void>): void {
+    void handleSubmit(async (settings) => {
+      const chosen = PROPERTY_OPTIONS.map((name) => choices[name].find(({ id }) => id === settings[name]));
+      // A property that was chosen may since have been deleted, or mapped otherwise.
+      const stale = PROPERTY_OPTIONS.find((name, i) => settings[name] !== null && !chosen[i]);
+      if (!stale) return action({ settings, reading, fetchTime: chosen[1] });
+      setError(stale, { type: 'stale' });
+      onInvalid();
+    }, onInvalid)();
+  }
+
+  async function runTest(): Promise<void> {
+    if (!(await trigger('url', { shouldFocus: true }))) return onInvalid();
+    Keyboard.dismiss();
+    test.run();
+  }
+
+  async function saveAndLeave(setting: FeedSetting): Promise<void> {
+    if (!(await saving.save(setting))) return;
+    allowLeaving();
+    goBack(`/class/${dataClass.id}`);
+  }
+
+  return {
+    control,
+    choices,
+    test,
+    hasChanges,
+    isBusy: formState.isSubmitting || session.isReading,
+    runTest: () => void runTest(),
+    save: () => submit(saveAndLeave),
+    start: () => submit(saving.start),
+  };
+}
