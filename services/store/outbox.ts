@@ -25,6 +25,22 @@ function foldTicks(ticks: readonly Batch[], serverMayHold: (id: string) => boole
   };
 }
 
+/**
+ * A tick waits until a pull has confirmed the one that was folded into it. If ticks went out while pulls keep
+ * failing, the device would have to keep a tombstone for every object that they ever added.
+ */
+export function awaitsPull(
+  { outbox }: DeviceState,
+  item: OutboxItem,
+  underWay: ReadonlySet<OutboxItem>,
+): boolean {
+  const tickClass = tickClassOf(item);
+  return (
+    tickClass !== undefined &&
+    [...underWay].some((sent) => !outbox.includes(sent) && tickClassOf(sent) === tickClass)
+  );
+}
+
 /** `underWay` holds the items that are being sent, or were sent since the last pull. */
 export function enqueue(
   state: DeviceState,

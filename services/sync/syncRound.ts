@@ -1,7 +1,7 @@
 import type { Backend } from '../backend/backend';
 import type { AccountStore } from '../store/accountStore';
 import { retryWhatFits } from '../store/notSaved';
-import { sendableItems } from '../store/outbox';
+import { awaitsPull, sendableItems } from '../store/outbox';
 import type { OutboxItem } from '../store/types';
 import { fetchChanges } from './fetchChanges';
 import { planPull } from './planPull';
@@ -24,6 +24,7 @@ async function push(
 ): Promise<OutboxItem | undefined> {
   for (const item of sendableItems(store.state)) {
     if (store.underWay.has(item) || !store.state.outbox.includes(item)) continue;
+    if (awaitsPull(store.state, item, store.underWay)) continue;
     store.underWay.add(item);
     const delivery = await sendItem(store, backend, item).catch(() => 'failed');
     if (delivery === 'answered') continue;
