@@ -34,7 +34,7 @@ export function feedChange(dataClass: ClassData, setting: FeedSetting): Change {
     values: [dataClass.createdAt],
   }));
   return {
-    ...propertyEditsFor({ rowCount, columns: [...timeColumns, ...columns] }, dataClass),
+    ...propertyEditsFor({ rowCount, columns: [...columns, ...timeColumns] }, dataClass),
     feeds: [feedEdit(dataClass, setting)],
   };
 }

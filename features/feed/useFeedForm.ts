@@ -14,6 +14,8 @@ import { useFeedTest, type FeedTest } from './useFeedTest';
 
 const PROPERTY_OPTIONS = ['keyPropertyId', 'fetchTimePropertyId'] as const;
 
+type FormPart = 'source' | 'run';
+
 interface FeedForm {
   control: FeedControl;
   choices: PropertyChoices;
@@ -25,7 +27,7 @@ interface FeedForm {
   start(): void;
 }
 
-export function useFeedForm(dataClass: ClassData, onInvalid: () => void): FeedForm {
+export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) => void): FeedForm {
   const { t } = useTranslation();
   const { control, handleSubmit, trigger, setError, formState } = useForm({
     resolver: zodResolver(feedFormSchema),
@@ -44,18 +46,21 @@ export function useFeedForm(dataClass: ClassData, onInvalid: () => void): FeedFo
   const saving = useFeedSaving(dataClass);
 
   function submit(action: (setting: FeedSetting) => Promise<void>): void {
-    void handleSubmit(async (settings) => {
-      const chosen = PROPERTY_OPTIONS.map((name) => choices[name].find(({ id }) => id === settings[name]));
-      // A property that was chosen may since have been deleted, or mapped otherwise.
-      const stale = PROPERTY_OPTIONS.find((name, i) => settings[name] !== null && !chosen[i]);
-      if (!stale) return action({ settings, reading, fetchTime: chosen[1] });
-      setError(stale, { type: 'stale' });
-      onInvalid();
-    }, onInvalid)();
+    void handleSubmit(
+      async (settings) => {
+        const chosen = PROPERTY_OPTIONS.map((name) => choices[name].find(({ id }) => id === settings[name]));
+        // A property that was chosen may since have been deleted, or mapped otherwise.
+        const stale = PROPERTY_OPTIONS.find((name, i) => settings[name] !== null && !chosen[i]);
+        if (!stale) return action({ settings, reading, fetchTime: chosen[1] });
+        setError(stale, { type: 'stale' });
+        onInvalid('run');
+      },
+      (errors) => onInvalid(errors.url || errors.intervalSec ? 'source' : 'run'),
+    )();
   }
 
   async function runTest(): Promise<void> {
-    if (!(await trigger('url', { shouldFocus: true }))) return onInvalid();
+    if (!(await trigger('url', { shouldFocus: true }))) return onInvalid('source');
     Keyboard.dismiss();
     test.run();
   }

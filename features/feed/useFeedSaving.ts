@@ -6,6 +6,7 @@ import { useSave } from '../../context/save';
 import { splitByOwner } from '../../services/feeds';
 import type { ClassData } from '../../services/store/snapshot';
 import { feedChange, type FeedSetting } from './feedChange';
+import type { FeedSettings } from './feedForm';
 
 interface FeedSaving {
   /** Resolves with whether the feed was stored. */
@@ -16,11 +17,27 @@ interface FeedSaving {
 export function useFeedSaving(dataClass: ClassData): FeedSaving {
   const saveChange = useSave();
   const poller = useFeedPoller();
-  const { ask } = useFeedback();
+  const { ask, confirm } = useFeedback();
   const { t } = useTranslation();
   const feedId = feedIdOf(dataClass.id);
 
+  /** A replace feed only mirrors its source, but what a feed has appended cannot be fetched again. */
+  async function acceptsLoss({ mode, keepNewest }: FeedSettings): Promise<boolean> {
+    const collected =
+      dataClass.feed?.mode === 'append' ? splitByOwner(dataClass.objects, feedId).owned.length : 0;
+    const count = collected - (mode === 'replace' ? 0 : (keepNewest ?? collected));
+    return (
+      count <= 0 ||
+      confirm({
+        title: t('feed.lossQuestion.title'),
+        message: t('feed.lossQuestion.message', { count }),
+        confirmLabel: t('feed.lossQuestion.confirm'),
+      })
+    );
+  }
+
   async function save(setting: FeedSetting): Promise<boolean> {
+    if (!(await acceptsLoss(setting.settings))) return false;
     return (await saveChange(feedChange(dataClass, setting))) !== undefined;
   }
 

@@ -12,7 +12,7 @@ export const feed = {
   source: {
     title: 'Source',
     url: 'URL',
-    urlExample: 'https://example.com/readings.json',
+    urlExample: 'https://example.com/data.json',
     interval: 'Interval in seconds',
     format: 'Format',
   },
@@ -46,7 +46,7 @@ export const feed = {
   },
   errors: {
     url: 'Enter an address that starts with http:// or https://.',
-    wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
+    wholeNumber: 'Enter a whole number from {{min, number}} to {{max, number}}.',
     property: 'Choose a property, or turn this option off.',
   },
   reply: {
@@ -56,8 +56,8 @@ export const feed = {
     newProperties_other: '{{count, number}} new properties are created when you start or save the feed.',
   },
   forecast: {
-    steady_one: 'Holds {{count, number}} object, within your plan’s limit.',
-    steady_other: 'Holds {{count, number}} objects, within your plan’s limit.',
+    steady_one: 'Stays at about {{count, number}} object, within your plan’s limit.',
+    steady_other: 'Stays at about {{count, number}} objects, within your plan’s limit.',
     byNewKeys_one: 'Your plan’s limit is reached after {{count, number}} more key.',
     byNewKeys_other: 'Your plan’s limit is reached after {{count, number}} more keys.',
     byReplySize_one: 'A reply of {{count, number}} row fits your plan’s limit.',
@@ -80,6 +80,14 @@ export const feed = {
       'This class holds {{count, number}} objects that were not made by this feed, or were edited since. “Replace all” moves them to Recently deleted. Your answer also holds for objects that you add or edit while the feed runs.',
     replaceAll: 'Replace all',
     keepMine: 'Keep mine',
+  },
+  lossQuestion: {
+    title: 'Remove collected objects?',
+    message_one:
+      'With these settings, the next run can remove {{count, number}} object that this feed has collected. It does not go to Recently deleted.',
+    message_other:
+      'With these settings, the next run can remove {{count, number}} objects that this feed has collected. They do not go to Recently deleted.',
+    confirm: 'Continue',
   },
   status: {
     label: 'Feed status',

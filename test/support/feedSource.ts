@@ -12,11 +12,12 @@ export const failWith = (status: number) => (response: ServerResponse) =>
 /** A feed's host on loopback. It records every request, and allows caching as many real ones do. */
 export async function startFeedSource() {
   const requests: Pick<IncomingMessage, 'method' | 'url' | 'headers'>[] = [];
-  let answer: Answer = [];
+  let answers: Answer[] = [[]];
   const listener = await listen(
     ({ method, url, headers }, response) => {
       requests.push({ method, url, headers });
       response.setHeader('Access-Control-Allow-Origin', '*').setHeader('Cache-Control', 'max-age=600');
+      const answer = answers.length > 1 ? answers.shift() : answers[0];
       if (typeof answer === 'function') answer(response);
       else response.end(typeof answer === 'string' ? answer : JSON.stringify(answer));
     },
@@ -26,7 +27,9 @@ export async function startFeedSource() {
   return {
     url: `http://127.0.0.1:${listener.port}/data`,
     requests,
-    answerWith: (next: Answer) => void (answer = next),
+    answerWith: (next: Answer) => void (answers = [next]),
+    /** The last one stays. */
+    answerInTurn: (...next: Answer[]) => void (answers = next),
     close: listener.close,
   };
 }

@@ -23,10 +23,10 @@ export function FeedSetup({ dataClass, status }: { dataClass: ClassData; status:
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
-  const fieldsTop = useRef(0);
+  const partTops = useRef({ source: 0, run: 0 });
   const animated = !useReducedMotion();
   const scrollTo = (top: number): void => scroller.current?.scrollTo({ y: top - SIZES.margin, animated });
-  const form = useFeedForm(dataClass, () => scrollTo(fieldsTop.current));
+  const form = useFeedForm(dataClass, (part) => scrollTo(partTops.current[part]));
   const { control, test, isBusy } = form;
 
   const saveButton = <Button look="tonal" label={t('common.save')} isBusy={isBusy} onPress={form.save} />;
@@ -72,11 +72,16 @@ export function FeedSetup({ dataClass, status }: { dataClass: ClassData; status:
       ) : (
         <Notice icon="pulse-outline" title={t('feed.intro.title')} message={t('feed.intro.message')} />
       )}
-      <View style={styles.part} onLayout={({ nativeEvent }) => (fieldsTop.current = nativeEvent.layout.y)}>
+      <View
+        style={styles.part}
+        onLayout={({ nativeEvent }) => (partTops.current.source = nativeEvent.layout.y)}
+      >
         <SourceFields control={control} onTest={form.runTest} />
-        <RunFields control={control} choices={form.choices} properties={properties} />
-        <ScreenOnCard />
       </View>
+      <View style={styles.part} onLayout={({ nativeEvent }) => (partTops.current.run = nativeEvent.layout.y)}>
+        <RunFields control={control} choices={form.choices} properties={properties} />
+      </View>
+      <ScreenOnCard />
       {test.reply ? <TestReply test={test} onAppear={scrollTo} /> : null}
     </Screen>
   );

@@ -1,0 +1,41 @@
+import { draftOf, feedFormSchema, formatNamedIn } from './feedForm';
+
+const parse = (fields: object) =>
+  feedFormSchema.safeParse({ ...draftOf(undefined), url: 'https://feed.invalid/a', ...fields });
+
+test('a new feed appends, with every option off', () => {
+  expect(parse({}).data).toMatchObject({
+    mode: 'append',
+    keyPropertyId: null,
+    keepNewest: null,
+    fetchTimePropertyId: null,
+  });
+});
+
+test('settings are read as people paste and type them', () => {
+  expect(
+    parse({ url: ' http://sensor.invalid/now\n', intervalSec: '3600 ', keepNewest: '５' }).data,
+  ).toMatchObject({
+    url: 'http://sensor.invalid/now',
+    intervalSec: 3_600,
+    keepNewest: 5,
+  });
+});
+
+test.each([
+  ...['', '4', '3601', '5.5', 'soon'].map((text) => ['intervalSec', text]),
+  ...['', '0', '10000'].map((text) => ['keepNewest', text]),
+  ...['', 'feed.invalid', 'file:///data.csv'].map((text) => ['url', text]),
+  ['keyPropertyId', ''],
+])('%s refuses %j', (name, text) => {
+  expect(parse({ [name]: text }).error?.issues[0]?.path).toEqual([name]);
+});
+
+test.each([
+  ['https://feed.invalid/all_day.csv', 'csv'],
+  ['https://feed.invalid/query?format=geojson&limit=5', 'json'],
+  ['https://feed.invalid/pub?output=csv', 'csv'],
+  ['https://api.csv.invalid/v1', undefined],
+])('%s names the format %s', (url, format) => {
+  expect(formatNamedIn(url)).toBe(format);
+});
