@@ -1,13 +1,13 @@
 import {
   convertValue,
-  PROPERTY_TYPES,
+  isMediaKind,
   type Notation,
   type Property,
   type PropertyType,
   type Value,
   type Values,
 } from '@rowlark/core';
-import type { Drafts, TypedType } from '../../components/fields';
+import type { Drafts } from '../../components/fields';
 import type { Formatter } from '../../services/views';
 
 type PropertyShape = Pick<Property, 'id' | 'name' | 'type'>;
@@ -33,10 +33,6 @@ export interface FormField extends PropertyShape {
   storedType: PropertyType | undefined;
 }
 
-export function isTyped(type: PropertyType): type is TypedType {
-  return PROPERTY_TYPES[type].family !== 'media';
-}
-
 /** The fields stay as and where they were opened, whatever happens to their properties. New ones join at the end. */
 export function fieldsOf(opening: Opening, current: readonly PropertyShape[], drafts: Drafts): FormField[] {
   const stored = new Map(current.map((property) => [property.id, property]));
@@ -49,8 +45,8 @@ export function fieldsOf(opening: Opening, current: readonly PropertyShape[], dr
         id,
         name: stored.get(id)?.name ?? name,
         // Typed text can be read as another type, but cannot move into a picture's field or out of it.
-        type: storedType && isTyped(storedType) && isTyped(type) ? storedType : type,
-        initial: isTyped(type) ? drafts.write(type, original) : String(original ?? ''),
+        type: storedType && !isMediaKind(storedType) && !isMediaKind(type) ? storedType : type,
+        initial: isMediaKind(type) ? String(original ?? '') : drafts.write(type, original),
         original,
         openedType: type,
         storedType,
@@ -69,7 +65,7 @@ export function changedValues(fields: readonly FormField[], { entered }: ObjectF
     const { id, type } = field;
     const text = entered[id];
     if (!isChanged(field, text)) return [];
-    return [[id, isTyped(type) ? (drafts.read(type, text) ?? null) : text || null] as const];
+    return [[id, isMediaKind(type) ? text || null : (drafts.read(type, text) ?? null)] as const];
   });
   return Object.fromEntries(entries);
 }
@@ -86,7 +82,7 @@ export function originalValues(fields: readonly FormField[], notation: Notation)
 
 /** An object goes by its first string, or else by its first other value. */
 export function titleOf({ properties, values }: Opening, formatter: Formatter): string | undefined {
-  const filled = properties.filter(({ id, type }) => isTyped(type) && (values[id] ?? null) !== null);
+  const filled = properties.filter(({ id, type }) => !isMediaKind(type) && (values[id] ?? null) !== null);
   const first = filled.find(({ type }) => type === 'string') ?? filled[0];
   return first && formatter.value(first.type, values[first.id] ?? null);
 }

@@ -1,6 +1,7 @@
 import {
   isCalendarDay,
   isHttpUrl,
+  isMediaKind,
   readDate,
   wallTimeToInstant,
   type DataObject,
@@ -32,6 +33,6 @@ export function pinZone(notation: Notation, values: readonly Value[]): Required<
 
 /** What the server has to download once `values` are of `type`. */
 export function mediaSourcesOf(values: readonly Value[], type: PropertyType): MediaSource[] {
-  if (type !== 'picture' && type !== 'movie') return [];
+  if (!isMediaKind(type)) return [];
   return [...new Set(values.map(String))].filter(isHttpUrl).map((sourceUrl) => ({ kind: type, sourceUrl }));
 }

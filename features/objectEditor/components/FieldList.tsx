@@ -1,8 +1,8 @@
-import type { DataObject } from '@rowlark/core';
+import { isMediaKind, type DataObject } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useFirstScreenful } from '../../../hooks/useFirstScreenful';
-import { isTyped, type FormField, type ObjectForm } from '../objectForm';
+import type { FormField, ObjectForm } from '../objectForm';
 import { PropertyField } from './PropertyField';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 export function FieldList({ form, fields, objects, startsFocused, isReadOnly, onDone }: Props): ReactNode {
   // The field that was focused last. Its suggestions outlast the blur that pressing one of them causes.
   const [activeId, setActiveId] = useState<string>();
-  const typed = fields.filter(({ type }) => isTyped(type));
+  const typed = fields.filter(({ type }) => !isMediaKind(type));
   // A date is mostly picked, so the keyboard opens on the first field that needs it.
   const first = startsFocused ? typed.find(({ type }) => type !== 'date') : undefined;
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen, TopBar } from '../../../components/layout';
 import { BlankSlate, Button, IconButton, Notice } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
@@ -43,17 +43,12 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
     <>
       {isGone ? <Notice kind="warning" message={t('objectEditor.isGone')} /> : null}
       {errors.root ? <Notice kind="error" message={errors.root.message} /> : null}
-      <View style={styles.buttons}>
+      <ButtonRow>
         {objectId ? null : (
           <Button look="plain" label={t('objectEditor.saveAndAdd')} onPress={() => submit(addAnother)} />
         )}
-        <Button
-          label={t('common.save')}
-          isBusy={isSubmitting}
-          onPress={() => submit(leave)}
-          style={styles.save}
-        />
-      </View>
+        <Button label={t('common.save')} isBusy={isSubmitting} onPress={() => submit(leave)} />
+      </ButtonRow>
     </>
   );
 
@@ -86,8 +81,3 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  save: { flexGrow: 1 },
-});

@@ -1,11 +1,12 @@
-import type { DataObject } from '@rowlark/core';
+import { isMediaKind, type DataObject } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Suggestions, useDrafts, ValueField } from '../../../components/fields';
+import { MediaField } from '../../../components/media';
 import { Card, Field, Text } from '../../../components/ui';
-import { isChanged, isTyped, type FormField, type ObjectForm } from '../objectForm';
+import { isChanged, type FormField, type ObjectForm } from '../objectForm';
 
 interface Props {
   control: Control<ObjectForm>;
@@ -28,7 +29,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   function validate(text: string | undefined): string | undefined {
     if (!isChanged(field, text) || text === '') return undefined;
     if (storedType && storedType !== type) return t('objectEditor.noLongerFits', typeNow);
-    return isTyped(type) ? drafts.errorOf(type, text) : undefined;
+    return isMediaKind(type) ? undefined : drafts.errorOf(type, text);
   }
 
   function describeChange(): string | undefined {
@@ -41,7 +42,18 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
     fieldState: { error },
   } = useController({ control, name: `entered.${id}`, rules: { validate } });
 
-  if (!isTyped(type)) return null;
+  if (isMediaKind(type)) {
+    return (
+      <MediaField
+        kind={type}
+        label={name}
+        value={value || null}
+        onChange={(key) => onChange(key ?? '')}
+        isReadOnly={isReadOnly}
+        error={error?.message}
+      />
+    );
+  }
   if (isReadOnly) {
     return (
       <Card>
