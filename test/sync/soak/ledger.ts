@@ -69,7 +69,8 @@ export function createLedger() {
         'An older update won over a later one.',
       );
 
-      const waiting = devices.flatMap(({ store }) => store.state.notSaved);
+      // By now an outbox holds only those view settings.
+      const waiting = devices.flatMap(({ store }) => [...store.state.notSaved, ...store.state.outbox]);
       const isInNotSaved = ([kind, record]: [RecordKind, RecordOf]) =>
         waiting.some(
           (entry) =>
