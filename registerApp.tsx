@@ -1,4 +1,5 @@
 /// <reference types="expo/types" />
+import './services/platform/configureZod';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ServicesContext } from './context/services';

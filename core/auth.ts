@@ -37,7 +37,6 @@ export const serverInfoSchema = z.object({
   contactEmail: z.string(),
 });
 
-export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type ProviderName = z.infer<typeof providerNameSchema>;
 export type SocialRequest = z.infer<typeof socialRequestSchema>;
 export type Session = z.infer<typeof sessionSchema>;

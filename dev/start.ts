@@ -5,6 +5,7 @@ import { spawnExpo } from './expoCli';
 import { portsBeside } from './ports';
 import { ensureDatabase } from './server/database';
 import { inboxPage, startMailInbox } from './server/mailInbox';
+import { startOpenIdProvider } from './server/openIdProvider';
 import { SAMPLE_EMAIL, seedSampleAccount } from './server/sampleAccount';
 import { sampleFeedsApp } from './server/sampleFeeds';
 import { devServices } from './server/services';
@@ -13,9 +14,11 @@ async function runUntilStopped(): Promise<void> {
   const ports = portsBeside(Number(process.env.PORT ?? 8081));
   const databaseUrl = await ensureDatabase('rowlark_dev');
   const inbox = await startMailInbox(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));
+  const provider = await startOpenIdProvider();
   const server = await createServer({
     ...devServices(databaseUrl, inbox.smtpUrl),
-    allowedOrigins: [new RegExp(`^http://[^/]+:${ports.expo}$`)],
+    allowedOrigins: [new RegExp(`^(http|exp)://[^/]+:${ports.expo}$`)],
+    signInProviders: provider.signInProviders,
   });
   await seedSampleAccount(server.context, `http://localhost:${ports.feeds}`);
   // The API and the feeds listen on every interface, so that a phone on the same network reaches them.
@@ -37,7 +40,7 @@ Sign in as ${SAMPLE_EMAIL} for sample data, or with any other address. The code 
   const expo = spawnExpo('start', '--port', String(ports.expo), 'dev');
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
   const [exitCode] = await once(expo, 'exit');
-  for (const part of [...listeners, server, inbox]) await part.close();
+  for (const part of [...listeners, server, inbox, provider]) await part.close();
   process.exit(exitCode);
 }
 

@@ -1,5 +1,6 @@
 import express, { type Express } from 'express';
-import cors from 'cors';
+import { accountRoutes } from './accounts/routes';
+import { forgetExpiredSignIns } from './auth/expiry';
 import { authRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
 import { changesRoutes } from './changes/routes';
@@ -8,8 +9,10 @@ import { migrate } from './database/migrate';
 import { createPool } from './database/pool';
 import { startHousekeeping } from './housekeeping';
 import { answerErrors, notFound } from './http/errors';
+import { standardHeaders } from './http/headers';
 import { statusRoutes } from './http/statusRoutes';
 import { webAppRoutes } from './http/webApp';
+import { logRequests } from './logging';
 import { mediaRoutes } from './media/routes';
 import { removeUnusedMedia } from './media/sweep';
 import { startMediaWorker } from './media/worker';
@@ -30,10 +33,12 @@ function createApp(context: ServerContext): Express {
   const app = express();
   const signedIn = requireSession(context.pool);
   app.set('etag', false);
-  app.use(cors({ origin: context.allowedOrigins, maxAge: 3_600 }));
+  app.set('trust proxy', context.trustedProxies);
+  app.use(logRequests(context.logger), standardHeaders(context.allowedOrigins));
 
   app.use(statusRoutes(context));
   app.use('/auth', authRoutes(context));
+  app.use('/account', signedIn, accountRoutes(context));
   app.use('/subscription', subscriptionRoutes(context));
   app.use('/changes', signedIn, changesRoutes(context));
   app.use('/classes', signedIn, recordRoutes(context, 'classes'));
@@ -56,6 +61,7 @@ export async function createServer(services: ServerServices): Promise<RowlarkSer
   const stopMediaWorker = await startMediaWorker(context);
   const stopHousekeeping = startHousekeeping(context, [
     recheckPurchases,
+    forgetExpiredSignIns,
     eraseExpiredRecords,
     removeUnusedMedia,
   ]);

@@ -9,10 +9,13 @@ export function devServices(databaseUrl: string, smtpUrl: string): ServerService
   return {
     databaseUrl,
     secret: 'a secret for development only',
+    trustedProxies: 0,
+    signInsPerHour: 100_000,
     allowedOrigins: [],
     contactEmail: 'rowlark@example.com',
     mailer: createSmtpMailer(smtpUrl, 'Rowlark <rowlark@example.com>'),
     media: devMedia(databaseUrl),
+    signInProviders: {},
     stores: { appStore: standInVerifier },
     logger: pino({ level: 'error' }),
     now: Date.now,

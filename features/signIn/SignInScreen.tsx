@@ -1,65 +1,42 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { sessionSchema, signInRequestSchema } from '@rowlark/core';
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { signInRequestSchema } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { Screen } from '../../components/layout';
-import { Button, Notice, Text, TextField } from '../../components/ui';
-import { useServices } from '../../context/services';
-import { useSession } from '../../context/session';
-import { call, type BackendError } from '../../services/backend/backend';
+import { Button, Notice, TextField } from '../../components/ui';
+import { CodeStep } from './components/CodeStep';
+import { ProviderButtons } from './components/ProviderButtons';
+import { SignInFrame } from './components/SignInFrame';
+import { useSignIn } from './useSignIn';
+
+const resolver = zodResolver(signInRequestSchema);
 
 export function SignInScreen(): ReactNode {
-  const { backend } = useServices();
-  const { begin } = useSession();
   const { t } = useTranslation();
-  const [sentTo, setSentTo] = useState<string>();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(signInRequestSchema),
-    defaultValues: { email: '' },
-  });
-  const { mutate, isPending, error } = useMutation<void, BackendError, z.infer<typeof signInRequestSchema>>({
-    async mutationFn(body) {
-      const request = { method: 'POST', path: '/auth/signin', body } as const;
-      if (body.code !== undefined) return begin(await call(backend, request, sessionSchema));
-      await call(backend, request, z.object({ sent: z.literal(true) }));
-      setSentTo(body.email);
-    },
-  });
-  const submit = handleSubmit((body) => mutate(body));
-  const name = sentTo ? 'code' : 'email';
-  const problem =
-    error?.code === 'wrongCode' || error?.code === 'tooManyRequests' ? error.code : 'unreachable';
+  const signIn = useSignIn();
+  const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: '' } });
+  const { field, fieldState } = useController({ control, name: 'email' });
+  const submit = handleSubmit(({ email }) => signIn.take({ claim: { email } }));
 
+  if (signIn.awaitingCode) return <CodeStep signIn={signIn} claim={signIn.awaitingCode} />;
   return (
-    <Screen
-      footer={
-        <Button label={t(sentTo ? 'signIn.submit' : 'signIn.sendCode')} isBusy={isPending} onPress={submit} />
-      }
-    >
-      <Text role="heading" variant="display">
-        {t('common.appName')}
-      </Text>
-      <Text tone="secondary">{sentTo ? t('signIn.codeSent', { email: sentTo }) : t('signIn.tagline')}</Text>
-      <Controller
-        key={name}
-        name={name}
-        control={control}
-        render={({ field, fieldState }) => (
-          <TextField
-            label={t(`signIn.${name}`)}
-            value={field.value ?? ''}
-            onChangeText={field.onChange}
-            onSubmitEditing={submit}
-            inputMode={sentTo ? 'numeric' : 'email'}
-            autoCapitalize="none"
-            error={fieldState.error && t(`signIn.errors.${name}`)}
-          />
-        )}
+    <SignInFrame title={t('common.appName')} message={t('signIn.tagline')}>
+      <TextField
+        label={t('signIn.email')}
+        hint={t('signIn.emailHint')}
+        value={field.value}
+        onChangeText={field.onChange}
+        onSubmitEditing={() => submit()}
+        error={fieldState.error && t('signIn.errors.email')}
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        enterKeyHint="send"
+        inputMode="email"
       />
-      {error ? <Notice kind="error" message={t(`signIn.errors.${problem}`)} /> : null}
-    </Screen>
+      {signIn.problem ? <Notice kind="error" message={t(`signIn.errors.${signIn.problem}`)} /> : null}
+      <Button label={t('signIn.sendCode')} isBusy={signIn.underWay === 'mail'} onPress={submit} />
+      <ProviderButtons signIn={signIn} />
+    </SignInFrame>
   );
 }

@@ -10,7 +10,7 @@ export interface VersionedProfile {
 const PROFILE_COLUMNS = `id, email, tier, iso_instant(subscription_expires_at) AS "subscriptionExpiresAt",
   will_renew AS "willRenew", iso_instant(created_at) AS "createdAt", version::float8`;
 
-async function queryProfile(db: Queryable, sql: string, value: string): Promise<VersionedProfile> {
+async function queryProfile(db: Queryable, sql: string, value: string | null): Promise<VersionedProfile> {
   const { rows } = await db.query<UserProfile & { version: number }>(sql, [value]);
   // The account was deleted while this request was under way.
   if (!rows[0]) throw unauthorized();
@@ -22,7 +22,8 @@ export function findAccount(db: Queryable, userId: string): Promise<VersionedPro
   return queryProfile(db, `SELECT ${PROFILE_COLUMNS} FROM users WHERE id = $1`, userId);
 }
 
-export function findOrCreateAccount(db: Queryable, email: string): Promise<VersionedProfile> {
+/** Without an address, the account is always a new one. */
+export function findOrCreateAccount(db: Queryable, email: string | null): Promise<VersionedProfile> {
   return queryProfile(
     db,
     `INSERT INTO users (email) VALUES ($1) ON CONFLICT (email) DO UPDATE SET email = $1 RETURNING ${PROFILE_COLUMNS}`,

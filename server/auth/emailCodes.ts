@@ -1,10 +1,8 @@
 import { createHmac, randomInt } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH } from '@rowlark/core';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@rowlark/core';
 import type { ServerContext } from '../context';
-import { httpError } from '../http/errors';
+import { httpError, orUnavailable } from '../http/errors';
 import { createRateLimit } from '../http/rateLimit';
-
-const CODE_MINUTES = 10;
 
 export interface EmailCodes {
   send(email: string): Promise<void>;
@@ -15,8 +13,11 @@ export interface EmailCodes {
 export function createEmailCodes({ pool, mailer, secret, now }: ServerContext): EmailCodes {
   const sends = createRateLimit(pool, 'code-sends', 10, 3_600);
   // Counted per address rather than per code, so that asking for a new code buys no more guesses.
-  const tries = createRateLimit(pool, 'code-tries', 5, CODE_MINUTES * 60);
-  const hashOf = (email: string, code: string): Buffer =>
+  const tries = [
+    createRateLimit(pool, 'code-tries', 5, SIGN_IN_CODE_MINUTES * 60),
+    createRateLimit(pool, 'daily-code-tries', 30, 86_400),
+  ];
+  const macOf = (email: string, code: string): Buffer =>
     createHmac('sha256', secret).update(`${email} ${code}`).digest();
 
   return {
@@ -26,23 +27,24 @@ export function createEmailCodes({ pool, mailer, secret, now }: ServerContext): 
       await pool.query(
         `INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
          ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3`,
-        [email, hashOf(email, code), new Date(now() + CODE_MINUTES * 60_000)],
+        [email, macOf(email, code), new Date(now() + SIGN_IN_CODE_MINUTES * 60_000)],
       );
-      await mailer.send({
+      const mail = {
         to: email,
         subject: `${code} is your Rowlark code`,
-        text: `Enter ${code} in Rowlark to sign in. It works once, for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this message.\n`,
-      });
+        text: `Enter ${code} in Rowlark to sign in. It works once, for ${SIGN_IN_CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this message.\n`,
+      };
+      await orUnavailable(mailer.send(mail), 'mailUnavailable', 'The code could not be mailed.');
     },
 
     async redeem(email, code) {
-      await tries.use(email);
+      for (const limit of tries) await limit.use(email);
       const { rowCount } = await pool.query(
         'DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2 AND expires_at > $3',
-        [email, hashOf(email, code), new Date(now())],
+        [email, macOf(email, code), new Date(now())],
       );
       if (rowCount === 0) throw httpError(400, 'wrongCode', 'That code is wrong or has expired.');
-      await tries.reset(email);
+      for (const limit of tries) await limit.reset(email);
     },
   };
 }

@@ -1,27 +1,39 @@
-import { signInRequestSchema, type Session } from '@rowlark/core';
+import { signInRequestSchema, socialRequestSchema, type CodeSent, type Session } from '@rowlark/core';
 import { json, Router } from 'express';
 import { findOrCreateAccount } from '../accounts/queries';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/errors';
+import { createRateLimit, networkOf } from '../http/rateLimit';
 import { createEmailCodes } from './emailCodes';
 import { endSession, requireSession, startSession } from './sessions';
+import { browserRoutes } from './social/browserRoutes';
+import { exchangeHandOver } from './social/exchange';
 
 export function authRoutes(context: ServerContext): Router {
-  const { pool } = context;
+  const { pool, signInsPerHour } = context;
   const codes = createEmailCodes(context);
+  const callers = createRateLimit(pool, 'sign-ins', signInsPerHour, 3_600);
   const router = Router();
 
   router.post('/signin', json(), async (request, response) => {
     const { email, code } = parseInput(signInRequestSchema, request.body);
+    await callers.use(networkOf(request));
     if (code === undefined) {
       await codes.send(email);
-      response.status(202).json({ sent: true });
+      response.status(202).json({ sent: true } satisfies CodeSent);
       return;
     }
     await codes.redeem(email, code);
     const { profile } = await findOrCreateAccount(pool, email);
     response.json({ token: await startSession(pool, profile.id), profile } satisfies Session);
   });
+
+  router.post('/social', json(), async (request, response) => {
+    const answer = await exchangeHandOver(context, codes, parseInput(socialRequestSchema, request.body));
+    response.status('sent' in answer ? 202 : 200).json(answer);
+  });
+
+  router.use('/social', browserRoutes(context, callers));
 
   router.post('/signout', requireSession(pool), async (request, response) => {
     await endSession(pool, request);

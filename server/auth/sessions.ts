@@ -1,7 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { Request, RequestHandler } from 'express';
 import type { Queryable } from '../database/pool';
 import { httpError, type HttpError } from '../http/errors';
+import { hashOf, randomToken } from './secrets';
 
 declare module 'express-serve-static-core' {
   interface Locals {
@@ -10,36 +10,38 @@ declare module 'express-serve-static-core' {
   }
 }
 
-function hashOf(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
-}
-
-function bearerTokenOf(request: Request): string {
-  return /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1] ?? '';
+function bearerHashOf(request: Request): Buffer {
+  const token = /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
+  if (!token) throw unauthorized();
+  return hashOf(token);
 }
 
 export function unauthorized(): HttpError {
-  return httpError(401, 'unauthorized', 'Sign in to continue.');
+  return httpError(401, 'unauthorized', 'Sign in to continue.', {
+    headers: { 'WWW-Authenticate': 'Bearer' },
+  });
 }
 
 export async function startSession(db: Queryable, userId: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = randomToken();
   await db.query('INSERT INTO sessions (token_hash, user_id) VALUES ($1, $2)', [hashOf(token), userId]);
   return token;
 }
 
 export async function endSession(db: Queryable, request: Request): Promise<void> {
-  await db.query('DELETE FROM sessions WHERE token_hash = $1', [hashOf(bearerTokenOf(request))]);
+  await db.query('DELETE FROM sessions WHERE token_hash = $1', [bearerHashOf(request)]);
 }
 
 export function requireSession(db: Queryable): RequestHandler {
   return async (request, response, next) => {
-    const { rows } = await db.query<{ user_id: string }>(
-      'SELECT user_id FROM sessions WHERE token_hash = $1',
-      [hashOf(bearerTokenOf(request))],
+    const hash = bearerHashOf(request);
+    const { rows } = await db.query<{ userId: string; isStale: boolean }>(
+      `SELECT user_id AS "userId", used_at < now() - interval '1 day' AS "isStale" FROM sessions WHERE token_hash = $1`,
+      [hash],
     );
     if (!rows[0]) throw unauthorized();
-    response.locals.userId = rows[0].user_id;
+    if (rows[0].isStale) await db.query('UPDATE sessions SET used_at = now() WHERE token_hash = $1', [hash]);
+    response.locals.userId = rows[0].userId;
     next();
   };
 }

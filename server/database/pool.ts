@@ -9,6 +9,8 @@ export function createPool(connectionString: string, logger: Logger): Pool {
     connectionString,
     connectionTimeoutMillis: 10_000,
     statement_timeout: 60_000,
+    // Ends the wait for a database that has gone silent.
+    query_timeout: 65_000,
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
   });

@@ -69,6 +69,7 @@ export function answerErrors(logger: Logger): ErrorRequestHandler {
     if (answer.status === 500) logger.error({ err }, 'A request failed');
     if (answer.status === 503) logger.warn({ err }, 'A service is away');
     // The route may already have set the headers of a file.
+    response.removeHeader('Content-Encoding');
     response
       .status(answer.status)
       .type('json')

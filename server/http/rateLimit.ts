@@ -1,6 +1,8 @@
-import { createHash } from 'node:crypto';
+import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { hashOf } from '../auth/secrets';
 import { httpError } from './errors';
 
 export interface RateLimit {
@@ -16,23 +18,31 @@ export function createRateLimit(pool: Pool, name: string, uses: number, seconds:
     storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,
+    // Its timer would outlive the pool. A chore clears the table instead.
+    clearExpiredByTimeout: false,
     keyPrefix: name,
     points: uses,
     duration: seconds,
   });
-  const digest = (key: string): string => createHash('sha256').update(key).digest('base64url');
+  const digest = (key: string): string => hashOf(key).toString('base64url');
   return {
     async use(key) {
       try {
         await limiter.consume(digest(key));
       } catch (error) {
-        throw error instanceof RateLimiterRes
-          ? httpError(429, 'tooManyRequests', 'Too many tries. Try again later.')
-          : error;
+        if (!(error instanceof RateLimiterRes)) throw error;
+        const headers = { 'Retry-After': String(Math.ceil(error.msBeforeNext / 1_000)) };
+        throw httpError(429, 'tooManyRequests', 'Too many tries. Try again later.', { headers });
       }
     },
     async reset(key) {
       await limiter.delete(digest(key));
     },
   };
+}
+
+/** The key for a limit per caller. One IPv6 subscriber holds a whole /64. */
+export function networkOf({ ip = '' }: Request): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }

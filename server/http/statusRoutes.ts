@@ -1,11 +1,11 @@
-import { type ServerInfo } from '@rowlark/core';
+import { providerNameSchema, type ServerInfo } from '@rowlark/core';
 import { Router } from 'express';
 import type { ServerContext } from '../context';
 
 /** What anyone may ask of the server itself. */
-export function statusRoutes({ pool, contactEmail }: ServerContext): Router {
+export function statusRoutes({ pool, signInProviders, contactEmail }: ServerContext): Router {
   const info: ServerInfo = {
-    signInProviders: [],
+    signInProviders: providerNameSchema.options.filter((name) => signInProviders[name]),
     contactEmail,
   };
   return Router()

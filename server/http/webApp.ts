@@ -1,11 +1,27 @@
-import { Router, static as serveFiles } from 'express';
+import { Router } from 'express';
+import serveCompressed from 'express-static-gzip';
 
-/** The app routes its own pages, so a browser gets the same document at every address. */
+// Expo puts a hash of the content into these files' names.
+const HASHED_FILES = ['/_expo/*file', '/assets/*file'];
+
 export function webAppRoutes(root: string): Router {
+  const revalidated = { root, headers: { 'Cache-Control': 'no-cache' } };
+  const hashedFiles = serveCompressed(root, {
+    index: false,
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: {
+      redirect: false,
+      setHeaders: (response) => response.setHeader('Cache-Control', 'public, max-age=31536000, immutable'),
+    },
+  });
   return Router()
-    .use(serveFiles(root))
+    .get(HASHED_FILES, hashedFiles)
+    .get('/favicon.ico', (_request, response) => response.sendFile('favicon.ico', revalidated))
     .get('/{*page}', (request, response, next) => {
-      if (request.accepts(['json', 'html']) === 'html') response.sendFile('index.html', { root });
+      // The app routes its own pages, so a browser gets the same document at every address.
+      if (request.path === '/' || request.accepts(['json', 'html']) === 'html')
+        response.sendFile('index.html', revalidated);
       else next();
     });
 }

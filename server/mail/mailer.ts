@@ -1,11 +1,19 @@
 import { createTransport } from 'nodemailer';
 
+// Shorter than the app's own wait, so that the user hears that it was the mail that failed.
+const TIMEOUTS = {
+  dnsTimeout: 5_000,
+  connectionTimeout: 5_000,
+  greetingTimeout: 8_000,
+  socketTimeout: 12_000,
+};
+
 export interface Mailer {
   send(mail: { to: string; subject: string; text: string }): Promise<void>;
 }
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl, { from });
+export function createSmtpMailer(url: string, from: string, requireTLS = false): Mailer {
+  const transport = createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
   return {
     async send(mail) {
       await transport.sendMail(mail);

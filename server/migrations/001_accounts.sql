@@ -19,13 +19,32 @@ CREATE TABLE users (
 CREATE TABLE sessions (
   token_hash bytea PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  created_at timestamptz NOT NULL DEFAULT now()
+  -- Right to within a day.
+  used_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON sessions (user_id);
 
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,
   code_hash bytea NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE identities (
+  provider text NOT NULL,
+  subject text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Encrypted, and kept only to be revoked when the account is deleted.
+  sealed_token text,
+  PRIMARY KEY (provider, subject)
+);
+CREATE INDEX ON identities (user_id);
+
+-- What a social sign-in needs from one step to the next, under the hash of the secret that the browser carries.
+CREATE TABLE sign_in_steps (
+  key_hash bytea PRIMARY KEY,
+  step text NOT NULL,
+  details jsonb NOT NULL,
   expires_at timestamptz NOT NULL
 );
 

@@ -30,6 +30,12 @@ export interface StoreVerifier {
 /** A store that is left out refuses every receipt. */
 export type StoreVerifiers = Partial<Record<StoreName, StoreVerifier>>;
 
+/** How a verifier reaches its store, and tells the time. */
+export interface Outside {
+  fetch: typeof fetch;
+  now(): number;
+}
+
 export const STORE_TIMEOUT_MS = 10_000;
 
 export function invalidReceipt(): HttpError {

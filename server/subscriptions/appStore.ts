@@ -1,0 +1,158 @@
+import {
+  APIError,
+  APIException,
+  AppStoreServerAPIClient,
+  AutoRenewStatus,
+  Environment,
+  SignedDataVerifier,
+  Status,
+  VerificationException,
+  VerificationStatus,
+  type JWSRenewalInfoDecodedPayload,
+  type JWSTransactionDecodedPayload,
+} from '@apple/app-store-server-library';
+import { HttpError } from '../http/errors';
+import {
+  invalidReceipt,
+  STORE_TIMEOUT_MS,
+  tierOfProduct,
+  type Outside,
+  type StorePurchase,
+  type StoreVerifier,
+} from './storeVerifier';
+
+export interface AppStoreSettings {
+  bundleId: string;
+  appAppleId: number;
+  issuerId: string;
+  keyId: string;
+  /** PEM. */
+  key: string;
+  rootCertificates: Buffer[];
+  /** Asks Apple's OCSP responder about each certificate. */
+  checksRevocation: boolean;
+}
+
+// The library's other environments skip the signature, so they are not here. App Review buys in the sandbox.
+const HOSTS = {
+  [Environment.PRODUCTION]: 'https://api.storekit.apple.com',
+  [Environment.SANDBOX]: 'https://api.storekit-sandbox.apple.com',
+};
+
+const UNKNOWN_TRANSACTION = [
+  APIError.INVALID_TRANSACTION_ID,
+  APIError.TRANSACTION_ID_NOT_FOUND,
+  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND,
+  APIError.ACCOUNT_NOT_FOUND,
+];
+
+type Realm = keyof typeof HOSTS;
+
+function createApiClient(
+  { key, keyId, issuerId, bundleId }: AppStoreSettings,
+  realm: Realm,
+  { fetch }: Outside,
+): AppStoreServerAPIClient {
+  // The library's own request has no timeout.
+  class TimedClient extends AppStoreServerAPIClient {
+    protected override makeFetchRequest(
+      path: string,
+      query: URLSearchParams,
+      method: string,
+      _body: unknown,
+      headers: Record<string, string>,
+    ): Promise<never> {
+      const signal = AbortSignal.timeout(STORE_TIMEOUT_MS);
+      // It is typed for node-fetch, and reads only what the standard response has too.
+      return fetch(`${HOSTS[realm]}${path}?${query}`, { method, headers, signal }) as Promise<never>;
+    }
+  }
+  return new TimedClient(key, keyId, issuerId, bundleId, realm);
+}
+
+/** The library's exceptions carry no message, and do not tell a refusal from an outage. */
+function explain(error: unknown): never {
+  if (error instanceof VerificationException)
+    throw error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE
+      ? new Error("Apple's certificates could not be checked.")
+      : invalidReceipt();
+  if (error instanceof APIException)
+    throw UNKNOWN_TRANSACTION.includes(Number(error.apiError))
+      ? invalidReceipt()
+      : new Error(`The App Store answered ${error.httpStatusCode} (${error.apiError}).`);
+  throw error;
+}
+
+function accessEndOf(
+  status: number | undefined,
+  { expiresDate, revocationDate, isUpgraded }: JWSTransactionDecodedPayload,
+  renewal: JWSRenewalInfoDecodedPayload,
+  now: number,
+): number {
+  const isStanding = revocationDate === undefined && !isUpgraded;
+  if (isStanding && status === Status.ACTIVE) return expiresDate ?? now;
+  if (isStanding && status === Status.BILLING_GRACE_PERIOD) return renewal.gracePeriodExpiresDate ?? now;
+  return Math.min(revocationDate ?? expiresDate ?? now, now);
+}
+
+/** A signature only proves that something was once bought, so every answer comes from the current status. */
+function verifierFor(realm: Realm, settings: AppStoreSettings, outside: Outside): Required<StoreVerifier> {
+  const { rootCertificates, checksRevocation, bundleId, appAppleId } = settings;
+  const signatures = new SignedDataVerifier(rootCertificates, checksRevocation, realm, bundleId, appAppleId);
+  const api = createApiClient(settings, realm, outside);
+
+  async function refresh(originalId: string): Promise<StorePurchase> {
+    const { data = [] } = await api.getAllSubscriptionStatuses(originalId);
+    const latest = data
+      .flatMap((group) => group.lastTransactions ?? [])
+      .find((item) => item.originalTransactionId === originalId);
+    if (!latest) throw invalidReceipt();
+    const transaction = await signatures.verifyAndDecodeTransaction(latest.signedTransactionInfo ?? '');
+    const renewal = await signatures.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo ?? '');
+    const now = outside.now();
+    const expiresAt = accessEndOf(latest.status, transaction, renewal, now);
+    return {
+      id: `${realm}:${originalId}`,
+      reference: `${realm}:${originalId}`,
+      accountId: transaction.appAccountToken,
+      tier: tierOfProduct(bundleId, transaction.productId),
+      expiresAt,
+      willRenew: expiresAt > now && renewal.autoRenewStatus === AutoRenewStatus.ON,
+    };
+  }
+
+  async function verify(signedTransaction: string): Promise<StorePurchase> {
+    const { originalTransactionId = '' } = await signatures.verifyAndDecodeTransaction(signedTransaction);
+    return refresh(originalTransactionId);
+  }
+
+  async function readNotification(signedPayload: string): Promise<StorePurchase | undefined> {
+    const { data } = await signatures.verifyAndDecodeNotification(signedPayload);
+    return data?.signedTransactionInfo ? verify(data.signedTransactionInfo) : undefined;
+  }
+
+  return { verify, refresh, readNotification };
+}
+
+export function createAppStoreVerifier(settings: AppStoreSettings, outside: Outside): StoreVerifier {
+  const production = verifierFor(Environment.PRODUCTION, settings, outside);
+  const sandbox = verifierFor(Environment.SANDBOX, settings, outside);
+
+  // Each refuses what was signed for the other, before it calls its host.
+  function inEither<T>(read: (verifier: Required<StoreVerifier>) => Promise<T>): Promise<T> {
+    return read(production)
+      .catch(explain)
+      .catch((error: unknown) =>
+        error instanceof HttpError ? read(sandbox).catch(explain) : Promise.reject(error),
+      );
+  }
+
+  return {
+    verify: (receipt) => inEither(({ verify }) => verify(receipt)),
+    readNotification: (signedPayload) => inEither(({ readNotification }) => readNotification(signedPayload)),
+    refresh(reference) {
+      const [realm, originalId = ''] = reference.split(':');
+      return (realm === Environment.SANDBOX ? sandbox : production).refresh(originalId).catch(explain);
+    },
+  };
+}
