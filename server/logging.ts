@@ -1,4 +1,4 @@
-import type { Request, RequestHandler, Response } from 'express';
+import type { Request, RequestHandler } from 'express';
 import pino, { stdSerializers, type Level, type LevelWithSilent, type Logger } from 'pino';
 
 // Asked every few seconds by each device or by a monitor.

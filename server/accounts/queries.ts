@@ -10,6 +10,9 @@ export interface VersionedProfile {
 const PROFILE_COLUMNS = `id, email, tier, iso_instant(subscription_expires_at) AS "subscriptionExpiresAt",
   will_renew AS "willRenew", iso_instant(created_at) AS "createdAt", version::float8`;
 
+/** Keeping up with the clock means that a database restored from a backup never hands out a version twice. */
+export const NEXT_VERSION = 'greatest(version + 1, (extract(epoch FROM clock_timestamp()) * 1000)::bigint)';
+
 async function queryProfile(db: Queryable, sql: string, value: string | null): Promise<VersionedProfile> {
   const { rows } = await db.query<UserProfile & { version: number }>(sql, [value]);
   // The account was deleted while this request was under way.
@@ -38,7 +41,7 @@ export function findOrCreateAccount(db: Queryable, email: string | null): Promis
 export function lockAccount(transaction: Queryable, userId: string): Promise<VersionedProfile> {
   return queryProfile(
     transaction,
-    `UPDATE users SET version = version + 1 WHERE id = $1 RETURNING ${PROFILE_COLUMNS}`,
+    `UPDATE users SET version = ${NEXT_VERSION} WHERE id = $1 RETURNING ${PROFILE_COLUMNS}`,
     userId,
   );
 }

@@ -1,5 +1,6 @@
 import type { UserProfile } from '@rowlark/core';
 import type { Queryable } from '../database/pool';
+import { NEXT_VERSION } from './queries';
 
 export type Subscription = Pick<UserProfile, 'tier' | 'subscriptionExpiresAt' | 'willRenew'>;
 
@@ -9,7 +10,8 @@ export async function setSubscription(
   { tier, subscriptionExpiresAt, willRenew }: Subscription,
 ): Promise<void> {
   await db.query(
-    'UPDATE users SET tier = $2, subscription_expires_at = $3, will_renew = $4, version = version + 1 WHERE id = $1',
+    `UPDATE users SET tier = $2, subscription_expires_at = $3, will_renew = $4, version = ${NEXT_VERSION}
+     WHERE id = $1`,
     [userId, tier, subscriptionExpiresAt, willRenew],
   );
 }
