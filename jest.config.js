@@ -5,6 +5,8 @@ const logic = {
   displayName: 'logic',
   testEnvironment: '<rootDir>/test/support/logicEnvironment.js',
   testMatch: sourceRoots.map((root) => `<rootDir>/${root}/**/*.test.ts`),
+  // d3 comes as .mjs files, which Jest leaves alone unless told.
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble|d3-|internmap)'],
 };
 
@@ -22,15 +24,15 @@ const untranspiled = [
 
 /** Renders the real routes as the phone would, with the native modules mocked. */
 function native(platform) {
-  const [expoPattern, ...otherPatterns] = require(
-    `jest-expo/${platform}/jest-preset`,
-  ).transformIgnorePatterns;
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [expoPattern, ...otherPatterns] = preset.transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['<rootDir>/test/native/setup.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       expoPattern.replace('(?!(', `(?!(${untranspiled.join('|')}|`),
       ...otherPatterns,
