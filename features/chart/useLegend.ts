@@ -4,7 +4,8 @@ import { useAppearance } from '../../context/appearance';
 import { legendOf, type LegendEntry } from '../../services/charts';
 import { accentIn, ACCENTS, PALETTES, type Scheme } from '../../theme';
 
-const HUES = ['blue', 'amber', 'green', 'violet', 'red', 'teal', 'olive', 'pink'] as const;
+/** Red comes last, since rulers are red. */
+const HUES = ['blue', 'amber', 'green', 'violet', 'pink', 'teal', 'olive', 'red'] as const;
 
 export interface Layer<T> extends LegendEntry<T> {
   color: string;
@@ -22,7 +23,9 @@ function paler(color: string, scheme: Scheme): string {
 }
 
 function colorAt(position: number, scheme: Scheme): string {
-  const color = ACCENTS[HUES[position % HUES.length] as (typeof HUES)[number]][scheme];
+  const { light, dark } = ACCENTS[HUES[position % HUES.length] as (typeof HUES)[number]];
+  // Marks need less contrast than text does, and brighter hues are easier to tell apart.
+  const color = scheme === 'dark' ? dark : Color(light).mix(Color(dark), 0.3).hex();
   return position < HUES.length ? color : paler(color, scheme);
 }
 

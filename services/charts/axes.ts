@@ -1,4 +1,4 @@
-import { extent, max, range, sum } from 'd3-array';
+import { extent, range, sum } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import type { Domain, Tick, TickRules } from './ticks';
 
@@ -16,15 +16,10 @@ export interface Box {
   bottom: number;
 }
 
-export interface PlacedTick extends Tick {
-  /** How far its label is moved along the axis to stay inside the frame. */
-  shift: number;
-}
-
 export interface Axis {
   /** The values at the two edges of the plot. */
   domain: Domain;
-  ticks: PlacedTick[];
+  ticks: Tick[];
   place(value: number): number;
 }
 
@@ -32,7 +27,7 @@ export const LINE_HEIGHT = 1.25;
 export const LABEL_GAP = 8;
 
 /** Rough distances between ticks, in font sizes. */
-const TICK_SPACING = { x: 5.5, y: 5 };
+const TICK_SPACING = { x: 3.5, y: 4.5 };
 const MAX_TICKS = 12;
 
 export function clamp(value: number, least: number, greatest: number): number {
@@ -46,8 +41,14 @@ function emsOf(character: string): number {
   return /[A-LN-VX-Z]/.test(character) ? 0.78 : 1;
 }
 
-export function labelWidth({ lines }: Tick, fontSize: number): number {
-  return (max(lines, (line) => sum(line, emsOf)) ?? 0) * fontSize;
+export function textWidth(text: string, fontSize: number): number {
+  return sum(text, emsOf) * fontSize;
+}
+
+/** Where to centre a text so that it stays inside the frame. */
+export function centreInFrame(text: string, at: number, { width, fontSize }: Frame): number {
+  const half = textWidth(text, fontSize) / 2;
+  return clamp(at, half, width - half);
 }
 
 export function domainOf(values: readonly number[], rules: TickRules): Domain {
@@ -64,8 +65,7 @@ export function verticalAxis(
 ): Axis {
   const count = Math.max(2, Math.floor((bottom - top) / (fontSize * TICK_SPACING.y)));
   const domain = rules.round(values, count);
-  const ticks = rules.ticks(domain, count).map((tick) => ({ ...tick, shift: 0 }));
-  return { domain, ticks, place: scaleLinear(domain, [bottom, top]) };
+  return { domain, ticks: rules.ticks(domain, count), place: scaleLinear(domain, [bottom, top]) };
 }
 
 /** Takes the closest round ticks whose labels all fit. `inset` keeps the outermost marks off the plot's edges. */
@@ -78,14 +78,17 @@ export function horizontalAxis(
 ): Axis {
   const place = scaleLinear(values, [plot.left + inset, plot.right - inset]);
 
-  function thoseThatFit(ticks: Tick[]): PlacedTick[] {
-    let free = 0;
-    return ticks.flatMap((tick) => {
-      const half = labelWidth(tick, frame.fontSize) / 2;
-      const centre = clamp(place(tick.value), half, frame.width - half);
-      if (centre - half < free) return [];
-      free = centre + half + LABEL_GAP;
-      return { ...tick, shift: centre - place(tick.value) };
+  function thoseThatFit(ticks: Tick[]): Tick[] {
+    const freeFrom: number[] = [];
+    return ticks.filter(({ value, lines }) => {
+      const spans = lines.map((line) => {
+        const centre = centreInFrame(line, place(value), frame);
+        const half = (textWidth(line, frame.fontSize) + LABEL_GAP) / 2;
+        return { from: centre - half, to: centre + half };
+      });
+      if (spans.some(({ from }, row) => from < (freeFrom[row] ?? from))) return false;
+      spans.forEach(({ to }, row) => (freeFrom[row] = to));
+      return true;
     });
   }
 

@@ -16,10 +16,10 @@ export interface BarArrangement {
   isStacked: boolean;
   /** Where a bar starts that stands on others. */
   bases: Map<Mark, number>;
-  /** How many bar widths a bar stands to the right of its X. */
+  /** How many lanes a bar stands to the right of its X. */
   lanes: Map<Mark, number>;
-  /** The width of all the bars at one X with their margin, and of one bar. */
-  widthsIn(plotWidth: number, domain: Domain): { band: number; bar: number };
+  /** The width of all the bars at one X with their margin, of one lane, and of the bar in it. */
+  widthsIn(plotWidth: number, domain: Domain): { band: number; lane: number; bar: number };
 }
 
 /** Side by side, or stacked where they add up and would otherwise be slivers. */
@@ -52,7 +52,8 @@ export function arrangeBars(marks: readonly Mark[], { ys }: SeriesChart): BarArr
       const gap = closest ?? high - low;
       const narrowest = Math.min(NARROWEST_SPARSE_BAND, plotWidth / marksAt.size / 2);
       const band = clamp(plotWidth * (gap / (high - low + gap)), narrowest, WIDEST_LANE * laneCount);
-      return { band, bar: (band * FILLED_SHARE) / laneCount };
+      const lane = (band * FILLED_SHARE) / laneCount;
+      return { band, lane, bar: laneCount > 1 ? lane * 0.9 : lane };
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Ruler } from '@rowlark/core';
 import { least, max } from 'd3-array';
-import { clamp, domainOf, horizontalAxis, LABEL_GAP, labelWidth, LINE_HEIGHT, verticalAxis } from './axes';
+import { clamp, domainOf, horizontalAxis, LABEL_GAP, LINE_HEIGHT, textWidth, verticalAxis } from './axes';
 import type { Axis, Box, Frame } from './axes';
 import { arrangeBars } from './bars';
 import { scaleOf } from './measures';
@@ -56,9 +56,11 @@ export function layOutSeries(
   const bars = kind === 'bar' ? arrangeBars(marks, chart) : undefined;
   const topOf = (mark: Mark): number => mark.y + (bars?.bases.get(mark) ?? 0);
 
-  const lineHeight = fontSize * LINE_HEIGHT;
-  const top = Math.ceil(lineHeight);
-  const bottom = Math.floor(height - LABEL_GAP - lineHeight * (scaleOf(chart.x) === 'date' ? 2 : 1) - 2);
+  const roomForLabels = (lineCount: number): number =>
+    Math.ceil(LABEL_GAP + lineCount * fontSize * LINE_HEIGHT);
+  // This leaves room for the label of a ruler at the very top.
+  const top = roomForLabels(1) - 4;
+  const bottom = height - roomForLabels(2);
   const hasZero = scaleOf(chart.ys[0]) === 'number';
   const zero = hasZero && (kind === 'bar' || kind === 'area') ? [0] : [];
   const yRules = tickRulesFor(chart.ys[0], language);
@@ -69,11 +71,12 @@ export function layOutSeries(
     frame,
   );
 
-  const left = Math.ceil((max(y.ticks, (tick) => labelWidth(tick, fontSize)) ?? 0) + LABEL_GAP);
+  const yLabels = y.ticks.flatMap(({ lines }) => lines);
+  const left = Math.ceil((max(yLabels, (line) => textWidth(line, fontSize)) ?? 0) + LABEL_GAP);
   const plot = { left, right: width - 1, top, bottom };
   const xRules = tickRulesFor(chart.x, language);
   const xDomain = domainOf(marks.map((mark) => mark.x).concat(ruled('x')), xRules);
-  const { band = 0, bar: barWidth = 0 } = bars?.widthsIn(plot.right - left, xDomain) ?? {};
+  const { band = 0, lane = 0, bar: barWidth = 0 } = bars?.widthsIn(plot.right - left, xDomain) ?? {};
   const x = horizontalAxis(xDomain, xRules, plot, Math.max(band / 2, EDGE_INSET), frame);
 
   const baseValue = hasZero ? clamp(0, ...y.domain) : y.domain[0];
@@ -81,12 +84,13 @@ export function layOutSeries(
     series.marks.map((mark) => ({
       series,
       mark,
-      x: x.place(mark.x) + (bars?.lanes.get(mark) ?? 0) * barWidth,
+      x: x.place(mark.x) + (bars?.lanes.get(mark) ?? 0) * lane,
       y: y.place(topOf(mark)),
       base: y.place(bars?.bases.get(mark) ?? baseValue),
     }));
   return {
     ...frame,
+    height: bottom + roomForLabels(max(x.ticks, ({ lines }) => lines.length) ?? 1),
     kind,
     plot,
     x,

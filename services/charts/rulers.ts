@@ -35,6 +35,13 @@ export function suggestRuler(axis: Ruler['axis'], chart: SeriesChart | undefined
   return { axis, value: values[values.length >> 1] ?? 0, label: '', scale: scaleOn(axis, chart) };
 }
 
+/** The ruler on another axis. A value that the user has set goes with it if it can. */
+export function turnRuler(ruler: Ruler, axis: Ruler['axis'], chart: SeriesChart | undefined): Ruler {
+  const wasSet = ruler.value !== suggestRuler(ruler.axis, chart).value;
+  const keepsValue = wasSet && scaleOn(axis, chart) === scaleOn(ruler.axis, chart);
+  return keepsValue ? { ...ruler, axis } : { ...suggestRuler(axis, chart), label: ruler.label };
+}
+
 /** A ruler's place as a stored number or date. Null when it does not fit its axis. */
 export function rulerValue(ruler: Ruler, plot: Plot | undefined): Value {
   const { axis, value } = ruler;

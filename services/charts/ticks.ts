@@ -37,7 +37,7 @@ const EXPONENTS_FROM = 1e15;
 const PERIOD_MS = { year: 365 * DAY_MS, month: 30 * DAY_MS, day: DAY_MS, hour: HOUR_MS, minute: MINUTE_MS };
 
 function limitCount(count: number, [low, high]: Domain, finestStep: number): number {
-  return Math.max(1, Math.min(count, Math.floor((high - low) / finestStep)));
+  return Math.max(1, Math.min(count, Math.round((high - low) / finestStep)));
 }
 
 function withoutNoise(value: number): number {
@@ -116,9 +116,13 @@ function dateTicks(values: number[], locale: string): Tick[] {
 }
 
 function dateRules({ column }: Measure, { locale }: Language): TickRules {
-  const period = PERIOD_MS[granularityOf(column.slot.precision)];
+  const { precision } = column.slot;
+  const period = PERIOD_MS[granularityOf(precision)];
   return {
-    around: (value) => [value - period, value + period],
+    around: (value) => [
+      truncateWallTime(value - 1, precision),
+      truncateWallTime(value + 1.5 * period, precision),
+    ],
     round: (domain, count) =>
       scaleUtc()
         .domain(domain)

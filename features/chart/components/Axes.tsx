@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { G, Line, Text } from 'react-native-svg';
 import { LineSegment, VictoryAxis } from 'victory-native';
 import { usePalette } from '../../../context/appearance';
-import { LABEL_GAP, LINE_HEIGHT, type SeriesLayout } from '../../../services/charts';
+import { centreInFrame, LABEL_GAP, LINE_HEIGHT, type SeriesLayout } from '../../../services/charts';
 import { FONTS } from '../../../theme';
 import { victoryFrame } from './victoryFrame';
 
@@ -26,13 +26,13 @@ function TickLabel({
   const { plot, fontSize } = layout;
   const tick = layout[axis].ticks[index];
   if (!tick) return null;
-  const at = layout[axis].place(tick.value) + tick.shift;
+  const at = layout[axis].place(tick.value);
   const height = (CAP_HEIGHT + (tick.lines.length - 1) * LINE_HEIGHT) * fontSize;
   const top = axis === 'x' ? plot.bottom + LABEL_GAP + 1 : at - height / 2;
   return tick.lines.map((line, row) => (
     <Text
       key={row}
-      x={axis === 'x' ? at : plot.left - LABEL_GAP}
+      x={axis === 'x' ? centreInFrame(line, at, layout) : plot.left - LABEL_GAP}
       y={top + (CAP_HEIGHT + row * LINE_HEIGHT) * fontSize}
       textAnchor={axis === 'x' ? 'middle' : 'end'}
       fill={muted}
@@ -56,12 +56,15 @@ export function Axes({ layout }: { layout: SeriesLayout }): ReactNode {
       grid: { stroke: ({ tick }: { tick?: number }) => (tick === 0 && crossesZero ? muted : hairline) },
     },
   };
+  const frame = victoryFrame(layout);
   const segment = <LineSegment lineComponent={<Line />} />;
   return (['y', 'x'] as const).map((axis) => (
     <G key={axis} testID={`chart-axis-${axis}`}>
       <VictoryAxis
-        {...victoryFrame(layout)}
+        {...frame}
         dependentAxis={axis === 'y'}
+        offsetX={frame.padding.left}
+        offsetY={frame.padding.bottom}
         tickValues={layout[axis].ticks.map(({ value }) => value)}
         style={styles[axis]}
         axisComponent={segment}

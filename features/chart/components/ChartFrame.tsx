@@ -37,7 +37,7 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
     }));
 
   return (
-    <View style={styles.panel}>
+    <View style={styles.fill}>
       <ScrollView
         keyboardDismissMode="on-drag"
         style={styles.scroller}
@@ -46,7 +46,7 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
         <View style={styles.card}>
           <View ref={picture} collapsable={false} style={styles.picture}>
             <View style={styles.titles}>
-              <Text role="heading" variant="headline">
+              <Text role="heading" variant="strong">
                 {title}
               </Text>
               <Text variant="small" tone="muted">
@@ -61,7 +61,7 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
             {notes.map((note) => (
               <View key={note} style={styles.note}>
                 <Icon name="information-circle-outline" size={16} tone="muted" />
-                <Text variant="small" tone="muted" style={styles.panel}>
+                <Text variant="small" tone="muted" numberOfLines={4} style={styles.fill}>
                   {note}
                 </Text>
               </View>
@@ -89,7 +89,7 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  panel: { flex: 1 },
+  fill: { flex: 1 },
   // The tapped values follow a short chart directly, and stay in sight below a long one.
   scroller: { flexGrow: 0 },
   content: { paddingHorizontal: SIZES.margin, paddingTop: 12, paddingBottom: 4, gap: 8 },

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import type { Reading } from '../../../services/charts';
 import type { Columns, Row } from '../../../services/views';
-import { cardSurface, SIZES } from '../../../theme';
+import { cardSurface, SIZES, TEXT_STYLES } from '../../../theme';
 import { ObjectChooser } from './ObjectChooser';
 
 interface Props {
@@ -20,6 +20,7 @@ interface Props {
 export function ReadingCard({ classId, columns, reading, onStep }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const labelHeight = TEXT_STYLES.small.lineHeight * useWindowDimensions().fontScale;
   const [isChoosing, setChoosing] = useState(false);
 
   function openRow({ object }: Row): void {
@@ -30,13 +31,21 @@ export function ReadingCard({ classId, columns, reading, onStep }: Props): React
   return (
     <View role="region" aria-label={t('chart.reading.label')} style={styles.card}>
       <View aria-live="polite">
-        <View style={styles.row}>
+        <View style={[styles.row, styles.cells]}>
           {reading?.cells.map(({ label, value }, index) => (
-            <View key={index} accessible style={[styles.cell, index > 0 && styles.divided]}>
-              <Text variant="small" tone="muted" numberOfLines={1}>
+            <View
+              key={index}
+              accessible
+              style={[
+                styles.cell,
+                index > 0 && styles.divided,
+                { flexGrow: label.length, paddingTop: labelHeight },
+              ]}
+            >
+              <Text variant="small" tone="muted" numberOfLines={1} style={[styles.centred, styles.label]}>
                 {label}
               </Text>
-              <Text isNumeric variant="strong" numberOfLines={2} style={styles.centred}>
+              <Text variant="strong" numberOfLines={2} style={styles.centred}>
                 {value}
               </Text>
             </View>
@@ -83,14 +92,10 @@ export function ReadingCard({ classId, columns, reading, onStep }: Props): React
 const useStyles = themedStyles((palette) => ({
   card: { ...cardSurface(palette), marginHorizontal: SIZES.margin, marginTop: 4, marginBottom: 8 },
   row: { width: '100%', maxWidth: SIZES.readableWidth, alignSelf: 'center', flexDirection: 'row' },
-  cell: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '24%',
-    alignItems: 'center',
-    marginTop: 10,
-    paddingHorizontal: 8,
-  },
+  cells: { flexWrap: 'wrap' },
+  cell: { minWidth: 56, maxWidth: '100%', marginTop: 10, paddingHorizontal: 8 },
+  // Out of the flow, so that a long name is shortened before a value has to break.
+  label: { position: 'absolute', top: 0, left: 6, right: 6 },
   divided: { borderLeftWidth: 1, borderLeftColor: palette.hairline },
   centred: { textAlign: 'center' },
   caption: { marginTop: 4, paddingHorizontal: 14 },

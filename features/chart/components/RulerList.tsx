@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconButton, PillTabs, Text, TextField } from '../../../components/ui';
-import { buildSeriesChart, plotOf, scaleOn, suggestRuler } from '../../../services/charts';
+import { buildSeriesChart, plotOf, scaleOn, suggestRuler, turnRuler } from '../../../services/charts';
 import type { ChartSettingsProps } from '../props';
 import { RulerValueField } from './RulerValueField';
 
@@ -13,7 +13,8 @@ export function RulerList({ view, result, onChange }: ChartSettingsProps): React
   const { t } = useTranslation();
   const { rulers } = view;
   const plot = plotOf(view, result.columns);
-  const suggest = (axis: Ruler['axis']): Ruler => suggestRuler(axis, buildSeriesChart(view, result));
+  const addRuler = (): void =>
+    onChange({ rulers: [...rulers, suggestRuler('y', buildSeriesChart(view, result))] });
 
   function renderRuler(ruler: Ruler, index: number): ReactNode {
     const number = index + 1;
@@ -38,7 +39,7 @@ export function RulerList({ view, result, onChange }: ChartSettingsProps): React
             label: t(`chart.settings.axes.${value}`),
           }))}
           value={ruler.axis}
-          onChange={(axis) => axis === ruler.axis || replace({ ...suggest(axis), label: ruler.label })}
+          onChange={(axis) => replace(turnRuler(ruler, axis, buildSeriesChart(view, result)))}
         />
         <RulerValueField key={scaleOn(ruler.axis, plot)} ruler={ruler} plot={plot} onChange={replace} />
         <TextField
@@ -56,12 +57,7 @@ export function RulerList({ view, result, onChange }: ChartSettingsProps): React
     <>
       {rulers.map(renderRuler)}
       {rulers.length < MAX_RULERS ? (
-        <Button
-          look="tonal"
-          icon="add"
-          label={t('chart.settings.addRuler')}
-          onPress={() => onChange({ rulers: [...rulers, suggest('y')] })}
-        />
+        <Button look="tonal" icon="add" label={t('chart.settings.addRuler')} onPress={addRuler} />
       ) : null}
     </>
   );

@@ -92,7 +92,7 @@ function Lines({ layout, layer: { color, item }, runs }: MarksProps): ReactNode 
       ) : (
         <VictoryLine
           {...shared}
-          style={{ data: stroke }}
+          style={{ data: { ...stroke, fill: 'none' } }}
           dataComponent={<Curve pathComponent={<Path />} />}
         />
       )}

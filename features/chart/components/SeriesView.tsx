@@ -24,8 +24,8 @@ import { RulerLabels } from './RulerLabels';
 import { SeriesDrawing } from './SeriesDrawing';
 import { TapArea } from './TapArea';
 
-/** The screen's margins and the card's. They give the width for the first drawing, before it is measured. */
-const SURROUND = 62;
+/** What the rest of the screen takes. The width is measured later, but the height stays put under a keyboard. */
+const SURROUND = { width: 62, height: 510 };
 const LABEL_SIZE = 11;
 
 function objectsIn({ marks }: Series): number {
@@ -39,8 +39,8 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
   const language = useLanguage();
   const { t } = language;
   const screen = useWindowDimensions();
-  const [width, setWidth] = useState(screen.width - SURROUND);
-  const height = Math.round(clamp(screen.height * 0.38, 200, 560));
+  const [width, setWidth] = useState(screen.width - SURROUND.width);
+  const height = Math.round(clamp(screen.height - SURROUND.height, 190, 640));
   const fontSize = LABEL_SIZE * clamp(screen.fontScale, 1, 1.3);
 
   const { layers, shown, toggle } = useLegend(chart.series, objectsIn, chart.ys[0].column.slot.color);
