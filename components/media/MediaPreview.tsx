@@ -32,12 +32,17 @@ export function MediaPreview(props: MediaProps): ReactNode {
         <Touchable
           aria-label={t(`media.actions.${kind}`, { label })}
           onPress={() => setIsOpen(true)}
-          style={styles.stage}
+          style={[styles.opener, picture ? styles.stage : styles.column]}
         >
           {picture ? (
             <Image {...picture} accessibilityLabel="" contentFit="contain" style={StyleSheet.absoluteFill} />
           ) : (
-            <IconBadge icon={icon} size={64} color={palette.primary} />
+            <>
+              <IconBadge icon={icon} size={56} />
+              <Text variant="strong" tone="primary">
+                {t('media.play')}
+              </Text>
+            </>
           )}
         </Touchable>
       ) : null}
@@ -47,7 +52,7 @@ export function MediaPreview(props: MediaProps): ReactNode {
         </View>
       ) : null}
       {failure || look === 'pending' || look === 'unavailable' ? (
-        <View aria-live="polite" style={styles.explanation}>
+        <View aria-live="polite" style={styles.column}>
           {look === 'shown' ? null : <IconBadge icon={icon} size={56} color={failure && palette.error} />}
           {failure ? (
             <Text variant="strong">{t(isUpload ? 'media.notUploaded' : 'media.notDownloaded')}</Text>
@@ -88,9 +93,10 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: palette.tonal,
-    outlineOffset: -2,
   },
-  explanation: { alignItems: 'center', padding: 16, gap: 6 },
+  // The field clips whatever lies outside it, a focus ring too.
+  opener: { outlineOffset: -2 },
+  column: { alignItems: 'center', padding: 16, gap: 6 },
   centred: { alignSelf: 'stretch', textAlign: 'center' },
   progress: { paddingHorizontal: 14, paddingVertical: 10 },
 }));

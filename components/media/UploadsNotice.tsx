@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useOpenAccount, useSnapshot } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
 import { useMediaRetry } from '../../context/media';
-import { listOwnFiles } from '../../services/media/ownFiles';
-import { Button, Notice } from '../ui';
+import { listOwnFiles, mayPassLater } from '../../services/media/ownFiles';
+import { Button, Card, ListRow, Notice } from '../ui';
 import { describeFailure } from './describeFailure';
 import { UploadProgress } from './UploadProgress';
 
@@ -17,7 +17,7 @@ export function UploadsNotice(): ReactNode {
   const { retry } = useMediaRetry();
   const saved = listOwnFiles(useSnapshot(({ local }) => local)).filter(({ isSaved }) => isSaved);
   const waiting = saved.flatMap(({ key, failure }) => (failure ? [] : key));
-  const refused = saved.flatMap(({ key, failure }) => (failure ? key : []));
+  const retriable = saved.filter(mayPassLater).map(({ key }) => key);
   const reasons = new Set(
     saved.flatMap(({ kind, failure }) => (failure ? describeFailure(failure, kind, t) : [])),
   );
@@ -29,14 +29,18 @@ export function UploadsNotice(): ReactNode {
   return (
     <>
       {waiting.length > 0 ? (
-        <Notice icon="cloud-upload-outline" title={t('media.uploads.waiting', { count: waiting.length })}>
+        <Card>
+          <ListRow
+            icon="cloud-upload-outline"
+            title={t('media.uploads.waiting', { count: waiting.length })}
+          />
           <UploadProgress keys={waiting} />
-        </Notice>
+        </Card>
       ) : null}
-      {refused.length > 0 ? (
+      {reasons.size > 0 ? (
         <Notice
           kind="warning"
-          title={t('media.uploads.refused', { count: refused.length })}
+          title={t('media.uploads.refused', { count: saved.length - waiting.length })}
           message={[...reasons].join('\n')}
         >
           <View style={styles.actions}>
@@ -45,7 +49,9 @@ export function UploadsNotice(): ReactNode {
               label={t('media.uploads.discard.confirmLabel')}
               onPress={() => void discard()}
             />
-            <Button look="tonal" label={t('media.retryAll')} onPress={() => retry(refused)} />
+            {retriable.length > 0 ? (
+              <Button look="tonal" label={t('media.retryAll')} onPress={() => retry(retriable)} />
+            ) : null}
           </View>
         </Notice>
       ) : null}

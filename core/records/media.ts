@@ -28,6 +28,7 @@ const mediaFailureSchema = z.enum([
   'hostBusy',
   'hostError',
   'notStored',
+  'removed',
 ]);
 
 /** An address on our server, from which a movie can be played for a while without a token. */

@@ -1,6 +1,7 @@
 export const media = {
   library: 'Library',
   camera: 'Camera',
+  play: 'Play',
   retryAll: 'Retry all',
   retryFailed: 'Cannot reach Rowlark. Try again when you are online.',
   actions: {
@@ -21,17 +22,19 @@ export const media = {
     unavailable: '{{label}}: not on this device',
   },
   status: {
-    downloading: 'Waiting to be downloaded. You can keep working.',
+    downloading:
+      'Waiting to be downloaded. Many files from one site take a while, and you need not keep the app open.',
     elsewhere: 'Waiting for the device that added it to upload it.',
     unavailable: 'Not on this device yet. It will show when Rowlark can fetch it.',
     unsent: 'Saved on this device, and waiting to upload.',
     uploading: 'Uploading, {{percent, number}}%',
   },
   notDownloaded: 'Download failed',
-  notUploaded: 'Upload failed',
+  notUploaded: 'Not on the server',
   failures: {
     tooLarge: 'It is larger than {{megabytes, number}} MB, the limit for a {{kind}}.',
-    overQuota: "Your account's space for pictures and movies is full.",
+    overQuota:
+      "Your account's space for pictures and movies is full. A file's space is freed {{recentlyDeletedDays, number}} days after its last use.",
     wrongType: 'It is not a {{formats}} {{kind}}.',
     damaged: 'The picture is damaged or incomplete.',
     tooManyPixels: 'It has more than {{pictureMegapixels, number}} megapixels, the limit for a picture.',
@@ -45,6 +48,7 @@ export const media = {
     hostBusy: 'The site is getting too many requests. Try again later.',
     hostError: 'The site answered with an error.',
     notStored: 'Rowlark could not store it.',
+    removed: 'It was removed after {{recentlyDeletedDays, number}} days in which no object used it.',
     notPicked:
       'That file could not be added. Check that it is a {{kind}}, and that this device has room for it.',
   },

@@ -45,6 +45,7 @@ export async function fetchSource(
   shutdown: AbortSignal,
   consume: (file: IncomingFile) => Promise<void>,
 ): Promise<void> {
+  shutdown.throwIfAborted();
   checkAddress(sourceUrl);
   const abort = new AbortController();
   const stop = (): void => abort.abort();

@@ -65,7 +65,8 @@ export async function recordOutcome(
     `INSERT INTO media_assets (owner_id, key, version, kind, status, failure, byte_size, content_type)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      ON CONFLICT (owner_id, key) DO UPDATE
-     SET (version, kind, status, failure, byte_size, content_type, has_job) = ($3, $4, $5, $6, $7, $8, false)
+     SET (version, kind, status, failure, byte_size, content_type) = ($3, $4, $5, $6, $7, $8),
+       has_job = false, unused_since = NULL
      WHERE media_assets.status <> 'stored'`,
     [ownerId, key, version, kind, ...columns],
   );

@@ -1,30 +1,24 @@
-import { DAY_MS, isHttpUrl, LIMITS, mediaKeyForUrl, mediaKindSchema } from '@rowlark/core';
+import { DAY_MS, LIMITS, mediaKeyForUrl } from '@rowlark/core';
 import type { ServerContext } from '../context';
 import type { AccountTransaction } from '../records/table';
-import { dispatchDownloads } from './downloadQueue';
+import { registerSources } from './downloadQueue';
 import { assetFolder, removeAbandonedFolders, removeFolder } from './folders';
-import { changeAssets } from './queries';
+import { assetsChangedSince, changeAssets } from './queries';
+import { findReferences } from './references';
 
-/**
- * Deleted objects and properties count, since they can come back. So does a property that is or once was a
- * picture or movie: the URLs that it held as text are keys when read, and a change of type can be undone.
- */
-async function referencedKeys({ db, ownerId }: AccountTransaction): Promise<string[]> {
-  const { rows } = await db.query<{ value: string }>(
-    `SELECT DISTINCT property_values ->> properties.id AS value
-     FROM properties JOIN objects USING (owner_id, class_id)
-     WHERE owner_id = $1 AND property_values ->> properties.id IS NOT NULL AND (
-       type = ANY($2)
-       OR jsonb_path_query_array(retypes, '$[*].from') ?| $2
-       OR written_as -> properties.id ->> 'type' = ANY($2)
-     )`,
-    [ownerId, mediaKindSchema.options],
+/** An upload stays as a failed asset, so that a device whose object has waited all this time sends its copy again. */
+async function expireAssets({ db, ownerId, version }: AccountTransaction, cutoff: Date): Promise<string[]> {
+  const { rows } = await db.query<{ key: string }>(
+    `WITH downloads AS (
+       DELETE FROM media_assets WHERE owner_id = $1 AND unused_since < $2 AND source_url IS NOT NULL RETURNING key
+     ), uploads AS (
+       UPDATE media_assets
+       SET version = $3, status = 'failed', failure = 'removed', byte_size = 0, unused_since = NULL
+       WHERE owner_id = $1 AND unused_since < $2 AND source_url IS NULL RETURNING key
+     ) TABLE downloads UNION ALL TABLE uploads`,
+    [ownerId, cutoff, version],
   );
-  return rows.flatMap(({ value }) =>
-    isHttpUrl(value)
-      ? mediaKindSchema.options.map((kind) => mediaKeyForUrl({ kind, sourceUrl: value }))
-      : value,
-  );
+  return rows.map(({ key }) => key);
 }
 
 async function sweepAccount(
@@ -33,22 +27,29 @@ async function sweepAccount(
   cutoff: Date,
 ): Promise<void> {
   const { db, ownerId, version } = transaction;
+  const { keys, sources } = await findReferences(transaction);
+  // Marks what has lost its last reference, and unmarks what has one again.
   await db.query(
     `UPDATE media_assets SET unused_since = CASE WHEN unused_since IS NULL THEN $3::timestamptz END
      WHERE owner_id = $1 AND (key = ANY($2)) = (unused_since IS NOT NULL)`,
-    [ownerId, await referencedKeys(transaction), new Date(now())],
-  );
-  const expired = await db.query<{ key: string }>(
-    'DELETE FROM media_assets WHERE owner_id = $1 AND unused_since < $2 RETURNING key',
-    [ownerId, cutoff],
+    [ownerId, keys, new Date(now())],
   );
   await db.query(
     'INSERT INTO media_sweeps VALUES ($1, $2) ON CONFLICT (owner_id) DO UPDATE SET version = $2',
     [ownerId, version],
   );
   // Before the commit, so that a removal that is cut short is taken up again.
-  for (const { key } of expired.rows) await removeFolder(assetFolder(media, { ownerId, key }));
-  await dispatchDownloads(transaction, media.downloads);
+  for (const key of await expireAssets(transaction, cutoff))
+    await removeFolder(assetFolder(media, { ownerId, key }));
+
+  // The device that changed a property's type asked only for the URLs that it knew of.
+  const assets = sources.length > 0 ? await assetsChangedSince(db, ownerId, 0) : [];
+  const known = new Set(assets.map(({ key }) => key));
+  await registerSources(
+    transaction,
+    sources.filter((source) => !known.has(mediaKeyForUrl(source))),
+    media.downloads,
+  );
 }
 
 /** Removes the files to which nothing has referred for as long as Recently deleted keeps things. */
@@ -56,9 +57,13 @@ export async function removeUnusedMedia(context: ServerContext): Promise<void> {
   const { pool, media, now } = context;
   const cutoff = new Date(now() - LIMITS.recentlyDeletedDays * DAY_MS);
   const owners = await pool.query<{ id: string }>(
-    `SELECT id FROM users LEFT JOIN media_sweeps AS sweeps ON sweeps.owner_id = id
-     WHERE EXISTS (SELECT FROM media_assets WHERE owner_id = id AND unused_since < $1)
-       OR (users.version IS DISTINCT FROM sweeps.version AND EXISTS (SELECT FROM media_assets WHERE owner_id = id))`,
+    `SELECT owner_id AS id FROM media_assets WHERE unused_since < $1
+     UNION
+     SELECT id FROM users LEFT JOIN media_sweeps AS sweeps ON sweeps.owner_id = users.id
+     WHERE users.version IS DISTINCT FROM sweeps.version AND (
+       EXISTS (SELECT FROM media_assets WHERE owner_id = users.id)
+       OR EXISTS (SELECT FROM properties WHERE owner_id = users.id AND type IN ('picture', 'movie'))
+     )`,
     [cutoff],
   );
   for (const { id } of owners.rows)

@@ -1,6 +1,6 @@
 import { isMediaKind, isUploadKey, type MediaAsset, type MediaFailure, type MediaKind } from '@rowlark/core';
 import type { AccountSnapshot, ClassData } from '../store/snapshot';
-import { findOwnFile, type OwnFile } from './ownFiles';
+import { findOwnFile, mayPassLater, type OwnFile } from './ownFiles';
 
 /** What a screen shows for a key. */
 export interface MediaState {
@@ -26,7 +26,7 @@ export function mediaStateOf(
     place: own ? 'device' : isStored ? 'server' : undefined,
     isUnsent: own?.isSaved === true && !isStored,
     failure,
-    canRetry: failure !== undefined && (own !== undefined || !isUploadKey(key)),
+    canRetry: failure !== undefined && (own ? mayPassLater(own) : !isUploadKey(key)),
     sourceUrl: asset?.sourceUrl ?? undefined,
   };
 }

@@ -22,6 +22,11 @@ export function fileNameOf({ key, kind }: Pick<OwnFile, 'key' | 'kind'>): string
   return `${key}.${kind === 'movie' ? 'mp4' : 'jpg'}`;
 }
 
+/** Whether the refusal was for something other than the file itself. */
+export function mayPassLater({ failure }: OwnFile): boolean {
+  return failure === 'overQuota' || failure === 'notStored';
+}
+
 export function findOwnFile(local: Local, key: string): OwnFile | undefined {
   return (local.get(SAVED_PREFIX + key) ?? local.get(DRAFT_PREFIX + key)) as OwnFile | undefined;
 }

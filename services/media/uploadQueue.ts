@@ -17,7 +17,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** Sends saved files beside the sync loop: one picture and one movie at a time, so that a movie holds nothing up. */
 export class UploadQueue {
-  /** From 0 to 1, for the files that are being sent or have been. */
+  /** From 0 to 1, for the files that are being sent, until a pull shows them stored. */
   private readonly progress = new Map<string, number>();
   private readonly lostAttempts = new Map<string, number>();
   private readonly busyKinds = new Set<MediaKind>();
@@ -42,6 +42,7 @@ export class UploadQueue {
   }
 
   wake(): void {
+    for (const key of this.progress.keys()) if (this.isStored(key)) this.progress.delete(key);
     for (const kind of mediaKindSchema.options) if (!this.busyKinds.has(kind)) void this.work(kind);
   }
 
@@ -50,16 +51,20 @@ export class UploadQueue {
     this.timers.forEach((timer) => clearTimeout(timer));
   }
 
+  private isStored(key: string): boolean {
+    return this.store.state.assets.get(key)?.status === 'stored';
+  }
+
   /** A file that keeps getting lost lets the others go first. */
   private next(kind: MediaKind): OwnFile | undefined {
-    const { local, assets, pull } = this.store.state;
+    const { local, pull } = this.store.state;
     const { isOnline, isServerReachable } = this.sync.state();
     if (this.stopping.signal.aborted || !isOnline || !isServerReachable || !pull.wasSubscribed)
       return undefined;
     const attemptsAt = ({ key }: OwnFile): number => this.lostAttempts.get(key) ?? 0;
     return listOwnFiles(local)
       .filter((file) => file.kind === kind && file.isSaved && !file.failure)
-      .filter(({ key }) => !this.progress.has(key) && assets.get(key)?.status !== 'stored')
+      .filter(({ key }) => !this.progress.has(key) && !this.isStored(key))
       .sort((a, b) => attemptsAt(a) - attemptsAt(b))[0];
   }
 

@@ -5,7 +5,7 @@ import { gzipSync } from 'node:zlib';
 import { LIMITS, type MediaKind } from '@rowlark/core';
 import { JOBS_PER_ACCOUNT } from '../../server/media/downloadQueue';
 import { PUBLIC_DOWNLOADS, type DownloadPolicy } from '../../server/media/settings';
-import { eventually, mediaApi } from '../support/mediaApi';
+import { createMediaUser, eventually } from '../support/mediaApi';
 import { startMediaHost, TEST_MOVIE, testPicture, type MediaHost } from '../support/mediaHost';
 import { startTestServer, type TestServer } from '../support/testServer';
 
@@ -35,10 +35,7 @@ beforeEach(async () => {
 afterEach(() => host.close());
 after(() => server.close());
 
-async function newUser() {
-  const account = await server.createAccount();
-  return { ...account, ...mediaApi(server, account) };
-}
+const newUser = () => createMediaUser(server);
 
 /** What becomes of each URL. Whatever that is, the objects stay and only stored files are on disk. */
 async function outcomesOf(kind: MediaKind, urls: string[]) {

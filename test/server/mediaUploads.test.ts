@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { after, before, test } from 'node:test';
 import { createUploadKey, LIMITS, type MediaKind } from '@rowlark/core';
 import sharp from 'sharp';
-import { eventually, mediaApi } from '../support/mediaApi';
+import { createMediaUser, eventually } from '../support/mediaApi';
 import { TEST_MOVIE, testPicture } from '../support/mediaHost';
 import { startTestServer, type TestServer } from '../support/testServer';
 
@@ -12,10 +12,7 @@ let clockLead = 0;
 before(async () => void (server = await startTestServer({ now: () => Date.now() + clockLead })));
 after(() => server.close());
 
-async function newUser() {
-  const account = await server.createAccount();
-  return { ...account, ...mediaApi(server, account) };
-}
+const newUser = () => createMediaUser(server);
 
 const bytesOf = async (answer: Response) => Buffer.from(await answer.arrayBuffer());
 const paddedTo = (file: Buffer, size: number) => Buffer.concat([file], size);

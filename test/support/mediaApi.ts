@@ -58,3 +58,8 @@ export function mediaApi(server: Pick<TestServer, 'url' | 'context'>, { id, toke
     onDisk: async () => [...(await folders(id)), ...(await folders('incoming'))],
   };
 }
+
+export async function createMediaUser(server: TestServer) {
+  const account = await server.createAccount();
+  return { ...account, ...mediaApi(server, account) };
+}
