@@ -1,4 +1,5 @@
 import { ImportError, lineAt } from '../messages';
+import { checkTableSize } from '../table';
 
 const CHUNK_LENGTH = 32_768;
 const LINE_END = /\r\n?|\n/g;
@@ -74,7 +75,8 @@ export function* chunksOf(text: string, separator: string): Generator<Chunk, und
         yield toChunk(between, quoted, open);
         throw new ImportError({ code: 'unclosedQuote', line: lineAt(text, open) });
       }
-      quoted.push(cell);
+      // Only a line that never ends can make a chunk hold more cells than characters.
+      if (quoted.push(cell) > CHUNK_LENGTH) checkTableSize(1, quoted.length);
       if (copied >= end) end = endOfLine(text, copied);
     }
     yield toChunk([...between, text.slice(copied, end)], quoted, end);

@@ -3,7 +3,7 @@ import { cellText, isNoValueMark } from '../cells';
 import { unitAfterNumber } from '../units';
 import { countFilled, extentOf, rowBatchesOf } from './rows';
 
-const SAMPLE_ROWS = 120;
+const SAMPLE_ROWS = 250;
 const ROWS_THAT_SHOW_A_KIND = 8;
 
 /** Years stand apart from other numbers because they often head columns. */

@@ -56,6 +56,7 @@ it.each([
       [null, 1, 'x // "y\\'],
     ],
   ],
+  ['years as keys', '[{"town":"Oslo","2024":5}]', 'town:string,2024:integer', [['Oslo', 5]]],
   ['plain values', '[1, 2]', 'value:integer', [[1], [2]]],
   [
     'GeoJSON',

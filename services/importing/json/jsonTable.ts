@@ -102,7 +102,12 @@ function* flatten(rows: Rows): Steps<RawColumn[]> {
     }
   });
   // A null where other rows have an object is no column of its own.
-  return [...columns.values()].filter(({ header, cells }) => !parents.has(header) || cells.some(Boolean));
+  const real = [...columns.values()].filter(
+    ({ header, cells }) => !parents.has(header) || cells.some(Boolean),
+  );
+  // JavaScript lists keys such as "2024" first, wherever the file has them.
+  const isNumeric = ({ header }: RawColumn): number => Number(/^\d+$/.test(header));
+  return real.sort((a, b) => isNumeric(a) - isNumeric(b));
 }
 
 /** A GeoJSON feature keeps its own data under "properties", and its "type" only says that it is a feature. */
