@@ -3,6 +3,7 @@ import { propertyIdSchema } from '../ids';
 import { LIMITS } from '../limits';
 import { textUpTo } from '../text';
 
+/** Those that are looked for. A `sep=` line may name another. */
 export const SEPARATORS = [',', ';', '\t', '|'] as const;
 
 /** Where a table lies in a JSON document: a list of rows, one array per column, or one object per key. */
@@ -16,7 +17,7 @@ const tableLayoutSchema = z
   .object({
     format: z.enum(['csv', 'json']),
     encoding: textUpTo(40),
-    separator: z.enum(SEPARATORS),
+    separator: z.string().regex(/^[\t -~]$/),
     /** Counted from 1. With 0 there is no header. */
     headerLine: z.int().min(0),
     location: jsonLocationSchema,
@@ -52,7 +53,6 @@ export const importPlanSchema = z.object({
   keyPropertyId: propertyIdSchema.nullable(),
 });
 
-export type Separator = (typeof SEPARATORS)[number];
 export type JsonLocation = z.infer<typeof jsonLocationSchema>;
 export type TableLayout = z.infer<typeof tableLayoutSchema>;
 export type CellFormat = z.infer<typeof cellFormatSchema>;

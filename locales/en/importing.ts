@@ -36,7 +36,13 @@ export const importing = {
     headerLineHint: '0 if there is none.',
     table: 'Table',
     wholeDocument: 'Top level',
-    separators: { comma: 'commas', semicolon: 'semicolons', tab: 'tabs', bar: 'bars' },
+    separators: {
+      comma: 'commas',
+      semicolon: 'semicolons',
+      tab: 'tabs',
+      bar: 'bars',
+      other: 'split at “{{separator}}”',
+    },
     encodings: {
       'utf-8': 'UTF-8',
       'windows-1252': 'Western (Windows-1252)',

@@ -39,7 +39,7 @@ export function* findTable(
   const format =
     layout.format ?? (JSON_START.test(start.replace(/^\/\/.*/gm, '').trimStart()) ? 'json' : 'csv');
   const table = yield* format === 'json'
-    ? readJsonTable(text, layout.location)
+    ? readJsonTable(text, layout.location, knownHeaders)
     : readCsvTable(text, layout, knownHeaders);
   return {
     ...table,

@@ -2,14 +2,15 @@ import { currencyIn } from '@rowlark/core';
 
 const UNITS =
   '%|‰|°[CF]?|℃|[kmµ]?g|lbs?|oz|[kcm]m|mi|ft|[mcd][lL]|gal|min|ms|hrs?|sec|[kMG]?Wh|[kM]W|kcal|kJ|bpm|mmHg|' +
-  'hPa|mbar|psi|ppm|dB|[kKMGT]B|mph|km/h|m/s|m[²³]|mg/d[lL]|mmol/[lL]';
+  '[hkM]?Pa|m?bar|[kM]?Hz|rpm|psi|ppm|dB|[kKMGT]B|mph|km/h|m/s|m[²³]|mg/d[lL]|mmol/[lL]';
 // Without a space, these single letters are more often part of a code: "12A", "1990s".
-const LETTER_UNITS = '[mlLhsWVAK]';
+const LETTER_UNITS = '[mlLhsWVAKNJ]';
 
 const NUMBER_WITH_UNIT = new RegExp(`^[-+−]?[\\d.,' ]{0,30}\\d(?:\\s?(${UNITS})|\\s(${LETTER_UNITS}))$`);
 const UNIT_LABEL = new RegExp(
   `^(?:(?:in )?(?:${UNITS}|${LETTER_UNITS})|[([].{1,20}[)\\]]|[a-zµ°]{1,4}/[a-z]{1,3}[²³23]?|[ymdhs]{2,4}(?:[-/.: ][ymdhs]{2,4})+|` +
-    'deg(?:rees?)?[ _]?\\w{0,7}|units?|count|pcs|percent|years?|days?|hours?|minutes?|seconds?|met(?:er|re)s?|utc|#)$',
+    'deg(?:rees?)?[ _]?\\w{0,7}|units?|count|pcs|percent|years?|days?|hours?|minutes?|seconds?|' +
+    '(?:kilo|centi|milli)?(?:grams?|(?:met|lit)(?:er|re)s?)|miles|inches|celsius|euros?|dollars?|pounds?|utc|#)$',
   'i',
 );
 

@@ -1,4 +1,4 @@
-import type { CellFormat, Separator } from '@rowlark/core';
+import type { CellFormat } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { Question, Warning } from './reading';
 import { columnLabel, type Table } from './table';
@@ -24,8 +24,10 @@ export function describeWarning(
   };
 }
 
-const SEPARATOR_NAMES = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const;
+const SEPARATOR_NAMES = new Map(
+  Object.entries({ ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const),
+);
 
-export function describeSeparator(separator: Separator, t: TFunction): string {
-  return t(`importing.options.separators.${SEPARATOR_NAMES[separator]}`);
+export function describeSeparator(separator: string, t: TFunction): string {
+  return t(`importing.options.separators.${SEPARATOR_NAMES.get(separator) ?? 'other'}`, { separator });
 }

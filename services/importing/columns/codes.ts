@@ -7,14 +7,15 @@ const CODE_HEADER =
 const ID_HEADER =
   /\b(?:id|no|nr|number|code|ref|reference|account|konto|card|mobile|serial|tracking|order|parcel)$|nummer$/;
 
-/** A leading zero, more digits than a double holds, a phone number, or letters straight before digits. */
-const CODE = /^(?:0\d+$|0\d+ |\d{16,}$|\+\d[\d ]{8,}$|[A-Za-z]+-?\d+$)/;
+/** A leading zero, more digits than a double holds, a phone number, an IP address, or letters before digits. */
+const CODE = /^(?:0\d+$|0\d+ |\d{16,}$|\+\d[\d ]{8,}$|[12]\d\d(?:\.[12]\d\d){3}$|[A-Za-z]+-?\d+$)/;
 const BARE_EXPONENT = /^\d+e\d+$/i;
 
-/** A header as lower-case words: "lastUpdated_at" gives "last updated at". */
+/** A header as lower-case words: "data.lastUpdated_at" gives "last updated at". */
 export function headerWords({ header }: SourceColumn): string {
   return header
     .slice(-100)
+    .replace(/^\S*\.(?=\w)/, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/[\s_.#:-]+/g, ' ')
     .trim()

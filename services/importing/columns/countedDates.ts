@@ -25,7 +25,9 @@ function readCount(text: string): number {
 
 /** The kind of count that a cell would be if it stood for a date. */
 export function countFormatOf(text: string): CountFormat | undefined {
-  const size = Math.abs(readCount(text));
+  const count = readCount(text);
+  // Only epoch times go below zero.
+  const size = count < -1e8 ? -count : count;
   const format = RANGES.find(([, least, most]) => size >= least && size < most)?.[0];
   // 202403011015 spells a date out.
   return format && !(text.length === 12 && readDate(text, NEUTRAL_NOTATION)) ? format : undefined;

@@ -1,5 +1,6 @@
 import { PROPERTY_TYPES, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
 import { cellText, firstTexts } from '../cells';
+import { kindOf } from '../cellKinds';
 import type { Steps } from '../../steps';
 import type { SourceColumn } from '../table';
 import { cellReader, convertColumn, type Converted } from './convert';
@@ -85,8 +86,10 @@ function countYears({ values }: Attempt): number {
 
 export function* weighDateFormats(column: SourceColumn, localOrder: DateOrder): Steps<Evidence> {
   const texts = firstTexts(column.cells, 9);
-  const counts = texts.flatMap((text) => countFormatOf(text) ?? []);
-  if (counts[0] && counts.length * 2 > texts.length) return undisputed(counts[0]);
+  const counts = texts.flatMap((text) => countFormatOf(text) ?? []).sort();
+  const commonCount = counts[counts.length >> 1];
+  if (commonCount && counts.length >= texts.filter((text) => kindOf(text) === 'date').length)
+    return undisputed(commonCount);
 
   const evidence = yield* compare(column, 'dmy', 'mdy');
   if (!texts.some((text) => /^\d\d[-/.] ?\d\d?[-/.] ?\d\d?(?!\d)/.test(text))) return evidence;

@@ -7,18 +7,21 @@ import {
   type PropertyType,
 } from '@rowlark/core';
 import { cellText, firstTexts, isNoValueMark } from '../cells';
-import { kindOf } from '../csv/sample';
+import { kindOf } from '../cellKinds';
 import { holdsForAll, type Steps } from '../../steps';
 import type { SourceColumn } from '../table';
 import { hasCodeHeader, headerWords, holdsCodes } from './codes';
 import { convertColumn } from './convert';
-import { countFormatOf } from './countedDates';
+
 import { weighDateFormats, weighNumberFormats, type Evidence } from './formats';
 
-const DAY_HEADER = /\b(?:date|dato|data|fecha|day|when|yyyymmdd|buchungstag)\b|datum\b/;
+const DAY_HEADER = /(?<!to )\b(?:date|fecha|yyyymmdd|buchungstag)\b|datum\b|^(?:day|when)$/;
 const MOMENT_HEADER = new RegExp(
-  `${DAY_HEADER.source}|\\b(?:time|timestamp|datetime|epoch|unix|ts|dt|t|at$|created|updated|modified|sunrise|sunset)\\b`,
+  `${DAY_HEADER.source}|\\b(?:time|timestamp|datetime|epoch|unix|created|updated|modified|sunrise|sunset)\\b| at$|^(?:t|ts|dt|dat[ao])$`,
 );
+/** The counts from about the year 2000 to 2040. */
+const RECENT_SERIAL_DAY = /^(?:3[6-9]|4\d)\d{3}(?!\d)/;
+const RECENT_EPOCH = /^(?:9|1\d|2[01])\d{8}(?:\d{3})?(?!\d)/;
 /** Like the version 1.2.12 or the shelf 3-4-15. Dates with such short years have their zeros. */
 const VERSION = /^(?:\d[-.]\d\d?|\d\d[-.]\d)[-.]\d\d?$/;
 
@@ -41,13 +44,11 @@ export interface Suggestion {
 function areNumericDates(column: SourceColumn, texts: readonly string[]): boolean {
   const spellsDate = (text: string): boolean =>
     /^\d{8,14}$/.test(text) && readDate(text, NEUTRAL_NOTATION) !== undefined;
-  if (texts.every(spellsDate)) return column.header === '' || MOMENT_HEADER.test(headerWords(column));
-  const format = countFormatOf(texts[0] ?? '');
-  if (!format || !texts.every((text) => countFormatOf(text) === format)) return false;
-  if (format !== 'serialDays') return MOMENT_HEADER.test(headerWords(column));
-  return (
-    DAY_HEADER.test(headerWords(column)) && texts.every((text) => /^(?:3[6-9]|4\d)\d{3}(?!\d)/.test(text))
-  );
+  const words = headerWords(column);
+  if (texts.every((text) => RECENT_SERIAL_DAY.test(text))) return DAY_HEADER.test(words);
+  // Rows without names nearly always start with their time.
+  const mayBeTime = MOMENT_HEADER.test(words) || (column.position === 1 && /^1?$/.test(words));
+  return mayBeTime && (texts.every(spellsDate) || texts.every((text) => RECENT_EPOCH.test(text)));
 }
 
 /** The first cell that no possible format reads, marks for "no value" aside. */

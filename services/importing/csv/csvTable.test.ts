@@ -169,6 +169,7 @@ describe('rows that only look like something else stay', () => {
     ['a petrol station called Total', 'Payee,Amount\nShell,40.5\nTotal,61.2'],
     ['a category called Total', 'Sex,Year,Count\nTotal,2020,5\nMale,2021,2\nTotal,2021,'],
     ['a word in the first row of numbers', 'Title,Pages\nA,abc\nB,20\nC,30'],
+    ['a remark in brackets', 'Title,Pages\nA,(none)\nB,20'],
     ['a word after an empty line', 'Title,Pages\nA,10\n\nB,many\nC,30\nD,40\nE,50'],
     ['a short last row after an empty line', 'Game,Players\nChess,2\n\nPatience'],
     ['rows under years', 'Country,2022,2023\nPeru,1999,2001\nChad,17.5,18'],
@@ -180,6 +181,14 @@ describe('rows that only look like something else stay', () => {
   ])('%s', (_, text) => {
     expect(readText(text).rows).toHaveLength(text.split('\n').filter(Boolean).length - 1);
   });
+});
+
+it.each([
+  ['units in words', 'Item,Mass,Cost\nname,grams,euros\nA,1,5\nB,2,6'],
+  ['sums and averages', 'Item,Mass,Cost\nA,1,5\nB,2,6\nTotal for March,3,11\nAverage,1.5,5.5'],
+  ['a separator of its own and Ctrl-Z', 'sep=^\nItem^Mass^Cost\nA^1^5\nB^2^6\n\x1a'],
+])('leaves out %s', (_, text) => {
+  expect(readText(text).rows.map(String)).toEqual(['A,1,5', 'B,2,6']);
 });
 
 describe('quotes', () => {

@@ -1,4 +1,3 @@
-import { SEPARATORS } from '@rowlark/core';
 import { isBlank } from '../cells';
 import { excerpt, type LeftOutReason } from '../messages';
 import type { Steps } from '../../steps';
@@ -15,7 +14,7 @@ import { readHead, type Head } from './head';
 import { extentOf, rowBatchesOf } from './rows';
 import { findSeparator, splitWith } from './separator';
 
-const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?=[\r\n])/i;
+const SEPARATOR_LINE = /^"?sep=([\t -!#-~])"?[,;\t]*(?=[\r\n])/i;
 
 function reasonToLeaveOut(cells: readonly string[], line: number, head: Head): LeftOutReason | undefined {
   if (line < head.firstDataLine) return 'aboveHeader';
@@ -54,8 +53,9 @@ export function* readCsvTable(
   knownHeaders: KnownHeaders,
 ): Steps<Table> {
   const [separatorLine = '', named] = SEPARATOR_LINE.exec(source) ?? [];
-  const text = source.slice(separatorLine.length);
-  const given = layout.separator ?? SEPARATORS.find((separator) => separator === named);
+  // Old Windows programs end a file with Ctrl-Z.
+  const text = source.slice(separatorLine.length, source.endsWith('\x1a') ? -1 : undefined);
+  const given = layout.separator ?? named;
   const split = given ? splitWith(text, given, knownHeaders) : findSeparator(text, knownHeaders);
   const head = readHead(split, layout.headerLine, knownHeaders);
   const { headers, headerLine } = head;

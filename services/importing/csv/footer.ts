@@ -1,8 +1,8 @@
 import { readNumberWith } from '@rowlark/core';
+import { isValueKind, kindOf, type CellKind } from '../cellKinds';
 import { cellText, isBlank } from '../cells';
 import { isUnitLabel } from '../units';
 import { countFilled } from './rows';
-import { isValueKind, kindOf, type CellKind } from './sample';
 
 const LONGEST_FOOTER = 20;
 
@@ -12,6 +12,7 @@ const TOTAL_WORDS =
   '(?:closing|opening|ending|beginning|final) balance|(?:end|anfangs|schluss)saldo|(?:alter |neuer )?kontostand)';
 const STARTS_AS_TOTAL = new RegExp(`^${TOTAL_WORDS}(?![a-z])`, 'i');
 const TOTAL_LABEL = new RegExp(`^${TOTAL_WORDS}(?: (?:amount|general|général|geral|\\(.*\\)))? ?:?$`, 'i');
+const STATISTIC = /^(?:average|avg|mean|median|min(?:imum)?|max(?:imum)?|count):?$/i;
 const SOURCE_NOTE =
   /^(?:[#*] |©|(?:sources?|notes?|quelle) ?:|(?:generated|exported|printed|downloaded) (?:on|at|by|from)\b|end of (?:report|statement|file))/i;
 
@@ -31,7 +32,7 @@ function addsUp(cells: readonly string[], row: number): boolean {
     if (!total) return false;
     const sum = cells.slice(0, row).reduce((soFar, cell) => soFar + (read(cell) ?? 0), 0);
     // The parts may have been rounded after they were added.
-    return Math.abs(sum - total) <= Math.abs(total) * 0.002;
+    return Math.abs(sum - total) <= Math.abs(total) * 0.0002;
   });
 }
 
@@ -46,22 +47,34 @@ function isUnlabelledTotal(columns: Body['columns'], cells: readonly string[], r
   );
 }
 
-function isTotal({ columns, kinds }: Body, cells: readonly string[], row: number): boolean {
+function isTotal(body: Body, cells: readonly string[], row: number): boolean {
+  const { columns, kinds } = body;
   const cellKinds = cells.map(kindOf);
   const labelColumn = cellKinds.indexOf('text');
   if (labelColumn === -1) return isUnlabelledTotal(columns, cells, row);
   const label = cellText(cells[labelColumn] ?? '');
-  if (isValueKind(kinds[labelColumn])) return STARTS_AS_TOTAL.test(label);
+  const isRepeated = columns[labelColumn]?.indexOf(cells[labelColumn] ?? '') !== row;
+  if (STATISTIC.test(label))
+    return (
+      !isRepeated &&
+      row > 1 &&
+      isTotal(
+        body,
+        columns.map((column) => column[row - 1] ?? ''),
+        row - 1,
+      )
+    );
+  if (!STARTS_AS_TOTAL.test(label)) return false;
+  if (isValueKind(kinds[labelColumn])) return true;
 
-  // Among names, "Total" may be a petrol station or a category like any other.
+  // Among names, "Total" may be a petrol station, a category like any other or the start of a film's title.
   const hasOtherText = cells.some(
     (cell, column) => column > labelColumn && cellKinds[column] === 'text' && !isUnitLabel(cell.trim()),
   );
-  if (!TOTAL_LABEL.test(label) || hasOtherText || cellKinds.includes('date') || !cellKinds.some(isValueKind))
-    return false;
-  if (columns[labelColumn]?.indexOf(cells[labelColumn] ?? '') !== row) return false;
+  if (isRepeated || hasOtherText || cellKinds.includes('date') || !cellKinds.some(isValueKind)) return false;
   const leavesGaps = countFilled(cells) < kinds.filter((kind) => kind !== 'blank').length;
-  return leavesGaps || !/^(?:total|sum)$/i.test(label) || columns.some((column) => addsUp(column, row));
+  const isClear = TOTAL_LABEL.test(label) && (leavesGaps || !/^(?:total|sum)$/i.test(label));
+  return isClear || columns.some((column) => addsUp(column, row));
 }
 
 function isNote({ columns, kinds }: Body, cells: readonly string[], isSetApart: boolean): boolean {

@@ -1,8 +1,9 @@
 import { PROPERTY_TYPES } from '@rowlark/core';
+import type { CellKind } from '../cellKinds';
 import { cellText } from '../cells';
 import { headerKey, type KnownHeaders } from '../table';
 import { isUnitsRow } from './header';
-import { kindsBelow, type CellKind } from './sample';
+import { kindsBelow } from './sample';
 import type { Split } from './separator';
 
 export interface Head {

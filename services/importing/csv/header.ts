@@ -1,7 +1,8 @@
+import { isValueKind, type CellKind } from '../cellKinds';
 import { cellText, isBlank } from '../cells';
 import { headerKey, type KnownHeaders } from '../table';
 import { isUnitLabel } from '../units';
-import { isValueKind, kindsBelow, type CellKind, type SampleRow } from './sample';
+import { kindsBelow, type SampleRow } from './sample';
 
 const LONGEST_USUAL_PREAMBLE = 20;
 
@@ -19,10 +20,11 @@ interface Candidate extends SampleRow {
   knownCount: number;
 }
 
-/** As in "Name, 1, 2, 3". */
+/** As in "Name, 1, 2, 3" and "Name, 2023, 2024". */
 function countsUp({ cells, kinds }: SampleRow): boolean {
   const numbers = cells.filter((_, column) => isValueKind(kinds()[column])).map(Number);
-  return numbers.length > 2 && numbers.every((number, step) => number - step === numbers[0]);
+  const fewest = kinds().includes('year') ? 2 : 3;
+  return numbers.length >= fewest && numbers.every((number, step) => number - step === numbers[0]);
 }
 
 /** Data has a number over numbers or a date over dates. A clear header has only names over them. */
@@ -39,19 +41,22 @@ function roleOf(row: Candidate, rows: readonly SampleRow[]): 'data' | 'header' |
 
 export function isUnitsRow(row: SampleRow | undefined, below: readonly CellKind[]): boolean {
   if (!row || row.kinds().some(isValueKind)) return false;
-  const texts = row.cells.flatMap((cell, column) =>
-    row.kinds()[column] === 'text'
-      ? { isUnit: isUnitLabel(cellText(cell)), isOverValues: isValueKind(below[column]) }
-      : [],
-  );
+  const { cells, kinds } = row;
   // Nothing but dashes: columns without units, or the rule under a Markdown header.
-  if (row.cells.every((cell) => /^[-: ]*$/.test(cell)))
+  if (cells.every((cell) => /^[-: ]*$/.test(cell)))
     return (
-      row.cells.some((cell, column) => cell.includes(isValueKind(below[column]) ? '-' : '---')) &&
-      row.cells.length > 1
+      cells.length > 1 &&
+      cells.some((cell, column) => cell.includes(isValueKind(below[column]) ? '-' : '---'))
     );
-  const units = texts.filter(({ isUnit }) => isUnit);
-  return units.some(({ isOverValues }) => isOverValues) && units.length * 2 >= texts.length;
+
+  const textsOver = (values: boolean): string[] =>
+    cells
+      .filter((_, column) => kinds()[column] === 'text' && isValueKind(below[column]) === values)
+      .map(cellText);
+  const unitCount = textsOver(true).filter(isUnitLabel).length;
+  // "Dune, (none)" is a row with one unreadable cell.
+  const hasName = textsOver(false).some((text) => !/^[([]/.test(text));
+  return unitCount >= (hasName ? 2 : 1);
 }
 
 function looksLikeTitle({ cells, filled }: SampleRow, next: SampleRow): boolean {

@@ -1,13 +1,9 @@
-import { LIMITS, NEUTRAL_NOTATION, readDate, readNumberWith } from '@rowlark/core';
-import { cellText, isNoValueMark } from '../cells';
-import { unitAfterNumber } from '../units';
+import { LIMITS } from '@rowlark/core';
+import { kindOf, type CellKind } from '../cellKinds';
 import { countFilled, extentOf, rowBatchesOf } from './rows';
 
 const SAMPLE_ROWS = 250;
 const ROWS_THAT_SHOW_A_KIND = 8;
-
-/** Years stand apart from other numbers because they often head columns. */
-export type CellKind = 'blank' | 'text' | 'year' | 'number' | 'date';
 
 export interface SampleRow {
   line: number;
@@ -16,23 +12,6 @@ export interface SampleRow {
   extent: number;
   followsGap: boolean;
   kinds: () => CellKind[];
-}
-
-export function kindOf(cell: string): CellKind {
-  const text = cellText(cell);
-  if (text === '' || isNoValueMark(text)) return 'blank';
-  if (!/\d/.test(text)) return 'text';
-  if (/^(?:1[89]|2[01])\d\d$/.test(text)) return 'year';
-  if ((readNumberWith('.', text) ?? readNumberWith(',', text) ?? unitAfterNumber(text)) !== undefined)
-    return 'number';
-  const isDate = (['dmy', 'mdy'] as const).some((dateOrder) =>
-    readDate(text, { ...NEUTRAL_NOTATION, dateOrder }),
-  );
-  return isDate ? 'date' : 'text';
-}
-
-export function isValueKind(kind: CellKind | undefined): boolean {
-  return kind === 'number' || kind === 'year' || kind === 'date';
 }
 
 /** The first rows that are not empty. */

@@ -1,18 +1,19 @@
-import { SEPARATORS, type Separator } from '@rowlark/core';
+import { SEPARATORS } from '@rowlark/core';
+import { isValueKind, kindOf } from '../cellKinds';
 import type { KnownHeaders } from '../table';
 import { findTableStart, type TableStart } from './header';
-import { isValueKind, kindOf, sampleRows, type SampleRow } from './sample';
+import { sampleRows, type SampleRow } from './sample';
 
 const ROWS_TO_WEIGH = 10;
 
 /** The top of a file as one separator splits it. */
 export interface Split {
-  separator: Separator;
+  separator: string;
   rows: SampleRow[];
   start: TableStart;
 }
 
-export function splitWith(text: string, separator: Separator, knownHeaders: KnownHeaders): Split {
+export function splitWith(text: string, separator: string, knownHeaders: KnownHeaders): Split {
   const rows = sampleRows(text, separator);
   return { separator, rows, start: findTableStart(rows, knownHeaders) };
 }

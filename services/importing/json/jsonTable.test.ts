@@ -3,6 +3,7 @@ import { readText } from '../../../test/support/importing';
 describe('the same two rows', () => {
   it.each([
     ['JSON Lines', '{"name":"a","n":1}\r\n\n{"name":"b","n":2}\n'],
+    ['keys in either case', '[{"name":"a","n":1},{"Name":"b","N":2}]'],
     ['objects copied out of a list', '{"name":"a","n":1},\n{"name":"b","n":2},'],
     [
       'the largest of several lists',
@@ -70,6 +71,12 @@ it('reads one object per key', () => {
   const rates = Object.fromEntries([1, 2, 3, 4, 5].map((day) => [`2024-03-0${day}`, { usd: day }]));
   const { types, rows } = readText(JSON.stringify({ base: 'EUR', rates }));
   expect([types, rows.length, rows[4]]).toEqual(['key:date,usd:integer', 5, ['2024-03-05', 5]]);
+});
+
+it("passes over a larger table that has none of the class's names", () => {
+  expect(readText('{"Title":"Dune","reviews":[{"s":1},{"s":2}]}', { into: 'Title:string' }).rows).toEqual([
+    ['Dune'],
+  ]);
 });
 
 it('takes brackets in a CSV header for text', () => {

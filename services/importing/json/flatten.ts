@@ -1,0 +1,64 @@
+import { inBatches, type Steps } from '../../steps';
+import { checkTableSize, headerKey, type RawColumn } from '../table';
+import { isObject, isScalar, type Json } from './parseJson';
+import type { JsonRows } from './rows';
+
+/** Short lists of numbers, such as coordinates, get a column for each place. */
+const LONGEST_TUPLE = 4;
+
+/** "Title" in some rows and "title" in the others are one column. */
+function mergeSpellings(columns: readonly RawColumn[]): RawColumn[] {
+  const firstByKey = new Map<string, RawColumn>();
+  return columns.filter((column) => {
+    const first = firstByKey.get(headerKey(column.header));
+    if (!first) return firstByKey.set(headerKey(column.header), column);
+    if (column.cells.some((cell, row) => cell && first.cells[row])) return true;
+    first.cells = first.cells.map((cell, row) => cell || (column.cells[row] ?? ''));
+    first.holdsJsonNumbers ||= column.holdsJsonNumbers;
+    return false;
+  });
+}
+
+/** Nested objects become dotted columns. */
+export function* flatten(rows: JsonRows): Steps<RawColumn[]> {
+  const columns = new Map<string, RawColumn>();
+  const parents = new Set<string>();
+
+  const columnFor = (header: string): RawColumn => {
+    checkTableSize(rows.count, columns.size + 1);
+    const column = { header, cells: new Array<string>(rows.count).fill('') };
+    columns.set(header, column);
+    return column;
+  };
+  const put = (row: number, header: string, value: Json): void => {
+    const isTuple =
+      Array.isArray(value) &&
+      value.length > 0 &&
+      value.length <= LONGEST_TUPLE &&
+      value.every(Number.isFinite);
+    if (isObject(value) || isTuple) {
+      parents.add(header);
+      for (const [key, inner] of Object.entries(value)) put(row, `${header}.${key}`, inner);
+      return;
+    }
+    const column = columns.get(header) ?? columnFor(header);
+    if (typeof value === 'number') column.holdsJsonNumbers = true;
+    if (!Array.isArray(value)) column.cells[row] = String(value ?? '');
+    else column.cells[row] = value.every(isScalar) ? value.join(', ') : JSON.stringify(value);
+  };
+
+  yield* inBatches(rows.count, (from, to) => {
+    for (let row = from; row < to; row++) {
+      const record = rows.at(row);
+      if (isObject(record)) for (const key of Object.keys(record)) put(row, key, record[key] ?? null);
+      else put(row, 'value', record);
+    }
+  });
+  // A null where other rows have an object is no column of its own.
+  const real = [...columns.values()].filter(
+    ({ header, cells }) => !parents.has(header) || cells.some(Boolean),
+  );
+  // JavaScript lists keys such as "2024" first, wherever the file has them.
+  const isNumeric = ({ header }: RawColumn): number => Number(/^\d+$/.test(header));
+  return mergeSpellings(real).sort((a, b) => isNumeric(a) - isNumeric(b));
+}
