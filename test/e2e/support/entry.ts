@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { PropertyType } from '@rowlark/core';
+import type { DataObject, Property, PropertyType } from '@rowlark/core';
+import type { TestAccount } from '../../support/testServer';
 import { button, expect, field } from '../fixtures';
 
 /** In the Object editor: fills fields by their property's name. */
@@ -41,4 +42,14 @@ export async function chooseAction(page: Page, name: string) {
 export async function undo(page: Page) {
   await button(page, 'Undo').click();
   await expect(page.getByText('Undone')).toBeVisible();
+}
+
+/** Waits until the server holds exactly these rows of a class, in creation order and the properties' order. */
+export async function expectStored({ api }: TestAccount, classId: string, rows: unknown[][]) {
+  const stored = async () => {
+    const { body: properties } = await api.get(`/properties?classId=${classId}`);
+    const { body: objects } = await api.get(`/objects?classId=${classId}`);
+    return objects.map(({ values }: DataObject) => properties.map(({ id }: Property) => values[id]));
+  };
+  await expect.poll(stored).toEqual(rows);
 }
