@@ -1,6 +1,7 @@
 import type { DataObject, Edit, Feed, Values } from '@rowlark/core';
 import { matchRows, mediaAt, valuesAt, type Rows, type Steps } from '../importing';
 import type { Change } from '../store/save';
+import type { ClassData } from '../store/snapshot';
 
 export type TickChange = Required<Pick<Change, 'objects' | 'media'>>;
 
@@ -54,7 +55,7 @@ function differences({ values }: DataObject, row: Values): Values | undefined {
 export function* planTick(
   { id: feedId, classId, mode, options }: Feed,
   reply: Rows,
-  objects: readonly DataObject[],
+  { objects, properties }: Pick<ClassData, 'objects' | 'properties'>,
   fetchedAt: string,
 ): Steps<TickChange> {
   const { keyPropertyId, keepNewest, fetchTimePropertyId } = options;
@@ -68,7 +69,9 @@ export function* planTick(
   const match = yield* matchRows(rows, addsEveryRow ? [] : candidates, keyPropertyId);
   const paired = [...match.changed, ...match.unchanged].filter(({ object }) => object.feedId === feedId);
 
-  const fetchTime = fetchTimePropertyId === null ? {} : { [fetchTimePropertyId]: fetchedAt };
+  // The property may have been deleted or retyped since Start.
+  const timeProperty = properties.find(({ id, type }) => id === fetchTimePropertyId && type === 'date');
+  const fetchTime = timeProperty && { [timeProperty.id]: fetchedAt };
   const blanks = blankRow(options);
   const written = new Map<number, Edit<'objects'>>();
   for (const { row, object } of paired) {

@@ -97,6 +97,23 @@ test('the fetch time is stored in the objects that a tick adds or changes', asyn
   ]);
 });
 
+test('a feed goes on without its fetch time once that property is retyped', async () => {
+  const { device, ids, tick } = await scene({ ...TYPES, Seen: 'date' });
+  await device.start({ options: { fetchTimePropertyId: ids.Seen } });
+  await device.store.save({ properties: [{ id: ids.Seen, type: 'integer' }] });
+  expect(await tick(levels({ a: 1 }))).toBe('a1');
+});
+
+test('picture URLs are handed to the server once, for the rows that are kept', async () => {
+  const { device, tick } = await scene({ Photo: 'picture' });
+  const photos = ['https://feed.invalid/1.png', 'https://feed.invalid/2.png'].map((photo) => ({ photo }));
+  await device.start({ mode: 'replace', options: { keepNewest: 1 } });
+  await tick(photos).then(() => tick(photos));
+  expect(device.store.state.outbox.flatMap(({ media }) => media)).toEqual([
+    { kind: 'picture', sourceUrl: photos[1]!.photo },
+  ]);
+});
+
 test('the first reply settles the formats and the table', async () => {
   const { device, tick } = await scene({ Day: 'date' });
   await device.start();

@@ -34,18 +34,19 @@ export async function storeReply(
   signal: AbortSignal,
 ): Promise<TickOutcome> {
   const fetchedAt = new Date(store.now()).toISOString();
-  const { properties, objects } = classOf(store, feed);
+  const dataClass = classOf(store, feed);
+  const { properties } = dataClass;
   const read = await runInSlices(readReply(body, feed, { properties, notation, t }), { signal });
   if (read.failure) return read;
   const { rows, newMapping: mapping } = read;
-  const planned = await runInSlices(planTick(feed, rows, objects, fetchedAt), { signal });
+  const planned = await runInSlices(planTick(feed, rows, dataClass, fetchedAt), { signal });
 
   let halt: TickReport['halt'];
   const saved = await store.save(() => {
     if (signal.aborted) throw new Error('The tick was cancelled.');
     // An edit or a pull may have come between the slices.
-    const latest = classOf(store, feed).objects;
-    const change = latest === objects ? planned : runNow(planTick(feed, rows, latest, fetchedAt));
+    const latest = classOf(store, feed);
+    const change = latest === dataClass ? planned : runNow(planTick(feed, rows, latest, fetchedAt));
     halt = findHalt(store, feed, change);
     if (halt) return {};
     return { ...change, feeds: mapping ? [{ id: feed.id, options: { ...feed.options, mapping } }] : [] };

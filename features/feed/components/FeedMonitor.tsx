@@ -4,11 +4,12 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout';
-import { Button, Card, ListRow, SectionTitle } from '../../../components/ui';
+import { Card, ListRow, SectionTitle } from '../../../components/ui';
 import { useFeedPoller } from '../../../context/feeds';
 import { useSave } from '../../../context/save';
 import { hideSecrets, type FeedStatus } from '../../../services/feeds';
 import type { ClassData } from '../../../services/store/snapshot';
+import { ButtonPair } from './ButtonPair';
 import { FeedTopBar } from './FeedTopBar';
 import { ScreenOnCard } from './ScreenOnCard';
 import { StatusCard } from './StatusCard';
@@ -48,17 +49,21 @@ export function FeedMonitor({ dataClass, feed, status }: Props): ReactNode {
     else void poller.stop(feed);
   }
 
+  // Stop is not where Start was, so that a double tap does not undo itself.
+  const footer = (
+    <ButtonPair
+      first={{ icon: 'stop-outline', label: t('feed.stop'), onPress: stop }}
+      second={{
+        look: 'tonal',
+        label: t('feed.showObjects'),
+        onPress: () => router.dismissTo(`/class/${dataClass.id}`),
+      }}
+    />
+  );
+
   return (
-    <Screen
-      header={<FeedTopBar dataClass={dataClass} />}
-      footer={<Button icon="stop-outline" label={t('feed.stop')} onPress={stop} />}
-    >
+    <Screen header={<FeedTopBar dataClass={dataClass} />} footer={footer}>
       <StatusCard feed={feed} objects={dataClass.objects} status={status} />
-      <Button
-        look="tonal"
-        label={t('feed.showObjects')}
-        onPress={() => router.dismissTo(`/class/${dataClass.id}`)}
-      />
       <SectionTitle title={t('feed.summary.title')} note={t('feed.summary.note')} />
       <Card>
         <ListRow icon="link-outline" title={hideSecrets(feed.url)} note={schedule} />

@@ -9,6 +9,7 @@ import type { FeedStatus } from '../../../services/feeds';
 import type { ClassData } from '../../../services/store/snapshot';
 import { SIZES } from '../../../theme';
 import { useFeedForm } from '../useFeedForm';
+import { ButtonPair } from './ButtonPair';
 import { CapForecast } from './CapForecast';
 import { FeedTopBar } from './FeedTopBar';
 import { RunFields } from './RunFields';
@@ -39,22 +40,10 @@ export function FeedSetup({ dataClass, status }: { dataClass: ClassData; status:
           rowsPerReply={(test.reading ?? status.last)?.rowCount}
         />
       ) : null}
-      <View style={styles.actions}>
-        <Button
-          look="tonal"
-          label={t('feed.test')}
-          isBusy={test.isFetching}
-          onPress={form.runTest}
-          style={styles.test}
-        />
-        <Button
-          icon="play-outline"
-          label={t('feed.start')}
-          isBusy={isBusy}
-          onPress={form.start}
-          style={styles.start}
-        />
-      </View>
+      <ButtonPair
+        first={{ look: 'tonal', label: t('feed.test'), isBusy: test.isFetching, onPress: form.runTest }}
+        second={{ icon: 'play-outline', label: t('feed.start'), isBusy, onPress: form.start }}
+      />
     </>
   );
 
@@ -87,9 +76,4 @@ export function FeedSetup({ dataClass, status }: { dataClass: ClassData; status:
   );
 }
 
-const styles = StyleSheet.create({
-  part: { gap: 12 },
-  actions: { flexDirection: 'row', gap: 10 },
-  test: { flex: 2, justifyContent: 'center' },
-  start: { flex: 3 },
-});
+const styles = StyleSheet.create({ part: { gap: 12 } });
