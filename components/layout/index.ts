@@ -1,5 +1,5 @@
 export * from './DeadEnd';
-export * from './ListCell';
+export * from './LongList';
 export * from './readableColumn';
 export * from './Screen';
 export * from './TopBar';

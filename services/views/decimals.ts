@@ -19,6 +19,7 @@ function roundEstimate(estimate: number, error: number, decimals: number): numbe
 
 function roundExactly(terms: ArrayLike<number>, divisor: number, decimals: number): number {
   const sum = Array.from(terms).reduce((total, term) => total.plus(term), Exact(0));
+  Exact.DP = decimals + 1;
   return sum.div(divisor).round(decimals, Big.roundHalfUp).toNumber() + 0;
 }
 

@@ -1,13 +1,14 @@
 import type { ViewSetting } from '@rowlark/core';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useLayoutEffect, useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListCell, READABLE_COLUMN } from '../../../components/layout';
+import { LongList, READABLE_COLUMN } from '../../../components/layout';
 import { useAccent } from '../../../hooks/useAccent';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ViewResult } from '../../../services/views';
 import { itemKey, layOutList, rowOf, type ListItem } from '../listModel';
 import type { Folds } from '../useFolds';
+import { useRestartAtTop } from '../useRestartAtTop';
 import type { Selection } from '../useSelection';
 import { GroupHeader } from './GroupHeader';
 import { ObjectRow } from './ObjectRow';
@@ -39,9 +40,7 @@ export function ObjectList({
   const groupColor = useAccent()(view.slots[0].color);
   const { columns, groups } = result;
   const { items, headerIndices } = useMemo(() => layOutList(groups, folds.ids), [groups, folds.ids]);
-
-  // When only the objects change, the list holds on to the first item in sight instead.
-  useLayoutEffect(() => list.current?.scrollToTop(), [view.id, search]);
+  const { key, onScroll } = useRestartAtTop(`${view.id} ${search}`);
 
   const renderItem: ListRenderItem<ListItem> = ({ item, index, target }) => {
     switch (item.kind) {
@@ -87,15 +86,16 @@ export function ObjectList({
   };
 
   return (
-    <FlashList
+    <LongList
+      key={key}
       ref={list}
       data={items}
       renderItem={renderItem}
       keyExtractor={itemKey}
       getItemType={itemType}
-      CellRendererComponent={ListCell}
       stickyHeaderIndices={headerIndices}
       refreshControl={refreshControl}
+      onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

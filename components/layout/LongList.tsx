@@ -1,0 +1,31 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { Freeze } from 'react-freeze';
+import { Platform, View, type ViewProps } from 'react-native';
+
+/**
+ * A browser reports a cell's size a moment late, and FlashList throws if the list has shrunk past that cell by
+ * then. So the report goes to the cell as it is now, or nowhere.
+ */
+function Cell({ onLayout, ...props }: ViewProps): ReactNode {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => {
+      report.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+}
+
+/** A FlashList that is safe in a browser too. */
+export function LongList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactNode {
+  // There a screen behind another has no layout. Finding every row 0 points tall, the list would draw them all.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <Freeze freeze={isHidden}>
+      <FlashList CellRendererComponent={Cell} {...props} />
+    </Freeze>
+  );
+}
