@@ -32,9 +32,8 @@ export function PictureViewer({ onClose, ...props }: MediaProps & { onClose(): v
                 accessible
                 accessibilityLabel={props.label}
                 contentFit="contain"
-                allowDownscaling={false}
                 draggable={false}
-                style={styles.fill}
+                style={styles.oversampled}
               />
             ) : (
               <Spinner />
@@ -46,4 +45,17 @@ export function PictureViewer({ onClose, ...props }: MediaProps & { onClose(): v
   );
 }
 
-const styles = StyleSheet.create({ window: { flex: 1, overflow: 'hidden' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  // expo-image decodes to the view's size, so a larger view keeps detail for zooming. Decoding in full is no option:
+  // Android cannot draw a bitmap of much over 25 megapixels.
+  oversampled: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
+});

@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import * as picker from 'expo-image-picker';
+import { useVideoPlayer } from 'expo-video';
+import { Linking } from 'react-native';
+import { createPhone } from './renderApp';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+const system = picker as unknown as Record<keyof typeof picker, jest.Mock>;
+
+beforeEach(() => jest.clearAllMocks());
+
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function openEditor({ granted }: { granted: boolean }) {
+  system.requestCameraPermissionsAsync.mockResolvedValue({ granted });
+  system.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
+  const phone = await createPhone();
+  const { id } = await phone.account.api.createClass('Birds', {
+    Name: 'string',
+    Photo: 'picture',
+    Clip: 'movie',
+  });
+  phone.open(`/class/${id}`);
+  await press('Add');
+  return phone;
+}
+
+function pickerResult(bytes: number[]) {
+  const file = new File(Paths.cache, 'picked');
+  file.create({ overwrite: true });
+  file.write(new Uint8Array(bytes));
+  return { canceled: false, assets: [{ uri: file.uri, width: 4_032, height: 3_024 }] };
+}
+
+test.each([
+  ['Photo from Camera', /so that you can take a picture/],
+  ['Photo from Library', /so that you can choose pictures and movies/],
+  ['Clip from Library', /so that you can choose pictures and movies/],
+])('%s without access says why it is needed and links to system settings', async (action, reason) => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openEditor({ granted: false });
+  await press(action);
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
+  await press('Open system settings');
+  await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(1));
+  expect(system.launchCameraAsync).not.toHaveBeenCalled();
+  expect(system.launchImageLibraryAsync).not.toHaveBeenCalled();
+});
+
+test("a photo waits in the app's documents, and joins its thumbnail in the cache once it is uploaded", async () => {
+  system.launchCameraAsync.mockResolvedValue(pickerResult([1, 2, 3]));
+  const { account } = await openEditor({ granted: true });
+  const unsent = () => new Directory(Paths.document, 'media', account.id).list();
+  await press('Photo from Camera');
+  await press('View Photo');
+  expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  expect(unsent()).toHaveLength(1);
+
+  await press('Save');
+  await waitFor(() => expect(unsent()).toHaveLength(0));
+  expect((await account.api.get('/changes?since=0')).body.media).toMatchObject([
+    { status: 'stored', byteSize: 3 },
+  ]);
+  expect(await screen.findByRole('img', { name: 'Photo' })).toBeOnTheScreen();
+  await waitFor(() => expect(new Directory(Paths.cache, 'media', account.id).list()).toHaveLength(2));
+});
+
+test('a picked movie plays from the device', async () => {
+  system.launchImageLibraryAsync.mockResolvedValue(pickerResult([4, 5]));
+  await openEditor({ granted: true });
+  await press('Clip from Library');
+  await press('Play Clip');
+  await waitFor(() => expect(useVideoPlayer).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.mp4$/)));
+  expect(jest.mocked(useVideoPlayer).mock.results[0]!.value.play).toHaveBeenCalledTimes(1);
+});
