@@ -17,6 +17,12 @@ export function ColumnMapping({ session, reading }: { session: ImportSession; re
   const shown =
     showsAll || all.length < COLUMNS_AT_FIRST + FEWEST_HIDDEN ? all : all.slice(0, COLUMNS_AT_FIRST);
   if (all.length === 0) return null;
+
+  const read = new Map(reading.columns.map((column) => [column.source, column]));
+  const unmatched = all.filter((source) => !read.has(source) && !session.choices.columns.has(source.key));
+  const addUnmatched = (): void =>
+    unmatched.forEach((source) => session.chooseForColumn(source, { destination: { kind: 'new' } }));
+
   return (
     <>
       <SectionTitle
@@ -25,12 +31,7 @@ export function ColumnMapping({ session, reading }: { session: ImportSession; re
       />
       <Card style={styles.card}>
         {shown.map((source) => (
-          <ColumnRow
-            key={source.key}
-            session={session}
-            source={source}
-            column={reading.columns.find((column) => column.source === source)}
-          />
+          <ColumnRow key={source.key} session={session} source={source} column={read.get(source)} />
         ))}
         {shown === all ? null : (
           <Button
@@ -39,6 +40,14 @@ export function ColumnMapping({ session, reading }: { session: ImportSession; re
             onPress={() => setShowsAll(true)}
           />
         )}
+        {session.properties.length > 0 && unmatched.length > 1 ? (
+          <Button
+            look="plain"
+            icon="add"
+            label={t('importing.columns.addUnmatched', { count: unmatched.length })}
+            onPress={addUnmatched}
+          />
+        ) : null}
       </Card>
     </>
   );

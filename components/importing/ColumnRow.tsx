@@ -119,7 +119,7 @@ export function ColumnRow(props: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 8 },
   nested: { paddingLeft: 6 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   label: { flexShrink: 1 },
   destination: { width: '58%' },
   type: { minWidth: 112 },

@@ -71,6 +71,7 @@ export const importing = {
     ignore: 'Ignore',
     rename: 'Rename {{name}}',
     propertyName: 'Property name',
+    addUnmatched: 'Add {{count, number}} new properties',
     showAll: 'Show all {{count, number}} columns',
   },
   preview: {

@@ -1,9 +1,11 @@
+import { OBJECT_CAPS } from '@rowlark/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WarningList } from '../../../components/importing';
 import { Screen } from '../../../components/layout';
 import { BlankSlate, Button, Notice } from '../../../components/ui';
+import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { describeMessage } from '../../../services/importing';
 import { countRest, summarize, type ImportRecord } from '../importChange';
@@ -21,6 +23,8 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
   const { toast } = useFeedback();
   const { into, reading, match } = record.order;
   const rest = countRest(record);
+  const isTopTier = useSnapshot(({ cap }) => cap === OBJECT_CAPS.t9999);
+  const canGoOn = rest > 0 && (importer.room > 0 || !isTopTier);
   const updated = match?.changed.length ?? 0;
   const skippedRows = reading.notices.find(({ code }) => code === 'tooManyCells');
 
@@ -40,21 +44,21 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
   return (
     <Screen
       header={header}
-      footer={<Button look={rest > 0 ? 'tonal' : 'filled'} label={t('common.done')} onPress={finish} />}
+      footer={<Button look={canGoOn ? 'tonal' : 'filled'} label={t('common.done')} onPress={finish} />}
     >
       <BlankSlate
         icon={rest > 0 ? 'lock-closed-outline' : 'checkmark'}
         title={summarize(record, t)}
         message={updated > 0 ? t('importing.summary.updated', { count: updated }) : undefined}
       >
-        {rest > 0 && importer.room > 0 ? (
+        {canGoOn && importer.room > 0 ? (
           <Button
             label={t('importing.summary.rest')}
             isBusy={importer.isSaving}
             onPress={() => importer.advance(record)}
           />
         ) : null}
-        {rest > 0 && importer.room === 0 ? (
+        {canGoOn && importer.room === 0 ? (
           <Button
             label={t('importing.summary.seePlans')}
             onPress={() => router.push({ pathname: '/paywall', params: { reason: 'limit' } })}

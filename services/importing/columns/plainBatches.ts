@@ -1,16 +1,16 @@
-import { cleanText, LIMITS, STORED_DATE, type Value } from '@rowlark/core';
+import { cleanText, LIMITS, readNumberWith, STORED_DATE, type Value } from '@rowlark/core';
 import { mayHoldSpreadsheetMarks } from '../cells';
 
 // Most cells are already as they will be stored. Without a JIT, asking that of a whole batch with built-in
 // functions is far quicker than calling a reader for each cell. Each function gives undefined for a batch
 // that needs the reader.
 
-const BEYOND_BARE_NUMBERS = /[^-.\d]/;
-
 export function plainNumbers(cells: readonly string[]): Value[] | undefined {
-  if (BEYOND_BARE_NUMBERS.test(cells.join(''))) return undefined;
-  // Adding zero turns -0 into 0.
-  const values = cells.map((cell) => (cell ? +cell + 0 : null));
+  // After a first digit from 1 to 9, `Number` accepts nothing that the reader would not.
+  const values = cells.map((cell) => {
+    if (cell >= '1' && cell < ':') return +cell;
+    return cell ? (readNumberWith('.', cell) ?? NaN) : null;
+  });
   return [NaN, Infinity, -Infinity].some((unfit) => values.includes(unfit)) ? undefined : values;
 }
 
@@ -21,7 +21,7 @@ export function plainDates(cells: readonly string[]): Value[] | undefined {
 }
 
 export function plainStrings(cells: readonly string[]): Value[] | undefined {
-  const all = ['', ...cells].join(' ');
+  const all = ` ${cells.join(' ')}`;
   if (mayHoldSpreadsheetMarks(all) || cleanText(all) !== all) return undefined;
   const { stringLength } = LIMITS;
   const values = cells.map((cell) => (cell.length > stringLength ? NaN : cell.trim() || null));

@@ -79,7 +79,7 @@ export function* chunksOf(text: string, separator: string): Generator<Chunk, und
       if (quoted.push(cell) > CHUNK_LENGTH) checkTableSize(1, quoted.length);
       if (copied >= end) end = endOfLine(text, copied);
     }
-    yield toChunk([...between, text.slice(copied, end)], quoted, end);
+    yield toChunk(between.concat(text.slice(copied, end)), quoted, end);
     copied = end;
   }
   return undefined;

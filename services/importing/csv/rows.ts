@@ -28,7 +28,7 @@ function parseChunk({ plain, quoted }: Chunk, delimiter: string, firstLine: numb
     }
     return start;
   });
-  return { rows, lines: [...lines, line] };
+  return { rows, lines: lines.concat(line) };
 }
 
 export function* rowBatchesOf(text: string, separator: string): Generator<RowBatch, undefined> {
