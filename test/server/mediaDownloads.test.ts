@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import type { RequestListener, ServerResponse } from 'node:http';
+import { Readable } from 'node:stream';
 import { after, afterEach, before, beforeEach, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { LIMITS, type MediaKind } from '@rowlark/core';
@@ -136,6 +137,19 @@ test('a movie that says it is over the limit is refused before it is read', asyn
     response.writeHead(200, { 'content-length': LIMITS.movieBytes + 1 }).flushHeaders(),
   );
   assert.deepEqual(await outcomesOf('movie', [url]), ['tooLarge']);
+});
+
+test('the largest movie streams to disk without being held in memory, and one byte more is refused', async () => {
+  const parts = Array(200).fill(Buffer.concat([TEST_MOVIE], LIMITS.movieBytes / 200));
+  const streaming = (chunks: Buffer[]) => urlOf((_request, response) => Readable.from(chunks).pipe(response));
+  const samples = [process.memoryUsage().arrayBuffers];
+  const sampler = setInterval(() => samples.push(process.memoryUsage().arrayBuffers), 10);
+  assert.deepEqual(await outcomesOf('movie', [streaming(parts)]).finally(() => clearInterval(sampler)), [
+    'stored',
+  ]);
+  // The samples include chunks that only await the garbage collector.
+  assert.ok(Math.max(...samples) - samples[0]! < LIMITS.movieBytes / 2);
+  assert.deepEqual(await outcomesOf('movie', [streaming([...parts, Buffer.alloc(1)])]), ['tooLarge']);
 });
 
 test('a reply that stalls, or only ever trickles, is given up', async () => {
