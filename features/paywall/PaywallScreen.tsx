@@ -10,9 +10,7 @@ import { Button, IconButton, Notice, Text } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useBillingStore, usePlan } from '../../context/subscription';
 import { FooterLink, LegalLinks } from '../legal';
-import { LapseNotice } from './components/LapseNotice';
-import { LimitNotice } from './components/LimitNotice';
-import { Pitch } from './components/Pitch';
+import { Opening } from './components/Opening';
 import { PlanCard } from './components/PlanCard';
 import { suggestTier } from './suggestTier';
 import { useCheckout, type Setback } from './useCheckout';
@@ -23,13 +21,13 @@ const paramsSchema = z.object({ reason: z.string().catch(''), added: countSchema
 const MILD_SETBACKS: Setback[] = ['pending', 'nothingToRestore', 'unconfirmed'];
 
 export function PaywallScreen(): ReactNode {
-  const { reason, added, skipped } = paramsSchema.parse(useLocalSearchParams());
+  const params = paramsSchema.parse(useLocalSearchParams());
   const { billing } = useServices();
   const { t } = useTranslation();
   const plan = usePlan();
   const billedBy = useBillingStore();
   const { place, underWay, setback } = useCheckout();
-  const [tier, setTier] = useState(() => suggestTier(plan, skipped));
+  const [tier, setTier] = useState(() => suggestTier(plan, params.skipped));
   const offers = useQuery({
     queryKey: ['offers'],
     queryFn: billing ? () => billing.getOffers() : skipToken,
@@ -78,12 +76,7 @@ export function PaywallScreen(): ReactNode {
 
   return (
     <Screen header={<TopBar exit="close" title={t('paywall.title')} actions={settings} />} footer={footer}>
-      {reason === 'limit' && plan.isActive ? (
-        <LimitNotice added={added} skipped={skipped} />
-      ) : (
-        <LapseNotice offersPlans={false} />
-      )}
-      <Pitch />
+      <Opening {...params} />
       {billing ? null : (
         <Notice title={t('paywall.noBilling.title')} message={t('paywall.noBilling.message')} />
       )}

@@ -16,7 +16,8 @@ export type Setback =
   Exclude<Extract<Delivery, string>, 'purchasePending'> | 'failed' | 'pending' | 'nothingToRestore';
 
 interface Ending {
-  bought?: PaidTier;
+  /** The stores may hold a change of plan back until the period that was paid for is over. */
+  news?: { key: 'subscribed' | 'changesLater'; cap: number };
   setback?: Setback;
 }
 
@@ -32,8 +33,9 @@ async function checkOut(account: OpenAccount, billing: Billing, order: Order): P
   if (result.outcome !== 'purchased')
     return result.outcome === 'cancelled' ? {} : { setback: result.outcome };
   const delivery = await deliverReceipt(account, { store: billing.store, receipt: result.receipt });
-  if (typeof delivery !== 'string') return { bought: order === 'restore' ? result.tier : order };
-  return { setback: delivery === 'purchasePending' ? 'pending' : delivery };
+  if (typeof delivery === 'string') return { setback: delivery === 'purchasePending' ? 'pending' : delivery };
+  const tier = order === 'restore' ? delivery.tier : order;
+  return { news: { key: tier === delivery.tier ? 'subscribed' : 'changesLater', cap: OBJECT_CAPS[tier] } };
 }
 
 /** Buys or restores. The paywall closes when that succeeds, and also when more room arrives in any other way. */
@@ -48,15 +50,14 @@ export function useCheckout(): Checkout {
     mutationFn: ({ billing, order }: { billing: Billing; order: Order }) => checkOut(account, billing, order),
   });
 
-  const newCap = data?.bought ? OBJECT_CAPS[data.bought] : cap > capAtFirst ? cap : undefined;
+  const news = data?.news;
   useFocusEffect(
     useCallback(() => {
-      if (newCap === undefined || hasLeft.current) return;
+      if (hasLeft.current || !(news || cap > capAtFirst)) return;
       hasLeft.current = true;
-      // The stores hold a downgrade back until the period that was paid for is over.
-      toast({ message: t(newCap < cap ? 'paywall.changesLater' : 'paywall.subscribed', { cap: newCap }) });
+      toast({ message: t(`paywall.${news?.key ?? 'subscribed'}`, { cap: news?.cap ?? cap }) });
       goBack();
-    }, [cap, newCap, t, toast]),
+    }, [cap, capAtFirst, news, t, toast]),
   );
 
   return {

@@ -39,6 +39,13 @@ export function DeleteAccountScreen(): ReactNode {
         </>
       }
     >
+      <Notice
+        kind="warning"
+        title={t('settings.deletion.billingTitle')}
+        message={t('settings.deletion.billing')}
+      >
+        <ManageSubscriptionRow />
+      </Notice>
       <Text tone="secondary">{t('settings.deletion.intro')}</Text>
       <Card>
         <ListRow icon="grid-outline" title={t('settings.deletion.classes', { count: classes.length })} />
@@ -50,13 +57,6 @@ export function DeleteAccountScreen(): ReactNode {
         <ListRow icon="images-outline" title={t('settings.deletion.media')} />
         <ListRow icon="key-outline" title={t('settings.deletion.sessions')} />
       </Card>
-      <Notice
-        kind="warning"
-        title={t('settings.deletion.billingTitle')}
-        message={t('settings.deletion.billing')}
-      >
-        <ManageSubscriptionRow />
-      </Notice>
     </Screen>
   );
 }

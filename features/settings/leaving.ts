@@ -1,10 +1,13 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useOpenAccount } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
+import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
-import { call } from '../../services/backend/backend';
+import { call, type BackendError } from '../../services/backend/backend';
+import { loadSession } from '../../services/session/savedSession';
 import { hasUnsentWork } from '../../services/store/snapshot';
 
 /** Returns to Sign-in once the account is closed, even if closing it failed. */
@@ -30,13 +33,26 @@ export function useSignOut(): () => Promise<void> {
   };
 }
 
-export function useAccountDeletion(): UseMutationResult<void, Error, void> {
+export function useAccountDeletion(): UseMutationResult<void, BackendError, void> {
   const { backend, forget } = useOpenAccount();
+  const services = useServices();
   const leaveAfter = useLeaveAfter();
+  const wentUnanswered = useRef(false);
+
+  // When only the answer was lost, the 401 that soon ends the session is the sign that the account is gone.
+  useEffect(
+    () => () => {
+      if (wentUnanswered.current && !loadSession(services)) void forget();
+    },
+    [forget, services],
+  );
+
   return useMutation({
     async mutationFn() {
       await call(backend, { method: 'DELETE', path: '/account', timeoutMs: 60_000 }, z.literal(''));
+      wentUnanswered.current = false;
       await leaveAfter(forget());
     },
+    onError: ({ code }) => void (wentUnanswered.current ||= code === 'unreachable'),
   });
 }

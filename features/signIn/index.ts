@@ -1,1 +1,2 @@
+export { ignoreSignInReturn } from './ignoreSignInReturn';
 export { SignInScreen } from './SignInScreen';

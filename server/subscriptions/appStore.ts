@@ -107,8 +107,13 @@ function verifierFor(realm: Realm, settings: AppStoreSettings, outside: Outside)
       .flatMap((group) => group.lastTransactions ?? [])
       .find((item) => item.originalTransactionId === originalId);
     if (!latest) throw invalidReceipt();
-    const transaction = await signatures.verifyAndDecodeTransaction(latest.signedTransactionInfo ?? '');
-    const renewal = await signatures.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo ?? '');
+    const [transaction, renewal] = await Promise.all([
+      signatures.verifyAndDecodeTransaction(latest.signedTransactionInfo ?? ''),
+      signatures.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo ?? ''),
+    ]).catch(() => {
+      // This came from Apple itself, so the fault is not the buyer's.
+      throw new Error("The App Store's answer could not be verified. Check the root certificates.");
+    });
     const now = outside.now();
     const expiresAt = accessEndOf(latest.status, transaction, renewal, now);
     return {

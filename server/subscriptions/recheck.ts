@@ -41,6 +41,7 @@ async function recheck(context: ServerContext, due: DuePurchase): Promise<unknow
   const askedAt = context.now();
   const purchase = await context.stores[due.store]?.refresh(due.reference).catch((error: unknown) => {
     if (!(error instanceof HttpError)) throw error;
+    context.logger.warn({ store: due.store, userId: due.userId }, 'A store no longer knows a purchase');
   });
   return purchase ? recordPurchase(context, due.store, purchase, askedAt) : letRunOut(context, due);
 }

@@ -170,3 +170,12 @@ test('a revocation check that cannot be made is an outage, not a refusal', async
   const { transaction } = await world.apple.sell('t99');
   await assert.rejects(verifier.verify(await sign(transaction)), /could not be checked/);
 });
+
+test("wrong root certificates are the server's fault, and do not disown a known purchase", async () => {
+  const { transaction } = await world.apple.sell('t99');
+  const verifier = world.apple.verifier({ rootCertificates: [createSigner().root] });
+  await assert.rejects(
+    verifier.refresh(`Production:${transaction.originalTransactionId}`),
+    /root certificates/,
+  );
+});

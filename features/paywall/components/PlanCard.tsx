@@ -56,7 +56,7 @@ export function PlanCard({ tier, offer, isChosen, onChoose }: Props): ReactNode 
       />
       <View style={styles.terms}>
         {name}
-        <Text variant="title">
+        <Text variant="section">
           {offer.price}{' '}
           <Text variant="caption" tone="muted">
             {t(`paywall.period.${offer.period}`)}

@@ -1,0 +1,1 @@
+export { ignoreSignInReturn as redirectSystemPath } from '../features/signIn';

@@ -1,0 +1,114 @@
+import { challengeOf } from '@rowlark/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
+import { createStandInBilling } from '../../dev/billing/standIn';
+import { loadSession, saveSession } from '../../services/session/savedSession';
+import { createPhone } from './renderApp';
+
+jest.mock('expo-web-browser');
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+const status = (store: string) => ({ tier: 't999', expiresAt: null, willRenew: true, store });
+
+async function signedOutPhone() {
+  const phone = await createPhone();
+  saveSession(phone.services, undefined);
+  return phone;
+}
+
+test('signing in by mail keeps the form through a failure, and stores the token', async () => {
+  const { server, account, services, open } = await signedOutPhone();
+  server.interfere({ path: '/auth/signin', loses: 'request' });
+  open();
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), account.email);
+  await press('Send code');
+  expect(await screen.findByText(/^Cannot reach Rowlark/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Continue with/)).toBeNull();
+  await press('Send code');
+  fireEvent.changeText(await screen.findByLabelText('Code'), server.codeFor(account.email));
+  await press('Sign in');
+  expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
+  expect(loadSession(services)?.profile.id).toBe(account.id);
+});
+
+test('a social sign-in shows the browser only the challenge, and gives the server the verifier', async () => {
+  const { server, account, open } = await signedOutPhone();
+  server.interfere({ path: '/info', status: 200, body: { signInProviders: ['apple'], contactEmail: '' } });
+  server.interfere({ path: '/auth/social', status: 200, body: account });
+  const browser = jest
+    .mocked(openAuthSessionAsync)
+    .mockResolvedValue({ type: 'success', url: 'rowlark://sign-in?code=once' });
+  open();
+  await press('Continue with Apple');
+  expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
+  const { code, verifier } = server.requests.find(({ path }) => path === '/auth/social')!.body as any;
+  expect(code).toBe('once');
+  expect(browser.mock.calls[0]![0]).toContain(`challenge=${challengeOf(verifier)}`);
+  expect(browser.mock.calls[0]![0]).not.toContain(verifier);
+});
+
+test('a build without billing shows the tiers and says that they cannot be bought', async () => {
+  (await createPhone('none')).open();
+  expect(await screen.findByText('Plans cannot be bought in this build')).toBeOnTheScreen();
+  expect(screen.getByText('9,999 objects')).toBeOnTheScreen();
+  expect(screen.queryByText('Subscribe')).toBeNull();
+  await press('Terms');
+  expect(await screen.findByText('When a plan ends')).toBeOnTheScreen();
+});
+
+test('prices that fail to load can be fetched again, and a purchase returns to Classes', async () => {
+  const { server, services, open } = await createPhone('none');
+  services.billing = createStandInBilling(services.preferences);
+  jest.spyOn(services.billing, 'getOffers').mockRejectedValueOnce(new Error('Offline'));
+  server.interfere({ path: '/subscription/verify', status: 200, body: status('appStore') });
+  open();
+  await press('Retry');
+  await screen.findByText(/^Renews each month at \$2.99/);
+  await press('Subscribe');
+  expect(await screen.findByText('Your plan now holds 999 objects.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Choose a plan')).toBeNull());
+});
+
+test('a plan that the other store bills is managed there, and cannot be bought twice', async () => {
+  const { server, account, services, open } = await createPhone('t999');
+  services.billing = createStandInBilling(services.preferences);
+  server.accountOf(account.id).profile.willRenew = true;
+  server.interfere({ path: '/subscription', status: 200, body: status('googlePlay'), times: Infinity });
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  open('/settings');
+  await press(/^Manage subscription/);
+  expect(openUrl).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
+  await press('Change plan');
+  await screen.findByText(/^Renews each month/);
+  expect(await screen.findByText(/billed by Google Play/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+});
+
+test("signing out ends the session and removes the account's database", async () => {
+  const { account, services, open } = await createPhone();
+  const remove = jest.spyOn(services.databases, 'remove');
+  open('/settings');
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  await press('Sign out');
+  expect(await screen.findByText('Send code')).toBeOnTheScreen();
+  expect(remove).toHaveBeenCalledTimes(1);
+  expect((await account.api.get('/classes')).status).toBe(401);
+});
+
+test('a deletion whose answer was lost still clears the device', async () => {
+  const { server, services, open } = await createPhone();
+  const remove = jest.spyOn(services.databases, 'remove');
+  server.interfere({ path: '/account', loses: 'answer' });
+  open('/delete-account');
+  await press('Delete account');
+  await press('Delete for good');
+  expect(await screen.findByText(/did not confirm the deletion/)).toBeOnTheScreen();
+  expect(remove).not.toHaveBeenCalled();
+  server.interfere({ status: 401 });
+  expect(await screen.findByText('Send code')).toBeOnTheScreen();
+  await waitFor(() => expect(remove).toHaveBeenCalledTimes(1));
+});
