@@ -10,7 +10,7 @@ jest.mock('expo-web-browser');
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const press = async (name: string | RegExp) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+  void fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 const status = (store: string) => ({ tier: 't999', expiresAt: null, willRenew: true, store });
 
 async function signedOutPhone() {
