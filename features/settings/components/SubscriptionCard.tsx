@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconBadge, Meter, Text } from '../../../components/ui';
+import { Button, Card, IconBadge, Text } from '../../../components/ui';
+import { UsageMeter } from '../../../components/UsageMeter';
 import { usePlan } from '../../../context/subscription';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
 
 export function SubscriptionCard(): ReactNode {
-  const { standing, isActive, date, cap, used } = usePlan();
+  const { standing, isActive, date, cap } = usePlan();
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -22,23 +23,7 @@ export function SubscriptionCard(): ReactNode {
           </Text>
         </View>
       </View>
-      {cap > 0 ? (
-        <View style={styles.usage}>
-          <View style={styles.row}>
-            <Text variant="caption" tone="muted" style={styles.fill}>
-              {t('settings.plan.usage')}
-            </Text>
-            <Text variant="strong" isNumeric>
-              {t('settings.plan.usedOfCap', { used, cap })}
-            </Text>
-          </View>
-          <Meter
-            label={t('settings.plan.usage')}
-            fraction={used / cap}
-            tone={used >= cap ? 'warning' : 'primary'}
-          />
-        </View>
-      ) : null}
+      {cap > 0 ? <UsageMeter /> : null}
       <Button
         look="tonal"
         label={t(isActive ? 'settings.plan.change' : 'paywall.lapse.plans')}
@@ -53,5 +38,4 @@ const styles = StyleSheet.create({
   card: { gap: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
-  usage: { gap: 8 },
 });
