@@ -17,7 +17,7 @@ const TIME = new RegExp(
 );
 const COMPACT_TIME = /^(\d{8})[T ]?(\d\d)(\d\d)(\d\d)?(?!\d)/;
 
-export interface ClockTime {
+interface ClockTime {
   /** Milliseconds since midnight, or NaN when no clock shows this time. */
   sinceMidnight: number;
   /** Minutes ahead of UTC, where the text names a zone. */

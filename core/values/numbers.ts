@@ -1,7 +1,7 @@
 import type { Notation } from './notation';
 import { withPlainDigits } from './plainDigits';
 
-export type DecimalMark = Notation['decimalMark'];
+type DecimalMark = Notation['decimalMark'];
 
 const LONGEST_DECORATED_NUMBER = 400;
 

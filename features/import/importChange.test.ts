@@ -1,6 +1,7 @@
 import { notationOfLocale } from '@rowlark/core';
 import { createI18n } from '../../services/i18n';
-import { matchRows, readImportNow, runNow } from '../../services/importing';
+import { matchRows, readImportNow } from '../../services/importing';
+import { runNow } from '../../services/steps';
 import { propertiesOf } from '../../test/support/importing';
 import { classNameFromFile, nextChange, summarize } from './importChange';
 

@@ -1,8 +1,8 @@
+import type { Steps } from '../steps';
 import { readCsvTable } from './csv/csvTable';
 import { decode, type ImportSource } from './decode';
 import { readJsonTable } from './json/jsonTable';
 import { ImportError } from './messages';
-import type { Steps } from '../steps';
 import type { KnownHeaders, LayoutChoices, Table } from './table';
 
 // A chat's answer may have a sentence before its fence. After a quote, the fence would be inside a cell.

@@ -1,6 +1,6 @@
 import type { Value, Values } from '@rowlark/core';
-import type { Rows } from './reading';
 import { asPart, inBatches, type Steps } from '../steps';
+import type { Rows } from './reading';
 
 interface HasValues {
   values: Values;

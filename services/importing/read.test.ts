@@ -2,14 +2,13 @@ import { importPlanSchema, LIMITS, notationOfLocale, PROPERTY_TYPES } from '@row
 import fc from 'fast-check';
 import { propertiesOf } from '../../test/support/importing';
 import { createI18n } from '../i18n';
+import { runInSlices, runNow } from '../steps';
 import {
   createReader,
   matchRows,
   newPropertiesOf,
   readImportNow,
   readWithPlan,
-  runInSlices,
-  runNow,
   NO_CHOICES,
   valuesAt,
 } from '.';

@@ -1,4 +1,5 @@
 import type { ImportPlan, Notation } from '@rowlark/core';
+import { asPart, runNow, type Steps } from '../steps';
 import { suitsType } from './columns/formats';
 import type { ImportSource } from './decode';
 import { findTable } from './findTable';
@@ -7,7 +8,6 @@ import { ImportError, type Problem } from './messages';
 import { knownHeadersOf, plannedColumns } from './plans';
 import { readColumn, readColumns, weighFormats } from './readColumns';
 import type { ReadColumn, Reading, Rows } from './reading';
-import { asPart, runNow, type Steps } from '../steps';
 import { headerKey, type LayoutChoices, type Table } from './table';
 
 export interface ImportChoices {

@@ -1,4 +1,5 @@
 import { PROPERTY_TYPES, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
+import { asPart, type Steps } from '../steps';
 import { firstTexts } from './cells';
 import { areAllWhole, cellReader, convertColumn, onlyIntegers } from './columns/convert';
 import { weighDateFormats, weighNumberFormats, type Evidence } from './columns/formats';
@@ -7,7 +8,6 @@ import { mapColumns, type ColumnChoices, type ImportTarget, type MappedColumn } 
 import { columnNotices, tableNotices } from './notices';
 import { findPlan, plannedColumns, toPlan } from './plans';
 import { textAt, type Question, type ReadColumn, type Reading } from './reading';
-import { asPart, type Steps } from '../steps';
 import { headerKey, type SourceColumn, type Table } from './table';
 
 interface Weighed {

@@ -1,5 +1,5 @@
-import { cellText, firstTexts, isEqualsQuoted } from '../cells';
 import { holdsForAll, type Steps } from '../../steps';
+import { cellText, firstTexts, isEqualsQuoted } from '../cells';
 import type { SourceColumn } from '../table';
 
 const CODE_HEADER =

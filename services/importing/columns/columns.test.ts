@@ -30,6 +30,7 @@ describe('a column gets one format from all its cells', () => {
     [['1709298000'], { type: 'date' }, ['2024-03-01T13:00:00.000Z'], false],
     [['1709298000250'], { type: 'date' }, ['2024-03-01T13:00:00.250Z'], false],
     [['45352', '45352.75'], { type: 'date' }, ['2024-03-01', '2024-03-01T18:00:00.000Z'], false],
+    [['2024-03-01', '12345'], { type: 'date' }, ['2024-03-01', null], false],
     [['2024', '412'], { type: 'date' }, [null, null], false],
   ])('%j with %j', (cells, options, values, asks) => {
     expect(readColumn(cells, options)).toMatchObject({

@@ -7,8 +7,8 @@ import {
   type PropertyType,
   type Value,
 } from '@rowlark/core';
-import { cellText, firstTexts } from '../cells';
 import { inBatches, type Steps } from '../../steps';
+import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
 import { unitAfterNumber } from '../units';
 import { readCountedDate } from './countedDates';
@@ -22,7 +22,7 @@ export interface Converted {
 }
 
 /** Numbers and dates are read by their column's format, everything else by its type. */
-export type ReadAs = CellFormat | PropertyType;
+type ReadAs = CellFormat | PropertyType;
 
 type CellReader = (text: string) => Value | undefined;
 

@@ -7,7 +7,7 @@ import {
   type Notation,
 } from '@rowlark/core';
 
-export type CountFormat = Extract<CellFormat, 'serialDays' | 'epochSeconds' | 'epochMilliseconds'>;
+type CountFormat = Extract<CellFormat, 'serialDays' | 'epochSeconds' | 'epochMilliseconds'>;
 
 /** Spreadsheets count days from 30 December 1899. */
 const SERIAL_DAY_OF_1970 = 25_569;

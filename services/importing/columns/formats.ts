@@ -1,7 +1,7 @@
 import { PROPERTY_TYPES, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
-import { cellText, firstTexts } from '../cells';
-import { kindOf } from '../cellKinds';
 import type { Steps } from '../../steps';
+import { kindOf } from '../cellKinds';
+import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
 import { cellReader, convertColumn, type Converted } from './convert';
 import { countFormatOf } from './countedDates';
@@ -43,10 +43,9 @@ function isOutdone(rival: CellFormat, first: Attempt, column: SourceColumn): boo
   );
 }
 
-function findDispute(attempts: readonly Attempt[]): number | undefined {
-  const [first, ...others] = attempts;
-  const row = first?.values.findIndex(
-    (value, at) => value !== null && others.some(({ values }) => values[at] !== null && values[at] !== value),
+function findDispute(first: Attempt, { values }: Attempt): number | undefined {
+  const row = first.values.findIndex(
+    (value, at) => value !== null && values[at] !== null && values[at] !== value,
   );
   return row === -1 ? undefined : row;
 }
@@ -62,7 +61,7 @@ function weigh(first: Attempt, second: Attempt): Evidence {
     best: isTie ? possible : [winner.format],
     possible,
     isMixed,
-    disputedRow: findDispute([first, second]),
+    disputedRow: findDispute(first, second),
   };
 }
 
@@ -88,7 +87,7 @@ export function* weighDateFormats(column: SourceColumn, localOrder: DateOrder): 
   const texts = firstTexts(column.cells, 9);
   const counts = texts.flatMap((text) => countFormatOf(text) ?? []).sort();
   const commonCount = counts[counts.length >> 1];
-  if (commonCount && counts.length >= texts.filter((text) => kindOf(text) === 'date').length)
+  if (commonCount && counts.length > texts.filter((text) => kindOf(text) === 'date').length)
     return undisputed(commonCount);
 
   const evidence = yield* compare(column, 'dmy', 'mdy');
@@ -104,7 +103,7 @@ export function* weighDateFormats(column: SourceColumn, localOrder: DateOrder): 
     best: surplus > 0 ? ['ymd'] : [...evidence.best, 'ymd'],
     possible: [...evidence.possible, 'ymd'],
     isMixed: evidence.isMixed && surplus === 0,
-    disputedRow: evidence.disputedRow ?? findDispute([yearLast, yearFirst]),
+    disputedRow: evidence.disputedRow ?? findDispute(yearLast, yearFirst),
   };
 }
 

@@ -6,9 +6,9 @@ import {
   type DateOrder,
   type PropertyType,
 } from '@rowlark/core';
-import { cellText, firstTexts, isNoValueMark } from '../cells';
-import { kindOf } from '../cellKinds';
 import { holdsForAll, type Steps } from '../../steps';
+import { kindOf } from '../cellKinds';
+import { cellText, firstTexts, isNoValueMark } from '../cells';
 import type { SourceColumn } from '../table';
 import { hasCodeHeader, headerWords, holdsCodes } from './codes';
 import { convertColumn } from './convert';
@@ -34,7 +34,7 @@ const MEDIA_HINTS = [
   { type: 'movie', file: /\.(?:mp4|mov|m4v|webm)(?:[?#]|$)/i, header: /\bclip\b/ },
 ] as const;
 
-export interface Suggestion {
+interface Suggestion {
   type: PropertyType;
   /** The cell that kept a column of numbers or dates from being suggested as such. */
   obstacle?: string;

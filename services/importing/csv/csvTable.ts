@@ -1,6 +1,6 @@
+import type { Steps } from '../../steps';
 import { isBlank } from '../cells';
 import { excerpt, type LeftOutReason } from '../messages';
-import type { Steps } from '../../steps';
 import {
   checkTableSize,
   toSourceColumns,

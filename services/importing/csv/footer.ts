@@ -16,7 +16,7 @@ const STATISTIC = /^(?:average|avg|mean|median|min(?:imum)?|max(?:imum)?|count):
 const SOURCE_NOTE =
   /^(?:[#*] |©|(?:sources?|notes?|quelle) ?:|(?:generated|exported|printed|downloaded) (?:on|at|by|from)\b|end of (?:report|statement|file))/i;
 
-export type FooterReason = 'totalRow' | 'closingNote';
+type FooterReason = 'totalRow' | 'closingNote';
 
 interface Body {
   columns: readonly string[][];

@@ -4,7 +4,7 @@ import { isBlank } from '../cells';
 import { chunksOf, type Chunk } from './chunks';
 
 /** The rows of one chunk, and the line that each starts on. The last line is the one after them. */
-export interface RowBatch {
+interface RowBatch {
   rows: string[][];
   lines: number[];
   done: number;
@@ -14,7 +14,9 @@ function parseChunk({ plain, quoted }: Chunk, delimiter: string, firstLine: numb
   const rows = Papa.parse<string[]>(plain, { delimiter, newline: '\n', fastMode: true }).data;
   if (plain.endsWith('\n')) rows.pop();
   const allQuoted = quoted.join(delimiter);
-  const [contents = []] = Papa.parse<string[]>(allQuoted, { delimiter, newline: '\n' }).data;
+  const [contents = []] = allQuoted.includes('""')
+    ? Papa.parse<string[]>(allQuoted, { delimiter, newline: '\n' }).data
+    : [quoted.map((cell) => cell.slice(1, -1))];
   const hasTallRows = allQuoted.includes('\n');
 
   let next = 0;

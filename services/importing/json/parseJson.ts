@@ -1,7 +1,7 @@
 import { LIMITS } from '@rowlark/core';
 import { parse as parseWithPositions } from 'lossless-json';
-import { excerpt, ImportError, lineAt } from '../messages';
 import type { Steps } from '../../steps';
+import { excerpt, ImportError, lineAt } from '../messages';
 import { oneLine } from '../table';
 
 export type Json = string | number | boolean | null | Json[] | JsonObject;

@@ -1,0 +1,28 @@
+import fc from 'fast-check';
+import { cellText } from '../cells';
+import { cellReader } from './convert';
+import { plainDates, plainNumbers, plainStrings } from './plainBatches';
+
+const pieces = [
+  ...' 019.,-+ex\'="＝\0\u0301\u00a0\ud800',
+  '2024-02-',
+  '29',
+  '30',
+  'Infinity',
+  '9'.repeat(700),
+];
+
+it.each([
+  ['.', plainNumbers],
+  ['dmy', plainDates],
+  ['string', plainStrings],
+])('the quick way to read cells as "%s" never differs from the reader', (readAs, readPlain) => {
+  const read = cellReader({ cells: [] }, readAs);
+  fc.assert(
+    fc.property(fc.string({ unit: fc.constantFrom(...pieces), maxLength: 4 }), (cell) => {
+      const quick = readPlain([cell]);
+      return !quick || Object.is(quick[0], cellText(cell) === '' ? null : read(cellText(cell)));
+    }),
+    { seed: 1, numRuns: 10_000 },
+  );
+});
