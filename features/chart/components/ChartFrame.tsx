@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { Icon, IconButton, Text } from '../../../components/ui';
 import { useClass } from '../../../context/account';
@@ -11,6 +11,9 @@ import type { Description, Reading } from '../../../services/charts';
 import { cardSurface, SIZES } from '../../../theme';
 import type { ChartProps } from '../props';
 import { ReadingCard } from './ReadingCard';
+
+/** On a phone held sideways, pinned values would leave no room for the chart. */
+const LEAST_HEIGHT_TO_PIN = 500;
 
 interface Props extends ChartProps, Description {
   reading: Reading | undefined;
@@ -27,6 +30,10 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
   const { share, isSharing } = useShareFile();
   const name = useClass(classId)?.name;
   const picture = useRef<View>(null);
+  const hasRoomToPin = useWindowDimensions().height >= LEAST_HEIGHT_TO_PIN;
+  const readingCard = children ? (
+    <ReadingCard classId={classId} columns={result.columns} reading={reading} onStep={onStep} />
+  ) : null;
 
   const shareImage = (): void =>
     share(async () => ({
@@ -80,10 +87,9 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
           ) : null}
         </View>
         {actions}
+        {hasRoomToPin ? null : readingCard}
       </ScrollView>
-      {children ? (
-        <ReadingCard classId={classId} columns={result.columns} reading={reading} onStep={onStep} />
-      ) : null}
+      {hasRoomToPin ? <View style={styles.pinned}>{readingCard}</View> : null}
     </View>
   );
 }
@@ -93,6 +99,7 @@ const useStyles = themedStyles((palette) => ({
   // The tapped values follow a short chart directly, and stay in sight below a long one.
   scroller: { flexGrow: 0 },
   content: { paddingHorizontal: SIZES.margin, paddingTop: 12, paddingBottom: 4, gap: 8 },
+  pinned: { paddingHorizontal: SIZES.margin, paddingTop: 4, paddingBottom: 8 },
   card: { ...cardSurface(palette), overflow: 'hidden' },
   picture: { padding: 14, gap: 6, backgroundColor: palette.card },
   titles: { marginRight: SIZES.target - 8 },

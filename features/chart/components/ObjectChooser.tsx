@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LongList } from '../../../components/layout';
 import { Dialog, Icon, Text, Touchable } from '../../../components/ui';
 import { rowLabel, type Reading } from '../../../services/charts';
 import type { Columns, Row } from '../../../services/views';
@@ -31,7 +31,7 @@ export function ObjectChooser({ reading: { rows, cells }, columns, onChoose, onC
         {cells.map(({ value }) => value).join(' · ')}
       </Text>
       <View style={[styles.list, { height: Math.min(rows.length, ROWS_IN_SIGHT) * ROW_HEIGHT }]}>
-        <FlashList
+        <LongList
           data={sorted}
           keyExtractor={({ object }) => object.id}
           renderItem={({ item }) => (

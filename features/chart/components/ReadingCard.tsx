@@ -90,7 +90,7 @@ export function ReadingCard({ classId, columns, reading, onStep }: Props): React
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: { ...cardSurface(palette), marginHorizontal: SIZES.margin, marginTop: 4, marginBottom: 8 },
+  card: cardSurface(palette),
   row: { width: '100%', maxWidth: SIZES.readableWidth, alignSelf: 'center', flexDirection: 'row' },
   cells: { flexWrap: 'wrap' },
   cell: { minWidth: 56, maxWidth: '100%', marginTop: 10, paddingHorizontal: 8 },
