@@ -12,7 +12,9 @@ import { EmptyResult } from './components/EmptyResult';
 import { FilterChips } from './components/FilterChips';
 import { ObjectList } from './components/ObjectList';
 import { SelectionBar } from './components/SelectionBar';
+import { SelectionSummary } from './components/SelectionSummary';
 import { Toolbar } from './components/Toolbar';
+import { ViewTabs } from './components/ViewTabs';
 import { useClassRoutes } from './useClassRoutes';
 import { useEditableView } from './useEditableView';
 import { useFolds } from './useFolds';
@@ -31,6 +33,8 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   const selection = useSelection(result.total.members);
   const folds = useFolds(view, search);
   const routes = useClassRoutes(dataClass.id);
+  const hasObjects = dataClass.objects.length > 0;
+  const canSelect = hasObjects && view.displayMode === 'list' && selection.isAllowed && !selection.isActive;
 
   function changeSearch(text: string): void {
     setTypedSearch(text);
@@ -47,7 +51,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
     if (result.total.count === 0) {
       return (
         <EmptyResult
-          hasObjects={dataClass.objects.length > 0}
+          hasObjects={hasObjects}
           search={search}
           routes={routes}
           onClearSearch={() => changeSearch('')}
@@ -88,21 +92,25 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       header={
         <ClassHeader
           dataClass={dataClass}
-          view={view}
           matchCount={result.total.count}
           search={typedSearch}
-          selection={selection}
           onSearch={changeSearch}
-          onChooseView={setViewIndex}
-          onChangeView={changeView}
           onEditClass={routes.editClass}
-        />
+          onSelect={canSelect ? () => selection.toggle([]) : undefined}
+        >
+          {selection.isActive ? (
+            <SelectionSummary selection={selection} total={result.total} />
+          ) : (
+            <ViewTabs
+              view={view}
+              savedViews={dataClass.views}
+              onChoose={setViewIndex}
+              onChange={changeView}
+            />
+          )}
+        </ClassHeader>
       }
-      footer={
-        selection.isActive ? (
-          <SelectionBar dataClass={dataClass} result={result} selection={selection} />
-        ) : null
-      }
+      footer={selection.isActive ? <SelectionBar dataClass={dataClass} selection={selection} /> : null}
     >
       <FilterChips
         view={view}

@@ -17,13 +17,16 @@ export function useEditableView(dataClass: ClassData, index: number): [ViewSetti
   const save = useSave();
   const [draft, setDraft] = useState<Draft>();
   const stored = useMemo(() => viewsOf(dataClass)[index] as ViewSetting, [dataClass, index]);
-  const isDraftAhead = draft?.view.id === stored.id && !(draft.savedAt && stored.updatedAt >= draft.savedAt);
-  const view = isDraftAhead ? draft.view : stored;
+  const isOwnDraft = draft?.view.id === stored.id;
+  if (isOwnDraft && draft.savedAt && stored.updatedAt >= draft.savedAt) setDraft(undefined);
+  const view = isOwnDraft ? draft.view : stored;
 
   const change: ChangeView = async (patch, undoMessage) => {
     const next = { view: { ...view, ...patch } };
     setDraft(next);
-    const { updatedAt: _updatedAt, changeId: _changeId, ...edit } = next.view;
+    const { updatedAt: _updatedAt, changeId: _changeId, ...whole } = next.view;
+    // Stored slots may name a deleted property, which its restore brings back, so they are not rewritten needlessly.
+    const edit = dataClass.views.includes(stored) ? { id: stored.id, ...patch } : whole;
     const result = await save({ views: [edit] }, { undoMessage });
     const savedAt = result?.writes.views?.[0]?.after.updatedAt;
     setDraft((latest) => (latest !== next ? latest : savedAt ? { ...next, savedAt } : undefined));

@@ -17,8 +17,8 @@ function roundEstimate(estimate: number, error: number, decimals: number): numbe
   return distance + error * scale < 0.5 ? rounded / scale + 0 : undefined;
 }
 
-function roundExactly(terms: ArrayLike<number>, divisor: number, decimals: number): number {
-  const sum = Array.from(terms).reduce((total, term) => total.plus(term), Exact(0));
+function roundExactly(terms: readonly number[], divisor: number, decimals: number): number {
+  const sum = terms.reduce((total, term) => total.plus(term), Exact(0));
   Exact.DP = decimals + 1;
   return sum.div(divisor).round(decimals, Big.roundHalfUp).toNumber() + 0;
 }
@@ -33,7 +33,7 @@ export function roundDecimal(value: number, decimals: number): number {
 }
 
 /** The decimal sum of `terms`, divided by `divisor` and rounded once. */
-export function roundSum(terms: ArrayLike<number>, divisor: number, decimals: number): number {
+export function roundSum(terms: readonly number[], divisor: number, decimals: number): number {
   let sum = 0;
   let magnitude = 0;
   for (let i = terms.length - 1; i >= 0; i--) {
@@ -42,7 +42,10 @@ export function roundSum(terms: ArrayLike<number>, divisor: number, decimals: nu
     magnitude += term < 0 ? -term : term;
   }
   const error = (magnitude / divisor) * (terms.length + 2) * Number.EPSILON;
-  return roundEstimate(sum / divisor, error, decimals) ?? roundExactly(terms, divisor, decimals);
+  const estimate = roundEstimate(sum / divisor, error, decimals);
+  if (estimate !== undefined) return estimate;
+  const isSumExact = Number.isSafeInteger(magnitude) && terms.every(Number.isInteger);
+  return roundExactly(isSumExact ? [sum] : terms, divisor, decimals);
 }
 
 export function countDecimals(value: number): number {

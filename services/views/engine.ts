@@ -1,6 +1,6 @@
 import { isComparable, type DataObject, type Property, type ViewSetting } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
-import { inBatches, type Steps } from '../steps';
+import type { Steps } from '../steps';
 import { createColumns, filledColumns, type Columns } from './columns';
 import { createRowFilter, readConditions, type Condition } from './filters';
 import { formatterFor } from './formatter';
@@ -96,14 +96,12 @@ export function createViewEngine(locale: string): ViewEngine {
     }
 
     const total = new Total(groups, columns);
-    function prepareSearch(): Steps<void> {
-      const rows = total.members;
-      return inBatches(rows.length, (from, to) => {
-        for (const row of rows.slice(from, to)) {
-          slotText(row);
-          objectText(row);
-        }
-      });
+    function* prepareSearch(): Steps<void> {
+      for (const [position, row] of total.members.entries()) {
+        slotText(row);
+        objectText(row);
+        yield position / total.count;
+      }
     }
     return { columns, conditions, groups, total, matchesElsewhere, prepareSearch };
   }

@@ -26,9 +26,12 @@ function createNumberFormat(locale: string): Formatter['number'] {
   return (value, minDecimals) => {
     const plain = plainNumber(value, minDecimals);
     if (plain.includes('e')) return plain;
+    const shape = plain.replace(/\d/g, '1');
+    const pattern = patternOf(shape);
+    if (pattern === shape) return plain;
     const digits = plain.replace(/\D/g, '');
     let next = 0;
-    return patternOf(plain.replace(/\d/g, '1')).replace(/\p{Nd}/gu, () => digits.charAt(next++));
+    return pattern.replace(/\p{Nd}/gu, () => digits.charAt(next++));
   };
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { BlankSlate, Button } from '../../../components/ui';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ClassRoutes } from '../useClassRoutes';
 
 interface Props {
@@ -22,9 +23,14 @@ export function EmptyResult({
   onOpenSettings,
   children,
 }: PropsWithChildren<Props>): ReactNode {
+  const refreshControl = usePullToRefresh();
   const { t } = useTranslation();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {children}
       {hasObjects ? (
         <BlankSlate

@@ -1,7 +1,7 @@
 import type { ViewSetting } from '@rowlark/core';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { LongList, READABLE_COLUMN } from '../../../components/layout';
 import { useAccent } from '../../../hooks/useAccent';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -96,6 +96,7 @@ export function ObjectList({
       stickyHeaderIndices={headerIndices}
       refreshControl={refreshControl}
       onScroll={onScroll}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -1,42 +1,24 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, Text } from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
-import type { ViewResult } from '../../../services/views';
 import { useBulkActions } from '../useBulkActions';
 import type { Selection } from '../useSelection';
 import { BulkEditDialog } from './BulkEditDialog';
 
 interface Props {
   dataClass: ClassData;
-  result: ViewResult;
   selection: Selection;
 }
 
-export function SelectionBar({ dataClass, result: { total }, selection }: Props): ReactNode {
+export function SelectionBar({ dataClass, selection }: Props): ReactNode {
   const actions = useBulkActions(selection);
   const { t } = useTranslation();
   const [isEditing, setEditing] = useState(false);
   const count = selection.ids.size;
   return (
     <>
-      <View style={styles.line}>
-        <IconButton icon="close" label={t('classView.selection.end')} onPress={selection.end} />
-        <Text variant="headline" aria-live="polite" isNumeric style={styles.fill}>
-          {t('classView.selection.count', { count })}
-        </Text>
-        <Button
-          look="plain"
-          label={
-            count === total.count
-              ? t('classView.selection.none')
-              : t('classView.selection.all', { count: total.count })
-          }
-          disabled={total.count === 0}
-          onPress={() => selection.toggle(total.members)}
-        />
-      </View>
       <View style={styles.line}>
         <Button
           look="tonal"

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, IconButton, Text } from '../../../components/ui';
+import type { Summary } from '../../../services/views';
+import type { Selection } from '../useSelection';
+
+export function SelectionSummary({ selection, total }: { selection: Selection; total: Summary }): ReactNode {
+  const { t } = useTranslation();
+  const count = selection.ids.size;
+  return (
+    <>
+      <IconButton icon="close" label={t('classView.selection.end')} onPress={selection.end} />
+      <Text variant="strong" aria-live="polite" isNumeric style={styles.count}>
+        {t('classView.selection.count', { count })}
+      </Text>
+      {total.count > 0 ? (
+        <Button
+          look="plain"
+          label={t(`classView.selection.${count === total.count ? 'none' : 'all'}`, { count: total.count })}
+          onPress={() => selection.toggle(total.members)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ count: { flex: 1, alignSelf: 'center', marginLeft: 2 } });
