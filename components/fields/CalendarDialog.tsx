@@ -2,6 +2,7 @@ import { getCalendars, Weekday } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { useLocale } from '../../context/locale';
 import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../../services/views';
@@ -28,6 +29,13 @@ function localNoon(date: string): Date {
 export function CalendarDialog({ title, date, onPick, onClose }: Props): ReactNode {
   const locale = useLocale();
   const { t } = useTranslation();
+  const theme = useTheme();
+  // As it comes, the calendar has small days and a faint month.
+  const legible = {
+    ...theme,
+    colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface },
+    fonts: { ...theme.fonts, bodySmall: theme.fonts.bodyLarge },
+  };
   const [opening] = useState(() => {
     // The calendar names months and days through Intl, but wants its other texts under the same locale.
     registerTranslation(locale, { ...en, ...t('fields.calendar', { returnObjects: true }) });
@@ -43,15 +51,18 @@ export function CalendarDialog({ title, date, onPick, onClose }: Props): ReactNo
   return (
     <Dialog title={title} onDismiss={onClose}>
       <ScrollView style={styles.frame} contentContainerStyle={styles.sixWeeks}>
-        <Calendar
-          {...opening}
-          mode="single"
-          locale={locale}
-          onChange={({ date: picked }) => {
-            if (picked) onPick(plainWallTime(toWallTime(picked.getTime()), DATE_PRECISIONS.day));
-            onClose();
-          }}
-        />
+        <ThemeProvider theme={legible}>
+          {' '}
+          <Calendar
+            {...opening}
+            mode="single"
+            locale={locale}
+            onChange={({ date: picked }) => {
+              if (picked) onPick(plainWallTime(toWallTime(picked.getTime()), DATE_PRECISIONS.day));
+              onClose();
+            }}
+          />
+        </ThemeProvider>
       </ScrollView>
     </Dialog>
   );

@@ -80,8 +80,8 @@ export function sampleRows(now: number): Record<TemplateName, Value[][]> {
     bloodPressure: someDays(2).map((day, index, all) => {
       const strain = 1 - index / all.length;
       const systolic = around(118 + 22 * strain, 7);
-      const morning = new Date(`${day}T07:${around(30, 19)}`).toISOString();
-      return [morning, systolic, around(systolic * 0.64, 4), around(64 + 8 * strain, 8)];
+      const evening = new Date(`${day}T19:${around(30, 19)}`).toISOString();
+      return [evening, systolic, around(systolic * 0.64, 4), around(64 + 8 * strain, 8)];
     }),
     inventory: Object.entries(ROOMS).flatMap(([room, items]) =>
       Object.entries(items).map(([item, value]) => [item, room, value, daysAgo(1 + random() * 5 * DAYS)]),

@@ -4,10 +4,12 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
 import { Button, TextField } from '../../components/ui';
+import { useSnapshot } from '../../context/account';
 import { goBack } from '../../hooks/goBack';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { nameError } from '../../services/classes';
 import type { ClassData } from '../../services/store/snapshot';
+import { LapseNotice } from '../paywall';
 import { designOf, formOf } from './classForm';
 import { LooksPicker } from './components/LooksPicker';
 import { PropertyList } from './components/PropertyList';
@@ -15,6 +17,7 @@ import { useSaveClass } from './useSaveClass';
 
 function ClassEditor({ dataClass }: { dataClass?: ClassData }): ReactNode {
   const { t } = useTranslation();
+  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const [defaultValues] = useState(() => formOf(dataClass));
   const form = useForm({ defaultValues });
   const { isDirty, isSubmitting } = form.formState;
@@ -38,6 +41,7 @@ function ClassEditor({ dataClass }: { dataClass?: ClassData }): ReactNode {
       }
       footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
     >
+      {canWrite ? null : <LapseNotice />}
       <Controller
         name="name"
         control={form.control}

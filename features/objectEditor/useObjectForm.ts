@@ -43,7 +43,7 @@ export function useObjectForm({ dataClass, objectId, values: openedValues }: Sub
   const drafts = useDrafts();
   const notation = useNotation();
   const save = useSave();
-  const { confirm } = useFeedback();
+  const { confirm, toast } = useFeedback();
   const { t } = useTranslation();
   const [opening] = useState({ properties, values: openedValues });
   const fields = useMemo(() => fieldsOf(opening, properties, drafts), [opening, properties, drafts]);
@@ -68,7 +68,7 @@ export function useObjectForm({ dataClass, objectId, values: openedValues }: Sub
     const values = isStored ? changed : { ...originalValues(fields, notation), ...changed };
     if (isStored && Object.keys(values).length === 0) return true;
     if (!objectId && Object.values(values).every((value) => value === null)) {
-      form.setError('root', { message: t('objectEditor.blank') });
+      toast({ message: t('objectEditor.blank') });
       return false;
     }
     return (await save({ objects: [{ id: objectId, classId, values }] }))?.skipped === 0;

@@ -57,5 +57,5 @@ export const templates = {
     worth: 'Worth',
     years: 'Years',
   },
-  rulers: { systolic: 'Normal systolic', diastolic: 'Normal diastolic' },
+  rulers: { normal: 'Normal' },
 };

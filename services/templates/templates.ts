@@ -86,17 +86,13 @@ export const TEMPLATES: Record<TemplateName, Template> = {
       },
       {
         name: 'trend', ...chart('line'), plotsExtraSlots: true,
-        slots: [
-          [], ['when'],
-          ['systolic', { ...WHOLE_AVERAGE, color: ACCENTS.violet.light }],
-          ['diastolic', { ...WHOLE_AVERAGE, color: ACCENTS.teal.light }],
-        ],
-        rulers: [{ axis: 'y', value: 120, label: 'systolic' }, { axis: 'y', value: 80, label: 'diastolic' }],
+        slots: [[], ['when'], ['systolic', WHOLE_AVERAGE], ['diastolic', WHOLE_AVERAGE]],
+        rulers: [{ axis: 'y', value: 120, label: 'normal' }, { axis: 'y', value: 80, label: 'normal' }],
       },
       {
         name: 'spread', ...chart('point'),
         slots: [[], ['diastolic'], ['systolic'], ['when', newest('minute')], ['notes']],
-        rulers: [{ axis: 'y', value: 120, label: 'systolic' }, { axis: 'x', value: 80, label: 'diastolic' }],
+        rulers: [{ axis: 'y', value: 120, label: 'normal' }, { axis: 'x', value: 80, label: 'normal' }],
       },
     ],
   },

@@ -2,7 +2,7 @@ import { LIMITS, type Property, type PropertyType } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Select, TextField } from '../../../components/ui';
 import { nameError } from '../../../services/classes';
 import { isBlankRow, type ClassForm } from '../classForm';
@@ -51,7 +51,7 @@ export const PropertyRow = memo(function PropertyRow({
           {...nameField}
           hidesLabel
           label={t('classEditor.propertyName')}
-          placeholder={t('classEditor.propertyName')}
+          placeholder={t('classes.name')}
           autoFocus={isAdded}
           autoComplete="off"
           enterKeyHint="next"
@@ -60,6 +60,7 @@ export const PropertyRow = memo(function PropertyRow({
           onSubmitEditing={() => actions.focusAfter(id)}
           error={fieldState.error?.message}
           style={styles.name}
+          contentStyle={styles.nameText}
         />
         <Select
           hidesLabel
@@ -84,5 +85,6 @@ export const PropertyRow = memo(function PropertyRow({
 const styles = StyleSheet.create({
   inputs: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 2 },
   name: { flex: 1, minWidth: 0, marginTop: -2 },
-  type: { width: 104, marginLeft: 8 },
+  nameText: { paddingLeft: 12, paddingRight: 4 },
+  type: { width: 54 + 50 * PixelRatio.getFontScale(), marginLeft: 6 },
 });

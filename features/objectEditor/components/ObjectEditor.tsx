@@ -14,7 +14,7 @@ import { FieldList } from './FieldList';
 export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnother(): void }): ReactNode {
   const { dataClass, objectId } = subject;
   const { form, opening, fields, isGone, submit, remove, leave } = useObjectForm(subject);
-  const { errors, isSubmitting } = form.formState;
+  const { isSubmitting } = form.formState;
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const { toast } = useFeedback();
   const { t } = useTranslation();
@@ -38,11 +38,10 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
       <IconButton icon="trash-outline" tone="error" label={t('objectEditor.delete')} onPress={remove} />
     </>
   );
-  // Notices go into the footer, where they cannot push the field that is being typed in out of sight.
+  // The notice goes into the footer, where it cannot push the field that is being typed in out of sight.
   const footer = (
     <>
       {isGone ? <Notice kind="warning" message={t('objectEditor.isGone')} /> : null}
-      {errors.root ? <Notice kind="error" message={errors.root.message} /> : null}
       <ButtonRow>
         {objectId ? null : (
           <Button look="plain" label={t('objectEditor.saveAndAdd')} onPress={() => submit(addAnother)} />
