@@ -1,5 +1,5 @@
 export { CalendarDialog } from './CalendarDialog';
-export type { Drafts, TypedType } from './drafts';
+export type { Drafts } from './drafts';
 export type { DraftFieldProps } from './props';
 export { Suggestions } from './Suggestions';
 export { useDrafts } from './useDrafts';

@@ -1,2 +1,1 @@
 export { ClassesScreen } from './ClassesScreen';
-export { useClassMenu } from './useClassMenu';

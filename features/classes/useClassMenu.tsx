@@ -31,7 +31,6 @@ export function useClassMenu(): ClassMenu {
       confirmLabel: t('common.delete'),
     });
     if (!isSure) return;
-    if (router.canDismiss()) router.dismissAll();
     await save(
       { classes: [{ id, presence: 'deleted' }] },
       { undoMessage: t('classes.deletion.done', { name }) },
