@@ -7,21 +7,18 @@ import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { createId } from '@rowlark/core';
 import { standInPurchase } from '../../dev/billing/standIn';
-import { dropDatabase, ensureDatabase } from '../../dev/server/database';
 import { startMailInbox, type MailInbox } from '../../dev/server/mailInbox';
 import { createHttpBackend } from '../../services/backend/httpBackend';
 import { freshEmail } from '../support/accounts';
 import { apiClient } from '../support/apiClient';
-import { startDatabaseProxy } from '../support/databaseProxy';
+import { startInterruptibleDatabase } from '../support/interruptibleDatabase';
 import { eventually } from '../support/mediaApi';
 
-const databaseName = `rowlark_test_${createId().toLowerCase()}`;
 const commands: ReturnType<typeof run>[] = [];
 let folder: string;
 let inbox: MailInbox;
-let database: Awaited<ReturnType<typeof startDatabaseProxy>>;
+let database: Awaited<ReturnType<typeof startInterruptibleDatabase>>;
 let settings: Record<string, string>;
 let first: Awaited<ReturnType<typeof startRelease>>;
 let second: typeof first;
@@ -60,7 +57,7 @@ async function newUser() {
 before(async () => {
   folder = await mkdtemp(path.join(tmpdir(), 'rowlark-'));
   inbox = await startMailInbox();
-  database = await startDatabaseProxy(await ensureDatabase(databaseName));
+  database = await startInterruptibleDatabase();
   settings = {
     DATABASE_URL: database.url,
     PUBLIC_URL: 'http://localhost',
@@ -78,8 +75,8 @@ before(async () => {
 
 after(async () => {
   for (const { child } of commands) child.kill('SIGKILL');
-  await Promise.all([...commands.map(({ exitCode }) => exitCode), database.close(), inbox.close()]);
-  await Promise.all([dropDatabase(databaseName), rm(folder, { recursive: true })]);
+  await Promise.all(commands.map(({ exitCode }) => exitCode));
+  await Promise.all([database.close(), inbox.close(), rm(folder, { recursive: true })]);
 });
 
 test('wrong settings stop the start and are named', async () => {
@@ -120,10 +117,10 @@ test('the server answers 503 while the database is away, and goes on when it is 
   const { api, email } = await newUser();
   const statuses = () =>
     Promise.all(['/health', '/ready', '/changes'].map(async (route) => (await api.get(route)).status));
-  await database.close();
+  await database.takeAway();
   assert.deepEqual(await statuses(), [200, 503, 503]);
   assert.equal((await api.post('/auth/signin', { email })).body.error.code, 'databaseUnavailable');
-  await database.reopen();
+  await database.bringBack();
   assert.deepEqual(await statuses(), [200, 200, 200]);
 });
 

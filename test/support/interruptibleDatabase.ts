@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
+import { createId } from '@rowlark/core';
+import { dropDatabase, ensureDatabase } from '../../dev/server/database';
 
-/** Stands between a server and PostgreSQL, so that a test can take the database away. */
-export async function startDatabaseProxy(databaseUrl: string) {
-  const url = new URL(databaseUrl);
+/** An empty database behind a TCP proxy, so that a test can take it away. */
+export async function startInterruptibleDatabase() {
+  const name = `rowlark_test_${createId().toLowerCase()}`;
+  const url = new URL(await ensureDatabase(name));
   const [folder, realPort] = [url.searchParams.get('host'), Number(url.port || 5432)];
   const target = folder ? { path: `${folder}/.s.PGSQL.${realPort}` } : { host: url.hostname, port: realPort };
   const sockets = new Set<Socket>();
@@ -17,13 +20,17 @@ export async function startDatabaseProxy(databaseUrl: string) {
   const { port } = proxy.address() as AddressInfo;
   url.host = `127.0.0.1:${port}`;
   url.searchParams.delete('host');
+
+  async function takeAway() {
+    const closed = new Promise((resolve) => proxy.close(resolve));
+    for (const socket of sockets) socket.destroy();
+    await closed;
+  }
+
   return {
     url: url.href,
-    reopen: () => open(port),
-    async close() {
-      const closed = new Promise((resolve) => proxy.close(resolve));
-      for (const socket of sockets) socket.destroy();
-      await closed;
-    },
+    takeAway,
+    bringBack: () => open(port),
+    close: () => takeAway().then(() => dropDatabase(name)),
   };
 }
