@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { classIdOf, RECORD_KINDS, type ChangesPage, type RecordKind, type RecordOf } from '@rowlark/core';
 import type { BackendAnswer, BackendRequest } from '../../../services/backend/backend';
+import type { SaveResult } from '../../../services/store/save';
 import type { Device } from '../device';
 
 // Written apart from the product's own comparison, so that a fault there cannot hide itself.
@@ -22,6 +23,11 @@ export function createLedger() {
       for (const { kind, records } of store.state.outbox) {
         for (const record of records) saves.set(`${kind} ${record.id} ${record.changeId}`, [kind, record]);
       }
+    },
+
+    /** A view's new settings replace its unsent ones, which are then never stamped again or sent. */
+    noteSave({ writes }: SaveResult) {
+      for (const { before } of writes.views ?? []) saves.delete(`views ${before?.id} ${before?.changeId}`);
     },
 
     noteExchange({ method, path, body }: BackendRequest, answer: BackendAnswer) {

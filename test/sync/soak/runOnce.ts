@@ -50,12 +50,11 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
     const { store } = device;
     const undone = dice.chance(0.08) && lastSaves.get(device);
     try {
-      lastSaves.set(
-        device,
-        await (undone
-          ? store.undo(undone)
-          : store.save(randomChange(dice, store.snapshot(), () => `n${idCount++}`))),
-      );
+      const saved = await (undone
+        ? store.undo(undone)
+        : store.save(randomChange(dice, store.snapshot(), () => `n${idCount++}`)));
+      lastSaves.set(device, saved);
+      ledger.noteSave(saved);
     } catch (error) {
       const isExpected =
         error instanceof SaveRefusedError ? error.refusal.reason !== 'invalid' : device.statementsLeft < 0;
