@@ -1,9 +1,8 @@
 import { LIMITS, toggled } from '@rowlark/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Screen, TopBar } from '../../components/layout';
+import { LongList, Screen, TopBar } from '../../components/layout';
 import { BlankSlate, Button, Text } from '../../components/ui';
 import { useSnapshot } from '../../context/account';
 import { useServices } from '../../context/services';
@@ -89,7 +88,7 @@ export function RecentlyDeletedScreen(): ReactNode {
 
   return (
     <Screen header={header} footer={footer} scrolls={false}>
-      <FlashList
+      <LongList
         data={items}
         renderItem={({ item }) => <DeletedRow item={item} chosenIds={chosenIds} onToggle={toggle} />}
         keyExtractor={itemKey}

@@ -13,7 +13,7 @@ export const backup = {
   creating: 'Creating the backup',
   fileTitle: '{{name}} backup {{day}}',
   created: 'Backup created',
-  createdNote: 'Keep the file somewhere safe. It is not encrypted.',
+  createdNote: 'Check that the file arrived, and keep it safe: it is not encrypted.',
   unfetched_one:
     '{{count, number}} picture or movie is not in it, because its download failed or it has not arrived yet.',
   unfetched_other:
@@ -37,7 +37,8 @@ export const backup = {
     misfits: {
       lapsed: '$t(common.refusals.lapsed)',
       tooManyClasses: '$t(common.refusals.tooManyClasses) Choose fewer, or delete some of yours.',
-      limit: 'It holds $t(common.objectCount), and your plan has room for {{room, number}} more.',
+      limit_zero: 'It holds {{objects}}, and your plan has no room left.',
+      limit: 'It holds {{objects}}, and your plan has room for {{count, number}} more.',
     },
     action_zero: 'Restore',
     action_one: 'Restore {{count, number}} class',

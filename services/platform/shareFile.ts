@@ -6,7 +6,9 @@ import { fileNameOf, type OutgoingFile } from '../files';
 // Another app may still be reading a file after the share sheet has closed.
 const KEEP_MS = 3_600_000;
 
-function createFolder(): Directory {
+export type Destination = 'shareSheet' | 'folder';
+
+function createCacheFolder(): Directory {
   const root = new Directory(Paths.cache, 'outgoing');
   root.create({ idempotent: true });
   for (const earlier of root.list()) if (parseInt(earlier.name, 10) < Date.now() - KEEP_MS) earlier.delete();
@@ -15,26 +17,30 @@ function createFolder(): Directory {
   return folder;
 }
 
-async function write(file: File, content: OutgoingFile['content']): Promise<void> {
-  file.create();
-  if (typeof content === 'string' || content instanceof Uint8Array) return file.write(content);
-  const handle = file.open();
-  try {
-    for await (const chunk of content) handle.writeBytes(chunk);
-  } finally {
-    handle.close();
+async function createFile(outgoing: OutgoingFile, destination: Destination): Promise<File | undefined> {
+  if (destination === 'shareSheet') {
+    const file = new File(createCacheFolder(), fileNameOf(outgoing));
+    file.create();
+    return file;
   }
+  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) =>
+    error.code === 'ERR_PICKER_CANCELLED' ? undefined : Promise.reject(error),
+  );
+  return folder?.createFile(fileNameOf(outgoing), outgoing.mimeType);
 }
 
-/** Writes the file and opens the system's share sheet on it. Leaves nothing behind if it fails. */
-export async function shareFile(outgoing: OutgoingFile): Promise<void> {
-  const folder = createFolder();
+/** Resolves with false when the user picks no folder. If it fails, no part of the file is left behind. */
+export async function shareFile(outgoing: OutgoingFile, destination: Destination): Promise<boolean> {
+  const { content, mimeType, title } = outgoing;
+  const file = await createFile(outgoing, destination);
+  if (!file) return false;
   try {
-    const file = new File(folder, fileNameOf(outgoing));
-    await write(file, outgoing.content);
-    await shareAsync(file.uri, { mimeType: outgoing.mimeType, dialogTitle: outgoing.title });
+    if (typeof content === 'string' || content instanceof Uint8Array) file.write(content);
+    else for await (const chunk of content) if (chunk.length > 0) file.write(chunk, { append: true });
+    if (destination === 'shareSheet') await shareAsync(file.uri, { mimeType, dialogTitle: title });
+    return true;
   } catch (error) {
-    folder.delete();
+    file.delete();
     throw error;
   }
 }

@@ -12,8 +12,9 @@ async function partsOf(content: OutgoingFile['content']): Promise<BlobPart[]> {
 }
 
 /** Downloads the file. */
-export async function shareFile(outgoing: OutgoingFile): Promise<void> {
+export async function shareFile(outgoing: OutgoingFile): Promise<boolean> {
   const href = URL.createObjectURL(new Blob(await partsOf(outgoing.content), { type: outgoing.mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileNameOf(outgoing) }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
+  return true;
 }

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
+import { Platform } from 'react-native';
 import { VERSION_1_BACKUP } from '../support/backups';
 import { createPhone } from './renderApp';
 
@@ -22,11 +23,20 @@ async function expectText(text: string | RegExp) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
-async function sharedFile() {
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  const file = new File(jest.mocked(shareAsync).mock.calls[0][0]);
-  jest.mocked(shareAsync).mockClear();
-  return { name: file.name, bytes: Buffer.from(await file.bytes()) };
+/** From the share sheet on iOS, and from the folder that the picker gives on Android. */
+async function deliveredFile() {
+  const folder = await Directory.pickDirectoryAsync();
+  folder.create({ intermediates: true, idempotent: true });
+  if (Platform.OS === 'android') {
+    await press('Save to a folder');
+    await expectText('File saved');
+  } else await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const file = new File(
+    jest.mocked(shareAsync).mock.calls.pop()?.[0] ?? folder.list().find(({ exists }) => exists)!.uri,
+  );
+  const delivered = { name: file.name, bytes: Buffer.from(await file.bytes()) };
+  file.delete();
+  return delivered;
 }
 
 async function chooseBackup(bytes: Uint8Array) {
@@ -60,7 +70,7 @@ test('Export copies and shares after a lapse, and says when the clipboard refuse
   for (const label of ['All objects, unrounded', 'Semicolons and decimal commas'])
     fireEvent(screen.getByLabelText(label), 'valueChange', true);
   await press('Save/Share');
-  const { name, bytes } = await sharedFile();
+  const { name, bytes } = await deliveredFile();
   expect([name, `${bytes}`]).toEqual(['Books.csv', '\ufeffTitle;Price\r\nDune;9,995\r\nEmma;4,5']);
 
   jest.mocked(setStringAsync).mockRejectedValueOnce(new Error('Too large'));
@@ -74,7 +84,7 @@ test('Recently deleted exports with text, restores, and deletes for good', async
   await expectText('2 objects · 30 days left');
   await press(/^Dune/, 'checkbox');
   await press('Export');
-  expect(`${(await sharedFile()).bytes}`).toBe('\ufeffTitle,Price,Notes\r\nDune,9.995,Lent to Ana');
+  expect(`${(await deliveredFile()).bytes}`).toBe('\ufeffTitle,Price,Notes\r\nDune,9.995,Lent to Ana');
   await press('Restore');
   await expectText('1 object restored');
 
@@ -97,7 +107,7 @@ test('a change that the server refuses needs attention, and can be exported and 
   await press(/^Not saved/);
   await expectText(/^The server refused this/);
   await press('Export');
-  expect(`${(await sharedFile()).bytes}`).toContain('Dune,9.995,Lent to Ana');
+  expect(`${(await deliveredFile()).bytes}`).toContain('Dune,9.995,Lent to Ana');
 
   await press('Retry');
   await expectText('Still not saved');
@@ -141,7 +151,7 @@ test('a restore says first what will not fit, and what it adds can be backed up 
   act(() => router.push('/backup'));
   await expectText('2 classes, 99 objects');
   await press('Create backup');
-  const { bytes } = await sharedFile();
+  const { bytes } = await deliveredFile();
   await expectText(/^1 picture or movie is not in it/);
   const mediaIn = (archive: Uint8Array) =>
     Object.values(unzipSync(archive, { filter: ({ name }) => name.startsWith('media/') }));

@@ -6,14 +6,14 @@ import { Screen, TopBar } from '../../../components/layout';
 import { Button, Card, ListRow, Notice, SectionTitle, Select, SwitchRow, Text } from '../../../components/ui';
 import { useOpenAccount, useSnapshot } from '../../../context/account';
 import { useServices } from '../../../context/services';
+import { useDeliverFile } from '../../../hooks/useShareFile';
 import { usedMedia, writeBackup } from '../../../services/backup';
-import { shareFile } from '../../../services/platform/shareFile';
 import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../../../services/views';
 import { zipFile } from '../../../services/zip/writeZip';
 import { useJob, type Job } from '../useJob';
 import { JobFooter } from './JobFooter';
 
-function Outcome({ result, error }: Job<{ unfetched: number }>): ReactNode {
+function Outcome({ result, error }: Job<{ unfetched: number } | undefined>): ReactNode {
   const { t } = useTranslation();
   if (error) return <Notice kind="error" title={t('backup.failed')} message={t('backup.failedNote')} />;
   if (!result) return null;
@@ -34,6 +34,7 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
   const [withMedia, setWithMedia] = useState(true);
   const { classes: all, assets } = useSnapshot((snapshot) => snapshot);
   const account = useOpenAccount();
+  const deliver = useDeliverFile();
   const { clock } = useServices();
   const { t } = useTranslation();
 
@@ -47,7 +48,7 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
     const title = t('backup.fileTitle', { name: only?.name ?? t('common.appName'), day });
     const mediaSource = withMedia ? account.media : undefined;
     const { entries, mediaFiles } = writeBackup({ classes, media, mediaSource, now }, options);
-    await shareFile(zipFile(title, entries));
+    if (!(await deliver(zipFile(title, entries)))) return undefined;
     return { unfetched: withMedia ? media.length - mediaFiles.size : 0 };
   });
   const { isRunning } = job;

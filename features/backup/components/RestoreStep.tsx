@@ -72,7 +72,11 @@ export function RestoreStep({ fileName, backup, onClose }: Props): ReactNode {
         <Notice
           kind="warning"
           title={t('backup.restore.misfitTitle')}
-          message={t(`backup.restore.misfits.${misfit.reason}`, { ...LIMITS, ...misfit })}
+          message={t(`backup.restore.misfits.${misfit.reason}`, {
+            ...LIMITS,
+            objects: t('common.objectCount', { count: misfit.count }),
+            count: misfit.room,
+          })}
         >
           <SeePlansButton reason={misfit.reason} />
         </Notice>

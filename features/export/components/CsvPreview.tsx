@@ -36,7 +36,7 @@ export function CsvPreview({ sheet, dialect, scope }: Props): ReactNode {
           {scope}
         </Text>
         <ScrollView horizontal role="region" aria-label={t('exporting.previewText')} tabIndex={0}>
-          <Text variant="caption" isNumeric style={styles.text}>
+          <Text variant="caption" style={styles.text}>
             {text}
           </Text>
         </ScrollView>

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { Button } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useSave } from '../../../context/save';
@@ -27,7 +27,7 @@ export function DeletedActions({ chosen, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const what = describeDeletions(chosen, t);
 
-  const { mutate, isPending, variables } = useMutation({
+  const { mutate, isPending } = useMutation({
     async mutationFn(presence: 'live' | 'erased') {
       const result = await save(changeTo(presence, chosen));
       if (!result) return;
@@ -56,29 +56,32 @@ export function DeletedActions({ chosen, onDone }: Props): ReactNode {
   }
 
   return (
-    <>
+    <View style={styles.row}>
+      <IconButton
+        icon="trash-outline"
+        tone="error"
+        label={t('recentlyDeleted.erase.action')}
+        disabled={isPending}
+        onPress={askToErase}
+      />
+      <Button
+        look="tonal"
+        label={t('recentlyDeleted.export')}
+        isBusy={isSharing}
+        onPress={() => share(makeFile)}
+        style={styles.wide}
+      />
       <Button
         label={t('recentlyDeleted.restore')}
-        icon="arrow-undo-outline"
-        isBusy={isPending && variables === 'live'}
-        disabled={isPending && variables === 'erased'}
+        disabled={isPending}
         onPress={() => mutate('live')}
+        style={styles.wide}
       />
-      <ButtonRow>
-        <Button
-          look="plain"
-          label={t('recentlyDeleted.export')}
-          isBusy={isSharing}
-          onPress={() => share(makeFile)}
-        />
-        <Button
-          look="danger"
-          label={t('recentlyDeleted.erase.action')}
-          isBusy={isPending && variables === 'erased'}
-          disabled={isPending && variables === 'live'}
-          onPress={askToErase}
-        />
-      </ButtonRow>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  wide: { flexGrow: 1 },
+});
