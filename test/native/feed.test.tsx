@@ -1,0 +1,41 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AppState, type AppStateStatus } from 'react-native';
+import { fetchReply } from '../../services/feeds/fetchReply';
+import { createPhone } from './renderApp';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('../../services/feeds/fetchReply', () => ({
+  fetchReply: jest.fn(async () => ({ body: new Uint8Array(Buffer.from('{"temperature": 21.5}')) })),
+}));
+
+function moveAppTo(state: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  act(() => calls.forEach(([event, listener]) => event === 'change' && listener(state)));
+}
+
+test('a sensor is tested, started with its fetch time, and polled only in the foreground', async () => {
+  const phone = await createPhone();
+  const { id } = await phone.account.api.createClass('Greenhouse', { Note: 'string' });
+  phone.open(`/class/${id}/feed`);
+  fireEvent.changeText(await screen.findByLabelText('URL'), 'http://sensor.invalid/now');
+  await userEvent.press(screen.getByRole('button', { name: 'Test' }));
+  expect(await screen.findByText(/^1 new property is created/)).toBeOnTheScreen();
+
+  for (const name of ['Store the fetch time', 'Keep the screen on'])
+    fireEvent(screen.getByLabelText(name), 'valueChange', true);
+  expect(useKeepAwake).not.toHaveBeenCalled();
+  await userEvent.press(screen.getByRole('button', { name: 'Start' }));
+  expect(await screen.findByText('1 added')).toBeOnTheScreen();
+  expect(screen.getByText('Fetch time in Fetched at')).toBeOnTheScreen();
+  expect(useKeepAwake).toHaveBeenCalled();
+
+  moveAppTo('background');
+  await act(() => jest.advanceTimersByTimeAsync(600_000));
+  expect(fetchReply).toHaveBeenCalledTimes(2);
+  moveAppTo('active');
+  await waitFor(() => expect(fetchReply).toHaveBeenCalledTimes(3));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Stop' }));
+  expect(await screen.findByText('Stopped')).toBeOnTheScreen();
+});
