@@ -12,7 +12,7 @@ export function isEqualsQuoted(cell: string): boolean {
 /** A cell without its padding, and without the marks that only tell a spreadsheet how to treat it. */
 export function cellText(cell: string): string {
   const text = cell.trim();
-  return isEqualsQuoted(text) ? text.slice(2, -1).replaceAll('""', '"').trim() : unescapeFormula(text);
+  return (isEqualsQuoted(text) ? text.slice(2, -1).replaceAll('""', '"') : unescapeFormula(text)).trim();
 }
 
 /** False where `cellText` would only trim each of some cells, which are given with a space before each. */

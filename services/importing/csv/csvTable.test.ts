@@ -167,6 +167,7 @@ describe('rows that only look like something else stay', () => {
   it.each([
     ['a film called Total Recall', 'Film,Year\nUp,2009\nTotal Recall,1990'],
     ['a petrol station called Total', 'Payee,Amount\nShell,40.5\nTotal,61.2'],
+    ['a sparse row called Total', 'Payee,Note,Amount\nShell,fuel,40\nTotal,,0'],
     ['a category called Total', 'Sex,Year,Count\nTotal,2020,5\nMale,2021,2\nTotal,2021,'],
     ['a word in the first row of numbers', 'Title,Pages\nA,abc\nB,20\nC,30'],
     ['a remark in brackets', 'Title,Pages\nA,(none)\nB,20'],

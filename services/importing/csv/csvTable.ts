@@ -14,7 +14,7 @@ import { readHead, type Head } from './head';
 import { extentOf, rowBatchesOf } from './rows';
 import { findSeparator, splitWith } from './separator';
 
-const SEPARATOR_LINE = /^"?sep=([\t -!#-~])"?[,;\t]*(?=[\r\n])/i;
+const SEPARATOR_LINE = /^(?:"(?=sep=."))?sep=([\t -!#-~])"?[,;\t]*(?=[\r\n])/i;
 
 function reasonToLeaveOut(cells: readonly string[], line: number, head: Head): LeftOutReason | undefined {
   if (line < head.firstDataLine) return 'aboveHeader';
@@ -52,7 +52,8 @@ export function* readCsvTable(
   layout: LayoutChoices,
   knownHeaders: KnownHeaders,
 ): Steps<Table> {
-  const [separatorLine = '', named] = SEPARATOR_LINE.exec(source) ?? [];
+  const hint = SEPARATOR_LINE.exec(source);
+  const [separatorLine = '', named] = hint && !knownHeaders.has(`sep=${hint[1]}`) ? hint : [];
   // Old Windows programs end a file with Ctrl-Z.
   const text = source.slice(separatorLine.length, source.endsWith('\x1a') ? -1 : undefined);
   const given = layout.separator ?? named;

@@ -53,17 +53,9 @@ function isTotal(body: Body, cells: readonly string[], row: number): boolean {
   const labelColumn = cellKinds.indexOf('text');
   if (labelColumn === -1) return isUnlabelledTotal(columns, cells, row);
   const label = cellText(cells[labelColumn] ?? '');
+  const above = columns.map((column) => column[row - 1] ?? '');
   const isRepeated = columns[labelColumn]?.indexOf(cells[labelColumn] ?? '') !== row;
-  if (STATISTIC.test(label))
-    return (
-      !isRepeated &&
-      row > 1 &&
-      isTotal(
-        body,
-        columns.map((column) => column[row - 1] ?? ''),
-        row - 1,
-      )
-    );
+  if (STATISTIC.test(label)) return !isRepeated && row > 1 && isTotal(body, above, row - 1);
   if (!STARTS_AS_TOTAL.test(label)) return false;
   if (isValueKind(kinds[labelColumn])) return true;
 
@@ -72,7 +64,7 @@ function isTotal(body: Body, cells: readonly string[], row: number): boolean {
     (cell, column) => column > labelColumn && cellKinds[column] === 'text' && !isUnitLabel(cell.trim()),
   );
   if (isRepeated || hasOtherText || cellKinds.includes('date') || !cellKinds.some(isValueKind)) return false;
-  const leavesGaps = countFilled(cells) < kinds.filter((kind) => kind !== 'blank').length;
+  const leavesGaps = countFilled(cells) < countFilled(above) && /[1-9]/.test(cells.join());
   const isClear = TOTAL_LABEL.test(label) && (leavesGaps || !/^(?:total|sum)$/i.test(label));
   return isClear || columns.some((column) => addsUp(column, row));
 }

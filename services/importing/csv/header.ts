@@ -79,9 +79,10 @@ function headsItsOwnTable(current: Candidate, row: Candidate, rows: readonly Sam
 function isBetterStart(row: Candidate, current: Candidate, rows: readonly SampleRow[]): boolean {
   const isKnown = row.knownCount > 1 || (row.knownCount === row.filled && row.filled >= current.filled);
   if (isKnown && row.knownCount > current.knownCount) return true;
-  if (current.knownCount > 1) return false;
-
   const isWider = row.filled > current.filled;
+  // One known name may be a title's, as in "Date, 2024-03-01".
+  if (current.knownCount > 1 || (current.knownCount === current.filled && !isWider)) return false;
+
   const isSetApart = row.followsGap || looksLikeTitle(current, row);
   // "Account, 12345" may be as wide as the header right under it.
   const followsDetails = row.index - current.index < 5 && roleOf(current, rows) === 'data';
