@@ -1,0 +1,120 @@
+import type { TestAccount } from '../support/testServer';
+import { button, choose, expect, FAILED_REQUEST, field, test, text } from './fixtures';
+import { answer, chooseAction, chooseType, expectStored, saveObject, undo } from './support/entry';
+import { pasteForImport, startImport } from './support/importing';
+
+const BOOKS = [
+  ['Dune', '412'],
+  ['Emma', 'many'],
+];
+
+function createBooks({ api }: TestAccount) {
+  return api.createClass('Books', { Title: 'string', Pages: 'string' }, BOOKS);
+}
+
+test('deleting one object or many is undone, offline too', async ({
+  page,
+  context,
+  account,
+  open,
+  consoleGuard,
+}) => {
+  consoleGuard.allow(FAILED_REQUEST);
+  const { id } = await createBooks(account);
+  await open(`/class/${id}`);
+  await text(page, 'Dune').click();
+  await context.setOffline(true);
+  await button(page, 'Delete object').click();
+  await answer(page, 'Delete');
+  await expect(text(page, 'Dune')).toBeHidden();
+  await undo(page);
+  await expect(text(page, 'Dune')).toBeVisible();
+  await context.setOffline(false);
+
+  await button(page, 'Select objects').click();
+  await button(page, 'Select all 2').click();
+  await button(page, 'Delete').click();
+  await answer(page, 'Delete');
+  await expectStored(account, id, []);
+  await undo(page);
+  await expectStored(account, id, BOOKS);
+});
+
+test('a change of type and deleting a property are undone', async ({ page, account, open }) => {
+  const { id } = await createBooks(account);
+  await open(`/class/${id}/edit`);
+  await chooseType(page, 1, 'integer');
+  await expect(text(page, '1 incompatible value will be cleared: “many”.')).toBeVisible();
+  await button(page, 'Save').click();
+  await answer(page, 'Clear and save');
+  await expectStored(account, id, [
+    ['Dune', 412],
+    ['Emma', null],
+  ]);
+  await undo(page);
+  await expectStored(account, id, BOOKS);
+
+  await button(page, 'Actions for Books').click();
+  await chooseAction(page, 'Edit class');
+  await button(page, 'Move or delete Pages').click();
+  await chooseAction(page, 'Delete');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Pages is deleted, with its 2 values.')).toBeVisible();
+  await answer(page, 'Clear and save');
+  await expectStored(account, id, [['Dune'], ['Emma']]);
+  await undo(page);
+  await expectStored(account, id, BOOKS);
+});
+
+test('deleting a class is undone with its objects', async ({ page, account, open }) => {
+  const { id } = await createBooks(account);
+  await open();
+  await button(page, 'Books, 2 objects').click({ delay: 900 });
+  await chooseAction(page, 'Delete');
+  await answer(page, 'Delete');
+  await expect(text(page, 'Create your first class')).toBeVisible();
+  await expect.poll(async () => (await account.api.get('/objects')).body).toEqual([]);
+  await undo(page);
+  await expect(button(page, 'Books, 2 objects')).toBeVisible();
+  await expectStored(account, id, BOOKS);
+});
+
+test('a bulk edit is undone', async ({ page, account, open }) => {
+  const { id } = await createBooks(account);
+  await open(`/class/${id}`);
+  await button(page, 'Select objects').click();
+  await button(page, 'Select all 2').click();
+  await button(page, 'Set property').click();
+  await choose(page, 'Property', 'Pages');
+  await field(page, 'New value').fill('few');
+  await answer(page, 'Set');
+  await expectStored(account, id, [
+    ['Dune', 'few'],
+    ['Emma', 'few'],
+  ]);
+  await undo(page);
+  await expectStored(account, id, BOOKS);
+});
+
+test('a whole import is undone', async ({ page, account, open }) => {
+  const { id } = await createBooks(account);
+  await open(`/class/${id}/import`);
+  await pasteForImport(page, 'Title,Pages\nA,10\nB,20');
+  await startImport(page);
+  await expectStored(account, id, [...BOOKS, ['A', '10'], ['B', '20']]);
+  await button(page, /^Undo/).click();
+  await expectStored(account, id, BOOKS);
+});
+
+test('a reading is logged from the blood-pressure template', async ({ page, account, open }) => {
+  await open();
+  await button(page, 'Start from a template').click();
+  await button(page, /^Blood pressure/).click();
+  await expect(page.getByRole('tab')).toHaveText(['Log', 'Trend', 'Spread']);
+  await button(page, 'Add').click();
+  await button(page, 'Now').click();
+  await saveObject(page, { Systolic: '121', Diastolic: '79', Pulse: '64' });
+  await expect(button(page, /1 object.*Systolic average 121/).first()).toBeVisible();
+  const classId = new URL(page.url()).pathname.split('/')[2]!;
+  await expectStored(account, classId, [[expect.stringMatching(/T\d\d:\d\d:00/), 121, 79, 64, null]]);
+});

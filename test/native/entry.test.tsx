@@ -1,0 +1,116 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { ActionSheetIOS, Modal, Platform } from 'react-native';
+import { createTestDatabases } from '../support/sqlite';
+import { createPhone } from './renderApp';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+type Phone = Awaited<ReturnType<typeof createPhone>>;
+
+async function createDune({ account }: Phone) {
+  const { id, objectIds } = await account.api.createClass(
+    'Books',
+    { Title: 'string', Pages: 'integer', Read: 'date', Notes: 'text', Cover: 'picture' },
+    [['Dune', 412, '2024-03-14']],
+  );
+  return `/class/${id}/object/${objectIds[0]}`;
+}
+
+async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function type(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+test('a class needs a name, and then appears on Classes', async () => {
+  (await createPhone()).open();
+  await press('New class');
+  await type('Property name', 'Title');
+  await press('Save');
+  expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+  await type('Name', 'Books');
+  await press('Save');
+  expect(await screen.findByLabelText('Books, 0 objects')).toBeOnTheScreen();
+});
+
+test("a long press opens the platform's action sheet, and deleting asks and vibrates", async () => {
+  jest
+    .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+    .mockImplementation(({ options }, choose) => choose(options.indexOf('Delete')));
+  const phone = await createPhone();
+  await createDune(phone);
+  phone.open();
+  fireEvent(await screen.findByLabelText('Books, 1 object'), 'longPress');
+  if (Platform.OS === 'android') {
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    await press('Delete');
+  }
+  await screen.findByText('Delete “Books”?');
+  await press('Delete');
+  expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a template opens as a class with its views', async () => {
+  (await createPhone()).open('/templates');
+  await press('Expenses');
+  expect(await screen.findByText('Months')).toBeOnTheScreen();
+});
+
+test('an object is edited with the number pad, its sign button and the calendar', async () => {
+  const phone = await createPhone();
+  phone.open(await createDune(phone));
+  expect(await screen.findByLabelText('Pages')).toHaveProp('inputMode', 'numeric');
+  await press('Change the sign of Pages');
+  await press('Pick Read from a calendar');
+  // The calendar draws its days once it knows its size.
+  const layout = { nativeEvent: { layout: { width: 340, height: 430 } } };
+  for (const view of screen
+    .UNSAFE_getByType(Modal)
+    .findAll(({ props }) => Boolean(props.onLayout) && props.children === null))
+    fireEvent(view, 'layout', layout);
+  fireEvent.press(screen.getByTestId('react-native-paper-dates-day-2024-2-20'));
+  await press('Save');
+  await waitFor(async () => {
+    const [dune] = (await phone.account.api.get('/objects')).body;
+    expect(Object.values(dune.values)).toEqual(['Dune', -412, '2024-03-20', null, null]);
+  });
+});
+
+test('a write that the device cannot store keeps the form filled, and can be tried again', async () => {
+  const databases = createTestDatabases();
+  let isFull = false;
+  const open = async (name: string) => {
+    const database = await databases.open(name);
+    const runAsync: typeof database.runAsync = (...query) =>
+      isFull ? Promise.reject(new Error('database or disk is full')) : database.runAsync(...query);
+    return { ...database, runAsync };
+  };
+  const phone = await createPhone('t99', { databases: { ...databases, open } });
+  phone.open(await createDune(phone));
+  await type('Title', 'Dune Messiah');
+  isFull = true;
+  await press('Save');
+  expect(await screen.findByText(/^Not saved: this device/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dune Messiah');
+  isFull = false;
+  await press('Save');
+  await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+});
+
+test('after a lapse an object can be read, but not changed', async () => {
+  const phone = await createPhone();
+  const path = await createDune(phone);
+  await phone.server.setPlan(phone.account.id, 't9999', -1);
+  phone.open(path);
+  expect(await screen.findByText('412')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Save|Delete|Duplicate/ })).toBeNull();
+});
