@@ -15,7 +15,7 @@ test.each([
   expect(roundDecimal(value, decimals)).toBe(rounded);
 });
 
-test('the quick path always agrees with exact decimal arithmetic', () => {
+test('the quick paths always agree with exact decimal arithmetic', () => {
   const decimal = fc
     .tuple(fc.maxSafeInteger(), fc.nat(18))
     .map(([digits, shift]) => Number(`${digits}e-${shift}`));
@@ -24,7 +24,9 @@ test('the quick path always agrees with exact decimal arithmetic', () => {
     fc.property(fc.array(fc.oneof(decimal, half), { minLength: 1 }), fc.nat(6), (terms, decimals) => {
       const exactly = (value) => value.round(decimals, Big.roundHalfUp).toNumber() + 0;
       expect(roundDecimal(terms[0], decimals)).toBe(exactly(Big(terms[0])));
-      expect(roundSum(terms, 1, decimals)).toBe(exactly(terms.reduce((sum, term) => sum.plus(term), Big(0))));
+      const sum = terms.reduce((total, term) => total.plus(term), Big(0));
+      for (const divisor of [1, 2, terms.length])
+        expect(roundSum(terms, divisor, decimals)).toBe(exactly(sum.div(divisor)));
     }),
     { seed: 1, numRuns: 2_000 },
   );

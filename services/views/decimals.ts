@@ -2,6 +2,8 @@ import Big from 'big.js';
 
 // More decimals than these are left to exact arithmetic.
 const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6];
+// Keeps each term within the 15 digits that a float always holds.
+const MAX_UNITS = 4e14;
 
 // Quotients are cut rather than rounded, so that the final rounding is the only one.
 const Exact = Big();
@@ -15,6 +17,18 @@ function roundEstimate(estimate: number, error: number, decimals: number): numbe
   const distance = scaled < rounded ? rounded - scaled : scaled - rounded;
   // Adding zero turns -0 into 0.
   return distance + error * scale < 0.5 ? rounded / scale + 0 : undefined;
+}
+
+/** Terms with no more decimals than the result add up exactly as whole units, such as cents. */
+function roundInUnits(terms: readonly number[], divisor: number, decimals: number): number | undefined {
+  const scale = POWERS_OF_TEN[decimals] ?? NaN;
+  let sum = 0;
+  for (const term of terms) {
+    const units = Math.round(term * scale);
+    sum += units;
+    if (units / scale !== term || Math.abs(sum) > MAX_UNITS) return undefined;
+  }
+  return (Math.sign(sum) * Math.round(Math.abs(sum) / divisor)) / scale + 0;
 }
 
 function roundExactly(terms: readonly number[], divisor: number, decimals: number): number {
@@ -42,10 +56,11 @@ export function roundSum(terms: readonly number[], divisor: number, decimals: nu
     magnitude += term < 0 ? -term : term;
   }
   const error = (magnitude / divisor) * (terms.length + 2) * Number.EPSILON;
-  const estimate = roundEstimate(sum / divisor, error, decimals);
-  if (estimate !== undefined) return estimate;
-  const isSumExact = Number.isSafeInteger(magnitude) && terms.every(Number.isInteger);
-  return roundExactly(isSumExact ? [sum] : terms, divisor, decimals);
+  return (
+    roundEstimate(sum / divisor, error, decimals) ??
+    roundInUnits(terms, divisor, decimals) ??
+    roundExactly(terms, divisor, decimals)
+  );
 }
 
 export function countDecimals(value: number): number {

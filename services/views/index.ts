@@ -1,6 +1,6 @@
 export { aggregate } from './aggregations';
 export { createColumns, filledColumns, type Column, type Columns, type Key } from './columns';
-export { plainNumber, roundDecimal } from './decimals';
+export { roundDecimal } from './decimals';
 export { adaptViews, defaultViews, viewsOf, type NewView } from './defaultViews';
 export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } from './engine';
 export { OPERATORS, type Condition } from './filters';
@@ -18,5 +18,4 @@ export {
   plainWallTime,
   toWallTime,
   truncateWallTime,
-  type WallTime,
 } from './wallTime';

@@ -25,7 +25,7 @@ function bothForms(plain: string, shown: string): string {
   return plain === shown ? `${plain}\n` : `${plain}\n${shown}\n`;
 }
 
-export type TextReader = (row: Row) => string;
+type TextReader = (row: Row) => string;
 
 /** Reads a row's slots, both as they are shown and in their plain form. */
 export function createSlotTextReader(columns: Columns): TextReader {
@@ -71,13 +71,16 @@ export interface RowSearch {
 
 export function createRowSearch(search: string, slotText: TextReader, objectText: TextReader): RowSearch {
   const keywords = foldForSearch(search).split(/\s+/).filter(Boolean);
+  // Reading the kept text directly spares a call for each row.
   const narrow = (matches: Matches, keyword: string): Matches => {
     const elsewhere = matches.elsewhere.filter(
-      (row) => (row.objectText ?? objectText(row)).includes(keyword) || slotText(row).includes(keyword),
+      (row) =>
+        (row.objectText ?? objectText(row)).includes(keyword) ||
+        (row.slotText ?? slotText(row)).includes(keyword),
     );
     const inSlots = matches.inSlots.filter((row) => {
       if ((row.slotText ?? slotText(row)).includes(keyword)) return true;
-      if (objectText(row).includes(keyword)) elsewhere.push(row);
+      if ((row.objectText ?? objectText(row)).includes(keyword)) elsewhere.push(row);
       return false;
     });
     // The same list again lets its group keep its order and aggregates.

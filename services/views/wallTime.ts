@@ -12,7 +12,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 /** The precision that stands for each granularity. Higher precisions also mean minutes. */
 export const DATE_PRECISIONS = { year: 0, month: 1, day: 2, hour: 3, minute: 4 } as const;
 
-export type Granularity = keyof typeof DATE_PRECISIONS;
+type Granularity = keyof typeof DATE_PRECISIONS;
 
 export const GRANULARITIES = Object.keys(DATE_PRECISIONS) as Granularity[];
 

@@ -52,10 +52,12 @@ function NumberOrDateOperand({ label, condition: { column, filter, operand }, on
   const { t } = useTranslation();
   const [typed, setTyped] = useState<{ text: string; stored: string }>();
   const kind = column.family === 'date' ? 'date' : 'number';
+  const isAdjusted = typeof operand === 'number' && (kind === 'date' || operand !== Number(filter.operand));
   const field = {
     ...INPUT,
     label,
     placeholder: t(`viewSettings.filters.placeholders.${kind}`),
+    hint: isAdjusted ? t('viewSettings.filters.comparedAs', { value: column.format(operand) }) : undefined,
     error: operand === undefined ? t(`viewSettings.filters.unreadable.${kind}`) : undefined,
     value: typed?.stored === filter.operand ? typed.text : typedOperand(filter.operand, column, drafts),
     onChange(text: string) {
