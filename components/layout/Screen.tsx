@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../hooks/themedStyles';
 import { SIZES } from '../../theme';
+import { READABLE_COLUMN } from './readableColumn';
 
 interface Props {
   header?: ReactNode;
@@ -58,12 +59,7 @@ export function Screen({
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.ground },
   fill: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: SIZES.readableWidth,
-    alignSelf: 'center',
-    paddingHorizontal: SIZES.margin,
-  },
+  column: READABLE_COLUMN,
   content: { flexGrow: 1, paddingTop: SIZES.margin, gap: 12 },
   footer: {
     paddingTop: 12,

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
 import { cardSurface, CORNERS } from '../../theme';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Props {
@@ -15,7 +16,7 @@ interface Props {
   actions?: ReactNode;
 }
 
-/** Open for as long as it is mounted. Built on the system's modal, which keeps focus and screen readers inside. */
+/** Open for as long as it is mounted. */
 export function Dialog({
   title,
   onDismiss,
@@ -26,14 +27,7 @@ export function Dialog({
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <Overlay label={title} onClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View
           style={StyleSheet.absoluteFill}
@@ -51,7 +45,7 @@ export function Dialog({
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

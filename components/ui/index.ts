@@ -11,6 +11,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './Meter';
 export * from './Notice';
+export * from './Overlay';
 export * from './PillTabs';
 export * from './SectionTitle';
 export * from './Select';

@@ -5,10 +5,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Text } from '../../../components/ui';
+import { Button, Overlay, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { CORNERS, MOTION_MS, SIZES } from '../../../theme';
 
@@ -25,6 +25,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
     <BottomSheetBackdrop
       {...props}
+      opacity={1}
+      style={[props.style, useStyles().backdrop]}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}
@@ -34,7 +36,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-/** Open for as long as it is mounted. The modal around it keeps focus inside, and answers Back and Escape. */
+/** Open for as long as it is mounted. */
 export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
@@ -42,14 +44,7 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
   const { t } = useTranslation();
   const close = (): void => sheet.current?.close();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Overlay label={title} onClose={close}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <GestureHandlerRootView>
           <BottomSheet
@@ -93,12 +88,13 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
           </BottomSheet>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
+  backdrop: { backgroundColor: palette.backdrop },
   panel: {
     flex: 1,
     width: '100%',
