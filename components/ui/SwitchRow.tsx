@@ -15,7 +15,8 @@ export function SwitchRow({ label, note, onChange, ...props }: Props): ReactNode
     <ListRow
       title={label}
       note={note}
-      trailing={<Switch {...props} aria-label={label} onValueChange={onChange} />}
+      // A phone's Switch ignores aria-label.
+      trailing={<Switch {...props} accessibilityLabel={label} onValueChange={onChange} />}
     />
   );
 }
