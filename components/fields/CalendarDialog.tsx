@@ -1,7 +1,7 @@
 import { getCalendars, Weekday } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { useLocale } from '../../context/locale';
@@ -11,6 +11,7 @@ import { Dialog } from '../ui';
 // In a browser, expo-localization passes on Intl's numbering of the days.
 const MONDAY = Platform.OS === 'web' ? 1 : Weekday.MONDAY;
 const YEARS_AROUND = 150;
+const HEIGHT_THAT_FITS = 660;
 
 interface Props {
   title: string;
@@ -29,6 +30,8 @@ function localNoon(date: string): Date {
 export function CalendarDialog({ title, date, onPick, onClose }: Props): ReactNode {
   const locale = useLocale();
   const { t } = useTranslation();
+  // Scrolling around the calendar competes with its own list of years, so it is kept for low windows.
+  const Frame = useWindowDimensions().height < HEIGHT_THAT_FITS ? ScrollView : View;
   const theme = useTheme();
   // As it comes, the calendar has small days and a faint month.
   const legible = {
@@ -50,20 +53,21 @@ export function CalendarDialog({ title, date, onPick, onClose }: Props): ReactNo
   });
   return (
     <Dialog title={title} onDismiss={onClose}>
-      <ScrollView style={styles.frame} contentContainerStyle={styles.sixWeeks}>
-        <ThemeProvider theme={legible}>
-          {' '}
-          <Calendar
-            {...opening}
-            mode="single"
-            locale={locale}
-            onChange={({ date: picked }) => {
-              if (picked) onPick(plainWallTime(toWallTime(picked.getTime()), DATE_PRECISIONS.day));
-              onClose();
-            }}
-          />
-        </ThemeProvider>
-      </ScrollView>
+      <Frame style={styles.frame}>
+        <View style={styles.sixWeeks}>
+          <ThemeProvider theme={legible}>
+            <Calendar
+              {...opening}
+              mode="single"
+              locale={locale}
+              onChange={({ date: picked }) => {
+                if (picked) onPick(plainWallTime(toWallTime(picked.getTime()), DATE_PRECISIONS.day));
+                onClose();
+              }}
+            />
+          </ThemeProvider>
+        </View>
+      </Frame>
     </Dialog>
   );
 }

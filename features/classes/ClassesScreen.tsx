@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, TopBar } from '../../components/layout';
-import { BlankSlate, Button, IconButton } from '../../components/ui';
+import { BlankSlate, Button, Card, IconButton } from '../../components/ui';
+import { UsageMeter } from '../../components/UsageMeter';
 import { useSnapshot } from '../../context/account';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
@@ -13,13 +14,13 @@ import { LapseNotice } from '../paywall';
 import { SyncStatusButton } from '../syncStatus';
 import { ClassCard } from './components/ClassCard';
 import { OtherStarts } from './components/OtherStarts';
-import { UsageCard } from './components/UsageCard';
 import { useClassMenu } from './useClassMenu';
 
 const ROOM_FOR_FLOATING_BUTTON = 76;
 
 export function ClassesScreen(): ReactNode {
   const classes = useSnapshot((snapshot) => snapshot.classes);
+  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const whenSubscribed = useWhenSubscribed();
   const menu = useClassMenu();
   const refreshControl = usePullToRefresh();
@@ -55,7 +56,11 @@ export function ClassesScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <LapseNotice />
-            {hasClasses ? <UsageCard /> : null}
+            {hasClasses && canWrite ? (
+              <Card>
+                <UsageMeter />
+              </Card>
+            ) : null}
           </View>
         }
         ListEmptyComponent={

@@ -8,8 +8,6 @@ export const classes = {
   newClass: 'New class',
   fromFile: 'Start from a file',
   fromTemplate: 'Start from a template',
-  usage: 'Objects used',
-  usedOfCap: '{{used, number}} of {{cap, number}}',
   objects_one: 'object',
   objects_other: 'objects',
   noProperties: 'No properties yet',
