@@ -1,5 +1,5 @@
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { Button, Dialog, Text } from '../../components/ui';
 import { FeedbackContext, type Feedback, type Question, type Toast } from '../../context/feedback';
@@ -15,10 +15,23 @@ interface OpenQuestion extends Question<unknown> {
   resolve(answer: unknown): void;
 }
 
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setHeight(endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return height;
+}
+
 /** Shows the questions and toasts that screens ask for through `useFeedback`. */
 export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast & { serial: number }>();
   const [question, setQuestion] = useState<OpenQuestion>();
+  const keyboardHeight = useKeyboardHeight();
 
   const feedback = useMemo((): Feedback => {
     const ask: Feedback['ask'] = (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve }));
@@ -69,7 +82,7 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
           duration={toast.action ? ACTION_TOAST_MS : TOAST_MS}
           onDismiss={() => setToast(undefined)}
           elevation={0}
-          wrapperStyle={styles.toast}
+          wrapperStyle={[styles.toast, { bottom: TOAST_LIFT + keyboardHeight }]}
         >
           {toast.message}
         </Snackbar>
@@ -79,5 +92,5 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toast: { bottom: TOAST_LIFT, maxWidth: SIZES.readableWidth, alignSelf: 'center' },
+  toast: { maxWidth: SIZES.readableWidth, alignSelf: 'center' },
 });
