@@ -13,6 +13,7 @@ import {
   summarizeSeries,
 } from '../../../services/charts';
 import type { Series, SeriesChart } from '../../../services/charts';
+import { SIZES } from '../../../theme';
 import type { ChartProps } from '../props';
 import { useChoice } from '../useChoice';
 import { useLanguage } from '../useLanguage';
@@ -25,11 +26,11 @@ import { SeriesDrawing } from './SeriesDrawing';
 import { TapArea } from './TapArea';
 
 /** What the rest of the screen takes. The width is measured later, but the height stays put under a keyboard. */
-const SURROUND = { width: 62, height: 510 };
+const SURROUND = { width: 62, height: 510, heightIfWide: 450 };
 const LABEL_SIZE = 11;
 
-function objectsIn({ marks }: Series): number {
-  return sum(marks, ({ rows }) => rows.length);
+function sizeOf({ marks }: Series): number {
+  return sum(marks, ({ y }) => Math.abs(y));
 }
 
 /** A line, bar, point or area chart. */
@@ -40,10 +41,11 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
   const { t } = language;
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(screen.width - SURROUND.width);
-  const height = Math.round(clamp(screen.height - SURROUND.height, 190, 640));
+  const taken = screen.width > SIZES.readableWidth ? SURROUND.heightIfWide : SURROUND.height;
+  const height = Math.round(clamp(screen.height - taken, 190, 640));
   const fontSize = LABEL_SIZE * clamp(screen.fontScale, 1, 1.3);
 
-  const { layers, shown, toggle } = useLegend(chart.series, objectsIn, chart.ys[0].column.slot.color);
+  const { layers, shown, toggle } = useLegend(chart.series, sizeOf, chart.ys[0].column.slot.color);
   const drawn = useMemo(() => {
     if (shown.length === 0) return undefined;
     const series = shown.flatMap(({ members }) => members);
