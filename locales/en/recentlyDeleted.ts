@@ -16,6 +16,7 @@ export const recentlyDeleted = {
   both: '{{classes}} and {{objects}}',
   restore: 'Restore',
   export: 'Export',
+  working: { live: 'Restoring', erased: 'Deleting' },
   done: { live: '{{what}} restored', erased: '{{what}} deleted for good' },
   fileTitle: '{{className}} deleted',
   erase: {

@@ -1,6 +1,10 @@
+import { mediaApi } from '../support/mediaApi';
+import { TEST_MOVIE, testPicture } from '../support/mediaHost';
 import type { TestAccount } from '../support/testServer';
 import { button, choose, expect, FAILED_REQUEST, field, test, text } from './fixtures';
+import { chooseBackup, valuesOnServer } from './support/backup';
 import { answer, chooseAction, chooseType, expectStored, saveObject, undo } from './support/entry';
+import { savedFile } from './support/exporting';
 import { pasteForImport, startImport } from './support/importing';
 
 const BOOKS = [
@@ -117,4 +121,46 @@ test('a reading is logged from the blood-pressure template', async ({ page, acco
   await expect(button(page, /1 object.*Systolic average 121/).first()).toBeVisible();
   const classId = new URL(page.url()).pathname.split('/')[2]!;
   await expectStored(account, classId, [[expect.stringMatching(/T\d\d:\d\d:00/), 121, 79, 64, null]]);
+});
+
+test('a backup made after a lapse restores into another account with every value and byte equal', async ({
+  page,
+  server,
+  account,
+  open,
+  openElsewhere,
+}) => {
+  const picture = await testPicture();
+  const cover = (await mediaApi(server, account).upload('picture', picture)).body.key;
+  const trailer = (await mediaApi(server, account).upload('movie', TEST_MOVIE)).body.key;
+  await account.api.createClass(
+    'Films',
+    {
+      Title: 'string',
+      Year: 'integer',
+      Score: 'double',
+      Seen: 'date',
+      Notes: 'text',
+      Cover: 'picture',
+      Trailer: 'movie',
+    },
+    [
+      ['=Amélie', 2001, 8.125, '2024-11-03T06:30:00.250Z', 'Twice,\n"at least"', cover, trailer],
+      ['Heat', null, -0.1, '2024-03-01', null, cover, null],
+    ],
+  );
+  const original = await valuesOnServer(server, account);
+  expect(original[0]).toMatchObject({ Title: '=Amélie', Cover: picture, Trailer: TEST_MOVIE });
+
+  await server.setPlan(account.id, 't9999', -1);
+  await open('/backup');
+  const backup = await savedFile(page, button(page, 'Create backup'));
+  await expect(text(page, 'Backup created')).toBeVisible();
+
+  const other = await server.createAccount('t99');
+  const otherPage = await openElsewhere('/backup', other);
+  await chooseBackup(otherPage, backup);
+  await button(otherPage, 'Restore 1 class').click();
+  await expect(button(otherPage, 'Films, 2 objects')).toBeVisible();
+  await expect.poll(() => valuesOnServer(server, other)).toEqual(original);
 });

@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../../components/ui';
+import { ActivityIndicator } from 'react-native-paper';
+import { Button, IconButton, Text } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useSave } from '../../../context/save';
@@ -27,7 +28,7 @@ export function DeletedActions({ chosen, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const what = describeDeletions(chosen, t);
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, variables } = useMutation({
     async mutationFn(presence: 'live' | 'erased') {
       const result = await save(changeTo(presence, chosen));
       if (!result) return;
@@ -55,13 +56,21 @@ export function DeletedActions({ chosen, onDone }: Props): ReactNode {
     return only && files.length === 1 ? only : zipFile(t('recentlyDeleted.title'), entriesOfFiles(files));
   }
 
+  if (isPending) {
+    return (
+      <View style={[styles.row, styles.working]}>
+        <ActivityIndicator aria-hidden size={18} />
+        <Text tone="secondary">{t(`recentlyDeleted.working.${variables}`)}</Text>
+      </View>
+    );
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
         icon="trash-outline"
         tone="error"
         label={t('recentlyDeleted.erase.action')}
-        disabled={isPending}
         onPress={askToErase}
       />
       <Button
@@ -71,17 +80,13 @@ export function DeletedActions({ chosen, onDone }: Props): ReactNode {
         onPress={() => share(makeFile)}
         style={styles.wide}
       />
-      <Button
-        label={t('recentlyDeleted.restore')}
-        disabled={isPending}
-        onPress={() => mutate('live')}
-        style={styles.wide}
-      />
+      <Button label={t('recentlyDeleted.restore')} onPress={() => mutate('live')} style={styles.wide} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  working: { minHeight: 48, alignContent: 'center', justifyContent: 'center' },
   wide: { flexGrow: 1 },
 });
