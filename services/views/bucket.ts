@@ -51,6 +51,7 @@ export class Bucket {
 
   /** Orders some of the rows, comparing only those that were never sorted before. */
   sort(rows: readonly Row[]): readonly Row[] {
+    if (rows.length === 1) return rows;
     if (this.sorted.length === 0) return (this.sorted = rows.slice().sort(this.compare));
     const unplaced = new Set(rows);
     const placed = this.sorted.filter((row) => unplaced.delete(row));

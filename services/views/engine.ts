@@ -8,6 +8,7 @@ import { Total, type Group } from './group';
 import { memoize } from './memo';
 import { RowIndex } from './rowIndex';
 import { createObjectTextReader, createRowSearch, createSlotTextReader } from './search';
+import type { Slots } from './slots';
 
 export interface ViewQuery {
   /** The class's live properties. */
@@ -58,11 +59,24 @@ function layoutOf(columns: Columns): string {
 /** Runs the views of one class. Keep it between runs: each redoes only what its query has changed. */
 export function createViewEngine(locale: string): ViewEngine {
   const formatter = formatterFor(locale);
-  const columnsFor = memoizeOne(createColumns);
   const objectTextFor = memoizeBySignature(createObjectTextReader);
   const indexOfView = memoize((_viewIndex: number) =>
     memoizeBySignature((columns: Columns) => new RowIndex(columns)),
   );
+
+  const open = memoizeOne((viewIndex: number, slots: Slots, properties: readonly Property[]) => {
+    const columns = createColumns(slots, properties, formatter);
+    const shape = properties.map(({ id, type }) => id + type).join();
+    const searchable = properties.filter(({ type }) => isComparable(type));
+    const isAllShown = searchable.every(({ id }) => slots.some(({ propertyId }) => propertyId === id));
+    return {
+      columns,
+      index: indexOfView(viewIndex)(`${shape} ${layoutOf(columns)}`, columns),
+      slotText: createSlotTextReader(columns),
+      objectText: isAllShown ? () => '' : objectTextFor(shape, searchable, formatter),
+      aggregations: slots.map(({ aggregation }) => aggregation).join(),
+    };
+  });
 
   function run({
     properties,
@@ -72,20 +86,11 @@ export function createViewEngine(locale: string): ViewEngine {
     searchesAllProperties,
     now,
   }: ViewQuery): ViewResult {
-    const columns = columnsFor(view.slots, properties, formatter);
-    const shape = properties.map(({ id, type }) => id + type).join();
-    const index = indexOfView(view.index)(`${shape} ${layoutOf(columns)}`, columns);
-
+    const { columns, index, slotText, objectText, aggregations } = open(view.index, view.slots, properties);
     const conditions = readConditions(columns, now ?? Date.now());
     const filter = createRowFilter(conditions);
-
-    const searchable = properties.filter(({ type }) => isComparable(type));
-    const isAllShown = searchable.every(({ id }) => view.slots.some(({ propertyId }) => propertyId === id));
-    const slotText = createSlotTextReader(columns);
-    const objectText = isAllShown ? () => '' : objectTextFor(shape, searchable, formatter);
     const rowSearch = createRowSearch(search, slotText, objectText);
 
-    const aggregations = view.slots.map(({ aggregation }) => aggregation).join();
     const groups: Group[] = [];
     let matchesElsewhere = 0;
     for (const bucket of index.bucketsOf(objects)) {
