@@ -18,10 +18,15 @@ export function compareVersions(a: Version, b: Version): number {
   return 0;
 }
 
+/** The earliest time that beats `base`. */
+export function justAfter(base: Stamp): string {
+  return new Date(Date.parse(base.updatedAt) + 1).toISOString();
+}
+
 /** `stamp`, moved past the version being edited so that a slow clock cannot make an edit lose to its base. */
 export function stampAfter(base: Stamp | undefined, stamp: Stamp): Stamp {
   if (!base || base.updatedAt < stamp.updatedAt) return stamp;
-  return { updatedAt: new Date(Date.parse(base.updatedAt) + 1).toISOString(), changeId: stamp.changeId };
+  return { updatedAt: justAfter(base), changeId: stamp.changeId };
 }
 
 /**

@@ -14,6 +14,7 @@ import {
   type WriteReport,
 } from '@rowlark/core';
 import { mediaUsedBy } from './batches';
+import { backdateIncidental } from './incidentalEdits';
 import { afterWrites } from './stagedAccount';
 import type { Batch } from './types';
 
@@ -61,7 +62,7 @@ export function planSave(
   let account = current;
 
   for (const kind of RECORD_KINDS) {
-    const edits = assignIds<RecordKind>(kind, change[kind] ?? []);
+    const edits = backdateIncidental(kind, assignIds<RecordKind>(kind, change[kind] ?? []), account);
     // View settings stay open after a lapse, so that a saved filter can never hide objects from an export.
     const outcome = applyEdits(
       kind,
