@@ -1,4 +1,12 @@
-import { RECORD_KINDS, type Edit, type RecordIndex, type RecordKind, type Write } from '@rowlark/core';
+import {
+  classIdOf,
+  isLive,
+  RECORD_KINDS,
+  type Edit,
+  type RecordIndex,
+  type RecordKind,
+  type Write,
+} from '@rowlark/core';
 import type { Change, SaveResult } from './save';
 
 function reversalOf({ before, after }: Write<RecordKind>): Edit<RecordKind> {
@@ -10,15 +18,36 @@ function reversalOf({ before, after }: Write<RecordKind>): Edit<RecordKind> {
   return { ...content, values: { ...blanks, ...content.values }, feedId: null };
 }
 
-/** The change that takes a save back. A record that has been edited since is left as it is. */
+/** The change that takes a save back. What has been edited since is left as it is, with all that it needs. */
 export function undoOf({ writes }: SaveResult, visible: RecordIndex): Change {
-  const entries = RECORD_KINDS.map((kind) => {
-    const untouched = (writes[kind] ?? []).filter(({ before, after }) => {
+  const untouched = (kind: RecordKind): Write<RecordKind>[] =>
+    (writes[kind] ?? []).filter(({ before, after }) => {
       const current = visible[kind].get(after.id);
       // A new record that the server refused is reversed too, or Not saved would bring it back later.
       return current ? current.changeId === after.changeId : !before;
     });
-    return [kind, untouched.map(reversalOf)];
-  });
+  const reversedObjectIds = new Set(untouched('objects').map(({ after }) => after.id));
+  const newClassIds = (writes.classes ?? []).flatMap(({ before, after }) => (before ? [] : after.id));
+
+  function mustStay(kind: RecordKind, { before, after }: Write<RecordKind>): boolean {
+    if (before || kind === 'objects') return false;
+    // The class's own tombstone hides these, and restoring it should bring them back.
+    if (kind !== 'classes' && newClassIds.includes(classIdOf(after))) return true;
+    return visible.objects
+      .ofClass(classIdOf(after))
+      .some(
+        (object) =>
+          isLive(object) &&
+          !reversedObjectIds.has(object.id) &&
+          (kind === 'classes' || (object.values[after.id] ?? null) !== null),
+      );
+  }
+
+  const entries = RECORD_KINDS.map((kind) => [
+    kind,
+    untouched(kind)
+      .filter((write) => !mustStay(kind, write))
+      .map(reversalOf),
+  ]);
   return Object.fromEntries(entries) as Change;
 }

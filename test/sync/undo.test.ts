@@ -78,3 +78,49 @@ test('deleting many objects is one request, and so is undoing it', async () => {
   assert.deepEqual(await rowsOnBoth(), twice(numbered(999)));
   assert.equal(phone.network.requests.filter(({ method }) => method === 'POST').length, 2);
 });
+
+test('undoing an import keeps a property that it added while an edited object has a value for it', async () => {
+  const { phone, classId, dune, setPages, rowsOnBoth } = await world.twoDevices();
+  const imported = await phone.store.save({
+    properties: [
+      { id: 'isbn', classId, name: 'ISBN', type: 'string', order: 2 },
+      { id: 'shelf', classId, name: 'Shelf', type: 'string', order: 3 },
+    ],
+    objects: [
+      { id: dune, values: { isbn: '0441' } },
+      { classId, values: { shelf: 'Hall' } },
+    ],
+  });
+  await setPages(phone, 500);
+  await phone.store.undo(imported);
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 500, '0441']]));
+});
+
+const NEW_CLASS = {
+  classes: [{ id: 'birds', name: 'Birds' }],
+  properties: [{ id: 'name', classId: 'birds', name: 'Name', type: 'string' as const }],
+  objects: [{ classId: 'birds', values: { name: 'Lark' } }],
+};
+
+test('undoing the import of a new class keeps the class for what was added to it since', async () => {
+  const { phone, tablet, syncBoth } = await world.twoDevices();
+  const imported = await phone.store.save(NEW_CLASS);
+  await syncBoth();
+  await tablet.store.save({ objects: [{ classId: 'birds', values: { name: 'Wren' } }] });
+  await syncBoth();
+  await phone.store.undo(imported);
+  assert.deepEqual(phone.rows('birds'), [['Wren']]);
+});
+
+test('a class that an undo removed comes back with its properties, for the objects that missed it', async () => {
+  const { phone, tablet, syncBoth } = await world.twoDevices();
+  const imported = await phone.store.save(NEW_CLASS);
+  await syncBoth();
+  await tablet.store.save({ objects: [{ classId: 'birds', values: { name: 'Wren' } }] });
+  await tablet.sync();
+  await phone.store.undo(imported);
+  await syncBoth();
+  assert.equal(tablet.classOf('birds'), undefined);
+  await tablet.store.save({ classes: [{ id: 'birds' }] });
+  assert.deepEqual(tablet.rows('birds'), [['Wren']]);
+});
