@@ -28,11 +28,11 @@ export type Edit<K extends RecordKind> = Partial<RecordOf<K>>;
 export const RECORD_KINDS = ['classes', 'properties', 'views', 'feeds', 'objects'] as const;
 
 export const EDIT_SCHEMAS: { [K in RecordKind]: z.ZodType<Edit<K>> } = {
-  classes: dataClassSchema.partial(),
-  properties: propertySchema.partial(),
-  views: viewSchema.partial(),
-  feeds: feedSchema.partial(),
-  objects: storedObjectSchema.partial(),
+  classes: dataClassSchema.partial().strict(),
+  properties: propertySchema.partial().strict(),
+  views: viewSchema.partial().strict(),
+  feeds: feedSchema.partial().strict(),
+  objects: storedObjectSchema.partial().strict(),
 };
 
 /** The class that a record is, or belongs to. */

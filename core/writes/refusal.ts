@@ -1,15 +1,18 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 
-export const refusalReasonSchema = z.enum([
-  'limit',
-  'lapsed',
-  'classDeleted',
-  'unknownProperty',
-  'tooManyClasses',
-  'tooManyProperties',
-  'invalid',
-]);
+// A reason that only a newer server knows must not hold up an older app's outbox.
+export const refusalReasonSchema = z
+  .enum([
+    'limit',
+    'lapsed',
+    'classDeleted',
+    'unknownProperty',
+    'tooManyClasses',
+    'tooManyProperties',
+    'invalid',
+  ])
+  .catch('invalid');
 
 export const refusalSchema = z.object({
   id: z.string(),
