@@ -41,6 +41,11 @@ export class RecordSet<R extends RecordOf> {
   set(id: string, record: R | undefined): void {
     const previous = this.byId.get(id);
     if (record === previous) return;
+    // Once a class is erased, the ids of its records may turn up in another.
+    if (record && previous && classIdOf(record) !== classIdOf(previous)) {
+      this.set(id, undefined);
+      return this.set(id, record);
+    }
     const group = this.groupOf(classIdOf((record ?? previous) as R));
     group.liveCount += Number(isLive(record)) - Number(isLive(previous));
     group.list = undefined;

@@ -8,8 +8,8 @@ import {
   type RecordKind,
   type RecordOf,
 } from '@rowlark/core';
-import { appended, mediaUsedBy } from '../store/batches';
-import { lostValueEntries, moveToNotSaved, withoutSuperseded } from '../store/notSaved';
+import { appended, mediaUsedBy, withoutRecords } from '../store/batches';
+import { lostValueEntries, moveToNotSaved, withoutSuperseded, type Rejection } from '../store/notSaved';
 import type { DeviceState, MirrorChanges, OutboxItem, PullState, StateChange } from '../store/types';
 import type { Pulled } from './fetchChanges';
 import {
@@ -58,16 +58,16 @@ function keepUnsentWork(state: DeviceState, pulled: Pulled, erased: ReadonlySet<
     return isNews ? state.outbox.flatMap((item) => lostValueEntries(state, item, shown, property)) : [];
   });
   let result = { ...state, notSaved: appended(state.notSaved, lostValues) };
-  const isOrphan = (record: RecordOf): boolean => 'classId' in record && erased.has(classIdOf(record));
-  for (const item of erased.size > 0 ? state.outbox : []) {
-    result = {
-      ...result,
-      ...moveToNotSaved(result, item, (record) =>
-        isOrphan(record) ? { reason: 'classDeleted' } : undefined,
-      ),
-    };
-  }
-  return result;
+  if (erased.size === 0) return result;
+
+  const isOrphan = (record: RecordOf): boolean => 'classId' in record && erased.has(record.classId);
+  const isErasedHere = (record: RecordOf): boolean =>
+    state.visible.classes.get(classIdOf(record))?.presence === 'erased' &&
+    state.mirror.classes.get(classIdOf(record))?.presence !== 'erased';
+  const rejectionOf = (record: RecordOf): Rejection | undefined =>
+    isOrphan(record) && !isErasedHere(record) ? { reason: 'classDeleted' } : undefined;
+  for (const item of state.outbox) result = { ...result, ...moveToNotSaved(result, item, rejectionOf) };
+  return { ...result, outbox: withoutRecords(result.outbox, isOrphan) };
 }
 
 function assetChanges(

@@ -296,3 +296,27 @@ test('a local write that fails changes nothing, and the next one works', async (
   await setPages(phone, 2);
   assert.deepEqual(await rowsOnBoth(), twice([['Dune', 2]]));
 });
+
+test('a class that is filled and deleted for good while offline leaves nothing in Not saved', async () => {
+  const { phone, classId, add } = await world.twoDevices();
+  await add(phone, 'Emma');
+  for (const presence of ['deleted', 'erased'] as const)
+    await phone.store.save({ classes: [{ id: classId, presence }] });
+  await phone.sync();
+  assert.deepEqual([notSavedOn(phone), phone.store.state.outbox], [[], []]);
+});
+
+test('the ids of a class that was deleted for good can be used in another', async () => {
+  const {
+    account: { api },
+    phone,
+    classId,
+    dune,
+  } = await world.twoDevices();
+  await api.patch(`/classes/${classId}`, { presence: 'erased' });
+  await api.mustPost('/classes', { id: 'novels', name: 'Novels' });
+  await api.mustPost('/objects', { id: dune, classId: 'novels' });
+  await phone.sync();
+  const { added } = await phone.store.save({ objects: numbered(99).map(() => ({ classId: 'novels' })) });
+  assert.equal(added, 98);
+});
