@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native-paper';
 import { ListRow } from './ListRow';
+import { SwitchMark } from './SwitchMark';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -10,13 +11,11 @@ interface Props {
   disabled?: boolean;
 }
 
-export function SwitchRow({ label, note, onChange, ...props }: Props): ReactNode {
+/** The whole row is the switch, so that its label can be tapped too. */
+export function SwitchRow({ label, note, value, onChange, disabled }: Props): ReactNode {
   return (
-    <ListRow
-      title={label}
-      note={note}
-      // A phone's Switch ignores aria-label.
-      trailing={<Switch {...props} accessibilityLabel={label} onValueChange={onChange} />}
-    />
+    <Touchable role="switch" aria-checked={value} disabled={disabled} onPress={() => onChange(!value)}>
+      <ListRow title={label} note={note} trailing={<SwitchMark isOn={value} />} />
+    </Touchable>
   );
 }

@@ -1,9 +1,28 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+}
+
+/** react-native-web presses everything on Enter, but only buttons on Space. */
+function pressOnSpace({ role = 'button', disabled, onPress }: Props): object | undefined {
+  if (role === 'button' || disabled) return undefined;
+  return {
+    onKeyDown(event: KeyboardEvent & GestureResponderEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) onPress?.(event);
+    },
+  };
 }
 
 /** Anything that can be tapped and is not one of Paper's controls. It is a button unless `role` says otherwise. */
@@ -13,6 +32,7 @@ export function Touchable({ style, ...props }: Props): ReactNode {
     <Pressable
       role="button"
       {...props}
+      {...pressOnSpace(props)}
       style={({ pressed }) => [
         style,
         pressed && styles.dimmed,
