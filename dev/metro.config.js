@@ -6,5 +6,6 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.join(__dirname, '..')];
 config.resolver.assetExts = release.resolver.assetExts;
+config.resolver.resolveRequest = release.resolver.resolveRequest;
 
 module.exports = config;
