@@ -72,6 +72,9 @@ export const TEXT_STYLES = {
   small: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** How far a phone's text size may enlarge the labels that have to stay on one line. All other text grows freely. */
+export const TEXT_GROWTH = { bar: 1.2, button: 1.4 } as const;
+
 export const CORNERS = { input: 8, row: 12, card: 16, sheet: 28, pill: 999 } as const;
 
 export const SIZES = {

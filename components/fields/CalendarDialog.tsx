@@ -73,6 +73,6 @@ export function CalendarDialog({ title, date, onPick, onClose }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  frame: { marginHorizontal: -20, marginVertical: -12 },
-  sixWeeks: { height: 430 },
+  frame: { marginHorizontal: -24, marginVertical: -12 },
+  sixWeeks: { height: 430, paddingHorizontal: 4 },
 });

@@ -2,6 +2,7 @@ import { propertyTypeSchema, type PropertyType } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { columnLabel, type Destination, type ReadColumn, type SourceColumn } from '../../services/importing';
 import { SIZES } from '../../theme';
 import { Icon, Select, Text, Touchable } from '../ui';
@@ -26,6 +27,7 @@ function toDestination(choice: string): Destination {
 
 function NewPropertyRow({ session, source, column }: Props): ReactNode {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const [isRenaming, setRenaming] = useState(false);
   const name = column?.property.name ?? columnLabel(source, t);
   const chosen = session.choices.columns.get(source.key)?.destination;
@@ -35,12 +37,12 @@ function NewPropertyRow({ session, source, column }: Props): ReactNode {
     });
 
   return (
-    <View style={styles.row}>
+    <View style={!isCramped && styles.row}>
       <Touchable
         aria-label={t('importing.columns.rename', { name })}
         disabled={!column}
         onPress={() => setRenaming(true)}
-        style={[styles.row, styles.name]}
+        style={[styles.row, !isCramped && styles.name]}
       >
         <Text numberOfLines={2} style={styles.label}>
           {name}
@@ -76,13 +78,14 @@ function NewPropertyRow({ session, source, column }: Props): ReactNode {
 export function ColumnRow(props: Props): ReactNode {
   const { session, source, column } = props;
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   if (session.properties.length === 0) return <NewPropertyRow {...props} />;
 
   const label = columnLabel(source, t);
   return (
     <>
-      <View style={styles.row}>
-        <Text tone="secondary" numberOfLines={2} style={styles.name}>
+      <View style={[styles.row, isCramped && styles.wrapping]}>
+        <Text tone="secondary" numberOfLines={2} style={isCramped ? styles.ownLine : styles.name}>
           {label}
         </Text>
         <Icon name={column ? 'arrow-forward' : 'remove'} size={16} tone="muted" />
@@ -101,7 +104,7 @@ export function ColumnRow(props: Props): ReactNode {
           ]}
           value={column?.isNew ? NEW : (column?.property.id ?? IGNORE)}
           onChange={(choice) => session.chooseForColumn(source, { destination: toDestination(choice) })}
-          style={styles.destination}
+          style={isCramped ? styles.name : styles.destination}
         />
       </View>
       {column?.isNew ? (
@@ -118,6 +121,8 @@ export function ColumnRow(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wrapping: { flexWrap: 'wrap' },
+  ownLine: { width: '100%' },
   nested: { paddingLeft: 6 },
   name: { flex: 1, minWidth: 0 },
   label: { flexShrink: 1 },

@@ -15,7 +15,7 @@ export function Disclosure({ children, ...row }: PropsWithChildren<Props>): Reac
   const [isOpen, setOpen] = useState(false);
   return (
     <Card style={styles.card}>
-      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.header}>
         <ListRow
           {...row}
           trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />}
@@ -27,6 +27,7 @@ export function Disclosure({ children, ...row }: PropsWithChildren<Props>): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 6, gap: 6 },
-  content: { gap: 10, paddingBottom: 8 },
+  card: { paddingVertical: 0, gap: 0 },
+  header: { paddingVertical: 10 },
+  content: { gap: 10, paddingBottom: 14 },
 });

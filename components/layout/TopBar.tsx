@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../hooks/goBack';
 import { themedStyles } from '../../hooks/themedStyles';
-import { SIZES } from '../../theme';
+import { SIZES, TEXT_GROWTH } from '../../theme';
 import { IconButton, Text } from '../ui';
 
 const EXIT_ICONS = { back: 'chevron-back', close: 'close' } as const;
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TEXT_GROWTH.bar };
 
 interface Props {
   title: string;
@@ -39,11 +40,11 @@ export function TopBar({
           <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={() => goBack(parent)} />
         )}
         <View style={styles.titles}>
-          <Text role="heading" variant={exit === 'none' ? 'display' : 'title'} numberOfLines={1}>
+          <Text role="heading" variant={exit === 'none' ? 'display' : 'title'} {...ONE_LINE}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="muted" numberOfLines={1}>
+            <Text variant="caption" tone="muted" {...ONE_LINE}>
               {subtitle}
             </Text>
           ) : null}
@@ -66,5 +67,5 @@ const useStyles = themedStyles((palette) => ({
   },
   row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 10 },
   titles: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  actions: { height: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));

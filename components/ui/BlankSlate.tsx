@@ -29,7 +29,14 @@ export function BlankSlate({ icon, title, message, children }: PropsWithChildren
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24, gap: 8 },
+  frame: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 24,
+    paddingHorizontal: 12,
+    gap: 8,
+  },
   title: { textAlign: 'center', marginTop: 6 },
   message: { textAlign: 'center', maxWidth: 320 },
   actions: { width: '100%', maxWidth: 320, gap: 12, marginTop: 14 },

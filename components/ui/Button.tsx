@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
 import { usePalette } from '../../context/appearance';
-import { CORNERS, FONTS, SIZES, type Tone } from '../../theme';
+import { CORNERS, FONTS, SIZES, TEXT_GROWTH, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 const LOOKS = {
@@ -43,8 +43,9 @@ export function Button({ label, onPress, look = 'filled', icon, isBusy, style, .
       icon={icon || isBusy ? renderIcon : undefined}
       onPress={() => isBusy || onPress()}
       style={[styles.pill, style]}
-      contentStyle={look === 'filled' ? styles.tall : styles.regular}
-      labelStyle={styles.label}
+      contentStyle={fill ? styles.tall : styles.regular}
+      labelStyle={[styles.label, fill && !icon && !isBusy && styles.roomy]}
+      maxFontSizeMultiplier={TEXT_GROWTH.button}
     >
       {label}
     </PaperButton>
@@ -52,8 +53,9 @@ export function Button({ label, onPress, look = 'filled', icon, isBusy, style, .
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: CORNERS.pill },
+  pill: { maxWidth: '100%', borderRadius: CORNERS.pill },
   tall: { minHeight: 48 },
   regular: { minHeight: SIZES.target },
   label: { fontFamily: FONTS.bold, fontSize: 15, letterSpacing: 0 },
+  roomy: { marginHorizontal: 18 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
-import { CORNERS, SIZES } from '../../theme';
+import { CORNERS, SIZES, TEXT_GROWTH } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,7 +20,7 @@ interface Props<T> {
   onChange(value: T): void;
   /** "tab" switches what is shown; "radio" sets a value. */
   role?: 'tab' | 'radio';
-  /** Gives the labels all the room there is. For tabs that are stretched to a width. */
+  /** For tabs in a bar: they stay on one line and shorten their labels, where others wrap. */
   isDense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -36,7 +36,11 @@ export function PillTabs<T>({
 }: Props<T>): ReactNode {
   const styles = useStyles();
   return (
-    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, !isDense && styles.wrapping, style]}
+    >
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         const state = role === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen };
@@ -54,7 +58,13 @@ export function PillTabs<T>({
               {choice.icon ? (
                 <Icon name={choice.icon} size={18} tone={tone} />
               ) : (
-                <Text variant="strong" tone={tone} numberOfLines={1} style={styles.label}>
+                <Text
+                  variant="strong"
+                  tone={tone}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={isDense ? TEXT_GROWTH.bar : TEXT_GROWTH.button}
+                  style={styles.label}
+                >
                   {choice.label}
                 </Text>
               )}
@@ -67,7 +77,8 @@ export function PillTabs<T>({
 }
 
 const useStyles = themedStyles((palette) => ({
-  track: { flexDirection: 'row', backgroundColor: palette.tonal, borderRadius: CORNERS.pill },
+  track: { flexDirection: 'row', backgroundColor: palette.tonal, borderRadius: SIZES.target / 2 + 2 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'stretch' },
   target: {
     flexGrow: 1,
     flexShrink: 1,
@@ -84,7 +95,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  dense: { paddingHorizontal: 2 },
+  dense: { paddingHorizontal: 1 },
   chosen: { backgroundColor: palette.primaryTint, borderColor: `${palette.primary}55` },
   label: { fontSize: 14, textAlign: 'center' },
 }));

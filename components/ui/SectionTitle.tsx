@@ -7,10 +7,12 @@ export function SectionTitle({ title, note }: { title: string; note?: string }):
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <View style={styles.bar} />
-      <Text role="heading" variant="section" style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.heading}>
+        <View style={styles.bar} />
+        <Text role="heading" variant="section" style={styles.title}>
+          {title}
+        </Text>
+      </View>
       {note ? (
         <Text variant="caption" tone="muted">
           {note}
@@ -21,7 +23,8 @@ export function SectionTitle({ title, note }: { title: string; note?: string }):
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, marginTop: 6 },
   bar: { width: 4, height: 18, borderRadius: 2, backgroundColor: palette.primary },
-  title: { flex: 1 },
+  heading: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10 },
+  title: { flexShrink: 1 },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen, TopBar } from '../../components/layout';
+import { READABLE_COLUMN, Screen, TopBar } from '../../components/layout';
 import { BlankSlate, Button, Card, IconButton } from '../../components/ui';
 import { UsageMeter } from '../../components/UsageMeter';
 import { useSnapshot } from '../../context/account';
@@ -85,15 +85,8 @@ export function ClassesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: SIZES.readableWidth,
-    alignSelf: 'center',
-    padding: SIZES.margin,
-    gap: 8,
-  },
+  column: { ...READABLE_COLUMN, flexGrow: 1, paddingTop: SIZES.margin, gap: 8 },
   header: { gap: 8 },
   starts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  floating: { position: 'absolute', right: SIZES.margin },
+  floating: { ...READABLE_COLUMN, position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
 });

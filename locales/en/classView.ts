@@ -38,7 +38,7 @@ export const classView = {
   noMatches: {
     title: 'Nothing matches',
     search: 'No object in this view holds “{{search}}”.',
-    filters: "This view's filters hide every object.",
+    filters: 'This view’s filters hide every object.',
     clear: 'Show all in this view',
     change: 'Change the filters',
   },

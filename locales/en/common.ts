@@ -47,7 +47,7 @@ export const common = {
   goToClasses: 'Go to Classes',
   saveFailed: 'Not saved: this device could not store the change. Free some space and try again.',
   refusals: {
-    limit: "Your plan's object limit is reached.",
+    limit: 'Your plan’s object limit is reached.',
     lapsed: 'Without a subscription, your data can only be read and exported.',
     classDeleted: 'The class has been deleted.',
     unknownProperty: 'A value belongs to a property that has not been saved.',

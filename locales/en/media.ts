@@ -34,7 +34,7 @@ export const media = {
   failures: {
     tooLarge: 'It is larger than {{megabytes, number}} MB, the limit for a {{kind}}.',
     overQuota:
-      "Your account's space for pictures and movies is full. A file's space is freed {{recentlyDeletedDays, number}} days after its last use.",
+      'Your account’s space for pictures and movies is full. A file’s space is freed {{recentlyDeletedDays, number}} days after its last use.',
     wrongType: 'It is not a {{formats}} {{kind}}.',
     damaged: 'The picture is damaged or incomplete.',
     tooManyPixels: 'It has more than {{pictureMegapixels, number}} megapixels, the limit for a picture.',
@@ -84,7 +84,7 @@ export const media = {
     refused_other: '{{count, number}} uploads failed',
     discard: {
       title: 'Discard the failed uploads?',
-      message: "Rowlark's copies of these files are removed from this device. Their objects stay.",
+      message: 'Rowlark’s copies of these files are removed from this device. Their objects stay.',
       confirmLabel: 'Discard',
     },
   },

@@ -6,7 +6,7 @@ export const signIn = {
   or: 'or',
   providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
   checkMail: 'Check your mail',
-  codeSent: 'We sent a code to {{email}}.\nIt works for {{minutes, number}} minutes.',
+  codeSent: 'The code that we sent to {{email}} works for {{minutes, number}} minutes.',
   confirmOnce: 'Confirm this address once. From then on, you are signed in without a code.',
   code: 'Code',
   submit: 'Sign in',

@@ -31,7 +31,7 @@ export const viewSettings = {
     pickDate: 'Pick a date',
     // Each is also the operand that it enters.
     relativeDates: ['today', '7 days ago', '30 days ago', '1 year ago'],
-    comparedAs: "At this slot's precision, that is {{value}}.",
+    comparedAs: 'At this slot’s precision, that is {{value}}.',
     plainForm: 'Compared with the value written as {{example}}.',
   },
   aggregation: {

@@ -12,7 +12,7 @@ import { cardSurface, SIZES } from '../../../theme';
 import type { ChartProps } from '../props';
 import { ReadingCard } from './ReadingCard';
 
-/** On a phone held sideways, pinned values would leave no room for the chart. */
+/** On a phone held sideways, or with large text, pinned values would leave no room for the chart. */
 const LEAST_HEIGHT_TO_PIN = 500;
 
 interface Props extends ChartProps, Description {
@@ -30,7 +30,8 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
   const { share, isSharing } = useShareFile();
   const name = useClass(classId)?.name;
   const picture = useRef<View>(null);
-  const hasRoomToPin = useWindowDimensions().height >= LEAST_HEIGHT_TO_PIN;
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomToPin = height / fontScale >= LEAST_HEIGHT_TO_PIN;
   const readingCard = children ? (
     <ReadingCard classId={classId} columns={result.columns} reading={reading} onStep={onStep} />
   ) : null;

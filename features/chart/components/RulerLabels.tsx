@@ -41,7 +41,8 @@ const useStyles = themedStyles((palette) => ({
     gap: 4,
     paddingHorizontal: 4,
     borderRadius: 4,
-    backgroundColor: palette.card,
+    // Marks behind a label still show through.
+    backgroundColor: `${palette.card}CC`,
   },
   name: { flexShrink: 1 },
 }));

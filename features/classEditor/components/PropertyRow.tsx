@@ -2,8 +2,9 @@ import { LIMITS, type Property, type PropertyType } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Select, TextField } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { nameError } from '../../../services/classes';
 import { isBlankRow, type ClassForm } from '../classForm';
 import type { RowActions } from '../usePropertyRows';
@@ -30,6 +31,8 @@ export const PropertyRow = memo(function PropertyRow({
 }: Props): ReactNode {
   const { id } = row;
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   const { value: type, onChange: setType } = useController({ control, name: `rows.${id}.type` }).field;
 
   function validate(name: string, { order, rows }: ClassForm): string | undefined {
@@ -46,7 +49,7 @@ export const PropertyRow = memo(function PropertyRow({
 
   return (
     <DraggableRow {...row}>
-      <View style={styles.inputs}>
+      <View style={[styles.inputs, isCramped && styles.stacked]}>
         <TextField
           {...nameField}
           hidesLabel
@@ -59,7 +62,7 @@ export const PropertyRow = memo(function PropertyRow({
           onChangeText={onChange}
           onSubmitEditing={() => actions.focusAfter(id)}
           error={fieldState.error?.message}
-          style={styles.name}
+          style={isCramped ? styles.ownLine : styles.name}
           contentStyle={styles.nameText}
         />
         <Select
@@ -73,7 +76,7 @@ export const PropertyRow = memo(function PropertyRow({
           }))}
           value={type}
           onChange={setType}
-          style={styles.type}
+          style={isCramped ? styles.name : [styles.type, { width: 54 + 50 * fontScale }]}
         />
         <RowMenuButton id={id} name={title} actions={actions} />
       </View>
@@ -86,5 +89,7 @@ const styles = StyleSheet.create({
   inputs: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 2 },
   name: { flex: 1, minWidth: 0, marginTop: -2 },
   nameText: { paddingLeft: 12, paddingRight: 4 },
-  type: { width: 54 + 50 * PixelRatio.getFontScale(), marginLeft: 6 },
+  type: { marginLeft: 6 },
+  stacked: { flexWrap: 'wrap', rowGap: 8, paddingBottom: 8 },
+  ownLine: { width: '100%', paddingRight: 12 },
 });

@@ -8,24 +8,25 @@ import type { Figure } from '../listModel';
 interface Props {
   figure: Figure;
   variant: keyof typeof TEXT_STYLES;
-  lines?: number;
   style?: StyleProp<TextStyle>;
 }
 
 /** A value in its slot's colour, after its caption if it has one. */
-export function FigureText({ figure: { column, caption, text }, variant, lines, style }: Props): ReactNode {
+export function FigureText({ figure: { column, caption, text }, variant, style }: Props): ReactNode {
   const color = useAccent()(column.slot.color);
+  if (!caption) {
+    return (
+      <Text variant={variant} numberOfLines={2} style={[{ color }, style]}>
+        {text}
+      </Text>
+    );
+  }
   const { lineHeight } = TEXT_STYLES[variant];
   return (
     // A number is never cut short, however long its caption.
-    <Text
-      variant={variant === 'small' ? 'small' : 'caption'}
-      tone="muted"
-      numberOfLines={caption ? undefined : lines}
-      style={[{ lineHeight }, style]}
-    >
-      {caption ? `${caption} ` : null}
-      <Text variant={variant} isNumeric={caption !== undefined} style={{ color }}>
+    <Text variant={variant === 'small' ? 'small' : 'caption'} tone="muted" style={[{ lineHeight }, style]}>
+      {`${caption} `}
+      <Text variant={variant} isNumeric style={{ color }}>
         {text}
       </Text>
     </Text>

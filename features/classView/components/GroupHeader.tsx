@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { Icon, SelectionMark, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { groupLabel, type Columns, type Group } from '../../../services/views';
 import { SIZES } from '../../../theme';
 import { shortened } from '../listModel';
@@ -24,6 +25,12 @@ export function GroupHeader({ group, columns, color, isFolded, selection, onFold
   const { t } = useTranslation();
   const title = shortened(groupLabel(group.key, columns, t));
   const isSelected = group.members.every(({ object }) => selection.ids.has(object.id));
+  const isCramped = useIsCramped();
+  const count = (
+    <Text variant="caption" tone="muted" isNumeric>
+      {t('common.objectCount', { count: group.count })}
+    </Text>
+  );
   return (
     <View style={styles.header}>
       {selection.isActive ? (
@@ -49,11 +56,10 @@ export function GroupHeader({ group, columns, color, isFolded, selection, onFold
           >
             {title}
           </Text>
-          <Text variant="caption" tone="muted" isNumeric>
-            {t('common.objectCount', { count: group.count })}
-          </Text>
+          {isCramped ? null : count}
           <Icon name={isFolded ? 'chevron-forward' : 'chevron-down'} size={16} tone="muted" />
         </View>
+        {isCramped ? count : null}
         <Aggregates summary={group} columns={columns} />
       </Touchable>
     </View>
@@ -66,5 +72,5 @@ const useStyles = themedStyles((palette) => ({
   check: { width: SIZES.target + 7, height: SIZES.target, paddingLeft: 15, justifyContent: 'center' },
   summary: { flex: 1, minHeight: SIZES.target, paddingTop: 11, paddingBottom: 8, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));

@@ -1,15 +1,16 @@
 import { isMediaKind } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { MediaThumbnail } from '../../../components/media';
 import { SelectionMark, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { filledColumns, type Columns, type Row } from '../../../services/views';
 import { cardSurface, CORNERS } from '../../../theme';
-import { figureOf, spoken, type Figure } from '../listModel';
+import { figureOf, spoken, withShortCaption, type Figure } from '../listModel';
 import { FigureText } from './FigureText';
 
 /** For slots 1 to 4. */
@@ -36,6 +37,7 @@ export const ObjectRow = memo(function ObjectRow({
   const styles = useStyles();
   const formatter = useFormatter();
   const { t } = useTranslation();
+  const layout = useIsCramped() ? STACKED : SIDE_BY_SIDE;
   const shown = filledColumns(columns.slice(1));
   const figures = shown.filter(({ family }) => family !== 'media').map((column) => figureOf(row, column));
   const [first, second, third, fourth] = figures;
@@ -48,10 +50,9 @@ export const ObjectRow = memo(function ObjectRow({
   const cell = (figure: Figure | undefined, side: 'start' | 'end'): ReactNode =>
     figure && (
       <FigureText
-        figure={figure}
+        figure={withShortCaption(figure)}
         variant={EMPHASIS[figure.column.index - 1] ?? 'small'}
-        lines={2}
-        style={styles[side]}
+        style={layout[side]}
       />
     );
 
@@ -73,16 +74,16 @@ export const ObjectRow = memo(function ObjectRow({
           ) : null,
         )}
         <View style={styles.lines}>
-          <View style={styles.line}>
+          <View style={layout.line}>
             {cell(first, 'start') ?? (
-              <Text tone="muted" style={styles.start}>
+              <Text tone="muted" style={layout.start}>
                 {placeholder}
               </Text>
             )}
             {cell(second, 'end')}
           </View>
           {third || fourth ? (
-            <View style={styles.line}>
+            <View style={layout.line}>
               {cell(third, 'start')}
               {cell(fourth, 'end')}
             </View>
@@ -108,7 +109,12 @@ const useStyles = themedStyles((palette) => ({
   },
   selected: { borderColor: palette.primary },
   lines: { flex: 1, gap: 3 },
-  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'flex-end', gap: 12 },
-  start: { flex: 1 },
-  end: { maxWidth: '55%', textAlign: 'right' },
 }));
+
+const SIDE_BY_SIDE = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'flex-end', gap: 12 },
+  start: { flex: 1, minWidth: 0 },
+  end: { maxWidth: '50%', textAlign: 'right' },
+});
+
+const STACKED = StyleSheet.create({ line: { gap: 3 }, start: {}, end: {} });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Button } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
 import { useBulkActions } from '../useBulkActions';
@@ -19,13 +19,12 @@ export function SelectionBar({ dataClass, selection }: Props): ReactNode {
   const count = selection.ids.size;
   return (
     <>
-      <View style={styles.line}>
+      <ButtonRow>
         <Button
           look="tonal"
           label={t('classView.bulkEdit.start')}
           disabled={count === 0}
           onPress={() => setEditing(true)}
-          style={styles.fill}
         />
         <Button
           look="danger"
@@ -34,9 +33,8 @@ export function SelectionBar({ dataClass, selection }: Props): ReactNode {
           disabled={count === 0}
           isBusy={actions.isBusy && !isEditing}
           onPress={actions.remove}
-          style={styles.delete}
         />
-      </View>
+      </ButtonRow>
       {isEditing ? (
         <BulkEditDialog
           dataClass={dataClass}
@@ -49,9 +47,3 @@ export function SelectionBar({ dataClass, selection }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  fill: { flex: 1 },
-  delete: { minWidth: 120 },
-});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/ui';
 import type { Summary } from '../../../services/views';
+import { TEXT_GROWTH } from '../../../theme';
 import type { Selection } from '../useSelection';
 
 export function SelectionSummary({ selection, total }: { selection: Selection; total: Summary }): ReactNode {
@@ -11,7 +12,13 @@ export function SelectionSummary({ selection, total }: { selection: Selection; t
   return (
     <>
       <IconButton icon="close" label={t('classView.selection.end')} onPress={selection.end} />
-      <Text variant="strong" aria-live="polite" isNumeric style={styles.count}>
+      <Text
+        variant="strong"
+        aria-live="polite"
+        isNumeric
+        maxFontSizeMultiplier={TEXT_GROWTH.bar}
+        style={styles.count}
+      >
         {t('classView.selection.count', { count })}
       </Text>
       {total.count > 0 ? (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { CORNERS, FONTS, SIZES } from '../../../theme';
+import { CORNERS, FONTS, SIZES, TEXT_GROWTH } from '../../../theme';
 import type { ClassRoutes } from '../useClassRoutes';
 
 interface Props {
@@ -37,7 +37,7 @@ export function Toolbar({ routes, onExport, onOpenSettings }: Props): ReactNode 
               <Text
                 variant="small"
                 tone={isMain ? 'text' : 'secondary'}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={TEXT_GROWTH.bar}
                 numberOfLines={1}
                 style={styles.label}
               >

@@ -6,6 +6,7 @@ import { ClassBadge } from '../../../components/ClassBadge';
 import { IconButton, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import type { ClassData } from '../../../services/store/snapshot';
 import { cardSurface, SIZES } from '../../../theme';
 import { LiveMark } from '../../feed';
@@ -17,38 +18,40 @@ export function ClassCard({ dataClass, onMenu }: { dataClass: ClassData; onMenu(
   const formatter = useFormatter();
   const { t } = useTranslation();
   const { id, name, icon, color, properties } = dataClass;
+  const isCramped = useIsCramped();
   const count = dataClass.objects.length;
+  const objects = t('common.objectCount', { count });
   const propertyNames = properties.slice(0, NAMED_PROPERTIES).map((property) => property.name);
   return (
     <View style={styles.frame}>
       <Touchable
-        aria-label={`${name}, ${t('common.objectCount', { count })}`}
+        aria-label={`${name}, ${objects}`}
         onPress={() => router.navigate(`/class/${id}`)}
         onLongPress={onMenu}
         style={styles.card}
       >
         <ClassBadge icon={icon} color={color} />
         <View style={styles.texts}>
+          <Text variant="headline" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {isCramped ? objects : propertyNames.join(' · ') || t('classes.noProperties')}
+          </Text>
           <View style={styles.line}>
-            <Text variant="headline" numberOfLines={2} style={styles.wide}>
-              {name}
-            </Text>
+            <LiveMark feed={dataClass.feed} />
+          </View>
+        </View>
+        {isCramped ? null : (
+          <View style={styles.count}>
             <Text variant="headline" isNumeric>
               {formatter.number(count)}
-            </Text>
-          </View>
-          <View style={styles.line}>
-            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.wide}>
-              {propertyNames.join(' · ') || t('classes.noProperties')}
             </Text>
             <Text variant="caption" tone="muted">
               {t('classes.objects', { count })}
             </Text>
           </View>
-          <View style={styles.line}>
-            <LiveMark feed={dataClass.feed} />
-          </View>
-        </View>
+        )}
       </Touchable>
       <View style={styles.menu}>
         <IconButton
@@ -73,9 +76,9 @@ const useStyles = themedStyles((palette) => ({
     padding: 14,
     paddingRight: SIZES.target,
   },
-  texts: { flex: 1, gap: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  wide: { flex: 1 },
+  texts: { flex: 1 },
+  line: { flexDirection: 'row' },
+  count: { alignItems: 'flex-end', marginLeft: -6 },
   // Beside the card's own button rather than inside it, where a screen reader would not find it.
   menu: { position: 'absolute', right: 0 },
 }));

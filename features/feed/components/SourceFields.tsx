@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field, PillTabs, SectionTitle, TextField } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { formatNamedIn, type FeedControl } from '../feedForm';
 import { WholeNumberField } from './WholeNumberField';
 
@@ -14,6 +15,7 @@ export function SourceFields({ control, onTest }: { control: FeedControl; onTest
   } = useController({ control, name: 'url' });
   const { field: format } = useController({ control, name: 'format' });
   const { t } = useTranslation();
+  const share = useIsCramped() ? styles.whole : styles.half;
 
   function changeUrl(typed: string): void {
     const named = formatNamedIn(typed);
@@ -42,9 +44,9 @@ export function SourceFields({ control, onTest }: { control: FeedControl; onTest
           name="intervalSec"
           label={t('feed.source.interval')}
           range={FEED_INTERVAL_SEC}
-          style={styles.half}
+          style={share}
         />
-        <Field label={t('feed.source.format')} style={styles.half}>
+        <Field label={t('feed.source.format')} style={share}>
           <PillTabs
             label={t('feed.source.format')}
             choices={feedSchema.shape.format.options.map((value) => ({
@@ -62,7 +64,8 @@ export function SourceFields({ control, onTest }: { control: FeedControl; onTest
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: 12 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  whole: { width: '100%' },
   half: { flex: 1 },
   asTallAsInput: { minHeight: 48 },
 });

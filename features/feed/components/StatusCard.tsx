@@ -27,10 +27,11 @@ function noteOf({ phase, failures }: FeedStatus, t: TFunction): string | undefin
 }
 
 function Figure({ label, count }: { label: string; count: number | undefined }): ReactNode {
+  const styles = useStyles();
   const formatter = useFormatter();
   return (
-    <View accessible style={useStyles().figure}>
-      <Text variant="caption" tone="muted">
+    <View accessible style={styles.figure}>
+      <Text variant="caption" tone="muted" style={styles.centred}>
         {label}
       </Text>
       <Text variant="title" isNumeric>
@@ -101,6 +102,7 @@ const useStyles = themedStyles((palette) => ({
   head: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   titles: { flex: 1 },
   figures: { flexDirection: 'row', paddingTop: 12, borderTopWidth: 1, borderTopColor: palette.hairline },
-  figure: { flex: 1, alignItems: 'center', gap: 2 },
+  figure: { flex: 1, alignItems: 'center', justifyContent: 'space-between', gap: 2, paddingHorizontal: 4 },
+  centred: { textAlign: 'center' },
   rule: { width: 1, backgroundColor: palette.hairline },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '../../../components/ui';
 import { useAccent } from '../../../hooks/useAccent';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import type { Column } from '../../../services/views';
 import { CORNERS } from '../../../theme';
 
@@ -37,6 +38,12 @@ export function SlotCard({
 }: PropsWithChildren<Props>): ReactNode {
   const backgroundColor = useAccent()(slot.color);
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
+  const summary = column && !isOpen && (
+    <Text variant="caption" tone="muted" style={!isCramped && styles.summary}>
+      {summaryOf(column, t)}
+    </Text>
+  );
   return (
     <Card style={styles.card}>
       <Touchable aria-expanded={isOpen} onPress={() => onToggle()} style={styles.header}>
@@ -48,12 +55,9 @@ export function SlotCard({
           <Text variant="strong" tone={column ? 'text' : 'muted'} numberOfLines={1}>
             {column?.property.name ?? t('viewSettings.none')}
           </Text>
+          {isCramped ? summary : null}
         </View>
-        {column && !isOpen ? (
-          <Text variant="caption" tone="muted" style={styles.summary}>
-            {summaryOf(column, t)}
-          </Text>
-        ) : null}
+        {isCramped ? null : summary}
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
       </Touchable>
       {isOpen ? <View style={styles.body}>{children}</View> : null}
