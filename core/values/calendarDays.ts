@@ -16,10 +16,11 @@ const FIRST_SHORT_YEAR = 1950;
 const THREE_NUMBERS = /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})\.?$/;
 const YEAR_FIRST = /^((?:1[6-9]|2[01])\d\d)(?:(\d\d)(\d\d)|-(\d\d))$/;
 const EIGHT_DIGITS_YEAR_LAST = /^(\d\d)(\d\d)((?:19|20)\d\d)$/;
-const EAST_ASIAN = /^(\d{4}) ?[年년] ?(\d\d?) ?[月월] ?(\d\d?) ?[日일]$/;
+/** 2024年3月1日, and a camera's 2024:03:01. */
+const OTHER_MARKS = /^(\d{4}) ?[年년:] ?(\d\d?) ?[月월:] ?(\d\d?) ?[日일]?$/;
 
 function toParts(year = '', month: string | number = '', day = ''): DayParts | undefined {
-  if ((year.length !== 2 && year.length !== 4) || day.length > 2) return undefined;
+  if ((year.length !== 2 && year.length !== 4) || `${month}`.length > 2 || day.length > 2) return undefined;
   const fullYear = year.length === 4 ? +year : FIRST_SHORT_YEAR + ((+year + 2000 - FIRST_SHORT_YEAR) % 100);
   return { year: fullYear, month: +month, day: +day };
 }
@@ -36,7 +37,7 @@ function readNumericDay(text: string, order: DateOrder): DayParts | undefined {
   // "20122024" starts like a year, but then its month would be 20.
   if (compact && !(Number(compact[2]) > 12))
     return toParts(compact[1], compact[2] ?? compact[4], compact[3] ?? '1');
-  const other = EIGHT_DIGITS_YEAR_LAST.exec(text) ?? EAST_ASIAN.exec(text);
+  const other = EIGHT_DIGITS_YEAR_LAST.exec(text) ?? OTHER_MARKS.exec(text);
   return other ? inOrder(order, other[1], other[2], other[3]) : undefined;
 }
 

@@ -15,7 +15,12 @@ const TIME = new RegExp(
     '(?: ?([-+])(\\d\\d?)(?::?([0-5]\\d))?(?!\\d)(?: \\([^()]+\\)|\\[[\\w/]+\\])?)?',
   'i',
 );
-const COMPACT_TIME = /^(\d{8})[T ]?(\d\d)(\d\d)(\d\d)?(?!\d)/;
+/** Times without colons: 20240301T1430, a weather service's 2024030114, and the Finnish 1.3.2024 14.30. */
+const OTHER_TIMES = [
+  /^(\d{8})[T _-]?(\d\d)(\d\d)(\d\d)?(?!\d)/,
+  /^((?:19|20)\d{6})(\d\d)$/,
+  /^(.*\d{4}|\d\d[./]\d\d[./]\d\d),? (?:klo? |kl\. )?(\d\d?)\.(\d\d)(?:\.(\d\d))?$/,
+];
 
 interface ClockTime {
   /** Milliseconds since midnight, or NaN when no clock shows this time. */
@@ -36,16 +41,17 @@ function readOffset(zone?: string, sign?: string, hours = '0', minutes = '0'): n
   return zone ? (ZONE_HOURS.get(zone.toLowerCase()) ?? NaN) * 60 : undefined;
 }
 
+function withColons(text: string): string {
+  for (const pattern of OTHER_TIMES) {
+    const [found, day, hour, minute = '00', second = '00'] = pattern.exec(text) ?? [];
+    if (found) return `${day} ${hour}:${minute}:${second}${text.slice(found.length)}`;
+  }
+  return text;
+}
+
 /** Finds the time of day in a date's text, on a 12- or a 24-hour clock. */
 export function findClockTime(text: string): ClockTime | undefined {
-  const match =
-    TIME.exec(text) ??
-    TIME.exec(
-      text.replace(
-        COMPACT_TIME,
-        (_, day, hour, minute, second = '00') => `${day}T${hour}:${minute}:${second}`,
-      ),
-    );
+  const match = TIME.exec(text) ?? TIME.exec(withColons(text));
   if (!match) return undefined;
   const minute = Number(match[3] ?? 0);
   const second = Number(match[4] ?? 0);

@@ -12,6 +12,9 @@ const CURRENCY = new RegExp(
   `[A-Z]{0,2}[$¥]|[£฿₠-₿￡￥￦元円원]|${CURRENCY_CODES}|(?:[Kk]r|S?Fr|Rs|Rp|руб|грн|лв)\\.?|zł|Kč|Ft|lei|RM|TL`,
 );
 
+/** How a spreadsheet's accounting format writes 0: "$ -". */
+const ACCOUNTING_ZERO = /^(?:¤ *-|- *¤)$/;
+
 /** What may stand around the digits, "n". Banks mark credits CR and debits DR. */
 const SIGNS = new Map([
   ...['n', '+n', 'n+', 'ncr'].map((pattern) => [pattern, 1] as const),
@@ -46,8 +49,9 @@ function readBareNumber(text: string): number | undefined {
 
 function readDecorated(text: string, decimalMark: DecimalMark): number | undefined {
   if (text.length > LONGEST_DECORATED_NUMBER) return undefined;
-  const match = AMOUNTS[decimalMark].exec(withPlainDigits(text).replace(CURRENCY, '¤'));
-  if (!match) return undefined;
+  const plain = withPlainDigits(text).replace(CURRENCY, '¤');
+  const match = AMOUNTS[decimalMark].exec(plain);
+  if (!match) return ACCOUNTING_ZERO.test(plain) ? 0 : undefined;
   const [, before, whole = '', fraction = '', exponent = '', after] = match;
   const sign = SIGNS.get(`${before}n${after}`.replace(/[¤ ]/g, '').toLowerCase());
   const value = Number(`${whole.replace(/\D/g, '')}.${fraction}${exponent}`);

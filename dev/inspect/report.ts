@@ -51,6 +51,9 @@ export function inspect(
   const obstruction = findObstruction(reading);
   if (obstruction) return { messages: [describeMessage(obstruction, t), ...messages] };
 
+  const { jsonTables, layout } = reading.table;
+  if (jsonTables.length > 1 && layout.location?.path.length)
+    messages.push(`${t('importing.options.table')}: ${layout.location.path.join('.')}`);
   for (const question of reading.questions) {
     const { format } = question.column;
     const answer = question.answers.find((candidate) => candidate.format === format)?.value;

@@ -1,5 +1,6 @@
 import { PROPERTY_TYPES, type PropertyType, type Value } from '@rowlark/core';
 import Papa from 'papaparse';
+import { markedAsData, mayPassForClosingRow } from '../closingRows';
 import { encodeInTurns, type StreamedFile } from '../files';
 import { escapeFormula } from '../formulaText';
 
@@ -26,15 +27,23 @@ export interface Sheet<Item = unknown> {
   items: readonly Item[];
 }
 
-function writeTexts(cells: Value[]): string[] {
-  const escaped = cells.map((cell) => cell && escapeFormula(cell as string));
-  return Papa.unparse([escaped], { delimiter: NUL, quotes: (cell) => MISLEADING.test(cell) }).split(NUL);
+function quoted(texts: Value[]): string[] {
+  return Papa.unparse([texts], { delimiter: NUL, quotes: (text) => MISLEADING.test(text) }).split(NUL);
 }
 
-/** Numbers and dates never need quotes, and looking for that need is most of what writing a cell costs. */
-function writeCells(cells: Value[], type: PropertyType, dialect: Dialect): Value[] {
+function holdsText(type: PropertyType): boolean {
   const { family } = PROPERTY_TYPES[type];
-  if (family !== 'number' && family !== 'date') return writeTexts(cells);
+  return family !== 'number' && family !== 'date';
+}
+
+/** A column's cells as a spreadsheet should see them. */
+function spelled(
+  { cellOf, type }: SheetColumn<unknown>,
+  items: readonly unknown[],
+  dialect: Dialect,
+): Value[] {
+  const cells = items.map(cellOf);
+  if (holdsText(type)) return cells.map((cell) => cell && escapeFormula(cell as string));
   const hasCommas = type === 'double' && dialect === 'semicolon';
   return hasCommas ? cells.map((cell) => cell && `${cell}`.replace('.', ',')) : cells;
 }
@@ -46,13 +55,24 @@ function* csvParts({ columns, items }: Sheet, dialect: Dialect, start: string): 
   // An empty line is no row to a CSV reader, but `""` is.
   const lineOf = (cells: unknown[]): string => cells.join(separator) + end || '""';
 
-  yield start + lineOf(writeTexts(columns.map(({ name }) => name)));
+  const lastCells = columns
+    .flatMap((column) => spelled(column, items.slice(-1), dialect))
+    .map((cell) => `${cell ?? ''}`);
+  const marksLast = mayPassForClosingRow(lastCells);
+  const unmarked = marksLast ? items.slice(0, -1) : items;
+
+  yield start + lineOf(quoted(columns.map(({ name }) => escapeFormula(name))));
   const rowsPerPart = Math.ceil(CELLS_PER_PART / columns.length);
-  for (let from = 0; from < items.length; from += rowsPerPart) {
-    const part = items.slice(from, from + rowsPerPart);
-    const written = columns.map(({ cellOf, type }) => writeCells(part.map(cellOf), type, dialect));
+  for (let from = 0; from < unmarked.length; from += rowsPerPart) {
+    const part = unmarked.slice(from, from + rowsPerPart);
+    const written = columns.map((column) => {
+      const cells = spelled(column, part, dialect);
+      // Numbers and dates never need quotes, and looking for that need is most of what writing a cell costs.
+      return holdsText(column.type) ? quoted(cells) : cells;
+    });
     yield part.map((_, row) => LINE_END + lineOf(written.map((cells) => cells[row]))).join('');
   }
+  if (marksLast) yield LINE_END + markedAsData(lastCells, separator);
 }
 
 /** For the clipboard and the preview. */

@@ -1,6 +1,7 @@
 import { nameKey, notationOfLocale, PROPERTY_TYPES, type Value } from '@rowlark/core';
 import fc from 'fast-check';
 import { basicSheet, csvText } from '.';
+import { readText } from '../../test/support/importing';
 import { inTimeZone } from '../../test/support/timeZone';
 import { tableOf } from '../../test/support/viewFixtures';
 import { createI18n } from '../i18n';
@@ -113,3 +114,21 @@ test.each([
   );
   fc.assert(returnsSameValues, { seed: 4180, numRuns: 300 });
 });
+
+describe.each(['comma', 'semicolon'] as const)(
+  'with %ss, a last row that looks like no data comes back',
+  (dialect) => {
+    test.each([
+      ['Total', 75.5],
+      ['Grand total', 1],
+      [null, 75.5],
+      ['Note: ask "Jo", too', null],
+    ])('%s, %s', (...last) => {
+      const rows = [['Shell, Ulm', 40], ['Aral; Bonn', 35.5], last];
+      const table = tableOf({ Station: 'string', Litres: 'double' }, rows);
+      const text = csvText(basicSheet(table.properties, table.objects), dialect);
+      expect(readText(text).rows).toEqual(rows);
+      expect(readText(text, { into: 'Station:string,Litres:double' }).rows).toEqual(rows);
+    });
+  },
+);

@@ -1,8 +1,13 @@
 import { unescapeFormula } from '../formulaText';
 
 const EQUALS_QUOTED = /^="((?:[^"]|"")*)"$/;
-const NO_VALUE =
-  /^(?:[-–—−.…?:*]{1,3}|n[/.]?[ad]\.?|k\.a\.|nan|null|nil|none|missing|unknown|pending|tb[acd]|\\n|-?inf(?:inity)?|#n\/?[av]|#[a-z/0]+[!?])$/i;
+const NO_VALUE_WORDS =
+  'n[/.]?[ad]\\.?|k\\. ?a\\.|na[nt]|null|nil|none|missing|unknown|undefined|unavailable|no data|' +
+  'not (?:available|applicable)|pending|tb[acd]|-?inf(?:inity)?';
+const NO_VALUE = new RegExp(
+  `^(?:[-–—−.…?:*/]{1,4}|[(<]?(?:${NO_VALUE_WORDS})[)>]?|\\\\n|#n/?[av]|#[a-z/0]+[!?])$`,
+  'i',
+);
 
 /** Whether a cell is written `="0123"`, which stops a spreadsheet from reading it as a number. */
 export function isEqualsQuoted(cell: string): boolean {
@@ -27,6 +32,15 @@ export function isNoValueMark(text: string): boolean {
 
 export function isBlank(cell: string): boolean {
   return cell.trim() === '';
+}
+
+export function countFilled(cells: readonly string[]): number {
+  return cells.length - cells.filter(isBlank).length;
+}
+
+/** The number of cells up to the last one that is not blank. */
+export function extentOf(cells: readonly string[]): number {
+  return cells.findLastIndex((cell) => !isBlank(cell)) + 1;
 }
 
 /** The texts of the first cells that hold a value. */

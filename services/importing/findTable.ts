@@ -7,7 +7,8 @@ import type { KnownHeaders, LayoutChoices, Table } from './table';
 
 // A chat's answer may have a sentence before its fence. After a quote, the fence would be inside a cell.
 const OPENING_FENCE = /^(?:[^"`]{0,300}[\r\n])? {0,8}```[\w-]* {0,8}(?=[\r\n])/;
-const WEB_PAGE = /<(?:!doctype html|html|head|body|table|div|script|meta|h1|title)[\s>]/i;
+const WEB_PAGE =
+  /<(?:!doctype html|html|head|body|table|div|script|meta|h1|title|br|p|pre|span|center)[\s>]/i;
 // "<DATE>,<OPEN>" is a header.
 const MARKUP = /^<(?:[?!]|[a-z][^<>]*>(?![,;\t|]))/i;
 const JSON_START = /^(?:\{\s*(?:["'}]|\w+\s*:|$)|\[\s*(?:[[\]{"]|-?[\d.]+\s*(?:,|\]$)|null|$))/;

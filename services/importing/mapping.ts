@@ -65,7 +65,7 @@ function looseKey(name: string): string {
 }
 
 /** The "Amount" of "Amount (€)". The number of a repeated header is no unit. */
-function withoutUnit({ header, key }: SourceColumn): string {
+function bareHeader({ header, key }: SourceColumn): string {
   return key === oneLine(header) ? key.replace(/[([][^()[\]]*[)\]]$/, '') : key;
 }
 
@@ -123,7 +123,15 @@ function findDestinations(
   const nameProperty = createNamer([], t);
   const namesInNewClass = new Map(table.columns.map((column) => [column, nameProperty(column)]));
   assignByName(looseKey, (column) => namesInNewClass.get(column) ?? '');
-  assignByName(looseKey, withoutUnit);
+  assignByName(looseKey, bareHeader);
+  // The "Name" of "fields.Name", unless another column ends in it too.
+  const lastKeys = table.columns.map(({ header }) => header.slice(header.lastIndexOf('.') + 1));
+  assignByName(looseKey, (column) => {
+    const last = lastKeys[table.columns.indexOf(column)] ?? '';
+    return table.layout.format === 'json' && lastKeys.indexOf(last) === lastKeys.lastIndexOf(last)
+      ? last
+      : column.key;
+  });
   return destinations;
 }
 
@@ -140,14 +148,7 @@ export function mapColumns(table: Table, target: ImportTarget, choices: ColumnCh
     else if (destination.kind === 'ignore') mapping.declined.push(source);
     else if (destination.kind === 'property') {
       const property = properties.find(({ id }) => id === destination.propertyId);
-      if (property)
-        mapping.mapped.push({
-          source,
-          id: property.id,
-          name: property.name,
-          type: property.type,
-          isNew: false,
-        });
+      if (property) mapping.mapped.push({ ...property, source, isNew: false });
     } else if (room-- <= 0) mapping.isOverLimit = true;
     else {
       const name = nameProperty(source, destination.name);

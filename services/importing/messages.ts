@@ -10,7 +10,7 @@ export type Problem =
   | { code: 'tableMissing'; path: string };
 
 export type LeftOutReason =
-  'aboveHeader' | 'emptyLines' | 'unitsRow' | 'repeatedHeader' | 'totalRow' | 'closingNote';
+  'aboveHeader' | 'emptyLines' | 'unitsRow' | 'repeatedHeader' | 'totalRow' | 'closingNote' | 'otherTable';
 
 /** What a person should know about how a file was read. */
 export type Notice =

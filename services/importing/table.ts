@@ -70,7 +70,7 @@ export function oneLine(text: string): string {
 
 /** Headers and property names with the same key match. */
 export function headerKey(header: string): string {
-  return nameKey(oneLine(header));
+  return nameKey(oneLine(header.replace(/[\u200b\u200e\u200f]/g, '')));
 }
 
 export function toSourceColumns(rawColumns: readonly RawColumn[]): SourceColumn[] {

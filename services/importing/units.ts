@@ -9,8 +9,8 @@ const LETTER_UNITS = '[mlLhsWVAKNJ]';
 const NUMBER_WITH_UNIT = new RegExp(`^[-+−]?[\\d.,' ]{0,30}\\d(?:\\s?(${UNITS})|\\s(${LETTER_UNITS}))$`);
 const UNIT_LABEL = new RegExp(
   `^(?:(?:in )?(?:${UNITS}|${LETTER_UNITS})|[([].{1,20}[)\\]]|[a-zµ°]{1,4}/[a-z]{1,3}[²³23]?|[ymdhs]{2,4}(?:[-/.: ][ymdhs]{2,4})+|` +
-    'deg(?:rees?)?[ _]?\\w{0,7}|units?|count|pcs|percent|years?|days?|hours?|minutes?|seconds?|' +
-    '(?:kilo|centi|milli)?(?:grams?|(?:met|lit)(?:er|re)s?)|miles|inches|celsius|euros?|dollars?|pounds?|utc|#)$',
+    'deg(?:rees?)?[ _]?\\w{0,7}|units?|pcs|percent|years|days|hours|minutes|seconds|' +
+    '(?:kilo|centi|milli)?(?:grams?|(?:met|lit)(?:er|re)s?)|miles|inches|celsius|euros?|dollars?|pounds?|volts|utc|#(?:[a-z][\\w+]*)?|\\d\\d?[dn])$',
   'i',
 );
 
@@ -18,6 +18,10 @@ const UNIT_LABEL = new RegExp(
 export function unitAfterNumber(text: string): string | undefined {
   const match = NUMBER_WITH_UNIT.exec(text);
   return match?.[1] ?? match?.[2];
+}
+
+export function withoutUnit(text: string, unit: string | undefined): string {
+  return unit && text.endsWith(unit) ? text.slice(0, -unit.length) : text;
 }
 
 /** Whether a cell could stand in a row of units: "kg", "(EUR)", "dd/mm/yyyy". */

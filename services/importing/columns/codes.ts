@@ -7,8 +7,12 @@ const CODE_HEADER =
 const ID_HEADER =
   /\b(?:id|no|nr|number|code|ref|reference|account|konto|card|mobile|serial|tracking|order|parcel)$|nummer$/;
 
-/** A leading zero, more digits than a double holds, a phone number, an IP address, or letters before digits. */
-const CODE = /^(?:0\d+$|0\d+ |\d{16,}$|\+\d[\d ]{8,}$|[12]\d\d(?:\.[12]\d\d){3}$|[A-Za-z]+-?\d+$)/;
+/**
+ * A leading zero, more digits than a double holds, a phone number, an IP address, letters before digits, or years
+ * from "2008-" on.
+ */
+const CODE =
+  /^(?:0\d+(?: .*)?|-?\d{16,}|-?\d+(?:[,. ]\d{3}){5,}|\+\d[\d ]{8,}|[12]\d\d(?:\.[12]\d\d){3}|[A-Za-z]+-?\d+|(?:19|20)\d\d[-–])$/;
 const BARE_EXPONENT = /^\d+e\d+$/i;
 
 /** A header as lower-case words: "data.lastUpdated_at" gives "last updated at". */
@@ -36,8 +40,9 @@ function isIsbn10(digits: string): boolean {
 /** Long ids are all of one length, while amounts that large differ in length or end in zeros. */
 function areLongIds(column: SourceColumn): boolean {
   const texts = firstTexts(column.cells, 200);
-  if (!texts.every((text) => /^\d{10,}$/.test(text))) return false;
+  if (!texts.every((text) => /^[\d ]{10,}$/.test(text))) return false;
   if (ID_HEADER.test(headerWords(column))) return true;
+  if (texts.some((text) => text.includes(' '))) return false;
   if (texts.every((text) => isIsbn10(text) || /^97[89]\d{10}$/.test(text))) return true;
   return (
     texts.every(({ length }) => length >= 12 && length === texts[0]?.length) &&

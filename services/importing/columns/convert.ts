@@ -10,7 +10,7 @@ import {
 import { inBatches, type Steps } from '../../steps';
 import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
-import { unitAfterNumber } from '../units';
+import { unitAfterNumber, withoutUnit } from '../units';
 import { readCountedDate } from './countedDates';
 import { plainDates, plainNumbers, plainStrings } from './plainBatches';
 
@@ -29,9 +29,10 @@ type CellReader = (text: string) => Value | undefined;
 /** Without offsets, times that name no zone are read in the device's. */
 const IN_DEVICE_ZONE: Notation = { decimalMark: '.', dateOrder: 'ymd' };
 
-/** The unit that a column's numbers carry. Cells in any other unit stay unread, since 300 g is not 300 kg. */
+/** The unit that most of a column's numbers carry. Cells in any other stay unread, since 300 g is not 300 kg. */
 export function unitOf({ cells }: SourceColumn): string | undefined {
-  return firstTexts(cells, 20).map(unitAfterNumber).find(Boolean);
+  const units = firstTexts(cells, 20).map(unitAfterNumber);
+  return units.find((unit) => units.filter((other) => other === unit).length * 2 > units.length);
 }
 
 export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
@@ -39,8 +40,7 @@ export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
     case '.':
     case ',': {
       const unit = unitOf(column);
-      return (text) =>
-        readNumberWith(readAs, unit && text.endsWith(unit) ? text.slice(0, -unit.length) : text);
+      return (text) => readNumberWith(readAs, withoutUnit(text, unit));
     }
     case 'dmy':
     case 'mdy':

@@ -23,19 +23,26 @@ function readCount(text: string): number {
   return /^-?\d{1,13}(?:[.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
-/** The kind of count that a cell would be if it stood for a date. */
-export function countFormatOf(text: string): CountFormat | undefined {
+function formatBySize(text: string): CountFormat | undefined {
   const count = readCount(text);
   // Only epoch times go below zero.
   const size = count < -1e8 ? -count : count;
-  const format = RANGES.find(([, least, most]) => size >= least && size < most)?.[0];
-  // 202403011015 spells a date out.
-  return format && !(text.length === 12 && readDate(text, NEUTRAL_NOTATION)) ? format : undefined;
+  return RANGES.find(([, least, most]) => size >= least && size < most)?.[0];
+}
+
+/** Digits such as 20240301 and 2024030110, which spell a date out. */
+export function spellsDate(text: string): boolean {
+  return /^\d{8,14}$/.test(text) && readDate(text, NEUTRAL_NOTATION) !== undefined;
+}
+
+/** The kind of count that a cell would be if it stood for a date. */
+export function countFormatOf(text: string): CountFormat | undefined {
+  return spellsDate(text) ? undefined : formatBySize(text);
 }
 
 /** A spreadsheet turns only some dates of a column into counts, so the others are read as they are written. */
 export function readCountedDate(format: CountFormat, text: string, notation: Notation): string | undefined {
-  if (countFormatOf(text) !== format) return /^\d{4}/.test(text) ? readDate(text, notation) : undefined;
+  if (formatBySize(text) !== format) return /^\d{4}/.test(text) ? readDate(text, notation) : undefined;
   const count = readCount(text);
   if (format !== 'serialDays')
     return new Date(Math.round(format === 'epochSeconds' ? count * 1000 : count)).toISOString();

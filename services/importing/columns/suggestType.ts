@@ -1,18 +1,11 @@
-import {
-  isHttpUrl,
-  LIMITS,
-  NEUTRAL_NOTATION,
-  readDate,
-  type DateOrder,
-  type PropertyType,
-} from '@rowlark/core';
+import { isHttpUrl, LIMITS, type DateOrder, type PropertyType } from '@rowlark/core';
 import { holdsForAll, type Steps } from '../../steps';
 import { kindOf } from '../cellKinds';
 import { cellText, firstTexts, isNoValueMark } from '../cells';
 import type { SourceColumn } from '../table';
 import { hasCodeHeader, headerWords, holdsCodes } from './codes';
 import { convertColumn } from './convert';
-
+import { spellsDate } from './countedDates';
 import { weighDateFormats, weighNumberFormats, type Evidence } from './formats';
 
 const DAY_HEADER = /(?<!to )\b(?:date|fecha|yyyymmdd|buchungstag)\b|datum\b|^(?:day|when)$/;
@@ -42,8 +35,6 @@ interface Suggestion {
 
 /** 20240301 and 1709298000 look like any other number, so it takes the header to make dates of them. */
 function areNumericDates(column: SourceColumn, texts: readonly string[]): boolean {
-  const spellsDate = (text: string): boolean =>
-    /^\d{8,14}$/.test(text) && readDate(text, NEUTRAL_NOTATION) !== undefined;
   const words = headerWords(column);
   if (texts.every((text) => RECENT_SERIAL_DAY.test(text))) return DAY_HEADER.test(words);
   // Rows without names nearly always start with their time.

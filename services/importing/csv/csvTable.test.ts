@@ -79,6 +79,22 @@ describe('bank statements', () => {
       lines('Date,Payee,Amount', '2024-03-01,Rent,-1200', 'Date,Payee,Amount', '2024-03-15,Bakery,-8.67'),
     ],
     [
+      'two downloads joined with their byte order marks',
+      '\ufeff"Date",Payee,Amount\n2024-03-01,Rent,-1200\n\ufeff"Date",Payee,Amount\n2024-03-15,Bakery,-8.67',
+    ],
+    [
+      'a second table below',
+      lines(
+        'Date,Payee,Amount',
+        '2024-03-01,Rent,-1200',
+        '2024-03-15,Bakery,-8.67',
+        '',
+        'Interest',
+        'From,Kind,Rate',
+        '2024-01-01,Fixed,1.5',
+      ),
+    ],
+    [
       'padding and a notice at the end',
       lines(
         'Date, Payee, Amount',
@@ -168,6 +184,10 @@ describe('rows that only look like something else stay', () => {
     ['a film called Total Recall', 'Film,Year\nUp,2009\nTotal Recall,1990'],
     ['a petrol station called Total', 'Payee,Amount\nShell,40.5\nTotal,61.2'],
     ['a sparse row called Total', 'Payee,Note,Amount\nShell,fuel,40\nTotal,,0'],
+    ['a Total with a gap that is no sum', 'Payee,Town,Amount\nShell,Ulm,40\nAral,Bonn,35\nTotal,,38'],
+    ['a Total that equals the only other row', 'Payee,Amount\nShell,40\nTotal,40'],
+    ['a department called Somme', 'Name,People\nOise,829000\nNord,2608000\nSomme,570000'],
+    ['two unreadable cells after an empty line', 'Name,A,B\nx,1,2\ny,3,4\n\nz,abc,def\nw,5,6'],
     ['a category called Total', 'Sex,Year,Count\nTotal,2020,5\nMale,2021,2\nTotal,2021,'],
     ['a word in the first row of numbers', 'Title,Pages\nA,abc\nB,20\nC,30'],
     ['a remark in brackets', 'Title,Pages\nA,(none)\nB,20'],
@@ -186,10 +206,50 @@ describe('rows that only look like something else stay', () => {
 
 it.each([
   ['units in words', 'Item,Mass,Cost\nname,grams,euros\nA,1,5\nB,2,6'],
+  ['units that no list has', 'Item,Flow,Haze\n,cfs,NTU\nA,1,5\nB,2,6'],
+  ['two rows of units', 'Item,Mass,Cost\n,kg,EUR\n,Avg,Max\nA,1,5\nB,2,6'],
+  ['a total that is not named first', 'Item,Mass,Cost\nA,1,5\nB,2,6\nMonthly total,3,11'],
+  ['notes under a drawn line', 'Item;Mass;Cost\nA;1;5\nB;2;6\n________\nStatistics Office\nMarch 2024'],
+  [
+    'the frame of a query result',
+    ' item | mass | cost\n------+------+-----\n A | 1 | 5\n B | 2 | 6\n(2 rows)',
+  ],
+  ['a long comment with commas', `${'# free, fair, open\n'.repeat(40)}Item,Mass,Cost\nA,1,5\nB,2,6`],
   ['sums and averages', 'Item,Mass,Cost\nA,1,5\nB,2,6\nTotal for March,3,11\nAverage,1.5,5.5'],
   ['a separator of its own and Ctrl-Z', 'sep=^\nItem^Mass^Cost\nA^1^5\nB^2^6\n\x1a'],
 ])('leaves out %s', (_, text) => {
   expect(readText(text).rows.map(String)).toEqual(['A,1,5', 'B,2,6']);
+});
+
+it.each([
+  ['names that could be units', 'Census\nYear,Hours\n2020,5\n2021,6', 'Year:integer,Hours:integer'],
+  [
+    'details as wide as it',
+    'Name,Jo\nDevice,Watch\nDate,Steps\n2024-01-01,5\n2024-01-02,6',
+    'Date:date,Steps:integer',
+  ],
+  [
+    "a logger's wider first line",
+    'TOA5,Roof,CR1000,1234\nAt,Volts\nTS,V\n2024-01-01,12.5\n2024-01-02,12.4',
+    'At:date,Volts:double',
+  ],
+  [
+    'a note above nothing but words',
+    'Exported by Ledger, version 2\n\nName,City\nAnn,Rome\nBo,Oslo',
+    'Name:string,City:string',
+  ],
+  [
+    'a stray comma in the first row',
+    'Game,Players\nGo, the game,2\nChess,2\nLudo,4',
+    'Game:string,Players:integer',
+  ],
+  [
+    'names that count up in steps',
+    'Sample,400,450,500\nA,7,9,4\nB,3,4,8',
+    'Sample:string,400:integer,450:integer,500:integer',
+  ],
+])('finds the header despite %s', (_, text, types) => {
+  expect(readText(text)).toMatchObject({ types, rows: { length: 2 } });
 });
 
 describe('quotes', () => {

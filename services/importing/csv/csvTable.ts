@@ -1,6 +1,5 @@
 import type { Steps } from '../../steps';
-import { isBlank } from '../cells';
-import { excerpt, type LeftOutReason } from '../messages';
+import { extentOf } from '../cells';
 import {
   checkTableSize,
   toSourceColumns,
@@ -10,33 +9,12 @@ import {
   type Table,
 } from '../table';
 import { findFooter } from './footer';
-import { readHead, type Head } from './head';
-import { extentOf, rowBatchesOf } from './rows';
+import { readHead } from './head';
+import { createRowJudge, leaveOut } from './leftOut';
+import { rowBatchesOf } from './rows';
 import { findSeparator, splitWith } from './separator';
 
 const SEPARATOR_LINE = /^(?:"(?=sep=."))?sep=([\t -!#-~])"?[,;\t]*(?=[\r\n])/i;
-
-function reasonToLeaveOut(cells: readonly string[], line: number, head: Head): LeftOutReason | undefined {
-  if (line < head.firstDataLine) return 'aboveHeader';
-  if (line === head.unitsLine) return 'unitsRow';
-  if (!cells[0]?.trim() && cells.every(isBlank)) return 'emptyLines';
-  const { headers } = head;
-  return headers.length > 1 && cells[0] === headers[0] && cells.join() === headers.join()
-    ? 'repeatedHeader'
-    : undefined;
-}
-
-function leaveOut(
-  leftOut: LeftOutLines[],
-  reason: LeftOutReason,
-  cells: readonly string[],
-  line: number,
-): void {
-  const text = excerpt(cells.filter((cell) => !isBlank(cell)).join(' · '));
-  const last = leftOut[leftOut.length - 1];
-  if (text === '' && last?.text === '' && last.lastLine === line - 1) last.lastLine = line;
-  else leftOut.push({ reason, line, lastLine: line, text });
-}
 
 /** Pads short rows, and drops the empty surplus of long ones. */
 function appendRows(columns: readonly string[][], rows: readonly string[][]): void {
@@ -59,21 +37,23 @@ export function* readCsvTable(
   const given = layout.separator ?? named;
   const split = given ? splitWith(text, given, knownHeaders) : findSeparator(text, knownHeaders);
   const head = readHead(split, layout.headerLine, knownHeaders);
+  const { separator } = split;
   const { headers, headerLine } = head;
   const width = headers.length;
   const namedWidth = extentOf(headers) || width;
   checkTableSize(0, width);
 
+  const reasonToLeaveOut = createRowJudge(head);
   const kept = new Set(layout.keptLines);
   const columns = headers.map((): string[] => []);
   const lines: number[] = [];
   const skippedLines: number[] = [];
   const leftOut: LeftOutLines[] = [];
-  for (const batch of rowBatchesOf(text, split.separator)) {
+  for (const batch of rowBatchesOf(text, separator)) {
     const rows = batch.rows.filter((cells, index) => {
       const line = batch.lines[index] ?? 0;
       if (line === headerLine || (line === 1 && separatorLine)) return false;
-      const reason = reasonToLeaveOut(cells, line, head);
+      const reason = reasonToLeaveOut(cells, line);
       if (reason && !kept.has(line)) leaveOut(leftOut, reason, cells, line);
       else if (cells.length > width && extentOf(cells) > namedWidth) skippedLines.push(line);
       else return lines.push(line);
@@ -89,7 +69,7 @@ export function* readCsvTable(
   );
   const rowAfterGap = lastGap && lines.findLastIndex((line) => line < lastGap.line) + 1;
   const rowCount = lines.length;
-  findFooter({ columns, kinds: head.kinds, rowAfterGap }).forEach((reason, fromEnd) => {
+  findFooter({ text, separator, columns, kinds: head.kinds, rowAfterGap }).forEach((reason, fromEnd) => {
     const row = rowCount - 1 - fromEnd;
     const line = lines[row] ?? 0;
     if (kept.has(line)) return;
@@ -103,7 +83,7 @@ export function* readCsvTable(
   });
 
   return {
-    layout: { separator: split.separator, headerLine },
+    layout: { separator, headerLine },
     columns: toSourceColumns(columns.map((cells, column) => ({ header: headers[column] ?? '', cells }))),
     lines,
     leftOut: leftOut.sort((a, b) => a.line - b.line),

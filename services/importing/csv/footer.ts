@@ -1,99 +1,118 @@
 import { readNumberWith } from '@rowlark/core';
+import { CLEAR_TOTAL, markedAsData, SOURCE_NOTE, MENTIONS_TOTAL, STATISTIC } from '../../closingRows';
 import { isValueKind, kindOf, type CellKind } from '../cellKinds';
-import { cellText, isBlank } from '../cells';
-import { isUnitLabel } from '../units';
-import { countFilled } from './rows';
+import { cellText, countFilled, isBlank } from '../cells';
+import { isUnitLabel, unitAfterNumber, withoutUnit } from '../units';
 
 const LONGEST_FOOTER = 20;
-
-const TOTAL_WORDS =
-  '(?:(?:grand |sub-?)?totals?|sum|(?:gesamt|end|zwischen)?summe|(?:ins)?gesamt|gesamt(?:betrag|ergebnis)|totaal|totale|totalt|' +
-  'summa|suma|somme|razem|celkem|итого|всего|合計|合计|总计|합계|' +
-  '(?:closing|opening|ending|beginning|final) balance|(?:end|anfangs|schluss)saldo|(?:alter |neuer )?kontostand)';
-const STARTS_AS_TOTAL = new RegExp(`^${TOTAL_WORDS}(?![a-z])`, 'i');
-const TOTAL_LABEL = new RegExp(`^${TOTAL_WORDS}(?: (?:amount|general|général|geral|\\(.*\\)))? ?:?$`, 'i');
-const STATISTIC = /^(?:average|avg|mean|median|min(?:imum)?|max(?:imum)?|count):?$/i;
-const SOURCE_NOTE =
-  /^(?:[#*] |©|(?:sources?|notes?|quelle) ?:|(?:generated|exported|printed|downloaded) (?:on|at|by|from)\b|end of (?:report|statement|file))/i;
+/** How far a sum may be off, since its parts may have been rounded after they were added. */
+const SLACK = { labelled: 0.005, unlabelled: 0.0002 };
 
 type FooterReason = 'totalRow' | 'closingNote';
 
 interface Body {
+  text: string;
+  separator: string;
   columns: readonly string[][];
   kinds: readonly CellKind[];
   /** The first row after the last empty line that has rows on both sides. */
   rowAfterGap: number | undefined;
 }
 
-function addsUp(cells: readonly string[], row: number): boolean {
+function cellsOf({ columns }: Body, row: number): string[] {
+  return columns.map((cells) => cells[row] ?? '');
+}
+
+function addsUp(cells: readonly string[], row: number, slack: number): boolean {
+  const unit = unitAfterNumber(cellText(cells[row] ?? ''));
   return (['.', ','] as const).some((mark) => {
-    const read = (cell = ''): number | undefined => readNumberWith(mark, cellText(cell));
+    const read = (cell = ''): number => readNumberWith(mark, withoutUnit(cellText(cell), unit)) ?? 0;
     const total = read(cells[row]);
-    if (!total) return false;
-    const sum = cells.slice(0, row).reduce((soFar, cell) => soFar + (read(cell) ?? 0), 0);
-    // The parts may have been rounded after they were added.
-    return Math.abs(sum - total) <= Math.abs(total) * 0.0002;
+    if (total === 0) return false;
+    const sum = cells.slice(0, row).reduce((soFar, cell) => soFar + read(cell), 0);
+    return Math.abs(sum - total) <= Math.abs(total) * slack;
   });
 }
 
+/** Whether this is the only row without a date. */
+function isUndated({ columns, kinds }: Body, row: number): boolean {
+  return columns.some((cells, column) => kinds[column] === 'date' && cells.findIndex(isBlank) === row);
+}
+
 /** The only row without a first cell, and nothing but sums. Small numbers may add up by chance. */
-function isUnlabelledTotal(columns: Body['columns'], cells: readonly string[], row: number): boolean {
+function isUnlabelledTotal(body: Body, row: number): boolean {
   return (
     row > 1 &&
-    isBlank(cells[0] ?? '') &&
-    cells.join('').length > 3 &&
-    columns[0]?.findIndex(isBlank) === row &&
-    columns.every((column) => isBlank(column[row] ?? '') || addsUp(column, row))
+    body.columns[0]?.findIndex(isBlank) === row &&
+    (cellsOf(body, row).join('').length > 3 || isUndated(body, row)) &&
+    body.columns.every((cells) => isBlank(cells[row] ?? '') || addsUp(cells, row, SLACK.unlabelled))
   );
 }
 
-function isTotal(body: Body, cells: readonly string[], row: number): boolean {
+function isTotal(body: Body, row: number): boolean {
   const { columns, kinds } = body;
+  const cells = cellsOf(body, row);
   const cellKinds = cells.map(kindOf);
   const labelColumn = cellKinds.indexOf('text');
-  if (labelColumn === -1) return isUnlabelledTotal(columns, cells, row);
+  if (labelColumn === -1) return isUnlabelledTotal(body, row);
   const label = cellText(cells[labelColumn] ?? '');
-  const above = columns.map((column) => column[row - 1] ?? '');
-  const isRepeated = columns[labelColumn]?.indexOf(cells[labelColumn] ?? '') !== row;
-  if (STATISTIC.test(label)) return !isRepeated && row > 1 && isTotal(body, above, row - 1);
-  if (!STARTS_AS_TOTAL.test(label)) return false;
+  const isRepeated = (): boolean => columns[labelColumn]?.indexOf(cells[labelColumn] ?? '') !== row;
+  if (STATISTIC.test(label)) return !isRepeated() && row > 1 && isTotal(body, row - 1);
+  if (!MENTIONS_TOTAL.test(label)) return false;
   if (isValueKind(kinds[labelColumn])) return true;
 
   // Among names, "Total" may be a petrol station, a category like any other or the start of a film's title.
   const hasOtherText = cells.some(
-    (cell, column) => column > labelColumn && cellKinds[column] === 'text' && !isUnitLabel(cell.trim()),
+    (cell, column) =>
+      column > labelColumn &&
+      cellKinds[column] === 'text' &&
+      !/^\d+ /.test(cell) &&
+      !isUnitLabel(cell.trim()),
   );
-  if (isRepeated || hasOtherText || cellKinds.includes('date') || !cellKinds.some(isValueKind)) return false;
-  const leavesGaps = countFilled(cells) < countFilled(above) && /[1-9]/.test(cells.join());
-  const isClear = TOTAL_LABEL.test(label) && (leavesGaps || !/^(?:total|sum)$/i.test(label));
-  return isClear || columns.some((column) => addsUp(column, row));
+  if (hasOtherText || cellKinds.includes('date') || !cellKinds.some(isValueKind) || isRepeated())
+    return false;
+  if (CLEAR_TOTAL.test(label) || (!label.includes(' ') && isUndated(body, row))) return true;
+  // Under a single row, an equal number proves little.
+  const mayBeSum = row > 1 || countFilled(cells) < countFilled(cellsOf(body, 0));
+  return mayBeSum && columns.some((column) => addsUp(column, row, SLACK.labelled));
 }
 
-function isNote({ columns, kinds }: Body, cells: readonly string[], isSetApart: boolean): boolean {
+function isNote(body: Body, row: number, isSetApart: boolean): boolean {
+  const cells = cellsOf(body, row);
   const first = cellText(cells[0] ?? '');
+  if (kindOf(first) !== 'text') return false;
   const filled = countFilled(cells);
-  if (kindOf(first) !== 'text' || filled === columns.length) return false;
-  const isSentence = /:|\S+ \S+ \S+ /.test(first.slice(0, 200));
-  if (isValueKind(kinds[0]))
-    return isSetApart || (filled * 2 <= columns.length && (isSentence || first.includes(' ')));
-  return filled === 1 && (SOURCE_NOTE.test(first) || (isSetApart && isSentence));
+  const isAmongValues = isValueKind(body.kinds[0]);
+  const isAlone = filled === 1 && cells.length > 1;
+  if (SOURCE_NOTE.test(first) && (isAmongValues || isAlone || isSetApart)) return true;
+  if (isAmongValues)
+    return isSetApart ? filled < cells.length : filled * 2 <= cells.length && /[: ]/.test(first);
+  return isSetApart && isAlone && /:|\S+ \S+ \S+ /.test(first.slice(0, 200));
+}
+
+/** The first row of the notes that a drawn line or an empty one parts from the table. */
+function findClosingBlock(body: Body, firstRow: number): number {
+  const rule = body.columns[0]?.slice(firstRow).findIndex((cell) => /^[-_=]{5,}$/.test(cell)) ?? -1;
+  if (rule !== -1 && countFilled(cellsOf(body, firstRow + rule)) === 1) return firstRow + rule;
+  const gap = body.rowAfterGap ?? 0;
+  return gap >= firstRow && isNote(body, gap, true) ? gap : Infinity;
 }
 
 /** Why each of the last rows is not data, from the very last one upwards. */
 export function findFooter(body: Body): FooterReason[] {
-  const rowCount = body.columns[0]?.length ?? 0;
-  const cellsOf = (row: number): string[] => body.columns.map((cells) => cells[row] ?? '');
-  const firstRow = Math.max(1, rowCount - LONGEST_FOOTER);
-  const gap = body.rowAfterGap ?? 0;
-  const hasClosingBlock = gap >= firstRow && isNote(body, cellsOf(gap), true);
+  const { text, separator, columns } = body;
+  const lastRow = (columns[0]?.length ?? 0) - 1;
+  const firstRow = Math.max(1, lastRow + 1 - LONGEST_FOOTER);
+  const marked = (row: number): string => markedAsData(cellsOf(body, row), separator);
+  if (text.endsWith(marked(lastRow)) && !text.includes(marked(lastRow - 1))) return [];
 
+  const closingBlock = findClosingBlock(body, firstRow);
   const reasons: FooterReason[] = [];
-  for (let row = rowCount - 1; row >= firstRow; row--) {
-    const cells = cellsOf(row);
-    const isSetApart = hasClosingBlock && row >= gap;
-    if (isTotal(body, cells, row)) reasons.push('totalRow');
-    else if (isNote(body, cells, isSetApart) || (isSetApart && countFilled(cells) === 1))
-      reasons.push('closingNote');
+  for (let row = lastRow; row >= firstRow; row--) {
+    const isSetApart = row >= closingBlock;
+    const isAlone = columns.length > 1 && countFilled(cellsOf(body, row)) === 1;
+    if (isTotal(body, row)) reasons.push('totalRow');
+    else if (isNote(body, row, isSetApart) || (isSetApart && isAlone)) reasons.push('closingNote');
     else break;
   }
   return reasons;

@@ -1,6 +1,4 @@
 import Papa from 'papaparse';
-import { isBlank } from '../cells';
-
 import { chunksOf, type Chunk } from './chunks';
 
 /** The rows of one chunk, and the line that each starts on. The last line is the one after them. */
@@ -41,13 +39,4 @@ export function* rowBatchesOf(text: string, separator: string): Generator<RowBat
     yield { ...batch, done: chunk.end / text.length };
   }
   return undefined;
-}
-
-export function countFilled(cells: readonly string[]): number {
-  return cells.length - cells.filter(isBlank).length;
-}
-
-/** The number of cells up to the last one that is not blank. */
-export function extentOf(cells: readonly string[]): number {
-  return cells.findLastIndex((cell) => !isBlank(cell)) + 1;
 }

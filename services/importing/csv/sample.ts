@@ -1,11 +1,14 @@
 import { LIMITS } from '@rowlark/core';
 import { kindOf, type CellKind } from '../cellKinds';
-import { countFilled, extentOf, rowBatchesOf } from './rows';
+import { countFilled, extentOf } from '../cells';
+import { rowBatchesOf } from './rows';
 
 const SAMPLE_ROWS = 250;
 const ROWS_THAT_SHOW_A_KIND = 8;
 
 export interface SampleRow {
+  /** Its place in the sample. */
+  index: number;
   line: number;
   cells: string[];
   filled: number;
@@ -27,6 +30,7 @@ export function sampleRows(text: string, separator: string): SampleRow[] {
     let kinds: CellKind[] | undefined;
     if (filled > 0)
       rows.push({
+        index: rows.length,
         line,
         cells,
         filled,
@@ -36,7 +40,11 @@ export function sampleRows(text: string, separator: string): SampleRow[] {
       });
     followsGap = filled === 0;
   });
-  return rows;
+  // In a double-spaced file it takes more than one empty line to set a row apart.
+  const isDoubleSpaced = rows.length > 2 && rows.slice(1).every((row) => row.followsGap);
+  return isDoubleSpaced
+    ? rows.map((row, at) => ({ ...row, followsGap: row.line - (rows[at - 1]?.line ?? 0) > 2 }))
+    : rows;
 }
 
 function commonKind(kinds: readonly CellKind[]): CellKind {

@@ -3,8 +3,27 @@ import { checkTableSize, headerKey, type RawColumn } from '../table';
 import { isObject, isScalar, type Json } from './parseJson';
 import type { JsonRows } from './rows';
 
-/** Short lists of numbers, such as coordinates, get a column for each place. */
 const LONGEST_TUPLE = 4;
+
+function isTuple(value: Json): boolean {
+  return (
+    Array.isArray(value) &&
+    value.length > 1 &&
+    value.length <= LONGEST_TUPLE &&
+    value.every((item) => typeof (item ?? 0) === 'number')
+  );
+}
+
+/** Where every cell is a short list of numbers, such as coordinates, each place gets a column. */
+function splitTuples({ header, cells }: RawColumn): RawColumn[] {
+  const tuples = cells.map((cell) => cell.split(', '));
+  const length = tuples.reduce((longest, tuple) => Math.max(longest, tuple.length), 0);
+  return Array.from({ length }, (_, place) => ({
+    header: `${header}.${place}`,
+    holdsJsonNumbers: true,
+    cells: tuples.map((tuple) => tuple[place] ?? ''),
+  }));
+}
 
 /** "Title" in some rows and "title" in the others are one column. */
 function mergeSpellings(columns: readonly RawColumn[]): RawColumn[] {
@@ -23,6 +42,7 @@ function mergeSpellings(columns: readonly RawColumn[]): RawColumn[] {
 export function* flatten(rows: JsonRows): Steps<RawColumn[]> {
   const columns = new Map<string, RawColumn>();
   const parents = new Set<string>();
+  const holdsTuples = new Map<RawColumn, boolean>();
 
   const columnFor = (header: string): RawColumn => {
     checkTableSize(rows.count, columns.size + 1);
@@ -31,20 +51,18 @@ export function* flatten(rows: JsonRows): Steps<RawColumn[]> {
     return column;
   };
   const put = (row: number, header: string, value: Json): void => {
-    const isTuple =
-      Array.isArray(value) &&
-      value.length > 0 &&
-      value.length <= LONGEST_TUPLE &&
-      value.every(Number.isFinite);
-    if (isObject(value) || isTuple) {
+    if (isObject(value)) {
       parents.add(header);
       for (const [key, inner] of Object.entries(value)) put(row, `${header}.${key}`, inner);
       return;
     }
     const column = columns.get(header) ?? columnFor(header);
+    // {"a.b": 1, "a": {"b": 2}} repeats a header. The space, which is trimmed later, keeps the two apart.
+    if (column.cells[row]) return put(row, `${header} `, value);
     if (typeof value === 'number') column.holdsJsonNumbers = true;
     if (!Array.isArray(value)) column.cells[row] = String(value ?? '');
     else column.cells[row] = value.every(isScalar) ? value.join(', ') : JSON.stringify(value);
+    if (column.cells[row] && holdsTuples.get(column) !== false) holdsTuples.set(column, isTuple(value));
   };
 
   yield* inBatches(rows.count, (from, to) => {
@@ -55,9 +73,10 @@ export function* flatten(rows: JsonRows): Steps<RawColumn[]> {
     }
   });
   // A null where other rows have an object is no column of its own.
-  const real = [...columns.values()].filter(
-    ({ header, cells }) => !parents.has(header) || cells.some(Boolean),
-  );
+  const real = [...columns.values()]
+    .filter(({ header, cells }) => !parents.has(header) || cells.some(Boolean))
+    .flatMap((column) => (holdsTuples.get(column) ? splitTuples(column) : column));
+  checkTableSize(rows.count, real.length);
   // JavaScript lists keys such as "2024" first, wherever the file has them.
   const isNumeric = ({ header }: RawColumn): number => Number(/^\d+$/.test(header));
   return mergeSpellings(real).sort((a, b) => isNumeric(a) - isNumeric(b));

@@ -11,6 +11,10 @@ describe('the same two rows', () => {
     ],
     ['a list after its page details', '[{"page":1,"pages":1},[{"name":"a","n":1},{"name":"b","n":2}]]'],
     ['one array per column', '{"units":{"n":"kg"},"hourly":{"name":["a","b"],"n":[1,2]}}'],
+    ['short columns beside a status', '{"name":["a","b"],"n":[1,2],"status":"ok"}'],
+    ['one indexed object per column', '{"name":{"0":"a","1":"b"},"n":{"0":1,"1":2}}'],
+    ['several pages', '[[{"name":"a","n":1}],[{"name":"b","n":2}]]'],
+    ['arrays beside their fields', '{"fields":[{"name":"name"},{"name":"n"}],"data":[["a",1],["b",2]]}'],
     ['arrays under a header', '{"range":"A1:B3","values":[["name","n"],["a","1"],["b","2"]]}'],
     ['arrays beside their names', '{"columns":["name","n"],"index":[0,1],"data":[["a",1],["b",2]]}'],
     [
@@ -58,6 +62,20 @@ it.each([
     ],
   ],
   ['years as keys', '[{"town":"Oslo","2024":5}]', 'town:string,2024:integer', [['Oslo', 5]]],
+  [
+    'years and repeats in a header',
+    '[["n","n","2024"],["a","b",5]]',
+    'n:string,n (2):string,2024:integer',
+    [['a', 'b', 5]],
+  ],
+  ['a key that repeats a nested one', '[{"a.b":1,"a":{"b":2}}]', 'a.b:integer,a.b (2):integer', [[1, 2]]],
+  ['lists of any length', '[{"ids":[1,2]},{"ids":[1,2,3,4,5]}]', 'ids:string', [['1, 2'], ['1, 2, 3, 4, 5']]],
+  [
+    'a value per day',
+    '{"unit":"kg","days":{"2024-03-01":70.5}}',
+    'key:date,value:double',
+    [['2024-03-01', 70.5]],
+  ],
   ['plain values', '[1, 2]', 'value:integer', [[1], [2]]],
   [
     'GeoJSON',
@@ -77,6 +95,11 @@ it("passes over a larger table that has none of the class's names", () => {
   expect(readText('{"Title":"Dune","reviews":[{"s":1},{"s":2}]}', { into: 'Title:string' }).rows).toEqual([
     ['Dune'],
   ]);
+});
+
+it('matches a nested key by its last part, where only one column has it', () => {
+  const text = '[{"fields":{"Title":"Dune"},"author":{"id":1},"shelf":{"id":2}}]';
+  expect(readText(text, { into: 'Title:string,Id:integer' }).rows).toEqual([['Dune', null]]);
 });
 
 it('takes brackets in a CSV header for text', () => {

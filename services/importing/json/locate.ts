@@ -1,11 +1,12 @@
 import type { JsonLocation } from '@rowlark/core';
+import { kindOf } from '../cellKinds';
 import type { JsonTableChoice } from '../table';
 import { isObject, isScalar, type Json, type JsonObject } from './parseJson';
 
 const MOST_CHOICES = 12;
 const MOST_KEYS_SEARCHED = 200;
 /** With fewer, objects under an object are more likely the parts of one record than rows. */
-const FEWEST_KEYED_ROWS = 5;
+const FEWEST_KEYED_ROWS = { nested: 5, wholeDocument: 3 };
 /** Keys that hold a list of rows even on a day when it has one row or none. */
 const LIST_KEY = /^(?:data|results?|items|rows|records|features|entries|values?|list|feeds|hits|objects)$/i;
 
@@ -23,20 +24,37 @@ function countCells(row: Json | undefined): number {
   );
 }
 
-function isList(value: Json): value is Json[] {
-  return Array.isArray(value) && value.every(isScalar);
+/** pandas writes a list as {"0": …, "1": …}. */
+function asList(value: Json): Json[] | undefined {
+  const isIndexed = isObject(value) && '0' in value && Object.keys(value).every((key, at) => key === `${at}`);
+  const list = isIndexed ? Object.values(value) : value;
+  return Array.isArray(list) && list.every(isScalar) ? list : undefined;
 }
 
-/** The arrays of an object that holds one for each column. */
+/** The lists of an object that holds one for each column. */
 export function columnArrays(object: JsonObject): [string, Json[]][] {
-  return Object.entries(object).filter((entry): entry is [string, Json[]] => isList(entry[1]));
+  return Object.entries(object).flatMap(([name, value]): [string, Json[]][] => {
+    const list = asList(value);
+    return list ? [[name, list]] : [];
+  });
+}
+
+/** Several lists of rows, as when an API's pages are saved together. */
+export function arePages(array: readonly Json[]): boolean {
+  return array.length > 1 && array.every((page) => Array.isArray(page) && page.every(isObject));
+}
+
+/** An object whose keys are all dates is a series, however short, and even of plain values. */
+export function isSeries(object: JsonObject): boolean {
+  const keys = Object.keys(object).slice(0, MOST_KEYS_SEARCHED);
+  return keys.length > 0 && keys.every((key) => kindOf(key) === 'date');
 }
 
 function findInArray(array: Json[], path: string[]): Found[] {
   const children = (): Found[] => array.flatMap((item, index) => findIn(item, [...path, String(index)]));
   // As in [{"page": 1}, [rows]].
   const isWrapper = array.length < 5 && array.some((item) => Array.isArray(item) && item.some(isObject));
-  if (isWrapper) return children();
+  if (isWrapper && !arePages(array)) return children();
 
   const firstRow = array.find((item) => !isScalar(item));
   const isNamedList = path.length === 0 || LIST_KEY.test(path.at(-1) ?? '');
@@ -58,8 +76,13 @@ function findInObject(object: JsonObject, path: string[]): Found[] {
   const isOnlyLists = lists.length === entries.length;
   const areParallel = lists.length > 1 && lists.every(([, { length }]) => length === rowCount);
   if (lists.length > 0 && (isOnlyLists || areParallel)) {
+    // Two authors and two tags beside a title are still one book.
+    const hasNumbers = lists.some(([, list]) => list.some(Number.isFinite));
+    const otherCount = entries.length - lists.length;
     const isTable =
-      (isOnlyLists && (areParallel || path.length === 0)) || rowCount > entries.length - lists.length + 1;
+      (isOnlyLists && (areParallel || path.length === 0)) ||
+      rowCount > otherCount + 1 ||
+      (hasNumbers && rowCount > 1 && otherCount === 1 && Object.values(object).some(isScalar));
     found.push({
       location: { path, shape: 'columns' },
       rowCount,
@@ -69,12 +92,13 @@ function findInObject(object: JsonObject, path: string[]): Found[] {
 
   const first = entries[0]?.[1];
   const sharedKey = isObject(first) ? Object.keys(first)[0] : undefined;
-  if (
+  const areAlike =
     sharedKey !== undefined &&
     entries.length > 1 &&
-    entries.every(([, row]) => isObject(row) && sharedKey in row)
-  ) {
-    const isTable = entries.length >= FEWEST_KEYED_ROWS;
+    entries.every(([, row]) => isObject(row) && sharedKey in row);
+  if ((areAlike && !isOnlyLists) || isSeries(object)) {
+    const fewest = FEWEST_KEYED_ROWS[path.length === 0 && countCells(first) > 1 ? 'wholeDocument' : 'nested'];
+    const isTable = entries.length >= fewest || isSeries(object);
     const weight = isTable ? entries.length * countCells(first) : 0;
     found.push({ location: { path, shape: 'keyed' }, rowCount: entries.length, weight });
     if (isTable) return found;

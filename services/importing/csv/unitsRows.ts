@@ -1,0 +1,36 @@
+import { isValueKind, type CellKind } from '../cellKinds';
+import { cellText, isBlank } from '../cells';
+import { isUnitLabel } from '../units';
+import type { SampleRow } from './sample';
+
+function textsOver({ cells, kinds }: SampleRow, below: readonly CellKind[], values: boolean): string[] {
+  return cells
+    .filter((_, column) => kinds()[column] === 'text' && isValueKind(below[column]) === values)
+    .map(cellText);
+}
+
+export function isUnitsRow(row: SampleRow, below: readonly CellKind[]): boolean {
+  if (row.kinds().some(isValueKind)) return false;
+  const { cells } = row;
+  // Nothing but dashes: columns without units, or the rule under a Markdown header.
+  if (cells.every((cell) => /^[-+: ]*$/.test(cell)))
+    return (
+      below.length > 1 &&
+      cells.some((cell, column) => cell.includes(isValueKind(below[column]) ? '-' : '---'))
+    );
+
+  const words = textsOver(row, below, true);
+  // "Dune, (none)" is a row with one unreadable cell.
+  const hasName = textsOver(row, below, false).some((text) => !/^(?:[([]|units?$)/i.test(text));
+  // No list has every unit, but a nameless row of words over numbers holds nothing that could be stored.
+  const isNameless = !hasName && isBlank(cells[0] ?? '') && words.length > 0;
+  return isNameless || words.filter(isUnitLabel).length >= (hasName ? 2 : 1);
+}
+
+/** The rows of units that start `body`. A logger may add a second, with "Avg" or "Max" over each number. */
+export function findUnitsRows(body: readonly SampleRow[], kinds: readonly CellKind[]): SampleRow[] {
+  const [first, second] = body;
+  if (!first || !isUnitsRow(first, kinds)) return [];
+  const isLabels = (row: SampleRow): boolean => textsOver(row, kinds, true).length === row.filled;
+  return second && isLabels(second) ? [first, second] : [first];
+}
