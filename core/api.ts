@@ -35,7 +35,8 @@ export const changesPageSchema = z.object({
   serverTime: z.iso.datetime(),
   /** The `since` of the next pull, once the last page has arrived. */
   version: z.int(),
-  checksum: z.int(),
+  /** Null when the account is still at the version asked for. */
+  checksum: z.int().nullable(),
   /** The `after` of the next page, or null on the last. */
   next: z.string().nullable(),
   classes: trustedRecords<'classes'>(),

@@ -29,6 +29,7 @@ const mediaFailureSchema = z.enum([
   'hostError',
   'notStored',
   'removed',
+  'missing',
 ]);
 
 /** An address on our server, from which a movie can be played for a while without a token. */

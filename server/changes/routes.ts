@@ -22,6 +22,17 @@ const querySchema = z.object({
 // Sorts after every id.
 const LAST_ID = '~';
 
+const NOTHING_NEW = {
+  checksum: null,
+  next: null,
+  classes: [],
+  properties: [],
+  views: [],
+  feeds: [],
+  objects: [],
+  media: [],
+};
+
 async function readChanges(
   db: Queryable,
   ownerId: string,
@@ -57,7 +68,14 @@ export function changesRoutes({ pool, now }: ServerContext): Router {
   });
   return Router().get('/', compressQuickly, async (request, response) => {
     const query = parseInput(querySchema, request.query);
-    const page = await inSnapshot(pool, (db) => readChanges(db, response.locals.userId, query, now()));
-    response.type('json').send(page);
+    const { userId } = response.locals;
+    // Every open device asks every few seconds, and nearly always for nothing.
+    const account = query.since > 0 ? await findAccount(pool, userId) : undefined;
+    if (account?.version === query.since) {
+      const serverTime = new Date(now()).toISOString();
+      response.json({ ...account, serverTime, ...NOTHING_NEW } satisfies ChangesPage);
+      return;
+    }
+    response.type('json').send(await inSnapshot(pool, (db) => readChanges(db, userId, query, now())));
   });
 }

@@ -2,6 +2,7 @@ import {
   classIdOf,
   compareVersions,
   isSubscribed,
+  isUploadKey,
   mediaKeyForUrl,
   RECORD_KINDS,
   type MediaAsset,
@@ -20,11 +21,11 @@ import {
   recordsLostByServer,
 } from './mirrorChanges';
 
-function pullStateAfter({ clockOffset }: PullState, pulled: Pulled): PullState {
+function pullStateAfter({ checksum, clockOffset }: PullState, pulled: Pulled): PullState {
   const [least, most] = pulled.offsetRange;
   return {
     cursor: pulled.version,
-    checksum: pulled.checksum,
+    checksum: pulled.checksum ?? checksum,
     profile: pulled.profile,
     wasSubscribed: isSubscribed(pulled.profile, Date.parse(pulled.serverTime)),
     // Moved only as far as the evidence demands, so that network delay does not make a right clock jitter.
@@ -75,7 +76,11 @@ function assetChanges(
   { media, isWhole }: Pulled,
 ): Map<string, MediaAsset | undefined> {
   const changes = new Map<string, MediaAsset | undefined>();
-  if (isWhole) for (const key of assets.keys()) changes.set(key, undefined);
+  for (const asset of isWhole ? assets.values() : []) {
+    // A server forgets an upload only by being restored from a backup. A URL is simply asked for again.
+    const missing = { ...asset, status: 'failed', failure: 'missing' } as const;
+    changes.set(asset.key, isUploadKey(asset.key) ? missing : undefined);
+  }
   for (const asset of media) changes.set(asset.key, asset);
   return changes;
 }
@@ -86,11 +91,10 @@ function assetChanges(
  */
 export function planPull(state: DeviceState, pulled: Pulled): StateChange | 'diverged' | undefined {
   const mirror = mirrorChangesFor(state, pulled);
-  const addsUp =
-    pulled.version >= (state.pull.cursor ?? 0) && checksumAfter(state, mirror) === pulled.checksum;
+  const pull = pullStateAfter(state.pull, pulled);
+  const addsUp = pulled.version >= (state.pull.cursor ?? 0) && checksumAfter(state, mirror) === pull.checksum;
   if (!addsUp && !pulled.isWhole) return 'diverged';
 
-  const pull = pullStateAfter(state.pull, pulled);
   if (!pulled.isWhole && JSON.stringify(pull) === JSON.stringify(state.pull)) return undefined;
 
   const serverTime = Date.parse(pulled.serverTime);

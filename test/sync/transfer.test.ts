@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { LIMITS, type BulkRequest } from '@rowlark/core';
+import { LIMITS, RECORD_KINDS, type BulkRequest } from '@rowlark/core';
+import { inTransaction } from '../../server/database/pool';
 import { notSavedOn, numbered, setUpWorld, twice } from './world';
 
 const world = setUpWorld();
@@ -77,4 +78,12 @@ test('an item too large for a proxy arrives in parts', async () => {
   await add(phone, ...'ABCDE');
   phone.network.interfere({ status: 413, body: 'Too large', times: 2 });
   assert.deepEqual(await rowsOnBoth(), twice([...'ABCDE'].map((title) => [title, null])));
+});
+
+test('a poll that finds nothing new reads no record', async () => {
+  const { phone } = await world.twoDevices();
+  await inTransaction(world.server.context.pool, async (db) => {
+    await db.query(`LOCK ${RECORD_KINDS.join()}`);
+    assert.equal((await phone.round()).hasPulled, true);
+  });
 });
