@@ -38,3 +38,8 @@ export const LIMITS = {
 export function toMegabytes(bytes: number): number {
   return Math.round(bytes / MEGABYTE);
 }
+
+/** What was deleted before this time is gone for good. */
+export function recentlyDeletedCutoff(now: number): Date {
+  return new Date(now - LIMITS.recentlyDeletedDays * DAY_MS);
+}

@@ -19,9 +19,16 @@ export const profileSchema = z.object({
 
 export type UserProfile = z.infer<typeof profileSchema>;
 
-export function isSubscribed(
-  { tier, subscriptionExpiresAt }: Pick<UserProfile, 'tier' | 'subscriptionExpiresAt'>,
-  now: number,
-): boolean {
-  return tier !== 'none' && subscriptionExpiresAt !== null && Date.parse(subscriptionExpiresAt) > now;
+export type Subscription = Pick<UserProfile, 'tier' | 'subscriptionExpiresAt' | 'willRenew'>;
+
+/**
+ * One that is due to renew counts as renewed until its store says otherwise, so no outage of the store, the
+ * server or the device's connection is a lapse.
+ */
+export function isSubscribed({ tier, subscriptionExpiresAt, willRenew }: Subscription, now: number): boolean {
+  return (
+    tier !== 'none' &&
+    subscriptionExpiresAt !== null &&
+    (willRenew || Date.parse(subscriptionExpiresAt) > now)
+  );
 }

@@ -5,6 +5,21 @@ export const CHORE_INTERVAL_MS = 10 * 60_000;
 /** Periodic work. Every process runs it, so a chore must be safe to run twice at once. A long one heeds `stop`. */
 export type Chore = (context: ServerContext, stop: AbortSignal) => Promise<void>;
 
+/** An account that fails is logged and passed over, so that it cannot keep those behind it waiting for ever. */
+export async function forEachAccount(
+  { logger }: ServerContext,
+  accounts: readonly { id: string }[],
+  stop: AbortSignal | undefined,
+  work: (userId: string) => Promise<void>,
+): Promise<void> {
+  for (const { id: userId } of accounts) {
+    if (stop?.aborted) return;
+    await work(userId).catch((err: unknown) =>
+      logger.error({ err, userId }, 'A chore failed for an account'),
+    );
+  }
+}
+
 /** A slow chore delays no other. Returns a function that stops them all and waits for those under way. */
 export function startHousekeeping(context: ServerContext, chores: readonly Chore[]): () => Promise<void> {
   const stop = new AbortController();

@@ -1,14 +1,12 @@
 import { Router } from 'express';
 import { revokeIdentities } from '../auth/social/identities';
 import type { ServerContext } from '../context';
-import { inTransaction } from '../database/pool';
 import { cancelAccountMedia, removeAccountFiles } from '../media/accountRemoval';
-import { lockAccount } from './queries';
+import { changeAccount } from './changeAccount';
 
 async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   await revokeIdentities(context, userId);
-  await inTransaction(context.pool, async (db) => {
-    const { email } = (await lockAccount(db, userId)).profile;
+  await changeAccount(context.pool, userId, async ({ db }, { email }) => {
     await cancelAccountMedia(db, userId);
     await db.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
     await db.query("DELETE FROM sign_in_steps WHERE details ->> 'email' = $1", [email]);

@@ -1,8 +1,6 @@
-import type { UserProfile } from '@rowlark/core';
+import type { Subscription } from '@rowlark/core';
 import type { Queryable } from '../database/pool';
 import { NEXT_VERSION } from './queries';
-
-export type Subscription = Pick<UserProfile, 'tier' | 'subscriptionExpiresAt' | 'willRenew'>;
 
 export async function setSubscription(
   db: Queryable,

@@ -1,11 +1,12 @@
 import type { MediaSource } from '@rowlark/core';
+import { changeAccount } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/pool';
 import { postponeDownload, scheduleDownload } from './downloadQueue';
 import { MediaError } from './failures';
 import { fetchSource } from './fetchSource';
 import type { AssetId } from './folders';
-import { changeAssets, findAsset } from './queries';
+import { findAsset } from './queries';
 import { storeFailure, storeFile } from './storeFile';
 
 const MAX_ATTEMPTS = 5;
@@ -62,7 +63,7 @@ export async function downloadMedia(
     const { failure, retryAfterMs } = error;
     if (retryAfterMs === undefined || download.attempts === MAX_ATTEMPTS)
       return storeFailure(context, target, failure);
-    await changeAssets(pool, id.ownerId, (transaction) =>
+    await changeAccount(pool, id.ownerId, (transaction) =>
       postponeDownload(transaction, id.key, retryAfterMs, policy),
     );
   }

@@ -1,6 +1,6 @@
 import { pendingAssetFor, type MediaSource } from '@rowlark/core';
+import type { AccountTransaction } from '../accounts/changeAccount';
 import type { Queryable } from '../database/pool';
-import type { AccountTransaction } from '../records/table';
 import type { AssetId } from './folders';
 import type { DownloadPolicy } from './settings';
 

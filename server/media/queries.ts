@@ -1,24 +1,11 @@
 import type { MediaAsset, MediaFailure, MediaKind } from '@rowlark/core';
-import type { Pool } from 'pg';
-import { lockAccount } from '../accounts/queries';
-import { inTransaction, type Queryable } from '../database/pool';
-import type { AccountTransaction } from '../records/table';
+import type { AccountTransaction } from '../accounts/changeAccount';
+import type { Queryable } from '../database/pool';
 import type { AssetId } from './folders';
 
 const ASSET_FIELDS = 'key, kind, source_url AS "sourceUrl", byte_size AS "byteSize", status, failure';
 
 export type Outcome = { byteSize: number; contentType: string } | { failure: MediaFailure };
-
-/** Every change to an account's assets runs under its lock, and takes its new version. */
-export function changeAssets<T>(
-  pool: Pool,
-  ownerId: string,
-  work: (transaction: AccountTransaction) => Promise<T>,
-): Promise<T> {
-  return inTransaction(pool, async (db) =>
-    work({ db, ownerId, version: (await lockAccount(db, ownerId)).version }),
-  );
-}
 
 export async function assetsChangedSince(
   db: Queryable,

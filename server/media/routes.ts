@@ -1,13 +1,14 @@
 import { isSubscribed, LIMITS, mediaKeySchema, pictureSizeSchema, REFUSALS } from '@rowlark/core';
 import { json, Router, type Request, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
+import { changeAccount } from '../accounts/changeAccount';
 import { findAccount } from '../accounts/queries';
 import type { ServerContext } from '../context';
 import { httpError, notFound, parseInput } from '../http/errors';
 import { retryDownloads } from './downloadQueue';
 import { assetFolder, type AssetId } from './folders';
 import { createLink, requireLinkOr } from './links';
-import { changeAssets, findAsset, findContentType } from './queries';
+import { findAsset, findContentType } from './queries';
 import { receiveUpload } from './upload';
 
 const sizeQuerySchema = z.object({ size: pictureSizeSchema.default('original') });
@@ -36,7 +37,7 @@ export function mediaRoutes(context: ServerContext, signedIn: RequestHandler): R
   };
 
   function retry(ownerId: string, keys: string[]): Promise<void> {
-    return changeAssets(pool, ownerId, (transaction) => retryDownloads(transaction, keys, media.downloads));
+    return changeAccount(pool, ownerId, (transaction) => retryDownloads(transaction, keys, media.downloads));
   }
 
   const router = Router();

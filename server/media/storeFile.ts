@@ -1,12 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MEDIA_BYTE_LIMITS, type MediaFailure, type MediaKind } from '@rowlark/core';
+import { changeAccount } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
 import { dispatchDownloads } from './downloadQueue';
 import { MediaError } from './failures';
 import { assetFolder, replaceFolder, withIncomingFolder, type AssetId } from './folders';
 import { inspectFile } from './inspectFile';
-import { changeAssets, countStoredBytes, findContentType, recordOutcome } from './queries';
+import { countStoredBytes, findContentType, recordOutcome } from './queries';
 
 export interface Target extends AssetId {
   kind: MediaKind;
@@ -45,7 +46,7 @@ export async function storeFile(
     // Flushed, since the device lets go of its copy once it hears that this one is stored.
     await writeFile(original, counted(), { flush: true });
     const contentType = await inspectFile(original, kind);
-    await changeAssets(pool, ownerId, async (transaction) => {
+    await changeAccount(pool, ownerId, async (transaction) => {
       if (await findContentType(transaction.db, target)) return;
       checkSize(byteSize, await countStoredBytes(transaction.db, ownerId));
       await recordOutcome(transaction, target, { byteSize, contentType });
@@ -60,7 +61,7 @@ export function storeFailure(
   target: Target,
   failure: MediaFailure,
 ): Promise<void> {
-  return changeAssets(pool, target.ownerId, async (transaction) => {
+  return changeAccount(pool, target.ownerId, async (transaction) => {
     await recordOutcome(transaction, target, { failure });
     await dispatchDownloads(transaction, media.downloads);
   });

@@ -1,9 +1,11 @@
-import { DAY_MS, LIMITS, mediaKeyForUrl } from '@rowlark/core';
+import { mediaKeyForUrl, recentlyDeletedCutoff } from '@rowlark/core';
+import { changeAccount, type AccountTransaction } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
-import type { AccountTransaction } from '../records/table';
+import { forEachAccount } from '../housekeeping';
 import { registerSources } from './downloadQueue';
 import { assetFolder, removeAbandonedFolders, removeFolder } from './folders';
-import { assetsChangedSince, changeAssets } from './queries';
+import { lookForUpload, type ExpectedUpload } from './missingUploads';
+import { assetsChangedSince } from './queries';
 import { findReferences } from './references';
 
 /** An upload stays as a failed asset, so that a device whose object has waited all this time sends its copy again. */
@@ -21,41 +23,47 @@ async function expireAssets({ db, ownerId, version }: AccountTransaction, cutoff
   return rows.map(({ key }) => key);
 }
 
+/** Returns the uploads that objects refer to and the database lacks. */
 async function sweepAccount(
   { media, now }: ServerContext,
   transaction: AccountTransaction,
   cutoff: Date,
-): Promise<void> {
+): Promise<ExpectedUpload[]> {
   const { db, ownerId, version } = transaction;
-  const { keys, sources } = await findReferences(transaction);
+  const { keys, sources, uploads } = await findReferences(transaction);
   // Marks what has lost its last reference, and unmarks what has one again.
   await db.query(
     `UPDATE media_assets SET unused_since = CASE WHEN unused_since IS NULL THEN $3::timestamptz END
      WHERE owner_id = $1 AND (key = ANY($2)) = (unused_since IS NOT NULL)`,
     [ownerId, keys, new Date(now())],
   );
-  await db.query(
-    'INSERT INTO media_sweeps VALUES ($1, $2) ON CONFLICT (owner_id) DO UPDATE SET version = $2',
-    [ownerId, version],
-  );
   // Before the commit, so that a removal that is cut short is taken up again.
   for (const key of await expireAssets(transaction, cutoff))
     await removeFolder(assetFolder(media, { ownerId, key }));
 
+  const known = new Set((await assetsChangedSince(db, ownerId, 0)).map(({ key }) => key));
   // The device that changed a property's type asked only for the URLs that it knew of.
-  const assets = sources.length > 0 ? await assetsChangedSince(db, ownerId, 0) : [];
-  const known = new Set(assets.map(({ key }) => key));
   await registerSources(
     transaction,
     sources.filter((source) => !known.has(mediaKeyForUrl(source))),
     media.downloads,
   );
+
+  const awaited = uploads.filter(({ key }) => !known.has(key));
+  // Without this row, the account is looked through again in the next round.
+  if (awaited.length === 0) {
+    await db.query(
+      'INSERT INTO media_sweeps VALUES ($1, $2) ON CONFLICT (owner_id) DO UPDATE SET version = $2',
+      [ownerId, version],
+    );
+  }
+  return awaited;
 }
 
 /** Removes the files to which nothing has referred for as long as Recently deleted keeps things. */
-export async function removeUnusedMedia(context: ServerContext): Promise<void> {
+export async function removeUnusedMedia(context: ServerContext, stop?: AbortSignal): Promise<void> {
   const { pool, media, now } = context;
-  const cutoff = new Date(now() - LIMITS.recentlyDeletedDays * DAY_MS);
+  const cutoff = recentlyDeletedCutoff(now());
   const owners = await pool.query<{ id: string }>(
     `SELECT owner_id AS id FROM media_assets WHERE unused_since < $1
      UNION
@@ -66,8 +74,12 @@ export async function removeUnusedMedia(context: ServerContext): Promise<void> {
      )`,
     [cutoff],
   );
-  for (const { id } of owners.rows)
-    await changeAssets(pool, id, (transaction) => sweepAccount(context, transaction, cutoff));
+  await forEachAccount(context, owners.rows, stop, async (id) => {
+    const awaited = await changeAccount(pool, id, (transaction) =>
+      sweepAccount(context, transaction, cutoff),
+    );
+    for (const upload of awaited) if (!stop?.aborted) await lookForUpload(context, upload);
+  });
   await pool.query('DELETE FROM media_hosts WHERE booked_until < $1', [cutoff]);
   await removeAbandonedFolders(media);
 }

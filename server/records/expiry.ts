@@ -1,15 +1,15 @@
 import {
   applyEdits,
   createShortId,
-  DAY_MS,
   LIMITS,
+  recentlyDeletedCutoff,
   RECORD_KINDS,
   type IdentifiedEdit,
   type RecordKind,
 } from '@rowlark/core';
-import { lockAccount } from '../accounts/queries';
+import { changeAccount } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
-import { inTransaction } from '../database/pool';
+import { forEachAccount } from '../housekeeping';
 import { loadAccountState } from './loadAccountState';
 import { TABLES } from './tables';
 
@@ -25,33 +25,39 @@ function expiredIn(kind: RecordKind, ownerCondition: string): string {
     ) AS deleted WHERE updated_at < $1 OR place > ${LIMITS.recentlyDeletedObjects}`;
 }
 
-async function eraseExpiredOf<K extends RecordKind>({ pool, now }: ServerContext, kind: K): Promise<void> {
-  const cutoff = new Date(now() - LIMITS.recentlyDeletedDays * DAY_MS);
-  const owners = await pool.query<{ owner_id: string }>(
-    `SELECT DISTINCT owner_id FROM (${expiredIn(kind, 'true')}) AS expired`,
-    [cutoff],
-  );
-  for (const { owner_id: ownerId } of owners.rows) {
-    await inTransaction(pool, async (db) => {
-      const { profile, version } = await lockAccount(db, ownerId);
-      // Asked again under the lock, since the owner may just have restored something.
-      const { rows } = await db.query<{ id: string }>(expiredIn(kind, 'owner_id = $2'), [cutoff, ownerId]);
-      const edits = rows.map(({ id }) => ({ id, presence: 'erased' }) as IdentifiedEdit<K>);
-      const account = { ...(await loadAccountState(db, profile, kind, edits, now())), isSubscribed: true };
-      const { writes } = applyEdits(kind, edits, account, { updatedAt: EARLIEST, changeId: createShortId() });
-      await TABLES[kind].store(
-        { db, ownerId, version },
-        writes.map(({ after }) => after),
-      );
-    });
-  }
+function eraseExpiredOf<K extends RecordKind>(
+  { pool, now }: ServerContext,
+  ownerId: string,
+  kind: K,
+  cutoff: Date,
+): Promise<void> {
+  return changeAccount(pool, ownerId, async (transaction, profile) => {
+    const { db } = transaction;
+    // Asked again under the lock, since the owner may just have restored something.
+    const { rows } = await db.query<{ id: string }>(expiredIn(kind, 'owner_id = $2'), [cutoff, ownerId]);
+    const edits = rows.map(({ id }) => ({ id, presence: 'erased' }) as IdentifiedEdit<K>);
+    const account = { ...(await loadAccountState(db, profile, kind, edits, now())), isSubscribed: true };
+    const { writes } = applyEdits(kind, edits, account, { updatedAt: EARLIEST, changeId: createShortId() });
+    await TABLES[kind].store(
+      transaction,
+      writes.map(({ after }) => after),
+    );
+  });
 }
 
 /** Empties Recently deleted of what is too old or too much, and forgets what feeds removed over an hour ago. */
-export async function eraseExpiredRecords(context: ServerContext): Promise<void> {
-  for (const kind of RECORD_KINDS) await eraseExpiredOf(context, kind);
-  await context.pool.query(
+export async function eraseExpiredRecords(context: ServerContext, stop?: AbortSignal): Promise<void> {
+  const { pool, now } = context;
+  const cutoff = recentlyDeletedCutoff(now());
+  for (const kind of RECORD_KINDS) {
+    const owners = await pool.query<{ id: string }>(
+      `SELECT DISTINCT owner_id AS id FROM (${expiredIn(kind, 'true')}) AS expired`,
+      [cutoff],
+    );
+    await forEachAccount(context, owners.rows, stop, (id) => eraseExpiredOf(context, id, kind, cutoff));
+  }
+  await pool.query(
     "DELETE FROM objects WHERE presence = 'erased' AND feed_id IS NOT NULL AND updated_at < $1",
-    [new Date(context.now() - FEED_TOMBSTONE_MS)],
+    [new Date(now() - FEED_TOMBSTONE_MS)],
   );
 }

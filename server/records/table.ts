@@ -1,4 +1,5 @@
 import { checksumShare, type RecordKind, type RecordOf } from '@rowlark/core';
+import type { AccountTransaction } from '../accounts/changeAccount';
 import type { Queryable } from '../database/pool';
 
 type Column = readonly [name: string, type: string];
@@ -10,13 +11,6 @@ const BASE_COLUMNS = {
   updatedAt: ['updated_at', 'timestamptz'],
   changeId: ['change_id', 'text'],
 } as const;
-
-/** One write transaction, after `lockAccount`. */
-export interface AccountTransaction {
-  db: Queryable;
-  ownerId: string;
-  version: number;
-}
 
 interface TableDefinition<K extends RecordKind> {
   /** The column of each field that is particular to the kind. */

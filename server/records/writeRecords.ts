@@ -11,9 +11,8 @@ import {
   type RecordOf,
   type WriteReport,
 } from '@rowlark/core';
-import { lockAccount } from '../accounts/queries';
+import { changeAccount } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
-import { inTransaction } from '../database/pool';
 import { HttpError } from '../http/errors';
 import { registerSources } from '../media/downloadQueue';
 import { loadAccountState } from './loadAccountState';
@@ -34,16 +33,14 @@ export async function writeRecords<K extends RecordKind>(
   if (stampedAhead) throw new HttpError(stampedAhead);
   const edits = assignIds(kind, givenEdits);
 
-  const result = await inTransaction(pool, async (db) => {
-    const { profile, version } = await lockAccount(db, ownerId);
-    const account = await loadAccountState(db, profile, kind, edits, now());
+  const result = await changeAccount(pool, ownerId, async (transaction, profile) => {
+    const account = await loadAccountState(transaction.db, profile, kind, edits, now());
     const stamp = { updatedAt: new Date(now()).toISOString(), changeId: createShortId() };
     const outcome = applyEdits(kind, edits, account, stamp);
     // A record that beat its edit is stored again too, so that the sender's next pull is sure to show it.
     const records = outcome.writes.map(({ after }) => after);
-    await TABLES[kind].store({ db, ownerId, version }, records);
-    if (account.isSubscribed && media.length > 0)
-      await registerSources({ db, ownerId, version }, media, downloads);
+    await TABLES[kind].store(transaction, records);
+    if (account.isSubscribed && media.length > 0) await registerSources(transaction, media, downloads);
     return { report: reportOf(outcome), records };
   });
 

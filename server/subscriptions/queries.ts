@@ -1,4 +1,11 @@
-import { DAY_MS, OBJECT_CAPS, type PaidTier, type StoreName, type SubscriptionStatus } from '@rowlark/core';
+import {
+  DAY_MS,
+  isSubscribed,
+  OBJECT_CAPS,
+  type StoreName,
+  type Subscription,
+  type SubscriptionStatus,
+} from '@rowlark/core';
 import { findAccount } from '../accounts/queries';
 import { setSubscription } from '../accounts/setSubscription';
 import type { Queryable } from '../database/pool';
@@ -9,7 +16,6 @@ export type Seller = StoreName | 'operator';
 
 // From this long before its expiry, a purchase is checked in every round of chores.
 const WATCH_MS = 3 * CHORE_INTERVAL_MS;
-const RENEWAL_HOLD_MS = 2 * WATCH_MS;
 // Both stores retry a failed payment for up to 60 days.
 const RECOVERY_MS = 60 * DAY_MS;
 
@@ -40,24 +46,20 @@ export async function storePurchase(
   if (replaces) await db.query(upsert, [seller, userId, tier, replaces, '', null, false, 'infinity', null]);
 }
 
-/**
- * Gives a locked account the highest tier among its running purchases, until the last of them ends. One that is due
- * to renew is held a little past each check, so that neither the renewal itself nor a store's outage is a lapse.
- */
+/** Gives a locked account the highest tier among its running purchases, until the last of them ends. */
 export async function settleSubscription(db: Queryable, userId: string, now: number): Promise<void> {
-  const { rows } = await db.query<{ tier: PaidTier; endsAt: Date; willRenew: boolean }>(
-    `SELECT tier, will_renew AS "willRenew",
-       CASE WHEN will_renew THEN greatest(expires_at, $2) ELSE expires_at END AS "endsAt"
-     FROM purchases WHERE user_id = $1 AND expires_at IS NOT NULL ORDER BY "endsAt" DESC`,
-    [userId, new Date(now + RENEWAL_HOLD_MS)],
+  const { rows } = await db.query<Subscription>(
+    `SELECT tier, will_renew AS "willRenew", iso_instant(expires_at) AS "subscriptionExpiresAt"
+     FROM purchases WHERE user_id = $1 AND expires_at IS NOT NULL ORDER BY expires_at DESC`,
+    [userId],
   );
   const [last] = rows;
   const running = rows
-    .filter(({ endsAt }) => endsAt.getTime() > now)
+    .filter((purchase) => isSubscribed(purchase, now))
     .sort((a, b) => OBJECT_CAPS[b.tier] - OBJECT_CAPS[a.tier]);
   await setSubscription(db, userId, {
     tier: (running[0] ?? last)?.tier ?? 'none',
-    subscriptionExpiresAt: last?.endsAt.toISOString() ?? null,
+    subscriptionExpiresAt: last?.subscriptionExpiresAt ?? null,
     willRenew: running.some(({ willRenew }) => willRenew),
   });
 }

@@ -1,6 +1,5 @@
-import { lockAccount } from '../accounts/queries';
+import { changeAccount } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
-import { inTransaction } from '../database/pool';
 import { HttpError } from '../http/errors';
 import { settleSubscription, type Seller } from './queries';
 import { recordPurchase } from './recordPurchase';
@@ -25,8 +24,7 @@ async function takeDue({ pool, now }: ServerContext, roundStart: number): Promis
 
 /** With no store to answer for it, a purchase runs to its known end and is then left alone. */
 function letRunOut({ pool, now }: ServerContext, { store, id, userId }: DuePurchase): Promise<void> {
-  return inTransaction(pool, async (db) => {
-    await lockAccount(db, userId);
+  return changeAccount(pool, userId, async ({ db }) => {
     await db.query(
       `UPDATE purchases SET will_renew = false, next_check_at = CASE WHEN expires_at > $3 THEN expires_at END
        WHERE store = $1 AND id = $2`,
@@ -46,24 +44,9 @@ async function recheck(context: ServerContext, due: DuePurchase): Promise<unknow
   return purchase ? recordPurchase(context, due.store, purchase, askedAt) : letRunOut(context, due);
 }
 
-/** Done before any store is asked, since one that hangs could keep the last account waiting past its expiry. */
-async function holdRenewals({ pool, now }: ServerContext): Promise<void> {
-  const { rows } = await pool.query<{ user_id: string }>(
-    'SELECT DISTINCT user_id FROM purchases WHERE will_renew AND next_check_at < $1',
-    [new Date(now())],
-  );
-  for (const { user_id: userId } of rows) {
-    await inTransaction(pool, async (db) => {
-      await lockAccount(db, userId);
-      await settleSubscription(db, userId, now());
-    });
-  }
-}
-
 /** Asks the stores again, daily and around each expiry. Google tells of renewals and refunds in no other way. */
 export async function recheckPurchases(context: ServerContext, stop?: AbortSignal): Promise<void> {
   const roundStart = context.now();
-  await holdRenewals(context);
   while (!stop?.aborted) {
     const due = await takeDue(context, roundStart);
     if (!due) return;

@@ -34,6 +34,7 @@ export class AccountMedia {
 
   private readonly stops: (() => void)[];
   private readonly heldKeys = new Set<string>();
+  private readonly keysNotHere = new Set<string>();
   private lastReview: Promise<void> = Promise.resolve();
 
   constructor(
@@ -52,17 +53,14 @@ export class AccountMedia {
     };
     this.stops = [store.subscribe(onStoreChange), sync.subscribe(() => uploads.wake()), () => uploads.stop()];
     // Drafts from before this launch belong to forms that are gone.
-    void this.review(({ isSaved }) => !isSaved);
+    void this.discard(listOwnFiles(store.state.local).map(({ key }) => key));
   }
 
   /** Keeps the file under a new key. It uploads once a save refers to that key, and else goes at the next launch. */
   async add(kind: MediaKind, content: PickedFile | AsyncIterable<Uint8Array>): Promise<string> {
-    const own: OwnFile = { key: createUploadKey(), kind, isSaved: false };
-    const { unsent } = this.folders;
-    // The entry comes first, so that no crash leaves a file that nothing knows of.
-    await this.store.update(() => localChange([own]));
-    await ('uri' in content ? unsent.take(fileNameOf(own), content) : unsent.write(fileNameOf(own), content));
-    return own.key;
+    const key = createUploadKey();
+    await this.keepDraft({ key, kind, isSaved: false }, content);
+    return key;
   }
 
   /** Removes those of the files that no save has referred to. */
@@ -148,6 +146,25 @@ export class AccountMedia {
     await this.folders.seen.destroy();
   }
 
+  private async keepDraft(own: OwnFile, content: PickedFile | AsyncIterable<Uint8Array>): Promise<void> {
+    const { unsent } = this.folders;
+    // The entry comes first, so that no crash leaves a file that nothing knows of.
+    await this.store.update(() => localChange([own]));
+    await ('uri' in content ? unsent.take(fileNameOf(own), content) : unsent.write(fileNameOf(own), content));
+  }
+
+  /** A picture that the server has lost is sent again if its original is still among the seen ones. */
+  private async reclaimMissing(): Promise<void> {
+    const { assets, local } = this.store.state;
+    for (const { key, kind, failure } of assets.values()) {
+      if (failure !== 'missing' || this.keysNotHere.has(key) || findOwnFile(local, key)) continue;
+      const original = await this.folders.seen.open(seenNameOf(key, 'original'));
+      if (original) await this.keepDraft({ key, kind, isSaved: false }, original);
+      else this.keysNotHere.add(key);
+    }
+    if (this.store.state.local !== local) void this.review();
+  }
+
   private async openOwn(key: string): Promise<DeviceFile | undefined> {
     const own = findOwnFile(this.store.state.local, key);
     return own && this.folders.unsent.open(fileNameOf(own));
@@ -158,6 +175,7 @@ export class AccountMedia {
     const run = async (): Promise<void> => {
       await this.store.update((state) => localChange(filesThatChangedSides(state)));
       this.uploads.wake();
+      await this.reclaimMissing();
       const delivered = deliveredFiles(this.store.state).filter(({ key }) => !this.heldKeys.has(key));
       for (const own of delivered) if (own.kind === 'picture') await this.moveToSeen(own.key);
       const dropped = [...delivered, ...listOwnFiles(this.store.state.local).filter(isUnwanted)];

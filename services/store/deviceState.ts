@@ -26,9 +26,8 @@ export function emptyState(profile: UserProfile): DeviceState {
   };
 }
 
-/** A subscription that was due to renew counts as renewed until the server says otherwise, so it holds offline. */
 export function canWrite({ profile, wasSubscribed }: PullState, now: number): boolean {
-  return wasSubscribed && (profile.willRenew || isSubscribed(profile, now));
+  return wasSubscribed && isSubscribed(profile, now);
 }
 
 export function visibleAccount({ visible, pull }: DeviceState, now: number): AccountState {

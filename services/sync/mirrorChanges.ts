@@ -2,8 +2,7 @@ import {
   checksumShare,
   classIdOf,
   compareVersions,
-  DAY_MS,
-  LIMITS,
+  recentlyDeletedCutoff,
   RECORD_KINDS,
   setOf,
   type RecordKind,
@@ -73,7 +72,7 @@ export function recordsLostByServer(
 
 /** An object's tombstone is kept for a while, in case a server restored from a backup needs it again. A feed's never is. */
 export function dropOldTombstones({ mirror }: DeviceState, { objects }: MirrorChanges, now: number): void {
-  const cutoff = new Date(now - LIMITS.recentlyDeletedDays * DAY_MS).toISOString();
+  const cutoff = recentlyDeletedCutoff(now).toISOString();
   const dropIfOld = (record: RecordOf | undefined): void => {
     if (record?.presence === 'erased' && (isFeedOwned(record) || record.updatedAt < cutoff))
       objects.set(record.id, undefined);

@@ -8,7 +8,7 @@ export async function backUpAccount(pool: Pool, ownerId: string) {
     rows: [{ version }],
   } = await pool.query('SELECT version FROM users WHERE id = $1', [ownerId]);
   const copies = new Map<string, string>();
-  for (const table of RECORD_KINDS) {
+  for (const table of [...RECORD_KINDS, 'media_assets']) {
     const { rows } = await pool.query(
       `SELECT json_agg(t)::text AS json FROM ${table} t WHERE owner_id = $1`,
       [ownerId],
@@ -18,11 +18,13 @@ export async function backUpAccount(pool: Pool, ownerId: string) {
   return () =>
     inTransaction(pool, async (db) => {
       await db.query('UPDATE users SET version = $2 WHERE id = $1', [ownerId, version]);
-      await db.query('DELETE FROM classes WHERE owner_id = $1', [ownerId]);
+      for (const table of ['classes', 'media_assets'])
+        await db.query(`DELETE FROM ${table} WHERE owner_id = $1`, [ownerId]);
       for (const [table, json] of copies) {
-        await db.query(`INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1)`, [
-          json,
-        ]);
+        await db.query(
+          `INSERT INTO ${table} OVERRIDING SYSTEM VALUE SELECT * FROM json_populate_recordset(NULL::${table}, $1)`,
+          [json],
+        );
       }
     });
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { test, type TestContext } from 'node:test';
 import { DAY_MS, LIMITS, type MediaKind } from '@rowlark/core';
+import { accountFolder, removeFolder } from '../../server/media/folders';
 import { removeUnusedMedia } from '../../server/media/sweep';
 import { withToken } from '../../services/backend/backend';
 import { AccountMedia } from '../../services/media/accountMedia';
@@ -11,6 +12,7 @@ import { openFileBytes } from '../../services/platform/fileBytes.web';
 import { SyncLoop } from '../../services/sync/syncLoop';
 import { createMediaUser, eventually } from '../support/mediaApi';
 import { TEST_MOVIE, testPicture } from '../support/mediaHost';
+import { backUpAccount } from '../support/serverBackup';
 import { createDevice } from './device';
 import { setUpWorld } from './world';
 
@@ -200,4 +202,39 @@ test('a file that the server removed while its object waited at the cap is sent 
   phone.stopInterfering();
   await phone.allSent();
   assert.deepEqual(await phone.user.onDisk(), [key]);
+});
+
+async function uploadAfterBackup(t: TestContext) {
+  const phone = await startPhone(t);
+  const restoreDatabase = await backUpAccount(world.server.context.pool, phone.user.id);
+  const [picture, movie] = [await phone.pick('picture'), await phone.pick('movie')];
+  await phone.save('picture', picture);
+  await phone.save('movie', movie);
+  await phone.allSent();
+  return { phone, picture, movie, restoreDatabase };
+}
+
+test('a restored server is sent the pictures that it lacks, and a movie that no one has says so', async (t) => {
+  const { phone, picture, movie, restoreDatabase } = await uploadAfterBackup(t);
+  await removeFolder(accountFolder(world.server.context.media, phone.user.id));
+  await restoreDatabase();
+  await phone.sync.syncNow();
+  assert.equal(phone.store.state.assets.get(movie)?.failure, 'missing');
+  assert.equal((await phone.user.settled(picture)).status, 'stored');
+  await phone.allSent();
+
+  await removeUnusedMedia(world.server.context);
+  assert.equal(await phone.user.asset(movie), undefined);
+  world.pass(2 * DAY_MS);
+  await removeUnusedMedia(world.server.context);
+  assert.equal((await phone.user.asset(movie))?.failure, 'missing');
+});
+
+test('a restored database takes up the files that are still in the media directory', async (t) => {
+  const { phone, movie, restoreDatabase } = await uploadAfterBackup(t);
+  await restoreDatabase();
+  await phone.allSent();
+  await removeUnusedMedia(world.server.context);
+  await phone.sync.syncNow();
+  assert.deepEqual(await buffer((await phone.media.read(movie))!), TEST_MOVIE);
 });

@@ -92,3 +92,19 @@ test("a device over an hour behind gets a feed's objects whole, and a hand edit 
   );
   assert.deepEqual([tablet.classOf(classId)?.deletedObjects, notSavedOn(tablet)], [[], []]);
 });
+
+test('an account that cannot be cleared up does not keep the others waiting', async (t) => {
+  const { context } = world.server;
+  const [broken, ...others] = [await world.twoDevices(), await world.twoDevices(), await world.twoDevices()];
+  await broken.account.api.delete(`/classes/${broken.classId}`);
+  for (const { account, dune } of others) await account.api.delete(`/objects/${dune}`);
+  const alterClasses = (change: string) => context.pool.query(`ALTER TABLE classes ${change}`);
+  await alterClasses(`ADD CONSTRAINT broken CHECK (id <> '${broken.classId}') NOT VALID`);
+  t.after(() => alterClasses('DROP CONSTRAINT broken'));
+  const logged = t.mock.method(context.logger, 'error', () => undefined);
+  world.pass(31 * DAY_MS);
+  await eraseExpiredRecords(context);
+  for (const { account } of others)
+    assert.equal((await account.api.get('/changes')).body.objects[0].presence, 'erased');
+  assert.equal(logged.mock.callCount(), 1);
+});

@@ -11,6 +11,7 @@ export type StoreWorld = Awaited<ReturnType<typeof startStoreWorld>>;
 export async function startStoreWorld() {
   let lead = 0;
   const now = () => Date.now() + lead;
+  const moveClock = (days: number) => void (lead += Math.round(days * DAY_MS) + 1);
   const [apple, google] = await Promise.all([startAppStore(now), startGooglePlay(now)]);
   const server = await startTestServer({
     now,
@@ -23,9 +24,11 @@ export async function startStoreWorld() {
     server,
     now,
 
+    moveClock,
+
     /** Moves the clock, and runs the round of checks that follows. */
     pass(days: number) {
-      lead += Math.round(days * DAY_MS) + 1;
+      moveClock(days);
       return recheckPurchases(server.context);
     },
 
