@@ -13,6 +13,7 @@ export function readValue(object: Written, property: Property): Value {
   if (value === null) return null;
   const { retypes } = property;
   const written = object.writtenAs[property.id];
+  if (!written && retypes.length === 0) return value;
   const seen = written ? retypes.findIndex(({ id }) => id === written.retypeId) + 1 : 0;
   let type = written?.type ?? firstTypeOf(property);
   // A value written under a change that was undone, or lost to another device's, converts in one step.

@@ -78,6 +78,7 @@ export const objectRules: WriteRules<'objects'> = {
       feedId: edit.feedId ?? null,
     };
     if (base.presence === 'erased') return object;
+    if (stored && !edit.values) return { ...object, values: stored.values, writtenAs: stored.writtenAs };
     return writeValues(object, edit, stored, account.propertiesOf(classId)) ?? object;
   },
 

@@ -5,17 +5,30 @@ import {
   type Edit,
   type RecordIndex,
   type RecordKind,
+  type Values,
   type Write,
 } from '@rowlark/core';
 import type { Change, SaveResult } from './save';
 
-function reversalOf({ before, after }: Write<RecordKind>): Edit<RecordKind> {
-  const { updatedAt: _updatedAt, changeId: _changeId, ...content } = before ?? after;
-  if (!('values' in content && 'values' in after))
-    return before ? content : { ...content, presence: 'deleted' };
-  if (!before) return { id: after.id, classId: after.classId, presence: 'erased' };
-  const blanks = Object.fromEntries(Object.keys(after.values).map((id) => [id, null]));
-  return { ...content, values: { ...blanks, ...content.values }, feedId: null };
+function objectReversalOf({ before, after }: Write<'objects'>): Edit<'objects'> {
+  const { id, classId } = after;
+  if (!before) return { id, classId, presence: 'erased' };
+  const { presence, writtenAs } = before;
+  if (before.values === after.values) return { id, presence };
+  if (after.presence === 'erased') return { id, presence, writtenAs, values: before.values };
+  // Only what changed, so that the other values need not be checked again.
+  const values: Values = {};
+  for (const key in after.values) {
+    const value = before.values[key] ?? null;
+    if (value !== after.values[key] || writtenAs[key] !== after.writtenAs[key]) values[key] = value;
+  }
+  return { id, presence, writtenAs, values };
+}
+
+function reversalOf(write: Write<RecordKind>): Edit<RecordKind> {
+  if ('values' in write.after) return objectReversalOf(write as Write<'objects'>);
+  const { updatedAt: _updatedAt, changeId: _changeId, ...content } = write.before ?? write.after;
+  return write.before ? content : { ...content, presence: 'deleted' };
 }
 
 /** The change that takes a save back. What has been edited since is left as it is, with all that it needs. */
