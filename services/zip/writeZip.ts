@@ -2,8 +2,8 @@ import { nameKey, uniqueName } from '@rowlark/core';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { safeFileName, type StreamedFile } from '../files';
 
-// On a phone, higher levels take much longer and save little.
-const DEFLATE_LEVEL = 1;
+// Without a JIT, as on a phone, even level 1 makes a backup take five times as long.
+const DEFLATE_LEVEL = 0;
 
 export interface NewZipEntry {
   path: string;
