@@ -24,6 +24,8 @@ export async function migrateStore(database: SqlDatabase, migrations = MIGRATION
   const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > migrations.length) throw new NewerStoreError(`The store has version ${version}.`);
+  // A large save then takes an eighth of the writes. It can only be set while the file is empty.
+  if (version === 0) await database.execAsync('PRAGMA page_size = 32768');
   for (const [step, sql] of migrations.entries()) {
     if (step >= version)
       await inTransaction(database, () => database.execAsync(`${sql}; PRAGMA user_version = ${step + 1}`));

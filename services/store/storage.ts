@@ -7,12 +7,20 @@ type Table = RecordKind | 'assets' | 'outbox' | 'not_saved' | 'sync' | 'local';
 // About six times as fast as a statement for each row.
 const ROWS_PER_STATEMENT = 500;
 
+/** A page arrives as one text, because each value that crosses from SQLite costs more than parsing it. */
 async function readTable<T>(database: SqlDatabase, table: Table): Promise<Map<string, T>> {
-  const rows = await database.getAllAsync<{ key: string; body: string }>(
-    `SELECT key, body FROM ${table}`,
-    [],
-  );
-  return new Map(rows.map(({ key, body }) => [key, JSON.parse(body) as T]));
+  const rows = new Map<string, T>();
+  for (let after = 0; ;) {
+    const [page] = await database.getAllAsync<{ last: number; pairs: string | null }>(
+      `SELECT max(place) AS last, group_concat('[' || json_quote(key) || ',' || body || ']') AS pairs
+       FROM (SELECT rowid AS place, * FROM ${table} WHERE rowid > ${after} ORDER BY rowid LIMIT ${ROWS_PER_STATEMENT})`,
+      [],
+    );
+    const pairs = JSON.parse(`[${page?.pairs ?? ''}]`) as [string, T][];
+    for (const [key, body] of pairs) rows.set(key, body);
+    if (!page || pairs.length < ROWS_PER_STATEMENT) return rows;
+    after = page.last;
+  }
 }
 
 async function readList<T extends { position: number }>(database: SqlDatabase, table: Table): Promise<T[]> {
@@ -26,20 +34,18 @@ async function writeTable(
 ): Promise<void> {
   const removed: string[] = [];
   const written: string[] = [];
-  rows?.forEach((body, key) =>
-    body === undefined ? removed.push(key) : written.push(key, JSON.stringify(body)),
-  );
+  rows?.forEach((body, key) => (body === undefined ? removed : written).push(key));
   if (removed.length > 0) {
     await database.runAsync(`DELETE FROM ${table} WHERE key IN (SELECT value FROM json_each(?))`, [
       JSON.stringify(removed),
     ]);
   }
-  for (let start = 0; start < written.length; start += 2 * ROWS_PER_STATEMENT) {
-    const parameters = written.slice(start, start + 2 * ROWS_PER_STATEMENT);
-    const placeholders = new Array<string>(parameters.length / 2).fill('(?, ?)').join();
+  for (let start = 0; start < written.length; start += ROWS_PER_STATEMENT) {
+    const keys = written.slice(start, start + ROWS_PER_STATEMENT);
+    const placeholders = keys.map(() => '(?, ?)').join();
     await database.runAsync(
       `INSERT INTO ${table} (key, body) VALUES ${placeholders} ON CONFLICT (key) DO UPDATE SET body = excluded.body`,
-      parameters,
+      keys.flatMap((key) => [key, JSON.stringify(rows?.get(key))]),
     );
   }
 }
