@@ -81,4 +81,10 @@ CREATE INDEX ON objects (owner_id, class_id, presence);
 CREATE INDEX ON objects (owner_id, updated_at) WHERE presence = 'deleted';
 CREATE INDEX ON objects (updated_at) WHERE presence = 'erased' AND feed_id IS NOT NULL;
 
+-- Large objects are stored a third faster with lz4, which nearly every build of PostgreSQL has.
+DO $$ BEGIN
+  ALTER TABLE objects ALTER property_values SET COMPRESSION lz4;
+EXCEPTION WHEN feature_not_supported THEN NULL;
+END $$;
+
 DROP TABLE synced_record;
