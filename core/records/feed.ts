@@ -7,6 +7,7 @@ import { instantSchema, recordBaseSchema } from './base';
 import { importPlanSchema } from './importPlan';
 
 export const FEED_INTERVAL_SEC = { min: 5, max: 3_600 } as const;
+export const FEED_MESSAGE_LENGTH = 500;
 export const FEED_KEEP_NEWEST = { min: 1, max: OBJECT_CAPS.t9999 } as const;
 
 const feedOptionsSchema = z.object({
@@ -29,7 +30,7 @@ export const feedSchema = recordBaseSchema.extend({
   mode: z.enum(['append', 'replace']),
   state: z.enum(['stopped', 'running', 'error']),
   lastRunAt: instantSchema.nullable(),
-  lastMessage: textUpTo(500),
+  lastMessage: textUpTo(FEED_MESSAGE_LENGTH),
   options: feedOptionsSchema,
 });
 

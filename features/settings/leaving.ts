@@ -1,12 +1,15 @@
+import type { Feed } from '@rowlark/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useOpenAccount } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
+import { useFeedPoller } from '../../context/feeds';
 import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
-import { call, type BackendError } from '../../services/backend/backend';
+import { call, type Backend, type BackendError } from '../../services/backend/backend';
+import { feedsPolledHere } from '../../services/feeds';
 import { loadSession } from '../../services/session/savedSession';
 import { hasUnsentWork } from '../../services/store/snapshot';
 
@@ -16,9 +19,19 @@ function useLeaveAfter(): (closing: Promise<void>) => Promise<void> {
   return (closing) => closing.finally(() => session && end(session.token));
 }
 
+/** Not waited for, so that signing out works offline. A token that the server never hears of again expires. */
+async function endOnServer(backend: Backend, feeds: readonly Feed[]): Promise<void> {
+  const body = { state: 'stopped' };
+  await Promise.allSettled(
+    feeds.map(({ id }) => backend.request({ method: 'PATCH', path: `/feeds/${id}`, body })),
+  );
+  await backend.request({ method: 'POST', path: '/auth/signout' }).catch(() => undefined);
+}
+
 export function useSignOut(): () => Promise<void> {
   const { store, backend, close, forget } = useOpenAccount();
   const leaveAfter = useLeaveAfter();
+  const poller = useFeedPoller();
   const { confirm } = useFeedback();
   const { t } = useTranslation();
   return async () => {
@@ -26,10 +39,11 @@ export function useSignOut(): () => Promise<void> {
     const question = t(`settings.signOut.${state}`, { returnObjects: true });
     if (!(await confirm({ ...question, confirmLabel: t('settings.signOut.label') }))) return;
     // Asked again, since sync went on while the question was open.
-    const closing = hasUnsentWork(store.snapshot()) ? close() : forget();
-    // Not waited for, so that signing out works offline. A token that the server never hears of again expires.
-    backend.request({ method: 'POST', path: '/auth/signout' }).catch(() => undefined);
-    await leaveAfter(closing);
+    const snapshot = store.snapshot();
+    const keepsData = hasUnsentWork(snapshot);
+    // A run is part of the data that stays, and goes on at the next sign-in.
+    void endOnServer(backend, keepsData ? [] : feedsPolledHere(snapshot, poller.state().runs));
+    await leaveAfter(keepsData ? close() : forget());
   };
 }
 

@@ -195,6 +195,33 @@ describe('devices', () => {
     expect([device.source.requestCount, restarted.source.requestCount]).toEqual([1, 2]);
   });
 
+  test('a stop that a lapse kept from being saved reaches the others after the renewal', async () => {
+    const { device, clock, server, account } = await createFeedScene(TYPES);
+    await device.start();
+    await device.sync();
+    await server.setPlan(account.id, 't9999', -1).then(device.sync);
+    await clock.pass(5);
+    await server.setPlan(account.id, 't9999').then(device.sync).then(device.sync);
+    expect((await account.api.get('/feeds')).body).toMatchObject([{ state: 'stopped' }]);
+  });
+
+  test.each([
+    ['error', HTTP_500],
+    ['first mapping', replyOf(numbered(1))],
+  ])("an old run's %s does not take back a Start made elsewhere", async (_, reply) => {
+    const { device: phone, clock, openDevice } = await createFeedScene(TYPES);
+    await phone.start();
+    await phone.sync();
+    const tablet = await openDevice();
+    await clock.pass(1);
+    await tablet.start({ url: 'https://feed.invalid/moved' });
+    await tablet.sync();
+    phone.source.answer = () => reply;
+    await clock.pass(20);
+    await phone.sync().then(tablet.sync);
+    expect(tablet.dataClass().feed).toMatchObject({ url: 'https://feed.invalid/moved', state: 'running' });
+  });
+
   test('only the one where Start was last pressed polls, and any can stop it', async () => {
     const { device: phone, clock, openDevice } = await createFeedScene(TYPES);
     await phone.start();

@@ -1,4 +1,6 @@
-import { createId, type Feed } from '@rowlark/core';
+import { createId, FEED_MESSAGE_LENGTH, justAfter, type Feed } from '@rowlark/core';
+import { createListeners } from '../listeners';
+import type { Change } from '../store/save';
 import type { FeedClock } from './feedClock';
 import type { fetchReply } from './fetchReply';
 import { FAILURES_UNTIL_ERROR, type TickOutcome, type TickReport } from './outcome';
@@ -26,7 +28,7 @@ interface PollerState {
 /** Polls the feeds that were started on this device. */
 export class FeedPoller {
   private current: PollerState;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
   /** By `runKey`. */
   private readonly tickers = new Map<string, Ticker>();
   private isOpen = false;
@@ -38,14 +40,14 @@ export class FeedPoller {
 
   readonly state = (): PollerState => this.current;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   /** Polls until the returned function is called. */
   open(): () => void {
-    const stopWatching = this.services.store.subscribe(() => this.arrangeTickers());
+    const stopWatching = this.services.store.subscribe(() => {
+      this.arrangeTickers();
+      this.saveOverdueEnds();
+    });
     this.isOpen = true;
     this.arrangeTickers();
     return () => {
@@ -72,11 +74,34 @@ export class FeedPoller {
 
   async stop(feed: Feed, state: 'stopped' | 'error' = 'stopped'): Promise<void> {
     const run = this.current.runs[runKey(feed)];
-    const { last } = statusOf(feed, this.current.runs);
     if (run) this.setRun(feed, { ...run, state });
-    const edit = { id: feed.id, state, lastRunAt: last?.at ?? null, lastMessage: last?.message ?? '' };
-    // A lapse or a full disk refuses the save. The run has ended on this device all the same.
-    await Promise.allSettled([this.rememberRuns(), this.services.store.save({ feeds: [edit] })]);
+    await Promise.all([this.saveEnd(feed, state), this.rememberRuns()]);
+  }
+
+  /** A lapse or a full disk refuses it. The run has ended on this device all the same. */
+  private saveEnd(ended: Feed, state: Feed['state']): Promise<unknown> {
+    const { store } = this.services;
+    const { last } = statusOf(ended, this.current.runs);
+    const lastRun = {
+      lastRunAt: last?.at ?? null,
+      lastMessage: last?.message.slice(0, FEED_MESSAGE_LENGTH) ?? '',
+    };
+    const change = (): Change => {
+      const feed = store.state.visible.feeds.get(ended.id);
+      if (!feed || feed.state === state || runKey(feed) !== runKey(ended)) return {};
+      // No person chose an error, so it loses to whatever one has done elsewhere.
+      const updatedAt = state === 'error' ? justAfter(feed) : undefined;
+      return { feeds: [{ id: feed.id, state, updatedAt, ...lastRun }] };
+    };
+    return store.save(change).catch(() => undefined);
+  }
+
+  /** Other devices would show these feeds as live for ever. */
+  private saveOverdueEnds(): void {
+    for (const { feed } of this.services.store.snapshot().classes) {
+      const run = feed?.state === 'running' && this.current.runs[runKey(feed)];
+      if (run && run.state !== 'running') void this.saveEnd(feed, run.state);
+    }
   }
 
   private polledFeeds(): Feed[] {
@@ -144,6 +169,6 @@ export class FeedPoller {
   private publish(change: Partial<PollerState>): void {
     this.current = { ...this.current, ...change };
     this.arrangeTickers();
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 }

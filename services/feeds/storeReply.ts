@@ -1,4 +1,4 @@
-import type { Feed } from '@rowlark/core';
+import { justAfter, type Feed } from '@rowlark/core';
 import { countWarnings, runInSlices, runNow, type ImportTarget } from '../importing';
 import type { AccountStore } from '../store/accountStore';
 import { canWrite } from '../store/deviceState';
@@ -49,7 +49,12 @@ export async function storeReply(
     const change = latest === dataClass ? planned : runNow(planTick(feed, rows, latest, fetchedAt));
     halt = findHalt(store, feed, change);
     if (halt) return {};
-    return { ...change, feeds: mapping ? [{ id: feed.id, options: { ...feed.options, mapping } }] : [] };
+    if (!mapping) return change;
+    // Stamped so that it loses to a Stop or a Start since this tick began, here or elsewhere.
+    return {
+      ...change,
+      feeds: [{ id: feed.id, options: { ...feed.options, mapping }, updatedAt: justAfter(feed) }],
+    };
   });
   return {
     rowCount: rows.rowCount,

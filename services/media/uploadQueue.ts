@@ -6,6 +6,7 @@ import {
   type MediaKind,
 } from '@rowlark/core';
 import { errorCodeOf, type Backend } from '../backend/backend';
+import { createListeners } from '../listeners';
 import type { AccountStore } from '../store/accountStore';
 import { backoffDelay } from '../sync/backoff';
 import type { SyncLoop } from '../sync/syncLoop';
@@ -22,7 +23,7 @@ export class UploadQueue {
   private readonly lostAttempts = new Map<string, number>();
   private readonly busyKinds = new Set<MediaKind>();
   private readonly timers = new Map<MediaKind, ReturnType<typeof setTimeout>>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
   private readonly stopping = new AbortController();
 
   constructor(
@@ -32,10 +33,7 @@ export class UploadQueue {
     private readonly folder: MediaFolder,
   ) {}
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   progressOf(key: string): number | undefined {
     return this.progress.get(key);
@@ -118,6 +116,6 @@ export class UploadQueue {
   private setProgress(key: string, fraction: number | undefined): void {
     if (fraction === undefined) this.progress.delete(key);
     else this.progress.set(key, fraction);
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 }

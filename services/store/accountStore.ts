@@ -1,4 +1,5 @@
 import { createShortId, type UserProfile } from '@rowlark/core';
+import { createListeners } from '../listeners';
 import { applyChange, emptyState, visibleAccount } from './deviceState';
 import { migrateStore } from './migrations';
 import { moveToNotSaved, retryEntries } from './notSaved';
@@ -17,7 +18,7 @@ export class AccountStore {
   readonly underWay = new Set<OutboxItem>();
   readonly serverClock: ServerClock;
 
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
   private readonly readSnapshot = createSnapshotReader();
   private latestSnapshot: AccountSnapshot | undefined;
   private lastTurn: Promise<unknown> = Promise.resolve();
@@ -59,10 +60,7 @@ export class AccountStore {
     return (this.latestSnapshot ??= this.readSnapshot(this.current, this.now()));
   }
 
-  subscribe(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
+  readonly subscribe = this.listeners.subscribe;
 
   /** The gate that every write passes. Throws `SaveRefusedError`, or SQLite's error, having stored nothing. */
   save(change: Change | (() => Change)): Promise<SaveResult> {
@@ -125,7 +123,7 @@ export class AccountStore {
     await storeChange(this.database, this.current, change);
     this.current = applyChange(this.current, change);
     this.latestSnapshot = undefined;
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {

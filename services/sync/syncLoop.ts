@@ -1,4 +1,5 @@
 import type { Backend } from '../backend/backend';
+import { createListeners } from '../listeners';
 import type { AccountStore } from '../store/accountStore';
 import { sendableItems } from '../store/outbox';
 import type { OutboxItem } from '../store/types';
@@ -24,7 +25,7 @@ export class SyncLoop {
   lastSyncedAt: number | undefined;
 
   private current: SyncState = { isOnline: true, isServerReachable: true, stuckItem: undefined };
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
   private readonly stopWatchingStore: () => void;
   private isForeground = true;
   private isStopped = false;
@@ -51,10 +52,7 @@ export class SyncLoop {
 
   readonly state = (): SyncState => this.current;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   /** Resolves after a round that began after this call. */
   syncNow(): Promise<void> {
@@ -129,6 +127,6 @@ export class SyncLoop {
     const keys = Object.keys(change) as (keyof SyncState)[];
     if (keys.every((key) => change[key] === this.current[key])) return;
     this.current = { ...this.current, ...change };
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 }
