@@ -1,6 +1,5 @@
 import type { PictureSize } from '@rowlark/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackendError } from '../services/backend/backend';
@@ -8,6 +7,7 @@ import { mediaStateOf, type MediaState } from '../services/media/mediaState';
 import { findOwnFile } from '../services/media/ownFiles';
 import { useOpenAccount, useSnapshot, useSyncState } from './account';
 import { useFeedback } from './feedback';
+import { openPaywall } from './paywall';
 
 export function useMediaState(key: string): MediaState {
   const asset = useSnapshot(({ assets }) => assets.get(key));
@@ -65,8 +65,7 @@ export function useMediaRetry(): { retry(keys: readonly string[]): void; isRetry
     mutationFn: (keys: readonly string[]) =>
       canWrite ? media.retry(keys) : Promise.reject(new BackendError('lapsed')),
     onError(error) {
-      if (error instanceof BackendError && error.code === 'lapsed')
-        router.push({ pathname: '/paywall', params: { reason: 'lapsed' } });
+      if (error instanceof BackendError && error.code === 'lapsed') openPaywall({ reason: 'lapsed' });
       else toast({ message: t('media.retryFailed') });
     },
   });

@@ -1,10 +1,10 @@
 import { LIMITS } from '@rowlark/core';
-import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
+import { isPaywallReason, openPaywall } from './paywall';
 
 interface SaveOptions {
   /** Shown with an Undo button once the change is stored. */
@@ -25,13 +25,12 @@ function useAttempt(): Attempt {
       try {
         const result = await write;
         const { added, skipped } = result;
-        if (skipped > 0) router.push({ pathname: '/paywall', params: { reason: 'limit', added, skipped } });
+        if (skipped > 0) openPaywall({ reason: 'limit', added, skipped });
         return result;
       } catch (error) {
         const refusal = error instanceof SaveRefusedError ? error.refusal : undefined;
         if (!refusal) toast({ message: t('common.saveFailed') });
-        else if (['limit', 'lapsed'].includes(refusal.reason))
-          router.push({ pathname: '/paywall', params: { reason: refusal.reason } });
+        else if (isPaywallReason(refusal.reason)) openPaywall({ reason: refusal.reason });
         else
           toast({ message: t(`common.refusals.${refusal.reason}`, { ...LIMITS, detail: refusal.detail }) });
         return undefined;

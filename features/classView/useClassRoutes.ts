@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useSnapshot } from '../../context/account';
+import { openPaywall } from '../../context/paywall';
 import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
 
 export interface ClassRoutes {
@@ -22,9 +23,7 @@ export function useClassRoutes(classId: string): ClassRoutes {
   return {
     openObject: useCallback((objectId) => open(classId, `object/${objectId}`), [classId]),
     addObject: whenSubscribed(() =>
-      isFull
-        ? router.navigate({ pathname: '/paywall', params: { reason: 'limit' } })
-        : open(classId, 'object/new'),
+      isFull ? openPaywall({ reason: 'limit' }) : open(classId, 'object/new'),
     ),
     importObjects: whenSubscribed(() => open(classId, 'import')),
     exportView: (view, search, searchesAllProperties) =>

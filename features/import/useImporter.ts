@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
+import { openPaywall } from '../../context/paywall';
 import { useSave, useUndo } from '../../context/save';
 import { countRest, nextChange, type ImportRecord } from './importChange';
 
@@ -46,8 +46,7 @@ export function useImporter(): Importer {
     setRecord(after);
     // Rows past the cap are never handed to `save`, so it opens the paywall only if the room shrank meanwhile.
     const skipped = countRest(after);
-    if (skipped > 0 && saved.skipped === 0)
-      router.push({ pathname: '/paywall', params: { reason: 'limit', added: saved.added, skipped } });
+    if (skipped > 0 && saved.skipped === 0) openPaywall({ reason: 'limit', added: saved.added, skipped });
   }
 
   async function undo(): Promise<boolean> {

@@ -1,6 +1,7 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useOpenAccount, useSnapshot } from '../../context/account';
+import { openPaywall } from '../../context/paywall';
 import { useServices } from '../../context/services';
 import { watchReceipts } from '../../services/billing/receipts';
 
@@ -17,7 +18,7 @@ export function SubscriptionWatcher(): null {
   useEffect(() => {
     const shouldOffer = !canWrite && !hasOffered.current && pathname === '/';
     hasOffered.current = !canWrite && (hasOffered.current || shouldOffer || pathname === '/paywall');
-    if (shouldOffer) router.push('/paywall');
+    if (shouldOffer) openPaywall();
   }, [canWrite, pathname]);
 
   return null;

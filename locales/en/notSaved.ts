@@ -19,7 +19,6 @@ export const notSaved = {
       '{{detail}} was deleted or given another type on another device. The rest was saved, and an export holds the values that no longer fit.',
   },
   more: 'and {{count, number}} more',
-  seePlans: 'See plans',
   export: 'Export',
   fileTitle: '{{className}} not saved',
   retried: { saved: 'Saved', refused: 'Still not saved', waiting: 'It will be sent with the next sync' },

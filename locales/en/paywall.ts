@@ -1,5 +1,6 @@
 export const paywall = {
   title: 'Choose a plan',
+  seePlans: 'See plans',
   headline: 'Room for everything you keep track of',
   benefits: [
     'Lists and charts that work offline',
@@ -45,7 +46,6 @@ export const paywall = {
       message: 'Export your data before then. Afterwards it is read-only.',
     },
     export: 'Export my data',
-    plans: 'See plans',
   },
   subscribed: 'Your plan now holds {{cap, number}} objects.',
   changesLater: 'Your plan changes to {{cap, number}} objects when the current one ends.',

@@ -1,11 +1,10 @@
-import { PROPERTY_TYPES } from '@rowlark/core';
+import { OBJECT_CAPS, PROPERTY_TYPES } from '@rowlark/core';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Select } from '../../../components/ui';
 import type { ReadColumn } from '../../../services/importing';
 
-// As many as a class can hold.
-const ROWS_CHECKED_FOR_REPEATS = 10_000;
+const ROWS_CHECKED_FOR_REPEATS = OBJECT_CAPS.t9999;
 
 interface Props {
   columns: readonly ReadColumn[];

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WarningList } from '../../../components/importing';
 import { Screen } from '../../../components/layout';
+import { SeePlansButton } from '../../../components/SeePlansButton';
 import { BlankSlate, Button, Notice } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
@@ -58,12 +59,7 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
             onPress={() => importer.advance(record)}
           />
         ) : null}
-        {canGoOn && importer.room === 0 ? (
-          <Button
-            label={t('importing.summary.seePlans')}
-            onPress={() => router.push({ pathname: '/paywall', params: { reason: 'limit' } })}
-          />
-        ) : null}
+        {canGoOn && importer.room === 0 ? <SeePlansButton reason="limit" /> : null}
         <Button
           look="plain"
           icon="arrow-undo-outline"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Notice } from '../../../components/ui';
+import { openPaywall } from '../../../context/paywall';
 import { usePlan } from '../../../context/subscription';
 
 /** Says that there is no plan, that it has lapsed, or that it soon will. Otherwise it shows nothing. */
@@ -22,7 +23,7 @@ export function LapseNotice({ offersPlans = true }: { offersPlans?: boolean }): 
           <Button look="plain" label={t('paywall.lapse.export')} onPress={() => router.push('/backup')} />
         )}
         {offersPlans ? (
-          <Button look="plain" label={t('paywall.lapse.plans')} onPress={() => router.push('/paywall')} />
+          <Button look="plain" label={t('paywall.seePlans')} onPress={() => openPaywall()} />
         ) : null}
       </View>
     </Notice>

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconBadge, Text } from '../../../components/ui';
 import { UsageMeter } from '../../../components/UsageMeter';
+import { openPaywall } from '../../../context/paywall';
 import { usePlan } from '../../../context/subscription';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
 
@@ -26,8 +26,8 @@ export function SubscriptionCard(): ReactNode {
       {cap > 0 ? <UsageMeter /> : null}
       <Button
         look="tonal"
-        label={t(isActive ? 'settings.plan.change' : 'paywall.lapse.plans')}
-        onPress={() => router.push('/paywall')}
+        label={t(isActive ? 'settings.plan.change' : 'paywall.seePlans')}
+        onPress={() => openPaywall()}
       />
       <ManageSubscriptionRow />
     </Card>
