@@ -21,6 +21,8 @@ export const backup = {
   failed: 'The backup was not made',
   failedNote:
     'Pictures and movies need a connection, and the file needs free space on this device. Check both and try again.',
+  tooMuchData:
+    'A backup can hold at most {{megabytes, number}} MB of objects, besides pictures and movies. Back up one class at a time.',
   percent: '{{percent}}%',
   restore: {
     title: 'Restore',

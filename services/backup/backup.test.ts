@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { LIMITS, mediaKeyForUrl } from '@rowlark/core';
+import { LIMITS, mediaKeyForUrl, sumOf } from '@rowlark/core';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { findMisfit, openBackup } from '.';
@@ -202,6 +202,24 @@ test('an archive past the limits is refused before its content is read', async (
   const statedSize = archive.lastIndexOf(BOOKS) - 22;
   archive.writeUInt32LE(LIMITS.backupDataBytes, statedSize);
   await expect(openBackup(inMemory(archive))).rejects.toMatchObject({ code: 'tooMuchData' });
+});
+
+test('no backup is made of more objects than a restore would take', async () => {
+  const keeper = await restored();
+  const { manifest, sizeOf } = await openBackup(inMemory(await keeper.backUp()));
+  const dataBytes = sumOf(manifest.classes, ({ objectsFile }) => sizeOf(objectsFile));
+
+  const limit = jest.replaceProperty(LIMITS as { backupDataBytes: number }, 'backupDataBytes', dataBytes);
+  const attempt = () =>
+    keeper.backUp().then(
+      () => 'made',
+      ({ code }) => code,
+    );
+  const atLimit = await attempt();
+  limit.replaceValue(dataBytes - 1);
+  const pastLimit = await attempt();
+  limit.restore();
+  expect([atLimit, pastLimit]).toEqual(['made', 'tooMuchData']);
 });
 
 test('with any byte changed, a backup either restores exactly or is refused and changes nothing', async () => {

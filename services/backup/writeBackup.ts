@@ -1,11 +1,11 @@
-import { sumOf, type DataObject } from '@rowlark/core';
+import { LIMITS, sumOf, type DataObject } from '@rowlark/core';
 import { csvFile, fullSheet } from '../exporting';
 import { encodeInTurns } from '../files';
 import type { AccountMedia } from '../media/accountMedia';
 import type { SliceOptions } from '../steps';
 import type { ClassData } from '../store/snapshot';
 import { entriesOfFiles, type NewZipEntry } from '../zip/writeZip';
-import { backedUpClassSchema, BACKUP_VERSION, MANIFEST_PATH, type Manifest } from './format';
+import { backedUpClassSchema, BACKUP_VERSION, BackupError, MANIFEST_PATH, type Manifest } from './format';
 import { withExtension, type UsedMedia } from './mediaFiles';
 import { trackProgress } from './progress';
 
@@ -30,6 +30,18 @@ function* objectLines(objects: readonly DataObject[]): Generator<string> {
     part = '';
   }
   yield part;
+}
+
+/** Hands objects on until, all classes together, they pass what a restore would take. */
+function limitToRestorable(): (chunks: AsyncIterable<Uint8Array>) => AsyncGenerator<Uint8Array> {
+  let bytes = 0;
+  return async function* limited(chunks) {
+    for await (const chunk of chunks) {
+      bytes += chunk.length;
+      if (bytes > LIMITS.backupDataBytes) throw new BackupError('tooMuchData');
+      yield chunk;
+    }
+  };
 }
 
 function expectedBytesOf({ objects, properties }: ClassData): number {
@@ -72,6 +84,7 @@ export function writeBackup(
   const { classes, mediaSource } = backup;
   const wanted = mediaSource ? backup.media : [];
   const mediaFiles = new Map<string, string>();
+  const limited = limitToRestorable();
   const track = trackProgress(
     sumOf(wanted, ({ byteSize }) => byteSize) + 2 * sumOf(classes, expectedBytesOf),
     options,
@@ -98,7 +111,10 @@ export function writeBackup(
       ),
     );
     for (const [index, dataClass] of classes.entries()) {
-      const lines = { path: objectsFileOf(index), content: encodeInTurns(objectLines(dataClass.objects)) };
+      const lines = {
+        path: objectsFileOf(index),
+        content: limited(encodeInTurns(objectLines(dataClass.objects))),
+      };
       for (const { path, content } of [lines, tables[index] as NewZipEntry])
         yield { path, content: track(content, expectedBytesOf(dataClass)) };
     }

@@ -1,4 +1,4 @@
-import { sumOf, toMegabytes } from '@rowlark/core';
+import { LIMITS, sumOf, toMegabytes } from '@rowlark/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { Button, Card, ListRow, Notice, SectionTitle, Select, SwitchRow, Text } 
 import { useOpenAccount, useSnapshot } from '../../../context/account';
 import { useServices } from '../../../context/services';
 import { useDeliverFile } from '../../../hooks/useShareFile';
-import { usedMedia, writeBackup } from '../../../services/backup';
+import { BackupError, usedMedia, writeBackup } from '../../../services/backup';
 import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../../../services/views';
 import { zipFile } from '../../../services/zip/writeZip';
 import { useJob, type Job } from '../useJob';
@@ -15,7 +15,13 @@ import { JobFooter } from './JobFooter';
 
 function Outcome({ result, error }: Job<{ unfetched: number } | undefined>): ReactNode {
   const { t } = useTranslation();
-  if (error) return <Notice kind="error" title={t('backup.failed')} message={t('backup.failedNote')} />;
+  if (error) {
+    const message =
+      error instanceof BackupError
+        ? t('backup.tooMuchData', { megabytes: toMegabytes(LIMITS.backupDataBytes) })
+        : t('backup.failedNote');
+    return <Notice kind="error" title={t('backup.failed')} message={message} />;
+  }
   if (!result) return null;
   return result.unfetched > 0 ? (
     <Notice
