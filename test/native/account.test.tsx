@@ -1,16 +1,15 @@
 import { challengeOf } from '@rowlark/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import { createStandInBilling } from '../../dev/billing/standIn';
 import { loadSession, saveSession } from '../../services/session/savedSession';
+import { expectText, press, type } from './gestures';
 import { createPhone } from './renderApp';
 
 jest.mock('expo-web-browser');
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-const press = async (name: string | RegExp) =>
-  void fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 const status = (store: string) => ({ tier: 't999', expiresAt: null, willRenew: true, store });
 
 async function signedOutPhone() {
@@ -23,14 +22,14 @@ test('signing in by mail keeps the form through a failure, and stores the token'
   const { server, account, services, open } = await signedOutPhone();
   server.interfere({ path: '/auth/signin', loses: 'request' });
   open();
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), account.email);
+  await type('E-mail', account.email);
   await press('Send code');
-  expect(await screen.findByText(/^Cannot reach Rowlark/)).toBeOnTheScreen();
+  await expectText(/^Cannot reach Rowlark/);
   expect(screen.queryByText(/^Continue with/)).toBeNull();
   await press('Send code');
-  fireEvent.changeText(await screen.findByLabelText('Code'), server.codeFor(account.email));
+  await type('Code', server.codeFor(account.email));
   await press('Sign in');
-  expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
+  await expectText('Create your first class');
   expect(loadSession(services)?.profile.id).toBe(account.id);
 });
 
@@ -43,7 +42,7 @@ test('a social sign-in shows the browser only the challenge, and gives the serve
     .mockResolvedValue({ type: 'success', url: 'rowlark://sign-in?code=once' });
   open();
   await press('Continue with Apple');
-  expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
+  await expectText('Create your first class');
   const { code, verifier } = server.requests.find(({ path }) => path === '/auth/social')!.body as any;
   expect(code).toBe('once');
   expect(browser.mock.calls[0]![0]).toContain(`challenge=${challengeOf(verifier)}`);
@@ -52,11 +51,11 @@ test('a social sign-in shows the browser only the challenge, and gives the serve
 
 test('a build without billing shows the tiers and says that they cannot be bought', async () => {
   (await createPhone('none')).open();
-  expect(await screen.findByText('Plans cannot be bought in this build')).toBeOnTheScreen();
+  await expectText('Plans cannot be bought in this build');
   expect(screen.getByText('9,999 objects')).toBeOnTheScreen();
   expect(screen.queryByText('Subscribe')).toBeNull();
   await press('Terms');
-  expect(await screen.findByText('When a plan ends')).toBeOnTheScreen();
+  await expectText('When a plan ends');
 });
 
 test('prices that fail to load can be fetched again, and a purchase returns to Classes', async () => {
@@ -68,7 +67,7 @@ test('prices that fail to load can be fetched again, and a purchase returns to C
   await press('Retry');
   await screen.findByText(/^Renews each month at \$2.99/);
   await press('Subscribe');
-  expect(await screen.findByText('Your plan now holds 999 objects.')).toBeOnTheScreen();
+  await expectText('Your plan now holds 999 objects.');
   await waitFor(() => expect(screen.queryByText('Choose a plan')).toBeNull());
 });
 
@@ -81,9 +80,11 @@ test('a plan that the other store bills is managed there, and cannot be bought t
   open('/settings');
   await press(/^Manage subscription/);
   expect(openUrl).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
-  await press('Change plan');
+  const changePlan = screen.getByRole('button', { name: 'Change plan' });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(changePlan)));
+  expect(await screen.findAllByText('Choose a plan', { includeHiddenElements: true })).toHaveLength(1);
   await screen.findByText(/^Renews each month/);
-  expect(await screen.findByText(/billed by Google Play/)).toBeOnTheScreen();
+  await expectText(/billed by Google Play/);
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
 });
 
@@ -94,7 +95,7 @@ test("signing out ends the session and removes the account's database", async ()
   await press('Sign out');
   await screen.findByText('Sign out?');
   await press('Sign out');
-  expect(await screen.findByText('Send code')).toBeOnTheScreen();
+  await expectText('Send code');
   expect(remove).toHaveBeenCalledTimes(1);
   expect((await account.api.get('/classes')).status).toBe(401);
 });
@@ -106,9 +107,9 @@ test('a deletion whose answer was lost still clears the device', async () => {
   open('/delete-account');
   await press('Delete account');
   await press('Delete for good');
-  expect(await screen.findByText(/did not confirm the deletion/)).toBeOnTheScreen();
+  await expectText(/did not confirm the deletion/);
   expect(remove).not.toHaveBeenCalled();
   server.interfere({ status: 401 });
-  expect(await screen.findByText('Send code')).toBeOnTheScreen();
+  await expectText('Send code');
   await waitFor(() => expect(remove).toHaveBeenCalledTimes(1));
 });

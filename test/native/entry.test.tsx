@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { ActionSheetIOS, Modal, Platform } from 'react-native';
 import { createTestDatabases } from '../support/sqlite';
+import { expectText, press, type } from './gestures';
 import { createPhone } from './renderApp';
 
 jest.mock('expo-haptics', () => ({
@@ -20,22 +21,12 @@ async function createDune({ account }: Phone) {
   return `/class/${id}/object/${objectIds[0]}`;
 }
 
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function type(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
 test('a class needs a name, and then appears on Classes', async () => {
   (await createPhone()).open();
   await press('New class');
   await type('Property name', 'Title');
   await press('Save');
-  expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+  await expectText('Enter a name.');
   await type('Name', 'Books');
   await press('Save');
   expect(await screen.findByLabelText('Books, 0 objects')).toBeOnTheScreen();
@@ -55,14 +46,14 @@ test("a long press opens the platform's action sheet, and deleting asks and vibr
   }
   await screen.findByText('Delete “Books”?');
   await press('Delete');
-  expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
+  await expectText('Create your first class');
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a template opens as a class with its views', async () => {
   (await createPhone()).open('/templates');
   await press('Expenses');
-  expect(await screen.findByText('Months')).toBeOnTheScreen();
+  await expectText('Months');
 });
 
 test('an object is edited with the number pad, its sign button and the calendar', async () => {
@@ -99,7 +90,7 @@ test('a write that the device cannot store keeps the form filled, and can be tri
   await type('Title', 'Dune Messiah');
   isFull = true;
   await press('Save');
-  expect(await screen.findByText(/^Not saved: this device/)).toBeOnTheScreen();
+  await expectText(/^Not saved: this device/);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dune Messiah');
   isFull = false;
   await press('Save');
@@ -111,6 +102,6 @@ test('after a lapse an object can be read, but not changed', async () => {
   const path = await createDune(phone);
   await phone.server.setPlan(phone.account.id, 't9999', -1);
   phone.open(path);
-  expect(await screen.findByText('412')).toBeOnTheScreen();
+  await expectText('412');
   expect(screen.queryByRole('button', { name: /Save|Delete|Duplicate/ })).toBeNull();
 });

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState, type AppStateStatus } from 'react-native';
 import { fetchReply } from '../../services/feeds/fetchReply';
+import { expectText, press, type } from './gestures';
 import { createPhone } from './renderApp';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -18,15 +19,15 @@ test('a sensor is tested, started with its fetch time, and polled only in the fo
   const phone = await createPhone();
   const { id } = await phone.account.api.createClass('Greenhouse', { Note: 'string' });
   phone.open(`/class/${id}/feed`);
-  fireEvent.changeText(await screen.findByLabelText('URL'), 'http://sensor.invalid/now');
-  await userEvent.press(screen.getByRole('button', { name: 'Test' }));
-  expect(await screen.findByText(/^1 new property is created/)).toBeOnTheScreen();
+  await type('URL', 'http://sensor.invalid/now');
+  await press('Test');
+  await expectText(/^1 new property is created/);
 
   for (const name of ['Store the fetch time', 'Keep the screen on'])
     fireEvent(screen.getByLabelText(name), 'valueChange', true);
   expect(useKeepAwake).not.toHaveBeenCalled();
-  await userEvent.press(screen.getByRole('button', { name: 'Start' }));
-  expect(await screen.findByText('1 added')).toBeOnTheScreen();
+  await press('Start');
+  await expectText('1 added');
   expect(screen.getByText('Fetch time in Fetched at')).toBeOnTheScreen();
   expect(useKeepAwake).toHaveBeenCalled();
 
@@ -36,6 +37,6 @@ test('a sensor is tested, started with its fetch time, and polled only in the fo
   moveAppTo('active');
   await waitFor(() => expect(fetchReply).toHaveBeenCalledTimes(3));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Stop' }));
-  expect(await screen.findByText('Stopped')).toBeOnTheScreen();
+  await press('Stop');
+  await expectText('Stopped');
 });

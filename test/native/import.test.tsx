@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { expectText, press } from './gestures';
 import { createPhone } from './renderApp';
 
 const mockFile = Buffer.from('\ufeffTown\tVisited\nŁódź\t03/04/2024\n京都\t05/06/2024', 'utf16le');
@@ -15,12 +16,12 @@ jest.mock('../../services/platform/fileBytes', () => ({
 
 test('a picked UTF-16 file is previewed and becomes a class', async () => {
   (await createPhone()).open('/import');
-  await userEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
-  expect(await screen.findByText('In Visited, what is 03/04/2024?')).toBeOnTheScreen();
+  await press('Choose a file');
+  await expectText('In Visited, what is 03/04/2024?');
   expect(screen.getByText('京都')).toBeOnTheScreen();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Import 2 objects' }));
-  expect(await screen.findByText('2 added, 0 skipped')).toBeOnTheScreen();
-  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await press('Import 2 objects');
+  await expectText('2 added, 0 skipped');
+  await press('Done');
   expect(await screen.findByRole('heading', { name: 'Trips' })).toBeOnTheScreen();
 });

@@ -7,21 +7,12 @@ import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
 import { Platform } from 'react-native';
 import { VERSION_1_BACKUP } from '../support/backups';
+import { expectText, press } from './gestures';
 import { createPhone } from './renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
-
-async function press(name: string | RegExp, role = 'button') {
-  // A dialog's button comes after the one that opened it.
-  const target = (await screen.findAllByRole(role, { name })).pop()!;
-  await act(async () => void fireEvent.press(target));
-}
-
-async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
 
 /** From the share sheet on iOS, and from the folder that the picker gives on Android. */
 async function deliveredFile() {

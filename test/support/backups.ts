@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
@@ -7,11 +6,8 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { openBackup, restoreBackup, usedMedia, writeBackup } from '../../services/backup';
 import { chunksOf, type FileBytes } from '../../services/files';
 import type { SliceOptions } from '../../services/steps';
-import { AccountStore } from '../../services/store/accountStore';
-import { systemClock } from '../../services/store/serverClock';
 import { zipFile } from '../../services/zip/writeZip';
-import { subscriptionFor } from './accounts';
-import { createTestDatabases } from './sqlite';
+import { openLocalStore } from './localStore';
 
 /** Written by the first release. It is never made again, since users hold files like it. */
 export const VERSION_1_BACKUP = readFileSync(path.join(__dirname, '../fixtures/backup-v1.zip'));
@@ -33,13 +29,7 @@ export function withText(archive: Uint8Array, file: string, from: string | RegEx
 
 /** An account's store on real SQLite, with its pictures and movies in `files`. */
 export async function createKeeper(tier: Tier = 't9999') {
-  const profile = {
-    id: randomUUID(),
-    email: null,
-    createdAt: new Date().toISOString(),
-    ...subscriptionFor(tier, Date.now()),
-  };
-  const store = await AccountStore.open(await createTestDatabases().open('account'), profile, systemClock);
+  const store = await openLocalStore(tier);
   const files = new Map<string, Buffer>();
   const media = {
     read: async (key: string) => (files.has(key) ? chunksOf(inMemory(files.get(key)!)) : undefined),
