@@ -1,8 +1,9 @@
 import type { PictureSize } from '@rowlark/core';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackendError } from '../services/backend/backend';
+import type { AccountMedia } from '../services/media/accountMedia';
 import { mediaStateOf, type MediaState } from '../services/media/mediaState';
 import { findOwnFile } from '../services/media/ownFiles';
 import { useOpenAccount, useSnapshot, useSyncState } from './account';
@@ -13,6 +14,11 @@ export function useMediaState(key: string): MediaState {
   const asset = useSnapshot(({ assets }) => assets.get(key));
   const own = useSnapshot(({ local }) => findOwnFile(local, key));
   return mediaStateOf(key, asset, own);
+}
+
+/** For bringing files into the account and taking them out. Showing one goes through the hooks below. */
+export function useMediaFiles(): Pick<AccountMedia, 'add' | 'read' | 'discard' | 'discardRefused'> {
+  return useOpenAccount().media;
 }
 
 interface Picture {
@@ -43,6 +49,19 @@ export function usePicture(key: string, size: PictureSize, place: MediaState['pl
     placeholderData: (uri, query) => (query?.queryKey[1] === key ? uri : undefined),
   });
   return { uri: fetched.data ?? atHand.data ?? undefined, isLoading: fetched.isLoading || atHand.isLoading };
+}
+
+/** An address to play the movie from. A file on the device is not moved while the caller is mounted. */
+export function useMovieUri(key: string): UseQueryResult<string> {
+  const { media } = useOpenAccount();
+  useEffect(() => media.hold(key), [media, key]);
+  // A link expires, so each opening and each retry asks for its own. A new one would restart the movie.
+  return useQuery({
+    queryKey: ['movie', key],
+    queryFn: () => media.findMovie(key),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
 }
 
 /** How much of these files has been sent, from 0 to 1. Undefined while none of them is being sent. */

@@ -1,10 +1,15 @@
 import { subscriptionStatusSchema, type StoreName, type Tier } from '@rowlark/core';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { call } from '../services/backend/backend';
+import type { Billing } from '../services/billing/billing';
+import { checkOut, type Ending, type Order } from '../services/billing/checkOut';
+import { watchReceipts } from '../services/billing/receipts';
 import { standingOf, type Standing } from '../services/billing/standing';
 import { DATE_PRECISIONS, formatterFor, toWallTime } from '../services/views';
 import { useOpenAccount, useSnapshot } from './account';
 import { useLocale } from './locale';
+import { useServices } from './services';
 
 export interface Plan {
   tier: Tier;
@@ -42,4 +47,17 @@ export function useBillingStore(): StoreName | undefined {
     gcTime: 0,
   });
   return data?.store ?? undefined;
+}
+
+/** Buys or restores in the device's store, and has the server check the receipt. */
+export function useStoreOrder(): UseMutationResult<Ending, Error, { billing: Billing; order: Order }> {
+  const account = useOpenAccount();
+  return useMutation({ mutationFn: ({ billing, order }) => checkOut(account, billing, order) });
+}
+
+/** Passes the store's purchases on to the server for as long as the caller is mounted. */
+export function useReceiptDelivery(): void {
+  const { billing } = useServices();
+  const account = useOpenAccount();
+  useEffect(() => billing && watchReceipts(account, billing), [account, billing]);
 }

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOpenAccount } from '../../context/account';
+import { useMovieUri } from '../../context/media';
 import { BlankSlate, Button, Spinner } from '../ui';
 import { FullScreenFrame } from './FullScreenFrame';
 import type { MediaProps } from './useMediaLook';
@@ -33,20 +32,7 @@ function Playback({ uri, fallback }: { uri: string; fallback: ReactNode }): Reac
 
 export function MoviePlayer({ mediaKey, label, onClose }: MediaProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { media } = useOpenAccount();
-  useEffect(() => media.hold(mediaKey), [media, mediaKey]);
-  // A link expires, so each opening and each retry asks for its own. A new one would restart the movie.
-  const {
-    data: uri,
-    isFetching,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['movie', mediaKey],
-    queryFn: () => media.findMovie(mediaKey),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const { data: uri, isFetching, isError, refetch } = useMovieUri(mediaKey);
   const cannotPlay = (
     <BlankSlate
       icon="videocam-off-outline"

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpenAccount, useSnapshot } from '../../context/account';
+import { useSnapshot } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
-import { useMediaRetry } from '../../context/media';
+import { useMediaFiles, useMediaRetry } from '../../context/media';
 import { listOwnFiles, mayPassLater } from '../../services/media/ownFiles';
 import { Button, Card, ListRow, Notice } from '../ui';
 import { describeFailure } from './describeFailure';
@@ -12,7 +12,7 @@ import { UploadProgress } from './UploadProgress';
 /** The files that only this device has. Nothing when there are none. */
 export function UploadsNotice(): ReactNode {
   const { t } = useTranslation();
-  const { media } = useOpenAccount();
+  const media = useMediaFiles();
   const { confirm } = useFeedback();
   const { retry } = useMediaRetry();
   const saved = listOwnFiles(useSnapshot(({ local }) => local)).filter(({ isSaved }) => isSaved);

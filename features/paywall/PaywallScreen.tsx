@@ -9,11 +9,12 @@ import { Screen, TopBar } from '../../components/layout';
 import { Button, IconButton, Notice, Text } from '../../components/ui';
 import { useServices } from '../../context/services';
 import { useBillingStore, usePlan } from '../../context/subscription';
+import type { Setback } from '../../services/billing/checkOut';
 import { FooterLink, LegalLinks } from '../legal';
 import { Opening } from './components/Opening';
 import { PlanCard } from './components/PlanCard';
 import { suggestTier } from './suggestTier';
-import { useCheckout, type Setback } from './useCheckout';
+import { useCheckout } from './useCheckout';
 
 const countSchema = z.coerce.number().int().min(0).catch(0);
 const paramsSchema = z.object({ reason: z.string().catch(''), added: countSchema, skipped: countSchema });

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { Screen } from '../../components/layout';
 import { BlankSlate, Button, Spinner } from '../../components/ui';
-import { AccountProvider, useOpenAccount, useSnapshot, useSyncState } from '../../context/account';
+import { AccountProvider, useSnapshot, useSyncState } from '../../context/account';
 import { FeedsProvider } from '../../context/feeds';
 import { useSession } from '../../context/session';
+import { useSyncActions } from '../../context/syncActions';
 import { NewerStoreError } from '../../services/store/migrations';
 import { SubscriptionWatcher } from '../paywall';
 import { FeedbackHost } from './FeedbackHost';
@@ -16,7 +17,7 @@ import { useAccountOpening } from './useAccountOpening';
 
 /** Shown once per device, so that an account with data never looks empty. */
 function FirstPull({ session }: { session: Session }): ReactNode {
-  const { sync } = useOpenAccount();
+  const { syncNow } = useSyncActions();
   const { isServerReachable } = useSyncState();
   const { end } = useSession();
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ function FirstPull({ session }: { session: Session }): ReactNode {
           title={t('shell.firstPull.title')}
           message={t('shell.firstPull.message')}
         >
-          <Button label={t('common.retry')} onPress={() => void sync.syncNow()} />
+          <Button label={t('common.retry')} onPress={syncNow} />
           <Button look="plain" label={t('shell.firstPull.leave')} onPress={() => end(session.token)} />
         </BlankSlate>
       )}

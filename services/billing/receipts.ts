@@ -46,7 +46,7 @@ export async function deliverReceipt({ store, sync, backend }: Account, receipt:
 /** Delivers purchases that complete by themselves, and one that the server has yet to hear of. */
 export function watchReceipts(account: Account, billing: Billing): () => void {
   function resend(): void {
-    const { data: kept } = receiptSchema.safeParse(account.store.state.local.get(KEPT_RECEIPT_KEY));
+    const { data: kept } = receiptSchema.safeParse(account.store.snapshot().local.get(KEPT_RECEIPT_KEY));
     if (kept) void deliverReceipt(account, kept);
   }
   resend();

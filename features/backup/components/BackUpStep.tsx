@@ -4,7 +4,8 @@ import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react
 import { useTranslation } from 'react-i18next';
 import { Screen, TopBar } from '../../../components/layout';
 import { Button, Card, ListRow, Notice, SectionTitle, Select, SwitchRow, Text } from '../../../components/ui';
-import { useOpenAccount, useSnapshot } from '../../../context/account';
+import { useSnapshot } from '../../../context/account';
+import { useMediaFiles } from '../../../context/media';
 import { useServices } from '../../../context/services';
 import { useDeliverFile } from '../../../hooks/useShareFile';
 import { BackupError, usedMedia, writeBackup } from '../../../services/backup';
@@ -39,7 +40,7 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
   const [classId, setClassId] = useState(useLocalSearchParams<{ classId?: string }>().classId);
   const [withMedia, setWithMedia] = useState(true);
   const { classes: all, assets } = useSnapshot((snapshot) => snapshot);
-  const account = useOpenAccount();
+  const files = useMediaFiles();
   const deliver = useDeliverFile();
   const { clock } = useServices();
   const { t } = useTranslation();
@@ -52,7 +53,7 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
     const now = clock.now();
     const day = plainWallTime(toWallTime(now), DATE_PRECISIONS.day);
     const title = t('backup.fileTitle', { name: only?.name ?? t('common.appName'), day });
-    const mediaSource = withMedia ? account.media : undefined;
+    const mediaSource = withMedia ? files : undefined;
     const { entries, mediaFiles } = writeBackup({ classes, media, mediaSource, now }, options);
     if (!(await deliver(zipFile(title, entries)))) return undefined;
     return { unfetched: withMedia ? media.length - mediaFiles.size : 0 };

@@ -6,7 +6,8 @@ import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Screen, TopBar } from '../../../components/layout';
 import { SeePlansButton } from '../../../components/SeePlansButton';
 import { Button, Card, Notice, SectionTitle } from '../../../components/ui';
-import { useOpenAccount, useSnapshot } from '../../../context/account';
+import { useSnapshot } from '../../../context/account';
+import { useMediaFiles } from '../../../context/media';
 import { useSave } from '../../../context/save';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { findMisfit, restoreBackup, type BackedUpClass, type Backup } from '../../../services/backup';
@@ -24,7 +25,7 @@ export function RestoreStep({ fileName, backup, onClose }: Props): ReactNode {
   const { manifest } = backup;
   const [leftOut, setLeftOut] = useState<ReadonlySet<BackedUpClass>>(new Set());
   const snapshot = useSnapshot((whole) => whole);
-  const { media } = useOpenAccount();
+  const media = useMediaFiles();
   const save = useSave();
   const formatter = useFormatter();
   const { t } = useTranslation();
