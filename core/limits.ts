@@ -9,6 +9,7 @@ export const LIMITS = {
   propertyNameLength: 40,
   viewNameLength: 40,
   rulerLabelLength: 20,
+  rulersPerView: 2,
   filtersPerSlot: 20,
   stringLength: 2_000,
   textLength: 100_000,

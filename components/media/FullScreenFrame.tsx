@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DarkAppearance } from '../../context/appearance';
 import { PALETTES, SIZES } from '../../theme';
-import { IconButton, Text } from '../ui';
+import { IconButton, Overlay, Text } from '../ui';
 
 interface Props {
   label: string;
@@ -19,13 +19,7 @@ export function FullScreenFrame({ label, actions, onClose, children }: PropsWith
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <DarkAppearance>
         <StatusBar style="light" />
         {/* On Android a modal lies outside the app's own gesture root. */}
@@ -45,7 +39,7 @@ export function FullScreenFrame({ label, actions, onClose, children }: PropsWith
           {children}
         </GestureHandlerRootView>
       </DarkAppearance>
-    </Modal>
+    </Overlay>
   );
 }
 

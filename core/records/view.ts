@@ -48,7 +48,7 @@ export const viewSchema = recordBaseSchema.extend({
   sectorSlot: z.int().min(1).max(4).nullable(),
   /** Plots slots 3 and 4 on the Y axis beside slot 2. */
   plotsExtraSlots: z.boolean(),
-  rulers: z.array(rulerSchema).max(2),
+  rulers: z.array(rulerSchema).max(LIMITS.rulersPerView),
 });
 
 export type Filter = z.infer<typeof filterSchema>;

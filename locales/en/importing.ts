@@ -115,7 +115,6 @@ export const importing = {
     reasons: { limit: 'limit', known: 'already there', broken: 'too many cells' },
     updated: '{{count}} updated',
     rest: 'Import the rest',
-    seePlans: 'See plans',
     toast: 'Imported into {{name}}',
   },
   unnamedColumn: 'Column {{position}}',

@@ -7,8 +7,6 @@ import { buildSeriesChart, plotOf, scaleOn, suggestRuler, turnRuler } from '../.
 import type { ChartSettingsProps } from '../props';
 import { RulerValueField } from './RulerValueField';
 
-const MAX_RULERS = 2;
-
 export function RulerList({ view, result, onChange }: ChartSettingsProps): ReactNode {
   const { t } = useTranslation();
   const { rulers } = view;
@@ -56,7 +54,7 @@ export function RulerList({ view, result, onChange }: ChartSettingsProps): React
   return (
     <>
       {rulers.map(renderRuler)}
-      {rulers.length < MAX_RULERS ? (
+      {rulers.length < LIMITS.rulersPerView ? (
         <Button look="tonal" icon="add" label={t('chart.settings.addRuler')} onPress={addRuler} />
       ) : null}
     </>
