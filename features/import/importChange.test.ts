@@ -49,4 +49,5 @@ it('updates whatever the room, adds what fits, and later adds just the rest', ()
 it.each([
   ['reading_list (2).csv', 'Reading list'],
   ['statement-2024-03.CSV', 'Statement 2024-03'],
+  ['Umsatzanzeige_DE12500105170648489890_20270109.csv', 'Umsatzanzeige'],
 ])('names the class of %s', (file, name) => expect(classNameFromFile(file)).toBe(name));

@@ -95,11 +95,12 @@ export function summarize(record: ImportRecord, t: TFunction): string {
   });
 }
 
-/** "reading_list (2).csv" gives "Reading list". */
+/** "reading_list (2).csv" gives "Reading list". Account numbers and time stamps are left out. */
 export function classNameFromFile(fileName: string): string {
   const words = fileName
     .replace(/(?: \(\d+\))?\.\w+$/, '')
     .replace(/_+|(?<=\D)-+|-+(?=\D)/g, ' ')
+    .replace(/ (?:[A-Z]{2})?\d{8,}\b/g, '')
     .trim();
   return words.charAt(0).toUpperCase() + words.slice(1);
 }

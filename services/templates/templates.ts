@@ -51,7 +51,7 @@ export const TEMPLATES: Record<TemplateName, Template> = {
       cover: 'picture', notes: 'text',
     },
     views: [
-      { name: 'authors', slots: [['author'], ['title'], ['pages', WHOLE_AVERAGE], ['genre'], ['read']] },
+      { name: 'authors', slots: [['author'], ['title'], ['pages', WHOLE_AVERAGE], ['genre'], ['cover']] },
       { name: 'years', slots: [['read', newest('year')], ['title'], ['pages', SUM], ['author'], ['cover']] },
       {
         name: 'genres', ...chart('sector'),

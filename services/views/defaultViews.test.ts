@@ -1,4 +1,4 @@
-import { EDIT_SCHEMAS, readView } from '@rowlark/core';
+import { DAY_MS, EDIT_SCHEMAS, readView } from '@rowlark/core';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
 import { adaptViews, defaultViews } from './defaultViews';
 
@@ -18,21 +18,115 @@ describe('a new class', () => {
     ]);
   });
 
-  test('made from a file is grouped by the column that repeats, at precisions that show its data', () => {
-    const { properties, objects } = tableOf({ Id: 'string', At: 'date', Kind: 'string', Depth: 'double' }, [
-      ['a', '2024-03-01T10:15:00.000Z', 'quake', 1.125],
-      ['b', '2024-03-02', 'quake', 2],
-      ['c', null, 'blast', null],
-      ['d', null, 'blast', 0.5],
-    ]);
-    const [first, , chart] = defaultViews(
-      'class',
-      properties,
-      objects.map(({ values }) => values),
+  test('keeps its last slot for a picture, however many properties come first', () => {
+    const types = { Item: 'string', Room: 'string', Value: 'double', Bought: 'date', Photo: 'picture' };
+    for (const view of defaultViews('class', propertiesOf(types))) expect(idsOf(view)[4]).toBe('Photo');
+  });
+});
+
+describe('a class made from a file', () => {
+  function viewsFor(types, count, rowAt) {
+    const { properties, objects } = tableOf(
+      types,
+      Array.from({ length: count }, (_, i) => rowAt(i)),
     );
-    expect(idsOf(first)).toEqual(['Kind', 'Id', 'At', 'Depth', null]);
-    expect([first.slots[2].precision, first.slots[3].precision]).toEqual([4, 3]);
-    expect(chart).toMatchObject({ displayMode: 'chart', chartKind: 'line' });
+    const rows = objects.map(({ values }) => values);
+    return defaultViews('class', properties, rows);
+  }
+  const daysOn = (days) => new Date(Date.UTC(2020, 0, 1) + days * DAY_MS).toISOString();
+  const dayAt = (days) => daysOn(days).slice(0, 10);
+
+  test('of books leads with the title and the cover, and never charts an id', () => {
+    const [shelves, years, chart] = viewsFor(
+      {
+        'Book Id': 'integer',
+        Title: 'string',
+        Author: 'string',
+        Binding: 'string',
+        'My Rating': 'integer',
+        'Number of Pages': 'integer',
+        'Date Read': 'date',
+        'Exclusive Shelf': 'string',
+        Cover: 'picture',
+      },
+      100,
+      (i) => [
+        i,
+        `Title ${i}`,
+        `Author ${i % 70}`,
+        `Binding ${i % 3}`,
+        i % 5,
+        100 + i,
+        dayAt(i * 31),
+        `Shelf ${i % 2}`,
+        'key',
+      ],
+    );
+    expect(idsOf(shelves)).toEqual(['Exclusive Shelf', 'Title', 'Number of Pages', 'Author', 'Cover']);
+    expect(years.slots[0]).toMatchObject({ propertyId: 'Date Read', precision: 0, sort: 'desc' });
+    expect([chart.chartKind, chart.slots[2].propertyId]).toEqual(['bar', 'Number of Pages']);
+  });
+
+  test('of a bank sums the amount by month and by category, the newest first', () => {
+    const [months, categories, chart] = viewsFor(
+      {
+        Konto: 'string',
+        Buchung: 'date',
+        Valuta: 'date',
+        Text: 'string',
+        Empfänger: 'string',
+        Kategorie: 'string',
+        Saldo: 'double',
+        Betrag: 'double',
+      },
+      100,
+      (i) => [
+        'Giro',
+        dayAt(i * 9),
+        dayAt(i * 9 + 1),
+        `Text ${i % 2}`,
+        `Shop ${i % 9}`,
+        `Kind ${i % 4}`,
+        900 - i,
+        -i / 4,
+      ],
+    );
+    expect(months.slots).toMatchObject([
+      { propertyId: 'Buchung', precision: 1, sort: 'desc' },
+      { propertyId: 'Buchung', precision: 2, sort: 'desc' },
+      { propertyId: 'Betrag', precision: 2, aggregation: 'sum' },
+      { propertyId: 'Empfänger' },
+      {},
+    ]);
+    expect(idsOf(categories)[0]).toBe('Kategorie');
+    expect(categories).toMatchObject({ chartKind: 'groupBar', sectorMode: 'aggregate', sectorSlot: 2 });
+    expect([chart.chartKind, chart.slots[1].precision]).toEqual(['bar', 1]);
+  });
+
+  test('of events plots each as a point, at the precision of the measured values', () => {
+    const [days, kinds, chart] = viewsFor(
+      { mag: 'double', place: 'string', time: 'date', url: 'string', magType: 'string', type: 'string' },
+      40,
+      (i) => [
+        i ? i / 8 : 1 / 3,
+        `Place ${i}`,
+        daysOn(i / 16),
+        `https://example.com/${i}`,
+        `m${i % 3}`,
+        `Type ${i % 2}`,
+      ],
+    );
+    expect(idsOf(days)).toEqual(['time', 'time', 'mag', 'place', 'magType']);
+    expect(days.slots.slice(0, 3).map(({ precision }) => precision)).toEqual([2, 4, 3]);
+    expect([idsOf(kinds)[0], kinds.slots[2].aggregation]).toEqual(['type', 'average']);
+    expect(chart).toMatchObject({ displayMode: 'chart', chartKind: 'point' });
+  });
+
+  test('of one reading draws its measurement over time', () => {
+    const types = { name: 'string', rssi: 'double', co2: 'double', At: 'date' };
+    const [log, , chart] = viewsFor(types, 1, () => ['Hall', -52, 614, daysOn(0.6)]);
+    expect(idsOf(log).slice(1, 3)).toEqual(['At', 'co2']);
+    expect([chart.chartKind, ...idsOf(chart).slice(1, 3)]).toEqual(['line', 'At', 'co2']);
   });
 });
 

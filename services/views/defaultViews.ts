@@ -6,78 +6,124 @@ import {
   type Values,
   type ViewSetting,
 } from '@rowlark/core';
-import { assignSlot, mapSlots, type PropertyShape, type Slots } from './slots';
-import { DATE_PRECISIONS } from './wallTime';
+import { meaningOf } from '../meanings';
+import { findRoles, type Roles } from './roles';
+import { assignSlot, changeSlot, mapSlots, type PropertyShape, type Slots } from './slots';
+import { DATE_PRECISIONS, toWallTime, truncateWallTime } from './wallTime';
 
 /** A view that is ready to be saved. */
 export type NewView = Omit<ViewSetting, Exclude<keyof RecordBase, 'id'>>;
 
-const MAX_CATEGORIES = 300;
+type Settings = Partial<NewView> & Pick<NewView, 'slots'>;
 
-const isNumeric = ({ type }: PropertyShape): boolean => PROPERTY_TYPES[type].family === 'number';
+/** Fills a view's slots: its group, the properties that lead, then the best of the others and a thumbnail. */
+type Fill = (group: PropertyShape | undefined, leading?: (PropertyShape | undefined)[]) => Slots;
 
-function basicFirst(properties: readonly PropertyShape[]): PropertyShape[] {
-  const basic = properties.filter(({ type }) => PROPERTY_TYPES[type].isBasic);
-  return [...new Set([...basic, ...properties])];
-}
+const MAX_PERIODS = 60;
 
-/** The first string property whose values repeat. Without values, the second one: the first is mostly a name. */
-function findCategory(
-  properties: readonly PropertyShape[],
-  rows: readonly Values[],
-): PropertyShape | undefined {
-  const strings = properties.filter(({ type }) => type === 'string');
-  if (rows.length === 0) return strings[1];
-  return strings.find(({ id }) => {
-    const values = rows.flatMap((row) => row[id] ?? []);
-    const { size } = new Set(values);
-    return (
-      values.length >= rows.length / 2 && size > 1 && size <= Math.min(values.length / 2, MAX_CATEGORIES)
+function createFill({ ranked, media }: Roles, rows: readonly Values[]): Fill {
+  return (group, leading = []) => {
+    const others = [...new Set([...leading, ...ranked])].filter(
+      // A group shows only a date's month or year, so the rows still show the date.
+      (property) => property && (property !== group || property.type === 'date'),
     );
-  });
+    const chosen = [group, ...(others.length > 0 ? others : ranked).slice(0, media ? 3 : 4), media];
+    return mapSlots(VIEW_DEFAULTS.slots, (slot, index) => assignSlot(slot, chosen[index], rows));
+  };
 }
 
-/**
- * Three views for a new class: its first properties, the same by month or category, and one whose first two slots
- * can be charted. `rows` are the values it starts with, if any: they choose the precisions and the category.
- */
+/** The shortest of day, month and year that gathers the rows into a readable number of groups or bars. */
+function fittingPeriod({ id }: PropertyShape, rows: readonly Values[]): number {
+  const { day, month, year } = DATE_PRECISIONS;
+  const times = rows.flatMap((row) => row[id] ?? []).map(toWallTime);
+  const countAt = (precision: number): number =>
+    new Set(times.map((time) => truncateWallTime(time, precision))).size;
+  const hasClockTimes = times.some((time) => time !== truncateWallTime(time, day));
+  if (hasClockTimes && countAt(day) <= MAX_PERIODS) return day;
+  return countAt(month) <= MAX_PERIODS ? month : year;
+}
+
+function byPeriod(slots: Slots, precision: number): Slots {
+  return changeSlot(slots, 0, { precision, sort: 'desc' });
+}
+
+/** The first properties, the same by category or month, and a pair that can be charted. */
+function viewsOfDesign({ date, category, numbers }: Roles, fill: Fill): Settings[] {
+  const plain = fill(undefined);
+  const byCategory = category && fill(category);
+  const [x, y] = date ? [date, ...numbers] : numbers;
+  return [
+    { slots: plain },
+    { slots: byCategory ?? (date ? byPeriod(fill(date), DATE_PRECISIONS.month) : plain) },
+    y
+      ? { slots: fill(undefined, [x, y]), chartKind: date ? 'line' : 'point' }
+      : { slots: byCategory ?? plain, chartKind: 'sector' },
+  ];
+}
+
+/** In a log, such as a statement or a sensor's readings, the date comes first. In a collection the name does. */
+function isLog({ ranked, name, date, numbers }: Roles, rows: readonly Values[]): boolean {
+  const isStatement = numbers.some((number) => meaningOf(number.name) === 'amount');
+  return date !== undefined && (ranked[0] !== name || isStatement || rows.length === 1);
+}
+
+function chartOfValues(roles: Roles, fill: Fill, rows: readonly Values[]): Settings {
+  const { name, date, category, numbers, addsUp } = roles;
+  const [x, y] = date ? [date, ...numbers] : numbers;
+  if (!y) return { slots: fill(category), chartKind: 'sector' };
+  if (date && addsUp) {
+    const slots = changeSlot(fill(category, [x, y]), 1, { precision: fittingPeriod(date, rows) });
+    return { slots: changeSlot(slots, 2, { aggregation: 'sum' }), chartKind: 'bar', displayMode: 'chart' };
+  }
+  // A line would join things that have nothing to do with each other, such as earthquakes in different places.
+  const areSeparate = name && new Set(rows.map((row) => row[name.id])).size > Math.max(1, rows.length / 2);
+  const chartKind = date && !areSeparate ? 'line' : 'point';
+  return { slots: fill(undefined, [x, y]), chartKind, displayMode: 'chart' };
+}
+
+/** By period and by category, each with the main number's sum or average, and a chart. */
+function viewsOfValues(roles: Roles, fill: Fill, rows: readonly Values[]): Settings[] {
+  const { name, date, category, numbers, addsUp } = roles;
+  const [number] = numbers;
+  const leadsWithDate = isLog(roles, rows);
+  const first = leadsWithDate ? date : name;
+
+  const listBy = (group?: PropertyShape): Slots => {
+    const slots = fill(
+      group,
+      leadsWithDate || (name && name !== group) ? [first, number, rows.length > 1 ? name : undefined] : [],
+    );
+    return mapSlots(slots, (slot) => ({
+      ...slot,
+      sort: leadsWithDate && slot.propertyId === date?.id ? 'desc' : 'asc',
+      aggregation: group && slot.propertyId === number?.id ? (addsUp ? 'sum' : 'average') : null,
+    }));
+  };
+  const plain = { slots: listBy() };
+  const periods = date && { slots: byPeriod(listBy(date), fittingPeriod(date, rows)) };
+  const categories = category && withChartOfGroups(listBy(category));
+  const lists = leadsWithDate ? [periods, categories] : [categories, periods];
+  return [...lists.map((list) => list ?? plain), chartOfValues(roles, fill, rows)];
+}
+
+/** Sums are compared as bars, since sectors would leave out the negative ones: in a statement, all spending. */
+function withChartOfGroups(slots: Slots): Settings {
+  const sectorSlot = slots.findIndex(({ aggregation }) => aggregation === 'sum');
+  return sectorSlot > 0
+    ? { slots, chartKind: 'groupBar', sectorMode: 'aggregate', sectorSlot }
+    : { slots, chartKind: 'sector' };
+}
+
+/** Three views for a new class. `rows` are the values that it starts with, if any. */
 export function defaultViews(
   classId: string,
   properties: readonly PropertyShape[],
   rows: readonly Values[] = [],
 ): NewView[] {
-  const shown = basicFirst(properties);
-  const category = findCategory(properties, rows);
-  const date = properties.find(({ type }) => type === 'date');
-  const [x, y] = [...(date ? [date] : []), ...properties.filter(isNumeric)];
-
-  const fill = (group: PropertyShape | undefined, leading: PropertyShape[] = []): Slots => {
-    const others = [...new Set([...leading, ...shown])].filter((property) => property !== group);
-    const chosen = [group, ...(others.length > 0 ? others : shown)];
-    return mapSlots(VIEW_DEFAULTS.slots, (slot, index) => assignSlot(slot, chosen[index], rows));
-  };
-  const plain = fill(undefined);
-  const byCategory = category && fill(category);
-  const byMonth =
-    date &&
-    mapSlots(plain, (slot, index) =>
-      index === 0 ? { ...slot, propertyId: date.id, precision: DATE_PRECISIONS.month, sort: 'desc' } : slot,
-    );
-
-  // A category that the values bear out comes first. One that is only a guess waits in the second view.
-  const hasValues = rows.length > 0;
-  const [first, second] =
-    hasValues && byCategory ? [byCategory, byMonth ?? plain] : [plain, byCategory ?? byMonth ?? plain];
-  const chart: Partial<NewView> =
-    x && y
-      ? {
-          slots: fill(undefined, [x, y]),
-          chartKind: date ? 'line' : 'point',
-          displayMode: hasValues ? 'chart' : 'list',
-        }
-      : { slots: byCategory ?? plain, chartKind: 'sector' };
-
-  return [{ slots: first }, { slots: second }, chart].map((settings, index) => ({
+  const roles = findRoles(properties, rows);
+  const fill = createFill(roles, rows);
+  const views = rows.length > 0 ? viewsOfValues(roles, fill, rows) : viewsOfDesign(roles, fill);
+  return views.map((settings, index) => ({
     ...VIEW_DEFAULTS,
     ...settings,
     id: viewIdOf(classId, index),
@@ -108,8 +154,10 @@ export function adaptViews(
   rows: readonly Values[] = [],
 ): Pick<ViewSetting, 'id' | 'classId' | 'index' | 'slots'>[] {
   const oldFamilies = new Map(before.map(({ id, type }) => [id, PROPERTY_TYPES[type].family]));
+  const added = after.filter(({ id }) => !oldFamilies.has(id));
+  const { ranked } = findRoles(added, rows);
   return views.flatMap(({ id, classId, index, slots: oldSlots }) => {
-    const waiting = basicFirst(after.filter((property) => !oldFamilies.has(property.id)));
+    const waiting = [...new Set([...ranked, ...added])];
     const slots = mapSlots(oldSlots, (slot, slotIndex) => {
       const held = after.find((property) => property.id === slot.propertyId);
       if (!held) return slotIndex > 0 && waiting.length > 0 ? assignSlot(slot, waiting.shift(), rows) : slot;

@@ -14,7 +14,7 @@ import { DATE_PRECISIONS } from './wallTime';
 export type Slots = ViewSetting['slots'];
 
 /** All that a view needs to know of a property, which may not be saved yet. */
-export type PropertyShape = Pick<Property, 'id' | 'type'>;
+export type PropertyShape = Pick<Property, 'id' | 'name' | 'type'>;
 
 export function mapSlots(slots: Slots, change: (slot: Slot, index: number) => Slot): Slots {
   return slots.map(change) as Slots;
@@ -31,8 +31,12 @@ function fittingPrecision({ id, type }: PropertyShape, rows: readonly Values[]):
   if (values.length === 0) return DEFAULT_PRECISION;
   if (type === 'date')
     return values.every((date) => isCalendarDay(String(date))) ? DATE_PRECISIONS.day : DATE_PRECISIONS.minute;
-  const decimals = values.reduce<number>((most, value) => Math.max(most, countDecimals(Number(value))), 0);
-  return Math.min(decimals || DEFAULT_PRECISION, MAX_PRECISION);
+  // A number with endless decimals was computed, and must not pad all the measured ones with zeros.
+  const decimals = values
+    .map((value) => countDecimals(Number(value)))
+    .reduce((most, count) => Math.max(most, count > MAX_PRECISION ? DEFAULT_PRECISION : count), 0);
+  const areTiny = values.every((value) => Math.abs(Number(value)) < 10 ** -decimals);
+  return areTiny && decimals > 0 ? MAX_PRECISION : decimals || DEFAULT_PRECISION;
 }
 
 /** The slot with another property in it. Its colour, its direction and an aggregation that still applies stay. */
