@@ -17,7 +17,7 @@ interface Props {
   accessibilityLabel?: string;
 }
 
-/** Looks 34 points tall, within a target of 44. */
+/** Looks 34 points tall, within a target of 44. Paper's chip cannot tell a browser whether it is chosen. */
 export function Chip({
   label,
   onPress,

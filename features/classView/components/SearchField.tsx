@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Searchbar } from 'react-native-paper';
 import { Icon, IconButton } from '../../../components/ui';
 import { usePalette } from '../../../context/appearance';
 import { themedStyles } from '../../../hooks/themedStyles';
@@ -11,48 +11,40 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
   const palette = usePalette();
   const { t } = useTranslation();
   return (
-    <View style={styles.frame}>
-      <TextInput
-        role="searchbox"
-        aria-label={t('classView.search')}
-        placeholder={t('classView.search')}
-        placeholderTextColor={palette.muted}
-        value={value}
-        onChangeText={onChange}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={styles.input}
-      />
-      <View style={styles.icon}>
-        <Icon name="search-outline" size={18} />
-      </View>
-      {value ? (
-        <View style={styles.clear}>
+    <Searchbar
+      role="searchbox"
+      aria-label={t('classView.search')}
+      placeholder={t('classView.search')}
+      placeholderTextColor={palette.muted}
+      value={value}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
+      icon={() => <Icon name="search-outline" size={18} />}
+      // Paper's own button would stay in the tab order while it is invisible.
+      right={() =>
+        value ? (
           <IconButton
             isBare
             icon="close-circle"
             label={t('classView.clearSearch')}
             onPress={() => onChange('')}
           />
-        </View>
-      ) : null}
-    </View>
+        ) : null
+      }
+      style={styles.bar}
+      inputStyle={styles.input}
+    />
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { flex: 1, justifyContent: 'center' },
+  bar: { flex: 1, height: SIZES.target, borderRadius: CORNERS.pill, backgroundColor: palette.tonal },
   input: {
     minHeight: SIZES.target,
-    paddingHorizontal: SIZES.target - 2,
-    borderRadius: CORNERS.pill,
-    backgroundColor: palette.tonal,
+    marginLeft: -8,
     color: palette.text,
     fontFamily: FONTS.regular,
     fontSize: 16,
-    outlineColor: palette.primary,
   },
-  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  clear: { position: 'absolute', right: 0 },
 }));
