@@ -1,4 +1,7 @@
-import { draftOf, feedFormSchema, formatNamedIn } from './feedForm';
+import { notationOfLocale } from '@rowlark/core';
+import { createI18n } from '../../services/i18n';
+import { readImportNow } from '../../services/importing';
+import { draftOf, feedFormSchema, formatNamedIn, presetFor, propertyChoices } from './feedForm';
 
 const parse = (fields: object) =>
   feedFormSchema.safeParse({ ...draftOf(undefined), url: 'https://feed.invalid/a', ...fields });
@@ -38,4 +41,17 @@ test.each([
   ['https://api.csv.invalid/v1', undefined],
 ])('%s names the format %s', (url, format) => {
   expect(formatNamedIn(url)).toBe(format);
+});
+
+test.each([
+  ['id,time\na,2024-03-01\nb,2024-03-02', 'keyPropertyId id'],
+  ['co2,humidity\n614,44', 'fetchTimePropertyId Fetched at'],
+  ['id,time\nhall,2024-03-01\nhall,2024-03-02', undefined],
+  ['id,co2\nhall,614\nattic,520', undefined],
+  ['id,time\nhall,2024-03-01', undefined],
+])('the reply %j presets %s', (reply, expected) => {
+  const target = { properties: [], notation: notationOfLocale('en-US'), t: createI18n('en-US').t };
+  const { reading } = readImportNow(reply, target);
+  const preset = presetFor(reading, propertyChoices(target, reading, { id: 'spare', name: 'Fetched at' }));
+  expect(preset && `${preset.option} ${preset.property.name}`).toBe(expected);
 });

@@ -82,3 +82,23 @@ export function propertyChoices(
       : [...freeDates, { id: spare.id, name, type: 'date' }],
   };
 }
+
+/** An option that is turned on for the user, and its property. */
+export interface Preset {
+  option: keyof PropertyChoices;
+  property: TargetProperty;
+}
+
+/**
+ * What a reply needs in order to fill a class usefully. A rolling list of events would be added again at every run
+ * without a key, and a lone reading could not be charted without a time.
+ */
+export function presetFor({ rowCount, columns }: Reading, choices: PropertyChoices): Preset | undefined {
+  const hasDates = columns.some(({ property }) => property.type === 'date');
+  const [fetchTime] = choices.fetchTimePropertyId;
+  if (rowCount === 1)
+    return hasDates ? undefined : fetchTime && { option: 'fetchTimePropertyId', property: fetchTime };
+  const ids = columns.find(({ property }) => nameKey(property.name) === 'id');
+  const areEvents = hasDates && ids && new Set(ids.values).size === rowCount;
+  return areEvents ? { option: 'keyPropertyId', property: ids.property } : undefined;
+}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createShortId } from '@rowlark/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,7 +8,15 @@ import { goBack } from '../../hooks/goBack';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ClassData } from '../../services/store/snapshot';
 import type { FeedSetting } from './feedChange';
-import { draftOf, feedFormSchema, propertyChoices, type FeedControl, type PropertyChoices } from './feedForm';
+import {
+  draftOf,
+  feedFormSchema,
+  presetFor,
+  propertyChoices,
+  type FeedControl,
+  type Preset,
+  type PropertyChoices,
+} from './feedForm';
 import { useFeedSaving } from './useFeedSaving';
 import { useFeedTest, type FeedTest } from './useFeedTest';
 
@@ -16,10 +24,15 @@ const PROPERTY_OPTIONS = ['keyPropertyId', 'fetchTimePropertyId'] as const;
 
 type FormPart = 'source' | 'run';
 
+export interface FormTest extends FeedTest {
+  /** The option that its reply turned on, for as long as the user leaves it on. */
+  preset: Preset | undefined;
+}
+
 interface FeedForm {
   control: FeedControl;
   choices: PropertyChoices;
-  test: FeedTest;
+  test: FormTest;
   hasChanges: boolean;
   isBusy: boolean;
   runTest(): void;
@@ -29,7 +42,7 @@ interface FeedForm {
 
 export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) => void): FeedForm {
   const { t } = useTranslation();
-  const { control, handleSubmit, trigger, setError, formState } = useForm({
+  const { control, handleSubmit, trigger, setError, setValue, formState } = useForm({
     resolver: zodResolver(feedFormSchema),
     values: draftOf(dataClass.feed),
     resetOptions: { keepDirtyValues: true },
@@ -39,6 +52,16 @@ export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) =>
   const { reading, session } = test;
   const [spareId] = useState(createShortId);
   const choices = propertyChoices(dataClass, reading, { id: spareId, name: t('feed.options.fetchTimeName') });
+
+  const takesShapeOfReply = dataClass.properties.length === 0;
+  const preset = takesShapeOfReply && reading ? presetFor(reading, choices) : undefined;
+  const [presetOption, presetId] = [preset?.option, preset?.property.id];
+  useEffect(() => {
+    if (!presetOption || !presetId) return;
+    setValue(presetOption, presetId);
+    return () => setValue(presetOption, null);
+  }, [presetOption, presetId, setValue]);
+  const isPresetOn = useWatch({ control, name: PROPERTY_OPTIONS }).some((id) => id === presetId);
 
   const hasMapped = session.choices.columns.size > 0 || Object.values(session.choices.layout).some(Boolean);
   const hasChanges = Object.keys(formState.dirtyFields).length > 0 || hasMapped;
@@ -74,11 +97,12 @@ export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) =>
   return {
     control,
     choices,
-    test,
+    test: { ...test, preset: isPresetOn ? preset : undefined },
     hasChanges,
     isBusy: formState.isSubmitting || session.isReading,
     runTest: () => void runTest(),
     save: () => submit(saveAndLeave),
-    start: () => submit(saving.start),
+    // Without properties every run would fail, so the reply is shown first.
+    start: () => (takesShapeOfReply && !reading ? void runTest() : submit(saving.start)),
   };
 }

@@ -52,6 +52,10 @@ export const feed = {
   reply: {
     title: 'Test',
     name: 'Reply',
+    presets: {
+      keyPropertyId: '“Update by a key” is on, so a row with a known {{name}} is not added again.',
+      fetchTimePropertyId: '“Store the fetch time” is on, since the reply has no time of its own.',
+    },
     newProperties_one: '{{count, number}} new property is created when you start or save the feed.',
     newProperties_other: '{{count, number}} new properties are created when you start or save the feed.',
   },

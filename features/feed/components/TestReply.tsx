@@ -5,15 +5,15 @@ import { ImportPreview } from '../../../components/importing';
 import { Notice, SectionTitle } from '../../../components/ui';
 import { describeFailure } from '../../../services/feeds';
 import { newPropertiesOf } from '../../../services/importing';
-import type { FeedTest } from '../useFeedTest';
+import type { FormTest } from '../useFeedForm';
 
 interface Props {
-  test: FeedTest;
+  test: FormTest;
   /** Called with its place on the screen as it grows, until the reply has been read. */
   onAppear(top: number): void;
 }
 
-export function TestReply({ test: { reply, session, reading }, onAppear }: Props): ReactNode {
+export function TestReply({ test: { reply, session, reading, preset }, onAppear }: Props): ReactNode {
   const { t } = useTranslation();
   const hasAppeared = useRef(false);
   const newCount = reading ? newPropertiesOf(reading).length : 0;
@@ -31,6 +31,9 @@ export function TestReply({ test: { reply, session, reading }, onAppear }: Props
       ) : (
         <ImportPreview session={session} name={t('feed.reply.name')} hidesFormat>
           {newCount > 0 ? <Notice message={t('feed.reply.newProperties', { count: newCount })} /> : null}
+          {preset ? (
+            <Notice message={t(`feed.reply.presets.${preset.option}`, { name: preset.property.name })} />
+          ) : null}
         </ImportPreview>
       )}
     </View>
