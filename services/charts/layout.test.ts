@@ -98,6 +98,18 @@ describe('rulers', () => {
     ]);
   });
 
+  test('have their labels on the side where they hide no mark', () => {
+    const rulers = [10, 90].map((value): Ruler => ({ axis: 'y', value, label: 'Limit' }));
+    const { rulers: placed } = chartOf(
+      [
+        [1, 12],
+        [9, 92],
+      ],
+      { rulers },
+    ).layOut();
+    expect(placed.map(({ strip }) => strip.side)).toEqual(['right', 'left']);
+  });
+
   test('start amid the data, and take a value that was set to the other axis', () => {
     const { chart } = chartOf(ROWS);
     const suggested = suggestRuler('y', chart);

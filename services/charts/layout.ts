@@ -88,6 +88,8 @@ export function layOutSeries(
       y: y.place(topOf(mark)),
       base: y.place(bars?.bases.get(mark) ?? baseValue),
     }));
+  const spots = new Map(shown.map((series) => [series, spotsOf(series)]));
+  const surface = { plot, x, y, fontSize, spots: [...spots.values()].flat() };
   return {
     ...frame,
     height: bottom + roomForLabels(max(x.ticks, ({ lines }) => lines.length) ?? 1),
@@ -98,8 +100,8 @@ export function layOutSeries(
     baseValue,
     barWidth,
     isStacked: bars?.isStacked ?? false,
-    spots: new Map(shown.map((series) => [series, spotsOf(series)])),
-    rulers: placeRulers(rulers, chart, { plot, x, y, fontSize }, language.locale),
+    spots,
+    rulers: placeRulers(rulers, chart, surface, language.locale),
   };
 }
 

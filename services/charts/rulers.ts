@@ -76,12 +76,14 @@ interface Surface {
   x: Axis;
   y: Axis;
   fontSize: number;
+  /** Where the data is drawn. */
+  spots: readonly { x: number; y: number }[];
 }
 
 export function placeRulers(
   rulers: readonly Ruler[],
   chart: Plot,
-  { plot, x, y, fontSize }: Surface,
+  { plot, x, y, fontSize, spots }: Surface,
   locale: string,
 ): PlacedRuler[] {
   const height = Math.ceil(fontSize * 1.45);
@@ -100,13 +102,22 @@ export function placeRulers(
     return top;
   }
 
+  /** The side on which a label hides fewer marks. */
+  function clearerSide(top: number): 'left' | 'right' {
+    const inStrip = spots.filter((spot) => Math.abs(spot.y - top - height / 2) < height);
+    const countBy = (edge: number): number =>
+      inStrip.filter((spot) => Math.abs(spot.x - edge) < (plot.right - plot.left) / 3).length;
+    // The newest values are on the right, so a tie keeps those in sight.
+    return countBy(plot.right) >= Math.max(1, countBy(plot.left)) ? 'left' : 'right';
+  }
+
   return rulers.map((ruler) => {
     const texts = { label: ruler.label.trim(), value: formatRuler(ruler, chart, locale) };
     if (ruler.axis === 'y') {
       const at = y.place(ruler.value);
       const top = takeStrip([-1, 0, -2, 1, -3, 2].map((steps) => at + 1 + steps * step));
       const line = { x1: plot.left, x2: plot.right, y1: at, y2: at };
-      return { ...texts, line, strip: { top, height, side: 'right', indent: 0 } };
+      return { ...texts, line, strip: { top, height, side: clearerSide(top), indent: 0 } };
     }
     const at = x.place(ruler.value);
     const top = takeStrip([0, 1, 2, 3].map((steps) => plot.top + steps * step));
