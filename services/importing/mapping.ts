@@ -9,6 +9,7 @@ import {
   type PropertyType,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
+import { meaningOf } from '../meanings';
 import { findPlan, plannedColumns } from './plans';
 import { columnLabel, headerKey, oneLine, type SourceColumn, type Table } from './table';
 
@@ -86,7 +87,7 @@ function createNamer(
   };
 }
 
-/** Each property goes to one column: by a person's choice, else as remembered, else by name. */
+/** Each property goes to one column: by a person's choice, else as remembered, else by name, else by meaning. */
 function findDestinations(
   table: Table,
   { properties, plans = [], t }: ImportTarget,
@@ -132,6 +133,11 @@ function findDestinations(
       ? last
       : column.key;
   });
+  const withMeaning = (meaning: string | undefined): Destination | undefined =>
+    to(meaning && properties.find(({ name }) => meaningOf(name) === meaning)?.id);
+  assign(({ header }) => withMeaning(meaningOf(header)));
+  // American statements have no column for the payee, and name it in the description.
+  assign(({ header }) => (headerKey(header) === 'description' ? withMeaning('payee') : undefined));
   return destinations;
 }
 

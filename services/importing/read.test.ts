@@ -219,3 +219,11 @@ describe('matching rows to objects', () => {
     );
   });
 });
+
+it.each([
+  ['Buchung;Valuta;Auftraggeber/Empfänger;Saldo;Betrag (€)\n14.03.2024;15.03.2024;Bakery;90,00;-2,50'],
+  ['Transaction Date,Post Date,Description,Amount\n03/14/2024,03/15/2024,Bakery,-2.50'],
+  ['Posting Date,Date,Description,Payee,Amount\n2024-03-15,2024-03-14,Bread,Bakery,-2.50'],
+])('maps the headers of %j by their meaning, after those that match by name', (statement) => {
+  expect(rowsOf(read(statement))).toEqual([{ Date: '2024-03-14', Payee: 'Bakery', Amount: -2.5 }]);
+});

@@ -1,3 +1,4 @@
+import { wordsOf } from '../../meanings';
 import { holdsForAll, type Steps } from '../../steps';
 import { cellText, firstTexts, isEqualsQuoted } from '../cells';
 import type { SourceColumn } from '../table';
@@ -15,15 +16,8 @@ const CODE =
   /^(?:0\d+(?: .*)?|-?\d{16,}|-?\d+(?:[,. ]\d{3}){5,}|\+\d[\d ]{8,}|[12]\d\d(?:\.[12]\d\d){3}|[A-Za-z]+-?\d+|(?:19|20)\d\d[-–])$/;
 const BARE_EXPONENT = /^\d+e\d+$/i;
 
-/** A header as lower-case words: "data.lastUpdated_at" gives "last updated at". */
 export function headerWords({ header }: SourceColumn): string {
-  return header
-    .slice(-100)
-    .replace(/^\S*\.(?=\w)/, '')
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .replace(/[\s_.#:-]+/g, ' ')
-    .trim()
-    .toLowerCase();
+  return wordsOf(header);
 }
 
 export function hasCodeHeader(column: SourceColumn): boolean {
