@@ -124,7 +124,7 @@ export function ChartSettings(props: ChartSettingsProps): ReactNode {
                     />
                   }
                   isChosen={isChosen}
-                  onPress={() => onChange({ chartKind })}
+                  onPress={() => onChange({ chartKind, displayMode: 'chart' })}
                 />
               );
             })}
