@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle, TextField } from '../../components/ui';
 import type { ClassData } from '../../services/store/snapshot';
-import { changeSlot, matchLabel, viewLabel, type ViewResult } from '../../services/views';
+import { editSlot, matchLabel, viewLabel, type ViewResult } from '../../services/views';
 import { ChartSettings } from '../chart';
 import { Sheet } from './components/Sheet';
 import { SlotCard } from './components/SlotCard';
@@ -46,7 +46,7 @@ export function ViewSettingsSheet({ dataClass, view, result, onChange, onClose }
               slot={slot}
               column={column}
               conditions={result.conditions.filter((condition) => condition.column === column)}
-              onChange={(patch) => onChange({ slots: changeSlot(view.slots, index, patch) })}
+              onChange={(patch) => onChange({ slots: editSlot(view.slots, index, patch) })}
             />
           </SlotCard>
         );

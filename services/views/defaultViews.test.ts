@@ -140,6 +140,13 @@ describe('when properties change', () => {
     expect(adaptViews([view], before, after).map(idsOf)).toEqual([['Title', 'Read', 'Pages', 'Cover', null]]);
   });
 
+  test('a first picture takes the last slot of a full view, unless that slot filters or aggregates', () => {
+    const after = propertiesOf({ Title: 'string', Pages: 'integer', Cover: 'picture' });
+    const adapted = (last) => adaptViews([viewOf([null, 'Title', 'Pages', 'Title', last])], before, after);
+    expect(adapted('Pages').map(idsOf)).toEqual([[null, 'Title', 'Pages', 'Title', 'Cover']]);
+    expect(adapted(pages)).toEqual([]);
+  });
+
   test('a number that becomes a string loses its filters and its sum', () => {
     const [{ slots }] = adaptViews([view], before, propertiesOf({ Title: 'string', Pages: 'string' }));
     expect(slots[2]).toMatchObject({ propertyId: 'Pages', filters: [], aggregation: null });

@@ -1,4 +1,5 @@
 import {
+  isMediaKind,
   PROPERTY_TYPES,
   VIEW_DEFAULTS,
   viewIdOf,
@@ -8,7 +9,7 @@ import {
 } from '@rowlark/core';
 import { meaningOf } from '../meanings';
 import { findRoles, type Roles } from './roles';
-import { assignSlot, changeSlot, mapSlots, type PropertyShape, type Slots } from './slots';
+import { assignSlot, changeSlot, mapSlots, onlyShows, type PropertyShape, type Slots } from './slots';
 import { DATE_PRECISIONS, toWallTime, truncateWallTime } from './wallTime';
 
 /** A view that is ready to be saved. */
@@ -155,7 +156,7 @@ export function adaptViews(
 ): Pick<ViewSetting, 'id' | 'classId' | 'index' | 'slots'>[] {
   const oldFamilies = new Map(before.map(({ id, type }) => [id, PROPERTY_TYPES[type].family]));
   const added = after.filter(({ id }) => !oldFamilies.has(id));
-  const { ranked } = findRoles(added, rows);
+  const { ranked, media } = findRoles(added, rows);
   return views.flatMap(({ id, classId, index, slots: oldSlots }) => {
     const waiting = [...new Set([...ranked, ...added])];
     const slots = mapSlots(oldSlots, (slot, slotIndex) => {
@@ -163,6 +164,10 @@ export function adaptViews(
       if (!held) return slotIndex > 0 && waiting.length > 0 ? assignSlot(slot, waiting.shift(), rows) : slot;
       return oldFamilies.get(held.id) === PROPERTY_TYPES[held.type].family ? slot : assignSlot(slot, held);
     });
+    // A class's first picture or movie is worth the last slot of its first view.
+    const isFirstMedia = media && !before.some(({ type }) => isMediaKind(type));
+    if (index === 0 && isFirstMedia && waiting.includes(media) && onlyShows(slots[4]))
+      slots[4] = assignSlot(slots[4], media);
     return slots.some((slot, i) => slot !== oldSlots[i]) ? [{ id, classId, index, slots }] : [];
   });
 }

@@ -10,7 +10,7 @@ export { aggregateLabel, formatAggregate, groupLabel, matchLabel, viewLabel } fr
 export { readRelativeDate } from './relativeDates';
 export type { Row } from './rows';
 export { foldForSearch } from './search';
-export { assignSlot, changeSlot, mapSlots, type Slots } from './slots';
+export { assignSlot, changeSlot, editSlot, mapSlots, type Slots } from './slots';
 export {
   DATE_PRECISIONS,
   GRANULARITIES,

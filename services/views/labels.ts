@@ -24,12 +24,13 @@ export function aggregateLabel({ property }: Column, aggregation: Aggregation, t
   return t(`views.aggregateOf.${aggregation}`, { property: property.name });
 }
 
-/** A count is a whole number. Every other aggregate is shown like the slot's own values. */
+/** A count or a sum of integers is a whole number, and never a year. Every other aggregate is shown like the slot's own values. */
 export function formatAggregate(
   value: number,
   column: Column,
   aggregation: Aggregation,
   formatter: Formatter,
 ): string {
-  return aggregation === 'count' ? formatter.number(value) : column.format(value);
+  const isTally = aggregation === 'count' || (aggregation === 'sum' && column.property.type === 'integer');
+  return isTally ? formatter.number(value) : column.format(value);
 }

@@ -24,6 +24,29 @@ export function changeSlot(slots: Slots, index: number, patch: Partial<Slot>): S
   return mapSlots(slots, (slot, other) => (other === index ? { ...slot, ...patch } : slot));
 }
 
+/** Whether a slot does nothing but show its property, so that no result changes when another takes its place. */
+export function onlyShows({ filters, aggregation }: Slot): boolean {
+  return filters.length === 0 && aggregation === null;
+}
+
+/**
+ * A change made in View settings. Rows are known and searched by their first property, so when that is replaced
+ * it moves down to a slot that is empty or repeats another.
+ */
+export function editSlot(before: Slots, index: number, patch: Partial<Slot>): Slots {
+  const slots = changeSlot(before, index, patch);
+  const { propertyId, precision } = before[1];
+  if (!patch.propertyId || !propertyId || slots.some((slot) => slot.propertyId === propertyId)) return slots;
+  const isRepeat = (slot: Slot): boolean =>
+    slots.some(
+      (other) => other !== slot && other.propertyId === slot.propertyId && other.precision === slot.precision,
+    );
+  const spare = slots.findIndex(
+    (slot, i) => i > 2 && onlyShows(slot) && (!slot.propertyId || isRepeat(slot)),
+  );
+  return changeSlot(slots, spare, { propertyId, precision });
+}
+
 /** The precision that shows the data: as many decimals as the numbers have, and minutes for dates with times. */
 function fittingPrecision({ id, type }: PropertyShape, rows: readonly Values[]): number {
   if (type !== 'date' && type !== 'double') return DEFAULT_PRECISION;
