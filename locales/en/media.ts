@@ -77,7 +77,8 @@ export const media = {
     movie_one: '{{count, number}} movie failed',
     movie_other: '{{count, number}} movies failed',
     both: '{{count, number}} pictures and movies failed',
-    message: 'Open an object to see why.',
+    open_one: 'See why',
+    open_other: 'See the first',
   },
   uploads: {
     waiting_one: '{{count, number}} picture or movie to upload',

@@ -36,6 +36,8 @@ interface FailedMedia {
   retriable: string[];
   /** What those are, unless they are of both kinds. */
   kind: MediaKind | undefined;
+  /** The first object that holds one. */
+  objectId: string | undefined;
 }
 
 export function failedMediaOf(
@@ -43,14 +45,17 @@ export function failedMediaOf(
   { assets, local }: Pick<AccountSnapshot, 'assets' | 'local'>,
 ): FailedMedia {
   const kindsByKey = new Map<string, MediaKind>();
+  let objectId: string | undefined;
   for (const { id, type } of properties) {
     if (!isMediaKind(type)) continue;
-    for (const { values } of objects) {
-      const key = values[id];
-      if (typeof key === 'string' && mediaStateOf(key, assets.get(key), findOwnFile(local, key)).canRetry)
-        kindsByKey.set(key, type);
+    for (const object of objects) {
+      const key = object.values[id];
+      if (typeof key !== 'string') continue;
+      if (!mediaStateOf(key, assets.get(key), findOwnFile(local, key)).canRetry) continue;
+      kindsByKey.set(key, type);
+      objectId ??= object.id;
     }
   }
   const [kind, otherKind] = new Set(kindsByKey.values());
-  return { retriable: [...kindsByKey.keys()], kind: otherKind ? undefined : kind };
+  return { retriable: [...kindsByKey.keys()], kind: otherKind ? undefined : kind, objectId };
 }
