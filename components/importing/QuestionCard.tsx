@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeFormat, describeQuestion, type Question } from '../../services/importing';
 import { DATE_PRECISIONS, toWallTime } from '../../services/views';
-import { Chip, ChipRow, Notice, PillTabs } from '../ui';
+import { Notice, PillTabs, RadioChips } from '../ui';
 import type { ImportSession } from './useImportSession';
 
 interface Props {
@@ -23,28 +23,15 @@ export function QuestionCard({ question, onAnswer }: Props): ReactNode {
     return { value: format, label: String(shown ?? describeFormat(format, t)) };
   });
 
+  const Answers = choices.length === 2 ? PillTabs : RadioChips;
   return (
     <Notice kind="warning" icon="help-circle-outline" title={title}>
-      {choices.length === 2 ? (
-        <PillTabs
-          label={title}
-          choices={choices}
-          value={chosen ?? undefined}
-          onChange={(format) => onAnswer(source, { format })}
-        />
-      ) : (
-        <ChipRow role="radiogroup" aria-label={title}>
-          {choices.map(({ value: format, label }) => (
-            <Chip
-              key={format}
-              role="radio"
-              label={label}
-              isChosen={format === chosen}
-              onPress={() => onAnswer(source, { format })}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <Answers
+        label={title}
+        choices={choices}
+        value={chosen ?? undefined}
+        onChange={(format) => onAnswer(source, { format })}
+      />
     </Notice>
   );
 }

@@ -13,6 +13,7 @@ export * from './Meter';
 export * from './Notice';
 export * from './Overlay';
 export * from './PillTabs';
+export * from './RadioChips';
 export * from './SectionTitle';
 export * from './Select';
 export * from './SelectionMark';

@@ -2,9 +2,9 @@ import { MAX_PRECISION, type DataObject } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipRow, Field, IconButton, Text } from '../../../components/ui';
+import { Field, IconButton, RadioChips, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { GRANULARITIES, granularityOf, type Column } from '../../../services/views';
+import { DATE_PRECISIONS, GRANULARITIES, granularityOf, type Column } from '../../../services/views';
 import { CORNERS } from '../../../theme';
 import { exampleKey } from '../examples';
 
@@ -29,17 +29,12 @@ export function PrecisionField({ column, objects, onChange }: Props): ReactNode 
   if (column.family === 'date') {
     return (
       <Field label={label} hint={hint}>
-        <ChipRow role="radiogroup" aria-label={label}>
-          {GRANULARITIES.map((granularity, value) => (
-            <Chip
-              key={granularity}
-              role="radio"
-              label={t(`viewSettings.precision.${granularity}`)}
-              isChosen={granularity === granularityOf(precision)}
-              onPress={() => onChange(value)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips
+          label={label}
+          choices={GRANULARITIES.map((value) => ({ value, label: t(`viewSettings.precision.${value}`) }))}
+          value={granularityOf(precision)}
+          onChange={(granularity) => onChange(DATE_PRECISIONS[granularity])}
+        />
       </Field>
     );
   }
