@@ -1,7 +1,7 @@
 import { aggregationsFor, isComparable, slotSchema, type Slot } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, ColorSwatches, Field, PillTabs, Select } from '../../../components/ui';
+import { ColorSwatches, Field, PillTabs, RadioChips, Select } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
 import { assignSlot, type Column, type Condition } from '../../../services/views';
 import { FilterList } from './FilterList';
@@ -20,17 +20,15 @@ function AggregationField({ column, onChange }: { column: Column } & Pick<Props,
   const { t } = useTranslation();
   return (
     <Field label={t('viewSettings.aggregation.title')}>
-      <ChipRow role="radiogroup" aria-label={t('viewSettings.aggregation.title')}>
-        {[null, ...aggregationsFor(column.property.type)].map((aggregation) => (
-          <Chip
-            key={String(aggregation)}
-            role="radio"
-            label={t(aggregation ? `viewSettings.aggregation.${aggregation}` : 'viewSettings.none')}
-            isChosen={aggregation === column.slot.aggregation}
-            onPress={() => onChange({ aggregation })}
-          />
-        ))}
-      </ChipRow>
+      <RadioChips
+        label={t('viewSettings.aggregation.title')}
+        choices={[null, ...aggregationsFor(column.property.type)].map((value) => ({
+          value,
+          label: t(value ? `viewSettings.aggregation.${value}` : 'viewSettings.none'),
+        }))}
+        value={column.slot.aggregation}
+        onChange={(aggregation) => onChange({ aggregation })}
+      />
     </Field>
   );
 }
