@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZES } from '../theme';
-import { Icon, Text, Touchable } from './ui';
-
-const MARKS = {
-  radio: { on: 'radio-button-on', off: 'radio-button-off' },
-  checkbox: { on: 'checkmark-circle', off: 'ellipse-outline' },
-} as const;
+import { SelectionMark, Text, Touchable } from './ui';
 
 interface Props {
-  role: keyof typeof MARKS;
+  role: 'radio' | 'checkbox';
   title: string;
   note?: string;
   /** Cuts the title and the note short, for a row of a long list. */
@@ -39,7 +34,7 @@ export function ChoiceRow({
       onPress={() => onPress()}
       style={[styles.row, style]}
     >
-      <Icon name={MARKS[role][isChosen ? 'on' : 'off']} size={24} tone={isChosen ? 'primary' : 'muted'} />
+      <SelectionMark kind={role} isSelected={isChosen} />
       <View style={styles.texts}>
         <Text variant="strong" numberOfLines={numberOfLines}>
           {title}

@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 
-export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
+const MARKS = {
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+  checkbox: { on: 'checkmark-circle', off: 'ellipse-outline' },
+} as const;
+
+interface Props {
+  isSelected: boolean;
+  kind?: keyof typeof MARKS;
+}
+
+export function SelectionMark({ isSelected, kind = 'checkbox' }: Props): ReactNode {
   return (
-    <Icon
-      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-      size={24}
-      tone={isSelected ? 'primary' : 'muted'}
-    />
+    <Icon name={MARKS[kind][isSelected ? 'on' : 'off']} size={24} tone={isSelected ? 'primary' : 'muted'} />
   );
 }

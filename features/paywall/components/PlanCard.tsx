@@ -2,7 +2,7 @@ import { OBJECT_CAPS, type PaidTier } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../components/ui';
+import { Icon, SelectionMark, Text, Touchable } from '../../../components/ui';
 import { usePlan } from '../../../context/subscription';
 import { themedStyles } from '../../../hooks/themedStyles';
 import type { Offer } from '../../../services/billing/billing';
@@ -49,11 +49,7 @@ export function PlanCard({ tier, offer, isChosen, onChoose }: Props): ReactNode 
       onPress={onChoose}
       style={[styles.card, isChosen && styles.chosen]}
     >
-      <Icon
-        name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-        size={22}
-        tone={isChosen ? 'primary' : 'muted'}
-      />
+      <SelectionMark kind="radio" isSelected={isChosen} />
       <View style={styles.terms}>
         {name}
         <Text variant="section">
