@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Button, Text } from '../../../components/ui';
 import type { ImportOrder } from '../importChange';
 import type { Importer } from '../useImporter';
@@ -43,21 +44,15 @@ export function ImportActions({
         </Text>
       ) : null}
       {hasKnownRows ? (
-        <View style={styles.pair}>
+        <ButtonRow>
           <Button
             {...state}
             look="tonal"
             label={t('importing.again.addAll')}
             onPress={() => onImport(undefined)}
-            style={styles.half}
           />
-          <Button
-            {...state}
-            label={t('importing.again.addNew')}
-            onPress={() => onImport(match)}
-            style={styles.half}
-          />
-        </View>
+          <Button {...state} label={t('importing.again.addNew')} onPress={() => onImport(match)} />
+        </ButtonRow>
       ) : (
         <Button
           {...state}
@@ -71,6 +66,4 @@ export function ImportActions({
 
 const styles = StyleSheet.create({
   note: { textAlign: 'center', marginBottom: 2 },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  half: { flexGrow: 1, justifyContent: 'center' },
 });
