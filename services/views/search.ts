@@ -1,4 +1,4 @@
-import type { DataObject, Property } from '@rowlark/core';
+import { isCalendarDay, type DataObject, type Property } from '@rowlark/core';
 import { filledColumns, type Columns } from './columns';
 import { foldCase } from './filters';
 import type { Formatter } from './formatter';
@@ -41,10 +41,13 @@ export function createSlotTextReader(columns: Columns): TextReader {
 /** Reads every property of a row's object. The text is kept by object, so that a class's views share it. */
 export function createObjectTextReader(properties: readonly Property[], formatter: Formatter): TextReader {
   const texts = new WeakMap<DataObject, string>();
+  // Dates are the dearest values to write, and the same days come up again and again.
+  const dayText = memoize((day: string) => bothForms(day, formatter.value('date', day)));
   const build = ({ values }: DataObject): string =>
     properties.reduce((text, { id, type }) => {
       const value = values[id] ?? null;
       if (value === null) return text;
+      if (type === 'date' && isCalendarDay(value as string)) return text + dayText(value as string);
       const plain = type === 'date' ? plainWallTime(toWallTime(value), DATE_PRECISIONS.day) : String(value);
       return text + bothForms(plain, formatter.value(type, value));
     }, '');
