@@ -4,6 +4,9 @@ import type { Queryable } from '../database/pool';
 
 type Column = readonly [name: string, type: string];
 
+// PostgreSQL needs over ten times a JSON text's size in memory to read it, and refuses one past 256 MB.
+const RECORDS_PER_STATEMENT = 1_000;
+
 const BASE_COLUMNS = {
   id: ['id', 'text'],
   presence: ['presence', 'presence'],
@@ -61,7 +64,15 @@ export function defineTable<K extends RecordKind>(kind: K, definition: TableDefi
     async store(transaction, records) {
       if (records.length === 0) return;
       const { db, ownerId, version } = transaction;
-      await db.query(upsert, [ownerId, version, JSON.stringify(records), records.map(checksumShare)]);
+      let running: Promise<unknown> | undefined;
+      for (let start = 0; start < records.length; start += RECORDS_PER_STATEMENT) {
+        // Each part is made ready while PostgreSQL stores the one before it.
+        const part = records.slice(start, start + RECORDS_PER_STATEMENT);
+        const values = [ownerId, version, JSON.stringify(part), part.map(checksumShare)];
+        await running;
+        running = db.query(upsert, values);
+      }
+      await running;
       const erased = records.filter(({ presence }) => presence === 'erased');
       if (erased.length > 0) await definition.afterErase?.(transaction, erased);
     },

@@ -39,6 +39,12 @@ test('a large pull comes in pages, and counts only once the last has arrived', a
   assert.equal(phone.network.requests.filter(({ path }) => path.includes('since=0')).length, 1);
 });
 
+test('thousands of objects arrive whole and in order, and are all there after a restart', async () => {
+  const { phone, classId } = await world.twoDevices(numbered(2_500), 't9999');
+  await phone.restart();
+  assert.deepEqual(phone.rows(classId), numbered(2_500));
+});
+
 const NO_ANSWERS = [
   { status: 500 },
   { status: 503 },
