@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { after, before, test } from 'node:test';
+import { checksumShare, createId, RECORD_KINDS, sumOf } from '@rowlark/core';
+import { Client } from 'pg';
+import { dropDatabase, ensureDatabase } from '../../dev/server/database';
+import { unseal } from '../../server/auth/secrets';
+import { apiClient } from '../support/apiClient';
+import { TEST_MOVIE } from '../support/mediaHost';
+import { startTestServer, type TestServer } from '../support/testServer';
+import { createDevice } from '../sync/device';
+
+const TOKEN = 'sample-token';
+const SCHEMA = `
+  SELECT concat_ws(' ', table_name, column_name, udt_name, collation_name, is_nullable, column_default) AS line
+  FROM information_schema.columns WHERE table_schema = 'public'
+  UNION SELECT regexp_replace(indexdef, 'INDEX \\S+', 'INDEX') FROM pg_indexes WHERE schemaname = 'public'
+  UNION SELECT conrelid::regclass || ' ' || pg_get_constraintdef(oid) FROM pg_constraint
+    WHERE connamespace = 'public'::regnamespace
+  UNION SELECT pg_get_functiondef(oid) FROM pg_proc WHERE pronamespace = 'public'::regnamespace
+  UNION SELECT enumtypid::regtype || ' ' || enumlabel FROM pg_enum
+  ORDER BY line`;
+
+const databaseName = `rowlark_test_${createId().toLowerCase()}`;
+const now = () => Date.UTC(2027, 0, 10);
+let server: TestServer;
+
+before(async () => {
+  const databaseUrl = await ensureDatabase(databaseName);
+  const client = new Client(databaseUrl);
+  await client.connect();
+  await client.query(await readFile(path.join(__dirname, 'databases', 'release1.sql'), 'utf8'));
+  await client.end();
+  server = await startTestServer({ databaseUrl, now });
+});
+after(async () => {
+  await server.close();
+  await dropDatabase(databaseName);
+});
+
+test("release 1's database migrates to the schema of a new one, so no released migration was edited", async (t) => {
+  const fresh = await startTestServer();
+  t.after(() => fresh.close());
+  const schemaOf = async ({ context }: TestServer) => (await context.pool.query(SCHEMA)).rows;
+  assert.deepEqual(await schemaOf(server), await schemaOf(fresh));
+});
+
+test("release 1's session still opens its records, which read as they did and can be changed", async () => {
+  const api = apiClient(server.backend, TOKEN);
+  const pulled = (await api.get('/changes')).body;
+  assert.equal(
+    sumOf(
+      RECORD_KINDS.flatMap((kind) => pulled[kind]),
+      checksumShare,
+    ),
+    pulled.checksum,
+  );
+
+  const device = await createDevice(server.backend, { token: TOKEN, profile: pulled.profile }, now);
+  await device.sync();
+  assert.deepEqual(device.rows('books'), [
+    ['Dune', 412, 9.5, '2024-03-01', 'file-0123456789abcdef'],
+    ['Emma', null, 7.25, '2024-05-01T13:00:00.000Z', null],
+  ]);
+  assert.equal(device.classOf('books')?.deletedObjects[0]?.values.title, 'Ulysses');
+  for (const record of [
+    'classes/books',
+    'properties/price',
+    'views/books-v0',
+    'feeds/books-feed',
+    'objects/dune',
+  ])
+    assert.equal((await api.patch(`/${record}`, {})).status, 200, record);
+});
+
+test("release 1's files and sealed tokens can still be read", async () => {
+  const { pool, media, secret } = server.context;
+  const [identity] = (await pool.query('SELECT user_id, sealed_token FROM identities')).rows;
+  assert.equal(await unseal(identity.sealed_token, secret), 'sample-refresh-token');
+
+  const folder = path.join(media.directory, identity.user_id, 'file-0123456789abcdef');
+  await mkdir(folder, { recursive: true });
+  await writeFile(path.join(folder, 'original'), TEST_MOVIE);
+  const headers = { authorization: `Bearer ${TOKEN}` };
+  const answer = await fetch(`${server.url}/media/file-0123456789abcdef`, { headers });
+  assert.deepEqual(Buffer.from(await answer.arrayBuffer()), TEST_MOVIE);
+});
