@@ -1,8 +1,19 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useRef, type KeyboardEvent, type ReactNode, type Ref } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform, View, type ViewProps } from 'react-native';
+
+/** Tab follows the document, where recycled cells lie in any order. Moving the focused one would blur it. */
+function sortCellsForTab({ key, currentTarget: focused }: KeyboardEvent<HTMLElement>): void {
+  if (key !== 'Tab') return;
+  const cells = Array.from(focused.parentElement?.children ?? []) as HTMLElement[];
+  const place = cells.sort((a, b) => a.offsetTop - b.offsetTop).indexOf(focused);
+  focused.before(...cells.slice(0, place));
+  focused.after(...cells.slice(place + 1));
+}
+
+const TAB_ORDER: object = Platform.OS === 'web' ? { onKeyDown: sortCellsForTab } : {};
 
 /**
  * A browser reports a cell's size a moment late, and FlashList throws if the list has shrunk past that cell by
@@ -16,7 +27,7 @@ function Cell({ onLayout, ...props }: ViewProps): ReactNode {
       report.current = undefined;
     };
   }, [onLayout]);
-  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+  return <View {...props} {...TAB_ORDER} onLayout={(event) => report.current?.(event)} />;
 }
 
 /** A FlashList that is safe in a browser too. */
