@@ -9,6 +9,7 @@ import {
   itemKey,
   layOutList,
   spoken,
+  withShortCaption,
 } from './listModel';
 
 const { t } = createI18n('en-GB');
@@ -25,6 +26,16 @@ test('a folded group keeps only its header, and no two items share a key', () =>
   expect(items.map(({ kind }) => kind)).toEqual(['intro', 'header', 'header', 'row']);
   expect(headerIndices).toEqual([1, 2]);
   expect(new Set(items.map(itemKey)).size).toBe(4);
+});
+
+test.each([
+  ['Price per litre', 'Price per litre'],
+  ['Distance from the observation post (m)', 'Distance … (m)'],
+  ['relative_humidity_2m_mean', 'relative_humidity_2m_mean'],
+])('a row captions %s as %s', (caption, shown) => {
+  expect(withShortCaption({ column: run([null, 'Weight']).columns[1]!, caption, text: '1' }).caption).toBe(
+    shown,
+  );
 });
 
 test("a number carries its property's name, and a calendar day gets no time", () => {

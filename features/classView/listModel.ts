@@ -62,15 +62,13 @@ export function shortened(text: string): string {
   return text.slice(0, 300).replace(/[\r\n]+/g, ' ');
 }
 
-const CAPTION_LENGTH = 18;
+const CAPTION_LENGTH = 22;
 
 /** For a row, where a long name would be repeated down the list and crowd out the values. */
 export function withShortCaption(figure: Figure): Figure {
-  const letters = [...(figure.caption ?? '')];
-  if (letters.length <= CAPTION_LENGTH) return figure;
+  if (!figure.caption || figure.caption.length <= CAPTION_LENGTH) return figure;
   // Both ends stay, since names often differ only in a unit or a last word.
-  const [start, end] = [letters.slice(0, 9), letters.slice(-7)].map((part) => part.join('').trim());
-  return { ...figure, caption: `${start}…${end}` };
+  return { ...figure, caption: figure.caption.replace(/ .+ /, ' … ') };
 }
 
 export function spoken({ caption, text }: Figure): string {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
-import { CORNERS, SIZES } from '../../theme';
+import { CORNERS, SIZES, TEXT_GROWTH } from '../../theme';
 import { useSyncStatus } from './useSyncStatus';
 
 // An ordinary save reaches the server sooner, so the cloud does not flicker at each one.
@@ -23,7 +23,7 @@ export function SyncStatusButton(): ReactNode {
     >
       <Icon name={icon} size={22} tone={isQuiet ? 'secondary' : tone} />
       {isQuiet || waiting === 0 ? null : (
-        <Text variant="label" tone={tone} isNumeric>
+        <Text variant="label" tone={tone} isNumeric maxFontSizeMultiplier={TEXT_GROWTH.bar}>
           {waiting > LARGEST_COUNT ? `${LARGEST_COUNT}+` : waiting}
         </Text>
       )}

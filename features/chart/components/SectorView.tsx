@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Text, Touchable } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import {
   clamp,
   describeGroupChart,
@@ -52,6 +53,7 @@ export function SectorView(props: ChartProps): ReactNode {
   const shareOf = ({ members }: Layer<GroupValue>): number => sum(members, sizeOf) / whole;
   const format = (value: number | null): string =>
     value === null ? '' : formatGroupValue(value, chart, language);
+  const isCramped = useIsCramped();
   const total = format(totalOf(sectors, chart));
 
   function renderLegendRow(layer: Layer<GroupValue>): ReactNode {
@@ -67,10 +69,10 @@ export function SectorView(props: ChartProps): ReactNode {
         key={id}
         aria-label={t(isShown ? 'chart.legend.hide' : 'chart.legend.show', { name: spoken })}
         onPress={() => toggle(layer)}
-        style={styles.row}
+        style={[styles.row, isCramped && styles.stacked]}
       >
         <LegendMark color={color} isShown={isShown} />
-        <Text tone={tone} numberOfLines={2} style={styles.name}>
+        <Text tone={tone} numberOfLines={2} style={isCramped ? styles.ownLine : styles.name}>
           {name}
         </Text>
         <Text isNumeric variant="strong" tone={tone}>
@@ -136,5 +138,7 @@ const styles = StyleSheet.create({
   legend: { flexGrow: 1, flexBasis: 250, maxWidth: 480 },
   row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { flex: 1 },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingVertical: 4 },
+  ownLine: { flexGrow: 1, flexBasis: '88%' },
   share: { minWidth: 44, textAlign: 'right' },
 });

@@ -76,7 +76,7 @@ export const PropertyRow = memo(function PropertyRow({
           }))}
           value={type}
           onChange={setType}
-          style={isCramped ? styles.name : [styles.type, { width: 54 + 50 * fontScale }]}
+          style={isCramped ? styles.typeBelow : [styles.type, { width: 54 + 50 * fontScale }]}
         />
         <RowMenuButton id={id} name={title} actions={actions} />
       </View>
@@ -91,5 +91,6 @@ const styles = StyleSheet.create({
   nameText: { paddingLeft: 12, paddingRight: 4 },
   type: { marginLeft: 6 },
   stacked: { flexWrap: 'wrap', rowGap: 8, paddingBottom: 8 },
+  typeBelow: { flexGrow: 1, flexBasis: '50%' },
   ownLine: { width: '100%', paddingRight: 12 },
 });

@@ -72,5 +72,5 @@ const useStyles = themedStyles((palette) => ({
   check: { width: SIZES.target + 7, height: SIZES.target, paddingLeft: 15, justifyContent: 'center' },
   summary: { flex: 1, minHeight: SIZES.target, paddingTop: 11, paddingBottom: 8, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
 }));

@@ -113,7 +113,7 @@ const useStyles = themedStyles((palette) => ({
 
 const SIDE_BY_SIDE = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'flex-end', gap: 12 },
-  start: { flex: 1, minWidth: 0 },
+  start: { flex: 1 },
   end: { maxWidth: '50%', textAlign: 'right' },
 });
 
