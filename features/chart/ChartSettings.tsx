@@ -3,11 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
-  Chip,
-  ChipRow,
   Field,
-  Icon,
   PillTabs,
+  RadioChips,
   Select,
   SwitchRow,
   Text,
@@ -108,27 +106,16 @@ export function ChartSettings(props: ChartSettingsProps): ReactNode {
     <>
       <Card>
         <Field label={label}>
-          <ChipRow role="radiogroup" aria-label={label}>
-            {viewSchema.shape.chartKind.options.map((chartKind) => {
-              const isChosen = chartKind === view.chartKind;
-              return (
-                <Chip
-                  key={chartKind}
-                  role="radio"
-                  label={t(`chart.kinds.${chartKind}`)}
-                  leading={
-                    <Icon
-                      name={KIND_ICONS[chartKind]}
-                      size={16}
-                      tone={isChosen ? 'onPrimaryTint' : 'secondary'}
-                    />
-                  }
-                  isChosen={isChosen}
-                  onPress={() => onChange({ chartKind, displayMode: 'chart' })}
-                />
-              );
-            })}
-          </ChipRow>
+          <RadioChips
+            label={label}
+            choices={viewSchema.shape.chartKind.options.map((value) => ({
+              value,
+              label: t(`chart.kinds.${value}`),
+              icon: KIND_ICONS[value],
+            }))}
+            value={view.chartKind}
+            onChange={(chartKind) => onChange({ chartKind, displayMode: 'chart' })}
+          />
         </Field>
         {hasAxes ? <SeriesOptions {...props} /> : <GroupOptions {...props} />}
       </Card>
