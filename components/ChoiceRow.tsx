@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZES } from '../theme';
-import { SelectionMark, Text, Touchable } from './ui';
+import { RowTexts, SelectionMark, Touchable } from './ui';
 
 interface Props {
   role: 'radio' | 'checkbox';
@@ -35,16 +35,7 @@ export function ChoiceRow({
       style={[styles.row, style]}
     >
       <SelectionMark kind={role} isSelected={isChosen} />
-      <View style={styles.texts}>
-        <Text variant="strong" numberOfLines={numberOfLines}>
-          {title}
-        </Text>
-        {note ? (
-          <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
-            {note}
-          </Text>
-        ) : null}
-      </View>
+      <RowTexts title={title} note={note} numberOfLines={numberOfLines} style={styles.texts} />
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { RowTexts } from './RowTexts';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -20,16 +20,7 @@ export function ListRow({ title, note, icon, tone, trailing, onPress }: Props): 
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} tone={tone} /> : null}
-      <View style={styles.texts}>
-        <Text variant="strong" tone={tone}>
-          {title}
-        </Text>
-        {note ? (
-          <Text variant="caption" tone="muted">
-            {note}
-          </Text>
-        ) : null}
-      </View>
+      <RowTexts title={title} note={note} tone={tone} style={styles.texts} />
       {trailing ?? (onPress ? <Icon name="chevron-forward" size={18} tone="muted" /> : null)}
     </>
   );

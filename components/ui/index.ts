@@ -14,6 +14,7 @@ export * from './Notice';
 export * from './Overlay';
 export * from './PillTabs';
 export * from './RadioChips';
+export * from './RowTexts';
 export * from './SectionTitle';
 export * from './Select';
 export * from './SelectionMark';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { SeePlansButton } from '../../../components/SeePlansButton';
-import { Button, Card, Notice, Text } from '../../../components/ui';
+import { Button, Card, Notice, RowTexts, Text } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useSyncActions } from '../../../context/syncActions';
@@ -77,21 +77,14 @@ export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
         </Text>
       </View>
       <Notice kind="warning" message={t(`notSaved.reasons.${reason}`, { ...LIMITS, detail })} />
-      {objects.slice(0, SHOWN_OBJECTS).map(({ id, values }) => {
-        const { title, note } = describeObject(properties, values, formatter, t);
-        return (
-          <View key={id} style={styles.object}>
-            <Text variant="strong" numberOfLines={1}>
-              {title}
-            </Text>
-            {note ? (
-              <Text variant="caption" tone="muted" numberOfLines={1}>
-                {note}
-              </Text>
-            ) : null}
-          </View>
-        );
-      })}
+      {objects.slice(0, SHOWN_OBJECTS).map(({ id, values }) => (
+        <RowTexts
+          key={id}
+          {...describeObject(properties, values, formatter, t)}
+          numberOfLines={1}
+          style={styles.object}
+        />
+      ))}
       {objects.length > SHOWN_OBJECTS ? (
         <Text variant="caption" tone="muted">
           {t('notSaved.more', { count: objects.length - SHOWN_OBJECTS })}

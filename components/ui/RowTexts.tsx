@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Tone } from '../../theme';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  note?: string;
+  tone?: Tone;
+  numberOfLines?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function RowTexts({ title, note, tone, numberOfLines, style }: Props): ReactNode {
+  return (
+    <View style={style}>
+      <Text variant="strong" tone={tone} numberOfLines={numberOfLines}>
+        {title}
+      </Text>
+      {note ? (
+        <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
