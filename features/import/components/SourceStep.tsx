@@ -1,18 +1,16 @@
-import { LIMITS } from '@rowlark/core';
 import { getStringAsync } from 'expo-clipboard';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Screen } from '../../../components/layout';
-import { Button, IconBadge, Notice, SectionTitle, Text, TextField, Touchable } from '../../../components/ui';
-import { themedStyles } from '../../../hooks/themedStyles';
+import { Button, Notice, SectionTitle, TextField } from '../../../components/ui';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { describeMessage, TOO_LARGE, type ImportSource } from '../../../services/importing';
-import { openFileBytes } from '../../../services/platform/fileBytes';
+import type { ImportSource } from '../../../services/importing';
 import { watchIncoming } from '../../../services/platform/incoming';
-import { pickFile, type PickedFile } from '../../../services/platform/pickFile';
-import { cardSurface } from '../../../theme';
+import { pickFile } from '../../../services/platform/pickFile';
+import { useFileOpener } from '../useFileOpener';
+import { FileCard } from './FileCard';
 
 /** A text field grows sluggish with more, so longer text goes straight to the preview. */
 const LONGEST_FIELD_TEXT = 50_000;
@@ -31,31 +29,15 @@ interface Props {
 }
 
 export function SourceStep({ header, previous, onChoose }: Props): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation();
   const [text, setText] = useState(
     typeof previous?.content === 'string' && previous.content.length <= LONGEST_FIELD_TEXT
       ? previous.content
       : '',
   );
-  const [fileError, setFileError] = useState<string>();
+  const { openFile, fileError } = useFileOpener(onChoose);
   const [pasteError, setPasteError] = useState<string>();
   useLeaveGuard(text !== '');
-
-  const openFile = useCallback(
-    async (picking: PickedFile | Promise<PickedFile | undefined>) => {
-      try {
-        const picked = await picking;
-        if (!picked) return;
-        const file = openFileBytes(picked);
-        if (file.size > LIMITS.importBytes) setFileError(describeMessage(TOO_LARGE, t));
-        else onChoose({ fileName: picked.name, content: await file.read(0, file.size) });
-      } catch {
-        setFileError(t('importing.source.cannotOpen'));
-      }
-    },
-    [onChoose, t],
-  );
 
   useFocusEffect(
     useCallback(
@@ -91,19 +73,7 @@ export function SourceStep({ header, previous, onChoose }: Props): ReactNode {
         )
       }
     >
-      <Touchable
-        aria-label={t('importing.source.chooseFile')}
-        onPress={() => openFile(pickFile())}
-        style={styles.picker}
-      >
-        <IconBadge icon="cloud-upload-outline" size={72} />
-        <Text variant="headline" style={styles.title}>
-          {t('importing.source.chooseFile')}
-        </Text>
-        <Text variant="caption" tone="secondary" style={styles.hint}>
-          {t(Platform.OS === 'web' ? 'importing.source.dropHint' : 'importing.source.fileHint')}
-        </Text>
-      </Touchable>
+      <FileCard onPress={() => openFile(pickFile())} />
       {fileError ? <Notice kind="error" message={fileError} /> : null}
 
       <SectionTitle title={t('importing.source.pasteTitle')} />
@@ -125,18 +95,4 @@ export function SourceStep({ header, previous, onChoose }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  picker: {
-    ...cardSurface(palette),
-    borderStyle: 'dashed',
-    borderWidth: 1.5,
-    borderColor: `${palette.primary}66`,
-    alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: 24,
-    paddingVertical: 28,
-  },
-  title: { marginTop: 8 },
-  hint: { textAlign: 'center' },
-  text: { maxHeight: 220 },
-}));
+const styles = StyleSheet.create({ text: { maxHeight: 220 } });
