@@ -1,3 +1,4 @@
+import { sumOf } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeMessage, type Table } from '../../services/importing';
@@ -19,7 +20,7 @@ export function LeftOutList({
   const [limit, setLimit] = useState(PAGE);
   const kept = session.choices.layout.keptLines ?? [];
   const keep = (keptLines: number[]): void => session.chooseLayout({ keptLines });
-  const count = leftOut.reduce((sum, { line, lastLine }) => sum + lastLine - line + 1, 0);
+  const count = sumOf(leftOut, ({ line, lastLine }) => lastLine - line + 1);
   if (count + kept.length === 0) return null;
 
   // Empty lines go last, or a double-spaced file would bury its total under them.

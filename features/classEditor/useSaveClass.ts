@@ -1,3 +1,4 @@
+import { sumOf } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ export function useSaveClass(current: ClassData | undefined): (design: ClassDesi
   function confirmLosses(losses: Loss[]): Promise<boolean> {
     return confirm({
       title: t('classEditor.losses.title', {
-        count: losses.reduce((sum, { values }) => sum + values.length, 0),
+        count: sumOf(losses, ({ values }) => values.length),
       }),
       message: losses.map((loss) => describeLoss(loss, formatter, t)).join('\n\n'),
       confirmLabel: t('classEditor.losses.confirm'),

@@ -1,3 +1,4 @@
+import { sumOf } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import {
   mediaAt,
@@ -30,7 +31,7 @@ export interface ImportRecord {
 }
 
 function countAdded({ saves }: ImportRecord): number {
-  return saves.reduce((sum, { added }) => sum + added, 0);
+  return sumOf(saves, ({ added }) => added);
 }
 
 /** How many rows the cap has kept out. */

@@ -1,5 +1,6 @@
 import {
   cleanText,
+  sumOf,
   type CellFormat,
   type ImportPlan,
   type MediaSource,
@@ -82,7 +83,7 @@ export function newPropertiesOf({ columns }: ValueColumns): TargetProperty[] {
 }
 
 export function countWarnings({ columns }: Rows): number {
-  return columns.reduce((sum, { unreadable }) => sum + unreadable.length, 0);
+  return sumOf(columns, ({ unreadable }) => unreadable.length);
 }
 
 /** The first cells that could not be read, in file order. */
