@@ -4,7 +4,8 @@ import { standInPurchase } from '../../dev/billing/standIn';
 import { startSession } from '../../server/auth/sessions';
 import { apiClient } from '../support/apiClient';
 import { databaseText } from '../support/databaseText';
-import { eventually, mediaApi } from '../support/mediaApi';
+import { eventually } from '../support/eventually';
+import { mediaApi } from '../support/mediaApi';
 import { startMediaHost, testPicture } from '../support/mediaHost';
 import { startTestServer } from '../support/testServer';
 

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import type { ServerResponse } from 'node:http';
 import { test } from 'node:test';
 import pino from 'pino';
+import { eventually } from '../support/eventually';
 import { startInterruptibleDatabase } from '../support/interruptibleDatabase';
-import { eventually, mediaApi } from '../support/mediaApi';
+import { mediaApi } from '../support/mediaApi';
 import { startMediaHost, testPicture } from '../support/mediaHost';
 import { startTestServer } from '../support/testServer';
 

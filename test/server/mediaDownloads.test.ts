@@ -6,7 +6,8 @@ import { gzipSync } from 'node:zlib';
 import { LIMITS, type MediaKind } from '@rowlark/core';
 import { JOBS_PER_ACCOUNT } from '../../server/media/downloadQueue';
 import { PUBLIC_DOWNLOADS, type DownloadPolicy } from '../../server/media/settings';
-import { createMediaUser, eventually } from '../support/mediaApi';
+import { eventually } from '../support/eventually';
+import { createMediaUser } from '../support/mediaApi';
 import { startMediaHost, TEST_MOVIE, testPicture, type MediaHost } from '../support/mediaHost';
 import { startTestServer, type TestServer } from '../support/testServer';
 

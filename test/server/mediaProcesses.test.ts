@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { createServer } from '../../server/createServer';
-import { createMediaUser, eventually } from '../support/mediaApi';
+import { eventually } from '../support/eventually';
+import { createMediaUser } from '../support/mediaApi';
 import { startMediaHost, TEST_MOVIE, type MediaHost } from '../support/mediaHost';
 import { startServerProcess } from '../support/serverProcess';
 import { startTestServer, type TestServer } from '../support/testServer';

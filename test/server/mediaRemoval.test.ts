@@ -6,7 +6,8 @@ import { after, before, test } from 'node:test';
 import { DAY_MS, mediaKeyForUrl, NEUTRAL_NOTATION, retype, type PropertyType } from '@rowlark/core';
 import { removeUnusedMedia } from '../../server/media/sweep';
 import { eraseExpiredRecords } from '../../server/records/expiry';
-import { createMediaUser, eventually } from '../support/mediaApi';
+import { eventually } from '../support/eventually';
+import { createMediaUser } from '../support/mediaApi';
 import { startMediaHost, TEST_MOVIE, type MediaHost } from '../support/mediaHost';
 import { startTestServer, type TestServer } from '../support/testServer';
 

@@ -3,7 +3,8 @@ import { request } from 'node:http';
 import { after, before, test } from 'node:test';
 import { createUploadKey, LIMITS, type MediaKind } from '@rowlark/core';
 import sharp from 'sharp';
-import { createMediaUser, eventually } from '../support/mediaApi';
+import { eventually } from '../support/eventually';
+import { createMediaUser } from '../support/mediaApi';
 import { TEST_MOVIE, testPicture } from '../support/mediaHost';
 import { startTestServer, type TestServer } from '../support/testServer';
 

@@ -12,8 +12,8 @@ import { startMailInbox, type MailInbox } from '../../dev/server/mailInbox';
 import { createHttpBackend } from '../../services/backend/httpBackend';
 import { freshEmail } from '../support/accounts';
 import { apiClient } from '../support/apiClient';
+import { eventually } from '../support/eventually';
 import { startInterruptibleDatabase } from '../support/interruptibleDatabase';
-import { eventually } from '../support/mediaApi';
 
 const commands: ReturnType<typeof run>[] = [];
 let folder: string;

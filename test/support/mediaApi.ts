@@ -1,17 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { setTimeout as delay } from 'node:timers/promises';
 import { mediaKeyForUrl, type MediaAsset, type MediaKind } from '@rowlark/core';
+import { eventually } from './eventually';
 import type { TestAccount, TestServer } from './testServer';
-
-/** Resolves with the first truthy answer. */
-export async function eventually<T>(ask: () => T | Promise<T>) {
-  for (const end = Date.now() + 60_000; Date.now() < end; await delay(25)) {
-    const answer = await ask();
-    if (answer) return answer;
-  }
-  throw new Error(`This never came true: ${ask}`);
-}
 
 /** The media routes as one account sees them. */
 export function mediaApi(server: Pick<TestServer, 'url' | 'context'>, { id, token, api }: TestAccount) {
