@@ -18,12 +18,14 @@ interface Props {
   /** A media key. */
   value: string | null;
   onChange(key: string | null): void;
+  /** A pick has started. It resolves after `onChange`, or with false if the file is refused. */
+  onPicking(pick: Promise<boolean>): void;
   isReadOnly?: boolean;
   error?: string;
 }
 
 /** Save its value before unmounting it: a picked file to which no save refers is then removed. */
-export function MediaField({ kind, label, value, onChange, isReadOnly, error }: Props): ReactNode {
+export function MediaField({ kind, label, value, onChange, onPicking, isReadOnly, error }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { pick, busyWith, problem } = useMediaPicker(kind, onChange);
@@ -45,7 +47,7 @@ export function MediaField({ kind, label, value, onChange, isReadOnly, error }: 
                   label={t(`media.${origin}`)}
                   accessibilityLabel={t(`media.actions.${origin}`, { label })}
                   isBusy={busyWith === origin}
-                  onPress={() => pick(origin)}
+                  onPress={() => onPicking(pick(origin))}
                 />
               ))}
             </View>

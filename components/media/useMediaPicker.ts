@@ -9,7 +9,8 @@ import { pickMedia, type MediaOrigin } from '../../services/platform/pickMedia';
 import { describeFailure } from './describeFailure';
 
 interface MediaPicker {
-  pick(origin: MediaOrigin): void;
+  /** Resolves with false if it ends in a `problem`. */
+  pick(origin: MediaOrigin): Promise<boolean>;
   busyWith: MediaOrigin | undefined;
   /** Why the last file was not taken. */
   problem: string | undefined;
@@ -44,7 +45,11 @@ export function useMediaPicker(kind: MediaKind, onPicked: (key: string) => void)
 
   const failure = picking.isError ? 'notPicked' : picking.data;
   return {
-    pick: picking.mutate,
+    pick: (origin) =>
+      picking.mutateAsync(origin).then(
+        (refusal) => !refusal,
+        () => false,
+      ),
     busyWith: picking.isPending ? picking.variables : undefined,
     problem: failure && describeFailure(failure, kind, t),
   };

@@ -18,6 +18,7 @@ import {
   type ObjectForm,
   type Opening,
 } from './objectForm';
+import { usePicks } from './usePicks';
 
 export interface Subject {
   dataClass: ClassData;
@@ -32,7 +33,9 @@ interface ObjectFormControl {
   opening: Opening;
   fields: FormField[];
   isGone: boolean;
-  /** Validates and stores the form, and calls `onSaved` only if both succeed. */
+  isBusy: boolean;
+  trackPick(pick: Promise<boolean>): void;
+  /** Waits for picked files, validates and stores the form, and calls `onSaved` only if all three succeed. */
   submit(onSaved: () => void): void;
   remove(): Promise<void>;
   leave(): void;
@@ -52,7 +55,8 @@ export function useObjectForm({ dataClass, objectId, values: openedValues }: Sub
     control: form.control,
     compute: ({ entered }) => fields.some((field) => isChanged(field, entered[field.id])),
   });
-  const allowLeaving = useLeaveGuard(hasChanges);
+  const picks = usePicks();
+  const allowLeaving = useLeaveGuard(hasChanges || picks.isUnderWay);
   // A second tap or return key can come before the next render, and must not add the object twice.
   const isSaving = useRef(false);
   const isStored = objects.some(({ id }) => id === objectId);
@@ -78,7 +82,7 @@ export function useObjectForm({ dataClass, objectId, values: openedValues }: Sub
     if (isSaving.current) return;
     isSaving.current = true;
     let isSaved = false;
-    await form.handleSubmit(async (entries) => (isSaved = await store(entries)))();
+    if (await picks.finish()) await form.handleSubmit(async (entries) => (isSaved = await store(entries)))();
     if (isSaved) onSaved();
     else isSaving.current = false;
   }
@@ -102,6 +106,8 @@ export function useObjectForm({ dataClass, objectId, values: openedValues }: Sub
     opening,
     fields,
     isGone: objectId !== undefined && !isStored,
+    isBusy: form.formState.isSubmitting || picks.isWaitedFor,
+    trackPick: picks.track,
     submit,
     remove,
     leave,

@@ -84,3 +84,39 @@ test('a picked movie plays from the device', async () => {
   await waitFor(() => expect(useVideoPlayer).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.mp4$/)));
   expect(jest.mocked(useVideoPlayer).mock.results[0]!.value.play).toHaveBeenCalledTimes(1);
 });
+
+describe('Save while a picked file is still being copied', () => {
+  async function saveTooEarly() {
+    let handOver!: (result: unknown) => void;
+    system.launchImageLibraryAsync.mockReturnValue(new Promise((resolve) => (handOver = resolve)));
+    await openEditor({ granted: true });
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Wren');
+    await press('Photo from Library');
+    await press('Save');
+    return { handOver: (result: unknown) => act(async () => handOver(result)) };
+  }
+
+  test('waits for it', async () => {
+    const { handOver } = await saveTooEarly();
+    await handOver(pickerResult([1, 2, 3]));
+    expect(await screen.findByText('Wren')).toBeOnTheScreen();
+    expect(await screen.findByRole('img', { name: 'Photo' })).toBeOnTheScreen();
+  });
+
+  test('stays in the form if the file is refused, and saves at the next press', async () => {
+    const { handOver } = await saveTooEarly();
+    await handOver({ assets: [{ ...pickerResult([1]).assets[0], width: 50_000, height: 50_000 }] });
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    await press('Save');
+    expect(await screen.findAllByTestId('object-row')).toHaveLength(1);
+  });
+
+  test('saves nothing if the form is discarded meanwhile', async () => {
+    const { handOver } = await saveTooEarly();
+    await press('Close');
+    await press('Discard');
+    await handOver(pickerResult([1, 2, 3]));
+    expect(await screen.findByText('View settings')).toBeOnTheScreen();
+    expect(screen.queryByText('Wren')).toBeNull();
+  });
+});

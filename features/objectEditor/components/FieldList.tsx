@@ -11,11 +11,20 @@ interface Props {
   objects: readonly DataObject[];
   startsFocused: boolean;
   isReadOnly: boolean;
+  onPicking(pick: Promise<boolean>): void;
   /** The return key was pressed in the last field. */
   onDone(): void;
 }
 
-export function FieldList({ form, fields, objects, startsFocused, isReadOnly, onDone }: Props): ReactNode {
+export function FieldList({
+  form,
+  fields,
+  objects,
+  startsFocused,
+  isReadOnly,
+  onPicking,
+  onDone,
+}: Props): ReactNode {
   // The field that was focused last. Its suggestions outlast the blur that pressing one of them causes.
   const [activeId, setActiveId] = useState<string>();
   const typed = fields.filter(({ type }) => !isMediaKind(type));
@@ -37,6 +46,7 @@ export function FieldList({ form, fields, objects, startsFocused, isReadOnly, on
       isLast={field === typed.at(-1)}
       isReadOnly={isReadOnly}
       onFocus={setActiveId}
+      onPicking={onPicking}
       active={field.id === activeId ? { objects, goOn } : undefined}
     />
   ));

@@ -13,8 +13,7 @@ import { FieldList } from './FieldList';
 
 export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnother(): void }): ReactNode {
   const { dataClass, objectId } = subject;
-  const { form, opening, fields, isGone, submit, remove, leave } = useObjectForm(subject);
-  const { isSubmitting } = form.formState;
+  const { form, opening, fields, isGone, isBusy, trackPick, submit, remove, leave } = useObjectForm(subject);
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const { toast } = useFeedback();
   const { t } = useTranslation();
@@ -46,7 +45,7 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
         {objectId ? null : (
           <Button look="plain" label={t('objectEditor.saveAndAdd')} onPress={() => submit(addAnother)} />
         )}
-        <Button label={t('common.save')} isBusy={isSubmitting} onPress={() => submit(leave)} />
+        <Button label={t('common.save')} isBusy={isBusy} onPress={() => submit(leave)} />
       </ButtonRow>
     </>
   );
@@ -70,6 +69,7 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
         objects={dataClass.objects}
         startsFocused={!objectId && !title}
         isReadOnly={!canWrite}
+        onPicking={trackPick}
         onDone={() => submit(leave)}
       />
       {fields.length === 0 ? (

@@ -15,12 +15,13 @@ interface Props {
   isLast: boolean;
   isReadOnly: boolean;
   onFocus(id: string): void;
+  onPicking(pick: Promise<boolean>): void;
   /** Given to the field in use alone, so that a sync renders none of the others again. */
   active: { objects: readonly DataObject[]; goOn(): void } | undefined;
 }
 
 export const PropertyField = memo(function PropertyField(props: Props): ReactNode {
-  const { control, field, autoFocus, isLast, isReadOnly, onFocus, active } = props;
+  const { control, field, autoFocus, isLast, isReadOnly, onFocus, onPicking, active } = props;
   const { id, name, type, openedType, storedType } = field;
   const drafts = useDrafts();
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
         label={name}
         value={value || null}
         onChange={(key) => onChange(key ?? '')}
+        onPicking={onPicking}
         isReadOnly={isReadOnly}
         error={error?.message}
       />
