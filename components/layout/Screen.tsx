@@ -1,9 +1,19 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../hooks/themedStyles';
 import { SIZES } from '../../theme';
 import { READABLE_COLUMN } from './readableColumn';
+
+/** Kept in sight above the keyboard: the rest of the field, and its error or suggestions. */
+export const ROOM_BELOW_CARET = 68;
+
+const FOOTER_PADDING = 12;
 
 interface Props {
   header?: ReactNode;
@@ -12,7 +22,7 @@ interface Props {
   /** False for a screen that brings its own list. It then gets the full width, and minds the bottom inset itself. */
   scrolls?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function Screen({
@@ -25,15 +35,17 @@ export function Screen({
 }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const footerHeight = footer ? actionsHeight + 2 * FOOTER_PADDING : 0;
+  const homeBarRoom = Math.max(bottom - FOOTER_PADDING, 0);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { paddingTop: header ? 0 : top, paddingLeft: left, paddingRight: right }]}
-    >
+    <View style={[styles.screen, { paddingTop: header ? 0 : top, paddingLeft: left, paddingRight: right }]}>
       {header}
       {scrolls ? (
-        <ScrollView
+        <KeyboardAwareScrollView
           ref={scrollRef}
+          bottomOffset={footerHeight + ROOM_BELOW_CARET}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[
@@ -43,16 +55,24 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottom, 12) }]}>
-          <View style={[styles.column, styles.actions]}>{footer}</View>
-        </View>
+        <KeyboardStickyView
+          offset={{ opened: homeBarRoom }}
+          style={[styles.footer, { paddingBottom: FOOTER_PADDING + homeBarRoom }]}
+        >
+          <View
+            onLayout={({ nativeEvent }) => setActionsHeight(nativeEvent.layout.height)}
+            style={[styles.column, styles.actions]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -62,7 +82,7 @@ const useStyles = themedStyles((palette) => ({
   column: READABLE_COLUMN,
   content: { flexGrow: 1, paddingTop: SIZES.margin, gap: 12 },
   footer: {
-    paddingTop: 12,
+    paddingTop: FOOTER_PADDING,
     backgroundColor: palette.card,
     borderTopWidth: 1,
     borderTopColor: palette.hairline,

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { themedStyles } from '../../hooks/themedStyles';
 import { cardSurface, CORNERS } from '../../theme';
 import { Button } from './Button';
@@ -34,7 +35,7 @@ export function Dialog({
           onStartShouldSetResponder={() => true}
           onResponderRelease={onDismiss}
         />
-        <View style={styles.box}>
+        <View onAccessibilityEscape={onDismiss} style={styles.box}>
           <Text role="heading" variant="title">
             {title}
           </Text>

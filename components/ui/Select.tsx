@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
 import { CORNERS } from '../../theme';
 import { Dialog } from './Dialog';
@@ -42,6 +42,11 @@ export function Select<T>({
   const isPill = look === 'pill';
   const noteTone = isPill ? 'onPrimaryTint' : 'muted';
 
+  function open(): void {
+    Keyboard.dismiss();
+    setOpen(true);
+  }
+
   function choose(choice: Choice<T>): void {
     setOpen(false);
     if (choice !== chosen) onChange(choice.value);
@@ -53,7 +58,7 @@ export function Select<T>({
         aria-label={`${field.label}: ${shown}`}
         aria-expanded={isOpen}
         disabled={disabled}
-        onPress={() => setOpen(true)}
+        onPress={open}
         style={[styles.anchor, styles[look]]}
       >
         <Text

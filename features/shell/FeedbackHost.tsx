@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { Button, Dialog, Text } from '../../components/ui';
 import { FeedbackContext, type Feedback, type Question, type Toast } from '../../context/feedback';
@@ -15,23 +16,11 @@ interface OpenQuestion extends Question<unknown> {
   resolve(answer: unknown): void;
 }
 
-function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(0);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setHeight(endCoordinates.height)),
-      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
-  return height;
-}
-
 /** Shows the questions and toasts that screens ask for through `useFeedback`. */
 export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast & { serial: number }>();
   const [question, setQuestion] = useState<OpenQuestion>();
-  const keyboardHeight = useKeyboardHeight();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
 
   const feedback = useMemo((): Feedback => {
     const ask: Feedback['ask'] = (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve }));

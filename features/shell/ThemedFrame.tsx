@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { useAppearance } from '../../context/appearance';
 import { PALETTES } from '../../theme';
@@ -36,11 +37,13 @@ export function ThemedFrame({ children }: PropsWithChildren): ReactNode {
   return (
     <GestureHandlerRootView>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
-        <ActionSheetProvider>
-          <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-        </ActionSheetProvider>
-      </PaperProvider>
+      <KeyboardProvider preload={false}>
+        <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
+          <ActionSheetProvider>
+            <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+          </ActionSheetProvider>
+        </PaperProvider>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Screen } from '../../../components/layout';
 import { Button, Notice } from '../../../components/ui';
@@ -23,7 +24,7 @@ export function FeedSetup({ dataClass, status }: { dataClass: ClassData; status:
   const { feed, objects, properties } = dataClass;
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const { t } = useTranslation();
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const partTops = useRef({ source: 0, run: 0 });
   const animated = !useReducedMotion();
   const scrollTo = (top: number): void => scroller.current?.scrollTo({ y: top - SIZES.margin, animated });

@@ -5,9 +5,11 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ROOM_BELOW_CARET } from '../../../components/layout';
 import { Button, Overlay, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { CORNERS, MOTION_MS, SIZES } from '../../../theme';
@@ -20,6 +22,7 @@ interface Props {
 
 const SNAP_POINTS = ['94%'];
 const ANIMATION = { duration: MOTION_MS.slow };
+const SheetScrollView = BottomSheetScrollView as KeyboardAwareScrollViewProps['ScrollViewComponent'];
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
@@ -45,49 +48,55 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
   const close = (): void => sheet.current?.close();
   return (
     <Overlay label={title} onClose={close}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <GestureHandlerRootView>
-          <BottomSheet
-            ref={sheet}
-            snapPoints={SNAP_POINTS}
-            topInset={top}
-            enableDynamicSizing={false}
-            enablePanDownToClose
-            enableOverDrag={false}
-            // An attached sheet clips its frame, which a browser then scrolls to reach the focused button.
-            detached
-            animationConfigs={ANIMATION}
-            backdropComponent={Backdrop}
-            backgroundComponent={null}
-            handleComponent={null}
-            // Otherwise a screen reader takes the whole sheet for one slider.
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            onClose={onClose}
-          >
-            <View style={styles.panel}>
-              <View style={styles.header}>
-                <View style={styles.handle} />
-                <View style={styles.heading}>
-                  <View style={styles.fill}>
-                    <Text role="heading" variant="title">
-                      {title}
-                    </Text>
-                    <Text variant="caption" tone="muted" aria-live="polite">
-                      {subtitle}
-                    </Text>
-                  </View>
-                  <Button look="tonal" label={t('common.done')} onPress={close} />
+      <GestureHandlerRootView>
+        <BottomSheet
+          ref={sheet}
+          snapPoints={SNAP_POINTS}
+          topInset={top}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          enableOverDrag={false}
+          // Otherwise the sheet takes sideways drags too, and on Android the suggestions cannot scroll.
+          activeOffsetY={[-4, 4]}
+          failOffsetX={[-8, 8]}
+          // An attached sheet clips its frame, which a browser then scrolls to reach the focused button.
+          detached
+          animationConfigs={ANIMATION}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={null}
+          // Otherwise a screen reader takes the whole sheet for one slider.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          onClose={onClose}
+        >
+          <View onAccessibilityEscape={close} style={styles.panel}>
+            <View style={styles.header}>
+              <View style={styles.handle} />
+              <View style={styles.heading}>
+                <View style={styles.fill}>
+                  <Text role="heading" variant="title">
+                    {title}
+                  </Text>
+                  <Text variant="caption" tone="muted" aria-live="polite">
+                    {subtitle}
+                  </Text>
                 </View>
+                <Button look="tonal" label={t('common.done')} onPress={close} />
               </View>
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={[styles.content, { paddingBottom: bottom + 24 }]}>{children}</View>
-              </BottomSheetScrollView>
             </View>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+            <KeyboardAwareScrollView
+              ScrollViewComponent={SheetScrollView}
+              mode="layout"
+              bottomOffset={ROOM_BELOW_CARET}
+              keyboardShouldPersistTaps="handled"
+            >
+              <View style={[styles.content, { paddingBottom: bottom + 24 }]}>{children}</View>
+            </KeyboardAwareScrollView>
+          </View>
+        </BottomSheet>
+      </GestureHandlerRootView>
     </Overlay>
   );
 }
