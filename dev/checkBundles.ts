@@ -25,6 +25,9 @@ async function checkBundles(output: string): Promise<void> {
     if (!files.some((file) => /^\/?features\//.test(file)))
       throw new Error(`The ${platform} bundle lacks the app.`);
     if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}.`);
+    // victory-native accepts newer parts than fit together, and each older one then brings a core of its own.
+    if (files.some((file) => /victory-[\w-]+\/node_modules\/victory-/.test(file)))
+      throw new Error("Victory is bundled twice. Lock every victory-* package at victory-native's version.");
     console.log(`${platform}: ${files.length} files, none from dev/, test/, bench/ or server/`);
   }
 }
