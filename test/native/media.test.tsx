@@ -19,7 +19,7 @@ beforeEach(() => jest.clearAllMocks());
 
 async function press(name: string) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 async function openEditor({ granted }: { granted: boolean }) {
