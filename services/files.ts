@@ -2,8 +2,9 @@ import { cleanText } from '@rowlark/core';
 
 const CHUNK_BYTES = 512 * 1024;
 const SLICE_MS = 40;
-// Besides what file systems refuse, "%" and "#" have a meaning in the file's URI.
-const UNFIT_FOR_A_NAME = /[\u0000-\u001f\u007f/\\:*?"<>|%#]+/g;
+// Besides what file systems refuse, "%" and "#" have a meaning in the file's URI, and Android refuses a URI with
+// "[", "]" or "^".
+const UNFIT_FOR_A_NAME = /[\u0000-\u001f\u007f/\\:*?"<>|%#[\]^]+/g;
 
 /** A file on its way out of the app. */
 export interface OutgoingFile {

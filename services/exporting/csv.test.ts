@@ -102,6 +102,7 @@ test('a full sheet adds text, and where each picture can be found', () => {
 test.each([
   ['Bücher 2024', 'Bücher 2024.csv'],
   ['../In/out: 50% #1?', 'In out 50 1.csv'],
+  ['Area [m^2]', 'Area m 2.csv'],
   ['...', 'Rowlark.csv'],
 ])('the class %s is saved as %s', (title, name) => {
   expect(fileNameOf(csvFile(title, sheetOf({}, [])))).toBe(name);
