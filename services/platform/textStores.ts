@@ -7,8 +7,11 @@ export const preferences: TextStore = {
   set: (key, value) => (value === null ? Storage.removeItemSync(key) : Storage.setItemSync(key, value)),
 };
 
+// iOS launches the app to finish an upload even while the phone is locked, when reading would otherwise throw.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 export const secrets: TextStore = {
   get: (key) => SecureStore.getItem(key),
   set: (key, value) =>
-    value === null ? void SecureStore.deleteItemAsync(key) : SecureStore.setItem(key, value),
+    value === null ? void SecureStore.deleteItemAsync(key) : SecureStore.setItem(key, value, KEYCHAIN),
 };
