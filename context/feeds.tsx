@@ -1,4 +1,4 @@
-import { notationOfLocale, type Feed } from '@rowlark/core';
+import type { Feed } from '@rowlark/core';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import {
@@ -18,6 +18,7 @@ import {
   systemFeedClock,
   type FeedStatus,
 } from '../services/feeds';
+import { deviceNotation } from '../services/platform/deviceNotation';
 import { watchForeground, watchOnline } from '../services/platform/deviceStatus';
 import { useOpenAccount, useSnapshot } from './account';
 import { useFeedback } from './feedback';
@@ -75,7 +76,7 @@ export function FeedsProvider({ children }: PropsWithChildren): ReactNode {
         store,
         clock: systemFeedClock,
         fetchReply,
-        notation: notationOfLocale(locale),
+        notation: deviceNotation(locale),
         t,
         // Unlike a push, this does not stack a second paywall on one that is open.
         onHalt: (params) => router.navigate({ pathname: '/paywall', params }),

@@ -1,10 +1,8 @@
-import { notationOfLocale, type Notation } from '@rowlark/core';
-import memoizeOne from 'memoize-one';
+import type { Notation } from '@rowlark/core';
 import { useLocale } from '../context/locale';
-
-const notationOf = memoizeOne(notationOfLocale);
+import { deviceNotation } from '../services/platform/deviceNotation';
 
 /** How this device writes numbers and short dates. */
 export function useNotation(): Notation {
-  return notationOf(useLocale());
+  return deviceNotation(useLocale());
 }
