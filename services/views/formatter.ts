@@ -1,7 +1,14 @@
 import { isCalendarDay, type PropertyType, type Value } from '@rowlark/core';
 import { plainNumber } from './decimals';
 import { memoize } from './memo';
-import { DATE_PRECISIONS, granularityOf, toWallTime, truncateWallTime, type WallTime } from './wallTime';
+import {
+  DATE_PRECISIONS,
+  granularityOf,
+  plainWallTime,
+  toWallTime,
+  truncateWallTime,
+  type WallTime,
+} from './wallTime';
 
 /** Shows and orders values as one locale does. */
 export interface Formatter {
@@ -13,6 +20,9 @@ export interface Formatter {
   /** "Book 2" comes before "Book 10". */
   compareText(a: string, b: string): number;
 }
+
+// A phone's Intl names earlier days by the Julian calendar, so that the year 1500 would start in 1499.
+const GREGORIAN_SINCE = Date.UTC(1583, 0);
 
 // On a phone each Intl call goes out to the operating system, so the two formats below ask once for each
 // shape of number, each day and each time of day.
@@ -48,6 +58,7 @@ function createDateFormat(locale: string): Formatter['date'] {
     clock: format({ hour: 'numeric', minute: '2-digit' }),
   };
   return (time, precision) => {
+    if (time < GREGORIAN_SINCE) return plainWallTime(truncateWallTime(time, precision), precision);
     const granularity = granularityOf(precision);
     const start = truncateWallTime(time, precision);
     if (granularity !== 'hour' && granularity !== 'minute') return formats[granularity](start);
