@@ -1,5 +1,5 @@
-import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Appearance as NativeAppearance, Platform, useColorScheme } from 'react-native';
 import { PALETTES, type Palette, type Scheme } from '../theme';
 import { useRequiredContext } from './requiredContext';
 import { useServices } from './services';
@@ -24,6 +24,10 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const [choice, setChoice] = useState(
     () => THEME_CHOICES.find((known) => known === preferences.get(CHOICE_KEY)) ?? 'system',
   );
+  useEffect(() => {
+    // The keyboard, the pickers and the share sheet are the system's to draw.
+    if (Platform.OS !== 'web') NativeAppearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  }, [choice]);
   const appearance = useMemo<Appearance>(
     () => ({
       choice,
