@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -20,6 +21,7 @@ export function Field({
   style,
   children,
 }: PropsWithChildren<FieldProps>): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, style]}>
       {hidesLabel ? null : (

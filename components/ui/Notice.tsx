@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/appearance';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CORNERS, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -29,6 +30,7 @@ export function Notice({
 }: PropsWithChildren<Props>): ReactNode {
   const palette = usePalette();
   const { ink, fill } = KINDS[kind];
+  useAnnouncement(kind === 'error' ? (title ?? message) : undefined);
   return (
     <View
       role={kind === 'error' ? 'alert' : undefined}

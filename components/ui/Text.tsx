@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { usePalette } from '../../context/appearance';
 import { TEXT_STYLES, type Tone } from '../../theme';
 
@@ -12,7 +12,20 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'text', isNumeric, style, ...props }: Props): ReactNode {
   const color = usePalette()[tone];
-  return <NativeText {...props} style={[styles[variant], { color }, isNumeric && styles.numeric, style]} />;
+  // On a phone only a View knows aria-live.
+  const liveRegion = Platform.OS === 'android' && props['aria-live'] ? 'polite' : undefined;
+  return (
+    <NativeText
+      {...props}
+      accessibilityLiveRegion={liveRegion}
+      style={[styles.base, styles[variant], { color }, isNumeric && styles.numeric, style]}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ ...TEXT_STYLES, numeric: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  // As on a phone. A browser would let one long word push its neighbours off the screen.
+  base: { minWidth: 0 },
+  numeric: { fontVariant: ['tabular-nums'] },
+});

@@ -1,11 +1,12 @@
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { Button, Dialog, Text } from '../../components/ui';
 import { FeedbackContext, type Feedback, type Question, type Toast } from '../../context/feedback';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { signalDestruction } from '../../services/platform/haptics';
-import { SIZES } from '../../theme';
+import { CORNERS, SIZES } from '../../theme';
 
 const TOAST_MS = 4_000;
 const ACTION_TOAST_MS = 10_000;
@@ -21,6 +22,11 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast & { serial: number }>();
   const [question, setQuestion] = useState<OpenQuestion>();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+  // The toast is a live region, which iOS does not have.
+  useAnnouncement(Platform.OS === 'ios' ? toast?.message : undefined);
+
+  // A question that another one replaces counts as cancelled.
+  useEffect(() => () => question?.resolve(undefined), [question]);
 
   const feedback = useMemo((): Feedback => {
     const ask: Feedback['ask'] = (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve }));
@@ -67,11 +73,12 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
         <Snackbar
           key={toast.serial}
           visible
-          action={toast.action}
+          action={toast.action && { ...toast.action, contentStyle: styles.action }}
           duration={toast.action ? ACTION_TOAST_MS : TOAST_MS}
           onDismiss={() => setToast(undefined)}
           elevation={0}
-          wrapperStyle={[styles.toast, { bottom: TOAST_LIFT + keyboardHeight }]}
+          style={styles.toast}
+          wrapperStyle={[styles.place, { bottom: TOAST_LIFT + keyboardHeight }]}
         >
           {toast.message}
         </Snackbar>
@@ -81,5 +88,7 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toast: { maxWidth: SIZES.readableWidth, alignSelf: 'center' },
+  place: { maxWidth: SIZES.readableWidth, alignSelf: 'center' },
+  toast: { borderRadius: CORNERS.card, marginHorizontal: SIZES.margin },
+  action: { minHeight: SIZES.target },
 });
