@@ -7,6 +7,9 @@ import { NEUTRAL_NOTATION, type Notation } from './notation';
 import { readNumber } from './numbers';
 import type { PropertyType, Value } from './value';
 
+// No notation comes with a typed value, so "01/02/03" could only be guessed at.
+const STARTS_WITH_ISO_DAY = /^\d{4}-\d\d-\d\d/;
+
 export type TypeFamily = 'number' | 'date' | 'text' | 'media';
 
 /** In `check` and `parse`, undefined means that the input is no value of this type. */
@@ -66,7 +69,10 @@ export const PROPERTY_TYPES: Record<PropertyType, TypeRules> = {
     family: 'date',
     isBasic: true,
     expects: 'an ISO 8601 date',
-    check: (value) => (typeof value === 'string' ? readDate(value, NEUTRAL_NOTATION) : undefined),
+    check: (value) =>
+      typeof value === 'string' && STARTS_WITH_ISO_DAY.test(value)
+        ? readDate(value, NEUTRAL_NOTATION)
+        : undefined,
     parse: readDate,
   },
   text: textType(false, LIMITS.textLength),

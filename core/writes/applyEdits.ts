@@ -67,18 +67,22 @@ export function applyEdits<K extends RecordKind>(
   const writes = new Map<string, Write<K>>();
   const refused: Refusal[] = [];
 
-  const resolve = (edit: IdentifiedEdit<K>, stored: RecordOf<K> | undefined): RecordOf<K> | Refusal => {
+  const resolve = (
+    edit: IdentifiedEdit<K>,
+    stored: RecordOf<K> | undefined,
+    place: number,
+  ): RecordOf<K> | Refusal => {
     const base = baseFor(edit, stored, now);
     if (stored && compareVersions({ ...base, feedId: edit.feedId }, stored) <= 0) {
       return (account.isSubscribed && rules.salvage?.(edit, stored, account)) || stored;
     }
     if (!account.isSubscribed) return { id: edit.id, reason: 'lapsed' };
-    return checkClass(edit, stored, account) ?? rules.merge(edit, base, stored, account);
+    return checkClass(edit, stored, account) ?? rules.merge(edit, base, stored, account, place);
   };
 
   for (const edit of edits) {
     const before = account.find(kind, edit.id);
-    const after = resolve(edit, writes.get(edit.id)?.after ?? before);
+    const after = resolve(edit, writes.get(edit.id)?.after ?? before, writes.size);
     if (isRefusal(after)) refused.push(after);
     else writes.set(edit.id, { before, after });
   }

@@ -49,10 +49,10 @@ function admitToClass(
 export const propertyRules: WriteRules<'properties'> = {
   idFor: createShortId,
 
-  merge(edit, base, stored, account) {
+  merge(edit, base, stored, account, place = 0) {
     const current = stored
       ? { ...stored, ...retype(stored, edit.type ?? stored.type, NEUTRAL_NOTATION) }
-      : { retypes: [], order: nextOrder(account.propertiesOf(edit.classId ?? '')) };
+      : { retypes: [], order: nextOrder(account.propertiesOf(edit.classId ?? '')) + place };
     const erasure = base.presence === 'erased' && { name: ERASED_NAME };
     const property = validated(propertySchema, { ...current, ...edit, ...erasure, ...base });
     if (isRefusal(property) || !stored || firstTypeOf(property) === firstTypeOf(stored)) return property;

@@ -1,6 +1,7 @@
 import type { ErrorBody, WriteReport } from '../api';
 import { LIMITS } from '../limits';
 import type { RecordKind } from '../records/kinds';
+import type { AccountState } from './account';
 import { REFUSALS } from './refusal';
 import { liveDelta, type WriteOutcome } from './rules';
 
@@ -32,12 +33,22 @@ export function isStampAhead({ updatedAt }: { updatedAt?: string }, now: number)
   return updatedAt !== undefined && Date.parse(updatedAt) > now + LIMITS.clockLeadMs;
 }
 
-/** A stamp from the future would beat every honest edit until then, so its whole request is refused. */
+/**
+ * A stamp from the future would beat every honest edit until then, so its whole request is refused. One that only
+ * follows its stored record passes, or a server whose clock once ran fast would hold up every outbox.
+ */
 export function answerToFutureStamps(
-  edits: readonly { updatedAt?: string }[],
+  kind: RecordKind,
+  edits: readonly { id: string; updatedAt?: string }[],
+  account: AccountState,
   now: number,
 ): ErrorAnswer | undefined {
-  if (!edits.some((edit) => isStampAhead(edit, now))) return undefined;
+  const hasFutureStamp = edits.some((edit) => {
+    if (!isStampAhead(edit, now)) return false;
+    const stored = account.find(kind, edit.id);
+    return !stored || !isStampAhead(stored, now) || isStampAhead(edit, Date.parse(stored.updatedAt));
+  });
+  if (!hasFutureStamp) return undefined;
   const error = { code: 'clockAhead', message: "updatedAt is over a minute ahead of the server's clock." };
   return { status: 422, body: { error, serverTime: new Date(now).toISOString() } };
 }

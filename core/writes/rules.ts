@@ -19,12 +19,16 @@ export interface WriteOutcome<K extends RecordKind> {
 export interface WriteRules<K extends RecordKind> {
   /** The id of an edit that brings none. `nextId` gives ids in creation order. */
   idFor(edit: Edit<K>, nextId: () => string): string;
-  /** The record that an edit makes of the stored one. `base` holds its id, presence and stamp. */
+  /**
+   * The record that an edit makes of the stored one. `base` holds its id, presence and stamp, and `place` counts
+   * the records before it in its batch.
+   */
   merge(
     edit: Edit<K>,
     base: RecordBase,
     stored: RecordOf<K> | undefined,
     account: AccountState,
+    place?: number,
   ): RecordOf<K> | Refusal;
   /** What an edit that lost to the stored record can still add to it. */
   salvage?(edit: Edit<K>, stored: RecordOf<K>, account: AccountState): RecordOf<K>;

@@ -29,12 +29,12 @@ export async function writeRecords<K extends RecordKind>(
   givenEdits: readonly Edit<K>[],
   media: readonly MediaSource[] = [],
 ): Promise<{ report: WriteReport; records: RecordOf<K>[] }> {
-  const stampedAhead = answerToFutureStamps(givenEdits, now());
-  if (stampedAhead) throw new HttpError(stampedAhead);
   const edits = assignIds(kind, givenEdits);
 
   const result = await changeAccount(pool, ownerId, async (transaction, profile) => {
     const account = await loadAccountState(transaction.db, profile, kind, edits, now());
+    const stampedAhead = answerToFutureStamps(kind, edits, account, now());
+    if (stampedAhead) throw new HttpError(stampedAhead);
     const stamp = { updatedAt: new Date(now()).toISOString(), changeId: createShortId() };
     const outcome = applyEdits(kind, edits, account, stamp);
     // A record that beat its edit is stored again too, so that the sender's next pull is sure to show it.

@@ -57,15 +57,16 @@ export class MemoryAccount {
   }
 
   /** Throws the answer when all or part of the write is refused. */
-  write(kind: RecordKind, edits: Edit<RecordKind>[], media: MediaSource[], now: number) {
-    const stampedAhead = answerToFutureStamps(edits, now);
-    if (stampedAhead) throw stampedAhead;
-    this.version++;
+  write(kind: RecordKind, givenEdits: Edit<RecordKind>[], media: MediaSource[], now: number) {
+    const edits = assignIds(kind, givenEdits);
     const account = accountStateOf(this.index, {
       isSubscribed: isSubscribed(this.profile, now),
       cap: OBJECT_CAPS[this.profile.tier],
     });
-    const outcome = applyEdits(kind, assignIds(kind, edits), account, {
+    const stampedAhead = answerToFutureStamps(kind, edits, account, now);
+    if (stampedAhead) throw stampedAhead;
+    this.version++;
+    const outcome = applyEdits(kind, edits, account, {
       updatedAt: new Date(now).toISOString(),
       changeId: createShortId(),
     });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
 import { AppState, type AppStateStatus } from 'react-native';
 import { fetchReply } from '../../services/feeds/fetchReply';
 import { expectText, press, type } from './gestures';
@@ -39,4 +40,20 @@ test('a sensor is tested, started with its fetch time, and polled only in the fo
 
   await press('Stop');
   await expectText('Stopped');
+});
+
+test('signing out stops the feed that this device polls', async () => {
+  const { account, server, open } = await createPhone();
+  const { id } = await account.api.createClass('Greenhouse', { Temperature: 'double' });
+  const expectState = (state: string) =>
+    waitFor(() => expect(server.accountOf(account.id).shown('feeds')).toMatchObject([{ state }]));
+  open(`/class/${id}/feed`);
+  await type('URL', 'http://sensor.invalid/now');
+  await press('Start');
+  await expectState('running');
+  act(() => router.push('/settings'));
+  await press('Sign out');
+  await expectText('Sign out?');
+  await press('Sign out');
+  await expectState('stopped');
 });

@@ -320,3 +320,13 @@ test('the ids of a class that was deleted for good can be used in another', asyn
   const { added } = await phone.store.save({ objects: numbered(99).map(() => ({ classId: 'novels' })) });
   assert.equal(added, 98);
 });
+
+test("an object that was stored while the server's clock ran fast can still be edited", async () => {
+  const { account, phone, dune, setPages, rowsOnBoth } = await world.twoDevices();
+  world.pass(HOUR);
+  await account.api.patch(`/objects/${dune}`, {});
+  world.pass(-HOUR);
+  await phone.sync();
+  await setPages(phone, 500);
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 500]]));
+});
