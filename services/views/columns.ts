@@ -79,7 +79,8 @@ const KEY_RULES: Record<TypeFamily, RulesFactory> = {
   }),
   text: (_precision, formatter): KeyRules<string, string> => ({
     keyOf: (value) => value,
-    readOperand: (operand) => operand,
+    // Values are stored trimmed, so an operand with a space around it would equal none.
+    readOperand: (operand) => operand.trim(),
     compare: formatter.compareText,
     format: (key) => key,
     plain: (key) => key,

@@ -165,3 +165,16 @@ test('an edit leaves the other groups as they were, and an earlier result intact
     ['Emma', 'Dune'],
   ]);
 });
+
+test.each([
+  ['eq', ['Dune']],
+  ['neq', ['Dune Messiah']],
+  ['lt', []],
+  ['contains', ['Dune Messiah']],
+] as const)('%s "Dune " with its trailing space gives %j', (op, titles) => {
+  const { total } = createViewEngine('en-US').run({
+    ...tableOf({ Title: 'string' }, [['Dune'], ['Dune Messiah']]),
+    view: viewOf([null, { propertyId: 'Title', filters: [{ op, operand: 'Dune ' }] }]),
+  });
+  expect(total.members.map(({ object }) => object.values.Title)).toEqual(titles);
+});

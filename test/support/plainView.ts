@@ -74,7 +74,7 @@ export function plainView({ properties, objects, slots, search, timeZone }: Plai
       if (key === null) return op === 'neq';
       if (op === 'contains') return textOf(key, slot).toLowerCase().includes(operand.toLowerCase());
       if (op === 'containedIn') return operand.toLowerCase().includes(textOf(key, slot).toLowerCase());
-      const other = atPrecision(typeof key === 'number' ? Number(operand) : operand, slot);
+      const other = atPrecision(typeof key === 'number' ? Number(operand) : operand.trim(), slot);
       return {
         gt: compare(key, other) > 0,
         lt: compare(key, other) < 0,
