@@ -6,7 +6,7 @@ import { useIsCramped } from '../../hooks/useIsCramped';
 import { columnLabel, type Destination, type ReadColumn, type SourceColumn } from '../../services/importing';
 import { SIZES } from '../../theme';
 import { Icon, Select, Text, Touchable } from '../ui';
-import { RenameDialog } from './RenameDialog';
+import { PropertyNameDialog } from './PropertyNameDialog';
 import type { ImportSession } from './useImportSession';
 
 // No property's id starts with a colon.
@@ -64,7 +64,7 @@ function NewPropertyRow({ session, source, column }: Props): ReactNode {
         style={styles.type}
       />
       {isRenaming ? (
-        <RenameDialog
+        <PropertyNameDialog
           name={name}
           onRename={(typed) => change({ name: typed })}
           onClose={() => setRenaming(false)}

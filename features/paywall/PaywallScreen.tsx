@@ -11,7 +11,7 @@ import { useServices } from '../../context/services';
 import { useBillingStore, usePlan } from '../../context/subscription';
 import type { Setback } from '../../services/billing/checkOut';
 import { FooterLink, LegalLinks } from '../legal';
-import { Opening } from './components/Opening';
+import { PaywallIntro } from './components/PaywallIntro';
 import { PlanCard } from './components/PlanCard';
 import { suggestTier } from './suggestTier';
 import { useCheckout } from './useCheckout';
@@ -77,7 +77,7 @@ export function PaywallScreen(): ReactNode {
 
   return (
     <Screen header={<TopBar exit="close" title={t('paywall.title')} actions={settings} />} footer={footer}>
-      <Opening {...params} />
+      <PaywallIntro {...params} />
       {billing ? null : (
         <Notice title={t('paywall.noBilling.title')} message={t('paywall.noBilling.message')} />
       )}

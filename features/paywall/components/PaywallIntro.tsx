@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Why the paywall has opened, or else what a plan gives. Never both, so that the plans fit a small screen. */
-export function Opening({ reason, added, skipped }: Props): ReactNode {
+export function PaywallIntro({ reason, added, skipped }: Props): ReactNode {
   const { tier, cap, standing, isActive } = usePlan();
   const { t } = useTranslation();
   if (reason === 'limit' && isActive)

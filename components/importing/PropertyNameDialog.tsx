@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** Needs no check: a blank name goes back to the header, and one that is taken gets a number. */
-export function RenameDialog({ name, onRename, onClose }: Props): ReactNode {
+export function PropertyNameDialog({ name, onRename, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(name);
 
