@@ -1,7 +1,8 @@
 import { cleanText } from '@rowlark/core';
+import { inTurns } from './steps';
 
 const CHUNK_BYTES = 512 * 1024;
-const SLICE_MS = 40;
+
 // Besides what file systems refuse, "%" and "#" have a meaning in the file's URI, and Android refuses a URI with
 // "[", "]" or "^".
 const UNFIT_FOR_A_NAME = /[\u0000-\u001f\u007f/\\:*?"<>|%#[\]^]+/g;
@@ -38,17 +39,6 @@ export function fileNameOf({ title, extension }: OutgoingFile): string {
 export async function* chunksOf(file: FileBytes, chunkBytes = CHUNK_BYTES): AsyncGenerator<Uint8Array> {
   for (let offset = 0; offset < file.size; offset += chunkBytes)
     yield await file.read(offset, Math.min(chunkBytes, file.size - offset));
-}
-
-/** Hands the items on, and now and then gives the screen a turn to draw and take taps. */
-export async function* inTurns<T>(items: Iterable<T> | AsyncIterable<T>): AsyncGenerator<T> {
-  let sliceEnd = Date.now() + SLICE_MS;
-  for await (const item of items) {
-    yield item;
-    if (Date.now() < sliceEnd) continue;
-    await new Promise((resolve) => setTimeout(resolve));
-    sliceEnd = Date.now() + SLICE_MS;
-  }
 }
 
 export async function* encodeInTurns(parts: Iterable<string>): AsyncGenerator<Uint8Array> {

@@ -9,6 +9,16 @@ export interface SliceOptions {
 const BATCH_SIZE = 500;
 const SLICE_MS = 40;
 
+/** Resolves once the screen has had a turn to draw and take taps. */
+export function nextTurn(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
+/** React Native's signal has no `throwIfAborted`. */
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('The work was cancelled.');
+}
+
 export function runNow<T>(steps: Steps<T>): T {
   for (;;) {
     const step = steps.next();
@@ -19,15 +29,26 @@ export function runNow<T>(steps: Steps<T>): T {
 /** Runs the steps in slices, between which the screen draws and takes taps. Rejects once `signal` aborts. */
 export async function runInSlices<T>(steps: Steps<T>, { signal, onProgress }: SliceOptions = {}): Promise<T> {
   let sliceEnd = Date.now() + SLICE_MS;
-  while (!signal?.aborted) {
+  for (;;) {
+    throwIfCancelled(signal);
     const step = steps.next();
     if (step.done) return step.value;
     if (Date.now() < sliceEnd) continue;
     onProgress?.(step.value);
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
     sliceEnd = Date.now() + SLICE_MS;
   }
-  throw new Error('The work was cancelled.');
+}
+
+/** Hands the items on, and now and then gives the screen a turn to draw and take taps. */
+export async function* inTurns<T>(items: Iterable<T> | AsyncIterable<T>): AsyncGenerator<T> {
+  let sliceEnd = Date.now() + SLICE_MS;
+  for await (const item of items) {
+    yield item;
+    if (Date.now() < sliceEnd) continue;
+    await nextTurn();
+    sliceEnd = Date.now() + SLICE_MS;
+  }
 }
 
 /** Runs `steps` as part number `index`, from 0, of `count` equal parts. */

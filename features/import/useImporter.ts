@@ -4,6 +4,7 @@ import { useSnapshot } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
 import { openPaywall } from '../../context/paywall';
 import { useSave, useUndo } from '../../context/save';
+import { nextTurn } from '../../services/steps';
 import { countRest, nextChange, type ImportRecord } from './importChange';
 
 export interface Importer {
@@ -36,7 +37,7 @@ export function useImporter(): Importer {
     isLocked.current = true;
     setSaving(true);
     // Lets the spinner show before thousands of objects are made.
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
     const saved = await save(nextChange(before, room));
     isLocked.current = false;
     setSaving(false);

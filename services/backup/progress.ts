@@ -1,4 +1,4 @@
-import type { SliceOptions } from '../steps';
+import { throwIfCancelled, type SliceOptions } from '../steps';
 
 /** Hands chunks on, and counts them toward the bytes that were expected of them. Rejects once the work is cancelled. */
 export type Track = (chunks: AsyncIterable<Uint8Array>, expectedBytes: number) => AsyncGenerator<Uint8Array>;
@@ -13,7 +13,7 @@ export function trackProgress(totalBytes: number, { signal, onProgress }: SliceO
       onProgress?.((finished + passed) / Math.max(totalBytes, 1));
       yield chunk;
     }
-    if (signal?.aborted) throw new Error('The work was cancelled.');
+    throwIfCancelled(signal);
     finished += expectedBytes;
   };
 }

@@ -1,5 +1,6 @@
 import { Inflate, ZipPassThrough } from 'fflate';
-import { chunksOf, inTurns, type FileBytes } from '../files';
+import { chunksOf, type FileBytes } from '../files';
+import { inTurns } from '../steps';
 import { holds, LOCAL_HEADER, viewOf, type ZipEntry } from './zipDirectory';
 import { ZipError } from './zipError';
 
