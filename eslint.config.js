@@ -85,4 +85,21 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['{features,components,hooks}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/context/account'],
+              importNames: ['useOpenAccount'],
+              message: 'Use or add a hook in context/.',
+            },
+          ],
+        },
+      ],
+    },
+  },
 ]);

@@ -1,6 +1,5 @@
 import type { Feed } from '@rowlark/core';
 import { useKeepAwake } from 'expo-keep-awake';
-import { router } from 'expo-router';
 import {
   createContext,
   useEffect,
@@ -23,6 +22,7 @@ import { watchForeground, watchOnline } from '../services/platform/deviceStatus'
 import { useOpenAccount, useSnapshot } from './account';
 import { useFeedback } from './feedback';
 import { useLocale } from './locale';
+import { openPaywall } from './paywall';
 import { useRequiredContext } from './requiredContext';
 
 const SCREEN_ON_KEY = 'feedsKeepScreenOn';
@@ -78,8 +78,7 @@ export function FeedsProvider({ children }: PropsWithChildren): ReactNode {
         fetchReply,
         notation: deviceNotation(locale),
         t,
-        // Unlike a push, this does not stack a second paywall on one that is open.
-        onHalt: (params) => router.navigate({ pathname: '/paywall', params }),
+        onHalt: openPaywall,
       }),
   );
 

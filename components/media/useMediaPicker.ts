@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useOpenAccount } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
+import { useMediaFiles } from '../../context/media';
 import { pickMedia, type MediaOrigin } from '../../services/platform/pickMedia';
 import { describeFailure } from './describeFailure';
 
@@ -18,7 +18,7 @@ interface MediaPicker {
 
 /** The files that were picked and never saved are removed when the caller unmounts. */
 export function useMediaPicker(kind: MediaKind, onPicked: (key: string) => void): MediaPicker {
-  const { media } = useOpenAccount();
+  const media = useMediaFiles();
   const { ask } = useFeedback();
   const { t } = useTranslation();
   const [pickedKeys] = useState(() => new Set<string>());

@@ -5,8 +5,8 @@ import { Screen, TopBar } from '../../components/layout';
 import { Button, Card, ListRow, Notice, Text } from '../../components/ui';
 import { useSnapshot } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
+import { useAccountDeletion } from '../../context/leaving';
 import { ManageSubscriptionRow } from './components/ManageSubscriptionRow';
-import { useAccountDeletion } from './leaving';
 
 export function DeleteAccountScreen(): ReactNode {
   const { profile, classes, usedObjects } = useSnapshot((snapshot) => snapshot);

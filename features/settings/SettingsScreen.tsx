@@ -8,10 +8,10 @@ import { Screen, TopBar } from '../../components/layout';
 import { Card, ListRow, PillTabs, SectionTitle, Text } from '../../components/ui';
 import { useSnapshot } from '../../context/account';
 import { THEME_CHOICES, useAppearance } from '../../context/appearance';
+import { useSignOut } from '../../context/leaving';
 import { LegalLinks } from '../legal';
 import { LapseNotice } from '../paywall';
 import { SubscriptionCard } from './components/SubscriptionCard';
-import { useSignOut } from './leaving';
 
 export function SettingsScreen(): ReactNode {
   const email = useSnapshot(({ profile }) => profile.email);

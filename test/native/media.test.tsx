@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
 import { useVideoPlayer } from 'expo-video';
 import { Linking } from 'react-native';
+import { press } from './gestures';
 import { createPhone } from './renderApp';
 
 jest.mock('expo-image-picker', () => ({
@@ -16,11 +17,6 @@ jest.mock('expo-image-picker', () => ({
 const system = picker as unknown as Record<keyof typeof picker, jest.Mock>;
 
 beforeEach(() => jest.clearAllMocks());
-
-async function press(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
 
 async function openEditor({ granted }: { granted: boolean }) {
   system.requestCameraPermissionsAsync.mockResolvedValue({ granted });

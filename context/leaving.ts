@@ -3,15 +3,15 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useOpenAccount } from '../../context/account';
-import { useFeedback } from '../../context/feedback';
-import { useFeedPoller } from '../../context/feeds';
-import { useServices } from '../../context/services';
-import { useSession } from '../../context/session';
-import { call, type Backend, type BackendError } from '../../services/backend/backend';
-import { feedsPolledHere } from '../../services/feeds';
-import { loadSession } from '../../services/session/savedSession';
-import { hasUnsentWork } from '../../services/store/snapshot';
+import { call, type Backend, type BackendError } from '../services/backend/backend';
+import { feedsPolledHere } from '../services/feeds';
+import { loadSession } from '../services/session/savedSession';
+import { hasUnsentWork } from '../services/store/snapshot';
+import { useOpenAccount } from './account';
+import { useFeedback } from './feedback';
+import { useFeedPoller } from './feeds';
+import { useServices } from './services';
+import { useSession } from './session';
 
 /** Returns to Sign-in once the account is closed, even if closing it failed. */
 function useLeaveAfter(): (closing: Promise<void>) => Promise<void> {
