@@ -15,4 +15,4 @@ export * from './writes/applyEdits';
 export * from './writes/refusal';
 export { liveDelta, type Write, type WriteOutcome } from './writes/rules';
 export * from './writes/report';
-export * from './writes/recordIndex';
+export * from './writes/recordSets';

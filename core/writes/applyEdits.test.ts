@@ -4,7 +4,7 @@ import {
   applyEdits,
   assignIds,
   convertValue,
-  createRecordIndex,
+  createRecordSets,
   NEUTRAL_NOTATION,
   readValue,
   retype,
@@ -18,7 +18,7 @@ import {
 const SEEDED = { seed: 20_270_109, numRuns: 200 };
 
 function createAccount(type: PropertyType) {
-  const index = createRecordIndex();
+  const index = createRecordSets();
   const write = (kind: RecordKind, ...edits: Edit<RecordKind>[]) => {
     const account = accountStateOf(index, { isSubscribed: true, cap: 99 });
     const { writes, refused } = applyEdits(kind, assignIds(kind, edits), account, {

@@ -1,7 +1,7 @@
 import {
   accountStateOf,
   compareVersions,
-  createRecordIndex,
+  createRecordSets,
   isSubscribed,
   OBJECT_CAPS,
   RECORD_KINDS,
@@ -16,8 +16,8 @@ import type { DeviceState, OutboxItem, PullState, StateChange } from './types';
 
 export function emptyState(profile: UserProfile): DeviceState {
   return {
-    mirror: createRecordIndex(),
-    visible: createRecordIndex(),
+    mirror: createRecordSets(),
+    visible: createRecordSets(),
     assets: new Map(),
     outbox: [],
     notSaved: [],

@@ -10,7 +10,7 @@ import {
   type Feed,
   type MediaAsset,
   type Property,
-  type RecordIndex,
+  type RecordSets,
   type StoredObject,
   type UserProfile,
   type ViewSetting,
@@ -65,7 +65,7 @@ function cached<In extends object, Out>(compute: (input: In) => Out): (input: In
   };
 }
 
-function createClassReader(): (index: RecordIndex, dataClass: DataClass) => ClassData {
+function createClassReader(): (index: RecordSets, dataClass: DataClass) => ClassData {
   const readersFor = memoizeOne((all: readonly Property[]) => ({
     properties: all.filter(isLive).sort(byOrder),
     object: cached(createObjectReader(all)),

@@ -2,7 +2,7 @@ import type {
   MediaAsset,
   MediaSource,
   Property,
-  RecordIndex,
+  RecordSets,
   RecordKind,
   RecordOf,
   RefusalReason,
@@ -51,9 +51,9 @@ export interface PullState {
 /** Everything that the device holds for one account. */
 export interface DeviceState {
   /** The server's records as last pulled. */
-  readonly mirror: RecordIndex;
+  readonly mirror: RecordSets;
   /** The mirror with the outbox laid over it: what the user sees. */
-  readonly visible: RecordIndex;
+  readonly visible: RecordSets;
   readonly assets: ReadonlyMap<string, MediaAsset>;
   readonly outbox: readonly OutboxItem[];
   readonly notSaved: readonly NotSavedEntry[];

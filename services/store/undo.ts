@@ -3,7 +3,7 @@ import {
   isLive,
   RECORD_KINDS,
   type Edit,
-  type RecordIndex,
+  type RecordSets,
   type RecordKind,
   type Values,
   type Write,
@@ -32,7 +32,7 @@ function reversalOf(write: Write<RecordKind>): Edit<RecordKind> {
 }
 
 /** The change that takes a save back. What has been edited since is left as it is, with all that it needs. */
-export function undoOf({ writes }: SaveResult, visible: RecordIndex): Change {
+export function undoOf({ writes }: SaveResult, visible: RecordSets): Change {
   const untouched = (kind: RecordKind): Write<RecordKind>[] =>
     (writes[kind] ?? []).filter(({ before, after }) => {
       const current = visible[kind].get(after.id);

@@ -6,7 +6,7 @@ import {
   assignIds,
   checksumShare,
   classIdOf,
-  createRecordIndex,
+  createRecordSets,
   createShortId,
   isLive,
   isSubscribed,
@@ -30,7 +30,7 @@ const without = <T>(map: Record<string, T>, key: string) =>
 
 /** One account's data, written by the same rules as on the real server. */
 export class MemoryAccount {
-  private readonly index = createRecordIndex();
+  private readonly index = createRecordSets();
   private readonly assets = new Map<string, MediaAsset>();
   private readonly versions = new WeakMap<object, number>();
   private version = 1;

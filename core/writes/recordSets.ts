@@ -63,30 +63,30 @@ export class RecordSet<R extends RecordOf> {
 }
 
 /** An account's records, held in memory. */
-export type RecordIndex = { [K in RecordKind]: RecordSet<RecordOf<K>> };
+export type RecordSets = { [K in RecordKind]: RecordSet<RecordOf<K>> };
 
-export function createRecordIndex(): RecordIndex {
-  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new RecordSet()])) as RecordIndex;
+export function createRecordSets(): RecordSets {
+  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new RecordSet()])) as RecordSets;
 }
 
 /** The set of a kind that is only known at run time. */
-export function setOf(index: RecordIndex, kind: RecordKind): RecordSet<RecordOf> {
-  return index[kind];
+export function setOf(sets: RecordSets, kind: RecordKind): RecordSet<RecordOf> {
+  return sets[kind];
 }
 
 export function accountStateOf(
-  index: RecordIndex,
+  sets: RecordSets,
   plan: Pick<AccountState, 'isSubscribed' | 'cap'>,
 ): AccountState {
   return {
     ...plan,
-    find: (kind, id) => index[kind].get(id),
-    propertiesOf: (classId) => index.properties.ofClass(classId),
+    find: (kind, id) => sets[kind].get(id),
+    propertiesOf: (classId) => sets.properties.ofClass(classId),
     liveClassIds: () =>
-      index.classes
+      sets.classes
         .all()
         .filter(isLive)
         .map(({ id }) => id),
-    countLiveObjects: (classId) => index.objects.countLive(classId),
+    countLiveObjects: (classId) => sets.objects.countLive(classId),
   };
 }
