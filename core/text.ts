@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 // Below the combining marks, every character but NUL is already in its stored form.
-const MAY_NEED_CLEANING = /[^\u0001-\u02ff]/;
+const ALREADY_CLEAN = /^[\u0001-\u02ff]*$/;
 const SURROGATE_PAIR_OR_HALF = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 /** The stored form of any text: NFC, without the NULs and lone surrogates that PostgreSQL refuses. */
 export function cleanText(text: string): string {
-  if (!MAY_NEED_CLEANING.test(text)) return text;
+  if (ALREADY_CLEAN.test(text)) return text;
   return text
     .replaceAll('\0', '')
     .replace(SURROGATE_PAIR_OR_HALF, (match) => (match.length === 2 ? match : ''))

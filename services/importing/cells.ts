@@ -20,11 +20,6 @@ export function cellText(cell: string): string {
   return (isEqualsQuoted(text) ? text.slice(2, -1).replaceAll('""', '"') : unescapeFormula(text)).trim();
 }
 
-/** False where `cellText` would only trim each of some cells, which are given with a space before each. */
-export function mayHoldSpreadsheetMarks(cells: string): boolean {
-  return cells.includes('="') || (cells.includes("'") && /\s'/.test(cells));
-}
-
 /** "-", "n/a", a spreadsheet's "#DIV/0!" and the like. */
 export function isNoValueMark(text: string): boolean {
   return NO_VALUE.test(text);

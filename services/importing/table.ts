@@ -25,6 +25,8 @@ export interface SourceColumn {
   shortName?: string;
   /** Its numbers were JSON numbers, so their decimal mark is not in question. */
   holdsJsonNumbers?: boolean;
+  /** `cleanText` would change none of its cells. */
+  isClean?: boolean;
   cells: string[];
 }
 

@@ -43,7 +43,7 @@ export function roundDecimal(value: number, decimals: number): number {
   // Most values have no more decimals than they are shown with.
   if (value !== 0 && Math.round(value * scale) / scale === value) return value;
   const error = Math.abs(value) * 2 * Number.EPSILON;
-  return roundEstimate(value, error, decimals) ?? roundExactly([value], 1, decimals);
+  return roundEstimate(value, error, decimals) ?? Big(value).round(decimals, Big.roundHalfUp).toNumber() + 0;
 }
 
 /** The decimal sum of `terms`, divided by `divisor` and rounded once. */

@@ -12,7 +12,7 @@ import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
 import { unitAfterNumber, withoutUnit } from '../units';
 import { readCountedDate } from './countedDates';
-import { plainDates, plainNumbers, plainStrings } from './plainBatches';
+import { plainDate, plainNumber, plainString } from './plainCells';
 
 export interface Converted {
   /** One for each row. */
@@ -59,11 +59,11 @@ export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
   }
 }
 
-const PLAIN_BATCH_READERS: Partial<Record<ReadAs, typeof plainNumbers>> = {
-  '.': plainNumbers,
-  dmy: plainDates,
-  string: plainStrings,
-};
+function plainReader({ isClean }: SourceColumn, readAs: ReadAs): CellReader {
+  if (readAs === '.') return plainNumber;
+  if (readAs === 'dmy') return plainDate;
+  return readAs === 'string' && isClean ? plainString : () => undefined;
+}
 
 // Suggesting a type, weighing formats and each change in the preview all ask for the same conversions.
 const conversions = new WeakMap<SourceColumn, Partial<Record<ReadAs, Converted>>>();
@@ -73,25 +73,21 @@ export function* convertColumn(column: SourceColumn, readAs: ReadAs): Steps<Conv
   if (known) return known;
 
   const { cells } = column;
-  const read = cellReader(column, readAs);
-  const values: Value[] = [];
+  const values = cells.map(plainReader(column, readAs));
   const unreadable: number[] = [];
-  let isPlain = true;
-  const readCell = (cell: string, row: number): Value => {
-    isPlain = false;
-    const text = cellText(cell);
-    const value = text === '' ? null : read(text);
-    if (value === undefined) unreadable.push(row);
-    return value ?? null;
-  };
-  yield* inBatches(cells.length, (from, to) => {
-    const batch = cells.slice(from, to);
-    values.push(
-      ...(PLAIN_BATCH_READERS[readAs]?.(batch) ?? batch.map((cell, index) => readCell(cell, from + index))),
-    );
+  const read = cellReader(column, readAs);
+  let row = values.indexOf(undefined);
+  const isPlain = row === -1;
+  yield* inBatches(cells.length, (_, to) => {
+    for (; row !== -1 && row < to; row = values.indexOf(undefined, row + 1)) {
+      const text = cellText(cells[row] ?? '');
+      const value = text === '' ? null : read(text);
+      if (value === undefined) unreadable.push(row);
+      values[row] = value ?? null;
+    }
   });
 
-  const converted = { values, unreadable };
+  const converted = { values: values as Value[], unreadable };
   // ISO dates are the same in every order.
   const alike = isPlain && readAs === 'dmy' && { mdy: converted, ymd: converted };
   conversions.set(column, { ...conversions.get(column), ...alike, [readAs]: converted });
@@ -99,7 +95,7 @@ export function* convertColumn(column: SourceColumn, readAs: ReadAs): Steps<Conv
 }
 
 export function areAllWhole(values: readonly Value[]): boolean {
-  return values.filter(Boolean).every(Number.isSafeInteger);
+  return values.every((value) => value === null || Number.isSafeInteger(value));
 }
 
 /** Numbers as an integer property takes them. */

@@ -65,10 +65,20 @@ function weigh(first: Attempt, second: Attempt): Evidence {
   };
 }
 
-function* compare(column: SourceColumn, format: CellFormat, rival: CellFormat): Steps<Evidence> {
+function hasMarks({ cells }: SourceColumn): boolean {
+  const all = cells.join('');
+  return all.includes('.') || all.includes(',');
+}
+
+function* compare(column: SourceColumn, usual: CellFormat, other: CellFormat): Steps<Evidence> {
+  const [readUsual, readOther] = [cellReader(column, usual), cellReader(column, other)];
+  const needsOther = (text: string): boolean =>
+    readUsual(text) === undefined && readOther(text) !== undefined;
+  // The likelier goes first, so that the rival can be ruled out without reading every cell.
+  const [format, rival] = firstTexts(column.cells, 10).some(needsOther) ? [other, usual] : [usual, other];
   const first = yield* attempt(column, format);
   if (isOutdone(rival, first, column)) return undisputed(format);
-  if (format === '.' && !/[.,]/.test(column.cells.join(''))) return undisputed(format, rival);
+  if (format === '.' && !hasMarks(column)) return undisputed(format, rival);
   const second = yield* attempt(column, rival);
   return second.values === first.values ? undisputed(format, rival) : weigh(first, second);
 }

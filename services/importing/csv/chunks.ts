@@ -1,14 +1,15 @@
 import { ImportError, lineAt } from '../messages';
 import { checkTableSize } from '../table';
 
-const CHUNK_LENGTH = 32_768;
+export const CHUNK_LENGTH = 32_768;
 const LINE_END = /\r\n?|\n/g;
 
 /** Whole rows of a file, with their quoted cells set aside. */
 export interface Chunk {
-  /** Rows that end in a line feed. A lone quote stands in the place of each quoted cell. */
+  /** A lone quote stands in the place of each quoted cell. */
   plain: string;
-  /** Those cells, quoted as RFC 4180 has it. */
+  newline: '\n' | '\r\n';
+  /** What stands between those cells' quotes, with inner quotes doubled as RFC 4180 has it. */
   quoted: string[];
   /** Where the chunk ends in the file. */
   end: number;
@@ -31,7 +32,7 @@ function closingQuote(text: string, open: number): number {
 
 /** Mends `"Weird Al" Yankovic` and `"a 12" pizza"`, whose inner quotes were not doubled. */
 function mendQuotes(quotedPart: string, rest: string, separator: string): string | undefined {
-  if (rest === '') return quotedPart;
+  if (rest === '') return quotedPart.slice(1, -1);
   // A quote that starts another cell, or stands on a later line, shows that this one was never closed.
   if (
     quotedPart.endsWith(`${separator}"`) ||
@@ -41,11 +42,22 @@ function mendQuotes(quotedPart: string, rest: string, separator: string): string
     return undefined;
   const cell = quotedPart + rest;
   const content = cell.endsWith('"') ? cell.slice(1, -1).replaceAll('\\"', '"') : cell;
-  return `"${content.replaceAll('"', '""')}"`;
+  return content.replaceAll('"', '""');
+}
+
+function hasOnlyCrLf(text: string): boolean {
+  for (let from = 0; ;) {
+    const cr = text.indexOf('\r', from);
+    const lf = text.indexOf('\n', from);
+    if (cr === -1 || lf !== cr + 1) return cr === lf;
+    from = lf + 1;
+  }
 }
 
 function toChunk(between: readonly string[], quoted: string[], end: number): Chunk {
-  return { plain: between.join('"').replaceAll('\r\n', '\n').replaceAll('\r', '\n'), quoted, end };
+  const plain = between.join('"');
+  if (hasOnlyCrLf(plain)) return { plain, newline: '\r\n', quoted, end };
+  return { plain: plain.replaceAll('\r\n', '\n').replaceAll('\r', '\n'), newline: '\n', quoted, end };
 }
 
 /**
@@ -66,11 +78,12 @@ export function* chunksOf(text: string, separator: string): Generator<Chunk, und
       between.push(text.slice(copied, start));
 
       const afterClose = closingQuote(text, open) + 1;
-      let cell = afterClose > 0 ? text.slice(open, afterClose) : undefined;
       for (copied = afterClose; !isCellEdge(text[copied], separator);) copied++;
-      if (cell && copied > afterClose)
-        cell = mendQuotes(cell, text.slice(afterClose, copied).trimEnd(), separator);
-      if (!cell) {
+      const cell =
+        copied === afterClose
+          ? text.slice(open + 1, afterClose - 1)
+          : mendQuotes(text.slice(open, afterClose), text.slice(afterClose, copied).trimEnd(), separator);
+      if (afterClose === 0 || cell === undefined) {
         // Choosing a separator needs only the rows so far, and never asks for more.
         yield toChunk(between, quoted, open);
         throw new ImportError({ code: 'unclosedQuote', line: lineAt(text, open) });

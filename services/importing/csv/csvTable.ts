@@ -1,3 +1,4 @@
+import { cleanText } from '@rowlark/core';
 import type { Steps } from '../../steps';
 import { extentOf } from '../cells';
 import {
@@ -15,15 +16,6 @@ import { rowBatchesOf } from './rows';
 import { findSeparator, splitWith } from './separator';
 
 const SEPARATOR_LINE = /^(?:"(?=sep=."))?sep=([\t -!#-~])"?[,;\t]*(?=[\r\n])/i;
-
-/** Pads short rows, and drops the empty surplus of long ones. */
-function appendRows(columns: readonly string[][], rows: readonly string[][]): void {
-  const count = rows.length;
-  columns.forEach((cells, column) => {
-    for (let row = 0, at = cells.length; row < count; row++)
-      cells[at++] = (rows[row] as string[])[column] ?? '';
-  });
-}
 
 export function* readCsvTable(
   source: string,
@@ -45,7 +37,7 @@ export function* readCsvTable(
 
   const reasonToLeaveOut = createRowJudge(head);
   const kept = new Set(layout.keptLines);
-  const columns = headers.map((): string[] => []);
+  const columnParts = headers.map((): string[][] => []);
   const lines: number[] = [];
   const skippedLines: number[] = [];
   const leftOut: LeftOutLines[] = [];
@@ -60,10 +52,12 @@ export function* readCsvTable(
       return false;
     });
     checkTableSize(lines.length, width);
-    appendRows(columns, rows);
+    // This pads short rows, and drops the empty surplus of long ones.
+    columnParts.forEach((parts, column) => parts.push(rows.map((cells) => cells[column] ?? '')));
     yield batch.done;
   }
 
+  const columns = columnParts.map((parts) => ([] as string[]).concat(...parts));
   const lastGap = leftOut.findLast(
     ({ reason, line }) => reason === 'emptyLines' && line < (lines.at(-1) ?? 0),
   );
@@ -82,9 +76,12 @@ export function* readCsvTable(
     );
   });
 
+  const isClean = cleanText(text) === text;
   return {
     layout: { separator, headerLine },
-    columns: toSourceColumns(columns.map((cells, column) => ({ header: headers[column] ?? '', cells }))),
+    columns: toSourceColumns(
+      columns.map((cells, column) => ({ header: headers[column] ?? '', cells, isClean })),
+    ),
     lines,
     leftOut: leftOut.sort((a, b) => a.line - b.line),
     skippedLines,

@@ -8,14 +8,16 @@ interface RowBatch {
   done: number;
 }
 
-function parseChunk({ plain, quoted }: Chunk, delimiter: string, firstLine: number): Omit<RowBatch, 'done'> {
-  const rows = Papa.parse<string[]>(plain, { delimiter, newline: '\n', fastMode: true }).data;
+function parseChunk(
+  { plain, newline, quoted }: Chunk,
+  delimiter: string,
+  firstLine: number,
+): Omit<RowBatch, 'done'> {
+  const rows = Papa.parse<string[]>(plain, { delimiter, newline, fastMode: true }).data;
   if (plain.endsWith('\n')) rows.pop();
-  const allQuoted = quoted.join(delimiter);
-  const [contents = []] = allQuoted.includes('""')
-    ? Papa.parse<string[]>(allQuoted, { delimiter, newline: '\n' }).data
-    : [quoted.map((cell) => cell.slice(1, -1))];
-  const hasTallRows = allQuoted.includes('\n');
+  const [contents = []] = quoted.some((cell) => cell.includes('"'))
+    ? Papa.parse<string[]>(`"${quoted.join('","')}"`, { delimiter: ',', newline: '\n' }).data
+    : [quoted];
 
   let next = 0;
   let line = firstLine;
@@ -24,7 +26,7 @@ function parseChunk({ plain, quoted }: Chunk, delimiter: string, firstLine: numb
     for (let at = cells.indexOf('"'); at !== -1; at = cells.indexOf('"', at + 1)) {
       const content = contents[next++] ?? '';
       cells[at] = content;
-      if (hasTallRows) line += content.split('\n').length - 1;
+      if (content.includes('\n')) line += content.split('\n').length - 1;
     }
     return start;
   });

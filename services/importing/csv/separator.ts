@@ -1,6 +1,7 @@
 import { SEPARATORS } from '@rowlark/core';
 import { isValueKind, kindOf } from '../cellKinds';
 import type { KnownHeaders } from '../table';
+import { CHUNK_LENGTH } from './chunks';
 import { findTableStart, type TableStart } from './header';
 import { sampleRows, type SampleRow } from './sample';
 
@@ -62,8 +63,8 @@ function score({ separator, rows, start }: Split): number {
 }
 
 export function findSeparator(text: string, knownHeaders: KnownHeaders): Split {
-  const present = SEPARATORS.filter((separator) => text.includes(separator));
-  const splits = present
+  const top = text.slice(0, CHUNK_LENGTH);
+  const splits = SEPARATORS.filter((separator) => top.includes(separator))
     .map((separator) => splitWith(text, separator, knownHeaders))
     .filter((split) => !isOneColumn(split));
   // On a tie the comma loses, since it is the one that also occurs in ordinary text.
@@ -73,7 +74,7 @@ export function findSeparator(text: string, knownHeaders: KnownHeaders): Split {
   if (best && (best.start.index === 0 || best.start.knownCount > 0)) return best;
 
   // Semicolons would imply decimal commas, so they never stand in for no separator.
-  const unused = SEPARATORS.find((separator) => separator !== ';' && !present.includes(separator));
+  const unused = SEPARATORS.find((separator) => separator !== ';' && !text.includes(separator));
   const whole = splitWith(text, unused ?? '\t', knownHeaders);
   return best && whole.start.knownCount === 0 ? best : whole;
 }

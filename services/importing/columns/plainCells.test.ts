@@ -1,7 +1,8 @@
+import { cleanText } from '@rowlark/core';
 import fc from 'fast-check';
 import { cellText } from '../cells';
 import { cellReader } from './convert';
-import { plainDates, plainNumbers, plainStrings } from './plainBatches';
+import { plainDate, plainNumber, plainString } from './plainCells';
 
 const pieces = [
   ...' 019.,-+ex\'="＝\0\u0301\u00a0\ud800',
@@ -13,15 +14,15 @@ const pieces = [
 ];
 
 it.each([
-  ['.', plainNumbers],
-  ['dmy', plainDates],
-  ['string', plainStrings],
+  ['.', plainNumber],
+  ['dmy', plainDate],
+  ['string', plainString],
 ])('the quick way to read cells as "%s" never differs from the reader', (readAs, readPlain) => {
   const read = cellReader({ cells: [] }, readAs);
   fc.assert(
-    fc.property(fc.string({ unit: fc.constantFrom(...pieces), maxLength: 4 }), (cell) => {
-      const quick = readPlain([cell]);
-      return !quick || Object.is(quick[0], cellText(cell) === '' ? null : read(cellText(cell)));
+    fc.property(fc.string({ unit: fc.constantFrom(...pieces), maxLength: 4 }).map(cleanText), (cell) => {
+      const quick = readPlain(cell);
+      return quick === undefined || Object.is(quick, cellText(cell) === '' ? null : read(cellText(cell)));
     }),
     { seed: 1, numRuns: 10_000 },
   );
