@@ -1,0 +1,65 @@
+import type { ViewSetting } from '@rowlark/core';
+import type { ReactNode } from 'react';
+import type { ClassData } from '../../../services/store/snapshot';
+import type { ViewResult } from '../../../services/views';
+import { ChartPanel } from '../../chart';
+import type { ClassRoutes } from '../useClassRoutes';
+import { ClassNotices } from './ClassNotices';
+import { EmptyResult } from './EmptyResult';
+import { ObjectList } from './ObjectList';
+import { useFolds } from '../useFolds';
+import type { Search } from '../useSearch';
+import type { Selection } from '../useSelection';
+
+interface Props {
+  dataClass: ClassData;
+  view: ViewSetting;
+  result: ViewResult;
+  search: Search;
+  selection: Selection;
+  routes: ClassRoutes;
+  onOpenSettings(): void;
+}
+
+/** The list, the chart, or the reason why there is neither. */
+export function ResultArea(props: Props): ReactNode {
+  const { dataClass, view, result, search, selection, routes, onOpenSettings } = props;
+  const folds = useFolds(view, search.text);
+  const notices = <ClassNotices dataClass={dataClass} />;
+  if (result.total.count === 0) {
+    return (
+      <EmptyResult
+        hasObjects={dataClass.objects.length > 0}
+        search={search.text}
+        routes={routes}
+        onClearSearch={() => search.change('')}
+        onOpenSettings={onOpenSettings}
+      >
+        {notices}
+      </EmptyResult>
+    );
+  }
+  if (view.displayMode === 'chart') {
+    return (
+      <ChartPanel
+        key={view.id}
+        classId={dataClass.id}
+        view={view}
+        result={result}
+        onOpenSettings={onOpenSettings}
+      />
+    );
+  }
+  return (
+    <ObjectList
+      view={view}
+      result={result}
+      search={search.text}
+      folds={folds}
+      selection={selection}
+      onOpen={routes.openObject}
+    >
+      {notices}
+    </ObjectList>
+  );
+}
