@@ -12,7 +12,7 @@ interface SaveOptions {
 }
 
 /** Resolves once the device has stored the change, or with undefined after telling the user why it did not. */
-export type Save = (change: Change, options?: SaveOptions) => Promise<SaveResult | undefined>;
+type Save = (change: Change, options?: SaveOptions) => Promise<SaveResult | undefined>;
 
 type Attempt = (write: Promise<SaveResult>) => Promise<SaveResult | undefined>;
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance';
 import { CORNERS, PALETTES, SIZES, TEXT_STYLES } from '../theme';
 
-export interface MenuAction {
+interface MenuAction {
   label: string;
   icon: keyof typeof Ionicons.glyphMap;
   onPress?(): void;

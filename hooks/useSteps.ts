@@ -4,7 +4,7 @@ import { runInSlices, type Steps } from '../services/steps';
 // Finer progress would only render the screen more often.
 const PROGRESS_NOTCHES = 25;
 
-export interface Work<T> {
+interface Work<T> {
   /** The latest result. While `isWorking`, it is still that of the work before. */
   result: T | undefined;
   isWorking: boolean;

@@ -22,7 +22,7 @@ import { recordRoutes } from './records/routes';
 import { recheckPurchases } from './subscriptions/recheck';
 import { subscriptionRoutes } from './subscriptions/routes';
 
-export interface RowlarkServer {
+interface RowlarkServer {
   app: Express;
   context: ServerContext;
   /** Ends background work and the database connections. */

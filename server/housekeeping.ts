@@ -3,7 +3,7 @@ import type { ServerContext } from './context';
 export const CHORE_INTERVAL_MS = 10 * 60_000;
 
 /** Periodic work. Every process runs it, so a chore must be safe to run twice at once. A long one heeds `stop`. */
-export type Chore = (context: ServerContext, stop: AbortSignal) => Promise<void>;
+type Chore = (context: ServerContext, stop: AbortSignal) => Promise<void>;
 
 /** An account that fails is logged and passed over, so that it cannot keep those behind it waiting for ever. */
 export async function forEachAccount(

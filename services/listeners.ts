@@ -1,4 +1,4 @@
-export interface Listeners {
+interface Listeners {
   /** Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
   notify(): void;

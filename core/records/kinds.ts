@@ -16,7 +16,6 @@ export interface RecordTypes {
 /** Also the name of the kind's route. */
 export type RecordKind = keyof RecordTypes;
 export type RecordOf<K extends RecordKind = RecordKind> = RecordTypes[K];
-export type RecordLists = { [K in RecordKind]: RecordOf<K>[] };
 
 /**
  * The fields to change. Without a known `id` it creates a record, without a stamp it is stamped on arrival,

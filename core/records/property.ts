@@ -25,7 +25,7 @@ export const propertySchema = recordBaseSchema.extend({
 
 export type Property = z.infer<typeof propertySchema>;
 
-export type TypeHistory = Pick<Property, 'type' | 'retypes'>;
+type TypeHistory = Pick<Property, 'type' | 'retypes'>;
 
 export function firstTypeOf(property: TypeHistory): PropertyType {
   return property.retypes[0]?.from ?? property.type;

@@ -1,4 +1,4 @@
-export { isRealDay, type DateOrder } from './calendarDays';
+export { type DateOrder } from './calendarDays';
 export * from './dates';
 export * from './localeNotation';
 export * from './notation';

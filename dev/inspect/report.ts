@@ -16,7 +16,7 @@ import {
 
 const LISTED_WARNINGS = 20;
 
-export interface InspectOptions {
+interface InspectOptions {
   locale?: string;
   encoding?: string;
   /** Without them, types are suggested as for a new class. */

@@ -11,7 +11,7 @@ export interface Layer<T> extends LegendEntry<T> {
   color: string;
 }
 
-export interface Legend<T> {
+interface Legend<T> {
   layers: Layer<T>[];
   shown: Layer<T>[];
   /** Hiding the last one that is shown brings all of them back. */

@@ -2,7 +2,7 @@ import type { UserProfile } from '@rowlark/core';
 import type { Queryable } from '../database/pool';
 import { unauthorized } from '../auth/sessions';
 
-export interface VersionedProfile {
+interface VersionedProfile {
   profile: UserProfile;
   version: number;
 }

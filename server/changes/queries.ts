@@ -5,7 +5,7 @@ import { TABLES } from '../records/tables';
 const PAGE_OBJECTS = 10_000;
 const PAGE_BYTES = 16 * 1024 * 1024;
 
-export interface ObjectPage {
+interface ObjectPage {
   /** A JSON array, left as text because parsing it only to write it again would double a first pull's time. */
   json: string;
   next: string | null;

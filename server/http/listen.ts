@@ -10,7 +10,7 @@ const TIMEOUTS = {
 };
 const IDLE_SWEEP_MS = 50;
 
-export interface Listener {
+interface Listener {
   server: Server;
   port: number;
   /** Takes no more requests, and ends those under way if they have not finished within `graceMs`. */

@@ -5,7 +5,7 @@ import type { AssetId } from './folders';
 
 const ASSET_FIELDS = 'key, kind, source_url AS "sourceUrl", byte_size AS "byteSize", status, failure';
 
-export type Outcome = { byteSize: number; contentType: string } | { failure: MediaFailure };
+type Outcome = { byteSize: number; contentType: string } | { failure: MediaFailure };
 
 export async function assetsChangedSince(
   db: Queryable,

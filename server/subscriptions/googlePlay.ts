@@ -9,7 +9,7 @@ import {
   type StoreVerifier,
 } from './storeVerifier';
 
-export interface GooglePlaySettings {
+interface GooglePlaySettings {
   packageName: string;
   /** The service account's address and its PEM key. */
   email: string;

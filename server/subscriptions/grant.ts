@@ -4,7 +4,7 @@ import { findAccount, findOrCreateAccount } from '../accounts/queries';
 import { inTransaction } from '../database/pool';
 import { settleSubscription, storePurchase } from './queries';
 
-export interface Grant {
+interface Grant {
   tier: PaidTier;
   expiresAt: number;
 }

@@ -75,7 +75,6 @@ export const backedUpObjectSchema = z.object(
 
 export type Manifest = z.infer<typeof manifestSchema>;
 export type BackedUpClass = z.infer<typeof backedUpClassSchema>;
-export type BackedUpMedia = z.infer<typeof backedUpMediaSchema>;
 export type BackedUpObject = z.infer<typeof backedUpObjectSchema>;
 
 export class BackupError extends Error {

@@ -1,7 +1,7 @@
 import { throwIfCancelled, type SliceOptions } from '../steps';
 
 /** Hands chunks on, and counts them toward the bytes that were expected of them. Rejects once the work is cancelled. */
-export type Track = (chunks: AsyncIterable<Uint8Array>, expectedBytes: number) => AsyncGenerator<Uint8Array>;
+type Track = (chunks: AsyncIterable<Uint8Array>, expectedBytes: number) => AsyncGenerator<Uint8Array>;
 
 export function trackProgress(totalBytes: number, { signal, onProgress }: SliceOptions): Track {
   let finished = 0;

@@ -13,7 +13,7 @@ const PART_CHARACTERS = 64 * 1024;
 // Only the progress bar goes by this.
 const TYPICAL_CELL_BYTES = 20;
 
-export interface BackupContent {
+interface BackupContent {
   classes: readonly ClassData[];
   media: readonly UsedMedia[];
   /** Without it, the archive lists pictures and movies but holds none. */

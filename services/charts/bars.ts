@@ -12,7 +12,7 @@ const NARROWEST_SPARSE_BAND = 8;
 const FILLED_SHARE = 0.8;
 
 /** How the bars that share an X stand. */
-export interface BarArrangement {
+interface BarArrangement {
   isStacked: boolean;
   /** Where a bar starts that stands on others. */
   bases: Map<Mark, number>;

@@ -3,7 +3,7 @@ import { extent, sort, sum } from 'd3-array';
 import { filledColumns, type Column, type Columns, type Group, type ViewResult } from '../views';
 import { addsUp, isDrawable, measureRows, type Measure } from './measures';
 
-export type GroupSettings = Pick<ViewSetting, 'sectorMode' | 'sectorSlot'>;
+type GroupSettings = Pick<ViewSetting, 'sectorMode' | 'sectorSlot'>;
 
 export interface GroupValue {
   id: string;

@@ -2,7 +2,7 @@ import { groupBy, type Aggregation, type ViewSetting } from '@rowlark/core';
 import type { Column, Columns, Group, Row, ViewResult } from '../views';
 import { isDrawable, measureRows, scaleOf, type Measure } from './measures';
 
-export type SeriesSettings = Pick<ViewSetting, 'chartKind' | 'plotsExtraSlots'>;
+type SeriesSettings = Pick<ViewSetting, 'chartKind' | 'plotsExtraSlots'>;
 
 export interface Plot {
   x: Measure;

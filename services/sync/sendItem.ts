@@ -9,7 +9,7 @@ import { SYNC_TIMEOUT_MS } from './fetchChanges';
 import { restampOutbox } from './restamp';
 
 /** "rewritten": the outbox was changed so that the server can take it, and should be sent from the start. */
-export type Delivery = 'answered' | 'rewritten' | 'failed';
+type Delivery = 'answered' | 'rewritten' | 'failed';
 
 const clockAheadSchema = z.object({
   error: z.object({ code: z.literal('clockAhead') }),

@@ -7,7 +7,7 @@ import { fetchChanges } from './fetchChanges';
 import { planPull } from './planPull';
 import { sendItem } from './sendItem';
 
-export interface RoundResult {
+interface RoundResult {
   /** Whether the pull arrived and was stored. */
   hasPulled: boolean;
   /** The item that got no usable answer. Those behind it were not tried. */
