@@ -1,6 +1,6 @@
 import { createShortId, type UserProfile } from '@rowlark/core';
 import { createListeners } from '../listeners';
-import { applyChange, emptyState, visibleAccount } from './deviceState';
+import { applyChange, canWrite, emptyState, visibleAccount } from './deviceState';
 import { migrateStore } from './migrations';
 import { moveToNotSaved, retryEntries } from './notSaved';
 import { enqueue } from './outbox';
@@ -66,6 +66,8 @@ export class AccountStore {
   save(change: Change | (() => Change)): Promise<SaveResult> {
     return this.inTurn(async () => {
       const now = this.now();
+      // A plan can run out with no pull to say so.
+      if (this.latestSnapshot?.canWrite && !canWrite(this.current.pull, now)) this.publish();
       const stamp = { updatedAt: new Date(now).toISOString(), changeId: createShortId() };
       const edits = typeof change === 'function' ? change() : change;
       const { batches, result } = planSave(edits, visibleAccount(this.current, now), stamp);
@@ -122,6 +124,10 @@ export class AccountStore {
   private async commit(change: StateChange): Promise<void> {
     await storeChange(this.database, this.current, change);
     this.current = applyChange(this.current, change);
+    this.publish();
+  }
+
+  private publish(): void {
     this.latestSnapshot = undefined;
     this.listeners.notify();
   }

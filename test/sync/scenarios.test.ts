@@ -330,3 +330,11 @@ test("an object that was stored while the server's clock ran fast can still be e
   await setPages(phone, 500);
   assert.deepEqual(await rowsOnBoth(), twice([['Dune', 500]]));
 });
+
+test('a plan that runs out while the device is offline shows as lapsed once a save is refused', async () => {
+  const { phone, add } = await world.twoDevices();
+  assert.equal(phone.store.snapshot().canWrite, true);
+  world.pass(31 * 24 * HOUR);
+  await assert.rejects(add(phone, 'Emma'), /lapsed/);
+  assert.equal(phone.store.snapshot().canWrite, false);
+});
