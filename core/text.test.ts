@@ -1,0 +1,12 @@
+import { cleanText } from './text';
+
+test('a long text is composed throughout', () => {
+  const text = 'Café, Việt, 한글, が. '.repeat(500);
+  expect(cleanText(text.normalize('NFD'))).toBe(text);
+});
+
+test('an overlong run of combining marks is kept, but not sorted as a whole', () => {
+  const text = `x${'\u0301\u0316'.repeat(1_000)} Cafe\u0301`;
+  expect(cleanText(text)).toMatch(/^x\p{M}{2000} Café$/u);
+  expect(cleanText(text)).not.toBe(text.normalize('NFC'));
+});
