@@ -24,20 +24,22 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const [choice, setChoice] = useState(
     () => THEME_CHOICES.find((known) => known === preferences.get(CHOICE_KEY)) ?? 'system',
   );
+  const scheme = choice === 'system' ? systemScheme : choice;
   useEffect(() => {
-    // The keyboard, the pickers and the share sheet are the system's to draw.
-    if (Platform.OS !== 'web') NativeAppearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
-  }, [choice]);
+    // Scroll bars, the keyboard, the pickers and the share sheet are the system's to draw.
+    if (Platform.OS === 'web') document.documentElement.style.colorScheme = scheme;
+    else NativeAppearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  }, [choice, scheme]);
   const appearance = useMemo<Appearance>(
     () => ({
       choice,
-      scheme: choice === 'system' ? systemScheme : choice,
+      scheme,
       choose(chosen) {
         preferences.set(CHOICE_KEY, chosen);
         setChoice(chosen);
       },
     }),
-    [choice, preferences, systemScheme],
+    [choice, preferences, scheme],
   );
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }

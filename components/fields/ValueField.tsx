@@ -13,7 +13,11 @@ function NumberField({ onChange, ...field }: DraftFieldProps): ReactNode {
   const signButton = fieldButton({
     accessibilityLabel: t('fields.changeSign', { label: field.label }),
     forceTextInputFocus: true,
-    icon: () => <Text tone="muted">+/−</Text>,
+    icon: () => (
+      <Text tone="muted" allowFontScaling={false}>
+        +/−
+      </Text>
+    ),
     onPress: () => onChange(digits.startsWith('-') ? digits.slice(1) : `-${digits}`),
   });
   return <TextField autoComplete="off" {...field} onChangeText={onChange} right={signButton} />;

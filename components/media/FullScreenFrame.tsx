@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DarkAppearance } from '../../context/appearance';
-import { PALETTES, SIZES } from '../../theme';
+import { PALETTES, SIZES, TEXT_GROWTH } from '../../theme';
 import { IconButton, Overlay, Text } from '../ui';
 
 interface Props {
@@ -31,7 +31,13 @@ export function FullScreenFrame({ label, actions, onClose, children }: PropsWith
         >
           <View style={styles.bar}>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={TEXT_GROWTH.bar}
+              numberOfLines={1}
+              style={styles.title}
+            >
               {label}
             </Text>
             {actions}

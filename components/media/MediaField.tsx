@@ -74,7 +74,7 @@ const useStyles = themedStyles((palette) => ({
     overflow: 'hidden',
   },
   empty: { borderStyle: 'dashed', alignItems: 'center', padding: 20, gap: 12 },
-  actions: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   footer: { padding: 10, borderTopWidth: 1, borderTopColor: palette.hairline },
   origins: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 }));

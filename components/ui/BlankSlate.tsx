@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: 24,
-    paddingHorizontal: 12,
+    paddingHorizontal: 16,
     gap: 8,
   },
   title: { textAlign: 'center', marginTop: 6 },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { themedStyles } from '../../hooks/themedStyles';
-import { cardSurface, CORNERS } from '../../theme';
+import { cardSurface, CORNERS, TEXT_GROWTH } from '../../theme';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -36,7 +36,7 @@ export function Dialog({
           onResponderRelease={onDismiss}
         />
         <View onAccessibilityEscape={onDismiss} style={styles.box}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
             {title}
           </Text>
           {children}

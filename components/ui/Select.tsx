@@ -91,7 +91,7 @@ export function Select<T>({
                 onPress={() => choose(choice)}
                 style={[styles.anchor, styles.item, choice === chosen && styles.chosen]}
               >
-                <Text variant={choice === chosen ? 'strong' : 'body'} style={styles.label}>
+                <Text variant={choice === chosen ? 'strong' : 'body'} style={styles.itemLabel}>
                   {choice.label}
                 </Text>
                 {choice.note || choice.detail ? (
@@ -120,6 +120,14 @@ const useStyles = themedStyles((palette) => ({
   pill: { minHeight: 44, borderRadius: CORNERS.pill, backgroundColor: palette.primaryTint },
   label: { flex: 1 },
   menu: { marginHorizontal: -14 },
-  item: { minHeight: 48, paddingVertical: 8, borderRadius: CORNERS.row },
+  itemLabel: { flexGrow: 1, flexShrink: 1 },
+  item: {
+    minHeight: 48,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+    paddingVertical: 8,
+    borderRadius: CORNERS.row,
+  },
   chosen: { backgroundColor: palette.primaryTint },
 }));

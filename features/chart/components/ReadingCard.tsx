@@ -100,5 +100,5 @@ const useStyles = themedStyles((palette) => ({
   centred: { textAlign: 'center' },
   caption: { marginTop: 4, paddingHorizontal: 14 },
   actions: { alignItems: 'center', justifyContent: 'space-between' },
-  hint: { flexShrink: 1, textAlign: 'center' },
+  hint: { flexShrink: 1, paddingVertical: 6, textAlign: 'center' },
 }));

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen } from '../../../components/layout';
-import { Card, ListRow, SectionTitle } from '../../../components/ui';
+import { Button, Card, ListRow, SectionTitle } from '../../../components/ui';
 import { useFeedPoller } from '../../../context/feeds';
 import { useSave } from '../../../context/save';
 import { hideSecrets, type FeedStatus } from '../../../services/feeds';
 import type { ClassData } from '../../../services/store/snapshot';
-import { ButtonPair } from './ButtonPair';
 import { FeedTopBar } from './FeedTopBar';
 import { ScreenOnCard } from './ScreenOnCard';
 import { StatusCard } from './StatusCard';
@@ -51,14 +51,14 @@ export function FeedMonitor({ dataClass, feed, status }: Props): ReactNode {
 
   // Stop is not where Start was, so that a double tap does not undo itself.
   const footer = (
-    <ButtonPair
-      first={{ icon: 'stop-outline', label: t('feed.stop'), onPress: stop }}
-      second={{
-        look: 'tonal',
-        label: t('feed.showObjects'),
-        onPress: () => router.dismissTo(`/class/${dataClass.id}`),
-      }}
-    />
+    <ButtonRow>
+      <Button icon="stop-outline" label={t('feed.stop')} onPress={stop} />
+      <Button
+        look="tonal"
+        label={t('feed.showObjects')}
+        onPress={() => router.dismissTo(`/class/${dataClass.id}`)}
+      />
+    </ButtonRow>
   );
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen } from '../../../components/layout';
 import { Button, Notice } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
@@ -10,7 +11,6 @@ import type { FeedStatus } from '../../../services/feeds';
 import type { ClassData } from '../../../services/store/snapshot';
 import { SIZES } from '../../../theme';
 import { useFeedForm } from '../useFeedForm';
-import { ButtonPair } from './ButtonPair';
 import { CapForecast } from './CapForecast';
 import { FeedTopBar } from './FeedTopBar';
 import { RunFields } from './RunFields';
@@ -41,10 +41,10 @@ export function FeedSetup({ dataClass, status }: { dataClass: ClassData; status:
           rowsPerReply={(test.reading ?? status.last)?.rowCount}
         />
       ) : null}
-      <ButtonPair
-        first={{ look: 'tonal', label: t('feed.test'), isBusy: test.isFetching, onPress: form.runTest }}
-        second={{ icon: 'play-outline', label: t('feed.start'), isBusy, onPress: form.start }}
-      />
+      <ButtonRow>
+        <Button look="tonal" label={t('feed.test')} isBusy={test.isFetching} onPress={form.runTest} />
+        <Button icon="play-outline" label={t('feed.start')} isBusy={isBusy} onPress={form.start} />
+      </ButtonRow>
     </>
   );
 

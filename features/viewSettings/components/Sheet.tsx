@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROOM_BELOW_CARET } from '../../../components/layout';
 import { Button, Overlay, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { CORNERS, MOTION_MS, SIZES } from '../../../theme';
+import { CORNERS, MOTION_MS, SIZES, TEXT_GROWTH } from '../../../theme';
 
 interface Props {
   title: string;
@@ -76,10 +76,15 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
               <View style={styles.handle} />
               <View style={styles.heading}>
                 <View style={styles.fill}>
-                  <Text role="heading" variant="title">
+                  <Text role="heading" variant="title" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
                     {title}
                   </Text>
-                  <Text variant="caption" tone="muted" aria-live="polite">
+                  <Text
+                    variant="caption"
+                    maxFontSizeMultiplier={TEXT_GROWTH.bar}
+                    tone="muted"
+                    aria-live="polite"
+                  >
                     {subtitle}
                   </Text>
                 </View>
