@@ -4,7 +4,6 @@ import { freshEmail } from '../support/accounts';
 import { startTestServer } from '../support/testServer';
 import { WEB_BUILD } from '../support/webBuild';
 import { test as base, button, expect, FAILED_REQUEST, field, signInByMail, text } from './fixtures';
-import { expectAccessible } from './support/accessibility';
 import { buyPlan, paywall, planOption, setPurchaseResult, signOut } from './support/account';
 
 const test = base.extend({
@@ -59,7 +58,6 @@ test('a new user signs in with the mailed code, subscribes and stays signed in',
   await field(page, 'E-mail').fill(email);
   await button(page, 'Send code').click();
   await expect(text(page, /^Cannot reach Rowlark/)).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Privacy').click();
   await expect(text(page, 'What is stored')).toBeVisible();
   await button(page, 'Back').click();
@@ -76,7 +74,6 @@ test('a new user signs in with the mailed code, subscribes and stays signed in',
   await button(page, 'Sign in').click();
 
   await expect(planOption(page, 't9999')).toContainText('$5.99 a month');
-  await expectAccessible(page);
   await buyPlan(page, 't9999');
   await page.reload();
   await expect(text(page, 'Create your first class')).toBeVisible();
@@ -222,7 +219,6 @@ test('signing out offline warns of unsent work and keeps it; with none, it clear
   await expect.poll(async () => (await account.api.get('/objects')).body).toHaveLength(1);
   await button(page, 'Settings').click();
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await expectAccessible(page);
   await signOut(page);
   expect(await deviceHolds(page, 'Middlemarch')).toBe(false);
 });

@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import type { PropertyType, Value, ViewSetting } from '@rowlark/core';
 import sharp from 'sharp';
 import { test as base, button, choose, expect, field, text } from './fixtures';
-import { expectAccessible } from './support/accessibility';
 import {
   addRuler,
   chooseChartKind,
@@ -94,7 +93,6 @@ test('the legend hides a series, and the arrows lead to the objects behind a poi
 
   await button(page, 'Next value').press('Enter');
   await expect(selectedValues(page)).toContainText(/left.*Mar 1, 2024.*123/);
-  await expectAccessible(page);
   await button(page, 'Show 2 objects').click();
   await button(page, /Systolic 126/).click();
   await expect(field(page, 'Diastolic')).toHaveValue('84');
@@ -143,7 +141,6 @@ test('a sector chart names what it omits and can show it, and group bars show bo
   await button(page, 'Show the negative ones').click();
   await page.getByRole('img', { name: /largest is Rent, with 75%/ }).click({ position: { x: 45, y: 45 } });
   await expect(selectedValues(page)).toContainText(/Food.*-300\.00.*25%/);
-  await expectAccessible(page);
 
   await inViewSettings(page, () => chooseChartKind(page, 'Group bars'));
   const [salary, rent] = await page

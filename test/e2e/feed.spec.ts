@@ -5,7 +5,6 @@ import { addSampleFeedClass } from '../../dev/server/sampleFeedClass';
 import { listen } from '../../server/http/listen';
 import type { TestAccount } from '../support/testServer';
 import { button, choose, expect, FAILED_REQUEST, field, text } from './fixtures';
-import { expectAccessible } from './support/accessibility';
 import { paywall } from './support/account';
 import { drawnPoints } from './support/chart';
 import { answer } from './support/entry';
@@ -41,7 +40,6 @@ test("append adds every row on any screen until Stop, and the feed's host never 
   await startFeed(page, `${source.url}?key=secret`, 'CSV');
   await expect(feedStatus(page)).toContainText(/Running.*Last run/);
   await expect(text(page, `${source.url}?…`)).toBeVisible();
-  await expectAccessible(page);
 
   await button(page, 'Back').click();
   await tickUntil(page, source, 2);
@@ -143,7 +141,6 @@ test('Test maps a nested reply and creates its properties, and the chart moves w
   await expect(text(page, /^At 20 rows a run, .* about 42 minutes\.$/)).toBeVisible();
   await choose(page, 'Table', 'daily');
   await expect(previewRows(page)).toHaveCount(3);
-  await expectAccessible(page);
   expect(source.requests).toHaveLength(1);
 
   await startFeed(page, source.url, 'Replace');

@@ -1,6 +1,5 @@
 import { button, choose, expect, field, test, text } from './fixtures';
 import { buyPlan, paywall } from './support/account';
-import { expectAccessible } from './support/accessibility';
 import { copyExport } from './support/exporting';
 import { pasteForImport, pickForImport, previewRows, startImport } from './support/importing';
 
@@ -32,7 +31,6 @@ test('a file becomes a grouped class, and both exports give it back', async ({ p
   await field(page, 'Property name').fill('Code');
   await page.keyboard.press('Enter');
   await expect(button(page, 'Type of Code: string')).toBeVisible();
-  await expectAccessible(page);
 
   await startImport(page);
   await expect(text(page, '4 added, 0 skipped')).toBeVisible();
@@ -159,5 +157,4 @@ test('bad input names its line, and the pasted text comes back to be corrected',
   await expect(page.getByRole('alert')).toContainText('A quote that opens on line 3 is not closed');
   await button(page, 'Cancel').click();
   await expect(field(page, 'CSV or JSON text')).toHaveValue('Film,Year\nUp,2009\n"Jaws,1975');
-  await expectAccessible(page);
 });

@@ -1,6 +1,5 @@
 import { DAY_MS } from '@rowlark/core';
 import { button, choose, expect, field, test, text } from './fixtures';
-import { expectAccessible } from './support/accessibility';
 import { chooseChartKind, drawnPoints, selectedValues } from './support/chart';
 import {
   addFilter,
@@ -59,7 +58,6 @@ test('each operator filters the list as it is typed', async ({ page, account, op
     await expectRows(page, ['Beowulf', 'Dune Messiah', 'Emma']);
     await button(page, '30 days ago').click();
     await expectRows(page, ['Dune Messiah']);
-    await expectAccessible(page);
   });
   await button(page, 'Remove filter Read > 30 days ago').click();
   await expectRows(page, ['Beowulf', 'Dune Messiah', 'Emma']);
@@ -89,7 +87,6 @@ test('a view is grouped, sorted and named by itself, and reaches other devices',
   await expect(button(page, 'Dune, Pages 412, Frank Herbert, Mar 2024')).toBeVisible();
   await button(page, 'Frank Herbert 2 objects Pages average 334').click();
   await expectRows(page, ['Emma', 'Beowulf']);
-  await expectAccessible(page);
   await showView(page, 'V2');
   await expectRows(page, ['Dune', 'Dune Messiah', 'Emma', 'Beowulf']);
 

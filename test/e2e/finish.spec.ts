@@ -1,0 +1,232 @@
+import type { Locator, Page } from '@playwright/test';
+import { startFeedSource } from '../support/feedSource';
+import type { TestAccount } from '../support/testServer';
+import { button, expect, FAILED_REQUEST, field, test, text } from './fixtures';
+import { expectAccessible, expectNoOverflow } from './support/accessibility';
+import { planOption } from './support/account';
+import { selectedValues } from './support/chart';
+import { answer, saveObject } from './support/entry';
+import { pasteForImport, previewRows, startImport } from './support/importing';
+import { feedStatus, fillFeed } from './support/feeds';
+import { inViewSettings, radio, seedView, setSlot, showView } from './support/views';
+
+test.use({ viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
+
+const CLASS = 'Migratory birds of the northern Wadden Sea, spring to autumn';
+const SPECIES = 'Scientific name of the observed species';
+const SITE = 'Nature reserve or protected landscape';
+const COUNT = 'Number of individuals counted in a flock';
+const SEEN = 'Date and time of the first observation';
+
+/** A class with the longest names there can be. Its views are a list, a line chart and a sector chart. */
+async function createBirds({ api }: TestAccount) {
+  const birds = await api.createClass(
+    CLASS,
+    {
+      [SPECIES]: 'string',
+      [SITE]: 'string',
+      [COUNT]: 'integer',
+      [SEEN]: 'date',
+      Notes: 'text',
+      Photo: 'picture',
+    },
+    [1, 2, 3].map((n) => [
+      `Limosa lapponica taymyrensis, the Siberian bar-tailed godwit ${n}`,
+      `Wattenmeernationalparkverwaltungsbezirk ${n % 2}`,
+      n * 1_234_567_890,
+      `2024-03-1${n}T10:30:00.000Z`,
+    ]),
+  );
+  const count = { propertyId: COUNT, aggregation: 'sum' } as const;
+  await seedView(api, birds, [SITE, SPECIES, { ...count, filters: [{ op: 'gt', operand: '5' }] }, SEEN]);
+  await seedView(api, birds, [SITE, SEEN, count], { index: 1, displayMode: 'chart', chartKind: 'line' });
+  await seedView(api, birds, [SITE], { index: 2, displayMode: 'chart', chartKind: 'sector' });
+  return `/class/${birds.id}`;
+}
+
+/** Checks the screen once `landmark` is on it. */
+async function inspect(landmark: Locator) {
+  const page = landmark.page();
+  await test.step(
+    `the screen with ${landmark}`,
+    async () => {
+      await landmark.first().waitFor();
+      await expectNoOverflow(page);
+      await expectAccessible(page);
+    },
+    { box: true },
+  );
+}
+
+function leave(page: Page) {
+  return button(page, /^(Back|Close)$/).click();
+}
+
+/** Presses a button, inspects the screen that it opens, and returns. */
+async function visit(page: Page, name: string | RegExp, landmark: Locator) {
+  await button(page, name).click();
+  await inspect(landmark);
+  await leave(page);
+}
+
+test('sign-in, the legal pages and an unknown address', async ({ page }) => {
+  await page.goto('/nowhere');
+  await inspect(button(page, 'Go to Classes'));
+  await button(page, 'Go to Classes').click();
+  await button(page, 'Send code').click();
+  await inspect(page.getByRole('alert'));
+  for (const name of ['Terms', 'Privacy']) await visit(page, name, page.getByRole('heading', { name }));
+  await field(page, 'E-mail').fill(`${'long'.repeat(12)}@example.com`);
+  await button(page, 'Send code').click();
+  await inspect(field(page, 'Code'));
+});
+
+test('an empty account, its three starts and its settings', async ({ page, open }) => {
+  await open();
+  await inspect(text(page, 'Create your first class'));
+  await visit(page, 'New class', button(page, 'Add property'));
+  await visit(page, 'Start from a file', button(page, 'Paste'));
+  await visit(page, 'Start from a template', text(page, 'Workouts'));
+  await button(page, 'Settings').click();
+  await radio(page, 'Dark').click();
+  await inspect(button(page, 'Sign out'));
+  await visit(page, 'Change plan', planOption(page, 't99'));
+  await visit(page, 'Delete account', button(page, 'Back up first'));
+});
+
+test('a class as list and charts, with its settings and export', async ({ page, account, open }) => {
+  await open(await createBirds(account));
+  await inspect(page.getByTestId('object-row'));
+  await button(page, 'Select objects').click();
+  await inspect(button(page, 'Set property'));
+  await button(page, 'Stop selecting').click();
+  await inViewSettings(page, async () => {
+    await setSlot(page, 2);
+    await inspect(field(page, 'Value 1'));
+  });
+  await visit(page, 'Export', button(page, 'Copy'));
+  for (const [view, summary] of [
+    ['V2', /^Line chart.*2 series/],
+    ['V3', /^Sector chart.*largest is/],
+  ] as const) {
+    await showView(page, view);
+    await button(page, 'Next value').click();
+    await inspect(page.getByRole('img', { name: summary }));
+  }
+});
+
+test('the editors and what keeps data safe, offline and in the dark', async ({
+  page,
+  context,
+  account,
+  open,
+  consoleGuard,
+}) => {
+  consoleGuard.allow(FAILED_REQUEST);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await open(await createBirds(account));
+  await visit(page, 'Edit class', button(page, 'Add property'));
+  await page.getByTestId('object-row').first().click();
+  await saveObject(page, { [COUNT]: 'many' });
+  await inspect(page.getByRole('alert'));
+  await context.setOffline(true);
+  await button(page, 'Delete object').click();
+  await inspect(page.getByRole('dialog'));
+  await answer(page, 'Delete');
+  await button(page, /^Sync: Offline/).click();
+  await inspect(button(page, 'Sync now'));
+  await visit(page, /^Not saved/, text(page, 'Nothing is held back'));
+  await leave(page);
+  await leave(page);
+  await inspect(button(page, 'New class'));
+  await button(page, 'Settings').click();
+  await visit(page, /^Recently deleted/, page.getByRole('checkbox'));
+  await visit(page, /^Backup/, button(page, /^Choose a backup/));
+});
+
+test('import and feed', async ({ page, account, open }) => {
+  const csv = `${SPECIES},${SEEN},${COUNT}\nLark,03/04/26,12\nGull,01/04/26,many`;
+  const source = await startFeedSource();
+  source.answerWith(csv);
+  await open(`${await createBirds(account)}/import`);
+  await pasteForImport(page, csv);
+  await inspect(previewRows(page));
+  await startImport(page);
+  await inspect(text(page, '2 added, 0 skipped'));
+  await button(page, 'Done').click();
+
+  await button(page, 'Feed').click();
+  await fillFeed(page, source.url, 'CSV');
+  await button(page, 'Test').click();
+  await inspect(previewRows(page));
+  await button(page, 'Start').click();
+  await inspect(feedStatus(page).filter({ hasText: 'Running' }));
+  await button(page, 'Stop').click();
+  await source.close();
+});
+
+/** Presses Tab until `target` has the focus, which must then show. */
+async function tabTo(target: Locator) {
+  await target.waitFor();
+  for (let presses = 0; presses < 40; presses++) {
+    await target.page().keyboard.press('Tab');
+    if (await target.evaluate((element) => element === document.activeElement)) break;
+  }
+  await expect(target).toBeFocused();
+  await expect(target).not.toHaveCSS('outline-style', 'none');
+}
+
+test('the keyboard reaches and works each kind of control', async ({ page, account, open }) => {
+  const work = async (target: Locator, key: 'Enter' | 'Space') => {
+    await tabTo(target);
+    await page.keyboard.press(key);
+  };
+  const openAndEscape = async (opener: Locator, inside: Locator) => {
+    await work(opener, 'Enter');
+    await tabTo(inside);
+    await page.keyboard.press('Escape');
+    await expect(inside).toBeHidden();
+    await expect(opener).toBeFocused();
+  };
+  await createBirds(account);
+  await open();
+  await openAndEscape(button(page, `Actions for ${CLASS}`), button(page, 'Back up'));
+  await work(button(page, `${CLASS}, 3 objects`), 'Enter');
+
+  await work(button(page, 'Select objects'), 'Space');
+  await work(page.getByTestId('object-row').first(), 'Space');
+  await expect(text(page, '1 selected')).toBeVisible();
+  await work(button(page, 'Set property'), 'Enter');
+  await work(button(page, /^Property: /), 'Space');
+  await work(page.getByRole('menuitem', { name: SEEN }), 'Space');
+  await openAndEscape(button(page, /from a calendar$/), button(page, 'Next month'));
+  await page.keyboard.press('Escape');
+  await work(button(page, 'Stop selecting'), 'Enter');
+
+  await work(page.getByRole('tab', { name: 'V2' }), 'Space');
+  await work(button(page, 'Next value'), 'Enter');
+  await expect(selectedValues(page)).toContainText(COUNT);
+  await work(radio(page, 'List'), 'Space');
+  await expect(radio(page, 'List')).toBeChecked();
+  await openAndEscape(button(page, 'View settings'), button(page, /^Group by/));
+
+  await work(button(page, 'Export'), 'Enter');
+  await work(page.getByRole('switch').first(), 'Space');
+  await expect(page.getByRole('switch').first()).toBeChecked();
+});
+
+test('Tab goes down a long list row by row', async ({ page, account, open }) => {
+  const names = Array.from({ length: 32 }, (_, index) => `Row ${index + 10}`);
+  const { id } = await account.api.createClass(
+    'Rows',
+    { Name: 'string' },
+    names.map((name) => [name]),
+  );
+  await open(`/class/${id}`);
+  await tabTo(page.getByLabel('Row 10'));
+  for (const name of names.slice(1)) {
+    await page.getByLabel(name).waitFor();
+    await page.keyboard.press('Tab');
+    await expect(page.getByLabel(name)).toBeFocused();
+  }
+});
