@@ -215,6 +215,10 @@ it.each([
     ' item | mass | cost\n------+------+-----\n A | 1 | 5\n B | 2 | 6\n(2 rows)',
   ],
   ['a long comment with commas', `${'# free, fair, open\n'.repeat(40)}Item,Mass,Cost\nA,1,5\nB,2,6`],
+  [
+    'a total in a file that quotes every cell',
+    '"Item","Mass","Cost"\n"A","1","5"\n"B","2","6"\n"Total","3","11"',
+  ],
   ['sums and averages', 'Item,Mass,Cost\nA,1,5\nB,2,6\nTotal for March,3,11\nAverage,1.5,5.5'],
   ['a separator of its own and Ctrl-Z', 'sep=^\nItem^Mass^Cost\nA^1^5\nB^2^6\n\x1a'],
 ])('leaves out %s', (_, text) => {
@@ -222,6 +226,11 @@ it.each([
 });
 
 it.each([
+  [
+    'details that look like rows',
+    'Account:,Home\nFrom:,2024-03-01\n\nPayee,Booked\nA,2024-03-02\nB,2024-03-03',
+    'Payee:string,Booked:date',
+  ],
   ['names that could be units', 'Census\nYear,Hours\n2020,5\n2021,6', 'Year:integer,Hours:integer'],
   [
     'details as wide as it',

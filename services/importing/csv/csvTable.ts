@@ -63,7 +63,7 @@ export function* readCsvTable(
   );
   const rowAfterGap = lastGap && lines.findLastIndex((line) => line < lastGap.line) + 1;
   const rowCount = lines.length;
-  findFooter({ text, separator, columns, kinds: head.kinds, rowAfterGap }).forEach((reason, fromEnd) => {
+  findFooter({ ...head, text, separator, columns, rowAfterGap }).forEach((reason, fromEnd) => {
     const row = rowCount - 1 - fromEnd;
     const line = lines[row] ?? 0;
     if (kept.has(line)) return;

@@ -13,6 +13,7 @@ type FooterReason = 'totalRow' | 'closingNote';
 interface Body {
   text: string;
   separator: string;
+  headers: readonly string[];
   columns: readonly string[][];
   kinds: readonly CellKind[];
   /** The first row after the last empty line that has rows on both sides. */
@@ -98,13 +99,21 @@ function findClosingBlock(body: Body, firstRow: number): number {
   return gap >= firstRow && isNote(body, gap, true) ? gap : Infinity;
 }
 
+/** Export quotes every cell of such a row. Some programs do that to all their rows, which says nothing. */
+function endsInMarkedRow(body: Body, lastRow: number): boolean {
+  const { text, separator, headers } = body;
+  return (
+    text.endsWith(markedAsData(cellsOf(body, lastRow), separator)) &&
+    ![headers, cellsOf(body, lastRow - 1)].some((cells) => text.includes(markedAsData(cells, separator)))
+  );
+}
+
 /** Why each of the last rows is not data, from the very last one upwards. */
 export function findFooter(body: Body): FooterReason[] {
-  const { text, separator, columns } = body;
+  const { columns } = body;
   const lastRow = (columns[0]?.length ?? 0) - 1;
   const firstRow = Math.max(1, lastRow + 1 - LONGEST_FOOTER);
-  const marked = (row: number): string => markedAsData(cellsOf(body, row), separator);
-  if (text.endsWith(marked(lastRow)) && !text.includes(marked(lastRow - 1))) return [];
+  if (endsInMarkedRow(body, lastRow)) return [];
 
   const closingBlock = findClosingBlock(body, firstRow);
   const reasons: FooterReason[] = [];

@@ -24,6 +24,7 @@ interface Candidate extends SampleRow {
 function headsItsOwnTable(current: SampleRow, row: SampleRow, rows: readonly SampleRow[]): boolean {
   const between = rows.slice(current.index + 1, row.index);
   if (between.length === 0 || roleOf(current, rows) === 'data') return false;
+  if (row.followsGap && isAboutTheFile(current) && between.every(isAboutTheFile)) return false;
   if (between[0]?.kinds().join() === rows[row.index + 1]?.kinds().join()) return true;
   const isShorter = between.length < rows.length - row.index;
   const isNarrower = between.filter(({ filled }) => filled < row.filled).length * 2 > between.length;
@@ -66,16 +67,14 @@ function looksLikeBetterStart(row: SampleRow, current: SampleRow, rows: readonly
 
   const mostBelow = (test: (below: SampleRow) => boolean): boolean => holdsForMostBelow(row, rows, test);
   const role = roleOf(row, rows);
-  if (role === 'header') {
-    // Without wider rows under it, this is only a row with a stray separator.
-    const widens = mostBelow(
-      ({ cells, extent }) => extent > current.filled || cells.length > current.cells.length,
-    );
-    return (standsOut || widens) && mostBelow(({ filled }) => filled < row.filled * 2);
-  }
+  // Without wider rows under it, a wide row only has a stray separator.
+  const widens = mostBelow(
+    ({ cells, extent }) => extent > current.filled || cells.length > current.cells.length,
+  );
+  if (role === 'header') return (standsOut || widens) && mostBelow(({ filled }) => filled < row.filled * 2);
   if (!isWider) return role === 'unclear' && row.followsGap && isAboutTheFile(current);
   if (role === 'unclear' && current.filled === 1 && row.filled > 2) return true;
-  const outgrowsCurrent = row.extent > current.extent && mostBelow(({ extent }) => extent > current.extent);
+  const outgrowsCurrent = row.extent > current.extent && widens;
   return outgrowsCurrent && (isSetApart || (row.index < rows.length - 1 && row.filled > current.filled * 2));
 }
 
