@@ -116,7 +116,7 @@ describe('a class made from a file', () => {
         `Type ${i % 2}`,
       ],
     );
-    expect(idsOf(days)).toEqual(['time', 'time', 'mag', 'place', 'magType']);
+    expect(idsOf(days)).toEqual(['time', 'time', 'mag', 'place', 'type']);
     expect(days.slots.slice(0, 3).map(({ precision }) => precision)).toEqual([2, 4, 3]);
     expect([idsOf(kinds)[0], kinds.slots[2].aggregation]).toEqual(['type', 'average']);
     expect(chart).toMatchObject({ displayMode: 'chart', chartKind: 'point' });

@@ -87,13 +87,12 @@ function viewsOfValues(roles: Roles, fill: Fill, rows: readonly Values[]): Setti
   const { name, date, category, numbers, addsUp } = roles;
   const [number] = numbers;
   const leadsWithDate = isLog(roles, rows);
-  const first = leadsWithDate ? date : name;
+  // The strings of a single reading name its sensor, and will be the same in every row.
+  const labels = rows.length > 1 ? [name, category] : [];
+  const leading = leadsWithDate ? [date, number, ...labels] : [name, number];
 
   const listBy = (group?: PropertyShape): Slots => {
-    const slots = fill(
-      group,
-      leadsWithDate || (name && name !== group) ? [first, number, rows.length > 1 ? name : undefined] : [],
-    );
+    const slots = fill(group, leadsWithDate || (name && name !== group) ? leading : []);
     return mapSlots(slots, (slot) => ({
       ...slot,
       sort: leadsWithDate && slot.propertyId === date?.id ? 'desc' : 'asc',
