@@ -9,6 +9,7 @@ import { goBack } from '../../hooks/goBack';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNotation } from '../../hooks/useNotation';
 import type { ClassData } from '../../services/store/snapshot';
+import { startingValues, viewsShowingTimes } from './logEntries';
 import {
   changedValues,
   fieldsOf,
@@ -49,7 +50,12 @@ export function useObjectForm({ dataClass, objectId, values: openedValues }: Sub
   const { confirm, toast } = useFeedback();
   const { t } = useTranslation();
   const [opening] = useState({ properties, values: openedValues });
-  const fields = useMemo(() => fieldsOf(opening, properties, drafts), [opening, properties, drafts]);
+  const [start] = useState(() =>
+    objectId
+      ? opening
+      : { properties, values: { ...startingValues(dataClass, Date.now()), ...openedValues } },
+  );
+  const fields = useMemo(() => fieldsOf(start, properties, drafts), [start, properties, drafts]);
   const form = useForm<ObjectForm>({ defaultValues: { entered: {} } });
   const hasChanges = useWatch({
     control: form.control,
@@ -71,11 +77,13 @@ export function useObjectForm({ dataClass, objectId, values: openedValues }: Sub
     // Sending only what changed keeps what another device or a feed wrote into the other properties.
     const values = isStored ? changed : { ...originalValues(fields, notation), ...changed };
     if (isStored && Object.keys(values).length === 0) return true;
-    if (!objectId && Object.values(values).every((value) => value === null)) {
+    // A date that was filled in for the user does not make an object.
+    if (!objectId && Object.values({ ...opening.values, ...changed }).every((value) => value === null)) {
       toast({ message: t('objectEditor.blank') });
       return false;
     }
-    return (await save({ objects: [{ id: objectId, classId, values }] }))?.skipped === 0;
+    const views = viewsShowingTimes(dataClass, values);
+    return (await save({ objects: [{ id: objectId, classId, values }], views }))?.skipped === 0;
   }
 
   async function submit(onSaved: () => void): Promise<void> {
