@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -24,8 +24,7 @@ test('a sensor is tested, started with its fetch time, and polled only in the fo
   await press('Test');
   await expectText(/^1 new property is created/);
 
-  for (const name of ['Store the fetch time', 'Keep the screen on'])
-    fireEvent(screen.getByLabelText(name), 'valueChange', true);
+  for (const name of [/^Store the fetch time/, /^Keep the screen on/]) await press(name, 'switch');
   expect(useKeepAwake).not.toHaveBeenCalled();
   await press('Start');
   await expectText('1 added');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -59,7 +59,7 @@ test('Export copies and shares after a lapse, and says when the clipboard refuse
   expect(setStringAsync).toHaveBeenCalledWith('Title,Price\r\nDune,10');
 
   for (const label of ['All objects, unrounded', 'Semicolons and decimal commas'])
-    fireEvent(screen.getByLabelText(label), 'valueChange', true);
+    await press(new RegExp(label), 'switch');
   await press('Save/Share');
   const { name, bytes } = await deliveredFile();
   expect([name, `${bytes}`]).toEqual(['Books.csv', '\ufeffTitle;Price\r\nDune;9,995\r\nEmma;4,5']);

@@ -69,7 +69,9 @@ test("a photo waits in the app's documents, and joins its thumbnail in the cache
     { status: 'stored', byteSize: 3 },
   ]);
   expect(await screen.findByRole('img', { name: 'Photo' })).toBeOnTheScreen();
-  await waitFor(() => expect(new Directory(Paths.cache, 'media', account.id).list()).toHaveLength(2));
+  const cachedSizes = () =>
+    new Directory(Paths.cache, 'media', account.id).list().map(({ name }) => name.split('-')[0]);
+  await waitFor(() => expect(cachedSizes()).toEqual(expect.arrayContaining(['original', 'thumbnail'])));
 });
 
 test('a picked movie plays from the device', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import { loadSession } from '../../services/session/savedSession';
 import { createPhone } from './renderApp';
 
@@ -22,4 +23,23 @@ test('a first launch without a connection says so instead of looking empty', asy
   phone.server.interfere({ loses: 'request', times: Infinity });
   phone.open();
   expect(await screen.findByText('Cannot reach Rowlark')).toBeOnTheScreen();
+});
+
+test('the chosen theme reaches what the system draws', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  (await createPhone()).open('/settings');
+  fireEvent.press(await screen.findByText('Dark'));
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  fireEvent.press(screen.getByText('System'));
+  expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
+});
+
+test("a screen reader says a field's error", async () => {
+  (await createPhone()).open('/class/new');
+  fireEvent.press(await screen.findByText('Save'));
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/name: \w/i),
+    ),
+  );
 });
