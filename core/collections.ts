@@ -20,3 +20,15 @@ export function toggled<T>(set: ReadonlySet<T>, items: readonly T[]): ReadonlySe
 export function sumOf<T>(items: readonly T[], amountOf: (item: T) => number): number {
   return items.reduce((sum, item) => sum + amountOf(item), 0);
 }
+
+/** Remembers the result for every key. Given a `WeakMap`, only for as long as the key lives. */
+export function memoize<K, V>(
+  compute: (key: K) => V,
+  results: NoInfer<{ get(key: K): V | undefined; set(key: K, value: V): unknown }> = new Map(),
+): (key: K) => V {
+  return (key) => {
+    let result = results.get(key);
+    if (result === undefined) results.set(key, (result = compute(key)));
+    return result;
+  };
+}

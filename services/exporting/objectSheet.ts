@@ -1,5 +1,4 @@
-import { isCalendarDay, isMediaKind, type Property, type Value, type Values } from '@rowlark/core';
-import { memoize } from '../views/memo';
+import { isCalendarDay, isMediaKind, memoize, type Property, type Value, type Values } from '@rowlark/core';
 import { MINUTE_MS } from '../views/wallTime';
 import type { Sheet } from './csv';
 

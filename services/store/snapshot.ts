@@ -3,6 +3,7 @@ import {
   byOrder,
   createObjectReader,
   isLive,
+  memoize,
   OBJECT_CAPS,
   readView,
   type DataClass,
@@ -55,21 +56,11 @@ export interface AccountSnapshot {
   local: ReadonlyMap<string, unknown>;
 }
 
-/** Remembers each result for as long as its input lives. */
-function cached<In extends object, Out>(compute: (input: In) => Out): (input: In) => Out {
-  const results = new WeakMap<In, Out>();
-  return (input) => {
-    let result = results.get(input);
-    if (result === undefined) results.set(input, (result = compute(input)));
-    return result;
-  };
-}
-
 function createClassReader(): (index: RecordSets, dataClass: DataClass) => ClassData {
   const readersFor = memoizeOne((all: readonly Property[]) => ({
     properties: all.filter(isLive).sort(byOrder),
-    object: cached(createObjectReader(all)),
-    view: cached((view: ViewSetting) => readView(view, all)),
+    object: memoize(createObjectReader(all), new WeakMap()),
+    view: memoize((view: ViewSetting) => readView(view, all), new WeakMap()),
   }));
   type Readers = ReturnType<typeof readersFor>;
 

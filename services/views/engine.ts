@@ -1,11 +1,10 @@
-import { isComparable, type DataObject, type Property, type ViewSetting } from '@rowlark/core';
+import { isComparable, memoize, type DataObject, type Property, type ViewSetting } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
 import type { Steps } from '../steps';
 import { createColumns, filledColumns, type Columns } from './columns';
 import { createRowFilter, readConditions, type Condition } from './filters';
 import { formatterFor } from './formatter';
 import { Total, type Group } from './group';
-import { memoize } from './memo';
 import { RowIndex } from './rowIndex';
 import { createObjectTextReader, createRowSearch, createSlotTextReader } from './search';
 import type { Slots } from './slots';

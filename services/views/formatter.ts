@@ -1,6 +1,5 @@
-import { isCalendarDay, type PropertyType, type Value } from '@rowlark/core';
+import { isCalendarDay, memoize, type PropertyType, type Value } from '@rowlark/core';
 import { plainNumber } from './decimals';
-import { memoize } from './memo';
 import {
   DATE_PRECISIONS,
   granularityOf,

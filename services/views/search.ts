@@ -1,8 +1,7 @@
-import { isCalendarDay, type DataObject, type Property } from '@rowlark/core';
+import { isCalendarDay, memoize, type DataObject, type Property } from '@rowlark/core';
 import { filledColumns, type Columns } from './columns';
 import { foldCase } from './filters';
 import type { Formatter } from './formatter';
-import { memoize } from './memo';
 import type { Row } from './rows';
 import { DATE_PRECISIONS, plainWallTime, toWallTime } from './wallTime';
 
@@ -40,7 +39,6 @@ export function createSlotTextReader(columns: Columns): TextReader {
 
 /** Reads every property of a row's object. The text is kept by object, so that a class's views share it. */
 export function createObjectTextReader(properties: readonly Property[], formatter: Formatter): TextReader {
-  const texts = new WeakMap<DataObject, string>();
   // Dates are the dearest values to write, and the same days come up again and again.
   const dayText = memoize((day: string) => bothForms(day, formatter.value('date', day)));
   const build = ({ values }: DataObject): string =>
@@ -51,11 +49,7 @@ export function createObjectTextReader(properties: readonly Property[], formatte
       const plain = type === 'date' ? plainWallTime(toWallTime(value), DATE_PRECISIONS.day) : String(value);
       return text + bothForms(plain, formatter.value(type, value));
     }, '');
-  const textOf = (object: DataObject): string => {
-    let text = texts.get(object);
-    if (text === undefined) texts.set(object, (text = foldForSearch(build(object))));
-    return text;
-  };
+  const textOf = memoize((object: DataObject) => foldForSearch(build(object)), new WeakMap());
   return (row) => (row.objectText ??= textOf(row.object));
 }
 

@@ -1,8 +1,7 @@
-import type { PropertyType, Value, ViewSetting } from '@rowlark/core';
+import { memoize, type PropertyType, type Value, type ViewSetting } from '@rowlark/core';
 import { buildSeriesChart, layOutSeries } from '../../services/charts';
 import { createI18n } from '../../services/i18n';
 import { createViewEngine } from '../../services/views';
-import { memoize } from '../../services/views/memo';
 import { tableOf, viewOf } from './viewFixtures';
 
 export const languageOf = memoize((locale: string) => ({ locale, t: createI18n(locale).t }));
