@@ -1,6 +1,8 @@
 const MEGABYTE = 1024 * 1024;
 
-export const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export const LIMITS = {
   classesPerAccount: 200,

@@ -1,9 +1,9 @@
+import { HOUR_MS } from '@rowlark/core';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import { unparse } from 'papaparse';
 
 const STEP_MS = 5_000;
-const HOUR_MS = 3_600_000;
 const PLACES = ['North Ridge', 'Salt Flats', 'Harbour Point', 'Elk Valley', 'Cinder Cone'];
 
 /** A value that drifts about `middle` as `step` grows. The same step always gives the same value. */

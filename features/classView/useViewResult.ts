@@ -1,16 +1,16 @@
+import { MINUTE_MS } from '@rowlark/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useLocale } from '../../context/locale';
 import { runInSlices } from '../../services/steps';
 import { createViewEngine, type ViewQuery, type ViewResult } from '../../services/views';
 
-const CLOCK_TICK_MS = 60_000;
 const IDLE_AFTER_MS = 300;
 
 /** Moves relative dates on while the screen stays open. */
 function useCurrentMinute(): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), CLOCK_TICK_MS);
+    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
     return () => clearInterval(timer);
   }, []);
   return now;

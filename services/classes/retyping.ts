@@ -2,6 +2,7 @@ import {
   isCalendarDay,
   isHttpUrl,
   isMediaKind,
+  MINUTE_MS,
   readDate,
   wallTimeToInstant,
   type DataObject,
@@ -26,7 +27,7 @@ export function pinZone(notation: Notation, values: readonly Value[]): Required<
   });
   const offsets = [...wallTimes, toWallTime(Date.now())]
     .sort((a, b) => a - b)
-    .map((time): [number, number] => [time, (time - wallTimeToInstant(time, notation)) / 60_000])
+    .map((time): [number, number] => [time, (time - wallTimeToInstant(time, notation)) / MINUTE_MS])
     .filter(([, offset], index, all) => offset !== all[index - 1]?.[1]);
   return { ...notation, offsets };
 }

@@ -1,5 +1,12 @@
-import { isCalendarDay, isMediaKind, memoize, type Property, type Value, type Values } from '@rowlark/core';
-import { MINUTE_MS } from '../views/wallTime';
+import {
+  isCalendarDay,
+  isMediaKind,
+  memoize,
+  MINUTE_MS,
+  type Property,
+  type Value,
+  type Values,
+} from '@rowlark/core';
 import type { Sheet } from './csv';
 
 /** Turns a stored value into what is written. */

@@ -1,5 +1,5 @@
-import { DAY_MS } from '@rowlark/core';
-import { DATE_PRECISIONS, HOUR_MS, MINUTE_MS, toWallTime, truncateWallTime, type WallTime } from './wallTime';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rowlark/core';
+import { DATE_PRECISIONS, toWallTime, truncateWallTime, type WallTime } from './wallTime';
 
 const RELATIVE_UNITS = ['minute', 'hour', 'day', 'week', 'month', 'year'] as const;
 

@@ -1,13 +1,10 @@
-import { DAY_MS, isCalendarDay } from '@rowlark/core';
+import { DAY_MS, HOUR_MS, isCalendarDay, MINUTE_MS } from '@rowlark/core';
 
 /**
  * What the device's clock and calendar show, as milliseconds read in UTC. Calendar days and instants share
  * this one scale, on which every day is 24 hours long.
  */
 export type WallTime = number;
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 /** The precision that stands for each granularity. Higher precisions also mean minutes. */
 export const DATE_PRECISIONS = { year: 0, month: 1, day: 2, hour: 3, minute: 4 } as const;
