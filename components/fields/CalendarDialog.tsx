@@ -5,7 +5,7 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { useLocale } from '../../context/locale';
-import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../../services/views';
+import { calendarDayAt, toWallTime } from '../../services/views';
 import { Dialog } from '../ui';
 
 // In a browser, expo-localization passes on Intl's numbering of the days.
@@ -61,7 +61,7 @@ export function CalendarDialog({ title, date, onPick, onClose }: Props): ReactNo
               mode="single"
               locale={locale}
               onChange={({ date: picked }) => {
-                if (picked) onPick(plainWallTime(toWallTime(picked.getTime()), DATE_PRECISIONS.day));
+                if (picked) onPick(calendarDayAt(picked.getTime()));
                 onClose();
               }}
             />

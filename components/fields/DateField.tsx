@@ -1,8 +1,7 @@
-import { DAY_MS } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../../services/views';
+import { calendarDayAt } from '../../services/views';
 import { Chip, ChipRow, Field, Icon, TextField } from '../ui';
 import { CalendarDialog } from './CalendarDialog';
 import { joinDateDraft, splitDateDraft } from './drafts';
@@ -12,8 +11,8 @@ import { useDrafts } from './useDrafts';
 
 const SHORTCUTS = {
   now: () => new Date().toISOString(),
-  today: () => plainWallTime(toWallTime(Date.now()), DATE_PRECISIONS.day),
-  yesterday: () => plainWallTime(toWallTime(Date.now()) - DAY_MS, DATE_PRECISIONS.day),
+  today: () => calendarDayAt(Date.now()),
+  yesterday: () => calendarDayAt(Date.now(), -1),
 };
 
 /** A day that is typed or picked, with a time beside it for those who want one. */

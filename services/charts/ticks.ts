@@ -1,8 +1,7 @@
 import { DAY_MS, HOUR_MS, MAX_PRECISION, memoize, MINUTE_MS } from '@rowlark/core';
 import { max } from 'd3-array';
 import { scaleLinear, scaleUtc } from 'd3-scale';
-import { DATE_PRECISIONS, formatterFor, granularityOf, truncateWallTime } from '../views';
-import { countDecimals } from '../views/decimals';
+import { countDecimals, DATE_PRECISIONS, formatterFor, granularityOf, truncateWallTime } from '../views';
 import { scaleOf, type Measure } from './measures';
 import type { Language } from './wording';
 

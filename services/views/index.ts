@@ -1,6 +1,6 @@
 export { aggregate } from './aggregations';
 export { createColumns, filledColumns, type Column, type Columns, type Key } from './columns';
-export { roundDecimal } from './decimals';
+export { countDecimals, roundDecimal } from './decimals';
 export { adaptViews, defaultViews, viewsOf, type NewView } from './defaultViews';
 export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } from './engine';
 export { OPERATORS, type Condition } from './filters';
@@ -8,10 +8,11 @@ export { formatterFor, type Formatter } from './formatter';
 export type { Group, Summary } from './group';
 export { aggregateLabel, formatAggregate, groupLabel, matchLabel, viewLabel } from './labels';
 export { readRelativeDate } from './relativeDates';
-export type { Row } from './rows';
+export { rowComparison, type Row } from './rows';
 export { foldForSearch } from './search';
 export { assignSlot, changeSlot, editSlot, mapSlots, type Slots } from './slots';
 export {
+  calendarDayAt,
   DATE_PRECISIONS,
   GRANULARITIES,
   granularityOf,

@@ -46,3 +46,8 @@ const ISO_LENGTHS: Record<Granularity, number> = { year: 4, month: 7, day: 10, h
 export function plainWallTime(time: WallTime, precision: number): string {
   return new Date(time).toISOString().slice(0, ISO_LENGTHS[granularityOf(precision)]);
 }
+
+/** The day that the device's calendar shows at an instant, as a stored date. */
+export function calendarDayAt(instant: number, daysLater = 0): string {
+  return plainWallTime(toWallTime(instant) + daysLater * DAY_MS, DATE_PRECISIONS.day);
+}

@@ -9,7 +9,7 @@ import { useMediaFiles } from '../../../context/media';
 import { useServices } from '../../../context/services';
 import { useDeliverFile } from '../../../hooks/useShareFile';
 import { BackupError, usedMedia, writeBackup } from '../../../services/backup';
-import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../../../services/views';
+import { calendarDayAt } from '../../../services/views';
 import { zipFile } from '../../../services/zip/writeZip';
 import { useJob, type Job } from '../useJob';
 import { JobFooter } from './JobFooter';
@@ -51,7 +51,7 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
 
   const job = useJob(async (options) => {
     const now = clock.now();
-    const day = plainWallTime(toWallTime(now), DATE_PRECISIONS.day);
+    const day = calendarDayAt(now);
     const title = t('backup.fileTitle', { name: only?.name ?? t('common.appName'), day });
     const mediaSource = withMedia ? files : undefined;
     const { entries, mediaFiles } = writeBackup({ classes, media, mediaSource, now }, options);

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LongList } from '../../../components/layout';
 import { Dialog, Icon, Text, Touchable } from '../../../components/ui';
 import { rowLabel, type Reading } from '../../../services/charts';
-import type { Columns, Row } from '../../../services/views';
-import { rowComparison } from '../../../services/views/rows';
+import { rowComparison, type Columns, type Row } from '../../../services/views';
 
 const ROW_HEIGHT = 52;
 const ROWS_IN_SIGHT = 7.5;
