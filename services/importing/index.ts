@@ -1,11 +1,5 @@
 export { ENCODINGS, TOO_LARGE, type ImportSource } from './decode';
-export {
-  withChoice,
-  type ColumnChoice,
-  type Destination,
-  type ImportTarget,
-  type TargetProperty,
-} from './mapping';
+export { withChoice, type ColumnChoice, type Destination, type ImportTarget } from './mapping';
 export { matchRows, type RowMatch } from './matchRows';
 export { describeMessage, type Notice, type Problem } from './messages';
 export { leftOutNotices } from './notices';

@@ -5,15 +5,13 @@ import {
   type CellFormat,
   type ImportPlan,
   type Notation,
-  type Property,
   type PropertyType,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { meaningOf } from '../meanings';
 import { findPlan, plannedColumns } from './plans';
+import type { TargetProperty } from './reading';
 import { columnLabel, headerKey, oneLine, type SourceColumn, type Table } from './table';
-
-export type TargetProperty = Pick<Property, 'id' | 'name' | 'type'>;
 
 /** The class that rows are read for, and the device that reads them. */
 export interface ImportTarget {

@@ -1,6 +1,5 @@
 import { REMEMBERED_IMPORT_PLANS, type ImportPlan } from '@rowlark/core';
-import type { TargetProperty } from './mapping';
-import type { ReadColumn } from './reading';
+import type { ReadColumn, TargetProperty } from './reading';
 import { headerKey, type KnownHeaders, type SourceColumn, type Table } from './table';
 
 function signature(headers: readonly string[]): string {

@@ -3,11 +3,11 @@ import { asPart, runNow, type Steps } from '../steps';
 import { suitsType } from './columns/formats';
 import type { ImportSource } from './decode';
 import { findTable } from './findTable';
-import type { ColumnChoices, ImportTarget, TargetProperty } from './mapping';
+import type { ColumnChoices, ImportTarget } from './mapping';
 import { ImportError, type Problem } from './messages';
 import { knownHeadersOf, plannedColumns } from './plans';
 import { readColumn, readColumns, weighFormats } from './readColumns';
-import type { ReadColumn, Reading, Rows } from './reading';
+import type { ReadColumn, Reading, Rows, TargetProperty } from './reading';
 import { headerKey, type LayoutChoices, type Table } from './table';
 
 export interface ImportChoices {

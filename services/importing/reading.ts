@@ -4,14 +4,16 @@ import {
   type CellFormat,
   type ImportPlan,
   type MediaSource,
+  type Property,
   type Value,
   type Values,
 } from '@rowlark/core';
 import { cellText } from './cells';
 import type { Converted } from './columns/convert';
-import type { TargetProperty } from './mapping';
 import { excerpt, type Notice } from './messages';
 import type { SourceColumn, Table } from './table';
+
+export type TargetProperty = Pick<Property, 'id' | 'name' | 'type'>;
 
 export interface ReadColumn extends Converted {
   source: SourceColumn;
