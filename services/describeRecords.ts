@@ -1,10 +1,9 @@
 import { groupBy, isLive, PROPERTY_TYPES, type Property, type RecordKind, type Values } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { Batch } from './store/types';
-import type { Formatter } from './views';
+import { shortened, type Formatter } from './views';
 
 const SHOWN_VALUES = 5;
-const SHOWN_CHARACTERS = 120;
 
 /** An object outside any view: its first string is its title, and a few other values follow. */
 export function describeObject(
@@ -19,8 +18,8 @@ export function describeObject(
     .slice(0, SHOWN_VALUES)
     .map(({ id, name, type }) => {
       const { family } = PROPERTY_TYPES[type];
-      const text = formatter.value(type, values[id] ?? null).slice(0, SHOWN_CHARACTERS);
-      return family === 'number' || family === 'media' ? `${name} ${text}`.trim() : text.replace(/\s+/g, ' ');
+      const text = shortened(formatter.value(type, values[id] ?? null));
+      return family === 'number' || family === 'media' ? `${name} ${text}`.trim() : text;
     });
   return { title, note: others.join(' · ') };
 }

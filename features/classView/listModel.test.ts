@@ -1,14 +1,12 @@
 import { createI18n } from '../../services/i18n';
-import { createViewEngine, formatterFor } from '../../services/views';
+import { createViewEngine, figureOf, formatterFor, spoken } from '../../services/views';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
 import {
   aggregateFigures,
   conditionLabel,
-  figureOf,
   groupId,
   itemKey,
   layOutList,
-  spoken,
   withShortCaption,
 } from './listModel';
 

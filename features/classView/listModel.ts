@@ -5,9 +5,9 @@ import {
   formatAggregate,
   OPERATORS,
   readRelativeDate,
-  type Column,
   type Columns,
   type Condition,
+  type Figure,
   type Formatter,
   type Group,
   type Row,
@@ -49,19 +49,6 @@ export function itemKey(item: ListItem): string {
   return item.kind === 'header' ? groupId(item.group) : '[]';
 }
 
-/** A value as the list shows it. */
-export interface Figure {
-  column: Column;
-  /** What a bare number is a number of. */
-  caption: string | undefined;
-  text: string;
-}
-
-/** A text may run to many pages, of which a row has room for two lines. */
-export function shortened(text: string): string {
-  return text.slice(0, 300).replace(/[\r\n]+/g, ' ');
-}
-
 const CAPTION_LENGTH = 22;
 
 /** For a row, where a long name would be repeated down the list and crowd out the values. */
@@ -69,21 +56,6 @@ export function withShortCaption(figure: Figure): Figure {
   if (!figure.caption || figure.caption.length <= CAPTION_LENGTH) return figure;
   // Both ends stay, since names often differ only in a unit or a last word.
   return { ...figure, caption: figure.caption.replace(/ .+ /, ' … ') };
-}
-
-export function spoken({ caption, text }: Figure): string {
-  return caption ? `${caption} ${text}` : text;
-}
-
-export function figureOf({ keys, object }: Row, column: Column): Figure | undefined {
-  const key = keys[column.index] ?? null;
-  if (key === null) return undefined;
-  const { id, name } = column.property;
-  return {
-    column,
-    caption: column.family === 'number' ? name : undefined,
-    text: shortened(column.format(key, object.values[id])),
-  };
 }
 
 /** An aggregate of no values is left out. */

@@ -5,8 +5,10 @@ import {
   describeGroupChart,
   formatShare,
   groupBarsOf,
+  rowLabel,
   sectorAt,
   sectorsOf,
+  summarizeSectors,
   totalOf,
   valuesOfSign,
 } from '.';
@@ -89,4 +91,14 @@ test('months keep the order of the view', () => {
 test('a share is written for the locale, and a sliver is not called nothing', () => {
   expect(formatShare(0.4387, languageOf('de-DE'))).toBe('43,9%');
   expect(formatShare(0.0001, english)).toBe('<0.1%');
+});
+
+test('a text of many pages names its group and its object in one short line', () => {
+  const notes = 'A line of notes\n'.repeat(5_000);
+  const { view, result, columns } = resultOf({ Notes: 'text' }, [[notes]], ['Notes', 'Notes']);
+  const sectors = sectorsOf(buildGroupChart(view, result).values);
+  expect(summarizeSectors(sectors, columns, languageOf('en-US'))).toMatch(
+    /^Sector chart of one group, A line.{1,300}$/,
+  );
+  expect(rowLabel(result.total.members[0], columns)).toMatch(/^A line.{1,300}$/);
 });

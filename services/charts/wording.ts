@@ -1,5 +1,14 @@
 import type { TFunction } from 'i18next';
-import { aggregateLabel, filledColumns, granularityOf, type Column, type Columns, type Row } from '../views';
+import {
+  aggregateLabel,
+  figureOf,
+  filledColumns,
+  granularityOf,
+  spoken,
+  type Column,
+  type Columns,
+  type Row,
+} from '../views';
 import type { Measure } from './measures';
 
 export interface Language {
@@ -61,12 +70,9 @@ export function oversizedNotes(count: number, t: TFunction): string[] {
 }
 
 /** An object's values in one line. A bare number carries its property's name. */
-export function rowLabel({ keys, object }: Row, columns: Columns): string {
-  const texts = filledColumns(columns).map(({ index, family, property, format }) => {
-    const key = keys[index] ?? null;
-    if (key === null) return '';
-    const text = format(key, object.values[property.id]);
-    return family === 'number' ? `${property.name} ${text}` : text;
-  });
+export function rowLabel(row: Row, columns: Columns): string {
+  const texts = filledColumns(columns)
+    .flatMap((column) => figureOf(row, column) ?? [])
+    .map(spoken);
   return [...new Set(texts)].filter(Boolean).join(' · ');
 }

@@ -3,6 +3,7 @@ export { createColumns, filledColumns, type Column, type Columns, type Key } fro
 export { countDecimals, roundDecimal } from './decimals';
 export { adaptViews, defaultViews, viewsOf, type NewView } from './defaultViews';
 export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } from './engine';
+export { figureOf, shortened, spoken, type Figure } from './figures';
 export { OPERATORS, type Condition } from './filters';
 export { formatterFor, type Formatter } from './formatter';
 export type { Group, Summary } from './group';

@@ -1,6 +1,7 @@
 import type { Aggregation, ViewSetting } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { Column, Columns, Key } from './columns';
+import { shortened } from './figures';
 import type { Formatter } from './formatter';
 
 /** The view's own name, or else V1, V2 or V3. */
@@ -16,7 +17,7 @@ export function matchLabel(matchCount: number, objectCount: number, t: TFunction
 
 export function groupLabel(key: Key | null, [groupColumn]: Columns, t: TFunction): string {
   if (!groupColumn) return t('views.allGroup');
-  return key === null ? t('views.emptyGroup') : groupColumn.format(key);
+  return key === null ? t('views.emptyGroup') : shortened(groupColumn.format(key));
 }
 
 /** "Pages average". */

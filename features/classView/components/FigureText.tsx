@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { Text } from '../../../components/ui';
 import { useAccent } from '../../../hooks/useAccent';
+import type { Figure } from '../../../services/views';
 import { TEXT_STYLES } from '../../../theme';
-import type { Figure } from '../listModel';
 
 interface Props {
   figure: Figure;

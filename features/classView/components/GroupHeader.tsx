@@ -7,7 +7,6 @@ import { themedStyles } from '../../../hooks/themedStyles';
 import { useIsCramped } from '../../../hooks/useIsCramped';
 import { groupLabel, type Columns, type Group } from '../../../services/views';
 import { SIZES } from '../../../theme';
-import { shortened } from '../listModel';
 import type { Selection } from '../useSelection';
 import { Aggregates } from './Aggregates';
 
@@ -23,7 +22,7 @@ interface Props {
 export function GroupHeader({ group, columns, color, isFolded, selection, onFold }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const title = shortened(groupLabel(group.key, columns, t));
+  const title = groupLabel(group.key, columns, t);
   const isSelected = group.members.every(({ object }) => selection.ids.has(object.id));
   const isCramped = useIsCramped();
   const count = (

@@ -8,9 +8,16 @@ import { SelectionMark, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsCramped } from '../../../hooks/useIsCramped';
-import { filledColumns, type Columns, type Row } from '../../../services/views';
+import {
+  figureOf,
+  filledColumns,
+  spoken,
+  type Columns,
+  type Figure,
+  type Row,
+} from '../../../services/views';
 import { cardSurface, CORNERS } from '../../../theme';
-import { figureOf, spoken, withShortCaption, type Figure } from '../listModel';
+import { withShortCaption } from '../listModel';
 import { FigureText } from './FigureText';
 
 /** For slots 1 to 4. */

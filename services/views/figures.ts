@@ -1,0 +1,30 @@
+import type { Column } from './columns';
+import type { Row } from './rows';
+
+/** A value as a row shows it. */
+export interface Figure {
+  column: Column;
+  /** What a bare number is a number of. */
+  caption: string | undefined;
+  text: string;
+}
+
+/** A text may run to many pages, of which a row has room for two lines. */
+export function shortened(text: string): string {
+  return text.slice(0, 300).replace(/[\r\n]+/g, ' ');
+}
+
+export function spoken({ caption, text }: Figure): string {
+  return caption ? `${caption} ${text}` : text;
+}
+
+export function figureOf({ keys, object }: Row, column: Column): Figure | undefined {
+  const key = keys[column.index] ?? null;
+  if (key === null) return undefined;
+  const { id, name } = column.property;
+  return {
+    column,
+    caption: column.family === 'number' ? name : undefined,
+    text: shortened(column.format(key, object.values[id])),
+  };
+}
