@@ -108,6 +108,18 @@ export async function choose(page: Page, label: string, choice: string | RegExp)
     .click();
 }
 
+export interface PickableFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** Presses a button, and hands a file to the chooser that it opens. */
+export async function chooseFile(page: Page, buttonName: string | RegExp, file: PickableFile) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, buttonName).click()]);
+  await chooser.setFiles(file);
+}
+
 export async function signInByMail(page: Page, server: TestServer, email: string) {
   await field(page, 'E-mail').fill(email);
   await button(page, 'Send code').click();

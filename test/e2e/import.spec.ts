@@ -1,5 +1,6 @@
 import { button, choose, expect, field, test, text } from './fixtures';
 import { buyPlan, paywall } from './support/account';
+import { expectStored } from './support/entry';
 import { copyExport } from './support/exporting';
 import { pasteForImport, pickForImport, previewRows, startImport } from './support/importing';
 
@@ -8,17 +9,6 @@ const BOOKS =
 
 const createExpenses = (account, rows = []) =>
   account.api.createClass('Expenses', { Date: 'date', Payee: 'string', Amount: 'double' }, rows);
-
-/** What the server holds, in creation order. */
-function storedRows(account, { ids }) {
-  return expect.poll(async () => {
-    const { objects } = (await account.api.get('/changes?since=0')).body;
-    return objects
-      .filter(({ presence }) => presence === 'live')
-      .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1))
-      .map(({ values }) => Object.values<string>(ids).map((id) => values[id] ?? null));
-  });
-}
 
 test('a file becomes a grouped class, and both exports give it back', async ({ page, open }) => {
   await open('/import');
@@ -81,7 +71,7 @@ test('an ambiguous date column is asked about, and the class remembers the answe
   await button(page, 'Import').click();
   await pasteForImport(page, 'Booked;Payee;Amount (EUR)\n01/05/2026;Rent;-1.200');
   await startImport(page);
-  await storedRows(account, expenses).toEqual([
+  await expectStored(account, expenses.id, [
     ['2026-04-03', 'Café', -8.67],
     ['2026-05-01', 'Rent', -1200],
   ]);
@@ -103,11 +93,11 @@ test('without a key, a second import adds only the new rows, and can be undone',
 
   await button(page, 'Add only the new').click();
   await expect(text(page, '2 added, 1 skipped (already there)')).toBeVisible();
-  await storedRows(account, expenses).toEqual([fare, fare, ['2026-04-04', 'Tea', 3]]);
+  await expectStored(account, expenses.id, [fare, fare, ['2026-04-04', 'Tea', 3]]);
   await button(page, 'Done').click();
   await expect(text(page, 'Imported into Expenses')).toBeVisible();
   await button(page, 'Undo').click();
-  await storedRows(account, expenses).toEqual([fare]);
+  await expectStored(account, expenses.id, [fare]);
 });
 
 test('with a key, dropped JSON updates its objects and erases nothing', async ({ page, account, open }) => {
@@ -127,7 +117,7 @@ test('with a key, dropped JSON updates its objects and erases nothing', async ({
   await expect(text(page, '1 new, 1 changed, 1 unchanged')).toBeVisible();
   await startImport(page);
   await expect(text(page, '1 updated')).toBeVisible();
-  await storedRows(account, expenses).toEqual([
+  await expectStored(account, expenses.id, [
     ['2026-04-01', 'Rent', 950],
     ['2026-04-02', 'Gym', 30],
     [null, 'Gas', 60],
@@ -148,7 +138,7 @@ test('after the cap and an upgrade, "Import the rest" adds just the rest', async
   await expect(text(page, '1 added, 4 skipped (limit)')).toBeVisible();
   await button(page, 'Import the rest').click();
   await expect(text(page, '5 added, 0 skipped')).toBeVisible();
-  await storedRows(account, counts).toEqual(numbers);
+  await expectStored(account, counts.id, numbers);
 });
 
 test('bad input names its line, and the pasted text comes back to be corrected', async ({ page, open }) => {

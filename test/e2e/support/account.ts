@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { OBJECT_CAPS, type PaidTier } from '@rowlark/core';
 import { RESULT_KEY, type StandInResult } from '../../../dev/billing/standIn';
 import { button, expect } from '../fixtures';
+import { answer } from './entry';
 
 export function paywall(page: Page) {
   return page.getByRole('heading', { name: 'Choose a plan' });
@@ -27,6 +28,6 @@ export async function buyPlan(page: Page, tier: PaidTier) {
 /** From Settings, to Sign-in. */
 export async function signOut(page: Page) {
   await button(page, 'Sign out').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await answer(page, 'Sign out');
   await expect(button(page, 'Send code')).toBeVisible();
 }

@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test';
 import { mediaApi } from '../../support/mediaApi';
 import type { TestAccount, TestServer } from '../../support/testServer';
-import { button } from '../fixtures';
+import { chooseFile } from '../fixtures';
 
 /** On the Backup screen. */
 export async function chooseBackup(page: Page, file: { name: string; buffer: Buffer }) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, /^Choose a backup/).click(),
-  ]);
-  await chooser.setFiles({ ...file, mimeType: 'application/zip' });
+  await chooseFile(page, /^Choose a backup/, { ...file, mimeType: 'application/zip' });
 }
 
 /** Every object's values by property name, as the server holds them, with bytes in place of media keys. */

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { startFeedSource, type FeedSource } from '../../support/feedSource';
 import { test as base, button, expect, field } from '../fixtures';
+import { radio } from './views';
 
 const INTERVAL_SEC = 5;
 
@@ -22,7 +23,7 @@ export async function fillFeed(
 ) {
   await field(page, 'URL').fill(url);
   await field(page, 'Interval in seconds').fill(String(INTERVAL_SEC));
-  for (const name of choices) await page.getByRole('radio', { name, exact: true }).click();
+  for (const name of choices) await radio(page, name).click();
 }
 
 export async function startFeed(...settings: Parameters<typeof fillFeed>) {

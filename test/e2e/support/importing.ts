@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button } from '../fixtures';
+import { button, chooseFile } from '../fixtures';
 
 /** On Import: puts `content` on the clipboard and presses Paste, which opens the preview. */
 export async function pasteForImport(page: Page, content: string) {
@@ -9,11 +9,11 @@ export async function pasteForImport(page: Page, content: string) {
 }
 
 export async function pickForImport(page: Page, name: string, content: string | Buffer) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (
-    await choosing
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await chooseFile(page, 'Choose a file', {
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
 }
 
 /** The preview's rows, without its header. */

@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_MOVIE, testPicture } from '../../support/mediaHost';
-import { button, expect } from '../fixtures';
-
-interface PickableFile {
-  name: string;
-  mimeType: string;
-  buffer: Buffer;
-}
+import { button, chooseFile, expect, type PickableFile } from '../fixtures';
 
 export const MOVIE_FILE: PickableFile = { name: 'clip.webm', mimeType: 'video/webm', buffer: TEST_MOVIE };
 
@@ -16,9 +10,7 @@ export async function pictureFile(buffer?: Buffer): Promise<PickableFile> {
 
 /** In the Object editor. It does not wait for the app to take the file. */
 export async function offerFile(page: Page, property: string, file: PickableFile, from = 'Library') {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, `${property} from ${from}`).click();
-  await (await chooser).setFiles(file);
+  await chooseFile(page, `${property} from ${from}`, file);
 }
 
 /** Fills an empty picture or movie property in the Object editor. */
