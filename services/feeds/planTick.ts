@@ -1,5 +1,6 @@
 import type { DataObject, Edit, Feed, Values } from '@rowlark/core';
-import { matchRows, mediaAt, valuesAt, type Rows, type Steps } from '../importing';
+import { matchRows, mediaAt, valuesAt, type Rows } from '../importing';
+import type { Steps } from '../steps';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
 

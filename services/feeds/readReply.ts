@@ -6,9 +6,9 @@ import {
   type ImportSource,
   type ImportTarget,
   type Rows,
-  type Steps,
   type TargetProperty,
 } from '../importing';
+import type { Steps } from '../steps';
 import type { OrFailure } from './outcome';
 
 type Mapping = Feed['options']['mapping'];

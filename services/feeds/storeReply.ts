@@ -1,5 +1,6 @@
 import { justAfter, type Feed } from '@rowlark/core';
-import { countWarnings, runInSlices, runNow, type ImportTarget } from '../importing';
+import { countWarnings, type ImportTarget } from '../importing';
+import { runInSlices, runNow } from '../steps';
 import type { AccountStore } from '../store/accountStore';
 import { canWrite } from '../store/deviceState';
 import type { ClassData } from '../store/snapshot';

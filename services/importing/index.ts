@@ -9,4 +9,3 @@ export { columnLabel, type LayoutChoices, type SourceColumn, type Table } from '
 export * from './wording';
 export { rememberPlan } from './plans';
 export { propertyEditsFor } from './propertyEdits';
-export { runInSlices, runNow, type Steps } from '../steps';
