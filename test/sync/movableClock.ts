@@ -1,6 +1,3 @@
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-
 export type MovableClock = ReturnType<typeof createMovableClock>;
 
 /** True time for a test. Every reading is later than the one before, as between any two real actions. */

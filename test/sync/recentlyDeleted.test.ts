@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, feedIdOf, LIMITS } from '@rowlark/core';
+import { DAY_MS, feedIdOf, HOUR_MS, LIMITS } from '@rowlark/core';
 import { eraseExpiredRecords } from '../../server/records/expiry';
-import { HOUR } from './movableClock';
 import { notSavedOn, setUpWorld, twice } from './world';
 
 const world = setUpWorld();
@@ -37,7 +36,7 @@ test('what is deleted stays on every device for 30 days, and then nothing of it 
 test('Recently deleted keeps only the newest objects past its limit', async () => {
   const { api, id } = await world.server.createAccount();
   const { id: classId } = await api.createClass('Many', {});
-  const start = world.now() - HOUR;
+  const start = world.now() - HOUR_MS;
   const puts = Array.from({ length: LIMITS.recentlyDeletedObjects + 2 }, (_, i) => ({
     id: `n${i}`,
     classId,
@@ -81,7 +80,7 @@ test("a device over an hour behind gets a feed's objects whole, and a hand edit 
     objects: [...['a', 'b'].map((id) => ({ id, feedId, presence: 'erased' as const })), reading('c')],
   });
   await phone.round();
-  world.pass(2 * HOUR);
+  world.pass(2 * HOUR_MS);
   await eraseExpiredRecords(world.server.context);
   assert.deepEqual(
     await rowsOnBoth(),

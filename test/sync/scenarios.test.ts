@@ -1,7 +1,7 @@
+import { HOUR_MS, MINUTE_MS } from '@rowlark/core';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { backUpAccount } from '../support/serverBackup';
-import { HOUR, MINUTE } from './movableClock';
 import { notSavedOn, numbered, setUpWorld, twice } from './world';
 
 const world = setUpWorld();
@@ -39,13 +39,13 @@ for (const hours of [5, -5]) {
     test(`the edit made later wins when a clock is set ${hours} hours off ${when} the last pull`, async () => {
       for (const phoneIsLater of [true, false]) {
         const { phone, tablet, setPages, rowsOnBoth } = await world.twoDevices();
-        phone.clockSkew = hours * HOUR;
+        phone.clockSkew = hours * HOUR_MS;
         if (when === 'before') await phone.sync().then(phone.restart);
-        world.pass(MINUTE);
+        world.pass(MINUTE_MS);
         await setPages(phoneIsLater ? tablet : phone, 1);
-        world.pass(MINUTE);
+        world.pass(MINUTE_MS);
         await setPages(phoneIsLater ? phone : tablet, 2);
-        world.pass(MINUTE);
+        world.pass(MINUTE_MS);
         assert.deepEqual(await rowsOnBoth(), twice([['Dune', 2]]));
       }
     });
@@ -54,7 +54,7 @@ for (const hours of [5, -5]) {
 
 test('an edit beats the version it was based on, however slow the clock', async () => {
   const { phone, setPages, rowsOnBoth } = await world.twoDevices();
-  phone.clockSkew = -1000 * HOUR;
+  phone.clockSkew = -1000 * HOUR_MS;
   await phone.restart();
   await setPages(phone, 1);
   assert.deepEqual(await rowsOnBoth(), twice([['Dune', 1]]));
@@ -323,9 +323,9 @@ test('the ids of a class that was deleted for good can be used in another', asyn
 
 test("an object that was stored while the server's clock ran fast can still be edited", async () => {
   const { account, phone, dune, setPages, rowsOnBoth } = await world.twoDevices();
-  world.pass(HOUR);
+  world.pass(HOUR_MS);
   await account.api.patch(`/objects/${dune}`, {});
-  world.pass(-HOUR);
+  world.pass(-HOUR_MS);
   await phone.sync();
   await setPages(phone, 500);
   assert.deepEqual(await rowsOnBoth(), twice([['Dune', 500]]));
@@ -334,7 +334,7 @@ test("an object that was stored while the server's clock ran fast can still be e
 test('a plan that runs out while the device is offline shows as lapsed once a save is refused', async () => {
   const { phone, add } = await world.twoDevices();
   assert.equal(phone.store.snapshot().canWrite, true);
-  world.pass(31 * 24 * HOUR);
+  world.pass(31 * 24 * HOUR_MS);
   await assert.rejects(add(phone, 'Emma'), /lapsed/);
   assert.equal(phone.store.snapshot().canWrite, false);
 });

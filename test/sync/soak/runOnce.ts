@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { OBJECT_CAPS, type Tier } from '@rowlark/core';
+import { HOUR_MS, MINUTE_MS, OBJECT_CAPS, type Tier } from '@rowlark/core';
 import type { Backend, BackendRequest } from '../../../services/backend/backend';
 import { SaveRefusedError, type SaveResult } from '../../../services/store/save';
 import { backUpAccount } from '../../support/serverBackup';
 import type { TestServer } from '../../support/testServer';
 import { createDevice, type Device } from '../device';
-import { HOUR, MINUTE, type MovableClock } from '../movableClock';
+import type { MovableClock } from '../movableClock';
 import { createDice } from './dice';
 import { createLedger } from './ledger';
 import { randomChange } from './userChanges';
@@ -136,8 +136,8 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
       ],
       [2, (device) => killDuring(device, act)],
       [4, (device) => killDuring(device, device.round)],
-      [3, (device) => (device.clockSkew = dice.pick([0, 20_000, -20_000, 3 * HOUR, -3 * HOUR])!)],
-      [5, () => clock.pass(dice.below(10 * MINUTE))],
+      [3, (device) => (device.clockSkew = dice.pick([0, 20_000, -20_000, 3 * HOUR_MS, -3 * HOUR_MS])!)],
+      [5, () => clock.pass(dice.below(10 * MINUTE_MS))],
       [4, () => changePlan(dice.chance(0.25) ? -1 : 30)],
       [2, backUpOrRestore],
     ])(dice.pick(devices)!);
