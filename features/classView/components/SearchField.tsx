@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Searchbar } from 'react-native-paper';
 import { Icon, IconButton } from '../../../components/ui';
@@ -10,6 +10,7 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
   const styles = useStyles();
   const palette = usePalette();
   const { t } = useTranslation();
+  const [isFocused, setFocused] = useState(false);
   return (
     <Searchbar
       role="searchbox"
@@ -18,6 +19,8 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
       placeholderTextColor={palette.muted}
       value={value}
       onChangeText={onChange}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
       autoCapitalize="none"
       autoCorrect={false}
       icon={() => <Icon name="search-outline" size={18} />}
@@ -32,7 +35,7 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
           />
         ) : null
       }
-      style={styles.bar}
+      style={[styles.bar, isFocused && styles.focused]}
       inputStyle={styles.input}
     />
   );
@@ -40,6 +43,7 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
 
 const useStyles = themedStyles((palette) => ({
   bar: { flex: 1, height: SIZES.target, borderRadius: CORNERS.pill, backgroundColor: palette.tonal },
+  focused: { outlineWidth: 2, outlineStyle: 'solid', outlineOffset: -2, outlineColor: palette.primary },
   input: {
     minHeight: SIZES.target,
     marginLeft: -8,
