@@ -5,7 +5,7 @@ import type { Queryable } from '../database/pool';
 type Column = readonly [name: string, type: string];
 
 // PostgreSQL needs over ten times a JSON text's size in memory to read it, and refuses one past 256 MB.
-const RECORDS_PER_STATEMENT = 1_000;
+const RECORDS_PER_STATEMENT = 5_000;
 
 const BASE_COLUMNS = {
   id: ['id', 'text'],
@@ -30,7 +30,12 @@ export interface RecordTable<K extends RecordKind> {
   fields: string;
   /** The account's records that meet `condition`, whose own parameters start at $2. */
   select(db: Queryable, ownerId: string, condition: string, ...values: unknown[]): Promise<RecordOf<K>[]>;
-  store(transaction: AccountTransaction, records: RecordOf<K>[]): Promise<void>;
+  /** `areNew` spares PostgreSQL a search for each record. */
+  store(
+    transaction: AccountTransaction,
+    records: RecordOf<K>[],
+    options?: { areNew: boolean },
+  ): Promise<void>;
 }
 
 /** The table that has the kind's name. Every statement that it runs is scoped to one account. */
@@ -45,13 +50,14 @@ export function defineTable<K extends RecordKind>(kind: K, definition: TableDefi
     ...Object.fromEntries(columns.map(([field, [name]]) => [name, `"${field}"`])),
     ...definition.derived,
   });
-  const upsert = `
+  const insert = `
     INSERT INTO ${kind} (owner_id, ${written.map(([name]) => name).join(', ')})
     SELECT $1, ${written.map(([, expression]) => expression).join(', ')}
     FROM ROWS FROM (
       jsonb_to_recordset($3) AS (${columns.map(([field, [, type]]) => `"${field}" ${type}`).join(', ')}),
       unnest($4::integer[])
-    ) AS record (${columns.map(([field]) => `"${field}"`).join(', ')}, share)
+    ) AS record (${columns.map(([field]) => `"${field}"`).join(', ')}, share)`;
+  const upsert = `${insert}
     ON CONFLICT (owner_id, id) DO UPDATE SET ${written.map(([name]) => `${name} = excluded.${name}`).join(', ')}`;
 
   return {
@@ -61,7 +67,7 @@ export function defineTable<K extends RecordKind>(kind: K, definition: TableDefi
       const sql = `SELECT ${fields} FROM ${kind} WHERE owner_id = $1 AND (${condition})`;
       return (await db.query<RecordOf<K>>(sql, [ownerId, ...values])).rows;
     },
-    async store(transaction, records) {
+    async store(transaction, records, options) {
       if (records.length === 0) return;
       const { db, ownerId, version } = transaction;
       let running: Promise<unknown> | undefined;
@@ -70,7 +76,7 @@ export function defineTable<K extends RecordKind>(kind: K, definition: TableDefi
         const part = records.slice(start, start + RECORDS_PER_STATEMENT);
         const values = [ownerId, version, JSON.stringify(part), part.map(checksumShare)];
         await running;
-        running = db.query(upsert, values);
+        running = db.query(options?.areNew ? insert : upsert, values);
       }
       await running;
       const erased = records.filter(({ presence }) => presence === 'erased');

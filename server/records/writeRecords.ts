@@ -39,7 +39,8 @@ export async function writeRecords<K extends RecordKind>(
     const outcome = applyEdits(kind, edits, account, stamp);
     // A record that beat its edit is stored again too, so that the sender's next pull is sure to show it.
     const records = outcome.writes.map(({ after }) => after);
-    await TABLES[kind].store(transaction, records);
+    const areNew = outcome.writes.every(({ before }) => !before);
+    await TABLES[kind].store(transaction, records, { areNew });
     if (account.isSubscribed && media.length > 0) await registerSources(transaction, media, downloads);
     return { report: reportOf(outcome), records };
   });

@@ -40,9 +40,9 @@ test('a large pull comes in pages, and counts only once the last has arrived', a
 });
 
 test('thousands of objects arrive whole and in order, and are all there after a restart', async () => {
-  const { phone, classId } = await world.twoDevices(numbered(2_500), 't9999');
+  const { phone, classId } = await world.twoDevices(numbered(5_500), 't9999');
   await phone.restart();
-  assert.deepEqual(phone.rows(classId), numbered(2_500));
+  assert.deepEqual(phone.rows(classId), numbered(5_500));
 });
 
 const NO_ANSWERS = [
