@@ -8,13 +8,17 @@ import { signOut } from './support/account';
 import { answer, saveObject } from './support/entry';
 import { pasteForImport, startImport } from './support/importing';
 import { expectPicture, MOVIE_FILE, offerFile, pickFile, pictureFile, pictureOf } from './support/media';
+import { seedView } from './support/views';
 
 const PROPERTIES = { Name: 'string', Photo: 'picture', Clip: 'movie' } as const;
 const API = /\/(changes|objects|media)\b/;
 
 const test = base.extend<{ birds: string; media: ReturnType<typeof mediaApi>; host: MediaHost }>({
-  birds: async ({ account }, provide) =>
-    provide(`/class/${(await account.api.createClass('Birds', PROPERTIES)).id}`),
+  birds: async ({ account: { api } }, provide) => {
+    const birds = await api.createClass('Birds', PROPERTIES);
+    await seedView(api, birds, [null, 'Name', 'Photo', 'Clip']);
+    await provide(`/class/${birds.id}`);
+  },
   media: ({ server, account }, provide) => provide(mediaApi(server, account)),
   host: async ({}, provide) => {
     const host = await startMediaHost();
