@@ -1,6 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useLayoutEffect, useRef, type KeyboardEvent, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type KeyboardEvent,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform, View, type ViewProps } from 'react-native';
 
@@ -31,12 +38,22 @@ function Cell({ onLayout, ...props }: ViewProps): ReactNode {
 }
 
 /** A FlashList that is safe in a browser too. */
-export function LongList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactNode {
+export function LongList<T>({
+  ref,
+  ...props
+}: FlashListProps<T> & { ref?: RefObject<FlashListRef<T> | null> }): ReactNode {
   // There a screen behind another has no layout. Finding every row 0 points tall, the list would draw them all.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const ownRef = useRef<FlashListRef<T>>(null);
+  const list = ref ?? ownRef;
+  useEffect(() => {
+    // A scroll that ended while the list was hidden reported the top, so the rows in sight would be missing.
+    if (Platform.OS === 'web' && !isHidden)
+      list.current?.getScrollableNode()?.dispatchEvent(new Event('scroll'));
+  }, [isHidden, list]);
   return (
     <Freeze freeze={isHidden}>
-      <FlashList CellRendererComponent={Cell} {...props} />
+      <FlashList CellRendererComponent={Cell} {...props} ref={list} />
     </Freeze>
   );
 }

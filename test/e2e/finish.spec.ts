@@ -184,8 +184,11 @@ test('the keyboard reaches and works each kind of control', async ({ page, accou
   const openAndEscape = async (opener: Locator, inside: Locator) => {
     await work(opener, 'Enter');
     await tabTo(inside);
-    await page.keyboard.press('Escape');
-    await expect(inside).toBeHidden();
+    // The action sheet takes no input until it has slid in.
+    await expect(async () => {
+      if (await inside.isVisible()) await page.keyboard.press('Escape');
+      await expect(inside).toBeHidden({ timeout: 3_000 });
+    }).toPass({ timeout: 15_000 });
     await expect(opener).toBeFocused();
   };
   await createBirds(account);

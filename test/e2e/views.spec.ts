@@ -167,7 +167,12 @@ test('scroll position, search and folds outlast new objects and a visit to one',
   await expect.poll(() => text(page, 'Item 138').boundingBox()).toEqual(place);
   await expect(page.getByRole('searchbox')).toHaveValue('item');
 
-  await text(page, 'Item 138').click();
+  // Tapped before a scroll has settled, so that its end is reported while the list is hidden.
+  await text(page, 'Item 138').evaluate((row: HTMLElement) => {
+    for (let box = row.parentElement; box; box = box.parentElement) box.dispatchEvent(new Event('scroll'));
+    row.click();
+    return new Promise((settled) => setTimeout(settled, 400));
+  });
   await expect(field(page, 'Name')).toHaveValue('Item 138');
   await button(page, 'Close').click();
   await expect.poll(() => text(page, 'Item 138').boundingBox()).toEqual(place);
