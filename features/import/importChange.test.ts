@@ -11,6 +11,7 @@ const into = {
   name: 'Books',
   properties: propertiesOf('Title:string,Pages:integer,Cover:picture'),
   views: [],
+  objects: [],
   importPlans: [],
 };
 

@@ -13,7 +13,7 @@ import type { Change, SaveResult } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
 
 /** The class that an import goes into. A new one has only its id and name so far. */
-type TargetClass = Pick<ClassData, 'id' | 'name' | 'properties' | 'views' | 'importPlans'>;
+type TargetClass = Pick<ClassData, 'id' | 'name' | 'properties' | 'views' | 'objects' | 'importPlans'>;
 
 /** What the user asked for by pressing Import. */
 export interface ImportOrder {

@@ -161,3 +161,13 @@ describe('when properties change', () => {
     expect([idsOf(read), read.slots[2].filters]).toEqual([[null, null, 'Pages', null, null], []]);
   });
 });
+
+test("a designed class's first import shows all its decimals and times, but regroups and refilters nothing", () => {
+  const properties = propertiesOf({ At: 'date', Dose: 'double', Price: 'double' });
+  const filtered = { propertyId: 'Dose', filters: [{ op: 'gt', operand: '0' }] };
+  const views = [viewOf(['At', 'At', 'Dose', 'Price', filtered])];
+  const rows = [{ At: '2024-03-01T13:05:00.000Z', Dose: 0.1234, Price: 1.5 }];
+  const [{ slots }] = adaptViews(views, properties, properties, rows, { areFirstRows: true });
+  expect(slots.map(({ precision }) => precision)).toEqual([2, 4, 4, 2, 2]);
+  expect(adaptViews(views, properties, properties, rows)).toEqual([]);
+});

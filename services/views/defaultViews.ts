@@ -9,7 +9,15 @@ import {
 } from '@rowlark/core';
 import { meaningOf } from '../meanings';
 import { findRoles, type Roles } from './roles';
-import { assignSlot, changeSlot, mapSlots, onlyShows, type PropertyShape, type Slots } from './slots';
+import {
+  assignSlot,
+  changeSlot,
+  mapSlots,
+  onlyShows,
+  raisePrecisions,
+  type PropertyShape,
+  type Slots,
+} from './slots';
 import { DATE_PRECISIONS, toWallTime, truncateWallTime } from './wallTime';
 
 /** A view that is ready to be saved. */
@@ -145,20 +153,23 @@ export function viewsOf(
 
 /**
  * The edits that keep a class's views in step with its properties: added ones go into empty slots, and a slot
- * whose property now holds another kind of value starts afresh. `rows` give added properties their precision.
+ * whose property now holds another kind of value starts afresh. `rows` give added properties their precision,
+ * and the others too if they are the class's first.
  */
 export function adaptViews(
-  views: readonly Pick<ViewSetting, 'id' | 'classId' | 'index' | 'slots'>[],
+  views: readonly Pick<ViewSetting, 'id' | 'classId' | 'index' | 'slots' | 'displayMode'>[],
   before: readonly PropertyShape[],
   after: readonly PropertyShape[],
   rows: readonly Values[] = [],
+  { areFirstRows = false } = {},
 ): Pick<ViewSetting, 'id' | 'classId' | 'index' | 'slots'>[] {
   const oldFamilies = new Map(before.map(({ id, type }) => [id, PROPERTY_TYPES[type].family]));
   const added = after.filter(({ id }) => !oldFamilies.has(id));
   const { ranked, media } = findRoles(added, rows);
-  return views.flatMap(({ id, classId, index, slots: oldSlots }) => {
+  return views.flatMap(({ id, classId, index, displayMode, slots: oldSlots }) => {
     const waiting = [...new Set([...ranked, ...added])];
-    const slots = mapSlots(oldSlots, (slot, slotIndex) => {
+    const fitted = areFirstRows ? raisePrecisions({ slots: oldSlots, displayMode }, before, rows) : oldSlots;
+    const slots = mapSlots(fitted, (slot, slotIndex) => {
       const held = after.find((property) => property.id === slot.propertyId);
       if (!held) return slotIndex > 0 && waiting.length > 0 ? assignSlot(slot, waiting.shift(), rows) : slot;
       return oldFamilies.get(held.id) === PROPERTY_TYPES[held.type].family ? slot : assignSlot(slot, held);

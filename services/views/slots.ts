@@ -62,6 +62,25 @@ function fittingPrecision({ id, type }: PropertyShape, rows: readonly Values[]):
   return areTiny && decimals > 0 ? MAX_PRECISION : decimals || DEFAULT_PRECISION;
 }
 
+/**
+ * Slots made before the class had any values, with as much precision as its first `rows` need. Groups, filters and
+ * a chart's dates stay as they are, since there precision decides the result.
+ */
+export function raisePrecisions(
+  { slots, displayMode }: Pick<ViewSetting, 'slots' | 'displayMode'>,
+  properties: readonly PropertyShape[],
+  rows: readonly Values[],
+): Slots {
+  return mapSlots(slots, (slot, index) => {
+    const property = properties.find(({ id }) => id === slot.propertyId);
+    if (!property || index === 0 || slot.filters.length > 0 || slot.precision !== DEFAULT_PRECISION)
+      return slot;
+    if (property.type === 'date' && displayMode === 'chart') return slot;
+    const precision = fittingPrecision(property, rows);
+    return precision > slot.precision ? { ...slot, precision } : slot;
+  });
+}
+
 /** The slot with another property in it. Its colour, its direction and an aggregation that still applies stay. */
 export function assignSlot(
   slot: Slot,

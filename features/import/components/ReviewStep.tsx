@@ -63,7 +63,14 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
   function start(match: ImportOrder['match']): void {
     if (badName) nameField.current?.focus();
     if (badName || !reading) return;
-    const into = dataClass ?? { id: createId(), name, properties: [], views: [], importPlans: [] };
+    const into = dataClass ?? {
+      id: createId(),
+      name,
+      properties: [],
+      views: [],
+      objects: [],
+      importPlans: [],
+    };
     void importer.advance({ order: { into, reading, keyPropertyId, match }, saves: [] });
   }
 
