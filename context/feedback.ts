@@ -4,6 +4,8 @@ import { useRequiredContext } from './requiredContext';
 export interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
+  /** Goes as soon as one without an action, for an action that is only a shortcut. */
+  isBrief?: boolean;
 }
 
 export interface Question<Answer> {

@@ -11,7 +11,7 @@ import { sampleRows } from './sampleRows';
 export const SAMPLE_EMAIL = 'sample@example.com';
 
 /** Gives an account a class from each template, with a year of made-up objects. */
-export async function addSampleClasses(context: ServerContext, ownerId: string): Promise<void> {
+async function addSampleClasses(context: ServerContext, ownerId: string): Promise<void> {
   const { t } = createI18n('en');
   const rows = sampleRows(context.now());
   for (const template of TEMPLATE_NAMES) {

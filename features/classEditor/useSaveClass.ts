@@ -25,6 +25,7 @@ export function useSaveClass(current: ClassData | undefined): (design: ClassDesi
     toast({
       message: t('classEditor.created', { name: design.name }),
       action: { label: t('classEditor.open'), onPress: () => router.navigate(`/class/${classId}`) },
+      isBrief: true,
     });
     return true;
   }

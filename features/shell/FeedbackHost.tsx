@@ -74,7 +74,7 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
           key={toast.serial}
           visible
           action={toast.action && { ...toast.action, contentStyle: styles.action }}
-          duration={toast.action ? ACTION_TOAST_MS : TOAST_MS}
+          duration={toast.action && !toast.isBrief ? ACTION_TOAST_MS : TOAST_MS}
           onDismiss={() => setToast(undefined)}
           elevation={0}
           style={styles.toast}
