@@ -2,7 +2,7 @@ import type { Value } from '@rowlark/core';
 import { failWith } from '../support/feedSource';
 import { startMediaHost, testPicture } from '../support/mediaHost';
 import type { TestAccount } from '../support/testServer';
-import { button, expect, FAILED_REQUEST, field, text } from './fixtures';
+import { button, expect, FAILED_REQUEST, field, reloadAt, text } from './fixtures';
 import { paywall } from './support/account';
 import { addRuler, chooseChartKind, drawnBars, drawnRulers, yValueAt } from './support/chart';
 import { chooseType, expectStored, saveObject } from './support/entry';
@@ -215,6 +215,6 @@ test('12. offline edits', async ({ page, context, account, open, consoleGuard })
 
   await context.setOffline(false);
   await expectStored(account, id, [['Dune', 500, null, null]]);
-  await page.reload();
+  await reloadAt(page, `/class/${id}`);
   await expect(button(page, 'Dune, Pages 500')).toBeVisible();
 });

@@ -3,7 +3,16 @@ import { startOpenIdProvider } from '../../dev/server/openIdProvider';
 import { freshEmail } from '../support/accounts';
 import { startTestServer } from '../support/testServer';
 import { WEB_BUILD } from '../support/webBuild';
-import { test as base, button, expect, FAILED_REQUEST, field, signInByMail, text } from './fixtures';
+import {
+  button,
+  expect,
+  FAILED_REQUEST,
+  field,
+  reloadAt,
+  signInByMail,
+  test as base,
+  text,
+} from './fixtures';
 import { buyPlan, paywall, planOption, setPurchaseResult, signOut } from './support/account';
 
 const test = base.extend({
@@ -75,7 +84,7 @@ test('a new user signs in with the mailed code, subscribes and stays signed in',
 
   await expect(planOption(page, 't9999')).toContainText('$5.99 a month');
   await buyPlan(page, 't9999');
-  await page.reload();
+  await reloadAt(page, '/');
   await expect(text(page, 'Create your first class')).toBeVisible();
 });
 

@@ -120,6 +120,12 @@ export async function chooseFile(page: Page, buttonName: string | RegExp, file: 
   await chooser.setFiles(file);
 }
 
+/** The address follows a step back a moment after the screen does, and a reload before that would undo the step. */
+export async function reloadAt(page: Page, path: string) {
+  await expect(page).toHaveURL((url) => url.pathname === path);
+  await page.reload();
+}
+
 export async function signInByMail(page: Page, server: TestServer, email: string) {
   await field(page, 'E-mail').fill(email);
   await button(page, 'Send code').click();

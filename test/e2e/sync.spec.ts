@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { startServerProcess } from '../support/serverProcess';
 import type { TestAccount } from '../support/testServer';
-import { button, expect, FAILED_REQUEST, signInByMail, test, text } from './fixtures';
+import { button, expect, FAILED_REQUEST, reloadAt, signInByMail, test, text } from './fixtures';
 import { buyPlan, signOut } from './support/account';
 import { answer, saveObject } from './support/entry';
 import { savedFile } from './support/exporting';
@@ -61,7 +61,7 @@ test('the app restarts with the API unreachable, and sends its work when it is b
   await text(page, 'Dune').waitFor();
   await page.route(SYNC_CALLS, (route) => route.abort());
   await addBook(page, 'Emma');
-  await page.reload();
+  await reloadAt(page, `/class/${id}`);
   await expect.poll(() => rowTitles(page)).toEqual(['Dune', 'Emma']);
   await button(page, /^Sync: .*1 waiting/).click();
   await page.unroute(SYNC_CALLS);
