@@ -2,6 +2,7 @@ export * from './api';
 export * from './auth';
 export * from './billing';
 export * from './collections';
+export * from './conversions';
 export * from './ids';
 export * from './limits';
 export * from './records';

@@ -1,5 +1,5 @@
+import { convertValue } from '../conversions';
 import { NEUTRAL_NOTATION } from '../values/notation';
-import { convertValue } from '../values/propertyTypes';
 import type { Value, Values } from '../values/value';
 import { isLive } from './base';
 import type { DataObject, StoredObject } from './dataObject';

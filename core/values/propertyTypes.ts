@@ -84,10 +84,3 @@ export const PROPERTY_TYPES: Record<PropertyType, TypeRules> = {
 export function parseValue(type: PropertyType, text: string, notation: Notation): Value | undefined {
   return text.trim() === '' ? null : PROPERTY_TYPES[type].parse(text, notation);
 }
-
-/** What a value becomes when its property changes type: null where it would not survive whole. */
-export function convertValue(value: Value, from: PropertyType, to: PropertyType, notation: Notation): Value {
-  if (value === null || from === to) return value;
-  if (PROPERTY_TYPES[from].family === 'media') return null;
-  return parseValue(to, String(value), typeof value === 'number' ? NEUTRAL_NOTATION : notation) ?? null;
-}

@@ -8,6 +8,7 @@ import {
   type Values,
 } from '@rowlark/core';
 import type { Drafts } from '../../components/fields';
+import { pinZone } from '../../services/classes';
 import type { Formatter } from '../../services/views';
 
 type PropertyShape = Pick<Property, 'id' | 'name' | 'type'>;
@@ -75,7 +76,7 @@ export function originalValues(fields: readonly FormField[], notation: Notation)
   return Object.fromEntries(
     fields.map(({ id, original, openedType, storedType }) => [
       id,
-      storedType ? convertValue(original, openedType, storedType, notation) : null,
+      storedType ? convertValue(original, openedType, storedType, pinZone(notation, [original])) : null,
     ]),
   );
 }

@@ -1,6 +1,7 @@
 import {
   CLASS_DEFAULTS,
   convertValue,
+  readDate,
   mediaKeyForUrl,
   notationOfLocale,
   type PropertyType,
@@ -113,10 +114,10 @@ test.each(['Europe/Berlin', 'America/St_Johns', 'Australia/Lord_Howe'])(
     fc.assert(
       fc.property(fc.array(times), (dates) => {
         const texts = dates.map((date) => date.toISOString().slice(0, 16));
-        const convert = (notation = german) =>
-          texts.map((text) => convertValue(text, 'string', 'date', notation));
         const pinned = inTimeZone(zone, () => pinZone(german, texts));
-        expect(inTimeZone('Asia/Tokyo', () => convert(pinned))).toEqual(inTimeZone(zone, convert));
+        expect(
+          inTimeZone('Asia/Tokyo', () => texts.map((text) => convertValue(text, 'string', 'date', pinned))),
+        ).toEqual(inTimeZone(zone, () => texts.map((text) => readDate(text, german))));
       }),
       { seed: 5, numRuns: 30 },
     );

@@ -1,3 +1,4 @@
 export { planClassEdit, planNewClass, type ClassDesign, type PropertyDesign } from './classEdits';
+export { pinZone } from './retyping';
 export { clearedValues, lossesOf, type Loss } from './losses';
 export { nameError } from './names';

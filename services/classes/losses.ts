@@ -24,7 +24,9 @@ export function clearedValues(
   newType: PropertyType,
   notation: Notation,
 ): Value[] {
-  return valuesOf(objects, id).filter((value) => convertValue(value, type, newType, notation) === null);
+  // Whether a time can be read does not depend on its zone.
+  const inUtc = { ...notation, offsets: [] };
+  return valuesOf(objects, id).filter((value) => convertValue(value, type, newType, inUtc) === null);
 }
 
 /** The values that a change to a class's properties takes from its objects. */

@@ -1,0 +1,79 @@
+import type { Notation } from './notation';
+import { withPlainDigits } from './plainDigits';
+
+type DecimalMark = Notation['decimalMark'];
+
+const LONGEST_DECORATED_NUMBER = 400;
+
+const CURRENCY_CODES =
+  'USD|EUR|GBP|CHF|JPY|CNY|CAD|AUD|NZD|SEK|NOK|DKK|ISK|PLN|CZK|HUF|RON|BGN|TRY|RUB|UAH|INR|BRL|MXN|ARS|CLP|COP|' +
+  'ZAR|NGN|KES|SGD|HKD|TWD|KRW|THB|MYR|IDR|PHP|VND|ILS|AED|SAR';
+const CURRENCY = new RegExp(
+  `[A-Z]{0,2}[$¥]|[£฿₠-₿￡￥￦元円원]|${CURRENCY_CODES}|(?:[Kk]r|S?Fr|Rs|Rp|руб|грн|лв)\\.?|zł|Kč|Ft|lei|RM|TL`,
+);
+
+/** How a spreadsheet's accounting format writes 0: "$ -". */
+const ACCOUNTING_ZERO = /^(?:¤ *-|- *¤)$/;
+
+/** What may stand around the digits, "n". Banks mark credits CR and debits DR. */
+const SIGNS = new Map([
+  ...['n', '+n', 'n+', 'ncr'].map((pattern) => [pattern, 1] as const),
+  ...['-n', 'n-', '(n)', 'ndr'].map((pattern) => [pattern, -1] as const),
+]);
+
+function amountPattern(decimal: string, thousands: string): RegExp {
+  const grouped = `[1-9]\\d{0,2}(?:(?:${thousands}\\d{3})+|(?: \\d{3})+|(?:'\\d{3})+)`;
+  const inLakhs = `[1-9]\\d?(?:${thousands}\\d\\d)+${thousands}\\d{3}`;
+  // The dash of "12,-" stands for no cents, and is no minus.
+  const fraction = `(?:${decimal}(?:--?|(\\d*)))?`;
+  return new RegExp(
+    `^([-+(¤ ]*)(?=${decimal}?\\d)(${grouped}|${inLakhs}|\\d*)${fraction}(e[-+]?\\d+)?([-+)¤ ]*(?:[cd]r)?)$`,
+    'i',
+  );
+}
+
+const AMOUNTS: Record<DecimalMark, RegExp> = {
+  '.': amountPattern('\\.', ','),
+  ',': amountPattern(',', '\\.'),
+};
+
+/** Most numbers are bare digits, which `Number` reads far sooner than a pattern does. */
+function readBareNumber(text: string): number | undefined {
+  // Adding zero turns -0 into 0.
+  const value = +text + 0;
+  // Blanks, "Infinity" and "0x1F" are numbers to `Number` alone.
+  const first = text.charCodeAt(0);
+  const isBare = first > 48 ? first < 58 : first > 42 && !(text.charCodeAt(1) > 57);
+  return isBare && value - value === 0 ? value : undefined;
+}
+
+function readDecorated(text: string, decimalMark: DecimalMark): number | undefined {
+  if (text.length > LONGEST_DECORATED_NUMBER) return undefined;
+  const plain = withPlainDigits(text).replace(CURRENCY, '¤');
+  const match = AMOUNTS[decimalMark].exec(plain);
+  if (!match) return ACCOUNTING_ZERO.test(plain) ? 0 : undefined;
+  const [, before, whole = '', fraction = '', exponent = '', after] = match;
+  const sign = SIGNS.get(`${before}n${after}`.replace(/[¤ ]/g, '').toLowerCase());
+  const value = Number(`${whole.replace(/\D/g, '')}.${fraction}${exponent}`);
+  return sign && Number.isFinite(value) ? sign * value + 0 : undefined;
+}
+
+/** Reads a number whose decimal mark is known, with any thousands marks, currency and accounting sign. */
+function readNumberWith(decimalMark: DecimalMark, text: string): number | undefined {
+  if (decimalMark === '.') return readBareNumber(text) ?? readDecorated(text, '.');
+  return (
+    (text.includes('.') ? undefined : readBareNumber(text.replace(',', '.'))) ?? readDecorated(text, ',')
+  );
+}
+
+/**
+ * Reads a number that stands alone, with the point or the notation's own decimal mark. Any other mark before
+ * exactly three digits may or may not group thousands, so "1,200" is no number where decimals follow a point.
+ */
+export function readNumber(text: string, { decimalMark }: Notation): number | undefined {
+  const withPoint = readNumberWith('.', text);
+  const withComma = readNumberWith(',', text);
+  const readsTwoWays = withPoint !== undefined && withComma !== undefined && withPoint !== withComma;
+  if (readsTwoWays && !withPlainDigits(text).replace(CURRENCY, '').includes(decimalMark)) return undefined;
+  return decimalMark === ',' ? (withComma ?? withPoint) : withPoint;
+}
