@@ -19,7 +19,7 @@ import { WarningList } from './WarningList';
 /** Notices that mean that something in the file will be lost. */
 const LOSSES = new Set<ReadingNotice['code']>([
   'garbled',
-  'tooManyCells',
+  'brokenRows',
   'tooManyProperties',
   'mixedDateOrders',
   'mixedDecimalMarks',

@@ -19,7 +19,6 @@ export function LeftOutList({
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
   const kept = session.choices.layout.keptLines ?? [];
-  const keep = (keptLines: number[]): void => session.chooseLayout({ keptLines });
   const count = sumOf(leftOut, ({ line, lastLine }) => lastLine - line + 1);
   if (count + kept.length === 0) return null;
 
@@ -39,7 +38,7 @@ export function LeftOutList({
             <IconButton
               icon="remove"
               label={t('importing.preview.leaveOut', { line })}
-              onPress={() => keep(kept.filter((other) => other !== line))}
+              onPress={() => session.keepLine(line, false)}
             />
           }
         />
@@ -53,7 +52,7 @@ export function LeftOutList({
             <IconButton
               icon="add"
               label={t('importing.preview.takeBack', { line })}
-              onPress={() => keep([...kept, line])}
+              onPress={() => session.keepLine(line, true)}
             />
           }
         />

@@ -29,6 +29,8 @@ export interface ImportSession {
   properties: ImportTarget['properties'];
   choices: ImportChoices;
   chooseLayout(layout: LayoutChoices): void;
+  /** Takes a line that was left out back in, or leaves it out again. `choices.layout.keptLines` lists them. */
+  keepLine(line: number, isKept: boolean): void;
   chooseForColumn(column: SourceColumn, choice: ColumnChoice): void;
 }
 
@@ -67,6 +69,13 @@ export function useImportSession(
     setChoices((before) => ({ ...before, layout: { ...before.layout, ...chosen } }));
   }, []);
 
+  const keepLine = useCallback((line: number, isKept: boolean) => {
+    setChoices((before) => {
+      const others = before.layout.keptLines?.filter((other) => other !== line) ?? [];
+      return { ...before, layout: { ...before.layout, keptLines: isKept ? [...others, line] : others } };
+    });
+  }, []);
+
   const chooseForColumn = useCallback(({ key }: SourceColumn, choice: ColumnChoice) => {
     setChoices((before) => ({ ...before, columns: withChoice(before.columns, key, choice) }));
   }, []);
@@ -80,6 +89,7 @@ export function useImportSession(
     properties: target.properties,
     choices,
     chooseLayout,
+    keepLine,
     chooseForColumn,
   };
 }

@@ -81,7 +81,7 @@ export function summarize(record: ImportRecord, t: TFunction): string {
   const counts = {
     limit: countRest(record),
     known: match?.unchanged.length ?? 0,
-    broken: reading.table.skippedLines.length,
+    broken: reading.table.leftOut.filter(({ reason }) => reason === 'tooManyCells').length,
   };
   const reasons = (['limit', 'known', 'broken'] as const)
     .filter((reason) => counts[reason] > 0)

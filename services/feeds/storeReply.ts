@@ -62,7 +62,7 @@ export async function storeReply(
     added: saved.added,
     updated: saved.updated,
     removed: saved.deleted,
-    brokenRows: rows.table.skippedLines.length,
+    brokenRows: rows.table.leftOut.filter(({ reason }) => reason === 'tooManyCells').length,
     unreadableCells: countWarnings(rows),
     halt: saved.skipped > 0 ? { reason: 'limit', skipped: saved.skipped } : halt,
   };

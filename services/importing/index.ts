@@ -1,11 +1,19 @@
 export { ENCODINGS, TOO_LARGE, type ImportSource } from './decode';
 export { withChoice, type ColumnChoice, type Destination, type ImportTarget } from './mapping';
 export { matchRows, type RowMatch } from './matchRows';
-export { describeMessage, type Notice, type Problem } from './messages';
+export { describeMessage, type LeftOutReason, type Notice, type Problem } from './messages';
 export { leftOutNotices } from './notices';
 export * from './read';
 export * from './reading';
-export { columnLabel, type LayoutChoices, type SourceColumn, type Table } from './table';
+export {
+  cellsAt,
+  columnLabel,
+  skippedLines,
+  type LayoutChoices,
+  type LeftOutLines,
+  type SourceColumn,
+  type Table,
+} from './table';
 export * from './wording';
 export { rememberPlan } from './plans';
 export { propertyEditsFor } from './propertyEdits';

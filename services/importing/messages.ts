@@ -10,13 +10,20 @@ export type Problem =
   | { code: 'tableMissing'; path: string };
 
 export type LeftOutReason =
-  'aboveHeader' | 'emptyLines' | 'unitsRow' | 'repeatedHeader' | 'totalRow' | 'closingNote' | 'otherTable';
+  | 'aboveHeader'
+  | 'emptyLines'
+  | 'unitsRow'
+  | 'repeatedHeader'
+  | 'totalRow'
+  | 'closingNote'
+  | 'otherTable'
+  | 'tooManyCells';
 
 /** What a person should know about how a file was read. */
 export type Notice =
   | { code: LeftOutReason; line: number; lastLine: number; count: number }
   | { code: 'garbled' | 'noHeader' }
-  | { code: 'tooManyCells' | 'blankHeaders' | 'unmatchedColumns'; list: string; count: number }
+  | { code: 'brokenRows' | 'blankHeaders' | 'unmatchedColumns'; list: string; count: number }
   | { code: 'tooManyProperties'; limit: number }
   | { code: 'duplicateHeader' | 'mixedDateOrders' | 'mixedDecimalMarks' | 'serialDates'; column: string }
   | { code: 'unitDropped' | 'mixedCurrencies' | 'keptAsText'; column: string; text: string };

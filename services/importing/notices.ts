@@ -11,6 +11,7 @@ import { columnLabel, oneLine, type Table } from './table';
 export function leftOutNotices({ leftOut }: Table): Notice[] {
   const runs: Extract<Notice, { lastLine: number }>[] = [];
   for (const { reason, line, lastLine } of leftOut) {
+    if (reason === 'tooManyCells') continue;
     const last = runs.at(-1);
     const first = last?.code === reason && last.lastLine === line - 1 ? (runs.pop()?.line ?? line) : line;
     runs.push({ code: reason, line: first, lastLine, count: lastLine - first + 1 });
@@ -26,7 +27,8 @@ export function tableNotices(table: Table, { unmatched, isOverLimit }: Mapping, 
   );
 
   if (table.isGarbled) notices.push({ code: 'garbled' });
-  if (table.skippedLines.length > 0) notices.push({ code: 'tooManyCells', ...asList(table.skippedLines) });
+  const broken = table.leftOut.filter(({ reason }) => reason === 'tooManyCells').map(({ line }) => line);
+  if (broken.length > 0) notices.push({ code: 'brokenRows', ...asList(broken) });
   if (table.layout.headerLine === 0) notices.push({ code: 'noHeader' });
   else if (nameless.length > 0) notices.push({ code: 'blankHeaders', ...asList(nameless) });
   for (const column of new Set(repeated.map(({ header }) => excerpt(header))))

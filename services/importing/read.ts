@@ -8,7 +8,7 @@ import { ImportError, type Problem } from './messages';
 import { knownHeadersOf, plannedColumns } from './plans';
 import { readColumn, readColumns, weighFormats } from './readColumns';
 import type { ReadColumn, Reading, Rows, TargetProperty } from './reading';
-import { headerKey, type LayoutChoices, type Table } from './table';
+import { headerKey, skippedLines, type LayoutChoices, type Table } from './table';
 
 export interface ImportChoices {
   layout: LayoutChoices;
@@ -86,7 +86,7 @@ function* followPlan(
   const rowCount = table.lines.length;
   const isEmptyList = rowCount === 0 && table.layout.format === 'json';
   if (columns.length === 0 && !isEmptyList) throw new ImportError({ code: 'nothingMapped' });
-  if (rowCount === 0 && table.skippedLines.length > 0) throw new ImportError({ code: 'noRows' });
+  if (rowCount === 0 && skippedLines(table).length > 0) throw new ImportError({ code: 'noRows' });
   return { table, rowCount, columns };
 }
 

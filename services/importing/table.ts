@@ -30,10 +30,12 @@ export interface SourceColumn {
   cells: string[];
 }
 
+/** One row of the file that is not read, or a run of empty lines. `keptLines` takes it back in by its `line`. */
 export interface LeftOutLines {
   reason: LeftOutReason;
   line: number;
   lastLine: number;
+  /** Enough to recognise it by. Empty for empty lines. */
   text: string;
 }
 
@@ -48,9 +50,8 @@ export interface Table {
   columns: SourceColumn[];
   /** For each row, the line that it starts on. In JSON, its number in the list. */
   lines: number[];
+  /** All of the file that is neither the header nor a row, in file order. */
   leftOut: LeftOutLines[];
-  /** Rows with more cells than the header. */
-  skippedLines: number[];
   /** The tables of a JSON document, the likeliest first. */
   jsonTables: JsonTableChoice[];
   isGarbled?: boolean;
@@ -84,6 +85,18 @@ export function toSourceColumns(rawColumns: readonly RawColumn[]): SourceColumn[
     takenKeys.add(nameKey(key));
     return { ...raw, id: createShortId(), position: index + 1, header, key };
   });
+}
+
+/** A row's cells as the file has them, one for each of `columns`. */
+export function cellsAt({ columns }: Table, row: number): string[] {
+  return columns.map(({ cells }) => cells[row] ?? '');
+}
+
+/** What counts as skipped: the rows left out below the header that hold anything. */
+export function skippedLines({ leftOut, layout: { headerLine = 0 } }: Table): LeftOutLines[] {
+  return leftOut.filter(
+    ({ reason, line, text }) => text !== '' && reason !== 'aboveHeader' && line > headerLine,
+  );
 }
 
 /** What a column is called on screen and in messages. */

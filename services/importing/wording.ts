@@ -1,5 +1,6 @@
 import type { CellFormat } from '@rowlark/core';
 import type { TFunction } from 'i18next';
+import type { LeftOutReason } from './messages';
 import type { Question, Warning } from './reading';
 import { columnLabel, type Table } from './table';
 
@@ -22,6 +23,11 @@ export function describeWarning(
     place: t(`importing.warning.${layout.format ?? 'csv'}`, { line, column: columnLabel(column.source, t) }),
     fault: t(`importing.warning.${column.property.type}`, { text }),
   };
+}
+
+/** In a few words, as in "Line 49: a total" and "1 skipped (a total)". */
+export function describeReason(reason: LeftOutReason, t: TFunction): string {
+  return t(`importing.reasons.${reason}`);
 }
 
 const SEPARATOR_NAMES = new Map(

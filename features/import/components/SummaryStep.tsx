@@ -27,7 +27,7 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
   const isTopTier = useSnapshot(({ cap }) => cap === OBJECT_CAPS.t9999);
   const canGoOn = rest > 0 && (importer.room > 0 || !isTopTier);
   const updated = match?.changed.length ?? 0;
-  const skippedRows = reading.notices.find(({ code }) => code === 'tooManyCells');
+  const skippedRows = reading.notices.find(({ code }) => code === 'brokenRows');
 
   function finish(): void {
     router.dismissTo(`/class/${into.id}`);

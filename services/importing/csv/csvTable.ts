@@ -39,17 +39,19 @@ export function* readCsvTable(
   const kept = new Set(layout.keptLines);
   const columnParts = headers.map((): string[][] => []);
   const lines: number[] = [];
-  const skippedLines: number[] = [];
   const leftOut: LeftOutLines[] = [];
   for (const batch of rowBatchesOf(text, separator)) {
     const rows = batch.rows.filter((cells, index) => {
       const line = batch.lines[index] ?? 0;
       if (line === headerLine || (line === 1 && separatorLine)) return false;
-      const reason = reasonToLeaveOut(cells, line);
-      if (reason && !kept.has(line)) leaveOut(leftOut, reason, cells, line);
-      else if (cells.length > width && extentOf(cells) > namedWidth) skippedLines.push(line);
-      else return lines.push(line);
-      return false;
+      const isTooLong = cells.length > width && extentOf(cells) > namedWidth;
+      const reason = reasonToLeaveOut(cells, line) ?? (isTooLong ? 'tooManyCells' : undefined);
+      if (reason && !kept.has(line)) {
+        leaveOut(leftOut, reason, cells, line);
+        return false;
+      }
+      if (isTooLong) cells.push(cells.splice(namedWidth - 1).join(separator));
+      return lines.push(line);
     });
     checkTableSize(lines.length, width);
     // This pads short rows, and drops the empty surplus of long ones.
@@ -84,7 +86,6 @@ export function* readCsvTable(
     ),
     lines,
     leftOut: leftOut.sort((a, b) => a.line - b.line),
-    skippedLines,
     jsonTables: [],
   };
 }

@@ -62,7 +62,6 @@ export function* readJsonTable(
     columns: toSourceColumns(areFeatures ? asFeatureColumns(columns) : columns),
     lines: Array.from({ length: rows.count }, (_, row) => row + 1),
     leftOut: [],
-    skippedLines: [],
     jsonTables,
   };
 }
