@@ -26,6 +26,12 @@ export interface FileBytes {
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
+/** Bytes to put over those at an offset in a file. */
+export interface Patch {
+  offset: number;
+  bytes: Uint8Array;
+}
+
 /** The title as every file system takes it. */
 export function safeFileName(title: string): string {
   const words = cleanText(title.replace(UNFIT_FOR_A_NAME, ' ').replace(/\s+/g, ' ').slice(0, 80));

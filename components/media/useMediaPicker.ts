@@ -33,9 +33,11 @@ export function useMediaPicker(kind: MediaKind, onPicked: (key: string) => void)
   const picking = useMutation({
     async mutationFn(origin: MediaOrigin) {
       const picked = await pickMedia(kind, origin);
-      if (picked === 'denied') await explainDenial(origin);
-      if (picked === 'denied' || picked === 'cancelled') return undefined;
-      if (typeof picked === 'string') return picked;
+      if (typeof picked === 'string') return picked === 'cancelled' ? undefined : picked;
+      if ('denied' in picked) {
+        await explainDenial(picked.denied);
+        return undefined;
+      }
       const key = await media.add(kind, picked);
       pickedKeys.add(key);
       onPicked(key);

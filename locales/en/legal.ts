@@ -37,6 +37,10 @@ export const legal = {
         text: 'The server holds your e-mail address, your classes, objects, views, feed settings, pictures and movies, and the store’s record of your plan. If you sign in with Apple or Google, it also holds the identifier that they give it. It never sees your payment details.',
       },
       {
+        heading: 'Where a picture or movie was taken',
+        text: 'When you take or choose a picture or movie, Rowlark removes its GPS position on your device, before it is uploaded. Your original is not changed. The file may still say when and with which camera it was made, and a route that an action camera or dashcam records along with a movie stays in it. Files from a web address or a backup, and those added with Rowlark’s first release, are stored as they came.',
+      },
+      {
         heading: 'What it is used for',
         text: 'Only to sign you in, keep your devices in step and check your plan. Rowlark has no advertising, analytics or tracking, and no other user can see your data. The server logs each request’s time, network address and account, to find faults and limit abuse.',
       },
@@ -46,7 +50,7 @@ export const legal = {
       },
       {
         heading: 'On your device',
-        text: 'A copy of your data is kept so that Rowlark works offline. Signing out removes it, unless it holds changes that the server does not have yet. The camera and photo library are used only when you add a picture or movie.',
+        text: 'A copy of your data is kept so that Rowlark works offline. Signing out removes it, unless it holds changes that the server does not have yet. The camera is used only when you take a picture, and of your photo library Rowlark sees only what you choose.',
       },
       {
         heading: 'Taking it away',

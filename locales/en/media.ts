@@ -57,9 +57,9 @@ export const media = {
   formats: { picture: 'JPEG, PNG, GIF, WebP or AVIF', movie: 'MOV, MP4, 3GP or WebM' },
   denied: {
     library: {
-      title: 'Rowlark cannot open your library',
+      title: 'Rowlark cannot use your photos',
       message:
-        'It needs access so that you can choose pictures and movies, and uses only those that you choose.',
+        'On this phone it needs access to photos and storage to add a picture. It uses only those that you take or choose.',
     },
     camera: {
       title: 'Rowlark cannot use the camera',

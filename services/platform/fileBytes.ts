@@ -1,8 +1,8 @@
 import { File, FileMode } from 'expo-file-system';
-import type { FileBytes } from '../files';
+import type { FileBytes, Patch } from '../files';
+import type { PickedFile } from '../media/folder';
 
-/** Takes a file as the pickers give it: a phone goes by `uri`, a browser by `file`. */
-export function openFileBytes({ uri }: { uri: string; file?: Blob }): FileBytes {
+export function openFileBytes({ uri }: PickedFile): FileBytes {
   const file = new File(uri);
   return {
     size: file.size,
@@ -17,4 +17,18 @@ export function openFileBytes({ uri }: { uri: string; file?: Blob }): FileBytes 
       }
     },
   };
+}
+
+/** The source must be the app's own copy, and must not be used afterwards. */
+export function patchFile({ uri }: PickedFile, patches: readonly Patch[]): PickedFile {
+  const handle = new File(uri).open(FileMode.ReadWrite);
+  try {
+    for (const { offset, bytes } of patches) {
+      handle.offset = offset;
+      handle.writeBytes(bytes);
+    }
+  } finally {
+    handle.close();
+  }
+  return { uri };
 }

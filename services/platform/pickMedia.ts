@@ -3,16 +3,17 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerOptions,
+  type ImagePickerResult,
 } from 'expo-image-picker';
 import type { PickedFile } from '../media/folder';
-import { openFileBytes } from './fileBytes';
+import { blankPositions } from '../media/positions';
+import { openFileBytes, patchFile } from './fileBytes';
 
 export type MediaOrigin = 'library' | 'camera';
 
-type PickResult = PickedFile | 'cancelled' | 'denied' | 'tooLarge' | 'tooManyPixels';
+type PickResult = PickedFile | { denied: MediaOrigin } | 'cancelled' | 'tooLarge' | 'tooManyPixels';
 
 const OPTIONS: Record<MediaKind, ImagePickerOptions> = {
   // The server does not read HEIC. iOS converts it when asked for "compatible", Android at a quality below 1.
@@ -24,21 +25,25 @@ const OPTIONS: Record<MediaKind, ImagePickerOptions> = {
   movie: { mediaTypes: 'videos', shouldDownloadFromNetwork: true },
 };
 
+async function acceptPicked(kind: MediaKind, { assets }: ImagePickerResult): Promise<PickResult> {
+  const picked = assets?.[0];
+  if (!picked) return 'cancelled';
+  const file = openFileBytes(picked);
+  if (file.size > MEDIA_BYTE_LIMITS[kind]) return 'tooLarge';
+  if (picked.width * picked.height > MAX_PICTURE_PIXELS) return 'tooManyPixels';
+  return patchFile(picked, await blankPositions(kind, file));
+}
+
 /** On a phone the file is the picker's own copy, in a cache that the system may clear. */
 export async function pickMedia(kind: MediaKind, origin: MediaOrigin): Promise<PickResult> {
-  const [askForAccess, launch] =
-    origin === 'camera'
-      ? [requestCameraPermissionsAsync, launchCameraAsync]
-      : [requestMediaLibraryPermissionsAsync, launchImageLibraryAsync];
-  if (!(await askForAccess()).granted) return 'denied';
+  // The system's picker runs outside the app and hands over only what was chosen, so it needs no access.
+  if (origin === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { denied: 'camera' };
+  const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   try {
-    const picked = (await launch(OPTIONS[kind])).assets?.[0];
-    if (!picked) return 'cancelled';
-    if (openFileBytes(picked).size > MEDIA_BYTE_LIMITS[kind]) return 'tooLarge';
-    return picked.width * picked.height > MAX_PICTURE_PIXELS ? 'tooManyPixels' : picked;
+    return await acceptPicked(kind, await launch(OPTIONS[kind]));
   } catch (error) {
-    // Before Android 10 the camera asks for storage access as well.
-    if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+    // Before Android 10 the camera asks for access to photos and storage as well.
+    if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return { denied: 'library' };
     throw error;
   }
 }

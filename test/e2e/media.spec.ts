@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { LIMITS } from '@rowlark/core';
+import sharp from 'sharp';
 import { mediaApi } from '../support/mediaApi';
 import { startMediaHost, testPicture, type MediaHost } from '../support/mediaHost';
+import { holdsLatitude, PLACED_EXIF } from '../support/placedMedia';
 import { test as base, button, expect, FAILED_REQUEST, text } from './fixtures';
 import { expectAccessible } from './support/accessibility';
 import { signOut } from './support/account';
@@ -72,6 +74,29 @@ test('a picked picture and movie show, play, and reach a second device', async (
   await expect.poll(async () => (await fullScreen.boundingBox())?.width).toBe(2 * 390);
   await tablet.keyboard.press('Escape');
   await expect(tablet.getByRole('dialog')).toBeHidden();
+});
+
+test('a picked picture reaches the server without its GPS position', async ({
+  page,
+  open,
+  birds,
+  account,
+}) => {
+  const placed = await sharp(await testPicture())
+    .withExif(PLACED_EXIF)
+    .toBuffer();
+  await open(birds);
+  await button(page, 'Add').click();
+  await pickFile(page, 'Photo', await pictureFile(placed));
+  const answered = page.waitForResponse(/\/media\?/);
+  await saveObject(page, { Name: 'Skylark' });
+  const upload = await answered;
+  const original = await page.request.get(new URL(`/media/${(await upload.json()).key}`, upload.url()).href, {
+    headers: { authorization: `Bearer ${account.token}` },
+  });
+  const stored = await original.body();
+  expect(stored).toHaveLength(placed.length);
+  expect([holdsLatitude(placed), holdsLatitude(stored)]).toEqual([true, false]);
 });
 
 test('a picture taken offline survives a restart, and uploads later with progress', async ({

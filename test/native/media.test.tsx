@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
 import { useVideoPlayer } from 'expo-video';
 import { Linking } from 'react-native';
+import { COORDINATES, PLACED_MOVIE } from '../support/placedMedia';
 import { press } from './gestures';
 import { createPhone } from './renderApp';
 
@@ -20,7 +21,6 @@ beforeEach(() => jest.clearAllMocks());
 
 async function openEditor({ granted }: { granted: boolean }) {
   system.requestCameraPermissionsAsync.mockResolvedValue({ granted });
-  system.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
   const phone = await createPhone();
   const { id } = await phone.account.api.createClass('Birds', {
     Name: 'string',
@@ -39,19 +39,45 @@ function pickerResult(bytes: number[]) {
   return { canceled: false, assets: [{ uri: file.uri, width: 4_032, height: 3_024 }] };
 }
 
-test.each([
-  ['Photo from Camera', /so that you can take a picture/],
-  ['Photo from Library', /so that you can choose pictures and movies/],
-  ['Clip from Library', /so that you can choose pictures and movies/],
-])('%s without access says why it is needed and links to system settings', async (action, reason) => {
+async function expectDenial(reason: RegExp) {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  await openEditor({ granted: false });
-  await press(action);
   expect(await screen.findByText(reason)).toBeOnTheScreen();
   await press('Open system settings');
   await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(1));
+}
+
+test('a denied camera says why it is needed and links to system settings', async () => {
+  await openEditor({ granted: false });
+  await press('Photo from Camera');
+  await expectDenial(/so that you can take a picture/);
   expect(system.launchCameraAsync).not.toHaveBeenCalled();
-  expect(system.launchImageLibraryAsync).not.toHaveBeenCalled();
+});
+
+test('denied access to photos, where the system asks for it, does the same', async () => {
+  system.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await openEditor({ granted: true });
+  await press('Photo from Camera');
+  await expectDenial(/needs access to photos and storage/);
+});
+
+test.each(['Photo', 'Clip'])('%s from Library asks for no access', async (property) => {
+  system.launchImageLibraryAsync.mockResolvedValue(pickerResult([1, 2, 3]));
+  await openEditor({ granted: false });
+  await press(`${property} from Library`);
+  expect(await screen.findByRole('button', { name: `Remove ${property}` })).toBeOnTheScreen();
+  expect(system.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+  expect(system.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a picked file has lost its position before the app keeps it', async () => {
+  system.launchImageLibraryAsync.mockResolvedValue(pickerResult([...PLACED_MOVIE]));
+  const { account } = await openEditor({ granted: true });
+  await press('Clip from Library');
+  await screen.findByRole('button', { name: 'Remove Clip' });
+  const [kept] = new Directory(Paths.document, 'media', account.id).list();
+  const bytes = Buffer.from(await (kept as File).bytes());
+  expect(bytes).toHaveLength(PLACED_MOVIE.length);
+  expect([bytes.includes('the frames'), bytes.includes(COORDINATES)]).toEqual([true, false]);
 });
 
 test("a photo waits in the app's documents, and joins its thumbnail in the cache once it is uploaded", async () => {
