@@ -32,3 +32,24 @@ export function memoize<K, V>(
     return result;
   };
 }
+
+/** Cuts the items into runs of at most `limit` in size. An item that is larger than that gets a run of its own. */
+export function* splitBySize<T>(
+  items: Iterable<T>,
+  sizeOf: (item: T) => number,
+  limit: number,
+): Generator<T[]> {
+  let run: T[] = [];
+  let runSize = 0;
+  for (const item of items) {
+    const size = sizeOf(item);
+    if (run.length > 0 && runSize + size > limit) {
+      yield run;
+      run = [];
+      runSize = 0;
+    }
+    run.push(item);
+    runSize += size;
+  }
+  if (run.length > 0) yield run;
+}

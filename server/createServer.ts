@@ -17,6 +17,7 @@ import { mediaRoutes } from './media/routes';
 import { removeUnusedMedia } from './media/sweep';
 import { startMediaWorker } from './media/worker';
 import { objectRoutes } from './objects/routes';
+import { writeOutRetypes } from './properties/writeOutRetypes';
 import { eraseExpiredRecords } from './records/expiry';
 import { recordRoutes } from './records/routes';
 import { recheckPurchases } from './subscriptions/recheck';
@@ -63,6 +64,7 @@ export async function createServer(services: ServerServices): Promise<RowlarkSer
     recheckPurchases,
     forgetExpiredSignIns,
     eraseExpiredRecords,
+    writeOutRetypes,
     removeUnusedMedia,
   ]);
   return {

@@ -2,7 +2,7 @@ import { convertValue } from '../conversions';
 import { NEUTRAL_NOTATION } from '../values/notation';
 import type { Value, Values } from '../values/value';
 import { isLive } from './base';
-import type { DataObject, StoredObject } from './dataObject';
+import type { DataObject, StoredObject, WrittenAs } from './dataObject';
 import { firstTypeOf, type Property } from './property';
 
 type Written = Pick<StoredObject, 'values' | 'writtenAs'>;
@@ -24,6 +24,21 @@ export function readValue(object: Written, property: Property): Value {
     type = next;
   }
   return convertValue(value, type, property.type, NEUTRAL_NOTATION);
+}
+
+/** What an object notes of a value that is written now. Nothing, while the property has its first type. */
+export function currentTypeOf({ type, retypes }: Property): WrittenAs | undefined {
+  const latest = retypes[retypes.length - 1];
+  return latest && { type, retypeId: latest.id };
+}
+
+/** The object with the property's value stored as it reads, so that the original is gone. */
+export function withConvertedValue(object: StoredObject, property: Property): StoredObject {
+  const value = readValue(object, property);
+  const { [property.id]: _earlier, ...writtenAs } = object.writtenAs;
+  const written = currentTypeOf(property);
+  if (written && value !== null) writtenAs[property.id] = written;
+  return { ...object, values: { ...object.values, [property.id]: value }, writtenAs };
 }
 
 function hasKeys(object: object): boolean {

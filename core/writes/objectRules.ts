@@ -1,17 +1,12 @@
 import type { StoredObject, WrittenAs } from '../records/dataObject';
 import type { Edit } from '../records/kinds';
 import { firstTypeOf, type Property } from '../records/property';
-import { readValue } from '../records/readObject';
+import { currentTypeOf, readValue } from '../records/readObject';
 import { PROPERTY_TYPES } from '../values/propertyTypes';
 import type { Values } from '../values/value';
 import { countUsedObjects } from './account';
 import { isRefusal, type Refusal } from './refusal';
 import { admitEach, liveDelta, type WriteRules } from './rules';
-
-function currentType({ type, retypes }: Property): WrittenAs | undefined {
-  const latest = retypes[retypes.length - 1];
-  return latest && { type, retypeId: latest.id };
-}
 
 /**
  * Fills `object` with the edit's values. A property that the edit leaves out keeps its stored value, since the
@@ -33,7 +28,7 @@ function writeValues(
     if (property.presence === 'erased') continue;
 
     if (value !== undefined && value !== null) {
-      written = edit.writtenAs ? edit.writtenAs[id] : currentType(property);
+      written = edit.writtenAs ? edit.writtenAs[id] : currentTypeOf(property);
       const rules = PROPERTY_TYPES[written?.type ?? firstTypeOf(property)];
       value = rules.check(value);
       if (value === undefined) {

@@ -12,10 +12,11 @@ import { isFeedOwned } from '../store/batches';
 import type { DeviceState, MirrorChanges } from '../store/types';
 import type { Pulled } from './fetchChanges';
 
-/** Under one stamp, the server can only have numbered a name, or kept or dropped values of other properties. */
+/** Under one stamp, the server can only have numbered a name, or kept, dropped or converted values. */
 function isSameRecord(a: RecordOf, b: RecordOf): boolean {
   if (compareVersions(a, b) !== 0 || a.createdAt !== b.createdAt) return false;
   if ('values' in a && 'values' in b) {
+    if (JSON.stringify(a.writtenAs) !== JSON.stringify(b.writtenAs)) return false;
     const ids = Object.keys(a.values);
     return ids.length === Object.keys(b.values).length && ids.every((id) => a.values[id] === b.values[id]);
   }

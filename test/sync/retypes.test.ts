@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS, NEUTRAL_NOTATION, retype } from '@rowlark/core';
+import { writeOutRetypes } from '../../server/properties/writeOutRetypes';
+import { setUpWorld, twice } from './world';
+
+const world = setUpWorld();
+
+async function retypedTitles() {
+  const scene = await world.twoDevices([
+    ['50%', 1],
+    ['1,234.5', 2],
+    ['Emma', 3],
+  ]);
+  const { account, phone, classId, objectIds } = scene;
+  await world.server.setPlan(account.id, 't99', 400);
+  const [title] = phone.classOf(classId).properties;
+  const saved = await phone.store.save({
+    properties: [{ id: title.id, ...retype(title, 'double', NEUTRAL_NOTATION) }],
+  });
+  await phone.sync();
+  return {
+    ...scene,
+    saved,
+    emma: objectIds[2],
+    async wait(days) {
+      world.pass(days * DAY_MS);
+      await writeOutRetypes(world.server.context);
+    },
+    onServer: async () => JSON.stringify((await account.api.get('/changes')).body.objects),
+  };
+}
+
+test('a change of type can be undone in full for 30 days', async () => {
+  const { phone, saved, wait, rowsOnBoth } = await retypedTitles();
+  await wait(29);
+  await phone.sync();
+  await phone.store.undo(saved);
+  assert.deepEqual(
+    (await rowsOnBoth()).map((rows) => rows.map(([title]) => title)),
+    twice(['50%', '1,234.5', 'Emma']),
+  );
+});
+
+test('after that the cleared values leave the server and the devices, and the rest reads as before', async () => {
+  const { account, phone, tablet, emma, wait, onServer, rowsOnBoth } = await retypedTitles();
+  await wait(20);
+  await account.api.delete(`/objects/${emma}`);
+  await wait(11);
+  assert.deepEqual(
+    await rowsOnBoth(),
+    twice([
+      [null, 1],
+      [1234.5, 2],
+    ]),
+  );
+  assert.doesNotMatch(await onServer(), /50%|1,234|Emma/);
+  for (const device of [phone, tablet]) {
+    await device.restart();
+    assert.doesNotMatch(JSON.stringify(device.store.state.mirror.objects.all()), /50%|1,234|Emma/);
+  }
+
+  const { version } = (await account.api.get('/changes')).body;
+  await wait(1);
+  assert.equal((await account.api.get('/changes')).body.version, version);
+});
+
+test('a value that an offline device wrote in the old type is converted when it arrives', async () => {
+  const { tablet, add, wait, onServer, rowsOnBoth } = await retypedTitles();
+  await add(tablet, '$7.50');
+  await wait(31);
+  await tablet.sync();
+  await wait(0);
+  assert.deepEqual(
+    (await rowsOnBoth()).map((rows) => rows[3]),
+    twice([7.5, null]),
+  );
+  assert.doesNotMatch(await onServer(), /\$7/);
+});
