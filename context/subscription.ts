@@ -1,4 +1,4 @@
-import { subscriptionStatusSchema, type StoreName, type Tier } from '@rowlark/core';
+import { subscriptionStatusSchema, type ReportedTier, type SubscriptionStatus } from '@rowlark/core';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '../services/backend/backend';
@@ -12,7 +12,7 @@ import { useLocale } from './locale';
 import { useServices } from './services';
 
 export interface Plan {
-  tier: Tier;
+  tier: ReportedTier;
   standing: Standing;
   isActive: boolean;
   /** The day on which it renews, ends or ended, written for the locale. */
@@ -37,7 +37,7 @@ export function usePlan(): Plan {
 }
 
 /** The store that bills the account, once the server has said that one does. */
-export function useBillingStore(): StoreName | undefined {
+export function useBillingStore(): NonNullable<SubscriptionStatus['store']> | undefined {
   const { backend } = useOpenAccount();
   const expiresAt = useSnapshot(({ profile }) => profile.subscriptionExpiresAt);
   const { data } = useQuery({

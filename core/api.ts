@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from './ids';
 import { LIMITS } from './limits';
 import { EDIT_SCHEMAS, type Edit, type RecordKind, type RecordOf } from './records/kinds';
-import { mediaAssetSchema, mediaSourceSchema } from './records/media';
+import { mediaSourceSchema, type MediaAsset } from './records/media';
 import { profileSchema } from './subscription';
 import { refusalReasonSchema, refusalSchema } from './writes/refusal';
 
@@ -25,9 +25,9 @@ export const writeReportSchema = z.object({
   refused: z.array(refusalSchema),
 });
 
-// The server checked each record when it was written. Checking them again would slow every pull on the phone.
-function trustedRecords<K extends RecordKind>(): z.ZodType<RecordOf<K>[]> {
-  return z.custom<RecordOf<K>[]>(Array.isArray);
+// They are stored as they come, so that an update of the app finds them whole. `isUnderstood` says which can be used.
+function asSent<T>(): z.ZodType<T[]> {
+  return z.custom<T[]>(Array.isArray);
 }
 
 export const changesPageSchema = z.object({
@@ -39,12 +39,12 @@ export const changesPageSchema = z.object({
   checksum: z.int().nullable(),
   /** The `after` of the next page, or null on the last. */
   next: z.string().nullable(),
-  classes: trustedRecords<'classes'>(),
-  properties: trustedRecords<'properties'>(),
-  views: trustedRecords<'views'>(),
-  feeds: trustedRecords<'feeds'>(),
-  objects: trustedRecords<'objects'>(),
-  media: z.array(mediaAssetSchema),
+  classes: asSent<RecordOf<'classes'>>(),
+  properties: asSent<RecordOf<'properties'>>(),
+  views: asSent<RecordOf<'views'>>(),
+  feeds: asSent<RecordOf<'feeds'>>(),
+  objects: asSent<RecordOf<'objects'>>(),
+  media: asSent<MediaAsset>(),
 });
 
 export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -33,7 +33,9 @@ export const sessionSchema = z.object({ token: z.string(), profile: profileSchem
 export const codeSentSchema = z.object({ sent: z.literal(true), email: z.string().optional() });
 
 export const serverInfoSchema = z.object({
-  signInProviders: z.array(providerNameSchema),
+  signInProviders: z
+    .array(z.string())
+    .transform((offered) => providerNameSchema.options.filter((name) => offered.includes(name))),
   contactEmail: z.string(),
 });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { tierSchema } from './subscription';
+import { reportedTierSchema } from './subscription';
 
 const storeNameSchema = z.enum(['appStore', 'googlePlay']);
 
@@ -13,11 +13,15 @@ export const receiptSchema = z.object({
 });
 
 export const subscriptionStatusSchema = z.object({
-  tier: tierSchema,
+  tier: reportedTierSchema,
+  objectCap: z.int().optional(),
   expiresAt: z.iso.datetime().nullable(),
   willRenew: z.boolean(),
   /** Where the subscription is managed, unless no store ever billed the account. */
-  store: storeNameSchema.nullable(),
+  store: z
+    .enum([...storeNameSchema.options, 'other'])
+    .nullable()
+    .catch('other'),
 });
 
 export type StoreName = z.infer<typeof storeNameSchema>;

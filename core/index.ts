@@ -5,6 +5,7 @@ export * from './collections';
 export * from './conversions';
 export * from './ids';
 export * from './limits';
+export * from './protocol';
 export * from './records';
 export * from './stamps';
 export * from './subscription';

@@ -8,10 +8,21 @@ export type PaidTier = (typeof PAID_TIERS)[number];
 
 export const OBJECT_CAPS: Record<Tier, number> = { none: 0, t99: 99, t999: 999, t9999: 9_999 };
 
+/** A tier as a server reports it, which may be one that only a newer Rowlark sells. */
+export const reportedTierSchema = z.enum([...tierSchema.options, 'newer']).catch('newer');
+
+export type ReportedTier = z.infer<typeof reportedTierSchema>;
+
+/** A server that reports a newer tier states its cap beside it. */
+export function capOf({ tier, objectCap }: { tier: ReportedTier; objectCap?: number }): number {
+  return objectCap ?? OBJECT_CAPS[tier === 'newer' ? 't9999' : tier];
+}
+
 export const profileSchema = z.object({
   id: z.string(),
   email: z.string().nullable(),
-  tier: tierSchema,
+  tier: reportedTierSchema,
+  objectCap: z.int().optional(),
   subscriptionExpiresAt: z.iso.datetime().nullable(),
   willRenew: z.boolean(),
   createdAt: z.iso.datetime(),

@@ -10,6 +10,7 @@ import { createPool } from './database/pool';
 import { startHousekeeping } from './housekeeping';
 import { answerErrors, notFound } from './http/errors';
 import { standardHeaders } from './http/headers';
+import { refuseOutdatedApps } from './http/protocol';
 import { statusRoutes } from './http/statusRoutes';
 import { webAppRoutes } from './http/webApp';
 import { logRequests } from './logging';
@@ -38,6 +39,7 @@ function createApp(context: ServerContext): Express {
   app.use(logRequests(context.logger), standardHeaders(context.allowedOrigins));
 
   app.use(statusRoutes(context));
+  app.use(refuseOutdatedApps);
   app.use('/auth', authRoutes(context));
   app.use('/account', signedIn, accountRoutes(context));
   app.use('/subscription', subscriptionRoutes(context));

@@ -1,5 +1,6 @@
 import { groupBy, isLive, PROPERTY_TYPES, type Property, type RecordKind, type Values } from '@rowlark/core';
 import type { TFunction } from 'i18next';
+import type { ClassData } from './store/snapshot';
 import type { Batch } from './store/types';
 import { shortened, type Formatter } from './views';
 
@@ -34,4 +35,18 @@ export function describeBatches(batches: readonly Batch[], t: TFunction): string
   return [...groupBy(kinds, (kind) => kind)]
     .map(([kind, { length: count }]) => t(`records.${kind}`, { count }))
     .join(', ');
+}
+
+/** What a screen of the class has to leave out. Empty when there is nothing. */
+export function describeNewerParts({ newer }: ClassData, t: TFunction, viewIndex?: number): string {
+  if (!newer) return '';
+  const { propertyNames, objectCount, viewIndexes } = newer;
+  return [
+    viewIndexes.some((index) => index === viewIndex) && t('newer.view'),
+    propertyNames.length > 0 &&
+      t('newer.properties', { count: propertyNames.length, names: propertyNames.join(', ') }),
+    objectCount > 0 && t('newer.objects', { count: objectCount }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

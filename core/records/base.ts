@@ -13,7 +13,6 @@ export const instantSchema = z.iso
 
 export const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i, 'Expected a colour such as #2563EB.');
 
-// Not strict, so that an app can still edit a record to which a newer server has added a field.
 export const recordBaseSchema = z.object({
   id: idSchema,
   presence: presenceSchema,

@@ -9,3 +9,4 @@ export * from './property';
 export * from './readObject';
 export * from './view';
 export * from './present';
+export * from './understood';

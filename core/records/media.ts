@@ -41,8 +41,7 @@ export const mediaAssetSchema = z.object({
   sourceUrl: z.string().nullable(),
   byteSize: z.int(),
   status: z.enum(['pending', 'stored', 'failed']),
-  // A reason that only a newer server knows must not stop an older app from pulling.
-  failure: mediaFailureSchema.nullable().catch('notStored'),
+  failure: mediaFailureSchema.nullable(),
 });
 
 export type MediaKind = z.infer<typeof mediaKindSchema>;

@@ -40,3 +40,10 @@ export function retype(property: TypeHistory, type: PropertyType, notation: Requ
 export function byOrder(a: Property, b: Property): number {
   return a.order - b.order || byCreation(a, b);
 }
+
+/** A copy of settings with other property ids, which stand in fields named `propertyId` or `…PropertyId`, at any depth. */
+export function mapPropertyIds<T>(settings: T, map: (id: string) => string | null): T {
+  return JSON.parse(JSON.stringify(settings), (field, value) =>
+    /propertyId$/i.test(field) && value !== null ? map(value) : value,
+  ) as T;
+}

@@ -4,6 +4,7 @@ import type { Value, Values } from '../values/value';
 import { isLive } from './base';
 import type { DataObject, StoredObject, WrittenAs } from './dataObject';
 import { firstTypeOf, type Property } from './property';
+import { isUnderstood } from './understood';
 
 type Written = Pick<StoredObject, 'values' | 'writtenAs'>;
 
@@ -51,7 +52,7 @@ function hasKeys(object: object): boolean {
  * one small write, the same on every device, and easy to undo. `properties` includes the deleted ones.
  */
 export function createObjectReader(properties: readonly Property[]): (object: StoredObject) => DataObject {
-  const live = properties.filter(isLive);
+  const live = properties.filter((property) => isLive(property) && isUnderstood('properties', property));
   const neverChanged = live.length === properties.length && live.every(({ retypes }) => retypes.length === 0);
   return (object) => {
     if (neverChanged && !hasKeys(object.writtenAs)) return object;

@@ -1,6 +1,7 @@
 import { createIdSequence } from '../ids';
 import { isLive, type RecordBase } from '../records/base';
 import type { Edit, RecordKind, RecordOf } from '../records/kinds';
+import { isUnderstood } from '../records/understood';
 import { compareVersions, stampAfter, type Stamp } from '../stamps';
 import type { AccountState } from './account';
 import { classRules } from './classRules';
@@ -76,6 +77,7 @@ export function applyEdits<K extends RecordKind>(
     if (stored && compareVersions({ ...base, feedId: edit.feedId }, stored) <= 0) {
       return (account.isSubscribed && rules.salvage?.(edit, stored, account)) || stored;
     }
+    if (stored && !isUnderstood(kind, stored)) return { id: edit.id, reason: 'needsUpdate' };
     if (!account.isSubscribed) return { id: edit.id, reason: 'lapsed' };
     return checkClass(edit, stored, account) ?? rules.merge(edit, base, stored, account, place);
   };

@@ -1,6 +1,8 @@
 import { LIMITS } from '../limits';
-import { CLASS_DEFAULTS, dataClassSchema } from '../records/dataClass';
+import { CLASS_DEFAULTS, dataClassSchema, REMEMBERED_IMPORT_PLANS } from '../records/dataClass';
+import { isPlanUnderstood } from '../records/understood';
 import { countUsedObjects } from './account';
+import { isRefusal } from './refusal';
 import { admitEach, ERASED_NAME, liveDelta, validated, type WriteRules } from './rules';
 
 export const classRules: WriteRules<'classes'> = {
@@ -10,8 +12,16 @@ export const classRules: WriteRules<'classes'> = {
     // Its properties and objects are gone, so there is nothing left to bring back.
     if (stored?.presence === 'erased' && base.presence !== 'erased')
       return { id: base.id, reason: 'classDeleted' };
-    const content = base.presence === 'erased' ? { name: ERASED_NAME } : { ...stored, ...edit };
-    return validated(dataClassSchema, { ...CLASS_DEFAULTS, ...content, ...base });
+    if (base.presence === 'erased')
+      return validated(dataClassSchema, { ...CLASS_DEFAULTS, name: ERASED_NAME, ...base });
+    const wanted = { ...CLASS_DEFAULTS, ...stored, ...edit, ...base };
+    const understood = { ...wanted, importPlans: wanted.importPlans.filter(isPlanUnderstood) };
+    const dataClass = validated(dataClassSchema, understood);
+    if (isRefusal(dataClass)) return dataClass;
+    // No screen is shown the plans of a newer Rowlark, so no edit means to drop them.
+    const newerPlans = stored?.importPlans.filter((plan) => !isPlanUnderstood(plan)) ?? [];
+    const importPlans = [...dataClass.importPlans, ...newerPlans].slice(0, REMEMBERED_IMPORT_PLANS);
+    return { ...dataClass, importPlans };
   },
 
   admit(writes, account) {

@@ -2,6 +2,7 @@ import type { StoredObject, WrittenAs } from '../records/dataObject';
 import type { Edit } from '../records/kinds';
 import { firstTypeOf, type Property } from '../records/property';
 import { currentTypeOf, readValue } from '../records/readObject';
+import { isUnderstood } from '../records/understood';
 import { PROPERTY_TYPES } from '../values/propertyTypes';
 import type { Values } from '../values/value';
 import { countUsedObjects } from './account';
@@ -26,6 +27,7 @@ function writeValues(
     let written: WrittenAs | undefined;
     if (value !== undefined) unmatched--;
     if (property.presence === 'erased') continue;
+    if (!isUnderstood('properties', property)) value = undefined;
 
     if (value !== undefined && value !== null) {
       written = edit.writtenAs ? edit.writtenAs[id] : currentTypeOf(property);
@@ -62,6 +64,7 @@ export const objectRules: WriteRules<'objects'> = {
     // Deleting it again must not put an empty object into Recently deleted.
     if (stored?.presence === 'erased' && base.presence === 'deleted' && !edit.values) return stored;
     const object: StoredObject = {
+      ...(base.presence === 'erased' ? undefined : stored),
       id: base.id,
       presence: base.presence,
       createdAt: base.createdAt,

@@ -11,8 +11,9 @@ export const refusalReasonSchema = z
     'tooManyClasses',
     'tooManyProperties',
     'invalid',
+    'needsUpdate',
   ])
-  .catch('invalid');
+  .catch('needsUpdate');
 
 export const refusalSchema = z.object({
   id: z.string(),
@@ -36,10 +37,11 @@ export const REFUSALS: Record<RefusalReason, { status: number; message: string }
     message: `A class holds at most ${LIMITS.propertiesPerClass} properties.`,
   },
   invalid: { status: 422, message: 'The record is not valid.' },
+  needsUpdate: { status: 409, message: 'The record was written by a newer Rowlark.' },
 };
 
 export function isRefusal(outcome: object): outcome is Refusal {
-  return 'reason' in outcome;
+  return !('presence' in outcome);
 }
 
 /** The first thing that is wrong, and where. */

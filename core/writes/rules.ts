@@ -39,9 +39,25 @@ export interface WriteRules<K extends RecordKind> {
 /** Stands in for the name of an erased record, which keeps nothing that a person wrote. */
 export const ERASED_NAME = '-';
 
-export function validated<R>(schema: z.ZodType<R>, candidate: { id: string }): R | Refusal {
+/** Puts back, at any depth, the fields that parsing dropped because only a newer Rowlark knows them. */
+function withUnknownFields(given: unknown, parsed: unknown): unknown {
+  if (typeof parsed !== 'object' || parsed === null) return parsed;
+  const source = given as Record<string, unknown>;
+  if (Array.isArray(parsed)) return parsed.map((item, index) => withUnknownFields(source[index], item));
+  const known = Object.entries(parsed).map(([field, value]) => [
+    field,
+    withUnknownFields(source[field] ?? value, value),
+  ]);
+  return { ...source, ...Object.fromEntries(known) };
+}
+
+export function validated<R>(
+  schema: z.ZodType<R>,
+  candidate: Partial<NoInfer<R>> & { id: string },
+): R | Refusal {
   const { data, error } = schema.safeParse(candidate);
-  return error ? { id: candidate.id, reason: 'invalid', detail: describeZodError(error) } : data;
+  if (error) return { id: candidate.id, reason: 'invalid', detail: describeZodError(error) };
+  return withUnknownFields(candidate, data) as R;
 }
 
 /** 1 when a write brings a record to life, -1 when it ends one, else 0. */

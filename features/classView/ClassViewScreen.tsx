@@ -7,6 +7,7 @@ import { ViewSettingsSheet } from '../viewSettings';
 import { ClassHeader } from './components/ClassHeader';
 import { ElsewhereLine } from './components/ElsewhereLine';
 import { FilterChips } from './components/FilterChips';
+import { NewerPartsNotice } from './components/NewerPartsNotice';
 import { ResultArea } from './components/ResultArea';
 import { SelectionBar } from './components/SelectionBar';
 import { SelectionSummary } from './components/SelectionSummary';
@@ -65,6 +66,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       }
       footer={selection.isActive ? <SelectionBar dataClass={dataClass} selection={selection} /> : null}
     >
+      <NewerPartsNotice dataClass={dataClass} viewIndex={viewIndex} />
       <FilterChips
         view={view}
         conditions={result.conditions}

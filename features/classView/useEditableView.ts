@@ -1,5 +1,7 @@
 import type { ViewSetting } from '@rowlark/core';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../context/feedback';
 import { useSave } from '../../context/save';
 import type { ClassData } from '../../services/store/snapshot';
 import { viewsOf } from '../../services/views';
@@ -15,6 +17,8 @@ interface Draft {
 /** One of the class's views. A change shows at once, from a draft that stands in until the store holds it. */
 export function useEditableView(dataClass: ClassData, index: number): [ViewSetting, ChangeView] {
   const save = useSave();
+  const { toast } = useFeedback();
+  const { t } = useTranslation();
   const [draft, setDraft] = useState<Draft>();
   const stored = useMemo(() => viewsOf(dataClass)[index] as ViewSetting, [dataClass, index]);
   const isOwnDraft = draft?.view.id === stored.id;
@@ -22,6 +26,8 @@ export function useEditableView(dataClass: ClassData, index: number): [ViewSetti
   const view = isOwnDraft ? draft.view : stored;
 
   const change: ChangeView = async (patch, undoMessage) => {
+    if (dataClass.newer?.viewIndexes.includes(index))
+      return toast({ message: t('common.refusals.needsUpdate') });
     const next = { view: { ...view, ...patch } };
     setDraft(next);
     const { updatedAt: _updatedAt, changeId: _changeId, ...whole } = next.view;

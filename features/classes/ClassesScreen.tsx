@@ -5,8 +5,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READABLE_COLUMN, Screen, TopBar } from '../../components/layout';
 import { BlankSlate, Button, Card, IconButton } from '../../components/ui';
+import { UpdateNotice } from '../../components/UpdateNotice';
 import { UsageMeter } from '../../components/UsageMeter';
-import { useSnapshot } from '../../context/account';
+import { useSnapshot, useSyncState } from '../../context/account';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
 import { SIZES } from '../../theme';
@@ -21,6 +22,8 @@ const ROOM_FOR_FLOATING_BUTTON = 76;
 export function ClassesScreen(): ReactNode {
   const classes = useSnapshot((snapshot) => snapshot.classes);
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
+  const newerCount = useSnapshot((snapshot) => snapshot.newerClassCount);
+  const { needsUpdate } = useSyncState();
   const whenSubscribed = useWhenSubscribed();
   const menu = useClassMenu();
   const refreshControl = usePullToRefresh();
@@ -55,6 +58,8 @@ export function ClassesScreen(): ReactNode {
         contentContainerStyle={[styles.column, { paddingBottom: bottom + ROOM_FOR_FLOATING_BUTTON }]}
         ListHeaderComponent={
           <View style={styles.header}>
+            {needsUpdate ? <UpdateNotice message={t('newer.server')} /> : null}
+            {newerCount > 0 ? <UpdateNotice message={t('newer.classes', { count: newerCount })} /> : null}
             <LapseNotice />
             {hasClasses && canWrite ? (
               <Card>

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
 import { Card, ListRow, Notice, SwitchRow } from '../../components/ui';
+import { UpdateNotice } from '../../components/UpdateNotice';
 import { useLocale } from '../../context/locale';
 import { useDialect } from '../../hooks/useDialect';
+import { describeNewerParts } from '../../services/describeRecords';
 import type { ClassData } from '../../services/store/snapshot';
 import { createViewEngine, viewLabel, viewsOf } from '../../services/views';
 import { CsvPreview } from './components/CsvPreview';
@@ -51,6 +53,7 @@ function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
         />
       }
     >
+      <UpdateNotice message={describeNewerParts(dataClass, t, view.index)} />
       <Card role="radiogroup" aria-label={t('exporting.what')}>
         {EXPORT_KINDS.map((offered) => (
           <ChoiceRow

@@ -2,6 +2,7 @@ import {
   byOrder,
   groupBy,
   isLive,
+  isUnderstood,
   readValue,
   type Property,
   type StoredObject,
@@ -25,6 +26,7 @@ function rescue(
 ): Pick<HeldChanges, 'properties' | 'objects'> {
   const objects = stored.map((object) => ({ id: object.id, values: {} as Values, object }));
   const properties = known.flatMap((property): Property[] => {
+    if (!isUnderstood('properties', property)) return [];
     const { id } = property;
     const filled = objects.filter(({ object }) => (object.values[id] ?? null) !== null);
     if (filled.length === 0 && !isLive(property)) return [];

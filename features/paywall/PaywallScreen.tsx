@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Screen, TopBar } from '../../components/layout';
 import { Button, IconButton, Notice, Text } from '../../components/ui';
+import { UpdateNotice } from '../../components/UpdateNotice';
 import { useServices } from '../../context/services';
 import { useBillingStore, usePlan } from '../../context/subscription';
 import type { Setback } from '../../services/billing/checkOut';
@@ -39,6 +40,7 @@ export function PaywallScreen(): ReactNode {
   const hasOffers = Boolean(offers.data?.length);
   const isRenewing = plan.standing === 'renewing';
   const otherStore = billing && isRenewing && billedBy !== billing.store ? billedBy : undefined;
+  const hasNewerPlan = plan.isActive && plan.tier === 'newer';
 
   const footer = (
     <>
@@ -51,7 +53,7 @@ export function PaywallScreen(): ReactNode {
       {billing ? (
         <Button
           label={t('paywall.subscribe')}
-          disabled={!chosen || otherStore !== undefined || (isRenewing && tier === plan.tier)}
+          disabled={!chosen || hasNewerPlan || otherStore !== undefined || (isRenewing && tier === plan.tier)}
           isBusy={offers.isFetching || (underWay !== undefined && underWay !== 'restore')}
           onPress={() => place(billing, tier)}
         />
@@ -81,6 +83,7 @@ export function PaywallScreen(): ReactNode {
       {billing ? null : (
         <Notice title={t('paywall.noBilling.title')} message={t('paywall.noBilling.message')} />
       )}
+      {hasNewerPlan ? <UpdateNotice message={t('newer.plan')} /> : null}
       {otherStore ? (
         <Notice message={t('paywall.otherStore', { store: t(`paywall.stores.${otherStore}`) })} />
       ) : null}

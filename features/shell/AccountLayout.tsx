@@ -18,7 +18,7 @@ import { useAccountOpening } from './useAccountOpening';
 /** Shown once per device, so that an account with data never looks empty. */
 function FirstPull({ session }: { session: Session }): ReactNode {
   const { syncNow } = useSyncActions();
-  const { isServerReachable } = useSyncState();
+  const { isServerReachable, needsUpdate } = useSyncState();
   const { end } = useSession();
   const { t } = useTranslation();
   return (
@@ -28,8 +28,8 @@ function FirstPull({ session }: { session: Session }): ReactNode {
       ) : (
         <BlankSlate
           icon="cloud-offline-outline"
-          title={t('shell.firstPull.title')}
-          message={t('shell.firstPull.message')}
+          title={t(needsUpdate ? 'newer.title' : 'shell.firstPull.title')}
+          message={t(needsUpdate ? 'newer.server' : 'shell.firstPull.message')}
         >
           <Button label={t('common.retry')} onPress={syncNow} />
           <Button look="plain" label={t('shell.firstPull.leave')} onPress={() => end(session.token)} />

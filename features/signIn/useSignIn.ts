@@ -13,6 +13,7 @@ const PROBLEMS = [
   'signInExpired',
   'providerFailed',
   'noBrowser',
+  'updateRequired',
 ] as const;
 
 const answerSchema = sessionSchema.or(codeSentSchema);

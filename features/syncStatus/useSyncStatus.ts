@@ -11,6 +11,7 @@ const LOOKS = {
   offline: { icon: 'cloud-offline-outline', tone: 'secondary' },
   unreachable: { icon: 'cloud-offline-outline', tone: 'secondary' },
   attention: { icon: 'alert-circle-outline', tone: 'error' },
+  outdated: { icon: 'arrow-up-circle-outline', tone: 'warning' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
 type StatusKind = keyof typeof LOOKS;
@@ -38,7 +39,7 @@ function useHasLasted(isTrue: boolean, milliseconds: number): boolean {
 
 /** Changes count as waiting only once they have waited for `quietMs`. */
 export function useSyncStatus(quietMs = 0): SyncStatus {
-  const { isOnline, isServerReachable, stuckItem } = useSyncState();
+  const { isOnline, isServerReachable, needsUpdate, stuckItem } = useSyncState();
   const waiting = useSnapshot((snapshot) => snapshot.waiting);
   const hasRefusals = useSnapshot(
     ({ notSaved, local }) =>
@@ -48,6 +49,7 @@ export function useSyncStatus(quietMs = 0): SyncStatus {
   const { t } = useTranslation();
 
   function kindOf(): StatusKind {
+    if (needsUpdate) return 'outdated';
     if (hasRefusals || stuckItem) return 'attention';
     if (!isOnline) return 'offline';
     if (!isServerReachable) return 'unreachable';

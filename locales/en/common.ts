@@ -54,5 +54,6 @@ export const common = {
     tooManyClasses: 'An account holds at most {{classesPerAccount, number}} classes.',
     tooManyProperties: 'A class holds at most {{propertiesPerClass, number}} properties.',
     invalid: 'This cannot be saved. {{detail}}',
+    needsUpdate: 'Changing this needs a newer Rowlark.',
   },
 };

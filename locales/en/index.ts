@@ -10,6 +10,7 @@ export { fields } from './fields';
 export { importing } from './importing';
 export { legal } from './legal';
 export { media } from './media';
+export { newer } from './newer';
 export { notSaved } from './notSaved';
 export { objectEditor } from './objectEditor';
 export { paywall } from './paywall';

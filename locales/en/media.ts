@@ -51,6 +51,7 @@ export const media = {
     removed: 'It was removed after {{recentlyDeletedDays, number}} days in which no object used it.',
     missing:
       'The server does not have it. It is sent if the device that added it still has it, once Rowlark is open there.',
+    needsUpdate: 'It needs a newer Rowlark.',
     notPicked:
       'That file could not be added. Check that it is a {{kind}}, and that this device has room for it.',
   },

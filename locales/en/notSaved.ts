@@ -14,6 +14,7 @@ export const notSaved = {
     tooManyClasses: '$t(common.refusals.tooManyClasses) This is saved once you delete one.',
     tooManyProperties: '$t(common.refusals.tooManyProperties) This is saved once you delete one.',
     invalid: 'The server refused this. {{detail}}',
+    needsUpdate: 'This needs a newer Rowlark. Update the app, and then retry.',
     setAside: 'You set this aside because it kept failing.',
     propertyChanged:
       '{{detail}} was deleted or given another type on another device. The rest was saved, and an export holds the values that no longer fit.',

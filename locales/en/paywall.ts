@@ -20,7 +20,7 @@ export const paywall = {
   },
   subscribe: 'Subscribe',
   restore: 'Restore purchases',
-  stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
+  stores: { appStore: 'the App Store', googlePlay: 'Google Play', other: 'another store' },
   otherStore: 'Your plan is billed by {{store}}. Change it there, so that you do not pay twice.',
   noBilling: {
     title: 'Plans cannot be bought in this build',

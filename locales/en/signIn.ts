@@ -22,6 +22,7 @@ export const signIn = {
     signInExpired: 'This sign-in took too long. Start again.',
     providerFailed: 'That sign-in did not go through. Try again, or use your e-mail.',
     noBrowser: 'The sign-in page could not be opened. Allow pop-ups, or use your e-mail.',
+    updateRequired: 'Signing in needs a newer Rowlark. Update the app.',
     unreachable: 'Cannot reach Rowlark. Check your connection and try again.',
   },
 };

@@ -7,6 +7,7 @@ export const syncStatus = {
     offline: 'Offline',
     unreachable: 'Offline',
     attention: 'Needs attention',
+    outdated: '$t(newer.title)',
   },
   offlineWaiting: 'Offline, {{waiting, number}} waiting',
   messages: {
@@ -16,6 +17,7 @@ export const syncStatus = {
     unreachable:
       'Rowlark’s server is not answering. Changes are safe on this device, and are sent as soon as it does.',
     attention: 'Some changes are only on this device. Nothing is thrown away unless you say so.',
+    outdated: '$t(newer.server)',
   },
   lastSync: 'Last sync',
   justNow: 'Just now',

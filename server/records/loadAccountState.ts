@@ -1,9 +1,9 @@
 import {
+  capOf,
   classIdOf,
   groupBy,
   isLive,
   isSubscribed,
-  OBJECT_CAPS,
   type AccountState,
   type IdentifiedEdit,
   type RecordKind,
@@ -58,7 +58,7 @@ export async function loadAccountState<K extends RecordKind>(
 
   return {
     isSubscribed: isSubscribed(profile, now),
-    cap: OBJECT_CAPS[profile.tier],
+    cap: capOf(profile),
     find: <F extends RecordKind>(wanted: F, id: string) =>
       ((wanted as RecordKind) === kind
         ? stored.get(id)

@@ -1,7 +1,7 @@
 import {
   DAY_MS,
   isSubscribed,
-  OBJECT_CAPS,
+  capOf,
   type StoreName,
   type Subscription,
   type SubscriptionStatus,
@@ -54,9 +54,7 @@ export async function settleSubscription(db: Queryable, userId: string, now: num
     [userId],
   );
   const [last] = rows;
-  const running = rows
-    .filter((purchase) => isSubscribed(purchase, now))
-    .sort((a, b) => OBJECT_CAPS[b.tier] - OBJECT_CAPS[a.tier]);
+  const running = rows.filter((purchase) => isSubscribed(purchase, now)).sort((a, b) => capOf(b) - capOf(a));
   await setSubscription(db, userId, {
     tier: (running[0] ?? last)?.tier ?? 'none',
     subscriptionExpiresAt: last?.subscriptionExpiresAt ?? null,

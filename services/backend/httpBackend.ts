@@ -1,3 +1,4 @@
+import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@rowlark/core';
 import { create } from 'axios';
 import { BackendError, type Backend, type BackendAnswer, type BackendRequest } from './backend';
 
@@ -71,7 +72,8 @@ export function createHttpBackend(baseUrl: string): Backend {
     baseUrl,
     async request(request) {
       const { method, path, body, file, token, signal, onProgress } = request;
-      const headers: Record<string, string> = token === undefined ? {} : { Authorization: `Bearer ${token}` };
+      const headers: Record<string, string> = { [PROTOCOL_HEADER]: String(PROTOCOL_VERSION) };
+      if (token !== undefined) headers.Authorization = `Bearer ${token}`;
       if (typeof file?.content === 'function')
         return file.content(baseUrl + path, { headers, signal, onProgress });
 

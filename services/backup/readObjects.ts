@@ -6,7 +6,7 @@ import { decoded, parseJson } from './openBackup';
 const LONGEST_CELL = 7 * LIMITS.textLength;
 
 /** The new properties, by the ids that they have in the backup. */
-export type PropertyMap = ReadonlyMap<string, Pick<Property, 'id' | 'type'>>;
+type PropertyMap = ReadonlyMap<string, Pick<Property, 'id' | 'type'>>;
 
 function readValues(given: Values, properties: PropertyMap): Values | undefined {
   const values: Values = {};

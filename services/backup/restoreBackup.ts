@@ -3,6 +3,7 @@ import {
   createShortId,
   FEED_DEFAULTS,
   LIMITS,
+  mapPropertyIds,
   mediaKeyForUrl,
   nameKey,
   sumOf,
@@ -18,7 +19,7 @@ import type { BackedUpClass, BackedUpObject } from './format';
 import { mediaCellsOf } from './mediaFiles';
 import type { Backup } from './openBackup';
 import { trackProgress } from './progress';
-import { readObjects, type PropertyMap } from './readObjects';
+import { readObjects } from './readObjects';
 
 interface RestoreTarget<Result> {
   classNames: readonly string[];
@@ -47,13 +48,6 @@ export function findMisfit(
   return count > room ? { reason: 'limit', count, room } : undefined;
 }
 
-/** Settings refer to a property by a field named `propertyId` or `…PropertyId`, at any depth. */
-function withNewPropertyIds<T>(settings: T, properties: PropertyMap): T {
-  return JSON.parse(JSON.stringify(settings), (field, value) =>
-    /propertyId$/i.test(field) ? (properties.get(value)?.id ?? null) : value,
-  ) as T;
-}
-
 async function readClass(
   backedUp: BackedUpClass,
   classId: string,
@@ -65,7 +59,10 @@ async function readClass(
       { ...property, id: createShortId(), classId, order },
     ]),
   );
-  const { name, icon, color, importPlans, views, feed } = withNewPropertyIds(backedUp, properties);
+  const { name, icon, color, importPlans, views, feed } = mapPropertyIds(
+    backedUp,
+    (id) => properties.get(id)?.id ?? null,
+  );
   const objects = await readObjects(lines, backedUp, properties);
   return {
     dataClass: { id: classId, name, icon, color, importPlans },

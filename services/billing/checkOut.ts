@@ -1,4 +1,4 @@
-import { OBJECT_CAPS, type PaidTier } from '@rowlark/core';
+import { capOf, OBJECT_CAPS, type PaidTier } from '@rowlark/core';
 import type { OpenAccount } from '../session/openAccount';
 import type { Billing } from './billing';
 import { deliverReceipt, type Delivery } from './receipts';
@@ -21,6 +21,7 @@ export async function checkOut(account: OpenAccount, billing: Billing, order: Or
     return result.outcome === 'cancelled' ? {} : { setback: result.outcome };
   const delivery = await deliverReceipt(account, { store: billing.store, receipt: result.receipt });
   if (typeof delivery === 'string') return { setback: delivery === 'purchasePending' ? 'pending' : delivery };
-  const tier = order === 'restore' ? delivery.tier : order;
-  return { news: { key: tier === delivery.tier ? 'subscribed' : 'changesLater', cap: OBJECT_CAPS[tier] } };
+  if (order === 'restore' || order === delivery.tier)
+    return { news: { key: 'subscribed', cap: capOf(delivery) } };
+  return { news: { key: 'changesLater', cap: OBJECT_CAPS[order] } };
 }

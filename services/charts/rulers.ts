@@ -39,7 +39,7 @@ export function suggestRuler(axis: Ruler['axis'], chart: SeriesChart | undefined
 export function turnRuler(ruler: Ruler, axis: Ruler['axis'], chart: SeriesChart | undefined): Ruler {
   const wasSet = ruler.value !== suggestRuler(ruler.axis, chart).value;
   const keepsValue = wasSet && scaleOn(axis, chart) === scaleOn(ruler.axis, chart);
-  return keepsValue ? { ...ruler, axis } : { ...suggestRuler(axis, chart), label: ruler.label };
+  return keepsValue ? { ...ruler, axis } : { ...ruler, ...suggestRuler(axis, chart), label: ruler.label };
 }
 
 /** A ruler's place as a stored number or date. Null when it does not fit its axis. */

@@ -1,4 +1,11 @@
-import { isMediaKind, isUploadKey, type MediaAsset, type MediaFailure, type MediaKind } from '@rowlark/core';
+import {
+  isAssetUnderstood,
+  isMediaKind,
+  isUploadKey,
+  type MediaAsset,
+  type MediaFailure,
+  type MediaKind,
+} from '@rowlark/core';
 import type { AccountSnapshot, ClassData } from '../store/snapshot';
 import { findOwnFile, mayPassLater, type OwnFile } from './ownFiles';
 
@@ -8,7 +15,7 @@ export interface MediaState {
   place: 'device' | 'server' | undefined;
   /** Saved on this device, and not yet on the server. */
   isUnsent: boolean;
-  failure: MediaFailure | undefined;
+  failure: MediaFailure | 'needsUpdate' | undefined;
   canRetry: boolean;
   sourceUrl: string | undefined;
 }
@@ -19,7 +26,10 @@ export function mediaStateOf(
   asset: MediaAsset | undefined,
   own: OwnFile | undefined,
 ): MediaState {
+  const sourceUrl = asset?.sourceUrl ?? undefined;
   const isStored = asset?.status === 'stored';
+  if (asset && !isStored && !own && !isAssetUnderstood(asset))
+    return { place: undefined, isUnsent: false, failure: 'needsUpdate', canRetry: false, sourceUrl };
   // While the device holds the file, it knows better than the server whether another try is due.
   const failure = isStored ? undefined : ((own ?? asset)?.failure ?? undefined);
   return {
@@ -27,7 +37,7 @@ export function mediaStateOf(
     isUnsent: own?.isSaved === true && !isStored,
     failure,
     canRetry: failure !== undefined && (own ? mayPassLater(own) : !isUploadKey(key)),
-    sourceUrl: asset?.sourceUrl ?? undefined,
+    sourceUrl,
   };
 }
 

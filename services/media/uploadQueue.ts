@@ -16,6 +16,8 @@ import { fileNameOf, findOwnFile, listOwnFiles, localChange, type OwnFile } from
 // After the last byte, the server still has to check the file.
 const UPLOAD_TIMEOUT_MS = 60_000;
 
+const receiptSchema = mediaAssetSchema.pick({ key: true });
+
 /** Sends saved files beside the sync loop: one picture and one movie at a time, so that a movie holds nothing up. */
 export class UploadQueue {
   /** From 0 to 1, for the files that are being sent, until a pull shows them stored. */
@@ -101,7 +103,7 @@ export class UploadQueue {
       // A last report can trail behind a failure.
       onProgress: (bytesSent) => this.progress.has(key) && this.setProgress(key, bytesSent / file.size),
     });
-    if (mediaAssetSchema.safeParse(answer.body).success) return this.setProgress(key, 1);
+    if (receiptSchema.safeParse(answer.body).success) return this.setProgress(key, 1);
     const { data: failure } = fileFailureSchema.safeParse(errorCodeOf(answer));
     // A proxy's own size limit will not give way either.
     if (failure || answer.status === 413) return this.markRefused(own, failure ?? 'notStored');

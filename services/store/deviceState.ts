@@ -1,9 +1,9 @@
 import {
   accountStateOf,
+  capOf,
   compareVersions,
   createRecordSets,
   isSubscribed,
-  OBJECT_CAPS,
   RECORD_KINDS,
   setOf,
   type AccountState,
@@ -31,7 +31,7 @@ export function canWrite({ profile, wasSubscribed }: PullState, now: number): bo
 }
 
 export function visibleAccount({ visible, pull }: DeviceState, now: number): AccountState {
-  return accountStateOf(visible, { isSubscribed: canWrite(pull, now), cap: OBJECT_CAPS[pull.profile.tier] });
+  return accountStateOf(visible, { isSubscribed: canWrite(pull, now), cap: capOf(pull.profile) });
 }
 
 /** As on the server, properties that an edit never knew keep their values. */

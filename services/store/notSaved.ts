@@ -5,6 +5,7 @@ import {
   compareVersions,
   groupBy,
   isLive,
+  isUnderstood,
   readValue,
   type DataClass,
   type MediaSource,
@@ -26,7 +27,7 @@ export interface Rejection {
 }
 
 /** These wait for a person. The others are sent again as soon as a pull shows that they would be taken. */
-const NEEDS_A_PERSON: readonly NotSavedReason[] = ['invalid', 'setAside', 'propertyChanged'];
+const NEEDS_A_PERSON: readonly NotSavedReason[] = ['invalid', 'needsUpdate', 'setAside', 'propertyChanged'];
 
 function waitingRecords<K extends RecordKind>(state: DeviceState, kind: K, classId: string): RecordOf<K>[] {
   return state.notSaved.flatMap((entry) =>
@@ -104,8 +105,10 @@ export function lostValueEntries(
   after: Property,
 ): NewEntry[] {
   if (batch.kind !== 'objects' || !isLive(before) || before === after) return [];
+  if (!isUnderstood('properties', before) || !isUnderstood('properties', after)) return [];
   const lost = (batch.records as StoredObject[]).filter((object) => {
     if (object.classId !== before.classId || !isLive(object) || isFeedOwned(object)) return false;
+    if (!isUnderstood('objects', state.mirror.objects.get(object.id) ?? object)) return false;
     const value = readValue(object, before);
     const synced = state.mirror.objects.get(object.id);
     const isOwnValue = value !== null && !(synced && readValue(synced, before) === value);

@@ -1,42 +1,22 @@
 import {
   byCreation,
-  byOrder,
-  createObjectReader,
+  capOf,
   isLive,
-  memoize,
-  OBJECT_CAPS,
-  readView,
-  type DataClass,
-  type DataObject,
-  type Feed,
+  isUnderstood,
+  sumOf,
   type MediaAsset,
-  type Property,
-  type RecordSets,
-  type StoredObject,
   type UserProfile,
-  type ViewSetting,
 } from '@rowlark/core';
-import memoizeOne from 'memoize-one';
 import { isFeedOwned } from './batches';
+import { createClassReader, type ClassData } from './classData';
 import { canWrite } from './deviceState';
 import { sendableItems } from './outbox';
 import type { DeviceState, NotSavedEntry, OutboxItem } from './types';
 
+export type { ClassData };
+
 /** Local entries whose key starts with this count as work that the server does not have yet. */
 export const UNSENT_LOCAL_PREFIX = 'unsent:';
-
-/** A class with all that belongs to it. Each part keeps its identity for as long as it is unchanged. */
-export interface ClassData extends DataClass {
-  /** Live ones, in their order. */
-  properties: readonly Property[];
-  /** Live ones, in creation order. */
-  objects: readonly DataObject[];
-  /** Those in Recently deleted. `updatedAt` says when they went there. */
-  deletedObjects: readonly DataObject[];
-  /** The views that have been saved. A class made through the API starts with none. */
-  views: readonly ViewSetting[];
-  feed: Feed | undefined;
-}
 
 export interface AccountSnapshot {
   profile: UserProfile;
@@ -48,60 +28,14 @@ export interface AccountSnapshot {
   /** In creation order. */
   classes: readonly ClassData[];
   deletedClasses: readonly ClassData[];
+  /** How many classes are in neither list, because they need a newer Rowlark. */
+  newerClassCount: number;
   assets: ReadonlyMap<string, MediaAsset>;
   outbox: readonly OutboxItem[];
   /** How many of the user's changes are still on their way to the server. */
   waiting: number;
   notSaved: readonly NotSavedEntry[];
   local: ReadonlyMap<string, unknown>;
-}
-
-function createClassReader(): (index: RecordSets, dataClass: DataClass) => ClassData {
-  const readersFor = memoizeOne((all: readonly Property[]) => ({
-    properties: all.filter(isLive).sort(byOrder),
-    object: memoize(createObjectReader(all), new WeakMap()),
-    view: memoize((view: ViewSetting) => readView(view, all), new WeakMap()),
-  }));
-  type Readers = ReturnType<typeof readersFor>;
-
-  const readObjects = memoizeOne((stored: readonly StoredObject[], read: Readers) => {
-    const objects: DataObject[] = [];
-    const deletedObjects: DataObject[] = [];
-    for (const object of stored) {
-      if (object.presence !== 'erased') (isLive(object) ? objects : deletedObjects).push(read.object(object));
-    }
-    return { objects, deletedObjects };
-  });
-  const readViews = memoizeOne((views: readonly ViewSetting[], read: Readers) =>
-    views.filter(isLive).map(read.view),
-  );
-  const assemble = memoizeOne(
-    (
-      dataClass: DataClass,
-      read: Readers,
-      objects: readonly StoredObject[],
-      views: readonly ViewSetting[],
-      feeds: readonly Feed[],
-    ) => ({
-      ...dataClass,
-      ...readObjects(objects, read),
-      properties: read.properties,
-      views: readViews(views, read),
-      feed: feeds.find(isLive),
-    }),
-  );
-
-  return (index, dataClass) => {
-    const { id } = dataClass;
-    const read = readersFor(index.properties.ofClass(id));
-    return assemble(
-      dataClass,
-      read,
-      index.objects.ofClass(id),
-      index.views.ofClass(id),
-      index.feeds.ofClass(id),
-    );
-  };
 }
 
 function countWaiting(state: DeviceState): number {
@@ -118,9 +52,9 @@ export function createSnapshotReader(): (state: DeviceState, now: number) => Acc
   return (state, now) => {
     const earlierReaders = classReaders;
     classReaders = new Map();
-    const all = state.visible.classes
-      .all()
-      .filter(({ presence }) => presence !== 'erased')
+    const stored = state.visible.classes.all().filter(({ presence }) => presence !== 'erased');
+    const all = stored
+      .filter((dataClass) => isUnderstood('classes', dataClass))
       .sort(byCreation)
       .map((dataClass) => {
         const read = earlierReaders.get(dataClass.id) ?? createClassReader();
@@ -132,10 +66,11 @@ export function createSnapshotReader(): (state: DeviceState, now: number) => Acc
       profile: state.pull.profile,
       hasPulled: state.pull.cursor !== null,
       canWrite: canWrite(state.pull, now),
-      cap: OBJECT_CAPS[state.pull.profile.tier],
-      usedObjects: classes.reduce((sum, { objects }) => sum + objects.length, 0),
+      cap: capOf(state.pull.profile),
+      usedObjects: sumOf(stored.filter(isLive), ({ id }) => state.visible.objects.countLive(id)),
       classes,
       deletedClasses: all.filter(({ presence }) => presence === 'deleted'),
+      newerClassCount: stored.length - all.length,
       assets: state.assets,
       outbox: state.outbox,
       waiting: countWaiting(state),

@@ -15,6 +15,8 @@ export interface SyncState {
   isOnline: boolean;
   /** False from a round whose pull failed until one succeeds. */
   isServerReachable: boolean;
+  /** The server has asked for a newer app. Nothing leaves the outbox meanwhile. */
+  needsUpdate: boolean;
   /** The item that keeps failing although the server answers. */
   stuckItem: OutboxItem | undefined;
 }
@@ -24,7 +26,12 @@ export class SyncLoop {
   /** By the device's clock. Kept apart from `state`, which would otherwise change with every poll. */
   lastSyncedAt: number | undefined;
 
-  private current: SyncState = { isOnline: true, isServerReachable: true, stuckItem: undefined };
+  private current: SyncState = {
+    isOnline: true,
+    isServerReachable: true,
+    needsUpdate: false,
+    stuckItem: undefined,
+  };
   private readonly listeners = createListeners();
   private readonly stopWatchingStore: () => void;
   private isForeground = true;
@@ -96,7 +103,7 @@ export class SyncLoop {
   private async runRound(): Promise<void> {
     clearTimeout(this.timer);
     const beganOffline = !this.current.isOnline;
-    const { hasPulled, failedItem } = await runSyncRound(this.store, this.backend);
+    const { hasPulled, needsUpdate = false, failedItem } = await runSyncRound(this.store, this.backend);
     this.running = undefined;
     this.failedRounds = hasPulled && !failedItem ? 0 : this.failedRounds + 1;
     this.itemFailures = failedItem ? this.itemFailures + Number(hasPulled) : 0;
@@ -105,7 +112,7 @@ export class SyncLoop {
     const isStuck =
       this.itemFailures >= FAILURES_UNTIL_STUCK &&
       this.store.state.outbox.some((item) => item === failedItem);
-    this.publish({ isServerReachable: hasPulled, stuckItem: isStuck ? failedItem : undefined });
+    this.publish({ isServerReachable: hasPulled, needsUpdate, stuckItem: isStuck ? failedItem : undefined });
     this.schedule();
   }
 

@@ -1,4 +1,5 @@
-import type { Backend } from '../backend/backend';
+import { UPDATE_REQUIRED } from '@rowlark/core';
+import { BackendError, type Backend } from '../backend/backend';
 import type { AccountStore } from '../store/accountStore';
 import { retryWhatFits } from '../store/notSaved';
 import { awaitsPull, sendableItems } from '../store/outbox';
@@ -10,6 +11,8 @@ import { sendItem } from './sendItem';
 interface RoundResult {
   /** Whether the pull arrived and was stored. */
   hasPulled: boolean;
+  /** The server will not talk to this version of the app. */
+  needsUpdate?: boolean;
   /** The item that got no usable answer. Those behind it were not tried. */
   failedItem: OutboxItem | undefined;
 }
@@ -49,13 +52,14 @@ async function pull(store: AccountStore, backend: Backend, since: number): Promi
 /** Sends the outbox in order, then pulls. It never throws, and only one round may run at a time. */
 export async function runSyncRound(store: AccountStore, backend: Backend): Promise<RoundResult> {
   const failedItem = await push(store, backend, MAX_REWRITES);
-  const hasPulled = await pull(store, backend, store.state.pull.cursor ?? 0).then(
-    () => true,
-    () => false,
-  );
-  if (!hasPulled) return { hasPulled, failedItem };
+  try {
+    await pull(store, backend, store.state.pull.cursor ?? 0);
+  } catch (error) {
+    const needsUpdate = error instanceof BackendError && error.code === UPDATE_REQUIRED.code;
+    return { hasPulled: false, needsUpdate, failedItem };
+  }
   // What was answered but did not show in the pull has failed too, and goes out again.
   const unconfirmed = sendableItems(store.state).find((item) => store.underWay.has(item));
   store.underWay.clear();
-  return { hasPulled, failedItem: failedItem ?? unconfirmed };
+  return { hasPulled: true, failedItem: failedItem ?? unconfirmed };
 }

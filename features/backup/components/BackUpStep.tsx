@@ -4,6 +4,7 @@ import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react
 import { useTranslation } from 'react-i18next';
 import { Screen, TopBar } from '../../../components/layout';
 import { Button, Card, ListRow, Notice, SectionTitle, Select, SwitchRow, Text } from '../../../components/ui';
+import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useSnapshot } from '../../../context/account';
 import { useMediaFiles } from '../../../context/media';
 import { useServices } from '../../../context/services';
@@ -39,7 +40,7 @@ function Outcome({ result, error }: Job<{ unfetched: number } | undefined>): Rea
 export function BackUpStep({ children }: PropsWithChildren): ReactNode {
   const [classId, setClassId] = useState(useLocalSearchParams<{ classId?: string }>().classId);
   const [withMedia, setWithMedia] = useState(true);
-  const { classes: all, assets } = useSnapshot((snapshot) => snapshot);
+  const { classes: all, assets, newerClassCount } = useSnapshot((snapshot) => snapshot);
   const files = useMediaFiles();
   const deliver = useDeliverFile();
   const { clock } = useServices();
@@ -48,6 +49,7 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
   const only = all.find(({ id }) => id === classId);
   const classes = useMemo(() => (only ? [only] : all), [only, all]);
   const media = useMemo(() => usedMedia(classes, assets), [classes, assets]);
+  const newerNames = classes.flatMap(({ name, newer }) => (newer ? name : [])).join(', ');
 
   const job = useJob(async (options) => {
     const now = clock.now();
@@ -69,6 +71,8 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
   return (
     <Screen header={<TopBar title={t('backup.title')} />} footer={all.length > 0 ? footer : undefined}>
       <Outcome {...job} />
+      {newerNames ? <UpdateNotice message={t('newer.backup', { names: newerNames })} /> : null}
+      {newerClassCount > 0 ? <UpdateNotice message={t('newer.classes', { count: newerClassCount })} /> : null}
       <SectionTitle title={t('backup.backUp')} />
       {all.length === 0 ? (
         <Text tone="secondary">{t('backup.noClasses')}</Text>

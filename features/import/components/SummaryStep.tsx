@@ -24,7 +24,7 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
   const { toast } = useFeedback();
   const { into, reading, match } = record.order;
   const rest = countRest(record);
-  const isTopTier = useSnapshot(({ cap }) => cap === OBJECT_CAPS.t9999);
+  const isTopTier = useSnapshot(({ cap }) => cap >= OBJECT_CAPS.t9999);
   const canGoOn = rest > 0 && (importer.room > 0 || !isTopTier);
   const updated = match?.changed.length ?? 0;
   const skippedRows = reading.notices.find(({ code }) => code === 'brokenRows');

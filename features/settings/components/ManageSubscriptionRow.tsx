@@ -14,7 +14,7 @@ const MANAGEMENT_URLS: Record<StoreName, string> = {
 export function ManageSubscriptionRow(): ReactNode {
   const store = useBillingStore();
   const { t } = useTranslation();
-  if (!store) return null;
+  if (!store || store === 'other') return null;
   return (
     <ListRow
       icon="card-outline"
