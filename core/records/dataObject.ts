@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { classIdSchema, idSchema, propertyIdSchema } from '../ids';
+import { LIMITS } from '../limits';
+import { textUpTo } from '../text';
 import { propertyTypeSchema, type Values } from '../values/value';
 import { recordBaseSchema } from './base';
 
@@ -18,6 +20,8 @@ export const storedObjectSchema = recordBaseSchema.extend({
   writtenAs: z.record(propertyIdSchema, writtenAsSchema),
   /** The feed that made this object, until a person edits it. */
   feedId: idSchema.nullable(),
+  /** What Import noted of the row that this object came from, so as to know that row again. Edits keep it. */
+  origin: textUpTo(LIMITS.stringLength).nullish(),
 });
 
 /** An object as it was written. `createObjectReader` turns it into what its class shows today. */

@@ -20,6 +20,7 @@ const PRESENTERS: { [K in RecordKind]: Presenter<K> } = {
       ...object,
       values: { ...blanks, ...read(object).values },
       writtenAs: undefined,
+      origin: undefined,
     }));
   },
 };

@@ -74,8 +74,10 @@ export const objectRules: WriteRules<'objects'> = {
       values: {},
       writtenAs: {},
       feedId: edit.feedId ?? null,
+      origin: null,
     };
     if (base.presence === 'erased') return object;
+    object.origin = edit.origin === undefined ? (stored?.origin ?? null) : edit.origin;
     if (stored && !edit.values) return { ...object, values: stored.values, writtenAs: stored.writtenAs };
     return writeValues(object, edit, stored, account.propertiesOf(classId)) ?? object;
   },

@@ -4,6 +4,7 @@ export const objectTable = defineTable('objects', {
   columns: {
     classId: ['class_id', 'text'],
     feedId: ['feed_id', 'text'],
+    origin: ['origin', 'text'],
     writtenAs: ['written_as', 'jsonb'],
     values: ['property_values', 'jsonb'],
   },

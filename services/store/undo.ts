@@ -13,16 +13,16 @@ import type { Change, SaveResult } from './save';
 function objectReversalOf({ before, after }: Write<'objects'>): Edit<'objects'> {
   const { id, classId } = after;
   if (!before) return { id, classId, presence: 'erased' };
-  const { presence, writtenAs } = before;
-  if (before.values === after.values) return { id, presence };
-  if (after.presence === 'erased') return { id, presence, writtenAs, values: before.values };
+  const { presence, writtenAs, origin = null } = before;
+  if (before.values === after.values) return { id, presence, origin };
+  if (after.presence === 'erased') return { id, presence, origin, writtenAs, values: before.values };
   // Only what changed, so that the other values need not be checked again.
   const values: Values = {};
   for (const key in after.values) {
     const value = before.values[key] ?? null;
     if (value !== after.values[key] || writtenAs[key] !== after.writtenAs[key]) values[key] = value;
   }
-  return { id, presence, writtenAs, values };
+  return { id, presence, origin, writtenAs, values };
 }
 
 function reversalOf(write: Write<RecordKind>): Edit<RecordKind> {

@@ -1,0 +1,3 @@
+-- Up Migration
+
+ALTER TABLE objects ADD origin text;
