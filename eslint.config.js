@@ -36,6 +36,21 @@ const featureZones = features.map((feature) => ({
 
 const onHermes = { message: 'Hermes does not have this.' };
 
+const LOCAL_DATE_METHODS =
+  '[gs]et(FullYear|Year|Month|Date|Day|Hours|Minutes|Seconds|Milliseconds|TimezoneOffset)|to(Date|Time|Locale|LocaleDate|LocaleTime)String';
+const localTime = { message: 'Local time is wrong on Hermes. Use toWallTime or wallTimeToInstant.' };
+const localTimeBans = [
+  { selector: `MemberExpression[property.name=/^(${LOCAL_DATE_METHODS})$/]`, ...localTime },
+  { selector: 'NewExpression[callee.name="Date"][arguments.length>1]', ...localTime },
+  { selector: 'NewExpression[callee.name="Date"] > SpreadElement', ...localTime },
+  { selector: 'CallExpression[callee.name="Date"]', ...localTime },
+  { selector: 'ImportSpecifier[imported.name="scaleTime"]', ...localTime },
+  {
+    selector: '[callee.property.name="DateTimeFormat"][arguments.length>0]',
+    message: 'It keeps an old zone, and on Hermes any calendar. Use gregorianDateFormat.',
+  },
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'ios', 'android', 'test-results', '.cache'] },
   expo,
@@ -74,6 +89,7 @@ module.exports = defineConfig([
     files: LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
     ignores: TESTS,
     rules: {
+      'no-restricted-syntax': ['error', ...localTimeBans],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', ...onHermes },

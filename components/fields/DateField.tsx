@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { calendarDayAt } from '../../services/views';
 import { Chip, ChipRow, Field, Icon, TextField } from '../ui';
-import { CalendarDialog } from './CalendarDialog';
+import { CalendarDialog } from './calendar/CalendarDialog';
 import { joinDateDraft, splitDateDraft } from './drafts';
 import { fieldButton } from './fieldButton';
 import type { DraftFieldProps } from './props';

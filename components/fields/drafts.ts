@@ -1,6 +1,8 @@
 import {
+  gregorianDateFormat,
   isCalendarDay,
   parseValue,
+  withLatinDigits,
   type MediaKind,
   type Notation,
   type PropertyType,
@@ -34,10 +36,10 @@ export function joinDateDraft(day: string, time: string | undefined): string {
 }
 
 export function createDrafts(locale: string, notation: Notation): Drafts {
-  const clock = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
+  const clock = gregorianDateFormat(locale, { hour: 'numeric', minute: '2-digit' });
 
   function readDate(draft: string): Value | undefined {
-    const { day, time = '' } = splitDateDraft(draft);
+    const { day, time = '' } = splitDateDraft(withLatinDigits(draft));
     const fullTime = time.trim().replace(SHORT_TIME, (_, hour, minute = '00') => `${hour}:${minute}`);
     return parseValue('date', `${day} ${fullTime}`.trim(), notation);
   }
@@ -50,9 +52,7 @@ export function createDrafts(locale: string, notation: Notation): Drafts {
     const day = readDate(localDay) === isoDay ? localDay : isoDay;
     if (isCalendarDay(date)) return day;
     const iso = joinDateDraft(isoDay, isoTime);
-    const local = [clock.format(wallTime).replace(/\s/g, ' '), isoTime].map((time) =>
-      joinDateDraft(day, time),
-    );
+    const local = [clock(wallTime).replace(/\s/g, ' '), isoTime].map((time) => joinDateDraft(day, time));
     return local.find((draft) => readDate(draft) === readDate(iso)) ?? iso;
   }
 

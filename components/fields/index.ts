@@ -1,4 +1,4 @@
-export { CalendarDialog } from './CalendarDialog';
+export { CalendarDialog } from './calendar/CalendarDialog';
 export type { Drafts } from './drafts';
 export type { DraftFieldProps } from './props';
 export { Suggestions } from './Suggestions';

@@ -1,5 +1,8 @@
 export { type DateOrder } from './calendarDays';
 export * from './dates';
+export * from './deviceZone';
+export * from './latinDigits';
+export { gregorianDateFormat } from './localeDates';
 export * from './localeNotation';
 export * from './notation';
 export * from './numbers';

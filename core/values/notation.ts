@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { DAY_MS } from '../limits';
+import { deviceOffsetAt } from './deviceZone';
 
 /** How numbers and dates are written in a piece of text. */
 export const notationSchema = z.object({
@@ -24,14 +26,8 @@ export function wallTimeToInstant(wallTime: number, { offsets }: Notation): numb
     const inForce = offsets.findLast(([from]) => from <= wallTime) ?? offsets[0];
     return wallTime - (inForce?.[1] ?? 0) * 60_000;
   }
-  const wall = new Date(wallTime);
-  // Set step by step, because Date's constructor takes the years 1 to 99 for 1901 to 1999.
-  const local = new Date(2000, 0, 1, 12);
-  local.setFullYear(wall.getUTCFullYear(), wall.getUTCMonth(), wall.getUTCDate());
-  return local.setHours(
-    wall.getUTCHours(),
-    wall.getUTCMinutes(),
-    wall.getUTCSeconds(),
-    wall.getUTCMilliseconds(),
-  );
+  // A time that the clocks skip or repeat is read with the offset from before they changed, as Date does.
+  const before = deviceOffsetAt(wallTime - DAY_MS);
+  const after = deviceOffsetAt(wallTime - before);
+  return wallTime - (after === before || deviceOffsetAt(wallTime - after) === after ? after : before);
 }

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@rowlark/core';
 import { useEffect, useMemo, useState } from 'react';
-import { useLocale } from '../../context/locale';
+import { useViewEngine } from '../../hooks/useViewEngine';
 import { runInSlices } from '../../services/steps';
-import { createViewEngine, type ViewQuery, type ViewResult } from '../../services/views';
+import type { ViewQuery, ViewResult } from '../../services/views';
 
 const IDLE_AFTER_MS = 300;
 
@@ -23,9 +23,8 @@ export function useViewResult({
   search,
   searchesAllProperties,
 }: ViewQuery): ViewResult {
-  const locale = useLocale();
   const now = useCurrentMinute();
-  const engine = useMemo(() => createViewEngine(locale), [locale]);
+  const engine = useViewEngine();
   const { index, slots } = view;
   const result = useMemo(
     () => engine.run({ properties, objects, view: { index, slots }, search, searchesAllProperties, now }),

@@ -6,11 +6,11 @@ import { ChoiceRow } from '../../components/ChoiceRow';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
 import { Card, ListRow, Notice, SwitchRow } from '../../components/ui';
 import { UpdateNotice } from '../../components/UpdateNotice';
-import { useLocale } from '../../context/locale';
 import { useDialect } from '../../hooks/useDialect';
+import { useViewEngine } from '../../hooks/useViewEngine';
 import { describeNewerParts } from '../../services/describeRecords';
 import type { ClassData } from '../../services/store/snapshot';
-import { createViewEngine, viewLabel, viewsOf } from '../../services/views';
+import { viewLabel, viewsOf } from '../../services/views';
 import { CsvPreview } from './components/CsvPreview';
 import { ExportActions } from './components/ExportActions';
 import { EXPORT_KINDS, prepareExport, type ExportKind } from './exportModel';
@@ -21,9 +21,8 @@ function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
     search,
     searchAll,
   } = useLocalSearchParams<{ view?: string; search?: string; searchAll?: string }>();
-  const locale = useLocale();
   const { t } = useTranslation();
-  const [engine] = useState(() => createViewEngine(locale));
+  const engine = useViewEngine();
   const [kind, setKind] = useState<ExportKind>('objects');
   const [isEverything, setEverything] = useState(false);
   const [dialect, setDialect] = useDialect();

@@ -11,7 +11,7 @@ import { useAppearance } from '../../context/appearance';
 import { PALETTES } from '../../theme';
 import { PAPER_THEMES } from './paperTheme';
 
-// Paper's own icons, such as the calendar's arrows, would be announced as pictures without a name.
+// Paper's own icons would be announced as pictures without a name.
 const PAPER_SETTINGS: ProviderProps['settings'] = {
   icon: ({ name, color, size }) => (
     <MaterialCommunityIcons

@@ -8,7 +8,12 @@ export const fields = {
   removeTime: 'Remove the time of {{label}}',
   timeOf: 'Time of {{label}}',
   suggestions: 'Suggestions',
-  calendar: { previous: 'Previous month', next: 'Next month' },
+  calendar: {
+    previous: 'Previous month',
+    next: 'Next month',
+    chooseYear: '{{month}}, choose a year',
+    chosen: '{{label}}, chosen',
+  },
   errors: {
     integer: 'Enter a whole number, such as 412.',
     double: 'Enter a number, such as {{example}}.',

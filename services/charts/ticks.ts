@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MAX_PRECISION, memoize, MINUTE_MS } from '@rowlark/core';
+import { DAY_MS, gregorianDateFormat, HOUR_MS, MAX_PRECISION, memoize, MINUTE_MS } from '@rowlark/core';
 import { max } from 'd3-array';
 import { scaleLinear, scaleUtc } from 'd3-scale';
 import { countDecimals, DATE_PRECISIONS, formatterFor, granularityOf, truncateWallTime } from '../views';
@@ -88,7 +88,7 @@ function numberRules({ column, aggregation }: Measure, language: Language): Tick
 /** The part of a date that changes from tick to tick, and the precision of the rest. */
 const datePartsFor = memoize((locale: string) => {
   const part = (options: Intl.DateTimeFormatOptions, rest?: number) => ({
-    format: new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' }),
+    format: gregorianDateFormat(locale, options),
     rest,
   });
   return {
@@ -108,7 +108,7 @@ function dateTicks(values: number[], locale: string): Tick[] {
   const rests = rest === undefined ? [] : values.map((value) => formatterFor(locale).date(value, rest));
   return values.map((value, i) => ({
     value,
-    lines: [format.format(value), ...(rests[i] === rests[i - 1] ? [] : [rests[i] as string])],
+    lines: [format(value), ...(rests[i] === rests[i - 1] ? [] : [rests[i] as string])],
   }));
 }
 

@@ -1,4 +1,5 @@
 import {
+  deviceOffsetAt,
   isCalendarDay,
   isMediaKind,
   memoize,
@@ -24,10 +25,10 @@ const offsetText = memoize((minutes: number) => {
 /** A calendar day as it is, and an instant as the device's clock showed it: `2024-03-01T08:00:00-05:00`. */
 function withDeviceOffset(date: string): string {
   if (isCalendarDay(date)) return date;
-  const instant = new Date(date);
+  const instant = Date.parse(date);
   // Before there were time zones, offsets had seconds, which ISO 8601 cannot write.
-  const offset = -Math.round(instant.getTimezoneOffset());
-  const local = new Date(instant.getTime() + offset * MINUTE_MS).toISOString();
+  const offset = Math.round(deviceOffsetAt(instant) / MINUTE_MS);
+  const local = new Date(instant + offset * MINUTE_MS).toISOString();
   // An offset can push the calendar's first or last day out of it.
   if (local < '0001') return date;
   return local.slice(0, local.endsWith('.000Z') ? 19 : 23) + offsetText(offset);

@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+import { withLatinDigits } from '@rowlark/core';
 import { createInstance, type i18n } from 'i18next';
 import * as en from '../../locales/en';
 
@@ -20,6 +21,6 @@ export function createI18n(locale: string): i18n {
     interpolation: { escapeValue: false },
   });
   const numbers = new Intl.NumberFormat(locale);
-  instance.services.formatter?.add('number', (value: number) => numbers.format(value));
+  instance.services.formatter?.add('number', (value: number) => withLatinDigits(numbers.format(value)));
   return instance;
 }

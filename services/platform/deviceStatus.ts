@@ -1,4 +1,5 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
+import { MINUTE_MS, renewDeviceZone } from '@rowlark/core';
 import { AppState } from 'react-native';
 
 // Its reachability probe would call a third party's address.
@@ -15,4 +16,23 @@ export function watchForeground(onChange: (isForeground: boolean) => void): () =
   const subscription = AppState.addEventListener('change', report);
   report(AppState.currentState);
   return () => subscription.remove();
+}
+
+/**
+ * Renews the device's time zone on each return to the foreground and each minute there, since a phone that has just
+ * landed learns its zone late. Calls back with the zone's name, until the returned function is called.
+ */
+export function watchZone(onRenewed: (name: string) => void): () => void {
+  const renew = (): void => onRenewed(renewDeviceZone());
+  let timer: ReturnType<typeof setInterval> | undefined;
+  const stopWatching = watchForeground((isForeground) => {
+    clearInterval(timer);
+    if (!isForeground) return;
+    renew();
+    timer = setInterval(renew, MINUTE_MS);
+  });
+  return () => {
+    clearInterval(timer);
+    stopWatching();
+  };
 }

@@ -55,7 +55,7 @@ function layoutOf(columns: Columns): string {
     .join(';');
 }
 
-/** Runs the views of one class. Keep it between runs: each redoes only what its query has changed. */
+/** Runs the views of one class. Keep it between runs in one time zone: each redoes only what its query has changed. */
 export function createViewEngine(locale: string): ViewEngine {
   const formatter = formatterFor(locale);
   const objectTextFor = memoizeBySignature(createObjectTextReader);

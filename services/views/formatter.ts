@@ -1,4 +1,4 @@
-import { isCalendarDay, memoize, type PropertyType, type Value } from '@rowlark/core';
+import { gregorianDateFormat, isCalendarDay, memoize, type PropertyType, type Value } from '@rowlark/core';
 import { plainNumber } from './decimals';
 import {
   DATE_PRECISIONS,
@@ -45,11 +45,8 @@ function createNumberFormat(locale: string): Formatter['number'] {
 }
 
 function createDateFormat(locale: string): Formatter['date'] {
-  const format = (options: Intl.DateTimeFormatOptions): ((time: WallTime) => string) => {
-    // Years and months are grouped by the Gregorian calendar, so they are named by it too.
-    const intl = new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
-    return memoize((time) => intl.format(time));
-  };
+  const format = (options: Intl.DateTimeFormatOptions): ((time: WallTime) => string) =>
+    memoize(gregorianDateFormat(locale, options));
   const formats = {
     year: format({ year: 'numeric' }),
     month: format({ year: 'numeric', month: 'short' }),

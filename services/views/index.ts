@@ -8,7 +8,7 @@ export { OPERATORS, type Condition } from './filters';
 export { formatterFor, type Formatter } from './formatter';
 export type { Group, Summary } from './group';
 export { aggregateLabel, formatAggregate, groupLabel, matchLabel, viewLabel } from './labels';
-export { readRelativeDate } from './relativeDates';
+export { addMonths, readRelativeDate } from './relativeDates';
 export { rowComparison, type Row } from './rows';
 export { foldForSearch } from './search';
 export { assignSlot, changeSlot, editSlot, mapSlots, type Slots } from './slots';
@@ -20,4 +20,5 @@ export {
   plainWallTime,
   toWallTime,
   truncateWallTime,
+  type WallTime,
 } from './wallTime';

@@ -29,7 +29,7 @@ export function readRelativeDate(operand: string): RelativeDate | undefined {
 }
 
 /** A month before 31 March is the last day of February. */
-function addMonths(day: WallTime, months: number): WallTime {
+export function addMonths(day: WallTime, months: number): WallTime {
   const month = new Date(day).getUTCMonth() + months;
   return Math.min(new Date(day).setUTCMonth(month), new Date(day).setUTCMonth(month + 1, 0));
 }

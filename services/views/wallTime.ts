@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, isCalendarDay, MINUTE_MS } from '@rowlark/core';
+import { DAY_MS, deviceOffsetAt, HOUR_MS, isCalendarDay, MINUTE_MS } from '@rowlark/core';
 
 /**
  * What the device's clock and calendar show, as milliseconds read in UTC. Calendar days and instants share
@@ -19,9 +19,9 @@ export function granularityOf(precision: number): Granularity {
 
 /** The wall time of a stored date, or of an instant in milliseconds. */
 export function toWallTime(date: string | number): WallTime {
-  if (typeof date === 'string' && isCalendarDay(date)) return Date.parse(date);
-  const instant = new Date(date);
-  return instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS;
+  if (typeof date === 'number') return date + deviceOffsetAt(date);
+  const time = Date.parse(date);
+  return isCalendarDay(date) ? time : time + deviceOffsetAt(time);
 }
 
 function floorTo(time: WallTime, unit: number): WallTime {

@@ -75,7 +75,7 @@ test.describe('on a German phone', () => {
     await field(page, 'Time of Read').fill('930');
     await button(page, 'Pick Read from a calendar').click();
     await expect(text(page, 'Juli 2024')).toBeVisible();
-    await answer(page, '20');
+    await answer(page, '20. Juli 2024');
     await button(page, 'Save and add another').dblclick();
     await expect(field(page, 'Title')).toHaveValue('');
     await button(page, 'Close').click();

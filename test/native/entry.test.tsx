@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { ActionSheetIOS, Modal, Platform } from 'react-native';
+import { ActionSheetIOS, Platform } from 'react-native';
 import { createTestDatabases } from '../support/sqlite';
 import { expectText, press, type } from './gestures';
 import { createPhone } from './renderApp';
@@ -62,13 +62,7 @@ test('an object is edited with the number pad, its sign button and the calendar'
   expect(await screen.findByLabelText('Pages')).toHaveProp('inputMode', 'numeric');
   await press('Change the sign of Pages');
   await press('Pick Read from a calendar');
-  // The calendar draws its days once it knows its size.
-  const layout = { nativeEvent: { layout: { width: 340, height: 430 } } };
-  for (const view of screen
-    .UNSAFE_getByType(Modal)
-    .findAll(({ props }) => Boolean(props.onLayout) && props.children === null))
-    fireEvent(view, 'layout', layout);
-  fireEvent.press(screen.getByTestId('react-native-paper-dates-day-2024-2-20'));
+  await press('Mar 20, 2024');
   await press('Save');
   await waitFor(async () => {
     const [dune] = (await phone.account.api.get('/objects')).body;

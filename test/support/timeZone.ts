@@ -1,11 +1,18 @@
+import { renewDeviceZone } from '@rowlark/core';
+
 declare const setProcessTimeZone: (zone: string) => void;
+
+function moveTo(zone: string): void {
+  setProcessTimeZone(zone);
+  renewDeviceZone();
+}
 
 /** Runs `body` as on a device in `zone`. Logic tests otherwise run in UTC. */
 export function inTimeZone<T>(zone: string, body: () => T): T {
-  setProcessTimeZone(zone);
+  moveTo(zone);
   try {
     return body();
   } finally {
-    setProcessTimeZone('UTC');
+    moveTo('UTC');
   }
 }

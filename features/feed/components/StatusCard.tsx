@@ -1,4 +1,4 @@
-import type { DataObject, Feed } from '@rowlark/core';
+import { gregorianDateFormat, type DataObject, type Feed } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { useLocale } from '../../../context/locale';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { FAILURES_UNTIL_ERROR, splitByOwner, type FeedStatus } from '../../../services/feeds';
+import { toWallTime } from '../../../services/views';
 import { PHASE_LOOKS } from '../phaseLooks';
 
 const TO_THE_SECOND = {
@@ -53,7 +54,7 @@ export function StatusCard({ feed, objects, status }: Props): ReactNode {
   const poller = useFeedPoller();
   const locale = useLocale();
   const { t } = useTranslation();
-  const times = useMemo(() => new Intl.DateTimeFormat(locale, TO_THE_SECOND), [locale]);
+  const formatTime = useMemo(() => gregorianDateFormat(locale, TO_THE_SECOND), [locale]);
   const { phase, last } = status;
   const { icon, ink } = PHASE_LOOKS[phase];
   const note = noteOf(status, t);
@@ -69,7 +70,7 @@ export function StatusCard({ feed, objects, status }: Props): ReactNode {
           {phase === 'elsewhere' ? null : (
             <Text variant="caption" tone="muted" isNumeric>
               {last
-                ? t('feed.status.lastRun', { time: times.format(new Date(last.at)) })
+                ? t('feed.status.lastRun', { time: formatTime(toWallTime(last.at)) })
                 : t('feed.status.noRun')}
             </Text>
           )}

@@ -1,0 +1,92 @@
+import { gregorianDateFormat, memoize } from '@rowlark/core';
+import { getCalendars } from 'expo-localization';
+import { useMemo, useState, type ReactNode } from 'react';
+import { PanResponder, Platform, StyleSheet, View } from 'react-native';
+import { useLocale } from '../../../context/locale';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { DATE_PRECISIONS, truncateWallTime, type WallTime } from '../../../services/views';
+import { SIZES, TEXT_GROWTH } from '../../../theme';
+import { Text } from '../../ui';
+import { CalendarCell } from './CalendarCell';
+import { WEEKS_SHOWN, weeksOf } from './weeks';
+
+const WEEKDAYS_HEIGHT = 28;
+const SWIPE_LENGTH = 32;
+
+export const GRID_HEIGHT = WEEKDAYS_HEIGHT + WEEKS_SHOWN * SIZES.target;
+
+const weekdayFormatFor = memoize((locale: string) => gregorianDateFormat(locale, { weekday: 'narrow' }));
+
+/** Sunday is 0. expo-localization counts from Sunday as 1 on a phone, but from Monday as 1 in a browser. */
+function deviceFirstWeekday(): number {
+  const { firstWeekday } = getCalendars()[0];
+  if (!firstWeekday) return 0;
+  return Platform.OS === 'web' ? firstWeekday % 7 : firstWeekday - 1;
+}
+
+interface Props {
+  month: WallTime;
+  today: WallTime;
+  chosen: WallTime | undefined;
+  onPick(day: WallTime): void;
+  /** A swipe asks for the next month, 1, or the previous one, -1. */
+  onTurn(months: number): void;
+}
+
+export function MonthGrid({ month, today, chosen, onPick, onTurn }: Props): ReactNode {
+  const formatter = useFormatter();
+  const formatWeekday = weekdayFormatFor(useLocale());
+  const [firstWeekday] = useState(deviceFirstWeekday);
+  const weeks = weeksOf(month, firstWeekday);
+  const swipe = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => Math.abs(dx) > SWIPE_LENGTH + Math.abs(dy),
+        onPanResponderRelease: (_, { dx }) => onTurn(-Math.sign(dx)),
+      }),
+    [onTurn],
+  );
+  return (
+    <View {...swipe.panHandlers} style={styles.grid}>
+      <View aria-hidden style={[styles.week, styles.weekdays]}>
+        {weeks[0]?.map((day) => (
+          <Text
+            key={day}
+            variant="label"
+            tone="muted"
+            maxFontSizeMultiplier={TEXT_GROWTH.bar}
+            style={styles.weekday}
+          >
+            {formatWeekday(day)}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((day) =>
+            truncateWallTime(day, DATE_PRECISIONS.month) === month ? (
+              <CalendarCell
+                key={day}
+                number={new Date(day).getUTCDate()}
+                label={formatter.date(day, DATE_PRECISIONS.day)}
+                isChosen={day === chosen}
+                isPresent={day === today}
+                onPress={() => onPick(day)}
+              />
+            ) : (
+              <View key={day} style={styles.gap} />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { userSelect: 'none' },
+  week: { flexDirection: 'row', height: SIZES.target },
+  weekdays: { height: WEEKDAYS_HEIGHT, alignItems: 'center' },
+  weekday: { flex: 1, textAlign: 'center' },
+  gap: { flex: 1 },
+});

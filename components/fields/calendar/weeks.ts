@@ -1,0 +1,13 @@
+import { DAY_MS } from '@rowlark/core';
+import { range } from 'd3-array';
+import type { WallTime } from '../../../services/views';
+
+export const WEEKS_SHOWN = 6;
+
+/** The weeks that hold the month which starts at `month`, with the days around it. Sunday is weekday 0. */
+export function weeksOf(month: WallTime, firstWeekday: number): WallTime[][] {
+  const daysBefore = (new Date(month).getUTCDay() - firstWeekday + 7) % 7;
+  return range(WEEKS_SHOWN).map((week) =>
+    range(7).map((day) => month + (week * 7 + day - daysBefore) * DAY_MS),
+  );
+}
