@@ -1,4 +1,4 @@
-import { LIMITS } from '@rowlark/core';
+import { LIMIT_FIGURES } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
@@ -32,7 +32,9 @@ function useAttempt(): Attempt {
         if (!refusal) toast({ message: t('common.saveFailed') });
         else if (isPaywallReason(refusal.reason)) openPaywall({ reason: refusal.reason });
         else
-          toast({ message: t(`common.refusals.${refusal.reason}`, { ...LIMITS, detail: refusal.detail }) });
+          toast({
+            message: t(`common.refusals.${refusal.reason}`, { ...LIMIT_FIGURES, detail: refusal.detail }),
+          });
         return undefined;
       }
     },

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasUnsentWork } from '../services/store/snapshot';
-import type { Batch, NotSavedEntry, OutboxItem } from '../services/store/types';
+import type { NotSavedEntry, OutboxItem } from '../services/store/types';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
 
@@ -28,11 +28,16 @@ export function useSyncActions(): SyncActions {
 
     async function retry(entries: readonly NotSavedEntry[]): Promise<void> {
       const ids = new Set(entries.flatMap(({ records }) => records.map(({ id }) => id)));
-      const holdsAny = ({ records }: Batch): boolean => records.some(({ id }) => ids.has(id));
+      const holdsAny = (records: readonly { id: string }[]): boolean => records.some(({ id }) => ids.has(id));
       await store.retryNotSaved(entries);
       await sync.syncNow();
       const { notSaved, outbox } = store.snapshot();
-      const outcome = notSaved.some(holdsAny) ? 'refused' : outbox.some(holdsAny) ? 'waiting' : 'saved';
+      const isWaiting = outbox.some(({ patches }) => holdsAny(patches));
+      const outcome = notSaved.some(({ records }) => holdsAny(records))
+        ? 'refused'
+        : isWaiting
+          ? 'waiting'
+          : 'saved';
       toast({ message: t(`notSaved.retried.${outcome}`) });
     }
 

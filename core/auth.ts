@@ -1,6 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
+import { sha256Of } from './hash';
 import { profileSchema } from './subscription';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -47,5 +46,5 @@ export type ServerInfo = z.infer<typeof serverInfoSchema>;
 
 /** Travels through the browser in the verifier's place, so that only the app that began a sign-in can finish it. */
 export function challengeOf(verifier: string): string {
-  return bytesToHex(sha256(utf8ToBytes(verifier)));
+  return sha256Of(verifier);
 }

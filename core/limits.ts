@@ -19,6 +19,8 @@ export const LIMITS = {
   importBytes: 25 * MEGABYTE,
   importColumns: 1_000,
   feedReplyBytes: 10 * MEGABYTE,
+  // Of an account's live objects, and again of its deleted ones.
+  valueBytesPerAccount: 100 * MEGABYTE,
   jsonDepth: 32,
   pictureBytes: 10 * MEGABYTE,
   pictureMegapixels: 100,
@@ -29,12 +31,19 @@ export const LIMITS = {
   // The largest import, once every cell carries its property's id.
   objectRequestBytes: 100 * MEGABYTE,
   recordRequestBytes: 10 * MEGABYTE,
+  // A device sends small parts, unless a single object is larger.
+  pushPartBytes: 25 * MEGABYTE,
+  pushBytes: 400 * MEGABYTE,
   editsPerRequest: 100_000,
   backupBytes: 20_000 * MEGABYTE,
   // Unlike pictures and movies, the objects of a backup are held in memory while it is restored.
   backupDataBytes: 250 * MEGABYTE,
   recentlyDeletedDays: 30,
   recentlyDeletedObjects: 50_000,
+  // Of classes in an account, and of properties in a class.
+  recentlyDeletedRecords: 1_000,
+  // An account also keeps no more tombstones than it keeps deleted records.
+  tombstoneDays: 365,
   clockLeadMs: 60_000,
 } as const;
 
@@ -46,3 +55,6 @@ export function toMegabytes(bytes: number): number {
 export function recentlyDeletedCutoff(now: number): Date {
   return new Date(now - LIMITS.recentlyDeletedDays * DAY_MS);
 }
+
+/** The limits, for a message that names one. */
+export const LIMIT_FIGURES = { ...LIMITS, valueMegabytes: toMegabytes(LIMITS.valueBytesPerAccount) };

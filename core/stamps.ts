@@ -18,6 +18,10 @@ export function compareVersions(a: Version, b: Version): number {
   return 0;
 }
 
+export function isSameStamp(a: Stamp | null | undefined, b: Stamp | null | undefined): boolean {
+  return a?.updatedAt === b?.updatedAt && a?.changeId === b?.changeId;
+}
+
 /** The earliest time that beats `base`. */
 export function justAfter(base: Stamp): string {
   return new Date(Date.parse(base.updatedAt) + 1).toISOString();

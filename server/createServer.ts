@@ -4,6 +4,7 @@ import { forgetExpiredSignIns } from './auth/expiry';
 import { authRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
 import { changesRoutes } from './changes/routes';
+import { forgetOldTransfers } from './changes/transfers';
 import type { ServerContext, ServerServices } from './context';
 import { migrate } from './database/migrate';
 import { createPool } from './database/pool';
@@ -66,6 +67,7 @@ export async function createServer(services: ServerServices): Promise<RowlarkSer
     recheckPurchases,
     forgetExpiredSignIns,
     eraseExpiredRecords,
+    forgetOldTransfers,
     writeOutRetypes,
     removeUnusedMedia,
   ]);

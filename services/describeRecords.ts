@@ -1,7 +1,13 @@
-import { groupBy, isLive, PROPERTY_TYPES, type Property, type RecordKind, type Values } from '@rowlark/core';
+import {
+  groupBy,
+  PROPERTY_TYPES,
+  type Patch,
+  type Property,
+  type RecordKind,
+  type Values,
+} from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { ClassData } from './store/snapshot';
-import type { Batch } from './store/types';
 import { shortened, type Formatter } from './views';
 
 const SHOWN_VALUES = 5;
@@ -26,10 +32,13 @@ export function describeObject(
 }
 
 /** "1 property, 12 objects, 2 deletions" */
-export function describeBatches(batches: readonly Batch[], t: TFunction): string {
+export function describeBatches(
+  batches: readonly { kind: RecordKind; records: readonly Patch[]; media: readonly unknown[] }[],
+  t: TFunction,
+): string {
   const kinds = batches.flatMap<RecordKind | 'deletions' | 'downloads'>(({ kind, records, media }) =>
     records.length > 0
-      ? records.map((record) => (isLive(record) ? kind : 'deletions'))
+      ? records.map(({ presence = 'live' }) => (presence === 'live' ? kind : 'deletions'))
       : media.map(() => 'downloads'),
   );
   return [...groupBy(kinds, (kind) => kind)]

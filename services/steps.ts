@@ -7,6 +7,7 @@ export interface SliceOptions {
 }
 
 const BATCH_SIZE = 500;
+export const RECORDS_PER_STEP = 50;
 const SLICE_MS = 40;
 
 /** Resolves once the screen has had a turn to draw and take taps. */
@@ -76,4 +77,12 @@ export function* holdsForAll<T>(items: readonly T[], test: (item: T) => boolean)
     yield from / items.length;
   }
   return true;
+}
+
+/** Visits each item, and pauses after every few, since one may be a record of 200 values. */
+export function* forEachInSteps<T>(items: readonly T[], visit: (item: T) => void): Steps<void> {
+  for (let from = 0; from < items.length; from += RECORDS_PER_STEP) {
+    items.slice(from, from + RECORDS_PER_STEP).forEach(visit);
+    yield from / items.length;
+  }
 }

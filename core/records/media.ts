@@ -1,6 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
+import { sha256Of } from '../hash';
 import { createId } from '../ids';
 import { LIMITS } from '../limits';
 import { httpUrlSchema } from '../urls';
@@ -68,7 +67,7 @@ export function isMediaKey(text: string): boolean {
 
 /** The same URL always gets the same key, so it is downloaded once and a second import finds it unchanged. */
 export function mediaKeyForUrl({ kind, sourceUrl }: MediaSource): string {
-  return `url-${bytesToHex(sha256(utf8ToBytes(`${kind} ${sourceUrl}`))).slice(0, 24)}`;
+  return `url-${sha256Of(`${kind} ${sourceUrl}`).slice(0, 24)}`;
 }
 
 export function createUploadKey(): string {

@@ -21,6 +21,7 @@ const PRESENTERS: { [K in RecordKind]: Presenter<K> } = {
       values: { ...blanks, ...read(object).values },
       writtenAs: undefined,
       origin: undefined,
+      byteSize: undefined,
     }));
   },
 };

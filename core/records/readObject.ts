@@ -1,4 +1,5 @@
 import { convertValue } from '../conversions';
+import { byteSizeOf } from '../values/byteSize';
 import { NEUTRAL_NOTATION } from '../values/notation';
 import type { Value, Values } from '../values/value';
 import { isLive } from './base';
@@ -39,7 +40,8 @@ export function withConvertedValue(object: StoredObject, property: Property): St
   const { [property.id]: _earlier, ...writtenAs } = object.writtenAs;
   const written = currentTypeOf(property);
   if (written && value !== null) writtenAs[property.id] = written;
-  return { ...object, values: { ...object.values, [property.id]: value }, writtenAs };
+  const byteSize = (object.byteSize ?? 0) + byteSizeOf(value) - byteSizeOf(object.values[property.id]);
+  return { ...object, values: { ...object.values, [property.id]: value }, writtenAs, byteSize };
 }
 
 function hasKeys(object: object): boolean {

@@ -8,3 +8,4 @@ export * from './notation';
 export * from './numbers';
 export * from './propertyTypes';
 export * from './value';
+export * from './byteSize';

@@ -6,6 +6,7 @@ import { compareVersions, stampAfter, type Stamp } from '../stamps';
 import type { AccountState } from './account';
 import { classRules } from './classRules';
 import { objectRules } from './objectRules';
+import { applyPatch, composePatches, hasContent, isBasedOn, type Patch } from './patch';
 import { propertyRules } from './propertyRules';
 import { isRefusal, type Refusal } from './refusal';
 import type { Write, WriteOutcome, WriteRules } from './rules';
@@ -20,24 +21,32 @@ const RULES: { [K in RecordKind]: WriteRules<K> } = {
 };
 
 /** The fields that the steps below read, whatever the kind. */
-type AnyEdit = Partial<RecordBase & { classId: string; feedId: string | null }> & { id: string };
+type AnyEdit = Partial<RecordBase & { classId: string; feedId: string | null }> & {
+  id: string;
+  /** Given by a device: the edit holds only for this version of the record, or with null, only where there is none. */
+  basedOn?: Stamp | null;
+};
 
 export type IdentifiedEdit<K extends RecordKind> = Edit<K> & AnyEdit;
 
-export function assignIds<K extends RecordKind>(kind: K, edits: readonly Edit<K>[]): IdentifiedEdit<K>[] {
-  const nextId = createIdSequence();
+export function assignIds<K extends RecordKind>(
+  kind: K,
+  edits: readonly Edit<K>[],
+  nextId: () => string = createIdSequence(),
+): IdentifiedEdit<K>[] {
   return edits.map(
     (edit) =>
       (edit.id === undefined ? { ...edit, id: RULES[kind].idFor(edit, nextId) } : edit) as IdentifiedEdit<K>,
   );
 }
 
-function baseFor(edit: AnyEdit, stored: RecordBase | undefined, now: Stamp): RecordBase {
+function baseFor(edit: AnyEdit, stored: RecordOf | undefined, now: Stamp): RecordBase {
   const updatedAt = edit.updatedAt ?? stampAfter(stored, now).updatedAt;
+  const createdAt = edit.createdAt ?? stored?.createdAt ?? updatedAt;
   return {
     id: edit.id,
-    presence: edit.presence ?? 'live',
-    createdAt: stored?.createdAt ?? edit.createdAt ?? updatedAt,
+    presence: edit.presence ?? (edit.basedOn && stored ? stored.presence : 'live'),
+    createdAt: hasContent(stored) ? stored.createdAt : createdAt,
     updatedAt,
     changeId: edit.changeId ?? now.changeId,
   };
@@ -54,6 +63,61 @@ function checkClass(edit: AnyEdit, stored: AnyEdit | undefined, account: Account
   return isRemoval || isLive(dataClass) ? undefined : { id: edit.id, reason: 'classDeleted' };
 }
 
+/** Undefined for an edit that is not newer than the stored record, or was based on another version of it. */
+function resolveEdit<K extends RecordKind>(
+  kind: K,
+  edit: IdentifiedEdit<K>,
+  stored: RecordOf<K> | undefined,
+  account: AccountState,
+  now: Stamp,
+  place: number,
+): Patch | Refusal | undefined {
+  const { id, basedOn, feedId } = edit;
+  const base = baseFor(edit, stored, now);
+  if (basedOn !== undefined && !isBasedOn(edit, stored)) return undefined;
+  if (stored && compareVersions({ ...base, feedId }, stored) <= 0) return undefined;
+  if (stored && !isUnderstood(kind, stored)) return { id, reason: 'needsUpdate' };
+  if (!account.isSubscribed) return { id, reason: 'lapsed' };
+  return checkClass(edit, stored, account) ?? RULES[kind].patchFor(edit, base, stored, account, place);
+}
+
+/** What each of the edits would change, before the limits that concern the account as a whole. */
+export function resolveEdits<K extends RecordKind>(
+  kind: K,
+  edits: readonly IdentifiedEdit<K>[],
+  account: AccountState,
+  now: Stamp,
+): WriteOutcome<K> {
+  const writes = new Map<string, Write<K>>();
+  const refused: Refusal[] = [];
+  for (const edit of edits) {
+    const before = account.find(kind, edit.id);
+    const earlier = writes.get(edit.id);
+    const stored = earlier?.after ?? before;
+    const patch = resolveEdit(kind, edit, stored, account, now, writes.size);
+    if (!patch) {
+      if (before && !earlier) writes.set(edit.id, { before, after: before, patch });
+    } else if (isRefusal(patch)) {
+      refused.push(patch);
+    } else {
+      const whole = earlier?.patch ? composePatches(kind, earlier.patch, patch) : patch;
+      writes.set(edit.id, { before, after: applyPatch(kind, stored, patch), patch: whole });
+    }
+  }
+  return { writes: [...writes.values()], refused };
+}
+
+/** Refuses those of the writes that would pass a limit. */
+export function admitWrites<K extends RecordKind>(
+  kind: K,
+  resolved: WriteOutcome<K>,
+  account: AccountState,
+): WriteOutcome<K> {
+  const rules: WriteRules<K> = RULES[kind];
+  const admitted = rules.admit?.(resolved.writes, account);
+  return admitted ? { writes: admitted.writes, refused: resolved.refused.concat(admitted.refused) } : resolved;
+}
+
 /**
  * Decides what a batch of edits does to an account, and stores nothing. The device runs it at Save and the
  * server on arrival. An edit that is not newer than the stored record changes nothing, so any batch can be repeated.
@@ -64,34 +128,5 @@ export function applyEdits<K extends RecordKind>(
   account: AccountState,
   now: Stamp,
 ): WriteOutcome<K> {
-  const rules: WriteRules<K> = RULES[kind];
-  const writes = new Map<string, Write<K>>();
-  const refused: Refusal[] = [];
-
-  const resolve = (
-    edit: IdentifiedEdit<K>,
-    stored: RecordOf<K> | undefined,
-    place: number,
-  ): RecordOf<K> | Refusal => {
-    const base = baseFor(edit, stored, now);
-    if (stored && compareVersions({ ...base, feedId: edit.feedId }, stored) <= 0) {
-      return (account.isSubscribed && rules.salvage?.(edit, stored, account)) || stored;
-    }
-    if (stored && !isUnderstood(kind, stored)) return { id: edit.id, reason: 'needsUpdate' };
-    if (!account.isSubscribed) return { id: edit.id, reason: 'lapsed' };
-    return checkClass(edit, stored, account) ?? rules.merge(edit, base, stored, account, place);
-  };
-
-  for (const edit of edits) {
-    const before = account.find(kind, edit.id);
-    const after = resolve(edit, writes.get(edit.id)?.after ?? before, writes.size);
-    if (isRefusal(after)) refused.push(after);
-    else writes.set(edit.id, { before, after });
-  }
-
-  const admitted = rules.admit?.([...writes.values()], account) ?? {
-    writes: [...writes.values()],
-    refused: [],
-  };
-  return { writes: admitted.writes, refused: refused.concat(admitted.refused) };
+  return admitWrites(kind, resolveEdits(kind, edits, account, now), account);
 }

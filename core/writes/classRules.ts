@@ -1,39 +1,42 @@
+import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { CLASS_DEFAULTS, dataClassSchema, REMEMBERED_IMPORT_PLANS } from '../records/dataClass';
 import { isPlanUnderstood } from '../records/understood';
-import { countUsedObjects } from './account';
-import { isRefusal } from './refusal';
-import { admitEach, ERASED_NAME, liveDelta, validated, type WriteRules } from './rules';
+import { admitEach, checkedPatch, ERASED_NAME, liveDelta, type WriteRules } from './rules';
+import { noUsage, totalUsage } from './usage';
+
+const withUncheckedPlans = dataClassSchema.extend({ importPlans: z.array(z.unknown()) });
 
 export const classRules: WriteRules<'classes'> = {
   idFor: (_edit, nextId) => nextId(),
 
-  merge(edit, base, stored) {
-    // Its properties and objects are gone, so there is nothing left to bring back.
-    if (stored?.presence === 'erased' && base.presence !== 'erased')
-      return { id: base.id, reason: 'classDeleted' };
+  patchFor(edit, base, stored) {
     if (base.presence === 'erased')
-      return validated(dataClassSchema, { ...CLASS_DEFAULTS, name: ERASED_NAME, ...base });
+      return checkedPatch('classes', dataClassSchema, stored, { ...CLASS_DEFAULTS, name: ERASED_NAME, ...base });
+    // Its properties and objects are gone, so there is nothing left to bring back.
+    if (stored?.presence === 'erased') return { id: base.id, reason: 'classDeleted' };
     const wanted = { ...CLASS_DEFAULTS, ...stored, ...edit, ...base };
-    const understood = { ...wanted, importPlans: wanted.importPlans.filter(isPlanUnderstood) };
-    const dataClass = validated(dataClassSchema, understood);
-    if (isRefusal(dataClass)) return dataClass;
-    // No screen is shown the plans of a newer Rowlark, so no edit means to drop them.
     const newerPlans = stored?.importPlans.filter((plan) => !isPlanUnderstood(plan)) ?? [];
-    const importPlans = [...dataClass.importPlans, ...newerPlans].slice(0, REMEMBERED_IMPORT_PLANS);
-    return { ...dataClass, importPlans };
+    if (newerPlans.length === 0) return checkedPatch('classes', dataClassSchema, stored, wanted);
+    // No screen is shown the plans of a newer Rowlark, so no edit means to drop them.
+    const importPlans = [...new Set([...wanted.importPlans, ...newerPlans])].slice(0, REMEMBERED_IMPORT_PLANS);
+    return checkedPatch('classes', withUncheckedPlans, stored, { ...wanted, importPlans });
   },
 
-  admit(writes, account) {
-    let classCount = account.liveClassIds().length;
-    let objectCount = countUsedObjects(account);
+  admit(writes, { usage, cap }) {
+    let classCount = [...usage.values()].filter(({ isLive }) => isLive).length;
+    const used = totalUsage(usage.values());
     return admitEach(writes, (write) => {
       const delta = liveDelta(write);
-      const objects = delta * account.countLiveObjects(write.after.id);
-      if (delta > 0 && classCount >= LIMITS.classesPerAccount) return 'tooManyClasses';
-      if (objects > 0 && objectCount + objects > account.cap) return 'limit';
+      const { liveObjects, liveBytes } = usage.get(write.after.id) ?? noUsage();
+      if (delta > 0) {
+        if (classCount >= LIMITS.classesPerAccount) return 'tooManyClasses';
+        if (liveObjects > 0 && used.liveObjects + liveObjects > cap) return 'limit';
+        if (liveBytes > 0 && used.liveBytes + liveBytes > LIMITS.valueBytesPerAccount) return 'storageFull';
+      }
       classCount += delta;
-      objectCount += objects;
+      used.liveObjects += delta * liveObjects;
+      used.liveBytes += delta * liveBytes;
       return undefined;
     });
   },

@@ -1,109 +1,129 @@
-import type { StoredObject, WrittenAs } from '../records/dataObject';
+import { memoize } from '../collections';
+import { LIMITS } from '../limits';
+import { isLive, type RecordBase } from '../records/base';
+import type { StoredObject } from '../records/dataObject';
 import type { Edit } from '../records/kinds';
 import { firstTypeOf, type Property } from '../records/property';
 import { currentTypeOf, readValue } from '../records/readObject';
 import { isUnderstood } from '../records/understood';
+import { byteSizeOf } from '../values/byteSize';
 import { PROPERTY_TYPES } from '../values/propertyTypes';
-import type { Values } from '../values/value';
-import { countUsedObjects } from './account';
-import { isRefusal, type Refusal } from './refusal';
+import { emptyPatch, hasContent, type Patch, type WrittenValues } from './patch';
+import type { Refusal } from './refusal';
 import { admitEach, liveDelta, type WriteRules } from './rules';
+import { countWrite, noUsage, totalUsage } from './usage';
+
+const indexProperties = memoize(
+  (properties: readonly Property[]) => ({
+    byId: new Map(
+      properties.map((property) => {
+        const takesValues = hasContent(property) && isUnderstood('properties', property);
+        return [property.id, { property, takesValues, currentType: currentTypeOf(property) }];
+      }),
+    ),
+    blanks: Object.fromEntries(properties.filter(isLive).map(({ id }) => [id, null])),
+  }),
+  new WeakMap(),
+);
 
 /**
- * Fills `object` with the edit's values. A property that the edit leaves out keeps its stored value, since the
- * sender may never have known of it. An edit without `writtenAs` is written in the current types.
+ * Fills `target` with those of the edit's values that change anything, in their stored form. An edit without
+ * `writtenAs` is written in the current types.
  */
 function writeValues(
-  object: StoredObject,
+  target: WrittenValues & { id: string },
   edit: Edit<'objects'>,
   stored: StoredObject | undefined,
   properties: readonly Property[],
 ): Refusal | undefined {
-  const given: Values = edit.values ?? {};
-  let unmatched = Object.keys(given).length;
-  for (const property of properties) {
-    const { id } = property;
-    let value = given[id];
-    let written: WrittenAs | undefined;
-    if (value !== undefined) unmatched--;
-    if (property.presence === 'erased') continue;
-    if (!isUnderstood('properties', property)) value = undefined;
-
-    if (value !== undefined && value !== null) {
-      written = edit.writtenAs ? edit.writtenAs[id] : currentTypeOf(property);
-      const rules = PROPERTY_TYPES[written?.type ?? firstTypeOf(property)];
-      value = rules.check(value);
-      if (value === undefined) {
-        return { id: object.id, reason: 'invalid', detail: `${property.name} must be ${rules.expects}.` };
-      }
-    }
+  const { byId } = indexProperties(properties);
+  for (const id in edit.values) {
+    const known = byId.get(id);
+    if (!known) return { id: target.id, reason: 'unknownProperty' };
+    const { property, takesValues, currentType } = known;
+    if (!takesValues) continue;
+    const written = edit.writtenAs ? edit.writtenAs[id] : currentType;
+    const rules = PROPERTY_TYPES[written?.type ?? firstTypeOf(property)];
+    const given = edit.values[id];
+    const value = given === null ? null : rules.check(given);
+    if (value === undefined)
+      return { id: target.id, reason: 'invalid', detail: `${property.name} must be ${rules.expects}.` };
     // An unchanged value keeps its original, so that undoing a change of type still finds it.
-    if (stored && (value === undefined || (!edit.writtenAs && value === readValue(stored, property)))) {
-      value = stored.values[id];
-      written = stored.writtenAs[id];
-    }
-    // A device lists every property that it knows, so a missing one marks a property that it never knew.
-    if (value !== undefined || !edit.writtenAs) object.values[id] = value ?? null;
-    if (written) object.writtenAs[id] = written;
+    if (stored && !edit.writtenAs && value === readValue(stored, property)) continue;
+    target.values[id] = value;
+    if (written && value !== null) target.writtenAs[id] = written;
   }
-  return unmatched > 0 ? { id: object.id, reason: 'unknownProperty' } : undefined;
+  return undefined;
+}
+
+function newObject(
+  edit: Edit<'objects'>,
+  base: RecordBase,
+  classId: string,
+  properties: readonly Property[],
+): StoredObject | Refusal {
+  const object = {
+    id: base.id,
+    presence: base.presence,
+    createdAt: base.createdAt,
+    updatedAt: base.updatedAt,
+    changeId: base.changeId,
+    classId,
+    values: {} as StoredObject['values'],
+    writtenAs: {},
+    feedId: edit.feedId ?? null,
+    origin: null as string | null,
+    byteSize: 0,
+  };
+  if (base.presence === 'erased') return object;
+  object.origin = edit.origin ?? null;
+  // A blank tells a later conflict that the property was known and left empty.
+  if (!edit.writtenAs) object.values = { ...indexProperties(properties).blanks };
+  const refusal = writeValues(object, edit, undefined, properties);
+  for (const id in object.values) object.byteSize += byteSizeOf(object.values[id]);
+  return refusal ?? object;
 }
 
 export const objectRules: WriteRules<'objects'> = {
   idFor: (_edit, nextId) => nextId(),
 
-  merge(edit, base, stored, account) {
+  patchFor(edit, base, stored, account) {
     const classId = stored?.classId ?? edit.classId;
-    if (classId === undefined) {
-      return {
-        id: base.id,
-        reason: 'invalid',
-        detail: 'No object has this id, and a new one needs a classId.',
-      };
-    }
+    if (classId === undefined)
+      return { id: base.id, reason: 'invalid', detail: 'No object has this id, and a new one needs a classId.' };
+    const properties = account.propertiesOf(classId);
     // Deleting it again must not put an empty object into Recently deleted.
-    if (stored?.presence === 'erased' && base.presence === 'deleted' && !edit.values) return stored;
-    const object: StoredObject = {
-      ...(base.presence === 'erased' ? undefined : stored),
-      id: base.id,
-      presence: base.presence,
-      createdAt: base.createdAt,
-      updatedAt: base.updatedAt,
-      changeId: base.changeId,
-      classId,
-      values: {},
-      writtenAs: {},
-      feedId: edit.feedId ?? null,
-      origin: null,
-    };
-    if (base.presence === 'erased') return object;
-    object.origin = edit.origin === undefined ? (stored?.origin ?? null) : edit.origin;
-    if (stored && !edit.values) return { ...object, values: stored.values, writtenAs: stored.writtenAs };
-    return writeValues(object, edit, stored, account.propertiesOf(classId)) ?? object;
+    const staysErased = stored?.presence === 'erased' && base.presence === 'deleted' && !edit.values;
+    if (!hasContent(stored))
+      return newObject(edit, staysErased ? { ...base, presence: 'erased' } : base, classId, properties);
+
+    const patch: Patch = emptyPatch(stored, base);
+    patch.presence = base.presence;
+    patch.feedId = edit.feedId ?? null;
+    if (base.presence === 'erased') return patch;
+    if (edit.origin !== undefined && edit.origin !== (stored.origin ?? null)) patch.origin = edit.origin;
+    if (!edit.values) return patch;
+    return writeValues(Object.assign(patch, { values: {}, writtenAs: {} }), edit, stored, properties) ?? patch;
   },
 
-  // Whichever of two edits arrives first, values that the later one never knew of are kept.
-  salvage(edit, stored, account) {
-    const unknown = Object.entries(edit.values ?? {}).filter(
-      ([id, value]) => value !== null && stored.values[id] === undefined,
-    );
-    if (unknown.length === 0 || edit.feedId || stored.presence === 'erased') return stored;
-    const addition = { values: Object.fromEntries(unknown), writtenAs: edit.writtenAs };
-    const merged = objectRules.merge(addition, stored, stored, account);
-    return isRefusal(merged) ? stored : merged;
-  },
-
-  admit(writes, account) {
-    const adds = writes.filter((write) => liveDelta(write) > 0);
-    if (adds.length === 0) return { writes, refused: [] };
-    const used = countUsedObjects(account);
-    const removals = writes.filter((write) => liveDelta(write) < 0).length;
+  admit(writes, { usage, cap }) {
+    const used = totalUsage(usage.values());
     // Over the cap, a feed's replace would remove objects that it could not put back.
     const isShortReplace =
-      used > account.cap && removals > 0 && adds.some(({ after }) => after.feedId !== null);
-    let room = account.cap - used + removals;
-    return admitEach(writes, (write) =>
-      isShortReplace || (liveDelta(write) > 0 && room-- <= 0) ? 'limit' : undefined,
-    );
+      used.liveObjects > cap &&
+      writes.some((write) => liveDelta(write) < 0) &&
+      writes.some((write) => liveDelta(write) !== 0 && write.after.feedId !== null);
+    if (isShortReplace) return admitEach(writes, () => 'limit');
+
+    // Removals make room first, wherever they stand in the batch, and no limit refuses them.
+    for (const write of writes) if (liveDelta(write) < 0) countWrite(used, write.before, write.after);
+    return admitEach(writes, (write) => {
+      const { liveObjects, liveBytes, deletedBytes } = countWrite(noUsage(), write.before, write.after);
+      if (liveObjects > 0 && used.liveObjects >= cap) return 'limit';
+      if (liveBytes > 0 && used.liveBytes + liveBytes > LIMITS.valueBytesPerAccount) return 'storageFull';
+      if (liveBytes + deletedBytes > 0 && used.deletedBytes > LIMITS.valueBytesPerAccount) return 'deletedFull';
+      if (liveObjects >= 0) countWrite(used, write.before, write.after);
+      return undefined;
+    });
   },
 };

@@ -1,3 +1,4 @@
+import { groupBy, memoize } from '../collections';
 import { createShortId } from '../ids';
 import { LIMITS } from '../limits';
 import { isLive } from '../records/base';
@@ -5,20 +6,20 @@ import { firstTypeOf, propertySchema, retype, type Property } from '../records/p
 import { nameKey, uniqueName } from '../text';
 import { NEUTRAL_NOTATION } from '../values/notation';
 import type { AccountState } from './account';
-import { isRefusal } from './refusal';
 import {
   admitEach,
+  checkedPatch,
   ERASED_NAME,
   liveDelta,
-  validated,
   type Write,
   type WriteOutcome,
   type WriteRules,
 } from './rules';
 
-function nextOrder(siblings: readonly Property[]): number {
-  return siblings.reduce((highest, { order }) => Math.max(highest, order), -1) + 1;
-}
+const nextOrder = memoize(
+  (siblings: readonly Property[]) => siblings.reduce((highest, { order }) => Math.max(highest, order), -1) + 1,
+  new WeakMap(),
+);
 
 function keepsItsName({ before, after }: Write<'properties'>): boolean {
   return isLive(before) && isLive(after) && before.name === after.name;
@@ -40,8 +41,11 @@ function admitToClass(
   const movingIds = new Set(moving.map(({ after }) => after.id));
   const taken = new Set(live.filter(({ id }) => !movingIds.has(id)).map(({ name }) => nameKey(name)));
   for (const write of moving.filter(({ after }) => isLive(after))) {
-    write.after = { ...write.after, name: uniqueName(write.after.name, taken, LIMITS.propertyNameLength) };
-    taken.add(nameKey(write.after.name));
+    const name = uniqueName(write.after.name, taken, LIMITS.propertyNameLength);
+    taken.add(nameKey(name));
+    if (name === write.after.name) continue;
+    write.after = { ...write.after, name };
+    write.patch &&= { ...write.patch, name };
   }
   return outcome;
 }
@@ -49,23 +53,20 @@ function admitToClass(
 export const propertyRules: WriteRules<'properties'> = {
   idFor: createShortId,
 
-  merge(edit, base, stored, account, place = 0) {
+  patchFor(edit, base, stored, account, place) {
     const current = stored
       ? { ...stored, ...retype(stored, edit.type ?? stored.type, NEUTRAL_NOTATION) }
       : { retypes: [], order: nextOrder(account.propertiesOf(edit.classId ?? '')) + place };
     const erasure = base.presence === 'erased' && { name: ERASED_NAME };
-    const property = validated(propertySchema, { ...current, ...edit, ...erasure, ...base });
-    if (isRefusal(property) || !stored || firstTypeOf(property) === firstTypeOf(stored)) return property;
-    return { id: base.id, reason: 'invalid', detail: "retypes: Must start from the property's first type." };
+    const wanted = { ...current, ...edit, ...erasure, ...base };
+    if (stored && firstTypeOf({ ...stored, ...wanted }) !== firstTypeOf(stored))
+      return { id: base.id, reason: 'invalid', detail: "retypes: Must start from the property's first type." };
+    return checkedPatch('properties', propertySchema, stored, wanted);
   },
 
   admit(writes, account) {
-    const outcomes = [...new Set(writes.map(({ after }) => after.classId))].map((classId) =>
-      admitToClass(
-        classId,
-        writes.filter(({ after }) => after.classId === classId),
-        account,
-      ),
+    const outcomes = [...groupBy(writes, ({ after }) => after.classId)].map(([classId, classWrites]) =>
+      admitToClass(classId, classWrites, account),
     );
     return { writes: outcomes.flatMap((o) => o.writes), refused: outcomes.flatMap((o) => o.refused) };
   },

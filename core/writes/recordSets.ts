@@ -1,10 +1,13 @@
 import { byCreation, isLive } from '../records/base';
+import type { StoredObject } from '../records/dataObject';
 import { classIdOf, RECORD_KINDS, type RecordKind, type RecordOf } from '../records/kinds';
 import type { AccountState } from './account';
+import { hasContent } from './patch';
+import { countWrite, noUsage, type Usage } from './usage';
 
 interface ClassGroup<R> {
   members: Map<string, R>;
-  liveCount: number;
+  usage: Usage;
   list?: R[];
 }
 
@@ -12,6 +15,8 @@ interface ClassGroup<R> {
 export class RecordSet<R extends RecordOf> {
   private readonly byId = new Map<string, R>();
   private readonly byClass = new Map<string, ClassGroup<R>>();
+
+  constructor(private readonly kind: RecordKind) {}
 
   get(id: string): R | undefined {
     return this.byId.get(id);
@@ -21,8 +26,9 @@ export class RecordSet<R extends RecordOf> {
     return [...this.byId.values()];
   }
 
-  countLive(classId: string): number {
-    return this.byClass.get(classId)?.liveCount ?? 0;
+  /** Only a set of objects has any. */
+  usageOf(classId: string): Usage {
+    return this.byClass.get(classId)?.usage ?? noUsage();
   }
 
   /** In creation order. The same array comes back until one of them changes. */
@@ -47,7 +53,7 @@ export class RecordSet<R extends RecordOf> {
       return this.set(id, record);
     }
     const group = this.groupOf(classIdOf((record ?? previous) as R));
-    group.liveCount += Number(isLive(record)) - Number(isLive(previous));
+    if (this.kind === 'objects') countWrite(group.usage, previous as StoredObject, record as StoredObject);
     group.list = undefined;
     for (const map of [this.byId, group.members]) {
       if (record) map.set(id, record);
@@ -57,7 +63,7 @@ export class RecordSet<R extends RecordOf> {
 
   private groupOf(classId: string): ClassGroup<R> {
     let group = this.byClass.get(classId);
-    if (!group) this.byClass.set(classId, (group = { members: new Map(), liveCount: 0 }));
+    if (!group) this.byClass.set(classId, (group = { members: new Map(), usage: noUsage() }));
     return group;
   }
 }
@@ -66,7 +72,7 @@ export class RecordSet<R extends RecordOf> {
 export type RecordSets = { [K in RecordKind]: RecordSet<RecordOf<K>> };
 
 export function createRecordSets(): RecordSets {
-  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new RecordSet()])) as RecordSets;
+  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new RecordSet(kind)])) as RecordSets;
 }
 
 /** The set of a kind that is only known at run time. */
@@ -82,11 +88,11 @@ export function accountStateOf(
     ...plan,
     find: (kind, id) => sets[kind].get(id),
     propertiesOf: (classId) => sets.properties.ofClass(classId),
-    liveClassIds: () =>
+    usage: new Map(
       sets.classes
         .all()
-        .filter(isLive)
-        .map(({ id }) => id),
-    countLiveObjects: (classId) => sets.objects.countLive(classId),
+        .filter(hasContent)
+        .map((dataClass) => [dataClass.id, { ...sets.objects.usageOf(dataClass.id), isLive: isLive(dataClass) }]),
+    ),
   };
 }

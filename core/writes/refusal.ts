@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
+import { LIMIT_FIGURES, LIMITS } from '../limits';
 
 // A reason that only a newer server knows must not hold up an older app's outbox.
 export const refusalReasonSchema = z
@@ -10,6 +10,8 @@ export const refusalReasonSchema = z
     'unknownProperty',
     'tooManyClasses',
     'tooManyProperties',
+    'storageFull',
+    'deletedFull',
     'invalid',
     'needsUpdate',
   ])
@@ -36,12 +38,20 @@ export const REFUSALS: Record<RefusalReason, { status: number; message: string }
     status: 409,
     message: `A class holds at most ${LIMITS.propertiesPerClass} properties.`,
   },
+  storageFull: {
+    status: 409,
+    message: `An account's objects hold at most ${LIMIT_FIGURES.valueMegabytes} MB of values.`,
+  },
+  deletedFull: {
+    status: 409,
+    message: `Deleted objects hold over ${LIMIT_FIGURES.valueMegabytes} MB of values. Erase some before adding more.`,
+  },
   invalid: { status: 422, message: 'The record is not valid.' },
   needsUpdate: { status: 409, message: 'The record was written by a newer Rowlark.' },
 };
 
 export function isRefusal(outcome: object): outcome is Refusal {
-  return !('presence' in outcome);
+  return !('changeId' in outcome);
 }
 
 /** The first thing that is wrong, and where. */

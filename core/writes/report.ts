@@ -16,6 +16,19 @@ export function reportOf({ writes, refused }: WriteOutcome<RecordKind>): WriteRe
   return { ...report, skipped: refused.length, reason: refused[0]?.reason ?? null, refused };
 }
 
+export const EMPTY_REPORT = reportOf({ writes: [], refused: [] });
+
+export function addReports(a: WriteReport, b: WriteReport): WriteReport {
+  return {
+    added: a.added + b.added,
+    updated: a.updated + b.updated,
+    deleted: a.deleted + b.deleted,
+    skipped: a.skipped + b.skipped,
+    reason: a.reason ?? b.reason,
+    refused: a.refused.concat(b.refused),
+  };
+}
+
 export interface ErrorAnswer {
   status: number;
   body: ErrorBody;

@@ -2,12 +2,15 @@ import type { z } from 'zod';
 import type { RecordBase } from '../records/base';
 import type { Edit, RecordKind, RecordOf } from '../records/kinds';
 import type { AccountState } from './account';
+import { patchBetween, type Patch } from './patch';
 import { describeZodError, type Refusal } from './refusal';
 
 export interface Write<K extends RecordKind> {
   before: RecordOf<K> | undefined;
   /** The same record as `before` when the edit lost to it. */
   after: RecordOf<K>;
+  /** What turns the one into the other. Undefined when the edit lost. */
+  patch: Patch | undefined;
 }
 
 export interface WriteOutcome<K extends RecordKind> {
@@ -20,18 +23,16 @@ export interface WriteRules<K extends RecordKind> {
   /** The id of an edit that brings none. `nextId` gives ids in creation order. */
   idFor(edit: Edit<K>, nextId: () => string): string;
   /**
-   * The record that an edit makes of the stored one. `base` holds its id, presence and stamp, and `place` counts
-   * the records before it in its batch.
+   * What an edit changes in the stored record. `base` holds its id, presence and stamp, and `place` counts the
+   * records before it in its batch.
    */
-  merge(
+  patchFor(
     edit: Edit<K>,
     base: RecordBase,
     stored: RecordOf<K> | undefined,
     account: AccountState,
-    place?: number,
-  ): RecordOf<K> | Refusal;
-  /** What an edit that lost to the stored record can still add to it. */
-  salvage?(edit: Edit<K>, stored: RecordOf<K>, account: AccountState): RecordOf<K>;
+    place: number,
+  ): Patch | Refusal;
   /** Applies the rules that concern the batch as a whole, such as the cap. */
   admit?(writes: Write<K>[], account: AccountState): WriteOutcome<K>;
 }
@@ -51,13 +52,16 @@ function withUnknownFields(given: unknown, parsed: unknown): unknown {
   return { ...source, ...Object.fromEntries(known) };
 }
 
-export function validated<R>(
-  schema: z.ZodType<R>,
-  candidate: Partial<NoInfer<R>> & { id: string },
-): R | Refusal {
-  const { data, error } = schema.safeParse(candidate);
-  if (error) return { id: candidate.id, reason: 'invalid', detail: describeZodError(error) };
-  return withUnknownFields(candidate, data) as R;
+/** The patch that turns `stored` into `wanted`, if that passes the schema. */
+export function checkedPatch(
+  kind: RecordKind,
+  schema: z.ZodType,
+  stored: RecordOf | undefined,
+  { basedOn: _basedOn, ...wanted }: RecordBase & Record<string, unknown>,
+): Patch | Refusal {
+  const { data, error } = schema.safeParse(wanted);
+  if (error) return { id: wanted.id, reason: 'invalid', detail: describeZodError(error) };
+  return patchBetween(kind, stored, withUnknownFields(wanted, data) as Patch);
 }
 
 /** 1 when a write brings a record to life, -1 when it ends one, else 0. */

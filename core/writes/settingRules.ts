@@ -1,6 +1,6 @@
 import { FEED_DEFAULTS, feedIdOf, feedSchema } from '../records/feed';
 import { VIEW_DEFAULTS, viewIdOf, viewSchema } from '../records/view';
-import { ERASED_NAME, validated, type WriteRules } from './rules';
+import { checkedPatch, ERASED_NAME, type WriteRules } from './rules';
 
 // Ids that follow from the class mean that two devices can never make a fourth view or a second feed.
 const placedViewSchema = viewSchema.refine(({ id, classId, index }) => id === viewIdOf(classId, index), {
@@ -15,16 +15,16 @@ const placedFeedSchema = feedSchema.refine(({ id, classId }) => id === feedIdOf(
 
 export const viewRules: WriteRules<'views'> = {
   idFor: ({ classId = '', index = 0 }) => viewIdOf(classId, index),
-  merge(edit, base, stored) {
+  patchFor(edit, base, stored) {
     const erasure = base.presence === 'erased' && VIEW_DEFAULTS;
-    return validated(placedViewSchema, { ...VIEW_DEFAULTS, ...stored, ...edit, ...erasure, ...base });
+    return checkedPatch('views', placedViewSchema, stored, { ...VIEW_DEFAULTS, ...stored, ...edit, ...erasure, ...base });
   },
 };
 
 export const feedRules: WriteRules<'feeds'> = {
   idFor: ({ classId = '' }) => feedIdOf(classId),
-  merge(edit, base, stored) {
+  patchFor(edit, base, stored) {
     const erasure = base.presence === 'erased' && { ...FEED_DEFAULTS, url: `https://${ERASED_NAME}` };
-    return validated(placedFeedSchema, { ...FEED_DEFAULTS, ...stored, ...edit, ...erasure, ...base });
+    return checkedPatch('feeds', placedFeedSchema, stored, { ...FEED_DEFAULTS, ...stored, ...edit, ...erasure, ...base });
   },
 };

@@ -21,7 +21,7 @@ async function addSampleClasses(context: ServerContext, ownerId: string): Promis
       values: Object.fromEntries(row.map((value, index) => [propertyIds[index], value])),
     }));
     for (const kind of RECORD_KINDS)
-      await writeRecords<RecordKind>(context, ownerId, kind, change[kind] ?? []);
+      await writeRecords<RecordKind>(context, ownerId, kind, [{ edits: change[kind] ?? [] }]);
   }
 }
 

@@ -27,17 +27,21 @@ export async function addSampleFeedClass(
   );
 
   await writeRecords(context, ownerId, 'classes', [
-    { id: classId, name: 'Live forecast', icon: 'partly-sunny', color: ACCENTS.teal.light },
+    { edits: [{ id: classId, name: 'Live forecast', icon: 'partly-sunny', color: ACCENTS.teal.light }] },
   ]);
-  await writeRecords(context, ownerId, 'properties', properties);
-  await writeRecords(context, ownerId, 'views', defaultViews(classId, properties, [typicalRow]));
+  await writeRecords(context, ownerId, 'properties', [{ edits: properties }]);
+  await writeRecords(context, ownerId, 'views', [{ edits: defaultViews(classId, properties, [typicalRow]) }]);
   await writeRecords(context, ownerId, 'feeds', [
     {
-      classId,
-      url: `${feedsUrl}/forecast.json`,
-      intervalSec: 5,
-      mode: 'replace',
-      options: { ...FEED_DEFAULTS.options, keyPropertyId: timeId },
+      edits: [
+        {
+          classId,
+          url: `${feedsUrl}/forecast.json`,
+          intervalSec: 5,
+          mode: 'replace',
+          options: { ...FEED_DEFAULTS.options, keyPropertyId: timeId },
+        },
+      ],
     },
   ]);
 }

@@ -53,6 +53,10 @@ export const common = {
     unknownProperty: 'A value belongs to a property that has not been saved.',
     tooManyClasses: 'An account holds at most {{classesPerAccount, number}} classes.',
     tooManyProperties: 'A class holds at most {{propertiesPerClass, number}} properties.',
+    storageFull:
+      'An account’s objects hold at most {{valueMegabytes, number}} MB of text and numbers. Delete some, or shorten long texts.',
+    deletedFull:
+      'Recently deleted holds over {{valueMegabytes, number}} MB. Delete some of it for good before adding more.',
     invalid: 'This cannot be saved. {{detail}}',
     needsUpdate: 'Changing this needs a newer Rowlark.',
   },

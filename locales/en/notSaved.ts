@@ -13,6 +13,10 @@ export const notSaved = {
     unknownProperty: '$t(common.refusals.unknownProperty) This follows once the property is saved.',
     tooManyClasses: '$t(common.refusals.tooManyClasses) This is saved once you delete one.',
     tooManyProperties: '$t(common.refusals.tooManyProperties) This is saved once you delete one.',
+    storageFull: '$t(common.refusals.storageFull) This is then saved.',
+    deletedFull: '$t(common.refusals.deletedFull) This is then saved.',
+    erasedElsewhere:
+      'This was deleted for good on another device while this one was away. Retry adds it again.',
     invalid: 'The server refused this. {{detail}}',
     needsUpdate: 'This needs a newer Rowlark. Update the app, and then retry.',
     setAside: 'You set this aside because it kept failing.',

@@ -3,7 +3,7 @@ import type { AccountTransaction } from '../accounts/changeAccount';
 import type { Queryable } from '../database/pool';
 import type { AssetId } from './folders';
 
-const ASSET_FIELDS = 'key, kind, source_url AS "sourceUrl", byte_size AS "byteSize", status, failure';
+export const ASSET_FIELDS = 'key, kind, source_url AS "sourceUrl", byte_size AS "byteSize", status, failure';
 
 type Outcome = { byteSize: number; contentType: string } | { failure: MediaFailure };
 

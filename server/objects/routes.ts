@@ -8,13 +8,7 @@ import { writeRecords } from '../records/writeRecords';
 export function objectRoutes(context: ServerContext): Router {
   return recordRoutes(context, 'objects').post('/bulk', async (request, response) => {
     const bulk = parseInput(bulkRequestSchema, request.body);
-    const { report } = await writeRecords(
-      context,
-      response.locals.userId,
-      'objects',
-      editsOfBulkRequest(bulk),
-      bulk.media,
-    );
-    response.json(report);
+    const part = { edits: editsOfBulkRequest(bulk), media: bulk.media };
+    response.json(await writeRecords(context, response.locals.userId, 'objects', [part]));
   });
 }

@@ -11,8 +11,9 @@ export const propertyTable = defineTable('properties', {
   afterErase: ({ db, ownerId, version }, properties) =>
     db.query(
       `UPDATE objects
-       SET property_values = property_values - $3::text[], written_as = written_as - $3::text[], version = $2
-       WHERE owner_id = $1 AND property_values ?| $3`,
-      [ownerId, version, properties.map(({ id }) => id)],
+       SET property_values = property_values - $3::text[], written_as = written_as - $3::text[],
+         value_bytes = value_bytes(property_values - $3::text[]), last_patch = NULL, version = $2
+       WHERE owner_id = $1 AND class_id = ANY($4) AND property_values ?| $3`,
+      [ownerId, version, properties.map(({ id }) => id), properties.map(({ classId }) => classId)],
     ),
 });

@@ -1,60 +1,99 @@
 import {
-  applyEdits,
   createShortId,
+  DAY_MS,
+  HOUR_MS,
   LIMITS,
   recentlyDeletedCutoff,
   RECORD_KINDS,
+  resolveEdits,
   type IdentifiedEdit,
+  type Presence,
   type RecordKind,
 } from '@rowlark/core';
 import { changeAccount } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
 import { forEachAccount } from '../housekeeping';
 import { loadAccountState } from './loadAccountState';
-import { TABLES } from './tables';
+import { storeWrites } from './storeEdits';
 
-const FEED_TOMBSTONE_MS = 3_600_000;
+const FEED_TOMBSTONE_MS = HOUR_MS;
+
+// Each is one transaction, for which the account's own writes wait. An object's values are not read.
+const ERASED_AT_ONCE: Record<RecordKind, number> = { classes: 5, properties: 1_000, views: 20, feeds: 5, objects: 2_000 };
 
 // Older than any record, so each erasure lands 1 ms past its deletion and an edit made since still wins.
 const EARLIEST = new Date(0).toISOString();
 
-function expiredIn(kind: RecordKind, ownerCondition: string): string {
+/** The records of a presence that are older than $1, or beyond the newest that an account keeps. */
+function surplus(kind: RecordKind, presence: Presence, ownerCondition: string): string {
+  const kept = kind === 'objects' ? LIMITS.recentlyDeletedObjects : LIMITS.recentlyDeletedRecords;
+  const scope = kind === 'properties' ? 'owner_id, class_id' : 'owner_id';
+  const isCounted = kind === 'objects' && presence === 'erased' ? 'feed_id IS NULL' : 'true';
   return `SELECT owner_id, id FROM (
-      SELECT owner_id, id, updated_at, row_number() OVER (PARTITION BY owner_id ORDER BY updated_at DESC, id) AS place
-      FROM ${kind} WHERE presence = 'deleted' AND ${ownerCondition}
-    ) AS deleted WHERE updated_at < $1 OR place > ${LIMITS.recentlyDeletedObjects}`;
+      SELECT owner_id, id, updated_at, row_number() OVER (PARTITION BY ${scope} ORDER BY updated_at DESC, id) AS place
+      FROM ${kind} WHERE presence = '${presence}' AND ${isCounted} AND ${ownerCondition}
+    ) AS ranked WHERE updated_at < $1 OR place > ${kept}`;
 }
 
-function eraseExpiredOf<K extends RecordKind>(
+async function ownersWithSurplus(
+  { pool }: ServerContext,
+  kind: RecordKind,
+  presence: Presence,
+  cutoff: Date,
+): Promise<{ id: string }[]> {
+  const sql = `SELECT DISTINCT owner_id AS id FROM (${surplus(kind, presence, 'true')}) AS surplus`;
+  return (await pool.query<{ id: string }>(sql, [cutoff])).rows;
+}
+
+/** Resolves with whether there may be more. */
+function eraseSome<K extends RecordKind>(
   { pool, now }: ServerContext,
   ownerId: string,
   kind: K,
   cutoff: Date,
-): Promise<void> {
+): Promise<boolean> {
   return changeAccount(pool, ownerId, async (transaction, profile) => {
     const { db } = transaction;
     // Asked again under the lock, since the owner may just have restored something.
-    const { rows } = await db.query<{ id: string }>(expiredIn(kind, 'owner_id = $2'), [cutoff, ownerId]);
+    const { rows } = await db.query<{ id: string }>(
+      `${surplus(kind, 'deleted', 'owner_id = $2')} LIMIT ${ERASED_AT_ONCE[kind]}`,
+      [cutoff, ownerId],
+    );
     const edits = rows.map(({ id }) => ({ id, presence: 'erased' }) as IdentifiedEdit<K>);
     const account = { ...(await loadAccountState(db, profile, kind, edits, now())), isSubscribed: true };
-    const { writes } = applyEdits(kind, edits, account, { updatedAt: EARLIEST, changeId: createShortId() });
-    await TABLES[kind].store(
-      transaction,
-      writes.map(({ after }) => after),
+    const { writes } = resolveEdits(kind, edits, account, { updatedAt: EARLIEST, changeId: createShortId() });
+    await storeWrites(transaction, kind, writes);
+    return writes.length > 0 && rows.length === ERASED_AT_ONCE[kind];
+  });
+}
+
+/** A device whose cursor is below `forgotten_version` knows from it that what the server lacks was erased. */
+function forgetTombstones({ pool }: ServerContext, ownerId: string, kind: RecordKind, cutoff: Date): Promise<void> {
+  return changeAccount(pool, ownerId, async ({ db }) => {
+    await db.query(
+      `WITH forgotten AS (
+         DELETE FROM ${kind} WHERE (owner_id, id) IN (${surplus(kind, 'erased', 'owner_id = $2')}) RETURNING version
+       )
+       UPDATE users SET forgotten_version = greatest(forgotten_version, (SELECT max(version) FROM forgotten))
+       WHERE id = $2`,
+      [cutoff, ownerId],
     );
   });
 }
 
-/** Empties Recently deleted of what is too old or too much, and forgets what feeds removed over an hour ago. */
+/** Empties Recently deleted of what is too old or too much, and does the same for the tombstones that this leaves. */
 export async function eraseExpiredRecords(context: ServerContext, stop?: AbortSignal): Promise<void> {
   const { pool, now } = context;
-  const cutoff = recentlyDeletedCutoff(now());
+  const deletedCutoff = recentlyDeletedCutoff(now());
+  const tombstoneCutoff = new Date(now() - LIMITS.tombstoneDays * DAY_MS);
   for (const kind of RECORD_KINDS) {
-    const owners = await pool.query<{ id: string }>(
-      `SELECT DISTINCT owner_id AS id FROM (${expiredIn(kind, 'true')}) AS expired`,
-      [cutoff],
+    await forEachAccount(context, await ownersWithSurplus(context, kind, 'deleted', deletedCutoff), stop, async (id) => {
+      let hasMore = true;
+      while (hasMore && !stop?.aborted) hasMore = await eraseSome(context, id, kind, deletedCutoff);
+    });
+    await forEachAccount(context, await ownersWithSurplus(context, kind, 'erased', tombstoneCutoff), stop, (id) =>
+      forgetTombstones(context, id, kind, tombstoneCutoff),
     );
-    await forEachAccount(context, owners.rows, stop, (id) => eraseExpiredOf(context, id, kind, cutoff));
   }
   await pool.query(
     "DELETE FROM objects WHERE presence = 'erased' AND feed_id IS NOT NULL AND updated_at < $1",

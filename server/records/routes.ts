@@ -14,7 +14,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { notFound, parseInput } from '../http/errors';
 import { TABLES } from './tables';
-import { writeRecords } from './writeRecords';
+import { writeRecord, writeRecords } from './writeRecords';
 
 const listQuerySchema = z.object({ classId: classIdSchema.optional() });
 
@@ -71,26 +71,31 @@ export function recordRoutes<K extends RecordKind>(context: ServerContext, kind:
     const { userId } = response.locals;
     if (Array.isArray(request.body)) {
       response.json(
-        (await writeRecords(context, userId, kind, parseInput(editsSchema, request.body))).report,
+        await writeRecords(context, userId, kind, [{ edits: parseInput(editsSchema, request.body) }]),
       );
       return;
     }
-    const { report, records } = await writeRecords(context, userId, kind, [
+    const { report, records } = await writeRecord(
+      context,
+      userId,
+      kind,
       parseInput(editSchema, request.body),
-    ]);
+    );
     await answerWith(response.status(report.added > 0 ? 201 : 200), records);
   });
 
   router.patch('/:id', async (request, response) => {
     const edit = parseInput(editSchema, request.body);
     const { id } = await findTarget(request, response, edit.presence ? "presence <> 'erased'" : isShown);
-    const { records } = await writeRecords(context, response.locals.userId, kind, [{ ...edit, id }]);
+    const { records } = await writeRecord(context, response.locals.userId, kind, { ...edit, id });
     await answerWith(response, records);
   });
 
   router.delete('/:id', async (request, response) => {
     const { id } = await findTarget(request, response, isShown);
-    await writeRecords(context, response.locals.userId, kind, [{ id, presence: 'deleted' } as Edit<K>]);
+    await writeRecords(context, response.locals.userId, kind, [
+      { edits: [{ id, presence: 'deleted' } as Edit<K>] },
+    ]);
     response.status(204).end();
   });
 

@@ -26,8 +26,8 @@ interface TableDefinition<K extends RecordKind> {
 
 export interface RecordTable<K extends RecordKind> {
   kind: K;
-  /** The select list that gives a row the shape of its record. */
-  fields: string;
+  /** The select list that gives a row the shape of its record. `expressions` stand in for some fields' columns. */
+  fieldsWith(expressions?: Record<string, string>): string;
   /** The account's records that meet `condition`, whose own parameters start at $2. */
   select(db: Queryable, ownerId: string, condition: string, ...values: unknown[]): Promise<RecordOf<K>[]>;
   /** `areNew` spares PostgreSQL a search for each record. */
@@ -41,9 +41,14 @@ export interface RecordTable<K extends RecordKind> {
 /** The table that has the kind's name. Every statement that it runs is scoped to one account. */
 export function defineTable<K extends RecordKind>(kind: K, definition: TableDefinition<K>): RecordTable<K> {
   const columns = Object.entries<Column>({ ...BASE_COLUMNS, ...definition.columns });
-  const fields = columns
-    .map(([field, [name, type]]) => `${type === 'timestamptz' ? `iso_instant(${name})` : name} AS "${field}"`)
-    .join(', ');
+  const fieldsWith = (expressions: Record<string, string> = {}): string =>
+    columns
+      .map(([field, [name, type]]) => {
+        const column = type === 'timestamptz' ? `iso_instant(${name})` : name;
+        return `${expressions[field] ?? column} AS "${field}"`;
+      })
+      .join(', ');
+  const fields = fieldsWith();
   const written = Object.entries({
     version: '$2',
     checksum_share: 'share',
@@ -62,7 +67,7 @@ export function defineTable<K extends RecordKind>(kind: K, definition: TableDefi
 
   return {
     kind,
-    fields,
+    fieldsWith,
     async select(db, ownerId, condition, ...values) {
       const sql = `SELECT ${fields} FROM ${kind} WHERE owner_id = $1 AND (${condition})`;
       return (await db.query<RecordOf<K>>(sql, [ownerId, ...values])).rows;

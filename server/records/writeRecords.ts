@@ -1,11 +1,13 @@
 import {
-  answerToFutureStamps,
+  addReports,
   answerToRefusals,
-  applyEdits,
   assignIds,
-  createShortId,
+  createIdSequence,
+  EMPTY_REPORT,
+  isSubscribed,
   reportOf,
   type Edit,
+  type IdentifiedEdit,
   type MediaSource,
   type RecordKind,
   type RecordOf,
@@ -15,37 +17,47 @@ import { changeAccount } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { registerSources } from '../media/downloadQueue';
-import { loadAccountState } from './loadAccountState';
+import { storeEdits } from './storeEdits';
 import { TABLES } from './tables';
 
+export interface WritePart<K extends RecordKind> {
+  edits: readonly Edit<K>[];
+  media?: readonly MediaSource[];
+}
+
 /**
- * The one way in which a request changes records: one transaction under the account's lock. What the rules
- * admit is committed; if they refuse a part, the answer that says so is thrown afterwards.
+ * How the API changes records: part by part, in one transaction under the account's lock. What the rules admit is
+ * committed; if they refuse some of it, the answer that says so is thrown afterwards.
  */
 export async function writeRecords<K extends RecordKind>(
   { pool, now, media: { downloads } }: ServerContext,
   ownerId: string,
   kind: K,
-  givenEdits: readonly Edit<K>[],
-  media: readonly MediaSource[] = [],
-): Promise<{ report: WriteReport; records: RecordOf<K>[] }> {
-  const edits = assignIds(kind, givenEdits);
-
-  const result = await changeAccount(pool, ownerId, async (transaction, profile) => {
-    const account = await loadAccountState(transaction.db, profile, kind, edits, now());
-    const stampedAhead = answerToFutureStamps(kind, edits, account, now());
-    if (stampedAhead) throw new HttpError(stampedAhead);
-    const stamp = { updatedAt: new Date(now()).toISOString(), changeId: createShortId() };
-    const outcome = applyEdits(kind, edits, account, stamp);
-    // A record that beat its edit is stored again too, so that the sender's next pull is sure to show it.
-    const records = outcome.writes.map(({ after }) => after);
-    const areNew = outcome.writes.every(({ before }) => !before);
-    await TABLES[kind].store(transaction, records, { areNew });
-    if (account.isSubscribed && media.length > 0) await registerSources(transaction, media, downloads);
-    return { report: reportOf(outcome), records };
+  parts: Iterable<WritePart<K>> | AsyncIterable<WritePart<K>>,
+): Promise<WriteReport> {
+  const nextId = createIdSequence();
+  let report = EMPTY_REPORT;
+  await changeAccount(pool, ownerId, async (transaction, profile) => {
+    const time = now();
+    for await (const { edits, media = [] } of parts) {
+      for await (const outcome of storeEdits(transaction, profile, kind, assignIds(kind, edits, nextId), time))
+        report = addReports(report, reportOf(outcome));
+      if (media.length > 0 && isSubscribed(profile, time)) await registerSources(transaction, media, downloads);
+    }
   });
-
-  const refusal = answerToRefusals(result.report);
+  const refusal = answerToRefusals(report);
   if (refusal) throw new HttpError(refusal);
-  return result;
+  return report;
+}
+
+/** Writes one record, and reads it back whole. */
+export async function writeRecord<K extends RecordKind>(
+  context: ServerContext,
+  ownerId: string,
+  kind: K,
+  given: Edit<K>,
+): Promise<{ report: WriteReport; records: RecordOf<K>[] }> {
+  const [edit] = assignIds(kind, [given]) as [IdentifiedEdit<K>];
+  const report = await writeRecords(context, ownerId, kind, [{ edits: [edit] }]);
+  return { report, records: await TABLES[kind].select(context.pool, ownerId, 'id = $2', edit.id) };
 }

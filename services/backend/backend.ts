@@ -18,6 +18,7 @@ export interface BackendRequest {
   /** With its query string. */
   path: string;
   body?: unknown;
+  compressesBody?: boolean;
   /** Sent as it is, in place of `body`. */
   file?: FileToSend;
   onProgress?(bytesSent: number): void;

@@ -1,5 +1,6 @@
-import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@rowlark/core';
+import { GZIPPED_JSON, PROTOCOL_HEADER, PROTOCOL_VERSION } from '@rowlark/core';
 import { create } from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
 import { BackendError, type Backend, type BackendAnswer, type BackendRequest } from './backend';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -71,7 +72,7 @@ export function createHttpBackend(baseUrl: string): Backend {
   return {
     baseUrl,
     async request(request) {
-      const { method, path, body, file, token, signal, onProgress } = request;
+      const { method, path, body, compressesBody, file, token, signal, onProgress } = request;
       const headers: Record<string, string> = { [PROTOCOL_HEADER]: String(PROTOCOL_VERSION) };
       if (token !== undefined) headers.Authorization = `Bearer ${token}`;
       if (typeof file?.content === 'function')
@@ -83,8 +84,10 @@ export function createHttpBackend(baseUrl: string): Backend {
         const { status, data } = await http.request<unknown>({
           method,
           url: path,
-          data: file?.content ?? body,
-          headers,
+          data: compressesBody
+            ? gzipSync(strToU8(JSON.stringify(body)), { level: 1 })
+            : (file?.content ?? body),
+          headers: compressesBody ? { ...headers, 'Content-Type': GZIPPED_JSON } : headers,
           signal: watchdog.signal,
           onUploadProgress({ loaded }) {
             watchdog.restart();

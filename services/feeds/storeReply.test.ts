@@ -35,7 +35,7 @@ test('replace sends only the difference, in one request', async () => {
   expect(message()).toBe('1 added, 1 removed');
   await device.sync();
   expect(server.requests.filter(({ method }) => method === 'POST')).toMatchObject([
-    { path: '/objects/bulk', body: { puts: [{ presence: 'erased' }, { presence: 'live' }] } },
+    { body: { batches: [{ patches: [{ presence: 'erased' }, { presence: 'live' }] }] } },
   ]);
   expect(await tick([])).toBe('');
   expect(device.dataClass().deletedObjects).toEqual([]);

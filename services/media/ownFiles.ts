@@ -1,4 +1,4 @@
-import type { MediaFailure, MediaKind, RecordOf } from '@rowlark/core';
+import type { MediaFailure, MediaKind, Patch } from '@rowlark/core';
 import { UNSENT_LOCAL_PREFIX } from '../store/snapshot';
 import type { DeviceState } from '../store/types';
 
@@ -50,18 +50,18 @@ export function localChange(
 }
 
 /** Those of `files` to which none of the records refers. */
-function unusedBy(files: readonly OwnFile[], lists: () => (readonly RecordOf[])[]): OwnFile[] {
+function unusedBy(files: readonly OwnFile[], lists: () => (readonly Patch[])[]): OwnFile[] {
   const unused = new Map<unknown, OwnFile>(files.map((file) => [file.key, file]));
   for (const records of files.length > 0 ? lists() : []) {
     for (const record of records) {
-      if ('values' in record) for (const id in record.values) unused.delete(record.values[id]);
+      for (const id in record.values) unused.delete(record.values[id]);
     }
   }
   return [...unused.values()];
 }
 
-function unsentRecords({ outbox, notSaved }: DeviceState): (readonly RecordOf[])[] {
-  return [...outbox, ...notSaved].map(({ records }) => records);
+function unsentRecords({ outbox, notSaved }: DeviceState): (readonly Patch[])[] {
+  return [...outbox.map(({ patches }) => patches), ...notSaved.map(({ records }) => records)];
 }
 
 function unusedFiles(state: DeviceState, files: readonly OwnFile[]): OwnFile[] {

@@ -1,25 +1,27 @@
 import { createShortId, type UserProfile } from '@rowlark/core';
 import { createListeners } from '../listeners';
-import { applyChange, canWrite, emptyState, visibleAccount } from './deviceState';
+import { runInSlices, type Steps } from '../steps';
+import { applyChange, canWrite, emptyState, visibleAccount, visibleChangesFor } from './deviceState';
 import { migrateStore } from './migrations';
-import { moveToNotSaved, retryEntries } from './notSaved';
+import { rejectItems } from './notSaved';
 import { enqueue } from './outbox';
+import { retryEntries } from './retrying';
 import { planSave, type Change, type SaveResult } from './save';
 import { createServerClock, type Clock, type ServerClock } from './serverClock';
 import { createSnapshotReader, type AccountSnapshot } from './snapshot';
 import type { SqlDatabase } from './sqlDatabase';
 import { readStoredState, storeChange } from './storage';
-import type { DeviceState, NotSavedEntry, OutboxItem, StateChange } from './types';
+import type { DeviceState, NotSavedEntry, OutboxItem, RecordChanges, StateChange } from './types';
 import { undoOf } from './undo';
 
 /** One account's data on this device. A change shows in memory only after SQLite has committed it. */
 export class AccountStore {
-  /** Outbox items that are being sent, or were sent since the last pull. Sync keeps it. */
+  /** Outbox items that the server may have taken without the device knowing yet. Sync keeps it. */
   readonly underWay = new Set<OutboxItem>();
   readonly serverClock: ServerClock;
 
   private readonly listeners = createListeners();
-  private readonly readSnapshot = createSnapshotReader();
+  private readonly snapshots = createSnapshotReader();
   private latestSnapshot: AccountSnapshot | undefined;
   private lastTurn: Promise<unknown> = Promise.resolve();
   private isClosed = false;
@@ -36,11 +38,10 @@ export class AccountStore {
   static async open(database: SqlDatabase, profile: UserProfile, clock: Clock): Promise<AccountStore> {
     try {
       await migrateStore(database);
-      return new AccountStore(
-        database,
-        clock,
-        applyChange(emptyState(profile), await readStoredState(database)),
-      );
+      const store = new AccountStore(database, clock, emptyState(profile));
+      const stored = await readStoredState(database);
+      await store.show(stored, await runInSlices(visibleChangesFor(store.state, stored)));
+      return store;
     } catch (error) {
       await database.closeAsync();
       throw error;
@@ -57,7 +58,7 @@ export class AccountStore {
   }
 
   snapshot(): AccountSnapshot {
-    return (this.latestSnapshot ??= this.readSnapshot(this.current, this.now()));
+    return (this.latestSnapshot ??= this.snapshots.read(this.current, this.now()));
   }
 
   readonly subscribe = this.listeners.subscribe;
@@ -65,14 +66,18 @@ export class AccountStore {
   /** The gate that every write passes. Throws `SaveRefusedError`, or SQLite's error, having stored nothing. */
   save(change: Change | (() => Change)): Promise<SaveResult> {
     return this.inTurn(async () => {
-      const now = this.now();
+      const [savedAt, now] = [this.clock.now(), this.now()];
       // A plan can run out with no pull to say so.
       if (this.latestSnapshot?.canWrite && !canWrite(this.current.pull, now)) this.publish();
       const stamp = { updatedAt: new Date(now).toISOString(), changeId: createShortId() };
       const edits = typeof change === 'function' ? change() : change;
-      const { batches, result } = planSave(edits, visibleAccount(this.current, now), stamp);
-      if (batches.length > 0)
-        await this.commit({ outbox: enqueue(this.current, batches, this.clock.now(), this.underWay) });
+      const { batches, visible, result } = await runInSlices(
+        planSave(edits, visibleAccount(this.current, now), stamp),
+      );
+      if (batches.length === 0) return result;
+      const outbox = enqueue(this.current.outbox, batches, savedAt, this.underWay);
+      const onlyAppends = this.current.outbox.every((item, index) => item === outbox[index]);
+      await this.commit({ outbox }, onlyAppends ? visible : undefined);
       return result;
     });
   }
@@ -86,17 +91,18 @@ export class AccountStore {
     return this.update(() => ({ local: new Map([[key, value]]) }));
   }
 
-  /** Moves an item that keeps failing to Not saved, so that those behind it can go. */
+  /** Moves the save of an item that keeps failing to Not saved, so that those behind it can go. */
   setAside(item: OutboxItem): Promise<void> {
     return this.update((state) => {
       if (!state.outbox.includes(item)) return undefined;
-      const { notSaved } = moveToNotSaved(state, item, () => ({ reason: 'setAside' }));
-      return { notSaved, outbox: state.outbox.filter((other) => other !== item) };
+      const save = state.outbox.filter(({ savedAt }) => savedAt === item.savedAt);
+      const { outbox, notSaved } = rejectItems(state, save, { reason: 'setAside' });
+      return { outbox, notSaved };
     });
   }
 
   retryNotSaved(entries: readonly NotSavedEntry[]): Promise<void> {
-    return this.update((state) => retryEntries(state, entries, this.clock.now()));
+    return this.updateInSteps((state) => retryEntries(state, entries, this.clock.now()));
   }
 
   discardNotSaved(entries: readonly NotSavedEntry[]): Promise<void> {
@@ -113,6 +119,14 @@ export class AccountStore {
     });
   }
 
+  /** The same for a plan that may take long. The screen stays alive meanwhile, and other writes wait their turn. */
+  updateInSteps(plan: (state: DeviceState) => Steps<StateChange | undefined>): Promise<void> {
+    return this.inTurn(async () => {
+      const change = await runInSlices(plan(this.current));
+      if (change) await this.commit(change);
+    });
+  }
+
   /** Lets the writes that were asked for finish first. */
   async close(): Promise<void> {
     if (this.isClosed) return void (await this.lastTurn);
@@ -121,9 +135,15 @@ export class AccountStore {
     await closed;
   }
 
-  private async commit(change: StateChange): Promise<void> {
+  private async commit(change: StateChange, knownVisible?: RecordChanges): Promise<void> {
+    const visible = knownVisible ?? (await runInSlices(visibleChangesFor(this.current, change)));
     await storeChange(this.database, this.current, change);
-    this.current = applyChange(this.current, change);
+    await this.show(change, visible);
+  }
+
+  private async show(change: StateChange, visible: RecordChanges): Promise<void> {
+    this.current = applyChange(this.current, change, visible);
+    await runInSlices(this.snapshots.prepare(this.current));
     this.publish();
   }
 

@@ -1,32 +1,20 @@
-import { mediaKeyForUrl, type MediaSource, type RecordOf, type Values } from '@rowlark/core';
-import type { Batch } from './types';
+import { mediaKeyForUrl, type MediaSource, type Patch } from '@rowlark/core';
 
-export function isFeedOwned(record: RecordOf): boolean {
-  return 'feedId' in record && record.feedId !== null;
+export function isFeedOwned({ feedId }: Patch): boolean {
+  return Boolean(feedId);
 }
 
-/** Drops the records that `shouldDrop` picks, and batches left empty. What is untouched keeps its identity. */
-export function withoutRecords<B extends Batch>(
-  batches: readonly B[],
-  shouldDrop: (record: RecordOf, batch: B) => boolean,
-): readonly B[] {
-  let isChanged = false;
-  const result = batches.flatMap((batch) => {
-    const records = batch.records.filter((record) => !shouldDrop(record, batch));
-    if (records.length === batch.records.length) return [batch];
-    isChanged = true;
-    return records.length === 0 ? [] : [{ ...batch, records, media: mediaUsedBy(records, batch.media) }];
-  });
-  return isChanged ? result : batches;
-}
-
-export function mediaUsedBy(records: readonly object[], media: readonly MediaSource[]): MediaSource[] {
+export function mediaUsedBy(patches: readonly Patch[], media: readonly MediaSource[]): MediaSource[] {
   if (media.length === 0) return [];
-  const values = new Set(
-    records.flatMap((record) => ('values' in record ? Object.values(record.values as Values) : [])),
-  );
-  // Deleting, so that a URL given twice is kept once.
-  return media.filter((source) => values.delete(mediaKeyForUrl(source)));
+  const unused = new Map<unknown, MediaSource>(media.map((source) => [mediaKeyForUrl(source), source]));
+  const used: MediaSource[] = [];
+  for (const { values } of patches) {
+    for (const id in values) {
+      const source = unused.get(values[id]);
+      if (source && unused.delete(values[id])) used.push(source);
+    }
+  }
+  return used;
 }
 
 /** Numbers `added` so that they follow `list`. */

@@ -1,6 +1,7 @@
 import {
   byOrder,
   createObjectReader,
+  hasContent,
   isLive,
   isPlanUnderstood,
   isUnderstood,
@@ -18,6 +19,7 @@ import {
   type ViewSetting,
 } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
+import { forEachInSteps, type Steps } from '../steps';
 
 /** What a class holds that only a newer Rowlark understands. It stays in the store, and screens are not given it. */
 interface NewerParts {
@@ -93,8 +95,14 @@ function readViews(stored: readonly ViewSetting[], read: Readers) {
   return { views: usable.map(read.view), newerViews: newer };
 }
 
+export interface ClassReader {
+  /** Does the slow part of `read` ahead, which is converting each object after a property has changed. */
+  prepare(index: RecordSets, classId: string): Steps<void>;
+  read(index: RecordSets, dataClass: DataClass): ClassData;
+}
+
 /** Reads one class again and again, redoing only the parts that have changed. */
-export function createClassReader(): (index: RecordSets, dataClass: DataClass) => ClassData {
+export function createClassReader(): ClassReader {
   const readersFor = memoizeOne(createReaders);
   const objectsFor = memoizeOne(readObjects);
   const viewsFor = memoizeOne(readViews);
@@ -131,15 +139,26 @@ export function createClassReader(): (index: RecordSets, dataClass: DataClass) =
     },
   );
 
-  return (index, dataClass) => {
-    const { id } = dataClass;
-    const read = readersFor(index.properties.ofClass(id));
-    return assemble(
-      dataClass,
-      read,
-      index.objects.ofClass(id),
-      index.views.ofClass(id),
-      index.feeds.ofClass(id),
-    );
+  // A generator runs only once, so a class that is unchanged costs nothing.
+  const preparation = memoizeOne((stored: readonly StoredObject[], read: Readers) =>
+    forEachInSteps(
+      stored,
+      (object) => hasContent(object) && isUnderstood('objects', object) && read.object(object),
+    ),
+  );
+
+  return {
+    prepare: (index, id) => preparation(index.objects.ofClass(id), readersFor(index.properties.ofClass(id))),
+    read(index, dataClass) {
+      const { id } = dataClass;
+      const read = readersFor(index.properties.ofClass(id));
+      return assemble(
+        dataClass,
+        read,
+        index.objects.ofClass(id),
+        index.views.ofClass(id),
+        index.feeds.ofClass(id),
+      );
+    },
   };
 }

@@ -1,7 +1,7 @@
 import {
   accountStateOf,
+  applyPatch,
   capOf,
-  compareVersions,
   createRecordSets,
   isSubscribed,
   RECORD_KINDS,
@@ -9,10 +9,11 @@ import {
   type AccountState,
   type RecordKind,
   type RecordOf,
-  type StoredObject,
+  type RecordSets,
   type UserProfile,
 } from '@rowlark/core';
-import type { DeviceState, OutboxItem, PullState, StateChange } from './types';
+import { forEachInSteps, type Steps } from '../steps';
+import type { DeviceState, PullState, RecordChanges, StateChange } from './types';
 
 export function emptyState(profile: UserProfile): DeviceState {
   return {
@@ -21,7 +22,15 @@ export function emptyState(profile: UserProfile): DeviceState {
     assets: new Map(),
     outbox: [],
     notSaved: [],
-    pull: { cursor: null, checksum: 0, profile, wasSubscribed: profile.tier !== 'none', clockOffset: 0 },
+    inbox: [],
+    pull: {
+      cursor: null,
+      ownVersions: [],
+      checksum: 0,
+      profile,
+      wasSubscribed: profile.tier !== 'none',
+      clockOffset: 0,
+    },
     local: new Map(),
   };
 }
@@ -34,40 +43,40 @@ export function visibleAccount({ visible, pull }: DeviceState, now: number): Acc
   return accountStateOf(visible, { isSubscribed: canWrite(pull, now), cap: capOf(pull.profile) });
 }
 
-/** As on the server, properties that an edit never knew keep their values. */
-function overlayObject(pulled: StoredObject, pending: StoredObject): StoredObject {
-  const unknown = Object.keys(pulled.values).filter((id) => pending.values[id] === undefined);
-  if (unknown.length === 0 || pending.presence === 'erased') return pending;
-  const theirTypes = Object.entries(pulled.writtenAs).filter(([id]) => unknown.includes(id));
-  return {
-    ...pending,
-    values: { ...pulled.values, ...pending.values },
-    writtenAs: { ...Object.fromEntries(theirTypes), ...pending.writtenAs },
-  };
+export function noChanges(): RecordChanges {
+  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map()])) as RecordChanges;
 }
 
-function overlay(current: RecordOf | undefined, pending: RecordOf): RecordOf {
-  if (!current) return pending;
-  if (compareVersions(pending, current) <= 0) return current;
-  return 'values' in pending && 'values' in current ? overlayObject(current, pending) : pending;
+/** The record as it will be once the changes are made. */
+export function recordAfter(
+  sets: RecordSets,
+  changes: RecordChanges,
+  kind: RecordKind,
+  id: string,
+): RecordOf | undefined {
+  return changes[kind].has(id) ? changes[kind].get(id) : sets[kind].get(id);
 }
 
-function refreshVisible(state: DeviceState, kind: RecordKind, ids: Iterable<string>): void {
-  const records = new Map<string, RecordOf | undefined>();
-  for (const id of ids) records.set(id, state.mirror[kind].get(id));
-  if (records.size === 0) return;
-  for (const item of state.outbox) {
-    if (item.kind !== kind) continue;
-    for (const pending of item.records) {
-      if (records.has(pending.id)) records.set(pending.id, overlay(records.get(pending.id), pending));
-    }
-  }
-  records.forEach((record, id) => setOf(state.visible, kind).set(id, record));
-}
-
-function itemsInOnlyOne(a: readonly OutboxItem[], b: readonly OutboxItem[]): OutboxItem[] {
+function inOnlyOne<T>(a: readonly T[], b: readonly T[]): T[] {
   const [inA, inB] = [new Set(a), new Set(b)];
   return [...a.filter((item) => !inB.has(item)), ...b.filter((item) => !inA.has(item))];
+}
+
+/** How the records that the user sees have to follow a change to the mirror or the outbox. */
+export function* visibleChangesFor(before: DeviceState, change: StateChange): Steps<RecordChanges> {
+  const { outbox = before.outbox, mirror = noChanges() } = change;
+  const visible = noChanges();
+  for (const kind of RECORD_KINDS) visible[kind] = new Map(mirror[kind]);
+  for (const { kind, patches } of inOnlyOne(before.outbox, outbox))
+    for (const { id } of patches) visible[kind].set(id, recordAfter(before.mirror, mirror, kind, id));
+  for (const { kind, patches } of outbox) {
+    const records = visible[kind];
+    if (records.size === 0) continue;
+    yield* forEachInSteps(patches, (patch) => {
+      if (records.has(patch.id)) records.set(patch.id, applyPatch(kind, records.get(patch.id), patch));
+    });
+  }
+  return visible;
 }
 
 function patched<T>(
@@ -81,23 +90,18 @@ function patched<T>(
 }
 
 /** The state after a change. The two record indexes are too large to copy, so they are updated in place. */
-export function applyChange(before: DeviceState, change: StateChange): DeviceState {
-  const state: DeviceState = {
+export function applyChange(before: DeviceState, change: StateChange, visible: RecordChanges): DeviceState {
+  for (const kind of RECORD_KINDS) {
+    change.mirror?.[kind].forEach((record, id) => setOf(before.mirror, kind).set(id, record));
+    visible[kind].forEach((record, id) => setOf(before.visible, kind).set(id, record));
+  }
+  return {
     ...before,
     assets: patched(before.assets, change.assets),
     outbox: change.outbox ?? before.outbox,
     notSaved: change.notSaved ?? before.notSaved,
+    inbox: change.inbox ?? before.inbox,
     pull: change.pull ?? before.pull,
     local: patched(before.local, change.local),
   };
-  const movedItems = itemsInOnlyOne(before.outbox, state.outbox);
-  for (const kind of RECORD_KINDS) {
-    const pulled = change.mirror?.[kind] ?? new Map<string, undefined>();
-    pulled.forEach((record, id) => setOf(state.mirror, kind).set(id, record));
-    const movedIds = movedItems.flatMap((item) =>
-      item.kind === kind ? item.records.map(({ id }) => id) : [],
-    );
-    refreshVisible(state, kind, [...pulled.keys(), ...movedIds]);
-  }
-  return state;
 }

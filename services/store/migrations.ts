@@ -1,5 +1,27 @@
 import { inTransaction, type SqlDatabase } from './sqlDatabase';
 
+function withByteSize(object: string): string {
+  return `json_set(${object}, '$.byteSize', (
+    SELECT coalesce(sum(CASE type WHEN 'text' THEN octet_length(atom) WHEN 'null' THEN 0 ELSE 8 END), 0)
+    FROM json_each(${object}, '$.values')))`;
+}
+
+/** In SQL, because an item of version 1 may be too large to be read in one piece. Its whole records are valid patches. */
+function splitIntoParts(table: string, list: string): string {
+  const partsFrom = (path: string, field: string, element: string): string =>
+    `INSERT INTO ${table} SELECT item.key || ':${field}' || element.key,
+       json_object('position', CAST(item.key AS INTEGER), '${field}', json_array(json(${element})))
+     FROM whole AS item, json_each(item.body, '${path}') AS element`;
+  const record = `iif(json_type(element.value, '$.values') = 'object', ${withByteSize('element.value')}, element.value)`;
+  return `ALTER TABLE ${table} RENAME TO whole;
+    CREATE TABLE ${table} (key TEXT PRIMARY KEY, body TEXT NOT NULL);
+    INSERT INTO ${table} SELECT key || ':0',
+      json_set(json_remove(body, '$.records'), '$.${list}', json('[]'), '$.media', json('[]')) FROM whole;
+    ${partsFrom('$.records', list, record)};
+    ${partsFrom('$.media', 'media', 'element.value')};
+    DROP TABLE whole`;
+}
+
 /**
  * Step n takes a store from version n to n + 1. A released step never changes. A step that changes the shape of
  * a record must rewrite it in the outbox and in Not saved too.
@@ -15,6 +37,12 @@ export const MIGRATIONS: readonly string[] = [
    CREATE TABLE not_saved (key TEXT PRIMARY KEY, body TEXT NOT NULL);
    CREATE TABLE sync (key TEXT PRIMARY KEY, body TEXT NOT NULL);
    CREATE TABLE local (key TEXT PRIMARY KEY, body TEXT NOT NULL);`,
+  `CREATE TABLE inbox (key TEXT PRIMARY KEY, body TEXT NOT NULL);
+   UPDATE objects SET body = ${withByteSize('body')};
+   UPDATE sync SET body = json_set(body, '$.ownVersions', json('[]')) WHERE key = 'pull';
+   ${splitIntoParts('outbox', 'patches')};
+   ${splitIntoParts('not_saved', 'records')};
+   UPDATE outbox SET body = json_set(body, '$.revision', hex(randomblob(6))) WHERE key LIKE '%:0'`,
 ];
 
 /** A later release wrote this store. Writing to it with this one could damage it. */

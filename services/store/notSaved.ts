@@ -1,33 +1,25 @@
 import {
-  applyEdits,
   byOrder,
   classIdOf,
   compareVersions,
+  fieldsOf,
   groupBy,
   isLive,
   isUnderstood,
   readValue,
   type DataClass,
-  type MediaSource,
   type Property,
   type RecordKind,
   type RecordOf,
-  type StoredObject,
 } from '@rowlark/core';
-import { appended, isFeedOwned, mediaUsedBy, withoutRecords } from './batches';
-import { visibleAccount } from './deviceState';
-import { afterWrites } from './stagedAccount';
-import type { Batch, DeviceState, NotSavedEntry, NotSavedReason, OutboxItem, StateChange } from './types';
+import { appended, isFeedOwned, mediaUsedBy } from './batches';
+import { patchChains, replacePatches } from './outbox';
+import type { DeviceState, NotSavedEntry } from './types';
 
 type NewEntry = Omit<NotSavedEntry, 'position'>;
+type Held = Pick<NotSavedEntry, 'kind' | 'records' | 'fields' | 'media'>;
 
-export interface Rejection {
-  reason: NotSavedReason;
-  detail?: string;
-}
-
-/** These wait for a person. The others are sent again as soon as a pull shows that they would be taken. */
-const NEEDS_A_PERSON: readonly NotSavedReason[] = ['invalid', 'needsUpdate', 'setAside', 'propertyChanged'];
+export type Rejection = Pick<NotSavedEntry, 'reason' | 'detail'>;
 
 function waitingRecords<K extends RecordKind>(state: DeviceState, kind: K, classId: string): RecordOf<K>[] {
   return state.notSaved.flatMap((entry) =>
@@ -37,10 +29,8 @@ function waitingRecords<K extends RecordKind>(state: DeviceState, kind: K, class
 
 function entriesFor(
   state: DeviceState,
-  kind: RecordKind,
-  records: RecordOf[],
-  media: readonly MediaSource[],
-  why: Rejection,
+  { kind, records, fields, media }: Held,
+  { reason, detail }: Rejection,
 ): NewEntry[] {
   return [...groupBy(records, classIdOf)].map(([classId, members]) => {
     // The class and its properties may themselves have been refused a moment ago.
@@ -54,9 +44,10 @@ function entriesFor(
     return {
       kind,
       records: members,
+      fields,
       media: mediaUsedBy(members, media),
-      reason: why.reason,
-      detail: why.detail,
+      reason,
+      detail,
       classId,
       className: dataClass?.name ?? '',
       properties,
@@ -64,116 +55,95 @@ function entriesFor(
   });
 }
 
-/** Moves the records of `item` that `rejectionOf` names from the outbox to Not saved. A feed's own objects are just dropped. */
-export function moveToNotSaved(
-  state: DeviceState,
-  item: OutboxItem,
-  rejectionOf: (record: RecordOf) => Rejection | undefined,
-): Required<Pick<StateChange, 'outbox' | 'notSaved'>> {
-  const rejected = new Map(item.records.filter(rejectionOf).map((record) => [record.id, record]));
-  const byReason = groupBy(
-    [...rejected.values()].filter((record) => !isFeedOwned(record)),
-    (record) => rejectionOf(record)?.reason,
-  );
-  const added = [...byReason.values()].flatMap((records) =>
-    entriesFor(state, item.kind, records, item.media, rejectionOf(records[0] as RecordOf) as Rejection),
-  );
-  const newer = (kind: RecordKind, id: string): RecordOf | undefined =>
-    kind === item.kind ? rejected.get(id) : undefined;
-  return {
-    outbox: withoutRecords(state.outbox, (record) => rejected.get(record.id) === record),
-    notSaved: appended(withoutSuperseded(state.notSaved, newer), added),
-  };
+/** Drops the records that `shouldDrop` picks, and entries left empty. What is untouched keeps its identity. */
+export function withoutRecords(
+  entries: readonly NotSavedEntry[],
+  shouldDrop: (record: RecordOf, entry: NotSavedEntry) => boolean,
+): readonly NotSavedEntry[] {
+  const result = entries.flatMap((entry) => {
+    const records = entry.records.filter((record) => !shouldDrop(record, entry));
+    if (records.length === entry.records.length) return entry;
+    return records.length === 0 ? [] : { ...entry, records, media: mediaUsedBy(records, entry.media) };
+  });
+  return entries.every((entry, index) => entry === result[index]) ? entries : result;
 }
 
 /** Drops what `find` shows the same or a newer version of. Lost values stay, since no version holds them. */
-export function withoutSuperseded<B extends Batch & { reason?: NotSavedReason }>(
-  batches: readonly B[],
+export function withoutSuperseded(
+  entries: readonly NotSavedEntry[],
   find: (kind: RecordKind, id: string) => RecordOf | undefined,
-): readonly B[] {
-  return withoutRecords(batches, (record, { kind, reason }) => {
+): readonly NotSavedEntry[] {
+  return withoutRecords(entries, (record, { kind, reason }) => {
     const other = reason === 'propertyChanged' ? undefined : find(kind, record.id);
     return other !== undefined && compareVersions(other, record) >= 0;
   });
 }
 
-/** Entries for the values in `batch` that a property, deleted or retyped elsewhere, can no longer show. */
-export function lostValueEntries(
+/**
+ * Takes every unsent patch of the rejected records out of the outbox, and keeps the records in Not saved as the user
+ * last saw them. A feed's own objects are just dropped.
+ */
+export function moveToNotSaved(
   state: DeviceState,
-  batch: Batch,
-  before: Property,
-  after: Property,
-): NewEntry[] {
-  if (batch.kind !== 'objects' || !isLive(before) || before === after) return [];
-  if (!isUnderstood('properties', before) || !isUnderstood('properties', after)) return [];
-  const lost = (batch.records as StoredObject[]).filter((object) => {
-    if (object.classId !== before.classId || !isLive(object) || isFeedOwned(object)) return false;
-    if (!isUnderstood('objects', state.mirror.objects.get(object.id) ?? object)) return false;
-    const value = readValue(object, before);
-    const synced = state.mirror.objects.get(object.id);
-    const isOwnValue = value !== null && !(synced && readValue(synced, before) === value);
-    return isOwnValue && (!isLive(after) || readValue(object, after) === null);
+  kind: RecordKind,
+  rejections: ReadonlyMap<string, Rejection>,
+): DeviceState {
+  if (rejections.size === 0) return state;
+  const chains = patchChains(state.outbox, kind);
+  const rejected = [...rejections].flatMap(([id, rejection]) => {
+    const [record, chain] = [state.visible[kind].get(id), chains.get(id)];
+    if (!record || !chain || isFeedOwned(record)) return [];
+    return { record, rejection, fields: [...new Set(chain.flatMap(fieldsOf))] };
   });
-  return entriesFor(state, 'objects', lost, batch.media, { reason: 'propertyChanged', detail: before.name });
-}
-
-function requeue(
-  state: DeviceState,
-  entries: readonly NotSavedEntry[],
-  savedAt: number,
-): StateChange | undefined {
-  if (entries.length === 0) return undefined;
-  const moved = new Set(entries.flatMap(({ records }) => records));
-  const lost = entries.flatMap((entry) =>
-    entry.properties.flatMap((then) =>
-      lostValueEntries(state, entry, then, state.visible.properties.get(then.id) ?? then),
-    ),
+  const media = state.outbox.flatMap((item) => item.media);
+  const alike = groupBy(rejected, ({ rejection, fields }) => [rejection.reason, ...fields].join());
+  const added = [...alike.values()].flatMap((group) => {
+    const [{ rejection, fields }] = group as [(typeof group)[number]];
+    return entriesFor(state, { kind, records: group.map(({ record }) => record), fields, media }, rejection);
+  });
+  const newer = new Map(rejected.map(({ record }) => [record.id, record]));
+  const others = withoutSuperseded(state.notSaved, (other, id) =>
+    other === kind ? newer.get(id) : undefined,
   );
-  const staying = withoutRecords(state.notSaved, (record, entry) => canRetry(entry) && moved.has(record));
   return {
-    outbox: appended(
-      state.outbox,
-      entries.map(({ kind, records, media }) => ({
-        kind,
-        records,
-        media: mediaUsedBy(records, media),
-        savedAt,
-      })),
+    ...state,
+    outbox: replacePatches(state.outbox, (patch, item) =>
+      item.kind === kind && rejections.has(patch.id) ? undefined : patch,
     ),
-    notSaved: appended(staying, lost),
+    notSaved: appended(others, added),
   };
 }
 
-/** The rest of an edit whose value was lost to a changed property is already saved. */
-export function canRetry({ reason }: NotSavedEntry): boolean {
-  return reason !== 'propertyChanged';
-}
-
-/** Queues the entries again with their stamps unchanged, so they still lose to later edits. */
-export function retryEntries(
+/** The same for all that these items change. */
+export function rejectItems(
   state: DeviceState,
-  entries: readonly NotSavedEntry[],
-  savedAt: number,
-): StateChange | undefined {
-  return requeue(
+  items: DeviceState['outbox'],
+  rejection: Rejection,
+): DeviceState {
+  const moved = items.reduce(
+    (current, { kind, patches }) =>
+      moveToNotSaved(current, kind, new Map(patches.map(({ id }) => [id, rejection]))),
     state,
-    state.notSaved.filter((entry) => canRetry(entry) && entries.includes(entry)),
-    savedAt,
   );
+  return { ...moved, outbox: moved.outbox.filter((item) => !items.includes(item)) };
 }
 
-/** Queues, in order, whatever the account now has room, a subscription or a class for. */
-export function retryWhatFits(state: DeviceState, now: number): StateChange | undefined {
-  let account = visibleAccount(state, now);
-  const fitting: NotSavedEntry[] = [];
-  for (const entry of state.notSaved) {
-    const [first] = entry.records;
-    if (!first || NEEDS_A_PERSON.includes(entry.reason)) continue;
-    const { writes } = applyEdits(entry.kind, entry.records, account, first);
-    const admitted = new Set(writes.map(({ after }) => after.id));
-    if (admitted.size === 0) continue;
-    fitting.push({ ...entry, records: entry.records.filter(({ id }) => admitted.has(id)) });
-    account = afterWrites(account, entry.kind, writes);
-  }
-  return requeue(state, fitting, now - state.pull.clockOffset);
+/** Entries for the unsent values that a property, deleted or retyped elsewhere, can no longer show. */
+export function lostValueEntries(
+  state: DeviceState,
+  unsent: Held,
+  before: Property,
+  after: Property,
+): NewEntry[] {
+  if (unsent.kind !== 'objects' || !isLive(before) || before === after) return [];
+  if (!isUnderstood('properties', before) || !isUnderstood('properties', after)) return [];
+  const records = (unsent.records as RecordOf<'objects'>[]).filter((object) => {
+    if (object.classId !== before.classId || !isLive(object) || isFeedOwned(object)) return false;
+    const synced = state.mirror.objects.get(object.id);
+    if (!isUnderstood('objects', object) || !isUnderstood('objects', synced ?? object)) return false;
+    const value = readValue(object, before);
+    const isOwnValue = value !== null && !(synced && readValue(synced, before) === value);
+    return isOwnValue && (!isLive(after) || readValue(object, after) === null);
+  });
+  return entriesFor(state, { ...unsent, records }, { reason: 'propertyChanged', detail: before.name });
 }

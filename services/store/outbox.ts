@@ -1,77 +1,103 @@
-import { classIdOf, type RecordOf } from '@rowlark/core';
-import { appended, isFeedOwned, mediaUsedBy, withoutRecords } from './batches';
-import type { Batch, DeviceState, OutboxItem } from './types';
+import {
+  composePatches,
+  createShortId,
+  groupBy,
+  type Batch,
+  type Patch,
+  type RecordKind,
+} from '@rowlark/core';
+import { appended, isFeedOwned, mediaUsedBy } from './batches';
+import type { DeviceState, OutboxItem } from './types';
 
-/** The class whose feed wrote the whole batch, if one did. */
-function tickClassOf({ records }: Batch): string | undefined {
-  const [first] = records;
-  return first && records.every(isFeedOwned) ? classIdOf(first) : undefined;
+export function itemOf({ kind, patches, media }: Batch, savedAt: number): Omit<OutboxItem, 'position'> {
+  return { kind, patches, media, savedAt, revision: createShortId() };
 }
 
-/** A feed's unsent ticks become one, so the outbox stops growing however long the server is away. */
-function foldTicks(ticks: readonly Batch[], serverMayHold: (id: string) => boolean): Batch {
-  const latest = new Map<string, RecordOf>();
-  for (const tick of ticks) for (const record of tick.records) latest.set(record.id, record);
-  const records = [...latest.values()].filter(
-    ({ id, presence }) => presence !== 'erased' || serverMayHold(id),
-  );
-  return {
-    kind: 'objects',
-    records,
-    media: mediaUsedBy(
-      records,
-      ticks.flatMap(({ media }) => media),
-    ),
-  };
+/** Undefined drops a patch, and an item left empty goes. What is untouched keeps its identity. */
+export function replacePatches(
+  outbox: readonly OutboxItem[],
+  replacementOf: (patch: Patch, item: OutboxItem) => Patch | undefined,
+): readonly OutboxItem[] {
+  const result = outbox.flatMap((item) => {
+    const patches = item.patches.flatMap((patch) => replacementOf(patch, item) ?? []);
+    if (item.patches.every((patch, index) => patch === patches[index])) return item;
+    if (patches.length === 0) return [];
+    return { ...item, ...itemOf({ ...item, patches }, item.savedAt) };
+  });
+  return outbox.every((item, index) => item === result[index]) ? outbox : result;
+}
+
+/** The unsent patches of each record, oldest first. Each is based on the one before it. */
+export function patchChains(outbox: readonly OutboxItem[], kind: RecordKind): Map<string, Patch[]> {
+  const patches = outbox.flatMap((item) => (item.kind === kind ? item.patches : []));
+  return groupBy(patches, ({ id }) => id);
+}
+
+export function composeChain(kind: RecordKind, chain: readonly Patch[]): Patch {
+  return chain.reduce((first, second) => composePatches(kind, first, second));
 }
 
 /**
- * A tick waits until a pull has confirmed the one that was folded into it. If ticks went out while pulls keep
- * failing, the device would have to keep a tombstone for every object that they ever added.
+ * Settings change with every keystroke and a feed writes without end, so the unsent batches of one such source are
+ * folded into one. The outbox then stops growing, however long the server is away.
  */
-export function awaitsPull(
-  { outbox }: DeviceState,
-  item: OutboxItem,
-  underWay: ReadonlySet<OutboxItem>,
-): boolean {
-  const tickClass = tickClassOf(item);
-  return (
-    tickClass !== undefined &&
-    [...underWay].some((sent) => !outbox.includes(sent) && tickClassOf(sent) === tickClass)
-  );
+function restlessSourceOf({ kind, patches }: Batch): string | undefined {
+  const classId = patches[0]?.classId;
+  const isRestless = kind === 'views' || kind === 'feeds' || patches.every(isFeedOwned);
+  return classId && isRestless && patches.every((patch) => patch.classId === classId)
+    ? `${kind} ${classId}`
+    : undefined;
 }
 
-/** `underWay` holds the items that are being sent, or were sent since the last pull. */
+function foldIn(
+  outbox: readonly OutboxItem[],
+  batch: Batch,
+  savedAt: number,
+  canFold: (item: OutboxItem) => boolean,
+): readonly OutboxItem[] {
+  const { kind } = batch;
+  const earlier = outbox.filter(canFold);
+  // A patch cannot move behind one that is based on it.
+  const pinned = new Set<string>();
+  const moved = new Set<Patch>();
+  for (const item of outbox.filter((other) => other.kind === kind).reverse()) {
+    for (const patch of item.patches) {
+      if (earlier.includes(item) && !pinned.has(patch.id)) moved.add(patch);
+      else pinned.add(patch.id);
+    }
+  }
+  const inOrder = [
+    ...earlier.flatMap(({ patches }) => patches.filter((patch) => moved.has(patch))),
+    ...batch.patches,
+  ];
+  const patches = [...groupBy(inOrder, ({ id }) => id).values()]
+    .map((chain) => composeChain(kind, chain))
+    .filter(({ presence, basedOn }) => presence !== 'erased' || basedOn);
+  const media = mediaUsedBy(
+    patches,
+    [...earlier, batch].flatMap((item) => item.media),
+  );
+  const others = replacePatches(outbox, (patch) => (moved.has(patch) ? undefined : patch));
+  return appended(others, patches.length > 0 ? [itemOf({ kind, patches, media }, savedAt)] : []);
+}
+
+/** `underWay` holds the items that the server may already have, which are left as they are. */
 export function enqueue(
-  state: DeviceState,
+  outbox: readonly OutboxItem[],
   batches: readonly Batch[],
   savedAt: number,
   underWay: ReadonlySet<OutboxItem>,
 ): readonly OutboxItem[] {
-  return batches.reduce((outbox, batch) => {
-    if (batch.kind === 'views' || batch.kind === 'feeds') {
-      // Settings change with every keystroke, and only the last version matters.
-      const ids = new Set(batch.records.map(({ id }) => id));
-      const others = withoutRecords(outbox, ({ id }, { kind }) => kind === batch.kind && ids.has(id));
-      return appended(others, [{ ...batch, savedAt }]);
-    }
-    const tickClass = tickClassOf(batch);
-    if (tickClass === undefined) return appended(outbox, [{ ...batch, savedAt }]);
-
-    const earlier = outbox.filter((item) => tickClassOf(item) === tickClass);
-    const others = outbox.filter((item) => !earlier.includes(item));
-    const arriving = new Set([...underWay, ...others].flatMap(({ records }) => records.map(({ id }) => id)));
-    const tick = foldTicks(
-      [...earlier, batch],
-      (id) => arriving.has(id) || state.mirror.objects.get(id) !== undefined,
-    );
-    return appended(others, tick.records.length > 0 ? [{ ...tick, savedAt }] : []);
-  }, state.outbox);
+  return batches.reduce((queued, batch) => {
+    const source = restlessSourceOf(batch);
+    if (source === undefined) return appended(queued, [itemOf(batch, savedAt)]);
+    return foldIn(queued, batch, savedAt, (item) => !underWay.has(item) && restlessSourceOf(item) === source);
+  }, outbox);
 }
 
 /** Without a subscription, view settings and bare requests to download stay on the device until the server will take them. */
 export function sendableItems({ outbox, pull }: DeviceState): readonly OutboxItem[] {
   return pull.wasSubscribed
     ? outbox
-    : outbox.filter(({ kind, records }) => kind !== 'views' && records.length > 0);
+    : outbox.filter(({ kind, patches }) => kind !== 'views' && patches.length > 0);
 }

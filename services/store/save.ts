@@ -1,22 +1,23 @@
 import {
-  applyEdits,
   assignIds,
+  EMPTY_REPORT,
   RECORD_KINDS,
   reportOf,
   type AccountState,
+  type Batch,
   type Edit,
   type MediaSource,
   type RecordKind,
   type Refusal,
   type Stamp,
   type Write,
-  type WriteOutcome,
   type WriteReport,
 } from '@rowlark/core';
+import type { Steps } from '../steps';
 import { mediaUsedBy } from './batches';
-import { backdateIncidental } from './incidentalEdits';
-import { afterWrites } from './stagedAccount';
-import type { Batch } from './types';
+import { noChanges } from './deviceState';
+import { StagedAccount } from './stagedAccount';
+import type { RecordChanges } from './types';
 
 /** Everything that one user action changes. It is stored whole or not at all, but for objects past the cap. */
 export type Change = { [K in RecordKind]?: readonly Edit<K>[] } & {
@@ -38,49 +39,38 @@ export class SaveRefusedError extends Error {
   }
 }
 
-/** Leaves out the URLs that only objects past the cap would have used. */
-function mediaToDownload(
-  media: readonly MediaSource[],
-  { writes, refused }: WriteOutcome<RecordKind>,
-): readonly MediaSource[] {
-  return refused.length > 0
-    ? mediaUsedBy(
-        writes.map(({ after }) => after),
-        media,
-      )
-    : media;
-}
-
-/** Runs a change through the same rules as the server will, and returns what to queue. */
-export function planSave(
+/** Runs a change through the same rules as the server will, and returns what to queue and what to show. */
+export function* planSave(
   change: Change,
   current: AccountState,
   stamp: Stamp,
-): { batches: Batch[]; result: SaveResult } {
+): Steps<{ batches: Batch[]; visible: RecordChanges; result: SaveResult }> {
   const batches: Batch[] = [];
-  const result: SaveResult = { ...reportOf({ writes: [], refused: [] }), objectIds: [], writes: {} };
-  let account = current;
+  const visible = noChanges();
+  const result: SaveResult = { ...EMPTY_REPORT, objectIds: [], writes: {} };
+  const account = new StagedAccount(current);
 
   for (const kind of RECORD_KINDS) {
-    const edits = backdateIncidental(kind, assignIds<RecordKind>(kind, change[kind] ?? []), account);
-    // View settings stay open after a lapse, so that a saved filter can never hide objects from an export.
-    const outcome = applyEdits(
-      kind,
-      edits,
-      kind === 'views' ? { ...account, isSubscribed: true } : account,
-      stamp,
-    );
-    const refusal = outcome.refused.find(({ reason }) => kind !== 'objects' || reason !== 'limit');
-    if (refusal) throw new SaveRefusedError(refusal);
+    const edits = assignIds<RecordKind>(kind, change[kind] ?? []);
+    const writes: Write<RecordKind>[] = [];
+    const refused: Refusal[] = [];
+    for (const outcome of account.apply(kind, edits, stamp)) {
+      const refusal = outcome.refused.find(({ reason }) => kind !== 'objects' || reason !== 'limit');
+      if (refusal) throw new SaveRefusedError(refusal);
+      writes.push(...outcome.writes.filter(({ patch }) => patch));
+      refused.push(...outcome.refused);
+      yield kind === 'objects' ? (writes.length + refused.length) / edits.length : 0;
+    }
 
-    const writes = outcome.writes.filter(({ before, after }) => before !== after);
-    const media = kind === 'objects' ? mediaToDownload(change.media ?? [], outcome) : [];
-    if (writes.length + media.length > 0)
-      batches.push({ kind, records: writes.map(({ after }) => after), media });
+    const patches = writes.flatMap(({ patch }) => patch ?? []);
+    const offered = (kind === 'objects' && change.media) || [];
+    // Objects past the cap need no downloads.
+    const media = refused.length > 0 ? mediaUsedBy(patches, offered) : offered;
+    if (patches.length + media.length > 0) batches.push({ kind, patches, media });
+    for (const { after } of writes) visible[kind].set(after.id, after);
     result.writes[kind] = writes;
     if (kind === 'objects')
-      Object.assign(result, reportOf(outcome), { objectIds: edits.map(({ id }) => id) });
-    else account = afterWrites(account, kind, writes);
+      Object.assign(result, reportOf({ writes, refused }), { objectIds: edits.map(({ id }) => id) });
   }
-  return { batches, result };
+  return { batches, visible, result };
 }

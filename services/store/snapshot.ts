@@ -1,15 +1,18 @@
 import {
   byCreation,
-  capOf,
+  hasContent,
   isLive,
   isUnderstood,
+  memoize,
   sumOf,
+  totalUsage,
   type MediaAsset,
   type UserProfile,
 } from '@rowlark/core';
+import type { Steps } from '../steps';
 import { isFeedOwned } from './batches';
-import { createClassReader, type ClassData } from './classData';
-import { canWrite } from './deviceState';
+import { createClassReader, type ClassData, type ClassReader } from './classData';
+import { visibleAccount } from './deviceState';
 import { sendableItems } from './outbox';
 import type { DeviceState, NotSavedEntry, OutboxItem } from './types';
 
@@ -22,6 +25,8 @@ export interface AccountSnapshot {
   profile: UserProfile;
   /** False until the account's data has arrived on this device for the first time. */
   hasPulled: boolean;
+  /** How many objects of a long pull have arrived. They show once all have. */
+  pulledSoFar: number;
   canWrite: boolean;
   cap: number;
   usedObjects: number;
@@ -38,45 +43,56 @@ export interface AccountSnapshot {
   local: ReadonlyMap<string, unknown>;
 }
 
+const countHandPatches = memoize(
+  ({ patches }: OutboxItem) => patches.filter((patch) => !isFeedOwned(patch)).length,
+  new WeakMap(),
+);
+
 function countWaiting(state: DeviceState): number {
-  const records = sendableItems(state).reduce(
-    (sum, item) => sum + item.records.filter((record) => !isFeedOwned(record)).length,
-    0,
-  );
-  return records + [...state.local.keys()].filter((key) => key.startsWith(UNSENT_LOCAL_PREFIX)).length;
+  const files = [...state.local.keys()].filter((key) => key.startsWith(UNSENT_LOCAL_PREFIX));
+  return sumOf(sendableItems(state), countHandPatches) + files.length;
+}
+
+interface SnapshotReader {
+  /** Makes the next `read` quick. */
+  prepare(state: DeviceState): Steps<void>;
+  read(state: DeviceState, now: number): AccountSnapshot;
 }
 
 /** Makes the immutable picture that screens read, redoing only the classes that changed. */
-export function createSnapshotReader(): (state: DeviceState, now: number) => AccountSnapshot {
-  let classReaders = new Map<string, ReturnType<typeof createClassReader>>();
-  return (state, now) => {
-    const earlierReaders = classReaders;
-    classReaders = new Map();
-    const stored = state.visible.classes.all().filter(({ presence }) => presence !== 'erased');
-    const all = stored
-      .filter((dataClass) => isUnderstood('classes', dataClass))
-      .sort(byCreation)
-      .map((dataClass) => {
-        const read = earlierReaders.get(dataClass.id) ?? createClassReader();
-        classReaders.set(dataClass.id, read);
-        return read(state.visible, dataClass);
-      });
-    const classes = all.filter(isLive);
-    return {
-      profile: state.pull.profile,
-      hasPulled: state.pull.cursor !== null,
-      canWrite: canWrite(state.pull, now),
-      cap: capOf(state.pull.profile),
-      usedObjects: sumOf(stored.filter(isLive), ({ id }) => state.visible.objects.countLive(id)),
-      classes,
-      deletedClasses: all.filter(({ presence }) => presence === 'deleted'),
-      newerClassCount: stored.length - all.length,
-      assets: state.assets,
-      outbox: state.outbox,
-      waiting: countWaiting(state),
-      notSaved: state.notSaved,
-      local: state.local,
-    };
+export function createSnapshotReader(): SnapshotReader {
+  const readers = new Map<string, ClassReader>();
+  const readerOf = memoize<string, ClassReader>(createClassReader, readers);
+  return {
+    *prepare({ visible }) {
+      for (const id of readers.keys()) if (!hasContent(visible.classes.get(id))) readers.delete(id);
+      for (const { id } of visible.classes.all().filter(hasContent)) yield* readerOf(id).prepare(visible, id);
+    },
+
+    read(state, now) {
+      const stored = state.visible.classes.all().filter(hasContent);
+      const all = stored
+        .filter((dataClass) => isUnderstood('classes', dataClass))
+        .sort(byCreation)
+        .map((dataClass) => readerOf(dataClass.id).read(state.visible, dataClass));
+      const { isSubscribed, cap, usage } = visibleAccount(state, now);
+      return {
+        profile: state.pull.profile,
+        hasPulled: state.pull.cursor !== null,
+        pulledSoFar: sumOf(state.inbox, ({ page }) => page.objects.length),
+        canWrite: isSubscribed,
+        cap,
+        usedObjects: totalUsage(usage.values()).liveObjects,
+        classes: all.filter(isLive),
+        deletedClasses: all.filter(({ presence }) => presence === 'deleted'),
+        newerClassCount: stored.length - all.length,
+        assets: state.assets,
+        outbox: state.outbox,
+        waiting: countWaiting(state),
+        notSaved: state.notSaved,
+        local: state.local,
+      };
+    },
   };
 }
 

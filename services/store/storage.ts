@@ -1,75 +1,83 @@
-import { RECORD_KINDS, type RecordKind } from '@rowlark/core';
+import { groupBy, RECORD_KINDS, splitBySize } from '@rowlark/core';
+import { noChanges } from './deviceState';
 import { inTransaction, type SqlDatabase } from './sqlDatabase';
-import type { DeviceState, MirrorChanges, PullState, StateChange } from './types';
+import { deleteRows, putRows, readTable, type Row, type Table } from './tables';
+import type { DeviceState, PullState, StateChange } from './types';
 
-type Table = RecordKind | 'assets' | 'outbox' | 'not_saved' | 'sync' | 'local';
+interface ListItem {
+  position: number;
+}
 
-// About six times as fast as a statement for each row.
-const ROWS_PER_STATEMENT = 500;
+/** The fields of a list's item that grow with a save. They are stored in parts, each in a row of its own. */
+const LONG_FIELDS = ['patches', 'records', 'media'];
+const PART_CHARACTERS = 128 * 1024;
 
-/** A page arrives as one text, because each value that crosses from SQLite costs more than parsing it. */
-async function readTable<T>(database: SqlDatabase, table: Table): Promise<Map<string, T>> {
-  const rows = new Map<string, T>();
-  for (let after = 0; ;) {
-    const [page] = await database.getAllAsync<{ last: number; pairs: string | null }>(
-      `SELECT max(place) AS last, group_concat('[' || json_quote(key) || ',' || body || ']') AS pairs
-       FROM (SELECT rowid AS place, * FROM ${table} WHERE rowid > ${after} ORDER BY rowid LIMIT ${ROWS_PER_STATEMENT})`,
-      [],
-    );
-    const pairs = JSON.parse(`[${page?.pairs ?? ''}]`) as [string, T][];
-    for (const [key, body] of pairs) rows.set(key, body);
-    if (!page || pairs.length < ROWS_PER_STATEMENT) return rows;
-    after = page.last;
+function* jsonOfEach(values: readonly unknown[]): Generator<string> {
+  for (const value of values) yield JSON.stringify(value);
+}
+
+function* rowsOfItems(items: readonly ListItem[]): Generator<Row> {
+  for (const item of items) {
+    const lists = Object.entries<unknown>({ ...item }).filter(([field]) => LONG_FIELDS.includes(field));
+    const head = { ...item, ...Object.fromEntries(lists.map(([field]) => [field, []])) };
+    let count = 0;
+    yield [`${item.position}:${count++}`, JSON.stringify(head)];
+    for (const [field, list] of lists) {
+      for (const part of splitBySize(jsonOfEach(list as unknown[]), ({ length }) => length, PART_CHARACTERS))
+        yield [`${item.position}:${count++}`, `{"position":${item.position},"${field}":[${part.join()}]}`];
+    }
   }
 }
 
-async function readList<T extends { position: number }>(database: SqlDatabase, table: Table): Promise<T[]> {
-  return [...(await readTable<T>(database, table)).values()].sort((a, b) => a.position - b.position);
+async function readList<T extends ListItem>(database: SqlDatabase, table: Table): Promise<T[]> {
+  const rows = await readTable<ListItem & Record<string, unknown>>(database, table);
+  const items = [...groupBy(rows.values(), ({ position }) => position).values()].map((parts) => {
+    const item: Record<string, unknown> = { ...parts[0] };
+    for (const field of LONG_FIELDS)
+      if (field in item) item[field] = parts.flatMap((part) => part[field] ?? []);
+    return item as T;
+  });
+  return items.sort((a, b) => a.position - b.position);
 }
 
-async function writeTable(
+async function writeList(
   database: SqlDatabase,
   table: Table,
-  rows?: ReadonlyMap<string, unknown>,
+  before: readonly ListItem[],
+  after = before,
 ): Promise<void> {
-  const removed: string[] = [];
-  const written: string[] = [];
-  rows?.forEach((body, key) => (body === undefined ? removed : written).push(key));
-  if (removed.length > 0) {
-    await database.runAsync(`DELETE FROM ${table} WHERE key IN (SELECT value FROM json_each(?))`, [
-      JSON.stringify(removed),
-    ]);
-  }
-  for (let start = 0; start < written.length; start += ROWS_PER_STATEMENT) {
-    const keys = written.slice(start, start + ROWS_PER_STATEMENT);
-    const placeholders = keys.map(() => '(?, ?)').join();
-    await database.runAsync(
-      `INSERT INTO ${table} (key, body) VALUES ${placeholders} ON CONFLICT (key) DO UPDATE SET body = excluded.body`,
-      keys.flatMap((key) => [key, JSON.stringify(rows?.get(key))]),
-    );
-  }
+  if (after === before) return;
+  const [old, current] = [new Set(before), new Set(after)];
+  const gone = before.filter((item) => !current.has(item)).map(({ position }) => position);
+  await deleteRows(database, table, gone, 'CAST(key AS INTEGER)');
+  await putRows(database, table, rowsOfItems(after.filter((item) => !old.has(item))));
 }
 
-function listChanges<T extends { position: number }>(
-  before: readonly T[],
-  after = before,
-): Map<string, T | undefined> {
-  const changes = new Map<string, T | undefined>();
-  const [old, current] = [new Set(before), new Set(after)];
-  for (const item of before) if (!current.has(item)) changes.set(String(item.position), undefined);
-  for (const item of after) if (!old.has(item)) changes.set(String(item.position), item);
-  return changes;
+function* rowsOfMap(bodies: ReadonlyMap<string, unknown>): Generator<Row> {
+  for (const [key, body] of bodies) if (body !== undefined) yield [key, JSON.stringify(body)];
+}
+
+async function writeMap(
+  database: SqlDatabase,
+  table: Table,
+  bodies?: ReadonlyMap<string, unknown>,
+): Promise<void> {
+  if (!bodies) return;
+  const gone = [...bodies.keys()].filter((key) => bodies.get(key) === undefined);
+  await deleteRows(database, table, gone);
+  await putRows(database, table, rowsOfMap(bodies));
 }
 
 /** All that is stored, as the change that fills an empty state with it. */
 export async function readStoredState(database: SqlDatabase): Promise<StateChange> {
-  const mirror = {} as MirrorChanges;
+  const mirror = noChanges();
   for (const kind of RECORD_KINDS) mirror[kind] = await readTable(database, kind);
   return {
     mirror,
     assets: await readTable(database, 'assets'),
     outbox: await readList(database, 'outbox'),
     notSaved: await readList(database, 'not_saved'),
+    inbox: await readList(database, 'inbox'),
     pull: (await readTable<PullState>(database, 'sync')).get('pull'),
     local: await readTable(database, 'local'),
   };
@@ -77,11 +85,12 @@ export async function readStoredState(database: SqlDatabase): Promise<StateChang
 
 export function storeChange(database: SqlDatabase, before: DeviceState, change: StateChange): Promise<void> {
   return inTransaction(database, async () => {
-    for (const kind of RECORD_KINDS) await writeTable(database, kind, change.mirror?.[kind]);
-    await writeTable(database, 'assets', change.assets);
-    await writeTable(database, 'outbox', listChanges(before.outbox, change.outbox));
-    await writeTable(database, 'not_saved', listChanges(before.notSaved, change.notSaved));
-    await writeTable(database, 'sync', change.pull && new Map([['pull', change.pull]]));
-    await writeTable(database, 'local', change.local);
+    for (const kind of RECORD_KINDS) await writeMap(database, kind, change.mirror?.[kind]);
+    await writeMap(database, 'assets', change.assets);
+    await writeList(database, 'outbox', before.outbox, change.outbox);
+    await writeList(database, 'not_saved', before.notSaved, change.notSaved);
+    await writeList(database, 'inbox', before.inbox, change.inbox);
+    await writeMap(database, 'sync', change.pull && new Map([['pull', change.pull]]));
+    await writeMap(database, 'local', change.local);
   });
 }

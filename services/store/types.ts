@@ -1,4 +1,7 @@
 import type {
+  Batch,
+  ChangesPage,
+  Field,
   MediaAsset,
   MediaSource,
   Property,
@@ -9,25 +12,26 @@ import type {
   UserProfile,
 } from '@rowlark/core';
 
-/** Whole, stamped records of one kind, which the server takes in one transaction. */
-export interface Batch {
-  kind: RecordKind;
-  records: readonly RecordOf[];
-  media: readonly MediaSource[];
-}
-
 export interface OutboxItem extends Batch {
   /** Items are sent in this order. */
   position: number;
-  /** By the device's own clock, uncorrected, in case the records have to be stamped again. */
+  /** By the device's own clock, uncorrected, in case the patches have to be stamped again. A save's items share it. */
   savedAt: number;
+  /** New whenever the content changes, so that a transfer that broke off is only resumed with the same patches. */
+  revision: string;
 }
 
-export type NotSavedReason = RefusalReason | 'setAside' | 'propertyChanged';
+export type NotSavedReason = RefusalReason | 'setAside' | 'propertyChanged' | 'erasedElsewhere';
 
 /** Changes to one class that the server does not hold. It describes its class itself, since that may be gone. */
-export interface NotSavedEntry extends Batch {
+export interface NotSavedEntry {
   position: number;
+  kind: RecordKind;
+  /** Whole, because the versions that they were based on may be replaced while they wait. */
+  records: readonly RecordOf[];
+  /** What the user changed in them. Without it, anything may have. */
+  fields?: readonly Field[];
+  media: readonly MediaSource[];
   reason: NotSavedReason;
   /** What was invalid, or the name of the property that changed. */
   detail?: string;
@@ -40,6 +44,8 @@ export interface NotSavedEntry extends Batch {
 export interface PullState {
   /** Null before the first pull. */
   cursor: number | null;
+  /** The versions past the cursor that this device wrote, and already holds. */
+  ownVersions: readonly number[];
   /** Of the mirror. */
   checksum: number;
   profile: UserProfile;
@@ -48,29 +54,39 @@ export interface PullState {
   clockOffset: number;
 }
 
+/** A page of a pull whose last page has yet to come. */
+export interface InboxPage {
+  position: number;
+  since: number;
+  erasedAfter: number;
+  page: ChangesPage;
+}
+
 /** Everything that the device holds for one account. */
 export interface DeviceState {
-  /** The server's records as last pulled. */
+  /** The server's records, as it last sent or confirmed them. */
   readonly mirror: RecordSets;
   /** The mirror with the outbox laid over it: what the user sees. */
   readonly visible: RecordSets;
   readonly assets: ReadonlyMap<string, MediaAsset>;
   readonly outbox: readonly OutboxItem[];
   readonly notSaved: readonly NotSavedEntry[];
+  readonly inbox: readonly InboxPage[];
   readonly pull: PullState;
   /** Facts that stay on this device. */
   readonly local: ReadonlyMap<string, unknown>;
 }
 
 /** By id. Undefined removes a record. */
-export type MirrorChanges = Record<RecordKind, Map<string, RecordOf | undefined>>;
+export type RecordChanges = Record<RecordKind, Map<string, RecordOf | undefined>>;
 
 /** One atomic change to the device's state. The lists replace the current ones; undefined removes a map's entry. */
 export interface StateChange {
-  mirror?: MirrorChanges;
+  mirror?: RecordChanges;
   assets?: ReadonlyMap<string, MediaAsset | undefined>;
   outbox?: readonly OutboxItem[];
   notSaved?: readonly NotSavedEntry[];
+  inbox?: readonly InboxPage[];
   pull?: PullState;
   local?: ReadonlyMap<string, unknown>;
 }

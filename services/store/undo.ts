@@ -1,8 +1,10 @@
 import {
   classIdOf,
+  fieldsOf,
   isLive,
   RECORD_KINDS,
   type Edit,
+  type Patch,
   type RecordSets,
   type RecordKind,
   type Values,
@@ -10,25 +12,24 @@ import {
 } from '@rowlark/core';
 import type { Change, SaveResult } from './save';
 
-function objectReversalOf({ before, after }: Write<'objects'>): Edit<'objects'> {
+function objectReversalOf({ before, after, patch }: Write<'objects'>): Edit<'objects'> {
   const { id, classId } = after;
   if (!before) return { id, classId, presence: 'erased' };
   const { presence, writtenAs, origin = null } = before;
-  if (before.values === after.values) return { id, presence, origin };
-  if (after.presence === 'erased') return { id, presence, origin, writtenAs, values: before.values };
-  // Only what changed, so that the other values need not be checked again.
+  const changed = after.presence === 'erased' ? before.values : patch?.values;
+  if (!changed) return { id, presence, origin };
   const values: Values = {};
-  for (const key in after.values) {
-    const value = before.values[key] ?? null;
-    if (value !== after.values[key] || writtenAs[key] !== after.writtenAs[key]) values[key] = value;
-  }
+  for (const key in changed) values[key] = before.values[key] ?? null;
   return { id, presence, origin, writtenAs, values };
 }
 
-function reversalOf(write: Write<RecordKind>): Edit<RecordKind> {
-  if ('values' in write.after) return objectReversalOf(write as Write<'objects'>);
-  const { updatedAt: _updatedAt, changeId: _changeId, ...content } = write.before ?? write.after;
-  return write.before ? content : { ...content, presence: 'deleted' };
+function reversalOf(kind: RecordKind, write: Write<RecordKind>): Edit<RecordKind> {
+  if (kind === 'objects') return objectReversalOf(write as Write<'objects'>);
+  const { id } = write.after;
+  const before: Patch | undefined = write.before;
+  if (!before) return { ...write.after, updatedAt: undefined, changeId: undefined, presence: 'deleted' };
+  const fields = fieldsOf(write.patch ?? before).map((field) => [field, before[field]]);
+  return { id, ...Object.fromEntries(fields), presence: before.presence };
 }
 
 /** The change that takes a save back. What has been edited since is left as it is, with all that it needs. */
@@ -60,7 +61,7 @@ export function undoOf({ writes }: SaveResult, visible: RecordSets): Change {
     kind,
     untouched(kind)
       .filter((write) => !mustStay(kind, write))
-      .map(reversalOf),
+      .map((write) => reversalOf(kind, write)),
   ]);
   return Object.fromEntries(entries) as Change;
 }

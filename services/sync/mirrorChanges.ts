@@ -1,53 +1,72 @@
 import {
+  applyPatch,
   checksumShare,
   classIdOf,
   compareVersions,
-  recentlyDeletedCutoff,
+  DAY_MS,
+  isBasedOn,
+  isDeepEqual,
+  isSameStamp,
+  LIMITS,
   RECORD_KINDS,
   setOf,
+  type Patch,
   type RecordKind,
   type RecordOf,
 } from '@rowlark/core';
+import { forEachInSteps, type Steps } from '../steps';
 import { isFeedOwned } from '../store/batches';
-import type { DeviceState, MirrorChanges } from '../store/types';
+import { noChanges, recordAfter } from '../store/deviceState';
+import type { DeviceState, RecordChanges } from '../store/types';
 import type { Pulled } from './fetchChanges';
-
-/** Under one stamp, the server can only have numbered a name, or kept, dropped or converted values. */
-function isSameRecord(a: RecordOf, b: RecordOf): boolean {
-  if (compareVersions(a, b) !== 0 || a.createdAt !== b.createdAt) return false;
-  if ('values' in a && 'values' in b) {
-    if (JSON.stringify(a.writtenAs) !== JSON.stringify(b.writtenAs)) return false;
-    const ids = Object.keys(a.values);
-    return ids.length === Object.keys(b.values).length && ids.every((id) => a.values[id] === b.values[id]);
-  }
-  return !('name' in a && 'name' in b) || a.name === b.name;
-}
 
 export function erasedClassIds({ classes }: Pulled): Set<string> {
   return new Set(classes.filter(({ presence }) => presence === 'erased').map(({ id }) => id));
 }
 
-/** What makes the mirror equal to the server. */
-export function mirrorChangesFor({ mirror, visible }: DeviceState, pulled: Pulled): MirrorChanges {
-  const erased = [...erasedClassIds(pulled)];
-  const changes = {} as MirrorChanges;
+/** A class's tombstone stands for all that the class held. */
+function dropContentOf(
+  { mirror }: DeviceState,
+  changes: RecordChanges,
+  kind: RecordKind,
+  erased: Set<string>,
+): void {
+  const held = [...erased].flatMap((classId) => setOf(mirror, kind).ofClass(classId));
+  for (const id of [...held.map((record) => record.id), ...changes[kind].keys()]) {
+    const record = recordAfter(mirror, changes, kind, id);
+    if (record && erased.has(classIdOf(record))) changes[kind].set(id, undefined);
+  }
+}
+
+/** What makes the mirror equal to the server. Undefined if a patch came for a version that the mirror does not hold. */
+export function* mirrorChangesFor(state: DeviceState, pulled: Pulled): Steps<RecordChanges | undefined> {
+  const { mirror, visible } = state;
+  const erased = erasedClassIds(pulled);
+  const changes = noChanges();
   for (const kind of RECORD_KINDS) {
-    const held = setOf(mirror, kind);
-    const dropped = pulled.isWhole ? held.all() : erased.flatMap((classId) => held.ofClass(classId));
-    changes[kind] = new Map(dropped.map(({ id }) => [id, undefined]));
-    for (const record of pulled[kind]) {
-      // Keeping the device's own copy of a confirmed write spares every open view from redoing its work.
-      const shown = visible[kind].get(record.id);
-      changes[kind].set(record.id, shown && isSameRecord(shown, record) ? shown : record);
-    }
+    if (pulled.isWhole) for (const { id } of mirror[kind].all()) changes[kind].set(id, undefined);
+    const unpatchable = new Set<string>();
+    yield* forEachInSteps<Patch>(pulled[kind], (entry) => {
+      const held = recordAfter(mirror, changes, kind, entry.id);
+      // The device's own write has overtaken a page that came earlier.
+      if (held && !pulled.isWhole && compareVersions(entry, held) < 0) return;
+      if (entry.basedOn && !isBasedOn(entry, held)) return void unpatchable.add(entry.id);
+      unpatchable.delete(entry.id);
+      const record = applyPatch(kind, entry.basedOn && held, entry);
+      // Keeping the device's own copy spares every open view from redoing its work.
+      const shown = visible[kind].get(entry.id);
+      changes[kind].set(entry.id, isSameStamp(shown, record) && isDeepEqual(shown, record) ? shown : record);
+    });
+    if (unpatchable.size > 0) return undefined;
+    if (kind !== 'classes' && erased.size > 0) dropContentOf(state, changes, kind, erased);
   }
   return changes;
 }
 
-export function checksumAfter({ mirror, pull }: DeviceState, changes: MirrorChanges): number {
-  let checksum = pull.checksum;
+export function* checksumAfter({ mirror, pull }: DeviceState, changes: RecordChanges): Steps<number> {
+  let { checksum } = pull;
   for (const kind of RECORD_KINDS) {
-    changes[kind].forEach((record, id) => {
+    yield* forEachInSteps([...changes[kind]], ([id, record]) => {
       const held = mirror[kind].get(id);
       checksum += (record ? checksumShare(record) : 0) - (held ? checksumShare(held) : 0);
     });
@@ -55,36 +74,18 @@ export function checksumAfter({ mirror, pull }: DeviceState, changes: MirrorChan
   return checksum;
 }
 
-/** The records that `changes` would drop or roll back without a newer stamp: the server has lost them. */
-export function recordsLostByServer(
-  state: DeviceState,
-  changes: MirrorChanges,
-  kind: RecordKind,
-  erased: ReadonlySet<string>,
-): RecordOf[] {
-  const lost: RecordOf[] = [];
-  changes[kind].forEach((record, id) => {
-    const held = state.mirror[kind].get(id);
-    if (!held || isFeedOwned(held) || erased.has(classIdOf(held))) return;
-    if (!record || compareVersions(held, record) > 0) lost.push(held);
-  });
-  return lost;
-}
-
-/** An object's tombstone is kept for a while, in case a server restored from a backup needs it again. A feed's never is. */
-export function dropOldTombstones({ mirror }: DeviceState, { objects }: MirrorChanges, now: number): void {
-  const cutoff = recentlyDeletedCutoff(now).toISOString();
-  const dropIfOld = (record: RecordOf | undefined): void => {
-    if (record?.presence === 'erased' && (isFeedOwned(record) || record.updatedAt < cutoff))
-      objects.set(record.id, undefined);
-  };
-  const bringsTombstones = [...objects.values()].some(
-    (record) => record?.presence === 'erased' && !isFeedOwned(record),
-  );
-  if (bringsTombstones)
-    mirror.objects
-      .all()
-      .filter(({ id }) => !objects.has(id))
-      .forEach(dropIfOld);
-  objects.forEach(dropIfOld);
+/** A tombstone is kept for a while, in case a server restored from a backup needs it again. A feed's never is. */
+export function dropOldTombstones({ mirror }: DeviceState, changes: RecordChanges, now: number): void {
+  for (const kind of RECORD_KINDS) {
+    const days = kind === 'objects' ? LIMITS.recentlyDeletedDays : LIMITS.tombstoneDays;
+    const cutoff = new Date(now - days * DAY_MS).toISOString();
+    const arriving = [...changes[kind].values()].filter(
+      (record) => record?.presence === 'erased',
+    ) as RecordOf[];
+    const held = arriving.every(isFeedOwned) ? [] : setOf(mirror, kind).all();
+    for (const record of [...arriving, ...held.filter(({ id }) => !changes[kind].has(id))]) {
+      if (record.presence === 'erased' && (isFeedOwned(record) || record.updatedAt < cutoff))
+        changes[kind].set(record.id, undefined);
+    }
+  }
 }

@@ -1,6 +1,7 @@
 import {
-  classIdOf,
   compareVersions,
+  isDeepEqual,
+  isSameStamp,
   isSubscribed,
   isUploadKey,
   mediaKeyForUrl,
@@ -9,22 +10,22 @@ import {
   type RecordKind,
   type RecordOf,
 } from '@rowlark/core';
-import { appended, mediaUsedBy, withoutRecords } from '../store/batches';
+import type { Steps } from '../steps';
+import { appended } from '../store/batches';
+import { recordAfter } from '../store/deviceState';
 import { lostValueEntries, moveToNotSaved, withoutSuperseded, type Rejection } from '../store/notSaved';
-import type { DeviceState, MirrorChanges, OutboxItem, PullState, StateChange } from '../store/types';
+import { patchChains, replacePatches } from '../store/outbox';
+import type { DeviceState, PullState, RecordChanges, StateChange } from '../store/types';
 import type { Pulled } from './fetchChanges';
-import {
-  checksumAfter,
-  dropOldTombstones,
-  erasedClassIds,
-  mirrorChangesFor,
-  recordsLostByServer,
-} from './mirrorChanges';
+import { checksumAfter, dropOldTombstones, erasedClassIds, mirrorChangesFor } from './mirrorChanges';
+import { findMissingRecords, itemsToSendAgain } from './missingRecords';
+import { rebaseOutbox } from './rebaseOutbox';
 
 function pullStateAfter({ checksum, clockOffset }: PullState, pulled: Pulled): PullState {
   const [least, most] = pulled.offsetRange;
   return {
     cursor: pulled.version,
+    ownVersions: [],
     checksum: pulled.checksum ?? checksum,
     profile: pulled.profile,
     wasSubscribed: isSubscribed(pulled.profile, Date.parse(pulled.serverTime)),
@@ -33,42 +34,39 @@ function pullStateAfter({ checksum, clockOffset }: PullState, pulled: Pulled): P
   };
 }
 
-/** Ahead of the outbox, since what waits there may build on them. */
-function itemsToSendAgain(
-  state: DeviceState,
-  mirror: MirrorChanges,
-  erased: ReadonlySet<string>,
-  savedAt: number,
-): OutboxItem[] {
-  const firstPosition = (state.outbox[0]?.position ?? 0) - RECORD_KINDS.length;
-  return RECORD_KINDS.flatMap((kind, i) => {
-    const records = recordsLostByServer(state, mirror, kind, erased);
-    if (records.length === 0) return [];
-    const sources = [...state.assets.values()].flatMap((asset) =>
-      asset.sourceUrl === null ? [] : [{ kind: asset.kind, sourceUrl: asset.sourceUrl }],
-    );
-    return [{ position: firstPosition + i, kind, records, media: mediaUsedBy(records, sources), savedAt }];
+function keepLostValues(state: DeviceState, pulled: Pulled): DeviceState {
+  const { outbox, visible, notSaved } = state;
+  if (pulled.properties.length === 0) return state;
+  const records = [...patchChains(outbox, 'objects').keys()].flatMap((id) => visible.objects.get(id) ?? []);
+  const unsent = { kind: 'objects', records, media: outbox.flatMap(({ media }) => media) } as const;
+  const lost = pulled.properties.flatMap((property) => {
+    const [shown, held] = [visible.properties.get(property.id), state.mirror.properties.get(property.id)];
+    if (!shown || !held || compareVersions(property, held) <= 0 || isSameStamp(property, shown)) return [];
+    const readsAsBefore = isDeepEqual([held.presence, held.retypes], [property.presence, property.retypes]);
+    return readsAsBefore ? [] : lostValueEntries(state, unsent, shown, property);
   });
+  return { ...state, notSaved: appended(notSaved, lost) };
 }
 
-/** Done before the pull is applied, while the device still knows the class and properties as the user saw them. */
-function keepUnsentWork(state: DeviceState, pulled: Pulled, erased: ReadonlySet<string>): DeviceState {
-  const lostValues = pulled.properties.flatMap((property) => {
-    const shown = state.visible.properties.get(property.id);
-    const isNews = shown !== undefined && compareVersions(property, shown) > 0;
-    return isNews ? state.outbox.flatMap((item) => lostValueEntries(state, item, shown, property)) : [];
-  });
-  let result = { ...state, notSaved: appended(state.notSaved, lostValues) };
-  if (erased.size === 0) return result;
-
-  const isOrphan = (record: RecordOf): boolean => 'classId' in record && erased.has(record.classId);
-  const isErasedHere = (record: RecordOf): boolean =>
-    state.visible.classes.get(classIdOf(record))?.presence === 'erased' &&
-    state.mirror.classes.get(classIdOf(record))?.presence !== 'erased';
-  const rejectionOf = (record: RecordOf): Rejection | undefined =>
-    isOrphan(record) && !isErasedHere(record) ? { reason: 'classDeleted' } : undefined;
-  for (const item of state.outbox) result = { ...result, ...moveToNotSaved(result, item, rejectionOf) };
-  return { ...result, outbox: withoutRecords(result.outbox, isOrphan) };
+/** Unsent changes to records that were erased elsewhere, by themselves or with their class, wait in Not saved. */
+function keepOrphans(state: DeviceState, pulled: Pulled, forgotten: RecordChanges): DeviceState {
+  const goneClassIds = new Set([...erasedClassIds(pulled), ...forgotten.classes.keys()]);
+  if (goneClassIds.size === 0 && !pulled.isWhole) return state;
+  let result = state;
+  for (const kind of RECORD_KINDS) {
+    const rejections = new Map<string, Rejection>();
+    for (const [id, [{ classId = '' } = {}]] of patchChains(state.outbox, kind)) {
+      if (state.visible.classes.get(classId)?.presence === 'erased') continue;
+      if (goneClassIds.has(classId)) rejections.set(id, { reason: 'classDeleted' });
+      else if (forgotten[kind].has(id) && state.visible[kind].get(id)?.presence === 'live')
+        rejections.set(id, { reason: 'erasedElsewhere' });
+    }
+    result = moveToNotSaved(result, kind, rejections);
+  }
+  const outbox = replacePatches(result.outbox, (patch) =>
+    goneClassIds.has(patch.classId ?? '') ? undefined : patch,
+  );
+  return { ...result, outbox };
 }
 
 function assetChanges(
@@ -89,25 +87,34 @@ function assetChanges(
  * What a pull changes on the device: undefined for nothing, and "diverged" when the mirror cannot be brought in
  * line by these changes alone, as after the server was restored from a backup.
  */
-export function planPull(state: DeviceState, pulled: Pulled): StateChange | 'diverged' | undefined {
-  const mirror = mirrorChangesFor(state, pulled);
+export function* planPull(state: DeviceState, pulled: Pulled): Steps<StateChange | 'diverged' | undefined> {
+  const mirror = yield* mirrorChangesFor(state, pulled);
+  if (!mirror) return 'diverged';
   const pull = pullStateAfter(state.pull, pulled);
-  const addsUp = pulled.version >= (state.pull.cursor ?? 0) && checksumAfter(state, mirror) === pull.checksum;
-  if (!addsUp && !pulled.isWhole) return 'diverged';
+  const isBehind = pulled.version < Math.max(state.pull.cursor ?? 0, ...state.pull.ownVersions);
+  const addsUp = (yield* checksumAfter(state, mirror)) === pull.checksum;
+  // A whole pull can only be wrong if the server was restored between two of its pages.
+  if (pulled.isWhole ? !addsUp && pulled.pageCount > 1 : !addsUp || isBehind) return 'diverged';
 
-  if (!pulled.isWhole && JSON.stringify(pull) === JSON.stringify(state.pull)) return undefined;
+  const { lost, forgotten } = findMissingRecords(state, pulled, mirror);
+  const onServer = (kind: RecordKind, id: string): RecordOf | undefined =>
+    recordAfter(state.mirror, mirror, kind, id);
+  // Done while the device still knows the classes and properties as the user saw them.
+  const kept = keepOrphans(keepLostValues(state, pulled), pulled, forgotten);
+  const rebased = yield* rebaseOutbox(kept, (kind, id) => lost[kind].get(id) ?? onServer(kind, id));
+  if (!pulled.isWhole && pulled.pageCount === 1 && rebased === state.outbox && isDeepEqual(pull, state.pull))
+    return undefined;
 
   const serverTime = Date.parse(pulled.serverTime);
-  const erased = erasedClassIds(pulled);
-  const kept = keepUnsentWork(state, pulled, erased);
-  const onServer = (kind: RecordKind, id: string): RecordOf | undefined =>
-    (mirror[kind].has(id) ? mirror[kind] : state.mirror[kind]).get(id);
   const assets = assetChanges(state, pulled);
-  const unconfirmed = withoutSuperseded(kept.outbox, onServer).filter(
-    ({ records, media }) => records.length > 0 || media.some((source) => !assets.get(mediaKeyForUrl(source))),
+  const unconfirmed = rebased.filter(
+    ({ patches, media }) => patches.length > 0 || media.some((source) => !assets.get(mediaKeyForUrl(source))),
   );
-  const outbox = [...itemsToSendAgain(state, mirror, erased, serverTime - pull.clockOffset), ...unconfirmed];
+  const outbox = [
+    ...(yield* itemsToSendAgain(state, lost, mirror, serverTime - pull.clockOffset)),
+    ...unconfirmed,
+  ];
   const notSaved = withoutSuperseded(kept.notSaved, onServer);
   dropOldTombstones(state, mirror, serverTime);
-  return { mirror, outbox, notSaved, pull, assets };
+  return { mirror, outbox, notSaved, inbox: [], pull, assets };
 }

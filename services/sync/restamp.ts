@@ -1,27 +1,25 @@
-import { isStampAhead, stampAfter, type RecordOf, type Stamp } from '@rowlark/core';
+import { isStampAhead, stampAfter, type Patch } from '@rowlark/core';
+import { replacePatches } from '../store/outbox';
 import type { DeviceState, StateChange } from '../store/types';
 
 /**
  * The server found stamps ahead of its clock, so the device's clock has jumped since the last pull. Each such
- * record gets the time at which it was really saved, and still beats the version that it was based on.
+ * patch gets the time at which it was really saved, and still beats the version that it was based on.
  */
 export function restampOutbox(state: DeviceState, serverTime: number, deviceTime: number): StateChange {
   const clockOffset = serverTime - deviceTime;
-  const latest = new Map<string, Stamp>();
-  const outbox = state.outbox.map((item) => {
-    const updatedAt = new Date(Math.min(item.savedAt + clockOffset, serverTime)).toISOString();
-    const records = item.records.map((record): RecordOf => {
-      const key = `${item.kind} ${record.id}`;
-      const base = latest.get(key) ?? state.mirror[item.kind].get(record.id);
-      const stamp =
-        isStampAhead(record, serverTime) && stampAfter(base, { updatedAt, changeId: record.changeId });
-      const restamped = stamp
-        ? { ...record, ...stamp, createdAt: record.createdAt < updatedAt ? record.createdAt : updatedAt }
-        : record;
-      latest.set(key, restamped);
-      return restamped;
-    });
-    return records.every((record, i) => record === item.records[i]) ? item : { ...item, records };
+  const latest = new Map<string, Patch>();
+  const outbox = replacePatches(state.outbox, (patch, { kind, savedAt }) => {
+    const key = `${kind} ${patch.id}`;
+    const base = latest.get(key) ?? state.mirror[kind].get(patch.id);
+    latest.set(key, patch);
+    if (!isStampAhead(patch, serverTime)) return patch;
+    const updatedAt = new Date(Math.min(savedAt + clockOffset, serverTime)).toISOString();
+    const restamped = { ...patch, ...stampAfter(base, { updatedAt, changeId: patch.changeId }) };
+    if (patch.createdAt && patch.createdAt > updatedAt) restamped.createdAt = updatedAt;
+    if (patch.basedOn && base) restamped.basedOn = { updatedAt: base.updatedAt, changeId: base.changeId };
+    latest.set(key, restamped);
+    return restamped;
   });
   return { outbox, pull: { ...state.pull, clockOffset } };
 }

@@ -76,8 +76,10 @@ test('nothing is polled in the background', async () => {
 
 test('an item that always fails is shown, and setting it aside lets the rest go', async () => {
   const { server, store, loop, addClass, namesOnServer } = await startLoop();
-  server.interfere({ path: '/objects', status: 500, times: Infinity });
-  await store.save({ classes: [{ id: 'books', name: 'Books' }], objects: [{ classId: 'books' }] });
+  server.interfere({ pushing: 'objects', status: 500, times: Infinity });
+  await store.save({ classes: [{ id: 'books', name: 'Books' }] });
+  await jest.advanceTimersByTimeAsync(1);
+  await store.save({ objects: [{ classId: 'books' }] });
   await jest.advanceTimersByTimeAsync(1);
   await addClass('Birds');
   await jest.advanceTimersByTimeAsync(10_000);
@@ -91,7 +93,7 @@ test('a 409 moves the refused objects to Not saved', async () => {
   const { server, store, addClass } = await startLoop();
   await addClass('Books');
   await jest.advanceTimersByTimeAsync(200);
-  server.interfere({ path: '/objects', status: 409, delay: 500 });
+  server.interfere({ pushing: 'objects', status: 409, delay: 500 });
   await store.save({ objects: [{ classId: store.snapshot().classes[0]!.id }] });
   await jest.advanceTimersByTimeAsync(1_000);
   expect(store.snapshot()).toMatchObject({ waiting: 0, usedObjects: 0, notSaved: [{ reason: 'limit' }] });

@@ -1,12 +1,13 @@
 import { UPDATE_REQUIRED } from '@rowlark/core';
 import { BackendError, type Backend } from '../backend/backend';
 import type { AccountStore } from '../store/accountStore';
-import { retryWhatFits } from '../store/notSaved';
-import { awaitsPull, sendableItems } from '../store/outbox';
-import type { OutboxItem } from '../store/types';
+import { sendableItems } from '../store/outbox';
+import { retryWhatFits } from '../store/retrying';
+import type { OutboxItem, StateChange } from '../store/types';
 import { fetchChanges } from './fetchChanges';
 import { planPull } from './planPull';
-import { sendItem } from './sendItem';
+import { sendItems, type Delivery } from './sendItems';
+import { savesForOnePush, throughSaveOf } from './transmit';
 
 interface RoundResult {
   /** Whether the pull arrived and was stored. */
@@ -17,43 +18,57 @@ interface RoundResult {
   failedItem: OutboxItem | undefined;
 }
 
-// Enough to halve the largest request down to one record. It bounds a round against a server that never agrees.
-const MAX_REWRITES = 20;
+/** Sends what is in the outbox now, and resolves with the item at which it failed, if it did. */
+async function push(store: AccountStore, backend: Backend): Promise<OutboxItem | undefined> {
+  const { underWay } = store;
+  // While the server is away, what has been tried cannot be folded, so no more is tried than has to be.
+  let goesOneByOne = underWay.size > 0;
+  let wasRejected = false;
+  let wasRestamped = false;
+  for (let itemsLeft = sendableItems(store.state).length; itemsLeft > 0;) {
+    let items: OutboxItem[] = [];
+    // In the store's turn, or a save that is being committed might have folded these very items.
+    await store.update((state) => {
+      const sendable = sendableItems(state);
+      items = goesOneByOne && sendable[0] ? throughSaveOf(sendable, sendable[0]) : savesForOnePush(sendable);
+      for (const item of items) underWay.add(item);
+      return undefined;
+    });
+    if (items.length === 0) break;
 
-async function push(
-  store: AccountStore,
-  backend: Backend,
-  rewritesLeft: number,
-): Promise<OutboxItem | undefined> {
-  for (const item of sendableItems(store.state)) {
-    if (store.underWay.has(item) || !store.state.outbox.includes(item)) continue;
-    if (awaitsPull(store.state, item, store.underWay)) continue;
-    store.underWay.add(item);
-    const delivery = await sendItem(store, backend, item).catch(() => 'failed');
-    if (delivery === 'answered') continue;
-    store.underWay.delete(item);
-    return delivery === 'rewritten' && rewritesLeft > 0 ? push(store, backend, rewritesLeft - 1) : item;
+    const delivery = await sendItems(store, backend, items).catch((): Delivery => 'failed');
+    if (delivery === 'awaitsPull') break;
+    if (delivery === 'failed' || (delivery === 'restamped' && wasRestamped)) return items[0];
+    for (const item of items) underWay.delete(item);
+    if (delivery === 'settled') itemsLeft -= items.length;
+    wasRestamped ||= delivery === 'restamped';
+    wasRejected ||= delivery === 'rejected';
+    goesOneByOne = wasRejected;
   }
   return undefined;
 }
 
-async function pull(store: AccountStore, backend: Backend, since: number): Promise<void> {
-  const pulled = await fetchChanges(backend, store.clock, since);
+async function pull(store: AccountStore, backend: Backend, wantsAll = false): Promise<void> {
+  const pulled = await fetchChanges(store, backend, wantsAll);
   store.serverClock.observe(Date.parse(pulled.serverTime));
-  let plan: ReturnType<typeof planPull>;
-  await store.update((state) => {
-    plan = planPull(state, pulled);
-    return plan === 'diverged' ? undefined : plan;
+  let plan: StateChange | 'diverged' | undefined;
+  await store.updateInSteps(function* (state) {
+    plan = yield* planPull(state, pulled);
+    return plan === 'diverged' ? { inbox: [] } : plan;
   });
-  if (plan === 'diverged') return pull(store, backend, 0);
-  if (plan) await store.update((state) => retryWhatFits(state, store.now()));
+  if (plan === 'diverged') {
+    if (wantsAll) throw new Error('The pull does not add up.');
+    return pull(store, backend, true);
+  }
+  if (plan) await store.updateInSteps((state) => retryWhatFits(state, store.now()));
 }
 
 /** Sends the outbox in order, then pulls. It never throws, and only one round may run at a time. */
 export async function runSyncRound(store: AccountStore, backend: Backend): Promise<RoundResult> {
-  const failedItem = await push(store, backend, MAX_REWRITES);
+  let failedItem: OutboxItem | undefined;
   try {
-    await pull(store, backend, store.state.pull.cursor ?? 0);
+    failedItem = await push(store, backend);
+    await pull(store, backend);
   } catch (error) {
     const needsUpdate = error instanceof BackendError && error.code === UPDATE_REQUIRED.code;
     return { hasPulled: false, needsUpdate, failedItem };

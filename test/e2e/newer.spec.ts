@@ -73,7 +73,7 @@ test('a server that asks for an update is obeyed, and the work waits', async ({
   await open(`/class/${books.id}/object/new`);
   await field(page, 'Title').fill('Dune');
   const header = PROTOCOL_HEADER.toLowerCase();
-  await page.route(/\/(changes|objects)/, (route) => {
+  await page.route(/\/changes/, (route) => {
     const headers = route.request().headers();
     expect(headers[header]).toBe(String(PROTOCOL_VERSION));
     return route.continue({ headers: { ...headers, [header]: '0' } });

@@ -9,7 +9,7 @@ import { pickForImport, startImport } from './support/importing';
 import { rowTitles } from './support/views';
 
 const BOOK = { Title: 'string', Pages: 'integer' } as const;
-const SYNC_CALLS = /\/(changes|objects\/bulk)/;
+const SYNC_CALLS = /\/changes/;
 
 test.beforeEach(({ consoleGuard }) => consoleGuard.allow(FAILED_REQUEST));
 
@@ -87,7 +87,7 @@ test('a server killed in the middle of an import keeps none of it, and gets all 
       ['Title,Pages', ...Array.from({ length: 2_000 }, (_, i) => `Book ${i},${i}`)].join('\n'),
     );
     await page.route(
-      '**/objects/bulk',
+      '**/changes',
       async (route) => {
         // The rows get written, and then the check of their foreign key waits for this lock.
         await blocker.query('BEGIN');
@@ -172,10 +172,10 @@ test('another account sees and sends nothing of the first, whose unsent work res
   await open(`/class/${id}`);
   await text(page, 'Dune').waitFor();
   let answerLate = async () => {};
-  await page.route('**/objects/bulk', (route) => void (answerLate = () => route.fulfill({ status: 401 })), {
+  await page.route('**/changes', (route) => void (answerLate = () => route.fulfill({ status: 401 })), {
     times: 1,
   });
-  await Promise.all([page.waitForRequest('**/objects/bulk'), addBook(page, 'Emma')]);
+  await Promise.all([page.waitForRequest('**/changes'), addBook(page, 'Emma')]);
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await signOut(page);

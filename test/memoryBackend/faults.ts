@@ -1,10 +1,12 @@
-import { answerToRefusals, reportOf } from '@rowlark/core';
+import { answerToRefusals, reportOf, type Batch, type RecordKind } from '@rowlark/core';
 import type { Backend, BackendAnswer, BackendRequest } from '../../services/backend/backend';
 import { errorAnswer } from './recordRoutes';
 
 export interface Fault {
   /** Only requests whose path starts with this. */
   path?: string;
+  /** Only the pushes of a device that hold a change to this kind of record. */
+  pushing?: RecordKind;
   /** How many requests it hits. One unless given. */
   times?: number;
   /** Holds the request back until this resolves, or for so many milliseconds. */
@@ -16,12 +18,24 @@ export interface Fault {
   body?: unknown;
 }
 
-function forcedAnswer(status: number, { body }: BackendRequest): BackendAnswer {
-  const { puts = [] } = (body ?? {}) as { puts?: { id: string }[] };
-  const refused = puts.map(({ id }) => ({ id, reason: 'limit' as const }));
+export function pushedBatches({ method, path, body }: BackendRequest): Batch[] {
+  return method === 'POST' && path === '/changes' ? (body as { batches: Batch[] }).batches : [];
+}
+
+function hits({ path = '', pushing }: Fault, request: BackendRequest): boolean {
   return (
-    (status === 409 && answerToRefusals(reportOf({ writes: [], refused }))) || errorAnswer(status, 'forced')
+    request.path.startsWith(path) && (!pushing || pushedBatches(request).some(({ kind }) => kind === pushing))
   );
+}
+
+function forcedAnswer(status: number, request: BackendRequest): BackendAnswer {
+  if (status !== 409) return errorAnswer(status, 'forced');
+  const { puts } = (request.body ?? {}) as { puts?: { id: string }[] };
+  const sent =
+    puts ?? pushedBatches(request).flatMap(({ kind, patches }) => (kind === 'objects' ? patches : []));
+  const refused = sent.map(({ id }) => ({ id, kind: 'objects', reason: 'limit' as const }));
+  if (!puts) return { status, body: { version: 0, needsPull: true, refused } };
+  return answerToRefusals(reportOf({ writes: [], refused })) ?? errorAnswer(status, 'forced');
 }
 
 /** Puts an unreliable network in front of any backend. */
@@ -32,7 +46,7 @@ export function withFaults(inner: Backend) {
     ...inner,
     async request(request) {
       requests.push(request);
-      const fault = faults.find(({ path = '', times }) => times > 0 && request.path.startsWith(path));
+      const fault = faults.find((each) => each.times > 0 && hits(each, request));
       if (!fault) return inner.request(request);
       fault.times--;
       const { delay, loses, status, body } = fault;

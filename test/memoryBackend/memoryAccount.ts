@@ -16,10 +16,12 @@ import {
   RECORD_KINDS,
   reportOf,
   setOf,
+  sumOf,
   type ChangesPage,
   type Edit,
   type MediaAsset,
   type MediaSource,
+  type PushRequest,
   type RecordKind,
   type RecordOf,
   type UserProfile,
@@ -31,6 +33,7 @@ const without = <T>(map: Record<string, T>, key: string) =>
 /** One account's data, written by the same rules as on the real server. */
 export class MemoryAccount {
   private readonly index = createRecordSets();
+  private readonly transfers = new Map<string, PushRequest['batches']>();
   private readonly assets = new Map<string, MediaAsset>();
   private readonly versions = new WeakMap<object, number>();
   private version = 1;
@@ -57,8 +60,30 @@ export class MemoryAccount {
   }
 
   /** Throws the answer when all or part of the write is refused. */
-  write(kind: RecordKind, givenEdits: Edit<RecordKind>[], media: MediaSource[], now: number) {
-    const edits = assignIds(kind, givenEdits);
+  write(kind: RecordKind, edits: Edit<RecordKind>[], media: MediaSource[], now: number) {
+    const outcome = this.apply({ kind, patches: assignIds(kind, edits), media }, now);
+    const report = reportOf(outcome);
+    const refusal = answerToRefusals(report);
+    if (refusal) throw refusal;
+    return { report, records: outcome.writes.map(({ after }) => after) };
+  }
+
+  /** It keeps no patches and leaves nothing out of a pull, so the sender always has to make one. */
+  push({ batches, transfer }: PushRequest, now: number) {
+    const earlier = (transfer && this.transfers.get(transfer.id)) ?? [];
+    const countOf = (some: typeof batches) =>
+      sumOf(some, ({ patches, media }) => patches.length + media.length);
+    if (transfer && transfer.offset !== countOf(earlier)) return { received: countOf(earlier) };
+    const all = [...earlier, ...batches];
+    if (transfer) this.transfers.set(transfer.id, transfer.isLast ? [] : all);
+    if (transfer && !transfer.isLast) return { received: countOf(all) };
+    const refused = all.flatMap((batch) =>
+      this.apply(batch, now).refused.map((refusal) => ({ ...refusal, kind: batch.kind })),
+    );
+    return { version: this.version, needsPull: true, refused };
+  }
+
+  private apply({ kind, patches: edits, media }: PushRequest['batches'][number], now: number) {
     const account = accountStateOf(this.index, {
       isSubscribed: isSubscribed(this.profile, now),
       cap: OBJECT_CAPS[this.profile.tier],
@@ -70,14 +95,10 @@ export class MemoryAccount {
       updatedAt: new Date(now).toISOString(),
       changeId: createShortId(),
     });
-    const records = outcome.writes.map(({ after }) => after);
-    for (const record of records) this.store(kind, record);
+    for (const { after, patch } of outcome.writes) if (patch) this.store(kind, after);
     for (const asset of account.isSubscribed ? media.map(pendingAssetFor) : [])
       this.putAsset(this.assets.get(asset.key) ?? asset);
-    const report = reportOf(outcome);
-    const refusal = answerToRefusals(report);
-    if (refusal) throw refusal;
-    return { report, records };
+    return outcome;
   }
 
   changes(since: number, now: number) {

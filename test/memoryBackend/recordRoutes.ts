@@ -4,6 +4,7 @@ import {
   EDIT_SCHEMAS,
   editsOfBulkRequest,
   classIdOf,
+  pushRequestSchema,
   RECORD_KINDS,
   type Edit,
   type RecordKind,
@@ -31,6 +32,10 @@ export function routeRecords(
   const [route = '', search] = path.split('?');
   const query = new URLSearchParams(search);
   const [, first, id] = route.split('/');
+  if (route === '/changes' && method === 'POST') {
+    const reply = account.push(parse(pushRequestSchema, body), now);
+    return { status: 'received' in reply ? 202 : 200, body: reply };
+  }
   if (first === 'changes') return { status: 200, body: account.changes(Number(query.get('since')), now) };
   if (route === '/objects/bulk') {
     const bulk = parse(bulkRequestSchema, body);

@@ -89,7 +89,7 @@ test('Recently deleted exports with text, restores, and deletes for good', async
 
 test('a change that the server refuses needs attention, and can be exported and retried', async () => {
   const { server, open, countOnServer } = await phoneWithBooks({ deleted: 1 });
-  server.interfere({ path: '/objects', status: 422, times: 2 });
+  server.interfere({ pushing: 'objects', status: 422, times: 2 });
   open('/recently-deleted');
   await press('Select all');
   await press('Restore');
@@ -109,7 +109,7 @@ test('a change that the server refuses needs attention, and can be exported and 
 
 test('an item that keeps failing can be set aside, and is discarded only after a question', async () => {
   const { server, open } = await phoneWithBooks({ deleted: 1 });
-  server.interfere({ path: '/objects', status: 500, times: Infinity });
+  server.interfere({ pushing: 'objects', status: 500, times: Infinity });
   open('/recently-deleted');
   await press('Select all');
   await press('Restore');

@@ -84,6 +84,12 @@ async function furnishedAccount() {
     '/feeds': { ...feed, ...stamp, url: server.url },
     '/objects': object,
     '/objects/bulk': { puts: [object], deletes: objectIds, media: [] },
+    '/changes': {
+      since: 1,
+      own: [2],
+      batches: [{ kind: 'objects', patches: [{ ...object, id: 'pushed', basedOn: null }], media: [] }],
+      transfer: { id: 'transfer', offset: 0, isLast: true },
+    },
     '/media': { id: key },
     '/media/retry': { keys: [key] },
     '/auth/signin': { email: account.email, code: '123456' },

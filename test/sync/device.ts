@@ -54,6 +54,18 @@ export async function createDevice(server: Backend, session: Session, trueTime: 
       device.store = await openStore();
     },
 
+    async longestStoredRow() {
+      const tables = ['objects', 'outbox', 'not_saved'].map(
+        (table) => `SELECT length(body) AS size FROM ${table}`,
+      );
+      const database = await databases.open('account');
+      const [row] = await database.getAllAsync(
+        `SELECT max(size) AS size FROM (${tables.join(' UNION ')})`,
+        [],
+      );
+      return row.size;
+    },
+
     classOf: (classId: string) => device.store.snapshot().classes.find(({ id }) => id === classId),
 
     /** The class as the user sees it, one array of values for each object. */

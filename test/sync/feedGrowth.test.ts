@@ -45,7 +45,7 @@ for (const [name, settings] of Object.entries(FEEDS)) {
         replyOf(Array.from({ length: 10 }, (_, i) => ({ serial: 100_000 + source.requestCount * 3 + i })));
       await device.start({ ...settings, intervalSec: INTERVAL_SEC });
       await device.sync();
-      failingPaths = { up: undefined, down: '/', 'failing its pulls': '/changes' }[outage];
+      failingPaths = { up: undefined, down: '/', 'failing its pulls': '/changes?' }[outage];
 
       async function sizesAfter(ticks: number) {
         for (let tick = 0; tick < ticks; tick++) await clock.pass(INTERVAL_SEC).then(device.sync);
@@ -62,7 +62,7 @@ for (const [name, settings] of Object.entries(FEEDS)) {
         return {
           heapBytes: process.memoryUsage().heapUsed,
           recordsInMemory: store.state.mirror.objects.all().length + store.state.visible.objects.all().length,
-          outboxRecords: [...store.state.outbox, ...store.underWay].flatMap(({ records }) => records).length,
+          outboxRecords: [...store.state.outbox, ...store.underWay].flatMap(({ patches }) => patches).length,
           localBytes: stored!.bytes,
           serverRows: rowCount!,
         };

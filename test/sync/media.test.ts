@@ -103,7 +103,7 @@ test('a file saved offline outlives its form and a restart, and is sent on recon
 
 test('the device keeps its copy until the object is on the server too', async (t) => {
   const phone = await startPhone(t);
-  phone.interfere({ path: '/objects', status: 500, times: Infinity });
+  phone.interfere({ pushing: 'objects', status: 500, times: Infinity });
   const key = await phone.pick('picture');
   await phone.save('picture', key);
   await eventually(() => phone.store.state.assets.get(key)?.status === 'stored');

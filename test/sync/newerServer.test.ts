@@ -41,21 +41,19 @@ test('a record with a field that this release does not know can still be changed
   await phone.store.save({ classes: [{ id: classId, name: 'Novels' }] });
   const { name, folder } = phone.classOf(classId);
   assert.deepEqual([name, folder], ['Novels', 'Home']);
+  await phone.sync();
+  assert.equal((await api.get(`/classes/${classId}`)).body.name, 'Novels');
 });
 
 test('a reason for refusing that this release does not know does not hold up the outbox', async () => {
   const { phone, add } = await world.twoDevices();
   const { objectIds } = await add(phone, 'Emma');
-  const reason = 'tooManyBytes';
   const body = {
-    added: 0,
-    updated: 0,
-    deleted: 0,
-    skipped: 1,
-    reason,
-    refused: [{ id: objectIds[0], reason }],
+    version: 1,
+    needsPull: true,
+    refused: [{ kind: 'objects', id: objectIds[0], reason: 'tooOld' }],
   };
-  phone.network.interfere({ path: '/objects', status: 409, body, times: Infinity });
+  phone.network.interfere({ pushing: 'objects', status: 200, body, times: Infinity });
   await phone.sync();
   assert.deepEqual(notSavedOn(phone), [['objects', 'needsUpdate', 1]]);
 });

@@ -18,16 +18,16 @@ test('a bulk write whose answer is lost adds no duplicates and takes no more roo
       ['B', null],
     ]),
   );
-  assert.equal(phone.network.requests.filter(({ path }) => path === '/objects/bulk').length, 2);
+  assert.equal(phone.network.requests.filter(({ method }) => method === 'POST').length, 2);
   assert.deepEqual(notSavedOn(phone), []);
 });
 
 test('a timed-out request that lands after a later edit leaves the later edit', async () => {
   const { phone, setPages, rowsOnBoth } = await world.twoDevices();
   await setPages(phone, 1);
-  phone.network.interfere({ path: '/objects', loses: 'request' });
+  phone.network.interfere({ pushing: 'objects', loses: 'request' });
   await phone.round();
-  const timedOut = phone.network.requests.findLast(({ path }) => path === '/objects/bulk')!;
+  const timedOut = phone.network.requests.findLast(({ method }) => method === 'POST')!;
   await setPages(phone, 2);
   await phone.sync();
   assert.equal((await world.server.backend.request(timedOut)).status, 200);
@@ -104,7 +104,7 @@ test('objects added to a class that was deleted for good keep its name and prope
   await phone.store.save({ classes: [{ id: classId, presence: 'erased' }] });
   await phone.sync();
   await add(tablet, 'Emma');
-  tablet.network.interfere({ path: '/objects', loses: 'request' });
+  tablet.network.interfere({ pushing: 'objects', loses: 'request' });
   await tablet.sync();
   const [entry] = tablet.store.snapshot().notSaved;
   assert.deepEqual(
@@ -232,7 +232,7 @@ test('two devices that create the same property name keep both, the second numbe
 
 test('an item that always fails does not stop pulls, and can be set aside and retried', async () => {
   const { phone, tablet, classId, add, rowsOnBoth } = await world.twoDevices([]);
-  phone.network.interfere({ path: '/classes', status: 500, times: Infinity });
+  phone.network.interfere({ pushing: 'classes', status: 500, times: Infinity });
   await phone.store.save({ classes: [{ id: classId, name: 'Library' }] });
   await add(phone, 'Behind it');
   await add(tablet, 'From the tablet');
@@ -255,7 +255,7 @@ test('an item that always fails does not stop pulls, and can be set aside and re
 test('an app killed at any point of an import keeps all of it or none', async () => {
   const { phone } = await world.twoDevices([], 't9999');
   const outcomes = new Set<string>();
-  for (let statements = 0; statements < 5; statements++) {
+  for (let statements = 0; statements < 6; statements++) {
     const classId = `import${statements}`;
     phone.statementsLeft = statements;
     const objects = Array.from({ length: 1_200 }, () => ({ classId }));

@@ -54,12 +54,14 @@ for (let version = 1; version <= MIGRATIONS.length; version++) {
 test('a migration that fails leaves the store as it was, and runs whole the next time', async () => {
   const database = await storeOfVersion(1);
   const countQueued = async () => (await database.getAllAsync('SELECT key FROM outbox', [])).length;
+  await migrateStore(database);
+  const queued = await countQueued();
   await assert.rejects(migrateStore(database, [...MIGRATIONS, 'DELETE FROM outbox; SELECT broken']));
-  assert.equal(await countQueued(), 2);
-  const withCopy = [...MIGRATIONS, "INSERT INTO outbox SELECT key || '0', body FROM outbox"];
+  assert.equal(await countQueued(), queued);
+  const withCopy = [...MIGRATIONS, "INSERT INTO outbox SELECT key || '+', body FROM outbox"];
   await migrateStore(database, withCopy);
   await migrateStore(database, withCopy);
-  assert.equal(await countQueued(), 4);
+  assert.equal(await countQueued(), 2 * queued);
 });
 
 test('a store written by a later release is refused untouched', async () => {

@@ -1,4 +1,4 @@
-import { LIMITS, mediaKeyForUrl } from '@rowlark/core';
+import { LIMIT_FIGURES, mediaKeyForUrl } from '@rowlark/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { useShareFile } from '../../../hooks/useShareFile';
 import { describeBatches, describeObject } from '../../../services/describeRecords';
 import { csvFile, fullSheet } from '../../../services/exporting';
 import type { OutgoingFile } from '../../../services/files';
-import { canRetry } from '../../../services/store/notSaved';
+import { canRetry } from '../../../services/store/retrying';
 import type { HeldChanges } from '../notSavedModel';
 
 const SHOWN_OBJECTS = 3;
@@ -25,7 +25,7 @@ const SHOWN_OBJECTS = 3;
 function Remedy({ reason, classId }: Pick<HeldChanges, 'reason' | 'classId'>): ReactNode {
   const isRestorable = useSnapshot(({ deletedClasses }) => deletedClasses.some(({ id }) => id === classId));
   const { t } = useTranslation();
-  if (reason === 'classDeleted' && isRestorable)
+  if (reason === 'deletedFull' || (reason === 'classDeleted' && isRestorable))
     return <Button label={t('recentlyDeleted.title')} onPress={() => router.push('/recently-deleted')} />;
   return <SeePlansButton reason={reason} />;
 }
@@ -76,7 +76,7 @@ export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
           {what}
         </Text>
       </View>
-      <Notice kind="warning" message={t(`notSaved.reasons.${reason}`, { ...LIMITS, detail })} />
+      <Notice kind="warning" message={t(`notSaved.reasons.${reason}`, { ...LIMIT_FIGURES, detail })} />
       {objects.slice(0, SHOWN_OBJECTS).map(({ id, values }) => (
         <RowTexts
           key={id}

@@ -1,8 +1,7 @@
-import { classIdOf } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../../components/ui';
-import { useClass } from '../../../context/account';
+import { useClass, useSnapshot } from '../../../context/account';
 import { useSyncActions } from '../../../context/syncActions';
 import { describeBatches } from '../../../services/describeRecords';
 import type { OutboxItem } from '../../../services/store/types';
@@ -10,8 +9,12 @@ import type { OutboxItem } from '../../../services/store/types';
 export function StuckNotice({ item }: { item: OutboxItem }): ReactNode {
   const { setAside } = useSyncActions();
   const { t } = useTranslation();
-  const className = useClass(item.records[0] && classIdOf(item.records[0]))?.name;
-  const what = [className, describeBatches([item], t)].filter(Boolean).join(': ');
+  const outbox = useSnapshot((snapshot) => snapshot.outbox);
+  const save = outbox
+    .filter(({ savedAt }) => savedAt === item.savedAt)
+    .map((each) => ({ ...each, records: each.patches }));
+  const className = useClass(item.patches[0]?.classId ?? item.patches[0]?.id)?.name;
+  const what = [className, describeBatches(save, t)].filter(Boolean).join(': ');
   return (
     <Notice
       kind="warning"

@@ -1,11 +1,19 @@
 import assert from 'node:assert/strict';
-import { classIdOf, RECORD_KINDS, type ChangesPage, type RecordKind, type RecordOf } from '@rowlark/core';
+import {
+  RECORD_KINDS,
+  type Batch,
+  type ChangesPage,
+  type Patch,
+  type RecordKind,
+  type RecordOf,
+} from '@rowlark/core';
 import type { BackendAnswer, BackendRequest } from '../../../services/backend/backend';
 import type { SaveResult } from '../../../services/store/save';
+import { pushedBatches } from '../../memoryBackend/faults';
 import type { Device } from '../device';
 
 // Written apart from the product's own comparison, so that a fault there cannot hide itself.
-const rank = ({ updatedAt, changeId }: RecordOf) => `${updatedAt} ${changeId}`;
+const rank = ({ updatedAt, changeId }: Patch) => `${updatedAt} ${changeId}`;
 
 const byId = (records: readonly RecordOf[]) =>
   Object.fromEntries(
@@ -14,14 +22,15 @@ const byId = (records: readonly RecordOf[]) =>
 
 /** Watches what is saved and what the server takes, and then holds the outcome against the promise. */
 export function createLedger() {
-  const saves = new Map<string, [RecordKind, RecordOf]>();
-  let accepted: [RecordKind, RecordOf][] = [];
+  const saves = new Map<string, [RecordKind, Patch]>();
+  const transfers = new Map<string, Batch[][]>();
+  let accepted: [RecordKind, Patch][] = [];
 
   return {
     /** A record that was stamped again replaces its earlier self. */
     noteOutbox({ store }: Device) {
-      for (const { kind, records } of store.state.outbox) {
-        for (const record of records) saves.set(`${kind} ${record.id} ${record.changeId}`, [kind, record]);
+      for (const { kind, patches } of store.state.outbox) {
+        for (const patch of patches) saves.set(`${kind} ${patch.id} ${patch.changeId}`, [kind, patch]);
       }
     },
 
@@ -30,14 +39,15 @@ export function createLedger() {
       for (const { before } of writes.views ?? []) saves.delete(`views ${before?.id} ${before?.changeId}`);
     },
 
-    noteExchange({ method, path, body }: BackendRequest, answer: BackendAnswer) {
-      const { refused } = answer.body as { refused?: { id: string }[] };
-      if (method !== 'POST' || !refused) return;
-      const records = (Array.isArray(body) ? body : (body as { puts: unknown }).puts) as RecordOf[];
-      for (const record of records) {
-        if (!refused.some(({ id }) => id === record.id))
-          accepted.push([path.split('/')[1] as RecordKind, record]);
-      }
+    noteExchange(request: BackendRequest, answer: BackendAnswer) {
+      const { transfer = { id: 'whole', offset: 0 } } = request.body as {
+        transfer?: { id: string; offset: number };
+      };
+      const parts = transfers.get(transfer.id) ?? [];
+      parts[transfer.offset] = pushedBatches(request);
+      transfers.set(transfer.id, parts);
+      if ((answer.body as { needsPull?: boolean }).needsPull !== false) return;
+      for (const { kind, patches } of parts.flat()) for (const patch of patches) accepted.push([kind, patch]);
     },
 
     noteServerRestore: () => void (accepted = []),
@@ -62,11 +72,12 @@ export function createLedger() {
           server[kind].map((record) => [`${kind} ${record.id}`, record] as const),
         ),
       );
-      const isCovered = ([kind, record]: [RecordKind, RecordOf]) => {
+      const isCovered = ([kind, record]: [RecordKind, Patch]) => {
         const held = stored.get(`${kind} ${record.id}`);
         return (
           (held && rank(held) >= rank(record)) ||
-          stored.get(`classes ${classIdOf(record)}`)?.presence === 'erased'
+          (held?.presence === 'erased' && record.presence !== 'live') ||
+          stored.get(`classes ${record.classId ?? record.id}`)?.presence === 'erased'
         );
       };
       assert.deepEqual(
@@ -76,8 +87,11 @@ export function createLedger() {
       );
 
       // By now an outbox holds only those view settings.
-      const waiting = devices.flatMap(({ store }) => [...store.state.notSaved, ...store.state.outbox]);
-      const isInNotSaved = ([kind, record]: [RecordKind, RecordOf]) =>
+      const waiting = devices.flatMap(({ store }) => [
+        ...store.state.notSaved,
+        ...store.state.outbox.map(({ kind, patches }) => ({ kind, records: patches })),
+      ]);
+      const isInNotSaved = ([kind, record]: [RecordKind, Patch]) =>
         waiting.some(
           (entry) =>
             entry.kind === kind &&

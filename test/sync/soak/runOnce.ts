@@ -26,6 +26,7 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
   let tier: Tier = 't99';
   let isCalm = true;
   let idCount = 0;
+  const partBytes = dice.pick([4_000, 12_000, 500_000])!;
 
   async function countObjects(): Promise<number> {
     const { rows } = await pool.query(
@@ -66,7 +67,10 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
   function unreliable(deviceOf: () => Device): Backend {
     return {
       ...server.backend,
-      async request(request) {
+      async request(asked) {
+        // A proxy's limit and small pages make transfers of many parts out of little data.
+        const request = { ...asked, path: asked.path.replace(/pageBytes=\d+/, `pageBytes=${partBytes}`) };
+        if (JSON.stringify(request.body ?? '').length > partBytes) return { status: 413, body: 'Too large' };
         ledger.noteOutbox(deviceOf());
         if (isCalm) return deliver(request);
         const fate = dice.weighted([

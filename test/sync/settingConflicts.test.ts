@@ -37,7 +37,7 @@ test('reordering properties takes back no change of type, nor the values written
   await setPages(tablet, 'xii + 412');
   world.pass(MINUTE_MS);
   await phone.store.save({ properties: [{ id: ids.Pages, classId, order: -1 }] });
-  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 'xii + 412']]));
+  assert.deepEqual(await rowsOnBoth(), twice([['xii + 412', 'Dune']]));
 });
 
 test('switching to the chart leaves view settings that were changed elsewhere', async () => {
@@ -49,5 +49,6 @@ test('switching to the chart leaves view settings that were changed elsewhere', 
   world.pass(MINUTE_MS);
   await phone.store.save({ views: [{ id, displayMode: 'chart' }] });
   await syncBoth();
-  assert.equal(phone.classOf(classId)?.views[0]?.name, 'Unread');
+  const { name, displayMode } = tablet.classOf(classId)!.views[0]!;
+  assert.deepEqual([name, displayMode], ['Unread', 'chart']);
 });

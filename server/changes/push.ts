@@ -1,0 +1,74 @@
+import { isSubscribed, type PushAnswer, type PushRequest, type UserProfile } from '@rowlark/core';
+import { changeAccount, type AccountTransaction } from '../accounts/changeAccount';
+import type { ServerContext } from '../context';
+import { inTransaction, type Queryable } from '../database/pool';
+import { registerSources } from '../media/downloadQueue';
+import { storeEdits } from '../records/storeEdits';
+import { addPart, keepAnswer, openTransfer, takeBatches } from './transfers';
+
+type Batch = PushRequest['batches'][number];
+type Reply = PushAnswer | { received: number };
+
+/** Values that were converted under the same stamp, or a property that may no longer take the sender's values. */
+async function missedSomething({ db, ownerId, version }: AccountTransaction, { since, own }: PushRequest): Promise<boolean> {
+  const { rows } = await db.query<{ missed: boolean }>(
+    `SELECT EXISTS (SELECT FROM properties WHERE owner_id = $1 AND version > $3 AND version <> ALL($4))
+       OR EXISTS (SELECT FROM objects
+                  WHERE owner_id = $1 AND version = $2 AND previous_version > $3 AND previous_version <> ALL($4))
+       AS missed`,
+    [ownerId, version, since, [...own, version]],
+  );
+  return rows[0]?.missed ?? true;
+}
+
+async function storeBatches(
+  { now, media: { downloads } }: ServerContext,
+  transaction: AccountTransaction,
+  profile: UserProfile,
+  request: PushRequest,
+  batches: Iterable<Batch> | AsyncIterable<Batch>,
+): Promise<PushAnswer> {
+  const time = now();
+  const refused: PushAnswer['refused'] = [];
+  let notApplied = 0;
+  for await (const { kind, patches, media } of batches) {
+    notApplied += patches.length;
+    for await (const outcome of storeEdits(transaction, profile, kind, patches, time)) {
+      notApplied -= outcome.writes.filter(({ patch }) => patch).length;
+      for (const refusal of outcome.refused) refused.push({ ...refusal, kind });
+    }
+    if (!isSubscribed(profile, time)) notApplied += media.length;
+    else if (media.length > 0) await registerSources(transaction, media, downloads);
+  }
+  const needsPull = notApplied > 0 || (await missedSomething(transaction, request));
+  return { version: transaction.version, needsPull, refused };
+}
+
+/** Answers `POST /changes`. Nothing of a transfer shows until its last part has come. */
+export function pushChanges(context: ServerContext, ownerId: string, request: PushRequest): Promise<Reply> {
+  const { pool } = context;
+  const { transfer, batches, since } = request;
+  if (!transfer)
+    return changeAccount(pool, ownerId, (transaction, profile) => storeBatches(context, transaction, profile, request, batches));
+
+  const { id, offset, isLast } = transfer;
+  const transferId = { ownerId, id };
+
+  async function takePart(db: Queryable, finish?: () => Promise<PushAnswer>): Promise<Reply> {
+    const { received, answer } = await openTransfer(db, transferId, since);
+    // By now the sender may have begun to pull its own patches.
+    if (answer) return { ...answer, needsPull: true };
+    if (offset !== received) return { received };
+    const next = await addPart(db, transferId, offset, batches);
+    return finish ? finish() : { received: next };
+  }
+
+  if (!isLast) return inTransaction(pool, takePart);
+  return changeAccount(pool, ownerId, (transaction, profile) =>
+    takePart(transaction.db, async () => {
+      const answer = await storeBatches(context, transaction, profile, request, takeBatches(transaction.db, transferId));
+      await keepAnswer(transaction.db, transferId, answer);
+      return answer;
+    }),
+  );
+}

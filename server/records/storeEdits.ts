@@ -1,0 +1,76 @@
+import {
+  admitWrites,
+  answerToFutureStamps,
+  countWrite,
+  createShortId,
+  liveDelta,
+  noUsage,
+  resolveEdits,
+  splitBySize,
+  type IdentifiedEdit,
+  type RecordKind,
+  type UserProfile,
+  type Write,
+  type WriteOutcome,
+} from '@rowlark/core';
+import type { AccountTransaction } from '../accounts/changeAccount';
+import { HttpError } from '../http/errors';
+import { findObjectSizes, patchObjects } from '../objects/queries';
+import { loadAccountState, loadUsage } from './loadAccountState';
+import { TABLES } from './tables';
+
+const BATCH_BYTES = 4 * 1024 * 1024;
+// What any record costs in memory and time, whatever it holds.
+const RECORD_BYTES = { objects: 400, others: 4_000 };
+
+/** Counting the account is the dearest part of a small write, and most writes cannot meet a limit. */
+function mayMeetALimit(kind: RecordKind, write: Write<RecordKind>): boolean {
+  if (kind === 'classes') return liveDelta(write) > 0;
+  if (kind !== 'objects') return false;
+  const { before, after } = write as Write<'objects'>;
+  const { liveObjects, liveBytes, deletedBytes } = countWrite(noUsage(), before, after);
+  return liveObjects > 0 || liveBytes + deletedBytes > 0 || (liveObjects < 0 && after.feedId !== null);
+}
+
+export async function storeWrites<K extends RecordKind>(
+  transaction: AccountTransaction,
+  kind: K,
+  writes: readonly Write<K>[],
+): Promise<void> {
+  // An object was not read whole, so only one that starts or ends empty can be written whole.
+  const isPartial = ({ after, patch }: Write<K>): boolean =>
+    kind === 'objects' && patch?.basedOn !== undefined && after.presence !== 'erased';
+  const whole = writes.filter((write) => write.patch && !isPartial(write));
+  const records = whole.map(({ after }) => after);
+  await TABLES[kind].store(transaction, records, { areNew: whole.every(({ before }) => !before) });
+  await patchObjects(transaction, writes.filter(isPartial) as Write<'objects'>[]);
+}
+
+/** Checks and stores the edits in batches, each bounded by the bytes that it reads, and gives each batch's outcome. */
+export async function* storeEdits<K extends RecordKind>(
+  transaction: AccountTransaction,
+  profile: UserProfile,
+  kind: K,
+  edits: readonly IdentifiedEdit<K>[],
+  now: number,
+): AsyncGenerator<WriteOutcome<K>> {
+  const { db, ownerId } = transaction;
+  const stamp = { updatedAt: new Date(now).toISOString(), changeId: createShortId() };
+  const ids = edits.map(({ id }) => id);
+  const sizes = kind === 'objects' && edits.length > 1 ? await findObjectSizes(db, ownerId, ids) : undefined;
+  const costOf = (edit: IdentifiedEdit<K>): number =>
+    kind === 'objects'
+      ? RECORD_BYTES.objects + ('values' in edit ? (sizes?.get(edit.id) ?? 0) : 0)
+      : RECORD_BYTES.others;
+
+  for (const batch of splitBySize(edits, costOf, BATCH_BYTES)) {
+    const account = await loadAccountState(db, profile, kind, batch, now, sizes && (({ id }) => sizes.has(id)));
+    const stampedAhead = answerToFutureStamps(kind, batch, account, now);
+    if (stampedAhead) throw new HttpError(stampedAhead);
+    const resolved = resolveEdits(kind, batch, account, stamp);
+    if (resolved.writes.some((write) => mayMeetALimit(kind, write))) account.usage = await loadUsage(db, ownerId);
+    const outcome = admitWrites(kind, resolved, account);
+    await storeWrites(transaction, kind, outcome.writes);
+    yield outcome;
+  }
+}

@@ -1,0 +1,82 @@
+import { applyPatch, compareVersions, patchBetween, type Patch } from '@rowlark/core';
+import { forEachInSteps, type Steps } from '../steps';
+import { appended, mediaUsedBy } from './batches';
+import { noChanges, recordAfter, visibleAccount } from './deviceState';
+import { lostValueEntries, withoutRecords } from './notSaved';
+import { itemOf } from './outbox';
+import { StagedAccount } from './stagedAccount';
+import type { DeviceState, NotSavedEntry, NotSavedReason, StateChange } from './types';
+
+/** These wait for a person. The others are sent again as soon as a pull shows that they would be taken. */
+const NEEDS_A_PERSON: readonly NotSavedReason[] = [
+  'invalid',
+  'needsUpdate',
+  'setAside',
+  'propertyChanged',
+  'erasedElsewhere',
+];
+
+/** The rest of an edit whose value was lost to a changed property is already saved. */
+export function canRetry({ reason }: NotSavedEntry): boolean {
+  return reason !== 'propertyChanged';
+}
+
+/** The records keep their stamps, so they still lose to later edits. */
+function* requeue(
+  state: DeviceState,
+  entries: readonly NotSavedEntry[],
+  savedAt: number,
+): Steps<StateChange | undefined> {
+  if (entries.length === 0) return undefined;
+  const queued = noChanges();
+  let { outbox } = state;
+  for (const { kind, records, fields, media } of entries) {
+    const patches: Patch[] = [];
+    yield* forEachInSteps(records, (record) => {
+      const current = recordAfter(state.visible, queued, kind, record.id);
+      if (current && compareVersions(record, current) <= 0) return;
+      const patch = patchBetween(kind, current, record, fields);
+      patches.push(patch);
+      queued[kind].set(record.id, applyPatch(kind, current, patch));
+    });
+    if (patches.length > 0)
+      outbox = appended(outbox, [itemOf({ kind, patches, media: mediaUsedBy(patches, media) }, savedAt)]);
+  }
+
+  const lost = entries.flatMap((entry) =>
+    entry.properties.flatMap((then) =>
+      lostValueEntries(state, entry, then, state.visible.properties.get(then.id) ?? then),
+    ),
+  );
+  const moved = new Set(entries.flatMap(({ records }) => records));
+  const staying = withoutRecords(state.notSaved, (record, entry) => canRetry(entry) && moved.has(record));
+  return { outbox, notSaved: appended(staying, lost) };
+}
+
+export function retryEntries(
+  state: DeviceState,
+  entries: readonly NotSavedEntry[],
+  savedAt: number,
+): Steps<StateChange | undefined> {
+  const chosen = state.notSaved.filter((entry) => canRetry(entry) && entries.includes(entry));
+  return requeue(state, chosen, savedAt);
+}
+
+/** Queues, in order, whatever the account now has room, a subscription or a class for. */
+export function* retryWhatFits(state: DeviceState, now: number): Steps<StateChange | undefined> {
+  const account = new StagedAccount(visibleAccount(state, now));
+  const fitting: NotSavedEntry[] = [];
+  for (const entry of state.notSaved) {
+    const [first] = entry.records;
+    if (!first || NEEDS_A_PERSON.includes(entry.reason)) continue;
+    const admitted = new Set<string>();
+    for (const { writes } of account.apply(entry.kind, entry.records, first)) {
+      if (writes.length === 0) break;
+      for (const { after } of writes) admitted.add(after.id);
+      yield 0;
+    }
+    if (admitted.size > 0)
+      fitting.push({ ...entry, records: entry.records.filter(({ id }) => admitted.has(id)) });
+  }
+  return yield* requeue(state, fitting, now - state.pull.clockOffset);
+}

@@ -1,0 +1,66 @@
+import {
+  classIdOf,
+  compareVersions,
+  patchBetween,
+  RECORD_KINDS,
+  type Patch,
+  type RecordOf,
+} from '@rowlark/core';
+import { forEachInSteps, type Steps } from '../steps';
+import { isFeedOwned, mediaUsedBy } from '../store/batches';
+import { noChanges } from '../store/deviceState';
+import { itemOf } from '../store/outbox';
+import type { DeviceState, OutboxItem, RecordChanges } from '../store/types';
+import type { Pulled } from './fetchChanges';
+import { erasedClassIds } from './mirrorChanges';
+
+interface MissingRecords {
+  /** What the server has lost, as by being restored from a backup. */
+  lost: RecordChanges;
+  /** What was erased while the device was away, so long ago that even the tombstone is gone. */
+  forgotten: RecordChanges;
+}
+
+/** The mirror's records that a whole pull would drop or roll back without a newer stamp. */
+export function findMissingRecords(
+  { mirror, pull }: DeviceState,
+  pulled: Pulled,
+  changes: RecordChanges,
+): MissingRecords {
+  const missing = { lost: noChanges(), forgotten: noChanges() };
+  if (!pulled.isWhole) return missing;
+  const erased = erasedClassIds(pulled);
+  const missedTombstones = (pull.cursor ?? 0) < pulled.forgottenVersion;
+  for (const kind of RECORD_KINDS) {
+    for (const held of mirror[kind].all()) {
+      const record = changes[kind].get(held.id);
+      if (isFeedOwned(held) || erased.has(classIdOf(held))) continue;
+      if (!record && missedTombstones) missing.forgotten[kind].set(held.id, held);
+      else if (!record || compareVersions(held, record) > 0) missing.lost[kind].set(held.id, held);
+    }
+  }
+  return missing;
+}
+
+/** They go ahead of the outbox, since what waits there builds on them. */
+export function* itemsToSendAgain(
+  { outbox, assets }: DeviceState,
+  lost: RecordChanges,
+  onServer: RecordChanges,
+  savedAt: number,
+): Steps<OutboxItem[]> {
+  const items: OutboxItem[] = [];
+  for (const [index, kind] of RECORD_KINDS.entries()) {
+    const patches: Patch[] = [];
+    yield* forEachInSteps([...lost[kind].values()] as RecordOf[], (record) =>
+      patches.push(patchBetween(kind, onServer[kind].get(record.id), record)),
+    );
+    if (patches.length === 0) continue;
+    const sources = [...assets.values()].flatMap((asset) =>
+      asset.sourceUrl === null ? [] : [{ kind: asset.kind, sourceUrl: asset.sourceUrl }],
+    );
+    const position = (outbox[0]?.position ?? 0) - RECORD_KINDS.length + index;
+    items.push({ ...itemOf({ kind, patches, media: mediaUsedBy(patches, sources) }, savedAt), position });
+  }
+  return items;
+}

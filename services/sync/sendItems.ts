@@ -1,0 +1,82 @@
+import { errorBodySchema, groupBy, pushAnswerSchema, RECORD_KINDS, type PushAnswer } from '@rowlark/core';
+import { z } from 'zod';
+import type { Backend } from '../backend/backend';
+import type { AccountStore } from '../store/accountStore';
+import { moveToNotSaved, rejectItems } from '../store/notSaved';
+import { patchChains } from '../store/outbox';
+import type { DeviceState, OutboxItem, StateChange } from '../store/types';
+import { confirmPush } from './confirmPush';
+import { followsOn } from './rebaseOutbox';
+import { restampOutbox } from './restamp';
+import { transmit } from './transmit';
+
+/**
+ * "settled": the items have left the outbox. "restamped": they are still in it, changed so that the server can take
+ * them. "rejected": the server cannot take them together, and may take them one by one.
+ */
+export type Delivery = 'settled' | 'awaitsPull' | 'restamped' | 'rejected' | 'failed';
+
+const MALFORMED = [400, 413, 422];
+const SERVER_FAULT = 500;
+
+const clockAheadSchema = z.object({
+  error: z.object({ code: z.literal('clockAhead') }),
+  serverTime: z.iso.datetime(),
+});
+
+/** Only the outbox of a store from before patches is not. A pull sets that right, and spares sending whole objects. */
+function areBasedOnMirror({ mirror }: DeviceState, items: readonly OutboxItem[]): boolean {
+  return RECORD_KINDS.every((kind) =>
+    [...patchChains(items, kind)].every(([id, [first]]) => first && followsOn(first, mirror[kind].get(id))),
+  );
+}
+
+function holdRefused(state: DeviceState, refused: PushAnswer['refused']): StateChange {
+  // After a lapse, view settings wait in the outbox for a renewal.
+  const held = refused.filter(({ kind, reason }) => kind !== 'views' || reason !== 'lapsed');
+  const byKind = groupBy(held, ({ kind }) => kind);
+  const { outbox, notSaved } = RECORD_KINDS.reduce(
+    (current, kind) =>
+      moveToNotSaved(current, kind, new Map(byKind.get(kind)?.map((refusal) => [refusal.id, refusal]))),
+    state,
+  );
+  return { outbox, notSaved };
+}
+
+/** Sends items from the head of the outbox, to be stored in one transaction, and acts on the answer. */
+export async function sendItems(
+  store: AccountStore,
+  backend: Backend,
+  items: readonly OutboxItem[],
+): Promise<Delivery> {
+  if (!areBasedOnMirror(store.state, items)) return 'awaitsPull';
+  const { status, body } = await transmit(backend, items, store.state.pull);
+
+  const { data: answer } = pushAnswerSchema.safeParse(body);
+  if (answer?.needsPull === false) {
+    await store.updateInSteps((state) => confirmPush(state, items, answer.version, store.now()));
+    return 'settled';
+  }
+  if (answer) {
+    if (answer.refused.length > 0) await store.update((state) => holdRefused(state, answer.refused));
+    return 'awaitsPull';
+  }
+
+  const { data: clockAhead } = clockAheadSchema.safeParse(body);
+  if (clockAhead) {
+    const serverTime = Date.parse(clockAhead.serverTime);
+    store.serverClock.observe(serverTime);
+    await store.update((state) => restampOutbox(state, serverTime, store.clock.now()));
+    return 'restamped';
+  }
+
+  const error = errorBodySchema.safeParse(body).data?.error;
+  if (!error || ![...MALFORMED, SERVER_FAULT].includes(status)) return 'failed';
+  if (items.some(({ savedAt }) => savedAt !== items[0]?.savedAt)) return 'rejected';
+  if (status === SERVER_FAULT) return 'failed';
+  await store.update((state) => {
+    const { outbox, notSaved } = rejectItems(state, items, { reason: 'invalid', detail: error.message });
+    return { outbox, notSaved };
+  });
+  return 'settled';
+}
