@@ -1,6 +1,6 @@
 import type { Feed } from '@rowlark/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { call, type Backend, type BackendError } from '../services/backend/backend';
@@ -53,13 +53,11 @@ export function useAccountDeletion(): UseMutationResult<void, BackendError, void
   const leaveAfter = useLeaveAfter();
   const wentUnanswered = useRef(false);
 
-  // When only the answer was lost, the 401 that soon ends the session is the sign that the account is gone.
-  useEffect(
-    () => () => {
-      if (wentUnanswered.current && !loadSession(services)) void forget();
-    },
-    [forget, services],
-  );
+  // When only the answer was lost, the 401 that ends the session, before or after, is the sign that the account is gone.
+  const forgetIfGone = useCallback(() => {
+    if (wentUnanswered.current && !loadSession(services)) void forget();
+  }, [forget, services]);
+  useEffect(() => forgetIfGone, [forgetIfGone]);
 
   return useMutation({
     async mutationFn() {
@@ -67,6 +65,9 @@ export function useAccountDeletion(): UseMutationResult<void, BackendError, void
       wentUnanswered.current = false;
       await leaveAfter(forget());
     },
-    onError: ({ code }) => void (wentUnanswered.current ||= code === 'unreachable'),
+    onError({ code }) {
+      wentUnanswered.current ||= code === 'unreachable';
+      forgetIfGone();
+    },
   });
 }

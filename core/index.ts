@@ -14,6 +14,7 @@ export * from './subscription';
 export * from './text';
 export * from './urls';
 export * from './values';
+export * from './waiting';
 export * from './writes/account';
 export * from './writes/applyEdits';
 export * from './writes/patch';

@@ -1,10 +1,12 @@
 import express, { type Express } from 'express';
+import { startAccountNotices, type AccountNotices } from './accounts/notices';
 import { accountRoutes } from './accounts/routes';
 import { forgetExpiredSignIns } from './auth/expiry';
 import { authRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
 import { changesRoutes } from './changes/routes';
 import { forgetOldTransfers } from './changes/transfers';
+import { waitForChange } from './changes/wait';
 import type { ServerContext, ServerServices } from './context';
 import { migrate } from './database/migrate';
 import { createPool } from './database/pool';
@@ -28,11 +30,13 @@ import { subscriptionRoutes } from './subscriptions/routes';
 interface RowlarkServer {
   app: Express;
   context: ServerContext;
+  /** Answers the held requests, and holds no more, so that none keeps the server from stopping. */
+  stopHolding(): void;
   /** Ends background work and the database connections. */
   close(): Promise<void>;
 }
 
-function createApp(context: ServerContext): Express {
+function createApp(context: ServerContext, notices: AccountNotices): Express {
   const app = express();
   const signedIn = requireSession(context.pool);
   app.set('etag', false);
@@ -44,6 +48,7 @@ function createApp(context: ServerContext): Express {
   app.use('/auth', authRoutes(context));
   app.use('/account', signedIn, accountRoutes(context));
   app.use('/subscription', subscriptionRoutes(context));
+  app.get('/changes/wait', signedIn, waitForChange(context, notices));
   app.use('/changes', signedIn, changesRoutes(context));
   app.use('/classes', signedIn, recordRoutes(context, 'classes'));
   app.use('/properties', signedIn, recordRoutes(context, 'properties'));
@@ -63,6 +68,7 @@ export async function createServer(services: ServerServices): Promise<RowlarkSer
   await migrate(services.databaseUrl, services.logger);
   const context = { ...services, pool: createPool(services.databaseUrl, services.logger) };
   const stopMediaWorker = await startMediaWorker(context);
+  const notices = startAccountNotices(context);
   const stopHousekeeping = startHousekeeping(context, [
     recheckPurchases,
     forgetExpiredSignIns,
@@ -72,9 +78,11 @@ export async function createServer(services: ServerServices): Promise<RowlarkSer
     removeUnusedMedia,
   ]);
   return {
-    app: createApp(context),
+    app: createApp(context, notices),
     context,
+    stopHolding: () => void notices.close(),
     async close() {
+      await notices.close();
       await stopHousekeeping();
       await stopMediaWorker();
       await context.pool.end();

@@ -1,8 +1,8 @@
 import type { Request, RequestHandler } from 'express';
 import pino, { stdSerializers, type Level, type LevelWithSilent, type Logger } from 'pino';
 
-// Asked every few seconds by each device or by a monitor.
-const ROUTINE_PATHS = ['/changes', '/health', '/ready'];
+// Asked all day by each device or by a monitor.
+const ROUTINE_PATHS = ['/changes', '/changes/wait', '/health', '/ready'];
 
 /** Libraries hang whole requests and rows on their errors, tokens and users' data included. */
 function withoutPayload(error: Error): object {
@@ -27,7 +27,9 @@ export function logRequests(logger: Logger): RequestHandler {
     response.once('close', () => {
       const path = pathOf(request);
       const status = response.headersSent ? response.statusCode : undefined;
-      const level: Level = status === 200 && ROUTINE_PATHS.includes(path) ? 'debug' : 'info';
+      // A device hangs up on its held request whenever it goes to the background.
+      const isRoutine = method === 'GET' && ROUTINE_PATHS.includes(path) && (status ?? 200) === 200;
+      const level: Level = isRoutine ? 'debug' : 'info';
       const ms = Math.round(performance.now() - startedAt);
       logger[level]({ method, path, status, ms, ip, userId: response.locals.userId }, 'Request');
     });

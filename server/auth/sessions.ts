@@ -32,6 +32,16 @@ export async function endSession(db: Queryable, request: Request): Promise<void>
   await db.query('DELETE FROM sessions WHERE token_hash = $1', [bearerHashOf(request)]);
 }
 
+/** The version of the request's account, for as long as its session lasts. */
+export async function findVersionForSession(db: Queryable, request: Request): Promise<number> {
+  const { rows } = await db.query<{ version: number }>(
+    'SELECT version::float8 FROM sessions JOIN users ON users.id = user_id WHERE token_hash = $1',
+    [bearerHashOf(request)],
+  );
+  if (!rows[0]) throw unauthorized();
+  return rows[0].version;
+}
+
 export function requireSession(db: Queryable): RequestHandler {
   return async (request, response, next) => {
     const hash = bearerHashOf(request);

@@ -27,6 +27,7 @@ runCommand(async () => {
     logger.error('Background work did not end in time');
     process.exit(1);
   }, SHUTDOWN_DEADLINE_MS).unref();
+  server.stopHolding();
   await listener.close(REQUEST_GRACE_MS);
   await server.close();
 });

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@rowlark/core';
 import type { Backend } from '../backend/backend';
 import { createListeners } from '../listeners';
 import type { AccountStore } from '../store/accountStore';
@@ -5,10 +6,9 @@ import { sendableItems } from '../store/outbox';
 import type { OutboxItem } from '../store/types';
 import { backoffDelay, LONGEST_BACKOFF_MS } from './backoff';
 import { runSyncRound } from './syncRound';
+import { watchChanges } from './watchChanges';
 
-const POLL_MS = 3_000;
-// Lets the screen paint a save first, and a burst of saves travel together.
-const AFTER_SAVE_MS = 100;
+const IDLE_ROUND_MS = { soonest: 3_000, latest: HOUR_MS };
 const FAILURES_UNTIL_STUCK = 3;
 
 export interface SyncState {
@@ -21,9 +21,12 @@ export interface SyncState {
   stuckItem: OutboxItem | undefined;
 }
 
-/** Decides when to sync: after a save, on launch, foreground and reconnect, and by a timer that backs off. */
+/**
+ * Decides when to sync: after a save, on launch, foreground and reconnect, when the server tells of a change, and by
+ * a timer that backs off.
+ */
 export class SyncLoop {
-  /** By the device's clock. Kept apart from `state`, which would otherwise change with every poll. */
+  /** By the device's clock. Kept apart from `state`, which would otherwise change with every round. */
   lastSyncedAt: number | undefined;
 
   private current: SyncState = {
@@ -39,6 +42,7 @@ export class SyncLoop {
   private failedRounds = 0;
   private itemFailures = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private watching: AbortController | undefined;
   private running: Promise<void> | undefined;
   private queued: Promise<void> | undefined;
 
@@ -86,7 +90,7 @@ export class SyncLoop {
   stop(): void {
     this.isStopped = true;
     this.stopWatchingStore();
-    clearTimeout(this.timer);
+    this.schedule();
   }
 
   private wakeIf(shouldWake: boolean): void {
@@ -118,6 +122,7 @@ export class SyncLoop {
 
   private schedule(): void {
     clearTimeout(this.timer);
+    this.updateWatch();
     const hasWork = sendableItems(this.store.state).length > 0;
     if (this.isStopped || !(this.isForeground || hasWork)) return;
     this.timer = setTimeout(() => void this.syncNow(), this.nextDelay(hasWork));
@@ -127,7 +132,34 @@ export class SyncLoop {
     // The system can be wrong about being offline, so it is still tried now and then.
     if (!this.current.isOnline) return LONGEST_BACKOFF_MS;
     if (this.failedRounds > 0) return backoffDelay(this.failedRounds);
-    return hasWork ? AFTER_SAVE_MS : POLL_MS;
+    return hasWork
+      ? 0
+      : Math.min(Math.max(this.untilPlanEnds(), IDLE_ROUND_MS.soonest), IDLE_ROUND_MS.latest);
+  }
+
+  /** A plan runs out without any write, so the server does not tell of it. */
+  private untilPlanEnds(): number {
+    const { wasSubscribed, profile } = this.store.state.pull;
+    if (!wasSubscribed || profile.willRenew || profile.subscriptionExpiresAt === null) return Infinity;
+    return Date.parse(profile.subscriptionExpiresAt) - this.store.now();
+  }
+
+  /** While pulls fail, the timer alone decides when to try again. */
+  private updateWatch(): void {
+    const { isOnline, isServerReachable } = this.current;
+    const isInTouch = isOnline && isServerReachable && this.lastSyncedAt !== undefined;
+    if (this.isStopped || !this.isForeground || !isInTouch) {
+      this.watching?.abort();
+      this.watching = undefined;
+    } else if (!this.watching) {
+      this.watching = new AbortController();
+      const follower = {
+        settled: async () => this.queued ?? this.running,
+        pull: () => this.syncNow(),
+        onUpToDate: () => (this.lastSyncedAt = this.store.clock.now()),
+      };
+      void watchChanges(this.store, this.backend, follower, this.watching.signal);
+    }
   }
 
   private publish(change: Partial<SyncState>): void {

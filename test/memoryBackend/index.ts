@@ -3,7 +3,8 @@ import { SIGN_IN_CODE_LENGTH, signInRequestSchema, type Tier } from '@rowlark/co
 import type { Backend, BackendAnswer, BackendRequest } from '../../services/backend/backend';
 import { freshEmail, subscriptionFor } from '../support/accounts';
 import { apiClient } from '../support/apiClient';
-import { withFaults } from './faults';
+import { withFaults, type Fault } from './faults';
+import { createHeldRequests } from './heldRequests';
 import { routeMedia } from './mediaRoutes';
 import { MemoryAccount } from './memoryAccount';
 import { errorAnswer, parse, routeRecords } from './recordRoutes';
@@ -15,6 +16,7 @@ export function createMemoryServer({ now = () => Date.now() } = {}) {
   const accounts: MemoryAccount[] = [];
   const sessions = new Map<string, MemoryAccount>();
   const codes = new Map<string, string>();
+  const held = createHeldRequests((token) => sessions.get(token)?.version);
 
   function startSession(email: string) {
     let account = accounts.find(({ profile }) => profile.email === email);
@@ -55,12 +57,15 @@ export function createMemoryServer({ now = () => Date.now() } = {}) {
     baseUrl: 'https://rowlark.invalid',
     async request(request) {
       try {
+        if (request.path.startsWith('/changes/wait')) return await held.hold(request);
         const account = sessions.get(request.token ?? '');
         if (account && request.path.startsWith('/media')) return await routeMedia(account, request, now());
         return throughJson(route(throughJson(request)));
       } catch (thrown) {
         if (thrown instanceof Error) throw thrown;
         return throughJson(thrown as BackendAnswer);
+      } finally {
+        held.lookAgain();
       }
     },
   };
@@ -70,10 +75,19 @@ export function createMemoryServer({ now = () => Date.now() } = {}) {
   async function setPlan(userId: string, tier: Tier, days?: number) {
     const account = accountOf(userId);
     account.profile = { ...account.profile, ...subscriptionFor(tier, now(), days) };
+    account.version++;
+    held.lookAgain();
   }
 
+  const network = withFaults(reliable);
+
   return {
-    ...withFaults(reliable),
+    ...network,
+    interfere(fault: Fault) {
+      network.interfere(fault);
+      // A fault of the whole server reaches an idle device too.
+      if (fault.path === undefined) held.answerAll();
+    },
     accountOf,
     setPlan,
     codeFor: (email: string) => codes.get(email),

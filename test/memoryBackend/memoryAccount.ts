@@ -36,7 +36,7 @@ export class MemoryAccount {
   private readonly transfers = new Map<string, PushRequest['batches']>();
   private readonly assets = new Map<string, MediaAsset>();
   private readonly versions = new WeakMap<object, number>();
-  private version = 1;
+  version = 1;
 
   constructor(public profile: UserProfile) {}
 

@@ -141,7 +141,10 @@ test('the log is JSON lines that hold no secret, address or query', async () => 
   assert.doesNotMatch(log, new RegExp(`(?<!"pid":)\\b${code}\\b`));
 });
 
-test('on SIGTERM a request under way is finished, and the process ends cleanly', async () => {
+test('on SIGTERM a request under way is finished, a held one is answered, and the process ends cleanly', async () => {
+  const api = apiClient(second.backend, (await newUser()).token);
+  const held = api.get('/changes/wait?since=0');
+  await api.get('/classes');
   const headers = { 'content-type': 'application/json', expect: '100-continue' };
   const slow = request(`${second.backend.baseUrl}/auth/signin`, { method: 'POST', headers });
   await once(slow, 'continue');
@@ -149,5 +152,6 @@ test('on SIGTERM a request under way is finished, and the process ends cleanly',
   await eventually(() => second.output.includes('Shutting down'));
   const [answer] = await once(slow.end(JSON.stringify({ email: freshEmail() })), 'response');
   assert.equal(answer.resume().statusCode, 202);
+  assert.deepEqual((await held).body, { version: 0 });
   assert.equal(await second.exitCode, 0);
 });
