@@ -23,7 +23,7 @@ export function useClassRoutes(classId: string): ClassRoutes {
   return {
     openObject: useCallback((objectId) => open(classId, `object/${objectId}`), [classId]),
     addObject: whenSubscribed(() =>
-      isFull ? openPaywall({ reason: 'limit' }) : open(classId, 'object/new'),
+      isFull ? openPaywall({ reason: 'limit' }) : open(classId, 'new-object'),
     ),
     importObjects: whenSubscribed(() => open(classId, 'import')),
     exportView: (view, search, searchesAllProperties) =>

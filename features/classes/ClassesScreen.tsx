@@ -35,7 +35,7 @@ export function ClassesScreen(): ReactNode {
     <Button
       icon="add"
       label={t('classes.newClass')}
-      onPress={whenSubscribed(() => router.navigate('/class/new'))}
+      onPress={whenSubscribed(() => router.navigate('/new-class'))}
     />
   );
   const actions = (

@@ -6,21 +6,20 @@ import { useLastKnown } from '../../hooks/useLastKnown';
 import type { ClassData } from '../../services/store/snapshot';
 import { ObjectEditor } from './components/ObjectEditor';
 
-/** The route's object is "new" for adding one, which starts from the values of the object `copyOf`, if any. */
+/** A route that names no object adds one, which starts from the values of the object `copyOf`, if any. */
 function ObjectRoute({ dataClass }: { dataClass: ClassData }): ReactNode {
-  const { objectId, copyOf } = useLocalSearchParams<{ objectId: string; copyOf?: string }>();
+  const { objectId, copyOf } = useLocalSearchParams<{ objectId?: string; copyOf?: string }>();
   const { t } = useTranslation();
   const [addedCount, setAddedCount] = useState(0);
-  const editedId = objectId === 'new' ? undefined : objectId;
-  const source = useLastKnown(dataClass.objects.find(({ id }) => id === (editedId ?? copyOf)));
+  const source = useLastKnown(dataClass.objects.find(({ id }) => id === (objectId ?? copyOf)));
 
-  if (editedId && !source)
+  if (objectId && !source)
     return <DeadEnd title={t('objectEditor.missing')} message={t('common.missingClass.message')} />;
   return (
     <ObjectEditor
       key={`${objectId} ${addedCount}`}
       dataClass={dataClass}
-      objectId={editedId}
+      objectId={objectId}
       values={source && addedCount === 0 ? source.values : {}}
       onAddAnother={() => setAddedCount(addedCount + 1)}
     />

@@ -212,7 +212,7 @@ test('signing out offline warns of unsent work and keeps it; with none, it clear
 }) => {
   consoleGuard.allow(FAILED_REQUEST);
   const books = await account.api.createClass('Books', { Title: 'string' });
-  await open(`/class/${books.id}/object/new`);
+  await open(`/class/${books.id}/new-object`);
   await field(page, 'Title').fill('Middlemarch');
   await page.context().setOffline(true);
   await button(page, 'Save').click();

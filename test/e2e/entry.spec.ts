@@ -116,9 +116,19 @@ test('an open form outlasts what another device does to its object and propertie
 test('the cap opens the paywall and keeps the form filled', async ({ page, server, open }) => {
   const account = await server.createAccount('t99');
   const { id } = await account.api.createClass('Books', { Title: 'string' }, Array(99).fill(['Old']));
-  await open(`/class/${id}/object/new`, account);
+  await open(`/class/${id}/new-object`, account);
   await saveObject(page, { Title: 'One too many' });
   await expect(paywall(page)).toBeVisible();
   await button(page, 'Close').click();
   await expect(field(page, 'Title')).toHaveValue('One too many');
+});
+
+test('a class and an object with the id "new" open', async ({ page, account, open }) => {
+  await account.api.mustPost('/classes', { id: 'new', name: 'Arrivals' });
+  await account.api.mustPost('/properties', { id: 'title', classId: 'new', name: 'Title', type: 'string' });
+  await account.api.mustPost('/objects', { id: 'new', classId: 'new', values: { title: 'Dune' } });
+  await open('/');
+  await text(page, 'Arrivals').click();
+  await text(page, 'Dune').click();
+  await expect(field(page, 'Title')).toHaveValue('Dune');
 });

@@ -70,7 +70,7 @@ test('a server that asks for an update is obeyed, and the work waits', async ({
 }) => {
   consoleGuard.allow(FAILED_REQUEST);
   const books = await account.api.createClass('Books', { Title: 'string' });
-  await open(`/class/${books.id}/object/new`);
+  await open(`/class/${books.id}/new-object`);
   await field(page, 'Title').fill('Dune');
   const header = PROTOCOL_HEADER.toLowerCase();
   await page.route(/\/changes/, (route) => {

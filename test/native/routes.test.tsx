@@ -12,10 +12,11 @@ const HEADINGS = {
   '/class/[id]/export': 'Export',
   '/class/[id]/feed': 'Feed',
   '/class/[id]/import': 'Import',
-  '/class/[id]/object/[objectId]': 'New object',
-  '/class/new': 'New class',
+  '/class/[id]/new-object': 'New object',
+  '/class/[id]/object/[objectId]': 'Dune',
   '/delete-account': 'Delete account',
   '/import': 'Import',
+  '/new-class': 'New class',
   '/not-saved': 'Not saved',
   '/paywall': 'Choose a plan',
   '/privacy': 'Privacy',
@@ -36,7 +37,7 @@ test('the list above lacks no route', () => {
 test('every route renders without a warning or an error', async () => {
   const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
   const phone = await createPhone();
-  const { id } = await phone.account.api.createClass(
+  const { id, objectIds } = await phone.account.api.createClass(
     'Books',
     {
       Title: 'string',
@@ -53,7 +54,9 @@ test('every route renders without a warning or an error', async () => {
   await screen.findByText('Books');
 
   for (const [route, name] of Object.entries(HEADINGS)) {
-    await act(async () => router.replace(route.replace('[id]', id).replace('[objectId]', 'new') as Href));
+    await act(async () =>
+      router.replace(route.replace('[id]', id).replace('[objectId]', objectIds[0]!) as Href),
+    );
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   }
   await act(async () => router.replace('/nowhere' as Href));

@@ -35,7 +35,7 @@ test('the chosen theme reaches what the system draws', async () => {
 });
 
 test("a screen reader says a field's error", async () => {
-  (await createPhone()).open('/class/new');
+  (await createPhone()).open('/new-class');
   fireEvent.press(await screen.findByText('Save'));
   await waitFor(() =>
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(

@@ -32,7 +32,7 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
         isBare
         icon="copy-outline"
         label={t('objectEditor.duplicate')}
-        onPress={() => router.replace(`${classPath}/object/new?copyOf=${objectId}`)}
+        onPress={() => router.replace(`${classPath}/new-object?copyOf=${objectId}`)}
       />
       <IconButton icon="trash-outline" tone="error" label={t('objectEditor.delete')} onPress={remove} />
     </>

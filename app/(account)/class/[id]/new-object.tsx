@@ -1,0 +1,1 @@
+export { ObjectEditorScreen as default } from '../../../../features/objectEditor';

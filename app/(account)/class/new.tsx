@@ -1,1 +1,0 @@
-export { NewClassScreen as default } from '../../../features/classEditor';
