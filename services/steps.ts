@@ -27,6 +27,16 @@ export function runNow<T>(steps: Steps<T>): T {
   }
 }
 
+/** Runs the steps until the time is up. Undefined if that was not enough, and they can then be run on. */
+export function runFor<T>(steps: Steps<T>, milliseconds: number): T | undefined {
+  const end = Date.now() + milliseconds;
+  do {
+    const step = steps.next();
+    if (step.done) return step.value;
+  } while (Date.now() < end);
+  return undefined;
+}
+
 /** Runs the steps in slices, between which the screen draws and takes taps. Rejects once `signal` aborts. */
 export async function runInSlices<T>(steps: Steps<T>, { signal, onProgress }: SliceOptions = {}): Promise<T> {
   let sliceEnd = Date.now() + SLICE_MS;

@@ -9,6 +9,7 @@ import { ElsewhereLine } from './components/ElsewhereLine';
 import { FilterChips } from './components/FilterChips';
 import { NewerPartsNotice } from './components/NewerPartsNotice';
 import { ResultArea } from './components/ResultArea';
+import { SearchProgress } from './components/SearchProgress';
 import { SelectionBar } from './components/SelectionBar';
 import { SelectionSummary } from './components/SelectionSummary';
 import { Toolbar } from './components/Toolbar';
@@ -24,7 +25,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   const [isSheetOpen, setSheetOpen] = useState(false);
   const search = useSearch();
   const [view, changeView] = useEditableView(dataClass, viewIndex);
-  const result = useViewResult({
+  const { result, searchProgress } = useViewResult({
     ...dataClass,
     view,
     search: search.text,
@@ -66,6 +67,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       }
       footer={selection.isActive ? <SelectionBar dataClass={dataClass} selection={selection} /> : null}
     >
+      {searchProgress === undefined ? null : <SearchProgress fraction={searchProgress} />}
       <NewerPartsNotice dataClass={dataClass} viewIndex={viewIndex} />
       <FilterChips
         view={view}

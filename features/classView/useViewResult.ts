@@ -1,10 +1,12 @@
 import { MINUTE_MS } from '@rowlark/core';
 import { useEffect, useMemo, useState } from 'react';
+import { useSteps } from '../../hooks/useSteps';
 import { useViewEngine } from '../../hooks/useViewEngine';
-import { runInSlices } from '../../services/steps';
+import { runInSlices, type Steps } from '../../services/steps';
 import type { ViewQuery, ViewResult } from '../../services/views';
 
 const IDLE_AFTER_MS = 300;
+const SEARCH_PATIENCE_MS = 60;
 
 /** Moves relative dates on while the screen stays open. */
 function useCurrentMinute(): number {
@@ -16,20 +18,25 @@ function useCurrentMinute(): number {
   return now;
 }
 
-export function useViewResult({
-  properties,
-  objects,
-  view,
-  search,
-  searchesAllProperties,
-}: ViewQuery): ViewResult {
+/** A long search goes on in slices, and `searchProgress` says how far it is. */
+export function useViewResult({ properties, objects, view, search, searchesAllProperties }: ViewQuery): {
+  result: ViewResult;
+  searchProgress: number | undefined;
+} {
   const now = useCurrentMinute();
   const engine = useViewEngine();
   const { index, slots } = view;
-  const result = useMemo(
-    () => engine.run({ properties, objects, view: { index, slots }, search, searchesAllProperties, now }),
-    [engine, properties, objects, index, slots, search, searchesAllProperties, now],
-  );
+  const { first, finish } = useMemo(() => {
+    const query = { properties, objects, view: { index, slots }, search, searchesAllProperties, now };
+    const soFar = engine.run(query, SEARCH_PATIENCE_MS);
+    function* finishSearch(): Steps<ViewResult> {
+      yield* soFar.unfinishedSearch ?? [];
+      return engine.run(query);
+    }
+    return { first: soFar, finish: soFar.unfinishedSearch && finishSearch };
+  }, [engine, properties, objects, index, slots, search, searchesAllProperties, now]);
+  const rest = useSteps(finish);
+  const result = (finish && !rest.isWorking && rest.result) || first;
 
   useEffect(() => {
     const controller = new AbortController();
@@ -42,5 +49,5 @@ export function useViewResult({
     };
   }, [result]);
 
-  return result;
+  return { result, searchProgress: rest.isWorking ? (rest.progress ?? 0) : undefined };
 }

@@ -21,6 +21,7 @@ export const classView = {
   removeCondition: 'Remove filter {{condition}}',
   conditionRemoved: 'Filter removed',
   notApplied: '{{condition}} (not applied)',
+  searching: 'Searching',
   elsewhere: {
     hidden_one: '{{count, number}} more object matches in other properties',
     hidden_other: '{{count, number}} more objects match in other properties',

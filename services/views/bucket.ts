@@ -1,4 +1,5 @@
 import type { DataObject } from '@rowlark/core';
+import type { Steps } from '../steps';
 import type { Columns, Key } from './columns';
 import type { RowFilter } from './filters';
 import { Group } from './group';
@@ -9,8 +10,7 @@ import type { Matches, RowSearch } from './search';
 export class Bucket {
   /** What was left after each test of the last filter, in the order they were applied. */
   private stages: { signature: string; rows: readonly Row[] }[] = [];
-  private filtered?: { signature: string; matches: Matches };
-  private searched?: { text: string; matches: Matches };
+  private filtered?: { signature: string; matches: Matches; searched: { text: string; matches: Matches } };
   private grouped?: { aggregations: string; group: Group };
 
   constructor(
@@ -27,19 +27,19 @@ export class Bucket {
     return new Bucket(this.key, rows, this.compare, this.sorted.filter(stays));
   }
 
-  select(filter: RowFilter, search: RowSearch): Matches {
+  *select(filter: RowFilter, search: RowSearch): Steps<Matches> {
     if (this.filtered?.signature !== filter.signature) {
-      const passing = this.applyFilter(filter);
-      this.filtered = { signature: filter.signature, matches: { inSlots: passing, elsewhere: [] } };
-      this.searched = undefined;
+      const matches = { inSlots: this.applyFilter(filter), elsewhere: [] };
+      this.filtered = { signature: filter.signature, matches, searched: { text: '', matches } };
     }
-    if (this.searched?.text !== search.text) {
+    const { filtered } = this;
+    if (filtered.searched.text !== search.text) {
       // Typing on can only narrow what has already matched.
-      const last = this.searched && search.text.startsWith(this.searched.text) ? this.searched : undefined;
-      const matches = search.apply((last ?? this.filtered).matches, last?.text ?? '');
-      this.searched = { text: search.text, matches };
+      const last = search.text.startsWith(filtered.searched.text) ? filtered.searched : undefined;
+      const matches = yield* search.apply((last ?? filtered).matches, last?.text ?? '');
+      filtered.searched = { text: search.text, matches };
     }
-    return this.searched.matches;
+    return filtered.searched.matches;
   }
 
   /** `aggregations` is equal for two runs whose slots aggregate alike. */

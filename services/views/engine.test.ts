@@ -178,3 +178,21 @@ test.each([
   });
   expect(total.members.map(({ object }) => object.values.Title)).toEqual(titles);
 });
+
+test('a search that outlasts its patience shows the earlier matches until it has been run to its end', () => {
+  const notes = (word) => `${'lorem '.repeat(10_000)}${word}`;
+  const table = tableOf({ Title: 'string', Notes: 'text' }, [
+    ['Dune', notes('sand')],
+    ['Emma', notes('letters')],
+    ['Sanditon', notes('sea')],
+  ]);
+  const engine = createViewEngine('en-US');
+  const query = { ...table, view: viewOf([null, 'Title']), searchesAllProperties: true };
+  expect(engine.run(query, 0).unfinishedSearch).toBeUndefined();
+
+  const soFar = engine.run({ ...query, search: 'sand' }, 0);
+  expect(firstValues(soFar)).toEqual(['Dune', 'Emma', 'Sanditon']);
+  expect(Array.from(soFar.unfinishedSearch)).toHaveLength(1);
+  const finished = engine.run({ ...query, search: 'sand' }, 0);
+  expect([firstValues(finished), finished.unfinishedSearch]).toEqual([['Dune', 'Sanditon'], undefined]);
+});

@@ -1,6 +1,6 @@
 import { isComparable, memoize, type DataObject, type Property, type ViewSetting } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
-import type { Steps } from '../steps';
+import { asPart, runFor, type Steps } from '../steps';
 import { createColumns, filledColumns, type Columns } from './columns';
 import { createRowFilter, readConditions, type Condition } from './filters';
 import { formatterFor } from './formatter';
@@ -31,13 +31,19 @@ export interface ViewResult {
   total: Total;
   /** How many objects pass the filters and match the search only thanks to properties in no slot. */
   matchesElsewhere: number;
+  /** The rest of a search that outlasted the run's patience. Until it is done, the matches are the earlier ones. */
+  unfinishedSearch?: Steps<unknown>;
   /** Builds the text that a search will read, for a caller with time to spare. */
   prepareSearch(): Steps<void>;
 }
 
 export interface ViewEngine {
-  run(query: ViewQuery): ViewResult;
+  run(query: ViewQuery, patienceMs?: number): ViewResult;
 }
+
+type Found = Pick<ViewResult, 'groups' | 'matchesElsewhere'>;
+
+const NOTHING_FOUND: Found = { groups: [], matchesElsewhere: 0 };
 
 /** Computes again only when its first argument, a summary of the others, changes. */
 function memoizeBySignature<A extends unknown[], R>(
@@ -77,28 +83,38 @@ export function createViewEngine(locale: string): ViewEngine {
     };
   });
 
-  function run({
-    properties,
-    objects,
-    view,
-    search = '',
-    searchesAllProperties,
-    now,
-  }: ViewQuery): ViewResult {
+  let last: (Found & Pick<ViewQuery, 'objects'> & { columns: Columns }) | undefined;
+
+  function run(
+    { properties, objects, view, search = '', searchesAllProperties, now }: ViewQuery,
+    patienceMs = Infinity,
+  ): ViewResult {
     const { columns, index, slotText, objectText, aggregations } = open(view.index, view.slots, properties);
     const conditions = readConditions(columns, now ?? Date.now());
     const filter = createRowFilter(conditions);
     const rowSearch = createRowSearch(search, slotText, objectText);
 
-    const groups: Group[] = [];
-    let matchesElsewhere = 0;
-    for (const bucket of index.bucketsOf(objects)) {
-      const { inSlots, elsewhere } = bucket.select(filter, rowSearch);
-      const members = searchesAllProperties ? inSlots.concat(elsewhere) : inSlots;
-      matchesElsewhere += elsewhere.length;
-      if (members.length > 0) groups.push(bucket.groupOf(members, columns, aggregations));
+    function* find(): Steps<Found> {
+      const found = { groups: [] as Group[], matchesElsewhere: 0 };
+      const buckets = index.bucketsOf(objects);
+      for (const [position, bucket] of buckets.entries()) {
+        const { inSlots, elsewhere } = yield* asPart(
+          position,
+          buckets.length,
+          bucket.select(filter, rowSearch),
+        );
+        const members = searchesAllProperties ? inSlots.concat(elsewhere) : inSlots;
+        found.matchesElsewhere += elsewhere.length;
+        if (members.length > 0) found.groups.push(bucket.groupOf(members, columns, aggregations));
+      }
+      return found;
     }
 
+    const steps = find();
+    const found = runFor(steps, patienceMs);
+    if (found) last = { ...found, columns, objects };
+    const { groups, matchesElsewhere } =
+      last?.columns === columns && last.objects === objects ? last : NOTHING_FOUND;
     const total = new Total(groups, columns);
     function* prepareSearch(): Steps<void> {
       for (const [position, row] of total.members.entries()) {
@@ -107,7 +123,15 @@ export function createViewEngine(locale: string): ViewEngine {
         yield position / total.count;
       }
     }
-    return { columns, conditions, groups, total, matchesElsewhere, prepareSearch };
+    return {
+      columns,
+      conditions,
+      groups,
+      total,
+      matchesElsewhere,
+      prepareSearch,
+      unfinishedSearch: found ? undefined : steps,
+    };
   }
 
   return { run };

@@ -1,4 +1,5 @@
 import { isCalendarDay, memoize, type DataObject, type Property } from '@rowlark/core';
+import type { Steps } from '../steps';
 import { filledColumns, type Columns } from './columns';
 import { foldCase } from './filters';
 import type { Formatter } from './formatter';
@@ -63,29 +64,44 @@ export interface RowSearch {
   /** The folded keywords, joined by spaces. */
   text: string;
   /** Keeps the rows that hold every keyword, out of those that already match the search `earlier`. */
-  apply(candidates: Matches, earlier: string): Matches;
+  apply(candidates: Matches, earlier: string): Steps<Matches>;
 }
+
+// One row may hold 100,000 characters, so a step is bounded by those and not by rows.
+const CHARACTERS_PER_STEP = 20_000;
 
 export function createRowSearch(search: string, slotText: TextReader, objectText: TextReader): RowSearch {
   const keywords = foldForSearch(search).split(/\s+/).filter(Boolean);
-  // Reading the kept text directly spares a call for each row.
-  const narrow = (matches: Matches, keyword: string): Matches => {
-    const elsewhere = matches.elsewhere.filter(
-      (row) =>
-        (row.objectText ?? objectText(row)).includes(keyword) ||
-        (row.slotText ?? slotText(row)).includes(keyword),
-    );
-    const inSlots = matches.inSlots.filter((row) => {
-      if ((row.slotText ?? slotText(row)).includes(keyword)) return true;
-      if ((row.objectText ?? objectText(row)).includes(keyword)) elsewhere.push(row);
-      return false;
-    });
-    // The same list again lets its group keep its order and aggregates.
-    return { inSlots: inSlots.length < matches.inSlots.length ? inSlots : matches.inSlots, elsewhere };
-  };
   const keywordsSince = memoize((earlier: string) => keywords.filter((word) => !earlier.includes(word)));
-  return {
-    text: keywords.join(' '),
-    apply: (candidates, earlier) => keywordsSince(earlier).reduce(narrow, candidates),
-  };
+  let characters = 0;
+
+  function* apply(candidates: Matches, earlier: string): Steps<Matches> {
+    let matches = candidates;
+    for (const keyword of keywordsSince(earlier)) {
+      const inSlotCount = matches.inSlots.length;
+      const rows = matches.inSlots.concat(matches.elsewhere);
+      const inSlots: Row[] = [];
+      const elsewhere: Row[] = [];
+      for (let i = 0, row = rows[0]; row; row = rows[++i]) {
+        // Reading the kept text directly spares a call for each row.
+        const shown = row.slotText ?? slotText(row);
+        characters += shown.length;
+        if (shown.includes(keyword)) {
+          (i < inSlotCount ? inSlots : elsewhere).push(row);
+        } else {
+          const whole = row.objectText ?? objectText(row);
+          characters += whole.length;
+          if (whole.includes(keyword)) elsewhere.push(row);
+        }
+        if (characters < CHARACTERS_PER_STEP) continue;
+        characters = 0;
+        yield i / rows.length;
+      }
+      // The same list again lets its group keep its order and aggregates.
+      matches = { inSlots: inSlots.length < inSlotCount ? inSlots : matches.inSlots, elsewhere };
+    }
+    return matches;
+  }
+
+  return { text: keywords.join(' '), apply };
 }

@@ -1,5 +1,6 @@
 import type { ViewSetting } from '@rowlark/core';
 import type { ReactNode } from 'react';
+import { Spinner } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { ViewResult } from '../../../services/views';
 import { ChartPanel } from '../../chart';
@@ -26,6 +27,7 @@ export function ResultArea(props: Props): ReactNode {
   const { dataClass, view, result, search, selection, routes, onOpenSettings } = props;
   const folds = useFolds(view, search.text);
   const notices = <ClassNotices dataClass={dataClass} />;
+  if (result.total.count === 0 && result.unfinishedSearch) return <Spinner />;
   if (result.total.count === 0) {
     return (
       <EmptyResult
