@@ -16,7 +16,14 @@ export interface Question<Answer> {
   cancelLabel?: string;
 }
 
+export interface WorkProgress {
+  label: string;
+  fraction: number;
+}
+
 export interface Feedback {
+  /** Undefined hides it again. */
+  showProgress(progress: WorkProgress | undefined): void;
   toast(toast: Toast): void;
   /** Resolves with undefined when the user cancels. */
   ask<Answer>(question: Question<Answer>): Promise<Answer | undefined>;

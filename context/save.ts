@@ -1,6 +1,7 @@
 import { LIMIT_FIGURES } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Progress } from '../services/store/accountStore';
 import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
@@ -14,16 +15,25 @@ interface SaveOptions {
 /** Resolves once the device has stored the change, or with undefined after telling the user why it did not. */
 type Save = (change: Change, options?: SaveOptions) => Promise<SaveResult | undefined>;
 
-type Attempt = (write: Promise<SaveResult>) => Promise<SaveResult | undefined>;
+// A save that is over sooner shows no progress, and later steps are shown no more often.
+const PROGRESS_EVERY_MS = 400;
+
+type Attempt = (write: (onProgress: Progress) => Promise<SaveResult>) => Promise<SaveResult | undefined>;
 
 /** Tells the user what stopped a write: the paywall for the cap or a lapse, else a message. */
 function useAttempt(): Attempt {
-  const { toast } = useFeedback();
+  const { toast, showProgress } = useFeedback();
   const { t } = useTranslation();
   return useCallback(
     async (write) => {
+      let shownAt = Date.now();
+      function onProgress(fraction: number): void {
+        if (Date.now() - shownAt < PROGRESS_EVERY_MS) return;
+        shownAt = Date.now();
+        showProgress({ label: t('common.saving'), fraction });
+      }
       try {
-        const result = await write;
+        const result = await write(onProgress).finally(() => showProgress(undefined));
         const { added, skipped } = result;
         if (skipped > 0) openPaywall({ reason: 'limit', added, skipped });
         return result;
@@ -38,7 +48,7 @@ function useAttempt(): Attempt {
         return undefined;
       }
     },
-    [t, toast],
+    [showProgress, t, toast],
   );
 }
 
@@ -46,7 +56,7 @@ function useAttempt(): Attempt {
 export function useUndo(): (saved: SaveResult) => Promise<SaveResult | undefined> {
   const { store } = useOpenAccount();
   const attempt = useAttempt();
-  return useCallback((saved) => attempt(store.undo(saved)), [attempt, store]);
+  return useCallback((saved) => attempt((onProgress) => store.undo(saved, onProgress)), [attempt, store]);
 }
 
 /** The only way from a screen to stored data. */
@@ -58,7 +68,7 @@ export function useSave(): Save {
   const undo = useUndo();
   return useCallback(
     async (change, { undoMessage } = {}) => {
-      const result = await attempt(store.save(change));
+      const result = await attempt((onProgress) => store.save(change, onProgress));
       if (result && undoMessage) {
         const onPress = (): void =>
           void undo(result).then((undone) => undone && toast({ message: t('common.undone') }));

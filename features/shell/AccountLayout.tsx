@@ -19,12 +19,13 @@ import { useAccountOpening } from './useAccountOpening';
 function FirstPull({ session }: { session: Session }): ReactNode {
   const { syncNow } = useSyncActions();
   const { isServerReachable, needsUpdate } = useSyncState();
+  const count = useSnapshot(({ pulledSoFar }) => pulledSoFar);
   const { end } = useSession();
   const { t } = useTranslation();
   return (
     <Screen>
       {isServerReachable ? (
-        <Spinner message={t('shell.firstPull.loading')} />
+        <Spinner message={t('shell.firstPull.loading', { count })} />
       ) : (
         <BlankSlate
           icon="cloud-offline-outline"

@@ -1,9 +1,16 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
-import { Button, Dialog, Text } from '../../components/ui';
-import { FeedbackContext, type Feedback, type Question, type Toast } from '../../context/feedback';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Card, Dialog, Meter, Text } from '../../components/ui';
+import {
+  FeedbackContext,
+  type Feedback,
+  type Question,
+  type Toast,
+  type WorkProgress,
+} from '../../context/feedback';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { signalDestruction } from '../../services/platform/haptics';
 import { CORNERS, SIZES } from '../../theme';
@@ -21,7 +28,9 @@ interface OpenQuestion extends Question<unknown> {
 export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast & { serial: number }>();
   const [question, setQuestion] = useState<OpenQuestion>();
+  const [progress, showProgress] = useState<WorkProgress>();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+  const { bottom } = useSafeAreaInsets();
   // The toast is a live region, which iOS does not have.
   useAnnouncement(Platform.OS === 'ios' ? toast?.message : undefined);
 
@@ -32,6 +41,7 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
     const ask: Feedback['ask'] = (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve }));
     return {
       ask,
+      showProgress,
       toast: (next) => setToast((shown) => ({ ...next, serial: (shown?.serial ?? 0) + 1 })),
       confirm: async ({ confirmLabel, ...asked }) =>
         (await ask({ ...asked, answers: [{ label: confirmLabel, value: true, isDestructive: true }] })) ??
@@ -83,12 +93,21 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
           {toast.message}
         </Snackbar>
       ) : null}
+      {progress ? (
+        <View style={[styles.place, styles.progress, { bottom: TOAST_LIFT + keyboardHeight + bottom }]}>
+          <Card>
+            <Text variant="strong">{progress.label}</Text>
+            <Meter {...progress} />
+          </Card>
+        </View>
+      ) : null}
     </FeedbackContext>
   );
 }
 
 const styles = StyleSheet.create({
   place: { maxWidth: SIZES.readableWidth, alignSelf: 'center' },
+  progress: { position: 'absolute', width: '100%', padding: SIZES.margin, pointerEvents: 'none' },
   toast: { borderRadius: CORNERS.card, marginHorizontal: SIZES.margin },
   action: { minHeight: SIZES.target },
 });

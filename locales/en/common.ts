@@ -8,6 +8,7 @@ export const common = {
   loading: 'Loading',
   retry: 'Retry',
   save: 'Save',
+  saving: 'Saving',
   undo: 'Undo',
   undone: 'Undone',
   objectCount_one: '{{count, number}} object',

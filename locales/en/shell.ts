@@ -1,7 +1,9 @@
 export const shell = {
   reload: 'Reload',
   firstPull: {
-    loading: 'Fetching your classes',
+    loading_zero: 'Fetching your classes',
+    loading_one: 'Fetching your classes: {{count, number}} object so far',
+    loading_other: 'Fetching your classes: {{count, number}} objects so far',
     title: 'Cannot reach Rowlark',
     message: 'This device needs a connection once to fetch your classes. After that it works offline.',
     leave: 'Back to Sign-in',

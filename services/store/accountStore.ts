@@ -14,6 +14,9 @@ import { readStoredState, storeChange } from './storage';
 import type { DeviceState, NotSavedEntry, OutboxItem, RecordChanges, StateChange } from './types';
 import { undoOf } from './undo';
 
+/** Told how much of a long save is done, from 0 to 1. */
+export type Progress = (done: number) => void;
+
 /** One account's data on this device. A change shows in memory only after SQLite has committed it. */
 export class AccountStore {
   /** Outbox items that the server may have taken without the device knowing yet. Sync keeps it. */
@@ -64,7 +67,7 @@ export class AccountStore {
   readonly subscribe = this.listeners.subscribe;
 
   /** The gate that every write passes. Throws `SaveRefusedError`, or SQLite's error, having stored nothing. */
-  save(change: Change | (() => Change)): Promise<SaveResult> {
+  save(change: Change | (() => Change), onProgress?: Progress): Promise<SaveResult> {
     return this.inTurn(async () => {
       const [savedAt, now] = [this.clock.now(), this.now()];
       // A plan can run out with no pull to say so.
@@ -73,17 +76,20 @@ export class AccountStore {
       const edits = typeof change === 'function' ? change() : change;
       const { batches, visible, result } = await runInSlices(
         planSave(edits, visibleAccount(this.current, now), stamp),
+        { onProgress: (done) => onProgress?.(done / 2) },
       );
       if (batches.length === 0) return result;
       const outbox = enqueue(this.current.outbox, batches, savedAt, this.underWay);
       const onlyAppends = this.current.outbox.every((item, index) => item === outbox[index]);
-      await this.commit({ outbox }, onlyAppends ? visible : undefined);
+      await this.commit({ outbox }, onlyAppends ? visible : undefined, (done) =>
+        onProgress?.((1 + done) / 2),
+      );
       return result;
     });
   }
 
-  undo(saved: SaveResult): Promise<SaveResult> {
-    return this.save(() => undoOf(saved, this.current.visible));
+  undo(saved: SaveResult, onProgress?: Progress): Promise<SaveResult> {
+    return this.save(() => undoOf(saved, this.current.visible), onProgress);
   }
 
   /** Keeps a JSON value on this device only. Undefined removes it. */
@@ -135,9 +141,13 @@ export class AccountStore {
     await closed;
   }
 
-  private async commit(change: StateChange, knownVisible?: RecordChanges): Promise<void> {
+  private async commit(
+    change: StateChange,
+    knownVisible?: RecordChanges,
+    onProgress?: Progress,
+  ): Promise<void> {
     const visible = knownVisible ?? (await runInSlices(visibleChangesFor(this.current, change)));
-    await storeChange(this.database, this.current, change);
+    await storeChange(this.database, this.current, change, onProgress);
     await this.show(change, visible);
   }
 

@@ -16,15 +16,23 @@ function* jsonOfEach(values: readonly unknown[]): Generator<string> {
   for (const value of values) yield JSON.stringify(value);
 }
 
-function* rowsOfItems(items: readonly ListItem[]): Generator<Row> {
+/** `onProgress` is told what share of a list is written. */
+function* rowsOfItems(items: readonly ListItem[], onProgress?: (done: number) => void): Generator<Row> {
   for (const item of items) {
-    const lists = Object.entries<unknown>({ ...item }).filter(([field]) => LONG_FIELDS.includes(field));
+    const lists = Object.entries<unknown>({ ...item }).filter(([field]) => LONG_FIELDS.includes(field)) as [
+      string,
+      unknown[],
+    ][];
     const head = { ...item, ...Object.fromEntries(lists.map(([field]) => [field, []])) };
     let count = 0;
     yield [`${item.position}:${count++}`, JSON.stringify(head)];
     for (const [field, list] of lists) {
-      for (const part of splitBySize(jsonOfEach(list as unknown[]), ({ length }) => length, PART_CHARACTERS))
+      let written = 0;
+      for (const part of splitBySize(jsonOfEach(list), ({ length }) => length, PART_CHARACTERS)) {
+        if (written > 0) onProgress?.(written / list.length);
         yield [`${item.position}:${count++}`, `{"position":${item.position},"${field}":[${part.join()}]}`];
+        written += part.length;
+      }
     }
   }
 }
@@ -45,12 +53,20 @@ async function writeList(
   table: Table,
   before: readonly ListItem[],
   after = before,
+  onProgress?: (done: number) => void,
 ): Promise<void> {
   if (after === before) return;
   const [old, current] = [new Set(before), new Set(after)];
   const gone = before.filter((item) => !current.has(item)).map(({ position }) => position);
   await deleteRows(database, table, gone, 'CAST(key AS INTEGER)');
-  await putRows(database, table, rowsOfItems(after.filter((item) => !old.has(item))));
+  await putRows(
+    database,
+    table,
+    rowsOfItems(
+      after.filter((item) => !old.has(item)),
+      onProgress,
+    ),
+  );
 }
 
 function* rowsOfMap(bodies: ReadonlyMap<string, unknown>): Generator<Row> {
@@ -83,11 +99,16 @@ export async function readStoredState(database: SqlDatabase): Promise<StateChang
   };
 }
 
-export function storeChange(database: SqlDatabase, before: DeviceState, change: StateChange): Promise<void> {
+export function storeChange(
+  database: SqlDatabase,
+  before: DeviceState,
+  change: StateChange,
+  onProgress?: (done: number) => void,
+): Promise<void> {
   return inTransaction(database, async () => {
     for (const kind of RECORD_KINDS) await writeMap(database, kind, change.mirror?.[kind]);
     await writeMap(database, 'assets', change.assets);
-    await writeList(database, 'outbox', before.outbox, change.outbox);
+    await writeList(database, 'outbox', before.outbox, change.outbox, onProgress);
     await writeList(database, 'not_saved', before.notSaved, change.notSaved);
     await writeList(database, 'inbox', before.inbox, change.inbox);
     await writeMap(database, 'sync', change.pull && new Map([['pull', change.pull]]));
