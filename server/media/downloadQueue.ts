@@ -1,4 +1,4 @@
-import { pendingAssetFor, type MediaSource } from '@rowlark/core';
+import { pendingAssetFor, splitBySize, type MediaSource } from '@rowlark/core';
 import type { AccountTransaction } from '../accounts/changeAccount';
 import type { Queryable } from '../database/pool';
 import type { AssetId } from './folders';
@@ -9,6 +9,8 @@ import type { DownloadPolicy } from './settings';
  * So accounts take turns, at the workers and at a host, however many URLs one of them has imported.
  */
 export const JOBS_PER_ACCOUNT = 3;
+
+const SOURCES_PER_STATEMENT = 1_000;
 
 export function jobKeyOf({ ownerId, key }: AssetId): string {
   return `${ownerId}/${key}`;
@@ -58,13 +60,10 @@ export async function dispatchDownloads(
     await scheduleDownload(db, { ownerId, key }, await bookHost(db, host, policy));
 }
 
-/** Adds a pending asset for each new URL. Known ones take the new version, so that the sender's next pull shows them. */
-export async function registerSources(
-  transaction: AccountTransaction,
-  sources: readonly MediaSource[],
-  policy: DownloadPolicy,
+async function addAssets(
+  { db, ownerId, version }: AccountTransaction,
+  sources: MediaSource[],
 ): Promise<void> {
-  const { db, ownerId, version } = transaction;
   const assets = new Map(sources.map(pendingAssetFor).map((asset) => [asset.key, asset]));
   const rows = [...assets.values()].map(({ key, kind, sourceUrl }) => ({
     key,
@@ -79,6 +78,16 @@ export async function registerSources(
      ON CONFLICT (owner_id, key) DO UPDATE SET version = excluded.version, unused_since = NULL`,
     [ownerId, version, JSON.stringify(rows)],
   );
+}
+
+/** Adds a pending asset for each new URL. Known ones take the new version, so that the sender's next pull shows them. */
+export async function registerSources(
+  transaction: AccountTransaction,
+  sources: readonly MediaSource[],
+  policy: DownloadPolicy,
+): Promise<void> {
+  for (const batch of splitBySize(sources, () => 1, SOURCES_PER_STATEMENT))
+    await addAssets(transaction, batch);
   await dispatchDownloads(transaction, policy);
 }
 

@@ -2,25 +2,39 @@ import { mediaKeyForUrl, recentlyDeletedCutoff } from '@rowlark/core';
 import { changeAccount, type AccountTransaction } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
 import { forEachAccount } from '../housekeeping';
-import { registerSources } from './downloadQueue';
+import { dispatchDownloads, registerSources } from './downloadQueue';
 import { assetFolder, removeAbandonedFolders, removeFolder } from './folders';
 import { lookForUpload, type ExpectedUpload } from './missingUploads';
-import { assetsChangedSince } from './queries';
 import { findReferences } from './references';
+
+// Of files that are removed, and of those that are looked for. The rest waits for the next round.
+const FILES_PER_ROUND = 10_000;
 
 /** An upload stays as a failed asset, so that a device whose object has waited all this time sends its copy again. */
 async function expireAssets({ db, ownerId, version }: AccountTransaction, cutoff: Date): Promise<string[]> {
   const { rows } = await db.query<{ key: string }>(
-    `WITH downloads AS (
-       DELETE FROM media_assets WHERE owner_id = $1 AND unused_since < $2 AND source_url IS NOT NULL RETURNING key
+    `WITH expired AS (
+       SELECT key FROM media_assets WHERE owner_id = $1 AND unused_since < $2 LIMIT ${FILES_PER_ROUND}
+     ), downloads AS (
+       DELETE FROM media_assets WHERE owner_id = $1 AND key = ANY(ARRAY(TABLE expired)) AND source_url IS NOT NULL
      ), uploads AS (
        UPDATE media_assets
        SET version = $3, status = 'failed', failure = 'removed', byte_size = 0, unused_since = NULL
-       WHERE owner_id = $1 AND unused_since < $2 AND source_url IS NULL RETURNING key
-     ) TABLE downloads UNION ALL TABLE uploads`,
+       WHERE owner_id = $1 AND key = ANY(ARRAY(TABLE expired)) AND source_url IS NULL
+     ) TABLE expired`,
     [ownerId, cutoff, version],
   );
   return rows.map(({ key }) => key);
+}
+
+/** Adds the keys to `used_keys`, and returns those that have no asset. */
+async function noteAsUsed({ db, ownerId }: AccountTransaction, keys: string[]): Promise<Set<string>> {
+  const { rows } = await db.query<{ key: string }>(
+    `WITH noted AS (INSERT INTO used_keys SELECT unnest($2::text[]) ON CONFLICT DO NOTHING)
+     SELECT unnest($2) AS key EXCEPT SELECT key FROM media_assets WHERE owner_id = $1 AND key = ANY($2)`,
+    [ownerId, keys],
+  );
+  return new Set(rows.map(({ key }) => key));
 }
 
 /** Returns the uploads that objects refer to and the database lacks. */
@@ -28,36 +42,42 @@ async function sweepAccount(
   { media, now }: ServerContext,
   transaction: AccountTransaction,
   cutoff: Date,
-): Promise<ExpectedUpload[]> {
+): Promise<Iterable<ExpectedUpload>> {
   const { db, ownerId, version } = transaction;
-  const { keys, sources, uploads } = await findReferences(transaction);
-  // Marks what has lost its last reference, and unmarks what has one again.
+  const awaited = new Map<string, ExpectedUpload>();
+  await db.query('CREATE TEMPORARY TABLE used_keys (key text COLLATE "C" PRIMARY KEY) ON COMMIT DROP');
+  for await (const { keys, sources, uploads } of findReferences(transaction)) {
+    const unknown = await noteAsUsed(transaction, keys);
+    // The device that changed a property's type asked only for the URLs that it knew of.
+    const unasked = sources.filter((source) => unknown.has(mediaKeyForUrl(source)));
+    if (unasked.length > 0) await registerSources(transaction, unasked, media.downloads);
+    for (const upload of uploads.filter(({ key }) => unknown.has(key))) {
+      const other = awaited.get(upload.key);
+      if (other ? upload.savedAt < other.savedAt : awaited.size < FILES_PER_ROUND)
+        awaited.set(upload.key, upload);
+    }
+  }
+
+  // Marks what has lost its last reference, and unmarks what has one again, whose download can then go on.
   await db.query(
-    `UPDATE media_assets SET unused_since = CASE WHEN unused_since IS NULL THEN $3::timestamptz END
-     WHERE owner_id = $1 AND (key = ANY($2)) = (unused_since IS NOT NULL)`,
-    [ownerId, keys, new Date(now())],
+    `UPDATE media_assets SET unused_since = CASE WHEN unused_since IS NULL THEN $2::timestamptz END
+     WHERE owner_id = $1
+       AND EXISTS (SELECT FROM used_keys WHERE key = media_assets.key) = (unused_since IS NOT NULL)`,
+    [ownerId, new Date(now())],
   );
+  await dispatchDownloads(transaction, media.downloads);
   // Before the commit, so that a removal that is cut short is taken up again.
   for (const key of await expireAssets(transaction, cutoff))
     await removeFolder(assetFolder(media, { ownerId, key }));
 
-  const known = new Set((await assetsChangedSince(db, ownerId, 0)).map(({ key }) => key));
-  // The device that changed a property's type asked only for the URLs that it knew of.
-  await registerSources(
-    transaction,
-    sources.filter((source) => !known.has(mediaKeyForUrl(source))),
-    media.downloads,
-  );
-
-  const awaited = uploads.filter(({ key }) => !known.has(key));
   // Without this row, the account is looked through again in the next round.
-  if (awaited.length === 0) {
+  if (awaited.size === 0) {
     await db.query(
       'INSERT INTO media_sweeps VALUES ($1, $2) ON CONFLICT (owner_id) DO UPDATE SET version = $2',
       [ownerId, version],
     );
   }
-  return awaited;
+  return awaited.values();
 }
 
 /** Removes the files to which nothing has referred for as long as Recently deleted keeps things. */

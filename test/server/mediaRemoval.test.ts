@@ -101,6 +101,17 @@ test('a URL that a change of type made a movie is downloaded even if no device a
   assert.equal((await settled((await api.get(object)).body.values[ids.Link])).status, 'stored');
 });
 
+test('a file is kept when its reference is one among thousands', async () => {
+  const { api, object, ids, key, upload, onDisk } = await userWithClip();
+  const other = (await upload('movie', TEST_MOVIE)).body.key;
+  const types = Object.fromEntries(Array.from({ length: 50 }, (_, i) => [`Clip ${i}`, 'movie' as const]));
+  const rows = Array.from({ length: 61 }, (_, i) => (i === 30 ? [key] : new Array(50).fill(other)));
+  await api.createClass('Reels', types, rows);
+  await api.patch(object, { values: { [ids.Clip]: null } });
+  await passDays(31);
+  assert.deepEqual((await onDisk()).sort(), [key, other].sort());
+});
+
 test('what a killed process left half written goes after a day', async () => {
   const { onDisk } = await createMediaUser(server);
   const folder = path.join(server.context.media.directory, 'incoming', 'abandoned');
