@@ -35,6 +35,11 @@ export const LIMITS = {
   pushPartBytes: 25 * MEGABYTE,
   pushBytes: 400 * MEGABYTE,
   editsPerRequest: 100_000,
+  // Over twice what the largest class has. Checking millions of wrong ones would take seconds and fill the heap.
+  jsonValuesPerRecord: 120_000,
+  recordRequestsPerMinute: 3_000,
+  // A backup asks for every file as fast as it can.
+  mediaRequestsPerMinute: 20_000,
   backupBytes: 20_000 * MEGABYTE,
   // Unlike pictures and movies, the objects of a backup are held in memory while it is restored.
   backupDataBytes: 250 * MEGABYTE,

@@ -1,3 +1,4 @@
+import { LIMITS } from '@rowlark/core';
 import express, { type Express } from 'express';
 import { startAccountNotices, type AccountNotices } from './accounts/notices';
 import { accountRoutes } from './accounts/routes';
@@ -14,6 +15,7 @@ import { startHousekeeping } from './housekeeping';
 import { answerErrors, notFound } from './http/errors';
 import { standardHeaders } from './http/headers';
 import { refuseOutdatedApps } from './http/protocol';
+import { limitAccountRate } from './http/rateLimit';
 import { statusRoutes } from './http/statusRoutes';
 import { webAppRoutes } from './http/webApp';
 import { logRequests } from './logging';
@@ -39,6 +41,7 @@ interface RowlarkServer {
 function createApp(context: ServerContext, notices: AccountNotices): Express {
   const app = express();
   const signedIn = requireSession(context.pool);
+  const withinRate = limitAccountRate(LIMITS.recordRequestsPerMinute);
   app.set('etag', false);
   app.set('trust proxy', context.trustedProxies);
   app.use(logRequests(context.logger), standardHeaders(context.allowedOrigins));
@@ -48,13 +51,13 @@ function createApp(context: ServerContext, notices: AccountNotices): Express {
   app.use('/auth', authRoutes(context));
   app.use('/account', signedIn, accountRoutes(context));
   app.use('/subscription', subscriptionRoutes(context));
-  app.get('/changes/wait', signedIn, waitForChange(context, notices));
-  app.use('/changes', signedIn, changesRoutes(context));
-  app.use('/classes', signedIn, recordRoutes(context, 'classes'));
-  app.use('/properties', signedIn, recordRoutes(context, 'properties'));
-  app.use('/views', signedIn, recordRoutes(context, 'views'));
-  app.use('/feeds', signedIn, recordRoutes(context, 'feeds'));
-  app.use('/objects', signedIn, objectRoutes(context));
+  app.get('/changes/wait', signedIn, withinRate, waitForChange(context, notices));
+  app.use('/changes', signedIn, withinRate, changesRoutes(context));
+  app.use('/classes', signedIn, withinRate, recordRoutes(context, 'classes'));
+  app.use('/properties', signedIn, withinRate, recordRoutes(context, 'properties'));
+  app.use('/views', signedIn, withinRate, recordRoutes(context, 'views'));
+  app.use('/feeds', signedIn, withinRate, recordRoutes(context, 'feeds'));
+  app.use('/objects', signedIn, withinRate, objectRoutes(context));
   app.use('/media', mediaRoutes(context, signedIn));
 
   if (context.webRoot) app.use(webAppRoutes(context.webRoot));

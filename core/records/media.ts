@@ -12,8 +12,15 @@ export const mediaKeySchema = z.string().regex(MEDIA_KEY, 'Expected a media key.
 
 export const mediaSourceSchema = z.object({ kind: mediaKindSchema, sourceUrl: httpUrlSchema });
 
-/** What can be wrong with a file itself, whether it was uploaded or downloaded. */
-export const fileFailureSchema = z.enum(['tooLarge', 'overQuota', 'wrongType', 'damaged', 'tooManyPixels']);
+/** Why a file that has arrived is not kept, whether it was uploaded or downloaded. */
+export const fileFailureSchema = z.enum([
+  'tooLarge',
+  'overQuota',
+  'wrongType',
+  'damaged',
+  'tooManyPixels',
+  'notStored',
+]);
 
 const mediaFailureSchema = z.enum([
   ...fileFailureSchema.options,
@@ -26,7 +33,6 @@ const mediaFailureSchema = z.enum([
   'forbidden',
   'hostBusy',
   'hostError',
-  'notStored',
   'removed',
   'missing',
 ]);

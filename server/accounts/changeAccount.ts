@@ -1,6 +1,7 @@
 import type { UserProfile } from '@rowlark/core';
 import type { Pool } from 'pg';
 import { inTransaction, type Queryable } from '../database/pool';
+import { inTurn } from './fairShare';
 import { lockAccount } from './queries';
 
 export interface AccountTransaction {
@@ -16,8 +17,10 @@ export function changeAccount<T>(
   ownerId: string,
   work: (transaction: AccountTransaction, profile: UserProfile) => Promise<T>,
 ): Promise<T> {
-  return inTransaction(pool, async (db) => {
-    const { profile, version } = await lockAccount(db, ownerId);
-    return work({ db, ownerId, version }, profile);
-  });
+  return inTurn(pool, 'writes', ownerId, () =>
+    inTransaction(pool, async (db) => {
+      const { profile, version } = await lockAccount(db, ownerId);
+      return work({ db, ownerId, version }, profile);
+    }),
+  );
 }

@@ -1,4 +1,6 @@
 import type { Request, RequestHandler } from 'express';
+import type { Pool } from 'pg';
+import { inTurn } from '../accounts/fairShare';
 import type { Queryable } from '../database/pool';
 import { httpError, type HttpError } from '../http/errors';
 import { hashOf, randomToken } from './secrets';
@@ -42,15 +44,18 @@ export async function findVersionForSession(db: Queryable, request: Request): Pr
   return rows[0].version;
 }
 
-export function requireSession(db: Queryable): RequestHandler {
+export function requireSession(pool: Pool): RequestHandler {
   return async (request, response, next) => {
     const hash = bearerHashOf(request);
-    const { rows } = await db.query<{ userId: string; isStale: boolean }>(
-      `SELECT user_id AS "userId", used_at < now() - interval '1 day' AS "isStale" FROM sessions WHERE token_hash = $1`,
-      [hash],
+    const { rows } = await inTurn(pool, 'sessionLookups', hash.toString('base64'), () =>
+      pool.query<{ userId: string; isStale: boolean }>(
+        `SELECT user_id AS "userId", used_at < now() - interval '1 day' AS "isStale" FROM sessions WHERE token_hash = $1`,
+        [hash],
+      ),
     );
     if (!rows[0]) throw unauthorized();
-    if (rows[0].isStale) await db.query('UPDATE sessions SET used_at = now() WHERE token_hash = $1', [hash]);
+    if (rows[0].isStale)
+      await pool.query('UPDATE sessions SET used_at = now() WHERE token_hash = $1', [hash]);
     response.locals.userId = rows[0].userId;
     next();
   };

@@ -1,5 +1,6 @@
 import { isSubscribed, type PushAnswer, type PushRequest, type UserProfile } from '@rowlark/core';
 import { changeAccount, type AccountTransaction } from '../accounts/changeAccount';
+import { inTurn } from '../accounts/fairShare';
 import type { ServerContext } from '../context';
 import { inTransaction, type Queryable } from '../database/pool';
 import { registerSources } from '../media/downloadQueue';
@@ -10,7 +11,10 @@ type Batch = PushRequest['batches'][number];
 type Reply = PushAnswer | { received: number };
 
 /** Values that were converted under the same stamp, or a property that may no longer take the sender's values. */
-async function missedSomething({ db, ownerId, version }: AccountTransaction, { since, own }: PushRequest): Promise<boolean> {
+async function missedSomething(
+  { db, ownerId, version }: AccountTransaction,
+  { since, own }: PushRequest,
+): Promise<boolean> {
   const { rows } = await db.query<{ missed: boolean }>(
     `SELECT EXISTS (SELECT FROM properties WHERE owner_id = $1 AND version > $3 AND version <> ALL($4))
        OR EXISTS (SELECT FROM objects
@@ -49,7 +53,9 @@ export function pushChanges(context: ServerContext, ownerId: string, request: Pu
   const { pool } = context;
   const { transfer, batches, since } = request;
   if (!transfer)
-    return changeAccount(pool, ownerId, (transaction, profile) => storeBatches(context, transaction, profile, request, batches));
+    return changeAccount(pool, ownerId, (transaction, profile) =>
+      storeBatches(context, transaction, profile, request, batches),
+    );
 
   const { id, offset, isLast } = transfer;
   const transferId = { ownerId, id };
@@ -64,11 +70,19 @@ export function pushChanges(context: ServerContext, ownerId: string, request: Pu
   }
 
   if (!isLast) return inTransaction(pool, takePart);
-  return changeAccount(pool, ownerId, (transaction, profile) =>
-    takePart(transaction.db, async () => {
-      const answer = await storeBatches(context, transaction, profile, request, takeBatches(transaction.db, transferId));
-      await keepAnswer(transaction.db, transferId, answer);
-      return answer;
-    }),
+  return inTurn(pool, 'lastParts', ownerId, () =>
+    changeAccount(pool, ownerId, (transaction, profile) =>
+      takePart(transaction.db, async () => {
+        const answer = await storeBatches(
+          context,
+          transaction,
+          profile,
+          request,
+          takeBatches(transaction.db, transferId),
+        );
+        await keepAnswer(transaction.db, transferId, answer);
+        return answer;
+      }),
+    ),
   );
 }

@@ -1,9 +1,12 @@
 import { constants } from 'node:zlib';
 import { GZIPPED_JSON, LIMITS, pullQuerySchema, pushRequestSchema } from '@rowlark/core';
 import compression from 'compression';
-import { json, Router, type RequestHandler } from 'express';
+import { Router, type RequestHandler } from 'express';
+import { inTurn } from '../accounts/fairShare';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/errors';
+import { readJson } from '../http/readJson';
+import { takeTurns } from '../http/takeTurns';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 
@@ -14,17 +17,23 @@ const takeGzippedJson: RequestHandler = (request, _response, next) => {
 };
 
 export function changesRoutes(context: ServerContext): Router {
+  const { pool } = context;
   const compressQuickly = compression({
     level: 3,
     brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
   });
   return Router()
-    .get('/', compressQuickly, async (request, response) => {
+    .get('/', takeTurns(pool, 'pulls'), compressQuickly, async (request, response) => {
       const query = parseInput(pullQuerySchema, request.query);
-      response.type('json').send(await pullChanges(context, response.locals.userId, query));
+      const { userId } = response.locals;
+      response
+        .type('json')
+        .send(await inTurn(pool, 'reads', userId, () => pullChanges(context, userId, query)));
     })
-    .post('/', compressQuickly, takeGzippedJson, json({ limit: LIMITS.pushPartBytes }), async (request, response) => {
-      const reply = await pushChanges(context, response.locals.userId, parseInput(pushRequestSchema, request.body));
+    .post('/', compressQuickly, takeGzippedJson, async (_request, response) => {
+      const reply = await readJson(pool, response, { limit: LIMITS.pushPartBytes }, ({ outline }) =>
+        pushChanges(context, response.locals.userId, parseInput(pushRequestSchema, outline)),
+      );
       response.status('received' in reply ? 202 : 200).json(reply);
     });
 }

@@ -29,9 +29,10 @@ export function notFound(): HttpError {
   return httpError(404, 'notFound', 'There is nothing at this address.');
 }
 
-/** Checks a request's body, query or parameters. */
-export function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {
+/** Checks a request's body, query or parameters, or the part of its body that lies at `path`. */
+export function parseInput<T>(schema: z.ZodType<T>, input: unknown, path: PropertyKey[] = []): T {
   const { data, error } = schema.safeParse(input);
+  error?.issues[0]?.path.unshift(...path);
   if (error) throw httpError(400, 'badRequest', describeZodError(error));
   return data;
 }

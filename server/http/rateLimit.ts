@@ -1,7 +1,7 @@
-import type { Request } from 'express';
+import type { Request, RequestHandler } from 'express';
 import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { hashOf } from '../auth/secrets';
 import { httpError } from './errors';
 
@@ -9,6 +9,24 @@ export interface RateLimit {
   /** Counts one use, and throws a 429 when there have been too many. */
   use(key: string): Promise<void>;
   reset(key: string): Promise<void>;
+}
+
+function refuseWith(message: string): (error: unknown) => never {
+  return (error) => {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    const headers = { 'Retry-After': String(Math.ceil(error.msBeforeNext / 1_000)) };
+    throw httpError(429, 'tooManyRequests', message, { headers });
+  };
+}
+
+/** For signed-in routes. Each process counts for itself, so that it costs no statement. */
+export function limitAccountRate(requestsPerMinute: number): RequestHandler {
+  const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
+  const refuse = refuseWith(`The account is over the limit of ${requestsPerMinute} requests a minute.`);
+  return async (_request, { locals }, next) => {
+    await limiter.consume(locals.userId).catch(refuse);
+    next();
+  };
 }
 
 /** Counted in PostgreSQL, so that all server processes share it. */
@@ -27,13 +45,7 @@ export function createRateLimit(pool: Pool, name: string, uses: number, seconds:
   const digest = (key: string): string => hashOf(key).toString('base64url');
   return {
     async use(key) {
-      try {
-        await limiter.consume(digest(key));
-      } catch (error) {
-        if (!(error instanceof RateLimiterRes)) throw error;
-        const headers = { 'Retry-After': String(Math.ceil(error.msBeforeNext / 1_000)) };
-        throw httpError(429, 'tooManyRequests', 'Too many tries. Try again later.', { headers });
-      }
+      await limiter.consume(digest(key)).catch(refuseWith('Too many tries. Try again later.'));
     },
     async reset(key) {
       await limiter.delete(digest(key));

@@ -21,6 +21,7 @@ const UPLOAD_ANSWERS: Record<FileFailure, [status: number, message: string]> = {
   wrongType: [415, 'The file is not a picture or movie of a supported format.'],
   damaged: [422, 'The picture is damaged or incomplete.'],
   tooManyPixels: [422, `A picture can have ${LIMITS.pictureMegapixels} megapixels at most.`],
+  notStored: [507, 'The server cannot keep the file at the moment.'],
 };
 
 export function uploadRefusal(failure: FileFailure): HttpError {

@@ -1,10 +1,13 @@
 import { isSubscribed, LIMITS, mediaKeySchema, pictureSizeSchema, REFUSALS } from '@rowlark/core';
-import { json, Router, type Request, type RequestHandler, type Response } from 'express';
+import { Router, type Request, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 import { changeAccount } from '../accounts/changeAccount';
 import { findAccount } from '../accounts/queries';
 import type { ServerContext } from '../context';
 import { httpError, notFound, parseInput } from '../http/errors';
+import { limitAccountRate } from '../http/rateLimit';
+import { readJson } from '../http/readJson';
+import { takeTurns } from '../http/takeTurns';
 import { retryDownloads } from './downloadQueue';
 import { assetFolder, type AssetId } from './folders';
 import { createLink, requireLinkOr } from './links';
@@ -41,8 +44,9 @@ export function mediaRoutes(context: ServerContext, signedIn: RequestHandler): R
   }
 
   const router = Router();
+  const withinRate = limitAccountRate(LIMITS.mediaRequestsPerMinute);
 
-  router.get('/:key', requireLinkOr(signedIn, context), async (request, response, next) => {
+  router.get('/:key', requireLinkOr(signedIn, context), withinRate, async (request, response, next) => {
     const id = assetIdOf(request, response);
     const { size } = parseInput(sizeQuerySchema, request.query);
     const contentType = await findContentType(pool, id);
@@ -56,9 +60,9 @@ export function mediaRoutes(context: ServerContext, signedIn: RequestHandler): R
     });
   });
 
-  router.use(signedIn);
+  router.use(signedIn, withinRate);
 
-  router.post('/', subscribed, receiveUpload(context));
+  router.post('/', subscribed, takeTurns(pool, 'uploads'), receiveUpload(context));
 
   router.post('/:key/link', async (request, response) => {
     const id = assetIdOf(request, response);
@@ -74,8 +78,10 @@ export function mediaRoutes(context: ServerContext, signedIn: RequestHandler): R
     response.json(asset);
   });
 
-  router.post('/retry', subscribed, json({ limit: LIMITS.recordRequestBytes }), async (request, response) => {
-    await retry(response.locals.userId, parseInput(retrySchema, request.body).keys);
+  router.post('/retry', subscribed, async (_request, response) => {
+    await readJson(pool, response, { limit: LIMITS.recordRequestBytes }, ({ outline }) =>
+      retry(response.locals.userId, parseInput(retrySchema, outline).keys),
+    );
     response.status(204).end();
   });
 

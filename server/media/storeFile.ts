@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MEDIA_BYTE_LIMITS, type MediaFailure, type MediaKind } from '@rowlark/core';
 import { changeAccount } from '../accounts/changeAccount';
+import { inTurn } from '../accounts/fairShare';
 import type { ServerContext } from '../context';
 import { dispatchDownloads } from './downloadQueue';
 import { MediaError } from './failures';
@@ -45,7 +46,7 @@ export async function storeFile(
     const original = path.join(folder, 'original');
     // Flushed, since the device lets go of its copy once it hears that this one is stored.
     await writeFile(original, counted(), { flush: true });
-    const contentType = await inspectFile(original, kind);
+    const contentType = await inTurn(pool, 'fileChecks', ownerId, () => inspectFile(original, kind));
     await changeAccount(pool, ownerId, async (transaction) => {
       if (await findContentType(transaction.db, target)) return;
       checkSize(byteSize, await countStoredBytes(transaction.db, ownerId));

@@ -1,101 +1,88 @@
 import {
-  classIdOf,
+  assignIds,
   classIdSchema,
   EDIT_SCHEMAS,
   idSchema,
   LIMITS,
-  presentRecords,
   type Edit,
+  type IdentifiedEdit,
   type RecordKind,
-  type RecordOf,
+  type WriteReport,
 } from '@rowlark/core';
-import { json, Router, type Request, type Response } from 'express';
+import { Router, type Response } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { notFound, parseInput } from '../http/errors';
-import { TABLES } from './tables';
-import { writeRecord, writeRecords } from './writeRecords';
+import { checkedBatches, readJson } from '../http/readJson';
+import type { SplitJson } from '../http/splitJson';
+import { isShown, sendList, sendRecord } from './sendRecords';
+import { writeRecords, type WritePart } from './writeRecords';
 
 const listQuerySchema = z.object({ classId: classIdSchema.optional() });
 
 /** GET, POST, PATCH and DELETE, which work alike for every kind of record. */
 export function recordRoutes<K extends RecordKind>(context: ServerContext, kind: K): Router {
   const { pool } = context;
-  const table = TABLES[kind];
   const editSchema = EDIT_SCHEMAS[kind];
-  const editsSchema = z.array(editSchema).max(LIMITS.editsPerRequest);
-  const classColumn = kind === 'classes' ? 'id' : 'class_id';
-  const isShown = `presence = 'live'
-    AND ${classColumn} IN (SELECT id FROM classes WHERE owner_id = $1 AND presence = 'live')`;
+  const limit = kind === 'objects' ? LIMITS.objectRequestBytes : LIMITS.recordRequestBytes;
 
-  async function findTarget(request: Request, response: Response, condition: string): Promise<RecordOf<K>> {
+  async function findTargetId({ req: request, locals }: Response, condition: string): Promise<string> {
     const id = parseInput(idSchema, request.params.id);
-    const [record] = await table.select(pool, response.locals.userId, `id = $2 AND ${condition}`, id);
-    if (!record) throw notFound();
-    return record;
+    const sql = `SELECT FROM ${kind} WHERE owner_id = $1 AND id = $2 AND ${condition}`;
+    if (!(await pool.query(sql, [locals.userId, id])).rowCount) throw notFound();
+    return id;
   }
 
-  async function present({ locals }: Response, records: RecordOf<K>[]): Promise<object[]> {
-    const classIds = [...new Set(records.map(classIdOf))];
-    return presentRecords(
-      kind,
-      records,
-      await TABLES.properties.select(pool, locals.userId, 'class_id = ANY($2)', classIds),
-    );
+  function writeOne({ locals }: Response, edit: Edit<K>): Promise<WriteReport> {
+    return writeRecords(context, locals.userId, kind, [{ edits: [edit] }]);
   }
 
-  async function answerWith(response: Response, records: RecordOf<K>[]): Promise<void> {
-    response.json((await present(response, records))[0]);
+  async function* partsOf(json: SplitJson): AsyncGenerator<WritePart<K>> {
+    for await (const edits of checkedBatches(json, '$', editSchema)) yield { edits };
+  }
+
+  /** With the record's id, unless the body is an array. */
+  async function writePosted(
+    response: Response,
+    json: SplitJson,
+  ): Promise<{ report: WriteReport; id?: string }> {
+    if (Array.isArray(json.outline))
+      return { report: await writeRecords(context, response.locals.userId, kind, partsOf(json)) };
+    const [edit] = assignIds(kind, [parseInput(editSchema, json.outline)]) as [IdentifiedEdit<K>];
+    return { report: await writeOne(response, edit), id: edit.id };
   }
 
   const router = Router();
-  router.use(json({ limit: kind === 'objects' ? LIMITS.objectRequestBytes : LIMITS.recordRequestBytes }));
 
   router.get('/', async (request, response) => {
-    const { userId } = response.locals;
-    const { classId } = parseInput(listQuerySchema, request.query);
-    const records = await table.select(
-      pool,
-      userId,
-      `${isShown} AND ($2::text IS NULL OR ${classColumn} = $2)`,
-      classId,
-    );
-    response.json(await present(response, records));
+    await sendList(pool, response, kind, parseInput(listQuerySchema, request.query).classId);
   });
 
   router.get('/:id', async (request, response) => {
-    await answerWith(response, [await findTarget(request, response, isShown)]);
+    await sendRecord(pool, response, kind, parseInput(idSchema, request.params.id), isShown(kind));
   });
 
-  router.post('/', async (request, response) => {
-    const { userId } = response.locals;
-    if (Array.isArray(request.body)) {
-      response.json(
-        await writeRecords(context, userId, kind, [{ edits: parseInput(editsSchema, request.body) }]),
-      );
-      return;
-    }
-    const { report, records } = await writeRecord(
-      context,
-      userId,
-      kind,
-      parseInput(editSchema, request.body),
+  router.post('/', async (_request, response) => {
+    const { report, id } = await readJson(pool, response, { limit, lists: ['$'] }, (json) =>
+      writePosted(response, json),
     );
-    await answerWith(response.status(report.added > 0 ? 201 : 200), records);
+    if (id === undefined) response.json(report);
+    else await sendRecord(pool, response.status(report.added > 0 ? 201 : 200), kind, id);
   });
 
-  router.patch('/:id', async (request, response) => {
-    const edit = parseInput(editSchema, request.body);
-    const { id } = await findTarget(request, response, edit.presence ? "presence <> 'erased'" : isShown);
-    const { records } = await writeRecord(context, response.locals.userId, kind, { ...edit, id });
-    await answerWith(response, records);
+  router.patch('/:id', async (_request, response) => {
+    const patchedId = await readJson(pool, response, { limit }, async ({ outline }) => {
+      const edit = parseInput(editSchema, outline);
+      const id = await findTargetId(response, edit.presence ? "presence <> 'erased'" : isShown(kind));
+      await writeOne(response, { ...edit, id });
+      return id;
+    });
+    await sendRecord(pool, response, kind, patchedId);
   });
 
-  router.delete('/:id', async (request, response) => {
-    const { id } = await findTarget(request, response, isShown);
-    await writeRecords(context, response.locals.userId, kind, [
-      { edits: [{ id, presence: 'deleted' } as Edit<K>] },
-    ]);
+  router.delete('/:id', async (_request, response) => {
+    const id = await findTargetId(response, isShown(kind));
+    await writeOne(response, { id, presence: 'deleted' } as Edit<K>);
     response.status(204).end();
   });
 

@@ -7,10 +7,8 @@ import {
   isSubscribed,
   reportOf,
   type Edit,
-  type IdentifiedEdit,
   type MediaSource,
   type RecordKind,
-  type RecordOf,
   type WriteReport,
 } from '@rowlark/core';
 import { changeAccount } from '../accounts/changeAccount';
@@ -18,7 +16,6 @@ import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { registerSources } from '../media/downloadQueue';
 import { storeEdits } from './storeEdits';
-import { TABLES } from './tables';
 
 export interface WritePart<K extends RecordKind> {
   edits: readonly Edit<K>[];
@@ -40,24 +37,19 @@ export async function writeRecords<K extends RecordKind>(
   await changeAccount(pool, ownerId, async (transaction, profile) => {
     const time = now();
     for await (const { edits, media = [] } of parts) {
-      for await (const outcome of storeEdits(transaction, profile, kind, assignIds(kind, edits, nextId), time))
+      for await (const outcome of storeEdits(
+        transaction,
+        profile,
+        kind,
+        assignIds(kind, edits, nextId),
+        time,
+      ))
         report = addReports(report, reportOf(outcome));
-      if (media.length > 0 && isSubscribed(profile, time)) await registerSources(transaction, media, downloads);
+      if (media.length > 0 && isSubscribed(profile, time))
+        await registerSources(transaction, media, downloads);
     }
   });
   const refusal = answerToRefusals(report);
   if (refusal) throw new HttpError(refusal);
   return report;
-}
-
-/** Writes one record, and reads it back whole. */
-export async function writeRecord<K extends RecordKind>(
-  context: ServerContext,
-  ownerId: string,
-  kind: K,
-  given: Edit<K>,
-): Promise<{ report: WriteReport; records: RecordOf<K>[] }> {
-  const [edit] = assignIds(kind, [given]) as [IdentifiedEdit<K>];
-  const report = await writeRecords(context, ownerId, kind, [{ edits: [edit] }]);
-  return { report, records: await TABLES[kind].select(context.pool, ownerId, 'id = $2', edit.id) };
 }

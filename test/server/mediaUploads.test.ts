@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { after, before, test } from 'node:test';
 import { createUploadKey, LIMITS, type MediaKind } from '@rowlark/core';
 import sharp from 'sharp';
+import { accountFolder } from '../../server/media/folders';
 import { eventually } from '../support/eventually';
 import { createMediaUser } from '../support/mediaApi';
 import { TEST_MOVIE, testPicture } from '../support/mediaHost';
@@ -153,6 +155,18 @@ test('each kind of bad file gets its own reason and leaves nothing behind', asyn
   }
   assert.deepEqual(await user.onDisk(), []);
   assert.equal((await user.upload('picture', paddedTo(picture, LIMITS.pictureBytes))).status, 201);
+});
+
+test('an upload that the media directory does not take is answered with notStored, and can be repeated', async (t) => {
+  const logError = t.mock.method(server.context.logger, 'error', () => undefined);
+  const [user, key] = [await newUser(), createUploadKey()];
+  const obstacle = accountFolder(server.context.media, user.id);
+  await writeFile(obstacle, '');
+  const { status, body } = await user.upload('movie', TEST_MOVIE, key);
+  assert.deepEqual([status, body.error.code, logError.mock.callCount()], [507, 'notStored', 1]);
+  assert.equal((await user.asset(key))?.failure, 'notStored');
+  await rm(obstacle);
+  assert.equal((await user.upload('movie', TEST_MOVIE, key)).body.status, 'stored');
 });
 
 test('a key that is no upload key is refused', async () => {
