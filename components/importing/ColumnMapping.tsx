@@ -13,7 +13,10 @@ const FEWEST_HIDDEN = 4;
 export function ColumnMapping({ session, reading }: { session: ImportSession; reading: Reading }): ReactNode {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
-  const all = reading.table.columns;
+  const total = reading.table.columns.length;
+  // A joined column shares the row of its partner.
+  const joined = new Set(reading.columns.flatMap((column) => column.joined?.source ?? []));
+  const all = reading.table.columns.filter((source) => !joined.has(source));
   const shown =
     showsAll || all.length < COLUMNS_AT_FIRST + FEWEST_HIDDEN ? all : all.slice(0, COLUMNS_AT_FIRST);
   if (all.length === 0) return null;
@@ -27,11 +30,17 @@ export function ColumnMapping({ session, reading }: { session: ImportSession; re
     <>
       <SectionTitle
         title={t('importing.columns.title')}
-        note={t('importing.columns.used', { used: reading.columns.length, total: all.length })}
+        note={t('importing.columns.used', { used: reading.columns.length + joined.size, total })}
       />
       <Card style={styles.card}>
         {shown.map((source) => (
-          <ColumnRow key={source.key} session={session} source={source} column={read.get(source)} />
+          <ColumnRow
+            key={source.key}
+            session={session}
+            reading={reading}
+            source={source}
+            column={read.get(source)}
+          />
         ))}
         {shown === all ? null : (
           <Button

@@ -1,11 +1,19 @@
 import { propertyTypeSchema, type PropertyType } from '@rowlark/core';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { columnLabel, type Destination, type ReadColumn, type SourceColumn } from '../../services/importing';
+import {
+  columnLabel,
+  type Destination,
+  type ReadColumn,
+  type Rows,
+  type SourceColumn,
+} from '../../services/importing';
 import { SIZES } from '../../theme';
 import { Icon, Select, Text, Touchable } from '../ui';
+import { joinChoices } from './joinChoices';
+import { JoinedLabel } from './JoinedLabel';
 import { PropertyNameDialog } from './PropertyNameDialog';
 import type { ImportSession } from './useImportSession';
 
@@ -15,17 +23,28 @@ const IGNORE = ':ignore';
 
 interface Props {
   session: ImportSession;
+  reading: Rows;
   source: SourceColumn;
   /** Undefined while the column is ignored. */
   column: ReadColumn | undefined;
 }
 
-function toDestination(choice: string): Destination {
+function toDestination(choice: string | Destination): Destination {
+  if (typeof choice !== 'string') return choice;
   if (choice === NEW) return { kind: 'new' };
   return choice === IGNORE ? { kind: 'ignore' } : { kind: 'property', propertyId: choice };
 }
 
-function NewPropertyRow({ session, source, column }: Props): ReactNode {
+function Nested({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={[styles.row, styles.nested]}>
+      <Icon name="return-down-forward" size={16} tone="muted" />
+      <View style={styles.name}>{children}</View>
+    </View>
+  );
+}
+
+function NewPropertyRow({ session, reading, source, column }: Props): ReactNode {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
   const [isRenaming, setRenaming] = useState(false);
@@ -49,17 +68,20 @@ function NewPropertyRow({ session, source, column }: Props): ReactNode {
         </Text>
         <Icon name="create-outline" size={16} tone="muted" />
       </Touchable>
-      <Select<PropertyType | undefined>
+      <Select<PropertyType | Destination | undefined>
         hidesLabel
         look="pill"
         label={t('importing.columns.typeOf', { name })}
         choices={[
           ...propertyTypeSchema.options.map((value) => ({ value, label: t(`common.types.${value}`) })),
+          ...joinChoices(source, reading, t),
           { value: undefined, label: t('importing.columns.ignore') },
         ]}
         value={column?.property.type}
-        onChange={(type) =>
-          type ? change({ type }) : session.chooseForColumn(source, { destination: toDestination(IGNORE) })
+        onChange={(choice = toDestination(IGNORE)) =>
+          typeof choice === 'string'
+            ? change({ type: choice })
+            : session.chooseForColumn(source, { destination: choice })
         }
         style={styles.type}
       />
@@ -76,20 +98,35 @@ function NewPropertyRow({ session, source, column }: Props): ReactNode {
 
 /** Where one column goes. Without existing properties there is only a name and a type to choose. */
 export function ColumnRow(props: Props): ReactNode {
-  const { session, source, column } = props;
+  const { session, reading, source, column } = props;
   const { t } = useTranslation();
   const isCramped = useIsCramped();
-  if (session.properties.length === 0) return <NewPropertyRow {...props} />;
+  if (session.properties.length === 0)
+    return (
+      <>
+        <NewPropertyRow {...props} />
+        {column?.joined ? (
+          <Nested>
+            <JoinedLabel session={session} column={column} joined={column.joined} />
+          </Nested>
+        ) : null}
+      </>
+    );
 
   const label = columnLabel(source, t);
+  const labelStyle = isCramped ? styles.ownLine : styles.name;
   return (
     <>
       <View style={[styles.row, isCramped && styles.wrapping]}>
-        <Text tone="secondary" numberOfLines={2} style={isCramped ? styles.ownLine : styles.name}>
-          {label}
-        </Text>
+        {column?.joined ? (
+          <JoinedLabel session={session} column={column} joined={column.joined} style={labelStyle} />
+        ) : (
+          <Text tone="secondary" numberOfLines={2} style={labelStyle}>
+            {label}
+          </Text>
+        )}
         <Icon name={column ? 'arrow-forward' : 'remove'} size={16} tone="muted" />
-        <Select
+        <Select<string | Destination>
           hidesLabel
           look="pill"
           label={t('importing.columns.propertyFor', { column: label })}
@@ -97,8 +134,9 @@ export function ColumnRow(props: Props): ReactNode {
             ...session.properties.map(({ id, name, type }) => ({
               value: id,
               label: name,
-              note: t(`common.types.${type}`),
+              note: t(`common.types.${column?.property.id === id ? column.property.type : type}`),
             })),
+            ...joinChoices(source, reading, t),
             { value: NEW, label: t('importing.columns.newProperty') },
             { value: IGNORE, label: t('importing.columns.ignore') },
           ]}
@@ -108,12 +146,9 @@ export function ColumnRow(props: Props): ReactNode {
         />
       </View>
       {column?.isNew ? (
-        <View style={[styles.row, styles.nested]}>
-          <Icon name="return-down-forward" size={16} tone="muted" />
-          <View style={styles.name}>
-            <NewPropertyRow {...props} />
-          </View>
-        </View>
+        <Nested>
+          <NewPropertyRow {...props} />
+        </Nested>
       ) : null}
     </>
   );
@@ -126,6 +161,6 @@ const styles = StyleSheet.create({
   nested: { paddingLeft: 6 },
   name: { flex: 1, minWidth: 0 },
   label: { flexShrink: 1 },
-  destination: { width: '58%' },
+  destination: { width: '52%' },
   type: { minWidth: 112 },
 });

@@ -12,6 +12,7 @@ import { LeftOutList } from './LeftOutList';
 import { PreviewTable } from './PreviewTable';
 import { QuestionCard } from './QuestionCard';
 import { EncodingChoice, FormatChoice, ReadingOptions, TableChoice } from './ReadingOptions';
+import { RetypeCard } from './RetypeCard';
 import { SourceCard } from './SourceCard';
 import type { ImportSession } from './useImportSession';
 import { WarningList } from './WarningList';
@@ -20,6 +21,8 @@ import { WarningList } from './WarningList';
 const LOSSES = new Set<ReadingNotice['code']>([
   'garbled',
   'brokenRows',
+  'unevenRows',
+  'otherOrder',
   'tooManyProperties',
   'mixedDateOrders',
   'mixedDecimalMarks',
@@ -55,7 +58,8 @@ export function ImportPreview({
   const problem = session.problem ?? (reading && findObstruction(reading));
   const needsEncoding = problem?.code === 'needsEncoding';
   // It stays in sight once it has been chosen, since the first guess is often wrong.
-  const showsEncoding = needsEncoding || choices.layout.encoding !== undefined;
+  const showsEncoding =
+    needsEncoding || (choices.layout.encoding ?? reading?.table.layout.encoding) !== undefined;
 
   return (
     <>
@@ -71,10 +75,13 @@ export function ImportPreview({
           <Notices reading={reading} kind="warning" />
           {reading.questions.map((question) => (
             <QuestionCard
-              key={question.column.source.key}
+              key={`${question.topic} ${question.column.source.key}`}
               question={question}
               onAnswer={session.chooseForColumn}
             />
+          ))}
+          {reading.retypes.map((offer) => (
+            <RetypeCard key={offer.property.id} offer={offer} onAnswer={session.chooseForColumn} />
           ))}
           {children}
           <ColumnMapping session={session} reading={reading} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeFormat, describeQuestion, type Question } from '../../services/importing';
+import { describeAnswer, describeQuestion, type Question } from '../../services/importing';
 import { DATE_PRECISIONS, toWallTime } from '../../services/views';
 import { Notice, PillTabs, RadioChips } from '../ui';
 import type { ImportSession } from './useImportSession';
@@ -14,13 +14,13 @@ interface Props {
 export function QuestionCard({ question, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { source, format: chosen } = question.column;
+  const { column, topic } = question;
   const title = describeQuestion(question, t);
 
-  const choices = question.answers.map(({ format, value }) => {
+  const choices = question.answers.map(({ answer, value }) => {
     // Without thousands marks, or the answers would be as unclear as the question.
     const shown = typeof value === 'string' ? formatter.date(toWallTime(value), DATE_PRECISIONS.day) : value;
-    return { value: format, label: String(shown ?? describeFormat(format, t)) };
+    return { value: answer, label: String(shown ?? describeAnswer(answer, t)) };
   });
 
   const Answers = choices.length === 2 ? PillTabs : RadioChips;
@@ -29,8 +29,8 @@ export function QuestionCard({ question, onAnswer }: Props): ReactNode {
       <Answers
         label={title}
         choices={choices}
-        value={chosen ?? undefined}
-        onChange={(format) => onAnswer(source, { format })}
+        value={column[topic] ?? undefined}
+        onChange={(answer) => onAnswer(column.source, { [topic]: answer })}
       />
     </Notice>
   );

@@ -25,35 +25,37 @@ export function FormatChoice({ session }: Props): ReactNode {
   );
 }
 
-export function EncodingChoice({ session: { choices, problem, chooseLayout } }: Props): ReactNode {
+export function EncodingChoice({ session: { choices, problem, reading, chooseLayout } }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Select<string | undefined>
       label={t('importing.options.encoding')}
       placeholder={t('importing.options.chooseEncoding')}
       choices={ENCODINGS.map((value) => ({ value, label: t(`importing.options.encodings.${value}`) }))}
-      value={choices.layout.encoding ?? (problem?.code === 'needsEncoding' ? undefined : 'utf-8')}
+      value={
+        choices.layout.encoding ??
+        reading?.table.layout.encoding ??
+        (problem?.code === 'needsEncoding' ? undefined : 'utf-8')
+      }
       onChange={(encoding) => chooseLayout({ encoding })}
     />
   );
 }
 
-export function TableChoice({ session, table: { jsonTables, layout } }: Props & { table: Table }): ReactNode {
+export function TableChoice({ session, table: { tables } }: Props & { table: Table }): ReactNode {
   const { t } = useTranslation();
-  if (jsonTables.length < 2) return null;
+  if (tables.length === 0) return null;
   return (
     <Select
       label={t('importing.options.table')}
-      choices={jsonTables.map(({ location, rowCount }, value) => ({
-        value,
-        label: location.path.join('.') || t('importing.options.wholeDocument'),
-        note: t('importing.source.rows', { count: rowCount }),
+      hint={t('importing.options.tableHint', { count: tables.length })}
+      choices={tables.map((table) => ({
+        value: table,
+        label: table.name || t('importing.options.wholeDocument'),
+        note: t('importing.source.rows', { count: table.rowCount }),
       }))}
-      value={jsonTables.findIndex(
-        ({ location: { path, shape } }) =>
-          shape === layout.location?.shape && path.join() === layout.location.path.join(),
-      )}
-      onChange={(index) => session.chooseLayout({ location: jsonTables[index]?.location })}
+      value={tables.find(({ isChosen }) => isChosen)}
+      onChange={(table) => session.chooseLayout({ ...table?.layout, keptLines: undefined })}
     />
   );
 }
@@ -82,7 +84,7 @@ function CsvOptions({ session: { reading, choices, chooseLayout } }: Props): Rea
         label={t('importing.options.headerLine')}
         hint={t('importing.options.headerLineHint')}
         inputMode="numeric"
-        maxLength={4}
+        maxLength={7}
         value={typedLine ?? String(found?.headerLine ?? '')}
         onChangeText={typeLine}
         onBlur={() => setTypedLine(undefined)}

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../context/locale';
 import { useNotation } from '../../hooks/useNotation';
 import { useSteps } from '../../hooks/useSteps';
 import {
@@ -16,7 +17,7 @@ import {
   type SourceColumn,
 } from '../../services/importing';
 
-type SessionTarget = Omit<ImportTarget, 'notation' | 't'>;
+type SessionTarget = Omit<ImportTarget, 'notation' | 'locale' | 't'>;
 
 export interface ImportSession {
   /** While `isReading`, these are still those from before the latest choice. */
@@ -48,6 +49,7 @@ export function useImportSession(
 ): ImportSession {
   const { t } = useTranslation();
   const notation = useNotation();
+  const locale = useLocale();
   const [choices, setChoices] = useState(NO_CHOICES);
   const target = useStable(givenTarget);
   const layout = useStable({ ...givenLayout, ...choices.layout });
@@ -58,9 +60,9 @@ export function useImportSession(
     () =>
       read &&
       function* () {
-        return { read, outcome: yield* read({ ...target, notation, t }, { layout, columns }) };
+        return { read, outcome: yield* read({ ...target, notation, locale, t }, { layout, columns }) };
       },
-    [read, target, notation, t, layout, columns],
+    [read, target, notation, locale, t, layout, columns],
   );
   const { result, isWorking, progress } = useSteps(start);
   const outcome = result?.read === read ? result?.outcome : undefined;

@@ -21,6 +21,10 @@ const tableLayoutSchema = z
     /** Counted from 1. With 0 there is no header. */
     headerLine: z.int().min(0),
     location: jsonLocationSchema,
+    /** How many tables a CSV file holds. With 1, no others are looked for. */
+    tableCount: z.int().min(1),
+    /** The kinds of line that are not data, such as totals. Given these, no others are looked for. */
+    leavesOut: z.array(textUpTo(40)).max(20),
   })
   .partial();
 
@@ -36,6 +40,12 @@ const cellFormatSchema = z.enum([
   'serialDays',
 ]);
 
+/** Two-digit years run from 1950 to 2049, or end with this year; or years count in the Buddhist era. */
+const yearReadingSchema = z.enum(['usual', 'past', 'buddhist']);
+
+/** A property's second column is subtracted from the first, or gives its sign or its time of day. */
+const joinRoleSchema = z.enum(['minus', 'sign', 'time']);
+
 /** How the columns of one kind of file or feed reply become properties. */
 export const importPlanSchema = z.object({
   layout: tableLayoutSchema,
@@ -45,6 +55,8 @@ export const importPlanSchema = z.object({
         header: textUpTo(LIMITS.stringLength),
         propertyId: propertyIdSchema.nullable(),
         format: cellFormatSchema.nullable(),
+        years: yearReadingSchema.optional(),
+        role: joinRoleSchema.optional(),
         /** Ignored on purpose, so it stays ignored even where a property has its name. */
         isDeclined: z.boolean(),
       }),
@@ -57,3 +69,6 @@ export type JsonLocation = z.infer<typeof jsonLocationSchema>;
 export type TableLayout = z.infer<typeof tableLayoutSchema>;
 export type CellFormat = z.infer<typeof cellFormatSchema>;
 export type ImportPlan = z.infer<typeof importPlanSchema>;
+export type PlannedColumn = ImportPlan['columns'][number];
+export type YearReading = z.infer<typeof yearReadingSchema>;
+export type JoinRole = z.infer<typeof joinRoleSchema>;

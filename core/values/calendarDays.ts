@@ -5,12 +5,13 @@ export type DateOrder = Notation['dateOrder'];
 
 /** Not yet checked against the calendar. */
 export interface DayParts {
-  year: number;
+  /** As written, with two digits or four. */
+  year: string;
   month: number;
   day: number;
 }
 
-// Fixed, so that a stored text converts to the same date in every year.
+// Fixed, so that a file gives the same dates in every year.
 const FIRST_SHORT_YEAR = 1950;
 
 const THREE_NUMBERS = /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})\.?$/;
@@ -21,8 +22,7 @@ const OTHER_MARKS = /^(\d{4}) ?[年년:] ?(\d\d?) ?[月월:] ?(\d\d?) ?[日일]?
 
 function toParts(year = '', month: string | number = '', day = ''): DayParts | undefined {
   if ((year.length !== 2 && year.length !== 4) || `${month}`.length > 2 || day.length > 2) return undefined;
-  const fullYear = year.length === 4 ? +year : FIRST_SHORT_YEAR + ((+year + 2000 - FIRST_SHORT_YEAR) % 100);
-  return { year: fullYear, month: +month, day: +day };
+  return { year, month: +month, day: +day };
 }
 
 function inOrder(order: DateOrder, first = '', second = '', third = ''): DayParts | undefined {
@@ -65,6 +65,11 @@ function readWordedDay(text: string, order: DateOrder): DayParts | undefined {
 /** Reads a date without a time. A month alone stands for its first day. */
 export function readDayParts(text: string, order: DateOrder): DayParts | undefined {
   return readNumericDay(text, order) ?? readWordedDay(text, order);
+}
+
+/** The year that two or four digits usually stand for. */
+export function usualYear(written: string): number {
+  return written.length === 4 ? +written : FIRST_SHORT_YEAR + ((+written + 2000 - FIRST_SHORT_YEAR) % 100);
 }
 
 export function isRealDay(year: number, month: number, day: number): boolean {

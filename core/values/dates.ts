@@ -1,5 +1,5 @@
 import { DAY_MS } from '../limits';
-import { isRealDay, readDayParts, type DayParts } from './calendarDays';
+import { isRealDay, readDayParts, usualYear } from './calendarDays';
 import { findClockTime } from './clockTimes';
 import { wallTimeToInstant, type Notation } from './notation';
 import { withPlainDigits } from './plainDigits';
@@ -27,25 +27,28 @@ export function isCalendarDay(storedDate: string): boolean {
   return storedDate.length === 10;
 }
 
-function startOfDay({ year, month, day }: DayParts): number {
+function startOfDay(year: number, month: number, day: number): number {
   // Date.UTC takes the years below 100 for 19xx, and the calendar repeats every 400 years.
   return Date.UTC(year + 400, month - 1, day) - FOUR_CENTURIES_MS;
 }
 
 /**
  * Reads a date into its stored form: ISO 8601, three numbers in the notation's order, or one with a month's
- * name, each with or without a time.
+ * name, each with or without a time. `toYear` is for a column whose years are counted otherwise.
  */
-export function readDate(text: string, notation: Notation): string | undefined {
-  if (isStoredDate(text)) return text;
+export function readDate(text: string, notation: Notation, toYear = usualYear): string | undefined {
+  if (toYear === usualYear && isStoredDate(text)) return text;
   if (text.trim().length > LONGEST_DATE) return undefined;
   const plain = withPlainDigits(text);
   const time = plain.length < SHORTEST_DATE_WITH_TIME ? undefined : findClockTime(plain);
   const parts = readDayParts(time?.rest ?? plain, notation.dateOrder);
-  if (!parts || !isRealDay(parts.year, parts.month, parts.day)) return undefined;
-  if (!time) return new Date(startOfDay(parts)).toISOString().slice(0, 10);
+  if (!parts) return undefined;
+  const year = toYear(parts.year);
+  if (!isRealDay(year, parts.month, parts.day)) return undefined;
+  const midnight = startOfDay(year, parts.month, parts.day);
+  if (!time) return new Date(midnight).toISOString().slice(0, 10);
 
-  const wallTime = startOfDay(parts) + time.sinceMidnight;
+  const wallTime = midnight + time.sinceMidnight;
   const instant =
     time.offset === undefined ? wallTimeToInstant(wallTime, notation) : wallTime - time.offset * 60_000;
   if (Number.isNaN(instant)) return undefined;

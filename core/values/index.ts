@@ -1,4 +1,4 @@
-export { type DateOrder } from './calendarDays';
+export { usualYear, type DateOrder } from './calendarDays';
 export * from './dates';
 export * from './deviceZone';
 export * from './latinDigits';
@@ -6,6 +6,7 @@ export { gregorianDateFormat } from './localeDates';
 export * from './localeNotation';
 export * from './notation';
 export * from './numbers';
+export * from './plainDigits';
 export * from './propertyTypes';
 export * from './value';
 export * from './byteSize';

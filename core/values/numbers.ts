@@ -12,6 +12,13 @@ const CURRENCY = new RegExp(
   `[A-Z]{0,2}[$¥]|[£฿₠-₿￡￥￦元円원]|${CURRENCY_CODES}|(?:[Kk]r|S?Fr|Rs|Rp|руб|грн|лв)\\.?|zł|Kč|Ft|lei|RM|TL`,
 );
 
+/** Other ways to write a currency that has a sign. */
+const CURRENCY_SIGNS = new Map(
+  Object.entries({ USD: '$', US$: '$', EUR: '€', GBP: '£', JPY: '¥', '￥': '¥', 円: '¥', INR: '₹', RS: '₹' }),
+);
+
+const UNDECORATED = /^[-+]?[\d.,' ]+(?:e[-+]?\d+)?$/i;
+
 /** How a spreadsheet's accounting format writes 0: "$ -". */
 const ACCOUNTING_ZERO = /^(?:¤ *-|- *¤)$/;
 
@@ -27,7 +34,7 @@ function amountPattern(decimal: string, thousands: string): RegExp {
   // The dash of "12,-" stands for no cents, and is no minus.
   const fraction = `(?:${decimal}(?:--?|(\\d*)))?`;
   return new RegExp(
-    `^([-+(¤ ]*)(?=${decimal}?\\d)(${grouped}|${inLakhs}|\\d*)${fraction}(e[-+]?\\d+)?([-+)¤ ]*(?:[cd]r)?)$`,
+    `^([-+(¤ ]*)(?=${decimal}?\\d)(${grouped}|${inLakhs}|\\d*)${fraction}(e[-+]?\\d+)?([-+)¤ ]*(?:[cd]r\\.?)?)$`,
     'i',
   );
 }
@@ -53,12 +60,12 @@ function readDecorated(text: string, decimalMark: DecimalMark): number | undefin
   const match = AMOUNTS[decimalMark].exec(plain);
   if (!match) return ACCOUNTING_ZERO.test(plain) ? 0 : undefined;
   const [, before, whole = '', fraction = '', exponent = '', after] = match;
-  const sign = SIGNS.get(`${before}n${after}`.replace(/[¤ ]/g, '').toLowerCase());
+  const sign = SIGNS.get(`${before}n${after}`.replace(/[¤ .]/g, '').toLowerCase());
   const value = Number(`${whole.replace(/\D/g, '')}.${fraction}${exponent}`);
   return sign && Number.isFinite(value) ? sign * value + 0 : undefined;
 }
 
-/** Reads a number whose decimal mark is known, with any thousands marks, currency and accounting sign. */
+/** Reads a cell of a column that is known to hold numbers, with any thousands marks, currency and accounting sign. */
 export function readNumberWith(decimalMark: DecimalMark, text: string): number | undefined {
   if (decimalMark === '.') return readBareNumber(text) ?? readDecorated(text, '.');
   return (
@@ -67,17 +74,22 @@ export function readNumberWith(decimalMark: DecimalMark, text: string): number |
 }
 
 /**
- * Reads a number that stands alone, with the point or the notation's own decimal mark. Any other mark before
- * exactly three digits may or may not group thousands, so "1,200" is no number where decimals follow a point.
+ * Reads a typed number, with the point or the notation's own decimal mark, and with none of a bank's notations.
+ * Any other mark before exactly three digits may or may not group thousands, so "1,200" is no number where
+ * decimals follow a point.
  */
 export function readNumber(text: string, { decimalMark }: Notation): number | undefined {
+  const plain = withPlainDigits(text);
+  if (!UNDECORATED.test(plain)) return undefined;
   const withPoint = readNumberWith('.', text);
   const withComma = readNumberWith(',', text);
   const readsTwoWays = withPoint !== undefined && withComma !== undefined && withPoint !== withComma;
-  if (readsTwoWays && !withPlainDigits(text).replace(CURRENCY, '').includes(decimalMark)) return undefined;
+  if (readsTwoWays && !plain.includes(decimalMark)) return undefined;
   return decimalMark === ',' ? (withComma ?? withPoint) : withPoint;
 }
 
+/** The currency that a text names, spelled the same way for "€" and "EUR". */
 export function currencyIn(text: string): string | undefined {
-  return CURRENCY.exec(text)?.[0];
+  const written = CURRENCY.exec(text)?.[0].replace('.', '').toUpperCase();
+  return written && (CURRENCY_SIGNS.get(written) ?? written);
 }

@@ -1,17 +1,16 @@
+import { withLatinDigits } from './latinDigits';
+
 const BEYOND_ASCII = /[^ -~]/g;
 const FULL_WIDTH_SHIFT = 0xfee0;
-// The zeros of the Arabic, Persian, Devanagari and Bengali digits.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
 
 function plainForm(character: string): string {
   const code = character.charCodeAt(0);
   if (code >= 0xff01 && code <= 0xff5e) return String.fromCharCode(code - FULL_WIDTH_SHIFT);
   if ('\u2212\u2010\u2011\u2012\u2013'.includes(character)) return '-';
   if ('\u200b\u200e\u200f\u061c\u202a\u202c'.includes(character)) return '';
-  if (character === '\u2019') return "'";
+  if (character === '\u2019' || character === '\u066c') return "'";
   if (character === '\u066b') return '.';
-  const zero = ZEROS.find((first) => code >= first && code < first + 10);
-  return zero === undefined ? character.trim() || ' ' : String(code - zero);
+  return withLatinDigits(character).trim() || ' ';
 }
 
 /** Trims, and spells digits, minus signs and spaces in ASCII. NFKC would go too far: it makes 52 of 5². */

@@ -2,9 +2,10 @@ import { notationOfLocale, PROPERTY_TYPES, type PropertyType, type Value } from 
 import { createI18n } from '../../services/i18n';
 import {
   countWarnings,
-  describeFormat,
+  describeAnswer,
   describeMessage,
   describeQuestion,
+  describeRetype,
   describeWarning,
   findObstruction,
   leftOutNotices,
@@ -40,7 +41,7 @@ export function inspect(
   const given = properties.map(({ name, type }, index) => ({ id: `p${index}`, name, type }));
   const { reading, problem } = readImportNow(
     source,
-    { properties: given, notation: notationOfLocale(locale), t },
+    { properties: given, notation: notationOfLocale(locale), locale, t },
     { encoding },
   );
   if (problem) return { messages: [describeMessage(problem, t)] };
@@ -51,15 +52,22 @@ export function inspect(
   const obstruction = findObstruction(reading);
   if (obstruction) return { messages: [describeMessage(obstruction, t), ...messages] };
 
-  const { jsonTables, layout } = reading.table;
-  if (jsonTables.length > 1 && layout.location?.path.length)
-    messages.push(`${t('importing.options.table')}: ${layout.location.path.join('.')}`);
-  for (const question of reading.questions) {
-    const { format } = question.column;
-    const answer = question.answers.find((candidate) => candidate.format === format)?.value;
+  const { tables } = reading.table;
+  const chosenTable = tables.find(({ isChosen }) => isChosen)?.name;
+  if (chosenTable)
     messages.push(
-      `${describeQuestion(question, t)} ${t('importing.assumedAnswer', { answer, format: describeFormat(format, t) })}`,
+      `${t('importing.options.table')}: ${chosenTable}. ${t('importing.options.tableHint', { count: tables.length })}`,
     );
+  for (const question of reading.questions) {
+    const taken = question.answers.filter(({ answer }) => answer === question.column[question.topic]);
+    const assumed = taken.map(({ answer, value }) =>
+      t('importing.assumedAnswer', { answer: value, format: describeAnswer(answer, t) }),
+    );
+    messages.push([describeQuestion(question, t), ...assumed].join(' '));
+  }
+  for (const accepted of reading.retypes.filter(({ isAccepted }) => isAccepted)) {
+    const { offer, reason } = describeRetype(accepted, t);
+    messages.push(`${offer}. ${reason}`);
   }
   for (const warning of listWarnings(reading, LISTED_WARNINGS)) {
     const { place, fault } = describeWarning(warning, reading.table, t);
@@ -75,7 +83,7 @@ export function inspect(
   return {
     properties: shown.map(({ name, type, column }) => ({
       name,
-      type,
+      type: column?.property.type ?? type,
       column: column?.source.header ?? null,
     })),
     rows: reading.table.lines.map((_, row) =>

@@ -139,6 +139,10 @@ export const feed = {
     limit: '{{count, number}} skipped (limit)',
     lapsed: '{{count, number}} skipped (no subscription)',
     brokenRows: '{{count, number}} skipped (too many cells)',
+    readInPart: {
+      append: '{{summary}}. The reply was read only in part.',
+      replace: '{{summary}}. The reply was read only in part, so nothing was removed.',
+    },
     unreadableCells_one: '{{count, number}} unreadable cell left blank',
     unreadableCells_other: '{{count, number}} unreadable cells left blank',
   },

@@ -35,6 +35,7 @@ export const importing = {
     headerLine: 'Header line',
     headerLineHint: '0 if there is none.',
     table: 'Table',
+    tableHint: 'There are {{count, number}} tables here, and only this one is read.',
     wholeDocument: 'Top level',
     separators: {
       comma: 'commas',
@@ -136,6 +137,20 @@ export const importing = {
     dmy: 'day first',
     mdy: 'month first',
     ymd: 'year first',
+    usual: 'as written',
+    past: 'in the last century',
+    buddhist: 'Buddhist era',
+  },
+  joins: {
+    minus: { sources: '{{first}} − {{second}}', choice: 'Subtract from {{name}}' },
+    sign: { sources: '{{first}} signed by {{second}}', choice: 'Sign of {{name}}' },
+    time: { sources: '{{first}} + {{second}}', choice: 'Time of {{name}}' },
+    separate: 'Separate {{second}} from {{first}}',
+  },
+  retype: {
+    offer: 'Change {{name}} from {{from}} to {{to}}',
+    wouldLose: 'Otherwise cells like “{{text}}” stay blank. The values that you have are kept.',
+    wasBlank: '{{name}} has been blank so far, and this file shows what it holds.',
   },
   warning: {
     csv: 'Line {{line}}, {{column}}',
@@ -182,15 +197,21 @@ export const importing = {
     closingNote_one: 'Line {{line}} below the table was left out.',
     closingNote_other: 'Lines {{line}} to {{lastLine}} below the table were left out.',
     otherTable_one: 'Line {{line}} belongs to another table and was left out.',
-    otherTable_other:
-      'Lines {{line}} to {{lastLine}} are another table and were left out. Set the header line to import it.',
+    otherTable_other: 'Lines {{line}} to {{lastLine}} are not part of this table and were left out.',
     garbled: 'Some characters could not be read and show as �. Another encoding may fit better.',
     noHeader: 'There is no header line, so the first row is read as data.',
     tooManyCells_one: 'Line {{line}} has more cells than the header and was left out.',
     tooManyCells_other: 'Lines {{line}} to {{lastLine}} have more cells than the header and were left out.',
-    brokenRows_one: 'Line {{list}} has more cells than the header and is skipped.',
+    brokenRows_one: 'The row on line {{list}} has more cells than the header and is skipped.',
     brokenRows_other:
       '{{count, number}} rows have more cells than the header and are skipped: lines {{list}}.',
+    unevenRows_one:
+      'The row on line {{list}} has another number of cells than the others. Check its columns.',
+    unevenRows_other:
+      '{{count, number}} rows have another number of cells than the others: lines {{list}}. Check their columns.',
+    joined: '{{name}} is filled from two columns ({{column}}).',
+    otherOrder:
+      'The dates in {{column}} are written {{order}}, but the last file like this was read {{earlierOrder}}. Its objects may have day and month swapped, so check them before you import.',
     blankHeaders_one: 'Column {{list}} has a blank header.',
     blankHeaders_other: 'Columns {{list}} have blank headers.',
     duplicateHeader:
@@ -204,7 +225,8 @@ export const importing = {
       'The numbers in {{column}} do not all use the same decimal mark. Those that do not fit stay blank.',
     serialDates: 'The numbers in {{column}} are read as a spreadsheet’s serial dates.',
     unitDropped: 'The numbers in {{column}} are stored without their unit, “{{text}}”.',
-    mixedCurrencies: '{{column}} mixes currencies ({{text}}). Only the amounts are stored.',
+    mixedCurrencies:
+      '{{column}} mixes currencies ({{text}}). Amounts in any but the first stay blank. A string property would keep them all.',
     keptAsText:
       '{{column}} stays a string because it holds “{{text}}”. With another type, such cells stay blank.',
   },

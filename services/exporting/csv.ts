@@ -1,6 +1,5 @@
 import { PROPERTY_TYPES, type PropertyType, type Value } from '@rowlark/core';
 import Papa from 'papaparse';
-import { markedAsData, mayPassForClosingRow } from '../closingRows';
 import { encodeInTurns, type StreamedFile } from '../files';
 import { escapeFormula } from '../formulaText';
 
@@ -55,16 +54,10 @@ function* csvParts({ columns, items }: Sheet, dialect: Dialect, start: string): 
   // An empty line is no row to a CSV reader, but `""` is.
   const lineOf = (cells: unknown[]): string => cells.join(separator) + end || '""';
 
-  const lastCells = columns
-    .flatMap((column) => spelled(column, items.slice(-1), dialect))
-    .map((cell) => `${cell ?? ''}`);
-  const marksLast = mayPassForClosingRow(lastCells);
-  const unmarked = marksLast ? items.slice(0, -1) : items;
-
   yield start + lineOf(quoted(columns.map(({ name }) => escapeFormula(name))));
   const rowsPerPart = Math.ceil(CELLS_PER_PART / columns.length);
-  for (let from = 0; from < unmarked.length; from += rowsPerPart) {
-    const part = unmarked.slice(from, from + rowsPerPart);
+  for (let from = 0; from < items.length; from += rowsPerPart) {
+    const part = items.slice(from, from + rowsPerPart);
     const written = columns.map((column) => {
       const cells = spelled(column, part, dialect);
       // Numbers and dates never need quotes, and looking for that need is most of what writing a cell costs.
@@ -72,7 +65,6 @@ function* csvParts({ columns, items }: Sheet, dialect: Dialect, start: string): 
     });
     yield part.map((_, row) => LINE_END + lineOf(written.map((cells) => cells[row]))).join('');
   }
-  if (marksLast) yield LINE_END + markedAsData(lastCells, separator);
 }
 
 /** For the clipboard and the preview. */

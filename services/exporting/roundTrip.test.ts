@@ -119,7 +119,8 @@ describe.each(['comma', 'semicolon'] as const)(
   'with %ss, a last row that looks like no data comes back',
   (dialect) => {
     test.each([
-      ['Total', 75.5],
+      ['Total', 61.2],
+      ['Total body', 75.5],
       ['Grand total', 1],
       [null, 75.5],
       ['Note: ask "Jo", too', null],
@@ -127,6 +128,7 @@ describe.each(['comma', 'semicolon'] as const)(
       const rows = [['Shell, Ulm', 40], ['Aral; Bonn', 35.5], last];
       const table = tableOf({ Station: 'string', Litres: 'double' }, rows);
       const text = csvText(basicSheet(table.properties, table.objects), dialect);
+      expect(text).not.toMatch(/"$/);
       expect(readText(text).rows).toEqual(rows);
       expect(readText(text, { into: 'Station:string,Litres:double' }).rows).toEqual(rows);
     });

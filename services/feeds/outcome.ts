@@ -1,3 +1,4 @@
+import type { Feed } from '@rowlark/core';
 import type { Problem } from '../importing';
 
 export const FETCH_TIMEOUT_SEC = 15;
@@ -19,6 +20,8 @@ export interface TickReport {
   /** Rows with more cells than the header. */
   brokenRows: number;
   unreadableCells: number;
+  /** The feed's mode, where some of the reply was not read. A replace then removes nothing. */
+  readInPart?: Feed['mode'];
   /** Why the feed cannot go on, and how many rows that cost. */
   halt?: { reason: 'limit' | 'lapsed'; skipped: number };
 }

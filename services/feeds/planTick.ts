@@ -3,6 +3,7 @@ import { matchRows, mediaAt, valuesAt, type Rows } from '../importing';
 import type { Steps } from '../steps';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
+import type { ReadReply } from './readReply';
 
 export type TickChange = Required<Pick<Change, 'objects' | 'media'>>;
 
@@ -55,14 +56,16 @@ function differences({ values }: DataObject, row: Values): Values | undefined {
 /** The least that has to be written for a reply: nothing, where the class already holds its rows. */
 export function* planTick(
   { id: feedId, classId, mode, options }: Feed,
-  reply: Rows,
+  { rows: reply, isPartial }: ReadReply,
   { objects, properties }: Pick<ClassData, 'objects' | 'properties'>,
   fetchedAt: string,
 ): Steps<TickChange> {
   const { keyPropertyId, keepNewest, fetchTimePropertyId } = options;
   const rows = keptRows(reply, keepNewest);
   const { owned, others } = splitByOwner(objects, feedId);
-  const replacesOthers = mode === 'replace' && options.replacesAll;
+  // An object's row may be among the lines that were not read.
+  const holdsBack = isPartial && mode === 'replace';
+  const replacesOthers = mode === 'replace' && options.replacesAll && !holdsBack;
   const addsEveryRow = mode === 'append' && keyPropertyId === null;
 
   // An object that was edited by hand still stands for its row, which would otherwise come back as a twin.
@@ -86,7 +89,7 @@ export function* planTick(
   const earlier = owned.filter((object) => !inReply.has(object));
   const roomForEarlier =
     mode === 'replace' ? 0 : (keepNewest ?? Infinity) - inReply.size - match.fresh.length;
-  const surplus = earlier.slice(0, Math.max(0, earlier.length - roomForEarlier));
+  const surplus = holdsBack ? [] : earlier.slice(0, Math.max(0, earlier.length - roomForEarlier));
 
   return {
     objects: [

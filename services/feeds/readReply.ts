@@ -1,8 +1,10 @@
 import type { Feed, ImportPlan } from '@rowlark/core';
 import {
   createReader,
+  isPartial,
   NO_CHOICES,
   readWithPlan,
+  settledLayout,
   type ImportSource,
   type ImportTarget,
   type Rows,
@@ -13,8 +15,10 @@ import type { OrFailure } from './outcome';
 
 type Mapping = Feed['options']['mapping'];
 
-interface ReadReply {
+export interface ReadReply {
   rows: Rows;
+  /** Some lines were not read, so a row that seems gone may still be in the reply. */
+  isPartial: boolean;
   /** Set when this reply settled how the next ones are read. */
   newMapping?: Mapping;
 }
@@ -62,6 +66,12 @@ function withArrivedColumns(plan: ImportPlan, { columns }: Rows): ImportPlan {
   return { ...plan, columns: [...arrived, ...others] };
 }
 
+/** A CSV plan that does not say which lines are left out takes that from its next reply with rows. */
+function withSettledLayout(plan: ImportPlan, { table, rowCount }: Rows): ImportPlan {
+  const isOpen = plan.layout.format === 'csv' && !plan.layout.leavesOut && rowCount > 0;
+  return isOpen ? { ...plan, layout: settledLayout(table) } : plan;
+}
+
 export function* readReply(
   body: ImportSource,
   feed: Feed,
@@ -79,6 +89,10 @@ export function* readReply(
 
   const hasKey = rows.columns.some(({ property }) => property.id === keyPropertyId);
   if (keyPropertyId !== null && rows.rowCount > 0 && !hasKey) return { failure: { code: 'keyMissing' } };
-  const latest = plan && withArrivedColumns(plan, rows);
-  return { rows, newMapping: latest && latest !== mapping?.plan ? { url, plan: latest } : undefined };
+  const latest = plan && withSettledLayout(withArrivedColumns(plan, rows), rows);
+  return {
+    rows,
+    isPartial: isPartial(rows.table, fullPlan),
+    newMapping: latest && latest !== mapping?.plan ? { url, plan: latest } : undefined,
+  };
 }

@@ -139,6 +139,50 @@ test('a key that only some replies have fills its property while it is there', a
   expect(await tick({ id: 'a' })).toBe('a');
 });
 
+test('a replace feed does not look for a second table or a total that its first reply lacked', async () => {
+  const { device, tick } = await scene({ Id: 'integer', Level: 'integer' });
+  device.answerWith('id,level\n1,5\n2,6\n3,7');
+  await device.start({ format: 'csv', mode: 'replace' });
+  await tick('id,level\n1,5\n2,6\n3,7');
+  expect(await tick('id,level\n1,5\n\nsensor,offline\n2,6\n3,7')).toBe('15 26 37 ');
+  expect(await tick('id,level\n1,5\n\nRoof\nsensor,offline\n2,6\n3,7\nTotal,18')).toMatch(/^15 26 37 +18$/);
+});
+
+test('a reply that was read only in part removes nothing, and says so', async () => {
+  const { device, classId, ids, tick, message } = await scene();
+  await device.start({ format: 'csv', mode: 'replace', options: { replacesAll: true } });
+  await tick('id,level\na,1\nb,2');
+  await device.store.save({ objects: [{ classId, values: { [ids.Id!]: 'mine' } }] });
+  expect(await tick('id,level\nb,2,5\nc,3')).toBe('a1 b2 mine c3');
+  expect(message()).toMatch(/read only in part, so nothing was removed/);
+  expect(await tick('id,level\nb,2\nc,3')).toBe('b2 c3');
+});
+
+test('a feed keeps to its table among several, and removes nothing while there are more than it knows', async () => {
+  const { device, tick } = await scene();
+  const station = 'station,town,height\nRoof,Oslo,12\n\n';
+  await device.start({ format: 'csv', mode: 'replace' });
+  await tick(`${station}id,level\na,1\nb,2`);
+  expect(await tick(`${station}id,level\nb,2`)).toBe('b2');
+  expect(await tick(`${station}id,level\nc,3\n\nlate,rows,from,cache\nb,2,0,0`)).toBe('b2 c3');
+});
+
+test('a mapping that does not say which lines are left out learns that from its next reply', async () => {
+  const { device, tick } = await scene();
+  await device.start({ format: 'csv', mode: 'replace' });
+  await tick('id,level\na,1\nb,2\nTotal,3');
+  const { id, options } = device.dataClass().feed!;
+  const plan = {
+    ...options.mapping!.plan,
+    layout: { format: 'csv' as const, separator: ',', headerLine: 1 },
+  };
+  await device.store.save({
+    feeds: [{ id, options: { ...options, mapping: { ...options.mapping!, plan } } }],
+  });
+  await tick('id,level\nb,2\nc,4\nTotal,6');
+  expect(await tick('id,level\nb,2\nc,4\nTotal,6')).toBe('b2 c4');
+});
+
 test('rows and cells that cannot be read are reported', async () => {
   const { device, tick, message } = await scene();
   await device.start({ format: 'csv' });

@@ -40,14 +40,14 @@ export async function storeReply(
   const read = await runInSlices(readReply(body, feed, { properties, notation, t }), { signal });
   if (read.failure) return read;
   const { rows, newMapping: mapping } = read;
-  const planned = await runInSlices(planTick(feed, rows, dataClass, fetchedAt), { signal });
+  const planned = await runInSlices(planTick(feed, read, dataClass, fetchedAt), { signal });
 
   let halt: TickReport['halt'];
   const saved = await store.save(() => {
     if (signal.aborted) throw new Error('The tick was cancelled.');
     // An edit or a pull may have come between the slices.
     const latest = classOf(store, feed);
-    const change = latest === dataClass ? planned : runNow(planTick(feed, rows, latest, fetchedAt));
+    const change = latest === dataClass ? planned : runNow(planTick(feed, read, latest, fetchedAt));
     halt = findHalt(store, feed, change);
     if (halt) return {};
     if (!mapping) return change;
@@ -63,6 +63,7 @@ export async function storeReply(
     updated: saved.updated,
     removed: saved.deleted,
     brokenRows: rows.table.leftOut.filter(({ reason }) => reason === 'tooManyCells').length,
+    readInPart: read.isPartial ? feed.mode : undefined,
     unreadableCells: countWarnings(rows),
     halt: saved.skipped > 0 ? { reason: 'limit', skipped: saved.skipped } : halt,
   };

@@ -22,17 +22,19 @@ export function describeFailure(failure: FeedFailure, t: TFunction): string {
 }
 
 function describeReport(report: TickReport, t: TFunction): string {
-  const { halt } = report;
+  const { halt, readInPart, brokenRows } = report;
   const counts = (['added', 'updated', 'removed', 'brokenRows', 'unreadableCells'] as const)
     .filter((name) => report[name] > 0 || (halt && name === 'added'))
     .map((name): string => t(`feed.report.${name}`, { count: report[name] }));
   if (halt) counts.splice(1, 0, t(`feed.report.${halt.reason}`, { count: halt.skipped }));
-  return counts.join(', ') || t('feed.report.unchanged');
+  const summary = counts.join(', ') || t('feed.report.unchanged');
+  const isSaid = readInPart === 'append' && brokenRows > 0;
+  return readInPart && !isSaid ? t(`feed.report.readInPart.${readInPart}`, { summary }) : summary;
 }
 
 export function lastRunOf(outcome: TickOutcome, at: string, t: TFunction): LastRun {
   if (outcome.failure) return { at, message: describeFailure(outcome.failure, t), isTrouble: true };
-  const { rowCount, halt, brokenRows, unreadableCells } = outcome;
-  const isTrouble = halt !== undefined || brokenRows + unreadableCells > 0;
+  const { rowCount, halt, brokenRows, unreadableCells, readInPart } = outcome;
+  const isTrouble = halt !== undefined || readInPart !== undefined || brokenRows + unreadableCells > 0;
   return { at, message: describeReport(outcome, t), rowCount, isTrouble };
 }

@@ -8,7 +8,7 @@ export type CellKind = 'blank' | 'text' | 'year' | 'number' | 'date';
 export function kindOf(cell: string): CellKind {
   const text = cellText(cell);
   if (text === '' || isNoValueMark(text)) return 'blank';
-  if (!/\d/.test(text)) return 'text';
+  if (!/\p{Nd}/u.test(text)) return 'text';
   if (/^(?:1[89]|2[01])\d\d$/.test(text)) return 'year';
   if ((readNumberWith('.', text) ?? readNumberWith(',', text) ?? unitAfterNumber(text)) !== undefined)
     return 'number';
@@ -20,4 +20,9 @@ export function kindOf(cell: string): CellKind {
 
 export function isValueKind(kind: CellKind | undefined): boolean {
   return kind === 'number' || kind === 'year' || kind === 'date';
+}
+
+/** A year is a number like any other here. */
+export function isSameKind(first: CellKind | undefined, second: CellKind | undefined): boolean {
+  return (first === 'year' ? 'number' : first) === (second === 'year' ? 'number' : second);
 }

@@ -1,5 +1,6 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { LIMITS, toMegabytes } from '@rowlark/core';
+import type { Steps } from '../steps';
 import { ImportError, type Problem } from './messages';
 
 /** A file's bytes, or pasted text. */
@@ -24,6 +25,8 @@ export const ENCODINGS = [
   'utf-16be',
 ] as const;
 
+const BYTES_PER_STEP = 131_072;
+
 export const TOO_LARGE: Problem = { code: 'tooLarge', limit: toMegabytes(LIMITS.importBytes) };
 
 // How zip archives (.xlsx, .ods, .numbers) and .xls files start; then PDF, PNG, JPEG, gzip and SQLite.
@@ -36,15 +39,27 @@ function refuseBinary(bytes: Uint8Array): void {
   if (BINARY_STARTS.some((mark) => start.startsWith(mark))) throw new ImportError({ code: 'notText' });
 }
 
-/** A byte order mark decides the encoding, else the one chosen. Garbled text waits for a choice. */
-export function decode(
+/** A byte order mark decides the encoding, else the one chosen. */
+function* toText(bytes: Uint8Array, encoding = 'utf-8'): Steps<string> {
+  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? encoding);
+  const parts: string[] = [];
+  for (let from = 0; from < bytes.length; from += BYTES_PER_STEP) {
+    const to = from + BYTES_PER_STEP;
+    parts.push(decoder.decode(bytes.subarray(from, to), { stream: to < bytes.length }));
+    yield from / bytes.length;
+  }
+  return parts.join('');
+}
+
+/** Garbled text waits until an encoding is chosen. */
+export function* decode(
   source: ImportSource,
   encoding: string | undefined,
-): { text: string; isGarbled: boolean } {
+): Steps<{ text: string; isGarbled: boolean }> {
   if (source.length > LIMITS.importBytes) throw new ImportError(TOO_LARGE);
   const isFile = typeof source !== 'string';
   if (isFile) refuseBinary(source);
-  const text = isFile ? legacyHookDecode(source, encoding ?? 'utf-8') : source.replace(/^\ufeff/, '');
+  const text = isFile ? yield* toText(source, encoding) : source.replace(/^\ufeff/, '');
   // UTF-16 read as anything else has a NUL beside each letter.
   const isGarbled = text.includes('\ufffd') || /^\0?(?:[^\0]\0){3}/.test(text);
   if (isGarbled && isFile && !encoding) throw new ImportError({ code: 'needsEncoding' });

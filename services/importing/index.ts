@@ -15,5 +15,7 @@ export {
   type Table,
 } from './table';
 export * from './wording';
-export { rememberPlan } from './plans';
-export { propertyEditsFor } from './propertyEdits';
+export { isPartial } from './followPlan';
+export { possibleJoins } from './suggestJoins';
+export { rememberPlan, settledLayout } from './plans';
+export { blankPropertyIdsOf, propertyEditsFor } from './propertyEdits';

@@ -4,13 +4,17 @@ import {
   uniqueName,
   type CellFormat,
   type ImportPlan,
+  type JoinRole,
   type Notation,
+  type PlannedColumn,
   type PropertyType,
+  type YearReading,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { meaningOf } from '../meanings';
 import { findPlan, plannedColumns } from './plans';
-import type { TargetProperty } from './reading';
+import type { JoinedColumn, TargetProperty } from './reading';
+import { suggestDifference, suggestJoin } from './suggestJoins';
 import { columnLabel, headerKey, oneLine, type SourceColumn, type Table } from './table';
 
 /** The class that rows are read for, and the device that reads them. */
@@ -23,19 +27,28 @@ export interface ImportTarget {
   addsProperties?: boolean;
   /** Suggests doubles for whole numbers too. A feed that says 21 now may say 21.5 a minute later. */
   expectsFractions?: boolean;
+  /** The properties that are blank in every object. */
+  blankPropertyIds?: readonly string[];
   notation: Notation;
+  /** Such as "th-TH", for the calendar that people there use. */
+  locale?: string;
   t: TFunction;
 }
 
 export type Destination =
   | { kind: 'property'; propertyId: string }
   | { kind: 'new'; name?: string; type?: PropertyType }
+  /** Into the property that the column with this key fills. */
+  | { kind: 'join'; key: string; role: JoinRole }
   | { kind: 'ignore' };
 
 /** What a person chose for a column in the preview. */
 export interface ColumnChoice {
   destination?: Destination;
   format?: CellFormat;
+  years?: YearReading;
+  /** The answer to an offer to change the type of its property. */
+  retypes?: boolean;
 }
 
 /** By column key. */
@@ -43,6 +56,7 @@ export type ColumnChoices = ReadonlyMap<string, ColumnChoice>;
 
 export interface MappedColumn {
   source: SourceColumn;
+  joined?: JoinedColumn;
   id: string;
   name: string;
   /** Left open for a new property whose type is to be suggested. */
@@ -85,7 +99,7 @@ function createNamer(
   };
 }
 
-/** Each property goes to one column: by a person's choice, else as remembered, else by name, else by meaning. */
+/** Where each column goes: by a person's choice, else as remembered, else by name, else by meaning. */
 function findDestinations(
   table: Table,
   { properties, plans = [], t }: ImportTarget,
@@ -93,15 +107,28 @@ function findDestinations(
 ): Map<SourceColumn, Destination> {
   const destinations = new Map<SourceColumn, Destination>();
   const freeIds = new Set(properties.map(({ id }) => id));
+  const unjoinedKeys = new Set(table.columns.map(({ key }) => key));
+  const claim = (destination: Destination): boolean => {
+    if (destination.kind === 'join') return unjoinedKeys.delete(destination.key);
+    return destination.kind !== 'property' || freeIds.delete(destination.propertyId);
+  };
+  const filled = (): { source: SourceColumn; property: TargetProperty }[] =>
+    table.columns.flatMap((source) => {
+      const destination = destinations.get(source);
+      const property =
+        destination?.kind === 'property' && properties.find(({ id }) => id === destination.propertyId);
+      return property && unjoinedKeys.has(source.key) ? { source, property } : [];
+    });
   const assign = (find: (column: SourceColumn) => Destination | undefined): void => {
     for (const column of table.columns) {
       const found = destinations.has(column) ? undefined : find(column);
-      if (found && (found.kind !== 'property' || freeIds.delete(found.propertyId)))
-        destinations.set(column, found);
+      if (found && claim(found)) destinations.set(column, found);
     }
   };
   const to = (propertyId?: string | null): Destination | undefined =>
     propertyId ? { kind: 'property', propertyId } : undefined;
+  const asPlanned = (planned: PlannedColumn | undefined): Destination | undefined =>
+    planned?.role ? undefined : to(planned?.propertyId);
 
   const plan = findPlan(plans, table);
   const inThisPlan = plannedColumns(plan ? [plan] : []);
@@ -114,11 +141,16 @@ function findDestinations(
   assign(({ key }) => choices.get(key)?.destination);
   assign(({ key }) => {
     const planned = inThisPlan.get(headerKey(key));
-    return planned?.isDeclined ? { kind: 'ignore' } : to(planned?.propertyId);
+    return planned?.isDeclined ? { kind: 'ignore' } : asPlanned(planned);
+  });
+  assign(({ key }) => {
+    const { role, propertyId } = inThisPlan.get(headerKey(key)) ?? {};
+    const first = role && filled().find(({ property }) => property.id === propertyId);
+    return first && { kind: 'join', key: first.source.key, role };
   });
   assignByName(headerKey, (column) => columnLabel(column, t));
   // The third nameless column of one bank has nothing to do with another's.
-  assign(({ header, key }) => (header === '' ? undefined : to(inAnyPlan.get(headerKey(key))?.propertyId)));
+  assign(({ header, key }) => (header === '' ? undefined : asPlanned(inAnyPlan.get(headerKey(key)))));
   const nameProperty = createNamer([], t);
   const namesInNewClass = new Map(table.columns.map((column) => [column, nameProperty(column)]));
   assignByName(looseKey, (column) => namesInNewClass.get(column) ?? '');
@@ -136,6 +168,18 @@ function findDestinations(
   assign(({ header }) => withMeaning(meaningOf(header)));
   // American statements have no column for the payee, and name it in the description.
   assign(({ header }) => (headerKey(header) === 'description' ? withMeaning('payee') : undefined));
+  const difference = suggestDifference(
+    table.columns.filter((column) => !destinations.has(column)),
+    properties.filter(({ id }) => freeIds.has(id)),
+  );
+  assign((column) => (column === difference?.credit ? to(difference.amount.id) : undefined));
+  const firsts = filled();
+  assign((column) =>
+    suggestJoin(
+      column,
+      firsts.filter(({ source }) => unjoinedKeys.has(source.key)),
+    ),
+  );
   return destinations;
 }
 
@@ -148,6 +192,7 @@ export function mapColumns(table: Table, target: ImportTarget, choices: ColumnCh
 
   for (const source of table.columns) {
     const destination = destinations.get(source) ?? (addsProperties ? { kind: 'new' } : undefined);
+    if (destination?.kind === 'join') continue;
     if (!destination) mapping.unmatched.push(source);
     else if (destination.kind === 'ignore') mapping.declined.push(source);
     else if (destination.kind === 'property') {
@@ -158,6 +203,12 @@ export function mapColumns(table: Table, target: ImportTarget, choices: ColumnCh
       const name = nameProperty(source, destination.name);
       mapping.mapped.push({ source, id: source.id, name, type: destination.type, isNew: true });
     }
+  }
+  for (const [source, destination] of destinations) {
+    if (destination.kind !== 'join') continue;
+    const first = mapping.mapped.find((mapped) => mapped.source.key === destination.key);
+    if (first) first.joined = { source, role: destination.role };
+    else mapping.unmatched.push(source);
   }
   return mapping;
 }

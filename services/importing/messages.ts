@@ -23,7 +23,9 @@ export type LeftOutReason =
 export type Notice =
   | { code: LeftOutReason; line: number; lastLine: number; count: number }
   | { code: 'garbled' | 'noHeader' }
-  | { code: 'brokenRows' | 'blankHeaders' | 'unmatchedColumns'; list: string; count: number }
+  | { code: 'brokenRows' | 'unevenRows' | 'blankHeaders' | 'unmatchedColumns'; list: string; count: number }
+  | { code: 'joined'; column: string; name: string }
+  | { code: 'otherOrder'; column: string; order: string; earlierOrder: string }
   | { code: 'tooManyProperties'; limit: number }
   | { code: 'duplicateHeader' | 'mixedDateOrders' | 'mixedDecimalMarks' | 'serialDates'; column: string }
   | { code: 'unitDropped' | 'mixedCurrencies' | 'keptAsText'; column: string; text: string };

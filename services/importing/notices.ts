@@ -1,11 +1,12 @@
-import { currencyIn, LIMITS } from '@rowlark/core';
+import { currencyIn, LIMITS, type CellFormat } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import { firstTexts } from './cells';
-import { unitOf } from './columns/convert';
+import { kindOf } from './cellKinds';
+import { currenciesOf, unitOf } from './columns/convert';
 import type { Mapping } from './mapping';
 import { asList, excerpt, type Notice } from './messages';
-import type { ReadColumn } from './reading';
+import { textAt, type ReadColumn } from './reading';
 import { columnLabel, oneLine, type Table } from './table';
+import { describeAnswer, describeSources } from './wording';
 
 /** One notice for each run of lines that were left out for the same reason. */
 export function leftOutNotices({ leftOut }: Table): Notice[] {
@@ -29,6 +30,7 @@ export function tableNotices(table: Table, { unmatched, isOverLimit }: Mapping, 
   if (table.isGarbled) notices.push({ code: 'garbled' });
   const broken = table.leftOut.filter(({ reason }) => reason === 'tooManyCells').map(({ line }) => line);
   if (broken.length > 0) notices.push({ code: 'brokenRows', ...asList(broken) });
+  if (table.unevenLines.length > 0) notices.push({ code: 'unevenRows', ...asList(table.unevenLines) });
   if (table.layout.headerLine === 0) notices.push({ code: 'noHeader' });
   else if (nameless.length > 0) notices.push({ code: 'blankHeaders', ...asList(nameless) });
   for (const column of new Set(repeated.map(({ header }) => excerpt(header))))
@@ -42,17 +44,23 @@ export function tableNotices(table: Table, { unmatched, isOverLimit }: Mapping, 
   return notices;
 }
 
-function currenciesIn({ source, values }: ReadColumn): string[] {
-  if (!firstTexts(source.cells, 20).some(currencyIn)) return [];
-  const read = source.cells.slice(0, 10_000).filter((_, row) => values[row] !== null);
-  return [...new Set(read.flatMap((cell) => currencyIn(cell) ?? []))];
+function currenciesIn(read: ReadColumn): string[] {
+  const unread = read.unreadable.slice(0, 100).map((row) => textAt(read, row));
+  const others = unread.flatMap((text) => (kindOf(text) === 'number' && currencyIn(text)) || []);
+  return others.length > 0 ? [...new Set([...currenciesOf(read.source), ...others])] : [];
+}
+
+interface Circumstances {
+  isMixed: boolean | undefined;
+  obstacle: string | undefined;
+  /** The order that the last file was read in, where this one's dates contradict it. */
+  earlierOrder: CellFormat | null | undefined;
 }
 
 /** What reading a column left out or assumed. */
 export function columnNotices(
   read: ReadColumn,
-  isMixed: boolean,
-  obstacle: string | undefined,
+  { isMixed, obstacle, earlierOrder }: Circumstances,
   t: TFunction,
 ): Notice[] {
   const notices: Notice[] = [];
@@ -62,6 +70,15 @@ export function columnNotices(
   const currencies = isNumeric ? currenciesIn(read) : [];
 
   if (isMixed) notices.push({ code: isNumeric ? 'mixedDecimalMarks' : 'mixedDateOrders', column });
+  if (earlierOrder && read.format)
+    notices.push({
+      code: 'otherOrder',
+      column,
+      order: describeAnswer(read.format, t),
+      earlierOrder: describeAnswer(earlierOrder, t),
+    });
+  if (read.joined)
+    notices.push({ code: 'joined', column: describeSources(read, t), name: read.property.name });
   if (unit) notices.push({ code: 'unitDropped', column, text: unit });
   if (currencies.length > 1) notices.push({ code: 'mixedCurrencies', column, text: asList(currencies).list });
   if (read.format === 'serialDays') notices.push({ code: 'serialDates', column });

@@ -1,4 +1,9 @@
-import { REMEMBERED_IMPORT_PLANS, type ImportPlan } from '@rowlark/core';
+import {
+  REMEMBERED_IMPORT_PLANS,
+  type ImportPlan,
+  type PlannedColumn,
+  type TableLayout,
+} from '@rowlark/core';
 import type { ReadColumn, TargetProperty } from './reading';
 import { headerKey, type KnownHeaders, type SourceColumn, type Table } from './table';
 
@@ -23,7 +28,7 @@ export function rememberPlan(plans: readonly ImportPlan[], plan: ImportPlan): Im
 }
 
 /** The plans' columns by `headerKey`. Where several plans know a header, the first one counts. */
-export function plannedColumns(plans: readonly ImportPlan[]): Map<string, ImportPlan['columns'][number]> {
+export function plannedColumns(plans: readonly ImportPlan[]): Map<string, PlannedColumn> {
   const columns = plans.flatMap((plan) => plan.columns).reverse();
   return new Map(columns.map((column) => [headerKey(column.header), column]));
 }
@@ -39,21 +44,32 @@ export function knownHeadersOf(
   ]);
 }
 
+/** A table's layout, with the kinds of line that may be left out of the next one too. A broken row is never one. */
+export function settledLayout({ layout, leftOut }: Table): TableLayout {
+  const foreseeable = leftOut.filter(({ reason, text }) => text !== '' && reason !== 'tooManyCells');
+  return { ...layout, leavesOut: [...new Set(foreseeable.map(({ reason }) => reason))] };
+}
+
+/** `earlier` is the plan that the class has for the same headers. */
 export function toPlan(
   table: Table,
   columns: readonly ReadColumn[],
   declined: readonly SourceColumn[],
-  keyPropertyId: string | null = null,
+  earlier: ImportPlan | undefined,
 ): ImportPlan {
+  const keyPropertyId = earlier?.keyPropertyId ?? null;
   return {
-    layout: table.layout,
+    // A month without an accent in it says nothing about the bank's encoding.
+    layout: { ...settledLayout(table), encoding: table.layout.encoding ?? earlier?.layout.encoding },
     columns: table.columns.map((source) => {
-      const read = columns.find((column) => column.source === source);
+      const read = columns.find((column) => column.source === source || column.joined?.source === source);
       return {
         header: source.key,
         propertyId: read?.property.id ?? null,
         // A column without values has not shown its format yet.
         format: read?.values.some((value) => value !== null) ? read.format : null,
+        ...(read?.years && { years: read.years }),
+        ...(read?.joined?.source === source && { role: read.joined.role }),
         isDeclined: declined.includes(source),
       };
     }),

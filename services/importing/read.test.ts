@@ -12,6 +12,7 @@ import {
   NO_CHOICES,
   valuesAt,
 } from '.';
+import { decode } from './decode';
 
 const device = { notation: notationOfLocale('en-US'), t: createI18n('en-US').t };
 const properties = propertiesOf('Date:date,Payee:string,Amount:double');
@@ -108,10 +109,65 @@ describe('choices', () => {
     expect(rowsOf(reading)).toEqual([{ Name: 'Shell' }, { Name: 'Total' }]);
   });
 
+  it('offer each table of a file, the largest first unless another has the names of the class', () => {
+    const text =
+      'Body\nDate,Amount\n2024-03-01,71.8\n\nActivities\nDay,Kind,Steps\n2024-03-01,Walk,8120\n2024-03-02,Run,11004';
+    const { tables } = read(text, { properties: [] }).table;
+    expect(tables).toMatchObject([
+      { name: 'Body', rowCount: 1, isChosen: false },
+      { name: 'Activities', rowCount: 2, isChosen: true },
+    ]);
+    expect(read(text, { properties: [], layout: tables[0].layout }).table.lines).toEqual([3]);
+    expect(rowsOf(read(text))).toEqual([{ Date: '2024-03-01', Amount: 71.8 }]);
+  });
+
+  it('join two columns into a new property', () => {
+    const columns = { Out: { destination: { kind: 'join', key: 'In', role: 'minus' } } };
+    expect(read('In,Out\n,1.5\n,2', { properties: [], columns }).columns).toMatchObject([
+      { property: { name: 'In', type: 'double' }, values: [-1.5, -2] },
+    ]);
+  });
+
+  it('decode a large file in steps, with no letter broken between two', () => {
+    const steps = decode(new TextEncoder().encode('녹'.repeat(200_000)), undefined);
+    expect([steps.next().done, steps.next().done]).toEqual([false, false]);
+    expect(runNow(steps).text).toBe('녹'.repeat(200_000));
+  });
+
   it('read Shift JIS once it is chosen', () => {
     expect(rowsOf(read(bytesOf('Payee\n\x93\x8c\x8b\x9e'), { layout: { encoding: 'shift-jis' } }))).toEqual([
       { Payee: '東京' },
     ]);
+  });
+});
+
+describe('a better type for a property', () => {
+  const whole = propertiesOf('Amount:integer');
+
+  it('is preselected where a cell would stay blank, and can be declined', () => {
+    const text = 'Amount\n200\n1.37';
+    expect(read(text, { properties: whole })).toMatchObject({
+      retypes: [{ to: 'double', text: '1.37', isAccepted: true }],
+      columns: [{ values: [200, 1.37] }],
+    });
+    expect(read(text, { properties: whole, columns: { Amount: { retypes: false } } })).toMatchObject({
+      retypes: [{ isAccepted: false }],
+      columns: [{ values: [200, null], unreadable: [1] }],
+    });
+    expect(read(`Payee\n${'x'.repeat(2001)}`).retypes).toMatchObject([{ to: 'text', isAccepted: true }]);
+  });
+
+  it('is offered for a property that earlier files left blank, and for no other string', () => {
+    const first = read('Payee,Cleared\nRent,', { properties: [] });
+    const target = { properties: newPropertiesOf(first), plans: [first.plan] };
+    const blankPropertyIds = [target.properties[1].id];
+    const text = 'Payee,Cleared\nRent,25/03/2024';
+    expect(read(text, { ...target, blankPropertyIds }).columns[1]).toMatchObject({
+      property: { type: 'date' },
+      values: ['2024-03-25'],
+    });
+    expect(read(text, target).retypes).toEqual([]);
+    expect(read(text, { ...target, plans: [], blankPropertyIds }).retypes).toEqual([]);
   });
 });
 
@@ -131,8 +187,40 @@ describe('plans', () => {
     ]);
   });
 
-  it('give way to what a later file shows', () => {
-    expect(rowsOf(read('Booked,Text,Payee\n05/26/2024,Tea,y', { plans: [plan] }))[0].Date).toBe('2024-05-26');
+  it('give way to the date order that a later file shows, and say so', () => {
+    const later = (date) => read(`Booked,Text,Payee\n${date},Tea,y`, { plans: [plan] });
+    const contradiction = expect.objectContaining({ code: 'otherOrder', earlierOrder: 'day first' });
+    expect(rowsOf(later('05/26/2024'))[0].Date).toBe('2024-05-26');
+    expect(later('05/26/2024').notices).toContainEqual(contradiction);
+    expect(later('2024-05-26').notices).not.toContainEqual(contradiction);
+  });
+
+  it('remember an encoding for the same headers, also past a month in UTF-8', () => {
+    const latin = bytesOf('Payee\nCaf\xe9');
+    const first = read(latin, { layout: { encoding: 'windows-1252' } });
+    const second = read(new TextEncoder().encode('Payee\nCafé'), { plans: [first.plan] });
+    const third = read(latin, { plans: [second.plan] });
+    expect([second, third].flatMap(rowsOf)).toEqual([{ Payee: 'Café' }, { Payee: 'Café' }]);
+    const otherBank = readImportNow(bytesOf('Payee,Amount\n\xa3\xf3d\x9f,5'), {
+      ...device,
+      properties,
+      plans: [first.plan],
+    });
+    expect(otherBank.problem.code).toBe('needsEncoding');
+  });
+
+  it('remember joined columns, for imports and for feeds', () => {
+    const columns = {
+      up: { destination: to('Amount') },
+      down: { destination: { kind: 'join', key: 'up', role: 'minus' } },
+    };
+    const joined = importPlanSchema.parse(read('[{"down":1.5},{"up":2}]', { columns }).plan);
+    expect(rowsOf(read('[{"up":4},{"down":3}]', { plans: [joined] }))).toEqual([
+      { Amount: 4 },
+      { Amount: -3 },
+    ]);
+    const { reading } = runNow(readWithPlan('[{"down":3}]', joined, properties, device.notation));
+    expect(rowsOf(reading)).toEqual([{ Amount: -3 }]);
   });
 
   it('match long headers to their shortened properties, with or without a plan', () => {

@@ -3,10 +3,14 @@ import {
   sumOf,
   type CellFormat,
   type ImportPlan,
+  type JoinRole,
   type MediaSource,
+  type Notation,
   type Property,
+  type PropertyType,
   type Value,
   type Values,
+  type YearReading,
 } from '@rowlark/core';
 import { cellText } from './cells';
 import type { Converted } from './columns/convert';
@@ -15,18 +19,32 @@ import type { SourceColumn, Table } from './table';
 
 export type TargetProperty = Pick<Property, 'id' | 'name' | 'type'>;
 
-export interface ReadColumn extends Converted {
+/** A second column that takes part in a property's value. */
+export interface JoinedColumn {
   source: SourceColumn;
+  role: JoinRole;
+}
+
+/** How one property's values come from the file. */
+export interface ColumnRecipe {
+  source: SourceColumn;
+  joined?: JoinedColumn;
+  /** With the type that it has after the import. */
   property: TargetProperty;
   /** The property has yet to be saved. */
   isNew: boolean;
+  /** Set where the import changes the property's type. */
+  retypedWith?: Required<Notation>;
   format: CellFormat | null;
+  years?: YearReading;
 }
+
+export interface ReadColumn extends ColumnRecipe, Converted {}
 
 /** Values by column, wherever they come from. */
 export interface ValueColumns {
   rowCount: number;
-  columns: Pick<ReadColumn, 'property' | 'isNew' | 'values'>[];
+  columns: Pick<ReadColumn, 'property' | 'isNew' | 'retypedWith' | 'values'>[];
 }
 
 /** A table with every cell checked. Columns that are ignored are not among `columns`. */
@@ -35,16 +53,32 @@ export interface Rows extends ValueColumns {
   columns: ReadColumn[];
 }
 
+export type Answer = CellFormat | YearReading;
+
 /** A column that reads more than one way. */
 export interface Question {
   column: ReadColumn;
+  /** The column's field that holds the answer in force, and the choice's field that changes it. */
+  topic: 'format' | 'years';
   /** A cell that shows the difference. */
   text: string;
-  answers: { format: CellFormat; value: Value }[];
+  answers: { answer: Answer; value: Value }[];
+}
+
+/** A change of a property's type that would be part of the import. */
+export interface RetypeOffer {
+  source: SourceColumn;
+  /** As it is now. */
+  property: TargetProperty;
+  to: PropertyType;
+  /** A cell that stays blank without it. Undefined where the reason is that the property has no values yet. */
+  text: string | undefined;
+  isAccepted: boolean;
 }
 
 export interface Reading extends Rows {
   questions: Question[];
+  retypes: RetypeOffer[];
   notices: Notice[];
   /** Reads the next file of this kind the same way. Its key is the one remembered for these headers. */
   plan: ImportPlan;
@@ -62,8 +96,9 @@ export function valuesAt({ columns }: ValueColumns, row: number): Values {
   return values;
 }
 
-export function textAt({ source }: Pick<ReadColumn, 'source'>, row: number): string {
-  return cellText(source.cells[row] ?? '');
+export function textAt({ source, joined }: Pick<ReadColumn, 'source' | 'joined'>, row: number): string {
+  const text = cellText(source.cells[row] ?? '');
+  return joined ? `${text} ${textAt(joined, row)}`.trim() : text;
 }
 
 /** The URLs behind the picture and movie values of the given rows, each once. */

@@ -4,9 +4,9 @@ import {
   LIMITS,
   nameKey,
   uniqueName,
-  type JsonLocation,
   type PropertyType,
   type TableLayout,
+  type YearReading,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { cellText, isBlank } from './cells';
@@ -27,6 +27,7 @@ export interface SourceColumn {
   holdsJsonNumbers?: boolean;
   /** `cleanText` would change none of its cells. */
   isClean?: boolean;
+  years?: YearReading;
   cells: string[];
 }
 
@@ -39,9 +40,14 @@ export interface LeftOutLines {
   text: string;
 }
 
-export interface JsonTableChoice {
-  location: JsonLocation;
+/** One of several tables in a file. */
+export interface TableChoice {
+  /** What to choose in order to read it. */
+  layout: Pick<TableLayout, 'location' | 'headerLine'>;
+  /** Empty for the top level of a JSON document. */
+  name: string;
   rowCount: number;
+  isChosen: boolean;
 }
 
 export interface Table {
@@ -52,8 +58,10 @@ export interface Table {
   lines: number[];
   /** All of the file that is neither the header nor a row, in file order. */
   leftOut: LeftOutLines[];
-  /** The tables of a JSON document, the likeliest first. */
-  jsonTables: JsonTableChoice[];
+  /** Rows that were padded or lost empty cells, where the others needed neither. */
+  unevenLines: number[];
+  /** Empty unless the file holds several. */
+  tables: TableChoice[];
   isGarbled?: boolean;
 }
 

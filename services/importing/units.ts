@@ -8,7 +8,7 @@ const LETTER_UNITS = '[mlLhsWVAKNJ]';
 
 const NUMBER_WITH_UNIT = new RegExp(`^[-+−]?[\\d.,' ]{0,30}\\d(?:\\s?(${UNITS})|\\s(${LETTER_UNITS}))$`);
 const UNIT_LABEL = new RegExp(
-  `^(?:(?:in )?(?:${UNITS}|${LETTER_UNITS})|[([].{1,20}[)\\]]|[a-zµ°]{1,4}/[a-z]{1,3}[²³23]?|[ymdhs]{2,4}(?:[-/.: ][ymdhs]{2,4})+|` +
+  `^(?:(?:in )?(?:${UNITS}|${LETTER_UNITS})|[a-zµ°]{1,4}/[a-z]{1,3}[²³23]?|[ymdhs]{2,4}(?:[-/.: ][ymdhs]{2,4})+|` +
     'deg(?:rees?)?[ _]?\\w{0,7}|units?|pcs|percent|years|days|hours|minutes|seconds|' +
     '(?:kilo|centi|milli)?(?:grams?|(?:met|lit)(?:er|re)s?)|miles|inches|celsius|euros?|dollars?|pounds?|volts|utc|#(?:[a-z][\\w+]*)?|\\d\\d?[dn])$',
   'i',
@@ -26,5 +26,6 @@ export function withoutUnit(text: string, unit: string | undefined): string {
 
 /** Whether a cell could stand in a row of units: "kg", "(EUR)", "dd/mm/yyyy". */
 export function isUnitLabel(text: string): boolean {
-  return UNIT_LABEL.test(text) || currencyIn(text) === text;
+  const bare = text.replace(/^[([](.*)[)\]]$/, '$1');
+  return UNIT_LABEL.test(bare) || (bare.length <= 3 && !/\d/.test(bare) && currencyIn(bare) !== undefined);
 }

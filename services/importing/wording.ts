@@ -1,17 +1,43 @@
-import type { CellFormat } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { LeftOutReason } from './messages';
-import type { Question, Warning } from './reading';
+import type { Answer, ColumnRecipe, Question, RetypeOffer, Warning } from './reading';
 import { columnLabel, type Table } from './table';
 
 export function describeQuestion({ column, text }: Question, t: TFunction): string {
-  return t('importing.question', { column: columnLabel(column.source, t), text });
+  return t('importing.question', { column: describeSources(column, t), text });
 }
 
-/** Names one of the formats that a question can be about. */
-export function describeFormat(format: CellFormat | null, t: TFunction): string {
-  if (format === 'dmy' || format === 'mdy' || format === 'ymd') return t(`importing.formats.${format}`);
-  return t(format === ',' ? 'importing.formats.comma' : 'importing.formats.point');
+/** Names a way to read a column that a question can be about. */
+export function describeAnswer(answer: Answer, t: TFunction): string {
+  if (answer === '.' || answer === ',') return t(`importing.formats.${answer === ',' ? 'comma' : 'point'}`);
+  const isCount = answer === 'epochSeconds' || answer === 'epochMilliseconds' || answer === 'serialDays';
+  return t(`importing.formats.${isCount ? 'usual' : answer}`);
+}
+
+/** "Amount", or "Credit − Debit". */
+export function describeSources({ source, joined }: ColumnRecipe, t: TFunction): string {
+  const first = columnLabel(source, t);
+  return joined
+    ? t(`importing.joins.${joined.role}.sources`, { first, second: columnLabel(joined.source, t) })
+    : first;
+}
+
+export function describeRetype(
+  { property, to, text }: RetypeOffer,
+  t: TFunction,
+): { offer: string; reason: string } {
+  const { name, type } = property;
+  return {
+    offer: t('importing.retype.offer', {
+      name,
+      from: t(`common.types.${type}`),
+      to: t(`common.types.${to}`),
+    }),
+    reason:
+      text === undefined
+        ? t('importing.retype.wasBlank', { name })
+        : t('importing.retype.wouldLose', { text }),
+  };
 }
 
 export function describeWarning(
@@ -20,7 +46,7 @@ export function describeWarning(
   t: TFunction,
 ): { place: string; fault: string } {
   return {
-    place: t(`importing.warning.${layout.format ?? 'csv'}`, { line, column: columnLabel(column.source, t) }),
+    place: t(`importing.warning.${layout.format ?? 'csv'}`, { line, column: describeSources(column, t) }),
     fault: t(`importing.warning.${column.property.type}`, { text }),
   };
 }

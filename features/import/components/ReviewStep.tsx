@@ -9,7 +9,7 @@ import { useSnapshot } from '../../../context/account';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useSteps } from '../../../hooks/useSteps';
 import { nameError } from '../../../services/classes';
-import { findObstruction, matchRows, NO_CHOICES } from '../../../services/importing';
+import { blankPropertyIdsOf, findObstruction, matchRows, NO_CHOICES } from '../../../services/importing';
 import type { ClassData } from '../../../services/store/snapshot';
 import { classNameFromFile, type ImportOrder } from '../importChange';
 import type { Importer } from '../useImporter';
@@ -41,6 +41,7 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
   const session = useImportSession(source.content, {
     properties: dataClass?.properties ?? [],
     plans: dataClass?.importPlans,
+    blankPropertyIds: useMemo(() => dataClass && blankPropertyIdsOf(dataClass), [dataClass]),
   });
   useLeaveGuard(session.choices !== NO_CHOICES || source.fileName === undefined);
 

@@ -1,4 +1,4 @@
-import { wordsOf } from '../../meanings';
+import { meaningOf, wordsOf } from '../../meanings';
 import { holdsForAll, type Steps } from '../../steps';
 import { cellText, firstTexts, isEqualsQuoted } from '../cells';
 import type { SourceColumn } from '../table';
@@ -8,12 +8,16 @@ const CODE_HEADER =
 const ID_HEADER =
   /\b(?:id|no|nr|number|code|ref|reference|account|konto|card|mobile|serial|tracking|order|parcel)$|nummer$/;
 
-/**
- * A leading zero, more digits than a double holds, a phone number, an IP address, letters before digits, or years
- * from "2008-" on.
- */
-const CODE =
-  /^(?:0\d+(?: .*)?|-?\d{16,}|-?\d+(?:[,. ]\d{3}){5,}|\+\d[\d ]{8,}|[12]\d\d(?:\.[12]\d\d){3}|[A-Za-z]+-?\d+|(?:19|20)\d\d[-–])$/;
+const MONEY_HEADER = /\b(?:amount|balance|price|cost|fee|saldo|preis)(?: ?\(.*\))?$/;
+
+/** A leading zero, more digits than a double holds, a phone number, or letters before digits. */
+const CODE = /^(?:0\d+(?: .*)?|-?\d{16,}|-?\d+(?:[,. ]\d{3}){5,}|\+\d[\d ]{8,}|[A-Za-z]+-?\d+)$/;
+const IP_ADDRESS = /^\d{1,3}(?:\.(?:1\d\d|2[0-4]\d|25[0-5])){3}$/;
+/** A bank would mean a number by "(1979)", "RM 101", "8+", "2008-" and "4dr". Nobody else would. */
+const BANK_NOTATION = /^\(|^[a-z]{2,3}\.? ?\d|(?:\d ?[-+–]|[cd]r\.?)$/i;
+/** Cents, thousands or a currency sign. "1,000+" is a lower bound all the same. */
+const SURE_AMOUNT = /\d[.,]\d\d(?!\d)|(?:\d[.,']\d{3}|[$€£¥₹])[^+]*$/;
+const LEVEL = /^\d+(?:\.(?:0|[1-9]\d?))?$/;
 const BARE_EXPONENT = /^\d+e\d+$/i;
 
 export function headerWords({ header }: SourceColumn): string {
@@ -22,6 +26,41 @@ export function headerWords({ header }: SourceColumn): string {
 
 export function hasCodeHeader(column: SourceColumn): boolean {
   return CODE_HEADER.test(headerWords(column));
+}
+
+export function hasMoneyHeader(column: SourceColumn): boolean {
+  const meaning = meaningOf(column.header);
+  return (
+    meaning === 'amount' ||
+    meaning === 'debit' ||
+    meaning === 'credit' ||
+    MONEY_HEADER.test(headerWords(column))
+  );
+}
+
+function* someCell({ cells }: SourceColumn, test: (text: string) => boolean): Steps<boolean> {
+  return !(yield* holdsForAll(cells, (cell) => !cell || !test(cellText(cell))));
+}
+
+/** A bank's notations are read in a column of amounts, but are no sign that a column is one. */
+function* onlyResemblesAmounts(column: SourceColumn): Steps<boolean> {
+  if (!(yield* someCell(column, (text) => BANK_NOTATION.test(text)))) return false;
+  return !(yield* someCell(
+    column,
+    (text) => BANK_NOTATION.test(text) && SURE_AMOUNT.test(text.slice(0, 100)),
+  ));
+}
+
+/** Sections and versions, where 1.10 follows 1.9 and is not 1.1. */
+function* areLevels(column: SourceColumn): Steps<boolean> {
+  if (yield* someCell(column, (text) => /\d/.test(text) && !LEVEL.test(text))) return false;
+  const texts = new Set(column.cells.map(cellText));
+  return yield* someCell(
+    column,
+    (text) =>
+      /\.[12]0$/.test(text) &&
+      [text.slice(0, -1), text.replace(/10$/, '9')].some((other) => other !== text && texts.has(other)),
+  );
 }
 
 function isIsbn10(digits: string): boolean {
@@ -47,11 +86,13 @@ function areLongIds(column: SourceColumn): boolean {
 /** Whether a column that reads as numbers really holds codes, which must stay as they are written. */
 export function* holdsCodes(column: SourceColumn): Steps<boolean> {
   const { cells } = column;
-  if (areLongIds(column)) return true;
+  if (areLongIds(column) || firstTexts(cells, 20).every((text) => IP_ADDRESS.test(text))) return true;
   const isNoCode = (cell: string): boolean =>
     !CODE.test(cellText(cell)) && !(isEqualsQuoted(cell) && /^="\d+"$/.test(cell));
   if (!(yield* holdsForAll(cells, isNoCode))) return true;
+  if (!hasMoneyHeader(column) && ((yield* onlyResemblesAmounts(column)) || (yield* areLevels(column))))
+    return true;
   // 482e3 is a lot number, unless the column has fractions or other exponents too.
-  if (yield* holdsForAll(cells, (cell) => !BARE_EXPONENT.test(cell.trim()))) return false;
-  return yield* holdsForAll(cells, (cell) => !/[.,]\d|e[-+]/i.test(cell));
+  if (!(yield* someCell(column, (text) => BARE_EXPONENT.test(text)))) return false;
+  return !(yield* someCell(column, (text) => /[.,]\d|e[-+]/i.test(text)));
 }

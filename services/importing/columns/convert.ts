@@ -1,4 +1,5 @@
 import {
+  currencyIn,
   PROPERTY_TYPES,
   readDate,
   readNumberWith,
@@ -13,6 +14,7 @@ import type { SourceColumn } from '../table';
 import { unitAfterNumber, withoutUnit } from '../units';
 import { readCountedDate } from './countedDates';
 import { plainDate, plainNumber, plainString } from './plainCells';
+import { YEAR_RULES } from './years';
 
 export interface Converted {
   /** One for each row. */
@@ -27,7 +29,7 @@ type ReadAs = CellFormat | PropertyType;
 type CellReader = (text: string) => Value | undefined;
 
 /** Without offsets, times that name no zone are read in the device's. */
-const IN_DEVICE_ZONE: Notation = { decimalMark: '.', dateOrder: 'ymd' };
+export const IN_DEVICE_ZONE: Notation = { decimalMark: '.', dateOrder: 'ymd' };
 
 /** The unit that most of a column's numbers carry. Cells in any other stay unread, since 300 g is not 300 kg. */
 export function unitOf({ cells }: SourceColumn): string | undefined {
@@ -35,18 +37,36 @@ export function unitOf({ cells }: SourceColumn): string | undefined {
   return units.find((unit) => units.filter((other) => other === unit).length * 2 > units.length);
 }
 
+/** The currencies of a column's first cells, the commonest first. */
+export function currenciesOf({ cells }: SourceColumn): string[] {
+  const all = firstTexts(cells, 50).flatMap((text) => currencyIn(text) ?? []);
+  const count = (currency: string): number => all.filter((other) => other === currency).length;
+  return [...new Set(all)].sort((a, b) => count(b) - count(a));
+}
+
+/** As with units, a column has one currency: €5 among dollars stays unread. */
+function numberReader(column: SourceColumn, decimalMark: '.' | ','): CellReader {
+  const unit = unitOf(column);
+  let [currency] = currenciesOf(column);
+  return (text) => {
+    const number = readNumberWith(decimalMark, withoutUnit(text, unit));
+    const own = number ? currencyIn(text) : undefined;
+    currency ??= own;
+    return own && own !== currency ? undefined : number;
+  };
+}
+
 export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
   switch (readAs) {
     case '.':
-    case ',': {
-      const unit = unitOf(column);
-      return (text) => readNumberWith(readAs, withoutUnit(text, unit));
-    }
+    case ',':
+      return numberReader(column, readAs);
     case 'dmy':
     case 'mdy':
     case 'ymd': {
       const notation = { ...IN_DEVICE_ZONE, dateOrder: readAs };
-      return (text) => readDate(text, notation);
+      const toYear = YEAR_RULES[column.years ?? 'usual'];
+      return (text) => readDate(text, notation, toYear);
     }
     case 'serialDays':
     case 'epochSeconds':
@@ -59,9 +79,9 @@ export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
   }
 }
 
-function plainReader({ isClean }: SourceColumn, readAs: ReadAs): CellReader {
+function plainReader({ isClean, years }: SourceColumn, readAs: ReadAs): CellReader {
   if (readAs === '.') return plainNumber;
-  if (readAs === 'dmy') return plainDate;
+  if (readAs === 'dmy' && !years) return plainDate;
   return readAs === 'string' && isClean ? plainString : () => undefined;
 }
 

@@ -5,6 +5,7 @@ import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
 import { cellReader, convertColumn, type Converted } from './convert';
 import { countFormatOf } from './countedDates';
+import { inLikelyEra } from './years';
 
 const PROBED_CELLS = 50;
 
@@ -93,7 +94,8 @@ function countYears({ values }: Attempt): number {
     .size;
 }
 
-export function* weighDateFormats(column: SourceColumn, localOrder: DateOrder): Steps<Evidence> {
+export function* weighDateFormats(written: SourceColumn, localOrder: DateOrder): Steps<Evidence> {
+  const column = inLikelyEra(written);
   const texts = firstTexts(column.cells, 9);
   const counts = texts.flatMap((text) => countFormatOf(text) ?? []).sort();
   const commonCount = counts[counts.length >> 1];
@@ -119,4 +121,8 @@ export function* weighDateFormats(column: SourceColumn, localOrder: DateOrder): 
 
 export function suitsType(format: CellFormat, type: PropertyType): boolean {
   return PROPERTY_TYPES[type].family === (format === '.' || format === ',' ? 'number' : 'date');
+}
+
+export function isDateOrder(format: CellFormat | null | undefined): format is DateOrder {
+  return format === 'dmy' || format === 'mdy' || format === 'ymd';
 }

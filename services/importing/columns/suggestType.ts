@@ -1,12 +1,14 @@
-import { isHttpUrl, LIMITS, type DateOrder, type PropertyType } from '@rowlark/core';
+import { isHttpUrl, LIMITS, withPlainDigits, type DateOrder, type PropertyType } from '@rowlark/core';
 import { holdsForAll, type Steps } from '../../steps';
 import { kindOf } from '../cellKinds';
 import { cellText, firstTexts, isNoValueMark } from '../cells';
+import type { ReadColumn } from '../reading';
 import type { SourceColumn } from '../table';
-import { hasCodeHeader, headerWords, holdsCodes } from './codes';
-import { convertColumn } from './convert';
+import { hasCodeHeader, hasMoneyHeader, headerWords, holdsCodes } from './codes';
+import { areAllWhole, convertColumn, currenciesOf } from './convert';
 import { spellsDate } from './countedDates';
 import { weighDateFormats, weighNumberFormats, type Evidence } from './formats';
+import { inLikelyEra } from './years';
 
 const DAY_HEADER = /(?<!to )\b(?:date|fecha|yyyymmdd|buchungstag)\b|datum\b|^(?:day|when)$/;
 const MOMENT_HEADER = new RegExp(
@@ -17,6 +19,8 @@ const RECENT_SERIAL_DAY = /^(?:3[6-9]|4\d)\d{3}(?!\d)/;
 const RECENT_EPOCH = /^(?:9|1\d|2[01])\d{8}(?:\d{3})?(?!\d)/;
 /** Like the version 1.2.12 or the shelf 3-4-15. Dates with such short years have their zeros. */
 const VERSION = /^(?:\d[-.]\d\d?|\d\d[-.]\d)[-.]\d\d?$/;
+/** As 1403/01/15 in Iran's calendar, which is not read. */
+const OTHER_CALENDAR = /^1[34]\d\d[/.]|[/.]1[34]\d\d\b/;
 
 const MEDIA_HINTS = [
   {
@@ -40,6 +44,28 @@ function areNumericDates(column: SourceColumn, texts: readonly string[]): boolea
   // Rows without names nearly always start with their time.
   const mayBeTime = MOMENT_HEADER.test(words) || (column.position === 1 && /^1?$/.test(words));
   return mayBeTime && (texts.every(spellsDate) || texts.every((text) => RECENT_EPOCH.test(text)));
+}
+
+function isSeason(text: string): boolean {
+  return /^\d{4}-\d\d$/.test(text) && (Number(text.slice(0, 4)) + 1) % 100 === Number(text.slice(5));
+}
+
+function onlyResembleDates(column: SourceColumn, texts: readonly string[]): boolean {
+  if (texts.every((text) => OTHER_CALENDAR.test(withPlainDigits(text)))) return true;
+  const words = headerWords(column);
+  if (DAY_HEADER.test(words) || words === 'month') return false;
+  return texts.some((text) => VERSION.test(text)) || texts.every(isSeason);
+}
+
+/** A cell that is no address is then a warning, like a word among numbers. */
+function suggestMedia(column: SourceColumn, texts: readonly string[]): Suggestion {
+  const urls = texts.filter(isHttpUrl);
+  const media = MEDIA_HINTS.find(
+    ({ file, header }) => urls.every((url) => file.test(url)) || header.test(headerWords(column)),
+  );
+  if (!media || urls.length === 0) return { type: 'string' };
+  if (urls.length * 2 >= texts.length) return { type: media.type };
+  return { type: 'string', obstacle: texts.find((text) => !isHttpUrl(text)) };
 }
 
 /** The first cell that no possible format reads, marks for "no value" aside. */
@@ -69,21 +95,15 @@ function* suggestByContent(column: SourceColumn, localOrder: DateOrder): Steps<S
   // A "Phone" column in a budget holds amounts.
   const holdsAmounts =
     texts.some((text) => /^[^.]*\d[.,]\d\d$/.test(text)) && !/version/i.test(column.header);
-  if (texts.length === 0 || (hasCodeHeader(column) && !holdsAmounts)) return { type: 'string' };
+  if (texts.length === 0) return { type: hasMoneyHeader(column) ? 'double' : 'string' };
+  if (hasCodeHeader(column) && !holdsAmounts) return { type: 'string' };
 
   if (areNumericDates(column, texts) || mostlyAre('date')) {
-    if (texts.some((text) => VERSION.test(text)) && !DAY_HEADER.test(headerWords(column)))
-      return { type: 'string' };
-    const obstacle = yield* findObstacle(column, yield* weighDateFormats(column, localOrder));
+    if (onlyResembleDates(column, texts)) return { type: 'string' };
+    const obstacle = yield* findObstacle(inLikelyEra(column), yield* weighDateFormats(column, localOrder));
     return obstacle === undefined ? { type: 'date' } : { type: 'string', obstacle };
   }
-  if (mostlyAre('number', 'year')) return yield* suggestNumber(column);
-
-  const media = MEDIA_HINTS.find(
-    ({ file, header }) => texts.every((text) => file.test(text)) || header.test(headerWords(column)),
-  );
-  const isUrlOrNothing = (cell: string): boolean => firstTexts([cell], 1).every(isHttpUrl);
-  return { type: media && (yield* holdsForAll(column.cells, isUrlOrNothing)) ? media.type : 'string' };
+  return mostlyAre('number', 'year') ? yield* suggestNumber(column) : suggestMedia(column, texts);
 }
 
 const suggestions = new WeakMap<SourceColumn, Suggestion>();
@@ -101,4 +121,11 @@ export function* suggestType(column: SourceColumn, localOrder: DateOrder): Steps
     suggestion.type = 'text';
   suggestions.set(column, suggestion);
   return suggestion;
+}
+
+/** Whether numbers make an integer property. Money and 12.00 do not: the next file will have cents. */
+export function areCounts({ source, values, format }: ReadColumn): boolean {
+  if (!areAllWhole(values) || hasMoneyHeader(source) || currenciesOf(source).length > 0) return false;
+  const decimals = format === ',' ? /,\d+(?![\de])/i : /\.\d+(?![\de])/i;
+  return !firstTexts(source.cells, 100).some((text) => decimals.test(text));
 }

@@ -182,6 +182,18 @@ describe('the separator', () => {
 describe('rows that only look like something else stay', () => {
   it.each([
     ['a film called Total Recall', 'Film,Year\nUp,2009\nTotal Recall,1990'],
+    [
+      'Total Recall under titles that are numbers',
+      'Film,Year,Rated\n1917,2019,R\n300,2006,R\nTotal Recall,1990,R',
+    ],
+    ['words right under the header', 'Date,Weight\nyesterday,skipped\n2024-03-05,79.7\n2024-03-06,79.5'],
+    ['words after an empty first line', 'Date,Weight,Note\n\nyesterday,skipped,ill\n2024-03-05,79.7,ok'],
+    ['words after a sparse row', 'Name,Score\nAnn,\nBo,absent\nCy,5'],
+    [
+      'words under the name of a group',
+      'Title,Author,Pages\nDune,Herbert,412\n\nPoetry,,\nAriel,Plath,few\nHowl,Ginsberg,57',
+    ],
+    ['words under a header of one name', 'Name,,\nAnn,Oslo,Norway\nBo,Lyon,France\nCy,Cork,Ireland'],
     ['a petrol station called Total', 'Payee,Amount\nShell,40.5\nTotal,61.2'],
     ['a sparse row called Total', 'Payee,Note,Amount\nShell,fuel,40\nTotal,,0'],
     ['a Total with a gap that is no sum', 'Payee,Town,Amount\nShell,Ulm,40\nAral,Bonn,35\nTotal,,38'],
@@ -290,7 +302,7 @@ it('skips a row with too many cells, and counts the lines inside cells', () => {
     ['two\nlines', 5],
     ['Lamp', 30],
   ]);
-  expect(said).toContain('Line 4 has more cells');
+  expect(said).toContain('line 4 has more cells');
 });
 
 it('does not take a shifted cell for a column after a trailing comma', () => {
@@ -301,4 +313,22 @@ it("finds a header by the class's names where nothing else sets it apart", () =>
   expect(readText('Club,Rowers\nName,City\nAnn,Oslo', { into: 'Name:string,City:string' }).rows).toEqual([
     ['Ann', 'Oslo'],
   ]);
+});
+
+it('names a row that has fewer cells than the others, and no row where all end in a separator', () => {
+  expect(readText('Item,Price,Note\nSofa,200,red\nLamp\nRug,30,blue').said).toContain(
+    'line 3 has another number',
+  );
+  expect(readText('Item,Price\nSofa,200,\nRug,30,').messages).toEqual([]);
+});
+
+it('leaves out a subtotal where a date should be', () => {
+  const text = 'Date,Cost\n2024-01-03,3\n2024-01-09,2\nSubtotal,5\n2024-02-03,4';
+  expect(readText(text).rows.map(([, cost]) => cost)).toEqual([3, 2, 4]);
+});
+
+it('keeps the rows above an empty line and a row of words in a file without a header', () => {
+  const text =
+    '2024-03-01,80.1,ok\n2024-03-02,79.9,\n\nyesterday,skipped,ill\n2024-03-05,79.7,ok\n2024-03-06,79.5,ok';
+  expect(readText(text).rows).toHaveLength(5);
 });

@@ -1,21 +1,13 @@
-import { cleanText } from '@rowlark/core';
-import type { Steps } from '../../steps';
-import { extentOf } from '../cells';
-import {
-  checkTableSize,
-  toSourceColumns,
-  type KnownHeaders,
-  type LayoutChoices,
-  type LeftOutLines,
-  type Table,
-} from '../table';
-import { findFooter } from './footer';
+import { asPart, type Steps } from '../../steps';
+import { toSourceColumns, type KnownHeaders, type LayoutChoices, type Table } from '../table';
+import { columnsOf, readBody } from './body';
+import { readGrid } from './grid';
 import { readHead } from './head';
-import { createRowJudge, leaveOut } from './leftOut';
-import { rowBatchesOf } from './rows';
-import { findSeparator, splitWith } from './separator';
+import { chooseSection, toSections } from './sections';
+import { findSeparator } from './separator';
+import { findTableBreaks } from './tableBreaks';
 
-const SEPARATOR_LINE = /^(?:"(?=sep=."))?sep=([\t -!#-~])"?[,;\t]*(?=[\r\n])/i;
+const SEPARATOR_LINE = /^(?:"(?=sep=."))?sep=([\t -!#-~])"?[,;\t]*(?:\r\n?|\n)/i;
 
 export function* readCsvTable(
   source: string,
@@ -26,66 +18,28 @@ export function* readCsvTable(
   const [separatorLine = '', named] = hint && !knownHeaders.has(`sep=${hint[1]}`) ? hint : [];
   // Old Windows programs end a file with Ctrl-Z.
   const text = source.slice(separatorLine.length, source.endsWith('\x1a') ? -1 : undefined);
-  const given = layout.separator ?? named;
-  const split = given ? splitWith(text, given, knownHeaders) : findSeparator(text, knownHeaders);
-  const head = readHead(split, layout.headerLine, knownHeaders);
-  const { separator } = split;
-  const { headers, headerLine } = head;
-  const width = headers.length;
-  const namedWidth = extentOf(headers) || width;
-  checkTableSize(0, width);
+  const separator = layout.separator ?? named ?? findSeparator(text, knownHeaders);
 
-  const reasonToLeaveOut = createRowJudge(head);
-  const kept = new Set(layout.keptLines);
-  const columnParts = headers.map((): string[][] => []);
-  const lines: number[] = [];
-  const leftOut: LeftOutLines[] = [];
-  for (const batch of rowBatchesOf(text, separator)) {
-    const rows = batch.rows.filter((cells, index) => {
-      const line = batch.lines[index] ?? 0;
-      if (line === headerLine || (line === 1 && separatorLine)) return false;
-      const isTooLong = cells.length > width && extentOf(cells) > namedWidth;
-      const reason = reasonToLeaveOut(cells, line) ?? (isTooLong ? 'tooManyCells' : undefined);
-      if (reason && !kept.has(line)) {
-        leaveOut(leftOut, reason, cells, line);
-        return false;
-      }
-      if (isTooLong) cells.push(cells.splice(namedWidth - 1).join(separator));
-      return lines.push(line);
-    });
-    checkTableSize(lines.length, width);
-    // This pads short rows, and drops the empty surplus of long ones.
-    columnParts.forEach((parts, column) => parts.push(rows.map((cells) => cells[column] ?? '')));
-    yield batch.done;
-  }
+  const grid = yield* asPart(0, 2, readGrid(text, separator, separatorLine ? 2 : 1));
+  const breaks = layout.tableCount === 1 ? [] : yield* asPart(4, 8, findTableBreaks(grid));
+  const sections = yield* asPart(5, 8, toSections(grid, breaks, knownHeaders));
+  const { section, tables } = chooseSection(grid, sections, layout.headerLine);
+  const head = readHead(section, knownHeaders);
+  const { headers, headerLine, usualLength } = head;
 
-  const columns = columnParts.map((parts) => ([] as string[]).concat(...parts));
-  const lastGap = leftOut.findLast(
-    ({ reason, line }) => reason === 'emptyLines' && line < (lines.at(-1) ?? 0),
-  );
-  const rowAfterGap = lastGap && lines.findLastIndex((line) => line < lastGap.line) + 1;
-  const rowCount = lines.length;
-  findFooter({ ...head, text, separator, columns, rowAfterGap }).forEach((reason, fromEnd) => {
-    const row = rowCount - 1 - fromEnd;
-    const line = lines[row] ?? 0;
-    if (kept.has(line)) return;
-    lines.splice(row, 1);
-    leaveOut(
-      leftOut,
-      reason,
-      columns.flatMap((cells) => cells.splice(row, 1)),
-      line,
-    );
-  });
-
-  const isClean = cleanText(text) === text;
+  const { rows, leftOut } = yield* asPart(6, 8, readBody(grid, section, head, layout));
+  const columns = yield* asPart(7, 8, columnsOf(grid, rows, headers.length, separator));
+  const lineOf = (row: number): number => grid.lines[row] ?? 0;
+  const isUneven = (row: number): boolean =>
+    grid.lengths[row] !== usualLength && grid.lengths[row] !== headers.length;
   return {
-    layout: { separator, headerLine },
+    layout: { separator, headerLine, tableCount: sections.length },
     columns: toSourceColumns(
-      columns.map((cells, column) => ({ header: headers[column] ?? '', cells, isClean })),
+      columns.map((cells, column) => ({ header: headers[column] ?? '', cells, isClean: grid.isClean })),
     ),
-    lines,
-    leftOut: leftOut.sort((a, b) => a.line - b.line),
-    jsonTables: [],
+    lines: rows.map(lineOf),
+    leftOut,
+    unevenLines: rows.filter(isUneven).map(lineOf),
+    tables: tables.map((table) => (table.isChosen ? { ...table, rowCount: rows.length } : table)),
   };
 }

@@ -3,7 +3,7 @@ import { isValueKind, type CellKind } from '../cellKinds';
 import { cellText } from '../cells';
 import { headerKey, type KnownHeaders } from '../table';
 import { kindsBelow } from './sample';
-import type { Split } from './separator';
+import type { Section } from './sections';
 import { findUnitsRows } from './unitsRows';
 
 export interface Head {
@@ -14,28 +14,29 @@ export interface Head {
   /** 0 without units. */
   lastUnitsLine: number;
   kinds: CellKind[];
+  /** How many cells most rows have. Some programs end each row, but not the header, with a separator. */
+  usualLength: number;
 }
 
-/** The top of the table, as it was found or as a person set it. */
-export function readHead(
-  { rows, start }: Split,
-  chosenLine: number | undefined,
-  knownHeaders: KnownHeaders,
-): Head {
-  const index = chosenLine
-    ? rows.findLastIndex(({ line }, at) => at === 0 || line <= chosenLine)
-    : start.index;
-  const { line = 1, cells = [] } = rows[index] ?? {};
+/** The top of a table. */
+export function readHead({ sample, start: { index, isHeader } }: Section, knownHeaders: KnownHeaders): Head {
+  const { line = 1, cells = [] } = sample[index] ?? {};
+  const body = sample.slice(index + 1);
   // In a short table, rows of units would outvote the numbers under them.
-  const firstValues = rows.slice(index + 1, index + 4).findIndex((row) => row.kinds().some(isValueKind));
-  const seen = kindsBelow(rows, index + Math.max(0, firstValues));
+  const firstValues = body.slice(0, 3).findIndex((row) => row.kinds().some(isValueKind));
+  const seen = kindsBelow(sample, index + Math.max(0, firstValues));
   const kinds = cells.map((header, column) => {
     const type = knownHeaders.get(headerKey(cellText(header)));
     const family = type && PROPERTY_TYPES[type].family;
     return family === 'media' ? 'text' : (family ?? seen[column] ?? 'blank');
   });
-  if (chosenLine === 0 || (chosenLine === undefined && !start.isHeader))
-    return { headerLine: 0, headers: cells.map(() => ''), firstDataLine: line, lastUnitsLine: 0, kinds };
-  const lastUnitsLine = findUnitsRows(rows.slice(index + 1), kinds).at(-1)?.line ?? 0;
-  return { headerLine: line, headers: cells, firstDataLine: line + 1, lastUnitsLine, kinds };
+  const lengths = body.map((row) => row.cells.length).sort((a, b) => a - b);
+  const median = lengths[lengths.length >> 1] ?? 0;
+  const isUsual = lengths.filter((length) => length === median).length * 2 > lengths.length;
+  const shape = { kinds, usualLength: isUsual ? median : cells.length };
+
+  if (!isHeader)
+    return { ...shape, headerLine: 0, headers: cells.map(() => ''), firstDataLine: line, lastUnitsLine: 0 };
+  const lastUnitsLine = findUnitsRows(body, kinds).at(-1)?.line ?? 0;
+  return { ...shape, headerLine: line, headers: cells, firstDataLine: line + 1, lastUnitsLine };
 }

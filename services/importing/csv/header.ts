@@ -1,11 +1,11 @@
 import { isValueKind } from '../cellKinds';
 import { cellText } from '../cells';
 import { headerKey, type KnownHeaders } from '../table';
-import { isAboutTheFile, looksLikeTitle, roleOf, startsSeries } from './rowRoles';
+import { hasKinds, isAboutTheFile, looksLikeTitle, roleOf, startsSeries } from './rowRoles';
 import { kindsBelow, type SampleRow } from './sample';
 import { isUnitsRow } from './unitsRows';
 
-const LONGEST_USUAL_PREAMBLE = 20;
+export const LONGEST_USUAL_PREAMBLE = 20;
 
 /** Where a table starts among the sampled rows. */
 export interface TableStart {
@@ -20,16 +20,16 @@ interface Candidate extends SampleRow {
   knownCount: number;
 }
 
-/** Whether the rows between the two belong to `current`, so that `row` is only part of its table or an appendix. */
+/** Whether the rows between the two are data under `current`, so that `row` is only one more of them. */
 function headsItsOwnTable(current: SampleRow, row: SampleRow, rows: readonly SampleRow[]): boolean {
   const between = rows.slice(current.index + 1, row.index);
-  if (between.length === 0 || roleOf(current, rows) === 'data') return false;
-  if (row.followsGap && isAboutTheFile(current) && between.every(isAboutTheFile)) return false;
-  if (between[0]?.kinds().join() === rows[row.index + 1]?.kinds().join()) return true;
-  const isShorter = between.length < rows.length - row.index;
+  if (between.length === 0 || [current, ...between].every(isAboutTheFile)) return false;
+  const isDetails = current.filled === 2 && current.kinds()[0] === 'text' && roleOf(current, rows) === 'data';
+  const below = kindsBelow(rows, row.index);
+  if (!isDetails && between.some((other) => hasKinds(other, below))) return true;
   const isNarrower = between.filter(({ filled }) => filled < row.filled).length * 2 > between.length;
-  if (isNarrower) return !isShorter && between.length > LONGEST_USUAL_PREAMBLE;
-  return !(isShorter && (row.followsGap || looksLikeTitle(current, row)));
+  if (current.filled >= row.filled || !isNarrower) return !followsDetails(row, current, rows);
+  return between.length > LONGEST_USUAL_PREAMBLE && between.length >= rows.length - row.index;
 }
 
 function holdsForMostBelow(
@@ -52,11 +52,27 @@ function followsDetails(row: SampleRow, current: SampleRow, rows: readonly Sampl
   );
 }
 
+/** A name for every column. Two cells could as well be a detail and its value, and a sentence has its commas. */
+function namesEveryColumn(current: SampleRow, row: SampleRow): boolean {
+  const { cells, filled, kinds } = current;
+  const isProse = cells
+    .slice(1)
+    .every((cell, at) => cell.startsWith(' ') && !row.cells[at + 1]?.startsWith(' '));
+  return (
+    filled > 2 &&
+    filled >= row.filled &&
+    cells.length === row.cells.length &&
+    !(isProse || kinds().some(isValueKind) || isAboutTheFile(current) || looksLikeTitle(current, row))
+  );
+}
+
 function looksLikeBetterStart(row: SampleRow, current: SampleRow, rows: readonly SampleRow[]): boolean {
+  if (namesEveryColumn(current, row)) return false;
   const isWider = row.filled > current.filled;
   const isSetApart = row.followsGap || looksLikeTitle(current, row);
   const isUnderDetails = followsDetails(row, current, rows);
-  const isSeries = startsSeries(row, rows);
+  const isSeries =
+    (row.index > current.index + 1 || row.filled !== current.filled) && startsSeries(row, rows);
   const standsOut = isSetApart || isUnderDetails || isSeries;
   if (!isWider && !standsOut) return false;
   // "Date, Hours" could be units too, but only right under names for them.
@@ -73,7 +89,8 @@ function looksLikeBetterStart(row: SampleRow, current: SampleRow, rows: readonly
   );
   if (role === 'header') return (standsOut || widens) && mostBelow(({ filled }) => filled < row.filled * 2);
   if (!isWider) return role === 'unclear' && row.followsGap && isAboutTheFile(current);
-  if (role === 'unclear' && current.filled === 1 && row.filled > 2) return true;
+  // "Name,," has a place for each cell under it, and nothing shows that the next row names them better.
+  if (current.index === row.index - 1 && !row.followsGap && current.cells.length >= row.extent) return false;
   const outgrowsCurrent = row.extent > current.extent && widens;
   return outgrowsCurrent && (isSetApart || (row.index < rows.length - 1 && row.filled > current.filled * 2));
 }

@@ -1,57 +1,55 @@
-import { isValueKind, kindOf } from '../cellKinds';
-import { isBlank } from '../cells';
+import { isSameKind, isValueKind, kindOf } from '../cellKinds';
+import { countFilled, extentOf, isBlank } from '../cells';
 import { excerpt, type LeftOutReason } from '../messages';
 import type { LeftOutLines } from '../table';
+import { ONLY_TOTAL } from './closingWords';
+import type { Grid } from './grid';
 import type { Head } from './head';
+import { isSameRow } from './rowRoles';
+import type { Section } from './sections';
 
-type Judge = (cells: readonly string[], line: number) => LeftOutReason | undefined;
-
-/** Nothing but names, two or more where this table has numbers or dates, and not just a row with unreadable cells. */
-function headsAnotherTable(cells: readonly string[], { headers, kinds }: Head): boolean {
-  if (cells.length === headers.length && !isValueKind(kinds[0])) return false;
-  if (cells.some((cell) => isValueKind(kindOf(cell)))) return false;
-  const overValues = cells.filter((_, column) => isValueKind(kinds[column])).map(kindOf);
-  return overValues[0] === 'text' && overValues[1] === 'text';
+/** Empty surplus cells are harmless, unless a value stands one column to the right of its kind. */
+function hasTooManyCells(cells: readonly string[], { headers, kinds, usualLength }: Head): boolean {
+  if (extentOf(cells) > (extentOf(headers) || headers.length)) return true;
+  const isShifted = (cell: string, column: number): boolean => {
+    const kind = kindOf(cell);
+    const isTelling = isValueKind(kind) || (kind === 'text' && isValueKind(kinds[column]));
+    return isTelling && !isSameKind(kind, kinds[column]) && isSameKind(kind, kinds[column - 1]);
+  };
+  return cells.length > usualLength && cells.some(isShifted);
 }
 
-/** Where two downloads were joined, the second header may still have its byte order mark. */
-function repeatsHeader(cells: readonly string[], { headers }: Head): boolean {
-  const bare = (row: readonly string[]): string => row.join().replace(/[\ufeff"]/g, '');
-  return headers.length > 1 && bare(cells) === bare(headers);
-}
+/** Says why a row of the grid is not data, where that shows without a look at the whole table. */
+export function createRowJudge(
+  { columns: [firstCells = [], secondCells = []], lengths, lines, rowAt }: Grid,
+  { from, to }: Section,
+  head: Head,
+): (row: number) => LeftOutReason | undefined {
+  const { headers, kinds, firstDataLine, lastUnitsLine } = head;
+  const isDated = kinds[0] === 'date';
+  const repeatsHeader = (row: number): boolean =>
+    secondCells[row] === headers[1] && isSameRow(rowAt(row), headers);
+  // As "Page 2" does.
+  const isTitleOfRepeat = (row: number): boolean =>
+    repeatsHeader(row + 1) &&
+    countFilled(rowAt(row)) === 1 &&
+    (isValueKind(kinds[0]) ? kindOf(firstCells[row] ?? '') === 'text' : countFilled(rowAt(row - 1)) === 0);
 
-/** Says why a row is not data. It must be shown the rows in file order. */
-export function createRowJudge(head: Head): Judge {
-  const { headers, firstDataLine, lastUnitsLine } = head;
-  let lastEmptyLine = -Infinity;
-  let isInOtherTable = false;
-
-  return (cells, line) => {
-    if (line < firstDataLine) return 'aboveHeader';
-    if (!cells[0]?.trim() && cells.every(isBlank)) {
-      lastEmptyLine = line;
-      return 'emptyLines';
-    }
+  return (row) => {
+    const first = firstCells[row] ?? '';
+    const line = lines[row] ?? 0;
+    if (line < firstDataLine && row >= from) return 'aboveHeader';
+    if (!first.trim() && rowAt(row).every(isBlank)) return 'emptyLines';
+    if (row < from || row >= to) return 'otherTable';
     if (line <= lastUnitsLine) return 'unitsRow';
-    if (cells[1] === headers[1] && repeatsHeader(cells, head)) {
-      isInOtherTable = false;
-      return 'repeatedHeader';
-    }
-    // A title may stand between the empty line and the next header.
-    if (line - lastEmptyLine < 3) isInOtherTable ||= headsAnotherTable(cells, head);
-    return isInOtherTable ? 'otherTable' : undefined;
+    if (isDated && ONLY_TOTAL.test(first)) return 'totalRow';
+    if (repeatsHeader(row) || (!secondCells[row] && isTitleOfRepeat(row))) return 'repeatedHeader';
+    return (lengths[row] ?? 0) > headers.length && hasTooManyCells(rowAt(row), head)
+      ? 'tooManyCells'
+      : undefined;
   };
 }
 
-/** Lists a line as left out. A run of empty lines is one entry. */
-export function leaveOut(
-  leftOut: LeftOutLines[],
-  reason: LeftOutReason,
-  cells: readonly string[],
-  line: number,
-): void {
-  const text = excerpt(cells.filter((cell) => !isBlank(cell)).join(' · '));
-  const last = leftOut.at(-1);
-  if (text === '' && last?.text === '' && last.lastLine === line - 1) last.lastLine = line;
-  else leftOut.push({ reason, line, lastLine: line, text });
+export function toLeftOut(reason: LeftOutReason, cells: readonly string[], line: number): LeftOutLines {
+  return { reason, line, lastLine: line, text: excerpt(cells.filter((cell) => !isBlank(cell)).join(' · ')) };
 }

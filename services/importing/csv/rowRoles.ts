@@ -1,6 +1,6 @@
-import { SOURCE_NOTE } from '../../closingRows';
-import { isValueKind } from '../cellKinds';
+import { isSameKind, isValueKind, type CellKind } from '../cellKinds';
 import { isBlank } from '../cells';
+import { SOURCE_NOTE } from './closingWords';
 import { kindsBelow, type SampleRow } from './sample';
 
 /** As in "Name, 1, 2, 3", "Sample, 400, 450, 500" and "Name, 2023, 2024". */
@@ -45,5 +45,20 @@ export function startsSeries(row: SampleRow, rows: readonly SampleRow[]): boolea
     new Set(row.cells.filter((_, column) => row.kinds()[column] === 'text')).size === row.extent &&
     rows.findIndex(({ kinds }, at) => at > row.index + 1 || kinds()[0] === 'date') === row.index + 1 &&
     kindsBelow(rows, row.index).filter(isValueKind).length > 1
+  );
+}
+
+/** Where two downloads were joined, the second header may still have its byte order mark. */
+export function isSameRow(first: readonly string[], second: readonly string[]): boolean {
+  const bare = (cells: readonly string[]): string => cells.join().replace(/[\ufeff"]/g, '');
+  return bare(first) === bare(second);
+}
+
+/** Whether a row could be one of those that have these kinds. Among numbers or dates, text may be missing. */
+export function hasKinds(row: SampleRow, kinds: readonly CellKind[]): boolean {
+  const own = row.kinds();
+  const matters = (kind: CellKind): boolean => isValueKind(kind) || !kinds.some(isValueKind);
+  return (
+    own.length === kinds.length && kinds.every((kind, at) => !matters(kind) || isSameKind(kind, own[at]))
   );
 }

@@ -13,13 +13,13 @@ it('gives back any rows and their line numbers, across chunks and with mixed lin
       const written = rows.map(({ cells, end }) => Papa.unparse([cells]) + end);
       const batches = [...rowBatchesOf(written.join(''), ',')];
       expect(batches.flatMap((batch) => batch.rows)).toEqual(rows.map(({ cells }) => cells));
-      expect(batches.at(-1).lines.at(-2)).toBe(
+      expect(batches.flatMap((batch) => batch.lines).at(-1)).toBe(
         written
           .slice(0, -1)
           .join('')
           .split(/\r\n?|\n/).length,
       );
     }),
-    { seed: 1, numRuns: 50 },
+    { seed: 1, numRuns: 50, endOnFailure: true },
   );
 });

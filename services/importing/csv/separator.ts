@@ -1,21 +1,20 @@
 import { SEPARATORS } from '@rowlark/core';
 import { isValueKind, kindOf } from '../cellKinds';
 import type { KnownHeaders } from '../table';
-import { CHUNK_LENGTH } from './chunks';
 import { findTableStart, type TableStart } from './header';
-import { sampleRows, type SampleRow } from './sample';
+import { CHUNK_LENGTH } from './rows';
+import { sampleText, type SampleRow } from './sample';
 
 const ROWS_TO_WEIGH = 10;
 
-/** The top of a file as one separator splits it. */
-export interface Split {
+interface Split {
   separator: string;
   rows: SampleRow[];
   start: TableStart;
 }
 
-export function splitWith(text: string, separator: string, knownHeaders: KnownHeaders): Split {
-  const rows = sampleRows(text, separator);
+function splitWith(text: string, separator: string, knownHeaders: KnownHeaders): Split {
+  const rows = sampleText(text, separator);
   return { separator, rows, start: findTableStart(rows, knownHeaders) };
 }
 
@@ -62,7 +61,7 @@ function score({ separator, rows, start }: Split): number {
   return evenness * (0.5 + used / (used + leftOver)) * (missesHeader ? 0.3 : 1);
 }
 
-export function findSeparator(text: string, knownHeaders: KnownHeaders): Split {
+export function findSeparator(text: string, knownHeaders: KnownHeaders): string {
   const top = text.slice(0, CHUNK_LENGTH);
   const splits = SEPARATORS.filter((separator) => top.includes(separator))
     .map((separator) => splitWith(text, separator, knownHeaders))
@@ -71,10 +70,10 @@ export function findSeparator(text: string, knownHeaders: KnownHeaders): Split {
   const [best] = splits
     .reverse()
     .sort((a, b) => b.start.knownCount - a.start.knownCount || score(b) - score(a));
-  if (best && (best.start.index === 0 || best.start.knownCount > 0)) return best;
+  if (best && (best.start.index === 0 || best.start.knownCount > 0)) return best.separator;
 
   // Semicolons would imply decimal commas, so they never stand in for no separator.
   const unused = SEPARATORS.find((separator) => separator !== ';' && !text.includes(separator));
   const whole = splitWith(text, unused ?? '\t', knownHeaders);
-  return best && whole.start.knownCount === 0 ? best : whole;
+  return (best && whole.start.knownCount === 0 ? best : whole).separator;
 }

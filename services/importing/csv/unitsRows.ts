@@ -20,11 +20,12 @@ export function isUnitsRow(row: SampleRow, below: readonly CellKind[]): boolean 
     );
 
   const words = textsOver(row, below, true);
-  // "Dune, (none)" is a row with one unreadable cell.
+  // "Ann, (not measured), (declined)" is a row with unreadable cells.
   const hasName = textsOver(row, below, false).some((text) => !/^(?:[([]|units?$)/i.test(text));
   // No list has every unit, but a nameless row of words over numbers holds nothing that could be stored.
   const isNameless = !hasName && isBlank(cells[0] ?? '') && words.length > 0;
-  return isNameless || words.filter(isUnitLabel).length >= (hasName ? 2 : 1);
+  if (hasName) return words.filter(isUnitLabel).length > 1;
+  return isNameless || words.some((word) => isUnitLabel(word) || /^[([].{1,20}[)\]]$/.test(word));
 }
 
 /** The rows of units that start `body`. A logger may add a second, with "Avg" or "Max" over each number. */

@@ -45,6 +45,18 @@ it.each([
     'town:string,temp:integer,tags:string,sky:string',
     [['Oslo', 3, 'a, b', '[{"id":8}]']],
   ],
+  [
+    'a list of one beside the details of its page',
+    '{"status":"ok","count":1,"page":1,"users":[{"name":"a"}]}',
+    'name:string',
+    [['a']],
+  ],
+  [
+    'a list of one whose row has lists',
+    '{"status":"ok","errors":[],"users":[{"name":"a","tags":[{"t":1},{"t":2}]}]}',
+    'name:string,tags:string',
+    [['a', '[{"t":1},{"t":2}]']],
+  ],
   ['a list of one in an envelope', '{"ok":true,"books":[{"name":"a"}]}', 'name:string', [['a']]],
   [
     'long ids',

@@ -1,16 +1,9 @@
 import type { JsonLocation } from '@rowlark/core';
 import { asPart, type Steps } from '../../steps';
 import { ImportError } from '../messages';
-import {
-  headerKey,
-  toSourceColumns,
-  type JsonTableChoice,
-  type KnownHeaders,
-  type RawColumn,
-  type Table,
-} from '../table';
+import { headerKey, toSourceColumns, type KnownHeaders, type RawColumn, type Table } from '../table';
 import { flatten } from './flatten';
-import { locateTables } from './locate';
+import { locateTables, type JsonTable } from './locate';
 import { isObject, isScalar, parseJson, type Json } from './parseJson';
 import { rowsAt } from './rows';
 
@@ -45,7 +38,7 @@ export function* readJsonTable(
 ): Steps<Table> {
   const root = yield* asPart(0, 2, parseJson(text));
   const jsonTables = locateTables(root);
-  const fitsClass = ({ location }: JsonTableChoice): boolean => {
+  const fitsClass = ({ location }: JsonTable): boolean => {
     const rows = rowsAt(root, location);
     return rows.count === 0 || hasKnownKey(rows.at(0), '', knownHeaders);
   };
@@ -62,6 +55,12 @@ export function* readJsonTable(
     columns: toSourceColumns(areFeatures ? asFeatureColumns(columns) : columns),
     lines: Array.from({ length: rows.count }, (_, row) => row + 1),
     leftOut: [],
-    jsonTables,
+    unevenLines: [],
+    tables: (jsonTables.length > 1 ? jsonTables : []).map(({ location: other, rowCount }) => ({
+      layout: { location: other },
+      name: other.path.join('.'),
+      rowCount,
+      isChosen: other.shape === location.shape && other.path.join() === location.path.join(),
+    })),
   };
 }

@@ -1,6 +1,5 @@
 import type { JsonLocation } from '@rowlark/core';
 import { kindOf } from '../cellKinds';
-import type { JsonTableChoice } from '../table';
 import { isObject, isScalar, type Json, type JsonObject } from './parseJson';
 
 const MOST_CHOICES = 12;
@@ -10,7 +9,12 @@ const FEWEST_KEYED_ROWS = { nested: 5, wholeDocument: 3 };
 /** Keys that hold a list of rows even on a day when it has one row or none. */
 const LIST_KEY = /^(?:data|results?|items|rows|records|features|entries|values?|list|feeds|hits|objects)$/i;
 
-interface Found extends JsonTableChoice {
+export interface JsonTable {
+  location: JsonLocation;
+  rowCount: number;
+}
+
+interface Found extends JsonTable {
   /** Its number of cells if it is clearly a table, else 0. */
   weight: number;
 }
@@ -50,21 +54,34 @@ export function isSeries(object: JsonObject): boolean {
   return keys.length > 0 && keys.every((key) => kindOf(key) === 'date');
 }
 
-function findInArray(array: Json[], path: string[]): Found[] {
+/**
+ * Whether an object is only there to carry a list of rows, even of one. {"status": "ok", "users": [one user]} is,
+ * while a weather report with one entry under "weather" is not.
+ */
+function wrapsRows(object: JsonObject, list: Json): boolean {
+  if (!Array.isArray(list) || !isObject(list[0])) return false;
+  const others = Object.values(object).filter((value) => value !== list);
+  return others.length < 3 || others.every(isScalar) || countCells(list[0]) >= countCells(object) - 1;
+}
+
+function findInArray(array: Json[], path: string[], isWrapped: boolean): Found[] {
   const children = (): Found[] => array.flatMap((item, index) => findIn(item, [...path, String(index)]));
   // As in [{"page": 1}, [rows]].
   const isWrapper = array.length < 5 && array.some((item) => Array.isArray(item) && item.some(isObject));
   if (isWrapper && !arePages(array)) return children();
 
   const firstRow = array.find((item) => !isScalar(item));
-  const isNamedList = path.length === 0 || LIST_KEY.test(path.at(-1) ?? '');
+  const isNamedList = isWrapped || path.length === 0 || LIST_KEY.test(path.at(-1) ?? '');
   // A list of plain values under any other key is one column of a table, or one cell.
   if (!isNamedList && firstRow === undefined && array.length > 0) return [];
   const isTable = isNamedList || array.length > 1;
   const weight = isTable ? Math.max(1, array.length * countCells(firstRow)) : 0;
   const own: Found = { location: { path, shape: 'rows' }, rowCount: array.length, weight };
   if (array.length !== 1) return [own];
-  return [own, ...children().map((found) => (path.length === 0 ? { ...found, weight: 0 } : found))];
+  // The lists inside a lone row are its cells, as they would be with a second row. Only a page holds far more.
+  const isInRow = ({ weight: inner }: Found): boolean =>
+    path.length === 0 || (isWrapped && inner < weight * 4);
+  return [own, ...children().map((found) => (isInRow(found) ? { ...found, weight: 0 } : found))];
 }
 
 function findInObject(object: JsonObject, path: string[]): Found[] {
@@ -104,12 +121,14 @@ function findInObject(object: JsonObject, path: string[]): Found[] {
     if (isTable) return found;
   }
   return found.concat(
-    entries.slice(0, MOST_KEYS_SEARCHED).flatMap(([key, value]) => findIn(value, [...path, key])),
+    entries
+      .slice(0, MOST_KEYS_SEARCHED)
+      .flatMap(([key, value]) => findIn(value, [...path, key], wrapsRows(object, value))),
   );
 }
 
-function findIn(value: Json, path: string[]): Found[] {
-  if (Array.isArray(value)) return findInArray(value, path);
+function findIn(value: Json, path: string[], isWrapped = false): Found[] {
+  if (Array.isArray(value)) return findInArray(value, path, isWrapped);
   return isObject(value) ? findInObject(value, path) : [];
 }
 
@@ -124,15 +143,9 @@ export function valueAt(root: Json, path: JsonLocation['path']): Json | undefine
 }
 
 /** The tables in a document, the largest first. An object by itself is a table of one row. */
-export function locateTables(root: Json): JsonTableChoice[] {
+export function locateTables(root: Json): JsonTable[] {
   const found = findIn(root, []);
-  if (isObject(root)) {
-    // {"books": [one book]} is a list, while a weather report with one entry under "weather" is not.
-    const isEnvelope =
-      Object.keys(root).length <= 3 &&
-      Object.values(root).some((value) => Array.isArray(value) && isObject(value[0]));
-    found.push({ location: { path: [], shape: 'rows' }, rowCount: 1, weight: isEnvelope ? 0 : 0.5 });
-  }
+  if (isObject(root)) found.push({ location: { path: [], shape: 'rows' }, rowCount: 1, weight: 0.5 });
   return found
     .sort((a, b) => b.weight - a.weight)
     .slice(0, MOST_CHOICES)

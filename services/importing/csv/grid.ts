@@ -1,0 +1,56 @@
+import { cleanText, LIMITS } from '@rowlark/core';
+import type { Steps } from '../../steps';
+import { ImportError } from '../messages';
+import { checkTableSize } from '../table';
+import { rowBatchesOf } from './rows';
+import { sampleText, type NumberedRows } from './sample';
+
+/** Every row of a file. The cells are kept by column, since an array for each row costs much time and room. */
+export interface Grid extends NumberedRows {
+  /** As many as a usual row has cells, and two at least. Short rows are padded. */
+  columns: string[][];
+  /** How many cells each row has. */
+  lengths: number[];
+  /** `cleanText` would change none of them. */
+  isClean: boolean;
+}
+
+export function rowsBetween({ rowAt }: NumberedRows, from: number, to: number): string[][] {
+  return Array.from({ length: to - from }, (_, index) => rowAt(from + index));
+}
+
+function usualWidth(text: string, separator: string): number {
+  const lengths = sampleText(text, separator).map(({ cells }) => cells.length);
+  const median = lengths.sort((a, b) => a - b)[lengths.length >> 1] ?? 0;
+  return Math.max(2, Math.min(median, LIMITS.importColumns));
+}
+
+export function* readGrid(text: string, separator: string, firstLine: number): Steps<Grid> {
+  const width = usualWidth(text, separator);
+  const columns = Array.from({ length: width }, (): string[] => []);
+  const longRows = new Map<number, string[]>();
+  const lengths: number[] = [];
+  const lines: number[] = [];
+  let [start, isClean] = [0, true];
+
+  for (const batch of rowBatchesOf(text, separator, firstLine)) {
+    if (batch.unclosedLine) throw new ImportError({ code: 'unclosedQuote', line: batch.unclosedLine });
+    const chunk = text.slice(start, batch.end);
+    // One row stands for a chunk of empty lines, so that millions of those take no room.
+    const from = chunk.trim() === '' ? -1 : 0;
+    const rows = batch.rows.slice(from);
+    checkTableSize(lines.push(...batch.lines.slice(from)), width);
+    for (const cells of rows) {
+      if (cells.length > width) longRows.set(lengths.length, cells);
+      lengths.push(cells.length);
+    }
+    columns.forEach((all, column) => all.push(...rows.map((cells) => cells[column] ?? '')));
+    isClean &&= cleanText(chunk) === chunk;
+    start = batch.end;
+    yield start / text.length;
+  }
+
+  const rowAt = (row: number): string[] =>
+    longRows.get(row) ?? columns.slice(0, lengths[row] ?? 0).map((cells) => cells[row] ?? '');
+  return { columns, lengths, lines, rowAt, isClean };
+}
