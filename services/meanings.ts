@@ -14,9 +14,9 @@ const NAMES = {
   date: /^(?:(?:transaction |posting |booking )?date|datum|buchung(?:stag|sdatum)?)$/,
   amount: /^(?:(?:transaction )?amount|betrag|umsatz|montant|importe|bedrag)$/,
   debit:
-    /^(?:d[eé]b[ie]ts?|withdrawals?|(?:money|paid) out|outflow|soll|belastung|ausgang|cargos?|uscite)(?: am(?:oun)?t| euros?| eur| chf)?$/,
+    /^(?:amount )?(?:debe|d[eé]b[ie]ts?|withdrawals?|(?:money|paid) out|outflow|soll|belastung|ausgang|cargos?|uscite)(?: am(?:oun)?t| euros?| eur| chf)?$/,
   credit:
-    /^(?:cr[eé]dit|deposits?|(?:money|paid) in|inflow|haben|gutschrift|eingang|abonos?|entrate)(?: am(?:oun)?t| euros?| eur| chf)?$/,
+    /^(?:amount )?(?:haber|cr[eé]dit|deposits?|(?:money|paid) in|inflow|haben|gutschrift|eingang|abonos?|entrate)(?: am(?:oun)?t| euros?| eur| chf)?$/,
   payee:
     /^(?:payee|merchant|counterparty|(?:auftraggeber ?\/ ?|zahlungs)?empfänger(?:\*in)?|beg(?:ü|ue)nstigter.*)$/,
   category: /^(?:category|kategorie|cat[eé]gorie|categoría)$/,

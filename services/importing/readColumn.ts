@@ -42,6 +42,8 @@ function* withJoined(
     ...losses(first.unreadable, source),
     ...losses([...unreadable, ...(second?.unreadable ?? [])], joined.source),
   ]);
+  // A day is still right without its time. An amount without its sign or its other half is not.
+  if (joined.role !== 'time') for (const row of all) values[row] = null;
   return { values, unreadable: [...all].sort((a, b) => a - b) };
 }
 

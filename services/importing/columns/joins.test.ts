@@ -17,6 +17,7 @@ it.each([
     'Datum;Wert;Soll;Haben\n14.03.2024;;6,40;\n15.03.2024;;;1250\nKontostand;31.03.2024;;9,99',
   ],
   ['words for the direction', 'Date,Amount,Transaction Type\n3/14/2024,6.40,debit\n3/15/2024,1250,credit'],
+  ['plus and minus apart', 'Date,Amount,Flow\n3/14/2024,6.40,-\n3/15/2024,1250,+'],
   ['the direction first', 'Datum;Af Bij;Bedrag (EUR)\n20240314;Af;6,40\n20240315;Bij;1250,00'],
   ['a direction beside signed amounts', 'Details,Date,Amount\nDEBIT,3/14/2024,-6.40\nDEBIT,3/15/2024,1250'],
 ])('a statement with %s gives signed amounts', (_, text) => {
@@ -30,7 +31,7 @@ it.each([
 });
 
 it('subtracts exactly, takes a minus among unsigned debits for a reversal, and warns of either side', () => {
-  const text = 'Debit,Credit\n0.1,0.3\n-5,\n7,\nsoon,\n,later';
+  const text = 'Debit,Credit\n0.1,0.3\n-5,\n7,\nsoon,0\n,later';
   expect(amountsOf(text)).toEqual([0.2, 5, -7, null, null]);
   expect(readText(text, { into }).warnings).toBe(2);
 });

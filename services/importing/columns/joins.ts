@@ -82,11 +82,12 @@ export function suitsRole({ cells }: SourceColumn, role: JoinRole): boolean {
 
 /** The different words of a column that says nothing but in and out. */
 export function directionsIn({ cells }: SourceColumn): string[] {
-  const words = [...new Set(firstTexts(cells, 200).map(directionWord))];
+  const words = [...new Set(cells.slice(0, 1_000).map(cellText).filter(Boolean).map(directionWord))];
+  // By itself, a dash stands for no value.
+  if (words.join() === '-') return [];
   return DIRECTIONS.some((pair) => words.every((word) => pair.includes(word))) ? words : [];
 }
 
-/** A row whose second cell cannot be read keeps the first one's value, and counts as a warning. */
 export function* joinValues(first: Converted, combine: Combine): Steps<Converted> {
   const values = [...first.values];
   const unreadable: number[] = [];

@@ -82,7 +82,10 @@ export function* columnsOf(
 ): Steps<string[][]> {
   checkTableSize(rows.length, width);
   const columns: string[][] = [];
-  while (columns.length < width) yield columns.push(columnOf(grid, rows, columns.length)) / width;
+  for (let column = 0; column < width; column++) {
+    columns.push(columnOf(grid, rows, column));
+    yield column / width;
+  }
   const last = columns.at(-1) ?? [];
   rows.forEach((row, index) => {
     if ((grid.lengths[row] ?? 0) <= width) return;

@@ -289,6 +289,13 @@ describe('quotes', () => {
     ]);
   });
 
+  it('reads a stray quote beside a cell of two lines', () => {
+    expect(readText('Name,Note\n"Weird Al" Y,"a\nb"\nBo,c').rows).toEqual([
+      ['"Weird Al" Y', 'a\nb'],
+      ['Bo', 'c'],
+    ]);
+  });
+
   it('names an unclosed quote even where a later one could close it', () => {
     expect(readText('Film,Year\n"Up,2009\nJaws,1975\n"Me, Myself",2000').messages).toEqual([
       expect.stringContaining('opens on line 2'),

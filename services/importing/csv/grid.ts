@@ -3,7 +3,7 @@ import type { Steps } from '../../steps';
 import { ImportError } from '../messages';
 import { checkTableSize } from '../table';
 import { rowBatchesOf } from './rows';
-import { sampleText, type NumberedRows } from './sample';
+import type { NumberedRows } from './sample';
 
 /** Every row of a file. The cells are kept by column, since an array for each row costs much time and room. */
 export interface Grid extends NumberedRows {
@@ -19,15 +19,14 @@ export function rowsBetween({ rowAt }: NumberedRows, from: number, to: number): 
   return Array.from({ length: to - from }, (_, index) => rowAt(from + index));
 }
 
-function usualWidth(text: string, separator: string): number {
-  const lengths = sampleText(text, separator).map(({ cells }) => cells.length);
+function usualWidth(rows: readonly string[][]): number {
+  const lengths = rows.map(({ length }) => length).filter((length) => length > 1);
   const median = lengths.sort((a, b) => a - b)[lengths.length >> 1] ?? 0;
   return Math.max(2, Math.min(median, LIMITS.importColumns));
 }
 
 export function* readGrid(text: string, separator: string, firstLine: number): Steps<Grid> {
-  const width = usualWidth(text, separator);
-  const columns = Array.from({ length: width }, (): string[] => []);
+  let columnParts: string[][][] = [];
   const longRows = new Map<number, string[]>();
   const lengths: number[] = [];
   const lines: number[] = [];
@@ -39,17 +38,21 @@ export function* readGrid(text: string, separator: string, firstLine: number): S
     // One row stands for a chunk of empty lines, so that millions of those take no room.
     const from = chunk.trim() === '' ? -1 : 0;
     const rows = batch.rows.slice(from);
-    checkTableSize(lines.push(...batch.lines.slice(from)), width);
+    if (lines.length === 0) columnParts = Array.from({ length: usualWidth(rows) }, () => []);
+    const width = columnParts.length;
+    lines.push(...batch.lines.slice(from));
+    checkTableSize(lines.length, width);
     for (const cells of rows) {
       if (cells.length > width) longRows.set(lengths.length, cells);
       lengths.push(cells.length);
     }
-    columns.forEach((all, column) => all.push(...rows.map((cells) => cells[column] ?? '')));
+    columnParts.forEach((parts, column) => parts.push(rows.map((cells) => cells[column] ?? '')));
     isClean &&= cleanText(chunk) === chunk;
     start = batch.end;
     yield start / text.length;
   }
 
+  const columns = columnParts.map((parts) => ([] as string[]).concat(...parts));
   const rowAt = (row: number): string[] =>
     longRows.get(row) ?? columns.slice(0, lengths[row] ?? 0).map((cells) => cells[row] ?? '');
   return { columns, lengths, lines, rowAt, isClean };

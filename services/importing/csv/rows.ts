@@ -1,6 +1,8 @@
 import { parseLines, parseStrayQuotes } from './quotes';
 
 export const CHUNK_LENGTH = 32_768;
+/** In lines. */
+const LONGEST_STRAY_ROW = 20;
 const LINE_END = /\r\n?|\n/g;
 
 interface ParsedRows {
@@ -21,21 +23,29 @@ function endOfLine(text: string, from: number): number {
   return LINE_END.test(text) ? LINE_END.lastIndex : text.length;
 }
 
+function countOf(part: string, text: string): number {
+  let count = 0;
+  for (let at = text.indexOf(part); at !== -1; at = text.indexOf(part, at + 1)) count++;
+  return count;
+}
+
 /** The rows of whole lines, up to the first with a fault in its quotes. */
 function parseChunk(
   chunk: string,
   separator: string,
   firstLine: number,
 ): ParsedRows & { nextLine: number; fault: string | undefined } {
+  const [lineFeeds, returns] = [countOf('\n', chunk), countOf('\r', chunk)];
+  const isCrLf = lineFeeds === returns && countOf('\r\n', chunk) === returns;
   // papaparse takes one kind of line end. Those inside cells get their own kind back.
-  const withLf = chunk.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
-  const { data, errors } = parseLines(withLf, separator);
+  const uniform = isCrLf || returns === 0 ? chunk : chunk.replace(LINE_END, '\n');
+  const { data, errors } = parseLines(uniform, separator, isCrLf ? '\r\n' : '\n');
   const rows = data.slice(0, errors[0]?.row ?? -1);
-  const hasLongCells = rows.length < withLf.slice(0, -1).split('\n').length;
+  const hasLongCells = uniform !== chunk || rows.length !== lineFeeds || !chunk.endsWith('\n');
   const lineEnds = (hasLongCells && chunk.match(LINE_END)) || [];
 
   let line = firstLine;
-  const restore = (cell: string): string => cell.replace(/\n/g, () => lineEnds[line++ - firstLine] ?? '');
+  const restore = (cell: string): string => cell.replace(/\r?\n/g, () => lineEnds[line++ - firstLine] ?? '');
   const lines = rows.map((cells, index) => {
     const start = line;
     if (hasLongCells && cells.join('').includes('\n')) rows[index] = cells.map(restore);
@@ -43,6 +53,23 @@ function parseChunk(
     return start;
   });
   return { rows, lines, nextLine: line, fault: errors[0]?.code };
+}
+
+/** The row that starts at `start` and has stray quotes. Another of its cells may span lines. */
+function readStrayRow(
+  text: string,
+  start: number,
+  separator: string,
+): { cells: string[]; end: number; lineCount: number } | undefined {
+  for (let [end, lineCount] = [start, 1]; end < text.length && lineCount <= LONGEST_STRAY_ROW; lineCount++) {
+    end = endOfLine(text, end);
+    const cells = parseStrayQuotes(
+      text.slice(start, end).replace(LINE_END, '\n').replace(/\n$/, ''),
+      separator,
+    );
+    if (cells) return { cells, end, lineCount };
+  }
+  return undefined;
 }
 
 export function* rowBatchesOf(text: string, separator: string, firstLine = 1): Generator<RowBatch, void> {
@@ -57,13 +84,12 @@ export function* rowBatchesOf(text: string, separator: string, firstLine = 1): G
     // The chunk ended inside a cell.
     else if (fault === 'MissingQuotes' && end < text.length) length *= rows.length === 0 ? 2 : 1;
     else {
-      const lineEnd = endOfLine(text, start);
-      const cells = parseStrayQuotes(text.slice(start, lineEnd).replace(LINE_END, ''), separator);
-      if (!cells) return yield { rows, lines, end: start, unclosedLine: line };
-      rows.push(cells);
-      lines.push(line++);
+      const row = readStrayRow(text, start, separator);
+      if (!row) return yield { rows, lines, end: start, unclosedLine: line };
+      rows.push(row.cells);
+      lines.push(line);
       // The next line may have the same fault, and all that is parsed beyond it is wasted.
-      [start, length] = [lineEnd, 1];
+      [start, line, length] = [row.end, line + row.lineCount, 1];
     }
     yield { rows, lines, end: start };
   }
