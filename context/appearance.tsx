@@ -29,9 +29,13 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }
 
-/** For a surface that is dark whatever the theme, such as a picture viewer. */
-export function DarkAppearance({ children }: PropsWithChildren): ReactNode {
-  return <AppearanceContext value={{ ...useAppearance(), scheme: 'dark' }}>{children}</AppearanceContext>;
+/** For a surface that does not follow the chosen theme, such as the dark picture viewer. */
+export function FixedAppearance({ scheme, children }: PropsWithChildren<{ scheme: Scheme }>): ReactNode {
+  const appearance = useMemo<Appearance>(
+    () => ({ scheme, choice: scheme, choose: () => undefined }),
+    [scheme],
+  );
+  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }
 
 export function useAppearance(): Appearance {

@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { call, type Backend, type BackendError } from '../services/backend/backend';
 import { feedsPolledHere } from '../services/feeds';
-import { loadSession } from '../services/session/savedSession';
 import { hasUnsentWork } from '../services/store/snapshot';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
 import { useFeedPoller } from './feeds';
-import { useServices } from './services';
 import { useSession } from './session';
 
 /** Returns to Sign-in once the account is closed, even if closing it failed. */
@@ -49,14 +47,14 @@ export function useSignOut(): () => Promise<void> {
 
 export function useAccountDeletion(): UseMutationResult<void, BackendError, void> {
   const { backend, forget } = useOpenAccount();
-  const services = useServices();
+  const { isSignedIn } = useSession();
   const leaveAfter = useLeaveAfter();
   const wentUnanswered = useRef(false);
 
   // When only the answer was lost, the 401 that ends the session, before or after, is the sign that the account is gone.
   const forgetIfGone = useCallback(() => {
-    if (wentUnanswered.current && !loadSession(services)) void forget();
-  }, [forget, services]);
+    if (wentUnanswered.current && !isSignedIn()) void forget();
+  }, [forget, isSignedIn]);
   useEffect(() => forgetIfGone, [forgetIfGone]);
 
   return useMutation({

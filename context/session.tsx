@@ -1,14 +1,30 @@
 import type { Session } from '@rowlark/core';
-import { createContext, useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { loadSession, saveSession } from '../services/session/savedSession';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { watchForeground } from '../services/platform/deviceStatus';
+import { loadSession, saveSession, wasSignedIn } from '../services/session/savedSession';
 import { useRequiredContext } from './requiredContext';
 import { useServices } from './services';
 
-interface SessionControl {
-  session: Session | undefined;
+interface SessionActions {
   begin(session: Session): void;
   /** Clears the token and nothing else. A late answer to an earlier token leaves the current session alone. */
   end(token: string): void;
+  /** As of now, for a caller that has been unmounted. */
+  isSignedIn(): boolean;
+}
+
+interface SessionControl extends SessionActions {
+  session: Session | undefined;
+  /** No one signed out, yet the device does not give the token back. */
+  isUnreadable: boolean;
 }
 
 const SessionContext = createContext<SessionControl | undefined>(undefined);
@@ -16,20 +32,36 @@ const SessionContext = createContext<SessionControl | undefined>(undefined);
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [session, setSession] = useState(() => loadSession(services));
-  const begin = useCallback(
-    (next: Session | undefined) => {
+  const currentToken = useRef(session?.token);
+  const isUnreadable = !session && wasSignedIn(services);
+
+  const actions = useMemo((): SessionActions => {
+    function change(next: Session | undefined): void {
       saveSession(services, next);
+      currentToken.current = next?.token;
       setSession(next);
-    },
-    [services],
-  );
-  const end = useCallback(
-    (token: string) => {
-      if ((loadSession(services)?.token ?? token) === token) begin(undefined);
-    },
-    [begin, services],
-  );
-  const control = useMemo(() => ({ session, begin, end }), [session, begin, end]);
+    }
+    return {
+      begin: change,
+      end(token) {
+        if (token === currentToken.current) change(undefined);
+      },
+      isSignedIn: () => currentToken.current !== undefined,
+    };
+  }, [services]);
+
+  // iOS can launch the app in the background while the keychain is still locked.
+  useEffect(() => {
+    if (!isUnreadable) return;
+    return watchForeground(() => {
+      const saved = loadSession(services);
+      if (!saved) return;
+      currentToken.current = saved.token;
+      setSession(saved);
+    });
+  }, [isUnreadable, services]);
+
+  const control = useMemo(() => ({ session, isUnreadable, ...actions }), [session, isUnreadable, actions]);
   return <SessionContext value={control}>{children}</SessionContext>;
 }
 

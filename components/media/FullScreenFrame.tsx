@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DarkAppearance } from '../../context/appearance';
+import { FixedAppearance } from '../../context/appearance';
 import { PALETTES, SIZES, TEXT_GROWTH } from '../../theme';
 import { IconButton, Overlay, Text } from '../ui';
 
@@ -20,7 +20,7 @@ export function FullScreenFrame({ label, actions, onClose, children }: PropsWith
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Overlay label={label} onClose={onClose}>
-      <DarkAppearance>
+      <FixedAppearance scheme="dark">
         <StatusBar style="light" />
         {/* On Android a modal lies outside the app's own gesture root. */}
         <GestureHandlerRootView
@@ -44,7 +44,7 @@ export function FullScreenFrame({ label, actions, onClose, children }: PropsWith
           </View>
           {children}
         </GestureHandlerRootView>
-      </DarkAppearance>
+      </FixedAppearance>
     </Overlay>
   );
 }

@@ -1,4 +1,4 @@
 export { AccountLayout, accountLayoutSettings } from './AccountLayout';
-export { CrashScreen } from './CrashScreen';
+export { CrashScreen, RootCrashScreen } from './CrashScreen';
 export { NotFoundScreen } from './NotFoundScreen';
 export { RootLayout } from './RootLayout';

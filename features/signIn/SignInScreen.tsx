@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, TextField } from '../../components/ui';
+import { useSession } from '../../context/session';
 import { CodeStep } from './components/CodeStep';
 import { ProviderButtons } from './components/ProviderButtons';
 import { SignInFrame } from './components/SignInFrame';
@@ -14,6 +15,7 @@ const resolver = zodResolver(signInRequestSchema);
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const signIn = useSignIn();
+  const { isUnreadable } = useSession();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: '' } });
   const { field, fieldState } = useController({ control, name: 'email' });
   const submit = handleSubmit(({ email }) => signIn.take({ claim: { email } }));
@@ -21,6 +23,7 @@ export function SignInScreen(): ReactNode {
   if (signIn.awaitingCode) return <CodeStep signIn={signIn} claim={signIn.awaitingCode} />;
   return (
     <SignInFrame title={t('common.appName')} message={t('signIn.tagline')}>
+      {isUnreadable ? <Notice message={t('signIn.unreadable')} /> : null}
       <TextField
         label={t('signIn.email')}
         hint={t('signIn.emailHint')}

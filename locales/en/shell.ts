@@ -14,5 +14,9 @@ export const shell = {
     newer: 'It was saved by a newer version of Rowlark. Update the app to open it.',
   },
   notFound: { title: 'There is no such page', message: 'The link may be old or mistyped.' },
-  crash: { title: 'Something went wrong', message: 'Everything that you saved is still there.' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything that you saved is still there.',
+    restart: 'Restart Rowlark',
+  },
 };

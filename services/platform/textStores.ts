@@ -12,6 +12,9 @@ const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVIC
 
 export const secrets: TextStore = {
   get: (key) => SecureStore.getItem(key),
-  set: (key, value) =>
-    value === null ? void SecureStore.deleteItemAsync(key) : SecureStore.setItem(key, value, KEYCHAIN),
+  set(key, value) {
+    if (value !== null) SecureStore.setItem(key, value, KEYCHAIN);
+    // A token that stays behind signs no one in without its profile.
+    else SecureStore.deleteItemAsync(key).catch(() => undefined);
+  },
 };

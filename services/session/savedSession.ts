@@ -9,10 +9,27 @@ const PROFILE_KEY = 'rowlark.profile';
 /** It takes both halves, so a token that outlived a reinstall in the keychain signs no one in. */
 export function loadSession({ preferences, secrets }: Stores): Session | undefined {
   const profile: unknown = JSON.parse(preferences.get(PROFILE_KEY) ?? 'null');
-  return sessionSchema.safeParse({ token: secrets.get(TOKEN_KEY), profile }).data;
+  try {
+    return sessionSchema.safeParse({ token: secrets.get(TOKEN_KEY), profile }).data;
+  } catch {
+    // A locked keychain and a busy keystore throw, and work again later. So nothing is removed.
+    return undefined;
+  }
 }
 
+/** Whether an account was left signed in, even if its token cannot be read. */
+export function wasSignedIn({ preferences }: Stores): boolean {
+  return preferences.get(PROFILE_KEY) !== null;
+}
+
+/** A session that cannot be saved lasts until the app is closed. */
 export function saveSession({ preferences, secrets }: Stores, session: Session | undefined): void {
-  secrets.set(TOKEN_KEY, session?.token ?? null);
-  preferences.set(PROFILE_KEY, session ? JSON.stringify(session.profile) : null);
+  try {
+    // The profile goes first and comes last, so that no failure pairs it with another account's token.
+    preferences.set(PROFILE_KEY, null);
+    secrets.set(TOKEN_KEY, session?.token ?? null);
+    if (session) preferences.set(PROFILE_KEY, JSON.stringify(session.profile));
+  } catch {
+    // Refusing to sign in would lock the user out of the data on this device.
+  }
 }

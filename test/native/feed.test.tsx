@@ -1,20 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { AppState, type AppStateStatus } from 'react-native';
 import { fetchReply } from '../../services/feeds/fetchReply';
-import { expectText, press, type } from './gestures';
+import { expectText, moveAppTo, press, type } from './gestures';
 import { createPhone } from './renderApp';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('../../services/feeds/fetchReply', () => ({
   fetchReply: jest.fn(async () => ({ body: new Uint8Array(Buffer.from('{"temperature": 21.5}')) })),
 }));
-
-function moveAppTo(state: AppStateStatus) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => calls.forEach(([event, listener]) => event === 'change' && listener(state)));
-}
 
 test('a sensor is tested, started with its fetch time, and polled only in the foreground', async () => {
   const phone = await createPhone();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 export async function press(name: string | RegExp, role = 'button') {
   // A dialog's button comes after the one that opened it.
@@ -13,4 +14,12 @@ export async function type(label: string, text: string) {
 
 export async function expectText(text: string | RegExp) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+export function moveAppTo(state: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  for (const [index, [event, listener]] of [...calls].entries()) {
+    const isRemoved = results[index]!.value.remove.mock.calls.length > 0;
+    if (event === 'change' && !isRemoved) act(() => listener(state));
+  }
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { mockHermesIntl } from '../support/hermes';
+import { moveAppTo } from './gestures';
 import { createPhone } from './renderApp';
 
 const device = { locale: 'en-GB', timeZone: 'UTC' };
@@ -16,17 +16,12 @@ async function createFlight() {
   return { phone, classPath: `/class/${id}`, flightPath: `/class/${id}/object/${flight.id}` };
 }
 
-function returnToForeground() {
-  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-    if (event === 'change') act(() => listener('active'));
-}
-
 test('an open list follows the phone into other time zones', async () => {
   const { phone, classPath } = await createFlight();
   phone.open(classPath);
   expect(await screen.findByText(/31 May 2023/)).toBeOnTheScreen();
   device.timeZone = 'Asia/Almaty';
-  returnToForeground();
+  moveAppTo('active');
   expect(await screen.findByText(/1 Jun 2023/)).toBeOnTheScreen();
   device.timeZone = 'America/Vancouver';
   await act(() => jest.advanceTimersByTimeAsync(60_000));
