@@ -5,7 +5,7 @@ import { createI18n } from '../services/i18n';
 import { watchZone } from '../services/platform/deviceStatus';
 import { useRequiredContext } from './requiredContext';
 
-interface Region {
+export interface Region {
   locale: string;
   zone: string;
 }

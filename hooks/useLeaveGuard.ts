@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/feedback';
 
 /** Asks before a changed form is left. Call the returned function once it is saved, before leaving. */
-export function useLeaveGuard(hasChanges: boolean): () => void {
+export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => Promise<void>): () => void {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const { t } = useTranslation();
@@ -18,8 +18,11 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
       confirm: confirmLabel,
       cancel: cancelLabel,
     } = t('common.discard', { returnObjects: true });
-    if (mayLeave.current || (await confirm({ title, message, confirmLabel, cancelLabel })))
-      navigation.dispatch(data.action);
+    if (!mayLeave.current) {
+      if (!(await confirm({ title, message, confirmLabel, cancelLabel }))) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return useCallback(() => {

@@ -1,12 +1,13 @@
-import { LIMITS } from '@rowlark/core';
+import { LIMITS, type Notation } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../context/locale';
+import { useRegion, type Region } from '../../context/locale';
 import { useNotation } from '../../hooks/useNotation';
 import { createDrafts, splitDateDraft, type Drafts, type TypedType } from './drafts';
 
-const draftsFor = memoizeOne(createDrafts);
+// By region, so that an open form writes its untouched times anew in another time zone.
+const draftsFor = memoizeOne(({ locale }: Region, notation: Notation) => createDrafts(locale, notation));
 
 interface CheckedDrafts extends Drafts {
   /** What to enter instead, when the draft cannot be read. */
@@ -15,7 +16,7 @@ interface CheckedDrafts extends Drafts {
 
 /** Writes and reads what `ValueField` holds, as this device's locale does. */
 export function useDrafts(): CheckedDrafts {
-  const drafts = draftsFor(useLocale(), useNotation());
+  const drafts = draftsFor(useRegion(), useNotation());
   const { t } = useTranslation();
   return useMemo(
     () => ({

@@ -1,5 +1,5 @@
 import type { MediaKind } from '@rowlark/core';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
@@ -20,15 +20,22 @@ interface Props {
   onChange(key: string | null): void;
   /** A pick has started. It resolves after `onChange`, or with false if the file is refused. */
   onPicking(pick: Promise<boolean>): void;
+  /** The app ended during a pick for this field, whose file the system may still hand over. */
+  wasInterrupted?: boolean;
   isReadOnly?: boolean;
   error?: string;
 }
 
-/** Save its value before unmounting it: a picked file to which no save refers is then removed. */
-export function MediaField({ kind, label, value, onChange, onPicking, isReadOnly, error }: Props): ReactNode {
+/** Unmounting it removes the picked files to which neither a save nor a form's draft refers. */
+export function MediaField(props: Props): ReactNode {
+  const { kind, label, value, onChange, onPicking, wasInterrupted, isReadOnly, error } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { pick, busyWith, problem } = useMediaPicker(kind, onChange);
+  const resumePick = useEffectEvent(() => onPicking(pick('interrupted')));
+  useEffect(() => {
+    if (wasInterrupted) resumePick();
+  }, [wasInterrupted]);
   return (
     <Field label={label} error={problem ?? error}>
       <View style={[styles.box, !value && styles.empty]}>

@@ -5,18 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useFeedback } from '../../context/feedback';
 import { useMediaFiles } from '../../context/media';
-import { pickMedia, type MediaOrigin } from '../../services/platform/pickMedia';
+import { pickMedia, recoverPick, type MediaOrigin } from '../../services/platform/pickMedia';
 import { describeFailure } from './describeFailure';
+
+/** "interrupted" takes up a pick that was under way when the app ended. */
+type PickSource = MediaOrigin | 'interrupted';
 
 interface MediaPicker {
   /** Resolves with false if it ends in a `problem`. */
-  pick(origin: MediaOrigin): Promise<boolean>;
-  busyWith: MediaOrigin | undefined;
+  pick(source: PickSource): Promise<boolean>;
+  busyWith: PickSource | undefined;
   /** Why the last file was not taken. */
   problem: string | undefined;
 }
 
-/** The files that were picked and never saved are removed when the caller unmounts. */
+/** Picked files that are neither saved nor in a form's draft are removed when the caller unmounts. */
 export function useMediaPicker(kind: MediaKind, onPicked: (key: string) => void): MediaPicker {
   const media = useMediaFiles();
   const { ask } = useFeedback();
@@ -31,8 +34,8 @@ export function useMediaPicker(kind: MediaKind, onPicked: (key: string) => void)
   }
 
   const picking = useMutation({
-    async mutationFn(origin: MediaOrigin) {
-      const picked = await pickMedia(kind, origin);
+    async mutationFn(source: PickSource) {
+      const picked = await (source === 'interrupted' ? recoverPick(kind) : pickMedia(kind, source));
       if (typeof picked === 'string') return picked === 'cancelled' ? undefined : picked;
       if ('denied' in picked) {
         await explainDenial(picked.denied);
@@ -47,8 +50,8 @@ export function useMediaPicker(kind: MediaKind, onPicked: (key: string) => void)
 
   const failure = picking.isError ? 'notPicked' : picking.data;
   return {
-    pick: (origin) =>
-      picking.mutateAsync(origin).then(
+    pick: (source) =>
+      picking.mutateAsync(source).then(
         (refusal) => !refusal,
         () => false,
       ),

@@ -1,34 +1,22 @@
 import { LIMITS } from '@rowlark/core';
-import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
 import { Button, TextField } from '../../components/ui';
 import { useSnapshot } from '../../context/account';
-import { goBack } from '../../hooks/goBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { nameError } from '../../services/classes';
 import type { ClassData } from '../../services/store/snapshot';
 import { LapseNotice } from '../paywall';
-import { designOf, formOf } from './classForm';
 import { LooksPicker } from './components/LooksPicker';
 import { PropertyList } from './components/PropertyList';
-import { useSaveClass } from './useSaveClass';
+import { useClassForm } from './useClassForm';
 
 function ClassEditor({ dataClass }: { dataClass?: ClassData }): ReactNode {
   const { t } = useTranslation();
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
-  const [defaultValues] = useState(() => formOf(dataClass));
-  const form = useForm({ defaultValues });
-  const { isDirty, isSubmitting } = form.formState;
-  const allowLeaving = useLeaveGuard(isDirty);
-  const saveClass = useSaveClass(dataClass);
-
-  const submit = form.handleSubmit(async (values) => {
-    if (!(await saveClass(designOf(values)))) return;
-    allowLeaving();
-    goBack();
-  });
+  const { form, submit } = useClassForm(dataClass);
+  const { isSubmitting } = form.formState;
 
   return (
     <Screen

@@ -26,9 +26,18 @@ export function formOf(design: ClassDesign | undefined): ClassForm {
   return { name, icon, color, order: properties.map(({ id }) => id), rows };
 }
 
-export function designOf({ order, rows, name, icon, color }: ClassForm): ClassDesign {
-  const properties = order.flatMap((id) => rows[id] ?? []).filter((row) => !isBlankRow(row));
-  return { name: name.trim(), icon, color, properties };
+/** With its blank rows and untrimmed name. */
+export function typedDesignOf({ order, rows, name, icon, color }: ClassForm): ClassDesign {
+  return { name, icon, color, properties: order.flatMap((id) => rows[id] ?? []) };
+}
+
+export function designOf(form: ClassForm): ClassDesign {
+  const typed = typedDesignOf(form);
+  return {
+    ...typed,
+    name: typed.name.trim(),
+    properties: typed.properties.filter((row) => !isBlankRow(row)),
+  };
 }
 
 export function moved<T>(items: readonly T[], from: number, to: number): T[] {

@@ -1,6 +1,5 @@
 import { sumOf } from '@rowlark/core';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/feedback';
 import { useSave } from '../../context/save';
@@ -10,9 +9,10 @@ import { lossesOf, planClassEdit, planNewClass, type ClassDesign, type Loss } fr
 import type { ClassData } from '../../services/store/snapshot';
 import { describeLoss } from './lossTexts';
 
-/** Stores a design as a new class or over `current`, and resolves with whether it did. */
-export function useSaveClass(current: ClassData | undefined): (design: ClassDesign) => Promise<boolean> {
-  const [opened] = useState(current);
+type SaveClass = (opened: ClassDesign, design: ClassDesign) => Promise<boolean>;
+
+/** Stores a design as a new class, or how it differs from `opened` over `current`. Resolves with whether it did. */
+export function useSaveClass(current: ClassData | undefined): SaveClass {
   const save = useSave();
   const notation = useNotation();
   const formatter = useFormatter();
@@ -40,8 +40,8 @@ export function useSaveClass(current: ClassData | undefined): (design: ClassDesi
     });
   }
 
-  return async (design) => {
-    if (!opened || !current) return create(design);
+  return async (opened, design) => {
+    if (!current) return create(design);
     const change = planClassEdit(opened, design, current, notation);
     if (Object.values(change).every((edits) => edits.length === 0)) return true;
     const losses = lossesOf(change, current, notation);

@@ -4,8 +4,9 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useFormDraft } from '../../context/formDrafts';
 import { goBack } from '../../hooks/goBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import type { ClassData } from '../../services/store/snapshot';
 import type { FeedSetting } from './feedChange';
 import {
@@ -17,6 +18,7 @@ import {
   type Preset,
   type PropertyChoices,
 } from './feedForm';
+import { keptFeedFormSchema, useRestoredSettings } from './keptFeedForm';
 import { useFeedSaving } from './useFeedSaving';
 import { useFeedTest, type FeedTest } from './useFeedTest';
 
@@ -42,15 +44,19 @@ interface FeedForm {
 
 export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) => void): FeedForm {
   const { t } = useTranslation();
-  const { control, handleSubmit, trigger, setError, setValue, formState } = useForm({
+  const saved = draftOf(dataClass.feed);
+  const { control, handleSubmit, trigger, setError, getValues, setValue, subscribe, formState } = useForm({
     resolver: zodResolver(feedFormSchema),
-    values: draftOf(dataClass.feed),
+    values: saved,
     resetOptions: { keepDirtyValues: true },
   });
+  const draft = useFormDraft(`/class/${dataClass.id}/feed`, dataClass.id, keptFeedFormSchema);
+  useRestoredSettings(draft.restored, dataClass.feed, { getValues, setValue });
+
   const [url, format] = useWatch({ control, name: ['url', 'format'] });
   const test = useFeedTest(dataClass, url.trim(), format);
   const { reading, session } = test;
-  const [spareId] = useState(createShortId);
+  const [spareId] = useState(() => draft.restored?.spareId ?? createShortId());
   const choices = propertyChoices(dataClass, reading, { id: spareId, name: t('feed.options.fetchTimeName') });
 
   const takesShapeOfReply = dataClass.properties.length === 0;
@@ -65,7 +71,16 @@ export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) =>
 
   const hasMapped = session.choices.columns.size > 0 || Object.values(session.choices.layout).some(Boolean);
   const hasChanges = Object.keys(formState.dirtyFields).length > 0 || hasMapped;
-  const allowLeaving = useLeaveGuard(hasChanges);
+  const finish = useKeptForm({
+    draft,
+    subscribe,
+    hasChanges,
+    readDraft() {
+      // A preset comes with a reply, which is not kept.
+      const withoutPreset = isPresetOn && presetOption ? { [presetOption]: null } : {};
+      return { content: { opened: saved, edited: { ...getValues(), ...withoutPreset }, spareId } };
+    },
+  });
   const saving = useFeedSaving(dataClass);
 
   function submit(action: (setting: FeedSetting) => Promise<void>): void {
@@ -90,8 +105,12 @@ export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) =>
 
   async function saveAndLeave(setting: FeedSetting): Promise<void> {
     if (!(await saving.save(setting))) return;
-    allowLeaving();
+    await finish();
     goBack(`/class/${dataClass.id}`);
+  }
+
+  async function start(setting: FeedSetting): Promise<void> {
+    if (await saving.start(setting)) await finish();
   }
 
   return {
@@ -103,6 +122,6 @@ export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) =>
     runTest: () => void runTest(),
     save: () => submit(saveAndLeave),
     // Without properties every run would fail, so the reply is shown first.
-    start: () => (takesShapeOfReply && !reading ? void runTest() : submit(saving.start)),
+    start: () => (takesShapeOfReply && !reading ? void runTest() : submit(start)),
   };
 }

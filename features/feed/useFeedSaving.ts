@@ -8,10 +8,10 @@ import type { ClassData } from '../../services/store/snapshot';
 import { feedChange, type FeedSetting } from './feedChange';
 import type { FeedSettings } from './feedForm';
 
+/** Both resolve with whether the feed was stored. */
 interface FeedSaving {
-  /** Resolves with whether the feed was stored. */
   save(setting: FeedSetting): Promise<boolean>;
-  start(setting: FeedSetting): Promise<void>;
+  start(setting: FeedSetting): Promise<boolean>;
 }
 
 export function useFeedSaving(dataClass: ClassData): FeedSaving {
@@ -41,7 +41,7 @@ export function useFeedSaving(dataClass: ClassData): FeedSaving {
     return (await saveChange(feedChange(dataClass, setting))) !== undefined;
   }
 
-  async function start(setting: FeedSetting): Promise<void> {
+  async function start(setting: FeedSetting): Promise<boolean> {
     const count = splitByOwner(dataClass.objects, feedId).others.length;
     const replacesAll =
       setting.settings.mode === 'replace' &&
@@ -54,8 +54,8 @@ export function useFeedSaving(dataClass: ClassData): FeedSaving {
           { label: t('feed.replaceQuestion.keepMine'), value: false },
         ],
       }));
-    if (replacesAll === undefined) return;
-    await save({ ...setting, run: { runId: await poller.claimRun(feedId), replacesAll } });
+    if (replacesAll === undefined) return false;
+    return save({ ...setting, run: { runId: await poller.claimRun(feedId), replacesAll } });
   }
 
   return { save, start };

@@ -1,9 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+interface PickUnderWay {
+  fieldId: string;
+  outcome: Promise<boolean>;
+}
+
 interface Picks {
   /** Takes a pick as it starts. It resolves with false if its file is refused. */
-  track(pick: Promise<boolean>): void;
-  isUnderWay: boolean;
+  track(fieldId: string, outcome: Promise<boolean>): void;
+  /** The field of the latest pick that is still under way. */
+  pickingId: string | undefined;
   isWaitedFor: boolean;
   /** Resolves once every pick has ended: with false if a file was refused, or the form was left meanwhile. */
   finish(): Promise<boolean>;
@@ -11,7 +17,7 @@ interface Picks {
 
 /** The pictures and movies that are still on their way into a form. A long movie can take a minute. */
 export function usePicks(): Picks {
-  const [underWay, setUnderWay] = useState<readonly Promise<boolean>[]>([]);
+  const [underWay, setUnderWay] = useState<readonly PickUnderWay[]>([]);
   const [isWaitedFor, setWaitedFor] = useState(false);
   const isOpen = useRef(true);
 
@@ -20,17 +26,18 @@ export function usePicks(): Picks {
     return () => void (isOpen.current = false);
   }, []);
 
-  const track = useCallback((pick: Promise<boolean>) => {
+  const track = useCallback((fieldId: string, outcome: Promise<boolean>) => {
+    const pick = { fieldId, outcome };
     setUnderWay((picks) => [...picks, pick]);
-    void pick.then(() => setUnderWay((picks) => picks.filter((other) => other !== pick)));
+    void outcome.then(() => setUnderWay((picks) => picks.filter((other) => other !== pick)));
   }, []);
 
   async function finish(): Promise<boolean> {
     setWaitedFor(underWay.length > 0);
-    const outcomes = await Promise.all(underWay);
+    const outcomes = await Promise.all(underWay.map(({ outcome }) => outcome));
     setWaitedFor(false);
     return isOpen.current && outcomes.every(Boolean);
   }
 
-  return { track, isUnderWay: underWay.length > 0, isWaitedFor, finish };
+  return { track, pickingId: underWay.at(-1)?.fieldId, isWaitedFor, finish };
 }

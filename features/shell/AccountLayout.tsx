@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout';
 import { BlankSlate, Button, Spinner } from '../../components/ui';
 import { AccountProvider, useSnapshot, useSyncState } from '../../context/account';
 import { FeedsProvider } from '../../context/feeds';
+import { useFormResuming } from '../../context/formDrafts';
 import { useSession } from '../../context/session';
 import { useSyncActions } from '../../context/syncActions';
 import { NewerStoreError } from '../../services/store/migrations';
@@ -40,6 +41,11 @@ function FirstPull({ session }: { session: Session }): ReactNode {
   );
 }
 
+function FormResumer(): null {
+  useFormResuming();
+  return null;
+}
+
 function AccountStack({ session }: { session: Session }): ReactNode {
   const hasPulled = useSnapshot((snapshot) => snapshot.hasPulled);
   if (!hasPulled) return <FirstPull session={session} />;
@@ -47,6 +53,7 @@ function AccountStack({ session }: { session: Session }): ReactNode {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <SubscriptionWatcher />
+      <FormResumer />
     </>
   );
 }

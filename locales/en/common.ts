@@ -35,6 +35,7 @@ export const common = {
     slate: 'Slate',
     grey: 'Grey',
   },
+  formRestored: 'Your unsaved changes are back.',
   discard: {
     title: 'Discard your changes?',
     message: 'They have not been saved.',

@@ -18,6 +18,14 @@ export const objectEditor = {
   propertyDeleted: 'This property was deleted meanwhile.',
   propertyRetyped: 'The type was changed to {{type}} meanwhile.',
   noLongerFits: 'The type was changed to {{type}} meanwhile. Clear this field to save the others.',
+  overtaken: {
+    title: 'Changed since you filled this in',
+    changed: '{{name}} is now “{{shown}}”.',
+    cleared: '{{name}} is now empty.',
+    replaced: '{{name}} now has another file.',
+    keepNewer: 'Keep newer',
+    useMine: 'Use mine',
+  },
   noProperties: {
     title: 'This class has no properties',
     message: 'Add a property, and its objects will have something to hold.',

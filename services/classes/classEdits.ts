@@ -19,6 +19,8 @@ export interface ClassDesign extends Pick<DataClass, 'name' | 'icon' | 'color'> 
   properties: readonly PropertyDesign[];
 }
 
+const LOOKS = ['name', 'icon', 'color'] as const;
+
 export function planNewClass({ properties, ...looks }: ClassDesign): { classId: string; change: Change } {
   const classId = createId();
   const change = {
@@ -32,7 +34,7 @@ export function planNewClass({ properties, ...looks }: ClassDesign): { classId: 
 function changedFields<T, Key extends keyof T>(
   before: NoInfer<T> | undefined,
   after: T,
-  keys: Key[],
+  keys: readonly Key[],
 ): Partial<Pick<T, Key>> {
   const changed = keys.filter((key) => before?.[key] !== after[key]);
   return Object.fromEntries(changed.map((key) => [key, after[key]])) as Partial<Pick<T, Key>>;
@@ -55,6 +57,15 @@ function mergeProperties(opened: ClassDesign, edited: ClassDesign, current: Clas
     if (!before) return my ?? their ?? [];
     return my && their ? { ...their, ...changedFields(before, my, ['name', 'type']) } : [];
   });
+}
+
+/** What the user had made of `opened`, with all that has since been done to the class laid over it. */
+export function rebaseDesign(opened: ClassDesign, edited: ClassDesign, current: ClassDesign): ClassDesign {
+  return {
+    ...edited,
+    ...changedFields(opened, current, LOOKS),
+    properties: mergeProperties(opened, current, edited),
+  };
 }
 
 /**
@@ -89,7 +100,7 @@ export function planClassEdit(
     if (!isEmpty(fields)) properties.push({ ...fields, id, classId });
   }
 
-  const looks = changedFields(opened, edited, ['name', 'icon', 'color']);
+  const looks = changedFields(opened, edited, LOOKS);
   return {
     classes: isEmpty(looks) ? [] : [{ ...looks, id: classId }],
     properties,

@@ -5,9 +5,11 @@ import {
   type MediaKind,
   type PictureSize,
 } from '@rowlark/core';
+import memoizeOne from 'memoize-one';
 import { z } from 'zod';
 import { call, download, type Backend, type BackendError } from '../backend/backend';
 import { chunksOf } from '../files';
+import { mediaKeysInFormDrafts } from '../formDrafts';
 import type { AccountStore } from '../store/accountStore';
 import type { SyncLoop } from '../sync/syncLoop';
 import type { DeviceFile, MediaFolders, PickedFile } from './folder';
@@ -52,21 +54,23 @@ export class AccountMedia {
       void this.review();
     };
     this.stops = [store.subscribe(onStoreChange), sync.subscribe(() => uploads.wake()), () => uploads.stop()];
-    // Drafts from before this launch belong to forms that are gone.
     void this.discard(listOwnFiles(store.state.local).map(({ key }) => key));
   }
 
-  /** Keeps the file under a new key. It uploads once a save refers to that key, and else goes at the next launch. */
+  /** Keeps the file under a new key. It uploads once a save refers to that key, and is else discarded at launch. */
   async add(kind: MediaKind, content: PickedFile | AsyncIterable<Uint8Array>): Promise<string> {
     const key = createUploadKey();
     await this.keepDraft({ key, kind, isSaved: false }, content);
     return key;
   }
 
-  /** Removes those of the files that no save has referred to. */
+  /** Removes those of the files that no save has referred to, and no half-filled form holds. */
   discard(keys: Iterable<string>): Promise<void> {
     const unwanted = new Set(keys);
-    return this.review(({ key, isSaved }) => !isSaved && unwanted.has(key));
+    const keysInForms = memoizeOne(mediaKeysInFormDrafts);
+    return this.review(
+      ({ key, isSaved }) => !isSaved && unwanted.has(key) && !keysInForms(this.store.state.local).has(key),
+    );
   }
 
   /** Gives up on the files that the server refused. Their objects keep the reason. */

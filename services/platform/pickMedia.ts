@@ -1,5 +1,6 @@
 import { MAX_PICTURE_PIXELS, MEDIA_BYTE_LIMITS, type MediaKind } from '@rowlark/core';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -46,4 +47,12 @@ export async function pickMedia(kind: MediaKind, origin: MediaOrigin): Promise<P
     if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return { denied: 'library' };
     throw error;
   }
+}
+
+/** What the camera or the library handed over after Android had ended the app behind it. It is given only once. */
+export async function recoverPick(kind: MediaKind): Promise<PickResult> {
+  const result = await getPendingResultAsync();
+  if (!result) return 'cancelled';
+  if ('code' in result) throw new Error(result.message);
+  return acceptPicked(kind, result);
 }

@@ -28,6 +28,15 @@ test('an open list follows the phone into other time zones', async () => {
   expect(await screen.findByText(/31 May 2023/)).toBeOnTheScreen();
 });
 
+test('an open form shows its untouched time in the new zone', async () => {
+  const { phone, flightPath } = await createFlight();
+  phone.open(flightPath);
+  expect(await screen.findByLabelText('Time of At')).toHaveDisplayValue('19:30');
+  device.timeZone = 'America/Vancouver';
+  moveAppTo('active');
+  expect(screen.getByLabelText('Time of At')).toHaveDisplayValue('11:30');
+});
+
 test('the calendar of a phone set to Iran names and picks Gregorian days', async () => {
   Object.assign(device, { locale: 'fa-IR', timeZone: 'Asia/Almaty' });
   const { phone, flightPath } = await createFlight();

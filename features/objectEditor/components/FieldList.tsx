@@ -11,7 +11,9 @@ interface Props {
   objects: readonly DataObject[];
   startsFocused: boolean;
   isReadOnly: boolean;
-  onPicking(pick: Promise<boolean>): void;
+  onPicking(id: string, pick: Promise<boolean>): void;
+  /** The field for which the camera or the library was open when the app ended. */
+  interruptedId: string | undefined;
   /** The return key was pressed in the last field. */
   onDone(): void;
 }
@@ -23,6 +25,7 @@ export function FieldList({
   startsFocused,
   isReadOnly,
   onPicking,
+  interruptedId,
   onDone,
 }: Props): ReactNode {
   // The field that was focused last. Its suggestions outlast the blur that pressing one of them causes.
@@ -47,6 +50,7 @@ export function FieldList({
       isReadOnly={isReadOnly}
       onFocus={setActiveId}
       onPicking={onPicking}
+      wasPicking={field.id === interruptedId}
       active={field.id === activeId ? { objects, goOn } : undefined}
     />
   ));

@@ -13,7 +13,8 @@ import { FieldList } from './FieldList';
 
 export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnother(): void }): ReactNode {
   const { dataClass, objectId } = subject;
-  const { form, opening, fields, isGone, isBusy, trackPick, submit, remove, leave } = useObjectForm(subject);
+  const { form, opening, restored, fields, isGone, isBusy, trackPick, submit, remove, leave } =
+    useObjectForm(subject);
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const { toast } = useFeedback();
   const { t } = useTranslation();
@@ -67,9 +68,10 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
         form={form}
         fields={fields}
         objects={dataClass.objects}
-        startsFocused={!objectId && !title}
+        startsFocused={!objectId && !title && !restored}
         isReadOnly={!canWrite}
         onPicking={trackPick}
+        interruptedId={restored?.pickingId}
         onDone={() => submit(leave)}
       />
       {fields.length === 0 ? (

@@ -15,13 +15,14 @@ interface Props {
   isLast: boolean;
   isReadOnly: boolean;
   onFocus(id: string): void;
-  onPicking(pick: Promise<boolean>): void;
+  onPicking(id: string, pick: Promise<boolean>): void;
+  wasPicking: boolean;
   /** Given to the field in use alone, so that a sync renders none of the others again. */
   active: { objects: readonly DataObject[]; goOn(): void } | undefined;
 }
 
 export const PropertyField = memo(function PropertyField(props: Props): ReactNode {
-  const { control, field, autoFocus, isLast, isReadOnly, onFocus, onPicking, active } = props;
+  const { control, field, autoFocus, isLast, isReadOnly, onFocus, onPicking, wasPicking, active } = props;
   const { id, name, type, openedType, storedType } = field;
   const drafts = useDrafts();
   const { t } = useTranslation();
@@ -50,7 +51,8 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
         label={name}
         value={value || null}
         onChange={(key) => onChange(key ?? '')}
-        onPicking={onPicking}
+        onPicking={(pick) => onPicking(id, pick)}
+        wasInterrupted={wasPicking}
         isReadOnly={isReadOnly}
         error={error?.message}
       />

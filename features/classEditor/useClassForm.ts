@@ -1,0 +1,51 @@
+import { useEffect, useRef, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useFormDraft } from '../../context/formDrafts';
+import { goBack } from '../../hooks/goBack';
+import { useKeptForm } from '../../hooks/useKeptForm';
+import { rebaseDesign } from '../../services/classes';
+import type { ClassData } from '../../services/store/snapshot';
+import { classDraftSchema } from './classDraft';
+import { designOf, formOf, typedDesignOf, type ClassForm } from './classForm';
+import { useSaveClass } from './useSaveClass';
+
+interface ClassFormControl {
+  form: UseFormReturn<ClassForm>;
+  submit(): Promise<void>;
+}
+
+export function useClassForm(dataClass: ClassData | undefined): ClassFormControl {
+  const path = dataClass ? `/class/${dataClass.id}/edit` : '/new-class';
+  const draft = useFormDraft(path, dataClass?.id, classDraftSchema);
+  const { restored } = draft;
+  const [defaultValues] = useState(() => formOf(restored?.edited ?? dataClass));
+  const form = useForm({ defaultValues });
+  const { getValues, reset, subscribe } = form;
+  // What the user's changes are measured from.
+  const opened = useRef(restored?.opened ?? typedDesignOf(defaultValues));
+
+  // A restored form may be days old, so it takes in what was done to the class since, as that arrives.
+  useEffect(() => {
+    if (!restored || !dataClass) return;
+    const current = typedDesignOf(formOf(dataClass));
+    if (JSON.stringify(current) === JSON.stringify(opened.current)) return;
+    reset(formOf(rebaseDesign(opened.current, typedDesignOf(getValues()), current)));
+    opened.current = current;
+  }, [dataClass, getValues, reset, restored]);
+
+  const finish = useKeptForm({
+    draft,
+    subscribe,
+    hasChanges: form.formState.isDirty || restored !== undefined,
+    readDraft: () => ({ content: { opened: opened.current, edited: typedDesignOf(getValues()) } }),
+  });
+  const saveClass = useSaveClass(dataClass);
+
+  async function saveAndLeave(values: ClassForm): Promise<void> {
+    if (!(await saveClass(opened.current, designOf(values)))) return;
+    await finish();
+    goBack();
+  }
+
+  return { form, submit: () => form.handleSubmit(saveAndLeave)() };
+}

@@ -1,0 +1,62 @@
+import { isMediaKind, propertySchema, type Notation, type Values } from '@rowlark/core';
+import { z } from 'zod';
+import { isChanged, originalValues, type FormField, type ObjectForm, type Opening } from './objectForm';
+
+export const objectDraftSchema = z.object({
+  fields: z.array(
+    propertySchema.pick({ id: true, name: true, type: true }).extend({
+      original: z.union([z.number(), z.string(), z.null()]),
+      entered: z.string().optional(),
+    }),
+  ),
+  /** The field for which the camera or the library is open. */
+  pickingId: z.string().optional(),
+});
+
+export type ObjectDraft = z.infer<typeof objectDraftSchema>;
+
+/** Of a stored object it keeps only the changed fields, so that the others come back as they are by then. */
+export function draftOf(
+  fields: readonly FormField[],
+  { entered }: ObjectForm,
+  { isStored, pickingId }: { isStored: boolean; pickingId: string | undefined },
+): { content: ObjectDraft; mediaKeys: string[] } {
+  const changed = fields.filter((field) => isChanged(field, entered[field.id]));
+  const kept = (isStored ? changed : fields).map((field) => ({
+    id: field.id,
+    name: field.name,
+    type: field.openedType,
+    original: field.original,
+    entered: changed.includes(field) ? entered[field.id] : undefined,
+  }));
+  return {
+    content: { fields: kept, pickingId },
+    mediaKeys: changed.flatMap(({ id, type }) => (isMediaKind(type) && entered[id]) || []),
+  };
+}
+
+/** The draft's fields as they were first opened, among the others as they are now. */
+export function openingWith(draft: ObjectDraft | undefined, { properties, values }: Opening): Opening {
+  const kept = draft?.fields ?? [];
+  const byId = new Map([...properties, ...kept].map((property) => [property.id, property]));
+  return {
+    properties: [...byId.values()],
+    values: { ...values, ...Object.fromEntries(kept.map(({ id, original }) => [id, original])) },
+  };
+}
+
+export function formOf(draft: ObjectDraft | undefined): ObjectForm {
+  return { entered: Object.fromEntries(draft?.fields.map(({ id, entered }) => [id, entered]) ?? []) };
+}
+
+/** The draft's fields where saving `changed` would replace a `stored` value that came after they were filled in. */
+export function overtakenFields(
+  draft: ObjectDraft | undefined,
+  fields: readonly FormField[],
+  { changed, stored }: Record<'changed' | 'stored', Values>,
+  notation: Notation,
+): FormField[] {
+  const restored = fields.filter(({ id }) => id in changed && draft?.fields.some((kept) => kept.id === id));
+  const originals = originalValues(restored, notation);
+  return restored.filter(({ id }) => ![originals[id], changed[id]].includes(stored[id] ?? null));
+}
