@@ -2,24 +2,24 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFeedback } from '../context/feedback';
-import type { OutgoingFile } from '../services/files';
+import type { Delivery, OutgoingFile } from '../services/files';
 import { shareFile, type Destination } from '../services/platform/shareFile';
 
 const DESTINATIONS: Destination[] = ['shareSheet', 'folder'];
 
 type MakeFile = () => OutgoingFile | Promise<OutgoingFile>;
 
-/** Hands a file to the user. Resolves with false if they back out, and rejects if it cannot be written. */
-export function useDeliverFile(): (file: OutgoingFile) => Promise<boolean> {
+/** Hands a file to the user. Resolves with undefined if they back out, and rejects if it cannot be written. */
+export function useDeliverFile(): (file: OutgoingFile) => Promise<Delivery | undefined> {
   const { ask, toast } = useFeedback();
   const { t } = useTranslation();
   return async (file) => {
     const answers = DESTINATIONS.map((value) => ({ value, label: t(`exporting.destinations.${value}`) }));
     // Unlike that of iOS, Android's share sheet has no way to save to the device.
     const destination = Platform.OS === 'android' ? await ask({ title: file.title, answers }) : 'shareSheet';
-    const isDelivered = destination !== undefined && (await shareFile(file, destination));
-    if (isDelivered && destination === 'folder') toast({ message: t('exporting.savedToFolder') });
-    return isDelivered;
+    const delivery = destination && (await shareFile(file, destination));
+    if (delivery && destination === 'folder') toast({ message: t('exporting.savedToFolder') });
+    return delivery;
   };
 }
 

@@ -17,6 +17,9 @@ export interface OutgoingFile {
   content: string | Uint8Array | AsyncIterable<Uint8Array>;
 }
 
+/** A share sheet has only `offered` a file: it ends alike whether the user chose a place or closed it. */
+export type Delivery = 'saved' | 'offered';
+
 export type StreamedFile = Omit<OutgoingFile, 'content'> & { content: AsyncIterable<Uint8Array> };
 
 /** A file that is read by ranges, and never as a whole. */

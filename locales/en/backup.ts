@@ -14,6 +14,9 @@ export const backup = {
   fileTitle: '{{name}} backup {{day}}',
   created: 'Backup created',
   createdNote: 'Check that the file arrived, and keep it safe: it is not encrypted.',
+  offered: 'Check that your backup was saved',
+  offeredNote:
+    'If you closed the share sheet without choosing a place, there is no backup. Keep the file safe: it is not encrypted.',
   unfetched_one:
     '{{count, number}} picture or movie is not in it, because its download failed or it has not arrived yet.',
   unfetched_other:

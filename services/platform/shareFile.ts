@@ -1,7 +1,7 @@
 import { createId } from '@rowlark/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { fileNameOf, type OutgoingFile } from '../files';
+import { fileNameOf, type Delivery, type OutgoingFile } from '../files';
 
 // Another app may still be reading a file after the share sheet has closed.
 const KEEP_MS = 3_600_000;
@@ -29,16 +29,20 @@ async function createFile(outgoing: OutgoingFile, destination: Destination): Pro
   return folder?.createFile(fileNameOf(outgoing), outgoing.mimeType);
 }
 
-/** Resolves with false when the user picks no folder. If it fails, no part of the file is left behind. */
-export async function shareFile(outgoing: OutgoingFile, destination: Destination): Promise<boolean> {
+/** Resolves with undefined when the user picks no folder. If it fails, no part of the file is left behind. */
+export async function shareFile(
+  outgoing: OutgoingFile,
+  destination: Destination,
+): Promise<Delivery | undefined> {
   const { content, mimeType, title } = outgoing;
   const file = await createFile(outgoing, destination);
-  if (!file) return false;
+  if (!file) return undefined;
   try {
     if (typeof content === 'string' || content instanceof Uint8Array) file.write(content);
     else for await (const chunk of content) if (chunk.length > 0) file.write(chunk, { append: true });
-    if (destination === 'shareSheet') await shareAsync(file.uri, { mimeType, dialogTitle: title });
-    return true;
+    if (destination === 'folder') return 'saved';
+    await shareAsync(file.uri, { mimeType, dialogTitle: title });
+    return 'offered';
   } catch (error) {
     file.delete();
     throw error;

@@ -1,4 +1,4 @@
-import { fileNameOf, type OutgoingFile } from '../files';
+import { fileNameOf, type Delivery, type OutgoingFile } from '../files';
 
 // The download reads from the address for a while after the click.
 const KEEP_MS = 60_000;
@@ -12,9 +12,9 @@ async function partsOf(content: OutgoingFile['content']): Promise<BlobPart[]> {
 }
 
 /** Downloads the file. */
-export async function shareFile(outgoing: OutgoingFile): Promise<boolean> {
+export async function shareFile(outgoing: OutgoingFile): Promise<Delivery> {
   const href = URL.createObjectURL(new Blob(await partsOf(outgoing.content), { type: outgoing.mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileNameOf(outgoing) }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
-  return true;
+  return 'saved';
 }

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
@@ -35,6 +36,9 @@ async function chooseBackup(bytes: Uint8Array) {
   file.create({ overwrite: true });
   file.write(new Uint8Array(bytes));
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name: file.name, uri: file.uri }] } as any);
+  jest
+    .mocked(copyAsync)
+    .mockImplementation(async ({ from, to }) => new File(from).copy(new File(to), { overwrite: true }));
   await press(/^Choose a backup/);
 }
 
@@ -147,4 +151,20 @@ test('a restore says first what will not fit, and what it adds can be backed up 
   const mediaIn = (archive: Uint8Array) =>
     Object.values(unzipSync(archive, { filter: ({ name }) => name.startsWith('media/') }));
   expect(mediaIn(bytes)).toEqual(mediaIn(VERSION_1_BACKUP));
+});
+
+test('only iOS, which clones it, lets the picker copy a backup on the main thread', async () => {
+  (await createPhone()).open('/backup');
+  await chooseBackup(VERSION_1_BACKUP);
+  await screen.findByRole('button', { name: 'Restore 2 classes' });
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: Platform.OS === 'ios' });
+});
+
+test('a backup is not called created after a share sheet, which may have been closed', async () => {
+  (await phoneWithBooks()).open('/backup');
+  await press('Create backup');
+  if (Platform.OS === 'android') await press(/^Share/);
+  await expectText('Check that your backup was saved');
+  expect(screen.queryByText('Backup created')).toBeNull();
+  jest.mocked(shareAsync).mockClear();
 });

@@ -10,12 +10,13 @@ import { useMediaFiles } from '../../../context/media';
 import { useServices } from '../../../context/services';
 import { useDeliverFile } from '../../../hooks/useShareFile';
 import { BackupError, usedMedia, writeBackup } from '../../../services/backup';
+import type { Delivery } from '../../../services/files';
 import { calendarDayAt } from '../../../services/views';
 import { zipFile } from '../../../services/zip/writeZip';
 import { useJob, type Job } from '../useJob';
 import { JobFooter } from './JobFooter';
 
-function Outcome({ result, error }: Job<{ unfetched: number } | undefined>): ReactNode {
+function Outcome({ result, error }: Job<{ delivery: Delivery; unfetched: number } | undefined>): ReactNode {
   const { t } = useTranslation();
   if (error) {
     const message =
@@ -25,14 +26,17 @@ function Outcome({ result, error }: Job<{ unfetched: number } | undefined>): Rea
     return <Notice kind="error" title={t('backup.failed')} message={message} />;
   }
   if (!result) return null;
-  return result.unfetched > 0 ? (
-    <Notice
-      kind="warning"
-      title={t('backup.created')}
-      message={t('backup.unfetched', { count: result.unfetched })}
-    />
-  ) : (
-    <Notice kind="success" title={t('backup.created')} message={t('backup.createdNote')} />
+  return (
+    <>
+      {result.delivery === 'saved' ? (
+        <Notice kind="success" title={t('backup.created')} message={t('backup.createdNote')} />
+      ) : (
+        <Notice title={t('backup.offered')} message={t('backup.offeredNote')} />
+      )}
+      {result.unfetched > 0 ? (
+        <Notice kind="warning" message={t('backup.unfetched', { count: result.unfetched })} />
+      ) : null}
+    </>
   );
 }
 
@@ -57,8 +61,8 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
     const title = t('backup.fileTitle', { name: only?.name ?? t('common.appName'), day });
     const mediaSource = withMedia ? files : undefined;
     const { entries, mediaFiles } = writeBackup({ classes, media, mediaSource, now }, options);
-    if (!(await deliver(zipFile(title, entries)))) return undefined;
-    return { unfetched: withMedia ? media.length - mediaFiles.size : 0 };
+    const delivery = await deliver(zipFile(title, entries));
+    return delivery && { delivery, unfetched: withMedia ? media.length - mediaFiles.size : 0 };
   });
   const { isRunning } = job;
 
