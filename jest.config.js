@@ -37,6 +37,7 @@ function native(platform) {
     transformIgnorePatterns: [
       expoPattern.replace('(?!(', `(?!(${untranspiled.join('|')}|`),
       ...otherPatterns,
+      '/node_modules/@react-native/codegen/',
     ],
   };
 }

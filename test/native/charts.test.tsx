@@ -1,4 +1,4 @@
-import type { ViewSetting } from '@rowlark/core';
+import type { PropertyType, ViewSetting } from '@rowlark/core';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { viewOf } from '../support/viewFixtures';
 import { createPhone } from './renderApp';
@@ -6,17 +6,19 @@ import { createPhone } from './renderApp';
 // The drawing is hidden from screen readers, which get its summary.
 const DRAWN = { includeHiddenElements: true };
 
-async function openChart(settings: Partial<ViewSetting>) {
+const BOOKS = [
+  ['Herbert', 1965, 412],
+  ['Herbert', 1969, 256],
+  ['Le Guin', 1974, 341],
+];
+
+async function openChart(settings: Partial<ViewSetting>, rows = BOOKS, yearType: PropertyType = 'integer') {
   const phone = await createPhone();
   const { api } = phone.account;
   const { id, ids } = await api.createClass(
     'Books',
-    { Author: 'string', Year: 'integer', Pages: 'integer' },
-    [
-      ['Herbert', 1965, 412],
-      ['Herbert', 1969, 256],
-      ['Le Guin', 1974, 341],
-    ],
+    { Author: 'string', Year: yearType, Pages: 'integer' },
+    rows,
   );
   const { slots } = viewOf([ids.Author, ids.Year, ids.Pages]);
   await api.mustPost('/views', { classId: id, index: 0, slots, displayMode: 'chart', ...settings });
@@ -53,4 +55,36 @@ test('a ruler lies on its grid line, and a tap leads to the object', async () =>
   expect(within(screen.getByLabelText('Selected values')).getByText('412')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Open object'));
   expect(await screen.findByDisplayValue('1965')).toBeOnTheScreen();
+});
+
+// The guard in renderApp checks what each of these hands to the native views.
+describe.each(['line', 'area', 'bar', 'point', 'sector'] as const)(
+  'a %s chart draws and can be tapped',
+  (chartKind) => {
+    const crowd = Array.from({ length: 40 }, (_, row) => [
+      `Author ${row % 20}`,
+      `${1980 + row}-03-01`,
+      9 * row - 99,
+    ]);
+
+    test.each([
+      ['one object, so that no axis has a range', [['Herbert', 0, 0]], 'integer'],
+      ['dates, negative values and more series than colours', crowd, 'date'],
+    ] as const)('with %s', async (_case, rows, yearType) => {
+      await openChart(
+        { chartKind, rulers: [{ axis: 'x', value: 0, label: 'Start' }] },
+        rows as typeof BOOKS,
+        yearType,
+      );
+      fireEvent(screen.getByRole('img', { name: /chart/ }), 'responderRelease', {
+        nativeEvent: { locationX: 130, locationY: 20 },
+      });
+      expect(await screen.findByLabelText('Selected values')).toBeOnTheScreen();
+    });
+  },
+);
+
+test('a chart of groups has a bar for each', async () => {
+  await openChart({ chartKind: 'groupBar' });
+  expect(screen.getAllByTestId('chart-group-bar')).toHaveLength(2);
 });

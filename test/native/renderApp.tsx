@@ -8,6 +8,7 @@ import { saveSession } from '../../services/session/savedSession';
 import { systemClock } from '../../services/store/serverClock';
 import { createMemoryServer } from '../memoryBackend';
 import { createTestDatabases } from '../support/sqlite';
+import { NativePropGuard } from './nativeProps/NativePropGuard';
 
 configure({ asyncUtilTimeout: 5_000 });
 
@@ -31,7 +32,11 @@ export async function createPhone(tier: Tier = 't9999', overrides: Partial<AppSe
   saveSession(services, account);
 
   function Services({ children }: PropsWithChildren) {
-    return <ServicesContext value={services}>{children}</ServicesContext>;
+    return (
+      <ServicesContext value={services}>
+        <NativePropGuard>{children}</NativePropGuard>
+      </ServicesContext>
+    );
   }
 
   return {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Animated } from 'react-native';
 import { createPhone } from './renderApp';
 
 async function openBooks() {
@@ -31,4 +32,18 @@ test('a long press selects objects to delete', async () => {
   fireEvent.press(screen.getAllByText('Delete').at(-1));
   await waitFor(() => expect(screen.getAllByTestId('object-row')).toHaveLength(1));
   expect(await screen.findByRole('button', { name: 'Emma, Pages 300' })).toBeOnTheScreen();
+});
+
+test('at the top of a list nothing moves by an empty range, which iOS would divide by', async () => {
+  const interpolate = jest.spyOn(Animated.Value.prototype, 'interpolate');
+  await openBooks();
+  const emptyRanges = interpolate.mock.calls.flatMap(([{ inputRange }], call) =>
+    inputRange[0] === inputRange.at(-1) ? [interpolate.mock.results[call]!.value] : [],
+  );
+  // FlashList makes one for as long as no header sticks.
+  expect(emptyRanges).not.toHaveLength(0);
+  const moved = screen.UNSAFE_root.findAll(({ props }) =>
+    emptyRanges.includes(props.style?.transform?.[0]?.translateY),
+  );
+  expect(moved.length).toBe(0);
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { G, Line, Text } from 'react-native-svg';
+import { G, Text } from 'react-native-svg';
 import { LineSegment, VictoryAxis } from 'victory-native';
 import { usePalette } from '../../../context/appearance';
 import { centreInFrame, LABEL_GAP, LINE_HEIGHT, type SeriesLayout } from '../../../services/charts';
 import { FONTS } from '../../../theme';
 import { victoryFrame } from './victoryFrame';
+import { PaintedLine } from './victoryShapes';
 
 const CAP_HEIGHT = 0.72;
 // An image that is made in a browser cannot reach the app's fonts.
@@ -57,7 +58,7 @@ export function Axes({ layout }: { layout: SeriesLayout }): ReactNode {
     },
   };
   const frame = victoryFrame(layout);
-  const segment = <LineSegment lineComponent={<Line />} />;
+  const segment = <LineSegment lineComponent={<PaintedLine />} />;
   return (['y', 'x'] as const).map((axis) => (
     <G key={axis} testID={`chart-axis-${axis}`}>
       <VictoryAxis

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import { Slice, VictoryPie } from 'victory-native';
 import { Text } from '../../../components/ui';
 import { usePalette } from '../../../context/appearance';
 import type { Span } from '../../../services/charts';
+import { PaintedPath } from './victoryShapes';
 
 const HOLE = 0.62;
 const HALO = 7;
@@ -26,7 +27,7 @@ export function Ring({ size, parts, chosen, centre }: Props): ReactNode {
     width: size,
     height: size,
     labels: () => null,
-    dataComponent: <Slice pathComponent={<Path />} />,
+    dataComponent: <Slice pathComponent={<PaintedPath />} />,
   };
   const textWidth = 2 * radius * HOLE - 16;
   return (

@@ -15,8 +15,7 @@ import {
 import type { Layer } from '../useLegend';
 import { Axes } from './Axes';
 import { victoryFrame } from './victoryFrame';
-
-// Victory is given react-native-svg's own shapes throughout, because its wrappers pass a prop that browsers reject.
+import { PaintedPath } from './victoryShapes';
 
 /** A line's points are marked while they have this much of its width each. */
 const ROOM_FOR_A_DOT = 10;
@@ -87,13 +86,13 @@ function Lines({ layout, layer: { color, item }, runs }: MarksProps): ReactNode 
         <VictoryArea
           {...shared}
           style={{ data: { ...stroke, fill: color, fillOpacity: layout.spots.size > 3 ? 0.1 : 0.2 } }}
-          dataComponent={<Area pathComponent={<Path />} />}
+          dataComponent={<Area pathComponent={<PaintedPath />} />}
         />
       ) : (
         <VictoryLine
           {...shared}
           style={{ data: { ...stroke, fill: 'none' } }}
-          dataComponent={<Curve pathComponent={<Path />} />}
+          dataComponent={<Curve pathComponent={<PaintedPath />} />}
         />
       )}
       <Dots spots={dotted.flat()} color={color} size={item ? 7 : 4} />
