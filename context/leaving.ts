@@ -1,5 +1,5 @@
 import type { Feed } from '@rowlark/core';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,6 +10,7 @@ import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
 import { useFeedPoller } from './feeds';
 import { useSession } from './session';
+import { useSoleMutation } from './soleMutation';
 
 /** Returns to Sign-in once the account is closed, even if closing it failed. */
 function useLeaveAfter(): (closing: Promise<void>) => Promise<void> {
@@ -57,7 +58,7 @@ export function useAccountDeletion(): UseMutationResult<void, BackendError, void
   }, [forget, isSignedIn]);
   useEffect(() => forgetIfGone, [forgetIfGone]);
 
-  return useMutation({
+  return useSoleMutation({
     async mutationFn() {
       await call(backend, { method: 'DELETE', path: '/account', timeoutMs: 60_000 }, z.literal(''));
       wentUnanswered.current = false;

@@ -1,5 +1,5 @@
 import type { PictureSize } from '@rowlark/core';
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackendError } from '../services/backend/backend';
@@ -9,6 +9,7 @@ import { findOwnFile } from '../services/media/ownFiles';
 import { useOpenAccount, useSnapshot, useSyncState } from './account';
 import { useFeedback } from './feedback';
 import { openPaywall } from './paywall';
+import { useSoleMutation } from './soleMutation';
 
 export function useMediaState(key: string): MediaState {
   const asset = useSnapshot(({ assets }) => assets.get(key));
@@ -80,7 +81,7 @@ export function useMediaRetry(): { retry(keys: readonly string[]): void; isRetry
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const { toast } = useFeedback();
   const { t } = useTranslation();
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending } = useSoleMutation({
     mutationFn: (keys: readonly string[]) =>
       canWrite ? media.retry(keys) : Promise.reject(new BackendError('lapsed')),
     onError(error) {

@@ -1,5 +1,5 @@
 import { subscriptionStatusSchema, type ReportedTier, type SubscriptionStatus } from '@rowlark/core';
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '../services/backend/backend';
 import type { Billing } from '../services/billing/billing';
@@ -10,6 +10,7 @@ import { DATE_PRECISIONS, formatterFor, toWallTime } from '../services/views';
 import { useOpenAccount, useSnapshot } from './account';
 import { useLocale } from './locale';
 import { useServices } from './services';
+import { useSoleMutation } from './soleMutation';
 
 export interface Plan {
   tier: ReportedTier;
@@ -52,7 +53,7 @@ export function useBillingStore(): NonNullable<SubscriptionStatus['store']> | un
 /** Buys or restores in the device's store, and has the server check the receipt. */
 export function useStoreOrder(): UseMutationResult<Ending, Error, { billing: Billing; order: Order }> {
   const account = useOpenAccount();
-  return useMutation({ mutationFn: ({ billing, order }) => checkOut(account, billing, order) });
+  return useSoleMutation({ mutationFn: ({ billing, order }) => checkOut(account, billing, order) });
 }
 
 /** Passes the store's purchases on to the server for as long as the caller is mounted. */

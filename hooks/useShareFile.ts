@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFeedback } from '../context/feedback';
+import { useSoleMutation } from '../context/soleMutation';
 import type { Delivery, OutgoingFile } from '../services/files';
 import { shareFile, type Destination } from '../services/platform/shareFile';
 
@@ -28,7 +28,7 @@ export function useShareFile(): { share(makeFile: MakeFile): void; isSharing: bo
   const deliver = useDeliverFile();
   const { toast } = useFeedback();
   const { t } = useTranslation();
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending } = useSoleMutation({
     mutationFn: async (makeFile: MakeFile) => deliver(await makeFile()),
     onError: () => toast({ message: t('exporting.shareFailed') }),
   });

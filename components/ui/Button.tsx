@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
 import { usePalette } from '../../context/appearance';
@@ -14,7 +14,8 @@ const LOOKS = {
 
 interface Props {
   label: string;
-  onPress(): void;
+  /** Until a promise that it returns has settled, the button takes no other press. */
+  onPress(): unknown;
   look?: keyof typeof LOOKS;
   icon?: IconName;
   /** Shows a spinner and takes no presses. */
@@ -28,6 +29,16 @@ interface Props {
 export function Button({ label, onPress, look = 'filled', icon, isBusy, style, ...props }: Props): ReactNode {
   const palette = usePalette();
   const { fill, ink } = LOOKS[look];
+  const isAtWork = useRef(false);
+
+  function press(): void {
+    if (isBusy || isAtWork.current) return;
+    const work = onPress();
+    if (!(work instanceof Promise)) return;
+    isAtWork.current = true;
+    void work.finally(() => (isAtWork.current = false));
+  }
+
   const renderIcon = ({ color }: { color: string }): ReactNode =>
     icon && !isBusy ? (
       <Icon name={icon} size={18} color={color} />
@@ -41,7 +52,7 @@ export function Button({ label, onPress, look = 'filled', icon, isBusy, style, .
       buttonColor={fill && palette[fill]}
       textColor={palette[ink]}
       icon={icon || isBusy ? renderIcon : undefined}
-      onPress={() => isBusy || onPress()}
+      onPress={press}
       style={[styles.pill, style]}
       contentStyle={fill ? styles.tall : styles.regular}
       labelStyle={[styles.label, fill && !icon && !isBusy && styles.roomy]}

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { useSoleMutation } from '../../context/soleMutation';
 import type { SliceOptions } from '../../services/steps';
 
 export interface Job<Result> {
@@ -17,7 +17,7 @@ export function useJob<Result>(work: (options: SliceOptions) => Promise<Result>)
   const [percent, setPercent] = useState(0);
   useEffect(() => () => controller.current?.abort(), []);
 
-  const { mutate, isPending, data, error } = useMutation({
+  const { mutate, isPending, data, error } = useSoleMutation({
     mutationFn() {
       const { signal } = (controller.current = new AbortController());
       setPercent(0);

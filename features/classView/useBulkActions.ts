@@ -1,8 +1,8 @@
 import { LIMITS, type Edit, type Property, type Value } from '@rowlark/core';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/feedback';
 import { useSave } from '../../context/save';
+import { useSoleMutation } from '../../context/soleMutation';
 import type { Selection } from './useSelection';
 
 interface BulkActions {
@@ -22,7 +22,7 @@ export function useBulkActions({ ids, end }: Selection): BulkActions {
   const { confirm } = useFeedback();
   const { t } = useTranslation();
   // A mutation runs with the latest selection, which leaves out what a sync removed while a question was open.
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending } = useSoleMutation({
     async mutationFn({ edit, describe }: BulkEdit) {
       const objects = Array.from(ids, (id) => ({ ...edit, id }));
       if (await save({ objects }, { undoMessage: describe(ids.size) })) end();

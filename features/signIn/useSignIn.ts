@@ -1,8 +1,8 @@
 import { codeSentSchema, sessionSchema, type ProviderName, type SocialRequest } from '@rowlark/core';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
+import { useSoleMutation } from '../../context/soleMutation';
 import { call, type BackendError, type BackendRequest } from '../../services/backend/backend';
 import { authorizeInBrowser } from '../../services/session/socialSignIn';
 
@@ -58,22 +58,23 @@ export function useSignIn(): SignIn {
     else setAwaitingCode({ email: answer.email, ...claim });
   }
 
-  const { mutate, reset, variables, isPending, error } = useMutation<void, BackendError, Step>({
-    async mutationFn(step) {
-      if (!step.provider) return send(step.claim, step.code);
-      const social = await authorizeInBrowser(backend, step.provider);
-      if (social) await send({ social });
+  const { mutate, reset, variables, isPending, error } = useSoleMutation<void, BackendError, Step>(
+    {
+      async mutationFn(step) {
+        if (!step.provider) return send(step.claim, step.code);
+        const social = await authorizeInBrowser(backend, step.provider);
+        if (social) await send({ social });
+      },
     },
-  });
+    // A provider's popup may be left open for ever, so it holds nothing else up.
+    (step) => !step.provider,
+  );
 
   return {
     awaitingCode,
     underWay: isPending ? nameOf(variables) : undefined,
     problem: error ? (PROBLEMS.find((known) => known === error.code) ?? 'unreachable') : undefined,
-    take(step, onSuccess) {
-      // A provider's popup may be left open for ever, so it holds nothing else up.
-      if (!isPending || variables.provider) mutate(step, { onSuccess });
-    },
+    take: (step, onSuccess) => mutate(step, { onSuccess }),
     startOver() {
       reset();
       setAwaitingCode(undefined);

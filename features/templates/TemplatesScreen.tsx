@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClassBadge } from '../../components/ClassBadge';
@@ -7,6 +7,7 @@ import { Screen, TopBar } from '../../components/layout';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useSnapshot } from '../../context/account';
 import { useSave } from '../../context/save';
+import { useSoleMutation } from '../../context/soleMutation';
 import { themedStyles } from '../../hooks/themedStyles';
 import {
   planTemplate,
@@ -22,18 +23,17 @@ export function TemplatesScreen(): ReactNode {
   const classes = useSnapshot((snapshot) => snapshot.classes);
   const save = useSave();
   const { t } = useTranslation();
-  const [isSaving, setSaving] = useState(false);
 
-  async function start(template: TemplateName): Promise<void> {
-    const { classId, change } = planTemplate(
-      template,
-      t,
-      classes.map(({ name }) => name),
-    );
-    setSaving(true);
-    if (await save(change)) router.replace(`/class/${classId}`);
-    else setSaving(false);
-  }
+  const { mutate: start, isPending: isSaving } = useSoleMutation({
+    async mutationFn(template: TemplateName) {
+      const { classId, change } = planTemplate(
+        template,
+        t,
+        classes.map(({ name }) => name),
+      );
+      if (await save(change)) router.replace(`/class/${classId}`);
+    },
+  });
 
   return (
     <Screen header={<TopBar title={t('templates.title')} />}>

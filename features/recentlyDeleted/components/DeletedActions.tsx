@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Button, IconButton, Text } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useSave } from '../../../context/save';
+import { useSoleMutation } from '../../../context/soleMutation';
 import { useDialect } from '../../../hooks/useDialect';
 import { useShareFile } from '../../../hooks/useShareFile';
 import { csvFile, fullSheet } from '../../../services/exporting';
@@ -28,7 +28,7 @@ export function DeletedActions({ chosen, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const what = describeDeletions(chosen, t);
 
-  const { mutate, isPending, variables } = useMutation({
+  const { mutate, isPending, variables } = useSoleMutation({
     async mutationFn(presence: 'live' | 'erased') {
       const result = await save(changeTo(presence, chosen));
       if (!result) return;
