@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, TextField } from '../ui';
 import { DateField } from './DateField';
@@ -23,9 +23,24 @@ function NumberField({ onChange, ...field }: DraftFieldProps): ReactNode {
   return <TextField autoComplete="off" {...field} onChangeText={onChange} right={signButton} />;
 }
 
+const SEVERAL_LINES = {
+  multiline: true,
+  returnKeyType: undefined,
+  submitBehavior: 'newline',
+  onSubmitEditing: undefined,
+} as const;
+
+/** An imported string can hold line breaks, which a field of one line would drop. */
+function WordsField({ isLong, onChange, ...field }: DraftFieldProps & { isLong: boolean }): ReactNode {
+  // Going back to one line would replace the input under the caret.
+  const [hadLineBreak, setHadLineBreak] = useState(false);
+  if (!hadLineBreak && /[\r\n]/.test(field.value)) setHadLineBreak(true);
+  const lines = isLong || hadLineBreak ? SEVERAL_LINES : undefined;
+  return <TextField autoComplete="off" {...field} {...lines} onChangeText={onChange} />;
+}
+
 /** The input for a value of any type but picture and movie. `useDrafts` writes and reads its text. */
 export function ValueField({ type, ...props }: DraftFieldProps & { type: TypedType }): ReactNode {
-  const { onChange, ...field } = props;
   switch (type) {
     case 'integer':
       return <NumberField {...props} inputMode="numeric" />;
@@ -34,6 +49,6 @@ export function ValueField({ type, ...props }: DraftFieldProps & { type: TypedTy
     case 'date':
       return <DateField {...props} />;
     default:
-      return <TextField autoComplete="off" {...field} onChangeText={onChange} multiline={type === 'text'} />;
+      return <WordsField {...props} isLong={type === 'text'} />;
   }
 }
