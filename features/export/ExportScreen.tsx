@@ -1,5 +1,5 @@
 import { PROPERTY_TYPES, type ViewSetting } from '@rowlark/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -15,12 +15,15 @@ import { CsvPreview } from './components/CsvPreview';
 import { ExportActions } from './components/ExportActions';
 import { EXPORT_KINDS, prepareExport, type ExportKind } from './exportModel';
 
+interface ExportParams {
+  view?: string;
+  search?: string;
+  searchAll?: string;
+}
+
 function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
-  const {
-    view: viewIndex,
-    search,
-    searchAll,
-  } = useLocalSearchParams<{ view?: string; search?: string; searchAll?: string }>();
+  // These are decoded already, and `useLocalSearchParams` would decode them again.
+  const { view: viewIndex, search, searchAll }: ExportParams = useRoute().params ?? {};
   const { t } = useTranslation();
   const engine = useViewEngine();
   const [kind, setKind] = useState<ExportKind>('objects');
