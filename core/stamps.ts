@@ -1,4 +1,5 @@
 import type { Presence } from './records/base';
+import { fnv1a } from './text';
 
 /** Orders the versions of one record. `changeId` breaks ties between equal times. */
 export interface Stamp {
@@ -39,8 +40,5 @@ export function stampAfter(base: Stamp | undefined, stamp: Stamp): Stamp {
  */
 export function checksumShare(record: Stamp & { id: string; presence: Presence }): number {
   if (record.presence === 'erased') return 0;
-  const text = record.id + record.updatedAt + record.changeId;
-  let hash = 0x811c9dc5;
-  for (let i = 0; i < text.length; i++) hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193);
-  return hash >>> 1;
+  return fnv1a(record.id + record.updatedAt + record.changeId) >>> 1;
 }

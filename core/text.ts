@@ -50,3 +50,10 @@ export function uniqueName(wanted: string, takenKeys: ReadonlySet<string>, maxLe
     if (!takenKeys.has(nameKey(name))) return name;
   }
 }
+
+/** The 32-bit FNV-1a hash of a text's UTF-16 units. Checksums and stored origins depend on it. */
+export function fnv1a(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let i = 0; i < text.length; i++) hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193);
+  return hash;
+}

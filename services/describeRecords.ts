@@ -14,7 +14,7 @@ const SHOWN_VALUES = 5;
 
 /** An object outside any view: its first string is its title, and a few other values follow. */
 export function describeObject(
-  properties: readonly Property[],
+  properties: readonly Pick<Property, 'id' | 'name' | 'type'>[],
   values: Values,
   formatter: Formatter,
   t: TFunction,

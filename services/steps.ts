@@ -72,9 +72,13 @@ export function* asPart<T>(index: number, count: number, steps: Steps<T>): Steps
 }
 
 /** Hands `work` the indexes below `count` as ranges, and pauses after each. */
-export function* inBatches(count: number, work: (from: number, to: number) => void): Steps<void> {
-  for (let from = 0; from < count; from += BATCH_SIZE) {
-    const to = Math.min(from + BATCH_SIZE, count);
+export function* inBatches(
+  count: number,
+  work: (from: number, to: number) => void,
+  size = BATCH_SIZE,
+): Steps<void> {
+  for (let from = 0; from < count; from += size) {
+    const to = Math.min(from + size, count);
     work(from, to);
     yield to / count;
   }

@@ -35,6 +35,8 @@ interface Props {
   name?: string;
   /** For a screen that has its own choice between CSV and JSON. */
   hidesFormat?: boolean;
+  /** For a screen that lists the warnings and the lines left out itself. */
+  hidesLists?: boolean;
   onRemove?(): void;
 }
 
@@ -50,6 +52,7 @@ export function ImportPreview({
   session,
   name,
   hidesFormat,
+  hidesLists,
   onRemove,
   children,
 }: PropsWithChildren<Props>): ReactNode {
@@ -87,8 +90,8 @@ export function ImportPreview({
           <ColumnMapping session={session} reading={reading} />
           <Notices reading={reading} kind="info" />
           {problem ? null : <PreviewTable reading={reading} />}
-          <WarningList reading={reading} />
-          <LeftOutList session={session} table={reading.table} />
+          {hidesLists ? null : <WarningList reading={reading} />}
+          {hidesLists ? null : <LeftOutList session={session} table={reading.table} />}
         </>
       ) : null}
       <ReadingOptions

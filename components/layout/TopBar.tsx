@@ -18,6 +18,8 @@ interface Props {
   exit?: 'back' | 'close' | 'none';
   /** Where the exit leads when there is no screen to go back to. */
   parent?: Href;
+  /** For a bar that lies over its screen, in place of going back. */
+  onExit?(): void;
   actions?: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function TopBar({
   subtitle,
   exit = 'back',
   parent,
+  onExit = () => goBack(parent),
   actions,
   children,
 }: PropsWithChildren<Props>): ReactNode {
@@ -37,7 +40,7 @@ export function TopBar({
     <View style={[styles.bar, { paddingTop: top + 10 }]}>
       <View style={styles.row}>
         {exit === 'none' ? null : (
-          <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={() => goBack(parent)} />
+          <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={onExit} />
         )}
         <View style={styles.titles}>
           <Text role="heading" variant={exit === 'none' ? 'display' : 'title'} {...ONE_LINE}>

@@ -10,3 +10,4 @@ export * from './plainDigits';
 export * from './propertyTypes';
 export * from './value';
 export * from './byteSize';
+export { findClockTime } from './clockTimes';

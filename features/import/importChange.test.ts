@@ -1,48 +1,23 @@
-import { notationOfLocale } from '@rowlark/core';
-import { createI18n } from '../../services/i18n';
-import { matchRows, readImportNow } from '../../services/importing';
+import { createImporter } from '../../test/support/importer';
 import { runNow } from '../../services/steps';
-import { propertiesOf } from '../../test/support/importing';
-import { classNameFromFile, nextChange, summarize } from './importChange';
+import { classNameFromFile, nextChange } from './importChange';
 
-const { t } = createI18n('en-US');
-const into = {
-  id: 'books',
-  name: 'Books',
-  properties: propertiesOf('Title:string,Pages:integer,Cover:picture'),
-  views: [],
-  objects: [],
-  importPlans: [],
-};
-
-function orderFor(text, objects, keyPropertyId) {
-  const { reading } = readImportNow(text, {
-    properties: into.properties,
-    notation: notationOfLocale('en-US'),
-    t,
-  });
-  return { into, reading, keyPropertyId, match: runNow(matchRows(reading, objects, keyPropertyId)) };
-}
-
-it('updates whatever the room, adds what fits, and later adds just the rest', () => {
-  const order = orderFor(
-    'Title,Pages,Cover\nA,1,\nB,20,\nC,3,https://example.com/c\nD,4,https://example.com/d\nE,5,,x',
-    [
-      { id: 'a', values: { Title: 'A', Pages: 1 } },
-      { id: 'b', values: { Title: 'B', Pages: 2 } },
-    ],
-    'Title',
+it('updates whatever the room, adds what fits, and later adds just the rest', async () => {
+  const books = await createImporter('Title:string,Pages:integer,Cover:picture', 't99');
+  await books.type(...Array.from({ length: 96 }, (_, index) => [`Book ${index}`]));
+  await books.import('Title,Pages\nA,1\nB,2');
+  const { record, summary } = await books.import(
+    'Title,Pages,Cover\nA,1,\nB,20,\nE,5,,x\nC,3,https://example.com/c\nD,4,https://example.com/d',
+    { key: 'Title' },
   );
-  expect(nextChange({ order, saves: [] }, 1)).toMatchObject({
-    classes: [{ importPlans: [{ keyPropertyId: 'Title' }] }],
-    objects: [{ id: 'b', values: { Pages: 20 } }, { values: { Title: 'C' } }],
+  expect(summary).toBe('1 added, 3 skipped (limit, already there, too many cells)');
+  expect(runNow(nextChange({ ...record, saves: [] }, 1))).toMatchObject({
+    classes: [{ importPlans: [{ keyPropertyId: 'Title' }, {}] }],
+    objects: [{ values: { Pages: 20 } }, { values: { Title: 'C' } }],
     media: [{ sourceUrl: 'https://example.com/c' }],
   });
-
-  const record = { order, saves: [{ added: 1 }] };
-  expect(summarize(record, t)).toBe('1 added, 3 skipped (limit, already there, too many cells)');
-  expect(nextChange(record, 900)).toEqual({
-    objects: [{ classId: 'books', values: expect.objectContaining({ Title: 'D' }) }],
+  expect(runNow(nextChange(record, 900))).toEqual({
+    objects: [expect.objectContaining({ values: expect.objectContaining({ Title: 'D' }) })],
     media: [{ kind: 'picture', sourceUrl: 'https://example.com/d' }],
   });
 });

@@ -1,99 +1,83 @@
-import { sumOf } from '@rowlark/core';
-import type { TFunction } from 'i18next';
+import { isMediaKind, sumOf, type Edit, type MediaSource } from '@rowlark/core';
+import { mediaAt, propertyEditsFor, rememberPlan, type Rows } from '../../services/importing';
 import {
-  mediaAt,
-  propertyEditsFor,
-  rememberPlan,
-  valuesAt,
-  type Reading,
-  type RowMatch,
-  type Rows,
-} from '../../services/importing';
+  additionOf,
+  forEachInSteps,
+  originCodecFor,
+  updateOf,
+  type Match,
+} from '../../services/importing/recognition';
+import type { Steps } from '../../services/steps';
 import type { Change, SaveResult } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
+import { drawUpLedger, isAnswered, verdictOn, type Ledger, type Review } from './ledger';
 
 /** The class that an import goes into. A new one has only its id and name so far. */
 type TargetClass = Pick<ClassData, 'id' | 'name' | 'properties' | 'views' | 'objects' | 'importPlans'>;
 
-/** What the user asked for by pressing Import. */
-export interface ImportOrder {
-  into: TargetClass;
-  reading: Reading;
-  keyPropertyId: string | null;
-  /** Undefined to add every row, whatever is there already. */
-  match: RowMatch<{ id: string }> | undefined;
-}
-
 /** An import so far. Each "Import the rest" adds a save. */
 export interface ImportRecord {
-  order: ImportOrder;
+  into: TargetClass;
+  review: Review;
   saves: SaveResult[];
 }
 
-function countAdded({ saves }: ImportRecord): number {
-  return sumOf(saves, ({ added }) => added);
+/** What the saves so far have made of each line. Rows that are still to be added count as past the cap. */
+export function ledgerOf({ review, saves }: ImportRecord): Ledger {
+  return drawUpLedger(review, { room: sumOf(saves, ({ added }) => added), isSaved: true });
 }
 
-/** How many rows the cap has kept out. */
-export function countRest(record: ImportRecord): number {
-  const { match, reading } = record.order;
-  return (match?.fresh.length ?? reading.rowCount) - countAdded(record);
+/** A key that repeats, or that the user found to name two things, would mislead the next import. */
+function keyToRemember(review: Review): string | null {
+  const hasMisled = [...review.matches].some(
+    ([row, { isByKey }]) => isByKey && verdictOn(review, row) === 'add',
+  );
+  return review.keyRepeats || hasMisled ? null : review.keyPropertyId;
 }
 
-function nextRows(record: ImportRecord, room: number): number[] {
-  const from = countAdded(record);
-  const length = Math.min(countRest(record), room);
-  return Array.from({ length }, (_, index) => record.order.match?.fresh[from + index] ?? from + index);
-}
-
-function additions(classId: string, reading: Rows, rows: readonly number[]): NonNullable<Change['objects']> {
-  return rows.map((row) => ({ classId, values: valuesAt(reading, row) }));
+/** Only the addresses that an edit writes are downloaded. */
+function mediaWrittenBy(edits: ReadonlyMap<number, Edit<'objects'>>, reading: Rows): MediaSource[] {
+  const columns = reading.columns
+    .filter(({ property }) => isMediaKind(property.type))
+    .map((column) => ({
+      ...column,
+      values: column.values.map((_, row) => edits.get(row)?.values?.[column.property.id] ?? null),
+    }));
+  return mediaAt({ ...reading, columns }, [...edits.keys()]);
 }
 
 /** The next save of an import: the rows that fit in `room`, and the first time all else that it changes. */
-export function nextChange(record: ImportRecord, room: number): Change {
-  const { into, reading, keyPropertyId, match } = record.order;
-  const rows = nextRows(record, room);
-  if (record.saves.length > 0)
-    return { objects: additions(into.id, reading, rows), media: mediaAt(reading, rows) };
+export function* nextChange(record: ImportRecord, room: number): Steps<Change> {
+  const { into, review, saves } = record;
+  const { reading, matches } = review;
+  const { groups } = ledgerOf(record);
+  const codec = originCodecFor(reading, into);
+  const isFirst = saves.length === 0;
+  const edits = new Map<number, Edit<'objects'>>();
 
-  const changed = match?.changed ?? [];
-  return {
-    classes: [
-      {
-        id: into.id,
-        name: into.name,
-        importPlans: rememberPlan(into.importPlans, { ...reading.plan, keyPropertyId }),
-      },
-    ],
-    ...propertyEditsFor(reading, into),
-    objects: [
-      ...changed.map(({ object, values }) => ({ id: object.id, values })),
-      ...additions(into.id, reading, rows),
-    ],
-    media: mediaAt(reading, [...changed.map(({ row }) => row), ...rows]),
-  };
-}
-
-/** "N added, M skipped (reason)" */
-export function summarize(record: ImportRecord, t: TFunction): string {
-  const { match, reading } = record.order;
-  const counts = {
-    limit: countRest(record),
-    known: match?.unchanged.length ?? 0,
-    broken: reading.table.leftOut.filter(({ reason }) => reason === 'tooManyCells').length,
-  };
-  const reasons = (['limit', 'known', 'broken'] as const)
-    .filter((reason) => counts[reason] > 0)
-    .map((reason) => t(`importing.summary.reasons.${reason}`))
-    .join(', ');
-  const added = countAdded(record);
-  const skipped = counts.limit + counts.known + counts.broken;
-  return t(skipped > 0 ? 'importing.summary.withSkips' : 'importing.summary.clean', {
-    added,
-    skipped,
-    reasons,
+  // "The same" is stored even where it changes no value, so that the next import need not ask again.
+  const confirmed = groups.known.filter(
+    (row) => isAnswered(review, row) && matches.get(row)?.conflicts.length,
+  );
+  yield* forEachInSteps(isFirst ? [...groups.updated, ...confirmed] : [], (row) => {
+    const answer = { verdict: verdictOn(review, row), isGiven: isAnswered(review, row) };
+    edits.set(row, updateOf(reading, row, matches.get(row) as Match, answer, codec));
   });
+  yield* forEachInSteps(groups.pastCap.slice(0, room), (row) => {
+    edits.set(row, { classId: into.id, ...additionOf(reading, row, codec) });
+  });
+
+  const change = { objects: [...edits.values()], media: mediaWrittenBy(edits, reading) };
+  if (!isFirst) return change;
+  const importPlans = rememberPlan(into.importPlans, {
+    ...reading.plan,
+    keyPropertyId: keyToRemember(review),
+  });
+  return {
+    classes: [{ id: into.id, name: into.name, importPlans }],
+    ...propertyEditsFor(reading, into),
+    ...change,
+  };
 }
 
 /** "reading_list (2).csv" gives "Reading list". Account numbers and time stamps are left out. */

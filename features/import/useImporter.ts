@@ -1,11 +1,12 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
 import { openPaywall } from '../../context/paywall';
 import { useSave, useUndo } from '../../context/save';
-import { nextTurn } from '../../services/steps';
-import { countRest, nextChange, type ImportRecord } from './importChange';
+import { useSoleMutation } from '../../context/soleMutation';
+import { nextTurn, runInSlices } from '../../services/steps';
+import { ledgerOf, nextChange, type ImportRecord } from './importChange';
 
 export interface Importer {
   /** Set once something has been saved. */
@@ -15,7 +16,7 @@ export interface Importer {
   canWrite: boolean;
   isSaving: boolean;
   /** Saves as much more of an import as fits. */
-  advance(record: ImportRecord): Promise<void>;
+  advance(record: ImportRecord): void;
   /** Resolves with whether all of the import was taken back. */
   undo(): Promise<boolean>;
 }
@@ -28,27 +29,24 @@ export function useImporter(): Importer {
   const room = useSnapshot(({ cap, usedObjects }) => Math.max(0, cap - usedObjects));
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const [record, setRecord] = useState<ImportRecord>();
-  const [isSaving, setSaving] = useState(false);
-  // A second tap can arrive before the button has rendered as busy.
-  const isLocked = useRef(false);
 
-  async function advance(before: ImportRecord): Promise<void> {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    setSaving(true);
-    // Lets the spinner show before thousands of objects are made.
-    await nextTurn();
-    const saved = await save(nextChange(before, room));
-    isLocked.current = false;
-    setSaving(false);
-    if (!saved) return;
+  const { mutate: advance, isPending: isSaving } = useSoleMutation({
+    async mutationFn(before: ImportRecord) {
+      // Lets the spinner show before thousands of objects are made.
+      await nextTurn();
+      const saved = await save(await runInSlices(nextChange(before, room)));
+      if (!saved) return;
 
-    const after = { ...before, saves: [...before.saves, saved] };
-    setRecord(after);
-    // Rows past the cap are never handed to `save`, so it opens the paywall only if the room shrank meanwhile.
-    const skipped = countRest(after);
-    if (skipped > 0 && saved.skipped === 0) openPaywall({ reason: 'limit', added: saved.added, skipped });
-  }
+      const after = { ...before, saves: [...before.saves, saved] };
+      setRecord(after);
+      // Rows past the cap are never handed to `save`, so it opens the paywall only if the room shrank meanwhile.
+      const skipped = ledgerOf(after).groups.pastCap.length;
+      if (skipped > 0 && saved.skipped === 0) openPaywall({ reason: 'limit', added: saved.added, skipped });
+    },
+    // The record holds the whole file.
+    gcTime: 0,
+    throwOnError: true,
+  });
 
   async function undo(): Promise<boolean> {
     for (const saved of [...(record?.saves ?? [])].reverse()) if (!(await undoSave(saved))) return false;

@@ -265,3 +265,11 @@ test('a restore that will not fit is known from the manifest', async () => {
   expect(findMisfit(classes, { ...account, canWrite: false })?.reason).toBe('lapsed');
   expect(findMisfit(classes, { ...account, classes: Array(199) })?.reason).toBe('tooManyClasses');
 });
+
+test.each([
+  ['a blank last line', /\n$/, '\n\n'],
+  ['Windows line ends and blank lines', /\n/g, '\r\n \r\n'],
+])('objects restore from a file with %s', async (_, from, to) => {
+  const keeper = await restored(withText(VERSION_1_BACKUP, BOOKS, from, to));
+  expect(contentOf(keeper)).toEqual(contentOf(await restored()));
+});

@@ -70,7 +70,7 @@ export const manifestSchema = manifestHeadSchema.extend({
 
 /** One line of a class's objects file. */
 export const backedUpObjectSchema = z.object(
-  storedObjectSchema.pick({ createdAt: true, values: true }).shape,
+  storedObjectSchema.pick({ createdAt: true, values: true, origin: true }).shape,
 );
 
 export type Manifest = z.infer<typeof manifestSchema>;

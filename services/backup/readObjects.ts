@@ -1,12 +1,10 @@
-import { LIMITS, PROPERTY_TYPES, type Property, type Values } from '@rowlark/core';
+import { LIMITS, PROPERTY_TYPES, type Values } from '@rowlark/core';
 import { backedUpObjectSchema, BackupError, type BackedUpClass, type BackedUpObject } from './format';
 import { decoded, parseJson } from './openBackup';
+import { createOriginRestorer, type PropertyMap } from './restoreOrigins';
 
 // JSON spends at most six characters on one.
 const LONGEST_CELL = 7 * LIMITS.textLength;
-
-/** The new properties, by the ids that they have in the backup. */
-type PropertyMap = ReadonlyMap<string, Pick<Property, 'id' | 'type'>>;
 
 function readValues(given: Values, properties: PropertyMap): Values | undefined {
   const values: Values = {};
@@ -27,13 +25,16 @@ export async function readObjects(
   properties: PropertyMap,
 ): Promise<BackedUpObject[]> {
   const objects: BackedUpObject[] = [];
+  const restoreOrigin = createOriginRestorer(properties);
+  let lineNumber = 0;
 
   function take(line: string): void {
-    const place = `${objectsFile}:${objects.length + 1}`;
+    const place = `${objectsFile}:${++lineNumber}`;
+    if (line.trim() === '') return;
     const object = backedUpObjectSchema.safeParse(parseJson(line, place)).data;
     const values = object && readValues(object.values, properties);
     if (!values || objects.length === objectCount) throw new BackupError('damaged', place);
-    objects.push({ createdAt: object.createdAt, values });
+    objects.push({ createdAt: object.createdAt, values, origin: restoreOrigin(object) });
   }
 
   let unfinished = '';

@@ -23,8 +23,8 @@ interface BackupContent {
 
 function* objectLines(objects: readonly DataObject[]): Generator<string> {
   let part = '';
-  for (const { createdAt, values } of objects) {
-    part += `${JSON.stringify({ createdAt, values })}\n`;
+  for (const { createdAt, values, origin } of objects) {
+    part += `${JSON.stringify({ createdAt, values, origin: origin ?? undefined })}\n`;
     if (part.length < PART_CHARACTERS) continue;
     yield part;
     part = '';

@@ -1,7 +1,7 @@
 export { ENCODINGS, TOO_LARGE, type ImportSource } from './decode';
 export { withChoice, type ColumnChoice, type Destination, type ImportTarget } from './mapping';
 export { matchRows, type RowMatch } from './matchRows';
-export { describeMessage, type LeftOutReason, type Notice, type Problem } from './messages';
+export { asList, describeMessage, type LeftOutReason, type Notice, type Problem } from './messages';
 export { leftOutNotices } from './notices';
 export * from './read';
 export * from './reading';

@@ -1,6 +1,6 @@
 import { button, choose, expect, field, test, text } from './fixtures';
 import { buyPlan, paywall } from './support/account';
-import { expectStored } from './support/entry';
+import { answer, expectStored } from './support/entry';
 import { copyExport } from './support/exporting';
 import { pasteForImport, pickForImport, previewRows, startImport } from './support/importing';
 
@@ -27,6 +27,7 @@ test('a file becomes a grouped class, and both exports give it back', async ({ p
   await button(page, /^1 warning/).click();
   await expect(text(page, 'Line 6, Pages')).toBeVisible();
   await expect(text(page, '“n/a” is not a whole number.')).toBeVisible();
+  await answer(page, 'Done');
   await button(page, 'Done').click();
 
   await expect(button(page, /^Austen 2 objects/).first()).toBeVisible();
@@ -87,11 +88,14 @@ test('without a key, a second import adds only the new rows, and can be undone',
   await open(`/class/${expenses.id}/import`);
   await field(page, 'CSV or JSON text').fill(`Date,Payee,Amount\n${fare}\n${fare}\n2026-04-04,Tea,3`);
   await button(page, 'Preview').click();
-  await button(page, 'Add all').click();
+  await button(page, '1 already there').click();
+  await page.getByRole('radio', { name: 'Add it' }).click();
+  await answer(page, 'Done');
+  await startImport(page);
   await expect(text(page, '3 added, 0 skipped')).toBeVisible();
   await button(page, 'Undo').click();
 
-  await button(page, 'Add only the new').click();
+  await startImport(page);
   await expect(text(page, '2 added, 1 skipped (already there)')).toBeVisible();
   await expectStored(account, expenses.id, [fare, fare, ['2026-04-04', 'Tea', 3]]);
   await button(page, 'Done').click();
@@ -114,8 +118,9 @@ test('with a key, dropped JSON updates its objects and erases nothing', async ({
   });
   await button(page, 'Choose a file').dispatchEvent('drop', { dataTransfer });
   await choose(page, 'Key property', 'Payee');
-  await expect(text(page, '1 new, 1 changed, 1 unchanged')).toBeVisible();
-  await startImport(page);
+  await page.getByRole('radio', { name: 'Update' }).click();
+  await button(page, 'Add 1, update 1').click();
+  await expect(text(page, '1 added, 1 skipped (already there)')).toBeVisible();
   await expect(text(page, '1 updated')).toBeVisible();
   await expectStored(account, expenses.id, [
     ['2026-04-01', 'Rent', 950],

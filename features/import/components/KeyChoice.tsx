@@ -1,40 +1,42 @@
-import { OBJECT_CAPS, PROPERTY_TYPES } from '@rowlark/core';
-import { useMemo, type ReactNode } from 'react';
+import { PROPERTY_TYPES } from '@rowlark/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Select } from '../../../components/ui';
-import type { ReadColumn } from '../../../services/importing';
-
-const ROWS_CHECKED_FOR_REPEATS = OBJECT_CAPS.t9999;
+import type { Review } from '../ledger';
 
 interface Props {
-  columns: readonly ReadColumn[];
-  keyColumn: ReadColumn | undefined;
+  review: Review;
+  value: string | null;
   onChange(propertyId: string | null): void;
 }
 
-export function KeyChoice({ columns, keyColumn, onChange }: Props): ReactNode {
+export function KeyChoice({
+  review: { reading, keyPropertyId, keyRepeats },
+  value,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const hasRepeats = useMemo(() => {
-    const keys = keyColumn?.values.slice(0, ROWS_CHECKED_FOR_REPEATS).filter((value) => value !== null) ?? [];
-    return new Set(keys).size < keys.length;
-  }, [keyColumn]);
-  const candidates = columns.filter(({ isNew, property }) => !isNew && PROPERTY_TYPES[property.type].isBasic);
+  const candidates = reading.columns
+    .filter(({ isNew, property }) => !isNew && PROPERTY_TYPES[property.type].isBasic)
+    .map(({ property }) => property);
   if (candidates.length === 0) return null;
 
-  const name = keyColumn?.property.name;
+  const key = candidates.find(({ id }) => id === value);
   return (
     <>
       <Select
-        label={t('importing.again.key')}
-        hint={keyColumn ? t('importing.again.keyHint', { name }) : t('importing.again.noKeyHint')}
+        label={t('importLedger.key.label')}
+        hint={key ? t('importLedger.key.hint', { name: key.name }) : t('importLedger.key.noneHint')}
         choices={[
-          { value: null, label: t('importing.again.noKey') },
-          ...candidates.map(({ property }) => ({ value: property.id, label: property.name })),
+          { value: null, label: t('importLedger.key.none') },
+          ...candidates.map(({ id, name }) => ({ value: id, label: name })),
         ]}
-        value={keyColumn?.property.id ?? null}
+        value={key?.id ?? null}
         onChange={onChange}
       />
-      {hasRepeats ? <Notice kind="warning" message={t('importing.again.repeatedKeys', { name })} /> : null}
+      {keyRepeats && key?.id === keyPropertyId ? (
+        <Notice kind="warning" message={t('importLedger.key.repeats', { name: key.name })} />
+      ) : null}
     </>
   );
 }

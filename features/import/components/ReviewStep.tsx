@@ -1,23 +1,24 @@
-import { createId, LIMITS, nameKey, uniqueName, type DataObject } from '@rowlark/core';
+import { createId, LIMITS, nameKey, uniqueName } from '@rowlark/core';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { ImportPreview, useImportSession } from '../../../components/importing';
 import { Screen } from '../../../components/layout';
-import { Button, TextField } from '../../../components/ui';
+import { Button, Spinner, Text, TextField } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useSteps } from '../../../hooks/useSteps';
 import { nameError } from '../../../services/classes';
-import { blankPropertyIdsOf, findObstruction, matchRows, NO_CHOICES } from '../../../services/importing';
+import { blankPropertyIdsOf, findObstruction, NO_CHOICES } from '../../../services/importing';
 import type { ClassData } from '../../../services/store/snapshot';
-import { classNameFromFile, type ImportOrder } from '../importChange';
+import { classNameFromFile } from '../importChange';
+import { drawUpLedger, type RowGroup } from '../ledger';
+import { describeAction } from '../ledgerWording';
 import type { Importer } from '../useImporter';
-import { ImportActions } from './ImportActions';
+import { useReview } from '../useReview';
+import { DoubtCard } from './DoubtCard';
 import { KeyChoice } from './KeyChoice';
+import { LedgerCard } from './LedgerCard';
 import type { ChosenSource } from './SourceStep';
-
-const NO_OBJECTS: DataObject[] = [];
 
 interface Props {
   header: ReactNode;
@@ -43,27 +44,23 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
     plans: dataClass?.importPlans,
     blankPropertyIds: useMemo(() => dataClass && blankPropertyIdsOf(dataClass), [dataClass]),
   });
-  useLeaveGuard(session.choices !== NO_CHOICES || source.fileName === undefined);
+  const reading = session.reading && !findObstruction(session.reading) ? session.reading : undefined;
+  const { review, isWorking, keyPropertyId, chooseKey, answer } = useReview(reading, dataClass);
+  useLeaveGuard(session.choices !== NO_CHOICES || source.fileName === undefined || !!review?.answers.size);
 
   const [name, setName] = useState(useSuggestedName(source));
   const nameField = useRef<TextInput>(null);
   const badName = nameError(t, name, LIMITS.classNameLength);
 
-  const reading = session.reading && !findObstruction(session.reading) ? session.reading : undefined;
-  const [chosenKey = reading?.plan.keyPropertyId, setChosenKey] = useState<string | null>();
-  const keyColumn = reading?.columns.find(({ property }) => property.id === chosenKey);
-  const keyPropertyId = keyColumn?.property.id ?? null;
-  const objects = dataClass?.objects ?? NO_OBJECTS;
-  const matching = useSteps(
-    useMemo(
-      () => reading && (() => matchRows(reading, objects, keyPropertyId)),
-      [reading, objects, keyPropertyId],
-    ),
-  );
+  const { canWrite, isSaving } = importer;
+  // Without a subscription it is not the limit that keeps rows out.
+  const room = canWrite ? importer.room : Infinity;
+  const ledger = useMemo(() => review && drawUpLedger(review, { room, isSaved: false }), [review, room]);
+  const [openGroup, setOpenGroup] = useState<RowGroup>();
 
-  function start(match: ImportOrder['match']): void {
-    if (badName) nameField.current?.focus();
-    if (badName || !reading) return;
+  function start(): void {
+    if (badName) return nameField.current?.focus();
+    if (!review || ledger?.unanswered.length) return setOpenGroup('doubtful');
     const into = dataClass ?? {
       id: createId(),
       name,
@@ -72,29 +69,56 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
       objects: [],
       importPlans: [],
     };
-    void importer.advance({ order: { into, reading, keyPropertyId, match }, saves: [] });
+    importer.advance({ into, review, saves: [] });
   }
 
-  const footer =
-    reading && matching.result ? (
-      <ImportActions
-        importer={importer}
-        match={matching.result}
-        hasKey={keyColumn !== undefined}
-        isStale={session.isReading || matching.isWorking}
-        onImport={start}
+  const footer = ledger ? (
+    <>
+      {canWrite ? null : (
+        <Text variant="label" tone="warning" style={styles.note}>
+          {t('common.refusals.lapsed')}
+        </Text>
+      )}
+      <Button
+        label={describeAction(ledger, t)}
+        // The counts are about to change.
+        disabled={(session.isReading || isWorking) && !isSaving}
+        isBusy={isSaving}
+        onPress={start}
       />
-    ) : (
-      <Button look="tonal" label={t('common.cancel')} onPress={onCancel} />
-    );
+    </>
+  ) : (
+    <Button look="tonal" label={t('common.cancel')} onPress={onCancel} />
+  );
 
   return (
     <Screen header={header} footer={footer}>
       <ImportPreview
+        hidesLists
         session={session}
         name={source.fileName ?? t('importing.source.pastedText')}
         onRemove={onCancel}
       >
+        {reading && !review ? <Spinner message={t('importLedger.comparing')} /> : null}
+        {review && ledger ? (
+          <>
+            <LedgerCard
+              review={review}
+              ledger={ledger}
+              room={room}
+              openGroup={openGroup}
+              onOpen={setOpenGroup}
+              session={session}
+              onAnswer={answer}
+            />
+            <DoubtCard
+              review={review}
+              rows={ledger.groups.doubtful}
+              onAnswer={answer}
+              onReviewAll={() => setOpenGroup('doubtful')}
+            />
+          </>
+        ) : null}
         {dataClass ? null : (
           <TextField
             ref={nameField}
@@ -104,10 +128,12 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
             error={badName}
           />
         )}
-        {reading && (objects.length > 0 || keyColumn) ? (
-          <KeyChoice columns={reading.columns} keyColumn={keyColumn} onChange={setChosenKey} />
+        {review && (dataClass?.objects.length || keyPropertyId) ? (
+          <KeyChoice review={review} value={keyPropertyId} onChange={chooseKey} />
         ) : null}
       </ImportPreview>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ note: { textAlign: 'center', marginBottom: 2 } });

@@ -1,16 +1,17 @@
 import { OBJECT_CAPS } from '@rowlark/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WarningList } from '../../../components/importing';
 import { Screen } from '../../../components/layout';
 import { SeePlansButton } from '../../../components/SeePlansButton';
-import { BlankSlate, Button, Notice } from '../../../components/ui';
+import { BlankSlate, Button } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
-import { describeMessage } from '../../../services/importing';
-import { countRest, summarize, type ImportRecord } from '../importChange';
+import { ledgerOf, type ImportRecord } from '../importChange';
+import type { RowGroup } from '../ledger';
+import { summarize } from '../ledgerWording';
 import type { Importer } from '../useImporter';
+import { LedgerCard } from './LedgerCard';
 
 interface Props {
   header: ReactNode;
@@ -22,12 +23,12 @@ interface Props {
 export function SummaryStep({ header, record, importer, isNewClass }: Props): ReactNode {
   const { t } = useTranslation();
   const { toast } = useFeedback();
-  const { into, reading, match } = record.order;
-  const rest = countRest(record);
+  const { into, review } = record;
+  const ledger = useMemo(() => ledgerOf(record), [record]);
+  const [openGroup, setOpenGroup] = useState<RowGroup>();
+  const rest = ledger.groups.pastCap.length;
   const isTopTier = useSnapshot(({ cap }) => cap >= OBJECT_CAPS.t9999);
   const canGoOn = rest > 0 && (importer.room > 0 || !isTopTier);
-  const updated = match?.changed.length ?? 0;
-  const skippedRows = reading.notices.find(({ code }) => code === 'brokenRows');
 
   function finish(): void {
     router.dismissTo(`/class/${into.id}`);
@@ -37,7 +38,7 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
       void importer.undo();
     };
     toast({
-      message: t('importing.summary.toast', { name: into.name }),
+      message: t('importLedger.summary.toast', { name: into.name }),
       action: { label: t('common.undo'), onPress: undo },
     });
   }
@@ -47,29 +48,30 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
       header={header}
       footer={<Button look={canGoOn ? 'tonal' : 'filled'} label={t('common.done')} onPress={finish} />}
     >
-      <BlankSlate
-        icon={rest > 0 ? 'lock-closed-outline' : 'checkmark'}
-        title={summarize(record, t)}
-        message={updated > 0 ? t('importing.summary.updated', { count: updated }) : undefined}
-      >
+      <BlankSlate icon={rest > 0 ? 'lock-closed-outline' : 'checkmark'} title={summarize(ledger, t)}>
         {canGoOn && importer.room > 0 ? (
           <Button
-            label={t('importing.summary.rest')}
+            label={t('importLedger.summary.rest')}
             isBusy={importer.isSaving}
             onPress={() => importer.advance(record)}
           />
         ) : null}
         {canGoOn && importer.room === 0 ? <SeePlansButton reason="limit" /> : null}
-        <Button
-          look="plain"
-          icon="arrow-undo-outline"
-          label={t('common.undo')}
-          disabled={importer.isSaving}
-          onPress={importer.undo}
-        />
       </BlankSlate>
-      {skippedRows ? <Notice kind="warning" message={describeMessage(skippedRows, t)} /> : null}
-      <WarningList reading={reading} />
+      <LedgerCard
+        review={review}
+        ledger={ledger}
+        room={importer.room}
+        openGroup={openGroup}
+        onOpen={setOpenGroup}
+      />
+      <Button
+        look="plain"
+        icon="arrow-undo-outline"
+        label={t('common.undo')}
+        disabled={importer.isSaving}
+        onPress={importer.undo}
+      />
     </Screen>
   );
 }

@@ -25,5 +25,5 @@ export function previewRows(page: Page) {
 }
 
 export async function startImport(page: Page) {
-  await button(page, /^Import [\d,]+ objects?$/).click();
+  await button(page, /^((Import|Update) [\d,]+ objects?|Add [\d,]+, update [\d,]+)$/).click();
 }

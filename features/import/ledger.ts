@@ -1,0 +1,83 @@
+import { skippedLines, type LeftOutLines, type Reading } from '../../services/importing';
+import {
+  writtenColumns,
+  type Match,
+  type Recognition,
+  type Verdict,
+} from '../../services/importing/recognition';
+
+export const ROW_GROUPS = ['added', 'updated', 'known', 'deleted', 'doubtful', 'pastCap'] as const;
+
+export type RowGroup = (typeof ROW_GROUPS)[number];
+
+/** By line and object, so that an answer outlasts a sync or another choice, and never passes to another pair. */
+export type Answers = ReadonlyMap<string, Verdict>;
+
+/** A file, what the class holds of it, and what the user has said about that. */
+export interface Review extends Recognition {
+  reading: Reading;
+  answers: Answers;
+}
+
+/** What becomes of each line of a file. Rows are given by their index, in file order. */
+export interface Ledger {
+  /** Every row is in exactly one. */
+  groups: Record<RowGroup, number[]>;
+  leftOut: LeftOutLines[];
+  /** With those past the cap. */
+  toAdd: number[];
+  toUpdate: number[];
+  unanswered: number[];
+}
+
+function answerKey({ reading, matches }: Review, row: number): string {
+  return `${reading.table.lines[row]} ${matches.get(row)?.object.id}`;
+}
+
+export function isAnswered(review: Review, row: number): boolean {
+  return review.answers.has(answerKey(review, row));
+}
+
+export function verdictOn(review: Review, row: number): Verdict | undefined {
+  const match = review.matches.get(row);
+  return match ? (review.answers.get(answerKey(review, row)) ?? match.suggested) : 'add';
+}
+
+export function withAnswer(review: Review, rows: readonly number[], verdict: Verdict): Answers {
+  const answers = new Map(review.answers);
+  for (const row of rows) answers.set(answerKey(review, row), verdict);
+  return answers;
+}
+
+/** Until the import is saved, a doubtful row stays among the doubtful, where its answer can be changed. */
+export function drawUpLedger(review: Review, { room, isSaved }: { room: number; isSaved: boolean }): Ledger {
+  const ledger: Ledger = {
+    groups: { added: [], updated: [], known: [], deleted: [], doubtful: [], pastCap: [] },
+    leftOut: skippedLines(review.reading.table),
+    toAdd: [],
+    toUpdate: [],
+    unanswered: [],
+  };
+
+  function enter(row: number, match: Match | undefined): RowGroup {
+    const verdict = verdictOn(review, row);
+    if (!match || verdict === 'add') {
+      ledger.toAdd.push(row);
+      return ledger.toAdd.length > room ? 'pastCap' : 'added';
+    }
+    if (writtenColumns(match, verdict).length > 0) {
+      ledger.toUpdate.push(row);
+      return 'updated';
+    }
+    if (verdict === undefined) ledger.unanswered.push(row);
+    return match.standing === 'doubtful' && isAnswered(review, row) ? 'known' : match.standing;
+  }
+
+  for (let row = 0; row < review.reading.rowCount; row++) {
+    const match = review.matches.get(row);
+    const group = enter(row, match);
+    const isOpen = !isSaved && match?.standing === 'doubtful' && group !== 'pastCap';
+    ledger.groups[isOpen ? 'doubtful' : group].push(row);
+  }
+  return ledger;
+}

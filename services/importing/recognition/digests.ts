@@ -1,0 +1,73 @@
+import type { DataObject, Value } from '@rowlark/core';
+import { BLANK, coversRow, digestOf, type CellNote, type OriginCodec } from '../../origins';
+import { inBatches, type Steps } from '../../steps';
+import type { ReadColumn, Rows } from '../reading';
+import { deviceOffsetOf, hasLocalTimes, isInstant } from './localTimes';
+
+export type KnownObject = Pick<DataObject, 'id' | 'values' | 'origin'>;
+
+/** One digest for each column of the reading, row after row or object after object. */
+export type Digests = Int32Array;
+
+export interface ObjectDigests {
+  current: Digests;
+  /** As the objects' files had them. For an object without an origin, as they are now. */
+  imported: Digests;
+}
+
+// A row can be 200 cells wide, and be held against dozens of objects.
+const ROWS_PER_STEP = 25;
+
+export function forEachInSteps<T>(items: Iterable<T>, work: (item: T) => void): Steps<void> {
+  const all = [...items];
+  return inBatches(
+    all.length,
+    (from, to) => all.slice(from, to).forEach((item) => work(item)),
+    ROWS_PER_STEP,
+  );
+}
+
+export function noteOf(column: ReadColumn, row: number): CellNote {
+  const value = column.values[row] ?? null;
+  const offset = hasLocalTimes(column) ? deviceOffsetOf(value) : undefined;
+  return { digest: digestOf(value, offset), offset };
+}
+
+/** The offset at which an object's value compares with a column: its time as the clock showed it when it was imported. */
+export function offsetFor(column: ReadColumn, value: Value, note: CellNote | undefined): number | undefined {
+  return hasLocalTimes(column) && isInstant(value) ? (note?.offset ?? deviceOffsetOf(value)) : undefined;
+}
+
+export function* digestRows({ columns, rowCount, table }: Rows): Steps<Digests> {
+  const digests = new Int32Array(rowCount * columns.length);
+  let at = 0;
+  yield* forEachInSteps(table.lines.keys(), (row) => {
+    for (const column of columns) digests[at++] = noteOf(column, row).digest;
+  });
+  return digests;
+}
+
+export function* digestObjects(
+  objects: readonly KnownObject[],
+  columns: readonly ReadColumn[],
+  codec: OriginCodec,
+): Steps<ObjectDigests> {
+  const current = new Int32Array(objects.length * columns.length);
+  const imported = new Int32Array(current.length);
+  let at = 0;
+  yield* forEachInSteps(objects, ({ values, origin }) => {
+    const notes = codec.read(origin);
+    const hasOrigin = coversRow(origin);
+    for (const column of columns) {
+      const value = values[column.property.id] ?? null;
+      const note = notes.get(column.property.id);
+      const offset = offsetFor(column, value, note);
+      const digest = digestOf(value, offset);
+      const noted = note?.digest ?? (hasOrigin ? BLANK : digest);
+      const isUnedited = noted === (note?.offset === offset ? digest : digestOf(value, note?.offset));
+      current[at] = digest;
+      imported[at++] = isUnedited ? digest : noted;
+    }
+  });
+  return { current, imported };
+}

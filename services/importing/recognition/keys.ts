@@ -1,0 +1,52 @@
+import { groupBy } from '@rowlark/core';
+import { BLANK } from '../../origins';
+import type { Steps } from '../../steps';
+import type { ReadColumn } from '../reading';
+import type { Comparer, Comparison } from './comparer';
+import { forEachInSteps } from './digests';
+import { pair, type OnPair, type Singles } from './pairing';
+
+function hasRepeats(keys: readonly unknown[]): boolean {
+  const filled = keys.filter((key) => key !== null && key !== undefined);
+  return new Set(filled).size < filled.length;
+}
+
+/** Whether no two rows share a key, and no two objects. */
+export function isUniqueKey(key: ReadColumn, { objects }: Pick<Comparer, 'objects'>): boolean {
+  return !hasRepeats(key.values) && !hasRepeats(objects.map(({ values }) => values[key.property.id]));
+}
+
+/**
+ * Whether a row reads as a later state of its object: it changes less than it leaves, no date, and nothing that a
+ * person typed. With a payee or a line number as the key, it is more likely another thing.
+ */
+export function isPlainUpdate({ agreed, conflicts, edited, hasOrigin }: Comparison): boolean {
+  return (
+    hasOrigin &&
+    conflicts.length <= agreed.length &&
+    conflicts.every((column) => column.property.type !== 'date' && !edited.includes(column))
+  );
+}
+
+/** Pairs each row with the one object that has its key. A key that several objects have pairs nothing. */
+export function* pairByKey(singles: Singles, key: ReadColumn, onPair: OnPair): Steps<void> {
+  const { columns, rows, current, imported, compare } = singles.comparer;
+  const at = (index: number): number => index * columns.length + columns.indexOf(key);
+  const holders = [current, imported].map((digests) =>
+    groupBy(singles.objects, (object) => digests[at(object)]),
+  );
+
+  yield* forEachInSteps(singles.rows, (row) => {
+    const digest = rows[at(row)];
+    if (digest === BLANK) return;
+    const sharers = holders[0]?.get(digest) ?? holders[1]?.get(digest) ?? [];
+    // Now and then two keys have one digest.
+    const [found, another] = sharers
+      .slice(0, 3)
+      .map((object) => ({ object, comparison: compare(row, object) }))
+      .filter(({ comparison }) => comparison.agreed.includes(key));
+    if (!found || another || !singles.objects.has(found.object)) return;
+    pair(singles, row, found.object);
+    onPair(found.comparison, row, found.object);
+  });
+}

@@ -1,0 +1,49 @@
+import type { Edit, Values } from '@rowlark/core';
+import { BLANK, type CellNotes, type OriginCodec } from '../../origins';
+import { valuesAt, type ReadColumn, type Rows } from '../reading';
+import { noteOf } from './digests';
+import type { Match, Verdict } from './recognizeRows';
+
+function withNotes(notes: CellNotes, columns: readonly ReadColumn[], row: number): CellNotes {
+  for (const column of columns) {
+    const note = noteOf(column, row);
+    if (note.digest !== BLANK) notes.set(column.property.id, note);
+  }
+  return notes;
+}
+
+/** The columns whose values a verdict writes into the matched object. */
+export function writtenColumns(
+  { standing, fills, conflicts }: Match,
+  verdict: Verdict | undefined,
+): ReadColumn[] {
+  if (standing === 'deleted' || verdict === undefined || verdict === 'add') return [];
+  return verdict === 'update' ? [...conflicts, ...fills] : fills;
+}
+
+export function additionOf(reading: Rows, row: number, codec: OriginCodec): Edit<'objects'> {
+  return { values: valuesAt(reading, row), origin: codec.write(withNotes(new Map(), reading.columns, row)) };
+}
+
+/**
+ * Brings a row into its object. Conflicts are noted only once they are settled, since that ends the question for
+ * later imports. Other notes stay, so that the file which the object first came from is still recognised.
+ */
+export function updateOf(
+  { columns }: Rows,
+  row: number,
+  match: Match,
+  { verdict, isGiven }: { verdict: Verdict | undefined; isGiven: boolean },
+  codec: OriginCodec,
+): Edit<'objects'> {
+  const { object, conflicts } = match;
+  const values: Values = {};
+  for (const column of writtenColumns(match, verdict))
+    values[column.property.id] = column.values[row] ?? null;
+  const isSettled = isGiven || verdict === 'update';
+  const notes = codec.read(object.origin);
+  const noted = columns.filter((column) =>
+    conflicts.includes(column) ? isSettled : !notes.has(column.property.id),
+  );
+  return { id: object.id, values, origin: codec.write(withNotes(notes, noted, row)) };
+}
