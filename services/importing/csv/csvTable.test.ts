@@ -188,6 +188,10 @@ describe('rows that only look like something else stay', () => {
     ],
     ['words right under the header', 'Date,Weight\nyesterday,skipped\n2024-03-05,79.7\n2024-03-06,79.5'],
     ['words after an empty first line', 'Date,Weight,Note\n\nyesterday,skipped,ill\n2024-03-05,79.7,ok'],
+    [
+      'short rows of words between empty lines',
+      'Date,Weight,Note\n2024-03-10,80,ok\n\naway,no scales\nback,late\n\n2024-03-19,81,ok',
+    ],
     ['words after a sparse row', 'Name,Score\nAnn,\nBo,absent\nCy,5'],
     [
       'words under the name of a group',

@@ -6,7 +6,7 @@ import { hasKinds, isAboutTheFile, isSameRow } from './rowRoles';
 import { commonKinds, sampleOf, type SampleRow } from './sample';
 
 const ROWS_COMPARED = 8;
-const ROWS_THAT_MAY_BE_THE_HEADER = 30;
+const ROWS_SEARCHED = 30;
 /** As backups name their tables: "## Fills" or "[Fills]". */
 export const SECTION_NAME = /^(?:##|\[.+\]$)/;
 
@@ -43,7 +43,7 @@ function isBreak(grid: Grid, tableStart: number, { from, header, title }: TableB
   if (cells.some((cell) => ['number', 'date'].includes(kindOf(cell)))) return false;
   const sample = sampleOf(grid, header, header + ROWS_COMPARED);
   const [names, below] = [sample[0], rowsUnder(sample)];
-  const topEnd = Math.min(from, tableStart + ROWS_THAT_MAY_BE_THE_HEADER);
+  const topEnd = Math.min(from, tableStart + ROWS_SEARCHED);
   const aboveStart = Math.max(tableStart + 1, from - ROWS_COMPARED);
   const earlier = [...rowsBetween(grid, tableStart, topEnd), ...rowsBetween(grid, aboveStart, from)];
   if (earlier.some((row) => row[1] === cells[1] && isSameRow(row, cells))) return false;
@@ -57,12 +57,17 @@ function isBreak(grid: Grid, tableStart: number, { from, header, title }: TableB
   const hasOwnWidth =
     below.every((row) => row.cells.length === cells.length) &&
     earlier.every(({ length }) => length !== cells.length);
-  if (hasOwnWidth && namedValues > 0) return true;
   if (!hasOwnWidth && !(followsGap && namedValues > 0)) return false;
 
   const above = sampleOf(grid, aboveStart, from);
-  if ([...above, ...sampleOf(grid, tableStart, topEnd)].some((row) => hasKinds(row, kinds))) return false;
-  return clash(commonKinds(above), kinds) || earlier.every((row) => countFilled(row) < names.filled);
+  const entries = [...above, ...sampleOf(grid, tableStart, topEnd)].filter((row) =>
+    row.kinds().some(isValueKind),
+  );
+  const goesOn = (later: SampleRow): boolean =>
+    entries.some((entry) => hasKinds(entry, later.kinds()) && hasKinds(later, entry.kinds()));
+  if (sampleOf(grid, header, header + ROWS_SEARCHED).some(goesOn)) return false;
+  const isWider = earlier.every((row) => countFilled(row) < names.filled);
+  return (hasOwnWidth && namedValues > 0) || isWider || clash(commonKinds(above), kinds);
 }
 
 /** `between` are the empty lines and lone cells right above `header`. */
