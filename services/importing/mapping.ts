@@ -129,6 +129,14 @@ function findDestinations(
     propertyId ? { kind: 'property', propertyId } : undefined;
   const asPlanned = (planned: PlannedColumn | undefined): Destination | undefined =>
     planned?.role ? undefined : to(planned?.propertyId);
+  // Only to the column that the same plan had as its partner.
+  const joinAsPlanned = (planned: ReadonlyMap<string, PlannedColumn>): void =>
+    assign(({ key }) => {
+      const { role, propertyId } = planned.get(headerKey(key)) ?? {};
+      const first = role && filled().find(({ property }) => property.id === propertyId)?.source;
+      const wasPartner = first && planned.get(headerKey(first.key))?.propertyId === propertyId;
+      return role && wasPartner ? { kind: 'join', key: first.key, role } : undefined;
+    });
 
   const plan = findPlan(plans, table);
   const inThisPlan = plannedColumns(plan ? [plan] : []);
@@ -143,14 +151,11 @@ function findDestinations(
     const planned = inThisPlan.get(headerKey(key));
     return planned?.isDeclined ? { kind: 'ignore' } : asPlanned(planned);
   });
-  assign(({ key }) => {
-    const { role, propertyId } = inThisPlan.get(headerKey(key)) ?? {};
-    const first = role && filled().find(({ property }) => property.id === propertyId);
-    return first && { kind: 'join', key: first.source.key, role };
-  });
+  joinAsPlanned(inThisPlan);
   assignByName(headerKey, (column) => columnLabel(column, t));
   // The third nameless column of one bank has nothing to do with another's.
   assign(({ header, key }) => (header === '' ? undefined : asPlanned(inAnyPlan.get(headerKey(key)))));
+  for (const other of plans) joinAsPlanned(plannedColumns([other]));
   const nameProperty = createNamer([], t);
   const namesInNewClass = new Map(table.columns.map((column) => [column, nameProperty(column)]));
   assignByName(looseKey, (column) => namesInNewClass.get(column) ?? '');

@@ -215,7 +215,7 @@ describe('plans', () => {
       down: { destination: { kind: 'join', key: 'up', role: 'minus' } },
     };
     const joined = importPlanSchema.parse(read('[{"down":1.5},{"up":2}]', { columns }).plan);
-    expect(rowsOf(read('[{"up":4},{"down":3}]', { plans: [joined] }))).toEqual([
+    expect(rowsOf(read('[{"up":4},{"down":3,"id":7}]', { plans: [joined] }))).toEqual([
       { Amount: 4 },
       { Amount: -3 },
     ]);
