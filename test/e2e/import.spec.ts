@@ -153,3 +153,54 @@ test('bad input names its line, and the pasted text comes back to be corrected',
   await button(page, 'Cancel').click();
   await expect(field(page, 'CSV or JSON text')).toHaveValue('Film,Year\nUp,2009\n"Jaws,1975');
 });
+
+test('Debit and Credit fill one amount, whose wider type is part of the import and of its Undo', async ({
+  page,
+  account,
+  open,
+}) => {
+  const rent = ['2026-03-01', 'Rent', -900];
+  const expenses = await account.api.createClass(
+    'Expenses',
+    { Date: 'date', Payee: 'string', Amount: 'integer' },
+    [rent],
+  );
+  await open(`/class/${expenses.id}/import`);
+  await pasteForImport(page, 'Date,Payee,Debit,Credit\n2026-03-14,Bakery,6.40,\n2026-03-15,Works,,1250');
+  await button(page, 'Separate Debit from Credit').click();
+  await expect(previewRows(page)).toHaveText(['Mar 14, 2026Bakery', 'Mar 15, 2026Works1250']);
+  await choose(page, 'Property for Debit', 'Subtract from Amount');
+  await expect(text(page, 'Credit − Debit')).toBeVisible();
+  const widening = page.getByRole('switch', { name: /^Change Amount from integer to double/ });
+  await expect(widening).toBeChecked();
+
+  await startImport(page);
+  await expectStored(account, expenses.id, [
+    rent,
+    ['2026-03-14', 'Bakery', -6.4],
+    ['2026-03-15', 'Works', 1250],
+  ]);
+  await button(page, 'Undo').click();
+  await expectStored(account, expenses.id, [rent]);
+  await expect(widening).toBeChecked();
+});
+
+test('another table of a file can be chosen, and a later file gives its blank column a type', async ({
+  page,
+  open,
+}) => {
+  const backup = (sold) =>
+    `## Cars\nName,Sold\nVan,${sold}\n## Fills\nDate,Litres\n2026-01-11,39.5\n2026-02-12,40.5`;
+  await open('/import');
+  await pickForImport(page, 'garage.csv', backup(''));
+  await expect(button(page, 'Table: Fills')).toBeVisible();
+  await choose(page, 'Table', 'Cars');
+  await expect(previewRows(page)).toHaveText(['Van']);
+  await startImport(page);
+  await button(page, 'Done').click();
+
+  await button(page, 'Import').click();
+  await pickForImport(page, 'garage.csv', backup('2026-03-25'));
+  await expect(page.getByRole('switch', { name: /^Change Sold from string to date/ })).toBeChecked();
+  await expect(previewRows(page)).toHaveText(['VanMar 25, 2026']);
+});
