@@ -30,7 +30,7 @@ export interface FileBytes {
 }
 
 /** Bytes to put over those at an offset in a file. */
-export interface Patch {
+export interface BytePatch {
   offset: number;
   bytes: Uint8Array;
 }

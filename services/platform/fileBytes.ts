@@ -1,5 +1,5 @@
 import { File, FileMode } from 'expo-file-system';
-import type { FileBytes, Patch } from '../files';
+import type { FileBytes, BytePatch } from '../files';
 import type { PickedFile } from '../media/folder';
 
 export function openFileBytes({ uri }: PickedFile): FileBytes {
@@ -20,7 +20,7 @@ export function openFileBytes({ uri }: PickedFile): FileBytes {
 }
 
 /** The source must be the app's own copy, and must not be used afterwards. */
-export function patchFile({ uri }: PickedFile, patches: readonly Patch[]): PickedFile {
+export function patchFile({ uri }: PickedFile, patches: readonly BytePatch[]): PickedFile {
   const handle = new File(uri).open(FileMode.ReadWrite);
   try {
     for (const { offset, bytes } of patches) {

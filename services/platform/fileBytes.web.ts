@@ -1,4 +1,4 @@
-import type { FileBytes, Patch } from '../files';
+import type { FileBytes, BytePatch } from '../files';
 import type { PickedFile } from '../media/folder';
 
 export function openFileBytes({ file }: { file: Blob }): FileBytes {
@@ -8,7 +8,7 @@ export function openFileBytes({ file }: { file: Blob }): FileBytes {
   };
 }
 
-export function patchFile({ uri, file }: Required<PickedFile>, patches: readonly Patch[]): PickedFile {
+export function patchFile({ uri, file }: Required<PickedFile>, patches: readonly BytePatch[]): PickedFile {
   const patched = patches.reduce(
     (blob, { offset, bytes }) =>
       new Blob([blob.slice(0, offset), bytes as BlobPart, blob.slice(offset + bytes.length)], {

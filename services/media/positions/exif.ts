@@ -1,4 +1,4 @@
-import type { Patch } from '../../files';
+import type { BytePatch } from '../../files';
 import { offsetsOf } from './texts';
 
 const TIFF_HEADERS = [
@@ -18,7 +18,7 @@ interface Entry {
   target: number;
 }
 
-function blankGpsDirectory(view: DataView, header: number, isLittleEndian: boolean): Patch[] {
+function blankGpsDirectory(view: DataView, header: number, isLittleEndian: boolean): BytePatch[] {
   const fits = (offset: number, size: number): boolean => offset + size <= view.byteLength;
   const targetOf = (pointer: number): number => header + view.getUint32(pointer, isLittleEndian);
 
@@ -52,7 +52,7 @@ function blankGpsDirectory(view: DataView, header: number, isLittleEndian: boole
 }
 
 /** Exif is found by its own header: JPEG, WebP and AVIF wrap it differently, and a file may hold several pictures. */
-export function blankExifPositions(text: string, bytes: Uint8Array): Patch[] {
+export function blankExifPositions(text: string, bytes: Uint8Array): BytePatch[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   return TIFF_HEADERS.flatMap(({ marker, isLittleEndian }) =>
     offsetsOf(text, marker).flatMap((header) => blankGpsDirectory(view, header, isLittleEndian)),

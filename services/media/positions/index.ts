@@ -1,6 +1,6 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { MediaKind } from '@rowlark/core';
-import type { FileBytes, Patch } from '../../files';
+import type { FileBytes, BytePatch } from '../../files';
 import { blankExifPositions } from './exif';
 import { blankMetadataBoxes, findEmbeddedMovies } from './movieBoxes';
 import { blankPngPositions, isPng } from './png';
@@ -10,7 +10,7 @@ const WEBM_SIGNATURE = '\x1a\x45\xdf\xa3';
 /** A WebM's tags come before its first frame. */
 const WEBM_HEAD_BYTES = 64 * 1024;
 
-async function patchesForPicture(file: FileBytes): Promise<Patch[]> {
+async function patchesForPicture(file: FileBytes): Promise<BytePatch[]> {
   const bytes = await file.read(0, file.size);
   const text = latin1toString(bytes);
   if (isPng(text)) return blankPngPositions(text, bytes);
@@ -19,7 +19,7 @@ async function patchesForPicture(file: FileBytes): Promise<Patch[]> {
   return patches.flat();
 }
 
-async function patchesForMovie(file: FileBytes): Promise<Patch[]> {
+async function patchesForMovie(file: FileBytes): Promise<BytePatch[]> {
   const head = latin1toString(await file.read(0, WEBM_HEAD_BYTES));
   return head.startsWith(WEBM_SIGNATURE) ? blankCoordinates(head) : blankMetadataBoxes(file, 0);
 }
@@ -28,6 +28,6 @@ async function patchesForMovie(file: FileBytes): Promise<Patch[]> {
  * The changes that make a file forget where it was taken. Nothing moves and nothing is encoded again, so its quality
  * and the offsets within it stay as they are.
  */
-export function blankPositions(kind: MediaKind, file: FileBytes): Promise<Patch[]> {
+export function blankPositions(kind: MediaKind, file: FileBytes): Promise<BytePatch[]> {
   return kind === 'picture' ? patchesForPicture(file) : patchesForMovie(file);
 }

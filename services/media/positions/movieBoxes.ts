@@ -1,5 +1,5 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
-import type { FileBytes, Patch } from '../../files';
+import type { FileBytes, BytePatch } from '../../files';
 import { offsetsOf } from './texts';
 
 // MP4, MOV and 3GP are nested boxes, each with its size and then its type in front (ISO/IEC 14496-12).
@@ -32,8 +32,12 @@ async function readBox(file: FileBytes, start: number, end: number): Promise<Box
 }
 
 /** Turns each box of metadata into an empty `free` box of the same size, which players skip. */
-export async function blankMetadataBoxes(file: FileBytes, start: number, end = file.size): Promise<Patch[]> {
-  const patches: Patch[] = [];
+export async function blankMetadataBoxes(
+  file: FileBytes,
+  start: number,
+  end = file.size,
+): Promise<BytePatch[]> {
+  const patches: BytePatch[] = [];
   let offset = start;
   while (offset < end) {
     const box = await readBox(file, offset, end);

@@ -1,6 +1,6 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { ZipPassThrough } from 'fflate';
-import type { Patch } from '../../files';
+import type { BytePatch } from '../../files';
 import { blankExifPositions } from './exif';
 
 const SIGNATURE = '\x89PNG\r\n\x1a\n';
@@ -37,9 +37,9 @@ export function isPng(text: string): boolean {
   return text.startsWith(SIGNATURE);
 }
 
-export function blankPngPositions(text: string, bytes: Uint8Array): Patch[] {
+export function blankPngPositions(text: string, bytes: Uint8Array): BytePatch[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset);
-  const patches: Patch[] = [];
+  const patches: BytePatch[] = [];
   let next = SIGNATURE.length;
   while (next + FIELD_BYTES <= text.length) {
     const offset = next + FIELD_BYTES;

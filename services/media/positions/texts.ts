@@ -1,5 +1,5 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
-import type { Patch } from '../../files';
+import type { BytePatch } from '../../files';
 
 // Each `text` here is a file with one character for each byte, so an index is an offset.
 
@@ -14,19 +14,19 @@ export function offsetsOf(text: string, marker: string): number[] {
 }
 
 /** Puts spaces over the group that ends each match. */
-function blankMatches(text: string, pattern: RegExp, textOffset: number): Patch[] {
+function blankMatches(text: string, pattern: RegExp, textOffset: number): BytePatch[] {
   return [...text.matchAll(pattern)].map(({ 0: match, 1: value = '', index }) => ({
     offset: textOffset + index + match.length - value.length,
     bytes: latin1fromString(' '.repeat(value.length)),
   }));
 }
 
-export function blankXmpPositions(text: string): Patch[] {
+export function blankXmpPositions(text: string): BytePatch[] {
   const start = text.indexOf('<rdf:RDF');
   if (start < 0) return [];
   return blankMatches(text.slice(start, text.lastIndexOf('</rdf:RDF>')), XMP_POSITION, start);
 }
 
-export function blankCoordinates(text: string): Patch[] {
+export function blankCoordinates(text: string): BytePatch[] {
   return blankMatches(text, ISO_6709, 0);
 }
