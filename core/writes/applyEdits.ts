@@ -1,5 +1,5 @@
 import { createIdSequence } from '../ids';
-import { isLive, type RecordBase } from '../records/base';
+import { isLive, type Presence, type RecordBase } from '../records/base';
 import type { Edit, RecordKind, RecordOf } from '../records/kinds';
 import { isUnderstood } from '../records/understood';
 import { compareVersions, stampAfter, type Stamp } from '../stamps';
@@ -52,14 +52,19 @@ function baseFor(edit: AnyEdit, stored: RecordOf | undefined, now: Stamp): Recor
   };
 }
 
-function checkClass(edit: AnyEdit, stored: AnyEdit | undefined, account: AccountState): Refusal | undefined {
+function checkClass(
+  edit: AnyEdit,
+  presence: Presence,
+  stored: AnyEdit | undefined,
+  account: AccountState,
+): Refusal | undefined {
   const classId = edit.classId ?? stored?.classId;
   if (classId === undefined) return undefined;
   if (stored && stored.classId !== classId)
     return { id: edit.id, reason: 'invalid', detail: 'classId: Cannot be changed.' };
   const dataClass = account.find('classes', classId);
   // Removing something from a deleted class loses nothing that its restore should bring back.
-  const isRemoval = dataClass?.presence === 'deleted' && (edit.presence ?? 'live') !== 'live';
+  const isRemoval = dataClass?.presence === 'deleted' && presence !== 'live';
   return isRemoval || isLive(dataClass) ? undefined : { id: edit.id, reason: 'classDeleted' };
 }
 
@@ -78,7 +83,10 @@ function resolveEdit<K extends RecordKind>(
   if (stored && compareVersions({ ...base, feedId }, stored) <= 0) return undefined;
   if (stored && !isUnderstood(kind, stored)) return { id, reason: 'needsUpdate' };
   if (!account.isSubscribed) return { id, reason: 'lapsed' };
-  return checkClass(edit, stored, account) ?? RULES[kind].patchFor(edit, base, stored, account, place);
+  return (
+    checkClass(edit, base.presence, stored, account) ??
+    RULES[kind].patchFor(edit, base, stored, account, place)
+  );
 }
 
 /** What each of the edits would change, before the limits that concern the account as a whole. */
@@ -115,7 +123,9 @@ export function admitWrites<K extends RecordKind>(
 ): WriteOutcome<K> {
   const rules: WriteRules<K> = RULES[kind];
   const admitted = rules.admit?.(resolved.writes, account);
-  return admitted ? { writes: admitted.writes, refused: resolved.refused.concat(admitted.refused) } : resolved;
+  return admitted
+    ? { writes: admitted.writes, refused: resolved.refused.concat(admitted.refused) }
+    : resolved;
 }
 
 /**

@@ -3,7 +3,7 @@ import { BackendError, type Backend } from '../backend/backend';
 import type { AccountStore } from '../store/accountStore';
 import { sendableItems } from '../store/outbox';
 import { retryWhatFits } from '../store/retrying';
-import type { OutboxItem, StateChange } from '../store/types';
+import type { NotSavedEntry, OutboxItem, StateChange } from '../store/types';
 import { fetchChanges } from './fetchChanges';
 import { planPull } from './planPull';
 import { sendItems, type Delivery } from './sendItems';
@@ -65,16 +65,22 @@ async function pull(store: AccountStore, backend: Backend, wantsAll = false): Pr
 
 /** Sends the outbox in order, then pulls. It never throws, and only one round may run at a time. */
 export async function runSyncRound(store: AccountStore, backend: Backend): Promise<RoundResult> {
+  const heldBefore = new Set(store.state.notSaved);
   let failedItem: OutboxItem | undefined;
+  let refused: NotSavedEntry[];
   try {
     failedItem = await push(store, backend);
+    refused = store.state.notSaved.filter((entry) => !heldBefore.has(entry));
     await pull(store, backend);
   } catch (error) {
     const needsUpdate = error instanceof BackendError && error.code === UPDATE_REQUIRED.code;
     return { hasPulled: false, needsUpdate, failedItem };
   }
-  // What was answered but did not show in the pull has failed too, and goes out again.
-  const unconfirmed = sendableItems(store.state).find((item) => store.underWay.has(item));
+  // What was answered and is still or again in the outbox has failed too, and must not go out again without a pause.
+  const refusedIds = new Set(refused.flatMap(({ records }) => records.map(({ id }) => id)));
+  const unconfirmed = sendableItems(store.state).find(
+    (item) => store.underWay.has(item) || item.patches.some(({ id }) => refusedIds.has(id)),
+  );
   store.underWay.clear();
   return { hasPulled: true, failedItem: failedItem ?? unconfirmed };
 }

@@ -68,8 +68,8 @@ export class MemoryAccount {
     return { report, records: outcome.writes.map(({ after }) => after) };
   }
 
-  /** It keeps no patches and leaves nothing out of a pull, so the sender always has to make one. */
-  push({ batches, transfer }: PushRequest, now: number) {
+  /** Unlike the real server, it sends the records back whole in the next pull. */
+  push({ batches, transfer, since, own }: PushRequest, now: number) {
     const earlier = (transfer && this.transfers.get(transfer.id)) ?? [];
     const countOf = (some: typeof batches) =>
       sumOf(some, ({ patches, media }) => patches.length + media.length);
@@ -77,10 +77,13 @@ export class MemoryAccount {
     const all = [...earlier, ...batches];
     if (transfer) this.transfers.set(transfer.id, transfer.isLast ? [] : all);
     if (transfer && !transfer.isLast) return { received: countOf(all) };
-    const refused = all.flatMap((batch) =>
-      this.apply(batch, now).refused.map((refusal) => ({ ...refusal, kind: batch.kind })),
-    );
-    return { version: this.version, needsPull: true, refused };
+    let needsPull = this.version > Math.max(since, ...own);
+    const refused = all.flatMap((batch) => {
+      const outcome = this.apply(batch, now);
+      needsPull ||= outcome.writes.filter(({ patch }) => patch).length < batch.patches.length;
+      return outcome.refused.map((refusal) => ({ ...refusal, kind: batch.kind }));
+    });
+    return { version: this.version, needsPull, refused };
   }
 
   private apply({ kind, patches: edits, media }: PushRequest['batches'][number], now: number) {

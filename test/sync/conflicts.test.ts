@@ -71,3 +71,13 @@ test('a change whose answer was lost is not repeated after another device has ta
   assert.deepEqual(await rowsOnBoth(), twice([['Dune', 412]]));
   assert.deepEqual(notSavedOn(phone), []);
 });
+
+test('a change to a property reaches its deleted copy, also in a deleted class', async () => {
+  const { phone, tablet, classId, ids, syncBoth } = await world.twoDevices();
+  await tablet.store.save({ properties: [{ id: ids.Pages, name: 'Length' }] });
+  await phone.store.save({ properties: [{ id: ids.Pages, presence: 'deleted' }] });
+  await phone.store.save({ classes: [{ id: classId, presence: 'deleted' }] });
+  await syncBoth();
+  const { name, presence } = phone.store.state.visible.properties.get(ids.Pages);
+  assert.deepEqual([name, presence, tablet.store.snapshot().waiting], ['Length', 'deleted', 0]);
+});

@@ -188,3 +188,11 @@ test('a poll that finds nothing new reads no record', async () => {
     assert.equal((await phone.round()).hasPulled, true);
   });
 });
+
+test('a refusal that the device does not expect counts as a failure, so that it is not retried without a pause', async () => {
+  const { phone, add } = await world.twoDevices();
+  await add(phone, 'Emma');
+  phone.network.interfere({ pushing: 'objects', status: 409 });
+  await world.server.setPlan(phone.store.snapshot().profile.id, 't99');
+  assert.equal((await phone.round()).failedItem?.kind, 'objects');
+});
