@@ -71,7 +71,7 @@ export function* planTick(
   // An object that was edited by hand still stands for its row, which would otherwise come back as a twin.
   const candidates = replacesOthers ? owned : [...owned, ...others];
   const match = yield* matchRows(rows, addsEveryRow ? [] : candidates, keyPropertyId);
-  const paired = [...match.changed, ...match.unchanged].filter(({ object }) => object.feedId === feedId);
+  const paired = match.paired.filter(({ object }) => object.feedId === feedId);
 
   // The property may have been deleted or retyped since Start.
   const timeProperty = properties.find(({ id, type }) => id === fetchTimePropertyId && type === 'date');

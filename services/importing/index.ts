@@ -1,6 +1,6 @@
 export { ENCODINGS, TOO_LARGE, type ImportSource } from './decode';
 export { withChoice, type ColumnChoice, type Destination, type ImportTarget } from './mapping';
-export { matchRows, type RowMatch } from './matchRows';
+export { matchRows } from './matchRows';
 export { asList, describeMessage, type LeftOutReason, type Notice, type Problem } from './messages';
 export { leftOutNotices } from './notices';
 export * from './read';

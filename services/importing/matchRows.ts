@@ -10,11 +10,7 @@ interface HasValues {
 export interface RowMatch<O> {
   /** Rows that no object stands for. */
   fresh: number[];
-  /** `values` holds only what differs. A blank cell is no difference. */
-  changed: { row: number; object: O; values: Values }[];
-  unchanged: { row: number; object: O }[];
-  /** Objects that no row stands for. */
-  unmatched: O[];
+  paired: { row: number; object: O }[];
 }
 
 /** Pairs rows and objects that are still single and have the same signature, first with first. Null pairs nothing. */
@@ -42,19 +38,9 @@ function* pairUp<O>(
   });
 }
 
-function differences({ columns }: Rows, row: number, object: HasValues): Values | undefined {
-  let values: Values | undefined;
-  for (const column of columns) {
-    const value = column.values[row] ?? null;
-    if (value !== null && value !== object.values[column.property.id])
-      (values ??= {})[column.property.id] = value;
-  }
-  return values;
-}
-
 /**
- * Finds the rows that are already there. Each object stands for one row at most, so of two equal fares in a file
- * and one in the class, one is fresh. Rows pair by their values first, and the rest by the key, if there is one.
+ * Finds the rows of a feed's reply that are already there. Each object stands for one row at most, so of two equal
+ * rows and one such object, one is fresh. Rows pair by their values first, and the rest by the key, if there is one.
  */
 export function* matchRows<O extends HasValues>(
   rows: Rows,
@@ -81,12 +67,10 @@ export function* matchRows<O extends HasValues>(
     );
   }
 
-  const match: RowMatch<O> = { fresh: [], changed: [], unchanged: [], unmatched: [...single] };
+  const match: RowMatch<O> = { fresh: [], paired: [] };
   partners.forEach((object, row) => {
-    const values = object && key && differences(rows, row, object);
-    if (!object) match.fresh.push(row);
-    else if (values) match.changed.push({ row, object, values });
-    else match.unchanged.push({ row, object });
+    if (object) match.paired.push({ row, object });
+    else match.fresh.push(row);
   });
   return match;
 }

@@ -272,19 +272,13 @@ describe('matching rows to objects', () => {
         null,
       ),
     );
-    expect(match).toMatchObject({
-      fresh: [1, 2],
-      changed: [],
-      unchanged: [{ row: 0 }],
-      unmatched: [{ values: { Payee: 'Gas' } }],
-    });
+    expect(match).toMatchObject({ fresh: [1, 2], paired: [{ row: 0 }] });
   });
 
-  it('updates by a key, where blank cells and unmapped properties erase nothing', () => {
+  it('pairs by a key the rows whose values differ', () => {
     const objects = objectsOf('Payee,Amount,Date\nRent,900,2024-03-01\nTea,3,2024-03-02');
     const match = runNow(matchRows(read('Payee,Amount\nRent,950\nTea,\nGas,9'), objects, 'Payee'));
-    expect(match).toMatchObject({ fresh: [2], unchanged: [{ row: 1 }] });
-    expect(match.changed).toEqual([{ row: 0, object: objects[0], values: { Amount: 950 } }]);
+    expect(match).toEqual({ fresh: [2], paired: objects.map((object, row) => ({ row, object })) });
   });
 
   it('finds nothing to do in the same rows again, whatever their order and keys', () => {
@@ -299,8 +293,7 @@ describe('matching rows to objects', () => {
           .map((values) => ({ values }));
         expect(runNow(matchRows(again, objects, key))).toMatchObject({
           fresh: [],
-          changed: [],
-          unmatched: [],
+          paired: rowsOf(again).map((values, row) => ({ row, object: { values } })),
         });
       }),
       { seed: 1 },
