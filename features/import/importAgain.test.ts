@@ -158,6 +158,8 @@ describe('a list', () => {
     await books.import(newer, { key: 'Title', answer: 'same' });
     expect(books.rows().slice(0, 2).map(String)).toEqual(['Dune,Herbert,500,Lent', 'Emma,Austin,470,A']);
     expect(books.counts(newer.replace('368', '370'))).toEqual({ updated: 1, known: 3 });
+    await books.remove(3);
+    expect(books.counts(newer.replace('368', '370'))).toEqual({ deleted: 1, known: 3 });
   });
 });
 
@@ -180,6 +182,8 @@ describe('a key that does not identify a row', () => {
     await guests.import('No,Name,Table\n1,Ada,Red\n2,Bo,Red');
     const others = 'No,Name,Table\n1,Cy,Red\n2,Di,Red';
     expect(guests.counts(others, { key: 'No' })).toEqual({ doubtful: 2, unanswered: 2 });
+    const withOneInserted = 'No,Name,Table\n1,Ada,Red\n2,Al,Red\n3,Bo,Red';
+    expect(guests.counts(withOneInserted, { key: 'No' })).not.toHaveProperty('updated');
   });
 });
 

@@ -41,12 +41,11 @@ function periodOf({ values }: ReadColumn): { first: string; last: string } {
 /** `certainCount` rows of the file are known to be objects of the class. */
 export function createDoubtJudge({ comparer, likeness }: Singles, certainCount: number): DoubtJudge {
   const { objects } = comparer;
-  const { name, profiles, agreesOnName } = likeness;
+  const { name, identifying, agreesOnName } = likeness;
   const overlaps = certainCount > 0;
   const holdsMostObjects = certainCount * 2 >= objects.length;
   const holdsMostNames =
     name !== undefined && name.sharedCount >= Math.max(FEWEST_NAMES_OF_A_LIST, name.distinctCount / 2);
-  const identifying = new Set(profiles.filter(({ isName }) => isName).map(({ column }) => column));
   const periods = memoize(periodOf);
   const valueOf = ({ property }: ReadColumn, object: number): Value =>
     objects[object]?.values[property.id] ?? null;

@@ -4,6 +4,7 @@ import type { Steps } from '../../steps';
 import type { ReadColumn } from '../reading';
 import type { Comparer, Comparison } from './comparer';
 import { forEachInSteps } from './digests';
+import type { Likeness } from './likeness';
 import { pair, type OnPair, type Singles } from './pairing';
 
 function hasRepeats(keys: readonly unknown[]): boolean {
@@ -17,19 +18,29 @@ export function isUniqueKey(key: ReadColumn, { objects }: Pick<Comparer, 'object
 }
 
 /**
- * Whether a row reads as a later state of its object: it changes less than it leaves, no date, and nothing that a
- * person typed. With a payee or a line number as the key, it is more likely another thing.
+ * Whether a row reads as a later state of its object: it changes no more than it leaves, and no date, no name and
+ * nothing that a person typed. With a payee or a line number as the key, it is more likely another thing.
  */
-export function isPlainUpdate({ agreed, conflicts, edited, hasOrigin }: Comparison): boolean {
+export function isPlainUpdate(
+  { agreed, conflicts, edited, hasOrigin }: Comparison,
+  { identifying }: Likeness,
+): boolean {
+  const isDefining = (column: ReadColumn): boolean =>
+    column.property.type === 'date' || (column.property.type === 'string' && identifying.has(column));
   return (
     hasOrigin &&
     conflicts.length <= agreed.length &&
-    conflicts.every((column) => column.property.type !== 'date' && !edited.includes(column))
+    conflicts.every((column) => !isDefining(column) && !edited.includes(column))
   );
 }
 
 /** Pairs each row with the one object that has its key. A key that several objects have pairs nothing. */
-export function* pairByKey(singles: Singles, key: ReadColumn, onPair: OnPair): Steps<void> {
+export function* pairByKey(
+  singles: Singles,
+  key: ReadColumn,
+  onPair: OnPair,
+  accepts: (comparison: Comparison) => boolean = () => true,
+): Steps<void> {
   const { columns, rows, current, imported, compare } = singles.comparer;
   const at = (index: number): number => index * columns.length + columns.indexOf(key);
   const holders = [current, imported].map((digests) =>
@@ -45,7 +56,7 @@ export function* pairByKey(singles: Singles, key: ReadColumn, onPair: OnPair): S
       .slice(0, 3)
       .map((object) => ({ object, comparison: compare(row, object) }))
       .filter(({ comparison }) => comparison.agreed.includes(key));
-    if (!found || another || !singles.objects.has(found.object)) return;
+    if (!found || another || !singles.objects.has(found.object) || !accepts(found.comparison)) return;
     pair(singles, row, found.object);
     onPair(found.comparison, row, found.object);
   });

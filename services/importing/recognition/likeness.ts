@@ -25,6 +25,8 @@ export interface Likeness {
   profiles: ColumnProfile[];
   /** The first column that tells nearly all rows apart, and nearly all objects. */
   name: ColumnProfile | undefined;
+  /** All such columns. */
+  identifying: ReadonlySet<ReadColumn>;
   agreesOnName(comparison: Comparison): boolean;
   /** Nothing speaks against the row being the object, and enough speaks for it. */
   isCertain(comparison: Comparison): boolean;
@@ -73,7 +75,8 @@ export function* weighColumns(comparer: Comparer): Steps<Likeness> {
     yield all.length / comparer.columns.length;
   }
   const profiles = all.filter(({ distinctCount }) => distinctCount > 0);
-  const name = profiles.find(({ isName }) => isName);
+  const names = profiles.filter(({ isName }) => isName);
+  const [name] = names;
   const weights = new Map(all.map(({ column, weight }) => [column, weight]));
   const weightOf = (columns: ReadColumn[]): number => sumOf(columns, (column) => weights.get(column) ?? 0);
 
@@ -85,6 +88,7 @@ export function* weighColumns(comparer: Comparer): Steps<Likeness> {
   return {
     profiles,
     name,
+    identifying: new Set(names.map(({ column }) => column)),
     agreesOnName,
     isCertain(comparison) {
       const isComplete = comparison.fills.length + comparison.lacks.length === 0;

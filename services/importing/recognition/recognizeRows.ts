@@ -7,7 +7,7 @@ import { digestRows, type KnownObject } from './digests';
 import { createDoubtJudge } from './doubts';
 import { isPlainUpdate, isUniqueKey, pairByKey } from './keys';
 import { differencesOf, weighColumns } from './likeness';
-import { pairCertain, pairSimilar, type Singles } from './pairing';
+import { pairCertain, pairSimilar, type OnPair, type Singles } from './pairing';
 
 const MOST_CONFLICTS = 8;
 
@@ -102,11 +102,13 @@ export function* recognizeRows(
   );
   const certainCount = matches.size;
 
-  if (rows.size > 0 && known.deletedObjects.length > 0) {
-    yield* pairCertain(yield* singlesAmong(known.deletedObjects), (comparison, row, object) =>
-      record(comparison, row, known.deletedObjects[object], { standing: 'deleted', suggested: 'same' }),
-    );
-    // So is whoever has deleted every row of this file.
+  const mayHaveDeleted = rows.size > 0 && known.deletedObjects.length > 0;
+  const deleted = mayHaveDeleted ? yield* singlesAmong(known.deletedObjects) : undefined;
+  const recordDeleted: OnPair = (comparison, row, object) =>
+    record(comparison, row, known.deletedObjects[object], { standing: 'deleted', suggested: 'same' });
+  if (deleted) {
+    yield* pairCertain(deleted, recordDeleted);
+    // Whoever has deleted every row of this file is starting over too.
     if (certainCount === 0 && rows.size === 0) return { ...recognition, matches: new Map() };
   }
 
@@ -121,11 +123,13 @@ export function* recognizeRows(
     const isKeyProven = !keyRepeats && certainCount > 0;
     yield* pairByKey(live, key, (comparison, row, object) => {
       const judgement =
-        isKeyProven && isPlainUpdate(comparison)
+        isKeyProven && isPlainUpdate(comparison, live.likeness)
           ? ({ standing: 'known', suggested: 'update' } as const)
           : ({ standing: 'doubtful', suggested: undefined } as const);
       record(comparison, row, known.objects[object], judgement);
     });
+    if (deleted && isKeyProven)
+      yield* pairByKey(deleted, key, recordDeleted, (comparison) => isPlainUpdate(comparison, live.likeness));
   }
 
   const hasOtherKey = ({ conflicts }: Comparison): boolean => !!key && !keyRepeats && conflicts.includes(key);
