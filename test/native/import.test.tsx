@@ -20,6 +20,10 @@ test('a picked UTF-16 file is previewed and becomes a class', async () => {
   await expectText('In Visited, what is 03/04/2024?');
   expect(screen.getByText('京都')).toBeOnTheScreen();
 
+  await press('2 new');
+  await expectText('Line 3');
+  await press('Done');
+
   await press('Import 2 objects');
   await expectText('2 added, 0 skipped');
   await press('Done');
