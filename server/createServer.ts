@@ -51,7 +51,12 @@ function createApp(context: ServerContext, notices: AccountNotices): Express {
   app.use('/auth', authRoutes(context));
   app.use('/account', signedIn, accountRoutes(context));
   app.use('/subscription', subscriptionRoutes(context));
-  app.get('/changes/wait', signedIn, withinRate, waitForChange(context, notices));
+  app.get(
+    '/changes/wait',
+    requireSession(context.pool, 'heldLookups'),
+    withinRate,
+    waitForChange(context, notices),
+  );
   app.use('/changes', signedIn, withinRate, changesRoutes(context));
   app.use('/classes', signedIn, withinRate, recordRoutes(context, 'classes'));
   app.use('/properties', signedIn, withinRate, recordRoutes(context, 'properties'));

@@ -16,8 +16,10 @@ export const ORDINARY_BYTES = 8 * 1024 * 1024;
  * Turns nest only in this order.
  */
 const LANES = {
-  /** By session, since the account is not known yet. */
-  sessionLookups: { perAccount: 2 },
+  // These two go by session, since the account is not known yet.
+  lookups: { perAccount: 2 },
+  /** Thousands of devices come at once after a restart, and must not queue up in front of other requests. */
+  heldLookups: { perAccount: 1, inAll: 3 },
 
   pulls: { perAccount: 16 },
   answers: { perAccount: 32 },

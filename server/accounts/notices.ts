@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-import { setTimeout as delay } from 'node:timers/promises';
 import type { ServerServices } from '../context';
 import { keepListening } from '../database/notifications';
 
@@ -20,9 +19,8 @@ export function startAccountNotices(services: ServerServices): AccountNotices {
   const accounts = new EventEmitter().setMaxListeners(Infinity);
   const closing = new AbortController();
 
-  // One by one, so that thousands of lookups do not queue up in front of other requests.
-  async function wakeAll(): Promise<void> {
-    for (const userId of accounts.eventNames()) if (accounts.emit(userId)) await delay(1);
+  function wakeAll(): void {
+    for (const userId of accounts.eventNames()) accounts.emit(userId);
   }
 
   const listening = keepListening(
@@ -30,7 +28,7 @@ export function startAccountNotices(services: ServerServices): AccountNotices {
     {
       channel: 'account_changed',
       onNotification: (userId) => accounts.emit(userId),
-      onConnected: () => void wakeAll(),
+      onConnected: wakeAll,
     },
     closing.signal,
   );
@@ -61,7 +59,7 @@ export function startAccountNotices(services: ServerServices): AccountNotices {
     watch,
     close() {
       closing.abort();
-      for (const userId of accounts.eventNames()) accounts.emit(userId);
+      wakeAll();
       return listening;
     },
   };

@@ -9,6 +9,8 @@ const TIMEOUTS = {
   keepAliveTimeout: 65_000,
 };
 const IDLE_SWEEP_MS = 50;
+// Every open device connects again after a restart. The system may grant less.
+const WAITING_CONNECTIONS = 16_384;
 
 interface Listener {
   server: Server;
@@ -19,7 +21,7 @@ interface Listener {
 
 /** Port 0 takes any free port. Without `host` it listens on every interface. */
 export async function listen(handler: RequestListener, port: number, host?: string): Promise<Listener> {
-  const server = createServer(TIMEOUTS, handler).listen(port, host);
+  const server = createServer(TIMEOUTS, handler).listen({ port, host, backlog: WAITING_CONNECTIONS });
   await once(server, 'listening');
   return {
     server,

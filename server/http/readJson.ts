@@ -1,18 +1,32 @@
-import { LIMITS } from '@rowlark/core';
 import type { Response } from 'express';
 import type { Pool } from 'pg';
 import type { z } from 'zod';
 import { ORDINARY_BYTES } from '../accounts/fairShare';
-import { httpError, parseInput } from './errors';
+import { parseInput } from './errors';
 import { receiveBody } from './receiveBody';
 import { splitJson, type SplitJson } from './splitJson';
 import { splitLargeJson } from './splitLargeJson';
-import { withSpool } from './spool';
+import { withSpool, type Spool } from './spool';
+
+// Each takes far more time and memory to parse than its two bytes suggest.
+const ORDINARY_BRACKETS = 350_000;
 
 interface Expected {
   limit: number;
   /** The paths of the lists that `work` will go through with `checkedBatches`. */
   lists?: readonly string[];
+}
+
+/** The body's bytes, unless parsing them at once would hold up other requests. */
+async function bytesIfOrdinary(body: Spool): Promise<Buffer | undefined> {
+  if (body.size > ORDINARY_BYTES) return undefined;
+  const bytes = await body.read(0, body.size);
+  let brackets = 0;
+  for (const bracket of Buffer.from('{[')) {
+    for (let at = bytes.indexOf(bracket); at >= 0; at = bytes.indexOf(bracket, at + 1))
+      if (++brackets > ORDINARY_BRACKETS) return undefined;
+  }
+  return bytes;
 }
 
 /** Gives `work` the request's JSON, within the account's share of memory. */
@@ -22,11 +36,11 @@ export function readJson<T>(
   { limit, lists = [] }: Expected,
   work: (json: SplitJson) => Promise<T>,
 ): Promise<T> {
-  return receiveBody(pool, response, limit, async (body) =>
-    body.size <= ORDINARY_BYTES
-      ? work(splitJson(await body.read(0, body.size), lists))
-      : withSpool(async (shelf) => work(await splitLargeJson(body, lists, shelf))),
-  );
+  return receiveBody(pool, response, limit, async (body) => {
+    const bytes = await bytesIfOrdinary(body);
+    if (bytes) return work(splitJson(bytes, lists));
+    return withSpool(async (shelf) => work(await splitLargeJson(body, lists, shelf)));
+  });
 }
 
 /** The items of the list at `path`, if the body has it. The first that does not fit `schema` throws a 400. */
@@ -35,16 +49,8 @@ export async function* checkedBatches<T>(
   path: string,
   schema: z.ZodType<T>,
 ): AsyncGenerator<T[]> {
-  const list = lists.get(path);
-  if (!list) return;
   const fields = path.split('.').slice(1);
-  if (list.length > LIMITS.editsPerRequest)
-    throw httpError(
-      400,
-      'badRequest',
-      [...fields, `Expected at most ${LIMITS.editsPerRequest} items.`].join(': '),
-    );
   let index = 0;
-  for await (const batch of list.batches())
+  for await (const batch of lists.get(path)?.batches() ?? [])
     yield batch.map((item) => parseInput(schema, item, [...fields, index++]));
 }

@@ -4,7 +4,6 @@ import { httpError, type HttpError } from './errors';
 const ITEMS_PER_BATCH = 10_000;
 
 export interface JsonList {
-  length: number;
   batches(): Iterable<unknown[]> | AsyncIterable<unknown[]>;
 }
 
@@ -17,6 +16,11 @@ export interface SplitJson {
 
 export function notJson(error: unknown): HttpError {
   return httpError(400, 'badRequest', (error as Error).message);
+}
+
+export function checkItemCount(count: number): void {
+  if (count > LIMITS.editsPerRequest)
+    throw httpError(400, 'badRequest', `A list is over the limit of ${LIMITS.editsPerRequest} records.`);
 }
 
 export function checkValueCount(count: number): void {
@@ -53,9 +57,9 @@ export function splitJson(bytes: Buffer, paths: readonly string[]): SplitJson {
   for (const path of paths) {
     const list = path === '$' ? outline : (outline as Record<string, unknown> | null)?.[path.slice(2)];
     if (!Array.isArray(list)) continue;
+    checkItemCount(list.length);
     const items: unknown[] = list.splice(0);
     lists.set(path, {
-      length: items.length,
       *batches() {
         for (const batch of splitBySize(items, () => 1, ITEMS_PER_BATCH)) {
           batch.forEach(checkValuesIn);

@@ -4,9 +4,11 @@ import { LIMITS } from '@rowlark/core';
 import { getManyValues, none } from 'stream-chain/defs.js';
 import { Assembler } from 'stream-json/core/assembler.js';
 import { jsonParser, type Token } from 'stream-json/core/parser.js';
-import { checkValueCount, notJson, type JsonList, type SplitJson } from './splitJson';
+import { checkItemCount, checkValueCount, notJson, type JsonList, type SplitJson } from './splitJson';
 import type { Spool } from './spool';
 
+// Other requests get a turn after each step.
+const STEP_BYTES = 16 * 1024;
 const BATCH_BYTES = 2 * 1024 * 1024;
 // About what a token takes up in memory beside its text.
 const TOKEN_BYTES = 16;
@@ -27,17 +29,19 @@ async function* tokensOf(body: Spool): AsyncGenerator<Token[]> {
   }
 
   for await (const chunk of body.chunks(0, body.size)) {
-    yield tokenize(decoder.decode(chunk, { stream: true }));
-    await nextTurn();
+    for (let at = 0; at < chunk.length; at += STEP_BYTES) {
+      yield tokenize(decoder.decode(chunk.subarray(at, at + STEP_BYTES), { stream: true }));
+      await nextTurn();
+    }
   }
   yield [...tokenize(decoder.decode()), ...tokenize(none)];
 }
 
 /** Moves the items of an array that is being assembled to `shelf`, a batch at a time. */
 class ShelvedList implements JsonList {
-  length = 0;
   unshelvedBytes = 0;
 
+  private shelvedCount = 0;
   private readonly ranges: [start: number, end: number][] = [];
 
   constructor(
@@ -47,7 +51,7 @@ class ShelvedList implements JsonList {
 
   async shelve(): Promise<void> {
     const start = this.shelf.size;
-    this.length += this.items.length;
+    checkItemCount((this.shelvedCount += this.items.length));
     this.unshelvedBytes = 0;
     await this.shelf.append(serialize(this.items.splice(0)));
     this.ranges.push([start, this.shelf.size]);

@@ -7,7 +7,7 @@ import { orUnavailable } from './errors';
 /** More than this goes to a file. */
 export const SPOOL_MEMORY_BYTES = 1024 * 1024;
 
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 /** Without a name, it is gone as soon as it is closed or the process dies. */
 async function openNamelessFile(): Promise<FileHandle> {
@@ -34,11 +34,14 @@ export class Spool {
   }
 
   async read(start: number, end: number): Promise<Buffer> {
-    const { file, fileSize } = this;
     const bytes = Buffer.alloc(end - start);
-    const tailStart = Math.min(Math.max(start, fileSize), end);
-    if (tailStart < end) Buffer.concat(this.tail).copy(bytes, tailStart - start, tailStart - fileSize);
-    if (start < tailStart) await file?.read(bytes, 0, tailStart - start, start);
+    let at = this.fileSize;
+    for (const piece of this.tail) {
+      if (at < end && at + piece.length > start)
+        piece.copy(bytes, Math.max(at - start, 0), Math.max(start - at, 0));
+      at += piece.length;
+    }
+    if (start < this.fileSize) await this.file?.read(bytes, 0, Math.min(end, this.fileSize) - start, start);
     return bytes;
   }
 
