@@ -46,6 +46,7 @@ export async function fetchChanges(
   store: AccountStore,
   backend: Backend,
   wantsAll: boolean,
+  afterPage: () => Promise<void>,
 ): Promise<Pulled> {
   for (;;) {
     const { since, erasedAfter } = scopeOf(store.state, wantsAll);
@@ -55,6 +56,7 @@ export async function fetchChanges(
     if (page.next !== null) {
       const arrived = { since, erasedAfter: Math.min(erasedAfter, page.version), page };
       await store.update(({ inbox }) => ({ inbox: appended(inbox, [arrived]) }));
+      await afterPage();
       continue;
     }
     const serverTime = Date.parse(page.serverTime);

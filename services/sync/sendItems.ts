@@ -48,9 +48,10 @@ export async function sendItems(
   store: AccountStore,
   backend: Backend,
   items: readonly OutboxItem[],
+  onPartSent: () => void,
 ): Promise<Delivery> {
   if (!areBasedOnMirror(store.state, items)) return 'awaitsPull';
-  const { status, body } = await transmit(backend, items, store.state.pull);
+  const { status, body } = await transmit(backend, items, store.state.pull, onPartSent);
 
   const { data: answer } = pushAnswerSchema.safeParse(body);
   if (answer?.needsPull === false) {

@@ -163,3 +163,20 @@ test('a 409 moves the refused objects to Not saved', async () => {
   await jest.advanceTimersByTimeAsync(1_000);
   expect(store.snapshot()).toMatchObject({ waiting: 0, usedObjects: 0, notSaved: [{ reason: 'limit' }] });
 });
+
+test('a large save on a link that keeps dropping neither backs off nor counts as stuck', async () => {
+  const { server, store, loop } = await startLoop();
+  for (let drop = 0; drop < 6; drop++) {
+    server.interfere({ pushing: 'objects' });
+    server.interfere({ pushing: 'objects', loses: 'request' });
+  }
+  const stuck = [];
+  loop.subscribe(() => stuck.push(loop.state().stuckItem));
+  await store.save({
+    classes: [{ id: 'notes', name: 'Notes' }],
+    properties: [{ id: 'body', classId: 'notes', name: 'Body', type: 'text' }],
+    objects: Array(14).fill({ classId: 'notes', values: { body: 'n'.repeat(100_000) } }),
+  });
+  await jest.advanceTimersByTimeAsync(7_000);
+  expect([store.snapshot().waiting, stuck.filter(Boolean)]).toEqual([0, []]);
+});

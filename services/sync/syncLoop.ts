@@ -107,8 +107,15 @@ export class SyncLoop {
   private async runRound(): Promise<void> {
     clearTimeout(this.timer);
     const beganOffline = !this.current.isOnline;
-    const { hasPulled, needsUpdate = false, failedItem } = await runSyncRound(this.store, this.backend);
+    const {
+      hasPulled,
+      hasAdvanced,
+      needsUpdate = false,
+      failedItem,
+    } = await runSyncRound(this.store, this.backend);
     this.running = undefined;
+    // A transfer that keeps breaking off on a poor link is slow, not stuck.
+    if (hasAdvanced) this.failedRounds = this.itemFailures = 0;
     this.failedRounds = hasPulled && !failedItem ? 0 : this.failedRounds + 1;
     this.itemFailures = failedItem ? this.itemFailures + Number(hasPulled) : 0;
     if (hasPulled) this.lastSyncedAt = this.store.clock.now();
@@ -116,7 +123,11 @@ export class SyncLoop {
     const isStuck =
       this.itemFailures >= FAILURES_UNTIL_STUCK &&
       this.store.state.outbox.some((item) => item === failedItem);
-    this.publish({ isServerReachable: hasPulled, needsUpdate, stuckItem: isStuck ? failedItem : undefined });
+    this.publish({
+      isServerReachable: hasPulled || hasAdvanced,
+      needsUpdate,
+      stuckItem: isStuck ? failedItem : undefined,
+    });
     this.schedule();
   }
 

@@ -65,6 +65,7 @@ export async function transmit(
   backend: Backend,
   items: readonly OutboxItem[],
   pull: PullState,
+  onPartSent: () => void,
 ): Promise<BackendAnswer> {
   const entries = [...entriesOf(items)];
   const id = sha256Of(items.map(({ revision }) => revision).join());
@@ -90,10 +91,14 @@ export async function transmit(
     const answer = await send(part, offset);
     const received = pushProgressSchema.safeParse(answer.body).data?.received;
     const isTooLargeForAProxy = answer.status === 413 && part.length > 1 && !errorCodeOf(answer);
-    if (isTooLargeForAProxy) characters = sumOf(part, sizeOf) / 2;
-    else if (received !== undefined && received >= offset + part.length && received < entries.length)
+    if (isTooLargeForAProxy) {
+      characters = sumOf(part, sizeOf) / 2;
+    } else {
+      if (received === undefined || received < offset + part.length || received >= entries.length)
+        return answer;
+      if (part.length > 0) onPartSent();
       offset = received;
-    else return answer;
+    }
     part = firstPart(entries.slice(offset), characters);
   }
 }

@@ -196,3 +196,17 @@ test('a refusal that the device does not expect counts as a failure, so that it 
   await world.server.setPlan(phone.store.snapshot().profile.id, 't99');
   assert.equal((await phone.round()).failedItem?.kind, 'objects');
 });
+
+test('an edit made during a long pull is sent between two of its pages', async () => {
+  const { account, phone, setPages, rowsOnBoth } = await world.twoDevices();
+  await account.api.createClass('Notes', { Body: 'text' }, longNotes(8));
+  phone.network.requests.length = 0;
+  const round = phone.round();
+  phone.network.interfere({ delay: setPages(phone, 1) });
+  await round;
+  assert.deepEqual(
+    phone.network.requests.map(({ method }) => method),
+    ['GET', 'POST', 'GET'],
+  );
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 1]]));
+});
