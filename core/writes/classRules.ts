@@ -12,14 +12,21 @@ export const classRules: WriteRules<'classes'> = {
 
   patchFor(edit, base, stored) {
     if (base.presence === 'erased')
-      return checkedPatch('classes', dataClassSchema, stored, { ...CLASS_DEFAULTS, name: ERASED_NAME, ...base });
+      return checkedPatch('classes', dataClassSchema, stored, {
+        ...CLASS_DEFAULTS,
+        name: ERASED_NAME,
+        ...base,
+      });
     // Its properties and objects are gone, so there is nothing left to bring back.
     if (stored?.presence === 'erased') return { id: base.id, reason: 'classDeleted' };
     const wanted = { ...CLASS_DEFAULTS, ...stored, ...edit, ...base };
     const newerPlans = stored?.importPlans.filter((plan) => !isPlanUnderstood(plan)) ?? [];
     if (newerPlans.length === 0) return checkedPatch('classes', dataClassSchema, stored, wanted);
     // No screen is shown the plans of a newer Rowlark, so no edit means to drop them.
-    const importPlans = [...new Set([...wanted.importPlans, ...newerPlans])].slice(0, REMEMBERED_IMPORT_PLANS);
+    const importPlans = [...new Set([...wanted.importPlans, ...newerPlans])].slice(
+      0,
+      REMEMBERED_IMPORT_PLANS,
+    );
     return checkedPatch('classes', withUncheckedPlans, stored, { ...wanted, importPlans });
   },
 

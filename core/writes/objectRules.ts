@@ -90,7 +90,11 @@ export const objectRules: WriteRules<'objects'> = {
   patchFor(edit, base, stored, account) {
     const classId = stored?.classId ?? edit.classId;
     if (classId === undefined)
-      return { id: base.id, reason: 'invalid', detail: 'No object has this id, and a new one needs a classId.' };
+      return {
+        id: base.id,
+        reason: 'invalid',
+        detail: 'No object has this id, and a new one needs a classId.',
+      };
     const properties = account.propertiesOf(classId);
     // Deleting it again must not put an empty object into Recently deleted.
     const staysErased = stored?.presence === 'erased' && base.presence === 'deleted' && !edit.values;
@@ -103,7 +107,9 @@ export const objectRules: WriteRules<'objects'> = {
     if (base.presence === 'erased') return patch;
     if (edit.origin !== undefined && edit.origin !== (stored.origin ?? null)) patch.origin = edit.origin;
     if (!edit.values) return patch;
-    return writeValues(Object.assign(patch, { values: {}, writtenAs: {} }), edit, stored, properties) ?? patch;
+    return (
+      writeValues(Object.assign(patch, { values: {}, writtenAs: {} }), edit, stored, properties) ?? patch
+    );
   },
 
   admit(writes, { usage, cap }) {
@@ -121,7 +127,8 @@ export const objectRules: WriteRules<'objects'> = {
       const { liveObjects, liveBytes, deletedBytes } = countWrite(noUsage(), write.before, write.after);
       if (liveObjects > 0 && used.liveObjects >= cap) return 'limit';
       if (liveBytes > 0 && used.liveBytes + liveBytes > LIMITS.valueBytesPerAccount) return 'storageFull';
-      if (liveBytes + deletedBytes > 0 && used.deletedBytes > LIMITS.valueBytesPerAccount) return 'deletedFull';
+      if (liveBytes + deletedBytes > 0 && used.deletedBytes > LIMITS.valueBytesPerAccount)
+        return 'deletedFull';
       if (liveObjects >= 0) countWrite(used, write.before, write.after);
       return undefined;
     });

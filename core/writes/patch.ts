@@ -6,7 +6,11 @@ import { byteSizeOf } from '../values/byteSize';
 
 export { isDeepEqual };
 
-type AnyFields = RecordOf<'classes'> & RecordOf<'properties'> & RecordOf<'views'> & RecordOf<'feeds'> & StoredObject;
+type AnyFields = RecordOf<'classes'> &
+  RecordOf<'properties'> &
+  RecordOf<'views'> &
+  RecordOf<'feeds'> &
+  StoredObject;
 
 /**
  * A change to one record: its new stamp, and the fields that changed. Of an object's values it holds only the
@@ -30,7 +34,9 @@ export function fieldsOf(patch: Patch): Field[] {
 }
 
 /** A tombstone has no content for a patch to build on. */
-export function hasContent<R extends Patch>(record: R | undefined): record is R & { presence: 'live' | 'deleted' } {
+export function hasContent<R extends Patch>(
+  record: R | undefined,
+): record is R & { presence: 'live' | 'deleted' } {
   return record !== undefined && record.presence !== 'erased';
 }
 
@@ -40,7 +46,12 @@ export function isBasedOn(patch: { basedOn?: Stamp | null }, record: Patch | und
 
 /** A patch that gives the record a new stamp and changes nothing else. */
 export function emptyPatch({ id, classId, updatedAt, changeId }: Patch, stamp: Stamp): Patch {
-  const patch: Patch = { id, basedOn: { updatedAt, changeId }, updatedAt: stamp.updatedAt, changeId: stamp.changeId };
+  const patch: Patch = {
+    id,
+    basedOn: { updatedAt, changeId },
+    updatedAt: stamp.updatedAt,
+    changeId: stamp.changeId,
+  };
   if (classId !== undefined) patch.classId = classId;
   return patch;
 }
@@ -64,21 +75,31 @@ export function hasSameValue(a: WrittenValues, b: WrittenValues, id: string): bo
 function mergeValues(earlier: Partial<WrittenValues>, later: Partial<WrittenValues>): WrittenValues {
   const writtenAs = { ...earlier.writtenAs };
   for (const id in later.values) delete writtenAs[id];
-  return { values: { ...earlier.values, ...later.values }, writtenAs: Object.assign(writtenAs, later.writtenAs) };
+  return {
+    values: { ...earlier.values, ...later.values },
+    writtenAs: Object.assign(writtenAs, later.writtenAs),
+  };
 }
 
 function patchObject(object: StoredObject, patch: Patch): StoredObject {
-  if (patch.presence === 'erased') return { ...object, ...patch, values: {}, writtenAs: {}, origin: null, byteSize: 0 };
+  if (patch.presence === 'erased')
+    return { ...object, ...patch, values: {}, writtenAs: {}, origin: null, byteSize: 0 };
   if (!patch.values) return { ...object, ...patch };
   let byteSize = object.byteSize ?? 0;
   for (const id in patch.values) byteSize += byteSizeOf(patch.values[id]) - byteSizeOf(object.values[id]);
   return { ...object, ...patch, ...mergeValues(object, patch), byteSize };
 }
 
-export function applyPatch<K extends RecordKind>(kind: K, record: RecordOf<K> | undefined, patch: Patch): RecordOf<K> {
+export function applyPatch<K extends RecordKind>(
+  kind: K,
+  record: RecordOf<K> | undefined,
+  patch: Patch,
+): RecordOf<K> {
   if (!hasContent(record)) return patch as RecordOf<K>;
   const { basedOn: _basedOn, ...fields } = patch;
-  return (kind === 'objects' ? patchObject(record as RecordOf as StoredObject, fields) : { ...record, ...fields }) as RecordOf<K>;
+  return (
+    kind === 'objects' ? patchObject(record as RecordOf as StoredObject, fields) : { ...record, ...fields }
+  ) as RecordOf<K>;
 }
 
 /** One patch that does what the two do in turn. */
@@ -105,7 +126,8 @@ export function patchBetween(
   }
   const [from, to] = [before, after] as [StoredObject, StoredObject];
   Object.assign(patch, { presence: to.presence, feedId: to.feedId });
-  if (fields.includes('origin') && to.origin !== undefined && to.origin !== from.origin) patch.origin = to.origin;
+  if (fields.includes('origin') && to.origin !== undefined && to.origin !== from.origin)
+    patch.origin = to.origin;
   if (!fields.includes('values') || to.presence === 'erased') return patch;
   return { ...patch, ...pickValues(to, (id) => !hasSameValue(from, to, id)) };
 }

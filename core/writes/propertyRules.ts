@@ -17,7 +17,8 @@ import {
 } from './rules';
 
 const nextOrder = memoize(
-  (siblings: readonly Property[]) => siblings.reduce((highest, { order }) => Math.max(highest, order), -1) + 1,
+  (siblings: readonly Property[]) =>
+    siblings.reduce((highest, { order }) => Math.max(highest, order), -1) + 1,
   new WeakMap(),
 );
 
@@ -60,7 +61,11 @@ export const propertyRules: WriteRules<'properties'> = {
     const erasure = base.presence === 'erased' && { name: ERASED_NAME };
     const wanted = { ...current, ...edit, ...erasure, ...base };
     if (stored && firstTypeOf({ ...stored, ...wanted }) !== firstTypeOf(stored))
-      return { id: base.id, reason: 'invalid', detail: "retypes: Must start from the property's first type." };
+      return {
+        id: base.id,
+        reason: 'invalid',
+        detail: "retypes: Must start from the property's first type.",
+      };
     return checkedPatch('properties', propertySchema, stored, wanted);
   },
 

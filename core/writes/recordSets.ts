@@ -92,7 +92,10 @@ export function accountStateOf(
       sets.classes
         .all()
         .filter(hasContent)
-        .map((dataClass) => [dataClass.id, { ...sets.objects.usageOf(dataClass.id), isLive: isLive(dataClass) }]),
+        .map((dataClass) => [
+          dataClass.id,
+          { ...sets.objects.usageOf(dataClass.id), isLive: isLive(dataClass) },
+        ]),
     ),
   };
 }

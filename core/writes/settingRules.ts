@@ -17,7 +17,13 @@ export const viewRules: WriteRules<'views'> = {
   idFor: ({ classId = '', index = 0 }) => viewIdOf(classId, index),
   patchFor(edit, base, stored) {
     const erasure = base.presence === 'erased' && VIEW_DEFAULTS;
-    return checkedPatch('views', placedViewSchema, stored, { ...VIEW_DEFAULTS, ...stored, ...edit, ...erasure, ...base });
+    return checkedPatch('views', placedViewSchema, stored, {
+      ...VIEW_DEFAULTS,
+      ...stored,
+      ...edit,
+      ...erasure,
+      ...base,
+    });
   },
 };
 
@@ -25,6 +31,12 @@ export const feedRules: WriteRules<'feeds'> = {
   idFor: ({ classId = '' }) => feedIdOf(classId),
   patchFor(edit, base, stored) {
     const erasure = base.presence === 'erased' && { ...FEED_DEFAULTS, url: `https://${ERASED_NAME}` };
-    return checkedPatch('feeds', placedFeedSchema, stored, { ...FEED_DEFAULTS, ...stored, ...edit, ...erasure, ...base });
+    return checkedPatch('feeds', placedFeedSchema, stored, {
+      ...FEED_DEFAULTS,
+      ...stored,
+      ...edit,
+      ...erasure,
+      ...base,
+    });
   },
 };

@@ -24,7 +24,11 @@ function count(usage: Usage, object: StoredObject | undefined, sign: 1 | -1): vo
 }
 
 /** Changes `usage` by what a write does to it, and returns it. */
-export function countWrite(usage: Usage, before: StoredObject | undefined, after: StoredObject | undefined): Usage {
+export function countWrite(
+  usage: Usage,
+  before: StoredObject | undefined,
+  after: StoredObject | undefined,
+): Usage {
   count(usage, before, -1);
   count(usage, after, 1);
   return usage;

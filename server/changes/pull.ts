@@ -16,7 +16,11 @@ const afterSchema = z.object({
   after: z
     .string()
     .transform((after) => after.split(',').map((position) => position.split(':')))
-    .pipe(z.array(z.tuple([z.string().regex(/^\d{1,16}$/), z.string().regex(/^[\w~-]{1,64}$/)])).length(LISTS.length)),
+    .pipe(
+      z
+        .array(z.tuple([z.string().regex(/^\d{1,16}$/), z.string().regex(/^[\w~-]{1,64}$/)]))
+        .length(LISTS.length),
+    ),
 });
 
 function pageJson(lists: readonly string[], rest: object): string {
@@ -24,7 +28,12 @@ function pageJson(lists: readonly string[], rest: object): string {
   return `{${fields.join()},${JSON.stringify({ checksum: null, next: null, ...rest }).slice(1)}`;
 }
 
-async function readPage(db: Queryable, ownerId: string, query: PullQuery, serverTime: string): Promise<string> {
+async function readPage(
+  db: Queryable,
+  ownerId: string,
+  query: PullQuery,
+  serverTime: string,
+): Promise<string> {
   const account = await findAccount(db, ownerId);
   const positions = query.after
     ? parseInput(afterSchema, query).after
@@ -47,7 +56,11 @@ async function readPage(db: Queryable, ownerId: string, query: PullQuery, server
 }
 
 /** A page of `GET /changes`, as JSON text. */
-export async function pullChanges({ pool, now }: ServerContext, ownerId: string, query: PullQuery): Promise<string> {
+export async function pullChanges(
+  { pool, now }: ServerContext,
+  ownerId: string,
+  query: PullQuery,
+): Promise<string> {
   const serverTime = new Date(now()).toISOString();
   const account = query.since > 0 && !query.after ? await findAccount(pool, ownerId) : undefined;
   if (account?.version === query.since) return pageJson([], { ...account, serverTime });

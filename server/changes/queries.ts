@@ -60,7 +60,9 @@ export async function findChangedLists(
   query: PullQuery,
   positions: readonly Position[],
 ): Promise<boolean[]> {
-  const tests = LISTS.map((list, index) => `EXISTS (SELECT FROM ${rowsAfter(sourceOf(list, query), 2 + 2 * index)})`);
+  const tests = LISTS.map(
+    (list, index) => `EXISTS (SELECT FROM ${rowsAfter(sourceOf(list, query), 2 + 2 * index)})`,
+  );
   const { rows } = await db.query<boolean[]>({
     text: `SELECT ${tests.join()}`,
     values: [ownerId, ...positions.flat()],

@@ -19,7 +19,11 @@ interface Transfer {
 }
 
 /** Finds or begins a transfer, and locks it. */
-export async function openTransfer(db: Queryable, { ownerId, id }: TransferId, since: number): Promise<Transfer> {
+export async function openTransfer(
+  db: Queryable,
+  { ownerId, id }: TransferId,
+  since: number,
+): Promise<Transfer> {
   // A sender that has pulled past the answer and still sends the same patches needs them stored anew.
   await db.query(
     `DELETE FROM transfers WHERE owner_id = $1 AND (
@@ -37,7 +41,12 @@ export async function openTransfer(db: Queryable, { ownerId, id }: TransferId, s
 }
 
 /** Keeps the part that starts at `offset`, and resolves with the offset of the next. */
-export async function addPart(db: Queryable, { ownerId, id }: TransferId, offset: number, batches: Batches): Promise<number> {
+export async function addPart(
+  db: Queryable,
+  { ownerId, id }: TransferId,
+  offset: number,
+  batches: Batches,
+): Promise<number> {
   const count = sumOf(batches, ({ patches, media }) => patches.length + media.length);
   if (count === 0) return offset;
   const json = JSON.stringify(batches);
@@ -47,14 +56,21 @@ export async function addPart(db: Queryable, { ownerId, id }: TransferId, offset
      WHERE owner_id = $1 AND id = $2 AND byte_size + $6 <= ${LIMITS.pushBytes}`,
     [ownerId, id, offset, json, count, Buffer.byteLength(json)],
   );
-  if (!rowCount) throw httpError(413, 'tooLarge', `One save holds at most ${toMegabytes(LIMITS.pushBytes)} MB.`);
+  if (!rowCount)
+    throw httpError(413, 'tooLarge', `One save holds at most ${toMegabytes(LIMITS.pushBytes)} MB.`);
   return offset + count;
 }
 
 /** The batches of every part, in order, with one part in memory at a time. The parts go as they are read. */
-export async function* takeBatches(db: Queryable, { ownerId, id }: TransferId): AsyncGenerator<Batches[number]> {
+export async function* takeBatches(
+  db: Queryable,
+  { ownerId, id }: TransferId,
+): AsyncGenerator<Batches[number]> {
   const ofTransfer = 'transfer_parts WHERE owner_id = $1 AND transfer_id = $2';
-  const parts = await db.query<{ position: number }>(`SELECT position FROM ${ofTransfer} ORDER BY position`, [ownerId, id]);
+  const parts = await db.query<{ position: number }>(`SELECT position FROM ${ofTransfer} ORDER BY position`, [
+    ownerId,
+    id,
+  ]);
   for (const { position } of parts.rows) {
     const { rows } = await db.query<{ batches: Batches }>(
       `DELETE FROM ${ofTransfer} AND position = $3 RETURNING batches`,
@@ -64,7 +80,11 @@ export async function* takeBatches(db: Queryable, { ownerId, id }: TransferId): 
   }
 }
 
-export async function keepAnswer(db: Queryable, { ownerId, id }: TransferId, answer: PushAnswer): Promise<void> {
+export async function keepAnswer(
+  db: Queryable,
+  { ownerId, id }: TransferId,
+  answer: PushAnswer,
+): Promise<void> {
   await db.query('UPDATE transfers SET answer = $3 WHERE owner_id = $1 AND id = $2', [ownerId, id, answer]);
 }
 

@@ -19,7 +19,11 @@ export const objectTable = defineTable('objects', {
 });
 
 /** The stored size of those of the objects that exist. */
-export async function findObjectSizes(db: Queryable, ownerId: string, ids: string[]): Promise<Map<string, number>> {
+export async function findObjectSizes(
+  db: Queryable,
+  ownerId: string,
+  ids: string[],
+): Promise<Map<string, number>> {
   const { rows } = await db.query<[string, number]>({
     text: 'SELECT id, byte_size FROM objects WHERE owner_id = $1 AND id = ANY($2)',
     values: [ownerId, ids],

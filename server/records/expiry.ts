@@ -19,7 +19,13 @@ import { storeWrites } from './storeEdits';
 const FEED_TOMBSTONE_MS = HOUR_MS;
 
 // Each is one transaction, for which the account's own writes wait. An object's values are not read.
-const ERASED_AT_ONCE: Record<RecordKind, number> = { classes: 5, properties: 1_000, views: 20, feeds: 5, objects: 2_000 };
+const ERASED_AT_ONCE: Record<RecordKind, number> = {
+  classes: 5,
+  properties: 1_000,
+  views: 20,
+  feeds: 5,
+  objects: 2_000,
+};
 
 // Older than any record, so each erasure lands 1 ms past its deletion and an edit made since still wins.
 const EARLIEST = new Date(0).toISOString();
@@ -68,7 +74,12 @@ function eraseSome<K extends RecordKind>(
 }
 
 /** A device whose cursor is below `forgotten_version` knows from it that what the server lacks was erased. */
-function forgetTombstones({ pool }: ServerContext, ownerId: string, kind: RecordKind, cutoff: Date): Promise<void> {
+function forgetTombstones(
+  { pool }: ServerContext,
+  ownerId: string,
+  kind: RecordKind,
+  cutoff: Date,
+): Promise<void> {
   return changeAccount(pool, ownerId, async ({ db }) => {
     await db.query(
       `WITH forgotten AS (
@@ -87,12 +98,20 @@ export async function eraseExpiredRecords(context: ServerContext, stop?: AbortSi
   const deletedCutoff = recentlyDeletedCutoff(now());
   const tombstoneCutoff = new Date(now() - LIMITS.tombstoneDays * DAY_MS);
   for (const kind of RECORD_KINDS) {
-    await forEachAccount(context, await ownersWithSurplus(context, kind, 'deleted', deletedCutoff), stop, async (id) => {
-      let hasMore = true;
-      while (hasMore && !stop?.aborted) hasMore = await eraseSome(context, id, kind, deletedCutoff);
-    });
-    await forEachAccount(context, await ownersWithSurplus(context, kind, 'erased', tombstoneCutoff), stop, (id) =>
-      forgetTombstones(context, id, kind, tombstoneCutoff),
+    await forEachAccount(
+      context,
+      await ownersWithSurplus(context, kind, 'deleted', deletedCutoff),
+      stop,
+      async (id) => {
+        let hasMore = true;
+        while (hasMore && !stop?.aborted) hasMore = await eraseSome(context, id, kind, deletedCutoff);
+      },
+    );
+    await forEachAccount(
+      context,
+      await ownersWithSurplus(context, kind, 'erased', tombstoneCutoff),
+      stop,
+      (id) => forgetTombstones(context, id, kind, tombstoneCutoff),
     );
   }
   await pool.query(

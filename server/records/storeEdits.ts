@@ -64,11 +64,19 @@ export async function* storeEdits<K extends RecordKind>(
       : RECORD_BYTES.others;
 
   for (const batch of splitBySize(edits, costOf, BATCH_BYTES)) {
-    const account = await loadAccountState(db, profile, kind, batch, now, sizes && (({ id }) => sizes.has(id)));
+    const account = await loadAccountState(
+      db,
+      profile,
+      kind,
+      batch,
+      now,
+      sizes && (({ id }) => sizes.has(id)),
+    );
     const stampedAhead = answerToFutureStamps(kind, batch, account, now);
     if (stampedAhead) throw new HttpError(stampedAhead);
     const resolved = resolveEdits(kind, batch, account, stamp);
-    if (resolved.writes.some((write) => mayMeetALimit(kind, write))) account.usage = await loadUsage(db, ownerId);
+    if (resolved.writes.some((write) => mayMeetALimit(kind, write)))
+      account.usage = await loadUsage(db, ownerId);
     const outcome = admitWrites(kind, resolved, account);
     await storeWrites(transaction, kind, outcome.writes);
     yield outcome;
