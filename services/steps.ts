@@ -93,8 +93,9 @@ export function* holdsForAll<T>(items: readonly T[], test: (item: T) => boolean)
   return true;
 }
 
-/** Visits each item, and pauses after every few, since one may be a record of 200 values. */
-export function* forEachInSteps<T>(items: readonly T[], visit: (item: T) => void): Steps<void> {
+/** Visits the items that are there at the start, and pauses after every few, since one may hold 200 values. */
+export function* forEachInSteps<T>(given: Iterable<T>, visit: (item: T) => void): Steps<void> {
+  const items = [...given];
   for (let from = 0; from < items.length; from += RECORDS_PER_STEP) {
     items.slice(from, from + RECORDS_PER_STEP).forEach(visit);
     yield from / items.length;

@@ -1,13 +1,7 @@
 import { isMediaKind, sumOf, type Edit, type MediaSource } from '@rowlark/core';
 import { mediaAt, propertyEditsFor, rememberPlan, type Rows } from '../../services/importing';
-import {
-  additionOf,
-  forEachInSteps,
-  originCodecFor,
-  updateOf,
-  type Match,
-} from '../../services/importing/recognition';
-import type { Steps } from '../../services/steps';
+import { additionOf, originCodecFor, updateOf, type Match } from '../../services/importing/recognition';
+import { forEachInSteps, type Steps } from '../../services/steps';
 import type { Change, SaveResult } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
 import { drawUpLedger, isAnswered, verdictOn, type Ledger, type Review } from './ledger';

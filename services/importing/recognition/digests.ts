@@ -1,6 +1,6 @@
 import type { DataObject, Value } from '@rowlark/core';
 import { BLANK, coversRow, digestOf, type CellNote, type OriginCodec } from '../../origins';
-import { inBatches, type Steps } from '../../steps';
+import { forEachInSteps, type Steps } from '../../steps';
 import type { ReadColumn, Rows } from '../reading';
 import { deviceOffsetOf, hasLocalTimes, isInstant } from './localTimes';
 
@@ -13,18 +13,6 @@ export interface ObjectDigests {
   current: Digests;
   /** As the objects' files had them. For an object without an origin, as they are now. */
   imported: Digests;
-}
-
-// A row can be 200 cells wide, and be held against dozens of objects.
-const ROWS_PER_STEP = 25;
-
-export function forEachInSteps<T>(items: Iterable<T>, work: (item: T) => void): Steps<void> {
-  const all = [...items];
-  return inBatches(
-    all.length,
-    (from, to) => all.slice(from, to).forEach((item) => work(item)),
-    ROWS_PER_STEP,
-  );
 }
 
 export function noteOf(column: ReadColumn, row: number): CellNote {

@@ -1,4 +1,3 @@
-export { forEachInSteps } from './digests';
 export { additionOf, updateOf, writtenColumns } from './objectEdits';
 export {
   originCodecFor,

@@ -1,9 +1,8 @@
 import { groupBy } from '@rowlark/core';
 import { BLANK } from '../../origins';
-import type { Steps } from '../../steps';
+import { forEachInSteps, type Steps } from '../../steps';
 import type { ReadColumn } from '../reading';
 import type { Comparer, Comparison } from './comparer';
-import { forEachInSteps } from './digests';
 import type { Likeness } from './likeness';
 import { pair, type OnPair, type Singles } from './pairing';
 

@@ -1,8 +1,8 @@
 import { groupBy } from '@rowlark/core';
 import { BLANK } from '../../origins';
-import type { Steps } from '../../steps';
+import { forEachInSteps, type Steps } from '../../steps';
 import type { Comparer, Comparison } from './comparer';
-import { forEachInSteps, type Digests } from './digests';
+import type { Digests } from './digests';
 import type { Likeness } from './likeness';
 
 // These bound the work for one row, however many objects there are.
