@@ -70,6 +70,7 @@ describe('a statement that overlaps the last one', () => {
   it.each([
     ['a tip was added', '2026-03-30,Corner bakery,-7,Food,87'],
     ['it was booked a day later', '2026-03-31,Corner bakery,-6.14,Food,87.86'],
+    ['it was booked later, in other words', '2026-03-31,CRNR BKRY 0042,-6.14,Shops,87.86'],
     ['the bank reworded it', '2026-03-30,CRNR BKRY,-6.14,Food,87.86'],
   ])('asks about a pending payment after %s', async (_, line) => {
     const expenses = await afterMarch();
@@ -78,6 +79,38 @@ describe('a statement that overlaps the last one', () => {
     await expenses.import(april, { answer: 'update' });
     expect(expenses.rows()[3].join()).toBe(line);
     expect(expenses.counts(april)).toEqual({ known: 4 });
+  });
+
+  it('asks about a payment that was booked in the next month, unless its amount is a usual one', async () => {
+    const expenses = await createImporter(EXPENSES);
+    await expenses.import(statement(COFFEE, '2026-03-30,Café,-3,Food,', BAKERY));
+    const april = statement('2026-04-01,CRNR BKRY,-6.14,,87.86', '2026-04-02,Café,-3,Food,84.86');
+    expect(expenses.counts(april)).toEqual({ added: 1, doubtful: 1, unanswered: 1 });
+  });
+
+  it('does not take a row without a date for an earlier one, unless it is told to', async () => {
+    const expenses = await afterMarch();
+    const april = statement('Pending,Café,-3,Food,', APRIL_RENT);
+    expect(expenses.counts(april)).toEqual({ added: 1, doubtful: 1, unanswered: 1 });
+    await expenses.import(april, { answer: 'same' });
+    expect(expenses.counts(april)).toEqual({ known: 2 });
+    expect(expenses.counts(statement(COFFEE, COFFEE))).toEqual({ known: 2 });
+  });
+
+  it('does not preselect "The same" for another purchase of that day', async () => {
+    const expenses = await afterMarch();
+    await expenses.edit(3, 'Amount', -3.07);
+    await expenses.type(['2026-03-31', 'Market', -10, 'Food']);
+    const april = statement(COFFEE, '2026-03-30,Corner bakery,-2,Food,', '2026-03-31,Pizzeria,-10,Food,');
+    expect(expenses.counts(april)).toEqual({ known: 1, doubtful: 2, unanswered: 2 });
+  });
+
+  it('asks nothing about the coffees that were paid from another account', async () => {
+    const coffees = (...days) => statement(...days.map((day) => `2026-03-${day},Café,-3,Food,`));
+    const expenses = await createImporter(EXPENSES);
+    await expenses.import(coffees(10, 12));
+    await expenses.import(coffees(11, 13, 15, 17, 19, 21));
+    expect(expenses.counts(coffees(10, 12, 14, 22))).toEqual({ added: 2, known: 2 });
   });
 
   it('does not take a refund for the purchase with its blank filled', async () => {
@@ -137,6 +170,22 @@ describe('a list', () => {
     expect(books.counts(corrected)).toEqual({ known: 2, doubtful: 2, unanswered: 2 });
     await books.import(corrected, { answer: 'update' });
     expect(books.rows().map(String)).toEqual(corrected.split('\n').slice(1));
+  });
+
+  it.each([
+    ['another shelf', 'Emma,Austen,474,Lent,2025-01-05'],
+    ['more words', 'Emma,Jane Austen,474,A,2025-01-05'],
+    ['a later date', 'Emma,Austen,474,A,2025-11-05'],
+    ['nothing left but its title', 'Emma,J. A.,512,C,2025-11-05'],
+  ])('that was typed and exported waits for an answer when a row comes back with %s', async (_, line) => {
+    const books = await createImporter('Title:string,Author:string,Pages:integer,Shelf:string,Bought:date');
+    const others = [
+      ['Dune', 'Herbert', 412, 'A', '2025-03-04'],
+      ['Kim', 'Kipling', 368, 'B', '2025-04-05'],
+    ];
+    await books.type(['Emma', 'Austen', 474, 'A', '2025-01-05'], ...others);
+    const file = ['Title,Author,Pages,Shelf,Bought', line, ...others].join('\n');
+    expect(books.counts(file)).toEqual({ known: 2, doubtful: 1, unanswered: 1 });
   });
 
   it('takes another book by the same author, on the same shelf, as new', async () => {

@@ -51,7 +51,7 @@ export function* nextChange(record: ImportRecord, room: number): Steps<Change> {
 
   // "The same" is stored even where it changes no value, so that the next import need not ask again.
   const confirmed = groups.known.filter(
-    (row) => isAnswered(review, row) && matches.get(row)?.conflicts.length,
+    (row) => isAnswered(review, row) && matches.get(row)?.differences.length,
   );
   yield* forEachInSteps(isFirst ? [...groups.updated, ...confirmed] : [], (row) => {
     const answer = { verdict: verdictOn(review, row), isGiven: isAnswered(review, row) };

@@ -40,6 +40,16 @@ function describeUpdates(review: Review, rows: readonly number[], t: TFunction):
     .join(' · ');
 }
 
+function describeKeptValues({ matches }: Review, rows: readonly number[], t: TFunction): string | undefined {
+  const edited = rows.filter((row) => matches.get(row)?.isEdited).length;
+  const withBlanks = rows.filter((row) => matches.get(row)?.hasBlanks).length;
+  const notes = [
+    edited > 0 && t('importLedger.notes.editsStay', { count: edited }),
+    withBlanks > 0 && t('importLedger.notes.blanksEraseNothing', { count: withBlanks }),
+  ];
+  return notes.filter(Boolean).join(' · ') || undefined;
+}
+
 /** The line under a group's count. */
 export function describeGroup(
   group: RowGroup,
@@ -53,10 +63,8 @@ export function describeGroup(
       return undefined;
     case 'updated':
       return describeUpdates(review, rows, t);
-    case 'known': {
-      const count = rows.filter((row) => review.matches.get(row)?.isEdited).length;
-      return count > 0 ? t('importLedger.notes.editsStay', { count }) : undefined;
-    }
+    case 'known':
+      return describeKeptValues(review, rows, t);
     case 'deleted':
       return t('importLedger.notes.stayDeleted', { count: rows.length });
     case 'doubtful':

@@ -78,6 +78,7 @@ export function RowDetails({ review, row }: Props): ReactNode {
     t(`importLedger.place.${table.layout.format ?? 'csv'}`, { line: table.lines[row] }),
     isDoubtful && t('importLedger.differs', namesOf(match.differences)),
     match?.standing === 'known' && match.isEdited && t('importLedger.editsStay'),
+    match?.standing === 'known' && match.hasBlanks && t('importLedger.blanksEraseNothing'),
   ];
   const properties = columns.map(({ property }) => property);
 

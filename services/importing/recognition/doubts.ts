@@ -1,104 +1,100 @@
-import { HOUR_MS, memoize, MINUTE_MS, PROPERTY_TYPES, type TypeFamily, type Value } from '@rowlark/core';
-import { DATE_PRECISIONS, toWallTime, truncateWallTime } from '../../views';
+import { groupBy, memoize, type Value } from '@rowlark/core';
+import { coversRow } from '../../origins';
 import type { ReadColumn } from '../reading';
-import type { Comparison } from './comparer';
-import { differencesOf } from './likeness';
-import { hasLocalTimes, isInstant } from './localTimes';
-import type { Singles } from './pairing';
+import { areDaysApart, differInDetail, isInPeriod, mayBeZonesApart } from './dateGaps';
+import { differencesOf, isDated } from './likeness';
+import { hasLocalTimes } from './localTimes';
+import type { Accepts, Singles } from './pairing';
 
-const ZONE_STEP_MS = 15 * MINUTE_MS;
-const WIDEST_ZONE_GAP_MS = 23 * HOUR_MS;
 // A handful of bills have the same names every month, and are still new ones.
 const FEWEST_NAMES_OF_A_LIST = 10;
+const USUAL_PENDING_PAYMENTS = 5;
 
 /** Judges pairs of a row and an object that are alike, but not the same. */
 export interface DoubtJudge {
+  /** The file is most likely a later state of the whole class. */
+  holdsMostObjects: boolean;
   /** Otherwise the row is new. */
-  isWorthAsking(comparison: Comparison, row: number, object: number): boolean;
+  isWorthAsking: Accepts;
+  /** For a pair with the same `amount`. Booking can change all else that a pending payment says. */
+  mayBeBookedLater(amount: ReadColumn): Accepts;
   /** "The same" may be preselected. */
-  isLikelySame(comparison: Comparison, row: number, object: number): boolean;
-}
-
-function ofFamily(family: TypeFamily, columns: readonly ReadColumn[]): ReadColumn[] {
-  return columns.filter(({ property }) => PROPERTY_TYPES[property.type].family === family);
+  isLikelySame: Accepts;
 }
 
 /** As "Bakery" and "Corner bakery" do. */
-function shareAllWordsOfOne(a: Value, b: Value): boolean {
-  const [first = [], second = []] = [a, b].map((text) => `${text}`.toLowerCase().split(/[\s\p{P}]+/u));
+function shareAllWordsOfOne(texts: readonly Value[]): boolean {
+  const [first = [], second = []] = texts.map((text) => `${text}`.toLowerCase().split(/[\s\p{P}]+/u));
   const all = new Set([...first, ...second]);
   return all.size === Math.max(new Set(first).size, new Set(second).size);
 }
 
-function periodOf({ values }: ReadColumn): { first: string; last: string } {
-  const dates = values.filter((value) => typeof value === 'string');
-  return {
-    first: dates.reduce((first, date) => (date < first ? date : first)),
-    last: dates.reduce((last, date) => (date > last ? date : last)),
-  };
-}
-
-/** `certainCount` rows of the file are known to be objects of the class. */
-export function createDoubtJudge({ comparer, likeness }: Singles, certainCount: number): DoubtJudge {
-  const { objects } = comparer;
-  const { name, identifying, agreesOnName } = likeness;
-  const overlaps = certainCount > 0;
-  const holdsMostObjects = certainCount * 2 >= objects.length;
+/** `singles` are what is left once the certain pairs have been made. */
+export function createDoubtJudge(singles: Singles): DoubtJudge {
+  const { objects } = singles.comparer;
+  const { name, agreesOnName } = singles.likeness;
+  const missed = [...singles.objects];
+  const certainCount = objects.length - missed.length;
+  const holdsMostObjects = certainCount >= missed.length;
   const holdsMostNames =
     name !== undefined && name.sharedCount >= Math.max(FEWEST_NAMES_OF_A_LIST, name.distinctCount / 2);
-  const periods = memoize(periodOf);
+  const mayBeExport = objects.some(
+    ({ origin }, object) => !singles.objects.has(object) && !coversRow(origin),
+  );
+
   const valueOf = ({ property }: ReadColumn, object: number): Value =>
     objects[object]?.values[property.id] ?? null;
-
-  /** The file covers the object's date and yet lacks it, as when a payment is booked two days later. */
-  function isMissedByFile(column: ReadColumn, object: number): boolean {
-    const date = `${valueOf(column, object)}`;
-    return overlaps && date > periods(column).first && date < periods(column).last;
-  }
-
-  /** One side lacks the time of day, or the seconds, which a spreadsheet drops. */
-  function differsInDetail(column: ReadColumn, row: number, object: number): boolean {
-    const dates = [valueOf(column, object), column.values[row]].filter((date) => typeof date === 'string');
-    const precision = dates.every(isInstant) ? DATE_PRECISIONS.minute : DATE_PRECISIONS.day;
-    const [first, second] = dates.map((date) => truncateWallTime(toWallTime(date), precision));
-    return first === second;
-  }
-
-  function mayBeZonesApart(column: ReadColumn, row: number, object: number): boolean {
-    const date = valueOf(column, object);
-    if (!hasLocalTimes(column) || !isInstant(date)) return false;
-    const gap = Math.abs(Date.parse(date) - Date.parse(`${column.values[row]}`));
-    return gap <= WIDEST_ZONE_GAP_MS && gap % ZONE_STEP_MS === 0;
-  }
+  const bothOf = (column: ReadColumn, row: number, object: number): [Value, Value] => [
+    column.values[row] ?? null,
+    valueOf(column, object),
+  ];
+  const occurrencesIn = memoize((column: ReadColumn) =>
+    groupBy([...column.values, ...objects.map((_, object) => valueOf(column, object))], (value) => value),
+  );
+  // Where the class also holds another account, it tells nothing that the file lacks an object.
+  const holdsItsPeriod = memoize((column: ReadColumn) => {
+    const lacking = missed.filter((object) => isInPeriod(column, valueOf(column, object)));
+    return certainCount > 0 && lacking.length <= Math.max(USUAL_PENDING_PAYMENTS, certainCount / 2);
+  });
 
   return {
+    holdsMostObjects,
+
     isWorthAsking(comparison, row, object) {
       const { agreed, conflicts, hasOrigin } = comparison;
-      const otherDates = ofFamily('date', conflicts);
-      if (ofFamily('date', agreed).length > 0) return true;
-      if (otherDates.length === 0) return agreesOnName(comparison) || holdsMostObjects || !name;
+      const hasSameName = agreesOnName(comparison);
+      const otherDates = conflicts.filter(isDated);
+      if (agreed.some(isDated) || conflicts.length === 0) return true;
+      if (otherDates.length === 0) return hasSameName || holdsMostObjects || !name;
+      if (hasSameName && (holdsMostNames || (holdsMostObjects && mayBeExport))) return true;
       // Another date makes another event: April's rent is not March's.
-      const onlyDatesDiffer = otherDates.length === conflicts.length;
-      return (
-        (holdsMostNames && agreesOnName(comparison)) ||
-        otherDates.every(
-          (column) => differsInDetail(column, row, object) || isMissedByFile(column, object),
-        ) ||
-        (!hasOrigin && onlyDatesDiffer && otherDates.every((column) => mayBeZonesApart(column, row, object)))
-      );
+      const mayBeFromOtherZone = !hasOrigin && otherDates.length === conflicts.length;
+      return otherDates.every((column) => {
+        const dates = bothOf(column, row, object);
+        return (
+          (holdsItsPeriod(column) && isInPeriod(column, valueOf(column, object))) ||
+          differInDetail(dates) ||
+          (mayBeFromOtherZone && hasLocalTimes(column) && mayBeZonesApart(dates))
+        );
+      });
+    },
+
+    mayBeBookedLater: (amount) => (comparison, row, object) => {
+      const date = [...comparison.agreed, ...comparison.conflicts].find(isDated);
+      if (!date || !areDaysApart(bothOf(date, row, object))) return false;
+      const mayBePending = comparison.fills.length > 0 || isInPeriod(date, valueOf(date, object));
+      // A fare or a coffee costs the same every time, so only an amount that nothing else has tells anything.
+      return mayBePending && occurrencesIn(amount).get(valueOf(amount, object))?.length === 2;
     },
 
     isLikelySame(comparison, row, object) {
-      const { agreed, conflicts, edited, hasOrigin } = comparison;
-      const differences = differencesOf(comparison);
-      if (!agreesOnName(comparison) && ofFamily('date', agreed).length === 0) return false;
-      if (hasOrigin) return differences.every((column) => edited.includes(column));
-      // Nothing says what was edited, but people reword a payee or a category and leave the figures alone.
-      if (ofFamily('number', differences).length + ofFamily('date', differences).length > 0) return false;
-      return conflicts.every(
-        (column) =>
-          (overlaps && !identifying.has(column)) ||
-          shareAllWordsOfOne(column.values[row] ?? null, valueOf(column, object)),
+      const { agreed, edited, hasOrigin } = comparison;
+      // An export that comes back with other words was edited in a spreadsheet.
+      if (mayBeExport || (hasOrigin && holdsMostObjects) || !agreed.some(isDated)) return false;
+      const isOwnWording = (column: ReadColumn): boolean =>
+        column.property.type === 'string' && (!hasOrigin || edited.includes(column));
+      return differencesOf(comparison).every(
+        (column) => isOwnWording(column) && shareAllWordsOfOne(bothOf(column, row, object)),
       );
     },
   };

@@ -4,7 +4,7 @@ import { forEachInSteps, type Steps } from '../../steps';
 import type { ReadColumn } from '../reading';
 import type { Comparer, Comparison } from './comparer';
 import type { Likeness } from './likeness';
-import { pair, type OnPair, type Singles } from './pairing';
+import { pair, type Accepts, type OnPair, type Singles } from './pairing';
 
 function hasRepeats(keys: readonly unknown[]): boolean {
   const filled = keys.filter((key) => key !== null && key !== undefined);
@@ -38,8 +38,9 @@ export function* pairByKey(
   singles: Singles,
   key: ReadColumn,
   onPair: OnPair,
-  accepts: (comparison: Comparison) => boolean = () => true,
+  accepts: Accepts = () => true,
 ): Steps<void> {
+  if (singles.rows.size === 0) return;
   const { columns, rows, current, imported, compare } = singles.comparer;
   const at = (index: number): number => index * columns.length + columns.indexOf(key);
   const holders = [current, imported].map((digests) =>
@@ -55,7 +56,8 @@ export function* pairByKey(
       .slice(0, 3)
       .map((object) => ({ object, comparison: compare(row, object) }))
       .filter(({ comparison }) => comparison.agreed.includes(key));
-    if (!found || another || !singles.objects.has(found.object) || !accepts(found.comparison)) return;
+    if (!found || another || !singles.objects.has(found.object)) return;
+    if (!accepts(found.comparison, row, found.object)) return;
     pair(singles, row, found.object);
     onPair(found.comparison, row, found.object);
   });

@@ -63,9 +63,18 @@ function profileOf(
   };
 }
 
-/** A value that has moved to another column, as from Debit to Credit, counts like a conflict. */
-export function differencesOf({ conflicts, fills, lacks }: Comparison): ReadColumn[] {
-  return fills.length > 0 ? [...conflicts, ...lacks] : conflicts;
+export function isDated({ property }: ReadColumn): boolean {
+  return property.type === 'date';
+}
+
+/**
+ * A blank cell counts like a conflict where its value may have moved, as from Debit to Credit, and where it leaves
+ * the row without a date: a pending coffee is like every earlier one.
+ */
+export function differencesOf({ agreed, conflicts, fills, lacks }: Comparison): ReadColumn[] {
+  if (lacks.length === 0) return conflicts;
+  if (fills.length > 0) return [...conflicts, ...lacks];
+  return agreed.some(isDated) ? conflicts : [...conflicts, ...lacks.filter(isDated)];
 }
 
 export function* weighColumns(comparer: Comparer): Steps<Likeness> {

@@ -7,7 +7,8 @@ import type { Match, Verdict } from './recognizeRows';
 function withNotes(notes: CellNotes, columns: readonly ReadColumn[], row: number): CellNotes {
   for (const column of columns) {
     const note = noteOf(column, row);
-    if (note.digest !== BLANK) notes.set(column.property.id, note);
+    if (note.digest === BLANK) notes.delete(column.property.id);
+    else notes.set(column.property.id, note);
   }
   return notes;
 }
@@ -26,7 +27,7 @@ export function additionOf(reading: Rows, row: number, codec: OriginCodec): Edit
 }
 
 /**
- * Brings a row into its object. Conflicts are noted only once they are settled, since that ends the question for
+ * Brings a row into its object. Differences are noted only once they are settled, since that ends the question for
  * later imports. Other notes stay, so that the file which the object first came from is still recognised.
  */
 export function updateOf(
@@ -36,14 +37,14 @@ export function updateOf(
   { verdict, isGiven }: { verdict: Verdict | undefined; isGiven: boolean },
   codec: OriginCodec,
 ): Edit<'objects'> {
-  const { object, conflicts } = match;
+  const { object, differences } = match;
   const values: Values = {};
   for (const column of writtenColumns(match, verdict))
     values[column.property.id] = column.values[row] ?? null;
   const isSettled = isGiven || verdict === 'update';
   const notes = codec.read(object.origin);
   const noted = columns.filter((column) =>
-    conflicts.includes(column) ? isSettled : !notes.has(column.property.id),
+    differences.includes(column) ? isSettled : !notes.has(column.property.id),
   );
   return { id: object.id, values, origin: codec.write(withNotes(notes, noted, row)) };
 }

@@ -10,7 +10,7 @@ const MOST_CANDIDATES = 50;
 const MOST_INDEXED_COLUMNS = 8;
 const MOST_BLANK_PATTERNS = 8;
 
-type Accepts = (comparison: Comparison, row: number, object: number) => boolean;
+export type Accepts = (comparison: Comparison, row: number, object: number) => boolean;
 export type OnPair = (comparison: Comparison, row: number, object: number) => void;
 
 /** The rows and objects that have no partner yet. Each gets one at most, so two equal coffees stay two. */

@@ -7,9 +7,8 @@ import { digestRows, type KnownObject } from './digests';
 import { createDoubtJudge } from './doubts';
 import { isPlainUpdate, isUniqueKey, pairByKey } from './keys';
 import { differencesOf, weighColumns } from './likeness';
-import { pairCertain, pairSimilar, type OnPair, type Singles } from './pairing';
-
-const MOST_CONFLICTS = 8;
+import { pairDoubtful } from './pairDoubtful';
+import { pairCertain, type OnPair, type Singles } from './pairing';
 
 /** "same" fills the object's blanks, "update" also replaces its values, and "add" makes another object. */
 export type Verdict = 'same' | 'update' | 'add';
@@ -22,6 +21,8 @@ export interface Match {
   suggested: Verdict | undefined;
   /** Blank in the object, and not in the row. */
   fills: ReadColumn[];
+  /** The row is blank where the object has a value, which stays. */
+  hasBlanks: boolean;
   /** What "update" would replace. */
   conflicts: ReadColumn[];
   /** All that speaks against the match. */
@@ -83,11 +84,12 @@ export function* recognizeRows(
     object: KnownObject | undefined,
     judgement: Pick<Match, 'standing' | 'suggested'>,
   ): void {
-    const { agreed, fills, conflicts, edited } = comparison;
+    const { agreed, fills, lacks, conflicts, edited } = comparison;
     matches.set(row, {
       ...judgement,
       object: object as KnownObject,
       fills,
+      hasBlanks: lacks.length > 0,
       conflicts,
       differences: differencesOf(comparison),
       // A restore gives pictures and movies new keys, which is nobody's edit.
@@ -112,7 +114,7 @@ export function* recognizeRows(
     if (certainCount === 0 && rows.size === 0) return { ...recognition, matches: new Map() };
   }
 
-  const judge = createDoubtJudge(live, certainCount);
+  const judge = createDoubtJudge(live);
   function recordDoubt(comparison: Comparison, row: number, object: number): void {
     const suggested = judge.isLikelySame(comparison, row, object) ? 'same' : undefined;
     record(comparison, row, known.objects[object], { standing: 'doubtful', suggested });
@@ -133,10 +135,6 @@ export function* recognizeRows(
   }
 
   const hasOtherKey = ({ conflicts }: Comparison): boolean => !!key && !keyRepeats && conflicts.includes(key);
-  const isDoubtful = (comparison: Comparison, row: number, object: number): boolean =>
-    !hasOtherKey(comparison) && judge.isWorthAsking(comparison, row, object);
-  // Near misses are paired before far ones, so that a far one cannot take their object.
-  for (const limit of new Set([1, Math.min(MOST_CONFLICTS, Math.ceil(reading.columns.length / 2))]))
-    yield* pairSimilar(live, limit, isDoubtful, recordDoubt);
+  yield* pairDoubtful(live, judge, hasOtherKey, recordDoubt);
   return recognition;
 }

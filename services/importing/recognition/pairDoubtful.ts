@@ -1,0 +1,34 @@
+import type { Steps } from '../../steps';
+import type { Comparison } from './comparer';
+import type { DoubtJudge } from './doubts';
+import { pairByKey } from './keys';
+import { pairSimilar, type Accepts, type OnPair, type Singles } from './pairing';
+
+const MOST_CONFLICTS = 8;
+// Debit, Credit and Balance.
+const MOST_AMOUNT_COLUMNS = 3;
+
+/** Makes the pairs that the user is asked about. Near misses go first, so that a far one cannot take their object. */
+export function* pairDoubtful(
+  singles: Singles,
+  judge: DoubtJudge,
+  isRuledOut: (comparison: Comparison) => boolean,
+  onPair: OnPair,
+): Steps<void> {
+  const { columns } = singles.comparer;
+  const name = singles.likeness.name?.column;
+  const amounts = columns.filter(({ property }) => property.type === 'double').slice(0, MOST_AMOUNT_COLUMNS);
+  const unlessRuledOut =
+    (accepts: Accepts): Accepts =>
+    (comparison, row, object) =>
+      !isRuledOut(comparison) && accepts(comparison, row, object);
+  const isDoubtful = unlessRuledOut(judge.isWorthAsking);
+
+  yield* pairSimilar(singles, 1, isDoubtful, onPair);
+  if (name?.property.type === 'string' && judge.holdsMostObjects)
+    yield* pairByKey(singles, name, onPair, isDoubtful);
+  for (const amount of amounts)
+    yield* pairByKey(singles, amount, onPair, unlessRuledOut(judge.mayBeBookedLater(amount)));
+  const mostConflicts = Math.min(MOST_CONFLICTS, Math.ceil(columns.length / 2));
+  if (mostConflicts > 1) yield* pairSimilar(singles, mostConflicts, isDoubtful, onPair);
+}
