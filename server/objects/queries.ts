@@ -1,4 +1,6 @@
+import { pipeline } from 'node:stream/promises';
 import { checksumShare, type StoredObject, type Write } from '@rowlark/core';
+import { from as copyFrom } from 'pg-copy-streams';
 import type { AccountTransaction } from '../accounts/changeAccount';
 import type { Queryable } from '../database/pool';
 import { defineTable } from '../records/table';
@@ -46,6 +48,36 @@ export async function selectPartialObjects(
     [ownerId, ids, propertyIds],
   );
   return rows;
+}
+
+/** In COPY's text format. JSON holds no tabs or line ends, so only its backslashes have a meaning there. */
+function jsonCell(value: object): string {
+  return JSON.stringify(value).replaceAll('\\', '\\\\');
+}
+
+function textCell(text: string | null = null): string {
+  return text?.replace(/[\\\t\n\r]/g, (special) => JSON.stringify(special).slice(1, -1)) ?? '\\N';
+}
+
+/** Adds objects that are known to be new. PostgreSQL stores each group while the next is being made. */
+export function copyObjects(
+  { db, ownerId, version }: AccountTransaction,
+  groups: Iterable<StoredObject[]>,
+): Promise<void> {
+  function lineOf(object: StoredObject): string {
+    const { id, presence, createdAt, updatedAt, changeId, classId, byteSize } = object;
+    const values = jsonCell(object.values);
+    const base = [ownerId, version, id, presence, createdAt, updatedAt, changeId, checksumShare(object)];
+    const own = [classId, textCell(object.feedId), textCell(object.origin), jsonCell(object.writtenAs)];
+    return `${[...base, ...own, values, Buffer.byteLength(values), byteSize].join('\t')}\n`;
+  }
+  function* lines(): Generator<string> {
+    for (const group of groups) yield group.map(lineOf).join('');
+  }
+  const copy =
+    copyFrom(`COPY objects (owner_id, version, id, presence, created_at, updated_at, change_id, checksum_share,
+    class_id, feed_id, origin, written_as, property_values, byte_size, value_bytes) FROM STDIN`);
+  return pipeline(lines(), db.query(copy));
 }
 
 /** Changes stored objects in place. A patch without values leaves them where they lie. */

@@ -1,25 +1,30 @@
 import {
   admitWrites,
   answerToFutureStamps,
+  applyEdits,
   countWrite,
   createShortId,
   liveDelta,
   noUsage,
   resolveEdits,
   splitBySize,
+  type AccountState,
   type IdentifiedEdit,
   type RecordKind,
+  type Stamp,
+  type StoredObject,
   type UserProfile,
   type Write,
   type WriteOutcome,
 } from '@rowlark/core';
 import type { AccountTransaction } from '../accounts/changeAccount';
 import { HttpError } from '../http/errors';
-import { findObjectSizes, patchObjects } from '../objects/queries';
+import { copyObjects, findObjectSizes, patchObjects } from '../objects/queries';
 import { loadAccountState, loadUsage } from './loadAccountState';
 import { TABLES } from './tables';
 
 const BATCH_BYTES = 4 * 1024 * 1024;
+const OBJECTS_PER_GROUP = 100;
 // What any record costs in memory and time, whatever it holds.
 const RECORD_BYTES = { objects: 400, others: 4_000 };
 
@@ -41,9 +46,33 @@ export async function storeWrites<K extends RecordKind>(
   const isPartial = ({ after, patch }: Write<K>): boolean =>
     kind === 'objects' && patch?.basedOn !== undefined && after.presence !== 'erased';
   const whole = writes.filter((write) => write.patch && !isPartial(write));
-  const records = whole.map(({ after }) => after);
-  await TABLES[kind].store(transaction, records, { areNew: whole.every(({ before }) => !before) });
+  await TABLES[kind].store(
+    transaction,
+    whole.map(({ after }) => after),
+  );
   await patchObjects(transaction, writes.filter(isPartial) as Write<'objects'>[]);
+}
+
+/** An import, which takes a third less time when checking and storing overlap. */
+async function storeNewObjects(
+  transaction: AccountTransaction,
+  edits: readonly IdentifiedEdit<'objects'>[],
+  account: AccountState,
+  stamp: Stamp,
+): Promise<WriteOutcome<'objects'>> {
+  const usage = await loadUsage(transaction.db, transaction.ownerId);
+  const outcome: WriteOutcome<'objects'> = { writes: [], refused: [] };
+  function* admittedGroups(): Generator<StoredObject[]> {
+    for (const group of splitBySize(edits, () => 1, OBJECTS_PER_GROUP)) {
+      const { writes, refused } = applyEdits('objects', group, { ...account, usage }, stamp);
+      for (const { after } of writes) countWrite(usage.get(after.classId) ?? noUsage(), undefined, after);
+      outcome.writes.push(...writes);
+      outcome.refused.push(...refused);
+      yield writes.map(({ after }) => after);
+    }
+  }
+  await copyObjects(transaction, admittedGroups());
+  return outcome;
 }
 
 /** Checks and stores the edits in batches, each bounded by the bytes that it reads, and gives each batch's outcome. */
@@ -58,6 +87,7 @@ export async function* storeEdits<K extends RecordKind>(
   const stamp = { updatedAt: new Date(now).toISOString(), changeId: createShortId() };
   const ids = edits.map(({ id }) => id);
   const sizes = kind === 'objects' && edits.length > 1 ? await findObjectSizes(db, ownerId, ids) : undefined;
+  const areNewObjects = sizes?.size === 0 && new Set(ids).size === ids.length;
   const costOf = (edit: IdentifiedEdit<K>): number =>
     kind === 'objects'
       ? RECORD_BYTES.objects + ('values' in edit ? (sizes?.get(edit.id) ?? 0) : 0)
@@ -74,6 +104,10 @@ export async function* storeEdits<K extends RecordKind>(
     );
     const stampedAhead = answerToFutureStamps(kind, batch, account, now);
     if (stampedAhead) throw new HttpError(stampedAhead);
+    if (areNewObjects) {
+      yield (await storeNewObjects(transaction, batch, account, stamp)) as WriteOutcome<K>;
+      continue;
+    }
     const resolved = resolveEdits(kind, batch, account, stamp);
     if (resolved.writes.some((write) => mayMeetALimit(kind, write)))
       account.usage = await loadUsage(db, ownerId);

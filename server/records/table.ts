@@ -4,9 +4,6 @@ import type { Queryable } from '../database/pool';
 
 type Column = readonly [name: string, type: string];
 
-// PostgreSQL needs over ten times a JSON text's size in memory to read it, and refuses one past 256 MB.
-const RECORDS_PER_STATEMENT = 5_000;
-
 const BASE_COLUMNS = {
   id: ['id', 'text'],
   presence: ['presence', 'presence'],
@@ -30,12 +27,8 @@ export interface RecordTable<K extends RecordKind> {
   fieldsWith(expressions?: Record<string, string>): string;
   /** The account's records that meet `condition`, whose own parameters start at $2. */
   select(db: Queryable, ownerId: string, condition: string, ...values: unknown[]): Promise<RecordOf<K>[]>;
-  /** `areNew` spares PostgreSQL a search for each record. */
-  store(
-    transaction: AccountTransaction,
-    records: RecordOf<K>[],
-    options?: { areNew: boolean },
-  ): Promise<void>;
+  /** In one statement, for which PostgreSQL needs over ten times the records' size in memory. */
+  store(transaction: AccountTransaction, records: RecordOf<K>[]): Promise<void>;
 }
 
 /** The table that has the kind's name. Every statement that it runs is scoped to one account. */
@@ -55,14 +48,13 @@ export function defineTable<K extends RecordKind>(kind: K, definition: TableDefi
     ...Object.fromEntries(columns.map(([field, [name]]) => [name, `"${field}"`])),
     ...definition.derived,
   });
-  const insert = `
+  const upsert = `
     INSERT INTO ${kind} (owner_id, ${written.map(([name]) => name).join(', ')})
     SELECT $1, ${written.map(([, expression]) => expression).join(', ')}
     FROM ROWS FROM (
       jsonb_to_recordset($3) AS (${columns.map(([field, [, type]]) => `"${field}" ${type}`).join(', ')}),
       unnest($4::integer[])
-    ) AS record (${columns.map(([field]) => `"${field}"`).join(', ')}, share)`;
-  const upsert = `${insert}
+    ) AS record (${columns.map(([field]) => `"${field}"`).join(', ')}, share)
     ON CONFLICT (owner_id, id) DO UPDATE SET ${written.map(([name]) => `${name} = excluded.${name}`).join(', ')}`;
 
   return {
@@ -72,18 +64,10 @@ export function defineTable<K extends RecordKind>(kind: K, definition: TableDefi
       const sql = `SELECT ${fields} FROM ${kind} WHERE owner_id = $1 AND (${condition})`;
       return (await db.query<RecordOf<K>>(sql, [ownerId, ...values])).rows;
     },
-    async store(transaction, records, options) {
+    async store(transaction, records) {
       if (records.length === 0) return;
       const { db, ownerId, version } = transaction;
-      let running: Promise<unknown> | undefined;
-      for (let start = 0; start < records.length; start += RECORDS_PER_STATEMENT) {
-        // Each part is made ready while PostgreSQL stores the one before it.
-        const part = records.slice(start, start + RECORDS_PER_STATEMENT);
-        const values = [ownerId, version, JSON.stringify(part), part.map(checksumShare)];
-        await running;
-        running = db.query(options?.areNew ? insert : upsert, values);
-      }
-      await running;
+      await db.query(upsert, [ownerId, version, JSON.stringify(records), records.map(checksumShare)]);
       const erased = records.filter(({ presence }) => presence === 'erased');
       if (erased.length > 0) await definition.afterErase?.(transaction, erased);
     },

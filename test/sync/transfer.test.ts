@@ -210,3 +210,16 @@ test('an edit made during a long pull is sent between two of its pages', async (
   );
   assert.deepEqual(await rowsOnBoth(), twice([['Dune', 1]]));
 });
+
+test('new objects with tabs, line ends and backslashes arrive as they were saved', async () => {
+  const { phone, tablet, classId, ids, syncBoth } = await world.twoDevices([]);
+  const texts = ['a\tb', 'a\r\nb', '\\N', '\\.', 'C:\\new\\table "x"', '\\u0041 é 📚'];
+  await phone.store.save({
+    objects: texts.map((text) => ({ classId, origin: text, values: { [ids.Title]: text } })),
+  });
+  await syncBoth();
+  assert.deepEqual(
+    tablet.classOf(classId).objects.map(({ origin, values }) => [origin, values[ids.Title]]),
+    texts.map(twice),
+  );
+});
