@@ -92,7 +92,7 @@ export function* readReply(
   const latest = plan && withSettledLayout(withArrivedColumns(plan, rows), rows);
   return {
     rows,
-    isPartial: isPartial(rows.table, fullPlan),
+    isPartial: isPartial(rows.table, latest ?? fullPlan),
     newMapping: latest && latest !== mapping?.plan ? { url, plan: latest } : undefined,
   };
 }

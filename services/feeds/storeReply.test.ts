@@ -158,6 +158,28 @@ test('a reply that was read only in part removes nothing, and says so', async ()
   expect(await tick('id,level\nb,2\nc,3')).toBe('b2 c3');
 });
 
+test.each([
+  ['rows above its header', 'csv', 'b,2\nid,level\na,1'],
+  ['an error that cuts it off', 'csv', 'id,level\na,1\n<b>Fatal error</b>'],
+  ['half a header', 'csv', 'id,lev'],
+  ['an error with an id of its own', 'json', '{"id": "request-7", "error": "quota"}'],
+] as const)('a reply with %s removes nothing', async (_, format, reply) => {
+  const { device, tick, message } = await scene();
+  const whole = format === 'csv' ? 'id,level\na,1\nb,2' : levels({ a: 1, b: 2 });
+  await device.start({ format, mode: 'replace' });
+  await tick(whole);
+  expect(await tick(reply)).toMatch(/^a1 b2/);
+  expect(message()).toMatch(/read only in part/);
+  expect(await tick(whole)).toBe('a1 b2');
+});
+
+test('short rows are no sign of trouble where the first reply had them', async () => {
+  const { device, tick } = await scene();
+  await device.start({ format: 'csv', mode: 'replace' });
+  await tick('id,level\na,1\nb,2\nc');
+  expect(await tick('id,level\na,1\nd,4\nc')).toBe('a1 c d4');
+});
+
 test('a feed keeps to its table among several, and removes nothing while there are more than it knows', async () => {
   const { device, tick } = await scene();
   const station = 'station,town,height\nRoof,Oslo,12\n\n';

@@ -57,13 +57,3 @@ export function* followPlan(
     throw new ImportError({ code: 'noRows' });
   return { table, rowCount, columns };
 }
-
-/** Whether rows may be missing from a table that was read by `plan`: it lost lines that the plan did not foresee. */
-export function isPartial({ leftOut, layout }: Table, { layout: fixed }: ImportPlan): boolean {
-  const { leavesOut = [], tableCount = 1, headerLine } = fixed;
-  const foreseen = [...leavesOut, 'repeatedHeader', ...(headerLine === 0 ? [] : ['aboveHeader'])];
-  return (
-    (layout.tableCount ?? 1) !== tableCount ||
-    leftOut.some(({ reason, text }) => text !== '' && !foreseen.includes(reason))
-  );
-}

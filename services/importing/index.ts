@@ -15,7 +15,7 @@ export {
   type Table,
 } from './table';
 export * from './wording';
-export { isPartial } from './followPlan';
+export { isPartial } from './partial';
 export { possibleJoins } from './suggestJoins';
 export { rememberPlan, settledLayout } from './plans';
 export { blankPropertyIdsOf, propertyEditsFor } from './propertyEdits';

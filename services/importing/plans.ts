@@ -44,10 +44,15 @@ export function knownHeadersOf(
   ]);
 }
 
+/** In `leavesOut`: rows leave out their last cells, so a short one was not cut off. */
+export const UNEVEN_ROWS = 'unevenRows';
+
 /** A table's layout, with the kinds of line that may be left out of the next one too. A broken row is never one. */
-export function settledLayout({ layout, leftOut }: Table): TableLayout {
+export function settledLayout({ layout, leftOut, unevenLines }: Table): TableLayout {
   const foreseeable = leftOut.filter(({ reason, text }) => text !== '' && reason !== 'tooManyCells');
-  return { ...layout, leavesOut: [...new Set(foreseeable.map(({ reason }) => reason))] };
+  const leavesOut = new Set<string>(foreseeable.map(({ reason }) => reason));
+  if (unevenLines.length > 0) leavesOut.add(UNEVEN_ROWS);
+  return { ...layout, leavesOut: [...leavesOut] };
 }
 
 /** `earlier` is the plan that the class has for the same headers. */
