@@ -24,8 +24,8 @@ const ACCOUNTING_ZERO = /^(?:¤ *-|- *¤)$/;
 
 /** What may stand around the digits, "n". Banks mark credits CR and debits DR. */
 const SIGNS = new Map([
-  ...['n', '+n', 'n+', 'ncr'].map((pattern) => [pattern, 1] as const),
-  ...['-n', 'n-', '(n)', 'ndr'].map((pattern) => [pattern, -1] as const),
+  ...['n', '+n', 'n+', 'ncr', 'n(cr)'].map((pattern) => [pattern, 1] as const),
+  ...['-n', 'n-', '(n)', 'ndr', 'n(dr)'].map((pattern) => [pattern, -1] as const),
 ]);
 
 function amountPattern(decimal: string, thousands: string): RegExp {
@@ -34,7 +34,7 @@ function amountPattern(decimal: string, thousands: string): RegExp {
   // The dash of "12,-" stands for no cents, and is no minus.
   const fraction = `(?:${decimal}(?:--?|(\\d*)))?`;
   return new RegExp(
-    `^([-+(¤ ]*)(?=${decimal}?\\d)(${grouped}|${inLakhs}|\\d*)${fraction}(e[-+]?\\d+)?([-+)¤ ]*(?:[cd]r\\.?)?)$`,
+    `^([-+(¤ ]*)(?=${decimal}?\\d)(${grouped}|${inLakhs}|\\d*)${fraction}(e[-+]?\\d+)?([-+)¤ ]*(?:\\(?[cd]r\\.?\\)?)?)$`,
     'i',
   );
 }

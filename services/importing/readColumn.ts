@@ -33,7 +33,7 @@ function* withJoined(
   const second = joined.role === 'minus' ? yield* convertColumn(joined.source, format ?? '.') : undefined;
   const { values, unreadable } = yield* joinValues(
     first,
-    JOINS[joined.role].prepare(joined.source, second?.values ?? []),
+    JOINS[joined.role].prepare(joined.source, second?.values ?? [], first.values),
   );
   // A dash under Credit beside an amount under Debit loses nothing.
   const losses = (rows: readonly number[], { cells }: SourceColumn): number[] =>

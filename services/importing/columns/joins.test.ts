@@ -6,6 +6,8 @@ const amountsOf = (text, options = {}) => readText(text, { into, ...options }).r
 it.each([
   ['unsigned sides', 'Date,Paid out,Paid in\n14 Mar 2024,£6.40,\n15 Mar 2024,,£1250.00'],
   ['debits that have their minus', 'Datum;Soll;Haben\n14.03.2024;-6,40;\n15.03.2024;;1.250'],
+  ['credits that have a minus', 'Date,Debit,Credit\n3/14/2024,6.40,\n3/15/2024,,-1250.00'],
+  ['its direction in brackets', 'Date,Amount\n14-Mar-2024,6.40(Dr)\n15-Mar-2024,"1,250.00 (Cr)"'],
   ['zeros on the other side', 'Date,Outflow,Inflow\n3/14/2024,$6.40,$0.00\n3/15/2024,$0.00,$1250.00'],
   [
     'dashes on the other side',

@@ -33,8 +33,13 @@ interface Join {
   /** Of the property that the two columns fill. */
   family: TypeFamily;
   suits(texts: readonly string[]): boolean;
-  /** `numbers` are the second column's cells, where those are numbers. */
-  prepare(second: SourceColumn, numbers: readonly Value[]): Combine;
+  /** `numbers` are the second column's cells, where those are numbers, and `firsts` the first column's values. */
+  prepare(second: SourceColumn, numbers: readonly Value[], firsts: readonly Value[]): Combine;
+}
+
+/** Some banks give their debits a minus, and some cards their credits. An amount with the other sign is a reversal. */
+function usualSignOf(amounts: readonly Value[]): number {
+  return sumOf(amounts, (amount) => Math.sign(Number(amount))) < 0 ? -1 : 1;
 }
 
 /** The ways in which a second column takes part in a property's value. */
@@ -42,14 +47,13 @@ export const JOINS: Record<JoinRole, Join> = {
   minus: {
     family: 'number',
     suits: (texts) => texts.every((text) => isSameKind(kindOf(text), 'number')),
-    prepare(_, numbers) {
-      // Some banks give their debits a minus already. Among unsigned ones, a minus is a reversal.
-      const sign = sumOf(numbers, (number) => Math.sign(Number(number))) < 0 ? 1 : -1;
+    prepare(_, debits, credits) {
+      const [debitSign, creditSign] = [usualSignOf(debits), usualSignOf(credits)];
       return (value, row) => {
-        if (numbers[row] === null) return value;
-        const part = sign * Number(numbers[row]) + 0;
-        // Fifteen digits leave the noise of 0.3 - 0.1 behind.
-        return value ? Number((Number(value) + part).toPrecision(15)) : part;
+        if (value === null && debits[row] === null) return null;
+        const [credit, debit] = [creditSign * Number(value), debitSign * Number(debits[row])];
+        // Fifteen digits leave the noise of 0.3 - 0.1 behind, and adding zero turns -0 into 0.
+        return credit && debit ? Number((credit - debit).toPrecision(15)) : credit - debit + 0;
       };
     },
   },

@@ -343,3 +343,8 @@ it('keeps the rows above an empty line and a row of words in a file without a he
     '2024-03-01,80.1,ok\n2024-03-02,79.9,\n\nyesterday,skipped,ill\n2024-03-05,79.7,ok\n2024-03-06,79.5,ok';
   expect(readText(text).rows).toHaveLength(5);
 });
+
+it('keeps long titles without an author after an empty line', () => {
+  const { rows } = readText('Title,Author\nEmma,Austen\nKim,Kipling\n\nThe Song of Roland,\nBeowulf,\n');
+  expect(rows.map(([title]) => title)).toEqual(['Emma', 'Kim', 'The Song of Roland', 'Beowulf']);
+});

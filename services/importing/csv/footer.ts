@@ -78,7 +78,8 @@ function isNote({ rowAt, kinds }: Body, row: number, isSetApart: boolean): boole
   const isAmongValues = isValueKind(kinds[0]);
   if (SOURCE_NOTE.test(first)) return isAmongValues || isSetApart || cells.length === 1;
   if (isAmongValues) return /[: ]/.test(first) && (filled === 1 || (isSetApart && filled < kinds.length));
-  return isSetApart && filled === 1 && /:|\S+ \S+ \S+ /.test(first.slice(0, 200));
+  // With a cell for each column it is a row, as a long title without an author is.
+  return isSetApart && cells.length === 1 && /:|\S+ \S+ \S+ /.test(first.slice(0, 200));
 }
 
 /** The first row of the notes that a drawn line or an empty one parts from the table. */
