@@ -134,7 +134,7 @@ export function ColumnRow(props: Props): ReactNode {
             ...session.properties.map(({ id, name, type }) => ({
               value: id,
               label: name,
-              note: t(`common.types.${column?.property.id === id ? column.property.type : type}`),
+              detail: t(`common.types.${column?.property.id === id ? column.property.type : type}`),
             })),
             ...joinChoices(source, reading, t),
             { value: NEW, label: t('importing.columns.newProperty') },
