@@ -11,14 +11,13 @@ const PAGE = 25;
 /** The lines that were not taken for data, each with a way to take it back in. */
 export function LeftOutList({
   session,
-  table: { leftOut },
+  table: { leftOut, keptLines: kept = [] },
 }: {
   session: ImportSession;
   table: Table;
 }): ReactNode {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
-  const kept = session.choices.layout.keptLines ?? [];
   const count = sumOf(leftOut, ({ line, lastLine }) => lastLine - line + 1);
   if (count + kept.length === 0) return null;
 

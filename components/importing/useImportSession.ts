@@ -30,7 +30,7 @@ export interface ImportSession {
   properties: ImportTarget['properties'];
   choices: ImportChoices;
   chooseLayout(layout: LayoutChoices): void;
-  /** Takes a line that was left out back in, or leaves it out again. `choices.layout.keptLines` lists them. */
+  /** Takes a line that was left out back in, or leaves it out again. The table's `keptLines` lists them. */
   keepLine(line: number, isKept: boolean): void;
   chooseForColumn(column: SourceColumn, choice: ColumnChoice): void;
 }
@@ -71,12 +71,16 @@ export function useImportSession(
     setChoices((before) => ({ ...before, layout: { ...before.layout, ...chosen } }));
   }, []);
 
-  const keepLine = useCallback((line: number, isKept: boolean) => {
-    setChoices((before) => {
-      const others = before.layout.keptLines?.filter((other) => other !== line) ?? [];
-      return { ...before, layout: { ...before.layout, keptLines: isKept ? [...others, line] : others } };
-    });
-  }, []);
+  const keptSoFar = outcome?.reading?.table.keptLines;
+  const keepLine = useCallback(
+    (line: number, isKept: boolean) => {
+      setChoices((before) => {
+        const others = (before.layout.keptLines ?? keptSoFar ?? []).filter((other) => other !== line);
+        return { ...before, layout: { ...before.layout, keptLines: isKept ? [...others, line] : others } };
+      });
+    },
+    [keptSoFar],
+  );
 
   const chooseForColumn = useCallback(({ key }: SourceColumn, choice: ColumnChoice) => {
     setChoices((before) => ({ ...before, columns: withChoice(before.columns, key, choice) }));

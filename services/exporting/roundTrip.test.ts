@@ -1,6 +1,7 @@
+import { buffer } from 'node:stream/consumers';
 import { nameKey, notationOfLocale, PROPERTY_TYPES, type Value } from '@rowlark/core';
 import fc from 'fast-check';
-import { basicSheet, csvText } from '.';
+import { basicSheet, csvFile, csvText } from '.';
 import { readText } from '../../test/support/importing';
 import { inTimeZone } from '../../test/support/timeZone';
 import { tableOf } from '../../test/support/viewFixtures';
@@ -120,6 +121,7 @@ describe.each(['comma', 'semicolon'] as const)(
   (dialect) => {
     test.each([
       ['Total', 61.2],
+      ['Total', 75.5],
       ['Total body', 75.5],
       ['Grand total', 1],
       [null, 75.5],
@@ -134,3 +136,21 @@ describe.each(['comma', 'semicolon'] as const)(
     });
   },
 );
+
+test.each([
+  ['an undated "Total"', [null, 'Total', 7, 1]],
+  ['the sums of the others', [null, null, 3, 30]],
+])('a saved file that ends in %s comes back whole', async (_, last) => {
+  const rows = [['2026-03-01', 'Legs', 1, 10], ['2026-03-02', 'Arms', 2, 20], last];
+  const table = tableOf({ Day: 'date', Workout: 'string', Sets: 'integer', Reps: 'integer' }, rows);
+  const file = await buffer(csvFile('Log', basicSheet(table.properties, table.objects)).content);
+  expect(readText(file).rows).toEqual(rows);
+});
+
+test.each([
+  ['Excel', '\ufeffItem,Cost\r\nTea,1\r\nJam,2\r\nTotal,3\r\n'],
+  ['Google Sheets', 'Item,Cost\r\nTea,1\r\nJam,2\r\nTotal,3'],
+  ['a shop', '\ufeffItem,Cost\r\nTea,1.25\r\nJam,2.25\r\nTotal,3.50'],
+])('the total in a file from %s is still left out', (_, text) => {
+  expect(readText(Buffer.from(text)).rows).toHaveLength(2);
+});

@@ -1,16 +1,32 @@
 import { asPart, type Steps } from '../steps';
 import { readCsvTable } from './csv/csvTable';
 import { decode, type ImportSource } from './decode';
+import { hasExportForm } from './exportForm';
 import { withoutFence } from './fence';
 import { readJsonTable } from './json/jsonTable';
 import { ImportError } from './messages';
-import type { KnownHeaders, LayoutChoices, Table } from './table';
+import { skippedLines, type KnownHeaders, type LayoutChoices, type Table } from './table';
 
 const WEB_PAGE =
   /<(?:!doctype html|html|head|body|table|div|script|meta|h1|title|br|p|pre|span|center)[\s>]/i;
 // "<DATE>,<OPEN>" is a header.
 const MARKUP = /^<(?:[?!]|[a-z][^<>]*>(?![,;\t|]))/i;
 const JSON_START = /^(?:\{\s*(?:["'}]|\w+\s*:|$)|\[\s*(?:[[\]{"]|-?[\d.]+\s*(?:,|\]$)|null|$))/;
+
+/** An exported object can look like a total, so until lines are chosen, those of an export are all taken back in. */
+function* readCsv(
+  source: ImportSource,
+  text: string,
+  layout: LayoutChoices,
+  knownHeaders: KnownHeaders,
+): Steps<Table> {
+  const table = yield* readCsvTable(text, layout, knownHeaders);
+  if (layout.keptLines || layout.leavesOut) return { ...table, keptLines: layout.keptLines };
+  const keptLines = skippedLines(table).map(({ line }) => line);
+  if (keptLines.length === 0 || !hasExportForm(source, text, table)) return table;
+  const whole = yield* readCsvTable(text, { ...layout, keptLines }, knownHeaders);
+  return hasExportForm(source, text, whole) ? { ...whole, keptLines } : table;
+}
 
 /** From a file or pasted text to columns of cells. */
 export function* findTable(
@@ -32,7 +48,7 @@ export function* findTable(
     2,
     format === 'json'
       ? readJsonTable(text, layout.location, knownHeaders)
-      : readCsvTable(text, layout, knownHeaders),
+      : readCsv(source, text, layout, knownHeaders),
   );
   return {
     ...table,

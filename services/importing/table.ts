@@ -58,6 +58,8 @@ export interface Table {
   lines: number[];
   /** All of the file that is neither the header nor a row, in file order. */
   leftOut: LeftOutLines[];
+  /** Lines that are rows only because they were taken back in. */
+  keptLines?: readonly number[];
   /** Rows that were padded or lost empty cells, where the others needed neither. */
   unevenLines: number[];
   /** Empty unless the file holds several. */

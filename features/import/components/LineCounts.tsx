@@ -19,7 +19,7 @@ export function LineCounts({ table, skipped, session }: Props): ReactNode {
   const { t } = useTranslation();
   const counted = new Set(skipped);
   const outside = table.leftOut.filter((lines) => !counted.has(lines));
-  const kept = session?.choices.layout.keptLines ?? [];
+  const kept = (session && table.keptLines) ?? [];
 
   function noteOn(all: readonly LeftOutLines[]): string | undefined {
     const first = all[0] && describeLeftOut(all[0], t);
