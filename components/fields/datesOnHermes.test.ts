@@ -51,3 +51,31 @@ describe.each([
     expect(read('date', write('date', '2024-03-14T21:30:00.000Z'))).toBe('2024-03-14T21:30:00.000Z');
   });
 });
+
+describe('in 2026', () => {
+  beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2026, 5) }));
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['th-TH', '14/3/2567'],
+    ['th-TH', '29/2/2567'],
+    ['th-TH', '๑๔/๓/๖๗'],
+    ['th-TH', '14 Mar 2567 9:30'],
+    ['fa-IR', '۱۴۰۳/۱/۱'],
+    ['ar-SA-u-ca-islamic-umalqura', '4/9/1445'],
+  ])('a phone set to %s does not take %s for a Gregorian date', (locale, typed) => {
+    expect(draftsIn(locale).read('date', typed)).toBeUndefined();
+    expect(draftsIn(locale).isInLocalEra(typed)).toBe(true);
+  });
+
+  it.each([
+    ['th-TH', '14/3/1967', '1967-03-14'],
+    ['th-TH', '2567-03-14', '2567-03-14'],
+    ['fa-IR', '1403-01-01', '1403-01-01'],
+    ['en-GB', '14/3/67', '1967-03-14'],
+    ['en-GB', '14/3/2567', '2567-03-14'],
+  ])('a phone set to %s reads %s as %s, and reads back what it writes for that', (locale, typed, stored) => {
+    const { read, write } = draftsIn(locale);
+    expect([read('date', typed), read('date', write('date', stored))]).toEqual([stored, stored]);
+  });
+});

@@ -1,7 +1,9 @@
 import {
   gregorianDateFormat,
   isCalendarDay,
+  isYearOfLocalEra,
   parseValue,
+  readDate,
   withLatinDigits,
   type MediaKind,
   type Notation,
@@ -18,12 +20,16 @@ export interface Drafts {
   write(type: TypedType, value: Value): string;
   /** Null when the draft is blank, undefined when it is no value of the type. */
   read(type: TypedType, draft: string): Value | undefined;
+  /** Whether a date's year is counted as the region does, like 2567 or 67 in Thailand. It is then not read. */
+  isInLocalEra(draft: string): boolean;
 }
 
 // A date and its time have a field each, neither of which can hold a line break.
 const TIME_SEPARATOR = '\n';
 // "9", "930" and "9.30" are quicker to type than "9:30".
 const SHORT_TIME = /^(\d\d?)[.,h]?(\d\d)?(?=\D*$)/;
+const ISO_DAY = /^\d{4}-\d\d-\d\d/;
+const LEAP_YEAR = 2024;
 
 /** The time is undefined while its field is closed. */
 export function splitDateDraft(draft: string): { day: string; time: string | undefined } {
@@ -38,7 +44,15 @@ export function joinDateDraft(day: string, time: string | undefined): string {
 export function createDrafts(locale: string, notation: Notation): Drafts {
   const clock = gregorianDateFormat(locale, { hour: 'numeric', minute: '2-digit' });
 
-  function readDate(draft: string): Value | undefined {
+  function isInLocalEra(draft: string): boolean {
+    const { day } = splitDateDraft(withLatinDigits(draft));
+    const localEraOnly = (year: string): number => (isYearOfLocalEra(year, locale) ? LEAP_YEAR : NaN);
+    // ISO's form is always Gregorian, so that every stored date can be typed.
+    return !ISO_DAY.test(day) && readDate(day, notation, localEraOnly) !== undefined;
+  }
+
+  function readDateDraft(draft: string): Value | undefined {
+    if (isInLocalEra(draft)) return undefined;
     const { day, time = '' } = splitDateDraft(withLatinDigits(draft));
     const fullTime = time.trim().replace(SHORT_TIME, (_, hour, minute = '00') => `${hour}:${minute}`);
     return parseValue('date', `${day} ${fullTime}`.trim(), notation);
@@ -49,18 +63,19 @@ export function createDrafts(locale: string, notation: Notation): Drafts {
     const wallTime = toWallTime(date);
     const [isoDay = '', isoTime] = plainWallTime(wallTime, DATE_PRECISIONS.minute).split('T');
     const localDay = formatterFor(locale).date(wallTime, DATE_PRECISIONS.day);
-    const day = readDate(localDay) === isoDay ? localDay : isoDay;
+    const day = readDateDraft(localDay) === isoDay ? localDay : isoDay;
     if (isCalendarDay(date)) return day;
     const iso = joinDateDraft(isoDay, isoTime);
     const local = [clock(wallTime).replace(/\s/g, ' '), isoTime].map((time) => joinDateDraft(day, time));
-    return local.find((draft) => readDate(draft) === readDate(iso)) ?? iso;
+    return local.find((draft) => readDateDraft(draft) === readDateDraft(iso)) ?? iso;
   }
 
   return {
+    isInLocalEra,
     write(type, value) {
       if (typeof value === 'number') return String(value).replace('.', notation.decimalMark);
       return type === 'date' && value !== null ? writeDate(value) : (value ?? '');
     },
-    read: (type, draft) => (type === 'date' ? readDate(draft) : parseValue(type, draft, notation)),
+    read: (type, draft) => (type === 'date' ? readDateDraft(draft) : parseValue(type, draft, notation)),
   };
 }

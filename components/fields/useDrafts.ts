@@ -26,6 +26,7 @@ export function useDrafts(): CheckedDrafts {
         if (type !== 'date')
           return t(`fields.errors.${type}`, { ...LIMITS, example: drafts.write('double', 12.5) });
         const { day, time } = splitDateDraft(drafts.write('date', new Date().toISOString()));
+        if (drafts.isInLocalEra(draft)) return t('fields.errors.era', { example: day });
         return drafts.read('date', splitDateDraft(draft).day)
           ? t('fields.errors.time', { example: time })
           : t('fields.errors.date', { example: day });

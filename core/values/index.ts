@@ -2,7 +2,7 @@ export { usualYear, type DateOrder } from './calendarDays';
 export * from './dates';
 export * from './deviceZone';
 export * from './latinDigits';
-export { gregorianDateFormat } from './localeDates';
+export { gregorianDateFormat, isYearOfLocalEra } from './localeDates';
 export * from './localeNotation';
 export * from './notation';
 export * from './numbers';

@@ -18,6 +18,7 @@ export const fields = {
     integer: 'Enter a whole number, such as 412.',
     double: 'Enter a number, such as {{example}}.',
     date: 'Enter a date, such as {{example}}.',
+    era: 'Enter a date with its Gregorian year in full, such as {{example}}.',
     time: 'Enter a time, such as {{example}}.',
     string: 'Use at most {{stringLength, number}} characters.',
     text: 'Use at most {{textLength, number}} characters.',
