@@ -75,6 +75,10 @@ test.describe('on a German phone', () => {
     await field(page, 'Time of Read').fill('930');
     await button(page, 'Pick Read from a calendar').click();
     await expect(text(page, 'Juli 2024')).toBeVisible();
+    const [monday, sunday] = await Promise.all(
+      ['1. Juli 2024', '7. Juli 2024'].map((day) => button(page, new RegExp(`^${day}`)).boundingBox()),
+    );
+    expect(monday!.x).toBeLessThan(sunday!.x);
     await answer(page, '20. Juli 2024');
     await button(page, 'Save and add another').dblclick();
     await expect(field(page, 'Title')).toHaveValue('');

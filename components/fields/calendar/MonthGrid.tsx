@@ -1,9 +1,9 @@
 import { gregorianDateFormat, memoize } from '@rowlark/core';
-import { getCalendars } from 'expo-localization';
 import { useMemo, useState, type ReactNode } from 'react';
-import { PanResponder, Platform, StyleSheet, View } from 'react-native';
+import { PanResponder, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../context/locale';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { deviceFirstWeekday } from '../../../services/platform/firstWeekday';
 import { DATE_PRECISIONS, truncateWallTime, type WallTime } from '../../../services/views';
 import { SIZES, TEXT_GROWTH } from '../../../theme';
 import { Text } from '../../ui';
@@ -16,13 +16,6 @@ const SWIPE_LENGTH = 32;
 export const GRID_HEIGHT = WEEKDAYS_HEIGHT + WEEKS_SHOWN * SIZES.target;
 
 const weekdayFormatFor = memoize((locale: string) => gregorianDateFormat(locale, { weekday: 'narrow' }));
-
-/** Sunday is 0. expo-localization counts from Sunday as 1 on a phone, but from Monday as 1 in a browser. */
-function deviceFirstWeekday(): number {
-  const { firstWeekday } = getCalendars()[0];
-  if (!firstWeekday) return 0;
-  return Platform.OS === 'web' ? firstWeekday % 7 : firstWeekday - 1;
-}
 
 interface Props {
   month: WallTime;
