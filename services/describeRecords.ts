@@ -49,13 +49,17 @@ export function describeBatches(
 /** What a screen of the class has to leave out. Empty when there is nothing. */
 export function describeNewerParts({ newer }: ClassData, t: TFunction, viewIndex?: number): string {
   if (!newer) return '';
-  const { propertyNames, objectCount, viewIndexes } = newer;
+  const { objectCount, viewIndexes } = newer;
   return [
     viewIndexes.some((index) => index === viewIndex) && t('newer.view'),
-    propertyNames.length > 0 &&
-      t('newer.properties', { count: propertyNames.length, names: propertyNames.join(', ') }),
+    describeNewerProperties({ newer }, t),
     objectCount > 0 && t('newer.objects', { count: objectCount }),
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+export function describeNewerProperties({ newer }: Pick<ClassData, 'newer'>, t: TFunction): string {
+  const names = newer?.propertyNames ?? [];
+  return names.length > 0 ? t('newer.properties', { count: names.length, names: names.join(', ') }) : '';
 }

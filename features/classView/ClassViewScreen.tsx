@@ -15,7 +15,7 @@ import { SelectionSummary } from './components/SelectionSummary';
 import { Toolbar } from './components/Toolbar';
 import { ViewTabs } from './components/ViewTabs';
 import { useClassRoutes } from './useClassRoutes';
-import { useEditableView } from './useEditableView';
+import { useEditableView, useViewGuard } from './useEditableView';
 import { useSearch } from './useSearch';
 import { useSelection } from './useSelection';
 import { useViewResult } from './useViewResult';
@@ -25,6 +25,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   const [isSheetOpen, setSheetOpen] = useState(false);
   const search = useSearch();
   const [view, changeView] = useEditableView(dataClass, viewIndex);
+  const checkChangeable = useViewGuard(dataClass, viewIndex);
   const { result, searchProgress } = useViewResult({
     ...dataClass,
     view,
@@ -38,7 +39,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
 
   function openSettings(): void {
     Keyboard.dismiss();
-    setSheetOpen(true);
+    if (checkChangeable()) setSheetOpen(true);
   }
 
   return (

@@ -14,11 +14,21 @@ interface Draft {
   savedAt?: string;
 }
 
+/** Gives a check of whether a view can be changed, which tells the user if it cannot. */
+export function useViewGuard({ newer }: ClassData, index: number): () => boolean {
+  const { toast } = useFeedback();
+  const { t } = useTranslation();
+  return () => {
+    const isNewer = newer?.viewIndexes.includes(index);
+    if (isNewer) toast({ message: t('common.refusals.needsUpdate') });
+    return !isNewer;
+  };
+}
+
 /** One of the class's views. A change shows at once, from a draft that stands in until the store holds it. */
 export function useEditableView(dataClass: ClassData, index: number): [ViewSetting, ChangeView] {
   const save = useSave();
-  const { toast } = useFeedback();
-  const { t } = useTranslation();
+  const checkChangeable = useViewGuard(dataClass, index);
   const [draft, setDraft] = useState<Draft>();
   const stored = useMemo(() => viewsOf(dataClass)[index] as ViewSetting, [dataClass, index]);
   const isOwnDraft = draft?.view.id === stored.id;
@@ -26,8 +36,7 @@ export function useEditableView(dataClass: ClassData, index: number): [ViewSetti
   const view = isOwnDraft ? draft.view : stored;
 
   const change: ChangeView = async (patch, undoMessage) => {
-    if (dataClass.newer?.viewIndexes.includes(index))
-      return toast({ message: t('common.refusals.needsUpdate') });
+    if (!checkChangeable()) return;
     const next = { view: { ...view, ...patch } };
     setDraft(next);
     const { updatedAt: _updatedAt, changeId: _changeId, ...whole } = next.view;

@@ -62,6 +62,33 @@ test('what a newer Rowlark wrote is named and kept, and the rest works', async (
   await expect(button(page, 'Subscribe')).toBeDisabled();
 });
 
+test('the editors name a newer property and guard its name, and a newer view does not open', async ({
+  page,
+  open,
+  account,
+}) => {
+  const places = await account.api.createClass('Places', { Where: 'double' }, [[1.5]]);
+  await seedView(account.api, places, [null, 'Where']);
+  await rewritePulls(page, { double: 'location' });
+  const leftOut = text(page, 'Where is left out here. Its values are kept.');
+  await open('/');
+  await text(page, 'Where').click();
+
+  await page.getByRole('toolbar').getByRole('button', { name: 'View settings' }).click();
+  await expect(text(page, 'Changing this needs a newer Rowlark.')).toBeVisible();
+  await button(page, 'Add').click();
+  await expect(leftOut).toBeVisible();
+  await expect(text(page, 'This class has no properties')).toBeHidden();
+  await button(page, 'Close').click();
+
+  await button(page, 'Edit class').click();
+  await expect(leftOut).toBeVisible();
+  await button(page, 'Add property').click();
+  await field(page, 'Property name').fill('where');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Another property has this name.')).toBeVisible();
+});
+
 test('a server that asks for an update is obeyed, and the work waits', async ({
   page,
   open,

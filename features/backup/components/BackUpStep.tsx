@@ -71,12 +71,15 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
       <Button icon="archive-outline" label={t('backup.create')} onPress={job.start} />
     </JobFooter>
   );
+  const leftOut = [
+    newerNames && t('newer.backup', { names: newerNames }),
+    newerClassCount > 0 && t('newer.classes', { count: newerClassCount }),
+  ];
 
   return (
     <Screen header={<TopBar title={t('backup.title')} />} footer={all.length > 0 ? footer : undefined}>
       <Outcome {...job} />
-      {newerNames ? <UpdateNotice message={t('newer.backup', { names: newerNames })} /> : null}
-      {newerClassCount > 0 ? <UpdateNotice message={t('newer.classes', { count: newerClassCount })} /> : null}
+      <UpdateNotice message={leftOut.filter(Boolean).join(' ')} />
       <SectionTitle title={t('backup.backUp')} />
       {all.length === 0 ? (
         <Text tone="secondary">{t('backup.noClasses')}</Text>

@@ -4,7 +4,9 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, SectionTitle, Text } from '../../../components/ui';
+import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useFirstScreenful } from '../../../hooks/useFirstScreenful';
+import { describeNewerProperties } from '../../../services/describeRecords';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { ClassForm } from '../classForm';
 import { useDragging } from '../useDragging';
@@ -24,6 +26,7 @@ export function PropertyList({ form, dataClass }: Props): ReactNode {
   return (
     <>
       <SectionTitle title={t('classEditor.properties')} note={t('classEditor.propertiesHint')} />
+      {dataClass ? <UpdateNotice message={describeNewerProperties(dataClass, t)} /> : null}
       <View>
         {useFirstScreenful(order).map((id) => (
           <PropertyRow
@@ -31,6 +34,7 @@ export function PropertyList({ form, dataClass }: Props): ReactNode {
             id={id}
             control={form.control}
             saved={saved.get(id)}
+            unlistedNames={dataClass?.newer?.propertyNames}
             isAdded={id === addedId}
             actions={actions}
             dragging={dragging}

@@ -17,6 +17,8 @@ const TYPES: PropertyType[] = ['string', 'integer', 'double', 'date', 'text', 'p
 interface Props extends DraggableRowProps {
   control: Control<ClassForm>;
   saved: Property | undefined;
+  /** Those of the class's properties that have no row, since they need a newer Rowlark. */
+  unlistedNames: readonly string[] | undefined;
   /** The row that was added last takes the focus. */
   isAdded: boolean;
   actions: RowActions;
@@ -25,6 +27,7 @@ interface Props extends DraggableRowProps {
 export const PropertyRow = memo(function PropertyRow({
   control,
   saved,
+  unlistedNames = [],
   isAdded,
   actions,
   ...row
@@ -38,7 +41,7 @@ export const PropertyRow = memo(function PropertyRow({
   function validate(name: string, { order, rows }: ClassForm): string | undefined {
     if (saved ? name === saved.name : isBlankRow({ id, name, type })) return undefined;
     const taken = order.flatMap((other) => (other === id ? [] : (rows[other]?.name ?? [])));
-    return nameError(t, name, LIMITS.propertyNameLength, taken);
+    return nameError(t, name, LIMITS.propertyNameLength, [...taken, ...unlistedNames]);
   }
 
   const {

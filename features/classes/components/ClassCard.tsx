@@ -17,11 +17,14 @@ export function ClassCard({ dataClass, onMenu }: { dataClass: ClassData; onMenu(
   const styles = useStyles();
   const formatter = useFormatter();
   const { t } = useTranslation();
-  const { id, name, icon, color, properties } = dataClass;
+  const { id, name, icon, color, properties, newer } = dataClass;
   const isCramped = useIsCramped();
   const count = dataClass.objects.length;
   const objects = t('common.objectCount', { count });
-  const propertyNames = properties.slice(0, NAMED_PROPERTIES).map((property) => property.name);
+  const propertyNames = properties
+    .map((property) => property.name)
+    .concat(newer?.propertyNames ?? [])
+    .slice(0, NAMED_PROPERTIES);
   return (
     <View style={styles.frame}>
       <Touchable

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen, TopBar } from '../../../components/layout';
 import { BlankSlate, Button, IconButton, Notice } from '../../../components/ui';
+import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { describeNewerProperties } from '../../../services/describeRecords';
 import { titleOf } from '../objectForm';
 import { useObjectForm, type Subject } from '../useObjectForm';
 import { FieldList } from './FieldList';
@@ -21,6 +23,7 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
   const classPath = `/class/${dataClass.id}` as const;
   const title = titleOf(opening, useFormatter());
   const newTitle = title ? t('objectEditor.copy', { title }) : t('objectEditor.newObject');
+  const leftOut = describeNewerProperties(dataClass, t);
 
   function addAnother(): void {
     toast({ message: t('objectEditor.added') });
@@ -74,7 +77,8 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
         interruptedId={restored?.pickingId}
         onDone={() => submit(leave)}
       />
-      {fields.length === 0 ? (
+      <UpdateNotice message={leftOut} />
+      {fields.length === 0 && !leftOut ? (
         <BlankSlate icon="list-outline" {...t('objectEditor.noProperties', { returnObjects: true })}>
           <Button label={t('classes.edit')} onPress={() => router.navigate(`${classPath}/edit`)} />
         </BlankSlate>
