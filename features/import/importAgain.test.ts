@@ -113,6 +113,21 @@ describe('a statement that overlaps the last one', () => {
     expect(expenses.counts(coffees(10, 12, 14, 22))).toEqual({ added: 2, known: 2 });
   });
 
+  it('offers to put right the dates that the last file had read month first', async () => {
+    const weights = await createImporter('Date:date,Kg:double');
+    const first = 'Date,Kg\n03/03/2026,70\n10/03/2026,70\n11/03/2026,71';
+    await weights.import(first);
+    const second = `${first}\n25/03/2026,70`;
+    expect(weights.counts(second)).toEqual({ added: 1, known: 1, doubtful: 2, unanswered: 2 });
+    await weights.import(second, { answer: 'update' });
+    expect(weights.rows().map(([date]) => date)).toEqual([
+      '2026-03-03',
+      '2026-03-10',
+      '2026-03-11',
+      '2026-03-25',
+    ]);
+  });
+
   it('does not take a refund for the purchase with its blank filled', async () => {
     const account = await createImporter('Date:date,Payee:string,Out:double,In:double');
     await account.import('Date,Payee,Out,In\n2026-03-30,Shop,20,');

@@ -1,8 +1,6 @@
-import type { CellFormat } from '@rowlark/core';
-import type { Steps } from '../steps';
 import { cellText } from './cells';
-import { cellReader, convertColumn } from './columns/convert';
-import { isDateOrder, type Evidence } from './columns/formats';
+import { cellReader } from './columns/convert';
+import type { Evidence } from './columns/formats';
 import { withYears, type YearDoubt } from './columns/years';
 import { asOneColumn } from './readColumn';
 import type { Answer, Question, ReadColumn } from './reading';
@@ -44,11 +42,6 @@ export function yearQuestions(column: ReadColumn, doubt: YearDoubt | undefined):
 }
 
 /** Whether a file's dates cannot be in the order that the last file of its kind was read in. */
-export function* contradicts(
-  { source, format, years, values }: ReadColumn,
-  remembered: CellFormat | null | undefined,
-): Steps<boolean> {
-  if (!isDateOrder(format) || !isDateOrder(remembered) || format === remembered) return false;
-  const { unreadable } = yield* convertColumn(withYears(source, years), remembered);
-  return unreadable.some((row) => values[row] !== null);
+export function contradicts({ values, inEarlierOrder = [] }: ReadColumn): boolean {
+  return inEarlierOrder.some((date, row) => date === null && values[row] !== null);
 }

@@ -73,6 +73,11 @@ function* readWeighed(weighed: Weighed, hints: Hints): Steps<{ column: ReadColum
   return { column: narrows ? { ...column, property: { id, name, type: 'integer' } } : column, doubt };
 }
 
+function* withEarlierOrder(column: ReadColumn, format: CellFormat | null | undefined): Steps<ReadColumn> {
+  if (!isDateOrder(format) || !isDateOrder(column.format) || format === column.format) return column;
+  return { ...column, inEarlierOrder: (yield* readColumn({ ...column, format })).values };
+}
+
 /** Adds a column to the reading, in the better type if there is one and it is accepted. */
 function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoint: boolean): Steps<void> {
   const { choice, remembered, target } = hints;
@@ -94,7 +99,7 @@ function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoi
   }
 
   const { evidence, obstacle } = weighed;
-  const isContradiction = yield* contradicts(column, remembered?.format);
+  column = yield* withEarlierOrder(column, remembered?.format);
   reading.columns.push(column);
   reading.questions.push(
     ...formatQuestions(column, evidence, fileUsesPoint),
@@ -106,7 +111,7 @@ function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoi
       {
         isMixed: evidence?.isMixed,
         obstacle,
-        earlierOrder: isContradiction ? remembered?.format : undefined,
+        earlierOrder: contradicts(column) ? remembered?.format : undefined,
       },
       target.t,
     ),

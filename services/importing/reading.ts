@@ -39,7 +39,10 @@ export interface ColumnRecipe {
   years?: YearReading;
 }
 
-export interface ReadColumn extends ColumnRecipe, Converted {}
+export interface ReadColumn extends ColumnRecipe, Converted {
+  /** The dates as the last file of this kind would have been read, where its order was another. */
+  inEarlierOrder?: Value[];
+}
 
 /** Values by column, wherever they come from. */
 export interface ValueColumns {

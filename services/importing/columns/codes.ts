@@ -14,7 +14,7 @@ const MONEY_HEADER = /\b(?:amount|balance|price|cost|fee|saldo|preis)(?: ?\(.*\)
 const CODE = /^(?:0\d+(?: .*)?|-?\d{16,}|-?\d+(?:[,. ]\d{3}){5,}|\+\d[\d ]{8,}|[A-Za-z]+-?\d+)$/;
 const IP_ADDRESS = /^\d{1,3}(?:\.(?:1\d\d|2[0-4]\d|25[0-5])){3}$/;
 /** A bank would mean a number by "(1979)", "RM 101", "8+", "2008-" and "4dr". Nobody else would. */
-const BANK_NOTATION = /^\(|^[a-z]{2,3}\.? ?\d|(?:\d ?[-+–]|[cd]r\.?)$/i;
+const BANK_NOTATION = /^\(|^[a-z]{2,3}\.? ?\d|(?:\d ?[-+–]|[cd]r\.?\)?)$/i;
 /** Cents, thousands or a currency sign. "1,000+" is a lower bound all the same. */
 const SURE_AMOUNT = /\d[.,]\d\d(?!\d)|(?:\d[.,']\d{3}|[$€£¥₹])[^+]*$/;
 const LEVEL = /^\d+(?:\.(?:0|[1-9]\d?))?$/;

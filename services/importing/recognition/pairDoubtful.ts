@@ -1,8 +1,11 @@
+import type { OriginCodec } from '../../origins';
 import type { Steps } from '../../steps';
-import type { Comparison } from './comparer';
+import type { Rows } from '../reading';
+import { createComparer, type Comparison } from './comparer';
+import { digestRows } from './digests';
 import type { DoubtJudge } from './doubts';
 import { pairByKey } from './keys';
-import { pairSimilar, type Accepts, type OnPair, type Singles } from './pairing';
+import { pairCertain, pairSimilar, type Accepts, type OnPair, type Singles } from './pairing';
 
 const MOST_CONFLICTS = 8;
 // Debit, Credit and Balance.
@@ -31,4 +34,21 @@ export function* pairDoubtful(
     yield* pairByKey(singles, amount, onPair, unlessRuledOut(judge.mayBeBookedLater(amount)));
   const mostConflicts = Math.min(MOST_CONFLICTS, Math.ceil(columns.length / 2));
   if (mostConflicts > 1) yield* pairSimilar(singles, mostConflicts, isDoubtful, onPair);
+}
+
+/** Pairs the rows that would be known if their day and month were read as in the last file. */
+export function* pairSwappedDates(
+  singles: Singles,
+  reading: Rows,
+  codec: OriginCodec,
+  onPair: OnPair,
+): Steps<void> {
+  if (!reading.columns.some(({ inEarlierOrder }) => inEarlierOrder)) return;
+  const { objects, compare } = singles.comparer;
+  const columns = reading.columns.map((column) =>
+    column.inEarlierOrder ? { ...column, values: column.inEarlierOrder } : column,
+  );
+  const earlier = { ...reading, columns };
+  const comparer = yield* createComparer(earlier, yield* digestRows(earlier), objects, codec);
+  yield* pairCertain({ ...singles, comparer }, (_, row, object) => onPair(compare(row, object), row, object));
 }

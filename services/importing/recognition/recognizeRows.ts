@@ -7,7 +7,7 @@ import { digestRows, type KnownObject } from './digests';
 import { createDoubtJudge } from './doubts';
 import { isPlainUpdate, isUniqueKey, pairByKey } from './keys';
 import { differencesOf, weighColumns } from './likeness';
-import { pairDoubtful } from './pairDoubtful';
+import { pairDoubtful, pairSwappedDates } from './pairDoubtful';
 import { pairCertain, type OnPair, type Singles } from './pairing';
 
 /** "same" fills the object's blanks, "update" also replaces its values, and "add" makes another object. */
@@ -120,6 +120,7 @@ export function* recognizeRows(
     record(comparison, row, known.objects[object], { standing: 'doubtful', suggested });
   }
 
+  yield* pairSwappedDates(live, reading, codec, recordDoubt);
   if (key) {
     // Rows that are there already show that the key means the same in this file as in the class.
     const isKeyProven = !keyRepeats && certainCount > 0;
