@@ -1,8 +1,8 @@
+import { createId } from '@rowlark/core';
 import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import type { z } from 'zod';
 import { createDraftWriter, findFormDraft, takeDraftToResume } from '../services/formDrafts';
-import { watchForeground } from '../services/platform/deviceStatus';
 import { useOpenAccount } from './account';
 
 /** What a form would need after a restart, or undefined while it has no changes. */
@@ -11,6 +11,8 @@ export type ReadDraft<Content> = () => { content: Content; mediaKeys?: string[] 
 export interface DraftControl<Content> {
   /** What the form held when the app ended with it open. */
   restored: Content | undefined;
+  /** The id for the class or object that the form adds. A draft counts as saved once that exists. */
+  newId: string;
   keep(read: ReadDraft<Content>): void;
   /** Removes the draft, with those of its files that were not saved. */
   end(): Promise<void>;
@@ -23,37 +25,30 @@ export function useFormDraft<Content>(
   schema: z.ZodType<Content>,
 ): DraftControl<Content> {
   const { store, media } = useOpenAccount();
-  const writer = useMemo(() => createDraftWriter(store, path), [store, path]);
-
-  useEffect(() => {
-    const stopWatching = watchForeground(() => void writer.flush());
-    return () => {
-      stopWatching();
-      void writer.flush();
-    };
-  }, [writer]);
-
   return useMemo(() => {
-    const found = findFormDraft(store.state.local, path);
+    const writer = createDraftWriter(store, path);
+    const found = findFormDraft(store.state, path);
+    const newId = found?.newId ?? createId();
     return {
       restored: schema.safeParse(found?.content).data,
+      newId,
       keep: (read) =>
         writer.keep(() => {
           const parts = read();
-          return parts && { ...parts, classId };
+          return parts && { ...parts, classId, newId };
         }),
       async end() {
         await writer.end();
         if (found?.mediaKeys) void media.discard(found.mediaKeys);
       },
     };
-  }, [classId, media, path, schema, store, writer]);
+  }, [classId, media, path, schema, store]);
 }
 
 /** Whether the form at `path` had a draft when the caller was mounted. */
 export function useHadFormDraft(path: string): boolean {
   const { store } = useOpenAccount();
-  return useState(() => findFormDraft(store.state.local, path) !== undefined)[0];
+  return useState(() => findFormDraft(store.state, path) !== undefined)[0];
 }
 
 /** Goes back to a half-filled form when the account opens on Classes. */

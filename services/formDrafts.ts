@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import type { AccountStore } from './store/accountStore';
-import type { DeviceState } from './store/types';
+import type { DeviceState, StateChange } from './store/types';
 
 const KEY_PREFIX = 'draft:form:';
-const WRITE_DELAY_MS = 300;
 
 const formDraftSchema = z.object({
   /** The form's address. */
   path: z.string(),
   /** The class that it belongs to, unless it makes a new one. */
   classId: z.string().optional(),
+  /** The id of the class or object that saving it adds, if it adds one. */
+  newId: z.string(),
   content: z.unknown(),
   /** The picked files that it needs. */
   mediaKeys: z.array(z.string()).optional(),
@@ -28,8 +29,14 @@ function listFormDrafts(local: Local): FormDraft[] {
   );
 }
 
-export function findFormDraft(local: Local, path: string): FormDraft | undefined {
-  return formDraftSchema.safeParse(local.get(KEY_PREFIX + path)).data;
+/** The app can end after a save and before its draft is removed. */
+function wasSaved({ newId }: FormDraft, { visible }: DeviceState): boolean {
+  return Boolean(visible.objects.get(newId) ?? visible.classes.get(newId));
+}
+
+export function findFormDraft(state: DeviceState, path: string): FormDraft | undefined {
+  const draft = formDraftSchema.safeParse(state.local.get(KEY_PREFIX + path)).data;
+  return draft && !wasSaved(draft, state) ? draft : undefined;
 }
 
 export function mediaKeysInFormDrafts(local: Local): Set<string> {
@@ -38,7 +45,7 @@ export function mediaKeysInFormDrafts(local: Local): Set<string> {
 
 /**
  * The draft to go back to at launch. It is offered once, so that a form which fails to open cannot block every launch.
- * Drafts of a class that is gone for good are removed.
+ * Drafts that were saved, or whose class is gone for good, are removed.
  */
 export async function takeDraftToResume(store: AccountStore): Promise<FormDraft | undefined> {
   const { local, classes } = store.snapshot();
@@ -47,53 +54,51 @@ export async function takeDraftToResume(store: AccountStore): Promise<FormDraft 
   for (const draft of listFormDrafts(local)) {
     const isItsClass = ({ id }: { id: string }): boolean => id === draft.classId;
     const canOpen = !draft.classId || classes.some(isItsClass);
-    if (canOpen && !draft.wasOffered) resumed = draft;
-    if (!canOpen && !recoverable.some(isItsClass)) await store.setLocal(KEY_PREFIX + draft.path, undefined);
+    const isOrphaned = !canOpen && !recoverable.some(isItsClass);
+    if (isOrphaned || wasSaved(draft, store.state)) await store.setLocal(KEY_PREFIX + draft.path, undefined);
+    else if (canOpen && !draft.wasOffered) resumed = draft;
   }
   if (resumed) await store.setLocal(KEY_PREFIX + resumed.path, { ...resumed, wasOffered: true });
   return resumed;
 }
 
 export interface DraftWriter {
-  /** Soon stores what `read` then gives. Undefined means that the form has nothing to keep. */
+  /** Stores what `read` gives at the store's next turn. Undefined means that the form has nothing to keep. */
   keep(read: () => Omit<FormDraft, 'path'> | undefined): void;
-  flush(): Promise<void>;
   /** Removes the draft, and keeps none from then on. */
   end(): Promise<void>;
 }
 
+/** Changes that come while a write waits for its turn join that write. */
 export function createDraftWriter(store: AccountStore, path: string): DraftWriter {
   const key = KEY_PREFIX + path;
   let readLatest: Parameters<DraftWriter['keep']>[0] | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isQueued = false;
   let hasEnded = false;
 
-  async function flush(): Promise<void> {
-    clearTimeout(timer);
-    timer = undefined;
-    if (!readLatest) return;
-    const parts = readLatest();
-    readLatest = undefined;
+  function planWrite({ local }: DeviceState): StateChange | undefined {
+    isQueued = false;
+    const parts = hasEnded ? undefined : readLatest?.();
     const json = JSON.stringify(parts && { path, ...parts });
+    if (JSON.stringify(local.get(key)) === json) return undefined;
     // A copy, since react-hook-form changes its values in place.
-    const change = { local: new Map([[key, json && JSON.parse(json)]]) };
-    await store
-      .update(({ local }) => (JSON.stringify(local.get(key)) === json ? undefined : change))
-      // The form itself stays filled, and Save says if the disk is full.
-      .catch(() => undefined);
+    return { local: new Map([[key, json && JSON.parse(json)]]) };
+  }
+
+  function write(): Promise<void> {
+    isQueued = true;
+    // The form itself stays filled, and Save says if the disk is full.
+    return store.update(planWrite).catch(() => undefined);
   }
 
   return {
-    flush,
     keep(read) {
-      if (hasEnded) return;
       readLatest = read;
-      timer ??= setTimeout(flush, WRITE_DELAY_MS);
+      if (!isQueued && !hasEnded) void write();
     },
     end() {
       hasEnded = true;
-      readLatest = () => undefined;
-      return flush();
+      return write();
     },
   };
 }

@@ -39,7 +39,7 @@ export function useClassForm(dataClass: ClassData | undefined): ClassFormControl
     hasChanges: form.formState.isDirty || restored !== undefined,
     readDraft: () => ({ content: { opened: opened.current, edited: typedDesignOf(getValues()) } }),
   });
-  const saveClass = useSaveClass(dataClass);
+  const saveClass = useSaveClass(dataClass, draft.newId);
 
   async function saveAndLeave(values: ClassForm): Promise<void> {
     if (!(await saveClass(opened.current, designOf(values)))) return;

@@ -11,8 +11,8 @@ import { describeLoss } from './lossTexts';
 
 type SaveClass = (opened: ClassDesign, design: ClassDesign) => Promise<boolean>;
 
-/** Stores a design as a new class, or how it differs from `opened` over `current`. Resolves with whether it did. */
-export function useSaveClass(current: ClassData | undefined): SaveClass {
+/** Stores a design as the class `newId`, or how it differs from `opened` over `current`. Resolves with whether it did. */
+export function useSaveClass(current: ClassData | undefined, newId: string): SaveClass {
   const save = useSave();
   const notation = useNotation();
   const formatter = useFormatter();
@@ -20,7 +20,7 @@ export function useSaveClass(current: ClassData | undefined): SaveClass {
   const { t } = useTranslation();
 
   async function create(design: ClassDesign): Promise<boolean> {
-    const { classId, change } = planNewClass(design);
+    const { classId, change } = planNewClass(design, newId);
     if (!(await save(change))) return false;
     toast({
       message: t('classEditor.created', { name: design.name }),

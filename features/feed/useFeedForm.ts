@@ -70,7 +70,8 @@ export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) =>
   const isPresetOn = useWatch({ control, name: PROPERTY_OPTIONS }).some((id) => id === presetId);
 
   const hasMapped = session.choices.columns.size > 0 || Object.values(session.choices.layout).some(Boolean);
-  const hasChanges = Object.keys(formState.dirtyFields).length > 0 || hasMapped;
+  const hasChanges =
+    Object.keys(formState.dirtyFields).length > 0 || hasMapped || draft.restored !== undefined;
   const finish = useKeptForm({
     draft,
     subscribe,

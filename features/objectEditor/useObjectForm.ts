@@ -105,7 +105,8 @@ export function useObjectForm({
       return false;
     }
     const views = viewsShowingTimes(dataClass, values);
-    return (await save({ objects: [{ id: objectId, classId, values }], views }))?.skipped === 0;
+    const id = objectId ?? draft.newId;
+    return (await save({ objects: [{ id, classId, values }], views }))?.skipped === 0;
   }
 
   async function submit(onSaved: () => void): Promise<void> {

@@ -21,8 +21,10 @@ export interface ClassDesign extends Pick<DataClass, 'name' | 'icon' | 'color'> 
 
 const LOOKS = ['name', 'icon', 'color'] as const;
 
-export function planNewClass({ properties, ...looks }: ClassDesign): { classId: string; change: Change } {
-  const classId = createId();
+export function planNewClass(
+  { properties, ...looks }: ClassDesign,
+  classId = createId(),
+): { classId: string; change: Change } {
   const change = {
     classes: [{ ...looks, id: classId }],
     properties: properties.map((property, order) => ({ ...property, classId, order })),

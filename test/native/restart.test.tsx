@@ -35,7 +35,6 @@ async function createBirds() {
 
   /** Nothing that the app does while it is taken down reaches the disk, as when its process is ended. */
   async function endApp() {
-    moveAppTo('background');
     await settle();
     for (const { value } of opening.mock.results) await (await value).closeAsync();
     screen.unmount();
@@ -51,6 +50,16 @@ async function createBirds() {
     wrenPath: `/class/${birds.id}/object/${wrenId}`,
     newPath: `/class/${birds.id}/new-object`,
     endApp,
+    /** Nothing reaches the disk after the next transaction. */
+    async stallAfterNextCommit() {
+      await settle();
+      const database = await opening.mock.results.at(-1)!.value;
+      const execute = database.execAsync.bind(database);
+      database.execAsync = async (sql: string) => {
+        await execute(sql);
+        if (sql === 'COMMIT') database.execAsync = () => Promise.reject(new Error('The app has ended.'));
+      };
+    },
     async restart() {
       await endApp();
       phone.open();
@@ -206,5 +215,22 @@ test.each([
   await expectField(label, text);
   await press('Save');
   await waitFor(() => expect(screen.queryByLabelText(label)).toBeNull());
+  await phone.expectNoDraft();
+});
+
+test.each([
+  ['class', () => '/new-class', '/classes'],
+  ['object', (id: string) => `/class/${id}/new-object`, '/objects'],
+])('a new %s that was saved just before the app ended is not offered again', async (_, pathOf, records) => {
+  const phone = await createBirds();
+  phone.open(pathOf(phone.id));
+  await type('Name', 'Robin');
+  await phone.stallAfterNextCommit();
+  await press('Save');
+  await phone.endApp();
+
+  phone.open(pathOf(phone.id));
+  await expectField('Name', '');
+  await waitFor(async () => expect((await phone.api.get(records)).body).toHaveLength(2));
   await phone.expectNoDraft();
 });
