@@ -44,6 +44,8 @@ test('signing out stops the feed that this device polls', async () => {
   await type('URL', 'http://sensor.invalid/now');
   await press('Start');
   await expectState('running');
+  // The device has yet to store the server's answer.
+  await act(() => jest.advanceTimersByTimeAsync(100));
   act(() => router.push('/settings'));
   await press('Sign out');
   await expectText('Sign out?');
