@@ -71,6 +71,14 @@ export function* asPart<T>(index: number, count: number, steps: Steps<T>): Steps
   }
 }
 
+/** Runs `steps` and reports `done` throughout, for what is too small a part of the work to move its bar. */
+export function* withProgress<T>(done: number, steps: Steps<T>): Steps<T> {
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    yield done;
+  }
+}
+
 /** Hands `work` the indexes below `count` as ranges, and pauses after each. */
 export function* inBatches(
   count: number,
@@ -100,4 +108,11 @@ export function* forEachInSteps<T>(given: Iterable<T>, visit: (item: T) => void)
     items.slice(from, from + RECORDS_PER_STEP).forEach(visit);
     yield from / items.length;
   }
+}
+
+/** `items.filter(test)`, with the same pauses. */
+export function* filterInSteps<T>(items: readonly T[], test: (item: T) => boolean): Steps<T[]> {
+  const kept: T[] = [];
+  yield* forEachInSteps(items, (item) => test(item) && kept.push(item));
+  return kept;
 }

@@ -1,5 +1,6 @@
 import { createId, FEED_MESSAGE_LENGTH, justAfter, type Feed } from '@rowlark/core';
 import { createListeners } from '../listeners';
+import type { Steps } from '../steps';
 import type { Change } from '../store/save';
 import type { FeedClock } from './feedClock';
 import type { fetchReply } from './fetchReply';
@@ -86,13 +87,13 @@ export class FeedPoller {
       lastRunAt: last?.at ?? null,
       lastMessage: last?.message.slice(0, FEED_MESSAGE_LENGTH) ?? '',
     };
-    const change = (): Change => {
+    function* change(): Steps<Change> {
       const feed = store.state.visible.feeds.get(ended.id);
       if (!feed || feed.state === state || runKey(feed) !== runKey(ended)) return {};
       // No person chose an error, so it loses to whatever one has done elsewhere.
       const updatedAt = state === 'error' ? justAfter(feed) : undefined;
       return { feeds: [{ id: feed.id, state, updatedAt, ...lastRun }] };
-    };
+    }
     return store.save(change).catch(() => undefined);
   }
 

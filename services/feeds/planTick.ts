@@ -1,6 +1,6 @@
 import type { DataObject, Edit, Feed, Values } from '@rowlark/core';
 import { matchRows, mediaAt, valuesAt, type Rows } from '../importing';
-import type { Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../steps';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
 import type { ReadReply } from './readReply';
@@ -78,12 +78,13 @@ export function* planTick(
   const fetchTime = timeProperty && { [timeProperty.id]: fetchedAt };
   const blanks = blankRow(options);
   const written = new Map<number, Edit<'objects'>>();
-  for (const { row, object } of paired) {
+  yield* forEachInSteps(paired, ({ row, object }) => {
     const values = differences(object, { ...blanks, ...valuesAt(rows, row) });
     if (values) written.set(row, { id: object.id, feedId, values: { ...values, ...fetchTime } });
-  }
-  for (const row of match.fresh)
+  });
+  yield* forEachInSteps(match.fresh, (row) => {
     written.set(row, { classId, feedId, values: { ...valuesAt(rows, row), ...fetchTime } });
+  });
 
   const inReply = new Set(paired.map(({ object }) => object));
   const earlier = owned.filter((object) => !inReply.has(object));

@@ -1,6 +1,6 @@
 import { justAfter, type Feed } from '@rowlark/core';
 import { countWarnings, type ImportTarget } from '../importing';
-import { runInSlices, runNow } from '../steps';
+import { runInSlices } from '../steps';
 import type { AccountStore } from '../store/accountStore';
 import { canWrite } from '../store/deviceState';
 import type { ClassData } from '../store/snapshot';
@@ -43,11 +43,11 @@ export async function storeReply(
   const planned = await runInSlices(planTick(feed, read, dataClass, fetchedAt), { signal });
 
   let halt: TickReport['halt'];
-  const saved = await store.save(() => {
+  const saved = await store.save(function* () {
     if (signal.aborted) throw new Error('The tick was cancelled.');
     // An edit or a pull may have come between the slices.
     const latest = classOf(store, feed);
-    const change = latest === dataClass ? planned : runNow(planTick(feed, read, latest, fetchedAt));
+    const change = latest === dataClass ? planned : yield* planTick(feed, read, latest, fetchedAt);
     halt = findHalt(store, feed, change);
     if (halt) return {};
     if (!mapping) return change;

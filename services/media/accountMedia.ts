@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { call, download, type Backend, type BackendError } from '../backend/backend';
 import { chunksOf } from '../files';
 import { mediaKeysInFormDrafts } from '../formDrafts';
+import { runInSlices } from '../steps';
 import type { AccountStore } from '../store/accountStore';
 import type { SyncLoop } from '../sync/syncLoop';
 import type { DeviceFile, MediaFolders, PickedFile } from './folder';
@@ -177,10 +178,13 @@ export class AccountMedia {
   /** Brings the device's own files in line with the records. What fails here is taken up by the next review. */
   private review(isUnwanted: (own: OwnFile) => boolean = () => false): Promise<void> {
     const run = async (): Promise<void> => {
-      await this.store.update((state) => localChange(filesThatChangedSides(state)));
+      await this.store.updateInSteps(function* (state) {
+        return localChange(yield* filesThatChangedSides(state));
+      });
       this.uploads.wake();
       await this.reclaimMissing();
-      const delivered = deliveredFiles(this.store.state).filter(({ key }) => !this.heldKeys.has(key));
+      const onServer = await runInSlices(deliveredFiles(this.store.state));
+      const delivered = onServer.filter(({ key }) => !this.heldKeys.has(key));
       for (const own of delivered) if (own.kind === 'picture') await this.moveToSeen(own.key);
       const dropped = [...delivered, ...listOwnFiles(this.store.state.local).filter(isUnwanted)];
       for (const own of dropped) await this.folders.unsent.remove(fileNameOf(own));

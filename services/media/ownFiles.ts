@@ -1,4 +1,5 @@
 import type { MediaFailure, MediaKind, Patch } from '@rowlark/core';
+import { forEachInSteps, type Steps } from '../steps';
 import { UNSENT_LOCAL_PREFIX } from '../store/snapshot';
 import type { DeviceState } from '../store/types';
 
@@ -50,12 +51,12 @@ export function localChange(
 }
 
 /** Those of `files` to which none of the records refers. */
-function unusedBy(files: readonly OwnFile[], lists: () => (readonly Patch[])[]): OwnFile[] {
+function* unusedBy(files: readonly OwnFile[], lists: () => (readonly Patch[])[]): Steps<OwnFile[]> {
   const unused = new Map<unknown, OwnFile>(files.map((file) => [file.key, file]));
   for (const records of files.length > 0 ? lists() : []) {
-    for (const record of records) {
-      for (const id in record.values) unused.delete(record.values[id]);
-    }
+    yield* forEachInSteps(records, ({ values }) => {
+      if (unused.size > 0) for (const id in values) unused.delete(values[id]);
+    });
   }
   return [...unused.values()];
 }
@@ -64,7 +65,7 @@ function unsentRecords({ outbox, notSaved }: DeviceState): (readonly Patch[])[] 
   return [...outbox.map(({ patches }) => patches), ...notSaved.map(({ records }) => records)];
 }
 
-function unusedFiles(state: DeviceState, files: readonly OwnFile[]): OwnFile[] {
+function unusedFiles(state: DeviceState, files: readonly OwnFile[]): Steps<OwnFile[]> {
   return unusedBy(files, () => [...unsentRecords(state), state.visible.objects.all()]);
 }
 
@@ -72,16 +73,16 @@ function unusedFiles(state: DeviceState, files: readonly OwnFile[]): OwnFile[] {
  * A draft becomes saved when an object refers to it, and then uploads whatever happens to that object, since an undo
  * may need it. A refused file that was taken out of its object is a draft again.
  */
-export function filesThatChangedSides(state: DeviceState): OwnFile[] {
+export function* filesThatChangedSides(state: DeviceState): Steps<OwnFile[]> {
   const candidates = listOwnFiles(state.local).filter(({ isSaved, failure }) => !isSaved || failure);
-  const unused = new Set(unusedFiles(state, candidates));
+  const unused = new Set(yield* unusedFiles(state, candidates));
   return candidates
     .filter((file) => file.isSaved === unused.has(file))
     .map((file) => ({ ...file, isSaved: !file.isSaved }));
 }
 
 /** The device's copy is no longer needed when both the file and every object with it are on the server. */
-export function deliveredFiles(state: DeviceState): OwnFile[] {
+export function deliveredFiles(state: DeviceState): Steps<OwnFile[]> {
   const stored = listOwnFiles(state.local).filter(({ key }) => state.assets.get(key)?.status === 'stored');
   return unusedBy(stored, () => unsentRecords(state));
 }

@@ -67,19 +67,19 @@ export class AccountStore {
   readonly subscribe = this.listeners.subscribe;
 
   /** The gate that every write passes. Throws `SaveRefusedError`, or SQLite's error, having stored nothing. */
-  save(change: Change | (() => Change), onProgress?: Progress): Promise<SaveResult> {
+  save(change: Change | (() => Steps<Change>), onProgress?: Progress): Promise<SaveResult> {
     return this.inTurn(async () => {
       const [savedAt, now] = [this.clock.now(), this.now()];
       // A plan can run out with no pull to say so.
       if (this.latestSnapshot?.canWrite && !canWrite(this.current.pull, now)) this.publish();
       const stamp = { updatedAt: new Date(now).toISOString(), changeId: createShortId() };
-      const edits = typeof change === 'function' ? change() : change;
+      const edits = typeof change === 'function' ? await runInSlices(change()) : change;
       const { batches, visible, result } = await runInSlices(
         planSave(edits, visibleAccount(this.current, now), stamp),
         { onProgress: (done) => onProgress?.(done / 2) },
       );
       if (batches.length === 0) return result;
-      const outbox = enqueue(this.current.outbox, batches, savedAt, this.underWay);
+      const outbox = await runInSlices(enqueue(this.current.outbox, batches, savedAt, this.underWay));
       const onlyAppends = this.current.outbox.every((item, index) => item === outbox[index]);
       await this.commit({ outbox }, onlyAppends ? visible : undefined, (done) =>
         onProgress?.((1 + done) / 2),
@@ -99,11 +99,10 @@ export class AccountStore {
 
   /** Moves the save of an item that keeps failing to Not saved, so that those behind it can go. */
   setAside(item: OutboxItem): Promise<void> {
-    return this.update((state) => {
+    return this.updateInSteps(function* (state) {
       if (!state.outbox.includes(item)) return undefined;
       const save = state.outbox.filter(({ savedAt }) => savedAt === item.savedAt);
-      const { outbox, notSaved } = rejectItems(state, save, { reason: 'setAside' });
-      return { outbox, notSaved };
+      return yield* rejectItems(state, save, { reason: 'setAside' });
     });
   }
 

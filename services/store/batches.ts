@@ -1,19 +1,20 @@
 import { mediaKeyForUrl, type MediaSource, type Patch } from '@rowlark/core';
+import { forEachInSteps, type Steps } from '../steps';
 
 export function isFeedOwned({ feedId }: Patch): boolean {
   return Boolean(feedId);
 }
 
-export function mediaUsedBy(patches: readonly Patch[], media: readonly MediaSource[]): MediaSource[] {
+export function* mediaUsedBy(patches: readonly Patch[], media: readonly MediaSource[]): Steps<MediaSource[]> {
   if (media.length === 0) return [];
   const unused = new Map<unknown, MediaSource>(media.map((source) => [mediaKeyForUrl(source), source]));
   const used: MediaSource[] = [];
-  for (const { values } of patches) {
+  yield* forEachInSteps(patches, ({ values }) => {
     for (const id in values) {
       const source = unused.get(values[id]);
       if (source && unused.delete(values[id])) used.push(source);
     }
-  }
+  });
   return used;
 }
 

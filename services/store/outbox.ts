@@ -6,6 +6,7 @@ import {
   type Patch,
   type RecordKind,
 } from '@rowlark/core';
+import { forEachInSteps, type Steps } from '../steps';
 import { appended, isFeedOwned, mediaUsedBy } from './batches';
 import type { DeviceState, OutboxItem } from './types';
 
@@ -14,16 +15,20 @@ export function itemOf({ kind, patches, media }: Batch, savedAt: number): Omit<O
 }
 
 /** Undefined drops a patch, and an item left empty goes. What is untouched keeps its identity. */
-export function replacePatches(
+export function* replacePatches(
   outbox: readonly OutboxItem[],
   replacementOf: (patch: Patch, item: OutboxItem) => Patch | undefined,
-): readonly OutboxItem[] {
-  const result = outbox.flatMap((item) => {
-    const patches = item.patches.flatMap((patch) => replacementOf(patch, item) ?? []);
-    if (item.patches.every((patch, index) => patch === patches[index])) return item;
-    if (patches.length === 0) return [];
-    return { ...item, ...itemOf({ ...item, patches }, item.savedAt) };
-  });
+): Steps<readonly OutboxItem[]> {
+  const result: OutboxItem[] = [];
+  for (const item of outbox) {
+    const patches: Patch[] = [];
+    yield* forEachInSteps(item.patches, (patch) => {
+      const replacement = replacementOf(patch, item);
+      if (replacement) patches.push(replacement);
+    });
+    if (item.patches.every((patch, index) => patch === patches[index])) result.push(item);
+    else if (patches.length > 0) result.push({ ...item, ...itemOf({ ...item, patches }, item.savedAt) });
+  }
   return outbox.every((item, index) => item === result[index]) ? outbox : result;
 }
 
@@ -49,12 +54,12 @@ function restlessSourceOf({ kind, patches }: Batch): string | undefined {
     : undefined;
 }
 
-function foldIn(
+function* foldIn(
   outbox: readonly OutboxItem[],
   batch: Batch,
   savedAt: number,
   canFold: (item: OutboxItem) => boolean,
-): readonly OutboxItem[] {
+): Steps<readonly OutboxItem[]> {
   const { kind } = batch;
   const earlier = outbox.filter(canFold);
   // A patch cannot move behind one that is based on it.
@@ -70,29 +75,34 @@ function foldIn(
     ...earlier.flatMap(({ patches }) => patches.filter((patch) => moved.has(patch))),
     ...batch.patches,
   ];
-  const patches = [...groupBy(inOrder, ({ id }) => id).values()]
-    .map((chain) => composeChain(kind, chain))
-    .filter(({ presence, basedOn }) => presence !== 'erased' || basedOn);
-  const media = mediaUsedBy(
+  const patches: Patch[] = [];
+  yield* forEachInSteps([...groupBy(inOrder, ({ id }) => id).values()], (chain) => {
+    const patch = composeChain(kind, chain);
+    if (patch.presence !== 'erased' || patch.basedOn) patches.push(patch);
+  });
+  const media = yield* mediaUsedBy(
     patches,
     [...earlier, batch].flatMap((item) => item.media),
   );
-  const others = replacePatches(outbox, (patch) => (moved.has(patch) ? undefined : patch));
+  const others = yield* replacePatches(outbox, (patch) => (moved.has(patch) ? undefined : patch));
   return appended(others, patches.length > 0 ? [itemOf({ kind, patches, media }, savedAt)] : []);
 }
 
 /** `underWay` holds the items that the server may already have, which are left as they are. */
-export function enqueue(
+export function* enqueue(
   outbox: readonly OutboxItem[],
   batches: readonly Batch[],
   savedAt: number,
   underWay: ReadonlySet<OutboxItem>,
-): readonly OutboxItem[] {
-  return batches.reduce((queued, batch) => {
+): Steps<readonly OutboxItem[]> {
+  let queued = outbox;
+  for (const batch of batches) {
     const source = restlessSourceOf(batch);
-    if (source === undefined) return appended(queued, [itemOf(batch, savedAt)]);
-    return foldIn(queued, batch, savedAt, (item) => !underWay.has(item) && restlessSourceOf(item) === source);
-  }, outbox);
+    const canFold = (item: OutboxItem): boolean => !underWay.has(item) && restlessSourceOf(item) === source;
+    if (source === undefined) queued = appended(queued, [itemOf(batch, savedAt)]);
+    else queued = yield* foldIn(queued, batch, savedAt, canFold);
+  }
+  return queued;
 }
 
 /** Without a subscription, view settings and bare requests to download stay on the device until the server will take them. */

@@ -40,16 +40,23 @@ function* requeue(
       queued[kind].set(record.id, applyPatch(kind, current, patch));
     });
     if (patches.length > 0)
-      outbox = appended(outbox, [itemOf({ kind, patches, media: mediaUsedBy(patches, media) }, savedAt)]);
+      outbox = appended(outbox, [
+        itemOf({ kind, patches, media: yield* mediaUsedBy(patches, media) }, savedAt),
+      ]);
   }
 
-  const lost = entries.flatMap((entry) =>
-    entry.properties.flatMap((then) =>
-      lostValueEntries(state, entry, then, state.visible.properties.get(then.id) ?? then),
-    ),
-  );
+  const lost: Omit<NotSavedEntry, 'position'>[] = [];
+  for (const entry of entries) {
+    for (const then of entry.properties) {
+      const now = state.visible.properties.get(then.id) ?? then;
+      lost.push(...(yield* lostValueEntries(state, entry, then, now)));
+    }
+  }
   const moved = new Set(entries.flatMap(({ records }) => records));
-  const staying = withoutRecords(state.notSaved, (record, entry) => canRetry(entry) && moved.has(record));
+  const staying = yield* withoutRecords(
+    state.notSaved,
+    (record, entry) => canRetry(entry) && moved.has(record),
+  );
   return { outbox, notSaved: appended(staying, lost) };
 }
 

@@ -13,7 +13,7 @@ import {
   type Write,
   type WriteReport,
 } from '@rowlark/core';
-import type { Steps } from '../steps';
+import { withProgress, type Steps } from '../steps';
 import { mediaUsedBy } from './batches';
 import { noChanges } from './deviceState';
 import { StagedAccount } from './stagedAccount';
@@ -65,7 +65,7 @@ export function* planSave(
     const patches = writes.flatMap(({ patch }) => patch ?? []);
     const offered = (kind === 'objects' && change.media) || [];
     // Objects past the cap need no downloads.
-    const media = refused.length > 0 ? mediaUsedBy(patches, offered) : offered;
+    const media = refused.length > 0 ? yield* withProgress(1, mediaUsedBy(patches, offered)) : offered;
     if (patches.length + media.length > 0) batches.push({ kind, patches, media });
     for (const { after } of writes) visible[kind].set(after.id, after);
     result.writes[kind] = writes;

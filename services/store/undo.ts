@@ -2,6 +2,7 @@ import {
   classIdOf,
   fieldsOf,
   isLive,
+  memoize,
   RECORD_KINDS,
   type Edit,
   type Patch,
@@ -10,6 +11,7 @@ import {
   type Values,
   type Write,
 } from '@rowlark/core';
+import { filterInSteps, forEachInSteps, type Steps } from '../steps';
 import type { Change, SaveResult } from './save';
 
 function objectReversalOf({ before, after, patch }: Write<'objects'>): Edit<'objects'> {
@@ -33,35 +35,35 @@ function reversalOf(kind: RecordKind, write: Write<RecordKind>): Edit<RecordKind
 }
 
 /** The change that takes a save back. What has been edited since is left as it is, with all that it needs. */
-export function undoOf({ writes }: SaveResult, visible: RecordSets): Change {
-  const untouched = (kind: RecordKind): Write<RecordKind>[] =>
-    (writes[kind] ?? []).filter(({ before, after }) => {
+export function* undoOf({ writes }: SaveResult, visible: RecordSets): Steps<Change> {
+  const untouched = (kind: RecordKind): Steps<Write<RecordKind>[]> =>
+    filterInSteps(writes[kind] ?? [], ({ before, after }) => {
       const current = visible[kind].get(after.id);
       // A new record that the server refused is reversed too, or Not saved would bring it back later.
       return current ? current.changeId === after.changeId : !before;
     });
-  const reversedObjectIds = new Set(untouched('objects').map(({ after }) => after.id));
+  const reversedObjectIds = new Set((yield* untouched('objects')).map(({ after }) => after.id));
   const newClassIds = (writes.classes ?? []).flatMap(({ before, after }) => (before ? [] : after.id));
+  const objectsLeftIn = memoize((classId: string) =>
+    visible.objects.ofClass(classId).filter((object) => isLive(object) && !reversedObjectIds.has(object.id)),
+  );
 
   function mustStay(kind: RecordKind, { before, after }: Write<RecordKind>): boolean {
     if (before || kind === 'objects') return false;
     // The class's own tombstone hides these, and restoring it should bring them back.
     if (kind !== 'classes' && newClassIds.includes(classIdOf(after))) return true;
-    return visible.objects
-      .ofClass(classIdOf(after))
-      .some(
-        (object) =>
-          isLive(object) &&
-          !reversedObjectIds.has(object.id) &&
-          (kind === 'classes' || (object.values[after.id] ?? null) !== null),
-      );
+    return objectsLeftIn(classIdOf(after)).some(
+      ({ values }) => kind === 'classes' || (values[after.id] ?? null) !== null,
+    );
   }
 
-  const entries = RECORD_KINDS.map((kind) => [
-    kind,
-    untouched(kind)
-      .filter((write) => !mustStay(kind, write))
-      .map((write) => reversalOf(kind, write)),
-  ]);
-  return Object.fromEntries(entries) as Change;
+  const change: Partial<Record<RecordKind, Edit<RecordKind>[]>> = {};
+  for (const kind of RECORD_KINDS) {
+    const reversals: Edit<RecordKind>[] = [];
+    yield* forEachInSteps(yield* untouched(kind), (write) => {
+      if (!mustStay(kind, write)) reversals.push(reversalOf(kind, write));
+    });
+    change[kind] = reversals;
+  }
+  return change as Change;
 }

@@ -34,11 +34,11 @@ export function* confirmPush(
   const change = {
     mirror,
     assets,
-    outbox: replacePatches(
+    outbox: yield* replacePatches(
       state.outbox.filter((item) => !items.includes(item)),
       (patch) => (sent.has(patch) ? undefined : patch),
     ),
-    notSaved: withoutSuperseded(state.notSaved, (kind, id) => mirror[kind].get(id)),
+    notSaved: yield* withoutSuperseded(state.notSaved, (kind, id) => mirror[kind].get(id)),
     pull: {
       ...state.pull,
       checksum: yield* checksumAfter(state, mirror),

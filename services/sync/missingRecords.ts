@@ -60,7 +60,8 @@ export function* itemsToSendAgain(
       asset.sourceUrl === null ? [] : [{ kind: asset.kind, sourceUrl: asset.sourceUrl }],
     );
     const position = (outbox[0]?.position ?? 0) - RECORD_KINDS.length + index;
-    items.push({ ...itemOf({ kind, patches, media: mediaUsedBy(patches, sources) }, savedAt), position });
+    const media = yield* mediaUsedBy(patches, sources);
+    items.push({ ...itemOf({ kind, patches, media }, savedAt), position });
   }
   return items;
 }

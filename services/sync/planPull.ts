@@ -34,22 +34,24 @@ function pullStateAfter({ checksum, clockOffset }: PullState, pulled: Pulled): P
   };
 }
 
-function keepLostValues(state: DeviceState, pulled: Pulled): DeviceState {
-  const { outbox, visible, notSaved } = state;
+function* keepLostValues(state: DeviceState, pulled: Pulled): Steps<DeviceState> {
+  const { outbox, visible } = state;
   if (pulled.properties.length === 0) return state;
   const records = [...patchChains(outbox, 'objects').keys()].flatMap((id) => visible.objects.get(id) ?? []);
   const unsent = { kind: 'objects', records, media: outbox.flatMap(({ media }) => media) } as const;
-  const lost = pulled.properties.flatMap((property) => {
+  let { notSaved } = state;
+  for (const property of pulled.properties) {
     const [shown, held] = [visible.properties.get(property.id), state.mirror.properties.get(property.id)];
-    if (!shown || !held || compareVersions(property, held) <= 0 || isSameStamp(property, shown)) return [];
+    if (!shown || !held || compareVersions(property, held) <= 0 || isSameStamp(property, shown)) continue;
     const readsAsBefore = isDeepEqual([held.presence, held.retypes], [property.presence, property.retypes]);
-    return readsAsBefore ? [] : lostValueEntries(state, unsent, shown, property);
-  });
-  return { ...state, notSaved: appended(notSaved, lost) };
+    if (!readsAsBefore)
+      notSaved = appended(notSaved, yield* lostValueEntries(state, unsent, shown, property));
+  }
+  return { ...state, notSaved };
 }
 
 /** Unsent changes to records that were erased elsewhere, by themselves or with their class, wait in Not saved. */
-function keepOrphans(state: DeviceState, pulled: Pulled, forgotten: RecordChanges): DeviceState {
+function* keepOrphans(state: DeviceState, pulled: Pulled, forgotten: RecordChanges): Steps<DeviceState> {
   const goneClassIds = new Set([...erasedClassIds(pulled), ...forgotten.classes.keys()]);
   if (goneClassIds.size === 0 && !pulled.isWhole) return state;
   let result = state;
@@ -61,9 +63,9 @@ function keepOrphans(state: DeviceState, pulled: Pulled, forgotten: RecordChange
       else if (forgotten[kind].has(id) && state.visible[kind].get(id)?.presence === 'live')
         rejections.set(id, { reason: 'erasedElsewhere' });
     }
-    result = moveToNotSaved(result, kind, rejections);
+    result = yield* moveToNotSaved(result, kind, rejections);
   }
-  const outbox = replacePatches(result.outbox, (patch) =>
+  const outbox = yield* replacePatches(result.outbox, (patch) =>
     goneClassIds.has(patch.classId ?? '') ? undefined : patch,
   );
   return { ...result, outbox };
@@ -100,7 +102,7 @@ export function* planPull(state: DeviceState, pulled: Pulled): Steps<StateChange
   const onServer = (kind: RecordKind, id: string): RecordOf | undefined =>
     recordAfter(state.mirror, mirror, kind, id);
   // Done while the device still knows the classes and properties as the user saw them.
-  const kept = keepOrphans(keepLostValues(state, pulled), pulled, forgotten);
+  const kept = yield* keepOrphans(yield* keepLostValues(state, pulled), pulled, forgotten);
   const rebased = yield* rebaseOutbox(kept, (kind, id) => lost[kind].get(id) ?? onServer(kind, id));
   if (!pulled.isWhole && pulled.pageCount === 1 && rebased === state.outbox && isDeepEqual(pull, state.pull))
     return undefined;
@@ -114,7 +116,7 @@ export function* planPull(state: DeviceState, pulled: Pulled): Steps<StateChange
     ...(yield* itemsToSendAgain(state, lost, mirror, serverTime - pull.clockOffset)),
     ...unconfirmed,
   ];
-  const notSaved = withoutSuperseded(kept.notSaved, onServer);
+  const notSaved = yield* withoutSuperseded(kept.notSaved, onServer);
   dropOldTombstones(state, mirror, serverTime);
   return { mirror, outbox, notSaved, inbox: [], pull, assets };
 }

@@ -50,5 +50,7 @@ export function* rebaseOutbox(
       replacements.set(unsent[unsent.length - 1] as Patch, rebase(kind, id, unsent));
     });
   }
-  return replacePatches(outbox, (patch) => (replacements.has(patch) ? replacements.get(patch) : patch));
+  return yield* replacePatches(outbox, (patch) =>
+    replacements.has(patch) ? replacements.get(patch) : patch,
+  );
 }

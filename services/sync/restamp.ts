@@ -1,4 +1,5 @@
 import { isStampAhead, stampAfter, type Patch } from '@rowlark/core';
+import type { Steps } from '../steps';
 import { replacePatches } from '../store/outbox';
 import type { DeviceState, StateChange } from '../store/types';
 
@@ -6,10 +7,14 @@ import type { DeviceState, StateChange } from '../store/types';
  * The server found stamps ahead of its clock, so the device's clock has jumped since the last pull. Each such
  * patch gets the time at which it was really saved, and still beats the version that it was based on.
  */
-export function restampOutbox(state: DeviceState, serverTime: number, deviceTime: number): StateChange {
+export function* restampOutbox(
+  state: DeviceState,
+  serverTime: number,
+  deviceTime: number,
+): Steps<StateChange> {
   const clockOffset = serverTime - deviceTime;
   const latest = new Map<string, Patch>();
-  const outbox = replacePatches(state.outbox, (patch, { kind, savedAt }) => {
+  const outbox = yield* replacePatches(state.outbox, (patch, { kind, savedAt }) => {
     const key = `${kind} ${patch.id}`;
     const base = latest.get(key) ?? state.mirror[kind].get(patch.id);
     latest.set(key, patch);

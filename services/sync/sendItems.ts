@@ -1,6 +1,7 @@
 import { errorBodySchema, groupBy, pushAnswerSchema, RECORD_KINDS, type PushAnswer } from '@rowlark/core';
 import { z } from 'zod';
 import type { Backend } from '../backend/backend';
+import type { Steps } from '../steps';
 import type { AccountStore } from '../store/accountStore';
 import { moveToNotSaved, rejectItems } from '../store/notSaved';
 import { patchChains } from '../store/outbox';
@@ -31,16 +32,16 @@ function areBasedOnMirror({ mirror }: DeviceState, items: readonly OutboxItem[])
   );
 }
 
-function holdRefused(state: DeviceState, refused: PushAnswer['refused']): StateChange {
+function* holdRefused(state: DeviceState, refused: PushAnswer['refused']): Steps<StateChange> {
   // After a lapse, view settings wait in the outbox for a renewal.
   const held = refused.filter(({ kind, reason }) => kind !== 'views' || reason !== 'lapsed');
   const byKind = groupBy(held, ({ kind }) => kind);
-  const { outbox, notSaved } = RECORD_KINDS.reduce(
-    (current, kind) =>
-      moveToNotSaved(current, kind, new Map(byKind.get(kind)?.map((refusal) => [refusal.id, refusal]))),
-    state,
-  );
-  return { outbox, notSaved };
+  let moved = state;
+  for (const kind of RECORD_KINDS) {
+    const rejections = new Map(byKind.get(kind)?.map((refusal) => [refusal.id, refusal]));
+    moved = yield* moveToNotSaved(moved, kind, rejections);
+  }
+  return { outbox: moved.outbox, notSaved: moved.notSaved };
 }
 
 /** Sends items from the head of the outbox, to be stored in one transaction, and acts on the answer. */
@@ -59,7 +60,7 @@ export async function sendItems(
     return 'settled';
   }
   if (answer) {
-    if (answer.refused.length > 0) await store.update((state) => holdRefused(state, answer.refused));
+    if (answer.refused.length > 0) await store.updateInSteps((state) => holdRefused(state, answer.refused));
     return 'awaitsPull';
   }
 
@@ -67,7 +68,7 @@ export async function sendItems(
   if (clockAhead) {
     const serverTime = Date.parse(clockAhead.serverTime);
     store.serverClock.observe(serverTime);
-    await store.update((state) => restampOutbox(state, serverTime, store.clock.now()));
+    await store.updateInSteps((state) => restampOutbox(state, serverTime, store.clock.now()));
     return 'restamped';
   }
 
@@ -75,9 +76,8 @@ export async function sendItems(
   if (!error || ![...MALFORMED, SERVER_FAULT].includes(status)) return 'failed';
   if (items.some(({ savedAt }) => savedAt !== items[0]?.savedAt)) return 'rejected';
   if (status === SERVER_FAULT) return 'failed';
-  await store.update((state) => {
-    const { outbox, notSaved } = rejectItems(state, items, { reason: 'invalid', detail: error.message });
-    return { outbox, notSaved };
-  });
+  await store.updateInSteps((state) =>
+    rejectItems(state, items, { reason: 'invalid', detail: error.message }),
+  );
   return 'settled';
 }
