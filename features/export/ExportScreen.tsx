@@ -4,16 +4,19 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
-import { Card, ListRow, Notice, SwitchRow } from '../../components/ui';
+import { Card, ListRow, Meter, Notice, SwitchRow } from '../../components/ui';
 import { UpdateNotice } from '../../components/UpdateNotice';
 import { useDialect } from '../../hooks/useDialect';
-import { useViewEngine } from '../../hooks/useViewEngine';
 import { describeNewerParts } from '../../services/describeRecords';
+import type { Sheet } from '../../services/exporting';
 import type { ClassData } from '../../services/store/snapshot';
 import { viewLabel, viewsOf } from '../../services/views';
 import { CsvPreview } from './components/CsvPreview';
 import { ExportActions } from './components/ExportActions';
-import { EXPORT_KINDS, prepareExport, type ExportKind } from './exportModel';
+import { EXPORT_KINDS, type ExportKind } from './exportModel';
+import { usePreparedExport } from './usePreparedExport';
+
+const NO_SHEET: Sheet = { columns: [], items: [] };
 
 interface ExportParams {
   view?: string;
@@ -25,7 +28,6 @@ function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
   // These are decoded already, and `useLocalSearchParams` would decode them again.
   const { view: viewIndex, search, searchAll }: ExportParams = useRoute().params ?? {};
   const { t } = useTranslation();
-  const engine = useViewEngine();
   const [kind, setKind] = useState<ExportKind>('objects');
   const [isEverything, setEverything] = useState(false);
   const [dialect, setDialect] = useDialect();
@@ -33,10 +35,8 @@ function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
   const { id, name: className, properties, objects } = dataClass;
   const views = useMemo(() => viewsOf(dataClass), [dataClass]);
   const view = (views[Number(viewIndex)] ?? views[0]) as ViewSetting;
-  const { sheet, scope } = useMemo(() => {
-    const query = { properties, objects, view, search, searchesAllProperties: searchAll === '1' };
-    return prepareExport(engine, query, { kind, isEverything }, t);
-  }, [engine, properties, objects, view, search, searchAll, kind, isEverything, t]);
+  const query = { properties, objects, view, search, searchesAllProperties: searchAll === '1' };
+  const { prepared, progress } = usePreparedExport(query, { kind, isEverything });
 
   return (
     <Screen
@@ -50,7 +50,7 @@ function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
       footer={
         <ExportActions
           fileTitle={t(`exporting.fileTitles.${kind}`, { className })}
-          sheet={sheet}
+          sheet={prepared?.sheet ?? NO_SHEET}
           dialect={dialect}
         />
       }
@@ -82,8 +82,10 @@ function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
           onChange={(isOn) => setDialect(isOn ? 'semicolon' : 'comma')}
         />
       </Card>
-      {sheet.columns.length > 0 ? (
-        <CsvPreview sheet={sheet} dialect={dialect} scope={scope} />
+      {!prepared ? (
+        <Meter label={t('exporting.preparing')} fraction={progress} />
+      ) : prepared.sheet.columns.length > 0 ? (
+        <CsvPreview {...prepared} dialect={dialect} />
       ) : (
         <Notice
           kind="warning"

@@ -1,5 +1,6 @@
 import { csvText, type Dialect } from '../../services/exporting';
 import { createI18n } from '../../services/i18n';
+import { runNow } from '../../services/steps';
 import { createViewEngine } from '../../services/views';
 import { inTimeZone } from '../../test/support/timeZone';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
@@ -24,7 +25,9 @@ function exported(
   const { search, dialect = 'comma', kind = 'objects', isEverything = false } = options;
   const query = { ...parcels, view: viewOf(slots), search };
   return inTimeZone('America/New_York', () => {
-    const { sheet, scope } = prepareExport(createViewEngine('en-US'), query, { kind, isEverything }, t);
+    const { sheet, scope } = runNow(
+      prepareExport(createViewEngine('en-US'), query, { kind, isEverything }, t),
+    );
     return { lines: csvText(sheet, dialect).split('\r\n'), scope };
   });
 }

@@ -8,6 +8,7 @@ import {
   unfiltered,
   type Sheet,
 } from '../../services/exporting';
+import type { Steps } from '../../services/steps';
 import type { Column, ViewEngine, ViewQuery } from '../../services/views';
 
 export const EXPORT_KINDS = ['objects', 'summary'] as const;
@@ -20,7 +21,7 @@ export interface ExportChoices {
   isEverything: boolean;
 }
 
-interface PreparedExport {
+export interface PreparedExport {
   sheet: Sheet;
   /** "212 of 1,500 objects, Weight rounded, 3 properties left out" */
   scope: string;
@@ -33,13 +34,15 @@ function changesAny({ property, keyOf }: Column, objects: readonly DataObject[])
   });
 }
 
-export function prepareExport(
+export function* prepareExport(
   engine: ViewEngine,
   query: ViewQuery,
   { kind, isEverything }: ExportChoices,
   t: TFunction,
-): PreparedExport {
-  const result = engine.run(isEverything ? unfiltered(query) : query);
+): Steps<PreparedExport> {
+  const exported = isEverything ? unfiltered(query) : query;
+  yield* engine.run(exported, 0).unfinishedSearch ?? [];
+  const result = engine.run(exported);
   const shown = result.total.count;
   const count = query.objects.length;
   const amount =

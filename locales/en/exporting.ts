@@ -14,6 +14,7 @@ export const exporting = {
   },
   semicolons: 'Semicolons and decimal commas',
   semicolonsNote: 'For spreadsheets that write 1,5',
+  preparing: 'Preparing the export',
   preview: 'Preview',
   previewText: 'CSV preview',
   firstRows: 'first {{shown, number}} of {{count, number}} rows',

@@ -1,9 +1,12 @@
-import { PROPERTY_TYPES, type PropertyType, type Value } from '@rowlark/core';
+import { PROPERTY_TYPES, splitBySize, type PropertyType, type Value } from '@rowlark/core';
 import Papa from 'papaparse';
 import { encodeInTurns, type StreamedFile } from '../files';
 import { escapeFormula } from '../formulaText';
+import { runNow, type Steps } from '../steps';
 
-const CELLS_PER_PART = 6_000;
+const CHARACTERS_PER_PART = 192 * 1024;
+// What writing any cell costs, counted in characters of text.
+const CELL_COST = 24;
 const LINE_END = '\r\n';
 const BYTE_ORDER_MARK = '\ufeff';
 // Whatever opens the file guesses its separator and its kind. Quotes keep text from passing for either.
@@ -47,33 +50,57 @@ function spelled(
   return hasCommas ? cells.map((cell) => cell && `${cell}`.replace('.', ',')) : cells;
 }
 
-function* csvParts({ columns, items }: Sheet, dialect: Dialect, start: string): Generator<string> {
+function inRuns({ columns, items }: Sheet): Iterable<unknown[]> {
+  const readers = columns.filter(({ type }) => holdsText(type)).map(({ cellOf }) => cellOf);
+  const sizeOf = (item: unknown): number =>
+    readers.reduce(
+      (size, cellOf) => size + ((cellOf(item) as string | null)?.length ?? 0),
+      columns.length * CELL_COST,
+    );
+  return splitBySize(items, sizeOf, CHARACTERS_PER_PART);
+}
+
+function* csvParts(sheet: Sheet, dialect: Dialect): Generator<{ text: string; rowCount: number }> {
+  const { columns } = sheet;
   const separator = dialect === 'semicolon' ? ';' : ',';
   // With no semicolon in sight a reader would take 1,234 for over a thousand, so each line ends in one.
   const end = dialect === 'semicolon' && columns.length === 1 && columns[0]?.type === 'double' ? ';' : '';
   // An empty line is no row to a CSV reader, but `""` is.
   const lineOf = (cells: unknown[]): string => cells.join(separator) + end || '""';
 
-  yield start + lineOf(quoted(columns.map(({ name }) => escapeFormula(name))));
-  const rowsPerPart = Math.ceil(CELLS_PER_PART / columns.length);
-  for (let from = 0; from < items.length; from += rowsPerPart) {
-    const part = items.slice(from, from + rowsPerPart);
+  yield { text: lineOf(quoted(columns.map(({ name }) => escapeFormula(name)))), rowCount: 0 };
+  for (const part of inRuns(sheet)) {
     const written = columns.map((column) => {
       const cells = spelled(column, part, dialect);
       // Numbers and dates never need quotes, and looking for that need is most of what writing a cell costs.
       return holdsText(column.type) ? quoted(cells) : cells;
     });
-    yield part.map((_, row) => LINE_END + lineOf(written.map((cells) => cells[row]))).join('');
+    const lines = part.map((_, row) => LINE_END + lineOf(written.map((cells) => cells[row])));
+    yield { text: lines.join(''), rowCount: part.length };
   }
 }
 
-/** For the clipboard and the preview. */
+export function* csvTextInSteps(sheet: Sheet, dialect: Dialect): Steps<string> {
+  const texts: string[] = [];
+  let written = 0;
+  for (const { text, rowCount } of csvParts(sheet, dialect)) {
+    texts.push(text);
+    written += rowCount;
+    if (written > 0) yield written / sheet.items.length;
+  }
+  return texts.join('');
+}
+
+/** In one go, as for a preview. */
 export function csvText(sheet: Sheet, dialect: Dialect): string {
-  return [...csvParts(sheet, dialect, '')].join('');
+  return runNow(csvTextInSteps(sheet, dialect));
 }
 
 /** Starts with a byte order mark, without which Excel misreads accents. */
 export function csvFile(title: string, sheet: Sheet, dialect: Dialect = 'comma'): StreamedFile {
-  const content = encodeInTurns(csvParts(sheet, dialect, BYTE_ORDER_MARK));
-  return { title, extension: 'csv', mimeType: 'text/csv', content };
+  function* texts(): Generator<string> {
+    yield BYTE_ORDER_MARK;
+    for (const { text } of csvParts(sheet, dialect)) yield text;
+  }
+  return { title, extension: 'csv', mimeType: 'text/csv', content: encodeInTurns(texts()) };
 }

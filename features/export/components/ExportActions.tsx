@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Button } from '../../../components/ui';
 import { useFeedback } from '../../../context/feedback';
+import { useSoleMutation } from '../../../context/soleMutation';
 import { useShareFile } from '../../../hooks/useShareFile';
-import { csvFile, csvText, type Dialect, type Sheet } from '../../../services/exporting';
+import { csvFile, csvTextInSteps, type Dialect, type Sheet } from '../../../services/exporting';
+import { runInSlices } from '../../../services/steps';
 
 interface Props {
   fileTitle: string;
@@ -19,11 +21,14 @@ export function ExportActions({ fileTitle, sheet, dialect }: Props): ReactNode {
   const { t } = useTranslation();
   const disabled = sheet.columns.length === 0;
 
-  async function copy(): Promise<void> {
-    // Android's clipboard refuses a long text.
-    const isCopied = await setStringAsync(csvText(sheet, dialect)).catch(() => false);
-    toast({ message: t(isCopied ? 'exporting.copied' : 'exporting.copyFailed') });
-  }
+  const { mutate: copy, isPending: isCopying } = useSoleMutation({
+    async mutationFn() {
+      const text = await runInSlices(csvTextInSteps(sheet, dialect));
+      // Android's clipboard refuses a long text.
+      const isCopied = await setStringAsync(text).catch(() => false);
+      toast({ message: t(isCopied ? 'exporting.copied' : 'exporting.copyFailed') });
+    },
+  });
 
   return (
     <ButtonRow>
@@ -32,7 +37,8 @@ export function ExportActions({ fileTitle, sheet, dialect }: Props): ReactNode {
         icon="copy-outline"
         label={t('exporting.copy')}
         disabled={disabled}
-        onPress={copy}
+        isBusy={isCopying}
+        onPress={() => copy()}
       />
       <Button
         icon="share-outline"
