@@ -1,4 +1,4 @@
-import { inBatches, type Steps } from '../../steps';
+import { inBatches, RECORDS_PER_STEP, type Steps } from '../../steps';
 import { checkTableSize, headerKey, type RawColumn } from '../table';
 import { isObject, isScalar, type Json } from './parseJson';
 import type { JsonRows } from './rows';
@@ -65,13 +65,14 @@ export function* flatten(rows: JsonRows): Steps<RawColumn[]> {
     if (column.cells[row] && holdsTuples.get(column) !== false) holdsTuples.set(column, isTuple(value));
   };
 
-  yield* inBatches(rows.count, (from, to) => {
+  const putRows = (from: number, to: number): void => {
     for (let row = from; row < to; row++) {
       const record = rows.at(row);
       if (isObject(record)) for (const key of Object.keys(record)) put(row, key, record[key] ?? null);
       else put(row, 'value', record);
     }
-  });
+  };
+  yield* inBatches(rows.count, putRows, RECORDS_PER_STEP);
   // A null where other rows have an object is no column of its own.
   const real = [...columns.values()]
     .filter(({ header, cells }) => !parents.has(header) || cells.some(Boolean))

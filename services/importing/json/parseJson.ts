@@ -3,13 +3,15 @@ import { parse as parseWithPositions } from 'lossless-json';
 import type { Steps } from '../../steps';
 import { excerpt, ImportError, lineAt } from '../messages';
 import { oneLine } from '../table';
+import { closersOf, graft, reopenersOf, type OpenContainer } from './pieces';
 
 export type Json = string | number | boolean | null | Json[] | JsonObject;
 export interface JsonObject {
   [key: string]: Json;
 }
 
-const TOKENS_PER_STEP = 5_000;
+const CHARACTERS_PER_STEP = 32 * 1024;
+const PIECE_LENGTH = 256 * 1024;
 /** A quote or bracket; a number too long for a double, or Python's NaN; a comment or a trailing comma. */
 const TOKEN = /["[\]{}]|-?\d[\d.]{15,}(?:[eE][-+]?\d+)?|NaN|-?Infinity|\/\/.*|,(?=\s*[\]}])/g;
 
@@ -41,20 +43,27 @@ function locateFault(document: string, firstLine: number): ImportError {
   return new ImportError({ code: 'invalidJson', line: firstLine - 1 + lineAt(document, position), text });
 }
 
-/** Parses one document. Several in a row, as in JSON Lines, give an array of them. */
-export function* parseJson(text: string): Steps<Json> {
+/** Parses one document, a long one in pieces. Several in a row, as in JSON Lines, give an array of them. */
+export function* parseJson(text: string, pieceLength = PIECE_LENGTH): Steps<Json> {
   const tokens = new RegExp(TOKEN);
   const documents: Json[] = [];
-  let [start, copied, depth, count] = [0, 0, 0, 0];
-  let mended = '';
+  const open: OpenContainer[] = [];
+  let reopened: OpenContainer[] = [];
+  let [start, copied, nextPause] = [0, 0, 0];
+  let [mended, lastString] = ['', ''];
 
-  const finishDocument = (end: number): void => {
-    const document = mended + text.slice(copied, end);
+  const parsePiece = (piece: string): Json => {
     try {
-      if (document.trim() !== '') documents.push(JSON.parse(document) as Json);
+      return JSON.parse(piece) as Json;
     } catch {
-      throw locateFault(document, lineAt(text, start));
+      throw locateFault(piece, lineAt(text, start));
     }
+  };
+  const finishPiece = (end: number, closers = ''): void => {
+    const piece = reopenersOf(reopened) + mended + text.slice(copied, end) + closers;
+    if (reopened.length > 0) graft(documents.at(-1) as Json, parsePiece(piece), reopened.slice(1));
+    else if (piece.trim() !== '') documents.push(parsePiece(piece));
+    reopened = [...open];
     mended = '';
     start = copied = text[end] === ',' ? end + 1 : end;
     tokens.lastIndex = start;
@@ -62,18 +71,30 @@ export function* parseJson(text: string): Steps<Json> {
 
   for (let match = tokens.exec(text); match; match = tokens.exec(text)) {
     const token = match[0];
-    if (token === '"') tokens.lastIndex = endOfString(text, match.index);
-    else if (token === '[' || token === '{') {
-      if (++depth > LIMITS.jsonDepth) throw new ImportError({ code: 'tooDeep', limit: LIMITS.jsonDepth });
+    const opens = token === '[' || token === '{';
+    if (token === '"') {
+      tokens.lastIndex = endOfString(text, match.index);
+      lastString = text.slice(match.index, tokens.lastIndex);
+    } else if (opens) {
+      open.push({ isArray: token === '[', quotedKey: lastString });
+      if (open.length > LIMITS.jsonDepth) throw new ImportError({ code: 'tooDeep', limit: LIMITS.jsonDepth });
     } else if (token === ']' || token === '}') {
-      if (--depth <= 0) finishDocument(tokens.lastIndex);
+      open.pop();
+      if (open.length === 0) finishPiece(tokens.lastIndex);
     } else {
-      mended += text.slice(copied, match.index) + standardForm(token);
+      const standard = standardForm(token);
+      if (standard.startsWith('"')) lastString = standard;
+      mended += text.slice(copied, match.index) + standard;
       copied = tokens.lastIndex;
     }
-    if (++count % TOKENS_PER_STEP === 0) yield match.index / text.length;
+    const end = tokens.lastIndex;
+    if (end - start > pieceLength && text[end] === ',' && !opens && open.length > 0)
+      finishPiece(end, closersOf(open));
+    if (end < nextPause) continue;
+    nextPause = end + CHARACTERS_PER_STEP;
+    yield end / text.length;
   }
-  finishDocument(text.length);
+  finishPiece(text.length);
   return documents.length === 1 ? (documents[0] ?? null) : documents;
 }
 
