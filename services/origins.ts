@@ -1,4 +1,5 @@
 import { fnv1a, groupBy, LIMITS, MINUTE_MS, type Value } from '@rowlark/core';
+import memoizeOne from 'memoize-one';
 
 /** What a file held for one property of an object. Blank cells get no note. */
 export interface CellNote {
@@ -12,10 +13,17 @@ export type CellNotes = Map<string, CellNote>;
 
 type Origin = string | null | undefined;
 
+interface OriginWriter {
+  add(propertyId: string, digest: number, offset?: number): void;
+  finish(): string;
+}
+
 export interface OriginCodec {
   /** Empty for no origin, and for a form that this release does not know. */
   read(origin: Origin): CellNotes;
   write(notes: CellNotes, options?: { coversRow: boolean }): string;
+  /** Writes note by note, which spares an import a map for each row. */
+  begin(options?: { coversRow: boolean }): OriginWriter;
 }
 
 /** The digest of a blank cell, and of no value. */
@@ -38,6 +46,9 @@ function toDigits(number: number, length: number): string {
   for (let place = length - 1; place >= 0; place--) digits += DIGITS[(number >>> (6 * place)) & 63];
   return digits;
 }
+
+// Every cell of an import gets a digest, and looking up its halves is far quicker than spelling it.
+const digitPairs = memoizeOne(() => Array.from({ length: 64 * 64 }, (_, number) => toDigits(number, 2)));
 
 function fromDigits(text: string, start: number, length: number): number {
   let number = 0;
@@ -76,7 +87,25 @@ export function createOriginCodec(propertyIds: Iterable<string>): OriginCodec {
     else tags.set(id, toDigits(tag, TAG_LENGTH));
   }
 
+  function begin(options = { coversRow: true }): OriginWriter {
+    const pairs = digitPairs();
+    const parts: (string | undefined)[] = [options.coversRow ? FORMS.row : FORMS.someCells];
+    let room = LIMITS.stringLength - 1;
+    return {
+      add(propertyId, digest, offset) {
+        const tag = tags.get(propertyId);
+        if (tag === undefined) return;
+        const zone = offset === undefined ? '' : `.${toDigits(offset + OFFSET_OF_UTC, OFFSET_LENGTH)}`;
+        room -= TAG_LENGTH + DIGEST_LENGTH + zone.length;
+        if (room >= 0) parts.push(tag, pairs[digest >>> 12], pairs[digest & 0xfff] + zone);
+      },
+      finish: () => parts.join(''),
+    };
+  }
+
   return {
+    begin,
+
     read(origin) {
       const notes: CellNotes = new Map();
       if (!origin || !KNOWN_FORM.test(origin)) return notes;
@@ -93,18 +122,10 @@ export function createOriginCodec(propertyIds: Iterable<string>): OriginCodec {
       return notes;
     },
 
-    write(notes, options = { coversRow: true }) {
-      const parts = [options.coversRow ? FORMS.row : FORMS.someCells];
-      let room = LIMITS.stringLength - 1;
-      notes.forEach(({ digest, offset }, id) => {
-        const tag = tags.get(id);
-        if (tag === undefined) return;
-        const zone = offset === undefined ? '' : `.${toDigits(offset + OFFSET_OF_UTC, OFFSET_LENGTH)}`;
-        const part = tag + toDigits(digest, DIGEST_LENGTH) + zone;
-        room -= part.length;
-        if (room >= 0) parts.push(part);
-      });
-      return parts.join('');
+    write(notes, options) {
+      const writer = begin(options);
+      notes.forEach(({ digest, offset }, id) => writer.add(id, digest, offset));
+      return writer.finish();
     },
   };
 }

@@ -17,7 +17,7 @@ export interface ObjectDigests {
 
 export function noteOf(column: ReadColumn, row: number): CellNote {
   const value = column.values[row] ?? null;
-  const offset = hasLocalTimes(column) ? deviceOffsetOf(value) : undefined;
+  const offset = column.property.type === 'date' && hasLocalTimes(column) ? deviceOffsetOf(value) : undefined;
   return { digest: digestOf(value, offset), offset };
 }
 

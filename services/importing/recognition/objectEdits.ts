@@ -23,7 +23,12 @@ export function writtenColumns(
 }
 
 export function additionOf(reading: Rows, row: number, codec: OriginCodec): Edit<'objects'> {
-  return { values: valuesAt(reading, row), origin: codec.write(withNotes(new Map(), reading.columns, row)) };
+  const origin = codec.begin();
+  reading.columns.forEach((column) => {
+    const { digest, offset } = noteOf(column, row);
+    if (digest !== BLANK) origin.add(column.property.id, digest, offset);
+  });
+  return { values: valuesAt(reading, row), origin: origin.finish() };
 }
 
 /**
