@@ -8,7 +8,7 @@ import {
   type PropertyType,
   type Value,
 } from '@rowlark/core';
-import { inBatches, type Steps } from '../../steps';
+import type { Steps } from '../../steps';
 import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
 import { unitAfterNumber, withoutUnit } from '../units';
@@ -27,6 +27,10 @@ export interface Converted {
 type ReadAs = CellFormat | PropertyType;
 
 type CellReader = (text: string) => Value | undefined;
+
+const CHARACTERS_PER_STEP = 64 * 1024;
+// What reading any cell costs, counted in characters of text.
+const CELL_COST = 128;
 
 /** Without offsets, times that name no zone are read in the device's. */
 export const IN_DEVICE_ZONE: Notation = { decimalMark: '.', dateOrder: 'ymd' };
@@ -98,14 +102,17 @@ export function* convertColumn(column: SourceColumn, readAs: ReadAs): Steps<Conv
   const read = cellReader(column, readAs);
   let row = values.indexOf(undefined);
   const isPlain = row === -1;
-  yield* inBatches(cells.length, (_, to) => {
-    for (; row !== -1 && row < to; row = values.indexOf(undefined, row + 1)) {
-      const text = cellText(cells[row] ?? '');
-      const value = text === '' ? null : read(text);
-      if (value === undefined) unreadable.push(row);
-      values[row] = value ?? null;
-    }
-  });
+  for (let characters = 0; row !== -1; row = values.indexOf(undefined, row + 1)) {
+    const text = cellText(cells[row] ?? '');
+    const value = text === '' ? null : read(text);
+    if (value === undefined) unreadable.push(row);
+    values[row] = value ?? null;
+    characters += text.length + CELL_COST;
+    if (characters < CHARACTERS_PER_STEP) continue;
+    characters = 0;
+    yield row / cells.length;
+  }
+  yield 1;
 
   const converted = { values: values as Value[], unreadable };
   // ISO dates are the same in every order.

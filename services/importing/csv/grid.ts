@@ -11,6 +11,8 @@ export interface Grid extends NumberedRows {
   columns: string[][];
   /** How many cells each row has. */
   lengths: number[];
+  /** The rows with fewer than two filled cells, such as titles and empty lines. */
+  sparseRows: number[];
   /** `cleanText` would change none of them. */
   isClean: boolean;
 }
@@ -25,9 +27,16 @@ function usualWidth(rows: readonly string[][]): number {
   return Math.max(2, Math.min(median, LIMITS.importColumns));
 }
 
+function isSparse(cells: readonly string[]): boolean {
+  let filled = 0;
+  for (let at = 0; at < cells.length && filled < 2; at++) if (cells[at]?.trim()) filled++;
+  return filled < 2;
+}
+
 export function* readGrid(text: string, separator: string, firstLine: number): Steps<Grid> {
   let columnParts: string[][][] = [];
   const longRows = new Map<number, string[]>();
+  const sparseRows: number[] = [];
   const lengths: number[] = [];
   const lines: number[] = [];
   let [start, isClean] = [0, true];
@@ -42,10 +51,11 @@ export function* readGrid(text: string, separator: string, firstLine: number): S
     const width = columnParts.length;
     lines.push(...batch.lines.slice(from));
     checkTableSize(lines.length, width);
-    for (const cells of rows) {
+    rows.forEach((cells) => {
+      if (isSparse(cells)) sparseRows.push(lengths.length);
       if (cells.length > width) longRows.set(lengths.length, cells);
       lengths.push(cells.length);
-    }
+    });
     columnParts.forEach((parts, column) => parts.push(rows.map((cells) => cells[column] ?? '')));
     isClean &&= cleanText(chunk) === chunk;
     start = batch.end;
@@ -55,5 +65,5 @@ export function* readGrid(text: string, separator: string, firstLine: number): S
   const columns = columnParts.map((parts) => ([] as string[]).concat(...parts));
   const rowAt = (row: number): string[] =>
     longRows.get(row) ?? columns.slice(0, lengths[row] ?? 0).map((cells) => cells[row] ?? '');
-  return { columns, lengths, lines, rowAt, isClean };
+  return { columns, lengths, lines, rowAt, sparseRows, isClean };
 }

@@ -80,17 +80,17 @@ function breakAt(header: number, between: readonly string[][]): TableBreak {
 }
 
 export function* findTableBreaks(grid: Grid): Steps<TableBreak[]> {
-  const [firstCells = [], secondCells = []] = grid.columns;
+  const { sparseRows, lines } = grid;
   const breaks: TableBreak[] = [];
-  let lastFullRow = -1;
-  yield* inBatches(grid.lines.length, (from, to) => {
-    for (let row = from; row < to; row++) {
-      if (!(firstCells[row] && secondCells[row]?.trim()) && countFilled(grid.rowAt(row)) < 2) continue;
-      if (lastFullRow !== -1 && lastFullRow < row - 1) {
-        const candidate = breakAt(row, rowsBetween(grid, lastFullRow + 1, row));
-        if (isBreak(grid, breaks.at(-1)?.header ?? 0, candidate)) breaks.push(candidate);
-      }
-      lastFullRow = row;
+  let runStart = 0;
+  yield* inBatches(sparseRows.length, (from, to) => {
+    for (let at = from; at < to; at++) {
+      const row = sparseRows[at] ?? 0;
+      if (sparseRows[at - 1] !== row - 1) runStart = row;
+      const header = row + 1;
+      if (runStart === 0 || header === lines.length || sparseRows[at + 1] === header) continue;
+      const candidate = breakAt(header, rowsBetween(grid, runStart, header));
+      if (isBreak(grid, breaks.at(-1)?.header ?? 0, candidate)) breaks.push(candidate);
     }
   });
   return breaks;
