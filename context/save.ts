@@ -1,11 +1,12 @@
 import { LIMIT_FIGURES } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Progress } from '../services/store/accountStore';
+import type { Progress } from '../services/steps';
 import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
 import { isPaywallReason, openPaywall } from './paywall';
+import { useProgress } from './progress';
 
 interface SaveOptions {
   /** Shown with an Undo button once the change is stored. */
@@ -15,25 +16,17 @@ interface SaveOptions {
 /** Resolves once the device has stored the change, or with undefined after telling the user why it did not. */
 type Save = (change: Change, options?: SaveOptions) => Promise<SaveResult | undefined>;
 
-// A save that is over sooner shows no progress, and later steps are shown no more often.
-const PROGRESS_EVERY_MS = 400;
-
 type Attempt = (write: (onProgress: Progress) => Promise<SaveResult>) => Promise<SaveResult | undefined>;
 
 /** Tells the user what stopped a write: the paywall for the cap or a lapse, else a message. */
 function useAttempt(): Attempt {
-  const { toast, showProgress } = useFeedback();
+  const { toast } = useFeedback();
+  const track = useProgress();
   const { t } = useTranslation();
   return useCallback(
     async (write) => {
-      let shownAt = Date.now();
-      function onProgress(fraction: number): void {
-        if (Date.now() - shownAt < PROGRESS_EVERY_MS) return;
-        shownAt = Date.now();
-        showProgress({ label: t('common.saving'), fraction });
-      }
       try {
-        const result = await write(onProgress).finally(() => showProgress(undefined));
+        const result = await track(t('common.saving'), write);
         const { added, skipped } = result;
         if (skipped > 0) openPaywall({ reason: 'limit', added, skipped });
         return result;
@@ -48,7 +41,7 @@ function useAttempt(): Attempt {
         return undefined;
       }
     },
-    [showProgress, t, toast],
+    [t, toast, track],
   );
 }
 

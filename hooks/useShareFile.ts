@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFeedback } from '../context/feedback';
+import { useProgress } from '../context/progress';
 import { useSoleMutation } from '../context/soleMutation';
 import type { Delivery, OutgoingFile } from '../services/files';
 import { shareFile, type Destination } from '../services/platform/shareFile';
+import type { Progress } from '../services/steps';
 
 const DESTINATIONS: Destination[] = ['shareSheet', 'folder'];
 
-type MakeFile = () => OutgoingFile | Promise<OutgoingFile>;
+type MakeFile = (onProgress: Progress) => OutgoingFile | Promise<OutgoingFile>;
 
 /** Hands a file to the user. Resolves with undefined if they back out, and rejects if it cannot be written. */
 export function useDeliverFile(): (file: OutgoingFile) => Promise<Delivery | undefined> {
@@ -26,10 +28,12 @@ export function useDeliverFile(): (file: OutgoingFile) => Promise<Delivery | und
 /** Makes a file and hands it to the user, or says that it could not. */
 export function useShareFile(): { share(makeFile: MakeFile): void; isSharing: boolean } {
   const deliver = useDeliverFile();
+  const track = useProgress();
   const { toast } = useFeedback();
   const { t } = useTranslation();
   const { mutate, isPending } = useSoleMutation({
-    mutationFn: async (makeFile: MakeFile) => deliver(await makeFile()),
+    mutationFn: (makeFile: MakeFile) =>
+      track(t('exporting.preparing'), async (onProgress) => deliver(await makeFile(onProgress))),
     onError: () => toast({ message: t('exporting.shareFailed') }),
   });
   return { share: mutate, isSharing: isPending };

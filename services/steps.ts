@@ -1,14 +1,28 @@
 /** Long work that can pause. Each pause reports how much is done, from 0 to 1. */
 export type Steps<T> = Generator<number, T, void>;
 
+/** Told how much of long work is done, from 0 to 1. */
+export type Progress = (done: number) => void;
+
 export interface SliceOptions {
   signal?: AbortSignal;
-  onProgress?: (done: number) => void;
+  onProgress?: Progress;
 }
 
 const BATCH_SIZE = 500;
 export const RECORDS_PER_STEP = 50;
 const SLICE_MS = 40;
+const PROGRESS_EVERY_MS = 400;
+
+/** Quick work shows no progress, and long work does not render the screen at every step. */
+export function nowAndThen(show: Progress): Progress {
+  let shownAt = Date.now();
+  return (done) => {
+    if (Date.now() - shownAt < PROGRESS_EVERY_MS) return;
+    shownAt = Date.now();
+    show(done);
+  };
+}
 
 /** Resolves once the screen has had a turn to draw and take taps. */
 export function nextTurn(): Promise<void> {

@@ -59,7 +59,7 @@ function AccountStack({ session }: { session: Session }): ReactNode {
 }
 
 function OpenedAccount({ session }: { session: Session }): ReactNode {
-  const { account, error } = useAccountOpening(session);
+  const { account, error, progress } = useAccountOpening(session);
   const { t } = useTranslation();
   if (!account) {
     const message = t(
@@ -72,7 +72,11 @@ function OpenedAccount({ session }: { session: Session }): ReactNode {
             <Button label={t('shell.reload')} onPress={() => void reloadAppAsync()} />
           </BlankSlate>
         ) : (
-          <Spinner />
+          <Spinner
+            message={
+              progress === undefined ? undefined : t('shell.opening', { percent: Math.floor(progress * 100) })
+            }
+          />
         )}
       </Screen>
     );

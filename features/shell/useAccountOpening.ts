@@ -3,10 +3,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
 import { openAccount, type OpenAccount } from '../../services/session/openAccount';
+import { nowAndThen } from '../../services/steps';
 
 interface Opening {
   account?: OpenAccount;
   error?: unknown;
+  /** From 0 to 1, once the opening has lasted long enough to be worth showing. */
+  progress?: number;
 }
 
 /** Keeps the session's account open for as long as the caller is mounted. */
@@ -17,8 +20,11 @@ export function useAccountOpening(session: Session): Opening {
   const lastClose = useRef<Promise<unknown>>(Promise.resolve());
 
   useEffect(() => {
+    const onProgress = nowAndThen((progress) => setOpening((before) => ({ ...before, progress })));
     // The file has to be closed before it is opened again.
-    const opened = lastClose.current.then(() => openAccount(services, session, () => end(session.token)));
+    const opened = lastClose.current.then(() =>
+      openAccount(services, session, () => end(session.token), onProgress),
+    );
     opened.then(
       (account) => setOpening({ account }),
       (error: unknown) => setOpening({ error }),

@@ -8,6 +8,7 @@ export const shell = {
     message: 'This device needs a connection once to fetch your classes. After that it works offline.',
     leave: 'Back to Sign-in',
   },
+  opening: 'Opening your classes: {{percent, number}}%',
   cannotOpen: {
     title: 'Your data could not be opened',
     message: 'If Rowlark is open in another tab or window, close that one and reload.',

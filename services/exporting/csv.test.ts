@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { basicSheet, csvFile, csvText, fullSheet, type Dialect } from '.';
+import { basicSheet, csvFile, csvText, csvTextInTurns, fullSheet, type Dialect } from '.';
 import { inTimeZone } from '../../test/support/timeZone';
 import { tableOf } from '../../test/support/viewFixtures';
 import { fileNameOf } from '../files';
@@ -106,4 +106,17 @@ test.each([
   ['...', 'Rowlark.csv'],
 ])('the class %s is saved as %s', (title, name) => {
   expect(fileNameOf(csvFile(title, sheetOf({}, [])))).toBe(name);
+});
+
+test('long strings are written in small parts, which add up to the same text', async () => {
+  const sheet = sheetOf(
+    { Name: 'string' },
+    Array.from({ length: 1_000 }, (_, row) => [`${row}`.padEnd(2_000, 'y')]),
+  );
+  for await (const { length } of csvFile('Long', sheet).content) expect(length).toBeLessThan(250_000);
+
+  const reports: number[] = [];
+  const text = await csvTextInTurns(sheet, 'comma', (done) => reports.push(done));
+  expect(text.split('\r\n').map((line) => parseInt(line))).toEqual([NaN, ...sheet.items.keys()]);
+  expect(reports.slice(-2).map((done) => done === 1)).toEqual([false, true]);
 });

@@ -2,7 +2,7 @@ import { PROPERTY_TYPES, splitBySize, type PropertyType, type Value } from '@row
 import Papa from 'papaparse';
 import { encodeInTurns, type StreamedFile } from '../files';
 import { escapeFormula } from '../formulaText';
-import { runNow, type Steps } from '../steps';
+import { inTurns, type Progress } from '../steps';
 
 const CHARACTERS_PER_PART = 192 * 1024;
 // What writing any cell costs, counted in characters of text.
@@ -60,47 +60,46 @@ function inRuns({ columns, items }: Sheet): Iterable<unknown[]> {
   return splitBySize(items, sizeOf, CHARACTERS_PER_PART);
 }
 
-function* csvParts(sheet: Sheet, dialect: Dialect): Generator<{ text: string; rowCount: number }> {
-  const { columns } = sheet;
+function* csvParts(sheet: Sheet, dialect: Dialect, start: string, onProgress?: Progress): Generator<string> {
+  const { columns, items } = sheet;
   const separator = dialect === 'semicolon' ? ';' : ',';
   // With no semicolon in sight a reader would take 1,234 for over a thousand, so each line ends in one.
   const end = dialect === 'semicolon' && columns.length === 1 && columns[0]?.type === 'double' ? ';' : '';
   // An empty line is no row to a CSV reader, but `""` is.
   const lineOf = (cells: unknown[]): string => cells.join(separator) + end || '""';
 
-  yield { text: lineOf(quoted(columns.map(({ name }) => escapeFormula(name)))), rowCount: 0 };
+  yield start + lineOf(quoted(columns.map(({ name }) => escapeFormula(name))));
+  let rowCount = 0;
   for (const part of inRuns(sheet)) {
     const written = columns.map((column) => {
       const cells = spelled(column, part, dialect);
       // Numbers and dates never need quotes, and looking for that need is most of what writing a cell costs.
       return holdsText(column.type) ? quoted(cells) : cells;
     });
-    const lines = part.map((_, row) => LINE_END + lineOf(written.map((cells) => cells[row])));
-    yield { text: lines.join(''), rowCount: part.length };
+    yield part.map((_, row) => LINE_END + lineOf(written.map((cells) => cells[row]))).join('');
+    rowCount += part.length;
+    onProgress?.(rowCount / items.length);
   }
-}
-
-export function* csvTextInSteps(sheet: Sheet, dialect: Dialect): Steps<string> {
-  const texts: string[] = [];
-  let written = 0;
-  for (const { text, rowCount } of csvParts(sheet, dialect)) {
-    texts.push(text);
-    written += rowCount;
-    if (written > 0) yield written / sheet.items.length;
-  }
-  return texts.join('');
 }
 
 /** In one go, as for a preview. */
 export function csvText(sheet: Sheet, dialect: Dialect): string {
-  return runNow(csvTextInSteps(sheet, dialect));
+  return [...csvParts(sheet, dialect, '')].join('');
+}
+
+export async function csvTextInTurns(sheet: Sheet, dialect: Dialect, onProgress: Progress): Promise<string> {
+  let text = '';
+  for await (const part of inTurns(csvParts(sheet, dialect, '', onProgress))) text += part;
+  return text;
 }
 
 /** Starts with a byte order mark, without which Excel misreads accents. */
-export function csvFile(title: string, sheet: Sheet, dialect: Dialect = 'comma'): StreamedFile {
-  function* texts(): Generator<string> {
-    yield BYTE_ORDER_MARK;
-    for (const { text } of csvParts(sheet, dialect)) yield text;
-  }
-  return { title, extension: 'csv', mimeType: 'text/csv', content: encodeInTurns(texts()) };
+export function csvFile(
+  title: string,
+  sheet: Sheet,
+  dialect: Dialect = 'comma',
+  onProgress?: Progress,
+): StreamedFile {
+  const content = encodeInTurns(csvParts(sheet, dialect, BYTE_ORDER_MARK, onProgress));
+  return { title, extension: 'csv', mimeType: 'text/csv', content };
 }

@@ -1,3 +1,3 @@
-export { csvFile, csvText, csvTextInSteps, type Dialect, type Sheet } from './csv';
+export { csvFile, csvText, csvTextInTurns, type Dialect, type Sheet } from './csv';
 export { fullSheet } from './objectSheet';
 export * from './viewSheets';

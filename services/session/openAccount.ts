@@ -4,6 +4,7 @@ import { withToken, type Backend } from '../backend/backend';
 import { AccountMedia } from '../media/accountMedia';
 import { watchForeground, watchOnline } from '../platform/deviceStatus';
 import { openMediaFolders } from '../platform/mediaFolders';
+import type { Progress } from '../steps';
 import { AccountStore } from '../store/accountStore';
 import { databaseNameOf } from '../store/sqlDatabase';
 import { SyncLoop } from '../sync/syncLoop';
@@ -24,9 +25,11 @@ export async function openAccount(
   services: AppServices,
   { token, profile }: Session,
   onUnauthorized: () => void,
+  onProgress: Progress,
 ): Promise<OpenAccount> {
   const databaseName = databaseNameOf(profile.id);
-  const store = await AccountStore.open(await services.databases.open(databaseName), profile, services.clock);
+  const database = await services.databases.open(databaseName);
+  const store = await AccountStore.open(database, profile, services.clock, onProgress);
   const backend = withToken(services.backend, token, onUnauthorized);
   const sync = new SyncLoop(store, backend);
   const media = new AccountMedia(store, backend, sync, openMediaFolders(profile.id));

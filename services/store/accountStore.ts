@@ -1,6 +1,6 @@
 import { createShortId, type UserProfile } from '@rowlark/core';
 import { createListeners } from '../listeners';
-import { runInSlices, type Steps } from '../steps';
+import { runInSlices, type Progress, type Steps } from '../steps';
 import { applyChange, canWrite, emptyState, visibleAccount, visibleChangesFor } from './deviceState';
 import { migrateStore } from './migrations';
 import { rejectItems } from './notSaved';
@@ -13,9 +13,6 @@ import type { SqlDatabase } from './sqlDatabase';
 import { readStoredState, storeChange } from './storage';
 import type { DeviceState, NotSavedEntry, OutboxItem, RecordChanges, StateChange } from './types';
 import { undoOf } from './undo';
-
-/** Told how much of a long save is done, from 0 to 1. */
-export type Progress = (done: number) => void;
 
 /** One account's data on this device. A change shows in memory only after SQLite has committed it. */
 export class AccountStore {
@@ -38,11 +35,16 @@ export class AccountStore {
   }
 
   /** `profile` stands in until the first pull. */
-  static async open(database: SqlDatabase, profile: UserProfile, clock: Clock): Promise<AccountStore> {
+  static async open(
+    database: SqlDatabase,
+    profile: UserProfile,
+    clock: Clock,
+    onProgress?: Progress,
+  ): Promise<AccountStore> {
     try {
       await migrateStore(database);
       const store = new AccountStore(database, clock, emptyState(profile));
-      const stored = await readStoredState(database);
+      const stored = await readStoredState(database, onProgress);
       await store.show(stored, await runInSlices(visibleChangesFor(store.state, stored)));
       return store;
     } catch (error) {

@@ -1,4 +1,5 @@
 import { groupBy, RECORD_KINDS, splitBySize } from '@rowlark/core';
+import type { Progress } from '../steps';
 import { noChanges } from './deviceState';
 import { inTransaction, type SqlDatabase } from './sqlDatabase';
 import { deleteRows, putRows, readTable, type Row, type Table } from './tables';
@@ -17,7 +18,7 @@ function* jsonOfEach(values: readonly unknown[]): Generator<string> {
 }
 
 /** `onProgress` is told what share of a list is written. */
-function* rowsOfItems(items: readonly ListItem[], onProgress?: (done: number) => void): Generator<Row> {
+function* rowsOfItems(items: readonly ListItem[], onProgress?: Progress): Generator<Row> {
   for (const item of items) {
     const lists = Object.entries<unknown>({ ...item }).filter(([field]) => LONG_FIELDS.includes(field)) as [
       string,
@@ -53,7 +54,7 @@ async function writeList(
   table: Table,
   before: readonly ListItem[],
   after = before,
-  onProgress?: (done: number) => void,
+  onProgress?: Progress,
 ): Promise<void> {
   if (after === before) return;
   const [old, current] = [new Set(before), new Set(after)];
@@ -85,9 +86,10 @@ async function writeMap(
 }
 
 /** All that is stored, as the change that fills an empty state with it. */
-export async function readStoredState(database: SqlDatabase): Promise<StateChange> {
+export async function readStoredState(database: SqlDatabase, onProgress?: Progress): Promise<StateChange> {
   const mirror = noChanges();
-  for (const kind of RECORD_KINDS) mirror[kind] = await readTable(database, kind);
+  for (const kind of RECORD_KINDS)
+    mirror[kind] = await readTable(database, kind, kind === 'objects' ? onProgress : undefined);
   return {
     mirror,
     assets: await readTable(database, 'assets'),
@@ -103,7 +105,7 @@ export function storeChange(
   database: SqlDatabase,
   before: DeviceState,
   change: StateChange,
-  onProgress?: (done: number) => void,
+  onProgress?: Progress,
 ): Promise<void> {
   return inTransaction(database, async () => {
     for (const kind of RECORD_KINDS) await writeMap(database, kind, change.mirror?.[kind]);

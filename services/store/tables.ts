@@ -1,4 +1,5 @@
 import { splitBySize, type RecordKind } from '@rowlark/core';
+import type { Progress } from '../steps';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** Each holds JSON bodies by key. */
@@ -12,7 +13,11 @@ const ROWS_PER_STATEMENT = 500;
 const BYTES_PER_STATEMENT = 512 * 1024;
 
 /** A page arrives as one text, because each value that crosses from SQLite costs more than parsing it. */
-export async function readTable<T>(database: SqlDatabase, table: Table): Promise<Map<string, T>> {
+export async function readTable<T>(
+  database: SqlDatabase,
+  table: Table,
+  onProgress?: Progress,
+): Promise<Map<string, T>> {
   const rows = new Map<string, T>();
   for (let after = 0; ;) {
     const [page] = await database.getAllAsync<{
@@ -33,6 +38,7 @@ export async function readTable<T>(database: SqlDatabase, table: Table): Promise
     for (const [key, body] of JSON.parse(`[${page?.pairs ?? ''}]`) as [string, T][]) rows.set(key, body);
     if (!page?.last || page.last === page.end) return rows;
     after = page.last;
+    onProgress?.(after / (page.end ?? after));
   }
 }
 

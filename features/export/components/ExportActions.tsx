@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Button } from '../../../components/ui';
 import { useFeedback } from '../../../context/feedback';
+import { useProgress } from '../../../context/progress';
 import { useSoleMutation } from '../../../context/soleMutation';
 import { useShareFile } from '../../../hooks/useShareFile';
-import { csvFile, csvTextInSteps, type Dialect, type Sheet } from '../../../services/exporting';
-import { runInSlices } from '../../../services/steps';
+import { csvFile, csvTextInTurns, type Dialect, type Sheet } from '../../../services/exporting';
 
 interface Props {
   fileTitle: string;
@@ -18,12 +18,15 @@ interface Props {
 export function ExportActions({ fileTitle, sheet, dialect }: Props): ReactNode {
   const { share, isSharing } = useShareFile();
   const { toast } = useFeedback();
+  const track = useProgress();
   const { t } = useTranslation();
   const disabled = sheet.columns.length === 0;
 
   const { mutate: copy, isPending: isCopying } = useSoleMutation({
     async mutationFn() {
-      const text = await runInSlices(csvTextInSteps(sheet, dialect));
+      const text = await track(t('exporting.preparing'), (onProgress) =>
+        csvTextInTurns(sheet, dialect, onProgress),
+      );
       // Android's clipboard refuses a long text.
       const isCopied = await setStringAsync(text).catch(() => false);
       toast({ message: t(isCopied ? 'exporting.copied' : 'exporting.copyFailed') });
@@ -45,7 +48,7 @@ export function ExportActions({ fileTitle, sheet, dialect }: Props): ReactNode {
         label={t('exporting.share')}
         disabled={disabled}
         isBusy={isSharing}
-        onPress={() => share(() => csvFile(fileTitle, sheet, dialect))}
+        onPress={() => share((onProgress) => csvFile(fileTitle, sheet, dialect, onProgress))}
       />
     </ButtonRow>
   );
