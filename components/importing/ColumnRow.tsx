@@ -1,4 +1,4 @@
-import { propertyTypeSchema, type PropertyType } from '@rowlark/core';
+import { memoize, propertyTypeSchema, type PropertyType } from '@rowlark/core';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -114,6 +114,8 @@ export function ColumnRow(props: Props): ReactNode {
     );
 
   const label = columnLabel(source, t);
+  // A class can have 200 properties, and each row lists them all.
+  const nameOfType = memoize((type: PropertyType) => t(`common.types.${type}`));
   const labelStyle = isCramped ? styles.ownLine : styles.name;
   return (
     <>
@@ -134,7 +136,7 @@ export function ColumnRow(props: Props): ReactNode {
             ...session.properties.map(({ id, name, type }) => ({
               value: id,
               label: name,
-              detail: t(`common.types.${column?.property.id === id ? column.property.type : type}`),
+              detail: nameOfType(column?.property.id === id ? column.property.type : type),
             })),
             ...joinChoices(source, reading, t),
             { value: NEW, label: t('importing.columns.newProperty') },

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type TextStyle } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Rows } from '../../services/importing';
 import { Card, SectionTitle, Text } from '../ui';
@@ -16,7 +17,7 @@ export const PreviewTable = memo(function PreviewTable({ reading }: { reading: R
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
   const count = reading.rowCount;
-  const columns = reading.columns.map((column) => previewColumn(column, formatter));
+  const columns = useFirstScreenful(reading.columns).map((column) => previewColumn(column, formatter));
   const cellStyle = ({ width, isNumeric }: PreviewColumn): TextStyle => ({
     width: (width * CHARACTER_WIDTH + CELL_SLACK) * fontScale,
     flexGrow: 1,

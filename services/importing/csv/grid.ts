@@ -62,7 +62,11 @@ export function* readGrid(text: string, separator: string, firstLine: number): S
     yield start / text.length;
   }
 
-  const columns = columnParts.map((parts) => ([] as string[]).concat(...parts));
+  const columns: string[][] = [];
+  for (const parts of columnParts) {
+    columns.push(([] as string[]).concat(...parts));
+    yield 1;
+  }
   const rowAt = (row: number): string[] =>
     longRows.get(row) ?? columns.slice(0, lengths[row] ?? 0).map((cells) => cells[row] ?? '');
   return { columns, lengths, lines, rowAt, sparseRows, isClean };
