@@ -1,5 +1,7 @@
+import { LIMITS } from '@rowlark/core';
 import { replyOf } from '../../test/support/feedDevice';
 import { createFeedScene } from '../../test/support/feedScene';
+import { noChanges } from '../store/deviceState';
 import type { Reply } from './fetchReply';
 
 const TYPES = { N: 'integer' } as const;
@@ -242,4 +244,16 @@ describe('devices', () => {
     await clock.pass(60);
     expect(counts()).toEqual([2, 2]);
   });
+});
+
+test("a tick that the account has no room for names the limit, not the device's disk", async () => {
+  const { device } = await createFeedScene(TYPES, [[1]]);
+  // Counted as full, without the test having to move that much.
+  await device.store.update(({ mirror }) => {
+    const heavy = { ...mirror.objects.all()[0], byteSize: LIMITS.valueBytesPerAccount };
+    return { mirror: { ...noChanges(), objects: new Map([[heavy.id, heavy]]) } };
+  });
+  device.answerWith(numbered(1));
+  await device.start();
+  expect(device.status().last?.message).toMatch(/at most 100 MB/);
 });

@@ -1,7 +1,7 @@
 import { createId, FEED_MESSAGE_LENGTH, justAfter, type Feed } from '@rowlark/core';
 import { createListeners } from '../listeners';
 import type { Steps } from '../steps';
-import type { Change } from '../store/save';
+import { SaveRefusedError, type Change } from '../store/save';
 import type { FeedClock } from './feedClock';
 import type { fetchReply } from './fetchReply';
 import { FAILURES_UNTIL_ERROR, type TickOutcome, type TickReport } from './outcome';
@@ -129,8 +129,11 @@ export class FeedPoller {
   private async fetchAndStore(feed: Feed, signal: AbortSignal): Promise<TickOutcome> {
     const reply = await this.services.fetchReply(feed.url, signal, this.services.clock);
     if (reply.failure) return reply;
-    return storeReply(this.services, feed, reply.body, signal).catch(() => ({
-      failure: { code: 'notStored' },
+    return storeReply(this.services, feed, reply.body, signal).catch((error: unknown) => ({
+      failure:
+        error instanceof SaveRefusedError
+          ? { code: 'refused', refusal: error.refusal }
+          : { code: 'notStored' },
     }));
   }
 

@@ -1,4 +1,4 @@
-import type { Feed } from '@rowlark/core';
+import type { Feed, Refusal } from '@rowlark/core';
 import type { Problem } from '../importing';
 
 export const FETCH_TIMEOUT_SEC = 15;
@@ -8,6 +8,7 @@ export const FAILURES_UNTIL_ERROR = 3;
 export type FeedFailure =
   | { code: 'timeout' | 'tooLarge' | 'unreachable' | 'blocked' | 'keyMissing' | 'notStored' }
   | { code: 'http'; status: number }
+  | { code: 'refused'; refusal: Refusal }
   | { code: 'unreadable'; problem: Problem };
 
 export type OrFailure<T> = (T & { failure?: undefined }) | { failure: FeedFailure };

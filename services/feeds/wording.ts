@@ -1,4 +1,4 @@
-import { LIMITS, toMegabytes } from '@rowlark/core';
+import { LIMIT_FIGURES, LIMITS, toMegabytes } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { describeMessage } from '../importing';
 import { FETCH_TIMEOUT_SEC, type FeedFailure, type TickOutcome, type TickReport } from './outcome';
@@ -11,6 +11,10 @@ export function hideSecrets(text: string): string {
 
 export function describeFailure(failure: FeedFailure, t: TFunction): string {
   if (failure.code === 'http') return t('feed.failures.http', { status: failure.status });
+  if (failure.code === 'refused') {
+    const { reason, detail } = failure.refusal;
+    return t(`common.refusals.${reason}`, { ...LIMIT_FIGURES, detail });
+  }
   if (failure.code !== 'unreadable') {
     const limits = { seconds: FETCH_TIMEOUT_SEC, megabytes: toMegabytes(LIMITS.feedReplyBytes) };
     return t(`feed.failures.${failure.code}`, limits);
