@@ -23,6 +23,17 @@ export const recordBaseSchema = z.object({
 
 export type RecordBase = z.infer<typeof recordBaseSchema>;
 
+const MOST_FIELDS = 50;
+
+/** What classes, properties, views and feeds share. */
+export const settingBaseSchema = recordBaseSchema.extend({
+  /** When each field last changed, which settles conflicts field by field. Null until one does. */
+  changedAt: z
+    .record(idSchema, instantSchema)
+    .refine((times) => Object.keys(times).length <= MOST_FIELDS, 'Names too many fields.')
+    .nullish(),
+});
+
 export function isLive<R extends { presence: Presence }>(
   record: R | undefined,
 ): record is R & { presence: 'live' } {

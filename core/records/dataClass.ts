@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { classIdSchema } from '../ids';
 import { LIMITS } from '../limits';
 import { nameUpTo } from '../text';
-import { colorSchema, recordBaseSchema } from './base';
+import { colorSchema, settingBaseSchema } from './base';
 import { importPlanSchema } from './importPlan';
 
 export const REMEMBERED_IMPORT_PLANS = 10;
 
-export const dataClassSchema = recordBaseSchema.extend({
+export const dataClassSchema = settingBaseSchema.extend({
   id: classIdSchema,
   name: nameUpTo(LIMITS.classNameLength),
   icon: z.string().regex(/^[a-z-]{1,40}$/),

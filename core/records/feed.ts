@@ -3,7 +3,7 @@ import { classIdSchema, idSchema, propertyIdSchema } from '../ids';
 import { OBJECT_CAPS } from '../subscription';
 import { textUpTo } from '../text';
 import { httpUrlSchema } from '../urls';
-import { instantSchema, recordBaseSchema } from './base';
+import { instantSchema, settingBaseSchema } from './base';
 import { importPlanSchema } from './importPlan';
 
 export const FEED_INTERVAL_SEC = { min: 5, max: 3_600 } as const;
@@ -22,7 +22,7 @@ const feedOptionsSchema = z.object({
   runId: idSchema.nullable(),
 });
 
-export const feedSchema = recordBaseSchema.extend({
+export const feedSchema = settingBaseSchema.extend({
   classId: classIdSchema,
   url: httpUrlSchema,
   intervalSec: z.int().min(FEED_INTERVAL_SEC.min).max(FEED_INTERVAL_SEC.max),

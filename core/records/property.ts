@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { nameUpTo } from '../text';
 import { notationSchema, type Notation } from '../values/notation';
 import { propertyTypeSchema, type PropertyType } from '../values/value';
-import { byCreation, recordBaseSchema } from './base';
+import { byCreation, settingBaseSchema } from './base';
 
 /** One change of type. It holds all that the conversion depends on, so that every machine converts alike. */
 const retypeSchema = z.object({
@@ -13,7 +13,7 @@ const retypeSchema = z.object({
   notation: notationSchema.required(),
 });
 
-export const propertySchema = recordBaseSchema.extend({
+export const propertySchema = settingBaseSchema.extend({
   id: propertyIdSchema,
   classId: classIdSchema,
   name: nameUpTo(LIMITS.propertyNameLength),

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { textUpTo } from '../text';
 import { PROPERTY_TYPES } from '../values/propertyTypes';
 import type { PropertyType } from '../values/value';
-import { colorSchema, isLive, recordBaseSchema } from './base';
+import { colorSchema, isLive, settingBaseSchema } from './base';
 import type { Property } from './property';
 
 export const VIEW_INDEXES = [0, 1, 2] as const;
@@ -37,7 +37,7 @@ export const rulerSchema = z.object({
   label: textUpTo(LIMITS.rulerLabelLength),
 });
 
-export const viewSchema = recordBaseSchema.extend({
+export const viewSchema = settingBaseSchema.extend({
   classId: classIdSchema,
   index: z.int().min(0).max(2),
   name: textUpTo(LIMITS.viewNameLength),

@@ -27,7 +27,16 @@ export type Field = keyof AnyFields;
 /** Values together with the types that they were written under. */
 export type WrittenValues = Pick<StoredObject, 'values' | 'writtenAs'>;
 
-const BOOKKEEPING = ['id', 'classId', 'createdAt', 'updatedAt', 'changeId', 'basedOn', 'byteSize'];
+const BOOKKEEPING = [
+  'id',
+  'classId',
+  'createdAt',
+  'updatedAt',
+  'changeId',
+  'changedAt',
+  'basedOn',
+  'byteSize',
+];
 
 export function fieldsOf(patch: Patch): Field[] {
   return Object.keys(patch).filter((field) => !BOOKKEEPING.includes(field)) as Field[];
@@ -111,6 +120,12 @@ export function composePatches(kind: RecordKind, first: Patch, second: Patch): P
   return { ...first, ...second, ...values, basedOn };
 }
 
+/** Never past the record's own stamp, which is set back where the device's clock ran ahead. */
+export function timeOfChange({ changedAt, updatedAt }: Patch, field: Field): string | undefined {
+  const time = changedAt?.[field];
+  return time && time > updatedAt ? updatedAt : time;
+}
+
 /** The patch that gives `before` the stamp of `after`, and its content in the given fields. */
 export function patchBetween(
   kind: RecordKind,
@@ -122,6 +137,11 @@ export function patchBetween(
   const patch = emptyPatch(before, after);
   if (kind !== 'objects') {
     const changed = fields.filter((field) => !isDeepEqual(before[field], after[field]));
+    for (const field of changed)
+      patch.changedAt = {
+        ...(patch.changedAt ?? before.changedAt),
+        [field]: timeOfChange(after, field) ?? after.updatedAt,
+      };
     return { ...patch, ...Object.fromEntries(changed.map((field) => [field, after[field]])) };
   }
   const [from, to] = [before, after] as [StoredObject, StoredObject];

@@ -57,8 +57,10 @@ export function checkedPatch(
   kind: RecordKind,
   schema: z.ZodType,
   stored: RecordOf | undefined,
-  { basedOn: _basedOn, ...wanted }: RecordBase & Record<string, unknown>,
+  { basedOn, changedAt = null, ...fields }: RecordBase & Record<string, unknown>,
 ): Patch | Refusal {
+  // Only a device's patch tells when its fields were changed. Any other edit changes them now.
+  const wanted = { ...fields, changedAt: basedOn === undefined ? null : changedAt };
   const { data, error } = schema.safeParse(wanted);
   if (error) return { id: wanted.id, reason: 'invalid', detail: describeZodError(error) };
   return patchBetween(kind, stored, withUnknownFields(wanted, data) as Patch);

@@ -39,10 +39,12 @@ export function useEditableView(dataClass: ClassData, index: number): [ViewSetti
     if (!checkChangeable()) return;
     const next = { view: { ...view, ...patch } };
     setDraft(next);
-    const { updatedAt: _updatedAt, changeId: _changeId, ...whole } = next.view;
+    const { updatedAt: _updatedAt, changeId: _changeId, ...standard } = view;
     // Stored slots may name a deleted property, which its restore brings back, so they are not rewritten needlessly.
-    const edit = dataClass.views.includes(stored) ? { id: stored.id, ...patch } : whole;
-    const result = await save({ views: [edit] }, { undoMessage });
+    const edit = { id: stored.id, ...patch };
+    // A standard view is stored apart from its first change, so that only the change counts in a conflict.
+    const views = dataClass.views.includes(stored) ? [edit] : [standard, edit];
+    const result = await save({ views }, { undoMessage });
     const savedAt = result?.writes.views?.[0]?.after.updatedAt;
     setDraft((latest) => (latest !== next ? latest : savedAt ? { ...next, savedAt } : undefined));
   };

@@ -1,10 +1,18 @@
-import { isSubscribed, type PushAnswer, type PushRequest, type UserProfile } from '@rowlark/core';
+import {
+  groupBy,
+  isBasedOn,
+  isSubscribed,
+  type PushAnswer,
+  type PushRequest,
+  type UserProfile,
+} from '@rowlark/core';
 import { changeAccount, type AccountTransaction } from '../accounts/changeAccount';
 import { inTurn } from '../accounts/fairShare';
 import type { ServerContext } from '../context';
 import { inTransaction, type Queryable } from '../database/pool';
 import { registerSources } from '../media/downloadQueue';
 import { storeEdits } from '../records/storeEdits';
+import { TABLES } from '../records/tables';
 import { addPart, keepAnswer, openTransfer, takeBatches } from './transfers';
 
 type Batch = PushRequest['batches'][number];
@@ -25,6 +33,17 @@ async function missedSomething(
   return rows[0]?.missed ?? true;
 }
 
+/** One property may take a name that another gives up, so none of their patches may overtake one that has to wait. */
+async function meetsChangedProperty(
+  { db, ownerId }: AccountTransaction,
+  { kind, patches }: Batch,
+): Promise<boolean> {
+  if (kind !== 'properties') return false;
+  const chains = groupBy(patches, ({ id }) => id);
+  const stored = await TABLES.properties.select(db, ownerId, 'id = ANY($2)', [...chains.keys()]);
+  return stored.some((property) => !chains.get(property.id)?.some((patch) => isBasedOn(patch, property)));
+}
+
 async function storeBatches(
   { now, media: { downloads } }: ServerContext,
   transaction: AccountTransaction,
@@ -35,7 +54,11 @@ async function storeBatches(
   const time = now();
   const refused: PushAnswer['refused'] = [];
   let notApplied = 0;
-  for await (const { kind, patches, media } of batches) {
+  let isHeldUp = false;
+  for await (const batch of batches) {
+    const { kind, patches, media } = batch;
+    isHeldUp ||= await meetsChangedProperty(transaction, batch);
+    if (isHeldUp) continue;
     notApplied += patches.length;
     for await (const outcome of storeEdits(transaction, profile, kind, patches, time)) {
       notApplied -= outcome.writes.filter(({ patch }) => patch).length;
@@ -44,7 +67,7 @@ async function storeBatches(
     if (!isSubscribed(profile, time)) notApplied += media.length;
     else if (media.length > 0) await registerSources(transaction, media, downloads);
   }
-  const needsPull = notApplied > 0 || (await missedSomething(transaction, request));
+  const needsPull = isHeldUp || notApplied > 0 || (await missedSomething(transaction, request));
   return { version: transaction.version, needsPull, refused };
 }
 

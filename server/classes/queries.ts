@@ -2,6 +2,7 @@ import { defineTable } from '../records/table';
 
 export const classTable = defineTable('classes', {
   columns: {
+    changedAt: ['changed_at', 'jsonb'],
     name: ['name', 'text'],
     icon: ['icon', 'text'],
     color: ['color', 'text'],

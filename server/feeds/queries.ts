@@ -2,6 +2,7 @@ import { defineTable } from '../records/table';
 
 export const feedTable = defineTable('feeds', {
   columns: {
+    changedAt: ['changed_at', 'jsonb'],
     classId: ['class_id', 'text'],
     url: ['url', 'text'],
     intervalSec: ['interval_sec', 'integer'],

@@ -2,6 +2,7 @@ import { defineTable } from '../records/table';
 
 export const propertyTable = defineTable('properties', {
   columns: {
+    changedAt: ['changed_at', 'jsonb'],
     classId: ['class_id', 'text'],
     name: ['name', 'text'],
     type: ['type', 'text'],

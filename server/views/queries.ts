@@ -2,6 +2,7 @@ import { defineTable } from '../records/table';
 
 export const viewTable = defineTable('views', {
   columns: {
+    changedAt: ['changed_at', 'jsonb'],
     classId: ['class_id', 'text'],
     index: ['position', 'smallint'],
     name: ['name', 'text'],

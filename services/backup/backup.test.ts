@@ -18,7 +18,16 @@ function contentOf({ store, files }: Keeper) {
   return store
     .snapshot()
     .classes.map(({ name, icon, color, importPlans, properties, objects, views, feed }) => {
-      const bookkeeping = ['id', 'classId', 'createdAt', 'updatedAt', 'changeId', 'retypes', 'order'];
+      const bookkeeping = [
+        'id',
+        'classId',
+        'createdAt',
+        'updatedAt',
+        'changeId',
+        'changedAt',
+        'retypes',
+        'order',
+      ];
       const rows = objects.map(({ createdAt, values }) => [
         createdAt,
         ...properties.map(({ id }) => values[id]),

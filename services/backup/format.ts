@@ -25,6 +25,7 @@ const BOOKKEEPING = {
   createdAt: true,
   updatedAt: true,
   changeId: true,
+  changedAt: true,
 } as const;
 
 // A setting that was added after a backup was made is missing from it, and takes its default.

@@ -4,9 +4,11 @@ import {
   compareVersions,
   fieldsOf,
   groupBy,
+  hasContent,
   isLive,
   isUnderstood,
   readValue,
+  timeOfChange,
   type DataClass,
   type Field,
   type Property,
@@ -80,14 +82,21 @@ export function* withoutRecords(
   return entries.every((entry, index) => entry === result[index]) ? entries : result;
 }
 
+/** A newer version of a class, property or view leaves the held fields that it has not changed since. */
+export function isSuperseded(record: RecordOf, other: RecordOf, fields: readonly Field[] = []): boolean {
+  const isLeft = (field: Field): boolean =>
+    hasContent(other) && (timeOfChange(record, field) ?? '') > (timeOfChange(other, field) ?? '');
+  return compareVersions(other, record) >= 0 && !fields.some(isLeft);
+}
+
 /** Drops what `find` shows the same or a newer version of. Lost values stay, since no version holds them. */
 export function withoutSuperseded(
   entries: readonly NotSavedEntry[],
   find: (kind: RecordKind, id: string) => RecordOf | undefined,
 ): Steps<readonly NotSavedEntry[]> {
-  return withoutRecords(entries, (record, { kind, reason }) => {
+  return withoutRecords(entries, (record, { kind, reason, fields }) => {
     const other = reason === 'propertyChanged' ? undefined : find(kind, record.id);
-    return other !== undefined && compareVersions(other, record) >= 0;
+    return other !== undefined && isSuperseded(record, other, fields);
   });
 }
 

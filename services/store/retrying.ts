@@ -1,8 +1,9 @@
 import { applyPatch, compareVersions, patchBetween, type Patch } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../steps';
+import { mergeVersions } from '../sync/mergeVersions';
 import { appended, mediaUsedBy } from './batches';
 import { noChanges, recordAfter, visibleAccount } from './deviceState';
-import { lostValueEntries, withoutRecords } from './notSaved';
+import { isSuperseded, lostValueEntries, withoutRecords } from './notSaved';
 import { itemOf } from './outbox';
 import { StagedAccount } from './stagedAccount';
 import type { DeviceState, NotSavedEntry, NotSavedReason, StateChange } from './types';
@@ -34,8 +35,13 @@ function* requeue(
     const patches: Patch[] = [];
     yield* forEachInSteps(records, (record) => {
       const current = recordAfter(state.visible, queued, kind, record.id);
-      if (current && compareVersions(record, current) <= 0) return;
-      const patch = patchBetween(kind, current, record, fields);
+      if (current && isSuperseded(record, current, fields)) return;
+      const changed = patchBetween(kind, current, record, fields);
+      const patch =
+        current && compareVersions(record, current) <= 0
+          ? mergeVersions(kind, { base: undefined, changed, mine: record, theirs: current })
+          : changed;
+      if (!patch) return;
       patches.push(patch);
       queued[kind].set(record.id, applyPatch(kind, current, patch));
     });

@@ -25,13 +25,13 @@ function objectReversalOf({ before, after, patch }: Write<'objects'>): Edit<'obj
   return { id, presence, origin, writtenAs, values };
 }
 
-function reversalOf(kind: RecordKind, write: Write<RecordKind>): Edit<RecordKind> {
+function reversalOf(kind: RecordKind, write: Write<RecordKind>, visible: RecordSets): Edit<RecordKind> {
   if (kind === 'objects') return objectReversalOf(write as Write<'objects'>);
   const { id } = write.after;
   const before: Patch | undefined = write.before;
   if (!before) return { ...write.after, updatedAt: undefined, changeId: undefined, presence: 'deleted' };
   const fields = fieldsOf(write.patch ?? before).map((field) => [field, before[field]]);
-  return { id, ...Object.fromEntries(fields), presence: before.presence };
+  return { id, presence: visible[kind].get(id)?.presence, ...Object.fromEntries(fields) };
 }
 
 /** The change that takes a save back. What has been edited since is left as it is, with all that it needs. */
@@ -40,7 +40,7 @@ export function* undoOf({ writes }: SaveResult, visible: RecordSets): Steps<Chan
     filterInSteps(writes[kind] ?? [], ({ before, after }) => {
       const current = visible[kind].get(after.id);
       // A new record that the server refused is reversed too, or Not saved would bring it back later.
-      return current ? current.changeId === after.changeId : !before;
+      return current ? current.changeId.startsWith(after.changeId) : !before;
     });
   const reversedObjectIds = new Set((yield* untouched('objects')).map(({ after }) => after.id));
   const newClassIds = (writes.classes ?? []).flatMap(({ before, after }) => (before ? [] : after.id));
@@ -61,7 +61,7 @@ export function* undoOf({ writes }: SaveResult, visible: RecordSets): Steps<Chan
   for (const kind of RECORD_KINDS) {
     const reversals: Edit<RecordKind>[] = [];
     yield* forEachInSteps(yield* untouched(kind), (write) => {
-      if (!mustStay(kind, write)) reversals.push(reversalOf(kind, write));
+      if (!mustStay(kind, write)) reversals.push(reversalOf(kind, write, visible));
     });
     change[kind] = reversals;
   }

@@ -8,6 +8,7 @@ import {
   justAfter,
   patchBetween,
   pickValues,
+  timeOfChange,
   type Field,
   type Patch,
   type RecordKind,
@@ -26,10 +27,26 @@ export interface Conflict<R = Patch> {
   theirs: R;
 }
 
+/** These change without anyone meaning to edit their record. */
+const SIDE_EFFECTS: readonly Field[] = ['importPlans', 'order'];
+
+// Two of these make a valid id.
+const CHANGE_ID_PART = 16;
+
 /** Fields that only make sense together. Any other field of a class, property or view is merged on its own. */
 function unitOf(kind: RecordKind, field: Field, record: Patch): Field[] {
   if (kind === 'feeds') return fieldsOf(record);
   return field === 'type' || field === 'retypes' ? ['type', 'retypes'] : [field];
+}
+
+/** When a version last changed any of the fields. Empty if it never did. */
+function lastChangeOf(version: Patch, fields: readonly Field[], base: Patch | undefined): string {
+  const times = fields.map((field) => {
+    // A new record notes no times, nor does one that the first release changed.
+    const isChanged = base ? !isDeepEqual(base[field], version[field]) : !version.changedAt;
+    return timeOfChange(version, field) ?? (isChanged ? version.updatedAt : '');
+  });
+  return times.sort().pop() ?? '';
 }
 
 function mergeSettings(
@@ -37,16 +54,15 @@ function mergeSettings(
   { base, changed, mine, theirs }: Conflict,
   isMineLater: boolean,
 ): Patch {
-  // An earlier deletion is not repeated, since their version may be the very restore of it.
-  const isLeftToMe = (field: Field): boolean =>
-    field !== 'presence' && base !== undefined && isDeepEqual(base[field], theirs[field]);
-  const units = fieldsOf(changed).map((field) => unitOf(kind, field, mine));
-  return patchBetween(
-    kind,
-    theirs,
-    mine,
-    units.filter((unit) => isMineLater || unit.every(isLeftToMe)).flat(),
-  );
+  function didIChangeLast(fields: Field[]): boolean {
+    const [myTime, theirTime] = [lastChangeOf(mine, fields, base), lastChangeOf(theirs, fields, base)];
+    return myTime === theirTime ? myTime !== '' && isMineLater : myTime > theirTime;
+  }
+  const content = fieldsOf(changed).filter((field) => field !== 'presence');
+  const won = content.map((field) => unitOf(kind, field, mine)).filter(didIChangeLast);
+  // Of an edit and a deletion, the later decides whether the record lives.
+  if (didIChangeLast(fieldsOf(mine).filter((field) => !SIDE_EFFECTS.includes(field)))) won.push(['presence']);
+  return patchBetween(kind, theirs, mine, won.flat());
 }
 
 /** The object as this device has it, but for properties that it never had a value or a blank for. */
@@ -75,13 +91,19 @@ function mergeContent(kind: RecordKind, conflict: Conflict, isMineLater: boolean
   return isMineLater || fieldsOf(patch).length > 0 ? patch : undefined;
 }
 
+/** A third version needs a stamp of its own, which beats both. Its id begins with the winner's, whose Undo still holds. */
+function mergedStamp({ mine, theirs }: Conflict, isMineLater: boolean): Stamp {
+  if (isMineLater) return { updatedAt: justAfter(mine), changeId: mine.changeId };
+  const changeId = theirs.changeId.slice(0, CHANGE_ID_PART) + mine.changeId.slice(-CHANGE_ID_PART);
+  return { updatedAt: justAfter(theirs), changeId };
+}
+
 /** What is left of this device's change, as a patch on their version. Undefined if nothing is. */
 export function mergeVersions(kind: RecordKind, conflict: Conflict): Patch | undefined {
   const { changed, mine, theirs } = conflict;
   const isMineLater = compareVersions(mine, theirs) > 0;
   if (!isMineLater && !(hasContent(mine) && hasContent(theirs))) return undefined;
-  // The result is a third version, so it gets a stamp of its own, which beats both.
-  const stamp: Stamp = { updatedAt: justAfter(isMineLater ? mine : theirs), changeId: mine.changeId };
+  const stamp = mergedStamp(conflict, isMineLater);
   if (theirs.presence === 'erased')
     return changed.presence === 'live' || changed.values ? { ...mine, ...stamp } : undefined;
   const patch = mergeContent(kind, conflict, isMineLater);

@@ -1,6 +1,8 @@
 import {
+  applyPatch,
   compareVersions,
   isBasedOn,
+  isLive,
   isSameStamp,
   RECORD_KINDS,
   type Patch,
@@ -8,7 +10,7 @@ import {
   type RecordOf,
 } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../steps';
-import { composeChain, patchChains, replacePatches } from '../store/outbox';
+import { composeChain, itemOf, patchChains, replacePatches } from '../store/outbox';
 import type { DeviceState, OutboxItem } from '../store/types';
 import { mergeVersions } from './mergeVersions';
 
@@ -17,26 +19,45 @@ export function followsOn(patch: Patch, record: Patch | undefined): boolean {
   return isBasedOn(patch, record) && (!record || compareVersions(patch, record) > 0);
 }
 
+/** An item whose patches have moved into a later one still holds the URLs behind their pictures and movies. */
+function keepDownloads(before: readonly OutboxItem[], after: readonly OutboxItem[]): readonly OutboxItem[] {
+  if (after.length === before.length) return after;
+  const left = new Map(after.map((item) => [item.position, item]));
+  return before
+    .filter(({ position, media }) => left.has(position) || media.length > 0)
+    .map((item) => left.get(item.position) ?? { ...item, ...itemOf({ ...item, patches: [] }, item.savedAt) });
+}
+
 /**
  * The outbox without the patches that the server turns out to hold, and with the others based on what it holds now.
  * Every conflict between two devices is settled here, on the one whose change comes second.
  */
 export function* rebaseOutbox(
-  { outbox, mirror, visible }: DeviceState,
+  { outbox, mirror }: DeviceState,
   onServer: (kind: RecordKind, id: string) => RecordOf | undefined,
 ): Steps<readonly OutboxItem[]> {
   const replacements = new Map<Patch, Patch | undefined>();
 
-  function rebase(kind: RecordKind, id: string, unsent: Patch[]): Patch | undefined {
-    const [mine, theirs] = [visible[kind].get(id) as RecordOf, onServer(kind, id)];
-    // The server soon forgets what a feed has removed.
-    if (!theirs) return mine.presence === 'live' ? mine : undefined;
-    return mergeVersions(kind, {
-      base: mirror[kind].get(id),
-      changed: composeChain(kind, unsent),
-      mine,
-      theirs,
-    });
+  function rebase(
+    kind: RecordKind,
+    unsent: Patch[],
+    start: RecordOf | undefined,
+    held: RecordOf | undefined,
+  ): void {
+    let [base, theirs] = [start, held];
+    // An object wins or loses whole. Other patches keep their places, since the saves between may depend on them.
+    for (const patches of kind === 'objects' ? [unsent] : unsent.map((patch) => [patch])) {
+      const changed = composeChain(kind, patches);
+      const mine = applyPatch(kind, base, changed);
+      // The server soon forgets what a feed has removed.
+      const anew = isLive(mine) ? mine : undefined;
+      const merged = theirs ? mergeVersions(kind, { base, changed, mine, theirs }) : anew;
+      for (const patch of patches) replacements.set(patch, undefined);
+      // In the last one's place, since it may need a property that was added after the first.
+      replacements.set(patches[patches.length - 1] as Patch, merged);
+      base = mine;
+      if (merged) theirs = applyPatch(kind, theirs, merged);
+    }
   }
 
   for (const kind of RECORD_KINDS) {
@@ -45,12 +66,11 @@ export function* rebaseOutbox(
       const unsent = chain.splice(chain.findLastIndex((patch) => isSameStamp(patch, theirs)) + 1);
       for (const stored of chain) replacements.set(stored, undefined);
       if (!unsent[0] || followsOn(unsent[0], theirs)) return;
-      for (const patch of unsent) replacements.set(patch, undefined);
-      // In the last one's place, since it may need a property that was added after the first.
-      replacements.set(unsent[unsent.length - 1] as Patch, rebase(kind, id, unsent));
+      rebase(kind, unsent, chain.length > 0 ? theirs : mirror[kind].get(id), theirs);
     });
   }
-  return yield* replacePatches(outbox, (patch) =>
+  const rebased = yield* replacePatches(outbox, (patch) =>
     replacements.has(patch) ? replacements.get(patch) : patch,
   );
+  return keepDownloads(outbox, rebased);
 }

@@ -4,7 +4,7 @@ import { replacePatches } from '../store/outbox';
 import type { DeviceState, StateChange } from '../store/types';
 
 /**
- * The server found stamps ahead of its clock, so the device's clock has jumped since the last pull. Each such
+ * Some stamps are ahead of the server's clock, so the device's clock has jumped since the last pull. Each such
  * patch gets the time at which it was really saved, and still beats the version that it was based on.
  */
 export function* restampOutbox(

@@ -1,12 +1,13 @@
-import { UPDATE_REQUIRED } from '@rowlark/core';
+import { isStampAhead, UPDATE_REQUIRED } from '@rowlark/core';
 import { BackendError, type Backend } from '../backend/backend';
 import type { AccountStore } from '../store/accountStore';
 import { sendableItems } from '../store/outbox';
 import { retryWhatFits } from '../store/retrying';
-import type { NotSavedEntry, OutboxItem, StateChange } from '../store/types';
+import type { OutboxItem, StateChange } from '../store/types';
 import { fetchChanges } from './fetchChanges';
 import { planPull } from './planPull';
 import { pushOutbox } from './pushOutbox';
+import { restampOutbox } from './restamp';
 
 interface RoundResult {
   /** Whether the pull arrived and was stored. */
@@ -26,7 +27,11 @@ async function pull(
   wantsAll = false,
 ): Promise<void> {
   const pulled = await fetchChanges(store, backend, wantsAll, afterPage);
-  store.serverClock.observe(Date.parse(pulled.serverTime));
+  const serverTime = Date.parse(pulled.serverTime);
+  store.serverClock.observe(serverTime);
+  // Stamps from a clock that ran ahead would win every conflict that this pull brings.
+  if (store.state.outbox.some(({ patches }) => patches.some((patch) => isStampAhead(patch, serverTime))))
+    await store.updateInSteps((state) => restampOutbox(state, serverTime, store.clock.now()));
   let plan: StateChange | 'diverged' | undefined;
   await store.updateInSteps(function* (state) {
     plan = yield* planPull(state, pulled);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { MINUTE_MS } from '@rowlark/core';
+import { HOUR_MS, mediaKeyForUrl, MINUTE_MS } from '@rowlark/core';
 import { notSavedOn, setUpWorld, twice } from './world';
 
 const world = setUpWorld();
@@ -80,4 +80,31 @@ test('a change to a property reaches its deleted copy, also in a deleted class',
   await syncBoth();
   const { name, presence } = phone.store.state.visible.properties.get(ids.Pages);
   assert.deepEqual([name, presence, tablet.store.snapshot().waiting], ['Length', 'deleted', 0]);
+});
+
+test("a picture's URL reaches the server when its save is merged into a later one", async () => {
+  const { phone, tablet, classId, dune, setPages, syncBoth } = await world.twoDevices();
+  await phone.store.save({ properties: [{ id: 'cover', classId, name: 'Cover', type: 'picture' }] });
+  await syncBoth();
+  await setPages(tablet, 1);
+  await tablet.sync();
+  const source = { kind: 'picture', sourceUrl: `${world.server.url}/cover.png` } as const;
+  const key = mediaKeyForUrl(source);
+  await phone.store.save({ objects: [{ id: dune, values: { cover: key } }], media: [source] });
+  await setPages(phone, 2);
+  phone.network.interfere({ pushing: 'objects', loses: 'request' });
+  await syncBoth();
+  assert.equal(tablet.classOf(classId).objects[0].values.cover, key);
+  assert.equal(tablet.store.state.assets.get(key)?.sourceUrl, source.sourceUrl);
+});
+
+test('a clock that jumped ahead wins no conflict, also where the pull comes before the push', async () => {
+  const { phone, tablet, setPages, rowsOnBoth } = await world.twoDevices();
+  phone.clockSkew = 5 * HOUR_MS;
+  await setPages(phone, 1);
+  world.pass(MINUTE_MS);
+  await setPages(tablet, 2);
+  await tablet.sync();
+  phone.network.interfere({ pushing: 'objects', loses: 'request' });
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 2]]));
 });

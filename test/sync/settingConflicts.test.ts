@@ -52,3 +52,76 @@ test('switching to the chart leaves view settings that were changed elsewhere', 
   const { name, displayMode } = tablet.classOf(classId)!.views[0]!;
   assert.deepEqual([name, displayMode], ['Unread', 'chart']);
 });
+
+const namesOn = (devices, classId) =>
+  devices.map((device) => device.classOf(classId)?.properties.map(({ name }) => name));
+
+// In each row the phone and the tablet take turns at editing Pages, while apart.
+for (const [title, edits, names] of [
+  [
+    'the later name stays, whoever reorders last',
+    [{ name: 'Early' }, { name: 'Late' }, { order: -1 }],
+    ['Late', 'Title'],
+  ],
+  ['a later reordering takes back no deletion', [{ presence: 'deleted' }, { order: -1 }], ['Title']],
+  ['a later rename beats a deletion', [{ presence: 'deleted' }, { name: 'Kept' }], ['Title', 'Kept']],
+  ['a later deletion beats a rename', [{ name: 'Gone' }, { presence: 'deleted' }], ['Title']],
+] as const) {
+  test(`${title}, whichever arrives first`, async () => {
+    for (const tabletArrivesFirst of [true, false]) {
+      const { phone, tablet, classId, ids, syncBoth } = await world.twoDevices();
+      for (const [turn, edit] of edits.entries())
+        await [phone, tablet][turn % 2].store.save({ properties: [{ id: ids.Pages, ...edit }] });
+      if (tabletArrivesFirst) await tablet.sync();
+      await syncBoth();
+      assert.deepEqual(namesOn([phone, tablet], classId), twice(names));
+    }
+  });
+}
+
+test('a rename whose answer was lost is not repeated after another device has taken it back', async () => {
+  const { phone, tablet, classId, syncBoth } = await world.twoDevices();
+  await phone.store.save({ classes: [{ id: classId, name: 'Boks' }] });
+  phone.network.interfere({ loses: 'answer', times: 2 });
+  await phone.round();
+  await tablet.sync();
+  await tablet.store.save({ classes: [{ id: classId, name: 'Books' }] });
+  await tablet.sync();
+  await syncBoth();
+  assert.deepEqual([phone.classOf(classId)?.name, tablet.classOf(classId)?.name], twice('Books'));
+});
+
+test('the first changes that two devices make to a standard view both stay', async () => {
+  const { phone, tablet, classId, syncBoth } = await world.twoDevices();
+  const standard = { id: viewIdOf(classId, 0), classId, index: 0 };
+  await phone.store.save({ views: [standard, { id: standard.id, name: 'Unread' }] });
+  await tablet.store.save({ views: [standard, { id: standard.id, displayMode: 'chart' }] });
+  await syncBoth();
+  const { name, displayMode } = phone.classOf(classId)!.views[0]!;
+  assert.deepEqual([name, displayMode], ['Unread', 'chart']);
+});
+
+test('a name that one property gave up is free for the next, although the first was changed elsewhere', async () => {
+  const { phone, tablet, classId, ids, syncBoth } = await world.twoDevices();
+  await tablet.store.save({ properties: [{ id: ids.Pages, order: -1 }] });
+  await tablet.sync();
+  await phone.store.save({ properties: [{ id: ids.Pages, name: 'Old' }] });
+  await phone.store.save({ properties: [{ classId, name: 'Pages', type: 'string' }] });
+  await phone.store.save({ properties: [{ id: ids.Pages, order: 9 }] });
+  await syncBoth();
+  assert.deepEqual(namesOn([phone, tablet], classId), twice(['Title', 'Pages', 'Old']));
+});
+
+test('a rename that waits in Not saved outlives a later import elsewhere', async () => {
+  const { account, phone, tablet, classId, syncBoth } = await world.twoDevices();
+  await phone.store.save({ classes: [{ id: classId, name: 'Novels' }] });
+  await world.server.setPlan(account.id, 't99', -1);
+  await phone.sync();
+  assert.deepEqual(notSavedOn(phone), [['classes', 'lapsed', 1]]);
+  await world.server.setPlan(account.id, 't99');
+  await tablet.store.save({ classes: [{ id: classId, importPlans }] });
+  await tablet.sync();
+  await syncBoth();
+  const merged = tablet.classOf(classId);
+  assert.deepEqual([merged.name, merged.importPlans, notSavedOn(phone)], ['Novels', importPlans, []]);
+});

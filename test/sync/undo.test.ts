@@ -124,3 +124,25 @@ test('a class that an undo removed comes back with its properties, for the objec
   await tablet.store.save({ classes: [{ id: 'birds' }] });
   assert.deepEqual(tablet.rows('birds'), [['Wren']]);
 });
+
+test("after a merge the winner's undo still works, and the loser's changes nothing", async () => {
+  const { phone, tablet, dune, setPages, rowsOnBoth } = await world.twoDevices();
+  const edit = await setPages(phone, 1);
+  const deletion = await tablet.store.save({ objects: [{ id: dune, presence: 'deleted' }] });
+  await tablet.sync();
+  await phone.sync();
+  await phone.store.undo(edit);
+  assert.deepEqual(await rowsOnBoth(), twice([]));
+  await tablet.store.undo(deletion);
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 1]]));
+});
+
+test('undoing a reordering revives no property that was deleted elsewhere', async () => {
+  const { phone, tablet, ids, rowsOnBoth } = await world.twoDevices();
+  await tablet.store.save({ properties: [{ id: ids.Pages, presence: 'deleted' }] });
+  await tablet.sync();
+  const reordering = await phone.store.save({ properties: [{ id: ids.Pages, order: -1 }] });
+  await phone.sync();
+  await phone.store.undo(reordering);
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune']]));
+});
