@@ -53,10 +53,7 @@ export function uniqueName(wanted: string, takenKeys: ReadonlySet<string>, maxLe
 
 /** The 32-bit FNV-1a hash of a text's UTF-16 units. Checksums and stored origins depend on it. */
 export function fnv1a(text: string): number {
-  // Without a JIT, looking these up for each character is a good part of the work.
-  const { imul } = Math;
-  const { length } = text;
   let hash = 0x811c9dc5;
-  for (let i = 0; i < length; i++) hash = imul(hash ^ text.charCodeAt(i), 0x01000193);
+  for (let i = 0; i < text.length; i++) hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193);
   return hash;
 }

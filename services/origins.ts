@@ -1,5 +1,4 @@
 import { fnv1a, groupBy, LIMITS, MINUTE_MS, type Value } from '@rowlark/core';
-import memoizeOne from 'memoize-one';
 
 /** What a file held for one property of an object. Blank cells get no note. */
 export interface CellNote {
@@ -40,15 +39,27 @@ const OFFSET_OF_UTC = 2_048;
 
 const DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 const DIGIT_VALUES = Array.from({ length: 128 }, (_, code) => DIGITS.indexOf(String.fromCharCode(code)));
+const DIGIT_CODES = Array.from(DIGITS, (digit) => digit.charCodeAt(0));
+const POINT = '.'.charCodeAt(0);
 
-function toDigits(number: number, length: number): string {
-  let digits = '';
-  for (let place = length - 1; place >= 0; place--) digits += DIGITS[(number >>> (6 * place)) & 63];
-  return digits;
+/** An origin's characters. An import would otherwise make and join millions of tiny strings. */
+type Codes = (number | undefined)[];
+
+function pushNote(codes: Codes, tag: number, digest: number): void {
+  codes.push(
+    DIGIT_CODES[tag >>> 12],
+    DIGIT_CODES[(tag >>> 6) & 63],
+    DIGIT_CODES[tag & 63],
+    DIGIT_CODES[digest >>> 18],
+    DIGIT_CODES[(digest >>> 12) & 63],
+    DIGIT_CODES[(digest >>> 6) & 63],
+    DIGIT_CODES[digest & 63],
+  );
 }
 
-// Every cell of an import gets a digest, and looking up its halves is far quicker than spelling it.
-const digitPairs = memoizeOne(() => Array.from({ length: 64 * 64 }, (_, number) => toDigits(number, 2)));
+function pushOffset(codes: Codes, offset: number): void {
+  codes.push(POINT, DIGIT_CODES[(offset >>> 6) & 63], DIGIT_CODES[offset & 63]);
+}
 
 function fromDigits(text: string, start: number, length: number): number {
   let number = 0;
@@ -80,26 +91,26 @@ export function coversRow(origin: Origin): boolean {
 /** Reads and writes the `origin` of one class's objects. Notes on any other property are dropped. */
 export function createOriginCodec(propertyIds: Iterable<string>): OriginCodec {
   const idsByTag = groupBy(new Set(propertyIds), (id) => shortHash(id, TAG_LENGTH));
-  const tags = new Map<string, string>();
+  const tags = new Map<string, number>();
   for (const [tag, [id, ...others]] of idsByTag) {
     // Two properties with one tag would read each other's notes, so neither gets any.
     if (id === undefined || others.length > 0) idsByTag.delete(tag);
-    else tags.set(id, toDigits(tag, TAG_LENGTH));
+    else tags.set(id, tag);
   }
 
   function begin(options = { coversRow: true }): OriginWriter {
-    const pairs = digitPairs();
-    const parts: (string | undefined)[] = [options.coversRow ? FORMS.row : FORMS.someCells];
+    const codes: Codes = [(options.coversRow ? FORMS.row : FORMS.someCells).charCodeAt(0)];
     let room = LIMITS.stringLength - 1;
     return {
       add(propertyId, digest, offset) {
         const tag = tags.get(propertyId);
         if (tag === undefined) return;
-        const zone = offset === undefined ? '' : `.${toDigits(offset + OFFSET_OF_UTC, OFFSET_LENGTH)}`;
-        room -= TAG_LENGTH + DIGEST_LENGTH + zone.length;
-        if (room >= 0) parts.push(tag, pairs[digest >>> 12], pairs[digest & 0xfff] + zone);
+        room -= TAG_LENGTH + DIGEST_LENGTH + (offset === undefined ? 0 : 1 + OFFSET_LENGTH);
+        if (room < 0) return;
+        pushNote(codes, tag, digest);
+        if (offset !== undefined) pushOffset(codes, offset + OFFSET_OF_UTC);
       },
-      finish: () => parts.join(''),
+      finish: () => String.fromCharCode(...(codes as number[])),
     };
   }
 
