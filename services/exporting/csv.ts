@@ -1,12 +1,11 @@
-import { PROPERTY_TYPES, splitBySize, type PropertyType, type Value } from '@rowlark/core';
+import { PROPERTY_TYPES, sumOf, type PropertyType, type Value } from '@rowlark/core';
 import Papa from 'papaparse';
 import { encodeInTurns, type StreamedFile } from '../files';
 import { escapeFormula } from '../formulaText';
 import { inTurns, type Progress } from '../steps';
 
+const CELLS_PER_PART = 6_000;
 const CHARACTERS_PER_PART = 192 * 1024;
-// What writing any cell costs, counted in characters of text.
-const CELL_COST = 24;
 const LINE_END = '\r\n';
 const BYTE_ORDER_MARK = '\ufeff';
 // Whatever opens the file guesses its separator and its kind. Quotes keep text from passing for either.
@@ -50,14 +49,24 @@ function spelled(
   return hasCommas ? cells.map((cell) => cell && `${cell}`.replace('.', ',')) : cells;
 }
 
-function inRuns({ columns, items }: Sheet): Iterable<unknown[]> {
-  const readers = columns.filter(({ type }) => holdsText(type)).map(({ cellOf }) => cellOf);
-  const sizeOf = (item: unknown): number =>
-    readers.reduce(
-      (size, cellOf) => size + ((cellOf(item) as string | null)?.length ?? 0),
-      columns.length * CELL_COST,
-    );
-  return splitBySize(items, sizeOf, CHARACTERS_PER_PART);
+function countCharacters(texts: readonly Value[]): number {
+  let count = 0;
+  for (let at = 0; at < texts.length; at++) count += (texts[at] as string | null)?.length ?? 0;
+  return count;
+}
+
+/** The cells of some items, by column. Items with too much text for one part are halved until they fit. */
+function* inRuns(
+  { columns, items }: Sheet,
+  dialect: Dialect,
+): Generator<{ run: readonly unknown[]; cells: Value[][] }> {
+  const cells = columns.map((column) => spelled(column, items, dialect));
+  const texts = cells.filter((_, at) => holdsText((columns[at] as SheetColumn<unknown>).type));
+  if (items.length === 1 || sumOf(texts, countCharacters) <= CHARACTERS_PER_PART)
+    return yield { run: items, cells };
+  const half = items.length >> 1;
+  yield* inRuns({ columns, items: items.slice(0, half) }, dialect);
+  yield* inRuns({ columns, items: items.slice(half) }, dialect);
 }
 
 function* csvParts(sheet: Sheet, dialect: Dialect, start: string, onProgress?: Progress): Generator<string> {
@@ -70,15 +79,18 @@ function* csvParts(sheet: Sheet, dialect: Dialect, start: string, onProgress?: P
 
   yield start + lineOf(quoted(columns.map(({ name }) => escapeFormula(name))));
   let rowCount = 0;
-  for (const part of inRuns(sheet)) {
-    const written = columns.map((column) => {
-      const cells = spelled(column, part, dialect);
+  const rowsPerPart = Math.ceil(CELLS_PER_PART / columns.length);
+  while (rowCount < items.length) {
+    const next = items.slice(rowCount, rowCount + rowsPerPart);
+    for (const { run, cells } of inRuns({ columns, items: next }, dialect)) {
       // Numbers and dates never need quotes, and looking for that need is most of what writing a cell costs.
-      return holdsText(column.type) ? quoted(cells) : cells;
-    });
-    yield part.map((_, row) => LINE_END + lineOf(written.map((cells) => cells[row]))).join('');
-    rowCount += part.length;
-    onProgress?.(rowCount / items.length);
+      const written = columns.map(({ type }, at) =>
+        holdsText(type) ? quoted(cells[at] ?? []) : (cells[at] ?? []),
+      );
+      yield run.map((_, row) => LINE_END + lineOf(written.map((column) => column[row]))).join('');
+      rowCount += run.length;
+      onProgress?.(rowCount / items.length);
+    }
   }
 }
 
