@@ -8,15 +8,22 @@ import { useFeedback } from './feedback';
 import { isPaywallReason, openPaywall } from './paywall';
 import { useProgress } from './progress';
 
+export type ShowFailure = (message: string) => void;
+
 interface SaveOptions {
   /** Shown with an Undo button once the change is stored. */
   undoMessage?: string | ((result: SaveResult) => string);
+  /** Takes the place of the toast, which a dialog would cover. */
+  showFailure?: ShowFailure;
 }
 
 /** Resolves once the device has stored the change, or with undefined after telling the user why it did not. */
 type Save = (change: Change, options?: SaveOptions) => Promise<SaveResult | undefined>;
 
-type Attempt = (write: (onProgress: Progress) => Promise<SaveResult>) => Promise<SaveResult | undefined>;
+type Attempt = (
+  write: (onProgress: Progress) => Promise<SaveResult>,
+  showFailure?: ShowFailure,
+) => Promise<SaveResult | undefined>;
 
 /** Tells the user what stopped a write: the paywall for the cap or a lapse, else a message. */
 function useAttempt(): Attempt {
@@ -24,7 +31,7 @@ function useAttempt(): Attempt {
   const track = useProgress();
   const { t } = useTranslation();
   return useCallback(
-    async (write) => {
+    async (write, showFailure = (message) => toast({ message })) => {
       try {
         const result = await track(t('common.saving'), write);
         const { added, skipped } = result;
@@ -32,12 +39,10 @@ function useAttempt(): Attempt {
         return result;
       } catch (error) {
         const refusal = error instanceof SaveRefusedError ? error.refusal : undefined;
-        if (!refusal) toast({ message: t('common.saveFailed') });
+        if (!refusal) showFailure(t('common.saveFailed'));
         else if (isPaywallReason(refusal.reason)) openPaywall({ reason: refusal.reason });
         else
-          toast({
-            message: t(`common.refusals.${refusal.reason}`, { ...LIMIT_FIGURES, detail: refusal.detail }),
-          });
+          showFailure(t(`common.refusals.${refusal.reason}`, { ...LIMIT_FIGURES, detail: refusal.detail }));
         return undefined;
       }
     },
@@ -60,8 +65,8 @@ export function useSave(): Save {
   const attempt = useAttempt();
   const undo = useUndo();
   return useCallback(
-    async (change, { undoMessage } = {}) => {
-      const result = await attempt((onProgress) => store.save(change, onProgress));
+    async (change, { undoMessage, showFailure } = {}) => {
+      const result = await attempt((onProgress) => store.save(change, onProgress), showFailure);
       if (result && undoMessage) {
         const onPress = (): void =>
           void undo(result).then((undone) => undone && toast({ message: t('common.undone') }));

@@ -1,19 +1,20 @@
 import { LIMITS, type Edit, type Property, type Value } from '@rowlark/core';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/feedback';
-import { useSave } from '../../context/save';
+import { useSave, type ShowFailure } from '../../context/save';
 import { useSoleMutation } from '../../context/soleMutation';
 import type { Selection } from './useSelection';
 
 interface BulkActions {
   isBusy: boolean;
   remove(): Promise<void>;
-  setProperty(property: Property, value: Value): void;
+  setProperty(property: Property, value: Value, showFailure: ShowFailure): void;
 }
 
 interface BulkEdit {
   edit: Edit<'objects'>;
   describe(count: number): string;
+  showFailure?: ShowFailure;
 }
 
 /** Each action is one save with one Undo, and ends the selection once it is stored. */
@@ -23,9 +24,9 @@ export function useBulkActions({ ids, end }: Selection): BulkActions {
   const { t } = useTranslation();
   // A mutation runs with the latest selection, which leaves out what a sync removed while a question was open.
   const { mutate, isPending } = useSoleMutation({
-    async mutationFn({ edit, describe }: BulkEdit) {
+    async mutationFn({ edit, describe, showFailure }: BulkEdit) {
       const objects = Array.from(ids, (id) => ({ ...edit, id }));
-      if (await save({ objects }, { undoMessage: describe(ids.size) })) end();
+      if (await save({ objects }, { undoMessage: describe(ids.size), showFailure })) end();
     },
   });
   return {
@@ -42,10 +43,11 @@ export function useBulkActions({ ids, end }: Selection): BulkActions {
           describe: (count) => t('classView.bulkDelete.done', { count }),
         });
     },
-    setProperty({ id, name }, value) {
+    setProperty({ id, name }, value, showFailure) {
       mutate({
         edit: { values: { [id]: value } },
         describe: (count) => t('classView.bulkEdit.done', { count, property: name }),
+        showFailure,
       });
     },
   };

@@ -100,6 +100,24 @@ test('a bulk edit is undone', async ({ page, account, open }) => {
   await expectStored(account, id, BOOKS);
 });
 
+test('a bulk edit past 100 MB is refused in its dialog, which keeps the text', async ({
+  page,
+  account,
+  open,
+}) => {
+  const rows = Array.from({ length: 1_100 }, () => ['short']);
+  const { id } = await account.api.createClass('Diary', { Notes: 'text' }, rows);
+  const long = 'a long day '.repeat(9_000);
+  await open(`/class/${id}`);
+  for (const name of ['Select objects', /^Select all/, 'Set property']) await button(page, name).click();
+  await choose(page, 'Property', 'Notes');
+  await field(page, 'New value').fill(long);
+  await answer(page, 'Set');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('at most 100 MB');
+  await expect(field(page, 'New value')).toHaveValue(long);
+  await expectStored(account, id, rows);
+});
+
 test('a whole import is undone', async ({ page, account, open }) => {
   const { id } = await createBooks(account);
   await open(`/class/${id}/import`);

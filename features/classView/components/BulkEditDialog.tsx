@@ -3,15 +3,25 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Suggestions, useDrafts, ValueField } from '../../../components/fields';
-import { Button, Dialog, Select, Text } from '../../../components/ui';
+import { Button, Dialog, Notice, Select, Text } from '../../../components/ui';
+import type { ShowFailure } from '../../../context/save';
 import type { ClassData } from '../../../services/store/snapshot';
 
 interface Props {
   dataClass: ClassData;
   count: number;
   isBusy: boolean;
-  onApply(property: Property, value: Value): void;
+  onApply(property: Property, value: Value, showFailure: ShowFailure): void;
   onDismiss(): void;
+}
+
+interface Form {
+  propertyId?: string;
+  draft: string;
+  /** Why the draft cannot be read. */
+  error?: string;
+  /** Why it was not saved. */
+  failure?: string;
 }
 
 export function BulkEditDialog({
@@ -23,8 +33,8 @@ export function BulkEditDialog({
 }: Props): ReactNode {
   const drafts = useDrafts();
   const { t } = useTranslation();
-  const [form, setForm] = useState<{ propertyId?: string; draft: string; error?: string }>({ draft: '' });
-  const { propertyId, draft, error } = form;
+  const [form, setForm] = useState<Form>({ draft: '' });
+  const { propertyId, draft, error, failure } = form;
   const property = properties.find(({ id }) => id === propertyId);
   const type = property && !isMediaKind(property.type) ? property.type : undefined;
   const value = type ? drafts.read(type, draft) : null;
@@ -32,7 +42,8 @@ export function BulkEditDialog({
 
   function apply(): void {
     if (value === undefined) setForm({ ...form, error: type && drafts.errorOf(type, draft) });
-    else if (property) onApply(property, value);
+    else if (property)
+      onApply(property, value, (message) => setForm((latest) => ({ ...latest, failure: message })));
   }
 
   return (
@@ -80,6 +91,7 @@ export function BulkEditDialog({
           <Suggestions objects={objects} propertyId={property.id} typed={draft} onPick={changeDraft} />
         ) : null}
       </ScrollView>
+      {failure ? <Notice kind="error" message={failure} /> : null}
     </Dialog>
   );
 }
