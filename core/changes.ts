@@ -62,10 +62,10 @@ export interface Batch<P = Patch> {
 
 const BATCHES_PER_REQUEST = 5_000;
 
-const { id, updatedAt, changeId } = recordBaseSchema.shape;
+const { updatedAt, changeId } = recordBaseSchema.shape;
 
 function batchSchemaOf(kind: RecordKind) {
-  const patchSchema = (EDIT_SCHEMAS[kind] as unknown as z.ZodObject<{ id: typeof id }>)
+  const patchSchema = (EDIT_SCHEMAS[kind] as unknown as z.ZodObject<{ id: z.ZodString }>)
     .required({ id: true })
     .extend({ updatedAt, changeId, basedOn: z.object({ updatedAt, changeId }).nullable().default(null) });
   return z.strictObject({
