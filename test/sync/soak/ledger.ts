@@ -28,10 +28,12 @@ export function createLedger() {
 
   return {
     /** A record that was stamped again replaces its earlier self. */
-    noteOutbox({ store }: Device) {
-      for (const { kind, patches } of store.state.outbox) {
-        for (const patch of patches) saves.set(`${kind} ${patch.id} ${patch.changeId}`, [kind, patch]);
-      }
+    watchOutbox({ store }: Device) {
+      store.subscribe(() => {
+        for (const { kind, patches } of store.state.outbox) {
+          for (const patch of patches) saves.set(`${kind} ${patch.id} ${patch.changeId}`, [kind, patch]);
+        }
+      });
     },
 
     /** A view's new settings replace its unsent ones, which are then never stamped again or sent. */

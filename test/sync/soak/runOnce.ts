@@ -61,7 +61,6 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
         error instanceof SaveRefusedError ? error.refusal.reason !== 'invalid' : device.statementsLeft < 0;
       if (!isExpected) faults.push(error);
     }
-    ledger.noteOutbox(device);
   }
 
   function unreliable(deviceOf: () => Device): Backend {
@@ -71,7 +70,6 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
         // A proxy's limit and small pages make transfers of many parts out of little data.
         const request = { ...asked, path: asked.path.replace(/pageBytes=\d+/, `pageBytes=${partBytes}`) };
         if (JSON.stringify(request.body ?? '').length > partBytes) return { status: 413, body: 'Too large' };
-        ledger.noteOutbox(deviceOf());
         if (isCalm) return deliver(request);
         const fate = dice.weighted([
           [14, 'fine'],
@@ -98,6 +96,7 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
     device.statementsLeft = dice.below(6);
     await work(device);
     await device.restart();
+    ledger.watchOutbox(device);
   }
 
   async function backUpOrRestore() {
@@ -126,6 +125,7 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
         clock.now,
       ),
     );
+  devices.forEach(ledger.watchOutbox);
   await act(devices[0]!);
   for (const device of devices) await device.round();
 
