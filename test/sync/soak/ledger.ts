@@ -74,8 +74,14 @@ export function createLedger() {
           server[kind].map((record) => [`${kind} ${record.id}`, record] as const),
         ),
       );
+      // A restored server that lacks a record which was erased since has lost nothing.
+      const erasures = new Map(
+        [...saves.values()]
+          .filter(([, { presence }]) => presence === 'erased')
+          .map(([kind, patch]) => [`${kind} ${patch.id}`, patch]),
+      );
       const isCovered = ([kind, record]: [RecordKind, Patch]) => {
-        const held = stored.get(`${kind} ${record.id}`);
+        const held = stored.get(`${kind} ${record.id}`) ?? erasures.get(`${kind} ${record.id}`);
         return (
           (held && rank(held) >= rank(record)) ||
           (held?.presence === 'erased' && record.presence !== 'live') ||
