@@ -80,11 +80,17 @@ export function createLedger() {
           .filter(([, { presence }]) => presence === 'erased')
           .map(([kind, patch]) => [`${kind} ${patch.id}`, patch]),
       );
+      const isRestoreTakenBack = (restore: Patch) =>
+        !restore.values &&
+        [...saves.values()].some(
+          ([, { id, basedOn, presence }]) =>
+            id === restore.id && basedOn?.changeId === restore.changeId && presence === 'deleted',
+        );
       const isCovered = ([kind, record]: [RecordKind, Patch]) => {
         const held = stored.get(`${kind} ${record.id}`) ?? erasures.get(`${kind} ${record.id}`);
         return (
           (held && rank(held) >= rank(record)) ||
-          (held?.presence === 'erased' && record.presence !== 'live') ||
+          (held?.presence === 'erased' && (record.presence !== 'live' || isRestoreTakenBack(record))) ||
           stored.get(`classes ${record.classId ?? record.id}`)?.presence === 'erased'
         );
       };
