@@ -23,6 +23,7 @@ const byId = (records: readonly RecordOf[]) =>
 /** Watches what is saved and what the server takes, and then holds the outcome against the promise. */
 export function createLedger() {
   const saves = new Map<string, [RecordKind, Patch]>();
+  const firstBases = new Map<string, string>();
   const transfers = new Map<string, Batch[][]>();
   let accepted: [RecordKind, Patch][] = [];
 
@@ -31,7 +32,11 @@ export function createLedger() {
     watchOutbox({ store }: Device) {
       store.subscribe(() => {
         for (const { kind, patches } of store.state.outbox) {
-          for (const patch of patches) saves.set(`${kind} ${patch.id} ${patch.changeId}`, [kind, patch]);
+          for (const patch of patches) {
+            const key = `${kind} ${patch.id} ${patch.changeId}`;
+            if (!saves.has(key)) firstBases.set(key, `${kind} ${patch.id} ${patch.basedOn?.changeId}`);
+            saves.set(key, [kind, patch]);
+          }
         }
       });
     },
@@ -109,10 +114,7 @@ export function createLedger() {
       const lost = new Map(saves);
       for (const [key, save] of saves) {
         if (!isCovered(save) && !isInNotSaved(save)) continue;
-        for (let kept = key; lost.delete(kept);) {
-          const [kind, { id, basedOn }] = saves.get(kept)!;
-          kept = `${kind} ${id} ${basedOn?.changeId}`;
-        }
+        for (let kept = key; lost.delete(kept);) kept = firstBases.get(kept)!;
       }
       assert.deepEqual([...lost.values()], [], 'A save was lost.');
 
