@@ -25,8 +25,10 @@ import { TABLES } from './tables';
 
 const BATCH_BYTES = 4 * 1024 * 1024;
 const OBJECTS_PER_GROUP = 100;
-// What any record costs in memory and time, whatever it holds.
-const RECORD_BYTES = { objects: 400, others: 4_000 };
+// What any record costs in memory and time, whatever it holds. Other requests wait while a batch is checked.
+const RECORD_BYTES = 4_000;
+// These are checked in small groups within their batch.
+const NEW_OBJECT_BYTES = 400;
 
 /** Counting the account is the dearest part of a small write, and most writes cannot meet a limit. */
 function mayMeetALimit(kind: RecordKind, write: Write<RecordKind>): boolean {
@@ -89,9 +91,7 @@ export async function* storeEdits<K extends RecordKind>(
   const sizes = kind === 'objects' && edits.length > 1 ? await findObjectSizes(db, ownerId, ids) : undefined;
   const areNewObjects = sizes?.size === 0 && new Set(ids).size === ids.length;
   const costOf = (edit: IdentifiedEdit<K>): number =>
-    kind === 'objects'
-      ? RECORD_BYTES.objects + ('values' in edit ? (sizes?.get(edit.id) ?? 0) : 0)
-      : RECORD_BYTES.others;
+    areNewObjects ? NEW_OBJECT_BYTES : RECORD_BYTES + ('values' in edit ? (sizes?.get(edit.id) ?? 0) : 0);
 
   for (const batch of splitBySize(edits, costOf, BATCH_BYTES)) {
     const account = await loadAccountState(
