@@ -85,6 +85,12 @@ export const feed = {
     replaceAll: 'Replace all',
     keepMine: 'Keep mine',
   },
+  replacing: {
+    notice:
+      'A feed replaces all objects of {{name}}. Its next run moves those that you add, edit or restore to Recently deleted.',
+    done_one: 'The feed of {{name}} moved {{count, number}} object of yours to Recently deleted',
+    done_other: 'The feed of {{name}} moved {{count, number}} objects of yours to Recently deleted',
+  },
   lossQuestion: {
     title: 'Remove collected objects?',
     message_one:

@@ -3,20 +3,10 @@ import { matchRows, mediaAt, valuesAt, type Rows } from '../importing';
 import { forEachInSteps, type Steps } from '../steps';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
+import { splitByOwner } from './ownership';
 import type { ReadReply } from './readReply';
 
 export type TickChange = Required<Pick<Change, 'objects' | 'media'>>;
-
-/** A feed owns the objects that it made, until they are edited by hand. */
-export function splitByOwner(
-  objects: readonly DataObject[],
-  feedId: string,
-): { owned: DataObject[]; others: DataObject[] } {
-  return {
-    owned: objects.filter((object) => object.feedId === feedId),
-    others: objects.filter((object) => object.feedId !== feedId),
-  };
-}
 
 /** Oldest first. Some APIs list the newest row first and some last, so a date column decides where there is one. */
 function newestRows({ columns }: Rows, rows: number[], count: number): number[] {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen, TopBar } from '../../../components/layout';
+import { ReplacingFeedNotice } from '../../../components/ReplacingFeedNotice';
 import { BlankSlate, Button, IconButton, Notice } from '../../../components/ui';
 import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useSnapshot } from '../../../context/account';
@@ -67,6 +68,7 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
       }
       footer={canWrite ? fields.length > 0 && footer : <Notice message={t('common.refusals.lapsed')} />}
     >
+      {canWrite ? <ReplacingFeedNotice dataClass={dataClass} /> : null}
       <FieldList
         form={form}
         fields={fields}
