@@ -31,7 +31,7 @@ export function MediaField(props: Props): ReactNode {
   const { kind, label, value, onChange, onPicking, wasInterrupted, isReadOnly, error } = props;
   const styles = useStyles();
   const { t } = useTranslation();
-  const { pick, busyWith, problem } = useMediaPicker(kind, onChange);
+  const { pick, busyWith, problem } = useMediaPicker(kind, value, onChange);
   const resumePick = useEffectEvent(() => onPicking(pick('interrupted')));
   useEffect(() => {
     if (wasInterrupted) resumePick();

@@ -20,10 +20,15 @@ interface MediaPicker {
 }
 
 /** Picked files that are neither saved nor in a form's draft are removed when the caller unmounts. */
-export function useMediaPicker(kind: MediaKind, onPicked: (key: string) => void): MediaPicker {
+export function useMediaPicker(
+  kind: MediaKind,
+  value: string | null,
+  onPicked: (key: string) => void,
+): MediaPicker {
   const media = useMediaFiles();
   const { ask } = useFeedback();
   const { t } = useTranslation();
+  const [openedWith] = useState(value ?? undefined);
   const [pickedKeys] = useState(() => new Set<string>());
   useEffect(() => () => void media.discard(pickedKeys), [media, pickedKeys]);
 
@@ -41,7 +46,7 @@ export function useMediaPicker(kind: MediaKind, onPicked: (key: string) => void)
         await explainDenial(picked.denied);
         return undefined;
       }
-      const key = await media.add(kind, picked);
+      const key = await media.add(kind, picked, openedWith);
       pickedKeys.add(key);
       onPicked(key);
       return undefined;

@@ -36,7 +36,7 @@ export const media = {
     overQuota:
       'Your account’s space for pictures and movies is full. A file’s space is freed {{recentlyDeletedDays, number}} days after its last use.',
     wrongType: 'It is not a {{formats}} {{kind}}.',
-    damaged: 'The picture is damaged or incomplete.',
+    damaged: 'The {{kind}} is damaged or incomplete.',
     tooManyPixels: 'It has more than {{pictureMegapixels, number}} megapixels, the limit for a picture.',
     badAddress: 'The address is not valid, or holds a user name or password.',
     privateAddress: 'The address is on a private network. Only public addresses can be downloaded.',
@@ -86,6 +86,16 @@ export const media = {
     waiting_other: '{{count, number}} pictures or movies to upload',
     refused_one: '{{count, number}} upload failed',
     refused_other: '{{count, number}} uploads failed',
+    place: '{{className}} · {{property}}',
+    giveUp_zero: 'Discard',
+    giveUp_one: 'Put the earlier file back',
+    giveUp_other: 'Put the earlier files back',
+    putBack: {
+      title: 'Put back what was there?',
+      message:
+        'Each object gets the picture or movie that it had before. Rowlark’s copies of the failed uploads are removed from this device.',
+      confirmLabel: 'Put back',
+    },
     discard: {
       title: 'Discard the failed uploads?',
       message: 'Rowlark’s copies of these files are removed from this device. Their objects stay.',

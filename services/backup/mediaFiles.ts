@@ -1,17 +1,7 @@
 import { isMediaKind, type MediaAsset, type MediaKind, type Property, type Values } from '@rowlark/core';
-import { strFromU8 } from 'fflate';
+import { formatOf } from '../media/formats';
 
-const HEAD_BYTES = 12;
 const USUAL_EXTENSIONS: Record<MediaKind, string> = { picture: 'jpg', movie: 'mp4' };
-const OTHER_STARTS = {
-  png: /^\x89PNG/,
-  gif: /^GIF8/,
-  webp: /^RIFF.{4}WEBP/s,
-  avif: /^.{4}ftypavi/s,
-  mov: /^.{4}ftypqt/s,
-  '3gp': /^.{4}ftyp3g/s,
-  webm: /^\x1aE\xdf\xa3/,
-};
 
 interface Table {
   properties: readonly Pick<Property, 'id' | 'type'>[];
@@ -50,9 +40,7 @@ export async function withExtension(
   chunks: AsyncGenerator<Uint8Array>,
 ): Promise<{ extension: string; content: AsyncIterable<Uint8Array> }> {
   const first: Uint8Array = (await chunks.next()).value ?? new Uint8Array();
-  const head = strFromU8(first.subarray(0, HEAD_BYTES), true);
-  const [extension = USUAL_EXTENSIONS[kind]] =
-    Object.entries(OTHER_STARTS).find(([, start]) => start.test(head)) ?? [];
+  const extension = formatOf(first)?.extension ?? USUAL_EXTENSIONS[kind];
   async function* content(): AsyncGenerator<Uint8Array> {
     yield first;
     yield* chunks;

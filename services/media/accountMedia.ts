@@ -59,9 +59,16 @@ export class AccountMedia {
   }
 
   /** Keeps the file under a new key. It uploads once a save refers to that key, and is else discarded at launch. */
-  async add(kind: MediaKind, content: PickedFile | AsyncIterable<Uint8Array>): Promise<string> {
+  async add(
+    kind: MediaKind,
+    content: PickedFile | AsyncIterable<Uint8Array>,
+    inPlaceOf?: string,
+  ): Promise<string> {
     const key = createUploadKey();
-    await this.keepDraft({ key, kind, isSaved: false }, content);
+    const earlier = inPlaceOf && findOwnFile(this.store.state.local, inPlaceOf);
+    // A file that was never saved, or was itself refused, is nothing to go back to.
+    const replacedKey = earlier && (!earlier.isSaved || earlier.failure) ? earlier.replacedKey : inPlaceOf;
+    await this.keepDraft({ key, kind, isSaved: false, replacedKey }, content);
     return key;
   }
 

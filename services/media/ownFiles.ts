@@ -16,6 +16,8 @@ export interface OwnFile {
   isSaved: boolean;
   /** Why the server refused it. */
   failure?: MediaFailure;
+  /** The file whose place it took, to be put back if this one is refused. */
+  replacedKey?: string;
 }
 
 /** iOS picks a player by the extension, though not the format within it. */
@@ -36,6 +38,15 @@ export function listOwnFiles(local: Local): OwnFile[] {
   return [...local]
     .filter(([name]) => name.startsWith(SAVED_PREFIX) || name.startsWith(DRAFT_PREFIX))
     .map(([, file]) => file as OwnFile);
+}
+
+/** The files that a save refers to: those that are still to be sent, and those that the server would not take. */
+export function splitSavedFiles(local: Local): Record<'waiting' | 'refused', OwnFile[]> {
+  const saved = listOwnFiles(local).filter(({ isSaved }) => isSaved);
+  return {
+    waiting: saved.filter(({ failure }) => !failure),
+    refused: saved.filter(({ failure }) => failure),
+  };
 }
 
 /** The change to the store's local entries that records `kept` and forgets `dropped`. */

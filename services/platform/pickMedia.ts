@@ -1,4 +1,4 @@
-import { MAX_PICTURE_PIXELS, MEDIA_BYTE_LIMITS, type MediaKind } from '@rowlark/core';
+import { MAX_PICTURE_PIXELS, MEDIA_BYTE_LIMITS, type FileFailure, type MediaKind } from '@rowlark/core';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -9,12 +9,13 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import type { PickedFile } from '../media/folder';
+import { findFault } from '../media/formats';
 import { blankPositions } from '../media/positions';
 import { openFileBytes, patchFile } from './fileBytes';
 
 export type MediaOrigin = 'library' | 'camera';
 
-type PickResult = PickedFile | { denied: MediaOrigin } | 'cancelled' | 'tooLarge' | 'tooManyPixels';
+type PickResult = PickedFile | { denied: MediaOrigin } | 'cancelled' | FileFailure;
 
 const OPTIONS: Record<MediaKind, ImagePickerOptions> = {
   // The server does not read HEIC. iOS converts it when asked for "compatible", Android at a quality below 1.
@@ -32,7 +33,8 @@ async function acceptPicked(kind: MediaKind, { assets }: ImagePickerResult): Pro
   const file = openFileBytes(picked);
   if (file.size > MEDIA_BYTE_LIMITS[kind]) return 'tooLarge';
   if (picked.width * picked.height > MAX_PICTURE_PIXELS) return 'tooManyPixels';
-  return patchFile(picked, await blankPositions(kind, file));
+  const fault = await findFault(kind, file);
+  return fault ?? patchFile(picked, await blankPositions(kind, file));
 }
 
 /** On a phone the file is the picker's own copy, in a cache that the system may clear. */

@@ -3,11 +3,11 @@ import { LIMITS } from '@rowlark/core';
 import sharp from 'sharp';
 import { mediaApi } from '../support/mediaApi';
 import { startMediaHost, testPicture, type MediaHost } from '../support/mediaHost';
-import { holdsLatitude, PLACED_EXIF } from '../support/placedMedia';
+import { holdsLatitude, PLACED_EXIF, PLACED_MOVIE } from '../support/placedMedia';
 import { test as base, button, expect, FAILED_REQUEST, text } from './fixtures';
 import { expectAccessible } from './support/accessibility';
 import { signOut } from './support/account';
-import { answer, saveObject } from './support/entry';
+import { answer, expectStored, saveObject } from './support/entry';
 import { pasteForImport, startImport } from './support/importing';
 import { expectPicture, MOVIE_FILE, offerFile, pickFile, pictureFile, pictureOf } from './support/media';
 import { seedView } from './support/views';
@@ -35,6 +35,9 @@ function filesOnDevice(page: Page, folder: 'unsent' | 'seen') {
     return name ? (await (await caches.open(name)).keys()).length : 0;
   }, folder);
 }
+
+/** Its first bytes are right, so only the server can refuse it. */
+const undecodablePicture = () => pictureFile(Buffer.from('RIFF\x10\0\0\0WEBP and no more'));
 
 async function expectMovieToPlay(page: Page) {
   await button(page, 'Play Clip').click();
@@ -192,11 +195,11 @@ test('a bad file gets its reason and costs nothing else', async ({ page, open, b
   await offerFile(page, 'Photo', { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('lark') });
   await expect(text(page, /^That file could not be added/)).toBeVisible();
 
-  await pickFile(page, 'Clip', { ...MOVIE_FILE, buffer: Buffer.from('<!doctype html>') });
+  await pickFile(page, 'Photo', await undecodablePicture());
   await saveObject(page, { Name: 'Skylark' });
-  await expect(page.getByRole('img', { name: 'Clip: failed' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo: failed' })).toBeVisible();
   await text(page, 'Skylark').click();
-  await expect(text(page, 'It is not a MOV, MP4, 3GP or WebM movie.')).toBeVisible();
+  await expect(text(page, 'The picture is damaged or incomplete.')).toBeVisible();
 
   await page.goto('/sync');
   await expect(text(page, '1 upload failed')).toBeVisible();
@@ -204,6 +207,46 @@ test('a bad file gets its reason and costs nothing else', async ({ page, open, b
   await answer(page, 'Discard');
   await expect(text(page, '1 upload failed')).toBeHidden();
   expect(await filesOnDevice(page, 'unsent')).toBe(0);
+});
+
+test('a bad file never costs the good one that it was to replace', async ({
+  page,
+  open,
+  account,
+  media,
+  consoleGuard,
+}) => {
+  consoleGuard.allow(FAILED_REQUEST);
+  const photo = (await media.upload('picture', await testPicture())).body.key;
+  const clip = (await media.upload('movie', MOVIE_FILE.buffer)).body.key;
+  const { id } = await account.api.createClass('Birds', PROPERTIES, [['Skylark', photo, clip]]);
+  await open(`/class/${id}`);
+  await text(page, 'Skylark').click();
+  const tiff = await sharp(await testPicture())
+    .tiff()
+    .toBuffer();
+  await offerFile(page, 'Photo', { name: 'scan.tiff', mimeType: 'image/tiff', buffer: tiff });
+  await expect(text(page, 'It is not a JPEG, PNG, GIF, WebP or AVIF picture.')).toBeVisible();
+  await offerFile(page, 'Clip', {
+    name: 'clip.mp4',
+    mimeType: 'video/mp4',
+    buffer: PLACED_MOVIE.subarray(0, 60),
+  });
+  await expect(text(page, 'The movie is damaged or incomplete.')).toBeVisible();
+  await saveObject(page, { Name: 'Woodlark' });
+  await expectStored(account, id, [['Woodlark', photo, clip]]);
+
+  await text(page, 'Woodlark').click();
+  await button(page, 'Remove Photo').click();
+  await pickFile(page, 'Photo', await undecodablePicture());
+  await saveObject(page, {});
+  await button(page, 'Sync: Needs attention').click();
+  await expect(button(page, /^Woodlark/)).toContainText('Birds · Photo');
+  await expectAccessible(page);
+  await button(page, 'Put the earlier file back').click();
+  await answer(page, 'Put back');
+  await expect(page.getByRole('heading', { name: 'Saved' })).toBeVisible();
+  await expectStored(account, id, [['Woodlark', photo, clip]]);
 });
 
 test('imported URLs fail with their reason, and Retry and Retry all succeed once they do', async ({

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
 import { useVideoPlayer } from 'expo-video';
 import { Linking } from 'react-native';
-import { COORDINATES, PLACED_MOVIE } from '../support/placedMedia';
+import { BARE_JPEG, COORDINATES, PLACED_MOVIE } from '../support/placedMedia';
 import { press } from './gestures';
 import { createPhone } from './renderApp';
 
@@ -60,8 +60,11 @@ test('denied access to photos, where the system asks for it, does the same', asy
   await expectDenial(/needs access to photos and storage/);
 });
 
-test.each(['Photo', 'Clip'])('%s from Library asks for no access', async (property) => {
-  system.launchImageLibraryAsync.mockResolvedValue(pickerResult([1, 2, 3]));
+test.each([
+  ['Photo', BARE_JPEG],
+  ['Clip', [...PLACED_MOVIE]],
+])('%s from Library asks for no access', async (property, bytes) => {
+  system.launchImageLibraryAsync.mockResolvedValue(pickerResult(bytes));
   await openEditor({ granted: false });
   await press(`${property} from Library`);
   expect(await screen.findByRole('button', { name: `Remove ${property}` })).toBeOnTheScreen();
@@ -81,7 +84,7 @@ test('a picked file has lost its position before the app keeps it', async () => 
 });
 
 test("a photo waits in the app's documents, and joins its thumbnail in the cache once it is uploaded", async () => {
-  system.launchCameraAsync.mockResolvedValue(pickerResult([1, 2, 3]));
+  system.launchCameraAsync.mockResolvedValue(pickerResult(BARE_JPEG));
   const { account } = await openEditor({ granted: true });
   const unsent = () => new Directory(Paths.document, 'media', account.id).list();
   await press('Photo from Camera');
@@ -92,7 +95,7 @@ test("a photo waits in the app's documents, and joins its thumbnail in the cache
   await press('Save');
   await waitFor(() => expect(unsent()).toHaveLength(0));
   expect((await account.api.get('/changes?since=0')).body.media).toMatchObject([
-    { status: 'stored', byteSize: 3 },
+    { status: 'stored', byteSize: BARE_JPEG.length },
   ]);
   expect(await screen.findByRole('img', { name: 'Photo' })).toBeOnTheScreen();
   const cachedSizes = () =>
@@ -101,7 +104,7 @@ test("a photo waits in the app's documents, and joins its thumbnail in the cache
 });
 
 test('a picked movie plays from the device', async () => {
-  system.launchImageLibraryAsync.mockResolvedValue(pickerResult([4, 5]));
+  system.launchImageLibraryAsync.mockResolvedValue(pickerResult([...PLACED_MOVIE]));
   await openEditor({ granted: true });
   await press('Clip from Library');
   await press('Play Clip');
@@ -122,7 +125,7 @@ describe('Save while a picked file is still being copied', () => {
 
   test('waits for it', async () => {
     const { handOver } = await saveTooEarly();
-    await handOver(pickerResult([1, 2, 3]));
+    await handOver(pickerResult(BARE_JPEG));
     expect(await screen.findByText('Wren')).toBeOnTheScreen();
     expect(await screen.findByRole('img', { name: 'Photo' })).toBeOnTheScreen();
   });
@@ -139,7 +142,7 @@ describe('Save while a picked file is still being copied', () => {
     const { handOver } = await saveTooEarly();
     await press('Close');
     await press('Discard');
-    await handOver(pickerResult([1, 2, 3]));
+    await handOver(pickerResult(BARE_JPEG));
     expect(await screen.findByText('View settings')).toBeOnTheScreen();
     expect(screen.queryByText('Wren')).toBeNull();
   });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { saveSession } from '../../services/session/savedSession';
+import { BARE_JPEG } from '../support/placedMedia';
 import { expectText, moveAppTo, press, type } from './gestures';
 import { createPhone } from './renderApp';
 
@@ -15,7 +16,7 @@ jest.mock('expo-image-picker', () => ({
 function photo() {
   const file = new File(Paths.cache, 'taken');
   file.create({ overwrite: true });
-  file.write(new Uint8Array([1, 2, 3]));
+  file.write(new Uint8Array(BARE_JPEG));
   return { canceled: false as const, assets: [{ uri: file.uri, width: 4, height: 3 }] };
 }
 
@@ -97,7 +98,9 @@ test('a half-filled object and its photo outlast two restarts, and are saved onc
     ['Robin', null, expect.any(String)],
   ]);
   await waitFor(async () =>
-    expect((await phone.api.get('/changes?since=0')).body.media).toMatchObject([{ byteSize: 3 }]),
+    expect((await phone.api.get('/changes?since=0')).body.media).toMatchObject([
+      { byteSize: BARE_JPEG.length },
+    ]),
   );
   await phone.expectNoDraft();
 });

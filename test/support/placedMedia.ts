@@ -36,3 +36,6 @@ export function holdsLatitude(bytes: Buffer): boolean {
   seconds.writeUInt32BE(302_417);
   return bytes.includes(seconds) || bytes.includes(seconds.reverse());
 }
+
+/** The least that passes for a JPEG where nothing decodes it. */
+export const BARE_JPEG = [0xff, 0xd8, 0xff, 0xda, 0xff, 0xd9];

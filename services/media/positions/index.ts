@@ -1,12 +1,12 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { MediaKind } from '@rowlark/core';
 import type { FileBytes, BytePatch } from '../../files';
+import { formatOf } from '../formats';
 import { blankExifPositions } from './exif';
 import { blankMetadataBoxes, findEmbeddedMovies } from './movieBoxes';
 import { blankPngPositions, isPng } from './png';
 import { blankCoordinates, blankXmpPositions } from './texts';
 
-const WEBM_SIGNATURE = '\x1a\x45\xdf\xa3';
 /** A WebM's tags come before its first frame. */
 const WEBM_HEAD_BYTES = 64 * 1024;
 
@@ -20,8 +20,10 @@ async function patchesForPicture(file: FileBytes): Promise<BytePatch[]> {
 }
 
 async function patchesForMovie(file: FileBytes): Promise<BytePatch[]> {
-  const head = latin1toString(await file.read(0, WEBM_HEAD_BYTES));
-  return head.startsWith(WEBM_SIGNATURE) ? blankCoordinates(head) : blankMetadataBoxes(file, 0);
+  const head = await file.read(0, WEBM_HEAD_BYTES);
+  return formatOf(head)?.extension === 'webm'
+    ? blankCoordinates(latin1toString(head))
+    : blankMetadataBoxes(file, 0);
 }
 
 /**
