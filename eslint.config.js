@@ -51,6 +51,19 @@ const localTimeBans = [
   },
 ];
 
+const KIND_NAME =
+  '/^(integer|double|string|date|text|picture|movie|yesNo|choice|tags|rating|count|money|percent|unit|duration|web|phone|email|link)$/';
+const namesKind = (node) =>
+  `:matches([${node}.name=/[tT]ype$/], [${node}.property.name=/[tT]ype$/], [${node}.callee.name="valueKindOf"],` +
+  ` [${node}.object.name="format"], [${node}.object.property.name="format"])`;
+const typeNameBans = [
+  `BinaryExpression[right.value=${KIND_NAME}]${namesKind('left')}`,
+  `BinaryExpression[right.value=${KIND_NAME}]${namesKind('left.expression')}`,
+  `SwitchStatement${namesKind('discriminant')} > SwitchCase[test.value=${KIND_NAME}]`,
+  `SwitchStatement${namesKind('discriminant.expression')} > SwitchCase[test.value=${KIND_NAME}]`,
+  `CallExpression${namesKind('arguments.0')} > MemberExpression > ArrayExpression > Literal[value=${KIND_NAME}]`,
+].map((selector) => ({ selector, message: 'Do not branch on a type or format. Ask rulesOf(property).' }));
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'ios', 'android', 'test-results', '.cache'] },
   expo,
@@ -89,7 +102,7 @@ module.exports = defineConfig([
     files: LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
     ignores: TESTS,
     rules: {
-      'no-restricted-syntax': ['error', ...localTimeBans],
+      'no-restricted-syntax': ['error', ...localTimeBans, ...typeNameBans],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', ...onHermes },
@@ -100,6 +113,11 @@ module.exports = defineConfig([
         { object: 'Intl', property: 'Segmenter', ...onHermes },
       ],
     },
+  },
+  {
+    files: ['core/values/kinds/**', 'core/conversions/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...localTimeBans] },
   },
   {
     files: ['{features,components,hooks}/**/*.{ts,tsx}'],

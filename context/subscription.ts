@@ -1,4 +1,10 @@
-import { subscriptionStatusSchema, type ReportedTier, type SubscriptionStatus } from '@rowlark/core';
+import {
+  DATE_PRECISIONS,
+  subscriptionStatusSchema,
+  toWallTime,
+  type ReportedTier,
+  type SubscriptionStatus,
+} from '@rowlark/core';
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '../services/backend/backend';
@@ -6,7 +12,7 @@ import type { Billing } from '../services/billing/billing';
 import { checkOut, type Ending, type Order } from '../services/billing/checkOut';
 import { watchReceipts } from '../services/billing/receipts';
 import { standingOf, type Standing } from '../services/billing/standing';
-import { DATE_PRECISIONS, formatterFor, toWallTime } from '../services/views';
+import { formatterFor } from '../services/views';
 import { useOpenAccount, useSnapshot } from './account';
 import { useLocale } from './locale';
 import { useServices } from './services';

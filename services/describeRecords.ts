@@ -1,10 +1,12 @@
 import {
   groupBy,
-  PROPERTY_TYPES,
+  rulesOf,
+  titlePropertyOf,
   type Patch,
   type Property,
   type RecordKind,
   type Values,
+  type ValueType,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { ClassData } from './store/snapshot';
@@ -12,21 +14,24 @@ import { shortened, type Formatter } from './views';
 
 const SHOWN_VALUES = 5;
 
-/** An object outside any view: its first string is its title, and a few other values follow. */
+/** An object outside any view: its title, or else its first value, and a few others. */
 export function describeObject(
-  properties: readonly Pick<Property, 'id' | 'name' | 'type'>[],
+  properties: readonly Pick<Property, 'id' | 'name' | 'isTitle' | keyof ValueType>[],
   values: Values,
   formatter: Formatter,
   t: TFunction,
 ): { title: string; note: string } {
   const filled = properties.filter(({ id }) => (values[id] ?? null) !== null);
-  const titleFirst = new Set([...filled.filter(({ type }) => type === 'string').slice(0, 1), ...filled]);
+  const titleProperty = titlePropertyOf(filled);
+  const titleFirst = new Set(titleProperty ? [titleProperty, ...filled] : filled);
   const [title = t('records.blankObject'), ...others] = [...titleFirst]
     .slice(0, SHOWN_VALUES)
-    .map(({ id, name, type }) => {
-      const { family } = PROPERTY_TYPES[type];
-      const text = shortened(formatter.value(type, values[id] ?? null));
-      return family === 'number' || family === 'media' ? `${name} ${text}`.trim() : text;
+    .map((property) => {
+      const { family, showsMeasure } = rulesOf(property);
+      const text = shortened(formatter.value(property, values[property.id] ?? null));
+      return family === 'media' || (family === 'number' && !showsMeasure)
+        ? `${property.name} ${text}`.trim()
+        : text;
     });
   return { title, note: others.join(' · ') };
 }

@@ -1,7 +1,7 @@
+import { calendarDayAt, PLAIN } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { calendarDayAt } from '../../services/views';
 import { Chip, ChipRow, Field, Icon, TextField } from '../ui';
 import { CalendarDialog } from './calendar/CalendarDialog';
 import { joinDateDraft, splitDateDraft } from './drafts';
@@ -30,7 +30,7 @@ export function DateField(props: DraftFieldProps): ReactNode {
   }
 
   function addTime(): void {
-    const now = splitDateDraft(drafts.write('date', SHORTCUTS.now()));
+    const now = splitDateDraft(drafts.write(PLAIN.date, SHORTCUTS.now()));
     onChange(joinDateDraft(day || now.day, now.time));
   }
 
@@ -79,15 +79,15 @@ export function DateField(props: DraftFieldProps): ReactNode {
           <Chip
             key={name}
             label={t(`fields.${name}`)}
-            onPress={() => onChange(drafts.write('date', SHORTCUTS[name]()))}
+            onPress={() => onChange(drafts.write(PLAIN.date, SHORTCUTS[name]()))}
           />
         ))}
       </ChipRow>
       {isPicking ? (
         <CalendarDialog
           title={label}
-          date={drafts.read('date', day)?.toString()}
-          onPick={(picked) => onChange(joinDateDraft(drafts.write('date', picked), time))}
+          date={drafts.read(PLAIN.date, day)?.toString()}
+          onPick={(picked) => onChange(joinDateDraft(drafts.write(PLAIN.date, picked), time))}
           onClose={() => setPicking(false)}
         />
       ) : null}

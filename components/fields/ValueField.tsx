@@ -1,8 +1,8 @@
+import { holdsDates, holdsFractions, holdsNumbers, isBasic, type ValueType } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, TextField } from '../ui';
 import { DateField } from './DateField';
-import type { TypedType } from './drafts';
 import { fieldButton } from './fieldButton';
 import type { DraftFieldProps } from './props';
 
@@ -40,15 +40,9 @@ function WordsField({ isLong, onChange, ...field }: DraftFieldProps & { isLong: 
 }
 
 /** The input for a value of any type but picture and movie. `useDrafts` writes and reads its text. */
-export function ValueField({ type, ...props }: DraftFieldProps & { type: TypedType }): ReactNode {
-  switch (type) {
-    case 'integer':
-      return <NumberField {...props} inputMode="numeric" />;
-    case 'double':
-      return <NumberField {...props} inputMode="decimal" />;
-    case 'date':
-      return <DateField {...props} />;
-    default:
-      return <WordsField {...props} isLong={type === 'text'} />;
-  }
+export function ValueField({ property, ...props }: DraftFieldProps & { property: ValueType }): ReactNode {
+  if (holdsDates(property)) return <DateField {...props} />;
+  if (holdsNumbers(property))
+    return <NumberField {...props} inputMode={holdsFractions(property) ? 'decimal' : 'numeric'} />;
+  return <WordsField {...props} isLong={!isBasic(property)} />;
 }

@@ -1,6 +1,6 @@
-import { notationOfLocale } from '@rowlark/core';
+import { DATE_PRECISIONS, notationOfLocale, PLAIN, toWallTime } from '@rowlark/core';
 import { basicSheet, csvText } from '../../services/exporting';
-import { DATE_PRECISIONS, formatterFor, toWallTime } from '../../services/views';
+import { formatterFor } from '../../services/views';
 import { mockHermesDate, mockHermesIntl } from '../../test/support/hermes';
 import { inTimeZone } from '../../test/support/timeZone';
 import { tableOf } from '../../test/support/viewFixtures';
@@ -13,7 +13,7 @@ afterEach(() => jest.restoreAllMocks());
 
 it('stores noon of a summer day in Vancouver as 19:00 UTC', () => {
   mockHermesDate(-6);
-  const read = () => draftsIn('en-CA').read('date', joinDateDraft('2026-07-15', '12:00'));
+  const read = () => draftsIn('en-CA').read(PLAIN.date, joinDateDraft('2026-07-15', '12:00'));
   expect(inTimeZone('America/Vancouver', read)).toBe('2026-07-15T19:00:00.000Z');
 });
 
@@ -22,7 +22,7 @@ it('shows, groups and exports a time in Almaty by the offset that it had then', 
   const stored = '2023-05-31T18:30:00.000Z';
   const { properties, objects } = tableOf({ At: 'date' }, [[stored]]);
   inTimeZone('Asia/Almaty', () => {
-    expect(draftsIn('en-GB').write('date', stored)).toBe(joinDateDraft('1 Jun 2023', '0:30'));
+    expect(draftsIn('en-GB').write(PLAIN.date, stored)).toBe(joinDateDraft('1 Jun 2023', '0:30'));
     expect(formatterFor('en-GB').date(toWallTime(stored), DATE_PRECISIONS.month)).toBe('Jun 2023');
     expect(csvText(basicSheet(properties, objects), 'comma')).toContain('2023-06-01T00:30:00+06:00');
   });
@@ -42,13 +42,13 @@ describe.each([
   ['my-MM', '၁၄/၃/၂၄'],
 ])('a phone set to %s', (locale, typed) => {
   it(`reads ${typed} as 14 March 2024`, () =>
-    expect(draftsIn(locale).read('date', typed)).toBe('2024-03-14'));
+    expect(draftsIn(locale).read(PLAIN.date, typed)).toBe('2024-03-14'));
 
   it('shows that day by the Gregorian calendar, and reads back what it writes', () => {
-    const shown = formatterFor(locale).value('date', '2024-03-14');
+    const shown = formatterFor(locale).value(PLAIN.date, '2024-03-14');
     expect(shown.match(/\p{Nd}+/gu)?.sort()).toEqual(['14', '2024']);
     const { read, write } = draftsIn(locale);
-    expect(read('date', write('date', '2024-03-14T21:30:00.000Z'))).toBe('2024-03-14T21:30:00.000Z');
+    expect(read(PLAIN.date, write(PLAIN.date, '2024-03-14T21:30:00.000Z'))).toBe('2024-03-14T21:30:00.000Z');
   });
 });
 
@@ -64,7 +64,7 @@ describe('in 2026', () => {
     ['fa-IR', '۱۴۰۳/۱/۱'],
     ['ar-SA-u-ca-islamic-umalqura', '4/9/1445'],
   ])('a phone set to %s does not take %s for a Gregorian date', (locale, typed) => {
-    expect(draftsIn(locale).read('date', typed)).toBeUndefined();
+    expect(draftsIn(locale).read(PLAIN.date, typed)).toBeUndefined();
     expect(draftsIn(locale).isInLocalEra(typed)).toBe(true);
   });
 
@@ -76,6 +76,6 @@ describe('in 2026', () => {
     ['en-GB', '14/3/2567', '2567-03-14'],
   ])('a phone set to %s reads %s as %s, and reads back what it writes for that', (locale, typed, stored) => {
     const { read, write } = draftsIn(locale);
-    expect([read('date', typed), read('date', write('date', stored))]).toEqual([stored, stored]);
+    expect([read(PLAIN.date, typed), read(PLAIN.date, write(PLAIN.date, stored))]).toEqual([stored, stored]);
   });
 });

@@ -1,4 +1,4 @@
-import { notationOfLocale } from '@rowlark/core';
+import { notationOfLocale, PLAIN } from '@rowlark/core';
 import fc from 'fast-check';
 import { inTimeZone } from '../../test/support/timeZone';
 import { createDrafts, joinDateDraft } from './drafts';
@@ -21,11 +21,11 @@ test.each(LOCALES)('every value that is written into a field reads back the same
       dates,
       (integer, double, thousandths, date) => {
         const minute = date.toISOString().replace(/:\d\d\.\d+Z/, ':00.000Z');
-        expect(read('integer', write('integer', integer))).toBe(integer);
+        expect(read(PLAIN.integer, write(PLAIN.integer, integer))).toBe(integer);
         for (const value of [double + 0, thousandths / 1000])
-          expect(read('double', write('double', value))).toBe(value);
+          expect(read(PLAIN.double, write(PLAIN.double, value))).toBe(value);
         for (const value of [minute, minute.slice(0, 10)])
-          expect(read('date', write('date', value))).toBe(value);
+          expect(read(PLAIN.date, write(PLAIN.date, value))).toBe(value);
       },
     ),
     { seed: 7, numRuns: 60 },
@@ -34,15 +34,19 @@ test.each(LOCALES)('every value that is written into a field reads back the same
 
 test("a number takes the device's decimal mark as well as the point", () => {
   const { read, write } = draftsIn('de-DE');
-  expect([read('double', '-2,5'), read('double', '2.5'), write('double', 2.5)]).toEqual([-2.5, 2.5, '2,5']);
+  expect([read(PLAIN.double, '-2,5'), read(PLAIN.double, '2.5'), write(PLAIN.double, 2.5)]).toEqual([
+    -2.5,
+    2.5,
+    '2,5',
+  ]);
 });
 
 test('blank is null, and what is no value is undefined', () => {
   const { read } = draftsIn('en-US');
-  expect([read('integer', ' '), read('date', joinDateDraft('', ''))]).toEqual([null, null]);
-  for (const draft of ['abc', '5.5', '-']) expect(read('integer', draft)).toBeUndefined();
+  expect([read(PLAIN.integer, ' '), read(PLAIN.date, joinDateDraft('', ''))]).toEqual([null, null]);
+  for (const draft of ['abc', '5.5', '-']) expect(read(PLAIN.integer, draft)).toBeUndefined();
   for (const draft of ['2/30/2024', joinDateDraft('', '9:30'), joinDateDraft('3/14/2024', '25')])
-    expect(read('date', draft)).toBeUndefined();
+    expect(read(PLAIN.date, draft)).toBeUndefined();
 });
 
 test.each([
@@ -53,12 +57,12 @@ test.each([
   ['5 pm', '21:00'],
   ['12:15 AM', '04:15'],
 ])("the time %s is read in the device's zone", (time, utc) => {
-  const read = () => draftsIn('en-US').read('date', joinDateDraft('Mar 14, 2024', time));
+  const read = () => draftsIn('en-US').read(PLAIN.date, joinDateDraft('Mar 14, 2024', time));
   expect(inTimeZone('America/New_York', read)).toBe(`2024-03-14T${utc}:00.000Z`);
 });
 
 test('a calendar day does not shift with the zone', () => {
-  expect(inTimeZone('Pacific/Honolulu', () => draftsIn('en-GB').write('date', '2024-03-14'))).toBe(
+  expect(inTimeZone('Pacific/Honolulu', () => draftsIn('en-GB').write(PLAIN.date, '2024-03-14'))).toBe(
     '14 Mar 2024',
   );
 });

@@ -1,25 +1,27 @@
 import {
+  DATE_PRECISIONS,
   gregorianDateFormat,
+  holdsDates,
   isCalendarDay,
   isYearOfLocalEra,
   parseValue,
+  PLAIN,
+  plainWallTime,
   readDate,
+  rulesOf,
+  toWallTime,
   withLatinDigits,
-  type MediaKind,
   type Notation,
-  type PropertyType,
   type Value,
+  type ValueType,
 } from '@rowlark/core';
-import { DATE_PRECISIONS, formatterFor, plainWallTime, toWallTime } from '../../services/views';
-
-/** The types whose values are entered as text. */
-export type TypedType = Exclude<PropertyType, MediaKind>;
+import { formatterFor } from '../../services/views';
 
 /** A draft is a value as the text of its field. */
 export interface Drafts {
-  write(type: TypedType, value: Value): string;
-  /** Null when the draft is blank, undefined when it is no value of the type. */
-  read(type: TypedType, draft: string): Value | undefined;
+  write(property: ValueType, value: Value): string;
+  /** Null when the draft is blank, undefined when it is no value of the property. */
+  read(property: ValueType, draft: string): Value | undefined;
   /** Whether a date's year is counted as the region does, like 2567 or 67 in Thailand. It is then not read. */
   isInLocalEra(draft: string): boolean;
 }
@@ -55,7 +57,7 @@ export function createDrafts(locale: string, notation: Notation): Drafts {
     if (isInLocalEra(draft)) return undefined;
     const { day, time = '' } = splitDateDraft(withLatinDigits(draft));
     const fullTime = time.trim().replace(SHORT_TIME, (_, hour, minute = '00') => `${hour}:${minute}`);
-    return parseValue('date', `${day} ${fullTime}`.trim(), notation);
+    return parseValue(PLAIN.date, `${day} ${fullTime}`.trim(), notation);
   }
 
   /** In the locale's own form where that reads back as the same date, and else in ISO's. */
@@ -72,10 +74,11 @@ export function createDrafts(locale: string, notation: Notation): Drafts {
 
   return {
     isInLocalEra,
-    write(type, value) {
-      if (typeof value === 'number') return String(value).replace('.', notation.decimalMark);
-      return type === 'date' && value !== null ? writeDate(value) : (value ?? '');
+    write(property, value) {
+      if (value === null) return '';
+      return holdsDates(property) ? writeDate(String(value)) : rulesOf(property).write(value, notation);
     },
-    read: (type, draft) => (type === 'date' ? readDateDraft(draft) : parseValue(type, draft, notation)),
+    read: (property, draft) =>
+      holdsDates(property) ? readDateDraft(draft) : parseValue(property, draft, notation),
   };
 }

@@ -1,17 +1,25 @@
-import { LIMITS, type Notation } from '@rowlark/core';
+import {
+  holdsDates,
+  LIMITS,
+  PLAIN,
+  type MediaKind,
+  type Notation,
+  type PropertyType,
+  type ValueType,
+} from '@rowlark/core';
 import memoizeOne from 'memoize-one';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegion, type Region } from '../../context/locale';
 import { useNotation } from '../../hooks/useNotation';
-import { createDrafts, splitDateDraft, type Drafts, type TypedType } from './drafts';
+import { createDrafts, splitDateDraft, type Drafts } from './drafts';
 
 // By region, so that an open form writes its untouched times anew in another time zone.
 const draftsFor = memoizeOne(({ locale }: Region, notation: Notation) => createDrafts(locale, notation));
 
 interface CheckedDrafts extends Drafts {
   /** What to enter instead, when the draft cannot be read. */
-  errorOf(type: TypedType, draft: string): string | undefined;
+  errorOf(property: ValueType, draft: string): string | undefined;
 }
 
 /** Writes and reads what `ValueField` holds, as this device's locale does. */
@@ -21,13 +29,16 @@ export function useDrafts(): CheckedDrafts {
   return useMemo(
     () => ({
       ...drafts,
-      errorOf(type, draft) {
-        if (drafts.read(type, draft) !== undefined) return undefined;
-        if (type !== 'date')
-          return t(`fields.errors.${type}`, { ...LIMITS, example: drafts.write('double', 12.5) });
-        const { day, time } = splitDateDraft(drafts.write('date', new Date().toISOString()));
+      errorOf(property, draft) {
+        if (drafts.read(property, draft) !== undefined) return undefined;
+        if (!holdsDates(property))
+          return t(`fields.errors.${property.type as Exclude<PropertyType, MediaKind>}`, {
+            ...LIMITS,
+            example: drafts.write(PLAIN.double, 12.5),
+          });
+        const { day, time } = splitDateDraft(drafts.write(PLAIN.date, new Date().toISOString()));
         if (drafts.isInLocalEra(draft)) return t('fields.errors.era', { example: day });
-        return drafts.read('date', splitDateDraft(draft).day)
+        return drafts.read(PLAIN.date, splitDateDraft(draft).day)
           ? t('fields.errors.time', { example: time })
           : t('fields.errors.date', { example: day });
       },

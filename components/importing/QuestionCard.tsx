@@ -1,8 +1,8 @@
+import { DATE_PRECISIONS, toWallTime } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeAnswer, describeQuestion, type Question } from '../../services/importing';
-import { DATE_PRECISIONS, toWallTime } from '../../services/views';
 import { Notice, PillTabs, RadioChips } from '../ui';
 import type { ImportSession } from './useImportSession';
 

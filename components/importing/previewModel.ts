@@ -1,4 +1,4 @@
-import { PROPERTY_TYPES } from '@rowlark/core';
+import { holdsFractions, rulesOf } from '@rowlark/core';
 import { textAt, type ReadColumn } from '../../services/importing';
 import type { Formatter } from '../../services/views';
 
@@ -16,8 +16,9 @@ export interface PreviewColumn {
 
 /** The first rows of a column as they will be stored. A cell that cannot be read shows its original text. */
 export function previewColumn(column: ReadColumn, formatter: Formatter): PreviewColumn {
-  const { id, name, type } = column.property;
-  const { family } = PROPERTY_TYPES[type];
+  const { property } = column;
+  const { id, name } = property;
+  const { family } = rulesOf(property);
   const values = column.values.slice(0, PREVIEW_ROWS);
   // Amounts line up on their cents.
   const decimals = Math.min(
@@ -27,8 +28,9 @@ export function previewColumn(column: ReadColumn, formatter: Formatter): Preview
 
   const cells = values.map((value, row) => {
     const original = textAt(column, row);
-    let text = value === null || family === 'media' ? original : formatter.value(type, value);
-    if (type === 'double' && typeof value === 'number') text = formatter.number(value, decimals);
+    let text = value === null || family === 'media' ? original : formatter.value(property, value);
+    if (holdsFractions(property) && !property.format && typeof value === 'number')
+      text = formatter.number(value, decimals);
     return { text: text.slice(0, LONGEST_CELL * 2), isUnreadable: value === null && original !== '' };
   });
   const longest = Math.max(name.length, ...cells.map(({ text }) => text.length));

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { convertValue, NEUTRAL_NOTATION, PROPERTY_TYPES, readValue } from '..';
+import { convertValue, NEUTRAL_NOTATION, PLAIN, readValue, rulesOf } from '..';
 
 const folder = path.join(__dirname, 'version1');
 const sources = readdirSync(folder)
@@ -24,7 +24,7 @@ test('the released conversions import nothing from outside their folder but a ha
 });
 
 test('a cleared value stays cleared when the parsers learn to read it', () => {
-  const parse = jest.spyOn(PROPERTY_TYPES.double, 'parse').mockReturnValue(0.5);
+  const parse = jest.spyOn(rulesOf(PLAIN.double), 'parse').mockReturnValue(0.5);
   const retypes = [{ id: 'r', from: 'string', notation: NEUTRAL_NOTATION }];
   expect(readValue({ values: { p: '50%' }, writtenAs: {} }, { id: 'p', type: 'double', retypes })).toBeNull();
   parse.mockRestore();
@@ -48,5 +48,5 @@ test.each([
   ['https://example.com/a.jpg', 'string', 'picture', german, 'url-4f6858ff9696ea3881ca824e'],
   ['file-0123456789abcdef', 'picture', 'string', german, null],
 ])('conversion %# gives its released result', (value, from, to, notation, expected) => {
-  expect(convertValue(value, from, to, notation)).toBe(expected);
+  expect(convertValue(value, PLAIN[from], PLAIN[to], { notation })).toBe(expected);
 });

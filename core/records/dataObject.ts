@@ -5,7 +5,13 @@ import { textUpTo } from '../text';
 import { propertyTypeSchema, type Values } from '../values/value';
 import { recordBaseSchema } from './base';
 
-const writtenAsSchema = z.object({ type: propertyTypeSchema, retypeId: idSchema });
+const writtenAsSchema = z.object({
+  type: propertyTypeSchema,
+  retypeId: idSchema,
+  /** The format's kind and the conversion's unit, with which the value is read back if the change is undone. */
+  format: idSchema.optional(),
+  unitSize: z.number().positive().optional(),
+});
 
 export type WrittenAs = z.infer<typeof writtenAsSchema>;
 

@@ -2,12 +2,12 @@ import type { z } from 'zod';
 import { dataClassSchema, type DataClass } from './dataClass';
 import { storedObjectSchema, type StoredObject } from './dataObject';
 import { feedSchema, type Feed } from './feed';
-import { propertySchema, type Property } from './property';
+import { propertySchema, type StoredProperty } from './property';
 import { viewSchema, type ViewSetting } from './view';
 
 export interface RecordTypes {
   classes: DataClass;
-  properties: Property;
+  properties: StoredProperty;
   views: ViewSetting;
   feeds: Feed;
   objects: StoredObject;

@@ -1,40 +1,89 @@
 import { z } from 'zod';
+import { conversionSchema, type Conversion } from '../conversions';
 import { classIdSchema, createShortId, idSchema, propertyIdSchema } from '../ids';
 import { LIMITS } from '../limits';
-import { nameUpTo } from '../text';
-import { notationSchema, type Notation } from '../values/notation';
-import { propertyTypeSchema, type PropertyType } from '../values/value';
+import { nameUpTo, textUpTo } from '../text';
+import { formatSchema, valueKindOf, type Format, type ValueType } from '../values/formats';
+import { holdsStrings, isBasic, linkedClassIdOf } from '../values/kinds';
+import { propertyTypeSchema } from '../values/value';
 import { byCreation, settingBaseSchema } from './base';
 
-/** One change of type. It holds all that the conversion depends on, so that every machine converts alike. */
-const retypeSchema = z.object({
+/** One change of type or format. */
+const retypeSchema = conversionSchema.extend({
   id: idSchema,
   from: propertyTypeSchema,
-  notation: notationSchema.required(),
+  fromFormat: formatSchema.nullish(),
+  toFormat: formatSchema.nullish(),
 });
+
+/** What a new object's form starts with. `last` is the value that was used last. */
+const defaultSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.enum(['none', 'today', 'now', 'last']) }),
+  z.object({ kind: z.literal('value'), value: z.union([z.number(), textUpTo(LIMITS.stringLength)]) }),
+]);
 
 export const propertySchema = settingBaseSchema.extend({
   id: propertyIdSchema,
   classId: classIdSchema,
   name: nameUpTo(LIMITS.propertyNameLength),
   type: propertyTypeSchema,
+  format: formatSchema.nullish(),
   order: z.int32(),
   /** Oldest first. */
   retypes: z.array(retypeSchema).max(1_000),
+  /** Null until the user has chosen one. */
+  default: defaultSchema.nullish(),
+  /** It holds in forms only. */
+  required: z.boolean().nullish(),
+  /** Chosen to be the title of the class's objects. */
+  isTitle: z.boolean().nullish(),
 });
 
-export type Property = z.infer<typeof propertySchema>;
+export type PropertyDefault = z.infer<typeof defaultSchema>;
+export type StoredProperty = z.infer<typeof propertySchema>;
+export type Property = StoredProperty & ValueType;
 
-type TypeHistory = Pick<Property, 'type' | 'retypes'>;
+/** They only make sense together, so a merge or an undo takes all or none. */
+export const TYPE_FIELDS = ['type', 'format', 'retypes'] as const;
 
-export function firstTypeOf(property: TypeHistory): PropertyType {
-  return property.retypes[0]?.from ?? property.type;
+type TypeHistory = Pick<Property, (typeof TYPE_FIELDS)[number]>;
+
+export function firstTypeOf(property: TypeHistory): ValueType {
+  const [first] = property.retypes;
+  return first ? { type: first.from, format: first.fromFormat } : property;
 }
 
-/** The fields to save in order to give a property another type. */
-export function retype(property: TypeHistory, type: PropertyType, notation: Required<Notation>): TypeHistory {
-  if (type === property.type) return { type, retypes: property.retypes };
-  return { type, retypes: [...property.retypes, { id: createShortId(), from: property.type, notation }] };
+/** False where only a label changes, such as a currency, a unit or the list of choices. */
+export function convertsValues(from: ValueType, to: ValueType): boolean {
+  const maxOf = ({ format }: ValueType): number | undefined =>
+    format && 'max' in format ? format.max : undefined;
+  return from.type !== to.type || valueKindOf(from) !== valueKindOf(to) || maxOf(from) !== maxOf(to);
+}
+
+/** No conversion needs them. */
+function withoutOptions(format: Format | null = null): Format | null {
+  return format && 'options' in format ? { ...format, options: [] } : format;
+}
+
+/** The fields to save in order to give a property another type or format. */
+export function retype(property: TypeHistory, to: ValueType, conversion: Conversion): TypeHistory {
+  const { type: from, retypes } = property;
+  const fields = { type: to.type, ...((property.format ?? to.format) && { format: to.format ?? null }) };
+  if (!convertsValues(property, to)) return { ...fields, retypes };
+  const formats = { fromFormat: withoutOptions(property.format), toFormat: withoutOptions(to.format) };
+  return { ...fields, retypes: [...retypes, { id: createShortId(), from, ...formats, ...conversion }] };
+}
+
+export function canBeTitle(property: ValueType): boolean {
+  return isBasic(property) && !linkedClassIdOf(property);
+}
+
+/** The chosen one, or else the first string, or else the first that can be. */
+export function titlePropertyOf<P extends ValueType & Pick<Property, 'isTitle'>>(
+  properties: readonly P[],
+): P | undefined {
+  const possible = properties.filter(canBeTitle);
+  return possible.find(({ isTitle }) => isTitle) ?? possible.find(holdsStrings) ?? possible[0];
 }
 
 export function byOrder(a: Property, b: Property): number {

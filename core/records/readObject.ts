@@ -4,7 +4,7 @@ import { NEUTRAL_NOTATION } from '../values/notation';
 import type { Value, Values } from '../values/value';
 import { isLive } from './base';
 import type { DataObject, StoredObject, WrittenAs } from './dataObject';
-import { firstTypeOf, type Property } from './property';
+import type { Property } from './property';
 import { isUnderstood } from './understood';
 
 type Written = Pick<StoredObject, 'values' | 'writtenAs'>;
@@ -13,25 +13,30 @@ type Written = Pick<StoredObject, 'values' | 'writtenAs'>;
 export function readValue(object: Written, property: Property): Value {
   let value = object.values[property.id] ?? null;
   if (value === null) return null;
+
   const { retypes } = property;
   const written = object.writtenAs[property.id];
   if (!written && retypes.length === 0) return value;
   const seen = written ? retypes.findIndex(({ id }) => id === written.retypeId) + 1 : 0;
-  let type = written?.type ?? firstTypeOf(property);
   // A value written under a change that was undone, or lost to another device's, converts in one step.
-  const laterRetypes = written && seen === 0 ? retypes.slice(-1) : retypes.slice(seen);
-  for (const [step, { notation }] of laterRetypes.entries()) {
-    const next = laterRetypes[step + 1]?.from ?? property.type;
-    value = convertValue(value, type, next, notation);
-    type = next;
+  if (written && seen === 0) {
+    const from = { type: written.type, format: written.format ? { kind: written.format } : null };
+    const { notation = NEUTRAL_NOTATION, version } = retypes.at(-1) ?? {};
+    return convertValue(value, from, property, { notation, version, unitSize: written.unitSize });
   }
-  return convertValue(value, type, property.type, NEUTRAL_NOTATION);
+  for (let step = seen, retype = retypes[step]; retype; retype = retypes[++step]) {
+    const to = { type: retypes[step + 1]?.from ?? property.type, format: retype.toFormat };
+    value = convertValue(value, { type: retype.from, format: retype.fromFormat }, to, retype);
+  }
+  return value;
 }
 
 /** What an object notes of a value that is written now. Nothing, while the property has its first type. */
-export function currentTypeOf({ type, retypes }: Property): WrittenAs | undefined {
-  const latest = retypes[retypes.length - 1];
-  return latest && { type, retypeId: latest.id };
+export function currentTypeOf({ type, format, retypes }: Property): WrittenAs | undefined {
+  const latest = retypes.at(-1);
+  if (!latest) return undefined;
+  const { id: retypeId, unitSize } = latest;
+  return { type, retypeId, ...(format && { format: format.kind }), ...(unitSize && { unitSize }) };
 }
 
 /** The object with the property's value stored as it reads, so that the original is gone. */

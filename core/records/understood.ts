@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import { memoize } from '../collections';
 import { PROTOCOL_VERSION } from '../protocol';
-import { PROPERTY_TYPES } from '../values/propertyTypes';
+import { FORMAT_TYPES } from '../values/formats';
+import { propertyTypeSchema } from '../values/value';
 import { presenceSchema } from './base';
 import { dataClassSchema } from './dataClass';
 import type { StoredObject } from './dataObject';
@@ -18,7 +19,11 @@ function checkedOnce(schema: z.ZodType): (record: object) => boolean {
 
 /** Objects are too many for a schema. Their values are read only through properties that are understood. */
 function isObjectUnderstood({ presence, writtenAs }: StoredObject): boolean {
-  for (const id in writtenAs) if (!Object.hasOwn(PROPERTY_TYPES, writtenAs[id]?.type ?? '')) return false;
+  for (const id in writtenAs) {
+    const { type = '', format } = writtenAs[id] ?? {};
+    if (!Object.hasOwn(propertyTypeSchema.enum, type) || (format && !Object.hasOwn(FORMAT_TYPES, format)))
+      return false;
+  }
   return Object.hasOwn(presenceSchema.enum, presence);
 }
 

@@ -2,23 +2,20 @@ import { z } from 'zod';
 import { classIdSchema, propertyIdSchema } from '../ids';
 import { LIMITS } from '../limits';
 import { textUpTo } from '../text';
-import { PROPERTY_TYPES } from '../values/propertyTypes';
-import type { PropertyType } from '../values/value';
+import { AGGREGATION_NAMES, DEFAULT_PRECISION, isComparable, OPERATOR_NAMES, rulesOf } from '../values/kinds';
 import { colorSchema, isLive, settingBaseSchema } from './base';
 import type { Property } from './property';
 
 export const VIEW_INDEXES = [0, 1, 2] as const;
 
-/** Two decimals for a number, and the day for a date. */
-export const DEFAULT_PRECISION = 2;
 export const MAX_PRECISION = 6;
 
 export const filterSchema = z.object({
-  op: z.enum(['contains', 'containedIn', 'gt', 'lt', 'eq', 'neq']),
+  op: z.enum(OPERATOR_NAMES),
   operand: textUpTo(LIMITS.stringLength),
 });
 
-export const aggregationSchema = z.enum(['count', 'sum', 'min', 'max', 'average', 'median']);
+export const aggregationSchema = z.enum(AGGREGATION_NAMES);
 
 export const slotSchema = z.object({
   propertyId: propertyIdSchema.nullable(),
@@ -52,7 +49,6 @@ export const viewSchema = settingBaseSchema.extend({
 });
 
 export type Filter = z.infer<typeof filterSchema>;
-export type Aggregation = z.infer<typeof aggregationSchema>;
 export type Slot = z.infer<typeof slotSchema>;
 export type Ruler = z.infer<typeof rulerSchema>;
 export type ViewSetting = z.infer<typeof viewSchema>;
@@ -83,21 +79,12 @@ export function viewIdOf(classId: string, index: number): string {
   return `${classId}-v${index}`;
 }
 
-export function aggregationsFor(type: PropertyType): readonly Aggregation[] {
-  return PROPERTY_TYPES[type].family === 'number' ? aggregationSchema.options : ['count'];
-}
-
-/** A picture or movie can only be shown and counted: it cannot be the group, and takes no filters. */
-export function isComparable(type: PropertyType): boolean {
-  return PROPERTY_TYPES[type].family !== 'media';
-}
-
 function readSlot(slot: Slot, index: number, properties: readonly Property[]): Slot {
   if (slot.propertyId === null) return slot;
   const property = properties.find(({ id }) => id === slot.propertyId);
-  if (!isLive(property) || (index === 0 && !isComparable(property.type))) return emptySlot(slot.color);
-  const aggregation = aggregationsFor(property.type).find((offered) => offered === slot.aggregation) ?? null;
-  const filters = isComparable(property.type) ? slot.filters : [];
+  if (!isLive(property) || (index === 0 && !isComparable(property))) return emptySlot(slot.color);
+  const aggregation = rulesOf(property).aggregations.find((offered) => offered === slot.aggregation) ?? null;
+  const filters = isComparable(property) ? slot.filters : [];
   const isIntact = aggregation === slot.aggregation && filters.length === slot.filters.length;
   return isIntact ? slot : { ...slot, aggregation, filters };
 }

@@ -72,7 +72,7 @@ describe('a typed number', () => {
   it.each([
     ['en-US', '1.200', 1.2],
     ['en-US', '1,200.5', 1200.5],
-    ['en-US', '1,200', undefined],
+    ['en-US', '1,200', 1200],
     ['en-US', '1,5', undefined],
     ...['4dr', '(1979)', 'RM 101', '8+', '5-', '$ -'].map((text) => ['en-US', text, undefined]),
     ['en-US', '−1.5e3', -1500],
@@ -80,7 +80,7 @@ describe('a typed number', () => {
     ['de-DE', '1.5', 1.5],
     ['de-DE', '0.125', 0.125],
     ['de-DE', '1.200,5', 1200.5],
-    ['de-DE', '1.200', undefined],
+    ['de-DE', '1.200', 1200],
   ])('in %s, %s is %s', (locale, text, value) =>
     expect(readNumber(text, notationOfLocale(locale))).toBe(value),
   );

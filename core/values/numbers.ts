@@ -75,17 +75,11 @@ export function readNumberWith(decimalMark: DecimalMark, text: string): number |
 
 /**
  * Reads a typed number, with the point or the notation's own decimal mark, and with none of a bank's notations.
- * Any other mark before exactly three digits may or may not group thousands, so "1,200" is no number where
- * decimals follow a point.
+ * What could be read two ways, such as "1.200", is read as the notation prints numbers.
  */
 export function readNumber(text: string, { decimalMark }: Notation): number | undefined {
-  const plain = withPlainDigits(text);
-  if (!UNDECORATED.test(plain)) return undefined;
-  const withPoint = readNumberWith('.', text);
-  const withComma = readNumberWith(',', text);
-  const readsTwoWays = withPoint !== undefined && withComma !== undefined && withPoint !== withComma;
-  if (readsTwoWays && !plain.includes(decimalMark)) return undefined;
-  return decimalMark === ',' ? (withComma ?? withPoint) : withPoint;
+  if (!UNDECORATED.test(withPlainDigits(text))) return undefined;
+  return readNumberWith(decimalMark, text) ?? readNumberWith('.', text);
 }
 
 /** The currency that a text names, spelled the same way for "€" and "EUR". */

@@ -4,6 +4,7 @@ import {
   applyEdits,
   assignIds,
   convertValue,
+  newConversion,
   createRecordSets,
   NEUTRAL_NOTATION,
   readValue,
@@ -15,6 +16,8 @@ import {
   type Value,
 } from '..';
 
+const convert = (value, from, to) =>
+  convertValue(value, { type: from }, { type: to }, newConversion(NEUTRAL_NOTATION));
 const SEEDED = { seed: 20_270_109, numRuns: 200 };
 
 function createAccount(type: PropertyType) {
@@ -85,10 +88,10 @@ test('converting on reading shows what rewriting the object at each change of ty
       let expected: Value = null;
       for (const step of steps) {
         if ('type' in step) {
-          [expected, current] = [convertValue(expected, current, step.type, NEUTRAL_NOTATION), step.type];
+          [expected, current] = [convert(expected, current, step.type), step.type];
           write('properties', { id: 'p', type: current });
         } else {
-          expected = convertValue(step.typed, 'string', current, NEUTRAL_NOTATION);
+          expected = convert(step.typed, 'string', current);
           write('objects', { id: 'o', values: { p: expected } });
         }
         expect(shown()).toBe(expected);
@@ -118,7 +121,11 @@ test.each<[Value, PropertyType, PropertyType, Value]>([
   write('objects', { id: 'o', classId: 'c', values: { p: value } });
   write('properties', {
     id: 'p',
-    ...retype(index.properties.get('p')!, to, { decimalMark: ',', dateOrder: 'dmy', offsets: [[0, 120]] }),
+    ...retype(
+      index.properties.get('p')!,
+      { type: to },
+      { notation: { decimalMark: ',', dateOrder: 'dmy', offsets: [[0, 120]] } },
+    ),
   });
   expect(shown()).toBe(expected);
 });

@@ -7,7 +7,7 @@ import { firstTypeOf, type Property } from '../records/property';
 import { currentTypeOf, readValue } from '../records/readObject';
 import { isUnderstood } from '../records/understood';
 import { byteSizeOf } from '../values/byteSize';
-import { PROPERTY_TYPES } from '../values/propertyTypes';
+import { rulesOf } from '../values/kinds';
 import { emptyPatch, hasContent, type Patch, type WrittenValues } from './patch';
 import type { Refusal } from './refusal';
 import { admitEach, liveDelta, type WriteRules } from './rules';
@@ -18,7 +18,10 @@ const indexProperties = memoize(
     byId: new Map(
       properties.map((property) => {
         const takesValues = hasContent(property) && isUnderstood('properties', property);
-        return [property.id, { property, takesValues, currentType: currentTypeOf(property) }];
+        return [
+          property.id,
+          { property, takesValues, currentType: currentTypeOf(property), currentRules: rulesOf(property) },
+        ];
       }),
     ),
     blanks: Object.fromEntries(properties.filter(isLive).map(({ id }) => [id, null])),
@@ -40,10 +43,12 @@ function writeValues(
   for (const id in edit.values) {
     const known = byId.get(id);
     if (!known) return { id: target.id, reason: 'unknownProperty' };
-    const { property, takesValues, currentType } = known;
+    const { property, takesValues, currentType, currentRules } = known;
     if (!takesValues) continue;
     const written = edit.writtenAs ? edit.writtenAs[id] : currentType;
-    const rules = PROPERTY_TYPES[written?.type ?? firstTypeOf(property)];
+    const isCurrent = written?.retypeId === currentType?.retypeId;
+    // A value of an earlier type is held to today's format by its conversion.
+    const rules = isCurrent ? currentRules : rulesOf({ type: (written ?? firstTypeOf(property)).type });
     const given = edit.values[id];
     const value = given === null ? null : rules.check(given);
     if (value === undefined)

@@ -7,10 +7,10 @@ import { byteSizeOf } from '../values/byteSize';
 export { isDeepEqual };
 
 type AnyFields = RecordOf<'classes'> &
-  RecordOf<'properties'> &
+  Omit<RecordOf<'properties'>, 'format'> &
   RecordOf<'views'> &
-  RecordOf<'feeds'> &
-  StoredObject;
+  Omit<RecordOf<'feeds'>, 'format'> &
+  StoredObject & { format: RecordOf<'properties' | 'feeds'>['format'] };
 
 /**
  * A change to one record: its new stamp, and the fields that changed. Of an object's values it holds only the

@@ -1,9 +1,12 @@
 import { groupBy, memoize } from '../collections';
+import { newConversion } from '../conversions';
 import { createShortId } from '../ids';
 import { LIMITS } from '../limits';
 import { isLive } from '../records/base';
+import type { Edit } from '../records/kinds';
 import { firstTypeOf, propertySchema, retype, type Property } from '../records/property';
 import { nameKey, uniqueName } from '../text';
+import { FORMAT_TYPES, formatSuitsType, type ValueType } from '../values/formats';
 import { NEUTRAL_NOTATION } from '../values/notation';
 import type { AccountState } from './account';
 import {
@@ -51,22 +54,35 @@ function admitToClass(
   return outcome;
 }
 
+const suitedPropertySchema = propertySchema.superRefine((property, context) => {
+  if (!property.format || formatSuitsType(property)) return;
+  const { kind } = property.format;
+  const message = `The format ${kind} needs the type ${FORMAT_TYPES[kind].join(' or ')}.`;
+  context.addIssue({ code: 'custom', path: ['format'], message });
+});
+
+/** An edit that names only a type drops a format that cannot go with it. */
+function typeAfter(edit: Edit<'properties'>, stored: Property): ValueType {
+  const { type = stored.type, format = formatSuitsType({ ...stored, type }) ? stored.format : null } = edit;
+  return { type, format };
+}
+
 export const propertyRules: WriteRules<'properties'> = {
   idFor: createShortId,
 
   patchFor(edit, base, stored, account, place) {
     const current = stored
-      ? { ...stored, ...retype(stored, edit.type ?? stored.type, NEUTRAL_NOTATION) }
+      ? { ...stored, ...retype(stored, typeAfter(edit, stored), newConversion(NEUTRAL_NOTATION)) }
       : { retypes: [], order: nextOrder(account.propertiesOf(edit.classId ?? '')) + place };
-    const erasure = base.presence === 'erased' && { name: ERASED_NAME };
+    const erasure = base.presence === 'erased' && { name: ERASED_NAME, format: null, default: null };
     const wanted = { ...current, ...edit, ...erasure, ...base };
-    if (stored && firstTypeOf({ ...stored, ...wanted }) !== firstTypeOf(stored))
+    if (stored && firstTypeOf({ ...stored, ...wanted }).type !== firstTypeOf(stored).type)
       return {
         id: base.id,
         reason: 'invalid',
         detail: "retypes: Must start from the property's first type.",
       };
-    return checkedPatch('properties', propertySchema, stored, wanted);
+    return checkedPatch('properties', suitedPropertySchema, stored, wanted);
   },
 
   admit(writes, account) {

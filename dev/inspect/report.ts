@@ -1,4 +1,4 @@
-import { notationOfLocale, PROPERTY_TYPES, type PropertyType, type Value } from '@rowlark/core';
+import { notationOfLocale, PLAIN, rulesOf, type PropertyType, type Value } from '@rowlark/core';
 import { createI18n } from '../../services/i18n';
 import {
   countWarnings,
@@ -89,7 +89,7 @@ export function inspect(
     rows: reading.table.lines.map((_, row) =>
       shown.map(({ type, column }) => {
         const value = column?.values[row] ?? null;
-        return column && value !== null && PROPERTY_TYPES[type].family === 'media'
+        return column && value !== null && rulesOf(PLAIN[type]).family === 'media'
           ? textAt(column, row)
           : value;
       }),

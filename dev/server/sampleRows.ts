@@ -1,7 +1,6 @@
-import { DAY_MS, type Value } from '@rowlark/core';
+import { DAY_MS, roundDecimal, type Value } from '@rowlark/core';
 import { createRandom } from '../../bench/data';
 import type { TemplateName } from '../../services/templates';
-import { roundDecimal } from '../../services/views';
 
 const DAYS = 365;
 

@@ -1,4 +1,4 @@
-import { CLASS_DEFAULTS, createShortId } from '@rowlark/core';
+import { CLASS_DEFAULTS, createShortId, holdsStrings } from '@rowlark/core';
 import type { ClassDesign, PropertyDesign } from '../../services/classes';
 
 /** Rows are kept by id, apart from their order, so that moving or deleting one renders none of the others' inputs. */
@@ -13,7 +13,7 @@ export function blankRow(): PropertyDesign {
 
 /** A row that was added and never filled in is left out, rather than held against the user. */
 export function isBlankRow({ name, type }: PropertyDesign): boolean {
-  return name.trim() === '' && type === 'string';
+  return name.trim() === '' && holdsStrings({ type });
 }
 
 export function formOf(design: ClassDesign | undefined): ClassForm {

@@ -8,7 +8,7 @@ const START_OF_LONG_TEXT = /^(.{24}).+/u;
 
 /** "4 incompatible values will be cleared: “n/a”, “12.5”, “many”…" */
 export function describeCleared(
-  { type }: Property,
+  property: Property,
   values: readonly Value[],
   formatter: Formatter,
   t: TFunction,
@@ -16,7 +16,7 @@ export function describeCleared(
   const distinct = [...new Set(values)];
   const shown = distinct
     .slice(0, EXAMPLES)
-    .map((value) => formatter.value(type, value).replace(/\s+/g, ' ').replace(START_OF_LONG_TEXT, '$1…'))
+    .map((value) => formatter.value(property, value).replace(/\s+/g, ' ').replace(START_OF_LONG_TEXT, '$1…'))
     .filter(Boolean)
     .map((text) => `“${text}”`);
   const examples = shown.length > 0 ? `: ${shown.join(', ')}${distinct.length > EXAMPLES ? '…' : '.'}` : '.';

@@ -1,5 +1,5 @@
 import { createI18n } from '../../services/i18n';
-import { createViewEngine, figureOf, formatterFor, spoken } from '../../services/views';
+import { createViewEngine, figureOf, spoken } from '../../services/views';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
 import {
   aggregateFigures,
@@ -52,9 +52,10 @@ test('a header counts no values as 0, and leaves their average out', () => {
     'Shelf',
     ...['count', 'average'].map((aggregation) => ({ propertyId: 'Weight', aggregation })),
   ]);
-  expect(
-    groups.map((group) => aggregateFigures(group, columns, formatterFor('en-GB'), t).map(spoken)),
-  ).toEqual([['Weight count 2', 'Weight average 618.28'], ['Weight count 0']]);
+  expect(groups.map((group) => aggregateFigures(group, columns, t).map(spoken))).toEqual([
+    ['Weight count 2', 'Weight average 618.28'],
+    ['Weight count 0'],
+  ]);
 });
 
 test.each([

@@ -1,14 +1,14 @@
+import { readRelativeDate } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import {
   aggregateLabel,
   filledColumns,
   formatAggregate,
   OPERATORS,
-  readRelativeDate,
+  wordedFor,
   type Columns,
   type Condition,
   type Figure,
-  type Formatter,
   type Group,
   type Row,
   type Summary,
@@ -45,7 +45,8 @@ export function rowOf({ group, position }: ListItem & { kind: 'row' }): Row {
 }
 
 export function itemKey(item: ListItem): string {
-  if (item.kind === 'row') return rowOf(item).object.id;
+  // An object with several tags is listed in several groups.
+  if (item.kind === 'row') return groupId(item.group) + rowOf(item).object.id;
   return item.kind === 'header' ? groupId(item.group) : '[]';
 }
 
@@ -59,12 +60,7 @@ export function withShortCaption(figure: Figure): Figure {
 }
 
 /** An aggregate of no values is left out. */
-export function aggregateFigures(
-  { aggregates }: Summary,
-  columns: Columns,
-  formatter: Formatter,
-  t: TFunction,
-): Figure[] {
+export function aggregateFigures({ aggregates }: Summary, columns: Columns, t: TFunction): Figure[] {
   return filledColumns(columns).flatMap((column) => {
     const { aggregation } = column.slot;
     const value = aggregates[column.index] ?? null;
@@ -72,7 +68,7 @@ export function aggregateFigures(
     return {
       column,
       caption: aggregateLabel(column, aggregation, t),
-      text: formatAggregate(value, column, aggregation, formatter),
+      text: formatAggregate(value, column, aggregation),
     };
   });
 }
@@ -84,5 +80,9 @@ export function conditionLabel({ column, filter, operand }: Condition, t: TFunct
     operand === undefined || operand === null || isShownAsTyped
       ? filter.operand
       : column.format(operand, filter.operand);
-  return t(`classView.conditions.${filter.op}`, { property: column.property.name, operand: shown });
+  return t(`classView.conditions.${filter.op}`, {
+    property: column.property.name,
+    operand: shown,
+    ...wordedFor(column.property),
+  });
 }

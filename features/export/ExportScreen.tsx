@@ -1,4 +1,4 @@
-import { PROPERTY_TYPES, type ViewSetting } from '@rowlark/core';
+import { isBasic, type ViewSetting } from '@rowlark/core';
 import { router, useRoute } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -93,7 +93,7 @@ function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
           message={t('exporting.nothingBasic.message')}
         />
       )}
-      {properties.every(({ type }) => PROPERTY_TYPES[type].isBasic) ? null : (
+      {properties.every(isBasic) ? null : (
         <Card>
           <ListRow
             icon="archive-outline"

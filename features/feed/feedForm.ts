@@ -1,10 +1,12 @@
 import {
   FEED_DEFAULTS,
   feedSchema,
+  holdsDates,
   LIMITS,
   nameKey,
   NEUTRAL_NOTATION,
   parseValue,
+  PLAIN,
   uniqueName,
   type Feed,
 } from '@rowlark/core';
@@ -18,7 +20,7 @@ const { url, intervalSec, format, mode, options } = feedSchema.shape;
 function typedInteger(schema: z.ZodInt): z.ZodType<number, string> {
   return z
     .string()
-    .transform((text) => Number(parseValue('integer', text, NEUTRAL_NOTATION)))
+    .transform((text) => Number(parseValue(PLAIN.integer, text, NEUTRAL_NOTATION)))
     .pipe(schema);
 }
 
@@ -74,7 +76,7 @@ export function propertyChoices(
     new Set(all.map((property) => nameKey(property.name))),
     LIMITS.propertyNameLength,
   );
-  const freeDates = all.filter((property) => property.type === 'date' && !isMapped(property));
+  const freeDates = all.filter((property) => holdsDates(property) && !isMapped(property));
   return {
     keyPropertyId: reading ? all.filter(isMapped) : all,
     fetchTimePropertyId: all.some(({ id }) => id === spare.id)
@@ -94,7 +96,7 @@ export interface Preset {
  * without a key, and a lone reading could not be charted without a time.
  */
 export function presetFor({ rowCount, columns }: Reading, choices: PropertyChoices): Preset | undefined {
-  const hasDates = columns.some(({ property }) => property.type === 'date');
+  const hasDates = columns.some(({ property }) => holdsDates(property));
   const [fetchTime] = choices.fetchTimePropertyId;
   if (rowCount === 1)
     return hasDates ? undefined : fetchTime && { option: 'fetchTimePropertyId', property: fetchTime };

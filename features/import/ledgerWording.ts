@@ -90,7 +90,7 @@ export function describeValue(
 ): string {
   if (value === null) return t('importLedger.blank');
   const { type } = property;
-  return isMediaKind(type) ? t(`common.types.${type}`) : shortened(formatter.value(type, value));
+  return isMediaKind(type) ? t(`common.types.${type}`) : shortened(formatter.value(property, value));
 }
 
 /** What the main button will do. */

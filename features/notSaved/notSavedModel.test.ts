@@ -1,4 +1,4 @@
-import { NEUTRAL_NOTATION, retype } from '@rowlark/core';
+import { NEUTRAL_NOTATION, newConversion, retype } from '@rowlark/core';
 import { describeBatches } from '../../services/describeRecords';
 import { csvText, fullSheet } from '../../services/exporting';
 import { createI18n } from '../../services/i18n';
@@ -37,7 +37,7 @@ test('an export rescues the values that a deleted or retyped property can no lon
   const [title, shelf, notes, old] = properties;
   const changed = [
     title,
-    { ...shelf, ...retype(shelf, 'integer', NEUTRAL_NOTATION) },
+    { ...shelf, ...retype(shelf, { type: 'integer' }, newConversion(NEUTRAL_NOTATION)) },
     ...[notes, old].map((property) => ({ ...property, presence: 'deleted' as const })),
   ];
   const [held] = groupHeldChanges([entry({ records: [dune, emma], properties: changed })]);

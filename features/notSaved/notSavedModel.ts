@@ -33,7 +33,7 @@ function rescue(
     for (const { object, values } of filled) values[id] = readValue(object, property);
     if (filled.every(({ values }) => values[id] !== null)) return [property];
     for (const { object, values } of filled) values[id] = String(object.values[id]);
-    return [{ ...property, type: 'text' }];
+    return [{ ...property, type: 'text', format: null }];
   });
   return { properties, objects };
 }

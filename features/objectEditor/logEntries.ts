@@ -1,7 +1,16 @@
-import { DAY_MS, isCalendarDay, type Slot, type Values } from '@rowlark/core';
+import {
+  DATE_PRECISIONS,
+  DAY_MS,
+  holdsDates,
+  isCalendarDay,
+  plainWallTime,
+  toWallTime,
+  type Slot,
+  type Values,
+} from '@rowlark/core';
 import type { Change } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
-import { DATE_PRECISIONS, mapSlots, plainWallTime, toWallTime } from '../../services/views';
+import { mapSlots } from '../../services/views';
 
 type Log = Pick<ClassData, 'properties' | 'objects' | 'views'>;
 
@@ -12,7 +21,7 @@ const { day, minute } = DATE_PRECISIONS;
  * present day, or the present moment if it keeps times.
  */
 export function startingValues({ properties: [first, second], objects, views }: Log, now: number): Values {
-  if (first?.type !== 'date' || !second) return {};
+  if (!first || !holdsDates(first) || !second) return {};
   const moment = { [first.id]: new Date(now).toISOString() };
   const latest = objects.at(-1);
   const showsTime = (slot: Slot): boolean => slot.propertyId === first.id && slot.precision >= minute;
@@ -28,7 +37,7 @@ export function startingValues({ properties: [first, second], objects, views }: 
 export function viewsShowingTimes({ properties, objects, views }: Log, values: Values): Change['views'] {
   if (objects.length > 0) return [];
   const hidesTime = ({ propertyId, precision, filters }: Slot, index: number): boolean => {
-    const property = properties.find(({ id, type }) => id === propertyId && type === 'date');
+    const property = properties.filter(holdsDates).find(({ id }) => id === propertyId);
     const date = property && values[property.id];
     return (
       index > 0 &&

@@ -1,6 +1,9 @@
 import {
   convertValue,
   isMediaKind,
+  newConversion,
+  PLAIN,
+  titlePropertyOf,
   type Notation,
   type Property,
   type PropertyType,
@@ -47,7 +50,7 @@ export function fieldsOf(opening: Opening, current: readonly PropertyShape[], dr
         name: stored.get(id)?.name ?? name,
         // Typed text can be read as another type, but cannot move into a picture's field or out of it.
         type: storedType && !isMediaKind(storedType) && !isMediaKind(type) ? storedType : type,
-        initial: isMediaKind(type) ? String(original ?? '') : drafts.write(type, original),
+        initial: isMediaKind(type) ? String(original ?? '') : drafts.write(PLAIN[type], original),
         original,
         openedType: type,
         storedType,
@@ -66,7 +69,7 @@ export function changedValues(fields: readonly FormField[], { entered }: ObjectF
     const { id, type } = field;
     const text = entered[id];
     if (!isChanged(field, text)) return [];
-    return [[id, isMediaKind(type) ? text || null : (drafts.read(type, text) ?? null)] as const];
+    return [[id, isMediaKind(type) ? text || null : (drafts.read(PLAIN[type], text) ?? null)] as const];
   });
   return Object.fromEntries(entries);
 }
@@ -76,7 +79,14 @@ export function originalValues(fields: readonly FormField[], notation: Notation)
   return Object.fromEntries(
     fields.map(({ id, original, openedType, storedType }) => [
       id,
-      storedType ? convertValue(original, openedType, storedType, pinZone(notation, [original])) : null,
+      storedType
+        ? convertValue(
+            original,
+            PLAIN[openedType],
+            PLAIN[storedType],
+            newConversion(pinZone(notation, [original])),
+          )
+        : null,
     ]),
   );
 }
@@ -84,6 +94,6 @@ export function originalValues(fields: readonly FormField[], notation: Notation)
 /** An object goes by its first string, or else by its first other value. */
 export function titleOf({ properties, values }: Opening, formatter: Formatter): string | undefined {
   const filled = properties.filter(({ id, type }) => !isMediaKind(type) && (values[id] ?? null) !== null);
-  const first = filled.find(({ type }) => type === 'string') ?? filled[0];
-  return first && formatter.value(first.type, values[first.id] ?? null);
+  const first = titlePropertyOf(filled) ?? filled[0];
+  return first && formatter.value(first, values[first.id] ?? null);
 }

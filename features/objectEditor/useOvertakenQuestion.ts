@@ -1,4 +1,4 @@
-import type { Values } from '@rowlark/core';
+import { PLAIN, type Values } from '@rowlark/core';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/feedback';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -22,7 +22,7 @@ export function useOvertakenQuestion(
   function describe({ id, name, type, storedType = type }: FormField, stored: Values): string {
     const value = stored[id] ?? null;
     if (value === null) return t('objectEditor.overtaken.cleared', { name });
-    const shown = formatter.value(storedType, value);
+    const shown = formatter.value(PLAIN[storedType], value);
     return t(shown ? 'objectEditor.overtaken.changed' : 'objectEditor.overtaken.replaced', { name, shown });
   }
 

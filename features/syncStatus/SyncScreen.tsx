@@ -1,4 +1,4 @@
-import { sumOf } from '@rowlark/core';
+import { DATE_PRECISIONS, sumOf, toWallTime } from '@rowlark/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -12,7 +12,6 @@ import { usePalette } from '../../context/appearance';
 import { useLastSync, useSyncActions } from '../../context/syncActions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { DATE_PRECISIONS, toWallTime } from '../../services/views';
 import { StuckNotice } from './components/StuckNotice';
 import { useSyncStatus } from './useSyncStatus';
 

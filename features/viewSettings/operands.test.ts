@@ -11,6 +11,7 @@ const [american, german] = ['en-US', 'de-DE'].map((locale) => createDrafts(local
 
 test.each([
   ['1,5', '1.5', amount],
+  ['1.200', '1200', amount],
   ['1.234,5', '1234.5', amount],
   ['3.4.2024', 'Apr 3, 2024', when],
   ['3.4.2024 17:30', 'Apr 3, 2024 5:30 PM', when],
@@ -25,11 +26,10 @@ test.each([
 });
 
 test.each([
-  ['1.200', amount, german],
-  ['1,200', amount, american],
+  ['1,5', amount, american],
   ['31.02.24', when, german],
   ['13/10/24', when, american],
 ])('"%s" is not applied where the device cannot read it', (typed, column, drafts) => {
-  expect(drafts.read(column.property.type, typed)).toBeUndefined();
+  expect(drafts.read(column.property, typed)).toBeUndefined();
   expect(column.readOperand(storedOperand(typed, column, drafts), 0)).toBeUndefined();
 });

@@ -1,4 +1,4 @@
-import { isStoredDate } from '@rowlark/core';
+import { NEUTRAL_NOTATION, parseValue, PLAIN, rulesOf, type ValueType } from '@rowlark/core';
 import type { Drafts } from '../../components/fields';
 import type { Column } from '../../services/views';
 
@@ -6,16 +6,22 @@ import type { Column } from '../../services/views';
 
 /** The operand to store for what was typed. Text that is no number or date, such as "today", stays as it is. */
 export function storedOperand(typed: string, column: Column, drafts: Drafts): string {
-  const value = drafts.read(column.family === 'date' ? 'date' : 'double', typed);
-  if (value !== undefined) return String(value ?? '');
-  // "1.200" reads two ways on a German phone. The mark keeps it from being taken for the stored form.
-  const isMistakable = column.family === 'number' && column.readOperand(typed, 0) !== undefined;
-  return isMistakable ? `${typed}?` : typed.trim();
+  const operandType = operandTypeOf(column);
+  const value = drafts.read(operandType, typed);
+  if (value === undefined) return typed.trim();
+  return value === null ? '' : rulesOf(operandType).write(value, NEUTRAL_NOTATION);
 }
 
 /** A stored operand as this device's user would type it. */
 export function typedOperand(stored: string, column: Column, drafts: Drafts): string {
-  if (column.family === 'date')
-    return isStoredDate(stored) ? drafts.write('date', stored).replace(/\s/g, ' ') : stored;
-  return String(Number(stored)) === stored ? drafts.write('double', Number(stored)) : stored;
+  const operandType = operandTypeOf(column);
+  const value = parseValue(operandType, stored, NEUTRAL_NOTATION) ?? null;
+  const isStoredForm = value !== null && rulesOf(operandType).write(value, NEUTRAL_NOTATION) === stored;
+  return isStoredForm ? drafts.write(operandType, value).replace(/\s/g, ' ') : stored;
+}
+
+/** A whole number can be compared with one that is not. */
+export function operandTypeOf({ property }: Column): ValueType {
+  const { isWhole, isCoded } = rulesOf(property);
+  return isWhole && !isCoded ? PLAIN.double : property;
 }

@@ -6,9 +6,11 @@ export const views = {
   aggregateOf: {
     count: '{{property}} count',
     sum: '{{property}} sum',
+    sum_yesNo: '{{property}} ticked',
     min: '{{property}} min',
     max: '{{property}} max',
     average: '{{property}} average',
+    average_yesNo: '{{property}} share ticked',
     median: '{{property}} median',
   },
 };

@@ -1,4 +1,4 @@
-import { LIMITS, PROPERTY_TYPES, type Values } from '@rowlark/core';
+import { LIMITS, rulesOf, type Values } from '@rowlark/core';
 import { backedUpObjectSchema, BackupError, type BackedUpClass, type BackedUpObject } from './format';
 import { decoded, parseJson } from './openBackup';
 import { createOriginRestorer, type PropertyMap } from './restoreOrigins';
@@ -11,7 +11,7 @@ function readValues(given: Values, properties: PropertyMap): Values | undefined 
   for (const oldId of Object.keys(given)) {
     const property = properties.get(oldId);
     if (!property) return undefined;
-    const value = given[oldId] === null ? null : PROPERTY_TYPES[property.type].check(given[oldId]);
+    const value = given[oldId] === null ? null : rulesOf(property).check(given[oldId]);
     if (value === undefined) return undefined;
     values[property.id] = value;
   }

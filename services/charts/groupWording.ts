@@ -1,5 +1,6 @@
+import { roundDecimal } from '@rowlark/core';
 import { greatest } from 'd3-array';
-import { formatterFor, groupLabel, roundDecimal, type Columns, type Group } from '../views';
+import { formatterFor, groupLabel, type Columns, type Group } from '../views';
 import { valuesOfSign, type GroupChart, type GroupValue, type Sector } from './groups';
 import { formatMeasure } from './measures';
 import { listNames, measureLabel, oversizedNotes, titleOf } from './wording';
@@ -37,8 +38,7 @@ export function describeGroupChart(
 }
 
 export function formatGroupValue(value: number, { measure }: GroupChart, { locale }: Language): string {
-  const formatter = formatterFor(locale);
-  return measure ? formatMeasure(value, measure, formatter) : formatter.number(value);
+  return measure ? formatMeasure(value, measure) : formatterFor(locale).number(value);
 }
 
 export function formatShare(share: number, { t }: Language): string {

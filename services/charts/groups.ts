@@ -69,7 +69,8 @@ export function valuesOfSign({ values }: GroupChart, sign: number): GroupValue[]
 
 /** Null for averages and the like, which do not add up. */
 export function totalOf(values: readonly GroupValue[], { measure }: GroupChart): number | null {
-  const rows = values.flatMap(({ group }) => group.members);
+  // An object with several tags is in several groups, and counts once.
+  const rows = [...new Set(values.flatMap(({ group }) => group.members))];
   if (!measure) return rows.length;
   return addsUp(measure) ? measureRows(rows, measure) : null;
 }

@@ -23,7 +23,7 @@ export {
 } from './groupWording';
 export { layOutSeries, nearestSpot, spotId, type Point, type SeriesLayout, type Spot } from './layout';
 export { legendOf, type LegendEntry } from './legend';
-export { moveRuler, rulerValue, scaleOn, suggestRuler, turnRuler } from './rulers';
+export { moveRuler, rulerTypeOn, rulerValue, scaleOn, suggestRuler, turnRuler } from './rulers';
 export { buildSeriesChart, plotOf, type Plot, type Series, type SeriesChart } from './series';
 export { describeSeriesChart, readSpot, seriesLabel, summarizeSeries } from './seriesWording';
 export { barsPath, dotsPath, thinLine } from './shapes';

@@ -1,8 +1,7 @@
-import type { Ruler } from '@rowlark/core';
+import { toWallTime, type Ruler } from '@rowlark/core';
 import { pairs } from 'd3-array';
 import fc from 'fast-check';
 import { seriesChartOf } from '../../test/support/chartFixtures';
-import { toWallTime } from '../views';
 import { centreInFrame, LINE_HEIGHT, textWidth } from './axes';
 import type { SeriesLayout } from './layout';
 

@@ -1,13 +1,6 @@
-import type { Aggregation } from '@rowlark/core';
+import { aggregateTypeOf, truncateWallTime, type Aggregation, type ValueType } from '@rowlark/core';
 import { mean } from 'd3-array';
-import {
-  aggregate,
-  formatAggregate,
-  truncateWallTime,
-  type Column,
-  type Formatter,
-  type Row,
-} from '../views';
+import { aggregate, formatAggregate, type Column, type Row } from '../views';
 
 export type Scale = 'number' | 'date';
 
@@ -28,6 +21,10 @@ export function scaleOf({ column, aggregation }: Measure): Scale {
   return column.family === 'date' && aggregation !== 'count' ? 'date' : 'number';
 }
 
+export function valueTypeOf({ column: { property }, aggregation }: Measure): ValueType {
+  return aggregation ? aggregateTypeOf(property, aggregation) : property;
+}
+
 /** Null when the rows hold no value. Without an aggregation there is only one row. */
 export function measureRows(rows: readonly Row[], measure: Measure): number | null {
   const { column, aggregation } = measure;
@@ -37,8 +34,8 @@ export function measureRows(rows: readonly Row[], measure: Measure): number | nu
   return middle === undefined ? null : truncateWallTime(middle, column.slot.precision);
 }
 
-export function formatMeasure(value: number, { column, aggregation }: Measure, formatter: Formatter): string {
-  return aggregation ? formatAggregate(value, column, aggregation, formatter) : column.format(value);
+export function formatMeasure(value: number, { column, aggregation }: Measure): string {
+  return aggregation ? formatAggregate(value, column, aggregation) : column.format(value);
 }
 
 export function addsUp({ aggregation }: Measure): boolean {

@@ -1,7 +1,19 @@
-import { NEUTRAL_NOTATION, parseValue, type Ruler, type Value } from '@rowlark/core';
-import { DATE_PRECISIONS, formatterFor, plainWallTime, toWallTime, truncateWallTime } from '../views';
+import {
+  DATE_PRECISIONS,
+  NEUTRAL_NOTATION,
+  parseValue,
+  PLAIN,
+  plainWallTime,
+  rulesOf,
+  toWallTime,
+  truncateWallTime,
+  type Ruler,
+  type Value,
+  type ValueType,
+} from '@rowlark/core';
+import { formatterFor } from '../views';
 import type { Axis, Box } from './axes';
-import { isDrawable, scaleOf, type Measure, type Scale } from './measures';
+import { isDrawable, scaleOf, valueTypeOf, type Measure, type Scale } from './measures';
 import type { Plot, SeriesChart } from './series';
 
 export interface PlacedRuler {
@@ -18,6 +30,12 @@ function measureOn(axis: Ruler['axis'], { x, ys }: Plot): Measure {
 
 export function scaleOn(axis: Ruler['axis'], plot: Plot | undefined): Scale {
   return plot ? scaleOf(measureOn(axis, plot)) : 'number';
+}
+
+/** What a ruler's place is typed as. It may lie between two whole numbers, as their averages do. */
+export function rulerTypeOn(axis: Ruler['axis'], plot: Plot | undefined): ValueType {
+  const measured = plot ? valueTypeOf(measureOn(axis, plot)) : PLAIN.double;
+  return rulesOf(measured).isWhole ? PLAIN.double : measured;
 }
 
 /** False for a ruler that was set as a number on what is now a date axis, and the other way round. */
@@ -49,7 +67,7 @@ export function rulerValue(ruler: Ruler, plot: Plot | undefined): Value {
   if (scaleOn(axis, plot) === 'number') return value;
   const { day, minute } = DATE_PRECISIONS;
   const plain = plainWallTime(value, truncateWallTime(value, day) === value ? day : minute);
-  return parseValue('date', plain, NEUTRAL_NOTATION) ?? null;
+  return parseValue(PLAIN.date, plain, NEUTRAL_NOTATION) ?? null;
 }
 
 /** The ruler at a stored number or date. Undefined when it cannot be drawn there. */
@@ -65,10 +83,7 @@ export function moveRuler(ruler: Ruler, to: Value, plot: Plot | undefined): Rule
 
 /** As it was set: a ruler is not rounded to its slot's precision. */
 function formatRuler(ruler: Ruler, plot: Plot, locale: string): string {
-  return formatterFor(locale).value(
-    measureOn(ruler.axis, plot).column.property.type,
-    rulerValue(ruler, plot),
-  );
+  return formatterFor(locale).value(valueTypeOf(measureOn(ruler.axis, plot)), rulerValue(ruler, plot));
 }
 
 interface Surface {

@@ -1,6 +1,6 @@
 import type { Ruler } from '@rowlark/core';
 import { extent } from 'd3-array';
-import { formatterFor, groupLabel, type Columns } from '../views';
+import { groupLabel, type Columns } from '../views';
 import type { SeriesLayout, Spot } from './layout';
 import { formatMeasure, type Measure } from './measures';
 import { fitsAxis } from './rulers';
@@ -41,7 +41,7 @@ export function seriesLabel(
 export function summarizeSeries(
   chart: SeriesChart,
   { spots, rulers }: SeriesLayout,
-  { t, locale }: Language,
+  { t }: Language,
 ): string {
   const shown = [...spots.keys()];
   function rangeOf(measure: Measure, axis: Ruler['axis']): string[] {
@@ -51,7 +51,7 @@ export function summarizeSeries(
       (mark) => mark[axis],
     );
     if (low === undefined) return [];
-    const [from, to] = [low, high].map((value) => formatMeasure(value, measure, formatterFor(locale)));
+    const [from, to] = [low, high].map((value) => formatMeasure(value, measure));
     return [
       t(low === high ? 'chart.summary.value' : 'chart.summary.range', {
         name: measureLabel(measure, t),
@@ -74,7 +74,7 @@ export function readSpot(
   { series, mark }: Spot,
   chart: SeriesChart,
   columns: Columns,
-  { t, locale }: Language,
+  { t }: Language,
 ): Reading {
   const { group, measure } = series;
   const [groupColumn] = columns;
@@ -89,7 +89,7 @@ export function readSpot(
       { label: property.name, value: format(mark.x, only?.object.values[property.id]) },
       {
         label: isOwnValue ? measure.column.property.name : measureLabel(measure, t),
-        value: formatMeasure(mark.y, measure, formatterFor(locale)),
+        value: formatMeasure(mark.y, measure),
       },
     ],
     caption:

@@ -1,8 +1,22 @@
-import { DAY_MS, gregorianDateFormat, HOUR_MS, MAX_PRECISION, memoize, MINUTE_MS } from '@rowlark/core';
+import {
+  countDecimals,
+  DATE_PRECISIONS,
+  DAY_MS,
+  granularityOf,
+  gregorianDateFormat,
+  HOUR_MS,
+  MAX_PRECISION,
+  memoize,
+  MINUTE_MS,
+  PLAIN,
+  rulesOf,
+  truncateWallTime,
+  type ValueType,
+} from '@rowlark/core';
 import { max } from 'd3-array';
 import { scaleLinear, scaleUtc } from 'd3-scale';
-import { countDecimals, DATE_PRECISIONS, formatterFor, granularityOf, truncateWallTime } from '../views';
-import { scaleOf, type Measure } from './measures';
+import { formatterFor } from '../views';
+import { scaleOf, valueTypeOf, type Measure } from './measures';
 import type { Language } from './wording';
 
 export type Domain = [number, number];
@@ -58,14 +72,39 @@ function numberLabels(values: number[], isInteger: boolean, { t, locale }: Langu
   }
   const decimals = decimalsIn(1);
   return values.map((value) =>
-    isInteger && decimals === 0 ? formatter.value('integer', value) : formatter.number(value, decimals),
+    isInteger && decimals === 0 ? formatter.value(PLAIN.integer, value) : formatter.number(value, decimals),
   );
 }
 
-function numberRules({ column, aggregation }: Measure, language: Language): TickRules {
-  const isInteger = aggregation === 'count' || column.property.type === 'integer';
-  const limited = (domain: Domain, count: number): number =>
-    limitCount(count, domain, isInteger && domain.every(Number.isInteger) ? 1 : 10 ** -MAX_PRECISION);
+const DIGITS = /\d(?:[\d\s.,'’]*\d)?/;
+
+/** In the property's format, with the digits as short as a plain number's: "$15K". */
+function formattedLabels(values: number[], valueType: ValueType, language: Language): string[] {
+  const { isWhole = false, isCoded, showsMeasure } = rulesOf(valueType);
+  return numberLabels(values, isWhole, language).map((label, i) => {
+    if (!isCoded && !showsMeasure) return label;
+    const shown = formatterFor(language.locale).value(valueType, withoutNoise(values[i] as number));
+    return isCoded ? shown : shown.replace(DIGITS, label.replace(/^\D+/, ''));
+  });
+}
+
+function numberRules(measure: Measure, language: Language): TickRules {
+  const valueType = valueTypeOf(measure);
+  const { isWhole, tickSteps = [1] } = rulesOf(valueType);
+
+  /** A scale that counts in the unit in which the ticks are round, such as quarters of an hour. */
+  function inUnits(domain: Domain, wanted: number) {
+    const count = limitCount(
+      wanted,
+      domain,
+      isWhole && domain.every(Number.isInteger) ? 1 : 10 ** -MAX_PRECISION,
+    );
+    const length = domain[1] - domain[0];
+    const unit = tickSteps.find((step) => step >= length / count) ?? (tickSteps.at(-1) as number);
+    const scale = scaleLinear().domain(domain.map((end) => end / unit));
+    return { scale, unit, count: unit > 1 ? limitCount(count, domain, unit) : count };
+  }
+
   return {
     around(value) {
       if (value === 0) return [0, 1];
@@ -74,10 +113,17 @@ function numberRules({ column, aggregation }: Measure, language: Language): Tick
         Number.isInteger(value) && size < ABBREVIATED_FROM ? 1 : Math.max(size / 10, 10 ** -MAX_PRECISION);
       return [value - room, value + room];
     },
-    round: (domain, count) => scaleLinear().domain(domain).nice(limited(domain, count)).domain() as Domain,
-    ticks(domain, count) {
-      const values = scaleLinear().domain(domain).ticks(limited(domain, count));
-      return numberLabels(values, isInteger, language).map((label, i) => ({
+    round(domain, wanted) {
+      const { scale, unit, count } = inUnits(domain, wanted);
+      return scale
+        .nice(count)
+        .domain()
+        .map((end) => end * unit) as Domain;
+    },
+    ticks(domain, wanted) {
+      const { scale, unit, count } = inUnits(domain, wanted);
+      const values = scale.ticks(count).map((tick) => tick * unit);
+      return formattedLabels(values, valueType, language).map((label, i) => ({
         value: values[i] as number,
         lines: [label],
       }));

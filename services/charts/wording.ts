@@ -1,9 +1,9 @@
+import { granularityOf } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import {
   aggregateLabel,
   figureOf,
   filledColumns,
-  granularityOf,
   spoken,
   type Column,
   type Columns,

@@ -1,9 +1,11 @@
 import {
   CLASS_DEFAULTS,
   convertValue,
-  readDate,
   mediaKeyForUrl,
+  newConversion,
   notationOfLocale,
+  PLAIN,
+  readDate,
   type PropertyType,
   type Value,
 } from '@rowlark/core';
@@ -116,7 +118,9 @@ test.each(['Europe/Berlin', 'America/St_Johns', 'Australia/Lord_Howe'])(
         const texts = dates.map((date) => date.toISOString().slice(0, 16));
         const pinned = inTimeZone(zone, () => pinZone(german, texts));
         expect(
-          inTimeZone('Asia/Tokyo', () => texts.map((text) => convertValue(text, 'string', 'date', pinned))),
+          inTimeZone('Asia/Tokyo', () =>
+            texts.map((text) => convertValue(text, PLAIN.string, PLAIN.date, newConversion(pinned))),
+          ),
         ).toEqual(inTimeZone(zone, () => texts.map((text) => readDate(text, german))));
       }),
       { seed: 5, numRuns: 30 },

@@ -1,5 +1,7 @@
 import {
   createId,
+  holdsDates,
+  newConversion,
   retype,
   type DataClass,
   type Edit,
@@ -96,7 +98,14 @@ export function planClassEdit(
     if (before && fields.type) {
       // Those in Recently deleted convert too, when they are restored.
       const values = valuesOf([...current.objects, ...current.deletedObjects], id);
-      Object.assign(fields, retype(before, type, pinZone(notation, type === 'date' ? values : [])));
+      Object.assign(
+        fields,
+        retype(
+          before,
+          { type },
+          newConversion(pinZone(notation, [before, { type }].some(holdsDates) ? values : [])),
+        ),
+      );
       media.push(mediaSourcesOf(values, type));
     }
     if (!isEmpty(fields)) properties.push({ ...fields, id, classId });

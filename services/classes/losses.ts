@@ -1,5 +1,6 @@
 import {
   convertValue,
+  newConversion,
   type DataObject,
   type Notation,
   type Property,
@@ -26,7 +27,9 @@ export function clearedValues(
 ): Value[] {
   // Whether a time can be read does not depend on its zone.
   const inUtc = { ...notation, offsets: [] };
-  return valuesOf(objects, id).filter((value) => convertValue(value, type, newType, inUtc) === null);
+  return valuesOf(objects, id).filter(
+    (value) => convertValue(value, { type }, { type: newType }, newConversion(inUtc)) === null,
+  );
 }
 
 /** The values that a change to a class's properties takes from its objects. */

@@ -1,9 +1,11 @@
 import {
+  deviceOffsetAt,
   isCalendarDay,
   isHttpUrl,
   isMediaKind,
   MINUTE_MS,
   readDate,
+  toWallTime,
   wallTimeToInstant,
   type DataObject,
   type MediaSource,
@@ -11,23 +13,27 @@ import {
   type PropertyType,
   type Value,
 } from '@rowlark/core';
-import { toWallTime } from '../views';
 
 /** A property's values, without the blanks. */
 export function valuesOf(objects: readonly DataObject[], propertyId: string): NonNullable<Value>[] {
   return objects.map(({ values }) => values[propertyId] ?? null).filter((value) => value !== null);
 }
 
+type Offset = [wallTime: number, minutesAheadOfUtc: number];
+
 /** Adds this device's offsets at the times in `values` and now, so that any machine reads them as this one does. */
 export function pinZone(notation: Notation, values: readonly Value[]): Required<Notation> {
   const inUtc = { ...notation, offsets: [] };
-  const wallTimes = values.flatMap((value) => {
+  const offsetAt = (instant: number): Offset => [toWallTime(instant), deviceOffsetAt(instant) / MINUTE_MS];
+  const ofValues = values.flatMap((value): Offset[] => {
     const date = readDate(String(value), inUtc);
-    return date && !isCalendarDay(date) ? Date.parse(date) : [];
+    if (!date || isCalendarDay(date)) return [];
+    const time = Date.parse(date);
+    const isInstant = date === value;
+    return [isInstant ? offsetAt(time) : [time, (time - wallTimeToInstant(time, notation)) / MINUTE_MS]];
   });
-  const offsets = [...wallTimes, toWallTime(Date.now())]
-    .sort((a, b) => a - b)
-    .map((time): [number, number] => [time, (time - wallTimeToInstant(time, notation)) / MINUTE_MS])
+  const offsets = [...ofValues, offsetAt(Date.now())]
+    .sort(([a, aheadA], [b, aheadB]) => a - aheadA * MINUTE_MS - (b - aheadB * MINUTE_MS))
     .filter(([, offset], index, all) => offset !== all[index - 1]?.[1]);
   return { ...notation, offsets };
 }

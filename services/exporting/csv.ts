@@ -1,4 +1,12 @@
-import { PROPERTY_TYPES, sumOf, type PropertyType, type Value } from '@rowlark/core';
+import {
+  holdsDates,
+  holdsFractions,
+  holdsNumbers,
+  rulesOf,
+  sumOf,
+  type Value,
+  type ValueType,
+} from '@rowlark/core';
 import Papa from 'papaparse';
 import { encodeInTurns, type StreamedFile } from '../files';
 import { escapeFormula } from '../formulaText';
@@ -18,7 +26,8 @@ export type Dialect = 'comma' | 'semicolon';
 
 export interface SheetColumn<Item> {
   name: string;
-  type: PropertyType;
+  valueType: ValueType;
+  /** As it is stored. */
   cellOf(item: Item): Value;
 }
 
@@ -32,20 +41,17 @@ function quoted(texts: Value[]): string[] {
   return Papa.unparse([texts], { delimiter: NUL, quotes: (text) => MISLEADING.test(text) }).split(NUL);
 }
 
-function holdsText(type: PropertyType): boolean {
-  const { family } = PROPERTY_TYPES[type];
-  return family !== 'number' && family !== 'date';
+function holdsText({ valueType }: SheetColumn<unknown>): boolean {
+  return !holdsNumbers(valueType) && !holdsDates(valueType);
 }
 
 /** A column's cells as a spreadsheet should see them. */
-function spelled(
-  { cellOf, type }: SheetColumn<unknown>,
-  items: readonly unknown[],
-  dialect: Dialect,
-): Value[] {
-  const cells = items.map(cellOf);
-  if (holdsText(type)) return cells.map((cell) => cell && escapeFormula(cell as string));
-  const hasCommas = type === 'double' && dialect === 'semicolon';
+function spelled(column: SheetColumn<unknown>, items: readonly unknown[], dialect: Dialect): Value[] {
+  const { toCell } = rulesOf(column.valueType);
+  const values = items.map(column.cellOf);
+  const cells = toCell ? values.map((value) => (value === null ? null : toCell(value))) : values;
+  if (holdsText(column)) return cells.map((cell) => cell && escapeFormula(cell as string));
+  const hasCommas = holdsFractions(column.valueType) && dialect === 'semicolon';
   return hasCommas ? cells.map((cell) => cell && `${cell}`.replace('.', ',')) : cells;
 }
 
@@ -61,7 +67,7 @@ function* inRuns(
   dialect: Dialect,
 ): Generator<{ run: readonly unknown[]; cells: Value[][] }> {
   const cells = columns.map((column) => spelled(column, items, dialect));
-  const texts = cells.filter((_, at) => holdsText((columns[at] as SheetColumn<unknown>).type));
+  const texts = cells.filter((_, at) => holdsText(columns[at] as SheetColumn<unknown>));
   if (items.length === 1 || sumOf(texts, countCharacters) <= CHARACTERS_PER_PART)
     return yield { run: items, cells };
   const half = items.length >> 1;
@@ -72,8 +78,9 @@ function* inRuns(
 function* csvParts(sheet: Sheet, dialect: Dialect, start: string, onProgress?: Progress): Generator<string> {
   const { columns, items } = sheet;
   const separator = dialect === 'semicolon' ? ';' : ',';
+  const isOneNumber = columns.length === 1 && columns.every(({ valueType }) => holdsFractions(valueType));
   // With no semicolon in sight a reader would take 1,234 for over a thousand, so each line ends in one.
-  const end = dialect === 'semicolon' && columns.length === 1 && columns[0]?.type === 'double' ? ';' : '';
+  const end = dialect === 'semicolon' && isOneNumber ? ';' : '';
   // An empty line is no row to a CSV reader, but `""` is.
   const lineOf = (cells: unknown[]): string => cells.join(separator) + end || '""';
 
@@ -84,8 +91,8 @@ function* csvParts(sheet: Sheet, dialect: Dialect, start: string, onProgress?: P
     const next = items.slice(rowCount, rowCount + rowsPerPart);
     for (const { run, cells } of inRuns({ columns, items: next }, dialect)) {
       // Numbers and dates never need quotes, and looking for that need is most of what writing a cell costs.
-      const written = columns.map(({ type }, at) =>
-        holdsText(type) ? quoted(cells[at] ?? []) : (cells[at] ?? []),
+      const written = columns.map((column, at) =>
+        holdsText(column) ? quoted(cells[at] ?? []) : (cells[at] ?? []),
       );
       yield run.map((_, row) => LINE_END + lineOf(written.map((column) => column[row]))).join('');
       rowCount += run.length;

@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { nameKey, notationOfLocale, PROPERTY_TYPES, type Value } from '@rowlark/core';
+import { nameKey, notationOfLocale, PLAIN, rulesOf, type Value } from '@rowlark/core';
 import fc from 'fast-check';
 import { basicSheet, csvFile, csvText } from '.';
 import { readText } from '../../test/support/importing';
@@ -32,7 +32,7 @@ const PIECES = [
 
 const hardString = fc
   .array(fc.constantFrom(...PIECES), { minLength: 1, maxLength: 4 })
-  .map((pieces) => PROPERTY_TYPES.string.check(pieces.join('')) as string)
+  .map((pieces) => rulesOf(PLAIN.string).check(pieces.join('')) as string)
   .filter((text) => text !== null);
 
 const instantIn = (first: string, last: string) =>

@@ -1,4 +1,13 @@
-import { PROPERTY_TYPES, type DataObject, type Property } from '@rowlark/core';
+import {
+  aggregateTypeOf,
+  holdsFractions,
+  isBasic,
+  PLAIN,
+  rulesOf,
+  type DataObject,
+  type Key,
+  type Property,
+} from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import {
   aggregateLabel,
@@ -20,14 +29,16 @@ export function unfiltered(query: ViewQuery): ViewQuery {
   return { ...query, view: { ...query.view, slots }, search: '' };
 }
 
-export function objectsInOrder({ groups }: ViewResult): DataObject[] {
-  return groups.flatMap(({ rows }) => rows.map(({ object }) => object));
+/** An object that is in several groups stands where it comes first. */
+export function objectsInOrder({ groups, total }: ViewResult): DataObject[] {
+  const objects = groups.flatMap(({ rows }) => rows.map(({ object }) => object));
+  return objects.length > total.count ? [...new Set(objects)] : objects;
 }
 
 /** The slots that round a number. A property that is in several takes the finest. */
 export function roundingColumns(columns: Columns): Column[] {
   const finestLast = filledColumns(columns)
-    .filter(({ property }) => property.type === 'double')
+    .filter(({ property }) => holdsFractions(property))
     .sort((a, b) => a.slot.precision - b.slot.precision);
   return [...new Map(finestLast.map((column) => [column.property, column])).values()];
 }
@@ -38,7 +49,7 @@ export function basicSheet(
   rounding: readonly Column[] = [],
 ): Sheet {
   return objectSheet(
-    properties.filter(({ type }) => PROPERTY_TYPES[type].isBasic),
+    properties.filter(isBasic),
     objects,
     ({ id }) => rounding.find(({ property }) => property.id === id)?.keyOf,
   );
@@ -48,10 +59,14 @@ function groupColumn(columns: Columns, t: TFunction): SheetColumn<Group> {
   const [grouping] = columns;
   const name = grouping?.property.name ?? t('exporting.groupHeader');
   const unnamed = groupLabel(null, columns, t);
-  if (grouping?.family === 'number') return { name, type: 'double', cellOf: ({ key }) => key ?? unnamed };
+  if (grouping?.family === 'number') {
+    // Spelled here, since the label of the empty group stands among them.
+    const { toCell = (key: Key) => key } = rulesOf(grouping.property);
+    return { name, valueType: PLAIN.double, cellOf: ({ key }) => (key === null ? unnamed : toCell(key)) };
+  }
   return {
     name,
-    type: 'string',
+    valueType: PLAIN.string,
     cellOf: ({ key }) => (grouping && key !== null ? grouping.plain(key) : unnamed),
   };
 }
@@ -60,7 +75,10 @@ function aggregateColumn(column: Column, t: TFunction): SheetColumn<Group> | [] 
   const { aggregation } = column.slot;
   if (!aggregation) return [];
   const name = aggregateLabel(column, aggregation, t);
-  return { name, type: 'double', cellOf: ({ aggregates }) => aggregates[column.index] ?? null };
+  const aggregated = aggregateTypeOf(column.property, aggregation);
+  // The average of whole numbers has decimals.
+  const valueType = holdsFractions(aggregated) ? aggregated : PLAIN.double;
+  return { name, valueType, cellOf: ({ aggregates }) => aggregates[column.index] ?? null };
 }
 
 /** One row for each group: its value, its count, and the aggregate of each slot that has one. */
@@ -69,7 +87,7 @@ export function summarySheet({ columns, groups }: ViewResult, t: TFunction): She
     items: groups,
     columns: [
       groupColumn(columns, t),
-      { name: t('exporting.countHeader'), type: 'integer', cellOf: ({ count }) => count },
+      { name: t('exporting.countHeader'), valueType: PLAIN.integer, cellOf: ({ count }) => count },
       ...filledColumns(columns.slice(1)).flatMap((column) => aggregateColumn(column, t)),
     ],
   };

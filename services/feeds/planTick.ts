@@ -1,4 +1,4 @@
-import type { DataObject, Edit, Feed, Values } from '@rowlark/core';
+import { holdsDates, type DataObject, type Edit, type Feed, type Values } from '@rowlark/core';
 import { matchRows, mediaAt, valuesAt, type Rows } from '../importing';
 import { forEachInSteps, type Steps } from '../steps';
 import type { Change } from '../store/save';
@@ -10,7 +10,7 @@ export type TickChange = Required<Pick<Change, 'objects' | 'media'>>;
 
 /** Oldest first. Some APIs list the newest row first and some last, so a date column decides where there is one. */
 function newestRows({ columns }: Rows, rows: number[], count: number): number[] {
-  const dates = columns.find(({ property }) => property.type === 'date')?.values ?? [];
+  const dates = columns.find(({ property }) => holdsDates(property))?.values ?? [];
   const byAge = (a: number, b: number): number => {
     const [first, second] = [dates[a] ?? '', dates[b] ?? ''];
     if (first === second) return a - b;
@@ -64,7 +64,7 @@ export function* planTick(
   const paired = match.paired.filter(({ object }) => object.feedId === feedId);
 
   // The property may have been deleted or retyped since Start.
-  const timeProperty = properties.find(({ id, type }) => id === fetchTimePropertyId && type === 'date');
+  const timeProperty = properties.filter(holdsDates).find(({ id }) => id === fetchTimePropertyId);
   const fetchTime = timeProperty && { [timeProperty.id]: fetchedAt };
   const blanks = blankRow(options);
   const written = new Map<number, Edit<'objects'>>();

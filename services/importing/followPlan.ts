@@ -1,4 +1,4 @@
-import { PROPERTY_TYPES, type DateOrder, type ImportPlan, type Notation } from '@rowlark/core';
+import { rulesOf, type DateOrder, type ImportPlan, type Notation } from '@rowlark/core';
 import type { Steps } from '../steps';
 import { suitsType } from './columns/formats';
 import { JOINS } from './columns/joins';
@@ -17,7 +17,7 @@ function recipesOf(plan: ImportPlan, table: Table, properties: readonly TargetPr
   for (const source of table.columns) {
     const { propertyId, format = null, years, role } = planned.get(headerKey(source.key)) ?? {};
     const property = properties.find(({ id }) => id === propertyId);
-    if (!property || (role && JOINS[role].family !== PROPERTY_TYPES[property.type].family)) continue;
+    if (!property || (role && JOINS[role].family !== rulesOf(property).family)) continue;
     // JSON leaves out the key for credits on a day with nothing but debits.
     const blank = { ...source, cells: role ? source.cells.map(() => '') : [] };
     const recipe = recipes.get(property) ?? { source: blank, property, isNew: false, format };

@@ -1,4 +1,4 @@
-import { retype } from '@rowlark/core';
+import { newConversion, retype } from '@rowlark/core';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
 import { adaptViews, defaultViews } from '../views';
@@ -15,7 +15,7 @@ export function propertyEditsFor(
   const added = newPropertiesOf(reading);
   const retyped = reading.columns.flatMap(({ property: { id, type }, retypedWith }) => {
     const stored = retypedWith && properties.find((property) => property.id === id);
-    return stored ? { id, classId, ...retype(stored, type, retypedWith) } : [];
+    return stored ? { id, classId, ...retype(stored, { type }, newConversion(retypedWith)) } : [];
   });
   const kept = properties.map((property) => ({
     ...property,

@@ -1,4 +1,4 @@
-import { importPlanSchema, LIMITS, notationOfLocale, PROPERTY_TYPES } from '@rowlark/core';
+import { importPlanSchema, LIMITS, notationOfLocale, rulesOf } from '@rowlark/core';
 import fc from 'fast-check';
 import { propertiesOf } from '../../test/support/importing';
 import { createI18n } from '../i18n';
@@ -62,7 +62,7 @@ describe('any input', () => {
         for (const { property, values } of reading.columns) {
           expect(property.name).toMatch(/^\S.{0,39}$/s);
           expect(values).toHaveLength(reading.rowCount);
-          expect(values.map((value) => value && PROPERTY_TYPES[property.type].check(value))).toEqual(values);
+          expect(values.map((value) => value && rulesOf(property).check(value))).toEqual(values);
         }
       }),
       { seed: 1, numRuns: 1000 },

@@ -1,4 +1,4 @@
-import { PROPERTY_TYPES, type DateOrder, type PropertyType } from '@rowlark/core';
+import { PLAIN, rulesOf, type DateOrder, type PropertyType } from '@rowlark/core';
 import type { Steps } from '../steps';
 import { cellText, isNoValueMark } from './cells';
 import { convertColumn, onlyIntegers, type Converted } from './columns/convert';
@@ -20,7 +20,7 @@ export function* weighFormats(
   type: PropertyType,
   localOrder: DateOrder,
 ): Steps<Evidence | undefined> {
-  const { family } = PROPERTY_TYPES[type];
+  const { family } = rulesOf(PLAIN[type]);
   if (family === 'number') return yield* weighNumberFormats(source);
   return family === 'date' ? yield* weighDateFormats(source, localOrder) : undefined;
 }
@@ -51,5 +51,5 @@ export function* readColumn(recipe: ColumnRecipe): Steps<ReadColumn> {
   const { source, property, format, years, joined } = recipe;
   const own = yield* convertColumn(withYears(source, years), format ?? property.type);
   const converted = joined ? yield* withJoined(recipe, own, joined) : own;
-  return { ...recipe, ...(property.type === 'integer' ? onlyIntegers(converted) : converted) };
+  return { ...recipe, ...(rulesOf(property).isWhole ? onlyIntegers(converted) : converted) };
 }

@@ -1,4 +1,12 @@
-import { PROPERTY_TYPES, type CellFormat, type PlannedColumn, type PropertyType } from '@rowlark/core';
+import {
+  holdsDates,
+  holdsFractions,
+  PLAIN,
+  rulesOf,
+  type CellFormat,
+  type PlannedColumn,
+  type PropertyType,
+} from '@rowlark/core';
 import { pinZone } from '../classes';
 import { asPart, type Steps } from '../steps';
 import { convertColumn } from './columns/convert';
@@ -43,7 +51,7 @@ function* weighColumn(mapped: MappedColumn, { notation }: ImportTarget): Steps<W
   const { type, obstacle } = mapped.type
     ? { type: mapped.type, obstacle: undefined }
     : yield* suggestType(asOneColumn(mapped), notation.dateOrder);
-  const joins = mapped.joined && JOINS[mapped.joined.role].family === PROPERTY_TYPES[type].family;
+  const joins = mapped.joined && JOINS[mapped.joined.role].family === rulesOf(PLAIN[type]).family;
   const typed = { ...mapped, type, joined: joins ? mapped.joined : undefined };
   const evidence = yield* weighFormats(asOneColumn(typed), type, notation.dateOrder);
   return { ...typed, isSuggested: !mapped.type, obstacle, evidence };
@@ -67,9 +75,9 @@ function* readWeighed(weighed: Weighed, hints: Hints): Steps<{ column: ReadColum
   const doubt = isDateOrder(format)
     ? doubtYears(source, (yield* convertColumn(source, format)).values, target.locale)
     : undefined;
-  const years = type === 'date' ? (choice?.years ?? remembered?.years ?? doubt?.likelier) : undefined;
+  const years = holdsDates({ type }) ? (choice?.years ?? remembered?.years ?? doubt?.likelier) : undefined;
   const column = yield* readColumn({ source, joined, property: { id, name, type }, isNew, format, years });
-  const narrows = isSuggested && type === 'double' && !target.expectsFractions && areCounts(column);
+  const narrows = isSuggested && holdsFractions({ type }) && !target.expectsFractions && areCounts(column);
   return { column: narrows ? { ...column, property: { id, name, type: 'integer' } } : column, doubt };
 }
 

@@ -10,6 +10,7 @@ import {
   type PropertyType,
   type Value,
   type Values,
+  type ValueType,
   type YearReading,
 } from '@rowlark/core';
 import { cellText } from './cells';
@@ -17,7 +18,7 @@ import type { Converted } from './columns/convert';
 import { excerpt, type Notice } from './messages';
 import type { SourceColumn, Table } from './table';
 
-export type TargetProperty = Pick<Property, 'id' | 'name' | 'type'>;
+export type TargetProperty = Pick<Property, 'id' | 'name' | keyof ValueType>;
 
 /** A second column that takes part in a property's value. */
 export interface JoinedColumn {

@@ -1,4 +1,4 @@
-import { LIMITS, PROPERTY_TYPES, type PropertyType } from '@rowlark/core';
+import { holdsStrings, LIMITS, PLAIN, rulesOf, type PropertyType } from '@rowlark/core';
 import type { Steps } from '../steps';
 import { firstTexts } from './cells';
 import { suggestType } from './columns/suggestType';
@@ -29,9 +29,9 @@ function* findFirstRealType(column: ReadColumn, target: ImportTarget): Steps<Bet
     target.blankPropertyIds?.includes(property.id) &&
     target.plans?.some(({ columns }) => columns.some(({ propertyId }) => propertyId === property.id));
   const [text] = wasImportedBlank && !joined ? firstTexts(source.cells, 1) : [];
-  if (text === undefined || (property.type !== 'string' && unreadable.length === 0)) return undefined;
+  if (text === undefined || (!holdsStrings(property) && unreadable.length === 0)) return undefined;
   const { type } = yield* suggestType(source, target.notation.dateOrder);
-  const differs = PROPERTY_TYPES[type].family !== PROPERTY_TYPES[property.type].family;
+  const differs = rulesOf(PLAIN[type]).family !== rulesOf(property).family;
   return differs ? { to: type, text: undefined } : undefined;
 }
 

@@ -1,4 +1,4 @@
-import { PROPERTY_TYPES, type JoinRole } from '@rowlark/core';
+import { holdsDates, PLAIN, rulesOf, type JoinRole } from '@rowlark/core';
 import { meaningOf } from '../meanings';
 import { firstTexts } from './cells';
 import { headerWords } from './columns/codes';
@@ -17,7 +17,7 @@ interface Filled {
 }
 
 function isNumeric({ type }: TargetProperty): boolean {
-  return PROPERTY_TYPES[type].family === 'number';
+  return rulesOf(PLAIN[type]).family === 'number';
 }
 
 function isBeside(first: SourceColumn, second: SourceColumn): boolean {
@@ -26,7 +26,7 @@ function isBeside(first: SourceColumn, second: SourceColumn): boolean {
 
 function givesTime(column: SourceColumn, { source, property }: Filled): boolean {
   return (
-    property.type === 'date' &&
+    holdsDates(property) &&
     // Further away, "Time" is as likely how long a run took.
     isBeside(column, source) &&
     TIME_HEADER.test(headerWords(column)) &&
@@ -98,7 +98,7 @@ export function possibleJoins(
       role !== 'minus' || isBeside(source, first.source) || meaningOf(first.property.name) === 'amount';
     return columns
       .filter((first) => first.source !== source && !first.joined && isNear(first))
-      .filter(({ property }) => PROPERTY_TYPES[property.type].family === JOINS[role].family)
+      .filter(({ property }) => rulesOf(property).family === JOINS[role].family)
       .map((first) => ({ role, first }));
   });
 }

@@ -13,6 +13,7 @@ import type { Steps } from '../steps';
 import { isFeedOwned } from './batches';
 import { createClassReader, type ClassData, type ClassReader } from './classData';
 import { visibleAccount } from './deviceState';
+import { createLinker } from './links';
 import { sendableItems } from './outbox';
 import type { DeviceState, NotSavedEntry, OutboxItem } from './types';
 
@@ -63,6 +64,7 @@ interface SnapshotReader {
 export function createSnapshotReader(): SnapshotReader {
   const readers = new Map<string, ClassReader>();
   const readerOf = memoize<string, ClassReader>(createClassReader, readers);
+  const withLinks = createLinker();
   return {
     *prepare({ visible }) {
       for (const id of readers.keys()) if (!hasContent(visible.classes.get(id))) readers.delete(id);
@@ -71,10 +73,12 @@ export function createSnapshotReader(): SnapshotReader {
 
     read(state, now) {
       const stored = state.visible.classes.all().filter(hasContent);
-      const all = stored
-        .filter((dataClass) => isUnderstood('classes', dataClass))
-        .sort(byCreation)
-        .map((dataClass) => readerOf(dataClass.id).read(state.visible, dataClass));
+      const all = withLinks(
+        stored
+          .filter((dataClass) => isUnderstood('classes', dataClass))
+          .sort(byCreation)
+          .map((dataClass) => readerOf(dataClass.id).read(state.visible, dataClass)),
+      );
       const { isSubscribed, cap, usage } = visibleAccount(state, now);
       return {
         profile: state.pull.profile,

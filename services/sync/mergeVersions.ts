@@ -9,6 +9,7 @@ import {
   patchBetween,
   pickValues,
   timeOfChange,
+  TYPE_FIELDS,
   type Field,
   type Patch,
   type RecordKind,
@@ -36,7 +37,7 @@ const CHANGE_ID_PART = 16;
 /** Fields that only make sense together. Any other field of a class, property or view is merged on its own. */
 function unitOf(kind: RecordKind, field: Field, record: Patch): Field[] {
   if (kind === 'feeds') return fieldsOf(record);
-  return field === 'type' || field === 'retypes' ? ['type', 'retypes'] : [field];
+  return TYPE_FIELDS.some((typeField) => typeField === field) ? [...TYPE_FIELDS] : [field];
 }
 
 /** When a version last changed any of the fields. Empty if it never did. */

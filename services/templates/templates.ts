@@ -1,7 +1,7 @@
-import type { PropertyType, Ruler, Slot } from '@rowlark/core';
+import { DATE_PRECISIONS, type PropertyType, type Ruler, type Slot } from '@rowlark/core';
 import type { templates as texts } from '../../locales/en';
 import { ACCENTS } from '../../theme';
-import { DATE_PRECISIONS, type NewView } from '../views';
+import type { NewView } from '../views';
 
 // Templates name everything by the key of its text.
 type Texts = typeof texts;

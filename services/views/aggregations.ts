@@ -1,6 +1,5 @@
-import type { Aggregation } from '@rowlark/core';
+import { roundDecimal, roundSum, type Aggregation } from '@rowlark/core';
 import type { Column } from './columns';
-import { roundDecimal, roundSum } from './decimals';
 import type { Row } from './rows';
 
 /** Each is given at least one value. */
@@ -26,12 +25,12 @@ function greater(a: number, b: number): number {
 }
 
 /** The stored values that are not null. They pass for numbers, since other types are only ever counted. */
-export function storedValues(rows: readonly Row[], { index, property }: Column): number[] {
+export function storedValues(rows: readonly Row[], { index, property, blankKey }: Column): number[] {
   const values: number[] = [];
   for (let i = 0; i < rows.length; i++) {
     const row = rows[i] as Row;
     // A key is much quicker to reach than the value that it was made from.
-    const value = (row.isRounded ? row.object.values[property.id] : row.keys[index]) ?? null;
+    const value = (row.isRounded ? row.object.values[property.id] : row.keys[index]) ?? blankKey ?? null;
     if (value !== null) values.push(value as number);
   }
   return values;
@@ -43,7 +42,7 @@ export function aggregateValues(
   aggregation: Aggregation,
 ): number | null {
   if (values.length === 0) return aggregation === 'count' ? 0 : null;
-  return AGGREGATIONS[aggregation](values, column.slot.precision);
+  return AGGREGATIONS[aggregation](values, column.aggregateRules(aggregation).decimals ?? 0);
 }
 
 /**

@@ -1,6 +1,6 @@
-import type { DataObject } from '@rowlark/core';
+import type { DataObject, Key } from '@rowlark/core';
 import type { Steps } from '../steps';
-import type { Columns, Key } from './columns';
+import type { Columns } from './columns';
 import type { RowFilter } from './filters';
 import { Group } from './group';
 import { mergeSorted, type Comparison, type Row } from './rows';

@@ -1,6 +1,11 @@
 import {
+  DATE_PRECISIONS,
+  holdsDates,
   isMediaKind,
-  PROPERTY_TYPES,
+  rulesOf,
+  toWallTime,
+  truncateWallTime,
+  valueKindOf,
   VIEW_DEFAULTS,
   viewIdOf,
   type RecordBase,
@@ -18,7 +23,6 @@ import {
   type PropertyShape,
   type Slots,
 } from './slots';
-import { DATE_PRECISIONS, toWallTime, truncateWallTime } from './wallTime';
 
 /** A view that is ready to be saved. */
 export type NewView = Omit<ViewSetting, Exclude<keyof RecordBase, 'id'>>;
@@ -34,7 +38,7 @@ function createFill({ ranked, media }: Roles, rows: readonly Values[]): Fill {
   return (group, leading = []) => {
     const others = [...new Set([...leading, ...ranked])].filter(
       // A group shows only a date's month or year, so the rows still show the date.
-      (property) => property && (property !== group || property.type === 'date'),
+      (property) => property && (property !== group || holdsDates(property)),
     );
     const chosen = [group, ...(others.length > 0 ? others : ranked).slice(0, media ? 3 : 4), media];
     return mapSlots(VIEW_DEFAULTS.slots, (slot, index) => assignSlot(slot, chosen[index], rows));
@@ -151,6 +155,12 @@ export function viewsOf(
   );
 }
 
+/** Whether an operand or a precision means the same for both. */
+function comparesAlike(a: PropertyShape, b: PropertyShape): boolean {
+  const [first, second] = [rulesOf(a), rulesOf(b)];
+  return first.isCoded || second.isCoded ? valueKindOf(a) === valueKindOf(b) : first.family === second.family;
+}
+
 /**
  * The edits that keep a class's views in step with its properties: added ones go into empty slots, and a slot
  * whose property now holds another kind of value starts afresh. `rows` give added properties their precision,
@@ -163,8 +173,8 @@ export function adaptViews(
   rows: readonly Values[] = [],
   { areFirstRows = false } = {},
 ): Pick<ViewSetting, 'id' | 'classId' | 'index' | 'slots'>[] {
-  const oldFamilies = new Map(before.map(({ id, type }) => [id, PROPERTY_TYPES[type].family]));
-  const added = after.filter(({ id }) => !oldFamilies.has(id));
+  const earlier = new Map(before.map((property) => [property.id, property]));
+  const added = after.filter(({ id }) => !earlier.has(id));
   const { ranked, media } = findRoles(added, rows);
   return views.flatMap(({ id, classId, index, displayMode, slots: oldSlots }) => {
     const waiting = [...new Set([...ranked, ...added])];
@@ -172,7 +182,8 @@ export function adaptViews(
     const slots = mapSlots(fitted, (slot, slotIndex) => {
       const held = after.find((property) => property.id === slot.propertyId);
       if (!held) return slotIndex > 0 && waiting.length > 0 ? assignSlot(slot, waiting.shift(), rows) : slot;
-      return oldFamilies.get(held.id) === PROPERTY_TYPES[held.type].family ? slot : assignSlot(slot, held);
+      const old = earlier.get(held.id);
+      return old && comparesAlike(old, held) ? slot : assignSlot(slot, held);
     });
     // A class's first picture or movie is worth the last slot of its first view.
     const isFirstMedia = media && !before.some(({ type }) => isMediaKind(type));

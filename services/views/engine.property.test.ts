@@ -1,4 +1,4 @@
-import { aggregationsFor, filterSchema } from '@rowlark/core';
+import { filterSchema, rulesOf } from '@rowlark/core';
 import fc from 'fast-check';
 import { plainView } from '../../test/support/plainView';
 import { inTimeZone } from '../../test/support/timeZone';
@@ -85,7 +85,7 @@ const change = fc.oneof(
     fc.record({
       propertyId: fc.constant(propertyId),
       filters: filtersOf(type),
-      aggregation: fc.constantFrom(...aggregationsFor(type)),
+      aggregation: fc.constantFrom(...rulesOf({ type }).aggregations),
     }),
   ),
 );

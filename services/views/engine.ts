@@ -4,13 +4,14 @@ import { asPart, runFor, type Steps } from '../steps';
 import { createColumns, filledColumns, type Columns } from './columns';
 import { createRowFilter, readConditions, type Condition } from './filters';
 import { formatterFor } from './formatter';
-import { Total, type Group } from './group';
+import { Total, uniteRows, type Group } from './group';
 import { RowIndex } from './rowIndex';
+import type { Row } from './rows';
 import { createObjectTextReader, createRowSearch, createSlotTextReader } from './search';
 import type { Slots } from './slots';
 
 export interface ViewQuery {
-  /** The class's live properties. */
+  /** The class's live properties. The list is the same one for as long as none of them changes. */
   properties: readonly Property[];
   /** Never changed in place. An object that is unchanged since the last run is the same object. */
   objects: readonly DataObject[];
@@ -45,16 +46,6 @@ type Found = Pick<ViewResult, 'groups' | 'matchesElsewhere'>;
 
 const NOTHING_FOUND: Found = { groups: [], matchesElsewhere: 0 };
 
-/** Computes again only when its first argument, a summary of the others, changes. */
-function memoizeBySignature<A extends unknown[], R>(
-  compute: (...args: A) => R,
-): (signature: string, ...args: A) => R {
-  return memoizeOne(
-    (_signature: string, ...args: A) => compute(...args),
-    ([a], [b]) => a === b,
-  );
-}
-
 function layoutOf(columns: Columns): string {
   return filledColumns(columns)
     .map(({ index, property, slot }) => [index, property.id, slot.precision, slot.sort])
@@ -64,21 +55,25 @@ function layoutOf(columns: Columns): string {
 /** Runs the views of one class. Keep it between runs in one time zone: each redoes only what its query has changed. */
 export function createViewEngine(locale: string): ViewEngine {
   const formatter = formatterFor(locale);
-  const objectTextFor = memoizeBySignature(createObjectTextReader);
+  const objectTextFor = memoizeOne((properties: readonly Property[]) =>
+    createObjectTextReader(properties.filter(isComparable), formatter),
+  );
   const indexOfView = memoize((_viewIndex: number) =>
-    memoizeBySignature((columns: Columns) => new RowIndex(columns)),
+    memoizeOne(
+      (_properties: readonly Property[], columns: Columns) => new RowIndex(columns),
+      ([properties, columns], last) => properties === last[0] && layoutOf(columns) === layoutOf(last[1]),
+    ),
   );
 
   const open = memoizeOne((viewIndex: number, slots: Slots, properties: readonly Property[]) => {
     const columns = createColumns(slots, properties, formatter);
-    const shape = properties.map(({ id, type }) => id + type).join();
-    const searchable = properties.filter(({ type }) => isComparable(type));
+    const searchable = properties.filter(isComparable);
     const isAllShown = searchable.every(({ id }) => slots.some(({ propertyId }) => propertyId === id));
     return {
       columns,
-      index: indexOfView(viewIndex)(`${shape} ${layoutOf(columns)}`, columns),
+      index: indexOfView(viewIndex)(properties, columns),
       slotText: createSlotTextReader(columns),
-      objectText: isAllShown ? () => '' : objectTextFor(shape, searchable, formatter),
+      objectText: isAllShown ? () => '' : objectTextFor(properties),
       aggregations: slots.map(({ aggregation }) => aggregation).join(),
     };
   });
@@ -95,7 +90,8 @@ export function createViewEngine(locale: string): ViewEngine {
     const rowSearch = createRowSearch(search, slotText, objectText);
 
     function* find(): Steps<Found> {
-      const found = { groups: [] as Group[], matchesElsewhere: 0 };
+      const groups: Group[] = [];
+      const foundElsewhere: (readonly Row[])[] = [];
       const buckets = index.bucketsOf(objects);
       for (const [position, bucket] of buckets.entries()) {
         const { inSlots, elsewhere } = yield* asPart(
@@ -104,10 +100,10 @@ export function createViewEngine(locale: string): ViewEngine {
           bucket.select(filter, rowSearch),
         );
         const members = searchesAllProperties ? inSlots.concat(elsewhere) : inSlots;
-        found.matchesElsewhere += elsewhere.length;
-        if (members.length > 0) found.groups.push(bucket.groupOf(members, columns, aggregations));
+        if (elsewhere.length > 0) foundElsewhere.push(elsewhere);
+        if (members.length > 0) groups.push(bucket.groupOf(members, columns, aggregations));
       }
-      return found;
+      return { groups, matchesElsewhere: uniteRows(foundElsewhere, columns).length };
     }
 
     const steps = find();

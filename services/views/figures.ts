@@ -24,7 +24,7 @@ export function figureOf({ keys, object }: Row, column: Column): Figure | undefi
   const { id, name } = column.property;
   return {
     column,
-    caption: column.family === 'number' ? name : undefined,
+    caption: column.needsCaption ? name : undefined,
     text: shortened(column.format(key, object.values[id])),
   };
 }

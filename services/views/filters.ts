@@ -1,5 +1,5 @@
-import type { Filter } from '@rowlark/core';
-import { filledColumns, type Column, type Columns, type Key } from './columns';
+import { memoize, rulesOf, type Filter, type Key } from '@rowlark/core';
+import { filledColumns, type Column, type Columns } from './columns';
 import type { Row } from './rows';
 
 interface Operator {
@@ -7,6 +7,8 @@ interface Operator {
   isTextual?: true;
   acceptsNull?: true;
   prepare(operand: Key, column: Column): (key: Key) => boolean;
+  /** For values that are several, such as tags, each of which is matched whole. */
+  onParts?(wanted: string[], has: (part: string) => boolean): boolean;
 }
 
 // Upper case, because lower case has two forms of the Greek sigma.
@@ -21,6 +23,7 @@ export const OPERATORS: Record<Filter['op'], Operator> = {
       const part = foldCase(String(operand));
       return (key) => foldCase(plain(key)).includes(part);
     },
+    onParts: (wanted, has) => wanted.every(has),
   },
   containedIn: {
     isTextual: true,
@@ -28,11 +31,16 @@ export const OPERATORS: Record<Filter['op'], Operator> = {
       const whole = foldCase(String(operand));
       return (key) => whole.includes(foldCase(plain(key)));
     },
+    onParts: (wanted, has) => wanted.some(has),
   },
   gt: { prepare: (operand, column) => (key) => column.compare(key, operand) > 0 },
   lt: { prepare: (operand, column) => (key) => column.compare(key, operand) < 0 },
-  eq: { prepare: (operand) => (key) => key === operand },
-  neq: { acceptsNull: true, prepare: (operand) => (key) => key !== operand },
+  eq: { prepare: (operand) => (key) => key === operand, onParts: (wanted, has) => wanted.every(has) },
+  neq: {
+    acceptsNull: true,
+    prepare: (operand) => (key) => key !== operand,
+    onParts: (wanted, has) => !wanted.some(has),
+  },
 };
 
 /** One filter of one slot. */
@@ -67,12 +75,23 @@ export interface RowFilter {
   tests: readonly { signature: string; passes(row: Row): boolean }[];
 }
 
+function prepareTest({ prepare, onParts }: Operator, operand: Key, column: Column): (key: Key) => boolean {
+  const { partsOf } = rulesOf(column.property);
+  if (!partsOf || !onParts) return prepare(operand, column);
+  const foldedParts = (key: Key): string[] => partsOf(foldCase(String(key))).map(String);
+  const wanted = foldedParts(operand);
+  return memoize((key: Key) => {
+    const parts = foldedParts(key);
+    return onParts(wanted, (part) => parts.includes(part));
+  });
+}
+
 export function createRowFilter(conditions: readonly Condition[]): RowFilter {
   const tests = conditions.flatMap(({ column, filter: { op }, operand }) => {
     if (operand === null || operand === undefined) return [];
     const { index } = column;
-    const { prepare, isTextual = false, acceptsNull = false } = OPERATORS[op];
-    const accepts = prepare(operand, column);
+    const { isTextual = false, acceptsNull = false } = OPERATORS[op];
+    const accepts = prepareTest(OPERATORS[op], operand, column);
     const passes = (row: Row): boolean => {
       const key = row.keys[index] ?? null;
       return key === null ? acceptsNull : accepts(key);

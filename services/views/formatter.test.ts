@@ -37,5 +37,5 @@ test.each([
   ['picture', 'file-0123456789abcdef', ''],
   ['string', null, ''],
 ])('the %s %j shows in New York as %j', (type, value, shown) => {
-  expect(inTimeZone('America/New_York', () => formatterFor('en-GB').value(type, value))).toBe(shown);
+  expect(inTimeZone('America/New_York', () => formatterFor('en-GB').value({ type }, value))).toBe(shown);
 });

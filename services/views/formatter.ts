@@ -1,23 +1,23 @@
-import { gregorianDateFormat, isCalendarDay, memoize, type PropertyType, type Value } from '@rowlark/core';
-import { plainNumber } from './decimals';
 import {
   DATE_PRECISIONS,
   granularityOf,
+  gregorianDateFormat,
+  memoize,
+  plainNumber,
   plainWallTime,
-  toWallTime,
+  rulesOf,
   truncateWallTime,
+  type LocaleFormats,
+  type Value,
+  type ValueType,
   type WallTime,
-} from './wallTime';
+} from '@rowlark/core';
+import { valueWords } from '../../locales/en';
 
 /** Shows and orders values as one locale does. */
-export interface Formatter {
-  /** Every digit of the number, padded to `minDecimals`. It does not round. */
-  number(value: number, minDecimals?: number): string;
-  date(time: WallTime, precision: number): string;
+export interface Formatter extends LocaleFormats {
   /** A stored value in full. Blanks, pictures and movies give `''`. */
-  value(type: PropertyType, value: Value): string;
-  /** "Book 2" comes before "Book 10". */
-  compareText(a: string, b: string): number;
+  value(property: ValueType, value: Value): string;
 }
 
 // A phone's Intl names earlier days by the Julian calendar, so that the year 1500 would start in 1499.
@@ -26,11 +26,13 @@ const GREGORIAN_SINCE = Date.UTC(1583, 0);
 // On a phone each Intl call goes out to the operating system, so the two formats below ask once for each
 // shape of number, each day and each time of day.
 
-function createNumberFormat(locale: string): Formatter['number'] {
+function createNumberFormat(locale: string, style?: Intl.NumberFormatOptions): Formatter['number'] {
   const patternOf = memoize((shape: string) => {
     const decimals = Math.min(shape.split('.')[1]?.length ?? 0, 20);
-    const options = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-    return new Intl.NumberFormat(locale, options).format(Number(shape));
+    const options = { ...style, minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+    return new Intl.NumberFormat(locale, options).format(
+      Number(shape) / (style?.style === 'percent' ? 100 : 1),
+    );
   });
   return (value, minDecimals) => {
     const plain = plainNumber(value, minDecimals);
@@ -63,24 +65,18 @@ function createDateFormat(locale: string): Formatter['date'] {
   };
 }
 
-/** Integers of four digits go without a separator, or the year 1965 would read "1,965". */
-function mayBeYear(value: number): boolean {
-  return Number.isInteger(value) && Math.abs(value) < 10_000;
-}
-
 export const formatterFor = memoize((locale: string): Formatter => {
-  const number = createNumberFormat(locale);
-  const date = createDateFormat(locale);
-  return {
-    number,
-    date,
-    value(type, value) {
-      if (typeof value === 'number')
-        return type === 'integer' && mayBeYear(value) ? String(value) : number(value);
-      if (value === null || type === 'picture' || type === 'movie') return '';
-      if (type !== 'date') return value;
-      return date(toWallTime(value), isCalendarDay(value) ? DATE_PRECISIONS.day : DATE_PRECISIONS.minute);
-    },
+  const amountIn = memoize((currency: string) => createNumberFormat(locale, { style: 'currency', currency }));
+  const formats: LocaleFormats = {
+    number: createNumberFormat(locale),
+    money: (amount, currency, minDecimals) => amountIn(currency)(amount, minDecimals),
+    percent: createNumberFormat(locale, { style: 'percent' }),
+    date: createDateFormat(locale),
     compareText: new Intl.Collator(locale, { numeric: true }).compare,
+    words: valueWords,
+  };
+  return {
+    ...formats,
+    value: (property, value) => (value === null ? '' : rulesOf(property).show(value, formats)),
   };
 });

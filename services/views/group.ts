@@ -1,5 +1,6 @@
+import { rulesOf, type Key } from '@rowlark/core';
 import { aggregateValues, storedValues } from './aggregations';
-import type { Column, Columns, Key } from './columns';
+import type { Column, Columns } from './columns';
 import type { Row } from './rows';
 
 /** Some rows and their aggregates, which are worked out when first read. */
@@ -9,7 +10,7 @@ export abstract class Summary {
   constructor(
     /** In no particular order. */
     readonly members: readonly Row[],
-    private readonly columns: Columns,
+    protected readonly columns: Columns,
   ) {}
 
   abstract valuesOf(column: Column): readonly number[];
@@ -60,15 +61,32 @@ function concatenate<T>(lists: readonly (readonly T[])[]): T[] {
   return all;
 }
 
+function groupsMayOverlap([grouping]: Columns): boolean {
+  return Boolean(grouping && rulesOf(grouping.property).partsOf);
+}
+
+/** The rows of several groups, each once, though one with several tags is in several. */
+export function uniteRows(rowsOfGroups: readonly (readonly Row[])[], columns: Columns): Row[] {
+  const rows = concatenate(rowsOfGroups);
+  return groupsMayOverlap(columns) ? [...new Set(rows)] : rows;
+}
+
 export class Total extends Summary {
   constructor(
     private readonly groups: readonly Group[],
     columns: Columns,
   ) {
-    super(concatenate(groups.map(({ members }) => members)), columns);
+    super(
+      uniteRows(
+        groups.map(({ members }) => members),
+        columns,
+      ),
+      columns,
+    );
   }
 
   valuesOf(column: Column): readonly number[] {
+    if (groupsMayOverlap(this.columns)) return storedValues(this.members, column);
     return concatenate(this.groups.map((group) => group.valuesOf(column)));
   }
 }

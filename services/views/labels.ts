@@ -1,8 +1,7 @@
-import type { Aggregation, ViewSetting } from '@rowlark/core';
+import { valueKindOf, type Aggregation, type Key, type ValueType, type ViewSetting } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import type { Column, Columns, Key } from './columns';
+import type { Column, Columns } from './columns';
 import { shortened } from './figures';
-import type { Formatter } from './formatter';
 
 /** The view's own name, or else V1, V2 or V3. */
 export function viewLabel({ name, index }: Pick<ViewSetting, 'name' | 'index'>, t: TFunction): string {
@@ -20,18 +19,16 @@ export function groupLabel(key: Key | null, [groupColumn]: Columns, t: TFunction
   return key === null ? t('views.emptyGroup') : shortened(groupColumn.format(key));
 }
 
-/** "Pages average". */
-export function aggregateLabel({ property }: Column, aggregation: Aggregation, t: TFunction): string {
-  return t(`views.aggregateOf.${aggregation}`, { property: property.name });
+/** Makes `t` prefer the text whose key ends in the property's kind, such as `sum_yesNo`. */
+export function wordedFor(property: ValueType): object {
+  return { context: valueKindOf(property) };
 }
 
-/** A count or a sum of integers is a whole number, and never a year. Every other aggregate is shown like the slot's own values. */
-export function formatAggregate(
-  value: number,
-  column: Column,
-  aggregation: Aggregation,
-  formatter: Formatter,
-): string {
-  const isTally = aggregation === 'count' || (aggregation === 'sum' && column.property.type === 'integer');
-  return isTally ? formatter.number(value) : column.format(value);
+/** "Pages average". */
+export function aggregateLabel({ property }: Column, aggregation: Aggregation, t: TFunction): string {
+  return t(`views.aggregateOf.${aggregation}`, { property: property.name, ...wordedFor(property) });
+}
+
+export function formatAggregate(value: number, column: Column, aggregation: Aggregation): string {
+  return column.aggregateRules(aggregation).format(value);
 }

@@ -1,4 +1,14 @@
-import { isHttpUrl, isMediaKind, PROPERTY_TYPES, type Value, type Values } from '@rowlark/core';
+import {
+  holdsDates,
+  holdsNumbers,
+  holdsStrings,
+  isBasic,
+  isHttpUrl,
+  isMediaKind,
+  rulesOf,
+  type Value,
+  type Values,
+} from '@rowlark/core';
 import { meaningOf, wordsOf, type Meaning } from '../meanings';
 import type { PropertyShape } from './slots';
 
@@ -31,14 +41,14 @@ function valuesOf({ id }: PropertyShape, rows: readonly Values[]): NonNullable<V
 }
 
 function isWorthShowing(property: PropertyShape, rows: readonly Values[]): boolean {
-  if (!PROPERTY_TYPES[property.type].isBasic) return false;
+  if (!isBasic(property)) return false;
   // Someone who designs a class by hand puts first what matters to them.
   if (rows.length === 0) return true;
   const values = valuesOf(property, rows);
   const isConstant = rows.length >= ROWS_THAT_SHOW_A_CONSTANT && new Set(values).size === 1;
   return (
     values.length >= rows.length / 4 &&
-    (property.type === 'date' || !isConstant) &&
+    (holdsDates(property) || !isConstant) &&
     !BOOKKEEPING.test(wordsOf(property.name)) &&
     !isHttpUrl(String(values[0]))
   );
@@ -69,12 +79,16 @@ function findCategory(strings: readonly PropertyShape[], rows: readonly Values[]
 /** Judges by the properties' names and by `rows`, the values that the class starts with, if any. */
 export function findRoles(properties: readonly PropertyShape[], rows: readonly Values[]): Roles {
   const shown = properties.filter((property) => isWorthShowing(property, rows));
-  const basic = properties.filter(({ type }) => PROPERTY_TYPES[type].isBasic);
-  const strings = shown.filter(({ type }) => type === 'string');
-  const dates = shown.filter(({ type }) => type === 'date');
-  const numbers = shown.filter(({ type }) => PROPERTY_TYPES[type].family === 'number');
+  const basic = properties.filter(isBasic);
+  const categories = shown.filter((property) => rulesOf(property).isCategory);
+  const strings = shown.filter((property) => holdsStrings(property) && !categories.includes(property));
+  const dates = shown.filter(holdsDates);
+  const numbers = shown.filter((property) => holdsNumbers(property) && !categories.includes(property));
   const quantity =
-    withMeaning(numbers, 'amount') ?? withMeaning(numbers, 'pages') ?? named(numbers, QUANTITY);
+    withMeaning(numbers, 'amount') ??
+    numbers.find((number) => rulesOf(number).addsUp) ??
+    withMeaning(numbers, 'pages') ??
+    named(numbers, QUANTITY);
   // In a file, a second date mostly trails the first: posted, updated.
   const leading = rows.length === 0 ? shown : shown.filter((property) => dates.indexOf(property) < 1);
   return {
@@ -83,7 +97,7 @@ export function findRoles(properties: readonly PropertyShape[], rows: readonly V
     ),
     name: withMeaning(strings, 'payee') ?? strings[0],
     date: dates[0],
-    category: findCategory(strings, rows),
+    category: categories.find((one) => !holdsNumbers(one)) ?? findCategory(strings, rows) ?? categories[0],
     numbers: [...new Set(quantity ? [quantity, ...numbers] : numbers)],
     addsUp: quantity !== undefined,
     media: properties.find(({ type }) => isMediaKind(type)),

@@ -1,6 +1,6 @@
-import { groupBy, type DataObject } from '@rowlark/core';
+import { groupBy, memoize, rulesOf, type DataObject, type Key } from '@rowlark/core';
 import { Bucket } from './bucket';
-import type { Columns, Key } from './columns';
+import type { Columns } from './columns';
 import { createRows, mergeSorted, rowComparison, slotComparison, type Comparison, type Row } from './rows';
 
 /** What one snapshot has that the other lacks. Most changes touch a short stretch, so equal ends are skipped. */
@@ -20,12 +20,21 @@ function difference<T>(before: readonly T[], after: readonly T[]): { removed: T[
   return { removed: [...removed], added };
 }
 
-function byGroupKey(rows: readonly Row[]): Map<Key | null, Row[]> {
-  return groupBy(rows, ({ keys }) => keys[0] ?? null);
+/** A row with several tags stands under each. */
+function byGroupKey(rows: readonly Row[], [grouping]: Columns): Map<Key | null, Row[]> {
+  const byWholeKey = groupBy(rows, ({ keys }) => keys[0] ?? null);
+  const partsOf = grouping && rulesOf(grouping.property).partsOf;
+  if (!partsOf) return byWholeKey;
+  const byPart = new Map<Key | null, Row[]>();
+  const rowsWith = memoize((_part: Key | null): Row[] => [], byPart);
+  for (const [key, members] of byWholeKey)
+    for (const part of key === null ? [null] : partsOf(key))
+      for (const row of members) rowsWith(part).push(row);
+  return byPart;
 }
 
 /** A collator may find two different strings equal, such as "7" and "07". */
-function byExactGroupKey(a: Row, b: Row): number {
+function byExactGroupKey(a: Pick<Row, 'keys'>, b: Pick<Row, 'keys'>): number {
   return String(a.keys[0]) < String(b.keys[0]) ? -1 : 1;
 }
 
@@ -39,7 +48,7 @@ export class RowIndex {
   constructor(private readonly columns: Columns) {
     const compareGroups = columns[0] ? slotComparison(columns[0], byExactGroupKey) : byExactGroupKey;
     this.compareRows = rowComparison(columns);
-    this.compareBuckets = (a, b) => compareGroups(a.rows[0] as Row, b.rows[0] as Row);
+    this.compareBuckets = (a, b) => compareGroups({ keys: [a.key] }, { keys: [b.key] });
   }
 
   /** The buckets of a snapshot, in the view's order. Those that it did not change are kept. */
@@ -47,8 +56,8 @@ export class RowIndex {
     if (objects === this.objects) return this.buckets;
     const { removed, added } = difference(this.objects, objects);
     const gone = new Set(removed);
-    const leaving = byGroupKey(createRows(removed, this.columns));
-    const arriving = byGroupKey(createRows(added, this.columns));
+    const leaving = byGroupKey(createRows(removed, this.columns), this.columns);
+    const arriving = byGroupKey(createRows(added, this.columns), this.columns);
 
     const kept = this.buckets
       .map((bucket) => {

@@ -1,5 +1,5 @@
-import { byCreation, type DataObject } from '@rowlark/core';
-import { filledColumns, type Column, type Columns, type Key } from './columns';
+import { byCreation, type DataObject, type Key } from '@rowlark/core';
+import { filledColumns, type Column, type Columns } from './columns';
 
 export interface Row {
   readonly object: DataObject;
@@ -15,17 +15,18 @@ export interface Row {
 export type Comparison<T> = (a: T, b: T) => number;
 
 export function createRows(objects: readonly DataObject[], columns: Columns): Row[] {
-  const filled = filledColumns(columns).map(({ index, property, keyOf }) => ({
+  const filled = filledColumns(columns).map(({ index, property, keyOf, blankKey = null }) => ({
     index,
     id: property.id,
     keyOf,
+    blankKey,
   }));
   return objects.map((object) => {
     const { values } = object;
     const keys: (Key | null)[] = [null, null, null, null, null];
     let isRounded = false;
     for (let i = 0, column = filled[0]; column; column = filled[++i]) {
-      const value = values[column.id] ?? null;
+      const value = values[column.id] ?? column.blankKey;
       if (value === null) continue;
       const key = (keys[column.index] = column.keyOf(value));
       if (typeof value === 'number' && key !== value) isRounded = true;
@@ -35,7 +36,10 @@ export function createRows(objects: readonly DataObject[], columns: Columns): Ro
 }
 
 /** By one slot in its direction, with nulls last either way. */
-export function slotComparison({ index, slot, compare }: Column, breakTie: Comparison<Row>): Comparison<Row> {
+export function slotComparison<T extends Pick<Row, 'keys'>>(
+  { index, slot, compare }: Column,
+  breakTie: Comparison<T>,
+): Comparison<T> {
   const direction = slot.sort === 'asc' ? 1 : -1;
   return (rowA, rowB) => {
     const a = rowA.keys[index] ?? null;

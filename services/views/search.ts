@@ -1,10 +1,18 @@
-import { isCalendarDay, memoize, type DataObject, type Property } from '@rowlark/core';
+import {
+  DATE_PRECISIONS,
+  holdsDates,
+  isCalendarDay,
+  memoize,
+  rulesOf,
+  type DataObject,
+  type Key,
+  type Property,
+} from '@rowlark/core';
 import type { Steps } from '../steps';
 import { filledColumns, type Columns } from './columns';
 import { foldCase } from './filters';
 import type { Formatter } from './formatter';
 import type { Row } from './rows';
-import { DATE_PRECISIONS, plainWallTime, toWallTime } from './wallTime';
 
 // Unicode gives no plainer form for these. An iPhone types the curly apostrophe by itself.
 const PLAIN_FORMS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', '’': "'" };
@@ -38,17 +46,29 @@ export function createSlotTextReader(columns: Columns): TextReader {
   return (row) => (row.slotText ??= foldForSearch(build(row)));
 }
 
+function createValueText(property: Property, formatter: Formatter): (value: Key) => string {
+  const { keysAt, show } = rulesOf(property);
+  if (!holdsDates(property)) {
+    const { plain } = keysAt(0, formatter);
+    return (value) => bothForms(plain(value), show(value, formatter));
+  }
+  const { plain, keyOf } = keysAt(DATE_PRECISIONS.day, formatter);
+  const dateText = (date: Key): string => bothForms(plain(keyOf(date)), show(date, formatter));
+  // Dates are the dearest values to write, and the same days come up again and again.
+  const dayText = memoize(dateText);
+  return (date) => (isCalendarDay(date as string) ? dayText(date) : dateText(date));
+}
+
 /** Reads every property of a row's object. The text is kept by object, so that a class's views share it. */
 export function createObjectTextReader(properties: readonly Property[], formatter: Formatter): TextReader {
-  // Dates are the dearest values to write, and the same days come up again and again.
-  const dayText = memoize((day: string) => bothForms(day, formatter.value('date', day)));
+  const readers = properties.map((property) => ({
+    id: property.id,
+    textOf: createValueText(property, formatter),
+  }));
   const build = ({ values }: DataObject): string =>
-    properties.reduce((text, { id, type }) => {
+    readers.reduce((text, { id, textOf }) => {
       const value = values[id] ?? null;
-      if (value === null) return text;
-      if (type === 'date' && isCalendarDay(value as string)) return text + dayText(value as string);
-      const plain = type === 'date' ? plainWallTime(toWallTime(value), DATE_PRECISIONS.day) : String(value);
-      return text + bothForms(plain, formatter.value(type, value));
+      return value === null ? text : text + textOf(value);
     }, '');
   const textOf = memoize((object: DataObject) => foldForSearch(build(object)), new WeakMap());
   return (row) => (row.objectText ??= textOf(row.object));

@@ -1,20 +1,22 @@
 import {
-  aggregationsFor,
+  countDecimals,
+  DATE_PRECISIONS,
   DEFAULT_PRECISION,
+  holdsDates,
+  holdsFractions,
   isCalendarDay,
   MAX_PRECISION,
+  rulesOf,
   type Property,
   type Slot,
   type Values,
   type ViewSetting,
 } from '@rowlark/core';
-import { countDecimals } from './decimals';
-import { DATE_PRECISIONS } from './wallTime';
 
 export type Slots = ViewSetting['slots'];
 
 /** All that a view needs to know of a property, which may not be saved yet. */
-export type PropertyShape = Pick<Property, 'id' | 'name' | 'type'>;
+export type PropertyShape = Pick<Property, 'id' | 'name' | 'type' | 'format'>;
 
 export function mapSlots(slots: Slots, change: (slot: Slot, index: number) => Slot): Slots {
   return slots.map(change) as Slots;
@@ -48,18 +50,20 @@ export function editSlot(before: Slots, index: number, patch: Partial<Slot>): Sl
 }
 
 /** The precision that shows the data: as many decimals as the numbers have, and minutes for dates with times. */
-function fittingPrecision({ id, type }: PropertyShape, rows: readonly Values[]): number {
-  if (type !== 'date' && type !== 'double') return DEFAULT_PRECISION;
-  const values = [...new Set(rows.map((row) => row[id] ?? null))].filter((value) => value !== null);
-  if (values.length === 0) return DEFAULT_PRECISION;
-  if (type === 'date')
+function fittingPrecision(property: PropertyShape, rows: readonly Values[]): number {
+  const { usualPrecision, hiddenDecimals = 0 } = rulesOf(property);
+  const usual = usualPrecision ?? DEFAULT_PRECISION;
+  if (!holdsDates(property) && !holdsFractions(property)) return usual;
+  const values = [...new Set(rows.map((row) => row[property.id] ?? null))].filter((value) => value !== null);
+  if (values.length === 0) return usual;
+  if (holdsDates(property))
     return values.every((date) => isCalendarDay(String(date))) ? DATE_PRECISIONS.day : DATE_PRECISIONS.minute;
   // A number with endless decimals was computed, and must not pad all the measured ones with zeros.
   const decimals = values
-    .map((value) => countDecimals(Number(value)))
-    .reduce((most, count) => Math.max(most, count > MAX_PRECISION ? DEFAULT_PRECISION : count), 0);
-  const areTiny = values.every((value) => Math.abs(Number(value)) < 10 ** -decimals);
-  return areTiny && decimals > 0 ? MAX_PRECISION : decimals || DEFAULT_PRECISION;
+    .map((value) => countDecimals(Number(value)) - hiddenDecimals)
+    .reduce((most, count) => Math.max(most, count > MAX_PRECISION ? usual : count), 0);
+  const areTiny = values.every((value) => Math.abs(Number(value)) < 10 ** -(decimals + hiddenDecimals));
+  return areTiny && decimals > 0 ? MAX_PRECISION : decimals || usual;
 }
 
 /**
@@ -73,9 +77,9 @@ export function raisePrecisions(
 ): Slots {
   return mapSlots(slots, (slot, index) => {
     const property = properties.find(({ id }) => id === slot.propertyId);
-    if (!property || index === 0 || slot.filters.length > 0 || slot.precision !== DEFAULT_PRECISION)
-      return slot;
-    if (property.type === 'date' && displayMode === 'chart') return slot;
+    if (!property || index === 0 || slot.filters.length > 0) return slot;
+    if (slot.precision !== rulesOf(property).usualPrecision) return slot;
+    if (holdsDates(property) && displayMode === 'chart') return slot;
     const precision = fittingPrecision(property, rows);
     return precision > slot.precision ? { ...slot, precision } : slot;
   });
@@ -87,7 +91,7 @@ export function assignSlot(
   property: PropertyShape | undefined,
   rows: readonly Values[] = [],
 ): Slot {
-  const offered = property ? aggregationsFor(property.type) : [];
+  const offered = property ? rulesOf(property).aggregations : [];
   return {
     ...slot,
     propertyId: property?.id ?? null,

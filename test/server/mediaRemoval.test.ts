@@ -3,7 +3,14 @@ import { mkdir, utimes } from 'node:fs/promises';
 import type { ServerResponse } from 'node:http';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { DAY_MS, mediaKeyForUrl, NEUTRAL_NOTATION, retype, type PropertyType } from '@rowlark/core';
+import {
+  DAY_MS,
+  mediaKeyForUrl,
+  NEUTRAL_NOTATION,
+  newConversion,
+  retype,
+  type PropertyType,
+} from '@rowlark/core';
 import { removeUnusedMedia } from '../../server/media/sweep';
 import { eraseExpiredRecords } from '../../server/records/expiry';
 import { eventually } from '../support/eventually';
@@ -47,7 +54,7 @@ async function userWithClip() {
     object: `/objects/${objectIds[0]}`,
     async changeType(propertyId: string, type: PropertyType) {
       const property = (await user.api.get(`/properties/${propertyId}`)).body;
-      const change = retype(property, type, NEUTRAL_NOTATION);
+      const change = retype(property, { type }, newConversion(NEUTRAL_NOTATION));
       assert.equal((await user.api.patch(`/properties/${propertyId}`, change)).status, 200);
     },
   };

@@ -1,5 +1,5 @@
-import { VIEW_DEFAULTS, viewIdOf } from '@rowlark/core';
-import type { DataObject, Property, PropertyType, Slot, Value, ViewSetting } from '@rowlark/core';
+import { FORMAT_TYPES, VIEW_DEFAULTS, viewIdOf } from '@rowlark/core';
+import type { DataObject, Format, Property, PropertyType, Slot, Value, ViewSetting } from '@rowlark/core';
 import { mapSlots } from '../../services/views';
 
 const classId = 'class';
@@ -8,14 +8,14 @@ const base = { classId, presence: 'live', createdAt, updatedAt: createdAt, chang
 
 /** A class in memory. Each property's id is its name, and the rows are in creation order. */
 export function tableOf(
-  types: Record<string, PropertyType>,
+  types: Record<string, PropertyType | Format>,
   rows: Value[][],
 ): { properties: Property[]; objects: DataObject[] } {
   const properties = Object.entries(types).map(([name, type], order) => ({
     ...base,
     id: name,
     name,
-    type,
+    ...(typeof type === 'string' ? { type } : { type: FORMAT_TYPES[type.kind][0], format: type }),
     order,
     retypes: [],
   }));

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, NEUTRAL_NOTATION, retype } from '@rowlark/core';
+import { DAY_MS, NEUTRAL_NOTATION, newConversion, retype } from '@rowlark/core';
 import { writeOutRetypes } from '../../server/properties/writeOutRetypes';
 import { setUpWorld, twice } from './world';
 
@@ -8,7 +8,7 @@ const world = setUpWorld();
 
 async function retypedTitles() {
   const scene = await world.twoDevices([
-    ['50%', 1],
+    ['half', 1],
     ['1,234.5', 2],
     ['Emma', 3],
   ]);
@@ -16,7 +16,7 @@ async function retypedTitles() {
   await world.server.setPlan(account.id, 't99', 400);
   const [title] = phone.classOf(classId).properties;
   const saved = await phone.store.save({
-    properties: [{ id: title.id, ...retype(title, 'double', NEUTRAL_NOTATION) }],
+    properties: [{ id: title.id, ...retype(title, { type: 'double' }, newConversion(NEUTRAL_NOTATION)) }],
   });
   await phone.sync();
   return {
@@ -38,7 +38,7 @@ test('a change of type can be undone in full for 30 days', async () => {
   await phone.store.undo(saved);
   assert.deepEqual(
     (await rowsOnBoth()).map((rows) => rows.map(([title]) => title)),
-    twice(['50%', '1,234.5', 'Emma']),
+    twice(['half', '1,234.5', 'Emma']),
   );
 });
 
@@ -54,10 +54,10 @@ test('after that the cleared values leave the server and the devices, and the re
       [1234.5, 2],
     ]),
   );
-  assert.doesNotMatch(await onServer(), /50%|1,234|Emma/);
+  assert.doesNotMatch(await onServer(), /half|1,234|Emma/);
   for (const device of [phone, tablet]) {
     await device.restart();
-    assert.doesNotMatch(JSON.stringify(device.store.state.mirror.objects.all()), /50%|1,234|Emma/);
+    assert.doesNotMatch(JSON.stringify(device.store.state.mirror.objects.all()), /half|1,234|Emma/);
   }
 
   const { version } = (await account.api.get('/changes')).body;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE_MS, NEUTRAL_NOTATION, retype, viewIdOf } from '@rowlark/core';
+import { MINUTE_MS, NEUTRAL_NOTATION, newConversion, retype, viewIdOf } from '@rowlark/core';
 import { notSavedOn, setUpWorld, twice } from './world';
 
 const world = setUpWorld();
@@ -33,7 +33,9 @@ test('an import does not revive a class that was deleted elsewhere', async () =>
 test('reordering properties takes back no change of type, nor the values written under it', async () => {
   const { phone, tablet, classId, ids, setPages, rowsOnBoth } = await world.twoDevices();
   const pages = tablet.classOf(classId)!.properties[1]!;
-  await tablet.store.save({ properties: [{ id: pages.id, ...retype(pages, 'string', NEUTRAL_NOTATION) }] });
+  await tablet.store.save({
+    properties: [{ id: pages.id, ...retype(pages, { type: 'string' }, newConversion(NEUTRAL_NOTATION)) }],
+  });
   await setPages(tablet, 'xii + 412');
   world.pass(MINUTE_MS);
   await phone.store.save({ properties: [{ id: ids.Pages, classId, order: -1 }] });

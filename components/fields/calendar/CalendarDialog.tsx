@@ -1,16 +1,18 @@
-import { gregorianDateFormat, isStoredDate, memoize } from '@rowlark/core';
-import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLocale } from '../../../context/locale';
 import {
   addMonths,
   DATE_PRECISIONS,
+  gregorianDateFormat,
+  isStoredDate,
+  memoize,
   plainWallTime,
   toWallTime,
   truncateWallTime,
   type WallTime,
-} from '../../../services/views';
+} from '@rowlark/core';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLocale } from '../../../context/locale';
 import { SIZES, TEXT_GROWTH } from '../../../theme';
 import { Dialog, Icon, IconButton, Text, Touchable } from '../../ui';
 import { MonthGrid } from './MonthGrid';

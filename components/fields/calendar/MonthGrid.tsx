@@ -1,10 +1,15 @@
-import { gregorianDateFormat, memoize } from '@rowlark/core';
+import {
+  DATE_PRECISIONS,
+  gregorianDateFormat,
+  memoize,
+  truncateWallTime,
+  type WallTime,
+} from '@rowlark/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { PanResponder, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../context/locale';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { deviceFirstWeekday } from '../../../services/platform/firstWeekday';
-import { DATE_PRECISIONS, truncateWallTime, type WallTime } from '../../../services/views';
 import { SIZES, TEXT_GROWTH } from '../../../theme';
 import { Text } from '../../ui';
 import { CalendarCell } from './CalendarCell';

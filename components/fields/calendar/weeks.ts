@@ -1,6 +1,5 @@
-import { DAY_MS } from '@rowlark/core';
+import { DAY_MS, type WallTime } from '@rowlark/core';
 import { range } from 'd3-array';
-import type { WallTime } from '../../../services/views';
 
 export const WEEKS_SHOWN = 6;
 

@@ -1,4 +1,4 @@
-import { LIMITS, sumOf, toMegabytes } from '@rowlark/core';
+import { calendarDayAt, LIMITS, sumOf, toMegabytes } from '@rowlark/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { useServices } from '../../../context/services';
 import { useDeliverFile } from '../../../hooks/useShareFile';
 import { BackupError, usedMedia, writeBackup } from '../../../services/backup';
 import type { Delivery } from '../../../services/files';
-import { calendarDayAt } from '../../../services/views';
 import { zipFile } from '../../../services/zip/writeZip';
 import { useJob, type Job } from '../useJob';
 import { JobFooter } from './JobFooter';

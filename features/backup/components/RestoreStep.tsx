@@ -1,4 +1,4 @@
-import { LIMITS, toggled } from '@rowlark/core';
+import { LIMITS, PLAIN, toggled } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +66,7 @@ export function RestoreStep({ fileName, backup, onClose }: Props): ReactNode {
       <Notice
         icon="archive-outline"
         title={fileName}
-        message={t('backup.restore.madeAt', { date: formatter.value('date', manifest.createdAt) })}
+        message={t('backup.restore.madeAt', { date: formatter.value(PLAIN.date, manifest.createdAt) })}
       />
       <RefusalNotice error={job.error} />
       {misfit ? (

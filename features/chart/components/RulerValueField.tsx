@@ -2,7 +2,7 @@ import type { Ruler } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDrafts, ValueField } from '../../../components/fields';
-import { moveRuler, rulerValue, scaleOn, type Plot } from '../../../services/charts';
+import { moveRuler, rulerTypeOn, rulerValue, type Plot } from '../../../services/charts';
 
 interface Props {
   ruler: Ruler;
@@ -14,11 +14,11 @@ interface Props {
 export function RulerValueField({ ruler, plot, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const drafts = useDrafts();
-  const type = scaleOn(ruler.axis, plot) === 'date' ? 'date' : 'double';
+  const valueType = rulerTypeOn(ruler.axis, plot);
   const [typed, setTyped] = useState<{ draft: string; value: number }>();
-  const draft = typed?.value === ruler.value ? typed.draft : drafts.write(type, rulerValue(ruler, plot));
+  const draft = typed?.value === ruler.value ? typed.draft : drafts.write(valueType, rulerValue(ruler, plot));
   const movedTo = (text: string): Ruler | undefined =>
-    moveRuler(ruler, drafts.read(type, text) ?? null, plot);
+    moveRuler(ruler, drafts.read(valueType, text) ?? null, plot);
 
   function change(text: string): void {
     const moved = movedTo(text);
@@ -30,11 +30,11 @@ export function RulerValueField({ ruler, plot, onChange }: Props): ReactNode {
   return (
     <ValueField
       selectTextOnFocus
-      type={type}
+      property={valueType}
       label={t('chart.settings.rulerValue')}
       value={draft}
       onChange={change}
-      error={movedTo(draft) ? undefined : (drafts.errorOf(type, draft) ?? problem)}
+      error={movedTo(draft) ? undefined : (drafts.errorOf(valueType, draft) ?? problem)}
     />
   );
 }

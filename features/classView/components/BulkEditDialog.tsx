@@ -1,4 +1,4 @@
-import { isMediaKind, type Property, type Value } from '@rowlark/core';
+import { holdsStrings, isMediaKind, valueKindOf, type Property, type Value } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -36,12 +36,12 @@ export function BulkEditDialog({
   const [form, setForm] = useState<Form>({ draft: '' });
   const { propertyId, draft, error, failure } = form;
   const property = properties.find(({ id }) => id === propertyId);
-  const type = property && !isMediaKind(property.type) ? property.type : undefined;
-  const value = type ? drafts.read(type, draft) : null;
+  const typed = property && !isMediaKind(property.type) ? property : undefined;
+  const value = typed ? drafts.read(typed, draft) : null;
   const changeDraft = (typed: string): void => setForm({ propertyId, draft: typed });
 
   function apply(): void {
-    if (value === undefined) setForm({ ...form, error: type && drafts.errorOf(type, draft) });
+    if (value === undefined) setForm({ ...form, error: typed && drafts.errorOf(typed, draft) });
     else if (property)
       onApply(property, value, (message) => setForm((latest) => ({ ...latest, failure: message })));
   }
@@ -67,14 +67,14 @@ export function BulkEditDialog({
           choices={properties.map((choice) => ({
             value: choice.id,
             label: choice.name,
-            note: t(`common.types.${choice.type}`),
+            note: t(`common.types.${valueKindOf(choice)}`),
           }))}
           value={propertyId}
           onChange={(chosen) => setForm({ propertyId: chosen, draft: '' })}
         />
-        {type ? (
+        {typed ? (
           <ValueField
-            type={type}
+            property={typed}
             label={t('classView.bulkEdit.value')}
             hint={t('classView.bulkEdit.blankClears')}
             error={error}
@@ -82,12 +82,12 @@ export function BulkEditDialog({
             onChange={changeDraft}
           />
         ) : null}
-        {property && !type ? (
+        {property && !typed ? (
           <Text variant="caption" tone="muted">
             {t('classView.bulkEdit.mediaClears')}
           </Text>
         ) : null}
-        {property?.type === 'string' ? (
+        {property && holdsStrings(property) ? (
           <Suggestions objects={objects} propertyId={property.id} typed={draft} onPick={changeDraft} />
         ) : null}
       </ScrollView>

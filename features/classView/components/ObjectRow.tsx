@@ -1,4 +1,4 @@
-import { isMediaKind } from '@rowlark/core';
+import { isMediaKind, PLAIN } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +51,7 @@ export const ObjectRow = memo(function ObjectRow({
   const description = figures.flatMap((figure) => (figure ? spoken(figure) : [])).join(', ');
   const placeholder = description
     ? t('views.emptyGroup')
-    : t('classView.addedOn', { date: formatter.value('date', row.object.createdAt) });
+    : t('classView.addedOn', { date: formatter.value(PLAIN.date, row.object.createdAt) });
   const isSelecting = isSelected !== undefined;
 
   const cell = (figure: Figure | undefined, side: 'start' | 'end'): ReactNode =>

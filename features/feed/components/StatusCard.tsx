@@ -1,4 +1,4 @@
-import { gregorianDateFormat, type DataObject, type Feed } from '@rowlark/core';
+import { gregorianDateFormat, toWallTime, type DataObject, type Feed } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { useLocale } from '../../../context/locale';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { FAILURES_UNTIL_ERROR, splitByOwner, type FeedStatus } from '../../../services/feeds';
-import { toWallTime } from '../../../services/views';
 import { PHASE_LOOKS } from '../phaseLooks';
 
 const TO_THE_SECOND = {

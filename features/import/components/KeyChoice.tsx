@@ -1,4 +1,4 @@
-import { PROPERTY_TYPES } from '@rowlark/core';
+import { isBasic } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Select } from '../../../components/ui';
@@ -17,7 +17,7 @@ export function KeyChoice({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const candidates = reading.columns
-    .filter(({ isNew, property }) => !isNew && PROPERTY_TYPES[property.type].isBasic)
+    .filter(({ isNew, property }) => !isNew && isBasic(property))
     .map(({ property }) => property);
   if (candidates.length === 0) return null;
 

@@ -1,4 +1,4 @@
-import { isMediaKind, type DataObject } from '@rowlark/core';
+import { holdsDates, isMediaKind, type DataObject } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useFirstScreenful } from '../../../hooks/useFirstScreenful';
@@ -32,7 +32,7 @@ export function FieldList({
   const [activeId, setActiveId] = useState<string>();
   const typed = fields.filter(({ type }) => !isMediaKind(type));
   // A date is mostly picked, so the keyboard opens on the first field that needs it.
-  const first = startsFocused ? typed.find(({ type }) => type !== 'date') : undefined;
+  const first = startsFocused ? typed.find((field) => !holdsDates(field)) : undefined;
 
   function goOn(): void {
     const next = typed[typed.findIndex(({ id }) => id === activeId) + 1];

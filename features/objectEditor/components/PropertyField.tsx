@@ -1,4 +1,4 @@
-import { isMediaKind, type DataObject } from '@rowlark/core';
+import { holdsStrings, isBasic, isMediaKind, PLAIN, type DataObject } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   function validate(text: string | undefined): string | undefined {
     if (!isChanged(field, text) || text === '') return undefined;
     if (storedType && storedType !== type) return t('objectEditor.noLongerFits', typeNow);
-    return isMediaKind(type) ? undefined : drafts.errorOf(type, text);
+    return isMediaKind(type) ? undefined : drafts.errorOf(PLAIN[type], text);
   }
 
   function describeChange(): string | undefined {
@@ -77,9 +77,9 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   return (
     <View>
       <ValueField
-        {...(type === 'text' ? undefined : returnKey)}
+        {...(isBasic(field) ? returnKey : undefined)}
         ref={ref}
-        type={type}
+        property={PLAIN[type]}
         label={name}
         value={value}
         autoFocus={autoFocus}
@@ -88,7 +88,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
         hint={describeChange()}
         error={error?.message}
       />
-      {active && type === 'string' ? (
+      {active && holdsStrings(field) ? (
         <Suggestions objects={active.objects} propertyId={id} typed={value} onPick={onChange} />
       ) : null}
     </View>

@@ -1,3 +1,4 @@
+import { PLAIN } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -18,7 +19,7 @@ export function DateOperandField(field: DraftFieldProps): ReactNode {
 
   return (
     <>
-      <ValueField type="string" {...field} />
+      <ValueField property={PLAIN.string} {...field} />
       <ChipRow>
         <Chip
           label={t('viewSettings.filters.pickDate')}
@@ -37,8 +38,8 @@ export function DateOperandField(field: DraftFieldProps): ReactNode {
       {isPicking ? (
         <CalendarDialog
           title={t('viewSettings.filters.pickDate')}
-          date={drafts.read('date', value)?.toString()}
-          onPick={(day) => onChange(drafts.write('date', day))}
+          date={drafts.read(PLAIN.date, value)?.toString()}
+          onPick={(day) => onChange(drafts.write(PLAIN.date, day))}
           onClose={() => setPicking(false)}
         />
       ) : null}

@@ -1,4 +1,4 @@
-import { LIMITS, type DataObject } from '@rowlark/core';
+import { holdsDates, holdsFractions, holdsStrings, LIMITS, PLAIN, type DataObject } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Suggestions, useDrafts, ValueField } from '../../../components/fields';
@@ -23,13 +23,13 @@ const INPUT = {
 
 function TextOperand({ label, condition: { column, filter }, objects, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { id, type } = column.property;
-  const isShownOtherwise = type === 'date' || type === 'double';
+  const { property } = column;
+  const isShownOtherwise = holdsDates(property) || holdsFractions(property);
   return (
     <>
       <ValueField
         {...INPUT}
-        type="string"
+        property={PLAIN.string}
         label={label}
         placeholder={t('viewSettings.filters.placeholders.text')}
         hint={
@@ -40,8 +40,8 @@ function TextOperand({ label, condition: { column, filter }, objects, onChange }
         value={filter.operand}
         onChange={onChange}
       />
-      {type === 'string' ? (
-        <Suggestions objects={objects} propertyId={id} typed={filter.operand} onPick={onChange} />
+      {holdsStrings(property) ? (
+        <Suggestions objects={objects} propertyId={property.id} typed={filter.operand} onPick={onChange} />
       ) : null}
     </>
   );
@@ -66,7 +66,11 @@ function NumberOrDateOperand({ label, condition: { column, filter, operand }, on
       onChange(stored);
     },
   };
-  return kind === 'date' ? <DateOperandField {...field} /> : <ValueField type="double" {...field} />;
+  return kind === 'date' ? (
+    <DateOperandField {...field} />
+  ) : (
+    <ValueField property={PLAIN.double} {...field} />
+  );
 }
 
 export function OperandField(props: Props): ReactNode {

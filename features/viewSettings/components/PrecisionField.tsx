@@ -1,10 +1,17 @@
-import { MAX_PRECISION, type DataObject } from '@rowlark/core';
+import {
+  DATE_PRECISIONS,
+  GRANULARITIES,
+  granularityOf,
+  MAX_PRECISION,
+  rulesOf,
+  type DataObject,
+} from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Field, IconButton, RadioChips, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { DATE_PRECISIONS, GRANULARITIES, granularityOf, type Column } from '../../../services/views';
+import type { Column } from '../../../services/views';
 import { CORNERS } from '../../../theme';
 import { exampleKey } from '../examples';
 
@@ -17,12 +24,12 @@ interface Props {
 export function PrecisionField({ column, objects, onChange }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  if (column.family === 'text') return null;
+  if (rulesOf(column.property).usualPrecision === null) return null;
   const { precision } = column.slot;
   const label = t('viewSettings.precision.title');
   const example = column.format(exampleKey(column, objects));
   const hint = t(
-    `viewSettings.precision.${column.property.type === 'integer' ? 'averageExample' : 'example'}`,
+    `viewSettings.precision.${rulesOf(column.property).isWhole ? 'averageExample' : 'example'}`,
     { example },
   );
 

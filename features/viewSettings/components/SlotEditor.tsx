@@ -1,4 +1,4 @@
-import { aggregationsFor, isComparable, slotSchema, type Slot } from '@rowlark/core';
+import { isComparable, rulesOf, slotSchema, valueKindOf, type Slot } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorSwatches, Field, PillTabs, RadioChips, Select } from '../../../components/ui';
@@ -22,7 +22,7 @@ function AggregationField({ column, onChange }: { column: Column } & Pick<Props,
     <Field label={t('viewSettings.aggregation.title')}>
       <RadioChips
         label={t('viewSettings.aggregation.title')}
-        choices={[null, ...aggregationsFor(column.property.type)].map((value) => ({
+        choices={[null, ...rulesOf(column.property).aggregations].map((value) => ({
           value,
           label: t(value ? `viewSettings.aggregation.${value}` : 'viewSettings.none'),
         }))}
@@ -37,13 +37,17 @@ export function SlotEditor({ dataClass, isGroup, slot, column, conditions, onCha
   const { t } = useTranslation();
   const { properties, objects } = dataClass;
   const choices = properties
-    .filter(({ type }) => !isGroup || isComparable(type))
-    .map((property) => ({ value: property, label: property.name, note: t(`common.types.${property.type}`) }));
+    .filter((property) => !isGroup || isComparable(property))
+    .map((property) => ({
+      value: property,
+      label: property.name,
+      note: t(`common.types.${valueKindOf(property)}`),
+    }));
   const directions = slotSchema.shape.sort.options.map((value) => ({
     value,
     label: t(`viewSettings.sort.${value}`),
   }));
-  const compared = column && isComparable(column.property.type) ? column : undefined;
+  const compared = column && isComparable(column.property) ? column : undefined;
   return (
     <>
       <Select

@@ -1,8 +1,9 @@
 import {
   currencyIn,
-  PROPERTY_TYPES,
+  PLAIN,
   readDate,
   readNumberWith,
+  rulesOf,
   type CellFormat,
   type Notation,
   type PropertyType,
@@ -77,7 +78,7 @@ export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
     case 'epochMilliseconds':
       return (text) => readCountedDate(readAs, text, IN_DEVICE_ZONE);
     default: {
-      const { parse } = PROPERTY_TYPES[readAs];
+      const { parse } = rulesOf(PLAIN[readAs]);
       return (text) => parse(text, IN_DEVICE_ZONE);
     }
   }

@@ -1,4 +1,4 @@
-import { PROPERTY_TYPES, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
+import { PLAIN, rulesOf, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
 import type { Steps } from '../../steps';
 import { kindOf } from '../cellKinds';
 import { cellText, firstTexts } from '../cells';
@@ -120,7 +120,7 @@ export function* weighDateFormats(written: SourceColumn, localOrder: DateOrder):
 }
 
 export function suitsType(format: CellFormat, type: PropertyType): boolean {
-  return PROPERTY_TYPES[type].family === (format === '.' || format === ',' ? 'number' : 'date');
+  return rulesOf(PLAIN[type]).family === (format === '.' || format === ',' ? 'number' : 'date');
 }
 
 export function isDateOrder(format: CellFormat | null | undefined): format is DateOrder {

@@ -1,4 +1,11 @@
-import { isHttpUrl, LIMITS, withPlainDigits, type DateOrder, type PropertyType } from '@rowlark/core';
+import {
+  holdsStrings,
+  isHttpUrl,
+  LIMITS,
+  withPlainDigits,
+  type DateOrder,
+  type PropertyType,
+} from '@rowlark/core';
 import { holdsForAll, type Steps } from '../../steps';
 import { kindOf } from '../cellKinds';
 import { cellText, firstTexts, isNoValueMark } from '../cells';
@@ -117,8 +124,7 @@ export function* suggestType(column: SourceColumn, localOrder: DateOrder): Steps
   if (known) return known;
   const suggestion = yield* suggestByContent(column, localOrder);
   const fitsString = (cell: string): boolean => cell.length <= LIMITS.stringLength;
-  if (suggestion.type === 'string' && !(yield* holdsForAll(column.cells, fitsString)))
-    suggestion.type = 'text';
+  if (holdsStrings(suggestion) && !(yield* holdsForAll(column.cells, fitsString))) suggestion.type = 'text';
   suggestions.set(column, suggestion);
   return suggestion;
 }

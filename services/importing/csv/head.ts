@@ -1,4 +1,4 @@
-import { PROPERTY_TYPES } from '@rowlark/core';
+import { PLAIN, rulesOf } from '@rowlark/core';
 import { isValueKind, type CellKind } from '../cellKinds';
 import { cellText } from '../cells';
 import { headerKey, type KnownHeaders } from '../table';
@@ -27,7 +27,7 @@ export function readHead({ sample, start: { index, isHeader } }: Section, knownH
   const seen = kindsBelow(sample, index + Math.max(0, firstValues));
   const kinds = cells.map((header, column) => {
     const type = knownHeaders.get(headerKey(cellText(header)));
-    const family = type && PROPERTY_TYPES[type].family;
+    const family = type && rulesOf(PLAIN[type]).family;
     return family === 'media' ? 'text' : (family ?? seen[column] ?? 'blank');
   });
   const lengths = body.map((row) => row.cells.length).sort((a, b) => a - b);

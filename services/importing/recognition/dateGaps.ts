@@ -1,5 +1,13 @@
-import { DAY_MS, HOUR_MS, memoize, MINUTE_MS, type Value } from '@rowlark/core';
-import { DATE_PRECISIONS, toWallTime, truncateWallTime } from '../../views';
+import {
+  DATE_PRECISIONS,
+  DAY_MS,
+  HOUR_MS,
+  memoize,
+  MINUTE_MS,
+  toWallTime,
+  truncateWallTime,
+  type Value,
+} from '@rowlark/core';
 import type { ReadColumn } from '../reading';
 import { isInstant } from './localTimes';
 

@@ -1,4 +1,4 @@
-import type { DataObject, Value } from '@rowlark/core';
+import { holdsDates, type DataObject, type Value } from '@rowlark/core';
 import { BLANK, coversRow, digestOf, type CellNote, type OriginCodec } from '../../origins';
 import { forEachInSteps, type Steps } from '../../steps';
 import type { ReadColumn, Rows } from '../reading';
@@ -17,7 +17,7 @@ export interface ObjectDigests {
 
 export function noteOf(column: ReadColumn, row: number): CellNote {
   const value = column.values[row] ?? null;
-  const offset = column.property.type === 'date' && hasLocalTimes(column) ? deviceOffsetOf(value) : undefined;
+  const offset = holdsDates(column.property) && hasLocalTimes(column) ? deviceOffsetOf(value) : undefined;
   return { digest: digestOf(value, offset), offset };
 }
 

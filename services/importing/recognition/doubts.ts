@@ -1,4 +1,4 @@
-import { groupBy, memoize, type Value } from '@rowlark/core';
+import { groupBy, holdsStrings, memoize, type Value } from '@rowlark/core';
 import { coversRow } from '../../origins';
 import type { ReadColumn } from '../reading';
 import { areDaysApart, differInDetail, isInPeriod, mayBeZonesApart } from './dateGaps';
@@ -92,7 +92,7 @@ export function createDoubtJudge(singles: Singles): DoubtJudge {
       // An export that comes back with other words was edited in a spreadsheet.
       if (mayBeExport || (hasOrigin && holdsMostObjects) || !agreed.some(isDated)) return false;
       const isOwnWording = (column: ReadColumn): boolean =>
-        column.property.type === 'string' && (!hasOrigin || edited.includes(column));
+        holdsStrings(column.property) && (!hasOrigin || edited.includes(column));
       return differencesOf(comparison).every(
         (column) => isOwnWording(column) && shareAllWordsOfOne(bothOf(column, row, object)),
       );

@@ -1,4 +1,4 @@
-import { groupBy } from '@rowlark/core';
+import { groupBy, holdsDates, holdsStrings } from '@rowlark/core';
 import { BLANK } from '../../origins';
 import { forEachInSteps, type Steps } from '../../steps';
 import type { ReadColumn } from '../reading';
@@ -25,7 +25,7 @@ export function isPlainUpdate(
   { identifying }: Likeness,
 ): boolean {
   const isDefining = (column: ReadColumn): boolean =>
-    column.property.type === 'date' || (column.property.type === 'string' && identifying.has(column));
+    holdsDates(column.property) || (holdsStrings(column.property) && identifying.has(column));
   return (
     hasOrigin &&
     conflicts.length <= agreed.length &&

@@ -1,4 +1,4 @@
-import { sumOf } from '@rowlark/core';
+import { holdsDates, holdsFractions, sumOf } from '@rowlark/core';
 import { BLANK } from '../../origins';
 import type { Steps } from '../../steps';
 import type { ReadColumn } from '../reading';
@@ -57,14 +57,14 @@ function profileOf(
     sharedCount,
     // Amounts and measurements differ from row to row without naming anything.
     isName:
-      column.property.type !== 'double' &&
+      !holdsFractions(column.property) &&
       inFile.size >= rowCount * DISTINCT_SHARE_OF_NAMES &&
       inClass.size >= objects.length * DISTINCT_SHARE_OF_NAMES,
   };
 }
 
 export function isDated({ property }: ReadColumn): boolean {
-  return property.type === 'date';
+  return holdsDates(property);
 }
 
 /**

@@ -1,4 +1,12 @@
-import { deviceOffsetAt, findClockTime, isCalendarDay, memoize, MINUTE_MS, type Value } from '@rowlark/core';
+import {
+  deviceOffsetAt,
+  findClockTime,
+  holdsDates,
+  isCalendarDay,
+  memoize,
+  MINUTE_MS,
+  type Value,
+} from '@rowlark/core';
 import { textAt, type ReadColumn } from '../reading';
 
 export function isInstant(date: Value): date is string {
@@ -8,7 +16,7 @@ export function isInstant(date: Value): date is string {
 /** Whether a column holds times that name no zone, and so become other instants on a device in another one. */
 export const hasLocalTimes = memoize((column: ReadColumn): boolean => {
   const { property, format, values } = column;
-  if (property.type !== 'date' || format === 'epochSeconds' || format === 'epochMilliseconds') return false;
+  if (!holdsDates(property) || format === 'epochSeconds' || format === 'epochMilliseconds') return false;
   const row = values.findIndex(isInstant);
   return row !== -1 && findClockTime(textAt(column, row))?.offset === undefined;
 }, new WeakMap());

@@ -1,3 +1,4 @@
+import { holdsFractions, holdsStrings } from '@rowlark/core';
 import type { OriginCodec } from '../../origins';
 import type { Steps } from '../../steps';
 import type { Rows } from '../reading';
@@ -20,7 +21,7 @@ export function* pairDoubtful(
 ): Steps<void> {
   const { columns } = singles.comparer;
   const name = singles.likeness.name?.column;
-  const amounts = columns.filter(({ property }) => property.type === 'double').slice(0, MOST_AMOUNT_COLUMNS);
+  const amounts = columns.filter(({ property }) => holdsFractions(property)).slice(0, MOST_AMOUNT_COLUMNS);
   const unlessRuledOut =
     (accepts: Accepts): Accepts =>
     (comparison, row, object) =>
@@ -28,7 +29,7 @@ export function* pairDoubtful(
   const isDoubtful = unlessRuledOut(judge.isWorthAsking);
 
   yield* pairSimilar(singles, 1, isDoubtful, onPair);
-  if (name?.property.type === 'string' && judge.holdsMostObjects)
+  if (name && holdsStrings(name.property) && judge.holdsMostObjects)
     yield* pairByKey(singles, name, onPair, isDoubtful);
   for (const amount of amounts)
     yield* pairByKey(singles, amount, onPair, unlessRuledOut(judge.mayBeBookedLater(amount)));

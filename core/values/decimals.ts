@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 // More decimals than these are left to exact arithmetic.
-const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6];
+const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8];
 // Keeps each term within the 15 digits that a float always holds.
 const MAX_UNITS = 4e14;
 

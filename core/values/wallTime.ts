@@ -1,4 +1,6 @@
-import { DAY_MS, deviceOffsetAt, HOUR_MS, isCalendarDay, MINUTE_MS } from '@rowlark/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../limits';
+import { isCalendarDay } from './dates';
+import { deviceOffsetAt } from './deviceZone';
 
 /**
  * What the device's clock and calendar show, as milliseconds read in UTC. Calendar days and instants share

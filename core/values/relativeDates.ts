@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rowlark/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../limits';
 import { DATE_PRECISIONS, toWallTime, truncateWallTime, type WallTime } from './wallTime';
 
 const RELATIVE_UNITS = ['minute', 'hour', 'day', 'week', 'month', 'year'] as const;

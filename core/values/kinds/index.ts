@@ -1,0 +1,106 @@
+import { memoize } from '../../collections';
+import type { Format, FormatKind, FormatOf, Option, ValueType } from '../formats';
+import type { Notation } from '../notation';
+import type { PropertyType, Value } from '../value';
+import { DATE } from './dateKind';
+import { linkKind } from './linkKind';
+import { mediaKind } from './mediaKind';
+import {
+  COUNT,
+  DOUBLE,
+  DURATION,
+  INTEGER,
+  moneyKind,
+  PERCENT,
+  ratingKind,
+  unitKind,
+  YES_NO,
+} from './numberKinds';
+import { TALLY, type Aggregation, type ValueRules } from './rules';
+import { choiceKind, EMAIL, PHONE, STRING, tagsKind, TEXT, WEB } from './textKinds';
+
+export * from './rules';
+export { joinTags, splitTags } from '../../conversions/version2/tags';
+
+type FormatRow<F extends Format = Format> = (format: F, property: ValueType) => ValueRules;
+
+/** How each type and format parses, shows, compares, filters, aggregates and exports. */
+const VALUE_KINDS: Record<PropertyType, ValueRules> & { [K in FormatKind]: FormatRow<FormatOf<K>> } = {
+  integer: INTEGER,
+  double: DOUBLE,
+  string: STRING,
+  date: DATE,
+  text: TEXT,
+  picture: mediaKind('picture'),
+  movie: mediaKind('movie'),
+
+  yesNo: () => YES_NO,
+  choice: choiceKind,
+  tags: tagsKind,
+  rating: ratingKind,
+  count: () => COUNT,
+  money: moneyKind,
+  percent: () => PERCENT,
+  unit: unitKind,
+  duration: () => DURATION,
+  web: () => WEB,
+  phone: () => PHONE,
+  email: () => EMAIL,
+  link: (_format, property) => linkKind(property, rulesOf),
+};
+
+const formatRulesOf = memoize((property: ValueType) => {
+  const format = property.format as Format;
+  return (VALUE_KINDS[format.kind] as FormatRow)(format, property);
+}, new WeakMap());
+
+export function rulesOf(property: ValueType): ValueRules {
+  return property.format ? formatRulesOf(property) : VALUE_KINDS[property.type];
+}
+
+/** Reads what a person typed: null when it is blank, undefined when it is no value of the property. */
+export function parseValue(property: ValueType, text: string, notation: Notation): Value | undefined {
+  return text.trim() === '' ? null : rulesOf(property).parse(text, notation);
+}
+
+/** The sum of ticks is a count, and the average of prices a price. */
+export function aggregateTypeOf(property: ValueType, aggregation: Aggregation): ValueType {
+  return aggregation === 'count' ? TALLY : (rulesOf(property).aggregateTypes?.[aggregation] ?? property);
+}
+
+/** False for pictures and movies. */
+export function isComparable(property: ValueType): boolean {
+  return rulesOf(property).family !== 'media';
+}
+
+export function isBasic(property: ValueType): boolean {
+  return rulesOf(property).isBasic;
+}
+
+export function holdsDates(property: ValueType): boolean {
+  return rulesOf(property).family === 'date';
+}
+
+export function holdsNumbers(property: ValueType): boolean {
+  return rulesOf(property).family === 'number';
+}
+
+export function holdsFractions(property: ValueType): boolean {
+  return holdsNumbers(property) && !rulesOf(property).isWhole;
+}
+
+/** Short text that people read, which a link's ids are not. */
+export function holdsStrings(property: ValueType): boolean {
+  const { family, isCoded } = rulesOf(property);
+  return family === 'text' && isBasic(property) && !isCoded;
+}
+
+/** The list of a choice or of tags. */
+export function optionsOf({ format }: ValueType): readonly Option[] | undefined {
+  return format && 'options' in format ? format.options : undefined;
+}
+
+/** The class that a link leads to. */
+export function linkedClassIdOf({ format }: ValueType): string | undefined {
+  return format?.kind === 'link' ? format.classId : undefined;
+}

@@ -1,0 +1,29 @@
+import { isMediaKey, mediaKeyForUrl, type MediaKind } from '../../records/media';
+import { cleanText } from '../../text';
+import { isHttpUrl } from '../../urls';
+import { TEXT, type TextRules } from './textKinds';
+
+const nothing = (): string => '';
+
+/** A picture or movie can only be shown and counted: it cannot be the group, and takes no filters. */
+export function mediaKind(kind: MediaKind): TextRules {
+  return {
+    ...TEXT,
+    family: 'media',
+    expects: 'a media key',
+    check: (value) => (typeof value === 'string' && isMediaKey(value) ? value : undefined),
+    parse(text) {
+      const sourceUrl = cleanText(text).trim();
+      return isHttpUrl(sourceUrl) ? mediaKeyForUrl({ kind, sourceUrl }) : undefined;
+    },
+    show: nothing,
+    keysAt: () => ({
+      keyOf: (key) => key,
+      readOperand: () => undefined,
+      compare: () => 0,
+      format: nothing,
+      plain: nothing,
+    }),
+    operators: [],
+  };
+}

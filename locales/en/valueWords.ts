@@ -1,0 +1,1 @@
+export const valueWords = { yes: 'Yes', no: 'No', untitled: 'Untitled', deleted: '(deleted)' };
