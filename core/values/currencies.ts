@@ -1,10 +1,47 @@
 import { memoize } from '../collections';
-import { currencyIn } from './numbers';
 import { withPlainDigits } from './plainDigits';
 
 const USUAL_DECIMALS = 2;
 /** Whatever stands beside the digits and is no sign. It may end in a point, as "kr." does. */
-const CURRENCY_MARK = /[\p{L}\p{Sc}]+(?:\.(?!\d))?/u;
+const CURRENCY_MARK = /[\p{L}\p{Sc}]+(?:(?<=\p{L})\.)?/gu;
+
+/** What each sign can stand for. A phone's Intl knows only the signs for abroad, such as CA$. */
+const CURRENCIES_BY_SIGN = new Map(
+  Object.entries({
+    $: 'USD CAD AUD NZD MXN SGD HKD TWD ARS CLP COP',
+    '¥': 'JPY CNY',
+    元: 'CNY TWD',
+    KR: 'SEK NOK DKK ISK',
+    RS: 'INR PKR LKR NPR',
+    '€': 'EUR',
+    '£': 'GBP',
+    '₹': 'INR',
+    円: 'JPY',
+    '₩ 원': 'KRW',
+    'FR SFR': 'CHF',
+    SKR: 'SEK',
+    NKR: 'NOK',
+    DKR: 'DKK',
+    ZŁ: 'PLN',
+    KČ: 'CZK',
+    FT: 'HUF',
+    LEI: 'RON',
+    ЛВ: 'BGN',
+    '₺ TL': 'TRY',
+    '₽ РУБ': 'RUB',
+    '₴ ГРН': 'UAH',
+    R$: 'BRL',
+    NT$: 'TWD',
+    '฿': 'THB',
+    '₫': 'VND',
+    '₪': 'ILS',
+    '₱': 'PHP',
+    '₦': 'NGN',
+    R: 'ZAR',
+    RM: 'MYR',
+    RP: 'IDR',
+  }).flatMap(([signs, codes]) => signs.split(' ').map((sign) => [sign, codes.split(' ')] as const)),
+);
 
 export const decimalsOfCurrency = memoize(
   (currency: string): number =>
@@ -12,24 +49,50 @@ export const decimalsOfCurrency = memoize(
     USUAL_DECIMALS,
 );
 
-/** The code, and the signs for abroad and for at home: CAD, CA$ and $. */
-const spellingsOf = memoize((currency: string) =>
-  (['code', 'symbol', 'narrowSymbol'] as const).map((currencyDisplay) =>
-    new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay })
-      .format(0)
-      .replace(/[\d.\s]/g, '')
-      .toUpperCase(),
-  ),
+function spelledPlainly(mark: string): string {
+  return mark.normalize('NFKC').replace('.', '').toUpperCase();
+}
+
+/** The ISO codes that a sign or code, as people write it, can stand for. The commonest is first. */
+export function currenciesNamedBy(written: string): string[] {
+  const mark = spelledPlainly(written);
+  const listed = CURRENCIES_BY_SIGN.get(mark);
+  if (listed) return listed;
+  if (/^[A-Z]{3}$/.test(mark)) return [mark];
+  // "US$", "$US" and "A$" add the start of the code to the sign.
+  const [letters = ''] = /[A-Z]+/.exec(mark) ?? [];
+  return (CURRENCIES_BY_SIGN.get(mark.replace(letters, '')) ?? [])
+    .filter((currency) => currency.startsWith(letters))
+    .slice(0, 1);
+}
+
+const homeSignOf = memoize((currency: string) =>
+  new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' })
+    .format(0)
+    .replace(/[\d.\s]/g, '')
+    .toUpperCase(),
 );
 
-/** Whether a sign or code, as people write it, can stand for a currency. */
-export function namesCurrency(mark: string, currency: string): boolean {
-  return [mark.replace('.', '').toUpperCase(), currencyIn(mark)].some((spelling) =>
-    spellingsOf(currency).includes(spelling ?? ''),
+/** A code starts with its country's, which may stand beside the sign: "$ US". */
+function namesCurrency(written: string, currency: string): boolean {
+  const mark = spelledPlainly(written);
+  return (
+    currenciesNamedBy(mark).includes(currency) ||
+    mark === homeSignOf(currency) ||
+    mark.replace(/\p{Sc}/u, '') === currency.slice(0, 2)
   );
 }
 
-/** An amount without its currency. Any other currency stays in the text, so that it is not read as this one. */
-export function withoutCurrency(text: string, currency: string): string {
-  return withPlainDigits(text).replace(CURRENCY_MARK, (mark) => (namesCurrency(mark, currency) ? '' : mark));
+/** Makes the function that takes a currency off an amount. Any other stays, so that it is not read as this one. */
+export function createCurrencyRemover(currency: string): (text: string) => string {
+  const isOwn = memoize((mark: string) => namesCurrency(mark, currency));
+  return (given) => {
+    const text = withPlainDigits(given);
+    const amount = text.replace(CURRENCY_MARK, (mark, at: number) => {
+      const partsDigits = /^\d\d$/.test(text.charAt(at - 1) + text.charAt(at + mark.length));
+      return isOwn(mark) && !partsDigits ? '' : mark;
+    });
+    // A spreadsheet's accounting format writes 0 as "$ -".
+    return amount !== text && amount.trim() === '-' ? '0' : amount;
+  };
 }

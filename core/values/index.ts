@@ -1,4 +1,5 @@
 export { usualYear, type DateOrder } from './calendarDays';
+export { currenciesNamedBy } from './currencies';
 export * from './dates';
 export * from './deviceZone';
 export * from './latinDigits';

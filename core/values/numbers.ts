@@ -82,8 +82,13 @@ export function readNumber(text: string, { decimalMark }: Notation): number | un
   return readNumberWith(decimalMark, text) ?? readNumberWith('.', text);
 }
 
+/** The sign or code of a currency, as a text has it. */
+export function currencyMarkIn(text: string): string | undefined {
+  return CURRENCY.exec(text)?.[0];
+}
+
 /** The currency that a text names, spelled the same way for "€" and "EUR". */
 export function currencyIn(text: string): string | undefined {
-  const written = CURRENCY.exec(text)?.[0].replace('.', '').toUpperCase();
+  const written = currencyMarkIn(text)?.replace('.', '').toUpperCase();
   return written && (CURRENCY_SIGNS.get(written) ?? written);
 }

@@ -1,7 +1,7 @@
 import { readDuration, writeDuration } from '../../conversions/version2/durations';
 import { shiftPoint } from '../../conversions/version2/shiftPoint';
 import { readYesNo } from '../../conversions/version2/yesNo';
-import { decimalsOfCurrency, withoutCurrency } from '../currencies';
+import { createCurrencyRemover, decimalsOfCurrency } from '../currencies';
 import { plainNumber, roundDecimal } from '../decimals';
 import type { FormatOf, ValueType } from '../formats';
 import { NEUTRAL_NOTATION, type Notation } from '../notation';
@@ -12,6 +12,7 @@ import {
   DEFAULT_PRECISION,
   OPERATOR_NAMES,
   TALLY,
+  type DigitReader,
   type KeyRules,
   type LocaleFormats,
   type ValueRules,
@@ -23,7 +24,7 @@ type NumberRules = ValueRules<number>;
 interface NumberDesign extends Partial<Omit<NumberRules, 'show'>> {
   fits?(value: number): boolean;
   /** Also numbers that do not fit, since an integer can be compared with 2.5. */
-  read?(text: string, notation: Notation): number | undefined;
+  read?(text: string, readDigits: DigitReader): number | undefined;
   /** `precision` is the view's, or 0 outside any view. */
   show(value: number, locale: LocaleFormats, precision: number): string;
   plain?(value: number, precision: number): string;
@@ -38,7 +39,7 @@ function writeNumber(value: number, { decimalMark }: Notation): string {
 
 function numberKind({
   fits = () => true,
-  read = readNumber,
+  read = (text, readDigits) => readDigits(text),
   show,
   plain = (value) => String(value),
   leastPrecision = 0,
@@ -49,6 +50,8 @@ function numberKind({
   // Adding zero turns -0 into 0.
   const check = (value: unknown): number | undefined =>
     isNumber(value) && fits(value as number) ? (value as number) + 0 : undefined;
+  const readTyped = (text: string, notation: Notation): number | undefined =>
+    read(text, (digits) => readNumber(digits, notation));
 
   function keysAt(precision: number, locale: LocaleFormats): KeyRules<number, number> {
     const decimals = Math.max(precision, leastPrecision) + (traits.hiddenDecimals ?? 0);
@@ -57,7 +60,7 @@ function numberKind({
       blankKey,
       keyOf: traits.isWhole ? (value) => value : (value) => roundDecimal(value, decimals),
       readOperand(operand) {
-        const value = read(operand, NEUTRAL_NOTATION);
+        const value = readTyped(operand, NEUTRAL_NOTATION);
         return value === undefined ? undefined : roundDecimal(value, decimals);
       },
       compare: (a, b) => a - b,
@@ -71,7 +74,8 @@ function numberKind({
     isBasic: true,
     expects: traits.isWhole ? 'a whole number' : 'a number',
     check,
-    parse: (text, notation) => check(read(text, notation)),
+    parse: (text, notation) => check(readTyped(text, notation)),
+    parseWith: (text, readDigits) => check(read(text, readDigits)),
     write: writeNumber,
     show: (value, locale) => show(value, locale, 0),
     keysAt,
@@ -130,10 +134,8 @@ export function ratingKind({ max }: FormatOf<'rating'>): NumberRules {
     addsUp: false,
     expects: `a whole number from 0 to ${max}`,
     fits: (value) => value >= 0 && value <= max,
-    read: (text, notation) =>
-      /^[★☆]+$/.test(text.trim())
-        ? text.split('★').length - 1
-        : readNumber(text.replace(scale, ''), notation),
+    read: (text, readDigits) =>
+      /^[★☆]+$/.test(text.trim()) ? text.split('★').length - 1 : readDigits(text.replace(scale, '')),
     show: (value, locale) => `${locale.number(value)}\u00a0★`,
     usualPrecision: 1,
   });
@@ -141,10 +143,11 @@ export function ratingKind({ max }: FormatOf<'rating'>): NumberRules {
 
 export function moneyKind({ currency }: FormatOf<'money'>): NumberRules {
   const decimals = decimalsOfCurrency(currency);
+  const withoutCurrency = createCurrencyRemover(currency);
   return numberKind({
     showsMeasure: true,
     addsUp: true,
-    read: (text, notation) => readNumber(withoutCurrency(text, currency), notation),
+    read: (text, readDigits) => readDigits(withoutCurrency(text)),
     show: (value, locale) => locale.money(value, currency, decimals),
     plain: (value) => plainNumber(value, decimals),
     leastPrecision: decimals,
@@ -152,7 +155,25 @@ export function moneyKind({ currency }: FormatOf<'money'>): NumberRules {
   });
 }
 
-const plainPercent = (fraction: number): string => `${shiftPoint(fraction, 2)}%`;
+// Both ways the point is moved in the text, since a float in between could change the last of 17 digits.
+
+function percentageOf(fraction: number): string {
+  const [digits = '', exponent] = String(fraction).split('e');
+  if (exponent) return `${digits}e${Number(exponent) + 2}`;
+  const [whole, decimals = ''] = digits.split('.');
+  const shifted = `${whole}${decimals.padEnd(2, '0').slice(0, 2)}.${decimals.slice(2)}`;
+  return shifted.replace(/^(-?)0+(?=\d)/, '$1').replace(/\.$/, '');
+}
+
+function inHundredths(percentage: string): string {
+  const lastDigit = /(\d[.,]?)(?:e([-+]?\d+))?(?=\D*$)/i;
+  return percentage.replace(
+    lastDigit,
+    (_, digit: string, exponent = '0') => `${digit}e${Number(exponent) - 2}`,
+  );
+}
+
+const plainPercent = (fraction: number): string => `${percentageOf(fraction)}%`;
 
 export const PERCENT = numberKind({
   isCoded: true,
@@ -160,11 +181,15 @@ export const PERCENT = numberKind({
   addsUp: false,
   expects: 'a fraction, such as 0.15 for 15%',
   fits: (fraction) => Number.isFinite(fraction * 100),
-  read(text, notation) {
-    const percentage = readNumber(text.replace(/[%％٪]/, ''), notation);
-    return percentage && shiftPoint(percentage, -2);
+  read: (text, readDigits) => readDigits(inHundredths(withPlainDigits(text).replace(/[%٪]/, ''))),
+  bareUnits: {
+    sizes: new Map([
+      ['fraction', 1],
+      ['percent', 0.01],
+    ]),
+    usualMost: 1,
   },
-  write: (fraction, notation) => writeNumber(shiftPoint(fraction, 2), notation),
+  write: (fraction, { decimalMark }) => percentageOf(fraction).replace('.', decimalMark),
   show: (fraction, locale) => locale.percent(shiftPoint(fraction, 2)),
   plain: plainPercent,
   toCell: plainPercent,
@@ -175,13 +200,10 @@ export function unitKind({ unit }: FormatOf<'unit'>, { type }: ValueType): Numbe
   return numberKind({
     isWhole: type === 'integer',
     showsMeasure: true,
-    read(given, notation) {
+    read(given, readDigits) {
       const text = given.trim();
       const namesUnit = text.slice(-unit.length).toLowerCase() === unit.toLowerCase();
-      return (
-        readNumber(text, notation) ??
-        (namesUnit ? readNumber(text.slice(0, -unit.length), notation) : undefined)
-      );
+      return readDigits(text) ?? (namesUnit ? readDigits(text.slice(0, -unit.length)) : undefined);
     },
     show: (value, locale) => `${locale.number(value)}\u00a0${unit}`,
   });
@@ -195,6 +217,14 @@ export const DURATION = numberKind({
   addsUp: true,
   expects: 'a number of seconds',
   read: (text) => readDuration(withPlainDigits(text)),
+  bareUnits: {
+    sizes: new Map([
+      ['hours', 3_600],
+      ['minutes', 60],
+      ['seconds', 1],
+    ]),
+    usualMost: 86_400,
+  },
   write: (seconds, { decimalMark }) => writeDuration(seconds).replace('.', decimalMark),
   show: (seconds, locale) => writeDuration(seconds).replace(/\d\.\d+/, (last) => locale.number(Number(last))),
   plain: (seconds) => writeDuration(seconds),

@@ -5,16 +5,29 @@ import type { WallTime } from '../wallTime';
 
 export const AGGREGATION_NAMES = ['count', 'sum', 'min', 'max', 'average', 'median'] as const;
 export const OPERATOR_NAMES = ['contains', 'containedIn', 'gt', 'lt', 'eq', 'neq'] as const;
+export const BARE_UNIT_NAMES = ['fraction', 'percent', 'hours', 'minutes', 'seconds'] as const;
 
 /** Two decimals for a number, and the day for a date. */
 export const DEFAULT_PRECISION = 2;
 
 export type Aggregation = (typeof AGGREGATION_NAMES)[number];
 export type OperatorName = (typeof OPERATOR_NAMES)[number];
+export type BareUnit = (typeof BARE_UNIT_NAMES)[number];
 export type TypeFamily = 'number' | 'date' | 'text' | 'media';
 
 /** A value at a view's precision: a rounded number, a truncated `WallTime`, or the stored text itself. */
 export type Key = number | string;
+
+/** Reads a number that has no unit or currency. */
+export type DigitReader = (text: string) => number | undefined;
+
+/** What a file may mean by a number that names no unit. */
+interface BareUnits {
+  /** What a 1 is stored as, the largest first. */
+  sizes: ReadonlyMap<BareUnit, number>;
+  /** Few stored values are larger. */
+  usualMost: number;
+}
 
 /** What one locale does, whatever the property. None of it rounds. */
 export interface LocaleFormats {
@@ -68,6 +81,9 @@ export interface ValueRules<V extends Key = Key> {
   check(value: unknown): Value | undefined;
   /** Reads text that is not blank, also as `write`, `show` and `toCell` give it. */
   parse(text: string, notation: Notation): Value | undefined;
+  /** For a number in a file, whose column has a notation of its own. */
+  parseWith?(text: string, readDigits: DigitReader): Value | undefined;
+  bareUnits?: BareUnits;
   /** As the text of a field or a filter's operand. */
   write(value: V, notation: Notation): string;
   /** In full, for reading. */
