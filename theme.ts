@@ -1,3 +1,4 @@
+import { memoize } from '@rowlark/core';
 import Color from 'color';
 import type { TextStyle, ViewStyle } from 'react-native';
 
@@ -20,6 +21,7 @@ const light = {
   warningTint: '#FFFBEB',
   error: '#DC2626',
   errorTint: '#FFF7F7',
+  star: '#D97706',
   backdrop: 'rgba(15, 23, 42, 0.4)',
 };
 
@@ -46,6 +48,7 @@ const dark: Palette = {
   warningTint: '#302A1E',
   error: '#F87171',
   errorTint: '#341C2A',
+  star: '#FBBF24',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -119,4 +122,25 @@ export function accentIn(scheme: Scheme, stored: string): string {
   let color = Color(stored);
   while (color.contrast(Color(card)) < 5) color = color.mix(Color(text), 0.1);
   return color.hex();
+}
+
+/** What choices and tags without a colour of their own take in turn. */
+export const OPTION_ACCENTS = ['blue', 'green', 'amber', 'violet', 'teal', 'pink', 'olive', 'red'] as const;
+
+type Tint = Record<'fill' | 'edge' | 'ink', string>;
+
+const tintsOf = memoize((scheme: Scheme) =>
+  memoize((stored: string): Tint => {
+    const { card, text } = PALETTES[scheme];
+    const accent = Color(accentIn(scheme, stored));
+    const fill = Color(card).mix(accent, 0.15);
+    let ink = accent;
+    while (ink.contrast(fill) < 5) ink = ink.mix(Color(text), 0.1);
+    return { fill: fill.hex(), edge: fill.mix(accent, 0.35).hex(), ink: ink.hex() };
+  }),
+);
+
+/** A pill in a stored colour, with text that can be read on it. */
+export function tintIn(scheme: Scheme, stored: string): Tint {
+  return tintsOf(scheme)(stored);
 }

@@ -3,6 +3,7 @@ import {
   gregorianDateFormat,
   holdsDates,
   isCalendarDay,
+  isComparable,
   isYearOfLocalEra,
   parseValue,
   PLAIN,
@@ -22,6 +23,8 @@ export interface Drafts {
   write(property: ValueType, value: Value): string;
   /** Null when the draft is blank, undefined when it is no value of the property. */
   read(property: ValueType, draft: string): Value | undefined;
+  /** For a number such as "1.200" where the comma is the decimal mark: how it is read, and what else it could mean. */
+  readingsOf(property: ValueType, draft: string): { value: string; other: string } | undefined;
   /** Whether a date's year is counted as the region does, like 2567 or 67 in Thailand. It is then not read. */
   isInLocalEra(draft: string): boolean;
 }
@@ -72,13 +75,23 @@ export function createDrafts(locale: string, notation: Notation): Drafts {
     return local.find((draft) => readDateDraft(draft) === readDateDraft(iso)) ?? iso;
   }
 
-  return {
-    isInLocalEra,
-    write(property, value) {
-      if (value === null) return '';
-      return holdsDates(property) ? writeDate(String(value)) : rulesOf(property).write(value, notation);
-    },
-    read: (property, draft) =>
-      holdsDates(property) ? readDateDraft(draft) : parseValue(property, draft, notation),
-  };
+  function write(property: ValueType, value: Value): string {
+    if (value === null) return '';
+    return holdsDates(property) ? writeDate(String(value)) : rulesOf(property).write(value, notation);
+  }
+
+  function read(property: ValueType, draft: string): Value | undefined {
+    // The draft of a picture or movie is its key, where a file's cell would hold its address.
+    if (!isComparable(property)) return draft === '' ? null : rulesOf(property).check(draft);
+    return holdsDates(property) ? readDateDraft(draft) : parseValue(property, draft, notation);
+  }
+
+  function readingsOf(property: ValueType, draft: string): ReturnType<Drafts['readingsOf']> {
+    const value = read(property, draft);
+    const other = parseValue(property, draft, { ...notation, decimalMark: '.' });
+    if (!draft.includes('.') || !value || !other || value === other) return undefined;
+    return { value: write(property, value), other: write(property, other) };
+  }
+
+  return { write, read, readingsOf, isInLocalEra };
 }

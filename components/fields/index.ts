@@ -1,6 +1,11 @@
 export { CalendarDialog } from './calendar/CalendarDialog';
+export { TextCell } from './cells/TextCell';
 export type { Drafts } from './drafts';
-export type { DraftFieldProps } from './props';
-export { Suggestions } from './Suggestions';
+export { ObjectPicker } from './editors/ObjectPicker';
+export { Suggestions } from './editors/Suggestions';
+export { fieldKindOf } from './fieldKinds';
+export { optionColorOf } from './optionColors';
+export type { ControlProps, DraftFieldProps } from './props';
 export { useDrafts } from './useDrafts';
+export { ValueCell } from './ValueCell';
 export { ValueField } from './ValueField';

@@ -2,9 +2,9 @@ import {
   holdsDates,
   LIMITS,
   PLAIN,
-  type MediaKind,
+  rulesOf,
+  valueKindOf,
   type Notation,
-  type PropertyType,
   type ValueType,
 } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
@@ -31,11 +31,12 @@ export function useDrafts(): CheckedDrafts {
       ...drafts,
       errorOf(property, draft) {
         if (drafts.read(property, draft) !== undefined) return undefined;
-        if (!holdsDates(property))
-          return t(`fields.errors.${property.type as Exclude<PropertyType, MediaKind>}`, {
-            ...LIMITS,
-            example: drafts.write(PLAIN.double, 12.5),
-          });
+        if (!holdsDates(property)) {
+          const { isWhole, max } = rulesOf(property);
+          const figures = { ...LIMITS, max, example: drafts.write(PLAIN.double, 12.5) };
+          const wording: object = isWhole ? { context: 'whole' } : {};
+          return t(`fields.errors.${valueKindOf(property)}`, { ...figures, ...wording });
+        }
         const { day, time } = splitDateDraft(drafts.write(PLAIN.date, new Date().toISOString()));
         if (drafts.isInLocalEra(draft)) return t('fields.errors.era', { example: day });
         return drafts.read(PLAIN.date, splitDateDraft(draft).day)

@@ -12,7 +12,7 @@ import { useMediaPicker } from './useMediaPicker';
 const KIND_ICONS = { picture: 'image-outline', movie: 'videocam-outline' } as const;
 const ORIGINS: Record<MediaKind, MediaOrigin[]> = { picture: ['library', 'camera'], movie: ['library'] };
 
-interface Props {
+export interface MediaFieldProps {
   kind: MediaKind;
   label: string;
   /** A media key. */
@@ -27,7 +27,7 @@ interface Props {
 }
 
 /** Unmounting it removes the picked files to which neither a save nor a form's draft refers. */
-export function MediaField(props: Props): ReactNode {
+export function MediaField(props: MediaFieldProps): ReactNode {
   const { kind, label, value, onChange, onPicking, wasInterrupted, isReadOnly, error } = props;
   const styles = useStyles();
   const { t } = useTranslation();

@@ -1,7 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useAppearance } from '../../context/appearance';
 import { themedStyles } from '../../hooks/themedStyles';
-import { CORNERS, SIZES } from '../../theme';
+import { CORNERS, SIZES, tintIn } from '../../theme';
+import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,6 +14,8 @@ interface Props {
   /** Tints the chip. A radio or checkbox reports it as its state. */
   isChosen?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
+  /** A stored colour. It shows as a dot, and as the tint once the chip is chosen. */
+  color?: string;
   leading?: ReactNode;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
@@ -23,12 +27,15 @@ export function Chip({
   onPress,
   isChosen = false,
   role = 'button',
+  color,
   leading,
   trailingIcon,
   accessibilityLabel,
 }: Props): ReactNode {
   const styles = useStyles();
   const tone = isChosen ? 'onPrimaryTint' : 'secondary';
+  const { scheme } = useAppearance();
+  const tint = color && isChosen ? tintIn(scheme, color) : undefined;
   return (
     <Touchable
       role={role}
@@ -37,11 +44,26 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isChosen && styles.chosen]}>
+      <View
+        style={[
+          styles.chip,
+          isChosen && styles.chosen,
+          tint && { backgroundColor: tint.fill, borderColor: tint.edge },
+        ]}
+      >
+        {tint ? <Icon name="checkmark" size={14} color={tint.ink} /> : null}
+        {color && !tint ? <ColorDot color={color} /> : null}
         {leading}
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
+        {label ? (
+          <Text
+            variant="label"
+            tone={tone}
+            numberOfLines={1}
+            style={[styles.label, tint && { color: tint.ink }]}
+          >
+            {label}
+          </Text>
+        ) : null}
         {trailingIcon ? <Icon name={trailingIcon} size={16} tone={tone} /> : null}
       </View>
     </Touchable>

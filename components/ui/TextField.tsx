@@ -8,9 +8,19 @@ import { Field, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, keyof FieldProps | 'ref'> {
   ref?: Ref<NativeInput>;
+  /** Outlines it in red where its error is written elsewhere. */
+  isInvalid?: boolean;
 }
 
-export function TextField({ label, hidesLabel, hint, error, style, ...input }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  hidesLabel,
+  hint,
+  error,
+  isInvalid,
+  style,
+  ...input
+}: TextFieldProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   return (
@@ -18,7 +28,7 @@ export function TextField({ label, hidesLabel, hint, error, style, ...input }: T
       <TextInput
         mode="outlined"
         aria-label={label}
-        error={Boolean(error)}
+        error={isInvalid || Boolean(error)}
         placeholderTextColor={palette.muted}
         outlineStyle={styles.outline}
         style={[styles.input, input.multiline ? styles.lines : styles.line]}

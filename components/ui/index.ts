@@ -2,6 +2,7 @@ export * from './BlankSlate';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './ColorDot';
 export * from './ColorSwatches';
 export * from './Dialog';
 export * from './Field';

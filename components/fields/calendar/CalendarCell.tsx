@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { CORNERS, SIZES, TEXT_GROWTH } from '../../../theme';
+import { CORNERS, TEXT_GROWTH } from '../../../theme';
 import { Text, Touchable } from '../../ui';
 
 interface Props {
@@ -35,11 +35,12 @@ export function CalendarCell({ number, label, isChosen, isPresent, onPress }: Pr
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: { flex: 1, height: SIZES.target, alignItems: 'center', justifyContent: 'center' },
+  target: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   mark: {
     minWidth: 38,
     width: '72%',
-    height: 38,
+    flexGrow: 1,
+    maxHeight: 38,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNERS.pill,

@@ -15,7 +15,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../context/locale';
 import { SIZES, TEXT_GROWTH } from '../../../theme';
 import { Dialog, Icon, IconButton, Text, Touchable } from '../../ui';
-import { MonthGrid } from './MonthGrid';
+import { GRID_HEIGHT, MonthGrid } from './MonthGrid';
 import { YearList } from './YearList';
 
 const monthFormatFor = memoize((locale: string) => {
@@ -105,7 +105,7 @@ export function CalendarDialog({ title, date, onPick, onClose }: Props): ReactNo
             onPick={(year) => turn(12 * (year - yearOf(month)))}
           />
         ) : (
-          <ScrollView alwaysBounceVertical={false}>
+          <ScrollView alwaysBounceVertical={false} style={styles.days} contentContainerStyle={styles.weeks}>
             <MonthGrid month={month} today={today} chosen={chosen} onPick={pick} onTurn={turn} />
           </ScrollView>
         )}
@@ -119,4 +119,6 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', paddingLeft: 20, paddingRight: 2 },
   month: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: SIZES.target },
   name: { flexShrink: 1 },
+  days: { height: GRID_HEIGHT },
+  weeks: { flexGrow: 1 },
 });

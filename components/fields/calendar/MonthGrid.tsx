@@ -16,6 +16,7 @@ import { CalendarCell } from './CalendarCell';
 import { WEEKS_SHOWN, weeksOf } from './weeks';
 
 const WEEKDAYS_HEIGHT = 28;
+const LEAST_WEEK_HEIGHT = 30;
 const SWIPE_LENGTH = 32;
 
 export const GRID_HEIGHT = WEEKDAYS_HEIGHT + WEEKS_SHOWN * SIZES.target;
@@ -46,7 +47,7 @@ export function MonthGrid({ month, today, chosen, onPick, onTurn }: Props): Reac
   );
   return (
     <View {...swipe.panHandlers} style={styles.grid}>
-      <View aria-hidden style={[styles.week, styles.weekdays]}>
+      <View aria-hidden style={styles.weekdays}>
         {weeks[0]?.map((day) => (
           <Text
             key={day}
@@ -82,9 +83,10 @@ export function MonthGrid({ month, today, chosen, onPick, onTurn }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  grid: { userSelect: 'none' },
-  week: { flexDirection: 'row', height: SIZES.target },
-  weekdays: { height: WEEKDAYS_HEIGHT, alignItems: 'center' },
+  grid: { flexGrow: 1, userSelect: 'none' },
+  // On a short screen the weeks move closer, so that the last one stays in sight.
+  week: { flexDirection: 'row', flexGrow: 1, height: LEAST_WEEK_HEIGHT },
+  weekdays: { flexDirection: 'row', height: WEEKDAYS_HEIGHT, alignItems: 'center' },
   weekday: { flex: 1, textAlign: 'center' },
   gap: { flex: 1 },
 });

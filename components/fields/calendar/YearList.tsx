@@ -34,9 +34,10 @@ export function YearList({ chosen, present, onPick }: Props): ReactNode {
           onPress={() => onPick(year)}
         />
       )}
+      columnWrapperStyle={styles.row}
       style={styles.list}
     />
   );
 }
 
-const styles = StyleSheet.create({ list: { height: GRID_HEIGHT } });
+const styles = StyleSheet.create({ list: { height: GRID_HEIGHT }, row: { height: SIZES.target } });

@@ -132,6 +132,7 @@ export function ratingKind({ max }: FormatOf<'rating'>): NumberRules {
     isWhole: true,
     showsMeasure: true,
     addsUp: false,
+    max,
     expects: `a whole number from 0 to ${max}`,
     fits: (value) => value >= 0 && value <= max,
     read: (text, readDigits) =>
@@ -148,6 +149,8 @@ export function moneyKind({ currency }: FormatOf<'money'>): NumberRules {
     showsMeasure: true,
     addsUp: true,
     read: (text, readDigits) => readDigits(withoutCurrency(text)),
+    marksNegatives: true,
+    write: (value, { decimalMark }) => plainNumber(value, decimals).replace('.', decimalMark),
     show: (value, locale) => locale.money(value, currency, decimals),
     plain: (value) => plainNumber(value, decimals),
     leastPrecision: decimals,

@@ -74,6 +74,10 @@ export interface ValueRules<V extends Key = Key> {
   showsMeasure?: boolean;
   /** Whether a sum says more than an average. Undefined where the format does not tell. */
   addsUp?: boolean;
+  /** A negative one shows in red. */
+  marksNegatives?: boolean;
+  /** The top of a scale, such as five stars. */
+  max?: number;
 
   /** What a value must be, for the API's error messages. */
   expects: string;

@@ -2,7 +2,7 @@ import type { DataObject } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip } from '../ui';
+import { Chip } from '../../ui';
 import { createSuggester } from './suggest';
 
 interface Props {

@@ -1,5 +1,5 @@
 import type { DataObject } from '@rowlark/core';
-import { foldForSearch } from '../../services/views';
+import { foldForSearch } from '../../../services/views';
 
 const MOST_SUGGESTIONS = 8;
 

@@ -1,0 +1,21 @@
+import type { MediaKind } from '@rowlark/core';
+import type { ComponentType } from 'react';
+import { MediaField } from '../../media';
+import type { EditorProps } from '../props';
+
+/** The draft of a picture or movie is its key. */
+export function mediaField(kind: MediaKind): ComponentType<EditorProps> {
+  return function MediaDraftField({ media, field: { label, value, error, onChange } }) {
+    return (
+      <MediaField
+        onPicking={() => undefined}
+        {...media}
+        kind={kind}
+        label={label}
+        value={value || null}
+        error={error}
+        onChange={(key) => onChange(key ?? '')}
+      />
+    );
+  };
+}

@@ -1,0 +1,45 @@
+import { titlePropertyOf, type DataObject } from '@rowlark/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSave } from '../../../context/save';
+import { defaultValues } from '../../../services/entry';
+import type { ClassData } from '../../../services/store/snapshot';
+import { useDrafts } from '../useDrafts';
+import type { Addition } from './SearchDialog';
+
+interface TargetAdding {
+  /** Nothing for a title that is there already, or that the title property cannot hold. */
+  additionOf(typed: string): Addition | undefined;
+  failure: string | undefined;
+}
+
+/** Adds the object that a link's picker does not find, with that title and its class's defaults. */
+export function useTargetAdding(
+  linked: ClassData | undefined,
+  onAdded: (objectId: string) => void,
+): TargetAdding {
+  const drafts = useDrafts();
+  const save = useSave();
+  const { t } = useTranslation();
+  const [failure, showFailure] = useState<string>();
+
+  async function add(dataClass: ClassData, titled: DataObject['values']): Promise<void> {
+    showFailure(undefined);
+    const values = { ...defaultValues(dataClass, Date.now()), ...titled };
+    const result = await save({ objects: [{ classId: dataClass.id, values }] }, { showFailure });
+    if (result?.skipped === 0 && result.objectIds[0]) onAdded(result.objectIds[0]);
+  }
+
+  function additionOf(typed: string): Addition | undefined {
+    const property = linked && titlePropertyOf(linked.properties);
+    const title = (property && drafts.read(property, typed)) ?? null;
+    if (!linked || !property || title === null) return undefined;
+    if (linked.objects.some(({ values }) => values[property.id] === title)) return undefined;
+    return {
+      label: t('fields.link.add', { typed, className: linked.name }),
+      onPress: () => void add(linked, { [property.id]: title }),
+    };
+  }
+
+  return { additionOf, failure };
+}
