@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { call, type Backend, type BackendError } from '../services/backend/backend';
 import { feedsPolledHere } from '../services/feeds';
-import { hasUnsentWork } from '../services/store/snapshot';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
 import { useFeedPoller } from './feeds';
@@ -33,16 +32,30 @@ export function useSignOut(): () => Promise<void> {
   const poller = useFeedPoller();
   const { confirm } = useFeedback();
   const { t } = useTranslation();
-  return async () => {
-    const state = hasUnsentWork(store.snapshot()) ? 'unsent' : 'synced';
-    const question = t(`settings.signOut.${state}`, { returnObjects: true });
-    if (!(await confirm({ ...question, confirmLabel: t('settings.signOut.label') }))) return;
-    // Asked again, since sync went on while the question was open.
+
+  async function isSure(): Promise<boolean> {
+    const count = store.snapshot().unsent;
+    const isConfirmed = await confirm({
+      title: t('settings.signOut.title', { count }),
+      message: t('settings.signOut.message', { count }),
+      confirmLabel: t('settings.signOut.label'),
+    });
+    // A feed may have collected rows while the question said that all was safe.
+    return isConfirmed && count === 0 && store.snapshot().unsent > 0 ? isSure() : isConfirmed;
+  }
+
+  async function leave(): Promise<void> {
+    // Only a closed store can take no further change.
+    await close().catch(() => undefined);
     const snapshot = store.snapshot();
-    const keepsData = hasUnsentWork(snapshot);
+    const keepsData = snapshot.unsent > 0;
     // A run is part of the data that stays, and goes on at the next sign-in.
     void endOnServer(backend, keepsData ? [] : feedsPolledHere(snapshot, poller.state().runs));
-    await leaveAfter(keepsData ? close() : forget());
+    if (!keepsData) await forget();
+  }
+
+  return async () => {
+    if (await isSure()) await leaveAfter(leave());
   };
 }
 

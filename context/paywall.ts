@@ -5,6 +5,8 @@ interface PaywallCause {
   /** Of a save that stopped at the cap. */
   added?: number;
   skipped?: number;
+  /** The objects of a change that is stored whole or not at all. */
+  needed?: number;
 }
 
 export function isPaywallReason(reason: string): reason is PaywallCause['reason'] {

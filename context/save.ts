@@ -38,9 +38,9 @@ function useAttempt(): Attempt {
         if (skipped > 0) openPaywall({ reason: 'limit', added, skipped });
         return result;
       } catch (error) {
-        const refusal = error instanceof SaveRefusedError ? error.refusal : undefined;
+        const { refusal, roomNeeded } = error instanceof SaveRefusedError ? error : {};
         if (!refusal) showFailure(t('common.saveFailed'));
-        else if (isPaywallReason(refusal.reason)) openPaywall({ reason: refusal.reason });
+        else if (isPaywallReason(refusal.reason)) openPaywall({ reason: refusal.reason, needed: roomNeeded });
         else
           showFailure(t(`common.refusals.${refusal.reason}`, { ...LIMIT_FIGURES, detail: refusal.detail }));
         return undefined;

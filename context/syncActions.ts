@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasUnsentWork } from '../services/store/snapshot';
 import type { NotSavedEntry, OutboxItem } from '../services/store/types';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
@@ -23,7 +22,7 @@ export function useSyncActions(): SyncActions {
     async function syncNow(): Promise<void> {
       await sync.syncNow();
       if (!sync.state().isServerReachable) toast({ message: t('syncStatus.stillUnreachable') });
-      else if (!hasUnsentWork(store.snapshot())) toast({ message: t('syncStatus.upToDate') });
+      else if (store.snapshot().unsent === 0) toast({ message: t('syncStatus.upToDate') });
     }
 
     async function retry(entries: readonly NotSavedEntry[]): Promise<void> {

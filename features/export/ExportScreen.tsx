@@ -3,9 +3,11 @@ import { router, useRoute } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
+import { HeldChangesOption } from '../../components/HeldChangesOption';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
 import { Card, ListRow, Meter, Notice, SwitchRow } from '../../components/ui';
 import { UpdateNotice } from '../../components/UpdateNotice';
+import { useFileContent } from '../../context/heldChanges';
 import { useDialect } from '../../hooks/useDialect';
 import { describeNewerParts } from '../../services/describeRecords';
 import type { Sheet } from '../../services/exporting';
@@ -24,14 +26,16 @@ interface ExportParams {
   searchAll?: string;
 }
 
-function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
+function Export({ dataClass: shown }: { dataClass: ClassData }): ReactNode {
   // These are decoded already, and `useLocalSearchParams` would decode them again.
   const { view: viewIndex, search, searchAll }: ExportParams = useRoute().params ?? {};
   const { t } = useTranslation();
   const [kind, setKind] = useState<ExportKind>('objects');
   const [isEverything, setEverything] = useState(false);
   const [dialect, setDialect] = useDialect();
+  const content = useFileContent(shown.id);
 
+  const dataClass = content.classes.find((each) => each.id === shown.id) ?? shown;
   const { id, name: className, properties, objects } = dataClass;
   const views = useMemo(() => viewsOf(dataClass), [dataClass]);
   const view = (views[Number(viewIndex)] ?? views[0]) as ViewSetting;
@@ -82,6 +86,7 @@ function Export({ dataClass }: { dataClass: ClassData }): ReactNode {
           onChange={(isOn) => setDialect(isOn ? 'semicolon' : 'comma')}
         />
       </Card>
+      <HeldChangesOption content={content} />
       {!prepared ? (
         <Meter label={t('exporting.preparing')} fraction={progress} />
       ) : prepared.sheet.columns.length > 0 ? (

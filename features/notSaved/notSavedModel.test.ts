@@ -4,7 +4,7 @@ import { csvText, fullSheet } from '../../services/exporting';
 import { createI18n } from '../../services/i18n';
 import type { NotSavedEntry } from '../../services/store/types';
 import { tableOf } from '../../test/support/viewFixtures';
-import { groupHeldChanges } from './notSavedModel';
+import { groupHeldChanges, obstacleTo } from './notSavedModel';
 
 const { t } = createI18n('en-US');
 const { properties, objects } = tableOf({ Title: 'string', Shelf: 'string', Notes: 'text', Old: 'integer' }, [
@@ -43,4 +43,24 @@ test('an export rescues the values that a deleted or retyped property can no lon
   const [held] = groupHeldChanges([entry({ records: [dune, emma], properties: changed })]);
   const sheet = fullSheet(held.properties, held.objects, () => null);
   expect(csvText(sheet, 'comma')).toBe('Title,Shelf,Notes\r\nDune,Top,Lent to Ana\r\nEmma,007,');
+});
+
+test.each([
+  ['classDeleted', 'deleted', 'classDeleted'],
+  ['classDeleted', 'erased', 'classGone'],
+  ['classDeleted', undefined, 'classGone'],
+  ['classDeleted', 'live', 'limit'],
+  ['limit', 'deleted', 'classDeleted'],
+  ['limit', 'erased', 'classGone'],
+  ['lapsed', 'live', 'limit'],
+  ['setAside', 'deleted', 'setAside'],
+] as const)('refused as %s, in a class that is now %s, the obstacle is %s', (reason, presence, obstacle) => {
+  const notSaved = [entry({ reason })];
+  expect(obstacleTo(groupHeldChanges(notSaved)[0], presence, { notSaved, canWrite: true })).toBe(obstacle);
+});
+
+test('objects wait for a class that is itself held', () => {
+  const notSaved = [entry({ kind: 'classes', reason: 'tooManyClasses' }), entry({ reason: 'classDeleted' })];
+  const obstacles = groupHeldChanges(notSaved).map((held) => obstacleTo(held, undefined, { notSaved, canWrite: true }));
+  expect(obstacles).toEqual(['tooManyClasses', 'classNotSaved']);
 });

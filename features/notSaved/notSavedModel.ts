@@ -1,14 +1,20 @@
 import {
   byOrder,
+  createId,
+  createShortId,
   groupBy,
   isLive,
   isUnderstood,
   readValue,
+  type Presence,
   type Property,
   type StoredObject,
   type Values,
 } from '@rowlark/core';
-import type { NotSavedEntry } from '../../services/store/types';
+import { needsAPerson } from '../../services/store/retrying';
+import type { Change } from '../../services/store/save';
+import type { AccountSnapshot } from '../../services/store/snapshot';
+import type { NotSavedEntry, NotSavedReason } from '../../services/store/types';
 
 /** All that one class has waiting for one reason. */
 export interface HeldChanges extends Pick<NotSavedEntry, 'classId' | 'className' | 'reason' | 'detail'> {
@@ -58,4 +64,40 @@ export function groupHeldChanges(notSaved: readonly NotSavedEntry[]): HeldChange
       ...rescue(stored.filter(isLive), [...known.values()].sort(byOrder)),
     };
   });
+}
+
+export type Obstacle = NotSavedReason | 'classGone' | 'classNotSaved';
+
+/** What holds the changes back now. Their class may have been deleted, erased or restored since they were refused. */
+export function obstacleTo(
+  { classId, reason, entries }: HeldChanges,
+  classPresence: Presence | undefined,
+  { notSaved, canWrite }: Pick<AccountSnapshot, 'notSaved' | 'canWrite'>,
+): Obstacle {
+  const bringsClass = (entry: NotSavedEntry): boolean =>
+    entry.kind === 'classes' &&
+    entry.classId === classId &&
+    !['classDeleted', 'erasedElsewhere'].includes(entry.reason);
+  if (reason === 'propertyChanged') return reason;
+  if (classPresence === 'erased' || (!classPresence && !notSaved.some(bringsClass))) return 'classGone';
+  if (needsAPerson(reason) || entries.some(bringsClass)) return reason;
+  if (classPresence !== 'live') return classPresence ? 'classDeleted' : 'classNotSaved';
+  if (!canWrite) return 'lapsed';
+  // With their class and a plan back, they would have gone out if there were room.
+  return reason === 'classDeleted' || reason === 'lapsed' ? 'limit' : reason;
+}
+
+/** A class with the properties that the held objects had, and with those objects. */
+export function changeToNewClass({ entries, properties, objects }: HeldChanges, name: string): Change {
+  const classId = createId();
+  const columns = properties.map((property) => ({ property, id: createShortId() }));
+  return {
+    classes: [{ id: classId, name }],
+    properties: columns.map(({ property, id }, order) => ({ id, classId, order, name: property.name, type: property.type, format: property.format })),
+    objects: objects.map(({ values }) => ({
+      classId,
+      values: Object.fromEntries(columns.map(({ property, id }) => [id, values[property.id] ?? null])),
+    })),
+    media: entries.flatMap(({ media }) => media),
+  };
 }

@@ -18,7 +18,7 @@ import { suggestTier } from './suggestTier';
 import { useCheckout } from './useCheckout';
 
 const countSchema = z.coerce.number().int().min(0).catch(0);
-const paramsSchema = z.object({ reason: z.string().catch(''), added: countSchema, skipped: countSchema });
+const paramsSchema = z.object({ reason: z.string().catch(''), added: countSchema, skipped: countSchema, needed: countSchema });
 
 const MILD_SETBACKS: Setback[] = ['pending', 'nothingToRestore', 'unconfirmed'];
 
@@ -29,7 +29,7 @@ export function PaywallScreen(): ReactNode {
   const plan = usePlan();
   const billedBy = useBillingStore();
   const { place, underWay, setback } = useCheckout();
-  const [tier, setTier] = useState(() => suggestTier(plan, params.skipped));
+  const [tier, setTier] = useState(() => suggestTier(plan, params.skipped + params.needed));
   const offers = useQuery({
     queryKey: ['offers'],
     queryFn: billing ? () => billing.getOffers() : skipToken,

@@ -9,7 +9,7 @@ import { useAccountDeletion } from '../../context/leaving';
 import { ManageSubscriptionRow } from './components/ManageSubscriptionRow';
 
 export function DeleteAccountScreen(): ReactNode {
-  const { profile, classes, usedObjects } = useSnapshot((snapshot) => snapshot);
+  const { profile, classes, usedObjects, unsent } = useSnapshot((snapshot) => snapshot);
   const { mutate, isPending, isError } = useAccountDeletion();
   const { confirm } = useFeedback();
   const { t } = useTranslation();
@@ -55,7 +55,14 @@ export function DeleteAccountScreen(): ReactNode {
           note={t('settings.deletion.objectsNote')}
         />
         <ListRow icon="images-outline" title={t('settings.deletion.media')} />
-        <ListRow icon="key-outline" title={t('settings.deletion.sessions')} />
+        {unsent > 0 ? (
+          <ListRow
+            icon="cloud-offline-outline"
+            title={t('settings.deletion.unsent', { count: unsent })}
+            onPress={() => router.push('/sync')}
+          />
+        ) : null}
+        <ListRow icon="key-outline" title={t('settings.deletion.sessions')} note={t('settings.deletion.sessionsNote')} />
       </Card>
     </Screen>
   );

@@ -35,7 +35,7 @@ export function SettingsScreen(): ReactNode {
       <SectionTitle title={t('settings.data.title')} />
       <Card>
         <ListRow
-          icon="cloud-done-outline"
+          icon="sync-outline"
           title={t('settings.data.sync')}
           note={t('settings.data.syncNote')}
           onPress={() => router.push('/sync')}

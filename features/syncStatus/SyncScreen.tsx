@@ -1,4 +1,4 @@
-import { DATE_PRECISIONS, sumOf, toWallTime } from '@rowlark/core';
+import { DATE_PRECISIONS, toWallTime } from '@rowlark/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -35,7 +35,7 @@ function LastSyncRow(): ReactNode {
 export function SyncScreen(): ReactNode {
   const { kind, icon, tone, title, waiting } = useSyncStatus();
   const { stuckItem } = useSyncState();
-  const held = useSnapshot(({ notSaved }) => sumOf(notSaved, ({ records }) => records.length));
+  const held = useSnapshot((snapshot) => snapshot.held);
   const syncing = useMutation({ mutationFn: useSyncActions().syncNow });
   const refreshControl = usePullToRefresh();
   const palette = usePalette();

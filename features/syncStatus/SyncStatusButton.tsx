@@ -1,27 +1,42 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { CORNERS, SIZES, TEXT_GROWTH } from '../../theme';
 import { useSyncStatus } from './useSyncStatus';
 
-// An ordinary save reaches the server sooner, so the cloud does not flicker at each one.
+// An ordinary save reaches the server sooner, and meanwhile the cloud only loses its tick.
 const QUIET_MS = 1_500;
 const LARGEST_COUNT = 99;
 
+function useHasLasted(isTrue: boolean, milliseconds: number): boolean {
+  const [hasLasted, setHasLasted] = useState(false);
+  useEffect(() => {
+    if (!isTrue) return undefined;
+    const timer = setTimeout(() => setHasLasted(true), milliseconds);
+    return () => {
+      clearTimeout(timer);
+      setHasLasted(false);
+    };
+  }, [isTrue, milliseconds]);
+  return isTrue && hasLasted;
+}
+
 /** The cloud in a header, which opens Sync. */
 export function SyncStatusButton(): ReactNode {
-  const { kind, icon, tone, title, waiting } = useSyncStatus(QUIET_MS);
+  const { kind, icon, tone, title, waiting } = useSyncStatus();
+  const isSlow = useHasLasted(waiting > 0, QUIET_MS);
   const { t } = useTranslation();
-  const isQuiet = kind === 'saved';
+  const isSending = kind === 'waiting' && !isSlow;
+  const isQuiet = kind === 'saved' || isSending;
   return (
     <Touchable
       aria-label={t('syncStatus.button', { status: title })}
       onPress={() => router.push('/sync')}
       style={styles.target}
     >
-      <Icon name={icon} size={22} tone={isQuiet ? 'secondary' : tone} />
+      <Icon name={isSending ? 'cloud-outline' : icon} size={22} tone={isQuiet ? 'secondary' : tone} />
       {isQuiet || waiting === 0 ? null : (
         <Text variant="label" tone={tone} isNumeric maxFontSizeMultiplier={TEXT_GROWTH.bar}>
           {waiting > LARGEST_COUNT ? `${LARGEST_COUNT}+` : waiting}

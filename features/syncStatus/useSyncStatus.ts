@@ -1,13 +1,12 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/ui';
 import { useSnapshot, useSyncState } from '../../context/account';
-import { listOwnFiles } from '../../services/media/ownFiles';
 import type { Tone } from '../../theme';
 
 const LOOKS = {
   saved: { icon: 'cloud-done-outline', tone: 'success' },
   waiting: { icon: 'cloud-upload-outline', tone: 'primary' },
+  awaitingPlan: { icon: 'cloud-offline-outline', tone: 'warning' },
   offline: { icon: 'cloud-offline-outline', tone: 'secondary' },
   unreachable: { icon: 'cloud-offline-outline', tone: 'secondary' },
   attention: { icon: 'alert-circle-outline', tone: 'error' },
@@ -21,39 +20,23 @@ interface SyncStatus {
   icon: IconName;
   tone: Tone;
   title: string;
+  /** The changes that need no one's attention, and go out by themselves. */
   waiting: number;
 }
 
-function useHasLasted(isTrue: boolean, milliseconds: number): boolean {
-  const [hasLasted, setHasLasted] = useState(false);
-  useEffect(() => {
-    if (!isTrue) return undefined;
-    const timer = setTimeout(() => setHasLasted(true), milliseconds);
-    return () => {
-      clearTimeout(timer);
-      setHasLasted(false);
-    };
-  }, [isTrue, milliseconds]);
-  return isTrue && (hasLasted || milliseconds === 0);
-}
-
-/** Changes count as waiting only once they have waited for `quietMs`. */
-export function useSyncStatus(quietMs = 0): SyncStatus {
+export function useSyncStatus(): SyncStatus {
   const { isOnline, isServerReachable, needsUpdate, stuckItem } = useSyncState();
-  const waiting = useSnapshot((snapshot) => snapshot.waiting);
-  const hasRefusals = useSnapshot(
-    ({ notSaved, local }) =>
-      notSaved.length > 0 || listOwnFiles(local).some(({ isSaved, failure }) => isSaved && failure),
-  );
-  const isSlow = useHasLasted(waiting > 0, quietMs);
+  const { unsent, awaitingPlan, waiting: sendable } = useSnapshot((snapshot) => snapshot);
+  const waiting = sendable + awaitingPlan;
   const { t } = useTranslation();
 
   function kindOf(): StatusKind {
     if (needsUpdate) return 'outdated';
-    if (hasRefusals || stuckItem) return 'attention';
+    if (unsent > waiting || stuckItem) return 'attention';
+    if (awaitingPlan > 0) return 'awaitingPlan';
     if (!isOnline) return 'offline';
     if (!isServerReachable) return 'unreachable';
-    return isSlow ? 'waiting' : 'saved';
+    return unsent > 0 ? 'waiting' : 'saved';
   }
 
   const kind = kindOf();

@@ -30,10 +30,17 @@ export const paywall = {
   noOffers: 'The store’s prices could not be loaded. Check your connection.',
   limit: {
     title: 'Your plan is full',
+    tight: 'Too little room at {{used, number}} of {{cap, number}}',
     summary: '{{added}} added, {{skipped}} skipped (limit)',
     upgrade:
       'Your plan holds {{cap, number}} objects. Choose a larger one, or delete objects that you no longer need.',
     largest: 'The largest plan holds {{cap, number}} objects. Export and delete some to make room.',
+  },
+  misfit: {
+    title_one: '{{count, number}} object does not fit',
+    title_other: '{{count, number}} objects do not fit',
+    upgrade: 'You use {{used, number}} of {{cap, number}}. Make room for {{excess, number}} more, or choose a larger plan.',
+    largest: 'You use {{used, number}} of {{cap, number}}. Export and delete some to make room for {{excess, number}} more.',
   },
   lapse: {
     none: { title: 'No plan yet', message: 'Choose a plan to create classes and add objects.' },

@@ -31,15 +31,13 @@ export const settings = {
   version: 'Rowlark {{version}}',
   signOut: {
     label: 'Sign out',
-    synced: {
-      title: 'Sign out?',
-      message: 'Your data is safe on the server. It is removed from this device until you sign in again.',
-    },
-    unsent: {
-      title: 'Sign out with unsent changes?',
-      message:
-        'Some changes have not reached the server. They stay on this device and are sent when you next sign in to this account here.',
-    },
+    title_zero: 'Sign out?',
+    title: 'Sign out with unsent changes?',
+    message_zero: 'Your data is safe on the server. It is removed from this device until you sign in again.',
+    message_one:
+      '{{count, number}} change has not reached the server. Your data stays on this device, and syncing goes on when you next sign in to this account here.',
+    message_other:
+      '{{count, number}} changes have not reached the server. Your data stays on this device, and syncing goes on when you next sign in to this account here.',
   },
   deletion: {
     title: 'Delete account',
@@ -48,7 +46,10 @@ export const settings = {
     classes_other: '{{count, number}} classes, with their views and feeds',
     objectsNote: 'And everything in Recently deleted',
     media: 'All pictures and movies',
+    unsent_one: '{{count, number}} change that is only on this device',
+    unsent_other: '{{count, number}} changes that are only on this device',
     sessions: 'Your sign-in on every device',
+    sessionsNote: 'Each removes its copy of your data when it is next online',
     billingTitle: 'This does not end store billing',
     billing:
       'If you subscribed through the App Store or Google Play, cancel there too, or you will still be charged.',

@@ -1,10 +1,9 @@
 import type { MediaFailure, MediaKind, Patch } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../steps';
-import { UNSENT_LOCAL_PREFIX } from '../store/snapshot';
 import type { DeviceState } from '../store/types';
 
 // A file counts as waiting work only once a save has referred to it.
-const SAVED_PREFIX = `${UNSENT_LOCAL_PREFIX}media:`;
+const SAVED_PREFIX = 'unsent:media:';
 const DRAFT_PREFIX = 'draft:media:';
 
 type Local = DeviceState['local'];

@@ -1,8 +1,15 @@
 import { mediaKeyForUrl, type MediaSource, type Patch } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../steps';
+import type { DeviceState } from './types';
 
 export function isFeedOwned({ feedId }: Patch): boolean {
   return Boolean(feedId);
+}
+
+/** A feed's next run makes up for a removal, and for a row in replace mode. What it appended cannot be fetched again. */
+export function isExpendable({ visible }: DeviceState, { feedId, presence }: Patch): boolean {
+  if (!feedId) return false;
+  return presence === 'erased' || visible.feeds.get(feedId)?.mode === 'replace';
 }
 
 export function* mediaUsedBy(patches: readonly Patch[], media: readonly MediaSource[]): Steps<MediaSource[]> {

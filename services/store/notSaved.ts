@@ -16,7 +16,7 @@ import {
   type RecordOf,
 } from '@rowlark/core';
 import { filterInSteps, forEachInSteps, type Steps } from '../steps';
-import { appended, isFeedOwned, mediaUsedBy } from './batches';
+import { appended, isExpendable, mediaUsedBy } from './batches';
 import { patchChains, replacePatches } from './outbox';
 import type { DeviceState, NotSavedEntry, StateChange } from './types';
 
@@ -102,7 +102,7 @@ export function withoutSuperseded(
 
 /**
  * Takes every unsent patch of the rejected records out of the outbox, and keeps the records in Not saved as the user
- * last saw them. A feed's own objects are just dropped.
+ * last saw them. What a feed can fetch again is just dropped.
  */
 export function* moveToNotSaved(
   state: DeviceState,
@@ -114,7 +114,7 @@ export function* moveToNotSaved(
   const rejected: Rejected[] = [];
   yield* forEachInSteps([...rejections], ([id, rejection]) => {
     const [record, chain] = [state.visible[kind].get(id), chains.get(id)];
-    if (!record || !chain || isFeedOwned(record)) return;
+    if (!record || !chain || isExpendable(state, record)) return;
     rejected.push({ record, rejection, fields: [...new Set(chain.flatMap(fieldsOf))] });
   });
   const media = state.outbox.flatMap((item) => item.media);
@@ -160,7 +160,7 @@ export function* lostValueEntries(
   if (unsent.kind !== 'objects' || !isLive(before) || before === after) return [];
   if (!isUnderstood('properties', before) || !isUnderstood('properties', after)) return [];
   const records = yield* filterInSteps(unsent.records as RecordOf<'objects'>[], (object) => {
-    if (object.classId !== before.classId || !isLive(object) || isFeedOwned(object)) return false;
+    if (object.classId !== before.classId || !isLive(object) || isExpendable(state, object)) return false;
     const synced = state.mirror.objects.get(object.id);
     if (!isUnderstood('objects', object) || !isUnderstood('objects', synced ?? object)) return false;
     const value = readValue(object, before);

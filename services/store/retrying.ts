@@ -17,6 +17,10 @@ const NEEDS_A_PERSON: readonly NotSavedReason[] = [
   'erasedElsewhere',
 ];
 
+export function needsAPerson(reason: NotSavedReason): boolean {
+  return NEEDS_A_PERSON.includes(reason);
+}
+
 /** The rest of an edit whose value was lost to a changed property is already saved. */
 export function canRetry({ reason }: NotSavedEntry): boolean {
   return reason !== 'propertyChanged';
@@ -81,7 +85,7 @@ export function* retryWhatFits(state: DeviceState, now: number): Steps<StateChan
   const fitting: NotSavedEntry[] = [];
   for (const entry of state.notSaved) {
     const [first] = entry.records;
-    if (!first || NEEDS_A_PERSON.includes(entry.reason)) continue;
+    if (!first || needsAPerson(entry.reason)) continue;
     const admitted = new Set<string>();
     for (const { writes } of account.apply(entry.kind, entry.records, first)) {
       if (writes.length === 0) break;

@@ -3,6 +3,7 @@ import {
   EMPTY_REPORT,
   RECORD_KINDS,
   reportOf,
+  sumOf,
   type AccountState,
   type Batch,
   type Edit,
@@ -34,9 +35,18 @@ export interface SaveResult extends WriteReport {
 }
 
 export class SaveRefusedError extends Error {
-  constructor(readonly refusal: Refusal) {
+  constructor(
+    readonly refusal: Refusal,
+    /** How many objects the classes that it restores would bring back. */
+    readonly roomNeeded: number,
+  ) {
     super(`The change was refused: ${refusal.detail ?? refusal.reason}`);
   }
+}
+
+function objectsRestoredBy({ classes = [] }: Change, { usage }: AccountState): number {
+  const restored = classes.flatMap(({ id = '', presence = 'live' }) => (presence === 'live' && usage.get(id)) || []);
+  return sumOf(restored, ({ isLive, liveObjects }) => (isLive ? 0 : liveObjects));
 }
 
 /** Runs a change through the same rules as the server will, and returns what to queue and what to show. */
@@ -56,7 +66,7 @@ export function* planSave(
     const refused: Refusal[] = [];
     for (const outcome of account.apply(kind, edits, stamp)) {
       const refusal = outcome.refused.find(({ reason }) => kind !== 'objects' || reason !== 'limit');
-      if (refusal) throw new SaveRefusedError(refusal);
+      if (refusal) throw new SaveRefusedError(refusal, objectsRestoredBy(change, current));
       writes.push(...outcome.writes.filter(({ patch }) => patch));
       refused.push(...outcome.refused);
       yield kind === 'objects' ? (writes.length + refused.length) / edits.length : 0;

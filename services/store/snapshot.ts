@@ -10,19 +10,15 @@ import {
   type UserProfile,
 } from '@rowlark/core';
 import type { Steps } from '../steps';
-import { isFeedOwned } from './batches';
 import { createClassReader, type ClassData, type ClassReader } from './classData';
 import { visibleAccount } from './deviceState';
 import { createLinker } from './links';
-import { sendableItems } from './outbox';
 import type { DeviceState, NotSavedEntry, OutboxItem } from './types';
+import { findUnsentWork, type UnsentWork } from './unsent';
 
 export type { ClassData };
 
-/** Local entries whose key starts with this count as work that the server does not have yet. */
-export const UNSENT_LOCAL_PREFIX = 'unsent:';
-
-export interface AccountSnapshot {
+export interface AccountSnapshot extends UnsentWork {
   profile: UserProfile;
   /** False until the account's data has arrived on this device for the first time. */
   hasPulled: boolean;
@@ -38,20 +34,8 @@ export interface AccountSnapshot {
   newerClassCount: number;
   assets: ReadonlyMap<string, MediaAsset>;
   outbox: readonly OutboxItem[];
-  /** How many of the user's changes are still on their way to the server. */
-  waiting: number;
   notSaved: readonly NotSavedEntry[];
   local: ReadonlyMap<string, unknown>;
-}
-
-const countHandPatches = memoize(
-  ({ patches }: OutboxItem) => patches.filter((patch) => !isFeedOwned(patch)).length,
-  new WeakMap(),
-);
-
-function countWaiting(state: DeviceState): number {
-  const files = [...state.local.keys()].filter((key) => key.startsWith(UNSENT_LOCAL_PREFIX));
-  return sumOf(sendableItems(state), countHandPatches) + files.length;
 }
 
 interface SnapshotReader {
@@ -92,15 +76,10 @@ export function createSnapshotReader(): SnapshotReader {
         newerClassCount: stored.length - all.length,
         assets: state.assets,
         outbox: state.outbox,
-        waiting: countWaiting(state),
+        ...findUnsentWork(state),
         notSaved: state.notSaved,
         local: state.local,
       };
     },
   };
-}
-
-/** Whether removing the account's data from this device would lose anything. */
-export function hasUnsentWork({ waiting, notSaved }: AccountSnapshot): boolean {
-  return waiting > 0 || notSaved.length > 0;
 }

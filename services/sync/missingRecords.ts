@@ -1,13 +1,15 @@
 import {
   classIdOf,
   compareVersions,
+  isDeepEqual,
+  memoize,
   patchBetween,
   RECORD_KINDS,
   type Patch,
   type RecordOf,
 } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../steps';
-import { isFeedOwned, mediaUsedBy } from '../store/batches';
+import { mediaUsedBy } from '../store/batches';
 import { noChanges } from '../store/deviceState';
 import { itemOf } from '../store/outbox';
 import type { DeviceState, OutboxItem, RecordChanges } from '../store/types';
@@ -21,20 +23,41 @@ interface MissingRecords {
   forgotten: RecordChanges;
 }
 
+function lastWriteBy(feedId: string, objects: readonly Patch[]): string {
+  const written = objects.filter((object) => object.feedId === feedId);
+  return written.reduce((last, { updatedAt }) => (updatedAt > last ? updatedAt : last), '');
+}
+
+/**
+ * The server soon forgets what a feed has erased. So a row that it lacks is lost only if the feed appends, and cannot
+ * have erased any since this device last heard of it.
+ */
+function areMissingRowsLost({ mirror, visible }: DeviceState, pulled: Pulled, feedId: string): boolean {
+  const known = mirror.feeds.get(feedId);
+  if (known?.mode !== 'append') return false;
+  const newer = pulled.feeds.find((feed) => feed.id === feedId && compareVersions(feed, known) > 0);
+  if (newer && !isDeepEqual([newer.mode, newer.options], [known.mode, known.options])) return false;
+  if (known.options.keepNewest === null) return true;
+  return lastWriteBy(feedId, pulled.objects) <= lastWriteBy(feedId, visible.objects.ofClass(known.classId));
+}
+
 /** The mirror's records that a whole pull would drop or roll back without a newer stamp. */
 export function findMissingRecords(
-  { mirror, pull }: DeviceState,
+  state: DeviceState,
   pulled: Pulled,
   changes: RecordChanges,
 ): MissingRecords {
+  const { mirror, pull } = state;
   const missing = { lost: noChanges(), forgotten: noChanges() };
   if (!pulled.isWhole) return missing;
   const erased = erasedClassIds(pulled);
   const missedTombstones = (pull.cursor ?? 0) < pulled.forgottenVersion;
+  const losesRows = memoize((feedId: string) => areMissingRowsLost(state, pulled, feedId));
   for (const kind of RECORD_KINDS) {
     for (const held of mirror[kind].all()) {
       const record = changes[kind].get(held.id);
-      if (isFeedOwned(held) || erased.has(classIdOf(held))) continue;
+      const { feedId }: Patch = held;
+      if ((feedId && !losesRows(feedId)) || erased.has(classIdOf(held))) continue;
       if (!record && missedTombstones) missing.forgotten[kind].set(held.id, held);
       else if (!record || compareVersions(held, record) > 0) missing.lost[kind].set(held.id, held);
     }

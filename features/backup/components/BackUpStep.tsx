@@ -2,10 +2,12 @@ import { calendarDayAt, LIMITS, sumOf, toMegabytes } from '@rowlark/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HeldChangesOption } from '../../../components/HeldChangesOption';
 import { Screen, TopBar } from '../../../components/layout';
 import { Button, Card, ListRow, Notice, SectionTitle, Select, SwitchRow, Text } from '../../../components/ui';
 import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useSnapshot } from '../../../context/account';
+import { useFileContent } from '../../../context/heldChanges';
 import { useMediaFiles } from '../../../context/media';
 import { useServices } from '../../../context/services';
 import { useDeliverFile } from '../../../hooks/useShareFile';
@@ -43,12 +45,14 @@ function Outcome({ result, error }: Job<{ delivery: Delivery; unfetched: number 
 export function BackUpStep({ children }: PropsWithChildren): ReactNode {
   const [classId, setClassId] = useState(useLocalSearchParams<{ classId?: string }>().classId);
   const [withMedia, setWithMedia] = useState(true);
-  const { classes: all, assets, newerClassCount } = useSnapshot((snapshot) => snapshot);
+  const content = useFileContent(classId);
+  const { assets, newerClassCount } = useSnapshot((snapshot) => snapshot);
   const files = useMediaFiles();
   const deliver = useDeliverFile();
   const { clock } = useServices();
   const { t } = useTranslation();
 
+  const all = content.classes;
   const only = all.find(({ id }) => id === classId);
   const classes = useMemo(() => (only ? [only] : all), [only, all]);
   const media = useMemo(() => usedMedia(classes, assets), [classes, assets]);
@@ -115,6 +119,7 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
           ) : null}
         </Card>
       )}
+      <HeldChangesOption content={content} disabled={isRunning} />
       {isRunning ? null : children}
     </Screen>
   );

@@ -1,13 +1,12 @@
 import { LIMIT_FIGURES, mediaKeyForUrl } from '@rowlark/core';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { SeePlansButton } from '../../../components/SeePlansButton';
 import { Button, Card, Notice, RowTexts, Text } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
+import { useClassPresence } from '../../../context/heldChanges';
 import { useSyncActions } from '../../../context/syncActions';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useDialect } from '../../../hooks/useDialect';
@@ -17,18 +16,10 @@ import { describeBatches, describeObject } from '../../../services/describeRecor
 import { csvFile, fullSheet } from '../../../services/exporting';
 import type { OutgoingFile } from '../../../services/files';
 import { canRetry } from '../../../services/store/retrying';
-import type { HeldChanges } from '../notSavedModel';
+import { obstacleTo, type HeldChanges } from '../notSavedModel';
+import { Remedy } from './Remedy';
 
 const SHOWN_OBJECTS = 3;
-
-/** The way to the screen where the cause can be mended, if there is one. */
-function Remedy({ reason, classId }: Pick<HeldChanges, 'reason' | 'classId'>): ReactNode {
-  const isRestorable = useSnapshot(({ deletedClasses }) => deletedClasses.some(({ id }) => id === classId));
-  const { t } = useTranslation();
-  if (reason === 'deletedFull' || (reason === 'classDeleted' && isRestorable))
-    return <Button label={t('recentlyDeleted.title')} onPress={() => router.push('/recently-deleted')} />;
-  return <SeePlansButton reason={reason} />;
-}
 
 interface Props {
   held: HeldChanges;
@@ -37,9 +28,11 @@ interface Props {
 }
 
 export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
-  const { entries, reason, detail, properties, objects } = held;
+  const { entries, detail, properties, objects } = held;
   const styles = useStyles();
-  const assets = useSnapshot((snapshot) => snapshot.assets);
+  const snapshot = useSnapshot((whole) => whole);
+  const { assets, cap, usedObjects: used } = snapshot;
+  const obstacle = obstacleTo(held, useClassPresence(held.classId), snapshot);
   const formatter = useFormatter();
   const [dialect] = useDialect();
   const { share, isSharing } = useShareFile();
@@ -76,7 +69,7 @@ export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
           {what}
         </Text>
       </View>
-      <Notice kind="warning" message={t(`notSaved.reasons.${reason}`, { ...LIMIT_FIGURES, detail })} />
+      <Notice kind="warning" message={t(`notSaved.reasons.${obstacle}`, { ...LIMIT_FIGURES, detail, used, cap })} />
       {objects.slice(0, SHOWN_OBJECTS).map(({ id, values }) => (
         <RowTexts
           key={id}
@@ -90,9 +83,9 @@ export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
           {t('notSaved.more', { count: objects.length - SHOWN_OBJECTS })}
         </Text>
       ) : null}
-      <Remedy reason={reason} classId={held.classId} />
+      <Remedy obstacle={obstacle} held={held} className={className} />
       <ButtonRow>
-        {entries.some(canRetry) ? (
+        {entries.some(canRetry) && obstacle !== 'classGone' ? (
           <Button look="tonal" label={t('common.retry')} isBusy={isRetrying} onPress={onRetry} />
         ) : null}
         {objects.length > 0 ? (

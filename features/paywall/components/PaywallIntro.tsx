@@ -10,18 +10,29 @@ interface Props {
   reason: string;
   added: number;
   skipped: number;
+  needed: number;
 }
 
 /** Why the paywall has opened, or else what a plan gives. Never both, so that the plans fit a small screen. */
-export function PaywallIntro({ reason, added, skipped }: Props): ReactNode {
-  const { tier, cap, standing, isActive } = usePlan();
+export function PaywallIntro({ reason, added, skipped, needed }: Props): ReactNode {
+  const { tier, cap, used, standing, isActive } = usePlan();
   const { t } = useTranslation();
+  const way = tier === PAID_TIERS.at(-1) ? 'largest' : 'upgrade';
+  const excess = used + needed - cap;
+  if (reason === 'limit' && isActive && needed > 0 && excess > 0)
+    return (
+      <Notice
+        kind="warning"
+        title={t('paywall.misfit.title', { count: needed })}
+        message={t(`paywall.misfit.${way}`, { used, cap, excess })}
+      />
+    );
   if (reason === 'limit' && isActive)
     return (
       <Notice
         kind="warning"
-        title={skipped > 0 ? t('paywall.limit.summary', { added, skipped }) : t('paywall.limit.title')}
-        message={t(tier === PAID_TIERS.at(-1) ? 'paywall.limit.largest' : 'paywall.limit.upgrade', { cap })}
+        title={skipped > 0 ? t('paywall.limit.summary', { added, skipped }) : t(used < cap ? 'paywall.limit.tight' : 'paywall.limit.title', { used, cap })}
+        message={t(`paywall.limit.${way}`, { cap })}
       />
     );
   return standing === 'lapsed' || standing === 'endingSoon' ? <LapseNotice offersPlans={false} /> : <Pitch />;
