@@ -1,10 +1,10 @@
 import type { Feed } from '@rowlark/core';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { call, type Backend, type BackendError } from '../services/backend/backend';
+import { call, type Backend, type BackendError, type SessionEnd } from '../services/backend/backend';
 import { feedsPolledHere } from '../services/feeds';
+import { clearTemporaryFiles } from '../services/platform/temporaryFiles';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
 import { useFeedPoller } from './feeds';
@@ -12,9 +12,9 @@ import { useSession } from './session';
 import { useSoleMutation } from './soleMutation';
 
 /** Returns to Sign-in once the account is closed, even if closing it failed. */
-function useLeaveAfter(): (closing: Promise<void>) => Promise<void> {
+function useLeaveAfter(): (closing: Promise<void>, cause?: SessionEnd) => Promise<void> {
   const { session, end } = useSession();
-  return (closing) => closing.finally(() => session && end(session.token));
+  return (closing, cause) => closing.finally(() => session && end(session.token, cause));
 }
 
 /** Not waited for, so that signing out works offline. A token that the server never hears of again expires. */
@@ -51,7 +51,8 @@ export function useSignOut(): () => Promise<void> {
     const keepsData = snapshot.unsent > 0;
     // A run is part of the data that stays, and goes on at the next sign-in.
     void endOnServer(backend, keepsData ? [] : feedsPolledHere(snapshot, poller.state().runs));
-    if (!keepsData) await forget();
+    if (keepsData) clearTemporaryFiles();
+    else await forget();
   }
 
   return async () => {
@@ -59,27 +60,14 @@ export function useSignOut(): () => Promise<void> {
   };
 }
 
+/** If only the answer is lost, the next request's 401 says that the account is gone. */
 export function useAccountDeletion(): UseMutationResult<void, BackendError, void> {
   const { backend, forget } = useOpenAccount();
-  const { isSignedIn } = useSession();
   const leaveAfter = useLeaveAfter();
-  const wentUnanswered = useRef(false);
-
-  // When only the answer was lost, the 401 that ends the session, before or after, is the sign that the account is gone.
-  const forgetIfGone = useCallback(() => {
-    if (wentUnanswered.current && !isSignedIn()) void forget();
-  }, [forget, isSignedIn]);
-  useEffect(() => forgetIfGone, [forgetIfGone]);
-
   return useSoleMutation({
     async mutationFn() {
       await call(backend, { method: 'DELETE', path: '/account', timeoutMs: 60_000 }, z.literal(''));
-      wentUnanswered.current = false;
-      await leaveAfter(forget());
-    },
-    onError({ code }) {
-      wentUnanswered.current ||= code === 'unreachable';
-      forgetIfGone();
+      await leaveAfter(forget(), { accountDeleted: true });
     },
   });
 }

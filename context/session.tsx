@@ -8,7 +8,9 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import type { SessionEnd } from '../services/backend/backend';
 import { watchForeground } from '../services/platform/deviceStatus';
+import { removeDeletedAccounts } from '../services/session/deviceAccounts';
 import { loadSession, saveSession, wasSignedIn } from '../services/session/savedSession';
 import { useRequiredContext } from './requiredContext';
 import { useServices } from './services';
@@ -16,15 +18,15 @@ import { useServices } from './services';
 interface SessionActions {
   begin(session: Session): void;
   /** Clears the token and nothing else. A late answer to an earlier token leaves the current session alone. */
-  end(token: string): void;
-  /** As of now, for a caller that has been unmounted. */
-  isSignedIn(): boolean;
+  end(token: string, cause?: SessionEnd): void;
 }
 
 interface SessionControl extends SessionActions {
   session: Session | undefined;
   /** No one signed out, yet the device does not give the token back. */
   isUnreadable: boolean;
+  /** The last session ended with its account. */
+  wasDeleted: boolean;
 }
 
 const SessionContext = createContext<SessionControl | undefined>(undefined);
@@ -32,23 +34,26 @@ const SessionContext = createContext<SessionControl | undefined>(undefined);
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [session, setSession] = useState(() => loadSession(services));
+  const [wasDeleted, setWasDeleted] = useState(false);
   const currentToken = useRef(session?.token);
   const isUnreadable = !session && wasSignedIn(services);
 
   const actions = useMemo((): SessionActions => {
-    function change(next: Session | undefined): void {
+    function change(next: Session | undefined, cause?: SessionEnd): void {
+      setWasDeleted(cause?.accountDeleted === true);
       saveSession(services, next);
       currentToken.current = next?.token;
       setSession(next);
     }
     return {
       begin: change,
-      end(token) {
-        if (token === currentToken.current) change(undefined);
+      end(token, cause) {
+        if (token === currentToken.current) change(undefined, cause);
       },
-      isSignedIn: () => currentToken.current !== undefined,
     };
   }, [services]);
+
+  useEffect(() => void removeDeletedAccounts(services, loadSession(services)?.profile.id), [services]);
 
   // iOS can launch the app in the background while the keychain is still locked.
   useEffect(() => {
@@ -61,7 +66,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     });
   }, [isUnreadable, services]);
 
-  const control = useMemo(() => ({ session, isUnreadable, ...actions }), [session, isUnreadable, actions]);
+  const control = useMemo(() => ({ session, isUnreadable, wasDeleted, ...actions }), [session, isUnreadable, wasDeleted, actions]);
   return <SessionContext value={control}>{children}</SessionContext>;
 }
 

@@ -31,6 +31,9 @@ export const sessionSchema = z.object({ token: z.string(), profile: profileSchem
 /** `email` is given where the caller did not name the address. */
 export const codeSentSchema = z.object({ sent: z.literal(true), email: z.string().optional() });
 
+/** Also beside the `error` of a 401, where the token's account was deleted. */
+export const accountDeletionSchema = z.object({ accountDeleted: z.boolean() });
+
 export const serverInfoSchema = z.object({
   signInProviders: z
     .array(z.string())

@@ -23,7 +23,7 @@ export function useAccountOpening(session: Session): Opening {
     const onProgress = nowAndThen((progress) => setOpening((before) => ({ ...before, progress })));
     // The file has to be closed before it is opened again.
     const opened = lastClose.current.then(() =>
-      openAccount(services, session, () => end(session.token), onProgress),
+      openAccount(services, session, (cause) => end(session.token, cause), onProgress),
     );
     opened.then(
       (account) => setOpening({ account }),

@@ -15,7 +15,7 @@ const resolver = zodResolver(signInRequestSchema);
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const signIn = useSignIn();
-  const { isUnreadable } = useSession();
+  const { isUnreadable, wasDeleted } = useSession();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: '' } });
   const { field, fieldState } = useController({ control, name: 'email' });
   const submit = handleSubmit(({ email }) => signIn.take({ claim: { email } }));
@@ -24,6 +24,7 @@ export function SignInScreen(): ReactNode {
   return (
     <SignInFrame title={t('common.appName')} message={t('signIn.tagline')}>
       {isUnreadable ? <Notice message={t('signIn.unreadable')} /> : null}
+      {wasDeleted ? <Notice message={t('signIn.accountDeleted')} /> : null}
       <TextField
         label={t('signIn.email')}
         hint={t('signIn.emailHint')}

@@ -54,7 +54,7 @@ export const legal = {
       },
       {
         heading: 'Taking it away',
-        text: 'Backup and restore, in Settings, gives you all your data. Delete account, in Settings in the app or in a browser, removes it from the server at once. Copies in the operator’s backups go when those are replaced.',
+        text: 'Backup and restore, in Settings, gives you all your data. Delete account, in Settings in the app or in a browser, removes it from the server at once, and from each of your devices when that is next online. For this the server keeps a few codes that name no one. Copies in the operator’s backups go when those are replaced.',
       },
     ],
   },

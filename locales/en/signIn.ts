@@ -14,6 +14,7 @@ export const signIn = {
   resent: 'A new code is on its way. The earlier one no longer works.',
   otherAddress: 'Use another address',
   unreadable: 'This device could not read your saved sign-in. Sign in again to get back to your data.',
+  accountDeleted: 'Your account was deleted, and its data has been removed from this device.',
   errors: {
     email: 'Enter an e-mail address, such as name@example.com.',
     code: 'Enter the six digits from the e-mail.',

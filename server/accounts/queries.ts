@@ -1,6 +1,7 @@
 import type { UserProfile } from '@rowlark/core';
 import type { Queryable } from '../database/pool';
-import { unauthorized } from '../auth/sessions';
+import { hashOf } from '../auth/secrets';
+import { refusalOfUnknown } from '../auth/sessions';
 
 interface VersionedProfile {
   profile: UserProfile;
@@ -16,7 +17,7 @@ export const NEXT_VERSION = 'greatest(version + 1, (extract(epoch FROM clock_tim
 async function queryProfile(db: Queryable, sql: string, value: string | null): Promise<VersionedProfile> {
   const { rows } = await db.query<UserProfile & { version: number }>(sql, [value]);
   // The account was deleted while this request was under way.
-  if (!rows[0]) throw unauthorized();
+  if (!rows[0]) throw await refusalOfUnknown(db, hashOf(value ?? ''));
   const { version, ...profile } = rows[0];
   return { profile, version };
 }

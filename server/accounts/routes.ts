@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { markAsDeleted } from '../auth/deletionMarks';
 import { revokeIdentities } from '../auth/social/identities';
 import type { ServerContext } from '../context';
 import { cancelAccountMedia, removeAccountFiles } from '../media/accountRemoval';
@@ -10,6 +11,7 @@ async function deleteAccount(context: ServerContext, userId: string): Promise<vo
     await cancelAccountMedia(db, userId);
     await db.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
     await db.query("DELETE FROM sign_in_steps WHERE details ->> 'email' = $1", [email]);
+    await markAsDeleted(db, userId);
     // Every other row of the account cascades from this one.
     await db.query('DELETE FROM users WHERE id = $1', [userId]);
   });

@@ -1,10 +1,13 @@
 import { signInRequestSchema, socialRequestSchema, type CodeSent, type Session } from '@rowlark/core';
 import { json, Router } from 'express';
+import { inTurn } from '../accounts/fairShare';
 import { findOrCreateAccount } from '../accounts/queries';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/errors';
 import { createRateLimit, networkOf } from '../http/rateLimit';
+import { isMarkedAsDeleted } from './deletionMarks';
 import { createEmailCodes } from './emailCodes';
+import { hashOf } from './secrets';
 import { endSession, requireSession, startSession } from './sessions';
 import { browserRoutes } from './social/browserRoutes';
 import { exchangeHandOver } from './social/exchange';
@@ -38,6 +41,12 @@ export function authRoutes(context: ServerContext): Router {
   router.post('/signout', requireSession(pool), async (request, response) => {
     await endSession(pool, request);
     response.status(204).end();
+  });
+
+  router.get('/deletions/:accountId', async (request, response) => {
+    const hash = hashOf(request.params.accountId);
+    const accountDeleted = await inTurn(pool, 'lookups', networkOf(request), () => isMarkedAsDeleted(pool, hash));
+    response.json({ accountDeleted });
   });
 
   return router;

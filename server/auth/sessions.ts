@@ -2,7 +2,8 @@ import type { Request, RequestHandler } from 'express';
 import type { Pool } from 'pg';
 import { inTurn, type Lane } from '../accounts/fairShare';
 import type { Queryable } from '../database/pool';
-import { httpError, type HttpError } from '../http/errors';
+import { HttpError } from '../http/errors';
+import { isMarkedAsDeleted } from './deletionMarks';
 import { hashOf, randomToken } from './secrets';
 
 declare module 'express-serve-static-core' {
@@ -18,10 +19,14 @@ function bearerHashOf(request: Request): Buffer {
   return hashOf(token);
 }
 
-export function unauthorized(): HttpError {
-  return httpError(401, 'unauthorized', 'Sign in to continue.', {
-    headers: { 'WWW-Authenticate': 'Bearer' },
-  });
+function unauthorized(extras = {}): HttpError {
+  const body = { error: { code: 'unauthorized', message: 'Sign in to continue.' }, ...extras };
+  return new HttpError({ status: 401, body }, { headers: { 'WWW-Authenticate': 'Bearer' } });
+}
+
+/** The 401 for a token or an account's id that is not known, by its hash. */
+export async function refusalOfUnknown(db: Queryable, hash: Buffer): Promise<HttpError> {
+  return unauthorized((await isMarkedAsDeleted(db, hash)) ? { accountDeleted: true } : {});
 }
 
 export async function startSession(db: Queryable, userId: string): Promise<string> {
@@ -37,9 +42,11 @@ export async function endSession(db: Queryable, request: Request): Promise<void>
 /** The columns of the request's session, from `sql` with its token's hash as $1. Without a session, a 401. */
 async function lookUp<T extends object>(pool: Pool, lane: Lane, request: Request, sql: string): Promise<T> {
   const hash = bearerHashOf(request);
-  const { rows } = await inTurn(pool, lane, hash.toString('base64'), () => pool.query<T>(sql, [hash]));
-  if (!rows[0]) throw unauthorized();
-  return rows[0];
+  return inTurn(pool, lane, hash.toString('base64'), async () => {
+    const { rows } = await pool.query<T>(sql, [hash]);
+    if (!rows[0]) throw await refusalOfUnknown(pool, hash);
+    return rows[0];
+  });
 }
 
 /** The version of the request's account, for as long as its session lasts. */

@@ -1,4 +1,4 @@
-import { errorBodySchema } from '@rowlark/core';
+import { accountDeletionSchema, errorBodySchema } from '@rowlark/core';
 import { z } from 'zod';
 import type { FileBytes } from '../files';
 
@@ -81,13 +81,18 @@ export function errorCodeOf(answer: BackendAnswer | undefined): string | undefin
   return errorBodySchema.safeParse(answer?.body).data?.error.code;
 }
 
+/** Why a session is over. */
+export interface SessionEnd {
+  accountDeleted: boolean;
+}
+
 /** Bound to one token for good, so that one account's requests can never go out under another's. */
-export function withToken(backend: Backend, token: string, onUnauthorized: () => void): Backend {
+export function withToken(backend: Backend, token: string, onUnauthorized: (end?: SessionEnd) => void): Backend {
   return {
     baseUrl: backend.baseUrl,
     async request(request) {
       const answer = await backend.request({ ...request, token });
-      if (answer.status === 401) onUnauthorized();
+      if (answer.status === 401) onUnauthorized(accountDeletionSchema.safeParse(answer.body).data);
       return answer;
     },
   };

@@ -153,11 +153,6 @@ export class AccountMedia {
     for (const stop of this.stops) stop();
   }
 
-  async removeAllFiles(): Promise<void> {
-    await this.folders.unsent.destroy();
-    await this.folders.seen.destroy();
-  }
-
   private async keepDraft(own: OwnFile, content: PickedFile | AsyncIterable<Uint8Array>): Promise<void> {
     const { unsent } = this.folders;
     // The entry comes first, so that no crash leaves a file that nothing knows of.

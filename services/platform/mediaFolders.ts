@@ -2,6 +2,7 @@ import { createId } from '@rowlark/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { DeviceFile, MediaFolder, MediaFolders, PickedFile } from '../media/folder';
 import { openFileBytes } from './fileBytes';
+import { TEMPORARY } from './temporaryFiles';
 
 function deviceFileOf(file: File): DeviceFile {
   return {
@@ -39,8 +40,9 @@ function openFolder(directory: Directory): MediaFolder {
       return file.exists ? deviceFileOf(file) : undefined;
     },
     async write(name, chunks) {
-      const partial = new File(Paths.cache, `${createId()}.partial`);
+      const partial = new File(Paths.cache, TEMPORARY.partialFiles, createId());
       try {
+        partial.parentDirectory.create({ idempotent: true });
         partial.create();
         for await (const chunk of chunks) partial.write(chunk, { append: true });
         await take(name, partial);

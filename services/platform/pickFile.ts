@@ -2,6 +2,7 @@ import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker
 import { File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
+import { TEMPORARY } from './temporaryFiles';
 
 export type PickedFile = Pick<DocumentPickerAsset, 'name' | 'uri' | 'file'>;
 
@@ -14,7 +15,7 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   const copyToCacheDirectory = Platform.OS !== 'android';
   const picked = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0];
   if (!picked || copyToCacheDirectory) return picked;
-  const { uri } = new File(Paths.cache, 'picked-document');
+  const { uri } = new File(Paths.cache, TEMPORARY.pickedDocument);
   // `File.copy` goes by the size of the source, which is 0 where a cloud app sends it through a pipe.
   await copyAsync({ from: picked.uri, to: uri });
   return { name: picked.name, uri };

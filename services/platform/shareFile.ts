@@ -2,6 +2,7 @@ import { createId } from '@rowlark/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { fileNameOf, type Delivery, type OutgoingFile } from '../files';
+import { TEMPORARY } from './temporaryFiles';
 
 // Another app may still be reading a file after the share sheet has closed.
 const KEEP_MS = 3_600_000;
@@ -9,7 +10,7 @@ const KEEP_MS = 3_600_000;
 export type Destination = 'shareSheet' | 'folder';
 
 function createCacheFolder(): Directory {
-  const root = new Directory(Paths.cache, 'outgoing');
+  const root = new Directory(Paths.cache, TEMPORARY.exports);
   root.create({ idempotent: true });
   for (const earlier of root.list()) if (parseInt(earlier.name, 10) < Date.now() - KEEP_MS) earlier.delete();
   const folder = new Directory(root, `${Date.now()}-${createId()}`);

@@ -1,6 +1,7 @@
 import type { Session } from '@rowlark/core';
+import memoizeOne from 'memoize-one';
 import type { AppServices } from '../appServices';
-import { withToken, type Backend } from '../backend/backend';
+import { withToken, type Backend, type SessionEnd } from '../backend/backend';
 import { AccountMedia } from '../media/accountMedia';
 import { watchForeground, watchOnline } from '../platform/deviceStatus';
 import { openMediaFolders } from '../platform/mediaFolders';
@@ -8,6 +9,7 @@ import type { Progress } from '../steps';
 import { AccountStore } from '../store/accountStore';
 import { databaseNameOf } from '../store/sqlDatabase';
 import { SyncLoop } from '../sync/syncLoop';
+import { noteAccount, removeAccountData } from './deviceAccounts';
 
 /** All that runs while an account is signed in. */
 export interface OpenAccount {
@@ -24,15 +26,16 @@ export interface OpenAccount {
 export async function openAccount(
   services: AppServices,
   { token, profile }: Session,
-  onUnauthorized: () => void,
+  onEnded: (end?: SessionEnd) => void,
   onProgress: Progress,
 ): Promise<OpenAccount> {
-  const databaseName = databaseNameOf(profile.id);
-  const database = await services.databases.open(databaseName);
+  noteAccount(services, profile.id);
+  const database = await services.databases.open(databaseNameOf(profile.id));
   const store = await AccountStore.open(database, profile, services.clock, onProgress);
   const backend = withToken(services.backend, token, onUnauthorized);
   const sync = new SyncLoop(store, backend);
-  const media = new AccountMedia(store, backend, sync, openMediaFolders(profile.id));
+  const folders = openMediaFolders(profile.id);
+  const media = new AccountMedia(store, backend, sync, folders);
   const stops = [
     watchOnline((isOnline) => sync.setOnline(isOnline)),
     watchForeground((isForeground) => sync.setForeground(isForeground)),
@@ -45,10 +48,14 @@ export async function openAccount(
     await store.close();
   }
 
-  async function forget(): Promise<void> {
-    await close();
-    await services.databases.remove(databaseName);
-    await media.removeAllFiles();
+  // Several answers may tell of one deletion.
+  const forget = memoizeOne(() => close().then(() => removeAccountData(services, profile.id, folders)));
+
+  function onUnauthorized(end?: SessionEnd): void {
+    const finish = (): void => onEnded(end);
+    // What cannot be removed now is tried again at the next launch.
+    if (end?.accountDeleted) forget().then(finish, finish);
+    else finish();
   }
 
   return { store, sync, media, backend, close, forget };

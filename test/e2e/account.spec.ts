@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import { startOpenIdProvider } from '../../dev/server/openIdProvider';
+import { startSession } from '../../server/auth/sessions';
 import { freshEmail } from '../support/accounts';
+import { mediaApi } from '../support/mediaApi';
+import { testPicture } from '../support/mediaHost';
 import { startTestServer } from '../support/testServer';
 import { WEB_BUILD } from '../support/webBuild';
 import {
@@ -14,6 +17,7 @@ import {
   text,
 } from './fixtures';
 import { buyPlan, paywall, planOption, setPurchaseResult, signOut } from './support/account';
+import { expectPicture } from './support/media';
 
 const test = base.extend({
   server: [
@@ -255,4 +259,24 @@ test('deleting the account clears the server and the device', async ({
   await expect(button(page, 'Send code')).toBeVisible();
   expect((await account.api.get('/classes')).status).toBe(401);
   for (const trace of ['Middlemarch', account.email]) expect(await deviceHolds(page, trace)).toBe(false);
+});
+
+test('a deletion elsewhere clears a device that is signed in, and one whose session had ended', async ({ page, server, account, open, openElsewhere, consoleGuard }) => {
+  consoleGuard.allow(FAILED_REQUEST);
+  const { key } = (await mediaApi(server, account).upload('picture', await testPicture())).body;
+  const { id } = await account.api.createClass('Books', { Title: 'string', Cover: 'picture' }, [['Middlemarch', key]]);
+  const token = await startSession(server.context.pool, account.id);
+  const [, tablet] = await Promise.all([open(`/class/${id}`), openElsewhere(`/class/${id}`, { ...account, token })]);
+  for (const device of [page, tablet]) await expectPicture(device, 'Cover');
+  await server.backend.request({ method: 'POST', path: '/auth/signout', token });
+  await expect(button(tablet, 'Send code')).toBeVisible();
+  expect(await deviceHolds(tablet, 'Middlemarch')).toBe(true);
+
+  await account.api.delete('/account');
+  await expect(text(page, /^Your account was deleted/)).toBeVisible();
+  await tablet.reload();
+  for (const device of [page, tablet]) {
+    await expect(async () => expect(await deviceHolds(device, 'Middlemarch')).toBe(false)).toPass();
+    expect(await device.evaluate(() => caches.keys())).toEqual([]);
+  }
 });

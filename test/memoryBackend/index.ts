@@ -15,8 +15,14 @@ const throughJson = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 export function createMemoryServer({ now = () => Date.now() } = {}) {
   const accounts: MemoryAccount[] = [];
   const sessions = new Map<string, MemoryAccount>();
+  const deletedIds = new Set<string>();
   const codes = new Map<string, string>();
-  const held = createHeldRequests((token) => sessions.get(token)?.version);
+  const held = createHeldRequests((token) => accountFor(token)?.version);
+
+  function accountFor(token: string) {
+    const account = sessions.get(token);
+    return account && !deletedIds.has(account.profile.id) ? account : undefined;
+  }
 
   function startSession(email: string) {
     let account = accounts.find(({ profile }) => profile.email === email);
@@ -43,11 +49,25 @@ export function createMemoryServer({ now = () => Date.now() } = {}) {
     return { status: 200, body: startSession(email) };
   }
 
+  function refusalOf(token: string): BackendAnswer {
+    const { status, body } = errorAnswer(401, 'unauthorized');
+    return { status, body: sessions.has(token) ? { ...body, accountDeleted: true } : body };
+  }
+
+  function deleteAccount(account: MemoryAccount): BackendAnswer {
+    accounts.splice(accounts.indexOf(account), 1);
+    deletedIds.add(account.profile.id);
+    return { status: 204, body: '' };
+  }
+
   function route(request: BackendRequest): BackendAnswer {
     const { path, token = '' } = request;
     if (path === '/auth/signin') return signIn(request.body);
-    const account = sessions.get(token);
-    if (!account) return errorAnswer(401, 'unauthorized');
+    if (path.startsWith('/auth/deletions/'))
+      return { status: 200, body: { accountDeleted: deletedIds.has(path.split('/')[3]) } };
+    const account = accountFor(token);
+    if (!account) return refusalOf(token);
+    if (path === '/account') return deleteAccount(account);
     if (path !== '/auth/signout') return routeRecords(account, request, now());
     sessions.delete(token);
     return { status: 204, body: '' };
@@ -57,8 +77,12 @@ export function createMemoryServer({ now = () => Date.now() } = {}) {
     baseUrl: 'https://rowlark.invalid',
     async request(request) {
       try {
-        if (request.path.startsWith('/changes/wait')) return await held.hold(request);
-        const account = sessions.get(request.token ?? '');
+        const { token = '' } = request;
+        if (request.path.startsWith('/changes/wait')) {
+          const answer = await held.hold(request);
+          return answer.status === 401 ? refusalOf(token) : answer;
+        }
+        const account = accountFor(token);
         if (account && request.path.startsWith('/media')) return await routeMedia(account, request, now());
         return throughJson(route(throughJson(request)));
       } catch (thrown) {

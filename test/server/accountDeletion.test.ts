@@ -35,8 +35,15 @@ test("deleting an account removes every row, file and token of it, and nothing o
 
   assert.equal((await leaving.api.delete('/account')).status, 204);
   assert.deepEqual(await leaving.media.onDisk(), []);
-  for (const token of [leaving.token, leaving.otherToken])
-    assert.equal((await apiClient(server.backend, token).get('/changes')).status, 401);
+  await apiClient(server.backend, staying.otherToken).post('/auth/signout');
+  for (const token of [leaving.token, leaving.otherToken, staying.otherToken]) {
+    const { status, body } = await apiClient(server.backend, token).get('/changes');
+    assert.deepEqual([status, Boolean(body.accountDeleted)], [401, token !== staying.otherToken]);
+  }
+  for (const { id } of [leaving, staying]) {
+    const { body } = await apiClient(server.backend).get(`/auth/deletions/${id}`);
+    assert.deepEqual(body, { accountDeleted: id === leaving.id });
+  }
   // The last row to go is the job that makes sure of the files.
   await eventually(async () => (await rowsOf(leaving)).length === 0);
   assert.deepEqual(await rowsOf(staying), stayingRows);

@@ -13,6 +13,7 @@ const PUBLIC_ROUTES = [
   'GET /ready',
   'POST /auth/signin',
   'POST /auth/social',
+  'GET /auth/deletions/:accountId',
   'GET /auth/social/start',
   'GET /auth/social/callback',
   'POST /auth/social/callback',
