@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSave } from '../context/save';
-import { changeToKeepMine, replacesOwnObjects } from '../services/feeds';
+import { changeToKeepMine, isReplacingAll } from '../services/feeds';
 import type { ClassData } from '../services/store/snapshot';
 import { Button, Notice } from './ui';
 
@@ -9,7 +9,7 @@ import { Button, Notice } from './ui';
 export function ReplacingFeedNotice({ dataClass: { name, feed } }: { dataClass: ClassData }): ReactNode {
   const save = useSave();
   const { t } = useTranslation();
-  if (feed?.state !== 'running' || !replacesOwnObjects(feed)) return null;
+  if (!feed || !isReplacingAll(feed)) return null;
   return (
     <Notice kind="warning" message={t('feed.replacing.notice', { name })}>
       <Button

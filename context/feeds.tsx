@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  changeToKeepMine,
   FeedPoller,
   feedsPolledHere,
   fetchReply,
@@ -24,6 +25,7 @@ import { useFeedback } from './feedback';
 import { useLocale } from './locale';
 import { openPaywall } from './paywall';
 import { useRequiredContext } from './requiredContext';
+import { useSave } from './save';
 
 const SCREEN_ON_KEY = 'feedsKeepScreenOn';
 
@@ -65,11 +67,30 @@ function ScreenKeeper(): ReactNode {
   return keepsScreenOn && isPolling && isForeground ? <WakeLock /> : null;
 }
 
+/** Says that "Replace all" has taken a person's objects, and offers to bring them back for good. */
+function useReplacementReport(): (feed: Feed, objectIds: string[]) => void {
+  const { store } = useOpenAccount();
+  const { toast } = useFeedback();
+  const save = useSave();
+  const { t } = useTranslation();
+  return (feed, objectIds) => {
+    const { classes, feeds } = store.state.visible;
+    toast({
+      message: t('feed.replacing.done', { name: classes.get(feed.classId)?.name, count: objectIds.length }),
+      action: {
+        label: t('feed.replaceQuestion.keepMine'),
+        onPress: () => void save(changeToKeepMine(feeds.get(feed.id) ?? feed, objectIds)),
+      },
+    });
+  };
+}
+
 /** Polls on every screen, for as long as the account is open. */
 export function FeedsProvider({ children }: PropsWithChildren): ReactNode {
   const { store } = useOpenAccount();
   const locale = useLocale();
   const { t } = useTranslation();
+  const onReplaced = useReplacementReport();
   const [poller] = useState(
     () =>
       new FeedPoller({
@@ -79,6 +100,7 @@ export function FeedsProvider({ children }: PropsWithChildren): ReactNode {
         notation: deviceNotation(locale),
         t,
         onHalt: openPaywall,
+        onReplaced,
       }),
   );
 

@@ -3,7 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { call, type Backend, type BackendError, type SessionEnd } from '../services/backend/backend';
-import { feedsPolledHere } from '../services/feeds';
+import { feedsPolledHere, lastRunFields, type LocalRuns } from '../services/feeds';
 import { clearTemporaryFiles } from '../services/platform/temporaryFiles';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
@@ -18,10 +18,12 @@ function useLeaveAfter(): (closing: Promise<void>, cause?: SessionEnd) => Promis
 }
 
 /** Not waited for, so that signing out works offline. A token that the server never hears of again expires. */
-async function endOnServer(backend: Backend, feeds: readonly Feed[]): Promise<void> {
-  const body = { state: 'stopped' };
+async function endOnServer(backend: Backend, feeds: readonly Feed[], runs: LocalRuns): Promise<void> {
   await Promise.allSettled(
-    feeds.map(({ id }) => backend.request({ method: 'PATCH', path: `/feeds/${id}`, body })),
+    feeds.map((feed) => {
+      const body = { state: 'stopped', ...lastRunFields(feed, runs) };
+      return backend.request({ method: 'PATCH', path: `/feeds/${feed.id}`, body });
+    }),
   );
   await backend.request({ method: 'POST', path: '/auth/signout' }).catch(() => undefined);
 }
@@ -49,8 +51,9 @@ export function useSignOut(): () => Promise<void> {
     await close().catch(() => undefined);
     const snapshot = store.snapshot();
     const keepsData = snapshot.unsent > 0;
+    const { runs } = poller.state();
     // A run is part of the data that stays, and goes on at the next sign-in.
-    void endOnServer(backend, keepsData ? [] : feedsPolledHere(snapshot, poller.state().runs));
+    void endOnServer(backend, keepsData ? [] : feedsPolledHere(snapshot, runs), runs);
     if (keepsData) clearTemporaryFiles();
     else await forget();
   }

@@ -15,6 +15,8 @@ const feedOptionsSchema = z.object({
   mapping: z.object({ url: httpUrlSchema, plan: importPlanSchema }).nullable(),
   keyPropertyId: propertyIdSchema.nullable(),
   keepNewest: z.int().min(FEED_KEEP_NEWEST.min).max(FEED_KEEP_NEWEST.max).nullable(),
+  /** Which rows count as the newest. Without it, those with the latest date, or else the last. */
+  newestRows: z.enum(['latestDate', 'first', 'last']).optional(),
   fetchTimePropertyId: propertyIdSchema.nullable(),
   /** "Replace all" rather than "Keep mine". */
   replacesAll: z.boolean(),

@@ -32,6 +32,7 @@ export const feedFormSchema = z.object({
   mode,
   keyPropertyId: options.shape.keyPropertyId,
   keepNewest: typedInteger(options.shape.keepNewest.unwrap()).nullable(),
+  newestRows: options.shape.newestRows.unwrap(),
   fetchTimePropertyId: options.shape.fetchTimePropertyId,
 });
 
@@ -48,6 +49,7 @@ export function draftOf(feed: Feed | undefined): FeedDraft {
     mode: saved.mode,
     keyPropertyId: saved.options.keyPropertyId,
     keepNewest: saved.options.keepNewest?.toString() ?? null,
+    newestRows: feed?.options.newestRows ?? 'latestDate',
     fetchTimePropertyId: saved.options.fetchTimePropertyId,
   };
 }

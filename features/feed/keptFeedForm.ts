@@ -2,13 +2,14 @@ import { feedSchema, type Feed } from '@rowlark/core';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { draftOf, type FeedDraft } from './feedForm';
+import { draftOf, feedFormSchema, type FeedDraft } from './feedForm';
 
 const fieldsSchema: z.ZodType<FeedDraft> = feedSchema.pick({ format: true, mode: true }).extend({
   url: z.string(),
   intervalSec: z.string(),
   keyPropertyId: z.string().nullable(),
   keepNewest: z.string().nullable(),
+  newestRows: feedFormSchema.shape.newestRows,
   fetchTimePropertyId: z.string().nullable(),
 });
 

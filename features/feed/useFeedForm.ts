@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { useFormDraft } from '../../context/formDrafts';
 import { goBack } from '../../hooks/goBack';
 import { useKeptForm } from '../../hooks/useKeptForm';
+import { lacksOrder } from '../../services/feeds';
 import type { ClassData } from '../../services/store/snapshot';
 import type { FeedSetting } from './feedChange';
 import {
@@ -90,8 +91,9 @@ export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) =>
         const chosen = PROPERTY_OPTIONS.map((name) => choices[name].find(({ id }) => id === settings[name]));
         // A property that was chosen may since have been deleted, or mapped otherwise.
         const stale = PROPERTY_OPTIONS.find((name, i) => settings[name] !== null && !chosen[i]);
-        if (!stale) return action({ settings, reading, fetchTime: chosen[1] });
-        setError(stale, { type: 'stale' });
+        const unfit = stale ?? (reading && lacksOrder(settings, reading) ? 'newestRows' : undefined);
+        if (!unfit) return action({ settings, reading, fetchTime: chosen[1] });
+        setError(unfit, { type: 'unfit' });
         onInvalid('run');
       },
       (errors) => onInvalid(errors.url || errors.intervalSec ? 'source' : 'run'),

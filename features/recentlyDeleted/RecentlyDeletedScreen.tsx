@@ -3,11 +3,13 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LongList, Screen, TopBar } from '../../components/layout';
+import { ReplacingFeedNotice } from '../../components/ReplacingFeedNotice';
 import { BlankSlate, Button, Text } from '../../components/ui';
 import { useSnapshot } from '../../context/account';
 import { useServices } from '../../context/services';
 import { goBack } from '../../hooks/goBack';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { isReplacingAll } from '../../services/feeds';
 import { DeletedActions } from './components/DeletedActions';
 import { DeletedRow } from './components/DeletedRow';
 import {
@@ -35,6 +37,8 @@ export function RecentlyDeletedScreen(): ReactNode {
   const deletions = useMemo(() => listDeletions(snapshot, now), [snapshot, now]);
   const items = useMemo(() => layOutDeletions(deletions, now), [deletions, now]);
   const chosen = useMemo(() => chosenDeletions(deletions, chosenIds), [deletions, chosenIds]);
+  // One at a time, since the footer has no room for more.
+  const replaced = chosen.find(({ dataClass }) => isReplacingAll(dataClass.feed));
   const hasChosen = chosen.length > 0;
 
   const toggle = (records: readonly { id: string }[]): void =>
@@ -65,6 +69,7 @@ export function RecentlyDeletedScreen(): ReactNode {
 
   const footer = (
     <>
+      {replaced ? <ReplacingFeedNotice dataClass={replaced.dataClass} /> : null}
       <View style={styles.line}>
         <Text
           variant={hasChosen ? 'strong' : 'caption'}

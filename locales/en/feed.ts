@@ -35,6 +35,12 @@ export const feed = {
       note: 'Older objects from this feed are removed for good.',
       field: 'Objects to keep',
     },
+    newestRows: {
+      field: 'The newest rows',
+      latestDate: 'Have the latest date',
+      first: 'Come first in a reply',
+      last: 'Come last in a reply',
+    },
     fetchTimePropertyId: {
       label: 'Store the fetch time',
       note: 'For readings that bring no time of their own.',
@@ -47,6 +53,7 @@ export const feed = {
   errors: {
     url: 'Enter an address that starts with http:// or https://.',
     wholeNumber: 'Enter a whole number from {{min, number}} to {{max, number}}.',
+    newestRows: 'The reply has no date. Say whether its newest rows come first or last.',
     property: 'Choose a property, or turn this option off.',
   },
   reply: {
@@ -107,6 +114,7 @@ export const feed = {
     elsewhere: 'Started on another device',
     error: 'Error',
     lastRun: 'Last run {{time}}',
+    lastStored: 'Last rows stored {{time}}',
     noRun: 'No run yet',
     rowCount: 'Rows fetched',
     objectCount: 'Objects from feed',
@@ -142,6 +150,7 @@ export const feed = {
     added: '{{count, number}} added',
     updated: '{{count, number}} updated',
     removed: '{{count, number}} removed',
+    replaced: '{{count, number}} of yours moved to Recently deleted',
     limit: '{{count, number}} skipped (limit)',
     lapsed: '{{count, number}} skipped (no subscription)',
     brokenRows: '{{count, number}} skipped (too many cells)',
@@ -164,6 +173,7 @@ export const feed = {
       'No column of the reply is mapped to a property. Check the format, or map the columns with Test.',
     needsEncoding: 'The reply is not UTF-8 text. Choose its encoding with Test.',
     keyMissing: 'The reply has no column for the key property.',
+    orderUnknown: 'The reply has no date to tell its newest rows by. Under “Keep only the newest”, say whether they come first or last.',
     notStored: 'This device could not store the rows. Free some space.',
   },
 };

@@ -188,13 +188,30 @@ describe('the plan', () => {
 });
 
 describe('devices', () => {
-  test('a restart resumes the polling', async () => {
+  test('a restart keeps the last run, and resumes the polling when the interval is up', async () => {
     const { device, clock, openDevice } = await createFeedScene(TYPES);
-    await device.start();
-    device.close();
-    const restarted = await openDevice(device.databases);
-    await clock.pass(5);
-    expect([device.source.requestCount, restarted.source.requestCount]).toEqual([1, 2]);
+    await device.start({ intervalSec: 3_600 });
+    const launches = [device];
+    for (let restart = 0; restart < 3; restart++) {
+      launches.at(-1)!.close();
+      launches.push(await openDevice(device.databases));
+      await clock.pass(20);
+    }
+    const counts = () => launches.map(({ source }) => source.requestCount);
+    expect([counts(), launches.at(-1)!.status().last]).toEqual([[1, 0, 0, 0], device.status().last]);
+    await clock.pass(3_540);
+    expect(counts()).toEqual([1, 0, 0, 1]);
+  });
+
+  test('the one that stops a feed from afar learns of its last run', async () => {
+    const { device: phone, clock, openDevice } = await createFeedScene(TYPES);
+    phone.answerWith(numbered(12));
+    await phone.start().then(phone.sync);
+    const tablet = await openDevice();
+    await clock.pass(1);
+    await tablet.store.save({ feeds: [{ id: tablet.dataClass().feed!.id, state: 'stopped' }] });
+    await tablet.sync().then(phone.sync).then(phone.sync).then(tablet.sync);
+    expect(tablet.status()).toMatchObject({ phase: 'stopped', last: { message: '12 added' } });
   });
 
   test('a stop that a lapse kept from being saved reaches the others after the renewal', async () => {

@@ -1,11 +1,11 @@
-import { createId, FEED_MESSAGE_LENGTH, justAfter, type Feed } from '@rowlark/core';
+import { createId, justAfter, type Feed } from '@rowlark/core';
 import { createListeners } from '../listeners';
 import type { Steps } from '../steps';
 import { SaveRefusedError, type Change } from '../store/save';
 import type { FeedClock } from './feedClock';
 import type { fetchReply } from './fetchReply';
 import { FAILURES_UNTIL_ERROR, type TickOutcome, type TickReport } from './outcome';
-import { feedsPolledHere, runKey, statusOf, type LocalRun, type LocalRuns } from './status';
+import { feedsPolledHere, lastRunFields, runKey, type LocalRun, type LocalRuns } from './status';
 import { storeReply, type TickContext } from './storeReply';
 import { Ticker } from './ticker';
 import { lastRunOf } from './wording';
@@ -17,12 +17,14 @@ interface PollerServices extends TickContext {
   fetchReply: typeof fetchReply;
   /** Called once for a feed that the cap or a lapse has stopped. */
   onHalt(halt: NonNullable<TickReport['halt']> & { added: number }): void;
+  /** Called when "Replace all" has moved objects that a person made or edited to Recently deleted. */
+  onReplaced(feed: Feed, objectIds: string[]): void;
 }
 
 interface PollerState {
   isOnline: boolean;
   isForeground: boolean;
-  /** Stored only when a run begins or ends, so that a tick with no news writes nothing. */
+  /** Stored on this device alone, so that a tick with no news sends nothing. */
   runs: LocalRuns;
 }
 
@@ -82,26 +84,26 @@ export class FeedPoller {
   /** A lapse or a full disk refuses it. The run has ended on this device all the same. */
   private saveEnd(ended: Feed, state: Feed['state']): Promise<unknown> {
     const { store } = this.services;
-    const { last } = statusOf(ended, this.current.runs);
-    const lastRun = {
-      lastRunAt: last?.at ?? null,
-      lastMessage: last?.message.slice(0, FEED_MESSAGE_LENGTH) ?? '',
-    };
+    const lastRun = lastRunFields(ended, this.current.runs);
     function* change(): Steps<Change> {
       const feed = store.state.visible.feeds.get(ended.id);
-      if (!feed || feed.state === state || runKey(feed) !== runKey(ended)) return {};
-      // No person chose an error, so it loses to whatever one has done elsewhere.
-      const updatedAt = state === 'error' ? justAfter(feed) : undefined;
+      if (!feed || runKey(feed) !== runKey(ended)) return {};
+      const hasEnded = feed.state === state;
+      if (hasEnded && (feed.lastRunAt ?? '') >= (lastRun.lastRunAt ?? '')) return {};
+      // No person chose an error or a late report, so these lose to whatever one has done elsewhere.
+      const updatedAt = hasEnded || state === 'error' ? justAfter(feed) : undefined;
       return { feeds: [{ id: feed.id, state, updatedAt, ...lastRun }] };
     }
     return store.save(change).catch(() => undefined);
   }
 
-  /** Other devices would show these feeds as live for ever. */
+  /** Other devices would show these feeds as live for ever, or, where one of them pressed Stop, as never run. */
   private saveOverdueEnds(): void {
     for (const { feed } of this.services.store.snapshot().classes) {
-      const run = feed?.state === 'running' && this.current.runs[runKey(feed)];
-      if (run && run.state !== 'running') void this.saveEnd(feed, run.state);
+      const run = feed && this.current.runs[runKey(feed)];
+      if (!run) continue;
+      const isOverdue = feed.state === 'running' ? run.state !== 'running' : run.last && !feed.lastRunAt;
+      if (isOverdue) void this.saveEnd(feed, feed.state === 'running' ? run.state : feed.state);
     }
   }
 
@@ -118,12 +120,18 @@ export class FeedPoller {
     });
     for (const feed of feeds) {
       const key = runKey(feed);
-      const ticker =
-        this.tickers.get(key) ?? new Ticker(this.services.clock, (signal) => this.tick(key, signal));
+      const ticker = this.tickers.get(key) ?? this.createTicker(key);
       this.tickers.set(key, ticker);
       if (this.current.isOnline && this.current.isForeground) ticker.runEvery(feed.intervalSec * 1_000);
       else ticker.pause();
     }
+  }
+
+  /** After a restart, the interval still counts from the last run. */
+  private createTicker(key: string): Ticker {
+    const last = this.current.runs[key]?.last;
+    const lastStart = last ? Date.parse(last.at) : -Infinity;
+    return new Ticker(this.services.clock, (signal) => this.tick(key, signal), lastStart);
   }
 
   private async fetchAndStore(feed: Feed, signal: AbortSignal): Promise<TickOutcome> {
@@ -138,7 +146,7 @@ export class FeedPoller {
   }
 
   private async tick(key: string, signal: AbortSignal): Promise<boolean> {
-    const { clock, t, onHalt } = this.services;
+    const { clock, t, onHalt, onReplaced } = this.services;
     const feed = this.polledFeeds().find((polled) => runKey(polled) === key);
     const run = this.current.runs[key];
     if (!feed || !run) return false;
@@ -153,6 +161,8 @@ export class FeedPoller {
       failures,
       last: lastRunOf(outcome, new Date(clock.now()).toISOString(), t),
     });
+    await this.rememberRuns();
+    if (!outcome.failure && outcome.replacedIds.length > 0) onReplaced(feed, outcome.replacedIds);
     if (failures >= FAILURES_UNTIL_ERROR) await this.stop(feed, 'error');
     if (!outcome.failure && outcome.halt) {
       await this.stop(feed);

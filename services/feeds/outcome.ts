@@ -6,7 +6,7 @@ export const FAILURES_UNTIL_ERROR = 3;
 
 /** Why a tick changed nothing. */
 export type FeedFailure =
-  | { code: 'timeout' | 'tooLarge' | 'unreachable' | 'blocked' | 'keyMissing' | 'notStored' }
+  | { code: 'timeout' | 'tooLarge' | 'unreachable' | 'blocked' | 'keyMissing' | 'orderUnknown' | 'notStored' }
   | { code: 'http'; status: number }
   | { code: 'refused'; refusal: Refusal }
   | { code: 'unreadable'; problem: Problem };
@@ -17,7 +17,10 @@ export interface TickReport {
   rowCount: number;
   added: number;
   updated: number;
+  /** Of the feed's own objects. */
   removed: number;
+  /** The objects made or edited by hand that went to Recently deleted. */
+  replacedIds: string[];
   /** Rows with more cells than the header. */
   brokenRows: number;
   unreadableCells: number;

@@ -12,9 +12,9 @@ export function splitByOwner(
   };
 }
 
-/** Whether each run moves the objects that were made or edited by hand to Recently deleted. */
-export function replacesOwnObjects({ mode, options }: Feed): boolean {
-  return mode === 'replace' && options.replacesAll;
+/** Whether it is running, and each run moves the objects that were made or edited by hand to Recently deleted. */
+export function isReplacingAll(feed: Feed | undefined): boolean {
+  return feed?.state === 'running' && feed.mode === 'replace' && feed.options.replacesAll;
 }
 
 /** Turns "Replace all" into "Keep mine" while the feed runs on, and brings back what it has replaced. */

@@ -1,28 +1,26 @@
 import { holdsDates, type DataObject, type Edit, type Feed, type Values } from '@rowlark/core';
-import { matchRows, mediaAt, valuesAt, type Rows } from '../importing';
+import { mediaAt, valuesAt, type Rows } from '../importing';
 import { forEachInSteps, type Steps } from '../steps';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
-import { splitByOwner } from './ownership';
+import { agesFor, pastNewest, type Age } from './ages';
+import { addsEveryRow, matchReply, originOf } from './matchReply';
+import { isReplacingAll, splitByOwner } from './ownership';
 import type { ReadReply } from './readReply';
 
 export type TickChange = Required<Pick<Change, 'objects' | 'media'>>;
 
-/** Oldest first. Some APIs list the newest row first and some last, so a date column decides where there is one. */
-function newestRows({ columns }: Rows, rows: number[], count: number): number[] {
-  const dates = columns.find(({ property }) => holdsDates(property))?.values ?? [];
-  const byAge = (a: number, b: number): number => {
-    const [first, second] = [dates[a] ?? '', dates[b] ?? ''];
-    if (first === second) return a - b;
-    return first < second ? -1 : 1;
-  };
-  return rows.sort(byAge).slice(-count);
+/** The class, with those of its objects that wait in Not saved. */
+type TickTarget = Pick<ClassData, 'objects' | 'properties'> & { held: readonly DataObject[] };
+
+/** A row of the reply, an object of the feed, or both. */
+interface Entry {
+  row?: number;
+  object?: DataObject;
 }
 
-/** Rows past the newest N are dropped before matching, or every tick would add them only to remove them again. */
-function keptRows(reply: Rows, keepNewest: number | null): Rows {
-  if (keepNewest === null) return reply;
-  const kept = newestRows(reply, [...reply.table.lines.keys()], keepNewest);
+function onlyRows(reply: Rows, kept: readonly number[]): Rows {
+  if (kept.length === reply.rowCount) return reply;
   const columns = reply.columns.map(({ source, values, ...column }) => ({
     ...column,
     source: { ...source, cells: kept.map((row) => source.cells[row] ?? '') },
@@ -43,49 +41,64 @@ function differences({ values }: DataObject, row: Values): Values | undefined {
   return changed;
 }
 
+/** Rows past the newest N are dropped before matching, or every tick would add them only to remove them again. */
+function keptRows({ rowCount }: Rows, ageOf: (row: number) => Age, keepNewest: number): number[] {
+  const all = Array.from({ length: rowCount }, (_, row) => ({ row, age: ageOf(row) }));
+  const dropped = new Set(pastNewest(all, keepNewest));
+  return all.filter((entry) => !dropped.has(entry)).map(({ row }) => row);
+}
+
 /** The least that has to be written for a reply: nothing, where the class already holds its rows. */
 export function* planTick(
-  { id: feedId, classId, mode, options }: Feed,
-  { rows: reply, isPartial }: ReadReply,
-  { objects, properties }: Pick<ClassData, 'objects' | 'properties'>,
+  feed: Feed,
+  reply: ReadReply,
+  { objects, properties, held }: TickTarget,
   fetchedAt: string,
 ): Steps<TickChange> {
+  const { id: feedId, classId, mode, options } = feed;
   const { keyPropertyId, keepNewest, fetchTimePropertyId } = options;
-  const rows = keptRows(reply, keepNewest);
+  const ages = agesFor(feed, reply, properties);
+  const kept = keptRows(reply.rows, ages.ofRow, keepNewest ?? Infinity);
+  const rows = onlyRows(reply.rows, kept);
   const { owned, others } = splitByOwner(objects, feedId);
   // An object's row may be among the lines that were not read.
-  const holdsBack = isPartial && mode === 'replace';
-  const replacesOthers = mode === 'replace' && options.replacesAll && !holdsBack;
-  const addsEveryRow = mode === 'append' && keyPropertyId === null;
+  const holdsBack = reply.isPartial && mode === 'replace';
+  const replaced = isReplacingAll(feed) && !holdsBack ? others : [];
+  const staying = replaced.length > 0 ? [] : [...others, ...held];
+  const { fresh, paired, twins, earlier } = yield* matchReply(rows, feed, { owned, others: staying });
+  const inReply: (Entry & { row: number })[] = [...paired, ...fresh.map((row) => ({ row }))];
 
-  // An object that was edited by hand still stands for its row, which would otherwise come back as a twin.
-  const candidates = replacesOthers ? owned : [...owned, ...others];
-  const match = yield* matchRows(rows, addsEveryRow ? [] : candidates, keyPropertyId);
-  const paired = match.paired.filter(({ object }) => object.feedId === feedId);
+  function findSurplus(): Entry[] {
+    if (mode === 'replace') return holdsBack ? [] : earlier.map((object) => ({ object }));
+    if (keepNewest === null) return [];
+    const all = [
+      ...earlier.map((object, place) => ({ object, age: ages.ofObject(object, place) })),
+      ...inReply.map((entry) => ({ ...entry, age: ages.ofRow(kept[entry.row] ?? 0) })),
+    ];
+    return pastNewest(all, keepNewest);
+  }
+
+  const surplus = findSurplus();
+  const surplusRows = new Set(surplus.map(({ row }) => row));
+  const erased = [...twins, ...surplus.flatMap(({ object }) => object ?? [])];
 
   // The property may have been deleted or retyped since Start.
   const timeProperty = properties.filter(holdsDates).find(({ id }) => id === fetchTimePropertyId);
   const fetchTime = timeProperty && { [timeProperty.id]: fetchedAt };
   const blanks = blankRow(options);
   const written = new Map<number, Edit<'objects'>>();
-  yield* forEachInSteps(paired, ({ row, object }) => {
-    const values = differences(object, { ...blanks, ...valuesAt(rows, row) });
-    if (values) written.set(row, { id: object.id, feedId, values: { ...values, ...fetchTime } });
+  yield* forEachInSteps(inReply, ({ row, object }) => {
+    const fetched = valuesAt(rows, row);
+    const values = object ? differences(object, { ...blanks, ...fetched }) : fetched;
+    if (!values || surplusRows.has(row)) return;
+    const origin = addsEveryRow(feed) ? undefined : originOf(fetched, keyPropertyId);
+    written.set(row, { id: object?.id, classId, feedId, origin, values: { ...values, ...fetchTime } });
   });
-  yield* forEachInSteps(match.fresh, (row) => {
-    written.set(row, { classId, feedId, values: { ...valuesAt(rows, row), ...fetchTime } });
-  });
-
-  const inReply = new Set(paired.map(({ object }) => object));
-  const earlier = owned.filter((object) => !inReply.has(object));
-  const roomForEarlier =
-    mode === 'replace' ? 0 : (keepNewest ?? Infinity) - inReply.size - match.fresh.length;
-  const surplus = holdsBack ? [] : earlier.slice(0, Math.max(0, earlier.length - roomForEarlier));
 
   return {
     objects: [
-      ...(replacesOthers ? others : []).map(({ id }) => ({ id, presence: 'deleted' as const })),
-      ...surplus.map(({ id }) => ({ id, feedId, presence: 'erased' as const })),
+      ...replaced.map(({ id }) => ({ id, presence: 'deleted' as const })),
+      ...erased.map(({ id }) => ({ id, feedId, presence: 'erased' as const })),
       ...written.values(),
     ],
     media: mediaAt(rows, [...written.keys()]),

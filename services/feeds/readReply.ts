@@ -11,6 +11,7 @@ import {
   type TargetProperty,
 } from '../importing';
 import type { Steps } from '../steps';
+import { lacksOrder } from './ages';
 import type { OrFailure } from './outcome';
 
 type Mapping = Feed['options']['mapping'];
@@ -89,6 +90,7 @@ export function* readReply(
 
   const hasKey = rows.columns.some(({ property }) => property.id === keyPropertyId);
   if (keyPropertyId !== null && rows.rowCount > 0 && !hasKey) return { failure: { code: 'keyMissing' } };
+  if (lacksOrder({ ...options, mode: feed.mode }, rows)) return { failure: { code: 'orderUnknown' } };
   const latest = plan && withSettledLayout(withArrivedColumns(plan, rows), rows);
   return {
     rows,

@@ -1,4 +1,4 @@
-import type { Feed } from '@rowlark/core';
+import { FEED_MESSAGE_LENGTH, type Feed } from '@rowlark/core';
 import type { AccountSnapshot } from '../store/snapshot';
 
 export interface LastRun {
@@ -45,6 +45,12 @@ export function statusOf(feed: Feed | undefined, runs: LocalRuns, isOnline = tru
     failures: run.failures,
     last: run.last,
   };
+}
+
+/** The last run, as the feed's record tells other devices of it. */
+export function lastRunFields(feed: Feed, runs: LocalRuns): Pick<Feed, 'lastRunAt' | 'lastMessage'> {
+  const { last } = statusOf(feed, runs);
+  return { lastRunAt: last?.at ?? null, lastMessage: last?.message.slice(0, FEED_MESSAGE_LENGTH) ?? '' };
 }
 
 export function feedsPolledHere({ classes }: AccountSnapshot, runs: LocalRuns): Feed[] {

@@ -79,11 +79,85 @@ test('keeping the newest drops the oldest of the feed, and none made by hand', a
   expect(await tick(levels({ e: 5 }))).toBe('mine0 c3 d4 e5');
 });
 
-test('within a reply, a date column says which rows are the newest', async () => {
+test('a date column says which rows are the newest, within a reply and across replies', async () => {
   const { device, ids, tick } = await scene({ Day: 'date' });
   await device.start({ format: 'csv', options: { keepNewest: 2, keyPropertyId: ids.Day } });
-  expect(await tick('day\n2024-03-03\n2024-03-02\n2024-03-01')).toBe('2024-03-02 2024-03-03');
+  expect(await tick('day\n2024-03-03\n2024-03-02\n2024-03-01')).toBe('2024-03-03 2024-03-02');
   expect(await tick('day\n2024-03-04')).toBe('2024-03-03 2024-03-04');
+  expect(await tick('day\n2024-02-01')).toBe('2024-03-03 2024-03-04');
+});
+
+test('whichever way a source lists its events, and whenever the limit is set, the newest stay', async () => {
+  const settings = fc.record({
+    isNewestFirst: fc.boolean(),
+    hasDates: fc.boolean(),
+    keepNewest: fc.integer({ min: 1, max: 6 }),
+    newEvents: fc.array(fc.nat(3), { minLength: 3, maxLength: 3 }),
+    limitedFrom: fc.nat(2),
+  });
+  const property = fc.asyncProperty(settings, async ({ isNewestFirst, hasDates, keepNewest, newEvents, limitedFrom }) => {
+    const { device, ids, tick } = await scene({ Id: 'integer', Day: 'date' });
+    const newestRows = hasDates ? 'latestDate' : isNewestFirst ? 'first' : 'last';
+    const upTo = (last: number) => Array.from({ length: last }, (_, i) => i + 1);
+    await device.start({ options: { keyPropertyId: ids.Id } });
+    let latest = 4;
+    for (const [run, count] of newEvents.entries()) {
+      if (run === limitedFrom) await device.start({ options: { keepNewest, newestRows } });
+      latest += run > 0 ? count : 0;
+      // Two events share each day.
+      const events = upTo(latest).slice(-4).map((id) => ({ id, ...(hasDates && { day: `2024-03-${10 + (id >> 1)}` }) }));
+      await tick(isNewestFirst ? events.reverse() : events);
+    }
+    expect(new Set(device.rows().map(([id]) => id))).toEqual(new Set(upTo(latest).slice(-keepNewest)));
+  });
+  await fc.assert(property, { seed: 16, numRuns: 60 });
+});
+
+test('rows without a date are not ranked by a guess', async () => {
+  const { device, tick, message } = await scene();
+  await device.start({ options: { keepNewest: 2, newestRows: 'latestDate' } });
+  await tick(levels({ a: 1 }));
+  expect(await tick(levels({ c: 3, b: 2 }))).toBe('a1');
+  expect(message()).toMatch(/first or last/);
+});
+
+describe.each([
+  ['replace', false],
+  ['replace', true],
+  ['append', true],
+] as const)('under %s (by a key: %s)', (mode, hasKey) => {
+  const reply = levels({ a: 1, b: 2 });
+
+  async function started() {
+    const made = await scene();
+    await made.device.start({ mode, options: { keyPropertyId: hasKey ? made.ids.Id : null } });
+    await made.tick(reply).then(made.device.sync);
+    return { ...made, id: made.device.dataClass().objects[0]!.id };
+  }
+
+  test('a row that is deleted, fetched again and restored is there once', async () => {
+    const { device, tick, id } = await started();
+    await device.store.save({ objects: [{ id, presence: 'deleted' }] });
+    expect(await tick(reply)).toBe('b2 a1');
+    await device.store.save({ objects: [{ id, presence: 'live' }] });
+    expect(await tick(reply)).toBe('a1 b2');
+  });
+
+  test('an edited object still stands for its row, whatever was changed', async () => {
+    const { device, ids, tick, id } = await started();
+    await device.store.save({ objects: [{ id, values: { [ids.Id!]: 'mine', [ids.Level!]: 9 } }] });
+    expect(await tick(reply)).toBe('mine9 b2');
+  });
+});
+
+test('a keyed row that was set aside is not added a second time', async () => {
+  const { device, ids, tick } = await scene();
+  const { store } = device;
+  await device.start({ options: { keyPropertyId: ids.Id } });
+  await tick(levels({ a: 1 })).then(device.sync);
+  await tick(levels({ b: 2 })).then(() => store.setAside(store.state.outbox[0]!));
+  await tick(levels({ b: 2 })).then(() => store.retryNotSaved(store.state.notSaved));
+  expect(asText(device.rows())).toBe('a1 b2');
 });
 
 test('the fetch time is stored in the objects that a tick adds or changes', async () => {
@@ -252,9 +326,9 @@ test('in replace and key mode, any reply that comes again writes nothing', async
     await device.start({ mode, options: { keyPropertyId, keepNewest, fetchTimePropertyId: ids.Seen } });
     for (const reply of replies) {
       await tick(reply);
-      const { state } = device.store;
+      const { outbox } = device.store.state;
       await tick(reply);
-      expect(device.store.state).toBe(state);
+      expect(device.store.state.outbox).toBe(outbox);
       expect(device.status().failures).toBe(0);
       const held = device.rows().map((values) => values.slice(0, 2));
       expect(held.slice(0, mine.length)).toEqual(mine.map(Object.values));

@@ -1,6 +1,6 @@
-import { justAfter, type Feed } from '@rowlark/core';
+import { justAfter, type Feed, type StoredObject } from '@rowlark/core';
 import { countWarnings, type ImportTarget } from '../importing';
-import { runInSlices } from '../steps';
+import { runInSlices, type Steps } from '../steps';
 import type { AccountStore } from '../store/accountStore';
 import { canWrite } from '../store/deviceState';
 import type { ClassData } from '../store/snapshot';
@@ -16,6 +16,13 @@ function classOf(store: AccountStore, { classId }: Feed): ClassData {
   const dataClass = store.snapshot().classes.find(({ id }) => id === classId);
   if (!dataClass) throw new Error("The feed's class has been deleted.");
   return dataClass;
+}
+
+/** Rows that it appended and the server has not taken. Adding them again would leave twins after a retry. */
+function heldRows({ state }: AccountStore, { id, mode }: Feed): StoredObject[] {
+  const entries = state.notSaved.filter(({ kind }) => kind === 'objects' && mode === 'append');
+  const objects = entries.flatMap(({ records }) => records as StoredObject[]);
+  return objects.filter((object) => object.feedId === id && !state.visible.objects.get(object.id));
 }
 
 /** What forbids the whole tick. A tick that only passes the cap is stored as far as it fits. */
@@ -40,14 +47,16 @@ export async function storeReply(
   const read = await runInSlices(readReply(body, feed, { properties, notation, t }), { signal });
   if (read.failure) return read;
   const { rows, newMapping: mapping } = read;
-  const planned = await runInSlices(planTick(feed, read, dataClass, fetchedAt), { signal });
+  const planFor = (target: ClassData): Steps<TickChange> =>
+    planTick(target.feed ?? feed, read, { ...target, held: heldRows(store, feed) }, fetchedAt);
+  let change = await runInSlices(planFor(dataClass), { signal });
 
   let halt: TickReport['halt'];
   const saved = await store.save(function* () {
     if (signal.aborted) throw new Error('The tick was cancelled.');
     // An edit or a pull may have come between the slices.
     const latest = classOf(store, feed);
-    const change = latest === dataClass ? planned : yield* planTick(feed, read, latest, fetchedAt);
+    if (latest !== dataClass) change = yield* planFor(latest);
     halt = findHalt(store, feed, change);
     if (halt) return {};
     if (!mapping) return change;
@@ -57,11 +66,13 @@ export async function storeReply(
       feeds: [{ id: feed.id, options: { ...feed.options, mapping }, updatedAt: justAfter(feed) }],
     };
   });
+  const replacedIds = (halt ? [] : change.objects).flatMap(({ id, presence }) => (presence === 'deleted' && id) || []);
   return {
     rowCount: rows.rowCount,
     added: saved.added,
     updated: saved.updated,
-    removed: saved.deleted,
+    removed: saved.deleted - replacedIds.length,
+    replacedIds,
     brokenRows: rows.table.leftOut.filter(({ reason }) => reason === 'tooManyCells').length,
     readInPart: read.isPartial ? feed.mode : undefined,
     unreadableCells: countWarnings(rows),

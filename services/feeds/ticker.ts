@@ -4,7 +4,6 @@ import type { FeedClock } from './feedClock';
 export class Ticker {
   /** Undefined while paused, which it is at first. */
   private intervalMs: number | undefined;
-  private lastStart = -Infinity;
   private running: AbortController | undefined;
   private cancelTimer: (() => void) | undefined;
 
@@ -12,6 +11,7 @@ export class Ticker {
   constructor(
     private readonly clock: FeedClock,
     private readonly tick: (signal: AbortSignal) => Promise<boolean>,
+    private lastStart: number,
   ) {}
 
   runEvery(intervalMs: number): void {

@@ -27,9 +27,10 @@ export function describeFailure(failure: FeedFailure, t: TFunction): string {
 
 function describeReport(report: TickReport, t: TFunction): string {
   const { halt, readInPart, brokenRows } = report;
-  const counts = (['added', 'updated', 'removed', 'brokenRows', 'unreadableCells'] as const)
-    .filter((name) => report[name] > 0 || (halt && name === 'added'))
-    .map((name): string => t(`feed.report.${name}`, { count: report[name] }));
+  const figures = { ...report, replaced: report.replacedIds.length };
+  const counts = (['added', 'updated', 'removed', 'replaced', 'brokenRows', 'unreadableCells'] as const)
+    .filter((name) => figures[name] > 0 || (halt && name === 'added'))
+    .map((name): string => t(`feed.report.${name}`, { count: figures[name] }));
   if (halt) counts.splice(1, 0, t(`feed.report.${halt.reason}`, { count: halt.skipped }));
   const summary = counts.join(', ') || t('feed.report.unchanged');
   const isSaid = readInPart === 'append' && brokenRows > 0;

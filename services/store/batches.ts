@@ -12,6 +12,12 @@ export function isExpendable({ visible }: DeviceState, { feedId, presence }: Pat
   return presence === 'erased' || visible.feeds.get(feedId)?.mode === 'replace';
 }
 
+/** When the feed last wrote one of these objects. Empty if it owns none. */
+export function lastWriteBy(feedId: string, objects: readonly Patch[]): string {
+  const written = objects.filter((object) => object.feedId === feedId);
+  return written.reduce((last, { updatedAt }) => (updatedAt > last ? updatedAt : last), '');
+}
+
 export function* mediaUsedBy(patches: readonly Patch[], media: readonly MediaSource[]): Steps<MediaSource[]> {
   if (media.length === 0) return [];
   const unused = new Map<unknown, MediaSource>(media.map((source) => [mediaKeyForUrl(source), source]));

@@ -9,7 +9,7 @@ import {
   type RecordOf,
 } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../steps';
-import { mediaUsedBy } from '../store/batches';
+import { lastWriteBy, mediaUsedBy } from '../store/batches';
 import { noChanges } from '../store/deviceState';
 import { itemOf } from '../store/outbox';
 import type { DeviceState, OutboxItem, RecordChanges } from '../store/types';
@@ -21,11 +21,6 @@ interface MissingRecords {
   lost: RecordChanges;
   /** What was erased while the device was away, so long ago that even the tombstone is gone. */
   forgotten: RecordChanges;
-}
-
-function lastWriteBy(feedId: string, objects: readonly Patch[]): string {
-  const written = objects.filter((object) => object.feedId === feedId);
-  return written.reduce((last, { updatedAt }) => (updatedAt > last ? updatedAt : last), '');
 }
 
 /**

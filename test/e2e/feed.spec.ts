@@ -7,7 +7,7 @@ import type { TestAccount } from '../support/testServer';
 import { button, choose, expect, FAILED_REQUEST, field, text } from './fixtures';
 import { paywall } from './support/account';
 import { drawnPoints } from './support/chart';
-import { answer } from './support/entry';
+import { answer, saveObject } from './support/entry';
 import { feedStatus, fillFeed, passInterval, startFeed, test, tickUntil } from './support/feeds';
 import { previewRows } from './support/importing';
 import { radio, rowTitles, search, showView } from './support/views';
@@ -94,6 +94,41 @@ test('replace with "Keep mine" spares my objects, and a form outlasts the object
   await expect.poll(() => rowTitles(page)).toEqual(['a', 'd', 'mine']);
   // The page's clock has jumped, so either may count as the older.
   await expect.poll(onServer).toMatch(/^mine0 (a9 d4|d4 a9)$/);
+});
+
+test('"Replace all" says before and after that it takes my edit, and one tap keeps it', async ({ page, account, open, source }) => {
+  const { feedPath, onServer } = await createGauges(account, levels({ mine: 0 }));
+  const warning = text(page, /^A feed replaces all objects of Gauges/);
+  source.answerWith(levels({ a: 1 }));
+  await open(feedPath);
+  await startFeed(page, source.url, 'Replace');
+  await answer(page, 'Replace all');
+  await expect(feedStatus(page)).toContainText('1 added, 1 of yours moved to Recently deleted');
+  await page.goto('/recently-deleted');
+  await page.getByRole('checkbox', { name: /^mine/ }).click();
+  await expect(warning).toBeVisible();
+
+  await page.goto(feedPath.replace('/feed', ''));
+  await text(page, 'a').click();
+  await expect(warning).toBeVisible();
+  await saveObject(page, { Level: '9' });
+  await tickUntil(page, source);
+  await expect(text(page, 'The feed of Gauges moved 1 object of yours to Recently deleted')).toBeVisible();
+  await button(page, 'Keep mine').click();
+  await tickUntil(page, source, source.requests.length + 2);
+  await expect.poll(onServer).toBe('a9');
+});
+
+test('a feed that is stopped from another device shows when it last stored rows', async ({ page, account, open, openElsewhere, source }) => {
+  const { feedPath, onServer } = await createGauges(account);
+  source.answerInTurn(levels({ a: 1 }), []);
+  await open(feedPath);
+  await startFeed(page, source.url);
+  await expect.poll(onServer).toBe('a1');
+  await page.close();
+  const tablet = await openElsewhere(feedPath);
+  await button(tablet, 'Stop').click();
+  await expect(feedStatus(tablet)).toContainText(/Stopped.*Last rows stored/);
 });
 
 test('a key updates the list in place, which keeps its search and scroll position', async ({

@@ -74,6 +74,7 @@ export async function openFeedDevice(
       return source.answer(signal);
     },
     onHalt: (halt) => halts.push(halt),
+    onReplaced: () => undefined,
   });
   const close = poller.open();
   const dataClass = () => store.snapshot().classes.find(({ id }) => id === classId)!;

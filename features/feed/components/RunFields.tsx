@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import { Card, Field, PillTabs, SectionTitle, SwitchRow } from '../../../components/ui';
-import type { FeedControl, PropertyChoices } from '../feedForm';
+import { Card, Field, PillTabs, SectionTitle, Select, SwitchRow } from '../../../components/ui';
+import { feedFormSchema, type FeedControl, type PropertyChoices } from '../feedForm';
 import { PropertyOption } from './PropertyOption';
 import { WholeNumberField } from './WholeNumberField';
 
@@ -17,6 +17,7 @@ interface Props {
 export function RunFields({ control, choices, properties }: Props): ReactNode {
   const { field: mode } = useController({ control, name: 'mode' });
   const { field: keepNewest } = useController({ control, name: 'keepNewest' });
+  const newestRows = useController({ control, name: 'newestRows' });
   const { t } = useTranslation();
   return (
     <>
@@ -45,12 +46,21 @@ export function RunFields({ control, choices, properties }: Props): ReactNode {
           onChange={(isOn) => keepNewest.onChange(isOn ? '' : null)}
         />
         {keepNewest.value === null ? null : (
+          <>
           <WholeNumberField
             control={control}
             name="keepNewest"
             label={t('feed.options.keepNewest.field')}
             range={FEED_KEEP_NEWEST}
           />
+          <Select
+            label={t('feed.options.newestRows.field')}
+            choices={feedFormSchema.shape.newestRows.options.map((value) => ({ value, label: t(`feed.options.newestRows.${value}`) }))}
+            value={newestRows.field.value}
+            onChange={newestRows.field.onChange}
+            error={newestRows.fieldState.error && t('feed.errors.newestRows')}
+          />
+          </>
         )}
         <Divider />
         <PropertyOption

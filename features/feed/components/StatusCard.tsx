@@ -10,6 +10,7 @@ import { useLocale } from '../../../context/locale';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { FAILURES_UNTIL_ERROR, splitByOwner, type FeedStatus } from '../../../services/feeds';
+import { lastWriteBy } from '../../../services/store/batches';
 import { PHASE_LOOKS } from '../phaseLooks';
 
 const TO_THE_SECOND = {
@@ -57,6 +58,17 @@ export function StatusCard({ feed, objects, status }: Props): ReactNode {
   const { phase, last } = status;
   const { icon, ink } = PHASE_LOOKS[phase];
   const note = noteOf(status, t);
+  const { owned } = splitByOwner(objects, feed.id);
+
+  /** A device that did not poll has only the objects to go by, until the one that did reports. */
+  function describeLastRun(): string | undefined {
+    if (last) return t('feed.status.lastRun', { time: formatTime(toWallTime(last.at)) });
+    const storedAt = lastWriteBy(feed.id, owned);
+    if (storedAt) return t('feed.status.lastStored', { time: formatTime(toWallTime(storedAt)) });
+    return phase === 'elsewhere' ? undefined : t('feed.status.noRun');
+  }
+
+  const lastRun = describeLastRun();
 
   return (
     <Card role="group" aria-label={t('feed.status.label')}>
@@ -66,13 +78,11 @@ export function StatusCard({ feed, objects, status }: Props): ReactNode {
           <Text aria-live="polite" variant="headline">
             {t(`feed.status.${phase}`)}
           </Text>
-          {phase === 'elsewhere' ? null : (
+          {lastRun ? (
             <Text variant="caption" tone="muted" isNumeric>
-              {last
-                ? t('feed.status.lastRun', { time: formatTime(toWallTime(last.at)) })
-                : t('feed.status.noRun')}
+              {lastRun}
             </Text>
-          )}
+          ) : null}
         </View>
       </View>
       {last && !last.isTrouble ? <Text tone="secondary">{last.message}</Text> : null}
@@ -92,7 +102,7 @@ export function StatusCard({ feed, objects, status }: Props): ReactNode {
       <View style={styles.figures}>
         <Figure label={t('feed.status.rowCount')} count={last?.rowCount} />
         <View style={styles.rule} />
-        <Figure label={t('feed.status.objectCount')} count={splitByOwner(objects, feed.id).owned.length} />
+        <Figure label={t('feed.status.objectCount')} count={owned.length} />
       </View>
     </Card>
   );
