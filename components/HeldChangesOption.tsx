@@ -6,7 +6,13 @@ import { describeBatches } from '../services/describeRecords';
 import { Button, Card, Notice, SwitchRow } from './ui';
 
 /** Says how much of Not saved an export or a backup holds. Nothing while that is empty. */
-export function HeldChangesOption({ content, disabled }: { content: FileContent; disabled?: boolean }): ReactNode {
+export function HeldChangesOption({
+  content,
+  disabled,
+}: {
+  content: FileContent;
+  disabled?: boolean;
+}): ReactNode {
   const { included, leftOut, includesHeld, setIncludesHeld } = content;
   const { t } = useTranslation();
   return (

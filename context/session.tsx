@@ -66,7 +66,10 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     });
   }, [isUnreadable, services]);
 
-  const control = useMemo(() => ({ session, isUnreadable, wasDeleted, ...actions }), [session, isUnreadable, wasDeleted, actions]);
+  const control = useMemo(
+    () => ({ session, isUnreadable, wasDeleted, ...actions }),
+    [session, isUnreadable, wasDeleted, actions],
+  );
   return <SessionContext value={control}>{children}</SessionContext>;
 }
 

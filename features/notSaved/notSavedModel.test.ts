@@ -61,6 +61,8 @@ test.each([
 
 test('objects wait for a class that is itself held', () => {
   const notSaved = [entry({ kind: 'classes', reason: 'tooManyClasses' }), entry({ reason: 'classDeleted' })];
-  const obstacles = groupHeldChanges(notSaved).map((held) => obstacleTo(held, undefined, { notSaved, canWrite: true }));
+  const obstacles = groupHeldChanges(notSaved).map((held) =>
+    obstacleTo(held, undefined, { notSaved, canWrite: true }),
+  );
   expect(obstacles).toEqual(['tooManyClasses', 'classNotSaved']);
 });

@@ -93,7 +93,14 @@ export function changeToNewClass({ entries, properties, objects }: HeldChanges, 
   const columns = properties.map((property) => ({ property, id: createShortId() }));
   return {
     classes: [{ id: classId, name }],
-    properties: columns.map(({ property, id }, order) => ({ id, classId, order, name: property.name, type: property.type, format: property.format })),
+    properties: columns.map(({ property, id }, order) => ({
+      id,
+      classId,
+      order,
+      name: property.name,
+      type: property.type,
+      format: property.format,
+    })),
     objects: objects.map(({ values }) => ({
       classId,
       values: Object.fromEntries(columns.map(({ property, id }) => [id, values[property.id] ?? null])),

@@ -18,7 +18,12 @@ import { suggestTier } from './suggestTier';
 import { useCheckout } from './useCheckout';
 
 const countSchema = z.coerce.number().int().min(0).catch(0);
-const paramsSchema = z.object({ reason: z.string().catch(''), added: countSchema, skipped: countSchema, needed: countSchema });
+const paramsSchema = z.object({
+  reason: z.string().catch(''),
+  added: countSchema,
+  skipped: countSchema,
+  needed: countSchema,
+});
 
 const MILD_SETBACKS: Setback[] = ['pending', 'nothingToRestore', 'unconfirmed'];
 

@@ -62,7 +62,11 @@ export function DeleteAccountScreen(): ReactNode {
             onPress={() => router.push('/sync')}
           />
         ) : null}
-        <ListRow icon="key-outline" title={t('settings.deletion.sessions')} note={t('settings.deletion.sessionsNote')} />
+        <ListRow
+          icon="key-outline"
+          title={t('settings.deletion.sessions')}
+          note={t('settings.deletion.sessionsNote')}
+        />
       </Card>
     </Screen>
   );

@@ -173,7 +173,8 @@ export const feed = {
       'No column of the reply is mapped to a property. Check the format, or map the columns with Test.',
     needsEncoding: 'The reply is not UTF-8 text. Choose its encoding with Test.',
     keyMissing: 'The reply has no column for the key property.',
-    orderUnknown: 'The reply has no date to tell its newest rows by. Under “Keep only the newest”, say whether they come first or last.',
+    orderUnknown:
+      'The reply has no date to tell its newest rows by. Under “Keep only the newest”, say whether they come first or last.',
     notStored: 'This device could not store the rows. Free some space.',
   },
 };

@@ -7,7 +7,8 @@ export const notSaved = {
   },
   unnamedClass: 'Deleted class',
   reasons: {
-    limit: 'Your plan has too little room: you use {{used, number}} of {{cap, number}} objects. This is saved as soon as it fits.',
+    limit:
+      'Your plan has too little room: you use {{used, number}} of {{cap, number}} objects. This is saved as soon as it fits.',
     lapsed: 'Your subscription has ended. This is saved as soon as you renew it.',
     classDeleted: '$t(common.refusals.classDeleted) This is saved if the class is restored.',
     classGone: 'The class was deleted for good, and cannot be restored.',
@@ -30,7 +31,8 @@ export const notSaved = {
     include: 'Include what is in Not saved',
     included: 'Only on this device: {{what}}',
     leftOut: 'Not in this file: {{what}}',
-    leftOutNote: 'A class or property was deleted or changed first. Not saved has the values, and exports them.',
+    leftOutNote:
+      'A class or property was deleted or changed first. Not saved has the values, and exports them.',
     open: 'Open Not saved',
   },
   more: 'and {{count, number}} more',

@@ -39,8 +39,10 @@ export const paywall = {
   misfit: {
     title_one: '{{count, number}} object does not fit',
     title_other: '{{count, number}} objects do not fit',
-    upgrade: 'You use {{used, number}} of {{cap, number}}. Make room for {{excess, number}} more, or choose a larger plan.',
-    largest: 'You use {{used, number}} of {{cap, number}}. Export and delete some to make room for {{excess, number}} more.',
+    upgrade:
+      'You use {{used, number}} of {{cap, number}}. Make room for {{excess, number}} more, or choose a larger plan.',
+    largest:
+      'You use {{used, number}} of {{cap, number}}. Export and delete some to make room for {{excess, number}} more.',
   },
   lapse: {
     none: { title: 'No plan yet', message: 'Choose a plan to create classes and add objects.' },

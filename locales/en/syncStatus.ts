@@ -14,7 +14,8 @@ export const syncStatus = {
   messages: {
     saved: 'Everything on this device is also in your account.',
     waiting: 'Your changes are safe on this device, and on their way to your account.',
-    awaitingPlan: 'Without a subscription your account takes no changes. They stay on this device, and are sent when you renew.',
+    awaitingPlan:
+      'Without a subscription your account takes no changes. They stay on this device, and are sent when you renew.',
     offline: 'Keep working. Changes are safe on this device, and are sent when you are back online.',
     unreachable:
       'Rowlark’s server is not answering. Changes are safe on this device, and are sent as soon as it does.',

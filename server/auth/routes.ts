@@ -45,7 +45,9 @@ export function authRoutes(context: ServerContext): Router {
 
   router.get('/deletions/:accountId', async (request, response) => {
     const hash = hashOf(request.params.accountId);
-    const accountDeleted = await inTurn(pool, 'lookups', networkOf(request), () => isMarkedAsDeleted(pool, hash));
+    const accountDeleted = await inTurn(pool, 'lookups', networkOf(request), () =>
+      isMarkedAsDeleted(pool, hash),
+    );
     response.json({ accountDeleted });
   });
 

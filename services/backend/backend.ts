@@ -87,7 +87,11 @@ export interface SessionEnd {
 }
 
 /** Bound to one token for good, so that one account's requests can never go out under another's. */
-export function withToken(backend: Backend, token: string, onUnauthorized: (end?: SessionEnd) => void): Backend {
+export function withToken(
+  backend: Backend,
+  token: string,
+  onUnauthorized: (end?: SessionEnd) => void,
+): Backend {
   return {
     baseUrl: backend.baseUrl,
     async request(request) {

@@ -20,14 +20,21 @@ interface Ages {
 type Retention = Pick<Feed, 'mode'> & Pick<Feed['options'], 'keepNewest' | 'newestRows'>;
 
 /** Whether rows would be removed by their date, where the reply has none and its order could run either way. */
-export function lacksOrder({ mode, keepNewest, newestRows }: Retention, { rowCount, columns }: ReadReply['rows']): boolean {
+export function lacksOrder(
+  { mode, keepNewest, newestRows }: Retention,
+  { rowCount, columns }: ReadReply['rows'],
+): boolean {
   if (keepNewest === null || newestRows !== 'latestDate') return false;
   const harmlessCount = mode === 'replace' ? keepNewest : 1;
   return rowCount > harmlessCount && !columns.some(({ property }) => holdsDates(property));
 }
 
 /** From the plan, since an empty reply has no columns. */
-function firstDateId({ options }: Feed, { newMapping }: ReadReply, properties: readonly Property[]): string | undefined {
+function firstDateId(
+  { options }: Feed,
+  { newMapping }: ReadReply,
+  properties: readonly Property[],
+): string | undefined {
   if (options.newestRows === 'first' || options.newestRows === 'last') return undefined;
   const dates = properties.filter(holdsDates).filter(({ id }) => id !== options.fetchTimePropertyId);
   const columns = (newMapping ?? options.mapping)?.plan.columns ?? [];

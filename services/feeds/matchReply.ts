@@ -25,7 +25,11 @@ export function originOf(row: Values, keyPropertyId: string | null): string {
 }
 
 /** The objects that a person has taken over, each with the values of the row that it came from, if that is in the reply. */
-function* asFetched(rows: Rows, objects: readonly DataObject[], keyPropertyId: string | null): Steps<DataObject[]> {
+function* asFetched(
+  rows: Rows,
+  objects: readonly DataObject[],
+  keyPropertyId: string | null,
+): Steps<DataObject[]> {
   if (objects.length === 0) return [];
   const byOrigin = new Map<unknown, Values>();
   yield* inBatches(rows.rowCount, (from, to) => {

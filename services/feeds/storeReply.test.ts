@@ -95,21 +95,26 @@ test('whichever way a source lists its events, and whenever the limit is set, th
     newEvents: fc.array(fc.nat(3), { minLength: 3, maxLength: 3 }),
     limitedFrom: fc.nat(2),
   });
-  const property = fc.asyncProperty(settings, async ({ isNewestFirst, hasDates, keepNewest, newEvents, limitedFrom }) => {
-    const { device, ids, tick } = await scene({ Id: 'integer', Day: 'date' });
-    const newestRows = hasDates ? 'latestDate' : isNewestFirst ? 'first' : 'last';
-    const upTo = (last: number) => Array.from({ length: last }, (_, i) => i + 1);
-    await device.start({ options: { keyPropertyId: ids.Id } });
-    let latest = 4;
-    for (const [run, count] of newEvents.entries()) {
-      if (run === limitedFrom) await device.start({ options: { keepNewest, newestRows } });
-      latest += run > 0 ? count : 0;
-      // Two events share each day.
-      const events = upTo(latest).slice(-4).map((id) => ({ id, ...(hasDates && { day: `2024-03-${10 + (id >> 1)}` }) }));
-      await tick(isNewestFirst ? events.reverse() : events);
-    }
-    expect(new Set(device.rows().map(([id]) => id))).toEqual(new Set(upTo(latest).slice(-keepNewest)));
-  });
+  const property = fc.asyncProperty(
+    settings,
+    async ({ isNewestFirst, hasDates, keepNewest, newEvents, limitedFrom }) => {
+      const { device, ids, tick } = await scene({ Id: 'integer', Day: 'date' });
+      const newestRows = hasDates ? 'latestDate' : isNewestFirst ? 'first' : 'last';
+      const upTo = (last: number) => Array.from({ length: last }, (_, i) => i + 1);
+      await device.start({ options: { keyPropertyId: ids.Id } });
+      let latest = 4;
+      for (const [run, count] of newEvents.entries()) {
+        if (run === limitedFrom) await device.start({ options: { keepNewest, newestRows } });
+        latest += run > 0 ? count : 0;
+        // Two events share each day.
+        const events = upTo(latest)
+          .slice(-4)
+          .map((id) => ({ id, ...(hasDates && { day: `2024-03-${10 + (id >> 1)}` }) }));
+        await tick(isNewestFirst ? events.reverse() : events);
+      }
+      expect(new Set(device.rows().map(([id]) => id))).toEqual(new Set(upTo(latest).slice(-keepNewest)));
+    },
+  );
   await fc.assert(property, { seed: 16, numRuns: 60 });
 });
 

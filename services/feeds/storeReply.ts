@@ -66,7 +66,9 @@ export async function storeReply(
       feeds: [{ id: feed.id, options: { ...feed.options, mapping }, updatedAt: justAfter(feed) }],
     };
   });
-  const replacedIds = (halt ? [] : change.objects).flatMap(({ id, presence }) => (presence === 'deleted' && id) || []);
+  const replacedIds = (halt ? [] : change.objects).flatMap(
+    ({ id, presence }) => (presence === 'deleted' && id) || [],
+  );
   return {
     rowCount: rows.rowCount,
     added: saved.added,

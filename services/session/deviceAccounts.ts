@@ -37,12 +37,19 @@ export async function removeAccountData(
 }
 
 /** An account that left its data here when its session ended has no token left by which to hear of its deletion. */
-export async function removeDeletedAccounts(services: AppServices, signedInId: string | undefined): Promise<void> {
+export async function removeDeletedAccounts(
+  services: AppServices,
+  signedInId: string | undefined,
+): Promise<void> {
   async function removeIfDeleted(id: string): Promise<void> {
     const request = { method: 'GET', path: `/auth/deletions/${id}` } as const;
     const { accountDeleted } = await call(services.backend, request, accountDeletionSchema);
     if (accountDeleted) await removeAccountData(services, id);
   }
   // What fails is asked again at the next launch.
-  await Promise.allSettled(listAccounts(services).filter((id) => id !== signedInId).map(removeIfDeleted));
+  await Promise.allSettled(
+    listAccounts(services)
+      .filter((id) => id !== signedInId)
+      .map(removeIfDeleted),
+  );
 }

@@ -45,7 +45,9 @@ export class SaveRefusedError extends Error {
 }
 
 function objectsRestoredBy({ classes = [] }: Change, { usage }: AccountState): number {
-  const restored = classes.flatMap(({ id = '', presence = 'live' }) => (presence === 'live' && usage.get(id)) || []);
+  const restored = classes.flatMap(
+    ({ id = '', presence = 'live' }) => (presence === 'live' && usage.get(id)) || [],
+  );
   return sumOf(restored, ({ isLive, liveObjects }) => (isLive ? 0 : liveObjects));
 }
 

@@ -33,10 +33,17 @@ function countChanges(state: DeviceState, item: OutboxItem): number {
 /** What is not yet on the server. Every screen has its answer from here, through the snapshot. */
 export function findUnsentWork(state: DeviceState): UnsentWork {
   const files = splitSavedFiles(state.local);
-  const changesIn = (items: readonly OutboxItem[]): number => sumOf(items, (item) => countChanges(state, item));
+  const changesIn = (items: readonly OutboxItem[]): number =>
+    sumOf(items, (item) => countChanges(state, item));
   const queued = changesIn(state.outbox) + files.waiting.length;
   const waiting = state.pull.wasSubscribed ? queued : changesIn(sendableItems(state));
   const held = sumOf(state.notSaved, ({ records }) => records.length);
   const refusedFiles = files.refused.length;
-  return { unsent: queued + held + refusedFiles, waiting, awaitingPlan: queued - waiting, held, refusedFiles };
+  return {
+    unsent: queued + held + refusedFiles,
+    waiting,
+    awaitingPlan: queued - waiting,
+    held,
+    refusedFiles,
+  };
 }

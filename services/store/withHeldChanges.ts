@@ -1,4 +1,12 @@
-import { createRecordSets, isLive, RECORD_KINDS, setOf, type RecordSets } from '@rowlark/core';
+import {
+  createRecordSets,
+  isLive,
+  pendingAssetFor,
+  RECORD_KINDS,
+  setOf,
+  type MediaAsset,
+  type RecordSets,
+} from '@rowlark/core';
 import { runNow } from '../steps';
 import { visibleChangesFor } from './deviceState';
 import { canRetry, retryEntries } from './retrying';
@@ -34,7 +42,21 @@ export function withHeldChanges(state: DeviceState, shown: readonly ClassData[])
     (entry) => canRetry(entry) && state.visible.classes.get(entry.classId)?.presence !== 'erased',
   );
   if (retriable.length === 0) return { classes: shown, included: [], leftOut: entries };
-  const { classes } = createSnapshotReader().read({ ...state, visible: recordsAfterRetry(state, retriable) }, 0);
+  const { classes } = createSnapshotReader().read(
+    { ...state, visible: recordsAfterRetry(state, retriable) },
+    0,
+  );
   const included = retriable.filter(({ classId }) => classes.some(({ id }) => id === classId));
   return { classes, included, leftOut: entries.filter((entry) => !included.includes(entry)) };
+}
+
+/** The assets with those whose URL has not reached the server, so that a file can name it. */
+export function withUnsentAssets({
+  assets,
+  outbox,
+  notSaved,
+}: Pick<DeviceState, 'assets' | 'outbox' | 'notSaved'>): ReadonlyMap<string, MediaAsset> {
+  const unsent = [...outbox, ...notSaved].flatMap(({ media }) => media.map(pendingAssetFor));
+  if (unsent.length === 0) return assets;
+  return new Map([...unsent.map((asset) => [asset.key, asset] as const), ...assets]);
 }

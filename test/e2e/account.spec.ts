@@ -261,12 +261,24 @@ test('deleting the account clears the server and the device', async ({
   for (const trace of ['Middlemarch', account.email]) expect(await deviceHolds(page, trace)).toBe(false);
 });
 
-test('a deletion elsewhere clears a device that is signed in, and one whose session had ended', async ({ page, server, account, open, openElsewhere, consoleGuard }) => {
+test('a deletion elsewhere clears a device that is signed in, and one whose session had ended', async ({
+  page,
+  server,
+  account,
+  open,
+  openElsewhere,
+  consoleGuard,
+}) => {
   consoleGuard.allow(FAILED_REQUEST);
   const { key } = (await mediaApi(server, account).upload('picture', await testPicture())).body;
-  const { id } = await account.api.createClass('Books', { Title: 'string', Cover: 'picture' }, [['Middlemarch', key]]);
+  const { id } = await account.api.createClass('Books', { Title: 'string', Cover: 'picture' }, [
+    ['Middlemarch', key],
+  ]);
   const token = await startSession(server.context.pool, account.id);
-  const [, tablet] = await Promise.all([open(`/class/${id}`), openElsewhere(`/class/${id}`, { ...account, token })]);
+  const [, tablet] = await Promise.all([
+    open(`/class/${id}`),
+    openElsewhere(`/class/${id}`, { ...account, token }),
+  ]);
   for (const device of [page, tablet]) await expectPicture(device, 'Cover');
   await server.backend.request({ method: 'POST', path: '/auth/signout', token });
   await expect(button(tablet, 'Send code')).toBeVisible();

@@ -96,7 +96,12 @@ test('replace with "Keep mine" spares my objects, and a form outlasts the object
   await expect.poll(onServer).toMatch(/^mine0 (a9 d4|d4 a9)$/);
 });
 
-test('"Replace all" says before and after that it takes my edit, and one tap keeps it', async ({ page, account, open, source }) => {
+test('"Replace all" says before and after that it takes my edit, and one tap keeps it', async ({
+  page,
+  account,
+  open,
+  source,
+}) => {
   const { feedPath, onServer } = await createGauges(account, levels({ mine: 0 }));
   const warning = text(page, /^A feed replaces all objects of Gauges/);
   source.answerWith(levels({ a: 1 }));
@@ -119,7 +124,13 @@ test('"Replace all" says before and after that it takes my edit, and one tap kee
   await expect.poll(onServer).toBe('a9');
 });
 
-test('a feed that is stopped from another device shows when it last stored rows', async ({ page, account, open, openElsewhere, source }) => {
+test('a feed that is stopped from another device shows when it last stored rows', async ({
+  page,
+  account,
+  open,
+  openElsewhere,
+  source,
+}) => {
   const { feedPath, onServer } = await createGauges(account);
   source.answerInTurn(levels({ a: 1 }), []);
   await open(feedPath);

@@ -3,7 +3,7 @@ import { startServerProcess } from '../support/serverProcess';
 import type { TestAccount } from '../support/testServer';
 import { button, expect, FAILED_REQUEST, reloadAt, signInByMail, test, text } from './fixtures';
 import { buyPlan, signOut } from './support/account';
-import { answer, saveObject } from './support/entry';
+import { addBook, answer, saveObject } from './support/entry';
 import { savedFile } from './support/exporting';
 import { pickForImport, startImport } from './support/importing';
 import { rowTitles } from './support/views';
@@ -12,12 +12,6 @@ const BOOK = { Title: 'string', Pages: 'integer' } as const;
 const SYNC_CALLS = /\/changes/;
 
 test.beforeEach(({ consoleGuard }) => consoleGuard.allow(FAILED_REQUEST));
-
-async function addBook(page: Page, Title: string) {
-  await page.getByRole('toolbar').getByRole('button', { name: 'Add' }).click();
-  await saveObject(page, { Title });
-  await expect(text(page, Title)).toBeVisible();
-}
 
 async function retitle(page: Page, from: string, Title: string) {
   await text(page, from).click();

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
+import { startSession } from '../../server/auth/sessions';
+import type { TestAccount, TestServer } from '../support/testServer';
 import { button, expect, FAILED_REQUEST, signInByMail, text } from './fixtures';
 import { expectAccessible } from './support/accessibility';
-import { answer, expectStored, saveObject } from './support/entry';
+import { addBook, answer, expectStored, saveObject } from './support/entry';
 import { copyExport, savedFile } from './support/exporting';
 import { startFeed, test, tickUntil } from './support/feeds';
 import { showAs } from './support/views';
@@ -12,10 +14,9 @@ const SYNC_CALLS = /\/changes/;
 
 test.beforeEach(({ consoleGuard }) => consoleGuard.allow(FAILED_REQUEST));
 
-async function addBook(page: Page, Title: string) {
-  await page.getByRole('toolbar').getByRole('button', { name: 'Add' }).click();
-  await saveObject(page, { Title });
-  await expect(text(page, Title)).toBeVisible();
+/** Signing out then leaves `account.api` its token. */
+async function inOwnSession({ context }: TestServer, account: TestAccount) {
+  return { ...account, token: await startSession(context.pool, account.id) };
 }
 
 async function signOutWithWarning(page: Page) {
@@ -26,10 +27,16 @@ async function signOutWithWarning(page: Page) {
   await button(page, 'Send code').waitFor();
 }
 
-test('what a feed appends while the server is down outlasts signing out', async ({ page, server, account, open, source }) => {
+test('what a feed appends while the server is down outlasts signing out', async ({
+  page,
+  server,
+  account,
+  open,
+  source,
+}) => {
   const { id } = await account.api.createClass('Books', BOOK);
   source.answerInTurn([{ title: 'Emma' }], []);
-  await open(`/class/${id}/feed`);
+  await open(`/class/${id}/feed`, await inOwnSession(server, account));
   await startFeed(page, source.url);
   await expectStored(account, id, [['Emma', null]]);
   await button(page, 'Show objects').click();
@@ -42,12 +49,20 @@ test('what a feed appends while the server is down outlasts signing out', async 
   await signOutWithWarning(page);
   await page.unroute(SYNC_CALLS);
   await signInByMail(page, server, account.email);
-  await expectStored(account, id, [['Emma', null], ['Dune', null]]);
+  await expectStored(account, id, [
+    ['Emma', null],
+    ['Dune', null],
+  ]);
 });
 
-test('a view that is changed after a lapse is never called saved, and outlasts signing out', async ({ page, server, account, open }) => {
+test('a view that is changed after a lapse is never called saved, and outlasts signing out', async ({
+  page,
+  server,
+  account,
+  open,
+}) => {
   const { id } = await account.api.createClass('Books', BOOK, [['Dune', 412]]);
-  await open(`/class/${id}`);
+  await open(`/class/${id}`, await inOwnSession(server, account));
   await text(page, 'Dune').waitFor();
   await server.setPlan(account.id, 't99', -1);
   await showAs(page, 'Chart');
@@ -59,10 +74,18 @@ test('a view that is changed after a lapse is never called saved, and outlasts s
   await signOutWithWarning(page);
   await server.setPlan(account.id, 't99');
   await signInByMail(page, server, account.email);
-  await expect.poll(async () => (await account.api.get('/views')).body).toMatchObject([{ displayMode: 'chart' }]);
+  await expect
+    .poll(async () => (await account.api.get('/views')).body)
+    .toMatchObject([{ displayMode: 'chart' }]);
 });
 
-test('an export and a backup hold the edits that a lapse refused', async ({ page, context, server, account, open }) => {
+test('an export and a backup hold the edits that a lapse refused', async ({
+  page,
+  context,
+  server,
+  account,
+  open,
+}) => {
   const { id } = await account.api.createClass('Books', BOOK, [['Dune', 412]]);
   await open(`/class/${id}`);
   await text(page, 'Dune').click();
@@ -97,7 +120,12 @@ test('a class that does not fit says by how much', async ({ page, server, open }
   await expect(text(page, /^You use 16 of 99\. Make room for 3 more/)).toBeVisible();
 });
 
-test('what was added to a class that is deleted for good can be saved as a new one', async ({ page, context, account, open }) => {
+test('what was added to a class that is deleted for good can be saved as a new one', async ({
+  page,
+  context,
+  account,
+  open,
+}) => {
   const { id } = await account.api.createClass('Books', BOOK, [['Dune', 412]]);
   await open(`/class/${id}`);
   await text(page, 'Dune').waitFor();

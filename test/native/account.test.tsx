@@ -90,7 +90,9 @@ test('a plan that the other store bills is managed there, and cannot be bought t
 });
 
 test("signing out ends the session and removes the account's database, exports and picked files", async () => {
-  const copies = ['outgoing/Books.csv', 'picked-document', 'DocumentPicker/a.csv', 'ImagePicker/a.jpg'].map((path) => new File(Paths.cache, path));
+  const copies = ['outgoing/Books.csv', 'picked-document', 'DocumentPicker/a.csv', 'ImagePicker/a.jpg'].map(
+    (path) => new File(Paths.cache, path),
+  );
   for (const copy of copies) copy.create({ intermediates: true });
   const { account, services, open } = await createPhone();
   const remove = jest.spyOn(services.databases, 'remove');

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FEED_DEFAULTS, feedIdOf, HOUR_MS, type Feed } from '@rowlark/core';
+import { FEED_DEFAULTS, feedIdOf, HOUR_MS, mediaKeyForUrl, type Feed } from '@rowlark/core';
 import { eraseExpiredRecords } from '../../server/records/expiry';
-import { withHeldChanges } from '../../services/store/withHeldChanges';
+import { withHeldChanges, withUnsentAssets } from '../../services/store/withHeldChanges';
 import { backUpAccount } from '../support/serverBackup';
 import type { Device } from './device';
 import { notSavedOn, numbered, setUpWorld, twice } from './world';
@@ -22,7 +22,8 @@ async function withFeed(mode: Feed['mode'], keepNewest: number | null = null) {
     const removals = erased.map((old) => ({ id: old, feedId, presence: 'erased' as const }));
     return phone.store.save({ objects: [...removals, { id, classId, feedId, values: { [ids.Title]: id } }] });
   }
-  const titlesOnBoth = async () => (await scene.rowsOnBoth()).map((rows) => rows.map(([title]) => title).join(''));
+  const titlesOnBoth = async () =>
+    (await scene.rowsOnBoth()).map((rows) => rows.map(([title]) => title).join(''));
   return { ...scene, tick, titlesOnBoth };
 }
 
@@ -97,7 +98,11 @@ test('a file holds what a lapse refused, but for deletions', async () => {
   await world.server.setPlan(account.id, 't99', -1);
   await phone.sync().then(phone.restart);
   assert.deepEqual(fileFrom(phone), {
-    Books: [['Book 0', 500], ['Book 1', 1], ['Emma', null]],
+    Books: [
+      ['Book 0', 500],
+      ['Book 1', 1],
+      ['Emma', null],
+    ],
     Birds: [['Lark']],
     leftOut: [],
   });
@@ -110,4 +115,12 @@ test('a file names what it has no class for', async () => {
   await account.api.delete(`/classes/${classId}`);
   await phone.sync();
   assert.deepEqual(fileFrom(phone), { leftOut: ['classDeleted'] });
+});
+
+test('a picture URL that has not been sent counts as unsent, and a file can name it', async () => {
+  const { store } = (await world.twoDevices()).phone;
+  const source = { kind: 'picture', sourceUrl: 'https://covers.invalid/dune.jpg' } as const;
+  await store.save({ media: [source] });
+  const asset = withUnsentAssets(store.state).get(mediaKeyForUrl(source));
+  assert.deepEqual([store.snapshot().unsent, asset?.sourceUrl], [1, source.sourceUrl]);
 });

@@ -13,6 +13,7 @@ import { useServices } from '../../../context/services';
 import { useDeliverFile } from '../../../hooks/useShareFile';
 import { BackupError, usedMedia, writeBackup } from '../../../services/backup';
 import type { Delivery } from '../../../services/files';
+import { withUnsentAssets } from '../../../services/store/withHeldChanges';
 import { zipFile } from '../../../services/zip/writeZip';
 import { useJob, type Job } from '../useJob';
 import { JobFooter } from './JobFooter';
@@ -46,7 +47,8 @@ export function BackUpStep({ children }: PropsWithChildren): ReactNode {
   const [classId, setClassId] = useState(useLocalSearchParams<{ classId?: string }>().classId);
   const [withMedia, setWithMedia] = useState(true);
   const content = useFileContent(classId);
-  const { assets, newerClassCount } = useSnapshot((snapshot) => snapshot);
+  const assets = useSnapshot(withUnsentAssets);
+  const newerClassCount = useSnapshot((snapshot) => snapshot.newerClassCount);
   const files = useMediaFiles();
   const deliver = useDeliverFile();
   const { clock } = useServices();

@@ -47,19 +47,22 @@ export function RunFields({ control, choices, properties }: Props): ReactNode {
         />
         {keepNewest.value === null ? null : (
           <>
-          <WholeNumberField
-            control={control}
-            name="keepNewest"
-            label={t('feed.options.keepNewest.field')}
-            range={FEED_KEEP_NEWEST}
-          />
-          <Select
-            label={t('feed.options.newestRows.field')}
-            choices={feedFormSchema.shape.newestRows.options.map((value) => ({ value, label: t(`feed.options.newestRows.${value}`) }))}
-            value={newestRows.field.value}
-            onChange={newestRows.field.onChange}
-            error={newestRows.fieldState.error && t('feed.errors.newestRows')}
-          />
+            <WholeNumberField
+              control={control}
+              name="keepNewest"
+              label={t('feed.options.keepNewest.field')}
+              range={FEED_KEEP_NEWEST}
+            />
+            <Select
+              label={t('feed.options.newestRows.field')}
+              choices={feedFormSchema.shape.newestRows.options.map((value) => ({
+                value,
+                label: t(`feed.options.newestRows.${value}`),
+              }))}
+              value={newestRows.field.value}
+              onChange={newestRows.field.onChange}
+              error={newestRows.fieldState.error && t('feed.errors.newestRows')}
+            />
           </>
         )}
         <Divider />

@@ -1,4 +1,4 @@
-import { LIMIT_FIGURES, mediaKeyForUrl } from '@rowlark/core';
+import { LIMIT_FIGURES } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +16,7 @@ import { describeBatches, describeObject } from '../../../services/describeRecor
 import { csvFile, fullSheet } from '../../../services/exporting';
 import type { OutgoingFile } from '../../../services/files';
 import { canRetry } from '../../../services/store/retrying';
+import { withUnsentAssets } from '../../../services/store/withHeldChanges';
 import { obstacleTo, type HeldChanges } from '../notSavedModel';
 import { Remedy } from './Remedy';
 
@@ -31,7 +32,7 @@ export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
   const { entries, detail, properties, objects } = held;
   const styles = useStyles();
   const snapshot = useSnapshot((whole) => whole);
-  const { assets, cap, usedObjects: used } = snapshot;
+  const { cap, usedObjects: used } = snapshot;
   const obstacle = obstacleTo(held, useClassPresence(held.classId), snapshot);
   const formatter = useFormatter();
   const [dialect] = useDialect();
@@ -43,10 +44,8 @@ export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
   const what = describeBatches(entries, t);
 
   function makeFile(): OutgoingFile {
-    const unsent = new Map(
-      entries.flatMap(({ media }) => media.map((source) => [mediaKeyForUrl(source), source])),
-    );
-    const sheet = fullSheet(properties, objects, (key) => (unsent.get(key) ?? assets.get(key))?.sourceUrl);
+    const assets = withUnsentAssets(snapshot);
+    const sheet = fullSheet(properties, objects, (key) => assets.get(key)?.sourceUrl);
     return csvFile(t('notSaved.fileTitle', { className }), sheet, dialect);
   }
 
@@ -69,7 +68,10 @@ export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
           {what}
         </Text>
       </View>
-      <Notice kind="warning" message={t(`notSaved.reasons.${obstacle}`, { ...LIMIT_FIGURES, detail, used, cap })} />
+      <Notice
+        kind="warning"
+        message={t(`notSaved.reasons.${obstacle}`, { ...LIMIT_FIGURES, detail, used, cap })}
+      />
       {objects.slice(0, SHOWN_OBJECTS).map(({ id, values }) => (
         <RowTexts
           key={id}

@@ -31,7 +31,11 @@ export function PaywallIntro({ reason, added, skipped, needed }: Props): ReactNo
     return (
       <Notice
         kind="warning"
-        title={skipped > 0 ? t('paywall.limit.summary', { added, skipped }) : t(used < cap ? 'paywall.limit.tight' : 'paywall.limit.title', { used, cap })}
+        title={
+          skipped > 0
+            ? t('paywall.limit.summary', { added, skipped })
+            : t(used < cap ? 'paywall.limit.tight' : 'paywall.limit.title', { used, cap })
+        }
         message={t(`paywall.limit.${way}`, { cap })}
       />
     );

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { DataObject, Property, PropertyType } from '@rowlark/core';
 import type { TestAccount } from '../../support/testServer';
-import { button, expect, field } from '../fixtures';
+import { button, expect, field, text } from '../fixtures';
 
 /** In the Object editor: fills fields by their property's name. */
 export async function fillObject(page: Page, texts: Record<string, string>) {
@@ -11,6 +11,13 @@ export async function fillObject(page: Page, texts: Record<string, string>) {
 export async function saveObject(page: Page, texts: Record<string, string>) {
   await fillObject(page, texts);
   await button(page, 'Save').click();
+}
+
+/** In Class view, for a class with a Title. */
+export async function addBook(page: Page, Title: string) {
+  await page.getByRole('toolbar').getByRole('button', { name: 'Add' }).click();
+  await saveObject(page, { Title });
+  await expect(text(page, Title)).toBeVisible();
 }
 
 /** In the Class editor: sets the type in a row, counted from 0, or from -1 at the end. */
