@@ -1,5 +1,6 @@
 import { signInRequestSchema, socialRequestSchema, type CodeSent, type Session } from '@rowlark/core';
 import { json, Router } from 'express';
+import { z } from 'zod';
 import { inTurn } from '../accounts/fairShare';
 import { findOrCreateAccount } from '../accounts/queries';
 import type { ServerContext } from '../context';
@@ -44,7 +45,7 @@ export function authRoutes(context: ServerContext): Router {
   });
 
   router.get('/deletions/:accountId', async (request, response) => {
-    const hash = hashOf(request.params.accountId);
+    const hash = hashOf(parseInput(z.uuid(), request.params.accountId));
     const accountDeleted = await inTurn(pool, 'lookups', networkOf(request), () =>
       isMarkedAsDeleted(pool, hash),
     );

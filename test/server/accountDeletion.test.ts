@@ -30,12 +30,12 @@ test("deleting an account removes every row, file and token of it, and nothing o
     (await databaseText(server)).split('\n').filter((row) => row.includes(id) || row.includes(email));
 
   const [staying, leaving] = [await furnishedAccount(), await furnishedAccount()];
+  await apiClient(server.backend, staying.otherToken).post('/auth/signout');
   const stayingRows = await rowsOf(staying);
   assert.ok((await rowsOf(leaving)).length >= 10);
 
   assert.equal((await leaving.api.delete('/account')).status, 204);
   assert.deepEqual(await leaving.media.onDisk(), []);
-  await apiClient(server.backend, staying.otherToken).post('/auth/signout');
   for (const token of [leaving.token, leaving.otherToken, staying.otherToken]) {
     const { status, body } = await apiClient(server.backend, token).get('/changes');
     assert.deepEqual([status, Boolean(body.accountDeleted)], [401, token !== staying.otherToken]);
