@@ -4,6 +4,7 @@ export * from './billing';
 export * from './changes';
 export * from './collections';
 export * from './conversions';
+export * from './formulas';
 export * from './hash';
 export * from './ids';
 export * from './limits';

@@ -16,6 +16,11 @@ export const LIMITS = {
   optionsPerProperty: 500,
   unitLength: 20,
   formulaLength: 2_000,
+  // With the longest id in place of each name.
+  storedFormulaLength: 50_000,
+  formulaDepth: 64,
+  // By all of a formula's steps, over all objects.
+  formulaCharactersRead: 100_000_000,
   stringLength: 2_000,
   textLength: 100_000,
   urlLength: 2_000,

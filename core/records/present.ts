@@ -1,21 +1,35 @@
 import { groupBy } from '../collections';
+import { showFormula, type Catalog } from '../formulas/catalog';
 import { byCreation, isLive } from './base';
 import { classIdOf, type RecordKind, type RecordOf } from './kinds';
-import { byOrder, type Property } from './property';
+import { byOrder, storedProperties, type Property } from './property';
 import { createObjectReader } from './readObject';
 import { readView } from './view';
 
-type Presenter<K extends RecordKind> = (records: RecordOf<K>[], properties: Property[]) => object[];
+type Presenter<K extends RecordKind> = (
+  records: RecordOf<K>[],
+  properties: Property[],
+  catalog: Catalog,
+) => object[];
 
 const PRESENTERS: { [K in RecordKind]: Presenter<K> } = {
   classes: (classes) => classes,
   feeds: (feeds) => feeds,
-  properties: (properties) => properties.sort(byOrder),
+  properties: (properties, _siblings, catalog) =>
+    properties.sort(byOrder).map((property) => ({
+      ...property,
+      formula: property.formula && showFormula(property.formula, catalog),
+      needsProtocol: undefined,
+    })),
   views: (views, properties) =>
     views.sort((a, b) => a.index - b.index).map((view) => readView(view, properties)),
   objects(objects, properties) {
     const read = createObjectReader(properties);
-    const blanks = Object.fromEntries(properties.filter(isLive).map(({ id }) => [id, null]));
+    const blanks = Object.fromEntries(
+      storedProperties(properties)
+        .filter(isLive)
+        .map(({ id }) => [id, null]),
+    );
     return objects.map((object) => ({
       ...object,
       values: { ...blanks, ...read(object).values },
@@ -31,9 +45,10 @@ export function presentRecords<K extends RecordKind>(
   kind: K,
   records: readonly RecordOf<K>[],
   properties: readonly Property[],
+  catalog: Catalog,
 ): object[] {
   const propertiesByClass = groupBy(properties, classIdOf);
   return [...groupBy([...records].sort(byCreation), classIdOf)].flatMap(([classId, members]) =>
-    PRESENTERS[kind](members, propertiesByClass.get(classId) ?? []),
+    PRESENTERS[kind](members, propertiesByClass.get(classId) ?? [], catalog),
   );
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { memoize } from '../collections';
 import { conversionSchema, type Conversion } from '../conversions';
+import type { Calculation } from '../formulas/calculation';
 import { classIdSchema, createShortId, idSchema, propertyIdSchema } from '../ids';
 import { LIMITS } from '../limits';
 import { nameUpTo, textUpTo } from '../text';
@@ -37,14 +39,18 @@ export const propertySchema = settingBaseSchema.extend({
   required: z.boolean().nullish(),
   /** Chosen to be the title of the class's objects. */
   isTitle: z.boolean().nullish(),
+  /** Makes it calculated. It is stored with ids where people and the API see names. */
+  formula: nameUpTo(LIMITS.storedFormulaLength).nullish(),
+  /** Tells older apps to leave it out. The write rules set it. */
+  needsProtocol: z.int32().nullish(),
 });
 
 export type PropertyDefault = z.infer<typeof defaultSchema>;
 export type StoredProperty = z.infer<typeof propertySchema>;
-export type Property = StoredProperty & ValueType;
+export type Property = StoredProperty & ValueType & { calculation?: Calculation };
 
 /** They only make sense together, so a merge or an undo takes all or none. */
-export const TYPE_FIELDS = ['type', 'format', 'retypes'] as const;
+export const TYPE_FIELDS = ['type', 'format', 'retypes', 'formula', 'needsProtocol'] as const;
 
 type TypeHistory = Pick<Property, (typeof TYPE_FIELDS)[number]>;
 
@@ -73,6 +79,23 @@ export function retype(property: TypeHistory, to: ValueType, conversion: Convers
   const formats = { fromFormat: withoutOptions(property.format), toFormat: withoutOptions(to.format) };
   return { ...fields, retypes: [...retypes, { id: createShortId(), from, ...formats, ...conversion }] };
 }
+
+export function isCalculated({ formula }: Pick<Property, 'formula'>): boolean {
+  return Boolean(formula);
+}
+
+/** Those that can be written to. */
+export function storedProperties<P extends Pick<Property, 'formula'>>(
+  properties: readonly P[],
+): readonly P[] {
+  return withoutCalculated(properties) as readonly P[];
+}
+
+// The same list for the same properties, since much is kept for as long as that stays.
+const withoutCalculated = memoize(
+  (properties: readonly Pick<Property, 'formula'>[]) => properties.filter((one) => !isCalculated(one)),
+  new WeakMap(),
+);
 
 export function canBeTitle(property: ValueType): boolean {
   return isBasic(property) && !linkedClassIdOf(property);

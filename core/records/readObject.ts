@@ -4,7 +4,7 @@ import { NEUTRAL_NOTATION } from '../values/notation';
 import type { Value, Values } from '../values/value';
 import { isLive } from './base';
 import type { DataObject, StoredObject, WrittenAs } from './dataObject';
-import type { Property } from './property';
+import { isCalculated, storedProperties, type Property } from './property';
 import { isUnderstood } from './understood';
 
 type Written = Pick<StoredObject, 'values' | 'writtenAs'>;
@@ -55,16 +55,20 @@ function hasKeys(object: object): boolean {
 }
 
 /**
- * Deleting or retyping a property rewrites no object. The change shows when objects are read, which makes it
- * one small write, the same on every device, and easy to undo. `properties` includes the deleted ones.
+ * Deleting or retyping a property, or making it calculated, rewrites no object. The change shows when objects are read,
+ * which makes it one small write, the same on every device, and easy to undo. `properties` includes the deleted ones.
  */
 export function createObjectReader(properties: readonly Property[]): (object: StoredObject) => DataObject {
   const live = properties.filter((property) => isLive(property) && isUnderstood('properties', property));
   const neverChanged = live.length === properties.length && live.every(({ retypes }) => retypes.length === 0);
+  const [stored, calculated] = [storedProperties(live), live.filter(isCalculated)];
+  const hidesValues = ({ values }: StoredObject): boolean =>
+    calculated.some(({ id }) => (values[id] ?? null) !== null);
   return (object) => {
-    if (neverChanged && !hasKeys(object.writtenAs)) return object;
+    if (neverChanged && !hasKeys(object.writtenAs) && !(calculated.length > 0 && hidesValues(object)))
+      return object;
     const values: Values = {};
-    for (const property of live) values[property.id] = readValue(object, property);
+    for (const property of stored) values[property.id] = readValue(object, property);
     return { ...object, values };
   };
 }

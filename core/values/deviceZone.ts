@@ -65,6 +65,10 @@ export function deviceOffsetAt(instant: number): number {
   return Number.isNaN(instant) ? NaN : (zone ??= readZone()).offsetAt(instant);
 }
 
+export function deviceZoneName(): string {
+  return (zone ??= readZone()).name;
+}
+
 /** Takes up the zone that the device is in now, and gives its name. */
 export function renewDeviceZone(): string {
   const current = readZone();

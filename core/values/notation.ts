@@ -21,7 +21,7 @@ export type Notation = z.infer<typeof notationSchema>;
 export const NEUTRAL_NOTATION: Required<Notation> = { decimalMark: '.', dateOrder: 'ymd', offsets: [] };
 
 /** The instant at which clocks in the notation's zone show `wallTime`. */
-export function wallTimeToInstant(wallTime: number, { offsets }: Notation): number {
+export function wallTimeToInstant(wallTime: number, { offsets }: Pick<Notation, 'offsets'> = {}): number {
   if (offsets) {
     const inForce = offsets.findLast(([from]) => from <= wallTime) ?? offsets[0];
     return wallTime - (inForce?.[1] ?? 0) * 60_000;

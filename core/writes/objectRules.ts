@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { isLive, type RecordBase } from '../records/base';
 import type { StoredObject } from '../records/dataObject';
 import type { Edit } from '../records/kinds';
-import { firstTypeOf, type Property } from '../records/property';
+import { firstTypeOf, storedProperties, type Property } from '../records/property';
 import { currentTypeOf, readValue } from '../records/readObject';
 import { isUnderstood } from '../records/understood';
 import { byteSizeOf } from '../values/byteSize';
@@ -24,7 +24,11 @@ const indexProperties = memoize(
         ];
       }),
     ),
-    blanks: Object.fromEntries(properties.filter(isLive).map(({ id }) => [id, null])),
+    blanks: Object.fromEntries(
+      storedProperties(properties)
+        .filter(isLive)
+        .map(({ id }) => [id, null]),
+    ),
   }),
   new WeakMap(),
 );
@@ -45,6 +49,15 @@ function writeValues(
     if (!known) return { id: target.id, reason: 'unknownProperty' };
     const { property, takesValues, currentType, currentRules } = known;
     if (!takesValues) continue;
+    // A device's late value, or one that Undo puts back, is kept for when the property is a stored one again.
+    if (property.formula && !edit.writtenAs) {
+      if (edit.values[id] === null) continue;
+      return {
+        id: target.id,
+        reason: 'invalid',
+        detail: `${property.name} is calculated, and takes no value.`,
+      };
+    }
     const written = edit.writtenAs ? edit.writtenAs[id] : currentType;
     const isCurrent = written?.retypeId === currentType?.retypeId;
     // A value of an earlier type is held to today's format by its conversion.

@@ -136,13 +136,14 @@ export function patchBetween(
   if (!hasContent(before)) return after;
   const patch = emptyPatch(before, after);
   if (kind !== 'objects') {
-    const changed = fields.filter((field) => !isDeepEqual(before[field], after[field]));
+    // A field that a record lacks counts as null, since JSON would drop it from the patch.
+    const changed = fields.filter((field) => !isDeepEqual(before[field] ?? null, after[field] ?? null));
     for (const field of changed)
       patch.changedAt = {
         ...(patch.changedAt ?? before.changedAt),
         [field]: timeOfChange(after, field) ?? after.updatedAt,
       };
-    return { ...patch, ...Object.fromEntries(changed.map((field) => [field, after[field]])) };
+    return { ...patch, ...Object.fromEntries(changed.map((field) => [field, after[field] ?? null])) };
   }
   const [from, to] = [before, after] as [StoredObject, StoredObject];
   Object.assign(patch, { presence: to.presence, feedId: to.feedId });

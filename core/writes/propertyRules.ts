@@ -2,11 +2,13 @@ import { groupBy, memoize } from '../collections';
 import { newConversion } from '../conversions';
 import { createShortId } from '../ids';
 import { LIMITS } from '../limits';
+import { FORMULAS_PROTOCOL_VERSION } from '../protocol';
 import { isLive } from '../records/base';
 import type { Edit } from '../records/kinds';
-import { firstTypeOf, propertySchema, retype, type Property } from '../records/property';
+import { firstTypeOf, isCalculated, propertySchema, retype, type Property } from '../records/property';
 import { nameKey, uniqueName } from '../text';
 import { FORMAT_TYPES, formatSuitsType, type ValueType } from '../values/formats';
+import { isBasic } from '../values/kinds';
 import { NEUTRAL_NOTATION } from '../values/notation';
 import type { AccountState } from './account';
 import {
@@ -55,6 +57,12 @@ function admitToClass(
 }
 
 const suitedPropertySchema = propertySchema.superRefine((property, context) => {
+  if (isCalculated(property) && !isBasic({ type: property.type }))
+    context.addIssue({
+      code: 'custom',
+      path: ['type'],
+      message: 'A calculated property needs a basic type.',
+    });
   if (!property.format || formatSuitsType(property)) return;
   const { kind } = property.format;
   const message = `The format ${kind} needs the type ${FORMAT_TYPES[kind].join(' or ')}.`;
@@ -62,7 +70,7 @@ const suitedPropertySchema = propertySchema.superRefine((property, context) => {
 });
 
 /** An edit that names only a type drops a format that cannot go with it. */
-function typeAfter(edit: Edit<'properties'>, stored: Property): ValueType {
+export function typeAfter(edit: Edit<'properties'>, stored: ValueType): ValueType {
   const { type = stored.type, format = formatSuitsType({ ...stored, type }) ? stored.format : null } = edit;
   return { type, format };
 }
@@ -74,8 +82,15 @@ export const propertyRules: WriteRules<'properties'> = {
     const current = stored
       ? { ...stored, ...retype(stored, typeAfter(edit, stored), newConversion(NEUTRAL_NOTATION)) }
       : { retypes: [], order: nextOrder(account.propertiesOf(edit.classId ?? '')) + place };
-    const erasure = base.presence === 'erased' && { name: ERASED_NAME, format: null, default: null };
+    const erasure = base.presence === 'erased' && {
+      name: ERASED_NAME,
+      format: null,
+      default: null,
+      formula: null,
+    };
     const wanted = { ...current, ...edit, ...erasure, ...base };
+    if (wanted.formula || wanted.needsProtocol)
+      wanted.needsProtocol = wanted.formula ? FORMULAS_PROTOCOL_VERSION : null;
     if (stored && firstTypeOf({ ...stored, ...wanted }).type !== firstTypeOf(stored).type)
       return {
         id: base.id,

@@ -1,4 +1,4 @@
-import type { DataObject } from '@rowlark/core';
+import { readerOf, type DataObject } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import {
   basicSheet,
@@ -28,10 +28,7 @@ export interface PreparedExport {
 }
 
 function changesAny({ property, keyOf }: Column, objects: readonly DataObject[]): boolean {
-  return objects.some(({ values }) => {
-    const value = values[property.id] ?? null;
-    return value !== null && keyOf(value) !== value;
-  });
+  return objects.map(readerOf(property)).some((value) => value !== null && keyOf(value) !== value);
 }
 
 export function* prepareExport(

@@ -5,4 +5,6 @@ ALTER TABLE properties
   ADD format jsonb,
   ADD default_value jsonb,
   ADD required boolean,
+  ADD formula text,
+  ADD needs_protocol integer,
   ADD is_title boolean;

@@ -10,6 +10,8 @@ export const propertyTable = defineTable('properties', {
     default: ['default_value', 'jsonb'],
     required: ['required', 'boolean'],
     isTitle: ['is_title', 'boolean'],
+    formula: ['formula', 'text'],
+    needsProtocol: ['needs_protocol', 'integer'],
     order: ['position', 'integer'],
     retypes: ['retypes', 'jsonb'],
   },

@@ -1,8 +1,10 @@
 import {
   classIdOf,
+  createCatalog,
   groupBy,
   presentRecords,
   splitBySize,
+  type Catalog,
   type Property,
   type RecordKind,
 } from '@rowlark/core';
@@ -12,6 +14,7 @@ import { inTurn, ORDINARY_BYTES } from '../accounts/fairShare';
 import { inSnapshot, type Queryable } from '../database/pool';
 import { notFound } from '../http/errors';
 import { sendSpooled, type WriteText } from '../http/sendSpooled';
+import { hasFormula, loadCatalog } from '../properties/formulas';
 import { TABLES } from './tables';
 
 const BATCH_BYTES = 2 * 1024 * 1024;
@@ -65,9 +68,20 @@ async function propertiesToPresent(
   return readsProperties ? TABLES.properties.select(db, ownerId, 'class_id = $2', classId) : [];
 }
 
+/** Loads the account's names once, and only for records that hold a formula. */
+function createCatalogLoader(
+  db: Queryable,
+  ownerId: string,
+): (records: readonly object[]) => Promise<Catalog> {
+  let catalog: Promise<Catalog> | undefined;
+  return async (records) =>
+    records.some(hasFormula) ? (catalog ??= loadCatalog(db, ownerId)) : createCatalog([]);
+}
+
 async function* presentedBatches(db: Queryable, selection: Selection): AsyncGenerator<object[]> {
   const { kind, ownerId, parameter } = selection;
   const { rows } = await db.query<Listed>(`${listingOf(selection)} ${orderOf(kind)}`, [ownerId, parameter]);
+  const catalogFor = createCatalogLoader(db, ownerId);
   let current: { classId: string; properties: Property[] } | undefined;
   for (const batch of splitBySize(rows, ({ bytes }) => RECORD_BYTES + bytes, BATCH_BYTES)) {
     const ids = batch.map(({ id }) => id);
@@ -75,7 +89,8 @@ async function* presentedBatches(db: Queryable, selection: Selection): AsyncGene
     for (const classId of new Set(batch.map((listed) => listed.classId))) {
       if (current?.classId !== classId)
         current = { classId, properties: await propertiesToPresent(db, ownerId, kind, classId) };
-      yield presentRecords(kind, records.get(classId) ?? [], current.properties);
+      const members = records.get(classId) ?? [];
+      yield presentRecords(kind, members, current.properties, await catalogFor(members));
     }
   }
 }
@@ -141,6 +156,7 @@ export function sendRecord(
     const [record] = await TABLES[kind].select(pool, ownerId, condition, id);
     if (!record) throw notFound();
     const properties = await propertiesToPresent(pool, ownerId, kind, classIdOf(record));
-    await write(JSON.stringify(presentRecords(kind, [record], properties)[0]));
+    const catalog = await createCatalogLoader(pool, ownerId)([record]);
+    await write(JSON.stringify(presentRecords(kind, [record], properties, catalog)[0]));
   });
 }

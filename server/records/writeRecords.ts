@@ -15,6 +15,7 @@ import { changeAccount } from '../accounts/changeAccount';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { registerSources } from '../media/downloadQueue';
+import { withStoredFormulas } from '../properties/formulas';
 import { storeEdits } from './storeEdits';
 
 export interface WritePart<K extends RecordKind> {
@@ -36,14 +37,14 @@ export async function writeRecords<K extends RecordKind>(
   let report = EMPTY_REPORT;
   await changeAccount(pool, ownerId, async (transaction, profile) => {
     const time = now();
-    for await (const { edits, media = [] } of parts) {
-      for await (const outcome of storeEdits(
-        transaction,
-        profile,
-        kind,
-        assignIds(kind, edits, nextId),
-        time,
-      ))
+    for await (const { edits: given, media = [] } of parts) {
+      const { edits, refused } = await withStoredFormulas(
+        transaction.db,
+        ownerId,
+        assignIds(kind, given, nextId),
+      );
+      report = addReports(report, reportOf({ writes: [], refused }));
+      for await (const outcome of storeEdits(transaction, profile, kind, edits, time))
         report = addReports(report, reportOf(outcome));
       if (media.length > 0 && isSubscribed(profile, time))
         await registerSources(transaction, media, downloads);

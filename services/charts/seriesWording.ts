@@ -1,4 +1,4 @@
-import type { Ruler } from '@rowlark/core';
+import { propertyValue, type Ruler } from '@rowlark/core';
 import { extent } from 'd3-array';
 import { groupLabel, type Columns } from '../views';
 import type { SeriesLayout, Spot } from './layout';
@@ -86,7 +86,7 @@ export function readSpot(
       ...(group && groupColumn
         ? [{ label: groupColumn.property.name, value: groupLabel(group.key, columns, t) }]
         : []),
-      { label: property.name, value: format(mark.x, only?.object.values[property.id]) },
+      { label: property.name, value: format(mark.x, only && propertyValue(only.object, property)) },
       {
         label: isOwnValue ? measure.column.property.name : measureLabel(measure, t),
         value: formatMeasure(mark.y, measure),

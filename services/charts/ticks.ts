@@ -11,6 +11,7 @@ import {
   PLAIN,
   rulesOf,
   truncateWallTime,
+  withoutNoise,
   type ValueType,
 } from '@rowlark/core';
 import { max } from 'd3-array';
@@ -49,10 +50,6 @@ const PERIOD_MS = { year: 365 * DAY_MS, month: 30 * DAY_MS, day: DAY_MS, hour: H
 
 function limitCount(count: number, [low, high]: Domain, finestStep: number): number {
   return Math.max(1, Math.min(count, Math.round((high - low) / finestStep)));
-}
-
-function withoutNoise(value: number): number {
-  return Number(value.toPrecision(15));
 }
 
 function numberLabels(values: number[], isInteger: boolean, { t, locale }: Language): string[] {

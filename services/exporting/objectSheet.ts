@@ -1,12 +1,8 @@
-import { isMediaKind, type Property, type Value, type Values } from '@rowlark/core';
+import { isMediaKind, readerOf, type Property, type Value, type Valued } from '@rowlark/core';
 import type { Sheet } from './csv';
 
 /** Turns a stored value into what is written. */
 type Rewrite = (value: number | string) => Value;
-
-interface Valued {
-  values: Values;
-}
 
 /** One row for each object. Values are written in full, unless `rewriteOf` says otherwise for their property. */
 export function objectSheet(
@@ -15,13 +11,13 @@ export function objectSheet(
   rewriteOf: (property: Property) => Rewrite | undefined,
 ): Sheet<Valued> {
   const columns = properties.map((property) => {
-    const { id, name } = property;
+    const read = readerOf(property);
     const rewrite = rewriteOf(property);
-    function cellOf({ values }: Valued): Value {
-      const value = values[id] ?? null;
+    function cellOf(object: Valued): Value {
+      const value = read(object);
       return rewrite && value !== null ? rewrite(value) : value;
     }
-    return { name, valueType: property, cellOf };
+    return { name: property.name, valueType: property, cellOf };
   });
   return { columns, items: objects };
 }

@@ -1,4 +1,13 @@
-import { groupBy, nameKey, rulesOf, type Key, type Value, type Values, type ValueType } from '@rowlark/core';
+import {
+  groupBy,
+  nameKey,
+  readerOf,
+  rulesOf,
+  type Key,
+  type Value,
+  type Valued,
+  type ValueType,
+} from '@rowlark/core';
 
 export type TitleProperty = ValueType & { id: string };
 
@@ -11,13 +20,14 @@ export function titleKey(titleType: ValueType, title: Key): string {
  * Makes the function that finds all objects with a title. Where `text` is no title as Export writes it, `value` is
  * tried, which is what the text reads as: the number in "1,5" or the day in "3/14/24".
  */
-export function createTitleMatcher<O extends { values: Values }>(
+export function createTitleMatcher<O extends Valued>(
   titleProperty: TitleProperty,
   objects: Iterable<O>,
 ): (text: string, value?: Value) => O[] {
   const keyOf = (title: Value = null): string | null =>
     title === null ? null : titleKey(titleProperty, title);
-  const byTitle = groupBy(objects, ({ values }) => keyOf(values[titleProperty.id]));
+  const readTitle = readerOf(titleProperty);
+  const byTitle = groupBy(objects, (object) => keyOf(readTitle(object)));
   byTitle.delete(null);
   return (text, value) => byTitle.get(nameKey(text)) ?? byTitle.get(keyOf(value)) ?? [];
 }

@@ -3,7 +3,7 @@ import memoizeOne from 'memoize-one';
 import type { AppServices } from '../appServices';
 import { withToken, type Backend, type SessionEnd } from '../backend/backend';
 import { AccountMedia } from '../media/accountMedia';
-import { watchForeground, watchOnline } from '../platform/deviceStatus';
+import { watchForeground, watchOnline, watchZone } from '../platform/deviceStatus';
 import { openMediaFolders } from '../platform/mediaFolders';
 import type { Progress } from '../steps';
 import { AccountStore } from '../store/accountStore';
@@ -39,6 +39,7 @@ export async function openAccount(
   const stops = [
     watchOnline((isOnline) => sync.setOnline(isOnline)),
     watchForeground((isForeground) => sync.setForeground(isForeground)),
+    watchZone(() => store.followClock()),
     () => sync.stop(),
     () => media.stop(),
   ];

@@ -8,7 +8,7 @@ import { enqueue } from './outbox';
 import { retryEntries } from './retrying';
 import { planSave, type Change, type SaveResult } from './save';
 import { createServerClock, type Clock, type ServerClock } from './serverClock';
-import { createSnapshotReader, type AccountSnapshot } from './snapshot';
+import { createSnapshotReader, type AccountSnapshot, type SnapshotReader } from './snapshot';
 import type { SqlDatabase } from './sqlDatabase';
 import { readStoredState, storeChange } from './storage';
 import type { DeviceState, NotSavedEntry, OutboxItem, RecordChanges, StateChange } from './types';
@@ -21,7 +21,7 @@ export class AccountStore {
   readonly serverClock: ServerClock;
 
   private readonly listeners = createListeners();
-  private readonly snapshots = createSnapshotReader();
+  private readonly snapshots: SnapshotReader;
   private latestSnapshot: AccountSnapshot | undefined;
   private lastTurn: Promise<unknown> = Promise.resolve();
   private isClosed = false;
@@ -32,6 +32,7 @@ export class AccountStore {
     private current: DeviceState,
   ) {
     this.serverClock = createServerClock(clock);
+    this.snapshots = createSnapshotReader(clock);
   }
 
   /** `profile` stands in until the first pull. */
@@ -64,6 +65,11 @@ export class AccountStore {
 
   snapshot(): AccountSnapshot {
     return (this.latestSnapshot ??= this.snapshots.read(this.current, this.now()));
+  }
+
+  /** Lets TODAY and NOW move on, in the zone that the device is now in. */
+  followClock(): void {
+    if (this.snapshots.isOutdated()) this.publish();
   }
 
   readonly subscribe = this.listeners.subscribe;

@@ -33,6 +33,8 @@ interface NewerParts {
 export interface ClassData extends DataClass {
   /** Live ones, in their order. */
   properties: readonly Property[];
+  /** A formula that used one still shows its name. */
+  deletedProperties?: readonly Property[];
   /** Live ones, in creation order. */
   objects: readonly DataObject[];
   /** Those in Recently deleted. `updatedAt` says when they went there. */
@@ -53,6 +55,7 @@ function createReaders(all: readonly Property[]) {
   const newerProperties = inUse.filter((property) => !isUnderstood('properties', property));
   return {
     properties: inUse.filter((property) => isUnderstood('properties', property)).sort(byOrder),
+    deletedProperties: all.filter(({ presence }) => presence === 'deleted'),
     newerProperties,
     object: memoize(createObjectReader(all), new WeakMap()),
     view: memoize((view: ViewSetting) => readView(view, all), new WeakMap()),
@@ -132,6 +135,7 @@ export function createClassReader(): ClassReader {
           (plan) => isPlanUnderstood(plan) && !usesNewerProperty(plan, read),
         ),
         properties: read.properties,
+        deletedProperties: read.deletedProperties,
         views,
         feed: feeds.usable[0],
         newer: hasNewerParts ? newer : undefined,

@@ -3,6 +3,7 @@ import {
   linkedClassIdOf,
   memoize,
   PLAIN,
+  readerOf,
   titlePropertyOf,
   type LinkTarget,
   type Property,
@@ -14,10 +15,11 @@ type Targets = ReadonlyMap<string, LinkTarget>;
 
 function targetsIn(dataClass: ClassData): Targets {
   const titleProperty = titlePropertyOf(dataClass.properties);
+  const readTitle = titleProperty && readerOf(titleProperty);
   const targets = new Map<string, LinkTarget>();
   for (const object of dataClass.objects.concat(dataClass.deletedObjects))
     targets.set(object.id, {
-      title: (titleProperty && object.values[titleProperty.id]) ?? null,
+      title: readTitle?.(object) ?? null,
       titleType: titleProperty ?? PLAIN.string,
       isDeleted: !isLive(object) || !isLive(dataClass),
     });

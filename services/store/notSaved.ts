@@ -5,6 +5,7 @@ import {
   fieldsOf,
   groupBy,
   hasContent,
+  isCalculated,
   isLive,
   isUnderstood,
   readValue,
@@ -157,7 +158,7 @@ export function* lostValueEntries(
   before: Property,
   after: Property,
 ): Steps<NewEntry[]> {
-  if (unsent.kind !== 'objects' || !isLive(before) || before === after) return [];
+  if (unsent.kind !== 'objects' || !isLive(before) || isCalculated(before) || before === after) return [];
   if (!isUnderstood('properties', before) || !isUnderstood('properties', after)) return [];
   const records = yield* filterInSteps(unsent.records as RecordOf<'objects'>[], (object) => {
     if (object.classId !== before.classId || !isLive(object) || isExpendable(state, object)) return false;
@@ -165,7 +166,7 @@ export function* lostValueEntries(
     if (!isUnderstood('objects', object) || !isUnderstood('objects', synced ?? object)) return false;
     const value = readValue(object, before);
     const isOwnValue = value !== null && !(synced && readValue(synced, before) === value);
-    return isOwnValue && (!isLive(after) || readValue(object, after) === null);
+    return isOwnValue && (!isLive(after) || isCalculated(after) || readValue(object, after) === null);
   });
   return yield* entriesFor(state, { ...unsent, records }, { reason: 'propertyChanged', detail: before.name });
 }

@@ -10,9 +10,11 @@ import {
   type UserProfile,
 } from '@rowlark/core';
 import type { Steps } from '../steps';
+import { createCalculations } from './calculations';
 import { createClassReader, type ClassData, type ClassReader } from './classData';
 import { visibleAccount } from './deviceState';
 import { createLinker } from './links';
+import { systemClock, type Clock } from './serverClock';
 import type { DeviceState, NotSavedEntry, OutboxItem } from './types';
 import { findUnsentWork, type UnsentWork } from './unsent';
 
@@ -38,18 +40,23 @@ export interface AccountSnapshot extends UnsentWork {
   local: ReadonlyMap<string, unknown>;
 }
 
-interface SnapshotReader {
+export interface SnapshotReader {
   /** Makes the next `read` quick. */
   prepare(state: DeviceState): Steps<void>;
   read(state: DeviceState, now: number): AccountSnapshot;
+  /** Whether the passing of time alone has changed what the last `read` showed. */
+  isOutdated(): boolean;
 }
 
 /** Makes the immutable picture that screens read, redoing only the classes that changed. */
-export function createSnapshotReader(): SnapshotReader {
+export function createSnapshotReader(clock: Clock = systemClock): SnapshotReader {
   const readers = new Map<string, ClassReader>();
   const readerOf = memoize<string, ClassReader>(createClassReader, readers);
+  const calculations = createCalculations();
   const withLinks = createLinker();
   return {
+    isOutdated: () => calculations.areOutdatedAt(clock.now()),
+
     *prepare({ visible }) {
       for (const id of readers.keys()) if (!hasContent(visible.classes.get(id))) readers.delete(id);
       for (const { id } of visible.classes.all().filter(hasContent)) yield* readerOf(id).prepare(visible, id);
@@ -57,12 +64,11 @@ export function createSnapshotReader(): SnapshotReader {
 
     read(state, now) {
       const stored = state.visible.classes.all().filter(hasContent);
-      const all = withLinks(
-        stored
-          .filter((dataClass) => isUnderstood('classes', dataClass))
-          .sort(byCreation)
-          .map((dataClass) => readerOf(dataClass.id).read(state.visible, dataClass)),
-      );
+      const classes = stored
+        .filter((dataClass) => isUnderstood('classes', dataClass))
+        .sort(byCreation)
+        .map((dataClass) => readerOf(dataClass.id).read(state.visible, dataClass));
+      const all = withLinks(calculations.attach(classes, clock.now()));
       const { isSubscribed, cap, usage } = visibleAccount(state, now);
       return {
         profile: state.pull.profile,

@@ -1,5 +1,6 @@
 import {
   compareVersions,
+  isCalculated,
   isDeepEqual,
   isSameStamp,
   isSubscribed,
@@ -43,7 +44,10 @@ function* keepLostValues(state: DeviceState, pulled: Pulled): Steps<DeviceState>
   for (const property of pulled.properties) {
     const [shown, held] = [visible.properties.get(property.id), state.mirror.properties.get(property.id)];
     if (!shown || !held || compareVersions(property, held) <= 0 || isSameStamp(property, shown)) continue;
-    const readsAsBefore = isDeepEqual([held.presence, held.retypes], [property.presence, property.retypes]);
+    const readsAsBefore = isDeepEqual(
+      [held.presence, held.retypes, isCalculated(held)],
+      [property.presence, property.retypes, isCalculated(property)],
+    );
     if (!readsAsBefore)
       notSaved = appended(notSaved, yield* lostValueEntries(state, unsent, shown, property));
   }

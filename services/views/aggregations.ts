@@ -1,4 +1,4 @@
-import { roundDecimal, roundSum, type Aggregation } from '@rowlark/core';
+import { readerOf, roundDecimal, roundSum, type Aggregation } from '@rowlark/core';
 import type { Column } from './columns';
 import type { Row } from './rows';
 
@@ -27,10 +27,11 @@ function greater(a: number, b: number): number {
 /** The stored values that are not null. They pass for numbers, since other types are only ever counted. */
 export function storedValues(rows: readonly Row[], { index, property, blankKey }: Column): number[] {
   const values: number[] = [];
+  const read = readerOf(property);
   for (let i = 0; i < rows.length; i++) {
     const row = rows[i] as Row;
     // A key is much quicker to reach than the value that it was made from.
-    const value = (row.isRounded ? row.object.values[property.id] : row.keys[index]) ?? blankKey ?? null;
+    const value = (row.isRounded ? read(row.object) : row.keys[index]) ?? blankKey ?? null;
     if (value !== null) values.push(value as number);
   }
   return values;

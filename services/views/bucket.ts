@@ -24,7 +24,19 @@ export class Bucket {
   changed(removed: ReadonlySet<DataObject>, added: readonly Row[]): Bucket {
     const stays = (row: Row): boolean => !removed.has(row.object);
     const rows = this.rows.filter(stays).concat(added);
-    return new Bucket(this.key, rows, this.compare, this.sorted.filter(stays));
+    return new Bucket(
+      this.key,
+      rows,
+      this.compare,
+      this.sortedInPlace(removed, added) ?? this.sorted.filter(stays),
+    );
+  }
+
+  /** For when values in no slot may have changed. */
+  forgetSearch(): void {
+    for (const row of this.rows) row.objectText = undefined;
+    if (this.filtered)
+      this.filtered = { ...this.filtered, searched: { text: '', matches: this.filtered.matches } };
   }
 
   *select(filter: RowFilter, search: RowSearch): Steps<Matches> {
@@ -58,6 +70,20 @@ export class Bucket {
     if (unplaced.size === 0) return placed;
     this.sorted = mergeSorted(this.sorted, unplaced, this.compare);
     return this.sort(rows);
+  }
+
+  /** The sorted rows, with those that were only recalculated in their old places. Undefined if that breaks the order. */
+  private sortedInPlace(removed: ReadonlySet<DataObject>, added: readonly Row[]): Row[] | undefined {
+    if (this.sorted.length === 0 || !added.some(({ object }) => removed.has(object))) return undefined;
+    const renewed = new Map(added.map((row) => [row.object, row]));
+    const rows = this.sorted
+      .map((row) => (removed.has(row.object) ? renewed.get(row.object) : row))
+      .filter((row) => row !== undefined);
+    const isInOrder = rows.every((row, at) => {
+      const next = rows[at + 1];
+      return !next || !(renewed.has(row.object) || renewed.has(next.object)) || this.compare(row, next) < 0;
+    });
+    return isInOrder ? rows : undefined;
   }
 
   /** New tests go last, so that while one operand is being typed only its own test runs again. */

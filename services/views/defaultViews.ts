@@ -1,11 +1,10 @@
 import {
   DATE_PRECISIONS,
+  encodingOf,
   holdsDates,
   isMediaKind,
-  rulesOf,
   toWallTime,
   truncateWallTime,
-  valueKindOf,
   VIEW_DEFAULTS,
   viewIdOf,
   type RecordBase,
@@ -155,12 +154,6 @@ export function viewsOf(
   );
 }
 
-/** Whether an operand or a precision means the same for both. */
-function comparesAlike(a: PropertyShape, b: PropertyShape): boolean {
-  const [first, second] = [rulesOf(a), rulesOf(b)];
-  return first.isCoded || second.isCoded ? valueKindOf(a) === valueKindOf(b) : first.family === second.family;
-}
-
 /**
  * The edits that keep a class's views in step with its properties: added ones go into empty slots, and a slot
  * whose property now holds another kind of value starts afresh. `rows` give added properties their precision,
@@ -183,7 +176,7 @@ export function adaptViews(
       const held = after.find((property) => property.id === slot.propertyId);
       if (!held) return slotIndex > 0 && waiting.length > 0 ? assignSlot(slot, waiting.shift(), rows) : slot;
       const old = earlier.get(held.id);
-      return old && comparesAlike(old, held) ? slot : assignSlot(slot, held);
+      return old && encodingOf(old) === encodingOf(held) ? slot : assignSlot(slot, held);
     });
     // A class's first picture or movie is worth the last slot of its first view.
     const isFirstMedia = media && !before.some(({ type }) => isMediaKind(type));

@@ -1,4 +1,11 @@
-import { isComparable, memoize, type DataObject, type Property, type ViewSetting } from '@rowlark/core';
+import {
+  isCalculated,
+  isComparable,
+  memoize,
+  type DataObject,
+  type Property,
+  type ViewSetting,
+} from '@rowlark/core';
 import memoizeOne from 'memoize-one';
 import { asPart, runFor, type Steps } from '../steps';
 import { createColumns, filledColumns, type Columns } from './columns';
@@ -60,7 +67,8 @@ export function createViewEngine(locale: string): ViewEngine {
   );
   const indexOfView = memoize((_viewIndex: number) =>
     memoizeOne(
-      (_properties: readonly Property[], columns: Columns) => new RowIndex(columns),
+      (properties: readonly Property[], columns: Columns) =>
+        new RowIndex(columns, properties.some(isCalculated)),
       ([properties, columns], last) => properties === last[0] && layoutOf(columns) === layoutOf(last[1]),
     ),
   );

@@ -1,3 +1,4 @@
+import { propertyValue } from '@rowlark/core';
 import type { Column } from './columns';
 import type { Row } from './rows';
 
@@ -21,10 +22,10 @@ export function spoken({ caption, text }: Figure): string {
 export function figureOf({ keys, object }: Row, column: Column): Figure | undefined {
   const key = keys[column.index] ?? null;
   if (key === null) return undefined;
-  const { id, name } = column.property;
+  const { property } = column;
   return {
     column,
-    caption: column.needsCaption ? name : undefined,
-    text: shortened(column.format(key, object.values[id])),
+    caption: column.needsCaption ? property.name : undefined,
+    text: shortened(column.format(key, propertyValue(object, property))),
   };
 }

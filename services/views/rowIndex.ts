@@ -1,7 +1,15 @@
 import { groupBy, memoize, rulesOf, type DataObject, type Key } from '@rowlark/core';
 import { Bucket } from './bucket';
 import type { Columns } from './columns';
-import { createRows, mergeSorted, rowComparison, slotComparison, type Comparison, type Row } from './rows';
+import {
+  createRows,
+  mergeSorted,
+  rowComparison,
+  slotComparison,
+  type Comparison,
+  type Row,
+  type SlotResults,
+} from './rows';
 
 /** What one snapshot has that the other lacks. Most changes touch a short stretch, so equal ends are skipped. */
 function difference<T>(before: readonly T[], after: readonly T[]): { removed: T[]; added: readonly T[] } {
@@ -18,6 +26,20 @@ function difference<T>(before: readonly T[], after: readonly T[]): { removed: T[
   const removed = new Set(before.slice(start, beforeEnd));
   const added = after.slice(start, afterEnd).filter((item) => !removed.delete(item));
   return { removed: [...removed], added };
+}
+
+/** The objects whose calculated values differ between two moments, as all later ones do in a running balance. */
+function recalculated(objects: readonly DataObject[], before: SlotResults, after: SlotResults): DataObject[] {
+  return after.flatMap((now, slot) => {
+    const then = before[slot];
+    if (!now || !then || now === then) return [];
+    const isAligned = now.ids === then.ids;
+    return objects.filter((object, row) =>
+      isAligned && now.ids[row] === object.id
+        ? now.values[row] !== then.values[row]
+        : now.read(object) !== then.read(object),
+    );
+  });
 }
 
 /** A row with several tags stands under each. */
@@ -41,11 +63,16 @@ function byExactGroupKey(a: Pick<Row, 'keys'>, b: Pick<Row, 'keys'>): number {
 /** A class's objects as rows in buckets, for one choice of properties, precisions and directions. */
 export class RowIndex {
   private objects: readonly DataObject[] = [];
+  private results: SlotResults = [];
   private buckets: readonly Bucket[] = [];
   private readonly compareRows: Comparison<Row>;
   private readonly compareBuckets: Comparison<Bucket>;
 
-  constructor(private readonly columns: Columns) {
+  constructor(
+    private readonly columns: Columns,
+    /** Whether search reads calculated properties, which may change in any object. */
+    private readonly hasFormulas: boolean,
+  ) {
     const compareGroups = columns[0] ? slotComparison(columns[0], byExactGroupKey) : byExactGroupKey;
     this.compareRows = rowComparison(columns);
     this.compareBuckets = (a, b) => compareGroups({ keys: [a.key] }, { keys: [b.key] });
@@ -55,9 +82,14 @@ export class RowIndex {
   bucketsOf(objects: readonly DataObject[]): readonly Bucket[] {
     if (objects === this.objects) return this.buckets;
     const { removed, added } = difference(this.objects, objects);
-    const gone = new Set(removed);
-    const leaving = byGroupKey(createRows(removed, this.columns), this.columns);
-    const arriving = byGroupKey(createRows(added, this.columns), this.columns);
+    const { columns } = this;
+    const results = columns.map((column) => column?.property.calculation?.results());
+    const renewed = recalculated(objects, this.results, results);
+    const gone = new Set(removed.concat(renewed));
+    const come = renewed.length > 0 ? [...new Set(added.concat(renewed))] : added;
+    const leaving = byGroupKey(createRows([...gone], columns.slice(0, 1), this.results), columns);
+    const arriving = byGroupKey(createRows(come, columns, results), columns);
+    if (this.hasFormulas) for (const bucket of this.buckets) bucket.forgetSearch();
 
     const kept = this.buckets
       .map((bucket) => {
@@ -69,6 +101,7 @@ export class RowIndex {
     const created = Array.from(arriving, ([key, rows]) => new Bucket(key, rows, this.compareRows));
 
     this.objects = objects;
+    this.results = results;
     return (this.buckets = mergeSorted(kept, created, this.compareBuckets));
   }
 }

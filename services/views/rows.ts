@@ -1,4 +1,4 @@
-import { byCreation, type DataObject, type Key } from '@rowlark/core';
+import { byCreation, type DataObject, type Key, type Results } from '@rowlark/core';
 import { filledColumns, type Column, type Columns } from './columns';
 
 export interface Row {
@@ -14,10 +14,14 @@ export interface Row {
 
 export type Comparison<T> = (a: T, b: T) => number;
 
-export function createRows(objects: readonly DataObject[], columns: Columns): Row[] {
+/** For each slot that holds a calculated property, its results. */
+export type SlotResults = readonly (Results | undefined)[];
+
+export function createRows(objects: readonly DataObject[], columns: Columns, results: SlotResults): Row[] {
   const filled = filledColumns(columns).map(({ index, property, keyOf, blankKey = null }) => ({
     index,
     id: property.id,
+    calculate: results[index]?.read,
     keyOf,
     blankKey,
   }));
@@ -26,7 +30,7 @@ export function createRows(objects: readonly DataObject[], columns: Columns): Ro
     const keys: (Key | null)[] = [null, null, null, null, null];
     let isRounded = false;
     for (let i = 0, column = filled[0]; column; column = filled[++i]) {
-      const value = values[column.id] ?? column.blankKey;
+      const value = (column.calculate ? column.calculate(object) : values[column.id]) ?? column.blankKey;
       if (value === null) continue;
       const key = (keys[column.index] = column.keyOf(value));
       if (typeof value === 'number' && key !== value) isRounded = true;

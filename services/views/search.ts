@@ -1,9 +1,12 @@
 import {
   DATE_PRECISIONS,
   holdsDates,
+  isCalculated,
   isCalendarDay,
   memoize,
+  propertyValue,
   rulesOf,
+  storedProperties,
   type DataObject,
   type Key,
   type Property,
@@ -41,7 +44,7 @@ export function createSlotTextReader(columns: Columns): TextReader {
   const build = ({ keys, object }: Row): string =>
     filled.reduce((text, { index, property, plain, format }) => {
       const key = keys[index] ?? null;
-      return key === null ? text : text + bothForms(plain(key), format(key, object.values[property.id]));
+      return key === null ? text : text + bothForms(plain(key), format(key, propertyValue(object, property)));
     }, '');
   return (row) => (row.slotText ??= foldForSearch(build(row)));
 }
@@ -59,19 +62,26 @@ function createValueText(property: Property, formatter: Formatter): (value: Key)
   return (date) => (isCalendarDay(date as string) ? dayText(date) : dateText(date));
 }
 
-/** Reads every property of a row's object. The text is kept by object, so that a class's views share it. */
+function createObjectText(
+  properties: readonly Property[],
+  formatter: Formatter,
+): (object: DataObject) => string {
+  const readers = properties.map((property) => ({ property, textOf: createValueText(property, formatter) }));
+  return (object) =>
+    foldForSearch(
+      readers.reduce((text, { property, textOf }) => {
+        const value = propertyValue(object, property);
+        return value === null ? text : text + textOf(value);
+      }, ''),
+    );
+}
+
+/** Reads every property of a row's object. The text of the stored ones is kept by object, so that a class's views share it. */
 export function createObjectTextReader(properties: readonly Property[], formatter: Formatter): TextReader {
-  const readers = properties.map((property) => ({
-    id: property.id,
-    textOf: createValueText(property, formatter),
-  }));
-  const build = ({ values }: DataObject): string =>
-    readers.reduce((text, { id, textOf }) => {
-      const value = values[id] ?? null;
-      return value === null ? text : text + textOf(value);
-    }, '');
-  const textOf = memoize((object: DataObject) => foldForSearch(build(object)), new WeakMap());
-  return (row) => (row.objectText ??= textOf(row.object));
+  const storedText = memoize(createObjectText(storedProperties(properties), formatter), new WeakMap());
+  if (!properties.some(isCalculated)) return (row) => (row.objectText ??= storedText(row.object));
+  const calculatedText = createObjectText(properties.filter(isCalculated), formatter);
+  return (row) => (row.objectText ??= storedText(row.object) + calculatedText(row.object));
 }
 
 export interface Matches {

@@ -4,6 +4,9 @@ import {
   answerToRefusals,
   applyEdits,
   assignIds,
+  bindFormulas,
+  byOrder,
+  catalogOfRecords,
   checksumShare,
   classIdOf,
   createRecordSets,
@@ -51,7 +54,11 @@ export class MemoryAccount {
   }
 
   present(kind: RecordKind, records: RecordOf[]) {
-    return presentRecords(kind, records, this.index.properties.all());
+    return presentRecords(kind, records, this.index.properties.all(), catalogOfRecords(this.named()));
+  }
+
+  private named() {
+    return { classes: this.index.classes.all(), properties: this.index.properties.all().sort(byOrder) };
   }
 
   putAsset(asset: MediaAsset) {
@@ -61,8 +68,10 @@ export class MemoryAccount {
 
   /** Throws the answer when all or part of the write is refused. */
   write(kind: RecordKind, edits: Edit<RecordKind>[], media: MediaSource[], now: number) {
-    const outcome = this.apply({ kind, patches: assignIds(kind, edits), media }, now);
-    const report = reportOf(outcome);
+    const given = { edits: assignIds(kind, edits), refused: [] };
+    const bound = kind === 'properties' ? bindFormulas(given.edits, this.named()) : given;
+    const outcome = this.apply({ kind, patches: bound.edits, media }, now);
+    const report = reportOf({ ...outcome, refused: [...bound.refused, ...outcome.refused] });
     const refusal = answerToRefusals(report);
     if (refusal) throw refusal;
     return { report, records: outcome.writes.map(({ after }) => after) };

@@ -1,5 +1,12 @@
 import { memoize } from '../../collections';
-import type { Format, FormatKind, FormatOf, Option, ValueType } from '../formats';
+import {
+  valueKindOf,
+  type Format,
+  type FormatKind,
+  type FormatOf,
+  type Option,
+  type ValueType,
+} from '../formats';
 import type { Notation } from '../notation';
 import type { PropertyType, Value } from '../value';
 import { DATE } from './dateKind';
@@ -103,4 +110,14 @@ export function optionsOf({ format }: ValueType): readonly Option[] | undefined 
 /** The class that a link leads to. */
 export function linkedClassIdOf({ format }: ValueType): string | undefined {
   return format?.kind === 'link' ? format.classId : undefined;
+}
+
+export function unitOf({ format }: ValueType): string | undefined {
+  return format?.kind === 'unit' ? format.unit : undefined;
+}
+
+/** The same for two kinds in which a stored value means the same, as 2 does as an integer and as money. */
+export function encodingOf(property: ValueType): string {
+  const { isCoded, family } = rulesOf(property);
+  return isCoded ? valueKindOf(property) : family;
 }

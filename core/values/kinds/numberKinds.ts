@@ -110,6 +110,7 @@ export const COUNT = numberKind({
 });
 
 export const YES_NO = numberKind({
+  dimension: 'truth',
   isWhole: true,
   isCoded: true,
   isCategory: true,
@@ -146,6 +147,7 @@ export function moneyKind({ currency }: FormatOf<'money'>): NumberRules {
   const decimals = decimalsOfCurrency(currency);
   const withoutCurrency = createCurrencyRemover(currency);
   return numberKind({
+    dimension: 'currency',
     showsMeasure: true,
     addsUp: true,
     read: (text, readDigits) => readDigits(withoutCurrency(text)),
@@ -179,6 +181,7 @@ function inHundredths(percentage: string): string {
 const plainPercent = (fraction: number): string => `${percentageOf(fraction)}%`;
 
 export const PERCENT = numberKind({
+  dimension: 'ratio',
   isCoded: true,
   showsMeasure: true,
   addsUp: false,
@@ -201,6 +204,7 @@ export const PERCENT = numberKind({
 
 export function unitKind({ unit }: FormatOf<'unit'>, { type }: ValueType): NumberRules {
   return numberKind({
+    dimension: 'unit',
     isWhole: type === 'integer',
     showsMeasure: true,
     read(given, readDigits) {
@@ -215,6 +219,7 @@ export function unitKind({ unit }: FormatOf<'unit'>, { type }: ValueType): Numbe
 const SECOND_STEPS = [1, 2, 5, 10, 15, 30];
 
 export const DURATION = numberKind({
+  dimension: 'time',
   isCoded: true,
   showsMeasure: true,
   addsUp: true,

@@ -14,6 +14,7 @@ export type Aggregation = (typeof AGGREGATION_NAMES)[number];
 export type OperatorName = (typeof OPERATOR_NAMES)[number];
 export type BareUnit = (typeof BARE_UNIT_NAMES)[number];
 export type TypeFamily = 'number' | 'date' | 'text' | 'media';
+export type Dimension = 'truth' | 'time' | 'currency' | 'ratio' | 'unit';
 
 /** A value at a view's precision: a rounded number, a truncated `WallTime`, or the stored text itself. */
 export type Key = number | string;
@@ -72,6 +73,8 @@ export interface ValueRules<V extends Key = Key> {
   isCategory?: boolean;
   /** A number that shows what it measures, and so needs no caption. */
   showsMeasure?: boolean;
+  /** What a number measures, by which formulas catch mistakes and suggest their result's format. */
+  dimension?: Dimension;
   /** Whether a sum says more than an average. Undefined where the format does not tell. */
   addsUp?: boolean;
   /** A negative one shows in red. */

@@ -1,0 +1,42 @@
+import { isCalendarDay } from '../values/dates';
+import { PLAIN, type ValueType } from '../values/formats';
+import { holdsDates, rulesOf } from '../values/kinds';
+import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../values/wallTime';
+import { eachRow } from './columns';
+import type { Operation } from './functions/operation';
+import { withoutNoise } from './noise';
+import { sortOf } from './types';
+
+function dateText(date: string): string {
+  return isCalendarDay(date)
+    ? date
+    : plainWallTime(toWallTime(date), DATE_PRECISIONS.minute).replace('T', ' ');
+}
+
+/** A number or a date as text, which is the same in every locale. */
+export const TO_TEXT: Operation = {
+  gives: () => PLAIN.string,
+  calculate(type) {
+    const { toCell = String } = rulesOf(type);
+    return eachRow(holdsDates(type) ? dateText : (value: number) => String(toCell(withoutNoise(value))));
+  },
+};
+
+/** A formula's result as a value of its property. A whole number is rounded as views do. */
+export function toValueOf(property: ValueType): Operation {
+  const { check, isWhole } = rulesOf(property);
+  if (sortOf(property) !== 'number')
+    return {
+      gives: () => property,
+      calculate: () => eachRow((value: string) => check(value) ?? null),
+      impossible: ([text]) => (String(text).trim() === '' ? 'emptyText' : 'tooLong'),
+    };
+  const tidy = isWhole
+    ? (value: number) => Math.sign(value) * Math.round(Math.abs(withoutNoise(value)))
+    : withoutNoise;
+  return {
+    gives: () => property,
+    calculate: () => eachRow((value: number) => check(tidy(value)) ?? null),
+    impossible: 'doesNotFit',
+  };
+}

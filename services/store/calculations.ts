@@ -1,0 +1,146 @@
+import {
+  createCatalog,
+  deviceZoneName,
+  isCalculated,
+  isMistake,
+  memoize,
+  rowsById,
+  type Calculation,
+  type Property,
+  type Results,
+  type Value,
+} from '@rowlark/core';
+import memoizeOne from 'memoize-one';
+import {
+  createCalculator,
+  outcomeAt,
+  type FormulaObject,
+  type Inputs,
+  type Run,
+} from '../formulas/calculator';
+import type { ClassData } from './classData';
+
+/** The stage between the stored classes and the views. */
+export interface Calculations {
+  /** Gives each calculated property its `calculation`. A class without formulas passes as it is. */
+  attach(classes: readonly ClassData[], now: number): readonly ClassData[];
+  /** Whether the clock or the time zone has moved a result that has been read. */
+  areOutdatedAt(now: number): boolean;
+}
+
+const hasFormulas = memoize(
+  (properties: readonly Property[]) => properties.some(isCalculated),
+  new WeakMap(),
+);
+
+function inputsOf(classes: readonly ClassData[], now: number): Inputs {
+  const objects = new Map(classes.map((dataClass) => [dataClass.id, dataClass.objects]));
+  return { now, objectsOf: (classId) => objects.get(classId) ?? [] };
+}
+
+function resultsOf(ids: readonly string[], values: readonly Value[]): Results {
+  let rows: ReadonlyMap<unknown, number> | undefined;
+  return { ids, values, read: ({ id }) => values[(rows ??= rowsById(ids)).get(id) ?? -1] ?? null };
+}
+
+function withObject(objects: readonly FormulaObject[], object: FormulaObject): FormulaObject[] {
+  const changed = objects.map((other) => (other.id === object.id ? object : other));
+  return changed.includes(object) ? changed : [...objects, object];
+}
+
+/** For as long as the classes keep their properties, and the device its zone. */
+function createStage(first: readonly ClassData[], startedAt: number): Calculations {
+  const calculator = createCalculator(createCatalog(first));
+  let latest = calculator.run(inputsOf(first, startedAt));
+  /** The properties whose results someone may be showing. */
+  const watched = new Set<Property>();
+
+  const trialOf = memoizeOne(({ now, objectsOf }: Run, classId: string, object: FormulaObject) => {
+    const objects = withObject(objectsOf(classId), object);
+    const run = calculator.run({ now, objectsOf: (id) => (id === classId ? objects : objectsOf(id)) });
+    return { run, row: objects.lastIndexOf(object) };
+  });
+
+  function calculationOf(property: Property): Calculation {
+    const sameResults = memoizeOne(resultsOf);
+    const resultsIn = memoize((run: Run) => {
+      watched.add(property);
+      return sameResults(run.idsOf(property.classId), run.evaluationOf(property).values);
+    }, new WeakMap());
+    return {
+      mistake() {
+        const plan = calculator.planOf(property);
+        return isMistake(plan) ? plan : undefined;
+      },
+      results: () => resultsIn(latest),
+      tryOut(object) {
+        watched.add(property);
+        const { run, row } = trialOf(latest, property.classId, object);
+        return outcomeAt(run.evaluationOf(property), row);
+      },
+    };
+  }
+
+  function movedClassIds({ now, objectsOf }: Inputs): Set<string> {
+    const moved = [...watched].filter((property) => {
+      const plan = calculator.planOf(property);
+      if (isMistake(plan)) return false;
+      return (
+        [...plan.classIds].some((classId) => objectsOf(classId) !== latest.objectsOf(classId)) ||
+        [...plan.clocks].some((readClock) => readClock(now) !== readClock(latest.now))
+      );
+    });
+    return new Set(moved.map(({ classId }) => classId));
+  }
+
+  const calculatedProperties = memoize((properties: readonly Property[]) =>
+    properties.map((one) => (isCalculated(one) ? { ...one, calculation: calculationOf(one) } : one)),
+  );
+  const shown = new Map<string, { from: ClassData; dataClass: ClassData }>();
+
+  function show(from: ClassData, hasMoved: boolean): ClassData {
+    const last = shown.get(from.id);
+    if (last?.from === from && !hasMoved) return last.dataClass;
+    // Whatever is kept for a list of objects is made anew with a new list.
+    const objects =
+      last?.from.objects === from.objects && !hasMoved ? last.dataClass.objects : from.objects.slice();
+    const dataClass = { ...from, objects, properties: calculatedProperties(from.properties) };
+    shown.set(from.id, { from, dataClass });
+    return dataClass;
+  }
+
+  return {
+    attach(classes, now) {
+      const inputs = inputsOf(classes, now);
+      const moved = movedClassIds(inputs);
+      latest = calculator.run(inputs);
+      return classes.map((one) => (hasFormulas(one.properties) ? show(one, moved.has(one.id)) : one));
+    },
+    areOutdatedAt: (now) => movedClassIds({ ...latest, now }).size > 0,
+  };
+}
+
+export function createCalculations(): Calculations {
+  let current: { design: unknown[]; zone: string; stage: Calculations } | undefined;
+  return {
+    attach(classes, now) {
+      if (!classes.some(({ properties }) => hasFormulas(properties))) {
+        current = undefined;
+        return classes;
+      }
+      const zone = deviceZoneName();
+      const design = classes.flatMap(({ id, name, presence, properties }) => [
+        id,
+        name,
+        presence,
+        properties,
+      ]);
+      const isSame =
+        current?.design.length === design.length && current.design.every((part, at) => part === design[at]);
+      if (!isSame || current?.zone !== zone) current = { design, zone, stage: createStage(classes, now) };
+      return current.stage.attach(classes, now);
+    },
+    areOutdatedAt: (now) =>
+      current !== undefined && (current.zone !== deviceZoneName() || current.stage.areOutdatedAt(now)),
+  };
+}
