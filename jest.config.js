@@ -7,7 +7,7 @@ const logic = {
   testMatch: sourceRoots.map((root) => `<rootDir>/${root}/**/*.test.ts`),
   // d3 comes as .mjs files, which Jest leaves alone unless told.
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble|d3-|internmap)'],
+  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble|d3-|internmap|country-to-currency)'],
 };
 
 const untranspiled = [
@@ -19,6 +19,7 @@ const untranspiled = [
   'd3-',
   'internmap',
   'color',
+  'country-to-currency',
   'nanoid',
   '@noble',
 ];

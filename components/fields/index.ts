@@ -2,6 +2,7 @@ export { CalendarDialog } from './calendar/CalendarDialog';
 export { TextCell } from './cells/TextCell';
 export type { Drafts } from './drafts';
 export { ObjectPicker } from './editors/ObjectPicker';
+export { SearchDialog } from './editors/SearchDialog';
 export { Suggestions } from './editors/Suggestions';
 export { fieldKindOf } from './fieldKinds';
 export { optionColorOf } from './optionColors';

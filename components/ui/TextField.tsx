@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import type { TextInput as NativeInput } from 'react-native';
+import { Platform, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { usePalette } from '../../context/appearance';
 import { themedStyles } from '../../hooks/themedStyles';
@@ -10,7 +10,19 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, keyof F
   ref?: Ref<NativeInput>;
   /** Outlines it in red where its error is written elsewhere. */
   isInvalid?: boolean;
+  /** Shows a long line whole, on as many lines as it takes. The return key still submits. */
+  wraps?: boolean;
 }
+
+// A phone's field of several lines grows by itself and follows submitBehavior. A browser's needs these.
+const IN_BROWSER = Platform.OS === 'web';
+const WRAPPING = {
+  multiline: true,
+  dense: true,
+  scrollEnabled: false,
+  ...(IN_BROWSER && { blurOnSubmit: true }),
+};
+const GROWING: object = IN_BROWSER ? { fieldSizing: 'content' } : {};
 
 export function TextField({
   label,
@@ -18,6 +30,7 @@ export function TextField({
   hint,
   error,
   isInvalid,
+  wraps,
   style,
   ...input
 }: TextFieldProps): ReactNode {
@@ -31,9 +44,15 @@ export function TextField({
         error={isInvalid || Boolean(error)}
         placeholderTextColor={palette.muted}
         outlineStyle={styles.outline}
-        style={[styles.input, input.multiline ? styles.lines : styles.line]}
+        style={[styles.input, !wraps && (input.multiline ? styles.lines : styles.line)]}
+        {...(wraps && WRAPPING)}
         {...(input as TextInputProps)}
-        contentStyle={[styles.content, input.multiline && styles.paragraph, input.contentStyle]}
+        contentStyle={[
+          styles.content,
+          input.multiline && styles.paragraph,
+          wraps && styles.wrapped,
+          input.contentStyle,
+        ]}
       />
     </Field>
   );
@@ -46,5 +65,6 @@ const useStyles = themedStyles((palette) => ({
   lines: { minHeight: 120 },
   outline: { borderRadius: CORNERS.input },
   content: { minWidth: 0 },
+  wrapped: { ...GROWING, paddingTop: 14, paddingBottom: 14 },
   paragraph: { minHeight: 120, paddingTop: 12, paddingBottom: 12 },
 }));

@@ -15,7 +15,7 @@ import { useClassForm } from './useClassForm';
 function ClassEditor({ dataClass }: { dataClass?: ClassData }): ReactNode {
   const { t } = useTranslation();
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
-  const { form, submit } = useClassForm(dataClass);
+  const { form, classId, submit } = useClassForm(dataClass);
   const { isSubmitting } = form.formState;
 
   return (
@@ -50,7 +50,7 @@ function ClassEditor({ dataClass }: { dataClass?: ClassData }): ReactNode {
         )}
       />
       <LooksPicker control={form.control} />
-      <PropertyList form={form} dataClass={dataClass} />
+      <PropertyList form={form} classId={classId} dataClass={dataClass} />
     </Screen>
   );
 }

@@ -1,13 +1,22 @@
-import { propertyTypeSchema } from '@rowlark/core';
+import { propertySchema } from '@rowlark/core';
 import { z } from 'zod';
 import type { ClassDesign } from '../../services/classes';
 
 /** Names are checked at Save, so a draft may hold any. */
+const propertyDesignSchema = propertySchema
+  .pick({ id: true, type: true, format: true, default: true, required: true, isTitle: true })
+  .extend({
+    name: z.string(),
+    unitSize: z.number().optional(),
+    relabels: z.array(z.tuple([z.string(), z.string().nullable()])).optional(),
+    createsTargets: z.boolean().optional(),
+  });
+
 const designSchema: z.ZodType<ClassDesign> = z.object({
   name: z.string(),
   icon: z.string(),
   color: z.string(),
-  properties: z.array(z.object({ id: z.string(), name: z.string(), type: propertyTypeSchema })),
+  properties: z.array(propertyDesignSchema),
 });
 
 export const classDraftSchema = z.object({ opened: designSchema, edited: designSchema });

@@ -6,8 +6,10 @@ test('rows that were removed or never filled in are not part of the design', () 
     { ...blankRow(), name: 'Title' },
     { ...blankRow(), name: 'Pages' },
   ];
-  const rows = { ...form.rows, [named.id]: named, [removed.id]: removed };
-  expect(designOf({ ...form, rows, order: [...form.order, named.id] }).properties).toEqual([named]);
+  const rows = { ...form.rows, [named.settings.id]: named, [removed.settings.id]: removed };
+  expect(designOf({ ...form, rows, order: [...form.order, named.settings.id] }).properties).toEqual([
+    { ...named.settings, name: 'Title' },
+  ]);
 });
 
 test.each([

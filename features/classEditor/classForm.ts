@@ -1,43 +1,60 @@
 import { CLASS_DEFAULTS, createShortId, holdsStrings } from '@rowlark/core';
-import type { ClassDesign, PropertyDesign } from '../../services/classes';
+import { storedFieldsOf, type ClassDesign, type PropertySettings } from '../../services/classes';
+
+/** The name stands apart, so that typing it leaves the settings, and all that is worked out from them, alone. */
+export interface Row {
+  name: string;
+  settings: PropertySettings;
+}
 
 /** Rows are kept by id, apart from their order, so that moving or deleting one renders none of the others' inputs. */
 export interface ClassForm extends Omit<ClassDesign, 'properties'> {
   order: string[];
-  rows: Record<string, PropertyDesign>;
+  rows: Record<string, Row>;
 }
 
-export function blankRow(): PropertyDesign {
-  return { id: createShortId(), name: '', type: 'string' };
+export function blankRow(): Row {
+  return { name: '', settings: { id: createShortId(), type: 'string' } };
 }
 
 /** A row that was added and never filled in is left out, rather than held against the user. */
-export function isBlankRow({ name, type }: PropertyDesign): boolean {
-  return name.trim() === '' && holdsStrings({ type });
+export function isBlankRow({ name, settings }: Row): boolean {
+  return name.trim() === '' && holdsStrings(settings) && !settings.format;
+}
+
+/** So that settings which were changed and changed back equal the first ones. */
+export function withoutUnset(settings: PropertySettings): PropertySettings {
+  return Object.fromEntries(Object.entries(settings).filter(([, value]) => value)) as PropertySettings;
+}
+
+/** What the editor decides of a saved class. */
+export function savedDesignOf({ name, icon, color, properties }: ClassDesign): ClassDesign {
+  return { name, icon, color, properties: properties.map(storedFieldsOf) };
 }
 
 export function formOf(design: ClassDesign | undefined): ClassForm {
-  const { name, icon, color, properties } = design ?? {
-    ...CLASS_DEFAULTS,
-    name: '',
-    properties: [blankRow()],
+  const { name, icon, color } = design ?? { ...CLASS_DEFAULTS, name: '' };
+  const rows = design?.properties.map(({ name, ...settings }) => ({ name, settings })) ?? [blankRow()];
+  return {
+    name,
+    icon,
+    color,
+    order: rows.map(({ settings }) => settings.id),
+    rows: Object.fromEntries(rows.map((row) => [row.settings.id, row])),
   };
-  const rows = Object.fromEntries(properties.map(({ id, name, type }) => [id, { id, name, type }]));
-  return { name, icon, color, order: properties.map(({ id }) => id), rows };
 }
 
 /** With its blank rows and untrimmed name. */
 export function typedDesignOf({ order, rows, name, icon, color }: ClassForm): ClassDesign {
-  return { name, icon, color, properties: order.flatMap((id) => rows[id] ?? []) };
+  const properties = order
+    .flatMap((id) => rows[id] ?? [])
+    .map((row) => ({ ...row.settings, name: row.name }));
+  return { name, icon, color, properties };
 }
 
 export function designOf(form: ClassForm): ClassDesign {
-  const typed = typedDesignOf(form);
-  return {
-    ...typed,
-    name: typed.name.trim(),
-    properties: typed.properties.filter((row) => !isBlankRow(row)),
-  };
+  const order = form.order.filter((id) => form.rows[id] && !isBlankRow(form.rows[id]));
+  return typedDesignOf({ ...form, name: form.name.trim(), order });
 }
 
 export function moved<T>(items: readonly T[], from: number, to: number): T[] {

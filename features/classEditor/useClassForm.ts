@@ -1,3 +1,4 @@
+import { isDeepEqual } from '@rowlark/core';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useFormDraft } from '../../context/formDrafts';
@@ -6,11 +7,13 @@ import { useKeptForm } from '../../hooks/useKeptForm';
 import { rebaseDesign } from '../../services/classes';
 import type { ClassData } from '../../services/store/snapshot';
 import { classDraftSchema } from './classDraft';
-import { designOf, formOf, typedDesignOf, type ClassForm } from './classForm';
+import { designOf, formOf, savedDesignOf, typedDesignOf, type ClassForm } from './classForm';
 import { useSaveClass } from './useSaveClass';
 
 interface ClassFormControl {
   form: UseFormReturn<ClassForm>;
+  /** Of a new class too, so that it can link to itself. */
+  classId: string;
   submit(): Promise<void>;
 }
 
@@ -18,7 +21,7 @@ export function useClassForm(dataClass: ClassData | undefined): ClassFormControl
   const path = dataClass ? `/class/${dataClass.id}/edit` : '/new-class';
   const draft = useFormDraft(path, dataClass?.id, classDraftSchema);
   const { restored } = draft;
-  const [defaultValues] = useState(() => formOf(restored?.edited ?? dataClass));
+  const [defaultValues] = useState(() => formOf(restored?.edited ?? (dataClass && savedDesignOf(dataClass))));
   const form = useForm({ defaultValues });
   const { getValues, reset, subscribe } = form;
   // What the user's changes are measured from.
@@ -27,8 +30,8 @@ export function useClassForm(dataClass: ClassData | undefined): ClassFormControl
   // A restored form may be days old, so it takes in what was done to the class since, as that arrives.
   useEffect(() => {
     if (!restored || !dataClass) return;
-    const current = typedDesignOf(formOf(dataClass));
-    if (JSON.stringify(current) === JSON.stringify(opened.current)) return;
+    const current = savedDesignOf(dataClass);
+    if (isDeepEqual(current, opened.current)) return;
     reset(formOf(rebaseDesign(opened.current, typedDesignOf(getValues()), current)));
     opened.current = current;
   }, [dataClass, getValues, reset, restored]);
@@ -47,5 +50,5 @@ export function useClassForm(dataClass: ClassData | undefined): ClassFormControl
     goBack();
   }
 
-  return { form, submit: () => form.handleSubmit(saveAndLeave)() };
+  return { form, classId: dataClass?.id ?? draft.newId, submit: () => form.handleSubmit(saveAndLeave)() };
 }

@@ -1,6 +1,10 @@
 import { useMemo, useState } from 'react';
 import { dropIndex } from './classForm';
-import type { RowActions } from './usePropertyRows';
+
+export interface Movable {
+  ids(): string[];
+  move(id: string, to: number): void;
+}
 
 export interface Dragging {
   measure(id: string, height: number): void;
@@ -11,14 +15,14 @@ export interface Dragging {
 export type DropEdge = 'top' | 'bottom';
 
 /** Follows a dragged row, and says at which other row's edge it would land. */
-export function useDragging({ ids, move }: RowActions): {
+export function useDragging({ ids, move }: Movable): {
   dragging: Dragging;
   dropEdgeOf(id: string): DropEdge | undefined;
 } {
   const [targetId, setTargetId] = useState<string>();
   const [edge, setEdge] = useState<DropEdge>();
+  const [heights] = useState(() => new Map<string, number>());
   const dragging = useMemo((): Dragging => {
-    const heights = new Map<string, number>();
     const landing = (id: string, distance: number): number =>
       dropIndex(
         ids().map((row) => heights.get(row) ?? 0),
@@ -37,6 +41,6 @@ export function useDragging({ ids, move }: RowActions): {
         move(id, landing(id, distance));
       },
     };
-  }, [ids, move]);
+  }, [heights, ids, move]);
   return { dragging, dropEdgeOf: (id) => (id === targetId ? edge : undefined) };
 }

@@ -1,39 +1,72 @@
-import { LIMITS } from '@rowlark/core';
-import { useMemo, useState } from 'react';
+import { isDeepEqual, LIMITS, titlePropertyOf } from '@rowlark/core';
+import { useEffect, useMemo, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { blankRow, moved, type ClassForm } from './classForm';
+import { Keyboard } from 'react-native';
+import type { PropertySettings } from '../../services/classes';
+import { blankRow, designOf, moved, withoutUnset, type ClassForm } from './classForm';
+import type { Movable } from './useDragging';
 
-export interface RowActions {
-  ids(): string[];
+interface OpenRow {
+  id: string;
+  startsWithTiles: boolean;
+}
+
+export interface RowActions extends Movable {
   add(): void;
   remove(id: string): void;
-  move(id: string, to: number): void;
   /** Goes to the next row's name. After the last one it adds a row, so that a class can be typed in one go. */
   focusAfter(id: string): void;
+  allSettings(): PropertySettings[];
+  /** A property that becomes the title takes that from any other. */
+  change(settings: PropertySettings): void;
+  /** Opens the property's own screen. */
+  open(id: string, how: Omit<OpenRow, 'id'>): void;
+  close(): void;
+}
+
+interface PropertyRows {
+  order: string[];
+  addedId: string | undefined;
+  openRow: OpenRow | undefined;
+  /** The property that gives the class's objects their titles. */
+  title: PropertySettings | undefined;
+  actions: RowActions;
+}
+
+function titleOf(form: ClassForm): PropertySettings | undefined {
+  const title = titlePropertyOf(designOf(form).properties);
+  return title && form.rows[title.id]?.settings;
 }
 
 /** The actions keep their identity, so that unchanged rows need not render again. */
-export function usePropertyRows({ control, getValues, setValue, setFocus }: UseFormReturn<ClassForm>): {
-  order: string[];
-  addedId: string | undefined;
-  actions: RowActions;
-} {
+export function usePropertyRows(form: UseFormReturn<ClassForm>): PropertyRows {
+  const { control, getFieldState, getValues, setValue, setFocus, subscribe, trigger } = form;
   const [addedId, setAddedId] = useState<string>();
+  const [openRow, setOpenRow] = useState<OpenRow>();
+
   const actions = useMemo((): RowActions => {
     const ids = (): string[] => getValues('order');
     const setOrder = (order: string[]): void => setValue('order', order, { shouldDirty: true });
+    const allSettings = (): PropertySettings[] => ids().map((id) => getValues(`rows.${id}.settings`));
+
+    function setSettings(given: PropertySettings): void {
+      const [field, settings] = [`rows.${given.id}.settings` as const, withoutUnset(given)];
+      if (!isDeepEqual(getValues(field), settings)) setValue(field, settings, { shouldDirty: true });
+    }
 
     function add(): void {
       if (ids().length >= LIMITS.propertiesPerClass) return;
       const row = blankRow();
-      setValue(`rows.${row.id}`, row);
-      setOrder([...ids(), row.id]);
-      setAddedId(row.id);
+      const { id } = row.settings;
+      setValue(`rows.${id}`, row);
+      setOrder([...ids(), id]);
+      setAddedId(id);
     }
 
     return {
       ids,
       add,
+      allSettings,
       remove: (id) => setOrder(ids().filter((other) => other !== id)),
       move: (id, to) => setOrder(moved(ids(), ids().indexOf(id), to)),
       focusAfter(id) {
@@ -41,7 +74,29 @@ export function usePropertyRows({ control, getValues, setValue, setFocus }: UseF
         if (next) setFocus(`rows.${next}.name`);
         else if (getValues(`rows.${id}.name`) !== '') add();
       },
+      change(settings) {
+        const others = settings.isTitle ? allSettings().filter(({ id }) => id !== settings.id) : [];
+        for (const other of others) setSettings({ ...other, isTitle: false });
+        setSettings(settings);
+      },
+      open(id, how) {
+        Keyboard.dismiss();
+        setOpenRow({ id, ...how });
+      },
+      close: () => setOpenRow(undefined),
     };
   }, [getValues, setFocus, setValue]);
-  return { order: useWatch({ control, name: 'order' }), addedId, actions };
+
+  // A name's error may be ended by a change to another row.
+  useEffect(() => {
+    function recheckNames(): void {
+      for (const id of getValues('order'))
+        if (getFieldState(`rows.${id}.name`).invalid) void trigger(`rows.${id}.name`);
+    }
+    return subscribe({ formState: { values: true }, callback: recheckNames });
+  }, [getFieldState, getValues, subscribe, trigger]);
+
+  const order = useWatch({ control, name: 'order' });
+  const title = useWatch({ control, compute: titleOf });
+  return { order, addedId, openRow, title, actions };
 }

@@ -1,20 +1,19 @@
-import { sumOf } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/feedback';
 import { useSave } from '../../context/save';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNotation } from '../../hooks/useNotation';
-import { lossesOf, planClassEdit, planNewClass, type ClassDesign, type Loss } from '../../services/classes';
+import { planClassEdit, planNewClass, type ClassDesign } from '../../services/classes';
 import type { ClassData } from '../../services/store/snapshot';
-import { describeLoss } from './lossTexts';
+import { lossQuestion } from './lossTexts';
+import { useSurroundings } from './useValuePlan';
 
 type SaveClass = (opened: ClassDesign, design: ClassDesign) => Promise<boolean>;
 
 /** Stores a design as the class `newId`, or how it differs from `opened` over `current`. Resolves with whether it did. */
 export function useSaveClass(current: ClassData | undefined, newId: string): SaveClass {
   const save = useSave();
-  const notation = useNotation();
+  const surroundings = useSurroundings();
   const formatter = useFormatter();
   const { confirm, toast } = useFeedback();
   const { t } = useTranslation();
@@ -30,22 +29,11 @@ export function useSaveClass(current: ClassData | undefined, newId: string): Sav
     return true;
   }
 
-  function confirmLosses(losses: Loss[]): Promise<boolean> {
-    return confirm({
-      title: t('classEditor.losses.title', {
-        count: sumOf(losses, ({ values }) => values.length),
-      }),
-      message: losses.map((loss) => describeLoss(loss, formatter, t)).join('\n\n'),
-      confirmLabel: t('classEditor.losses.confirm'),
-    });
-  }
-
   return async (opened, design) => {
     if (!current) return create(design);
-    const change = planClassEdit(opened, design, current, notation);
+    const { change, losses } = planClassEdit(opened, design, current, surroundings);
     if (Object.values(change).every((edits) => edits.length === 0)) return true;
-    const losses = lossesOf(change, current, notation);
-    if (losses.length > 0 && !(await confirmLosses(losses))) return false;
+    if (losses.length > 0 && !(await confirm(lossQuestion(losses, formatter, t)))) return false;
     return Boolean(await save(change, { undoMessage: t('classEditor.saved', { name: design.name }) }));
   };
 }

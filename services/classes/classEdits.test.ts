@@ -12,7 +12,7 @@ import {
 import fc from 'fast-check';
 import { openLocalStore } from '../../test/support/localStore';
 import { inTimeZone } from '../../test/support/timeZone';
-import { lossesOf, planClassEdit, planNewClass, type PropertyDesign } from '.';
+import { planClassEdit, planNewClass, type PropertyDesign } from '.';
 import { pinZone } from './retyping';
 
 const german = notationOfLocale('de-DE');
@@ -27,13 +27,14 @@ async function openEditor(values: Value[] = []) {
   await store.save({ ...change, objects: values.map((value) => ({ classId, values: { a: value } })) });
   const current = () => store.snapshot().classes[0]!;
   const opened = current();
-  const plan = (properties: PropertyDesign[]) =>
-    planClassEdit(opened, { ...opened, properties }, current(), german);
+  const edit = (properties: PropertyDesign[]) =>
+    planClassEdit(opened, { ...opened, properties }, current(), { notation: german, classes: [], room: 0 });
   return {
     store,
     classId,
     current,
-    plan,
+    edit,
+    plan: (properties: PropertyDesign[]) => edit(properties).change,
     names: () => current().properties.map(({ name }) => name),
     values: () => current().objects.map((object) => object.values.a),
   };
@@ -78,20 +79,16 @@ test('what another device did while the editor was open stays', async () => {
 });
 
 test("a change of type converts in the device's notation, and clears exactly what it warns of", async () => {
-  const { store, current, plan, values } = await openEditor(['12', '2,5', 'many', null, '3,0']);
-  const change = plan([property('a', 'integer'), b, c]);
-  expect(lossesOf(change, current(), german)).toMatchObject([
-    { newType: 'integer', values: ['2,5', 'many'] },
-  ]);
+  const { store, edit, values } = await openEditor(['12', '2,5', 'many', null, '3,0']);
+  const { change, losses } = edit([property('a', 'integer'), b, c]);
+  expect(losses).toMatchObject([{ to: { type: 'integer' }, cleared: ['2,5', 'many'] }]);
   await store.save(change);
   expect(values()).toEqual([12, null, null, null, 3]);
 });
 
 test('deleting warns of the values that go, and not of an empty property', async () => {
-  const { current, plan } = await openEditor(['x', null]);
-  expect(lossesOf(plan([c]), current(), german)).toMatchObject([
-    { property: a, newType: undefined, values: ['x'] },
-  ]);
+  const { edit } = await openEditor(['x', null]);
+  expect(edit([c]).losses).toMatchObject([{ property: a, to: undefined, cleared: ['x'] }]);
 });
 
 test('strings that become pictures are sent for download, each address once', async () => {

@@ -1,27 +1,28 @@
 import {
+  convertsValues,
   createId,
-  holdsDates,
-  newConversion,
   retype,
-  type DataClass,
+  titlePropertyOf,
   type Edit,
   type MediaSource,
-  type Notation,
-  type Property,
 } from '@rowlark/core';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
 import { adaptViews, defaultViews } from '../views';
-import { mediaSourcesOf, pinZone, valuesOf } from './retyping';
-
-export type PropertyDesign = Pick<Property, 'id' | 'name' | 'type'>;
-
-/** What the Class editor decides. */
-export interface ClassDesign extends Pick<DataClass, 'name' | 'icon' | 'color'> {
-  properties: readonly PropertyDesign[];
-}
-
-const LOOKS = ['name', 'icon', 'color'] as const;
+import {
+  byId,
+  changedFields,
+  LOOKS,
+  SINGLE_FIELDS,
+  storedFieldsOf,
+  type ClassDesign,
+  type PropertyDesign,
+} from './design';
+import { createLinkTargets, type Surroundings } from './linkTargets';
+import { mergeProperties } from './mergeDesigns';
+import { countOf, deletionLoss, isReshaped, planValues, type Loss } from './planValues';
+import { relabelFilters } from './relabelFilters';
+import { everyObjectOf, mediaSourcesOf, valuesOf } from './retyping';
 
 export function planNewClass(
   { properties, ...looks }: ClassDesign,
@@ -29,93 +30,79 @@ export function planNewClass(
 ): { classId: string; change: Change } {
   const change = {
     classes: [{ ...looks, id: classId }],
-    properties: properties.map((property, order) => ({ ...property, classId, order })),
+    properties: properties.map((property, order) => ({ ...storedFieldsOf(property), classId, order })),
     views: defaultViews(classId, properties),
   };
   return { classId, change };
 }
 
-function changedFields<T, Key extends keyof T>(
-  before: NoInfer<T> | undefined,
-  after: T,
-  keys: readonly Key[],
-): Partial<Pick<T, Key>> {
-  const changed = keys.filter((key) => before?.[key] !== after[key]);
-  return Object.fromEntries(changed.map((key) => [key, after[key]])) as Partial<Pick<T, Key>>;
-}
-
 const isEmpty = (fields: object): boolean => Object.keys(fields).length === 0;
 
-function byId<P extends PropertyDesign>(properties: readonly P[]): Map<string, P> {
-  return new Map(properties.map((property) => [property.id, property]));
+function onePerObject(edits: readonly Edit<'objects'>[]): Edit<'objects'>[] {
+  const merged = new Map<string | undefined, Edit<'objects'>>();
+  for (const edit of edits)
+    merged.set(edit.id, { ...edit, values: { ...merged.get(edit.id)?.values, ...edit.values } });
+  return [...merged.values()];
 }
 
-/** Today's properties with the user's changes laid over them. What was deleted elsewhere stays deleted. */
-function mergeProperties(opened: ClassDesign, edited: ClassDesign, current: ClassDesign): PropertyDesign[] {
-  const [base, mine, theirs] = [byId(opened.properties), byId(edited.properties), byId(current.properties)];
-  const unmoved = [...new Set([...base.keys(), ...mine.keys()])].filter((id) => mine.has(id));
-  const isReordered = edited.properties.some(({ id }, index) => id !== unmoved[index]);
-  const ids = isReordered ? [...mine.keys(), ...theirs.keys()] : [...theirs.keys(), ...mine.keys()];
-  return [...new Set(ids)].flatMap((id) => {
-    const [before, my, their] = [base.get(id), mine.get(id), theirs.get(id)];
-    if (!before) return my ?? their ?? [];
-    return my && their ? { ...their, ...changedFields(before, my, ['name', 'type']) } : [];
-  });
-}
-
-/** What the user had made of `opened`, with all that has since been done to the class laid over it. */
-export function rebaseDesign(opened: ClassDesign, edited: ClassDesign, current: ClassDesign): ClassDesign {
-  return {
-    ...edited,
-    ...changedFields(opened, current, LOOKS),
-    properties: mergeProperties(opened, current, edited),
-  };
+function planViews({ views, properties }: ClassData, wanted: readonly PropertyDesign[]): Edit<'views'>[] {
+  const relabelled = relabelFilters(views, wanted);
+  const edits = relabelled.filter((view) => !views.includes(view)).map(({ id, slots }) => ({ id, slots }));
+  return [...byId([...edits, ...adaptViews(relabelled, properties, wanted)]).values()];
 }
 
 /**
  * The change that holds only what the user did between `opened` and `edited`, so that whatever another device
- * did to the class meanwhile stays.
+ * did to the class meanwhile stays, and what it costs the class's values.
  */
 export function planClassEdit(
   opened: ClassDesign,
   edited: ClassDesign,
   current: ClassData,
-  notation: Notation,
-): Change {
+  surroundings: Surroundings,
+): { change: Change; losses: Loss[] } {
   const classId = current.id;
   const wanted = mergeProperties(opened, edited, current);
   const [stored, kept] = [byId(current.properties), byId(wanted)];
+  const objects = everyObjectOf(current);
+  const targets = createLinkTargets(current, titlePropertyOf(wanted), surroundings);
+
+  const deleted = current.properties.filter(({ id }) => !kept.has(id));
+  const properties = deleted.map(({ id }): Edit<'properties'> => ({ id, presence: 'deleted' }));
+  const losses = deleted.map((property) => deletionLoss(objects, property));
+  const objectEdits: Edit<'objects'>[][] = [];
   const media: MediaSource[][] = [];
-  const properties = current.properties
-    .filter(({ id }) => !kept.has(id))
-    .map(({ id }): Edit<'properties'> => ({ id, presence: 'deleted' }));
 
   let order = -1;
-  for (const { id, name, type } of wanted) {
+  for (const design of wanted) {
+    const { id } = design;
     const before = stored.get(id);
     order = Math.max(order + 1, before?.order ?? 0);
-    const fields = changedFields(before, { name, type, order }, ['name', 'type', 'order']);
-    if (before && fields.type) {
-      // Those in Recently deleted convert too, when they are restored.
-      const values = valuesOf([...current.objects, ...current.deletedObjects], id);
-      Object.assign(
-        fields,
-        retype(
-          before,
-          { type },
-          newConversion(pinZone(notation, [before, { type }].some(holdsDates) ? values : [])),
-        ),
-      );
-      media.push(mediaSourcesOf(values, type));
+    if (!before) {
+      properties.push({ ...storedFieldsOf(design), classId, order });
+      continue;
+    }
+    const fields: Edit<'properties'> = changedFields(before, { ...design, order }, [
+      ...SINGLE_FIELDS,
+      'order',
+    ]);
+    if (isReshaped(before, design)) {
+      const { conversion, edits, loss } = planValues(objects, before, design, targets, surroundings.notation);
+      Object.assign(fields, retype(before, design, conversion));
+      objectEdits.push(edits);
+      losses.push(loss);
+      if (convertsValues(before, design)) media.push(mediaSourcesOf(valuesOf(objects, id), design.type));
     }
     if (!isEmpty(fields)) properties.push({ ...fields, id, classId });
   }
 
   const looks = changedFields(opened, edited, LOOKS);
-  return {
+  const change = {
     classes: isEmpty(looks) ? [] : [{ ...looks, id: classId }],
     properties,
-    views: adaptViews(current.views, current.properties, wanted),
+    views: planViews(current, wanted),
+    objects: [...targets.added(), ...onePerObject(objectEdits.flat())],
     media: media.flat(),
   };
+  return { change, losses: losses.filter((loss) => countOf(loss) > 0) };
 }

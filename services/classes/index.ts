@@ -1,10 +1,24 @@
+export { measureOf, type TypedValue } from './alteration';
+export { planClassEdit, planNewClass } from './classEdits';
 export {
-  planClassEdit,
-  planNewClass,
-  rebaseDesign,
+  changeSettings,
+  storedFieldsOf,
   type ClassDesign,
   type PropertyDesign,
-} from './classEdits';
-export { pinZone } from './retyping';
-export { clearedValues, lossesOf, type Loss } from './losses';
+  type PropertySettings,
+} from './design';
+export { createLinkTargets, type Surroundings } from './linkTargets';
+export { rebaseDesign } from './mergeDesigns';
 export { nameError } from './names';
+export {
+  addOptions,
+  countLabels,
+  createRelabeller,
+  findCaseVariants,
+  labelsIn,
+  relabelOption,
+  withOptions,
+  type LabelCounts,
+} from './options';
+export { countOf, isReshaped, planValues, valuesAs, type Loss, type ValuePlan } from './planValues';
+export { everyObjectOf, pinZone, valuesOf } from './retyping';

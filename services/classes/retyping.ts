@@ -13,6 +13,12 @@ import {
   type PropertyType,
   type Value,
 } from '@rowlark/core';
+import type { ClassData } from '../store/snapshot';
+
+/** With those in Recently deleted, which a change to their class reaches too. */
+export function everyObjectOf({ objects, deletedObjects }: ClassData): DataObject[] {
+  return objects.concat(deletedObjects);
+}
 
 /** A property's values, without the blanks. */
 export function valuesOf(objects: readonly DataObject[], propertyId: string): NonNullable<Value>[] {

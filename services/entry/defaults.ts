@@ -14,15 +14,19 @@ import { leadingDateOf } from './logs';
 
 type Contents = Pick<ClassData, 'properties' | 'objects' | 'views'>;
 
+/** The Class editor asks about properties that are not saved yet. */
+type Design = Pick<Property, 'id' | 'type' | 'default'>;
+type DesignedContents = Omit<Contents, 'properties'> & { properties: readonly Design[] };
+
 /** The dates that follow the clock until they are touched, by property id. */
 export type Clocks = Record<string, 'today' | 'now' | undefined>;
 
-function lastUsed({ id }: Property, objects: Contents['objects']): Value {
+function lastUsed({ id }: Design, objects: Contents['objects']): Value {
   return objects.findLast(({ values }) => (values[id] ?? null) !== null)?.values[id] ?? null;
 }
 
 /** Goes by the date that was entered last, and before there is one by what the views show. */
-function keepsTimes(date: Property, { objects, views }: Contents): boolean {
+function keepsTimes(date: Design, { objects, views }: DesignedContents): boolean {
   const last = lastUsed(date, objects);
   if (last !== null) return !isCalendarDay(String(last));
   return views.some(({ slots }) =>
@@ -31,7 +35,7 @@ function keepsTimes(date: Property, { objects, views }: Contents): boolean {
 }
 
 /** The user's choice. Until there is one, a class's leading date is today or now. */
-export function defaultOf(property: Property, contents: Contents): PropertyDefault {
+export function defaultOf(property: Design, contents: DesignedContents): PropertyDefault {
   if (property.default) return property.default;
   if (property.id !== leadingDateOf(contents.properties)?.id) return { kind: 'none' };
   return { kind: keepsTimes(property, contents) ? 'now' : 'today' };

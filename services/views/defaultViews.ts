@@ -3,6 +3,7 @@ import {
   encodingOf,
   holdsDates,
   isMediaKind,
+  linkedClassIdOf,
   toWallTime,
   truncateWallTime,
   VIEW_DEFAULTS,
@@ -176,7 +177,9 @@ export function adaptViews(
       const held = after.find((property) => property.id === slot.propertyId);
       if (!held) return slotIndex > 0 && waiting.length > 0 ? assignSlot(slot, waiting.shift(), rows) : slot;
       const old = earlier.get(held.id);
-      return old && encodingOf(old) === encodingOf(held) ? slot : assignSlot(slot, held);
+      const isAlike =
+        old && encodingOf(old) === encodingOf(held) && linkedClassIdOf(old) === linkedClassIdOf(held);
+      return isAlike ? slot : assignSlot(slot, held);
     });
     // A class's first picture or movie is worth the last slot of its first view.
     const isFirstMedia = media && !before.some(({ type }) => isMediaKind(type));

@@ -5,7 +5,7 @@ import { button, expect, FAILED_REQUEST, field, test, text } from './fixtures';
 import { expectAccessible, expectNoOverflow } from './support/accessibility';
 import { planOption } from './support/account';
 import { selectedValues } from './support/chart';
-import { answer, saveObject } from './support/entry';
+import { answer, kindTile, openProperty, saveObject } from './support/entry';
 import { pasteForImport, previewRows, startImport } from './support/importing';
 import { feedStatus, fillFeed } from './support/feeds';
 import { inViewSettings, radio, seedView, setSlot, showView } from './support/views';
@@ -142,6 +142,21 @@ test('the editors and what keeps data safe, offline and in the dark', async ({
   await button(page, 'Settings').click();
   await visit(page, /^Recently deleted/, page.getByRole('checkbox'));
   await visit(page, /^Backup/, button(page, /^Choose a backup/));
+});
+
+test("a property's own screen", async ({ page, account, open }) => {
+  await open(`${await createBirds(account)}/edit`);
+  await openProperty(page, 1);
+  await inspect(kindTile(page, 'Choice'));
+  await kindTile(page, 'Choice').click();
+  await inspect(field(page, 'New option'));
+  await button(page, /, 2 objects$/).click();
+  await inspect(field(page, 'Label'));
+  await button(page, 'Cancel').click();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await button(page, 'Choice Change').click();
+  await kindTile(page, 'Link').click();
+  await inspect(text(page, 'Create the 2 missing objects'));
 });
 
 test('import and feed', async ({ page, account, open }) => {

@@ -12,15 +12,17 @@ import type { ClassForm } from '../classForm';
 import { useDragging } from '../useDragging';
 import { usePropertyRows } from '../usePropertyRows';
 import { PropertyRow } from './PropertyRow';
+import { PropertyScreen } from './PropertyScreen';
 
 interface Props {
   form: UseFormReturn<ClassForm>;
+  classId: string;
   dataClass: ClassData | undefined;
 }
 
-export function PropertyList({ form, dataClass }: Props): ReactNode {
+export function PropertyList({ form, classId, dataClass }: Props): ReactNode {
   const { t } = useTranslation();
-  const { order, addedId, actions } = usePropertyRows(form);
+  const { order, addedId, openRow, title, actions } = usePropertyRows(form);
   const { dragging, dropEdgeOf } = useDragging(actions);
   const saved = new Map(dataClass?.properties.map((property) => [property.id, property]));
   return (
@@ -34,6 +36,7 @@ export function PropertyList({ form, dataClass }: Props): ReactNode {
             id={id}
             control={form.control}
             saved={saved.get(id)}
+            title={title}
             unlistedNames={dataClass?.newer?.propertyNames}
             isAdded={id === addedId}
             actions={actions}
@@ -49,6 +52,16 @@ export function PropertyList({ form, dataClass }: Props): ReactNode {
           {t('common.refusals.tooManyProperties', LIMITS)}
         </Text>
       )}
+      {openRow && order.includes(openRow.id) ? (
+        <PropertyScreen
+          {...openRow}
+          classId={classId}
+          control={form.control}
+          saved={saved.get(openRow.id)}
+          title={title}
+          actions={actions}
+        />
+      ) : null}
     </>
   );
 }

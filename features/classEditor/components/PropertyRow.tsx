@@ -1,22 +1,29 @@
-import { LIMITS, type Property, type PropertyType } from '@rowlark/core';
+import { LIMITS, valueKindOf, type Property } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Select, TextField } from '../../../components/ui';
+import { View } from 'react-native';
+import { Icon, Text, TextField, Touchable } from '../../../components/ui';
+import { themedStyles } from '../../../hooks/themedStyles';
 import { useIsCramped } from '../../../hooks/useIsCramped';
-import { nameError } from '../../../services/classes';
+import { isReshaped, nameError, type PropertySettings } from '../../../services/classes';
+import { CORNERS, SIZES } from '../../../theme';
 import { isBlankRow, type ClassForm } from '../classForm';
 import type { RowActions } from '../usePropertyRows';
+import { useValuePlan } from '../useValuePlan';
 import { DraggableRow, type DraggableRowProps } from './DraggableRow';
 import { RetypeWarning } from './RetypeWarning';
 import { RowMenuButton } from './RowMenuButton';
+import { SettingsSummary } from './SettingsSummary';
 
-const TYPES: PropertyType[] = ['string', 'integer', 'double', 'date', 'text', 'picture', 'movie'];
+/** A longer name gets a line of its own. */
+const LONGEST_SHARED_NAME = 20;
 
 interface Props extends DraggableRowProps {
   control: Control<ClassForm>;
   saved: Property | undefined;
+  /** The property that gives the class's objects their titles. */
+  title: PropertySettings | undefined;
   /** Those of the class's properties that have no row, since they need a newer Rowlark. */
   unlistedNames: readonly string[] | undefined;
   /** The row that was added last takes the focus. */
@@ -24,22 +31,32 @@ interface Props extends DraggableRowProps {
   actions: RowActions;
 }
 
+const RowWarning = memo(function RowWarning({
+  saved,
+  settings,
+  title,
+}: Pick<Props, 'saved' | 'title'> & { settings: PropertySettings }): ReactNode {
+  return <RetypeWarning loss={useValuePlan(saved, settings, title)?.loss} style={useStyles().warning} />;
+});
+
 export const PropertyRow = memo(function PropertyRow({
   control,
   saved,
+  title,
   unlistedNames = [],
   isAdded,
   actions,
   ...row
 }: Props): ReactNode {
   const { id } = row;
+  const styles = useStyles();
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const isCramped = useIsCramped();
-  const { value: type, onChange: setType } = useController({ control, name: `rows.${id}.type` }).field;
+  const settings = useController({ control, name: `rows.${id}.settings` }).field.value;
 
   function validate(name: string, { order, rows }: ClassForm): string | undefined {
-    if (saved ? name === saved.name : isBlankRow({ id, name, type })) return undefined;
+    const own = rows[id];
+    if (saved ? name === saved.name : own && isBlankRow(own)) return undefined;
     const taken = order.flatMap((other) => (other === id ? [] : (rows[other]?.name ?? [])));
     return nameError(t, name, LIMITS.propertyNameLength, [...taken, ...unlistedNames]);
   }
@@ -48,52 +65,67 @@ export const PropertyRow = memo(function PropertyRow({
     field: { onChange, ...nameField },
     fieldState,
   } = useController({ control, name: `rows.${id}.name`, rules: { validate } });
-  const title = nameField.value.trim() || t('classEditor.unnamedProperty');
+  const name = nameField.value.trim() || t('classEditor.unnamedProperty');
+  const kindName = t(`common.types.${valueKindOf(settings)}`);
+  const isStacked = isCramped || name.length > LONGEST_SHARED_NAME;
 
   return (
     <DraggableRow {...row}>
-      <View style={[styles.inputs, isCramped && styles.stacked]}>
+      <View style={[styles.inputs, isStacked && styles.stacked]}>
         <TextField
           {...nameField}
           hidesLabel
+          wraps
           label={t('classEditor.propertyName')}
           placeholder={t('classes.name')}
           autoFocus={isAdded}
           autoComplete="off"
           enterKeyHint="next"
           submitBehavior="submit"
-          onChangeText={onChange}
+          onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
           onSubmitEditing={() => actions.focusAfter(id)}
           error={fieldState.error?.message}
-          style={isCramped ? styles.ownLine : styles.name}
+          style={isStacked ? styles.ownLine : styles.name}
           contentStyle={styles.nameText}
         />
-        <Select
-          hidesLabel
-          look="pill"
-          label={t('classEditor.propertyType', { name: title })}
-          choices={TYPES.map((value) => ({
-            value,
-            label: t(`common.types.${value}`),
-            detail: t(`classEditor.typeNotes.${value}`),
-          }))}
-          value={type}
-          onChange={setType}
-          style={isCramped ? styles.typeBelow : [styles.type, { width: 54 + 50 * fontScale }]}
-        />
-        <RowMenuButton id={id} name={title} actions={actions} />
+        <Touchable
+          aria-label={`${t('classEditor.propertyType', { name })}: ${kindName}`}
+          onPress={() => actions.open(id, { startsWithTiles: !settings.format })}
+          style={[styles.kind, isStacked ? styles.kindBelow : styles.kindBeside]}
+        >
+          <Text variant="label" tone="onPrimaryTint" numberOfLines={1}>
+            {kindName}
+          </Text>
+          <Icon name="chevron-forward" size={16} tone="onPrimaryTint" />
+        </Touchable>
+        <RowMenuButton id={id} name={name} actions={actions} />
       </View>
-      {saved && saved.type !== type ? <RetypeWarning property={saved} newType={type} /> : null}
+      <SettingsSummary settings={settings} />
+      {saved && isReshaped(saved, settings) ? (
+        <RowWarning saved={saved} settings={settings} title={title} />
+      ) : null}
     </DraggableRow>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   inputs: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 2 },
   name: { flex: 1, minWidth: 0, marginTop: -2 },
   nameText: { paddingLeft: 12, paddingRight: 4 },
-  type: { marginLeft: 6 },
-  stacked: { flexWrap: 'wrap', rowGap: 8, paddingBottom: 8 },
-  typeBelow: { flexGrow: 1, flexBasis: '50%' },
+  kind: {
+    minHeight: SIZES.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 2,
+    paddingLeft: 14,
+    paddingRight: 8,
+    borderRadius: CORNERS.pill,
+    backgroundColor: palette.primaryTint,
+  },
+  kindBeside: { minWidth: 100, marginLeft: 6 },
+  stacked: { flexWrap: 'wrap', rowGap: 8, paddingBottom: 4 },
+  kindBelow: { flexGrow: 1, flexBasis: '50%' },
   ownLine: { width: '100%', paddingRight: 12 },
-});
+  warning: { marginTop: 8, marginRight: 12 },
+}));

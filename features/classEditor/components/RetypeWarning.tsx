@@ -1,33 +1,26 @@
-import type { Property, PropertyType } from '@rowlark/core';
-import { memo, type ReactNode } from 'react';
+import { convertsValues } from '@rowlark/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Notice } from '../../../components/ui';
-import { useClass } from '../../../context/account';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useNotation } from '../../../hooks/useNotation';
-import { clearedValues } from '../../../services/classes';
-import { describeCleared } from '../lossTexts';
+import type { Loss } from '../../../services/classes';
+import { describeValues } from '../lossTexts';
 
 interface Props {
-  property: Property;
-  newType: PropertyType;
+  loss: Loss | undefined;
+  style?: StyleProp<ViewStyle>;
 }
 
-export const RetypeWarning = memo(function RetypeWarning({ property, newType }: Props): ReactNode {
-  const objects = useClass(property.classId)?.objects ?? [];
-  const cleared = clearedValues(objects, property, newType, useNotation());
+export function RetypeWarning({ loss, style }: Props): ReactNode {
   const formatter = useFormatter();
   const { t } = useTranslation();
+  if (!loss?.to) return null;
+  const warning = describeValues(loss, formatter, t).join('\n');
+  if (!warning && !convertsValues(loss.property, loss.to)) return null;
   return (
-    <View role="alert" style={styles.frame}>
-      {cleared.length > 0 ? (
-        <Notice kind="warning" message={describeCleared(property, cleared, formatter, t)} />
-      ) : (
-        <Notice message={t('classEditor.retype.allFit')} />
-      )}
+    <View role="alert" style={style}>
+      <Notice kind={warning ? 'warning' : 'info'} message={warning || t('classEditor.retype.allFit')} />
     </View>
   );
-});
-
-const styles = StyleSheet.create({ frame: { marginTop: 8, marginRight: 12 } });
+}

@@ -26,6 +26,11 @@ export function RowMenuButton({
       { way: 'bottom', icon: 'arrow-down-circle-outline', to: last, isOffered: index < last - 1 },
     ] as const;
     showMenu(name, [
+      {
+        label: t('classEditor.propertySettings'),
+        icon: 'options-outline',
+        onPress: () => actions.open(id, { startsWithTiles: false }),
+      },
       ...moves
         .filter(({ isOffered }) => isOffered)
         .map(({ way, icon, to }) => ({

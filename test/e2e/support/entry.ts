@@ -20,12 +20,21 @@ export async function addBook(page: Page, Title: string) {
   await expect(text(page, Title)).toBeVisible();
 }
 
-/** In the Class editor: sets the type in a row, counted from 0, or from -1 at the end. */
-export async function chooseType(page: Page, row: number, type: PropertyType) {
-  await button(page, /^Type of /)
+/** In the Class editor: opens the screen of a row's property, counted from 0, or from -1 at the end. */
+export function openProperty(page: Page, row: number) {
+  return button(page, /^Type of /)
     .nth(row)
     .click();
-  await page.getByRole('menuitem', { name: new RegExp(`^${type}`) }).click();
+}
+
+export function kindTile(page: Page, title: string) {
+  return page.getByRole('radio', { name: new RegExp(`^${title} `, 'i') });
+}
+
+/** In the Class editor: sets the type of a property that has no format. */
+export async function chooseType(page: Page, row: number, type: PropertyType) {
+  await openProperty(page, row);
+  await kindTile(page, type).click();
 }
 
 /** Answers the open question. */

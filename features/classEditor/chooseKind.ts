@@ -1,0 +1,182 @@
+import {
+  convertsValues,
+  convertValue,
+  currencyIn,
+  FORMAT_TYPES,
+  groupBy,
+  LIMITS,
+  nameKey,
+  newConversion,
+  optionsOf,
+  PLAIN,
+  rulesOf,
+  valueKindOf,
+  type BareUnit,
+  type DataObject,
+  type Format,
+  type Key,
+  type Notation,
+  type Property,
+  type PropertyType,
+  type Value,
+  type ValueKind,
+  type ValueType,
+} from '@rowlark/core';
+import {
+  addOptions,
+  changeSettings,
+  countLabels,
+  labelsIn,
+  valuesAs,
+  valuesOf,
+  type PropertySettings,
+} from '../../services/classes';
+import { unitAfterNumber } from '../../services/importing/units';
+
+/** What a property's settings start from. */
+export interface PropertyScene {
+  name: string;
+  /** Undefined for a property that is being added. */
+  saved: Property | undefined;
+  objects: readonly DataObject[];
+  notation: Notation;
+  compareText(a: string, b: string): number;
+  /** The likeliest first. */
+  currencies: readonly string[];
+  /** Those that a link can lead to, with the property's own last. */
+  classes: readonly { id: string; name: string }[];
+}
+
+export const CONTACT_KINDS = ['web', 'phone', 'email'] as const;
+export const USUAL_UNITS = ['kg', 'g', 'lb', 'km', 'mi', 'm', 'cm', 'L', 'mL', '°C', '°F', 'kWh'] as const;
+
+function shapeOf(format: Format): ValueType {
+  return { type: FORMAT_TYPES[format.kind][0], format };
+}
+
+/** The values that are there, as they would be in another shape. */
+export function valuesIn({ saved, objects, notation }: PropertyScene, shape: ValueType): Key[] {
+  return saved ? valuesAs(objects, saved, shape, notation) : [];
+}
+
+/** The values, as texts, that carry the mark that most of them do. */
+function withUsualMark(scene: PropertyScene, markOf: (text: string) => string | undefined): string[] {
+  const byMark = groupBy(valuesIn(scene, PLAIN.string).map(String), markOf);
+  byMark.delete(undefined);
+  return [...byMark.values()].sort((a, b) => b.length - a.length)[0] ?? [];
+}
+
+type Start = (scene: PropertyScene, current: PropertySettings) => Partial<PropertySettings>;
+
+function startList(kind: 'choice' | 'tags'): Start {
+  return (scene, current) => {
+    const empty = { id: current.id, ...shapeOf({ kind, options: [] }) };
+    const counts = countLabels(empty, valuesIn(scene, empty));
+    const listed = optionsOf(scene.saved && counts.size > 0 ? scene.saved : current) ?? [];
+    const mostUsed = [...counts].sort(([, a], [, b]) => b - a).slice(0, LIMITS.optionsPerProperty);
+    return addOptions(empty, [
+      ...listed.flatMap(({ label }) => labelsIn(empty, label)),
+      ...mostUsed.map(([label]) => label).sort(scene.compareText),
+    ]);
+  };
+}
+
+/** The first settings of the formats that have any. */
+const STARTS: Partial<Record<ValueKind, Start>> = {
+  choice: startList('choice'),
+  tags: startList('tags'),
+  rating(scene) {
+    const outOfTen = shapeOf({ kind: 'rating', max: 10 });
+    const needsTen = valuesIn(scene, outOfTen).some((stars) => Number(stars) > 5);
+    return needsTen ? outOfTen : shapeOf({ kind: 'rating', max: 5 });
+  },
+  money(scene) {
+    const [amount = '0'] = withUsualMark(scene, (text) => (/\d/.test(text) ? currencyIn(text) : undefined));
+    const shapes = scene.currencies.map((currency) => shapeOf({ kind: 'money', currency }));
+    return {
+      ...(shapes.find((shape) => rulesOf(shape).parse(amount, scene.notation) !== undefined) ?? shapes[0]),
+    };
+  },
+  unit(scene) {
+    const [measure = ''] = withUsualMark(scene, unitAfterNumber);
+    const inName = /\((\S{1,8})\)\s*$/.exec(scene.name)?.[1];
+    return {
+      type: scene.saved && rulesOf(scene.saved).isWhole ? 'integer' : 'double',
+      format: { kind: 'unit', unit: unitAfterNumber(measure) ?? inName ?? USUAL_UNITS[0] },
+    };
+  },
+  link({ name, classes }) {
+    const namesake = classes.find((linked) => name !== '' && nameKey(linked.name).startsWith(nameKey(name)));
+    return {
+      ...shapeOf({ kind: 'link', classId: (namesake ?? classes[0])?.id ?? '' }),
+      createsTargets: true,
+    };
+  },
+};
+
+/** The kind of contact that most values are. An address may hold digits, so a phone number is tried last. */
+export function likeliestContact(scene: PropertyScene): ValueKind {
+  const kindOf = (text: string): ValueKind | undefined =>
+    (['email', 'web', 'phone'] as const).find((kind) => rulesOf(shapeOf({ kind })).addressOf?.(text));
+  return kindOf(withUsualMark(scene, kindOf)[0] ?? '') ?? CONTACT_KINDS[0];
+}
+
+interface UnitAnswer {
+  name: BareUnit;
+  unitSize: number;
+  result: Value;
+}
+
+export interface UnitQuestion {
+  example: Key;
+  /** The largest unit first. */
+  answers: UnitAnswer[];
+}
+
+/** Undefined unless what the numbers count makes a difference to one of the values. */
+export function unitQuestionOf(
+  { saved, objects, notation }: PropertyScene,
+  to: ValueType,
+): UnitQuestion | undefined {
+  const units = saved && convertsValues(saved, to) && (rulesOf(to).bareUnits ?? rulesOf(saved).bareUnits);
+  if (!units) return undefined;
+  const inUtc = { ...notation, offsets: [] };
+  const sizeOf = (value: Key): number => Math.abs(parseFloat(String(value))) || 0;
+  const largestFirst = [...new Set(valuesOf(objects, saved.id))].sort((a, b) => sizeOf(b) - sizeOf(a));
+  for (const example of largestFirst) {
+    const answers = [...units.sizes].map(([name, unitSize]) => ({
+      name,
+      unitSize,
+      result: convertValue(example, saved, to, newConversion(inUtc, unitSize)),
+    }));
+    if (new Set(answers.map(({ result }) => result)).size > 1) return { example, answers };
+  }
+  return undefined;
+}
+
+/** The largest unit that gives a usual percentage or duration, or a number above 1. */
+function likeliestAnswer({ answers }: UnitQuestion, to: ValueType): UnitAnswer | undefined {
+  const most = rulesOf(to).bareUnits?.usualMost;
+  const isUsual = (size: number): boolean => (most === undefined ? size > 1 : size <= most);
+  const possible = answers.filter(({ result }) => result !== null);
+  return possible.find(({ result }) => isUsual(Math.abs(Number(result)))) ?? possible.at(-1);
+}
+
+/** The settings once a kind of value is chosen. The saved kind comes back as it was saved. */
+export function chooseKind(
+  current: PropertySettings,
+  kind: ValueKind,
+  scene: PropertyScene,
+): PropertySettings {
+  if (kind === valueKindOf(current)) return current;
+  const { saved } = scene;
+  const { unitSize: _size, relabels: _relabels, createsTargets: _creates, ...lasting } = current;
+  if (saved && kind === valueKindOf(saved))
+    return { ...lasting, type: saved.type, format: saved.format, default: saved.default };
+
+  const bare =
+    kind in FORMAT_TYPES ? shapeOf({ kind } as Format) : { type: kind as PropertyType, format: null };
+  const chosen = changeSettings(lasting, STARTS[kind]?.(scene, current) ?? bare);
+  const question = unitQuestionOf(scene, chosen);
+  return question ? { ...chosen, unitSize: likeliestAnswer(question, chosen)?.unitSize } : chosen;
+}

@@ -1,0 +1,162 @@
+import {
+  canBeTitle,
+  isComparable,
+  isDeepEqual,
+  valueKindOf,
+  type Property,
+  type ValueKind,
+} from '@rowlark/core';
+import { useRef, useState, type ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { Screen, TopBar } from '../../../components/layout';
+import { Button, Card, Dialog, Overlay, SectionTitle, SwitchRow, Text } from '../../../components/ui';
+import { countOf, type PropertySettings } from '../../../services/classes';
+import { chooseKind } from '../chooseKind';
+import type { ClassForm } from '../classForm';
+import { KINDS } from '../kinds';
+import type { RowActions } from '../usePropertyRows';
+import { usePropertyScene } from '../usePropertyScene';
+import { useValuePlan } from '../useValuePlan';
+import { ChosenKind, KindTiles } from './KindTiles';
+import { RetypeWarning } from './RetypeWarning';
+import { DefaultSettings } from './settings/DefaultSettings';
+import type { TypedSetting } from './settings/props';
+import { UnitQuestion } from './settings/UnitQuestion';
+
+interface Props {
+  id: string;
+  classId: string;
+  control: Control<ClassForm>;
+  saved: Property | undefined;
+  /** The property that gives the class's objects their titles. */
+  title: PropertySettings | undefined;
+  /** Opens on the tiles, where a plain type is chosen with one tap. */
+  startsWithTiles: boolean;
+  actions: RowActions;
+}
+
+/** What a property holds, and how it is entered. It writes to the class's form at once, so the draft has it too. */
+export function PropertyScreen({
+  id,
+  classId,
+  control,
+  saved,
+  title,
+  startsWithTiles,
+  actions,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const settings = useWatch({ control, name: `rows.${id}.settings` });
+  const name = useWatch({ control, name: `rows.${id}.name` }).trim();
+  const className = useWatch({ control, name: 'name' }).trim() || t('classes.newClass');
+  const scene = usePropertyScene(name, saved, classId, className);
+  const plan = useValuePlan(saved, settings, title);
+
+  const [opened] = useState(actions.allSettings);
+  const [showsTiles, setShowsTiles] = useState(startsWithTiles);
+  const [hasShownSettings, setShownSettings] = useState(!startsWithTiles);
+  const [isLeaving, setLeaving] = useState(false);
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  const kindSetting = useRef<TypedSetting>(null);
+  const defaultSetting = useRef<TypedSetting>(null);
+
+  const kind = valueKindOf(settings);
+  const { Settings } = KINDS[kind];
+  const heading = name || t('classEditor.unnamedProperty');
+  const isTitle = title?.id === id;
+  const shared = { settings, scene, plan, onChange: actions.change };
+
+  function choose(chosenKind: ValueKind): void {
+    const chosen = chooseKind(settings, chosenKind, scene);
+    actions.change(chosen);
+    if (!hasShownSettings && !chosen.format && !chosen.unitSize) return actions.close();
+    setShowsTiles(false);
+    setShownSettings(true);
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function finish(): void {
+    if ([kindSetting, defaultSetting].every(({ current }) => current?.settle() ?? true)) actions.close();
+  }
+
+  function leave(): void {
+    kindSetting.current?.settle();
+    if (isDeepEqual(actions.allSettings(), opened)) actions.close();
+    else setLeaving(true);
+  }
+
+  function discard(): void {
+    opened.filter((earlier) => earlier.id === id || earlier.isTitle).forEach(actions.change);
+    actions.close();
+  }
+
+  return (
+    <Overlay label={heading} onClose={leave}>
+      {/* On Android an overlay lies outside the app's own root, and options are dragged. */}
+      <GestureHandlerRootView>
+        <Screen
+          scrollRef={scroll}
+          header={
+            <TopBar
+              exit="close"
+              title={heading}
+              subtitle={t('classEditor.propertyOf', { name: className })}
+              onExit={leave}
+            />
+          }
+          footer={<Button label={t('common.done')} onPress={finish} />}
+        >
+          {showsTiles ? (
+            <KindTiles kind={kind} scene={scene} onChoose={choose} />
+          ) : (
+            <ChosenKind kind={kind} onPress={() => setShowsTiles(true)} />
+          )}
+          {Settings ? <Settings {...shared} ref={kindSetting} /> : null}
+          <UnitQuestion {...shared} />
+          {plan && countOf(plan.loss) > 0 ? <RetypeWarning loss={plan.loss} /> : null}
+
+          <SectionTitle title={t('classEditor.sections.entry')} />
+          <Card>
+            {isComparable(settings) ? (
+              <DefaultSettings
+                // A typed default starts afresh with what the property holds.
+                key={JSON.stringify([settings.type, settings.format])}
+                {...shared}
+                siblings={opened.map((sibling) => (sibling.id === id ? settings : sibling))}
+                ref={defaultSetting}
+              />
+            ) : null}
+            <SwitchRow
+              label={t('classEditor.required')}
+              note={t('classEditor.requiredNote')}
+              value={Boolean(settings.required)}
+              onChange={(required) => actions.change({ ...settings, required })}
+            />
+            {canBeTitle(settings) ? (
+              <SwitchRow
+                label={t('classEditor.useAsTitle')}
+                note={t(`classEditor.${isTitle && !settings.isTitle ? 'isUsualTitle' : 'titleNote'}`)}
+                value={Boolean(settings.isTitle)}
+                onChange={(isChosen) => actions.change({ ...settings, isTitle: isChosen })}
+              />
+            ) : null}
+          </Card>
+        </Screen>
+      </GestureHandlerRootView>
+      {/* The app's own question would open behind this overlay. */}
+      {isLeaving ? (
+        <Dialog
+          title={t('common.discard.title')}
+          cancelLabel={t('common.discard.cancel')}
+          onDismiss={() => setLeaving(false)}
+          actions={<Button look="danger" label={t('common.discard.confirm')} onPress={discard} />}
+        >
+          <Text tone="secondary">{t('classEditor.discardNote', { name: heading })}</Text>
+        </Dialog>
+      ) : null}
+    </Overlay>
+  );
+}
