@@ -3,6 +3,7 @@ import {
   createId,
   createShortId,
   groupBy,
+  isCalculated,
   isLive,
   isUnderstood,
   readValue,
@@ -35,7 +36,7 @@ function rescue(
     if (!isUnderstood('properties', property)) return [];
     const { id } = property;
     const filled = objects.filter(({ object }) => (object.values[id] ?? null) !== null);
-    if (filled.length === 0 && !isLive(property)) return [];
+    if (filled.length === 0 && (!isLive(property) || isCalculated(property))) return [];
     for (const { object, values } of filled) values[id] = readValue(object, property);
     if (filled.every(({ values }) => values[id] !== null)) return [property];
     for (const { object, values } of filled) values[id] = String(object.values[id]);
