@@ -3,9 +3,12 @@ import { useRequiredContext } from './requiredContext';
 
 export interface Toast {
   message: string;
+  /** A toast with an action goes when its screen does, so that it cannot act under another. */
   action?: { label: string; onPress(): void };
   /** Goes as soon as one without an action, for an action that is only a shortcut. */
   isBrief?: boolean;
+  /** Raised by a screen that is about to close. */
+  isForNextScreen?: boolean;
 }
 
 export interface Question<Answer> {

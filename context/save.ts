@@ -7,12 +7,15 @@ import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
 import { isPaywallReason, openPaywall } from './paywall';
 import { useProgress } from './progress';
+import { useUndo } from './undo';
 
 export type ShowFailure = (message: string) => void;
 
 interface SaveOptions {
-  /** Shown with an Undo button once the change is stored. */
+  /** Shown with a short cut to its Undo once the change is stored. It is in History either way. */
   undoMessage?: string | ((result: SaveResult) => string);
+  /** The screen closes after this save, so the message is for the next one. */
+  closesScreen?: boolean;
   /** Takes the place of the toast, which a dialog would cover. */
   showFailure?: ShowFailure;
 }
@@ -26,7 +29,7 @@ type Attempt = (
 ) => Promise<SaveResult | undefined>;
 
 /** Tells the user what stopped a write: the paywall for the cap or a lapse, else a message. */
-function useAttempt(): Attempt {
+export function useAttempt(): Attempt {
   const { toast } = useFeedback();
   const track = useProgress();
   const { t } = useTranslation();
@@ -50,13 +53,6 @@ function useAttempt(): Attempt {
   );
 }
 
-/** Takes a save back. It is itself a save, so it works offline and syncs like any other. */
-export function useUndo(): (saved: SaveResult) => Promise<SaveResult | undefined> {
-  const { store } = useOpenAccount();
-  const attempt = useAttempt();
-  return useCallback((saved) => attempt((onProgress) => store.undo(saved, onProgress)), [attempt, store]);
-}
-
 /** The only way from a screen to stored data. */
 export function useSave(): Save {
   const { store } = useOpenAccount();
@@ -65,13 +61,12 @@ export function useSave(): Save {
   const attempt = useAttempt();
   const undo = useUndo();
   return useCallback(
-    async (change, { undoMessage, showFailure } = {}) => {
+    async (change, { undoMessage, closesScreen, showFailure } = {}) => {
       const result = await attempt((onProgress) => store.save(change, onProgress), showFailure);
       if (result && undoMessage) {
-        const onPress = (): void =>
-          void undo(result).then((undone) => undone && toast({ message: t('common.undone') }));
+        const onPress = (): void => void undo([result]);
         const message = typeof undoMessage === 'string' ? undoMessage : undoMessage(result);
-        toast({ message, action: { label: t('common.undo'), onPress } });
+        toast({ message, action: { label: t('common.undo'), onPress }, isForNextScreen: closesScreen });
       }
       return result;
     },

@@ -58,6 +58,9 @@ export const LIMITS = {
   // An account also keeps no more tombstones than it keeps deleted records.
   tombstoneDays: 365,
   clockLeadMs: 60_000,
+  // No longer than Recently deleted, since Undo needs what the server keeps for that long.
+  historyDays: 30,
+  historyBytes: 100 * MEGABYTE,
 } as const;
 
 export function toMegabytes(bytes: number): number {

@@ -81,7 +81,7 @@ export function hasSameValue(a: WrittenValues, b: WrittenValues, id: string): bo
   return a.values[id] === b.values[id] && a.writtenAs[id]?.retypeId === b.writtenAs[id]?.retypeId;
 }
 
-function mergeValues(earlier: Partial<WrittenValues>, later: Partial<WrittenValues>): WrittenValues {
+export function mergeValues(earlier: Partial<WrittenValues>, later: Partial<WrittenValues>): WrittenValues {
   const writtenAs = { ...earlier.writtenAs };
   for (const id in later.values) delete writtenAs[id];
   return {

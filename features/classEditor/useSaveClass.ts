@@ -25,6 +25,7 @@ export function useSaveClass(current: ClassData | undefined, newId: string): Sav
       message: t('classEditor.created', { name: design.name }),
       action: { label: t('classEditor.open'), onPress: () => router.navigate(`/class/${classId}`) },
       isBrief: true,
+      isForNextScreen: true,
     });
     return true;
   }
@@ -34,6 +35,8 @@ export function useSaveClass(current: ClassData | undefined, newId: string): Sav
     const { change, losses } = planClassEdit(opened, design, current, surroundings);
     if (Object.values(change).every((edits) => edits.length === 0)) return true;
     if (losses.length > 0 && !(await confirm(lossQuestion(losses, formatter, t)))) return false;
-    return Boolean(await save(change, { undoMessage: t('classEditor.saved', { name: design.name }) }));
+    return Boolean(
+      await save(change, { undoMessage: t('classEditor.saved', { name: design.name }), closesScreen: true }),
+    );
   };
 }

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
-import { Screen, withRouteClass } from '../../components/layout';
+import { Keyboard, StyleSheet } from 'react-native';
+import { READABLE_COLUMN, Screen, withRouteClass } from '../../components/layout';
 import type { ClassData } from '../../services/store/snapshot';
 import { LiveMark } from '../feed';
+import { ConflictNotice } from '../history';
 import { ViewSettingsSheet } from '../viewSettings';
 import { ClassHeader } from './components/ClassHeader';
 import { ElsewhereLine } from './components/ElsewhereLine';
@@ -69,6 +70,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       footer={selection.isActive ? <SelectionBar dataClass={dataClass} selection={selection} /> : null}
     >
       {searchProgress === undefined ? null : <SearchProgress fraction={searchProgress} />}
+      <ConflictNotice classId={dataClass.id} style={styles.notice} />
       <NewerPartsNotice dataClass={dataClass} viewIndex={viewIndex} />
       <FilterChips
         view={view}
@@ -113,3 +115,5 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
 }
 
 export const ClassViewScreen = withRouteClass(ClassView);
+
+const styles = StyleSheet.create({ notice: { ...READABLE_COLUMN, paddingTop: 12 } });

@@ -46,7 +46,8 @@ export function useBulkActions({ ids, end }: Selection): BulkActions {
     setProperty({ id, name }, value, showFailure) {
       mutate({
         edit: { values: { [id]: value } },
-        describe: (count) => t('classView.bulkEdit.done', { count, property: name }),
+        describe: (count) =>
+          t(`classView.bulkEdit.${value === null ? 'cleared' : 'done'}`, { count, property: name }),
         showFailure,
       });
     },

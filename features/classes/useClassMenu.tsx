@@ -7,6 +7,7 @@ import { useSave } from '../../context/save';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
 import type { ClassData } from '../../services/store/snapshot';
+import { openHistory } from '../history';
 import { RenameDialog } from './components/RenameDialog';
 
 interface ClassMenu {
@@ -50,6 +51,7 @@ export function useClassMenu(): ClassMenu {
         icon: 'create-outline',
         onPress: whenSubscribed(() => router.navigate(`/class/${id}/edit`)),
       },
+      { label: t('history.title'), icon: 'time-outline', onPress: () => openHistory({ classId: id }) },
       {
         label: t('classes.backUp'),
         icon: 'archive-outline',

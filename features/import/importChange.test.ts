@@ -19,6 +19,7 @@ it('updates whatever the room, adds what fits, and later adds just the rest', as
   expect(runNow(nextChange(record, 900))).toEqual({
     objects: [expect.objectContaining({ values: expect.objectContaining({ Title: 'D' }) })],
     media: [{ kind: 'picture', sourceUrl: 'https://example.com/d' }],
+    importedFrom: '',
   });
 });
 

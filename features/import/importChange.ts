@@ -13,6 +13,8 @@ type TargetClass = Pick<ClassData, 'id' | 'name' | 'properties' | 'views' | 'obj
 export interface ImportRecord {
   into: TargetClass;
   review: Review;
+  /** Pasted text has none. */
+  fileName?: string;
   saves: SaveResult[];
 }
 
@@ -42,7 +44,7 @@ function mediaWrittenBy(edits: ReadonlyMap<number, Edit<'objects'>>, reading: Ro
 
 /** The next save of an import: the rows that fit in `room`, and the first time all else that it changes. */
 export function* nextChange(record: ImportRecord, room: number): Steps<Change> {
-  const { into, review, saves } = record;
+  const { into, review, saves, fileName = '' } = record;
   const { reading, matches } = review;
   const { groups } = ledgerOf(record);
   const codec = originCodecFor(reading, into);
@@ -61,7 +63,11 @@ export function* nextChange(record: ImportRecord, room: number): Steps<Change> {
     edits.set(row, { classId: into.id, ...additionOf(reading, row, codec) });
   });
 
-  const change = { objects: [...edits.values()], media: mediaWrittenBy(edits, reading) };
+  const change = {
+    objects: [...edits.values()],
+    media: mediaWrittenBy(edits, reading),
+    importedFrom: fileName,
+  };
   if (!isFirst) return change;
   const importPlans = rememberPlan(into.importPlans, {
     ...reading.plan,

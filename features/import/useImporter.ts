@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../context/account';
-import { useFeedback } from '../../context/feedback';
 import { openPaywall } from '../../context/paywall';
-import { useSave, useUndo } from '../../context/save';
+import { useSave } from '../../context/save';
 import { useSoleMutation } from '../../context/soleMutation';
+import { useUndo } from '../../context/undo';
 import { nextTurn, runInSlices } from '../../services/steps';
 import { ledgerOf, nextChange, type ImportRecord } from './importChange';
 
@@ -23,9 +22,7 @@ export interface Importer {
 
 export function useImporter(): Importer {
   const save = useSave();
-  const undoSave = useUndo();
-  const { toast } = useFeedback();
-  const { t } = useTranslation();
+  const undoSaves = useUndo();
   const room = useSnapshot(({ cap, usedObjects }) => Math.max(0, cap - usedObjects));
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const [record, setRecord] = useState<ImportRecord>();
@@ -49,10 +46,9 @@ export function useImporter(): Importer {
   });
 
   async function undo(): Promise<boolean> {
-    for (const saved of [...(record?.saves ?? [])].reverse()) if (!(await undoSave(saved))) return false;
-    setRecord(undefined);
-    toast({ message: t('common.undone') });
-    return true;
+    const isUndone = await undoSaves([...(record?.saves ?? [])].reverse());
+    if (isUndone) setRecord(undefined);
+    return isUndone;
   }
 
   return { record, room, canWrite, isSaving, advance, undo };

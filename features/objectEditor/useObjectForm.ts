@@ -128,7 +128,7 @@ export function useObjectForm({
     });
     const undoMessage = t('objectEditor.deletion.done');
     const deletion = { id: objectId, classId, presence: 'deleted' } as const;
-    if (!isSure || !(await save({ objects: [deletion] }, { undoMessage }))) return;
+    if (!isSure || !(await save({ objects: [deletion] }, { undoMessage, closesScreen: true }))) return;
     await finish();
     leave();
   }

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -33,6 +34,13 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
   const { bottom } = useSafeAreaInsets();
   // The toast is a live region, which iOS does not have.
   useAnnouncement(Platform.OS === 'ios' ? toast?.message : undefined);
+
+  const path = usePathname();
+  const [lastPath, setLastPath] = useState(path);
+  if (path !== lastPath) {
+    setLastPath(path);
+    if (toast?.action) setToast(toast.isForNextScreen ? { ...toast, isForNextScreen: false } : undefined);
+  }
 
   // A question that another one replaces counts as cancelled.
   useEffect(() => () => question?.resolve(undefined), [question]);

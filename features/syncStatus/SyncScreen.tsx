@@ -12,6 +12,7 @@ import { usePalette } from '../../context/appearance';
 import { useLastSync, useSyncActions } from '../../context/syncActions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { ConflictNotice, openHistory } from '../history';
 import { StuckNotice } from './components/StuckNotice';
 import { useSyncStatus } from './useSyncStatus';
 
@@ -62,6 +63,7 @@ export function SyncScreen(): ReactNode {
           {t(`syncStatus.messages.${kind}`)}
         </Text>
       </Card>
+      <ConflictNotice />
       <UploadsNotice />
       {stuckItem ? <StuckNotice item={stuckItem} /> : null}
       <Card>
@@ -78,6 +80,7 @@ export function SyncScreen(): ReactNode {
           tone={held > 0 ? 'error' : undefined}
           onPress={() => router.push('/not-saved')}
         />
+        <ListRow icon="arrow-undo-outline" title={t('history.title')} onPress={() => openHistory({})} />
       </Card>
     </Screen>
   );

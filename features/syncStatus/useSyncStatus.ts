@@ -10,6 +10,7 @@ const LOOKS = {
   offline: { icon: 'cloud-offline-outline', tone: 'secondary' },
   unreachable: { icon: 'cloud-offline-outline', tone: 'secondary' },
   attention: { icon: 'alert-circle-outline', tone: 'error' },
+  conflicts: { icon: 'git-compare-outline', tone: 'warning' },
   outdated: { icon: 'arrow-up-circle-outline', tone: 'warning' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
@@ -26,13 +27,14 @@ interface SyncStatus {
 
 export function useSyncStatus(): SyncStatus {
   const { isOnline, isServerReachable, needsUpdate, stuckItem } = useSyncState();
-  const { unsent, awaitingPlan, waiting: sendable } = useSnapshot((snapshot) => snapshot);
+  const { unsent, awaitingPlan, conflicts, waiting: sendable } = useSnapshot((snapshot) => snapshot);
   const waiting = sendable + awaitingPlan;
   const { t } = useTranslation();
 
   function kindOf(): StatusKind {
     if (needsUpdate) return 'outdated';
-    if (unsent > waiting || stuckItem) return 'attention';
+    if (unsent > waiting + conflicts.length || stuckItem) return 'attention';
+    if (conflicts.length > 0) return 'conflicts';
     if (awaitingPlan > 0) return 'awaitingPlan';
     if (!isOnline) return 'offline';
     if (!isServerReachable) return 'unreachable';
@@ -41,6 +43,9 @@ export function useSyncStatus(): SyncStatus {
 
   const kind = kindOf();
   const holdsChanges = (kind === 'offline' || kind === 'unreachable') && waiting > 0;
-  const title = t(holdsChanges ? 'syncStatus.offlineWaiting' : `syncStatus.titles.${kind}`, { waiting });
+  const title = t(holdsChanges ? 'syncStatus.offlineWaiting' : `syncStatus.titles.${kind}`, {
+    waiting,
+    count: conflicts.length,
+  });
   return { kind, title, waiting, ...LOOKS[kind] };
 }

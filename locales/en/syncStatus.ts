@@ -9,6 +9,7 @@ export const syncStatus = {
     unreachable: 'Offline',
     attention: 'Needs attention',
     outdated: '$t(newer.title)',
+    conflicts: '$t(history.conflict.count)',
   },
   offlineWaiting: 'Offline, {{waiting, number}} waiting',
   messages: {
@@ -21,6 +22,7 @@ export const syncStatus = {
       'Rowlark’s server is not answering. Changes are safe on this device, and are sent as soon as it does.',
     attention: 'Some changes are only on this device. Nothing is thrown away unless you say so.',
     outdated: '$t(newer.server)',
+    conflicts: 'Two devices changed the same thing. What was replaced waits in History on this device.',
   },
   lastSync: 'Last sync',
   justNow: 'Just now',

@@ -44,6 +44,22 @@ async function meetsChangedProperty(
   return stored.some((property) => !chains.get(property.id)?.some((patch) => isBasedOn(patch, property)));
 }
 
+/** Erasing a class takes all its objects along, so it waits until the sender has seen them. */
+async function erasesUnseenObjects(
+  { db, ownerId, version }: AccountTransaction,
+  { since, own }: PushRequest,
+  { kind, patches }: Batch,
+): Promise<boolean> {
+  const classIds =
+    kind === 'classes' ? patches.flatMap(({ id, presence }) => (presence === 'erased' ? id : [])) : [];
+  if (classIds.length === 0) return false;
+  const { rows } = await db.query(
+    'SELECT FROM objects WHERE owner_id = $1 AND class_id = ANY($2) AND version > $3 AND version <> ALL($4) LIMIT 1',
+    [ownerId, classIds, since, [...own, version]],
+  );
+  return rows.length > 0;
+}
+
 async function storeBatches(
   { now, media: { downloads } }: ServerContext,
   transaction: AccountTransaction,
@@ -58,6 +74,7 @@ async function storeBatches(
   for await (const batch of batches) {
     const { kind, patches, media } = batch;
     isHeldUp ||= await meetsChangedProperty(transaction, batch);
+    isHeldUp ||= await erasesUnseenObjects(transaction, request, batch);
     if (isHeldUp) continue;
     notApplied += patches.length;
     for await (const outcome of storeEdits(transaction, profile, kind, patches, time)) {

@@ -1,6 +1,12 @@
 import { createShortId, type UserProfile } from '@rowlark/core';
+import { planKeeping, type Keeping } from '../conflicts/planKeeping';
+import { entriesOf, type HistoryEntry } from '../history/entries';
+import { readEntries, readRevisions, type HistoryScope } from '../history/historyTables';
+import { planUndo, type Leftovers } from '../history/planUndo';
+import { SHOWN_REVISIONS, type Revision } from '../history/revisions';
 import { createListeners } from '../listeners';
 import { runInSlices, type Progress, type Steps } from '../steps';
+import { appended } from './batches';
 import { applyChange, canWrite, emptyState, visibleAccount, visibleChangesFor } from './deviceState';
 import { migrateStore } from './migrations';
 import { rejectItems } from './notSaved';
@@ -11,8 +17,30 @@ import { createServerClock, type Clock, type ServerClock } from './serverClock';
 import { createSnapshotReader, type AccountSnapshot, type SnapshotReader } from './snapshot';
 import type { SqlDatabase } from './sqlDatabase';
 import { readStoredState, storeChange } from './storage';
-import type { DeviceState, NotSavedEntry, OutboxItem, RecordChanges, StateChange } from './types';
-import { undoOf } from './undo';
+import type {
+  DeviceState,
+  NotSavedEntry,
+  OpenConflict,
+  OutboxItem,
+  RecordChanges,
+  StateChange,
+} from './types';
+
+export interface UndoTarget {
+  entryIds: readonly string[];
+  objectId?: string;
+}
+
+export interface UndoResult extends SaveResult {
+  left: Leftovers;
+}
+
+interface WriteOptions {
+  onProgress?: Progress;
+  undo?: Pick<HistoryEntry, 'undoes' | 'isPartial'>;
+  /** What else to change in the same transaction. */
+  alongWith?(result: SaveResult): StateChange;
+}
 
 /** One account's data on this device. A change shows in memory only after SQLite has committed it. */
 export class AccountStore {
@@ -74,30 +102,72 @@ export class AccountStore {
 
   readonly subscribe = this.listeners.subscribe;
 
-  /** The gate that every write passes. Throws `SaveRefusedError`, or SQLite's error, having stored nothing. */
+  /** Throws `SaveRefusedError`, or SQLite's error, having stored nothing. */
   save(change: Change | (() => Steps<Change>), onProgress?: Progress): Promise<SaveResult> {
+    return this.inTurn(async () =>
+      this.write(typeof change === 'function' ? await runInSlices(change()) : change, { onProgress }),
+    );
+  }
+
+  /** Takes back the entries of one save, or only what they did to one object. That is a save with an entry too. */
+  undo({ entryIds, objectId }: UndoTarget, onProgress?: Progress): Promise<UndoResult> {
     return this.inTurn(async () => {
-      const [savedAt, now] = [this.clock.now(), this.now()];
-      // A plan can run out with no pull to say so.
-      if (this.latestSnapshot?.canWrite && !canWrite(this.current.pull, now)) this.publish();
-      const stamp = { updatedAt: new Date(now).toISOString(), changeId: createShortId() };
-      const edits = typeof change === 'function' ? await runInSlices(change()) : change;
-      const { batches, visible, result } = await runInSlices(
-        planSave(edits, visibleAccount(this.current, now), stamp),
-        { onProgress: (done) => onProgress?.(done / 2) },
-      );
-      if (batches.length === 0) return result;
-      const outbox = await runInSlices(enqueue(this.current.outbox, batches, savedAt, this.underWay));
-      const onlyAppends = this.current.outbox.every((item, index) => item === outbox[index]);
-      await this.commit({ outbox }, onlyAppends ? visible : undefined, (done) =>
-        onProgress?.((1 + done) / 2),
-      );
-      return result;
+      let all: Revision[] = [];
+      for (const id of entryIds) all = all.concat(await readRevisions(this.database, id, {}));
+      const chosen = objectId ? all.filter(({ id }) => id === objectId) : all;
+      const { change, left } = await runInSlices(planUndo(chosen, this.current));
+      const isPartial = left.size > 0 || chosen.length < all.length;
+      const result = await this.write(change, { onProgress, undo: { undoes: entryIds, isPartial } });
+      if (result.skipped > 0) left.set('limit', result.skipped);
+      return { ...result, left };
     });
   }
 
-  undo(saved: SaveResult, onProgress?: Progress): Promise<SaveResult> {
-    return this.save(() => undoOf(saved, this.current.visible), onProgress);
+  readHistory(scope: HistoryScope): Promise<HistoryEntry[]> {
+    return this.inTurn(() => readEntries(this.database, scope, this.now()));
+  }
+
+  /** The first few of an entry. */
+  async readRevisions(entryId: string, scope: HistoryScope): Promise<Revision[]> {
+    const revisions = await this.inTurn(() => readRevisions(this.database, entryId, scope, SHOWN_REVISIONS));
+    return revisions.slice(0, SHOWN_REVISIONS);
+  }
+
+  /** Brings back what lost. A conflict whose objects do not fit under the cap stays. */
+  keepFromConflicts(
+    chosen: readonly OpenConflict[],
+    keeping: Keeping,
+    onProgress?: Progress,
+  ): Promise<SaveResult> {
+    return this.inTurn(async () => {
+      const { conflicts, visible } = this.current;
+      const open = new Set(conflicts);
+      const { change, objectIds } = await runInSlices(
+        planKeeping(
+          chosen.filter((conflict) => open.has(conflict)),
+          keeping,
+          visible,
+        ),
+      );
+      const alongWith = ({ refused }: SaveResult): StateChange => {
+        const refusedIds = new Set(refused.map(({ id }) => id));
+        return {
+          conflicts: conflicts.filter(
+            (each) => objectIds.get(each)?.some((id) => refusedIds.has(id)) ?? true,
+          ),
+        };
+      };
+      return this.write(change, { onProgress, alongWith });
+    });
+  }
+
+  dismissConflicts(chosen: readonly OpenConflict[]): Promise<void> {
+    const dismissed = new Set(chosen);
+    return this.update(({ conflicts }) => ({ conflicts: conflicts.filter((each) => !dismissed.has(each)) }));
+  }
+
+  reopenConflicts(dismissed: readonly OpenConflict[]): Promise<void> {
+    return this.update(({ conflicts }) => ({ conflicts: appended(conflicts, dismissed) }));
   }
 
   /** Keeps a JSON value on this device only. Undefined removes it. */
@@ -146,6 +216,34 @@ export class AccountStore {
     const closed = this.inTurn(() => this.database.closeAsync());
     this.isClosed = true;
     await closed;
+  }
+
+  /** The gate that every change to the records passes, and the one place where History is written. */
+  private async write(change: Change, { onProgress, undo, alongWith }: WriteOptions): Promise<SaveResult> {
+    const [savedAt, now] = [this.clock.now(), this.now()];
+    const state = this.current;
+    // A plan can run out with no pull to say so.
+    if (this.latestSnapshot?.canWrite && !canWrite(state.pull, now)) this.publish();
+    const stamp = { updatedAt: new Date(now).toISOString(), changeId: createShortId() };
+    const { batches, visible, result } = await runInSlices(
+      planSave(change, visibleAccount(state, now), stamp),
+      {
+        onProgress: (done) => onProgress?.(done / 2),
+      },
+    );
+    if (batches.length === 0) return result;
+
+    const occasion = { savedAt: stamp.updatedAt, importedFrom: change.importedFrom, ...undo };
+    if (undo && result.skipped > 0) occasion.isPartial = true;
+    const history = await runInSlices(entriesOf(change, result, occasion, state));
+    const outbox = await runInSlices(enqueue(state.outbox, batches, savedAt, this.underWay));
+    const onlyAppends = state.outbox.every((item, index) => item === outbox[index]);
+    await this.commit(
+      { outbox, history, ...alongWith?.(result) },
+      onlyAppends ? visible : undefined,
+      (done) => onProgress?.((1 + done) / 2),
+    );
+    return { ...result, entryIds: history.map(({ entry }) => entry.id) };
   }
 
   private async commit(

@@ -22,6 +22,7 @@ export function emptyState(profile: UserProfile): DeviceState {
     assets: new Map(),
     outbox: [],
     notSaved: [],
+    conflicts: [],
     inbox: [],
     pull: {
       cursor: null,
@@ -100,6 +101,8 @@ export function applyChange(before: DeviceState, change: StateChange, visible: R
     assets: patched(before.assets, change.assets),
     outbox: change.outbox ?? before.outbox,
     notSaved: change.notSaved ?? before.notSaved,
+    conflicts: change.conflicts ?? before.conflicts,
+    lastEntry: change.history?.at(-1)?.entry ?? before.lastEntry,
     inbox: change.inbox ?? before.inbox,
     pull: change.pull ?? before.pull,
     local: patched(before.local, change.local),

@@ -38,6 +38,15 @@ export const MIGRATIONS: readonly string[] = [
    CREATE TABLE sync (key TEXT PRIMARY KEY, body TEXT NOT NULL);
    CREATE TABLE local (key TEXT PRIMARY KEY, body TEXT NOT NULL);`,
   `CREATE TABLE inbox (key TEXT PRIMARY KEY, body TEXT NOT NULL);
+   CREATE TABLE conflicts (key TEXT PRIMARY KEY, body TEXT NOT NULL);
+   CREATE TABLE history (
+     end_byte INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, class_id TEXT NOT NULL, saved_at TEXT NOT NULL,
+     body TEXT NOT NULL);
+   CREATE INDEX history_by_age ON history (saved_at);
+   CREATE TABLE history_parts (entry_id TEXT NOT NULL, body TEXT NOT NULL);
+   CREATE INDEX history_parts_by_entry ON history_parts (entry_id);
+   CREATE TRIGGER drop_history_parts AFTER DELETE ON history
+     BEGIN DELETE FROM history_parts WHERE entry_id = old.id; END;
    UPDATE objects SET body = ${withByteSize('body')};
    UPDATE sync SET body = json_set(body, '$.ownVersions', json('[]')) WHERE key = 'pull';
    ${splitIntoParts('outbox', 'patches')};

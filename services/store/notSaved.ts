@@ -8,6 +8,7 @@ import {
   isCalculated,
   isLive,
   isUnderstood,
+  memoize,
   readValue,
   timeOfChange,
   type DataClass,
@@ -15,19 +16,22 @@ import {
   type Property,
   type RecordKind,
   type RecordOf,
+  type StoredObject,
 } from '@rowlark/core';
+import { findConflicts } from '../conflicts/findConflicts';
 import { filterInSteps, forEachInSteps, type Steps } from '../steps';
 import { appended, isExpendable, mediaUsedBy } from './batches';
 import { patchChains, replacePatches } from './outbox';
-import type { DeviceState, NotSavedEntry, StateChange } from './types';
+import type { DeviceState, NewConflict, NotSavedEntry, StateChange } from './types';
 
 type NewEntry = Omit<NotSavedEntry, 'position'>;
-type Held = Pick<NotSavedEntry, 'kind' | 'records' | 'fields' | 'media'>;
+type Held = Pick<NotSavedEntry, 'kind' | 'records' | 'bases' | 'fields' | 'media'>;
 
 export type Rejection = Pick<NotSavedEntry, 'reason' | 'detail'>;
 
 interface Rejected {
   record: RecordOf;
+  base: RecordOf | undefined;
   rejection: Rejection;
   fields: Field[];
 }
@@ -38,9 +42,17 @@ function waitingRecords<K extends RecordKind>(state: DeviceState, kind: K, class
   );
 }
 
+/** By id, each in its newest version. */
+export const heldObjects = memoize((entries: readonly NotSavedEntry[]): ReadonlyMap<string, StoredObject> => {
+  const objects = entries.flatMap(({ kind, records }) =>
+    kind === 'objects' ? (records as StoredObject[]) : [],
+  );
+  return new Map(objects.map((object) => [object.id, object]));
+}, new WeakMap());
+
 function* entriesFor(
   state: DeviceState,
-  { kind, records, fields, media }: Held,
+  { kind, records, bases = [], fields, media }: Held,
   { reason, detail }: Rejection,
 ): Steps<NewEntry[]> {
   const entries: NewEntry[] = [];
@@ -56,6 +68,7 @@ function* entriesFor(
     entries.push({
       kind,
       records: members,
+      bases: bases.filter((base) => classIdOf(base) === classId),
       fields,
       media: yield* mediaUsedBy(members, media),
       reason,
@@ -90,15 +103,32 @@ export function isSuperseded(record: RecordOf, other: RecordOf, fields: readonly
   return compareVersions(other, record) >= 0 && !fields.some(isLeft);
 }
 
-/** Drops what `find` shows the same or a newer version of. Lost values stay, since no version holds them. */
-export function withoutSuperseded(
-  entries: readonly NotSavedEntry[],
+const basesById = memoize(
+  (bases: readonly RecordOf[]) => new Map(bases.map((base) => [base.id, base])),
+  new WeakMap(),
+);
+
+/** What the user's change to a held object started from. Undefined where an earlier release did not note it. */
+export function baseOf(record: RecordOf, { bases }: NotSavedEntry): RecordOf | undefined {
+  return bases && (basesById(bases).get(record.id) ?? record);
+}
+
+/**
+ * Drops what `find` shows the same or a newer version of, and keeps as a conflict what that version lacks. Values that
+ * were lost to a changed property stay, since no version holds them.
+ */
+export function* withoutSuperseded(
+  state: DeviceState,
   find: (kind: RecordKind, id: string) => RecordOf | undefined,
-): Steps<readonly NotSavedEntry[]> {
-  return withoutRecords(entries, (record, { kind, reason, fields }) => {
-    const other = reason === 'propertyChanged' ? undefined : find(kind, record.id);
-    return other !== undefined && isSuperseded(record, other, fields);
+): Steps<Pick<DeviceState, 'notSaved' | 'conflicts'>> {
+  const found: NewConflict[] = [];
+  const notSaved = yield* withoutRecords(state.notSaved, (record, entry) => {
+    const other = entry.reason === 'propertyChanged' ? undefined : find(entry.kind, record.id);
+    if (!other || !isSuperseded(record, other, entry.fields)) return false;
+    found.push(...findConflicts(baseOf(record, entry), [record], other));
+    return true;
   });
+  return { notSaved, conflicts: appended(state.conflicts, found) };
 }
 
 /**
@@ -116,7 +146,8 @@ export function* moveToNotSaved(
   yield* forEachInSteps([...rejections], ([id, rejection]) => {
     const [record, chain] = [state.visible[kind].get(id), chains.get(id)];
     if (!record || !chain || isExpendable(state, record)) return;
-    rejected.push({ record, rejection, fields: [...new Set(chain.flatMap(fieldsOf))] });
+    const base = state.mirror[kind].get(id) ?? (chain.length > 1 ? (chain[0] as RecordOf) : undefined);
+    rejected.push({ record, base, rejection, fields: [...new Set(chain.flatMap(fieldsOf))] });
   });
   const media = state.outbox.flatMap((item) => item.media);
   const alike = groupBy(rejected, ({ rejection, fields }) => [rejection.reason, ...fields].join());
@@ -124,18 +155,18 @@ export function* moveToNotSaved(
   for (const group of alike.values()) {
     const [{ rejection, fields }] = group as [Rejected];
     const records = group.map(({ record }) => record);
-    added.push(...(yield* entriesFor(state, { kind, records, fields, media }, rejection)));
+    const bases = kind === 'objects' ? group.flatMap(({ base }) => base ?? []) : [];
+    added.push(...(yield* entriesFor(state, { kind, records, bases, fields, media }, rejection)));
   }
   const newer = new Map(rejected.map(({ record }) => [record.id, record]));
-  const others = yield* withoutSuperseded(state.notSaved, (other, id) =>
-    other === kind ? newer.get(id) : undefined,
-  );
+  const others = yield* withoutSuperseded(state, (other, id) => (other === kind ? newer.get(id) : undefined));
   return {
     ...state,
     outbox: yield* replacePatches(state.outbox, (patch, item) =>
       item.kind === kind && rejections.has(patch.id) ? undefined : patch,
     ),
-    notSaved: appended(others, added),
+    notSaved: appended(others.notSaved, added),
+    conflicts: others.conflicts,
   };
 }
 
@@ -148,7 +179,8 @@ export function* rejectItems(
   let moved = state;
   for (const { kind, patches } of items)
     moved = yield* moveToNotSaved(moved, kind, new Map(patches.map(({ id }) => [id, rejection])));
-  return { outbox: moved.outbox.filter((item) => !items.includes(item)), notSaved: moved.notSaved };
+  const { outbox, notSaved, conflicts } = moved;
+  return { outbox: outbox.filter((item) => !items.includes(item)), notSaved, conflicts };
 }
 
 /** Entries for the unsent values that a property, deleted or retyped elsewhere, can no longer show. */
@@ -168,5 +200,9 @@ export function* lostValueEntries(
     const isOwnValue = value !== null && !(synced && readValue(synced, before) === value);
     return isOwnValue && (!isLive(after) || isCalculated(after) || readValue(object, after) === null);
   });
-  return yield* entriesFor(state, { ...unsent, records }, { reason: 'propertyChanged', detail: before.name });
+  return yield* entriesFor(
+    state,
+    { ...unsent, records, bases: [] },
+    { reason: 'propertyChanged', detail: before.name },
+  );
 }

@@ -1,12 +1,22 @@
-import { applyPatch, compareVersions, patchBetween, type Patch } from '@rowlark/core';
+import {
+  applyPatch,
+  compareVersions,
+  emptyPatch,
+  hasContent,
+  patchBetween,
+  stampAfter,
+  type Patch,
+  type RecordOf,
+} from '@rowlark/core';
+import { findConflicts } from '../conflicts/findConflicts';
 import { forEachInSteps, type Steps } from '../steps';
 import { mergeVersions } from '../sync/mergeVersions';
 import { appended, mediaUsedBy } from './batches';
 import { noChanges, recordAfter, visibleAccount } from './deviceState';
-import { isSuperseded, lostValueEntries, withoutRecords } from './notSaved';
+import { baseOf, isSuperseded, lostValueEntries, withoutRecords } from './notSaved';
 import { itemOf } from './outbox';
 import { StagedAccount } from './stagedAccount';
-import type { DeviceState, NotSavedEntry, NotSavedReason, StateChange } from './types';
+import type { DeviceState, NewConflict, NotSavedEntry, NotSavedReason, StateChange } from './types';
 
 /** These wait for a person. The others are sent again as soon as a pull shows that they would be taken. */
 const NEEDS_A_PERSON: readonly NotSavedReason[] = [
@@ -26,7 +36,22 @@ export function canRetry({ reason }: NotSavedEntry): boolean {
   return reason !== 'propertyChanged';
 }
 
-/** The records keep their stamps, so they still lose to later edits. */
+/** A held record keeps its stamp, so it still loses to later edits. */
+function patchFor(
+  record: RecordOf,
+  { kind, fields }: NotSavedEntry,
+  current: RecordOf | undefined,
+): Patch | undefined {
+  if (current && isSuperseded(record, current, fields)) return undefined;
+  // Other devices may have added to the class while its erasure waited, so it only goes to Recently deleted.
+  if (kind === 'classes' && record.presence === 'erased' && hasContent(current))
+    return { ...emptyPatch(current, stampAfter(current, record)), presence: 'deleted' };
+  const changed = patchBetween(kind, current, record, fields);
+  return current && compareVersions(record, current) <= 0
+    ? mergeVersions(kind, { base: undefined, changed, mine: record, theirs: current })
+    : changed;
+}
+
 function* requeue(
   state: DeviceState,
   entries: readonly NotSavedEntry[],
@@ -35,19 +60,19 @@ function* requeue(
   if (entries.length === 0) return undefined;
   const queued = noChanges();
   let { outbox } = state;
-  for (const { kind, records, fields, media } of entries) {
+  const conflicts: NewConflict[] = [];
+  for (const entry of entries) {
+    const { kind, media } = entry;
     const patches: Patch[] = [];
-    yield* forEachInSteps(records, (record) => {
+    yield* forEachInSteps(entry.records, (record) => {
       const current = recordAfter(state.visible, queued, kind, record.id);
-      if (current && isSuperseded(record, current, fields)) return;
-      const changed = patchBetween(kind, current, record, fields);
-      const patch =
-        current && compareVersions(record, current) <= 0
-          ? mergeVersions(kind, { base: undefined, changed, mine: record, theirs: current })
-          : changed;
+      const patch = patchFor(record, entry, current);
+      const outcome = patch ? applyPatch(kind, current, patch) : current;
+      if (current && outcome)
+        conflicts.push(...findConflicts(baseOf(record, entry), [record, current], outcome));
       if (!patch) return;
       patches.push(patch);
-      queued[kind].set(record.id, applyPatch(kind, current, patch));
+      queued[kind].set(record.id, outcome);
     });
     if (patches.length > 0)
       outbox = appended(outbox, [
@@ -67,7 +92,7 @@ function* requeue(
     state.notSaved,
     (record, entry) => canRetry(entry) && moved.has(record),
   );
-  return { outbox, notSaved: appended(staying, lost) };
+  return { outbox, notSaved: appended(staying, lost), conflicts: appended(state.conflicts, conflicts) };
 }
 
 export function retryEntries(

@@ -24,13 +24,16 @@ import type { RecordChanges } from './types';
 export type Change = { [K in RecordKind]?: readonly Edit<K>[] } & {
   /** The URLs behind new media keys, for the server to download. */
   media?: readonly MediaSource[];
+  /** For History: the name of an import's file, which is empty for pasted text. */
+  importedFrom?: string;
 };
 
 /** The counts are of objects. */
 export interface SaveResult extends WriteReport {
   /** The id of each edit in `change.objects`, in order. Those in `refused` did not fit under the cap. */
   objectIds: string[];
-  /** What `undo` needs. */
+  /** Its entries in History, one for each class that it changed. */
+  entryIds: string[];
   writes: { [K in RecordKind]?: Write<RecordKind>[] };
 }
 
@@ -59,7 +62,7 @@ export function* planSave(
 ): Steps<{ batches: Batch[]; visible: RecordChanges; result: SaveResult }> {
   const batches: Batch[] = [];
   const visible = noChanges();
-  const result: SaveResult = { ...EMPTY_REPORT, objectIds: [], writes: {} };
+  const result: SaveResult = { ...EMPTY_REPORT, objectIds: [], entryIds: [], writes: {} };
   const account = new StagedAccount(current);
 
   for (const kind of RECORD_KINDS) {

@@ -7,6 +7,7 @@ import {
   sumOf,
   totalUsage,
   type MediaAsset,
+  type RecordSets,
   type UserProfile,
 } from '@rowlark/core';
 import type { Steps } from '../steps';
@@ -15,7 +16,7 @@ import { createClassReader, type ClassData, type ClassReader } from './classData
 import { visibleAccount } from './deviceState';
 import { createLinker } from './links';
 import { systemClock, type Clock } from './serverClock';
-import type { DeviceState, NotSavedEntry, OutboxItem } from './types';
+import type { DeviceState, NotSavedEntry, OpenConflict, OutboxItem } from './types';
 import { findUnsentWork, type UnsentWork } from './unsent';
 
 export type { ClassData };
@@ -37,6 +38,10 @@ export interface AccountSnapshot extends UnsentWork {
   assets: ReadonlyMap<string, MediaAsset>;
   outbox: readonly OutboxItem[];
   notSaved: readonly NotSavedEntry[];
+  conflicts: readonly OpenConflict[];
+  lastEntry: DeviceState['lastEntry'];
+  /** Every record as it is stored, deleted ones too. Unlike the rest, it also shows later changes. */
+  records: RecordSets;
   local: ReadonlyMap<string, unknown>;
 }
 
@@ -84,6 +89,9 @@ export function createSnapshotReader(clock: Clock = systemClock): SnapshotReader
         outbox: state.outbox,
         ...findUnsentWork(state),
         notSaved: state.notSaved,
+        conflicts: state.conflicts,
+        lastEntry: state.lastEntry,
+        records: { ...state.visible },
         local: state.local,
       };
     },

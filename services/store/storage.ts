@@ -1,8 +1,9 @@
 import { groupBy, RECORD_KINDS, splitBySize } from '@rowlark/core';
+import { writeEntry } from '../history/historyTables';
 import type { Progress } from '../steps';
 import { noChanges } from './deviceState';
 import { inTransaction, type SqlDatabase } from './sqlDatabase';
-import { deleteRows, putRows, readTable, type Row, type Table } from './tables';
+import { deleteRows, jsonOfEach, putRows, readTable, type Row, type Table } from './tables';
 import type { DeviceState, PullState, StateChange } from './types';
 
 interface ListItem {
@@ -10,12 +11,8 @@ interface ListItem {
 }
 
 /** The fields of a list's item that grow with a save. They are stored in parts, each in a row of its own. */
-const LONG_FIELDS = ['patches', 'records', 'media'];
+const LONG_FIELDS = ['patches', 'records', 'bases', 'media'];
 const PART_CHARACTERS = 128 * 1024;
-
-function* jsonOfEach(values: readonly unknown[]): Generator<string> {
-  for (const value of values) yield JSON.stringify(value);
-}
 
 /** `onProgress` is told what share of a list is written. */
 function* rowsOfItems(items: readonly ListItem[], onProgress?: Progress): Generator<Row> {
@@ -95,6 +92,7 @@ export async function readStoredState(database: SqlDatabase, onProgress?: Progre
     assets: await readTable(database, 'assets'),
     outbox: await readList(database, 'outbox'),
     notSaved: await readList(database, 'not_saved'),
+    conflicts: await readList(database, 'conflicts'),
     inbox: await readList(database, 'inbox'),
     pull: (await readTable<PullState>(database, 'sync')).get('pull'),
     local: await readTable(database, 'local'),
@@ -112,8 +110,10 @@ export function storeChange(
     await writeMap(database, 'assets', change.assets);
     await writeList(database, 'outbox', before.outbox, change.outbox, onProgress);
     await writeList(database, 'not_saved', before.notSaved, change.notSaved);
+    await writeList(database, 'conflicts', before.conflicts, change.conflicts);
     await writeList(database, 'inbox', before.inbox, change.inbox);
     await writeMap(database, 'sync', change.pull && new Map([['pull', change.pull]]));
     await writeMap(database, 'local', change.local);
+    for (const entry of change.history ?? []) await writeEntry(database, entry);
   });
 }

@@ -3,14 +3,18 @@ import type { Progress } from '../steps';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** Each holds JSON bodies by key. */
-export type Table = RecordKind | 'assets' | 'outbox' | 'not_saved' | 'inbox' | 'sync' | 'local';
+export type Table = RecordKind | 'assets' | 'outbox' | 'not_saved' | 'conflicts' | 'inbox' | 'sync' | 'local';
 
 export type Row = [key: string, json: string];
 
 // About six times as fast as a statement for each row.
 const ROWS_PER_STATEMENT = 500;
 // On Android every text crosses as a Java string, and no call may take long to prepare or to parse.
-const BYTES_PER_STATEMENT = 512 * 1024;
+export const BYTES_PER_STATEMENT = 512 * 1024;
+
+export function* jsonOfEach(values: readonly unknown[]): Generator<string> {
+  for (const value of values) yield JSON.stringify(value);
+}
 
 /** A page arrives as one text, because each value that crosses from SQLite costs more than parsing it. */
 export async function readTable<T>(

@@ -9,8 +9,11 @@ import type {
   RecordKind,
   RecordOf,
   RefusalReason,
+  StoredObject,
   UserProfile,
+  WrittenValues,
 } from '@rowlark/core';
+import type { HistoryEntry, NewEntry } from '../history/entries';
 
 export interface OutboxItem extends Batch {
   /** Items are sent in this order. */
@@ -29,6 +32,8 @@ export interface NotSavedEntry {
   kind: RecordKind;
   /** Whole, because the versions that they were based on may be replaced while they wait. */
   records: readonly RecordOf[];
+  /** The versions that the user's changes to these objects started from. A new object that is unedited has none. */
+  bases?: readonly RecordOf[];
   /** What the user changed in them. Without it, anything may have. */
   fields?: readonly Field[];
   media: readonly MediaSource[];
@@ -39,6 +44,22 @@ export interface NotSavedEntry {
   className: string;
   properties: readonly Property[];
 }
+
+/** A change that lost to one which had not seen it. It is kept until the user has answered. */
+export interface OpenConflict {
+  position: number;
+  classId: string;
+  /** Without one, what lost was deleting the class for good. */
+  objectId?: string;
+  /** The values that the change had written. */
+  lost: WrittenValues;
+  /** What those were before. */
+  base: WrittenValues;
+  /** The whole object as the change left it, where the winner deleted it. */
+  removed?: StoredObject;
+}
+
+export type NewConflict = Omit<OpenConflict, 'position'>;
 
 /** What the last pull said. */
 export interface PullState {
@@ -71,6 +92,9 @@ export interface DeviceState {
   readonly assets: ReadonlyMap<string, MediaAsset>;
   readonly outbox: readonly OutboxItem[];
   readonly notSaved: readonly NotSavedEntry[];
+  readonly conflicts: readonly OpenConflict[];
+  /** The newest entry since launch. The rest of History is read only when it is asked for. */
+  readonly lastEntry?: HistoryEntry;
   readonly inbox: readonly InboxPage[];
   readonly pull: PullState;
   /** Facts that stay on this device. */
@@ -86,6 +110,9 @@ export interface StateChange {
   assets?: ReadonlyMap<string, MediaAsset | undefined>;
   outbox?: readonly OutboxItem[];
   notSaved?: readonly NotSavedEntry[];
+  conflicts?: readonly OpenConflict[];
+  /** Added to those that are there. */
+  history?: readonly NewEntry[];
   inbox?: readonly InboxPage[];
   pull?: PullState;
   local?: ReadonlyMap<string, unknown>;

@@ -6,7 +6,7 @@ import type { DeviceState, OutboxItem } from './types';
 
 /** How many changes only this device has. */
 export interface UnsentWork {
-  /** All of them. Only at 0 may a screen say "saved" or "safe". */
+  /** All of them, open conflicts too. Only at 0 may a screen say "saved" or "safe". */
   unsent: number;
   /** Those that go out as soon as the server can be reached. */
   waiting: number;
@@ -40,7 +40,7 @@ export function findUnsentWork(state: DeviceState): UnsentWork {
   const held = sumOf(state.notSaved, ({ records }) => records.length);
   const refusedFiles = files.refused.length;
   return {
-    unsent: queued + held + refusedFiles,
+    unsent: queued + held + refusedFiles + state.conflicts.length,
     waiting,
     awaitingPlan: queued - waiting,
     held,

@@ -38,7 +38,7 @@ export function* confirmPush(
       state.outbox.filter((item) => !items.includes(item)),
       (patch) => (sent.has(patch) ? undefined : patch),
     ),
-    notSaved: yield* withoutSuperseded(state.notSaved, (kind, id) => mirror[kind].get(id)),
+    ...(yield* withoutSuperseded(state, (kind, id) => mirror[kind].get(id))),
     pull: {
       ...state.pull,
       checksum: yield* checksumAfter(state, mirror),

@@ -92,7 +92,7 @@ function mergeContent(kind: RecordKind, conflict: Conflict, isMineLater: boolean
   return isMineLater || fieldsOf(patch).length > 0 ? patch : undefined;
 }
 
-/** A third version needs a stamp of its own, which beats both. Its id begins with the winner's, whose Undo still holds. */
+/** A third version needs a stamp of its own, which beats both. */
 function mergedStamp({ mine, theirs }: Conflict, isMineLater: boolean): Stamp {
   if (isMineLater) return { updatedAt: justAfter(mine), changeId: mine.changeId };
   const changeId = theirs.changeId.slice(0, CHANGE_ID_PART) + mine.changeId.slice(-CHANGE_ID_PART);

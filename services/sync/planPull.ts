@@ -21,6 +21,7 @@ import type { Pulled } from './fetchChanges';
 import { checksumAfter, dropOldTombstones, erasedClassIds, mirrorChangesFor } from './mirrorChanges';
 import { findMissingRecords, itemsToSendAgain } from './missingRecords';
 import { rebaseOutbox } from './rebaseOutbox';
+import { withdrawErasures } from './withdrawErasures';
 
 function pullStateAfter({ checksum, clockOffset }: PullState, pulled: Pulled): PullState {
   const [least, most] = pulled.offsetRange;
@@ -105,22 +106,28 @@ export function* planPull(state: DeviceState, pulled: Pulled): Steps<StateChange
   const { lost, forgotten } = findMissingRecords(state, pulled, mirror);
   const onServer = (kind: RecordKind, id: string): RecordOf | undefined =>
     recordAfter(state.mirror, mirror, kind, id);
+  const spared = yield* withdrawErasures(state, mirror);
   // Done while the device still knows the classes and properties as the user saw them.
-  const kept = yield* keepOrphans(yield* keepLostValues(state, pulled), pulled, forgotten);
+  const kept = yield* keepOrphans(yield* keepLostValues(spared, pulled), pulled, forgotten);
   const rebased = yield* rebaseOutbox(kept, (kind, id) => lost[kind].get(id) ?? onServer(kind, id));
-  if (!pulled.isWhole && pulled.pageCount === 1 && rebased === state.outbox && isDeepEqual(pull, state.pull))
+  if (
+    !pulled.isWhole &&
+    pulled.pageCount === 1 &&
+    rebased.outbox === state.outbox &&
+    isDeepEqual(pull, state.pull)
+  )
     return undefined;
 
   const serverTime = Date.parse(pulled.serverTime);
   const assets = assetChanges(state, pulled);
-  const unconfirmed = rebased.filter(
+  const unconfirmed = rebased.outbox.filter(
     ({ patches, media }) => patches.length > 0 || media.some((source) => !assets.get(mediaKeyForUrl(source))),
   );
   const outbox = [
     ...(yield* itemsToSendAgain(state, lost, mirror, serverTime - pull.clockOffset)),
     ...unconfirmed,
   ];
-  const notSaved = yield* withoutSuperseded(kept.notSaved, onServer);
+  const { notSaved, conflicts } = yield* withoutSuperseded(rebased, onServer);
   dropOldTombstones(state, mirror, serverTime);
-  return { mirror, outbox, notSaved, inbox: [], pull, assets };
+  return { mirror, outbox, notSaved, conflicts, inbox: [], pull, assets };
 }

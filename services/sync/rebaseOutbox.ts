@@ -9,9 +9,11 @@ import {
   type RecordKind,
   type RecordOf,
 } from '@rowlark/core';
+import { findConflicts } from '../conflicts/findConflicts';
 import { forEachInSteps, type Steps } from '../steps';
+import { appended } from '../store/batches';
 import { composeChain, itemOf, patchChains, replacePatches } from '../store/outbox';
-import type { DeviceState, OutboxItem } from '../store/types';
+import type { DeviceState, NewConflict, OutboxItem } from '../store/types';
 import { mergeVersions } from './mergeVersions';
 
 /** Whether a server that holds `record` would take the patch. */
@@ -30,13 +32,16 @@ function keepDownloads(before: readonly OutboxItem[], after: readonly OutboxItem
 
 /**
  * The outbox without the patches that the server turns out to hold, and with the others based on what it holds now.
- * Every conflict between two devices is settled here, on the one whose change comes second.
+ * Every conflict between two devices is settled here, on the one whose change comes second, and that one keeps
+ * what lost.
  */
 export function* rebaseOutbox(
-  { outbox, mirror }: DeviceState,
+  state: DeviceState,
   onServer: (kind: RecordKind, id: string) => RecordOf | undefined,
-): Steps<readonly OutboxItem[]> {
+): Steps<DeviceState> {
+  const { outbox, mirror } = state;
   const replacements = new Map<Patch, Patch | undefined>();
+  const found: NewConflict[] = [];
 
   function rebase(
     kind: RecordKind,
@@ -55,8 +60,10 @@ export function* rebaseOutbox(
       for (const patch of patches) replacements.set(patch, undefined);
       // In the last one's place, since it may need a property that was added after the first.
       replacements.set(patches[patches.length - 1] as Patch, merged);
-      base = mine;
-      if (merged) theirs = applyPatch(kind, theirs, merged);
+      const outcome = merged ? applyPatch(kind, theirs, merged) : theirs;
+      // Any version of a record that this device made started from its first patch.
+      if (theirs && outcome) found.push(...findConflicts(base ?? patches[0], [mine, theirs], outcome));
+      [base, theirs] = [mine, outcome];
     }
   }
 
@@ -72,5 +79,5 @@ export function* rebaseOutbox(
   const rebased = yield* replacePatches(outbox, (patch) =>
     replacements.has(patch) ? replacements.get(patch) : patch,
   );
-  return keepDownloads(outbox, rebased);
+  return { ...state, outbox: keepDownloads(outbox, rebased), conflicts: appended(state.conflicts, found) };
 }

@@ -41,7 +41,7 @@ function* holdRefused(state: DeviceState, refused: PushAnswer['refused']): Steps
     const rejections = new Map(byKind.get(kind)?.map((refusal) => [refusal.id, refusal]));
     moved = yield* moveToNotSaved(moved, kind, rejections);
   }
-  return { outbox: moved.outbox, notSaved: moved.notSaved };
+  return { outbox: moved.outbox, notSaved: moved.notSaved, conflicts: moved.conflicts };
 }
 
 /** Sends items from the head of the outbox, to be stored in one transaction, and acts on the answer. */

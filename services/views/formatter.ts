@@ -16,12 +16,16 @@ import { valueWords } from '../../locales/en';
 
 /** Shows and orders values as one locale does. */
 export interface Formatter extends LocaleFormats {
+  /** The time of day alone. */
+  time(time: WallTime): string;
   /** A stored value in full. Blanks, pictures and movies give `''`. */
   value(property: ValueType, value: Value): string;
 }
 
 // A phone's Intl names earlier days by the Julian calendar, so that the year 1500 would start in 1499.
 const GREGORIAN_SINCE = Date.UTC(1583, 0);
+
+const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 
 // On a phone each Intl call goes out to the operating system, so the two formats below ask once for each
 // shape of number, each day and each time of day.
@@ -53,7 +57,7 @@ function createDateFormat(locale: string): Formatter['date'] {
     year: format({ year: 'numeric' }),
     month: format({ year: 'numeric', month: 'short' }),
     day: format({ year: 'numeric', month: 'short', day: 'numeric' }),
-    clock: format({ hour: 'numeric', minute: '2-digit' }),
+    clock: format(CLOCK),
   };
   return (time, precision) => {
     if (time < GREGORIAN_SINCE) return plainWallTime(truncateWallTime(time, precision), precision);
@@ -77,6 +81,7 @@ export const formatterFor = memoize((locale: string): Formatter => {
   };
   return {
     ...formats,
+    time: gregorianDateFormat(locale, CLOCK),
     value: (property, value) => (value === null ? '' : rulesOf(property).show(value, formats)),
   };
 });

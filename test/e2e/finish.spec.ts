@@ -159,6 +159,23 @@ test("a property's own screen", async ({ page, account, open }) => {
   await inspect(text(page, 'Create the 2 missing objects'));
 });
 
+test('History, with a conflict and an open entry', async ({ page, context, account, open, consoleGuard }) => {
+  consoleGuard.allow(FAILED_REQUEST);
+  await open(await createBirds(account));
+  await page.getByTestId('object-row').first().click();
+  await context.setOffline(true);
+  await saveObject(page, { [COUNT]: '7654321' });
+  await button(page, /^Sync: Offline, 1/).waitFor();
+  const puts = (await account.api.get('/objects')).body.map(({ id }) => ({ id }));
+  await account.api.mustPost('/objects/bulk', { puts });
+  await context.setOffline(false);
+  await inspect(button(page, 'Review 1 conflict'));
+  await button(page, 'Review 1 conflict').click();
+  await inspect(button(page, /^Undo: Edited/));
+  await button(page, /^Edited/).click();
+  await inspect(page.getByRole('dialog').getByText('7,654,321'));
+});
+
 test('import and feed', async ({ page, account, open }) => {
   const csv = `${SPECIES},${SEEN},${COUNT}\nLark,03/04/26,12\nGull,01/04/26,many`;
   const source = await startFeedSource();

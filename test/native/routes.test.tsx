@@ -15,6 +15,7 @@ const HEADINGS = {
   '/class/[id]/new-object': 'New object',
   '/class/[id]/object/[objectId]': 'Dune',
   '/delete-account': 'Delete account',
+  '/history': 'History',
   '/import': 'Import',
   '/new-class': 'New class',
   '/not-saved': 'Not saved',

@@ -5,12 +5,12 @@ import { subscriptionFor } from './accounts';
 import { createTestDatabases } from './sqlite';
 
 /** The store of a subscribed account on a device that never syncs. */
-export async function openLocalStore(tier: Tier = 't9999') {
+export async function openLocalStore(tier: Tier = 't9999', clock = systemClock) {
   const profile = {
     id: 'me',
     email: null,
     createdAt: new Date().toISOString(),
     ...subscriptionFor(tier, Date.now()),
   };
-  return AccountStore.open(await createTestDatabases().open('store'), profile, systemClock);
+  return AccountStore.open(await createTestDatabases().open('store'), profile, clock);
 }

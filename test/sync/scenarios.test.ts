@@ -255,13 +255,14 @@ test('an item that always fails does not stop pulls, and can be set aside and re
 test('an app killed at any point of an import keeps all of it or none', async () => {
   const { phone } = await world.twoDevices([], 't9999');
   const outcomes = new Set<string>();
-  for (let statements = 0; statements < 6; statements++) {
+  for (let statements = 0; !outcomes.has('1200') && statements < 20; statements++) {
     const classId = `import${statements}`;
     phone.statementsLeft = statements;
     const objects = Array.from({ length: 1_200 }, () => ({ classId }));
     await phone.store.save({ classes: [{ id: classId, name: 'Import' }], objects }).catch(() => undefined);
     await phone.restart();
     outcomes.add(String(phone.classOf(classId)?.objects.length));
+    assert.equal((await phone.store.readHistory({ classId })).length, phone.classOf(classId) ? 1 : 0);
   }
   assert.deepEqual([...outcomes], ['undefined', '1200']);
 });

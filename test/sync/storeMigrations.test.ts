@@ -51,6 +51,16 @@ for (let version = 1; version <= MIGRATIONS.length; version++) {
   });
 }
 
+test("a version 2 store's History and conflicts still work", async () => {
+  const { profile } = await world.server.createAccount();
+  const clock = { ...systemClock, now: () => Date.parse('2025-01-10') };
+  const store = await AccountStore.open(await storeOfVersion(2), profile, clock);
+  await store.undo({ entryIds: (await store.readHistory({ classId: 'books' })).map(({ id }) => id) });
+  await store.keepFromConflicts(store.state.conflicts, 'both');
+  const [{ name, objects }] = store.snapshot().classes;
+  assert.deepEqual([name, objects[1].values.title], ['Novels', 'Emma, a novel']);
+});
+
 test('a migration that fails leaves the store as it was, and runs whole the next time', async () => {
   const database = await storeOfVersion(1);
   const countQueued = async () => (await database.getAllAsync('SELECT key FROM outbox', [])).length;

@@ -56,18 +56,23 @@ test('undoing a bulk edit leaves an object that was edited since', async () => {
   );
 });
 
-test('undoing an import also takes back the rows that wait in Not saved', async () => {
+test('undoing an import also takes back the rows that wait in Not saved, and Redo brings all back', async () => {
   const { account, phone, tablet, add, syncBoth, rowsOnBoth } = await world.twoDevices(numbered(97));
   await add(phone, 'A');
   const imported = await add(tablet, 'B', 'C');
   await syncBoth();
-  await tablet.store.undo(imported);
+  const undone = await tablet.store.undo(imported);
   await world.server.setPlan(account.id, 't999');
   assert.deepEqual(
     (await rowsOnBoth()).map((rows) => rows.slice(97)),
     twice([['A', null]]),
   );
-  assert.deepEqual(notSavedOn(tablet), []);
+  assert.deepEqual([notSavedOn(tablet), tablet.store.state.conflicts], [[], []]);
+  await tablet.store.undo(undone);
+  assert.deepEqual(
+    (await rowsOnBoth())[0].slice(97).map(([title]) => title),
+    ['A', 'B', 'C'],
+  );
 });
 
 test('deleting many objects is one request, and so is undoing it', async () => {
@@ -80,7 +85,7 @@ test('deleting many objects is one request, and so is undoing it', async () => {
 });
 
 test('undoing an import keeps a property that it added while an edited object has a value for it', async () => {
-  const { phone, classId, dune, setPages, rowsOnBoth } = await world.twoDevices();
+  const { phone, classId, dune, rowsOnBoth } = await world.twoDevices();
   const imported = await phone.store.save({
     properties: [
       { id: 'isbn', classId, name: 'ISBN', type: 'string', order: 2 },
@@ -91,9 +96,9 @@ test('undoing an import keeps a property that it added while an edited object ha
       { classId, values: { shelf: 'Hall' } },
     ],
   });
-  await setPages(phone, 500);
+  await phone.store.save({ objects: [{ id: dune, values: { isbn: '0442' } }] });
   await phone.store.undo(imported);
-  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 500, '0441']]));
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 412, '0442']]));
 });
 
 const NEW_CLASS = {
@@ -125,7 +130,7 @@ test('a class that an undo removed comes back with its properties, for the objec
   assert.deepEqual(tablet.rows('birds'), [['Wren']]);
 });
 
-test("after a merge the winner's undo still works, and the loser's changes nothing", async () => {
+test("after a merge each side's undo takes back its own change", async () => {
   const { phone, tablet, dune, setPages, rowsOnBoth } = await world.twoDevices();
   const edit = await setPages(phone, 1);
   const deletion = await tablet.store.save({ objects: [{ id: dune, presence: 'deleted' }] });
@@ -134,7 +139,7 @@ test("after a merge the winner's undo still works, and the loser's changes nothi
   await phone.store.undo(edit);
   assert.deepEqual(await rowsOnBoth(), twice([]));
   await tablet.store.undo(deletion);
-  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 1]]));
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune', 412]]));
 });
 
 test('undoing a reordering revives no property that was deleted elsewhere', async () => {

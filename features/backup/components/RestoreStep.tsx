@@ -40,7 +40,7 @@ export function RestoreStep({ fileName, backup, onClose }: Props): ReactNode {
     const result = await restoreBackup(
       backup,
       chosen,
-      { classNames, media, save: (change) => save(change, { undoMessage }) },
+      { classNames, media, save: (change) => save(change, { undoMessage, closesScreen: true }) },
       options,
     );
     // If another device took the room meanwhile, the paywall has opened to say what was skipped.

@@ -1,4 +1,4 @@
-import { holdsStrings, isMediaKind, valueKindOf, type Property, type Value } from '@rowlark/core';
+import { holdsStrings, isMediaKind, LIMITS, valueKindOf, type Property, type Value } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -22,6 +22,7 @@ interface Form {
   error?: string;
   /** Why it was not saved. */
   failure?: string;
+  asksToClear?: boolean;
 }
 
 export function BulkEditDialog({
@@ -40,10 +41,36 @@ export function BulkEditDialog({
   const value = typed ? drafts.read(typed, draft) : null;
   const changeDraft = (typed: string): void => setForm({ propertyId, draft: typed });
 
-  function apply(): void {
+  function apply(to: Value): void {
+    const showFailure: ShowFailure = (message) =>
+      setForm((latest) => ({ ...latest, asksToClear: false, failure: message }));
+    if (property) onApply(property, to, showFailure);
+  }
+
+  function set(): void {
     if (value === undefined) setForm({ ...form, error: typed && drafts.errorOf(typed, draft) });
-    else if (property)
-      onApply(property, value, (message) => setForm((latest) => ({ ...latest, failure: message })));
+    else if (value === null) setForm({ ...form, error: t('classView.bulkEdit.needsValue') });
+    else apply(value);
+  }
+
+  // In this dialog's place, since iOS shows no second one over it.
+  if (form.asksToClear && property) {
+    return (
+      <Dialog
+        title={t('classView.bulkEdit.clearTitle', { count, property: property.name })}
+        onDismiss={() => setForm({ propertyId, draft })}
+        actions={
+          <Button
+            look="danger"
+            label={t('classView.bulkEdit.clear')}
+            isBusy={isBusy}
+            onPress={() => apply(null)}
+          />
+        }
+      >
+        <Text tone="secondary">{t('classView.bulkEdit.clearMessage', LIMITS)}</Text>
+      </Dialog>
+    );
   }
 
   return (
@@ -51,13 +78,21 @@ export function BulkEditDialog({
       title={t('classView.bulkEdit.title', { count })}
       onDismiss={onDismiss}
       actions={
-        <Button
-          look="plain"
-          label={t(property && value === null ? 'classView.bulkEdit.clear' : 'classView.bulkEdit.set')}
-          disabled={!property || count === 0}
-          isBusy={isBusy}
-          onPress={apply}
-        />
+        <>
+          <Button
+            look="danger"
+            label={t('classView.bulkEdit.clear')}
+            disabled={!property || count === 0}
+            onPress={() => setForm({ ...form, asksToClear: true })}
+          />
+          <Button
+            look="plain"
+            label={t('classView.bulkEdit.set')}
+            disabled={!typed || count === 0}
+            isBusy={isBusy}
+            onPress={set}
+          />
+        </>
       }
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
@@ -76,7 +111,6 @@ export function BulkEditDialog({
           <ValueField
             property={typed}
             label={t('classView.bulkEdit.value')}
-            hint={t('classView.bulkEdit.blankClears')}
             error={error}
             value={draft}
             onChange={changeDraft}

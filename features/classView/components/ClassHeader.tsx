@@ -5,6 +5,7 @@ import { TopBar } from '../../../components/layout';
 import { IconButton } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
 import { matchLabel } from '../../../services/views';
+import { openHistory } from '../../history';
 import { SyncStatusButton } from '../../syncStatus';
 import { SearchField } from './SearchField';
 
@@ -51,6 +52,11 @@ export function ClassHeader({
               onPress={onSelect}
             />
           ) : null}
+          <IconButton
+            icon="time-outline"
+            label={t('history.title')}
+            onPress={() => openHistory({ classId: dataClass.id })}
+          />
         </View>
       </View>
     </TopBar>

@@ -69,7 +69,7 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
       objects: [],
       importPlans: [],
     };
-    importer.advance({ into, review, saves: [] });
+    importer.advance({ into, review, fileName: source.fileName, saves: [] });
   }
 
   const footer = ledger ? (

@@ -31,7 +31,6 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
   const canGoOn = rest > 0 && (importer.room > 0 || !isTopTier);
 
   function finish(): void {
-    router.dismissTo(`/class/${into.id}`);
     // Seeing the list is when a wrong mapping shows.
     const undo = (): void => {
       if (isNewClass) router.dismissTo('/');
@@ -40,7 +39,9 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
     toast({
       message: t('importLedger.summary.toast', { name: into.name }),
       action: { label: t('common.undo'), onPress: undo },
+      isForNextScreen: true,
     });
+    router.dismissTo(`/class/${into.id}`);
   }
 
   return (

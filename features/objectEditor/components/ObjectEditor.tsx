@@ -10,6 +10,7 @@ import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { describeNewerProperties } from '../../../services/describeRecords';
+import { ConflictNotice, openHistory } from '../../history';
 import { titleOf } from '../objectForm';
 import { useObjectForm, type Subject } from '../useObjectForm';
 import { FieldList } from './FieldList';
@@ -69,6 +70,7 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
       footer={canWrite ? fields.length > 0 && footer : <Notice message={t('common.refusals.lapsed')} />}
     >
       {canWrite ? <ReplacingFeedNotice dataClass={dataClass} /> : null}
+      {objectId ? <ConflictNotice classId={dataClass.id} objectId={objectId} /> : null}
       <FieldList
         form={form}
         fields={fields}
@@ -80,6 +82,14 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
         onDone={() => submit(leave)}
       />
       <UpdateNotice message={leftOut} />
+      {objectId ? (
+        <Button
+          look="plain"
+          icon="time-outline"
+          label={t('history.title')}
+          onPress={() => openHistory({ classId: dataClass.id, objectId })}
+        />
+      ) : null}
       {fields.length === 0 && !leftOut ? (
         <BlankSlate icon="list-outline" {...t('objectEditor.noProperties', { returnObjects: true })}>
           <Button label={t('classes.edit')} onPress={() => router.navigate(`${classPath}/edit`)} />

@@ -11,6 +11,7 @@ import type { BackendAnswer, BackendRequest } from '../../../services/backend/ba
 import type { SaveResult } from '../../../services/store/save';
 import { pushedBatches } from '../../memoryBackend/faults';
 import type { Device } from '../device';
+import { createValueLedger } from './valueLedger';
 
 // Written apart from the product's own comparison, so that a fault there cannot hide itself.
 const rank = ({ updatedAt, changeId }: Patch) => `${updatedAt} ${changeId}`;
@@ -25,6 +26,7 @@ export function createLedger() {
   const saves = new Map<string, [RecordKind, Patch]>();
   const firstBases = new Map<string, string>();
   const transfers = new Map<string, Batch[][]>();
+  const values = createValueLedger();
   let accepted: [RecordKind, Patch][] = [];
 
   return {
@@ -42,7 +44,8 @@ export function createLedger() {
     },
 
     /** A view's new settings replace its unsent ones, which are then never stamped again or sent. */
-    noteSave({ writes }: SaveResult) {
+    noteSave({ writes }: SaveResult, device: Device) {
+      values.noteSave(writes, device);
       for (const { before } of writes.views ?? []) saves.delete(`views ${before?.id} ${before?.changeId}`);
     },
 
@@ -57,7 +60,10 @@ export function createLedger() {
       for (const { kind, patches } of parts.flat()) for (const patch of patches) accepted.push([kind, patch]);
     },
 
-    noteServerRestore: () => void (accepted = []),
+    noteServerRestore(before: ChangesPage, after: ChangesPage) {
+      accepted = [];
+      values.noteServerRestore(before, after);
+    },
 
     check(server: ChangesPage, devices: Device[]) {
       for (const { store } of devices) {
@@ -110,10 +116,16 @@ export function createLedger() {
             entry.kind === kind &&
             entry.records.some((kept) => kept.id === record.id && rank(kept) >= rank(record)),
         );
+      const isWithdrawn = ([kind, { id, presence }]: [RecordKind, Patch]) =>
+        kind === 'classes' &&
+        presence === 'erased' &&
+        devices.some(({ store }) =>
+          store.state.conflicts.some((kept) => kept.classId === id && !kept.objectId),
+        );
       // Patches that wait together may go on as one, so a save is also kept by the one that builds on it.
       const lost = new Map(saves);
       for (const [key, save] of saves) {
-        if (!isCovered(save) && !isInNotSaved(save)) continue;
+        if (!isCovered(save) && !isInNotSaved(save) && !isWithdrawn(save)) continue;
         for (let kept = key; lost.delete(kept);) kept = firstBases.get(kept)!;
       }
       assert.deepEqual([...lost.values()], [], 'A save was lost.');
@@ -128,6 +140,7 @@ export function createLedger() {
           );
         }
       }
+      values.check(server, devices);
       return { saves: saves.size, notSaved: waiting.reduce((sum, { records }) => sum + records.length, 0) };
     },
   };

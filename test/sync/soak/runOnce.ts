@@ -19,7 +19,7 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
   const account = await server.createAccount('t99');
   const { pool } = server.context;
   const lateRequests: BackendRequest[] = [];
-  const lastSaves = new Map<Device, SaveResult>();
+  const savesOf = new Map<Device, SaveResult[]>();
   // Sync swallows what a request throws, so what is found within one is kept for the end.
   const faults: unknown[] = [];
   let restoreServer: (() => Promise<void>) | undefined;
@@ -27,6 +27,8 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
   let isCalm = true;
   let idCount = 0;
   const partBytes = dice.pick([4_000, 12_000, 500_000])!;
+
+  const readServer = async () => (await account.api.get('/changes')).body;
 
   async function countObjects(): Promise<number> {
     const { rows } = await pool.query(
@@ -47,15 +49,20 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
     return answer;
   }
 
+  function write({ store }: Device, earlier: readonly SaveResult[]) {
+    const undone = dice.chance(0.1) && dice.pick(earlier.slice(-4));
+    if (undone) return store.undo(undone);
+    const { conflicts } = store.state;
+    if (conflicts.length > 0 && dice.chance(0.15)) return store.keepFromConflicts(conflicts, 'both');
+    return store.save(randomChange(dice, store.snapshot(), () => `n${idCount++}`));
+  }
+
   async function act(device: Device) {
-    const { store } = device;
-    const undone = dice.chance(0.08) && lastSaves.get(device);
     try {
-      const saved = await (undone
-        ? store.undo(undone)
-        : store.save(randomChange(dice, store.snapshot(), () => `n${idCount++}`)));
-      lastSaves.set(device, saved);
-      ledger.noteSave(saved);
+      const earlier = savesOf.get(device) ?? [];
+      const saved = await write(device, earlier);
+      savesOf.set(device, [...earlier, saved]);
+      ledger.noteSave(saved, device);
     } catch (error) {
       const isExpected =
         error instanceof SaveRefusedError ? error.refusal.reason !== 'invalid' : device.statementsLeft < 0;
@@ -93,15 +100,17 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
   }
 
   async function killDuring(device: Device, work: (device: Device) => Promise<unknown>) {
-    device.statementsLeft = dice.below(6);
+    device.statementsLeft = dice.below(9);
     await work(device);
     await device.restart();
     ledger.watchOutbox(device);
   }
 
   async function backUpOrRestore() {
-    if (restoreServer) ledger.noteServerRestore();
-    restoreServer = restoreServer ? void (await restoreServer()) : await backUpAccount(pool, account.id);
+    if (!restoreServer) return void (restoreServer = await backUpAccount(pool, account.id));
+    const before = await readServer();
+    restoreServer = void (await restoreServer());
+    ledger.noteServerRestore(before, await readServer());
   }
 
   async function settleAndCheck() {
@@ -113,7 +122,7 @@ export async function runOnce(server: TestServer, clock: MovableClock, seed: num
       isQuiet = devices.every(({ store }, i) => store.state === before[i]);
     }
     assert.deepEqual(faults, []);
-    return ledger.check((await account.api.get('/changes')).body, devices);
+    return ledger.check(await readServer(), devices);
   }
 
   const devices: Device[] = [];

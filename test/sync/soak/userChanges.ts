@@ -2,6 +2,7 @@ import type { PropertyType, Value } from '@rowlark/core';
 import type { Change } from '../../../services/store/save';
 import type { AccountSnapshot } from '../../../services/store/snapshot';
 import type { Dice } from './dice';
+import { tracedValue } from './valueLedger';
 
 const SAMPLES = {
   integer: [1, 2, 412, null],
@@ -34,12 +35,12 @@ export function randomChange(
   if (!dataClass) return newClass();
 
   const { id: classId, properties, objects, deletedObjects } = dataClass;
+  const sample = (type: PropertyType) =>
+    type !== 'date' && dice.chance(0.5)
+      ? tracedValue(type, nextId())
+      : (dice.pick<Value>(SAMPLES[type as keyof typeof SAMPLES]) ?? null);
   const values = () =>
-    Object.fromEntries(
-      properties
-        .filter(() => dice.chance(0.7))
-        .map(({ id, type }) => [id, dice.pick<Value>(SAMPLES[type as keyof typeof SAMPLES]) ?? null]),
-    );
+    Object.fromEntries(properties.filter(() => dice.chance(0.7)).map(({ id, type }) => [id, sample(type)]));
   const adds = (count: number) => ({
     objects: Array.from({ length: count }, () => ({ id: nextId(), classId, values: values() })),
   });

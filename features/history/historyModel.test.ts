@@ -1,0 +1,67 @@
+import { createI18n } from '../../services/i18n';
+import { formatterFor } from '../../services/views';
+import { openBooks } from '../../test/support/historyScene';
+import { describeEntry } from './describeEntry';
+import { actsOf } from './historyModel';
+
+const { t } = createI18n('en-US');
+const BOTH = ['dune', 'emma'];
+
+/** Oldest first. */
+async function linesOf(store, scope = {}) {
+  const wording = { snapshot: store.snapshot(), formatter: formatterFor('en-US'), t };
+  return actsOf(await store.readHistory(scope))
+    .map(({ entry, state }) => {
+      const { title, notes } = describeEntry(entry, wording);
+      return [title, ...notes, ...(state === 'done' ? [] : [state])].join(' · ');
+    })
+    .reverse();
+}
+
+it('tells each kind of save in plain words', async () => {
+  const { store, classId, set, setSlot } = await openBooks();
+  await set(['emma'], { pages: 500 });
+  await set(BOTH, { notes: 'Lent' });
+  await set(BOTH, { notes: null });
+  await store.save({ objects: [{ classId, values: { title: 'Kim' } }] });
+  await store.save({
+    importedFrom: 'library.csv',
+    objects: [{ id: 'dune', values: { pages: 1 } }, { classId }, { classId }],
+  });
+  await setSlot({ filters: [{ op: 'gt', operand: '150' }], aggregation: 'sum' });
+  await store.save({ properties: [{ id: 'pages', type: 'double' }] });
+  await store.save({ properties: [{ id: 'notes', order: -1 }] });
+  await store.save({
+    classes: [{ id: classId, name: 'Novels' }],
+    properties: [{ id: 'pages', presence: 'deleted' }],
+  });
+  await store.save({ objects: BOTH.map((id) => ({ id, presence: 'deleted' })) });
+  expect(await linesOf(store)).toEqual([
+    'Added the class Novels · 2 added',
+    'Edited Emma · Pages 474 → 500',
+    'Set Notes on 2 objects · to Lent',
+    'Cleared Notes on 2 objects',
+    'Added Kim',
+    'Imported library.csv · 2 added, 1 updated',
+    'Changed the view V1 · Filters (Pages) none → greater than 150 · Aggregation (Pages) none → Sum',
+    'Edited the property Pages · Type integer → double',
+    'Reordered the properties',
+    'Deleted the property Pages · 2 values · and 1 more change',
+    'Deleted 2 objects',
+  ]);
+});
+
+it("shows an undo and a redo as the entry's state, and of an object only its own part", async () => {
+  const { store, classId, set } = await openBooks();
+  const last = async (scope?) => (await linesOf(store, scope)).slice(1);
+  const bulk = await set(BOTH, { pages: 1 });
+  const first = await store.undo({ ...bulk, objectId: 'emma' });
+  expect(await last()).toEqual(['Set Pages on 2 objects · to 1 · partlyUndone']);
+  expect(await last({ classId, objectId: 'emma' })).toEqual(['Edited Emma · Pages 474 → 1 · undone']);
+  expect(await last({ classId, objectId: 'dune' })).toEqual(['Edited Dune · Pages 412 → 1']);
+  const second = await store.undo(bulk);
+  expect(await last()).toEqual(['Set Pages on 2 objects · to 1 · undone']);
+  await store.undo(second);
+  await store.undo(first);
+  expect(await last()).toEqual(['Set Pages on 2 objects · to 1']);
+});

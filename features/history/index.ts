@@ -1,0 +1,3 @@
+export { ConflictNotice } from './components/ConflictNotice';
+export { HistoryScreen } from './HistoryScreen';
+export { openHistory } from './openHistory';

@@ -1,0 +1,112 @@
+import { createId, groupBy, isDeepEqual, isLive, type RecordSets } from '@rowlark/core';
+import { holdsForAll, type Steps } from '../steps';
+import type { Change, SaveResult } from '../store/save';
+import type { DeviceState } from '../store/types';
+import { isBlankAt, writtenAt } from '../store/writtenValues';
+import { foldedInto } from './folding';
+import {
+  editedFields,
+  pickFields,
+  revisionsOf,
+  verbOf,
+  type Fields,
+  type Revision,
+  type Verb,
+} from './revisions';
+
+/** One save's changes to one class. It is small, and says enough for a line in History. */
+export interface HistoryEntry {
+  id: string;
+  classId: string;
+  savedAt: string;
+  /** The revision that says most about it, cut short. */
+  lead: Revision;
+  revisionCount: number;
+  objectCounts: Partial<Record<Verb, number>>;
+  /** Whether all of its objects were given the same values. */
+  isUniform: boolean;
+  /** How many changes it made to the class and its properties. */
+  designCount: number;
+  /** How many values went with the property, where the lead deletes one. */
+  valueCount?: number;
+  importedFrom?: string;
+  /** The entries that it takes back. */
+  undoes?: readonly string[];
+  /** It left some of those as they were. */
+  isPartial?: boolean;
+}
+
+export interface NewEntry {
+  entry: HistoryEntry;
+  revisions: readonly Revision[];
+}
+
+type Occasion = Pick<HistoryEntry, 'savedAt' | 'importedFrom' | 'undoes' | 'isPartial'>;
+
+const LEAD_VALUES = 3;
+const LEAD_CHARACTERS = 200;
+
+function isIntended(revision: Revision): boolean {
+  return verbOf(revision) !== 'edited' || editedFields(revision).length > 0;
+}
+
+function isDesignChange(revision: Revision): boolean {
+  if (revision.kind !== 'classes' && revision.kind !== 'properties') return false;
+  return verbOf(revision) !== 'edited' || editedFields(revision).some((field) => field !== 'order');
+}
+
+/** The first of these that any revision meets picks the lead. A save that meets none makes no entry. */
+const LEAD_TESTS: ((revision: Revision) => boolean)[] = [
+  (revision) => revision.kind === 'classes' && verbOf(revision) !== 'edited',
+  (revision) => revision.kind === 'properties' && verbOf(revision) === 'deleted',
+  isDesignChange,
+  (revision) => revision.kind === 'objects' && isIntended(revision),
+  isIntended,
+];
+
+export function cutShort(revision: Revision): Revision {
+  function cut(side: Fields): Fields {
+    if (revision.kind !== 'objects') return pickFields(side, ['presence', ...editedFields(revision)]);
+    const { values, writtenAs } = writtenAt(side, Object.keys(side.values ?? {}).slice(0, LEAD_VALUES));
+    for (const [id, value] of Object.entries(values))
+      if (typeof value === 'string') values[id] = value.slice(0, LEAD_CHARACTERS);
+    return { presence: side.presence, values, writtenAs };
+  }
+  return { ...revision, before: revision.before && cut(revision.before), after: cut(revision.after) };
+}
+
+function countValues(lead: Revision, { objects }: RecordSets): number | undefined {
+  if (lead.kind !== 'properties' || verbOf(lead) !== 'deleted') return undefined;
+  return objects.ofClass(lead.classId).filter((object) => isLive(object) && !isBlankAt(object, lead.id))
+    .length;
+}
+
+/** One for each class that a save has changed. */
+export function* entriesOf(
+  change: Change,
+  result: SaveResult,
+  occasion: Occasion,
+  before: DeviceState,
+): Steps<NewEntry[]> {
+  const all = yield* revisionsOf(change, result, before);
+  const entries: NewEntry[] = [];
+  for (const [classId, revisions] of groupBy(all, (revision) => revision.classId)) {
+    const lead = LEAD_TESTS.map((test) => revisions.find(test)).find(Boolean);
+    if (!lead) continue;
+    const objects = revisions.filter(({ kind }) => kind === 'objects');
+    const counts = [...groupBy(objects, verbOf)].map(([verb, { length }]) => [verb, length]);
+    const entry = {
+      ...occasion,
+      id: createId(),
+      classId,
+      lead: cutShort(lead),
+      revisionCount: revisions.length,
+      objectCounts: Object.fromEntries(counts),
+      isUniform: yield* holdsForAll(objects, ({ after }) => isDeepEqual(after.values, lead.after.values)),
+      designCount: revisions.filter(isDesignChange).length,
+      valueCount: countValues(lead, before.visible),
+    };
+    entries.push(foldedInto(before.lastEntry, { entry, revisions }));
+  }
+  return entries;
+}

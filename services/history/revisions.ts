@@ -1,0 +1,138 @@
+import {
+  classIdOf,
+  fieldsOf,
+  fnv1a,
+  hasContent,
+  isDeepEqual,
+  isLive,
+  RECORD_KINDS,
+  TYPE_FIELDS,
+  VIEW_DEFAULTS,
+  type Field,
+  type Patch,
+  type RecordKind,
+  type StoredObject,
+  type Write,
+} from '@rowlark/core';
+import { forEachInSteps, type Steps } from '../steps';
+import { isFeedOwned } from '../store/batches';
+import { heldObjects } from '../store/notSaved';
+import type { Change, SaveResult } from '../store/save';
+import type { DeviceState } from '../store/types';
+import { writtenAt } from '../store/writtenValues';
+
+export type Fields = Partial<Patch>;
+
+/** What one save did to one record. Both sides hold its presence, and the fields and values that changed. */
+export interface Revision {
+  kind: RecordKind;
+  id: string;
+  classId: string;
+  /** Undefined for a new record. */
+  before?: Fields;
+  after: Fields;
+  /** Of a new object's values. It tells whether they have been edited since. */
+  digest?: number;
+}
+
+export type Verb = 'added' | 'edited' | 'deleted' | 'restored' | 'erased';
+
+type Sides = Pick<Revision, 'before' | 'after' | 'digest'>;
+
+/** An entry lists this many records. Undo needs no values of new objects, so those of the others are not kept. */
+export const SHOWN_REVISIONS = 100;
+
+/** Mere switches, and what Import notes for itself. Undo takes them back with the rest, but they make no entry. */
+export const INCIDENTAL_FIELDS: readonly string[] = ['displayMode', 'importPlans', 'origin'];
+
+export function isComposite(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+export function digestOf({ values }: StoredObject): number {
+  let digest = 0;
+  for (const id in values) if (values[id] !== null) digest ^= fnv1a(id + values[id]);
+  return digest;
+}
+
+export function verbOf({ before, after }: Revision): Verb {
+  if (!before) return 'added';
+  if (before.presence === after.presence) return 'edited';
+  return after.presence === 'live' ? 'restored' : (after.presence ?? 'edited');
+}
+
+/** Those that a person meant to change, apart from the presence. */
+export function editedFields({ after }: Revision): Field[] {
+  return fieldsOf(after as Patch).filter(
+    (field) => field !== 'presence' && !INCIDENTAL_FIELDS.includes(field),
+  );
+}
+
+/** A field that a record lacks becomes null, since JSON would drop it. */
+export function pickFields(record: Fields, fields: readonly Field[]): Fields {
+  return Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));
+}
+
+function objectSides({ before, after, patch }: Write<'objects'>, isShown: boolean): Sides | undefined {
+  if (!hasContent(before)) {
+    const filled = isShown ? Object.keys(after.values).filter((id) => after.values[id] !== null) : [];
+    return { after: { presence: after.presence, ...writtenAt(after, filled) }, digest: digestOf(after) };
+  }
+  if (after.presence === 'erased') {
+    const whole = pickFields(before, ['presence', 'createdAt', 'values', 'writtenAs', 'origin']);
+    return { before: whole, after: { presence: 'erased' } };
+  }
+  const ids = Object.keys(patch?.values ?? {});
+  const hasNewOrigin = patch?.origin !== undefined;
+  if (ids.length === 0 && !hasNewOrigin && before.presence === after.presence) return undefined;
+  const sideOf = (object: StoredObject): Fields => {
+    const side: Fields = ids.length > 0 ? writtenAt(object, ids) : {};
+    side.presence = object.presence;
+    if (hasNewOrigin) side.origin = object.origin ?? null;
+    return side;
+  };
+  return { before: sideOf(before), after: sideOf(after) };
+}
+
+function settingSides(before: Patch | undefined, after: Patch): Sides | undefined {
+  if (!hasContent(before)) return { after: pickFields(after, fieldsOf(after)) };
+  const changed = fieldsOf(after).filter(
+    (field) => !isDeepEqual(before[field] ?? null, after[field] ?? null),
+  );
+  if (changed.length === 0) return undefined;
+  const isRetyped = TYPE_FIELDS.some((field) => changed.includes(field));
+  const fields: Field[] = ['presence', ...changed, ...(isRetyped ? TYPE_FIELDS : [])];
+  return { before: pickFields(before, fields), after: pickFields(after, fields) };
+}
+
+/** What a save has changed, without a feed's doings and without what was deleted for good. */
+export function* revisionsOf(
+  change: Change,
+  { writes }: SaveResult,
+  { notSaved }: DeviceState,
+): Steps<Revision[]> {
+  const revisions: Revision[] = [];
+
+  function sidesOf(kind: RecordKind, write: Write<RecordKind>, index: number): Sides | undefined {
+    const { after } = write;
+    // An undo also erases new objects that the server has refused.
+    const before =
+      write.before ?? (after.presence === 'erased' ? heldObjects(notSaved).get(after.id) : undefined);
+    if (isFeedOwned(after) || (after.presence === 'erased' && !isLive(before))) return undefined;
+    if (kind === 'objects')
+      return objectSides({ ...write, before } as Write<'objects'>, index < SHOWN_REVISIONS);
+    if (kind !== 'views' || before) return settingSides(before, after);
+    // A standard view is there for the user before it is stored. Of two edits, the first only stores it as it was.
+    const [standard, edit] = change.views?.filter(({ id }) => id === after.id) ?? [];
+    return edit && settingSides({ ...VIEW_DEFAULTS, presence: 'live', ...standard } as Patch, after);
+  }
+
+  for (const kind of RECORD_KINDS.filter((each) => each !== 'feeds')) {
+    let index = 0;
+    yield* forEachInSteps(writes[kind] ?? [], (write) => {
+      const sides = sidesOf(kind, write, index++);
+      if (sides) revisions.push({ kind, id: write.after.id, classId: classIdOf(write.after), ...sides });
+    });
+  }
+  return revisions;
+}
