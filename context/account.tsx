@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import {
   createContext,
+  useCallback,
   useEffect,
   useState,
   useSyncExternalStore,
@@ -64,6 +65,12 @@ export function useSnapshot<T>(select: (snapshot: AccountSnapshot) => T): T {
     gcTime: Infinity,
     structuralSharing: false,
   }).data;
+}
+
+/** For what must not miss a save that has not been rendered yet. */
+export function useSnapshotReader(): () => AccountSnapshot {
+  const { store } = useOpenAccount();
+  return useCallback(() => store.snapshot(), [store]);
 }
 
 /** Undefined once the class is deleted. */

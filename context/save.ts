@@ -1,7 +1,7 @@
 import { LIMIT_FIGURES } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Progress } from '../services/steps';
+import type { Progress, Steps } from '../services/steps';
 import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
 import { useOpenAccount } from './account';
 import { useFeedback } from './feedback';
@@ -21,7 +21,10 @@ interface SaveOptions {
 }
 
 /** Resolves once the device has stored the change, or with undefined after telling the user why it did not. */
-type Save = (change: Change, options?: SaveOptions) => Promise<SaveResult | undefined>;
+type Save = (
+  change: Change | (() => Steps<Change>),
+  options?: SaveOptions,
+) => Promise<SaveResult | undefined>;
 
 type Attempt = (
   write: (onProgress: Progress) => Promise<SaveResult>,
@@ -66,7 +69,8 @@ export function useSave(): Save {
       if (result && undoMessage) {
         const onPress = (): void => void undo([result]);
         const message = typeof undoMessage === 'string' ? undoMessage : undoMessage(result);
-        toast({ message, action: { label: t('common.undo'), onPress }, isForNextScreen: closesScreen });
+        if (message)
+          toast({ message, action: { label: t('common.undo'), onPress }, isForNextScreen: closesScreen });
       }
       return result;
     },

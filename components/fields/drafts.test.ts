@@ -66,3 +66,13 @@ test('a calendar day does not shift with the zone', () => {
     '14 Mar 2024',
   );
 });
+
+test.each([
+  ['de-DE', '1.200', { value: '1200', other: '1,2' }],
+  ['de-DE', '1.25', undefined],
+  ['de-DE', '1,200', undefined],
+  ['de-DE', '1.200,5', undefined],
+  ['en-US', '1,000', undefined],
+])('in %s, the two readings of %s are %j', (locale, draft, readings) => {
+  expect(draftsIn(locale).readingsOf(PLAIN.double, draft)).toEqual(readings);
+});

@@ -6,7 +6,7 @@ export { SearchDialog } from './editors/SearchDialog';
 export { Suggestions } from './editors/Suggestions';
 export { fieldKindOf } from './fieldKinds';
 export { optionColorOf } from './optionColors';
-export type { ControlProps, DraftFieldProps } from './props';
+export type { CellProps, DraftFieldProps } from './props';
 export { useDrafts } from './useDrafts';
 export { ValueCell } from './ValueCell';
 export { ValueField } from './ValueField';

@@ -22,20 +22,25 @@ export interface MediaFieldProps {
   onPicking(pick: Promise<boolean>): void;
   /** The app ended during a pick for this field, whose file the system may still hand over. */
   wasInterrupted?: boolean;
+  /** The user has gone on to another field. */
+  isIdle?: boolean;
   isReadOnly?: boolean;
   error?: string;
 }
 
 /** Unmounting it removes the picked files to which neither a save nor a form's draft refers. */
 export function MediaField(props: MediaFieldProps): ReactNode {
-  const { kind, label, value, onChange, onPicking, wasInterrupted, isReadOnly, error } = props;
+  const { kind, label, value, onChange, onPicking, wasInterrupted, isIdle, isReadOnly, error } = props;
   const styles = useStyles();
   const { t } = useTranslation();
-  const { pick, busyWith, problem } = useMediaPicker(kind, value, onChange);
+  const { pick, busyWith, problem, forgetProblem } = useMediaPicker(kind, value, onChange);
   const resumePick = useEffectEvent(() => onPicking(pick('interrupted')));
   useEffect(() => {
     if (wasInterrupted) resumePick();
   }, [wasInterrupted]);
+  // The field kept what it had, so a refusal is no lasting error.
+  const moveOn = useEffectEvent(forgetProblem);
+  useEffect(() => void moveOn(), [isIdle, value]);
   return (
     <Field label={label} error={problem ?? error}>
       <View style={[styles.box, !value && styles.empty]}>

@@ -8,6 +8,7 @@ import { useMediaRetry } from '../../context/media';
 import { themedStyles } from '../../hooks/themedStyles';
 import { Button, IconBadge, Spinner, Text, Touchable } from '../ui';
 import { describeFailure } from './describeFailure';
+import { MovieMark } from './MovieMark';
 import { MoviePlayer } from './MoviePlayer';
 import { PictureViewer } from './PictureViewer';
 import { UploadProgress } from './UploadProgress';
@@ -19,7 +20,10 @@ export function MediaPreview(props: MediaProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const { t } = useTranslation();
-  const { look, icon, picture, failure, canRetry, isUnsent, sourceUrl } = useMediaLook(props, 'preview');
+  const { look, icon, picture, seconds, failure, canRetry, isUnsent, sourceUrl } = useMediaLook(
+    props,
+    'preview',
+  );
   const { retry, isRetrying } = useMediaRetry();
   const [isOpen, setIsOpen] = useState(false);
   const FullScreen = kind === 'picture' ? PictureViewer : MoviePlayer;
@@ -44,6 +48,7 @@ export function MediaPreview(props: MediaProps): ReactNode {
               </Text>
             </>
           )}
+          {seconds === undefined ? null : <MovieMark seconds={seconds} />}
         </Touchable>
       ) : null}
       {look === 'loading' ? (

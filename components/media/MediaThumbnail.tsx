@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
 import { CORNERS, SIZES } from '../../theme';
 import { Icon } from '../ui';
+import { MovieMark } from './MovieMark';
 import { useMediaLook, type MediaProps } from './useMediaLook';
 
 /** A small square for a row. It fetches only the thumbnail, and only while it is mounted. */
@@ -14,7 +15,7 @@ export const MediaThumbnail = memo(function MediaThumbnail({
 }: MediaProps & { size?: number }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { look, icon, picture, failure } = useMediaLook(props, 'thumbnail');
+  const { look, icon, picture, seconds, failure } = useMediaLook(props, 'thumbnail');
   const isPlayable = look === 'shown' && !picture;
   return (
     <View
@@ -33,6 +34,7 @@ export const MediaThumbnail = memo(function MediaThumbnail({
       ) : (
         <Icon name={icon} size={size / 2} tone={failure ? 'error' : isPlayable ? 'primary' : 'muted'} />
       )}
+      {seconds === undefined ? null : <MovieMark isSmall seconds={seconds} />}
     </View>
   );
 });

@@ -17,6 +17,7 @@ interface MediaPicker {
   busyWith: PickSource | undefined;
   /** Why the last file was not taken. */
   problem: string | undefined;
+  forgetProblem(): void;
 }
 
 /** Picked files that are neither saved nor in a form's draft are removed when the caller unmounts. */
@@ -62,5 +63,6 @@ export function useMediaPicker(
       ),
     busyWith: picking.isPending ? picking.variables : undefined,
     problem: failure && describeFailure(failure, kind, t),
+    forgetProblem: () => failure && picking.reset(),
   };
 }

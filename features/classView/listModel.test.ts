@@ -7,6 +7,7 @@ import {
   groupId,
   itemKey,
   layOutList,
+  listAround,
   withShortCaption,
 } from './listModel';
 
@@ -24,6 +25,14 @@ test('a folded group keeps only its header, and no two items share a key', () =>
   expect(items.map(({ kind }) => kind)).toEqual(['intro', 'header', 'header', 'row']);
   expect(headerIndices).toEqual([1, 2]);
   expect(new Set(items.map(itemKey)).size).toBe(4);
+});
+
+test('an opened row knows its place among the rows of all groups', () => {
+  const { groups } = run(['Shelf', 'Weight']);
+  const { position, count, idAt } = listAround(groups, null, groups[1].rows[0]);
+  const [heavy, light, blank] = table.objects.map(({ id }) => id);
+  expect([position, count]).toEqual([2, 3]);
+  expect([-1, 0, 1, 2, 3].map(idAt)).toEqual([undefined, light, heavy, blank, undefined]);
 });
 
 test.each([

@@ -1,5 +1,6 @@
-import { readRelativeDate } from '@rowlark/core';
+import { readRelativeDate, type Key } from '@rowlark/core';
 import type { TFunction } from 'i18next';
+import type { OpeningList } from '../../context/openingList';
 import {
   aggregateLabel,
   filledColumns,
@@ -50,6 +51,23 @@ export function itemKey(item: ListItem): string {
   return item.kind === 'header' ? groupId(item.group) : '[]';
 }
 
+/** All rows as one list. A group is still sorted only when one of its rows is asked for. */
+export function listAround(groups: readonly Group[], groupKey: Key | null, row: Row): OpeningList {
+  let count = 0;
+  let position = -1;
+  const parts = groups.map((group) => {
+    const start = count;
+    count += group.count;
+    if (group.key === groupKey) position = start + group.rows.indexOf(row);
+    return { group, start };
+  });
+  function idAt(wanted: number): string | undefined {
+    const part = parts.findLast(({ start }) => start <= wanted);
+    return part?.group.rows[wanted - part.start]?.object.id;
+  }
+  return { count, position, idAt };
+}
+
 const CAPTION_LENGTH = 22;
 
 /** For a row, where a long name would be repeated down the list and crowd out the values. */
@@ -67,6 +85,7 @@ export function aggregateFigures({ aggregates }: Summary, columns: Columns, t: T
     if (aggregation === null || value === null) return [];
     return {
       column,
+      value,
       caption: aggregateLabel(column, aggregation, t),
       text: formatAggregate(value, column, aggregation),
     };

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
-import { useSnapshot } from '../../context/account';
-import { openPaywall } from '../../context/paywall';
 import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
+import { useAdding } from '../objectEditor';
 
 export interface ClassRoutes {
   openObject(objectId: string): void;
@@ -19,12 +18,10 @@ function open(classId: string, path: string, params = {}): void {
 
 export function useClassRoutes(classId: string): ClassRoutes {
   const whenSubscribed = useWhenSubscribed();
-  const isFull = useSnapshot(({ usedObjects, cap }) => usedObjects >= cap);
+  const add = useAdding();
   return {
     openObject: useCallback((objectId) => open(classId, `object/${objectId}`), [classId]),
-    addObject: whenSubscribed(() =>
-      isFull ? openPaywall({ reason: 'limit' }) : open(classId, 'new-object'),
-    ),
+    addObject: () => add(classId),
     importObjects: whenSubscribed(() => open(classId, 'import')),
     exportView: (view, search, searchesAllProperties) =>
       open(classId, 'export', { view, search, ...(searchesAllProperties && { searchAll: 1 }) }),

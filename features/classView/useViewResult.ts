@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@rowlark/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useSteps } from '../../hooks/useSteps';
 import { useViewEngine } from '../../hooks/useViewEngine';
 import { runInSlices, type Steps } from '../../services/steps';
@@ -8,21 +8,12 @@ import type { ViewQuery, ViewResult } from '../../services/views';
 const IDLE_AFTER_MS = 300;
 const SEARCH_PATIENCE_MS = 60;
 
-/** Moves relative dates on while the screen stays open. */
-function useCurrentMinute(): number {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
-
 /** A long search goes on in slices, and `searchProgress` says how far it is. */
 export function useViewResult({ properties, objects, view, search, searchesAllProperties }: ViewQuery): {
   result: ViewResult;
   searchProgress: number | undefined;
 } {
+  // Relative dates move on while the screen stays open.
   const now = useCurrentMinute();
   const engine = useViewEngine();
   const { index, slots } = view;

@@ -6,31 +6,63 @@ import { DeadEnd, withRouteClass } from '../../components/layout';
 import { useHadFormDraft } from '../../context/formDrafts';
 import { useLastKnown } from '../../hooks/useLastKnown';
 import type { ClassData } from '../../services/store/snapshot';
+import { addingPath, type AddingParams } from './addingPath';
 import { ObjectEditor } from './components/ObjectEditor';
+import type { Purpose } from './openings';
+import { useNeighbours, type Neighbours } from './useNeighbours';
 
-/** A route that names no object adds one, which starts from the values of the object `copyOf`, if any. */
-function ObjectRoute({ dataClass }: { dataClass: ClassData }): ReactNode {
-  const { objectId, copyOf } = useLocalSearchParams<{ objectId?: string; copyOf?: string }>();
+type Params = AddingParams & { objectId?: string };
+
+interface Props {
+  dataClass: ClassData;
+  params: Params;
+  neighbours: Neighbours | undefined;
+}
+
+function purposeOf({ objectId, copyOf, repeatOf }: Params): Purpose {
+  if (objectId) return 'edit';
+  if (copyOf) return 'copy';
+  return repeatOf ? 'repeat' : 'add';
+}
+
+/** A route that names no object adds one. */
+function ObjectPage({ dataClass, params, neighbours }: Props): ReactNode {
+  const { objectId, copyOf, repeatOf, link, to } = params;
   const { t } = useTranslation();
   const [addedCount, setAddedCount] = useState(0);
-  const addingRoute = copyOf ? `new-object?copyOf=${copyOf}` : 'new-object';
-  const path = `/class/${dataClass.id}/${objectId ? `object/${objectId}` : addingRoute}`;
+  const path = objectId ? `/class/${dataClass.id}/object/${objectId}` : addingPath(dataClass.id, params);
   // A half-filled form comes back even if its object was deleted meanwhile, as an open one stays.
   const hadDraft = useHadFormDraft(path);
-  const isSource = ({ id }: DataObject): boolean => id === (objectId ?? copyOf);
+  const isSource = ({ id }: DataObject): boolean => id === (objectId ?? copyOf ?? repeatOf);
   const deletedSource = hadDraft ? dataClass.deletedObjects.find(isSource) : undefined;
   const source = useLastKnown(dataClass.objects.find(isSource) ?? deletedSource);
+  const linked = link && to ? { [link]: to } : {};
 
   if (objectId && !source && !hadDraft)
     return <DeadEnd title={t('objectEditor.missing')} message={t('common.missingClass.message')} />;
   return (
     <ObjectEditor
-      key={`${objectId} ${addedCount}`}
+      key={addedCount}
       dataClass={dataClass}
       path={path}
       objectId={objectId}
-      values={source && addedCount === 0 ? source.values : {}}
+      purpose={addedCount > 0 ? 'addAnother' : purposeOf(params)}
+      values={source && addedCount === 0 ? source.values : linked}
+      neighbours={neighbours}
       onAddAnother={() => setAddedCount(addedCount + 1)}
+    />
+  );
+}
+
+function ObjectRoute({ dataClass }: { dataClass: ClassData }): ReactNode {
+  const params = useLocalSearchParams<Params>();
+  const neighbours = useNeighbours(dataClass);
+  return (
+    <ObjectPage
+      key={`${params.objectId} ${neighbours?.position}`}
+      dataClass={dataClass}
+      params={params}
+      neighbours={neighbours}
     />
   );
 }

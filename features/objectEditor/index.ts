@@ -1,1 +1,2 @@
 export { ObjectEditorScreen } from './ObjectEditorScreen';
+export { useAdding } from './useAdding';

@@ -1,12 +1,13 @@
-import { isMediaKind, propertySchema, type Notation, type Values } from '@rowlark/core';
+import { isComparable, propertySchema, type Values } from '@rowlark/core';
 import { z } from 'zod';
-import { isChanged, originalValues, type FormField, type ObjectForm, type Opening } from './objectForm';
+import { isChanged, type FormField, type ObjectForm, type Opening } from './objectForm';
 
 export const objectDraftSchema = z.object({
   fields: z.array(
-    propertySchema.pick({ id: true, name: true, type: true }).extend({
+    propertySchema.pick({ id: true, name: true, type: true, format: true }).extend({
       original: z.union([z.number(), z.string(), z.null()]),
       entered: z.string().optional(),
+      clock: z.enum(['today', 'now']).optional(),
     }),
   ),
   /** The field for which the camera or the library is open. */
@@ -25,23 +26,29 @@ export function draftOf(
   const kept = (isStored ? changed : fields).map((field) => ({
     id: field.id,
     name: field.name,
-    type: field.openedType,
+    type: field.opened.type,
+    format: field.opened.format,
+    clock: field.clock,
     original: field.original,
     entered: changed.includes(field) ? entered[field.id] : undefined,
   }));
   return {
     content: { fields: kept, pickingId },
-    mediaKeys: changed.flatMap(({ id, type }) => (isMediaKind(type) && entered[id]) || []),
+    mediaKeys: changed.flatMap(({ id, edited }) => (!isComparable(edited) && entered[id]) || []),
   };
 }
 
 /** The draft's fields as they were first opened, among the others as they are now. */
-export function openingWith(draft: ObjectDraft | undefined, { properties, values }: Opening): Opening {
+export function openingWith(
+  draft: ObjectDraft | undefined,
+  { properties, values, clocks }: Opening,
+): Opening {
   const kept = draft?.fields ?? [];
   const byId = new Map([...properties, ...kept].map((property) => [property.id, property]));
   return {
     properties: [...byId.values()],
     values: { ...values, ...Object.fromEntries(kept.map(({ id, original }) => [id, original])) },
+    clocks: { ...clocks, ...Object.fromEntries(kept.map(({ id, clock }) => [id, clock])) },
   };
 }
 
@@ -54,9 +61,7 @@ export function overtakenFields(
   draft: ObjectDraft | undefined,
   fields: readonly FormField[],
   { changed, stored }: Record<'changed' | 'stored', Values>,
-  notation: Notation,
 ): FormField[] {
   const restored = fields.filter(({ id }) => id in changed && draft?.fields.some((kept) => kept.id === id));
-  const originals = originalValues(restored, notation);
-  return restored.filter(({ id }) => ![originals[id], changed[id]].includes(stored[id] ?? null));
+  return restored.filter(({ id, untouched }) => ![untouched, changed[id]].includes(stored[id] ?? null));
 }

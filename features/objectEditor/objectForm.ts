@@ -1,20 +1,20 @@
 import {
+  convertsValues,
   convertValue,
-  isMediaKind,
+  isComparable,
+  linkedClassIdOf,
   newConversion,
-  PLAIN,
-  titlePropertyOf,
   type Notation,
   type Property,
-  type PropertyType,
   type Value,
   type Values,
+  type ValueType,
 } from '@rowlark/core';
 import type { Drafts } from '../../components/fields';
 import { pinZone } from '../../services/classes';
-import type { Formatter } from '../../services/views';
+import { readClocks, type Clocks } from '../../services/entry';
 
-type PropertyShape = Pick<Property, 'id' | 'name' | 'type'>;
+type PropertyShape = Pick<Property, 'id' | 'name' | keyof ValueType>;
 
 /** The form holds only what was entered, by property id. A picture or movie is its key, and blank is `''`. */
 export interface ObjectForm {
@@ -25,75 +25,92 @@ export interface ObjectForm {
 export interface Opening {
   properties: readonly PropertyShape[];
   values: Values;
+  clocks: Clocks;
 }
 
-export interface FormField extends PropertyShape {
+export interface FormField {
+  id: string;
+  name: string;
+  /** The property as the form was opened with it. */
+  opened: PropertyShape;
+  /** The property today, or undefined once it is deleted. */
+  stored: Property | undefined;
+  /** Whose editor the field has. It is `stored`, unless what was entered cannot move there. */
+  edited: PropertyShape;
+  /** The value that the form was opened with. */
+  original: Value;
+  /** That value in today's type. The field stands for it while untouched, though it may show it rounded. */
+  untouched: Value;
   /** The text that the field starts with. */
   initial: string;
-  /** The value that it stands for while untouched, which the text may show rounded to the minute. */
-  original: Value;
-  openedType: PropertyType;
-  /** The property's type today, or undefined once it is deleted. */
-  storedType: PropertyType | undefined;
+  clock: Clocks[string];
 }
 
-/** The fields stay as and where they were opened, whatever happens to their properties. New ones join at the end. */
-export function fieldsOf(opening: Opening, current: readonly PropertyShape[], drafts: Drafts): FormField[] {
-  const stored = new Map(current.map((property) => [property.id, property]));
-  const openedIds = new Set(opening.properties.map(({ id }) => id));
-  return [...opening.properties, ...current.filter(({ id }) => !openedIds.has(id))].map(
-    ({ id, name, type }) => {
-      const storedType = stored.get(id)?.type;
-      const original = opening.values[id] ?? null;
-      return {
-        id,
-        name: stored.get(id)?.name ?? name,
-        // Typed text can be read as another type, but cannot move into a picture's field or out of it.
-        type: storedType && !isMediaKind(storedType) && !isMediaKind(type) ? storedType : type,
-        initial: isMediaKind(type) ? String(original ?? '') : drafts.write(PLAIN[type], original),
-        original,
-        openedType: type,
-        storedType,
-      };
-    },
+interface Reading {
+  drafts: Drafts;
+  notation: Notation;
+  now: number;
+}
+
+export function wasRetyped({ opened, stored }: Pick<FormField, 'opened' | 'stored'>): boolean {
+  return (
+    stored !== undefined &&
+    (convertsValues(opened, stored) || linkedClassIdOf(opened) !== linkedClassIdOf(stored))
   );
 }
 
-export function isChanged({ initial }: FormField, entered: string | undefined): entered is string {
-  return entered !== undefined && entered !== initial;
+/** A file's key and an object's id mean nothing as any other type, and no typed text is either of them. */
+function holdsReferences(property: ValueType): boolean {
+  return !isComparable(property) || linkedClassIdOf(property) !== undefined;
+}
+
+function fieldOf(
+  opened: PropertyShape,
+  stored: Property | undefined,
+  original: Value,
+  { drafts, notation }: Reading,
+): Omit<FormField, 'clock'> {
+  const { id, name } = stored ?? opened;
+  const field = { id, name, opened, stored, original, initial: drafts.write(opened, original) };
+  if (!stored) return { ...field, edited: opened, untouched: null };
+  if (!wasRetyped(field)) return { ...field, edited: stored, untouched: original };
+
+  const conversion = newConversion(pinZone(notation, [original]), stored.retypes.at(-1)?.unitSize);
+  const untouched = convertValue(original, opened, stored, conversion);
+  return [opened, stored].some(holdsReferences)
+    ? { ...field, edited: opened, untouched }
+    : { ...field, edited: stored, untouched, initial: drafts.write(stored, untouched) };
+}
+
+/** The fields stay where they were opened, whatever happens to their properties. New ones join at the end. */
+export function fieldsOf(opening: Opening, current: readonly Property[], reading: Reading): FormField[] {
+  const stored = new Map(current.map((property) => [property.id, property]));
+  const openedIds = new Set(opening.properties.map(({ id }) => id));
+  const values = { ...opening.values, ...readClocks(opening.clocks, reading.now) };
+  return [...opening.properties, ...current.filter(({ id }) => !openedIds.has(id))].map((opened) => ({
+    ...fieldOf(opened, stored.get(opened.id), values[opened.id] ?? null, reading),
+    clock: opening.clocks[opened.id],
+  }));
+}
+
+/** A date that follows the clock stops at any touch, also one that enters what it showed. */
+export function isChanged({ initial, clock }: FormField, entered: string | undefined): entered is string {
+  return entered !== undefined && (entered !== initial || clock !== undefined);
+}
+
+export function hasChanges(fields: readonly FormField[], { entered }: ObjectForm): boolean {
+  return fields.some((field) => isChanged(field, entered[field.id]));
 }
 
 /** The values of the fields that the user changed, which have passed validation. */
 export function changedValues(fields: readonly FormField[], { entered }: ObjectForm, drafts: Drafts): Values {
   const entries = fields.flatMap((field) => {
-    const { id, type } = field;
-    const text = entered[id];
-    if (!isChanged(field, text)) return [];
-    return [[id, isMediaKind(type) ? text || null : (drafts.read(PLAIN[type], text) ?? null)] as const];
+    const text = entered[field.id];
+    return isChanged(field, text) ? [[field.id, drafts.read(field.edited, text) ?? null] as const] : [];
   });
   return Object.fromEntries(entries);
 }
 
-/** The values that the form was opened with, in today's types. */
-export function originalValues(fields: readonly FormField[], notation: Notation): Values {
-  return Object.fromEntries(
-    fields.map(({ id, original, openedType, storedType }) => [
-      id,
-      storedType
-        ? convertValue(
-            original,
-            PLAIN[openedType],
-            PLAIN[storedType],
-            newConversion(pinZone(notation, [original])),
-          )
-        : null,
-    ]),
-  );
-}
-
-/** An object goes by its first string, or else by its first other value. */
-export function titleOf({ properties, values }: Opening, formatter: Formatter): string | undefined {
-  const filled = properties.filter(({ id, type }) => !isMediaKind(type) && (values[id] ?? null) !== null);
-  const first = titlePropertyOf(filled) ?? filled[0];
-  return first && formatter.value(first, values[first.id] ?? null);
+export function untouchedValues(fields: readonly FormField[]): Values {
+  return Object.fromEntries(fields.map(({ id, untouched }) => [id, untouched]));
 }

@@ -1,26 +1,28 @@
 import { LIMITS, type Values } from '@rowlark/core';
-import { useMemo, useRef, useState } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useForm, useWatch, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDrafts } from '../../components/fields';
+import { fieldKindOf, useDrafts } from '../../components/fields';
+import { useSnapshotReader } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
 import { useFormDraft } from '../../context/formDrafts';
 import { useSave } from '../../context/save';
 import { goBack } from '../../hooks/goBack';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { useNotation } from '../../hooks/useNotation';
 import type { ClassData } from '../../services/store/snapshot';
-import { startingValues, viewsShowingTimes } from './logEntries';
+import { viewsShowingTimes } from './firstEntry';
 import { draftOf, formOf, objectDraftSchema, openingWith, type ObjectDraft } from './objectDraft';
 import {
   changedValues,
   fieldsOf,
-  isChanged,
-  originalValues,
+  hasChanges,
+  untouchedValues,
   type FormField,
   type ObjectForm,
-  type Opening,
 } from './objectForm';
+import { isWorthAdding, openingFor, type Purpose } from './openings';
 import { useOvertakenQuestion } from './useOvertakenQuestion';
 import { usePicks } from './usePicks';
 
@@ -30,17 +32,20 @@ export interface Subject {
   path: string;
   /** Undefined for a new object. */
   objectId: string | undefined;
-  /** What the fields start with. */
+  purpose: Purpose;
+  /** What the fields start with, beside any defaults. */
   values: Values;
 }
 
 interface ObjectFormControl {
   form: UseFormReturn<ObjectForm>;
-  opening: Opening;
+  /** The class as the form was opened with it. */
+  openedClass: ClassData;
   restored: ObjectDraft | undefined;
   fields: FormField[];
   isGone: boolean;
   isBusy: boolean;
+  isUnsaved: boolean;
   trackPick(fieldId: string, pick: Promise<boolean>): void;
   /** Waits for picked files, validates and stores the form, and calls `onSaved` only if all three succeed. */
   submit(onSaved: () => void): void;
@@ -52,7 +57,8 @@ export function useObjectForm({
   dataClass,
   path,
   objectId,
-  values: openedValues,
+  purpose,
+  values: given,
 }: Subject): ObjectFormControl {
   const { id: classId, properties, objects } = dataClass;
   const drafts = useDrafts();
@@ -60,32 +66,42 @@ export function useObjectForm({
   const save = useSave();
   const { confirm, toast } = useFeedback();
   const { t } = useTranslation();
-  const [opening] = useState({ properties, values: openedValues });
+  const readSnapshot = useSnapshotReader();
+  // The screen's own copy may still lack the object that was added a moment ago.
+  const [openedClass] = useState(() => readSnapshot().classes.find(({ id }) => id === classId) ?? dataClass);
   const draft = useFormDraft(path, classId, objectDraftSchema);
   const { restored } = draft;
-  const [start] = useState(() => {
-    const filledIn = objectId ? {} : startingValues(dataClass, Date.now());
-    return openingWith(restored, { properties, values: { ...filledIn, ...openedValues } });
-  });
-  const fields = useMemo(() => fieldsOf(start, properties, drafts), [start, properties, drafts]);
+  const [start] = useState(() => openingWith(restored, openingFor(purpose, openedClass, given, Date.now())));
+  const now = useCurrentMinute(Object.values(start.clocks).some(Boolean));
+  const fields = useMemo(
+    () => fieldsOf(start, properties, { drafts, notation, now }),
+    [start, properties, drafts, notation, now],
+  );
   const form = useForm<ObjectForm>({ defaultValues: formOf(restored) });
-  const hasChanges = useWatch({
-    control: form.control,
-    compute: ({ entered }) => fields.some((field) => isChanged(field, entered[field.id])),
-  });
+  const isChanged = useWatch({ control: form.control, compute: (entries) => hasChanges(fields, entries) });
   const picks = usePicks();
   const { pickingId } = picks;
+  const isUnsaved = isChanged || pickingId !== undefined;
   const stored = objects.find(({ id }) => id === objectId);
   const isStored = stored !== undefined;
   const finish = useKeptForm({
     draft,
     subscribe: form.subscribe,
-    hasChanges: hasChanges || pickingId !== undefined,
+    hasChanges: isUnsaved,
     readDraft: () => draftOf(fields, form.getValues(), { isStored, pickingId }),
   });
   const settleChanges = useOvertakenQuestion(restored, fields);
   // A second tap or return key can come before the next render, and must not add the object twice.
   const isSaving = useRef(false);
+
+  // An error can lose its cause on another device too, as when a property is no longer required.
+  const {
+    trigger,
+    formState: { isSubmitted },
+  } = form;
+  useEffect(() => {
+    if (isSubmitted && !isSaving.current) void trigger();
+  }, [isSubmitted, properties, trigger]);
 
   function leave(): void {
     goBack(`/class/${classId}`);
@@ -96,11 +112,13 @@ export function useObjectForm({
     // Sending only what changed keeps what another device or a feed wrote into the other properties.
     const values = isStored
       ? await settleChanges(changed, stored.values)
-      : { ...originalValues(fields, notation), ...changed };
+      : {
+          ...untouchedValues(fieldsOf(start, properties, { drafts, notation, now: Date.now() })),
+          ...changed,
+        };
     if (!values) return false;
     if (isStored && Object.keys(values).length === 0) return true;
-    // A date that was filled in for the user does not make an object.
-    if (!objectId && Object.values({ ...opening.values, ...changed }).every((value) => value === null)) {
+    if (!objectId && !isWorthAdding(purpose, dataClass, values, changed)) {
       toast({ message: t('objectEditor.blank') });
       return false;
     }
@@ -109,11 +127,25 @@ export function useObjectForm({
     return (await save({ objects: [{ id, classId, values }], views }))?.skipped === 0;
   }
 
+  /** The form scrolls to a field that is typed in. Any other may be out of sight. */
+  function pointOut({ entered }: FieldErrors<ObjectForm>): void {
+    const field = fields.find(({ id }) => entered?.[id]);
+    if (field && fieldKindOf(field.edited).entry !== 'typed')
+      toast({ message: `${field.name}: ${entered?.[field.id]?.message}` });
+  }
+
+  async function validateAndStore(): Promise<boolean> {
+    // An object that is only looked at may lack a required value.
+    if (isStored && !hasChanges(fields, form.getValues())) return true;
+    let isSaved = false;
+    await form.handleSubmit(async (entries) => (isSaved = await store(entries)), pointOut)();
+    return isSaved;
+  }
+
   async function submit(onSaved: () => void): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
-    let isSaved = false;
-    if (await picks.finish()) await form.handleSubmit(async (entries) => (isSaved = await store(entries)))();
+    const isSaved = (await picks.finish()) && (await validateAndStore());
     isSaving.current = isSaved;
     if (!isSaved) return;
     await finish();
@@ -135,11 +167,12 @@ export function useObjectForm({
 
   return {
     form,
-    opening,
+    openedClass,
     restored,
     fields,
     isGone: objectId !== undefined && !isStored,
     isBusy: form.formState.isSubmitting || picks.isWaitedFor,
+    isUnsaved,
     trackPick: picks.track,
     submit,
     remove,

@@ -1,8 +1,7 @@
-import { PLAIN, type Values } from '@rowlark/core';
+import type { Values } from '@rowlark/core';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/feedback';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNotation } from '../../hooks/useNotation';
 import { overtakenFields, type ObjectDraft } from './objectDraft';
 import type { FormField } from './objectForm';
 
@@ -15,19 +14,18 @@ export function useOvertakenQuestion(
   fields: readonly FormField[],
 ): SettleChanges {
   const formatter = useFormatter();
-  const notation = useNotation();
   const { ask } = useFeedback();
   const { t } = useTranslation();
 
-  function describe({ id, name, type, storedType = type }: FormField, stored: Values): string {
+  function describe({ id, name, edited, stored: property }: FormField, stored: Values): string {
     const value = stored[id] ?? null;
     if (value === null) return t('objectEditor.overtaken.cleared', { name });
-    const shown = formatter.value(PLAIN[storedType], value);
+    const shown = formatter.value(property ?? edited, value);
     return t(shown ? 'objectEditor.overtaken.changed' : 'objectEditor.overtaken.replaced', { name, shown });
   }
 
   return async (changed, stored) => {
-    const overtaken = overtakenFields(draft, fields, { changed, stored }, notation);
+    const overtaken = overtakenFields(draft, fields, { changed, stored });
     if (overtaken.length === 0) return changed;
     const leftOut = await ask({
       title: t('objectEditor.overtaken.title'),

@@ -3,10 +3,19 @@ import type { Column } from '../../services/views';
 
 const SAMPLE_NUMBER = 1234.5678912;
 const SAMPLE_DATE = '2024-03-14T15:09:00.000Z';
+/** The first that lies within a property's range serves: any number, a rating, a tick. */
+const SAMPLE_AVERAGES = [SAMPLE_NUMBER, 11 / 3, 2 / 3];
 
-/** A number or date at the slot's precision: one of the class's own if there is one, but for integers a made-up average. */
-export function exampleKey({ property, slot, keyOf }: Column, objects: readonly DataObject[]): Key {
-  if (rulesOf(property).isWhole) return roundDecimal(SAMPLE_NUMBER, slot.precision);
+/** A number or date at the slot's precision: one of the class's own if there is one. */
+export function exampleKey({ property, keyOf }: Column, objects: readonly DataObject[]): Key {
   const own = objects.findLast(({ values }) => values[property.id])?.values[property.id];
-  return keyOf(own ?? (holdsDates(property) ? SAMPLE_DATE : SAMPLE_NUMBER));
+  const sample = SAMPLE_NUMBER / 100 ** (rulesOf(property).hiddenDecimals ?? 0);
+  return keyOf(own ?? (holdsDates(property) ? SAMPLE_DATE : sample));
+}
+
+/** For whole numbers, where precision shows only in an average. */
+export function exampleAverage({ property, aggregateRules }: Column): string {
+  const { decimals = 0, format } = aggregateRules('average');
+  const average = SAMPLE_AVERAGES.find((sample) => rulesOf(property).check(Math.ceil(sample)));
+  return format(roundDecimal(average ?? 0, decimals));
 }

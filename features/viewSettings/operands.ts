@@ -1,4 +1,4 @@
-import { NEUTRAL_NOTATION, parseValue, PLAIN, rulesOf, type ValueType } from '@rowlark/core';
+import { NEUTRAL_NOTATION, parseValue, rulesOf, withFractions } from '@rowlark/core';
 import type { Drafts } from '../../components/fields';
 import type { Column } from '../../services/views';
 
@@ -6,7 +6,7 @@ import type { Column } from '../../services/views';
 
 /** The operand to store for what was typed. Text that is no number or date, such as "today", stays as it is. */
 export function storedOperand(typed: string, column: Column, drafts: Drafts): string {
-  const operandType = operandTypeOf(column);
+  const operandType = withFractions(column.property);
   const value = drafts.read(operandType, typed);
   if (value === undefined) return typed.trim();
   return value === null ? '' : rulesOf(operandType).write(value, NEUTRAL_NOTATION);
@@ -14,14 +14,8 @@ export function storedOperand(typed: string, column: Column, drafts: Drafts): st
 
 /** A stored operand as this device's user would type it. */
 export function typedOperand(stored: string, column: Column, drafts: Drafts): string {
-  const operandType = operandTypeOf(column);
+  const operandType = withFractions(column.property);
   const value = parseValue(operandType, stored, NEUTRAL_NOTATION) ?? null;
   const isStoredForm = value !== null && rulesOf(operandType).write(value, NEUTRAL_NOTATION) === stored;
   return isStoredForm ? drafts.write(operandType, value).replace(/\s/g, ' ') : stored;
-}
-
-/** A whole number can be compared with one that is not. */
-export function operandTypeOf({ property }: Column): ValueType {
-  const { isWhole, isCoded } = rulesOf(property);
-  return isWhole && !isCoded ? PLAIN.double : property;
 }

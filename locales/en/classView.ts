@@ -10,6 +10,11 @@ export const classView = {
   foldAll: 'Fold all groups',
   unfoldAll: 'Unfold all groups',
   addedOn: 'Added {{date}}',
+  group: '{{value}}',
+  group_yesNo: '{{property}}: {{value}}',
+  valueOfRow: '{{property}} of {{title}}',
+  valueChanged: '{{title}} · {{property}}: {{value}}',
+  repeat: 'Repeat {{title}}',
   conditions: {
     contains: '{{property}} contains “{{operand}}”',
     containedIn: '{{property}} in “{{operand}}”',

@@ -4,9 +4,9 @@ import {
   parseValue,
   PLAIN,
   plainWallTime,
-  rulesOf,
   toWallTime,
   truncateWallTime,
+  withFractions,
   type Ruler,
   type Value,
   type ValueType,
@@ -34,8 +34,7 @@ export function scaleOn(axis: Ruler['axis'], plot: Plot | undefined): Scale {
 
 /** What a ruler's place is typed as. It may lie between two whole numbers, as their averages do. */
 export function rulerTypeOn(axis: Ruler['axis'], plot: Plot | undefined): ValueType {
-  const measured = plot ? valueTypeOf(measureOn(axis, plot)) : PLAIN.double;
-  return rulesOf(measured).isWhole ? PLAIN.double : measured;
+  return plot ? withFractions(valueTypeOf(measureOn(axis, plot))) : PLAIN.double;
 }
 
 /** False for a ruler that was set as a number on what is now a date axis, and the other way round. */

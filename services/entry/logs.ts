@@ -23,6 +23,12 @@ export function subjectOf(properties: readonly Property[]): Property | undefined
   return first && !holdsNumbers(first) ? first : undefined;
 }
 
+/** Whether a log's subject is one of a list, so that its entries come again and again. */
+export function isRepetitive(properties: readonly Property[]): boolean {
+  const subject = subjectOf(properties);
+  return Boolean(subject && rulesOf(subject).isCategory);
+}
+
 /** The values of a log's latest entry, by its date. Given a subject, only the entries about that one count. */
 export function latestEntry(
   properties: readonly Property[],

@@ -1,10 +1,11 @@
-import { propertyValue } from '@rowlark/core';
+import { propertyValue, type Key } from '@rowlark/core';
 import type { Column } from './columns';
 import type { Row } from './rows';
 
 /** A value as a row shows it. */
 export interface Figure {
   column: Column;
+  value: Key;
   /** What a bare number is a number of. */
   caption: string | undefined;
   text: string;
@@ -25,6 +26,7 @@ export function figureOf({ keys, object }: Row, column: Column): Figure | undefi
   const { property } = column;
   return {
     column,
+    value: key,
     caption: column.needsCaption ? property.name : undefined,
     text: shortened(column.format(key, propertyValue(object, property))),
   };

@@ -69,7 +69,9 @@ test.describe('on a German phone', () => {
     await expect(field(page, 'Author')).toBeFocused();
     await page.keyboard.type('herb');
     await button(page, 'Frank Herbert').click();
-    await fillObject(page, { Price: '2,5', Read: '1.7.24' });
+    await fillObject(page, { Read: '1.7.24', Price: '1.200' });
+    await expect(text(page, 'Read as 1200, not as 1,2.')).toBeVisible();
+    await fillObject(page, { Price: '2,5' });
     await button(page, 'Change the sign of Price').click();
     await button(page, 'Add time').click();
     await field(page, 'Time of Read').fill('930');

@@ -7,7 +7,7 @@ import { holdsLatitude, PLACED_EXIF, PLACED_MOVIE } from '../support/placedMedia
 import { test as base, button, expect, FAILED_REQUEST, text } from './fixtures';
 import { expectAccessible } from './support/accessibility';
 import { signOut } from './support/account';
-import { answer, expectStored, saveObject } from './support/entry';
+import { answer, expectStored, fillObject, saveObject } from './support/entry';
 import { pasteForImport, startImport } from './support/importing';
 import { expectPicture, MOVIE_FILE, offerFile, pickFile, pictureFile, pictureOf } from './support/media';
 import { seedView } from './support/views';
@@ -40,6 +40,8 @@ function filesOnDevice(page: Page, folder: 'unsent' | 'seen') {
 const undecodablePicture = () => pictureFile(Buffer.from('RIFF\x10\0\0\0WEBP and no more'));
 
 async function expectMovieToPlay(page: Page) {
+  await expect(button(page, 'Play Clip')).toContainText(/0:0\d/);
+  await expect(button(page, 'Play Clip').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   await button(page, 'Play Clip').click();
   const playedTime = () => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
   await expect.poll(playedTime).toBeGreaterThan(0);
@@ -114,7 +116,9 @@ test('a picture taken offline survives a restart, and uploads later with progres
   await button(page, 'Add').click();
   await page.route(API, (route) => route.abort());
   await pickFile(page, 'Photo', await pictureFile(), 'Camera');
-  await saveObject(page, { Name: 'Woodlark' });
+  await fillObject(page, { Name: 'Woodlark' });
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await saveObject(page, {});
   await text(page, 'Woodlark').click();
   await expect(text(page, 'Saved on this device, and waiting to upload.')).toBeVisible();
   await page.reload();

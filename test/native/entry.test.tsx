@@ -60,6 +60,7 @@ test('an object is edited with the number pad, its sign button and the calendar'
   const phone = await createPhone();
   phone.open(await createDune(phone));
   expect(await screen.findByLabelText('Pages')).toHaveProp('inputMode', 'numeric');
+  fireEvent(screen.getByLabelText('Pages'), 'focus');
   await press('Change the sign of Pages');
   await press('Pick Read from a calendar');
   await press('Mar 20, 2024');

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
-import { useVideoPlayer } from 'expo-video';
+import { createVideoPlayer, useVideoPlayer } from 'expo-video';
 import { Linking } from 'react-native';
 import { BARE_JPEG, COORDINATES, PLACED_MOVIE } from '../support/placedMedia';
 import { press } from './gestures';
@@ -103,10 +103,14 @@ test("a photo waits in the app's documents, and joins its thumbnail in the cache
   await waitFor(() => expect(cachedSizes()).toEqual(expect.arrayContaining(['original', 'thumbnail'])));
 });
 
-test('a picked movie plays from the device', async () => {
+test('a picked movie shows a frame and its length, and plays from the device', async () => {
   system.launchImageLibraryAsync.mockResolvedValue(pickerResult([...PLACED_MOVIE]));
   await openEditor({ granted: true });
   await press('Clip from Library');
+  expect(await screen.findByText('1:23')).toBeOnTheScreen();
+  const reader = jest.mocked(createVideoPlayer).mock.results[0]!.value;
+  expect(reader.generateThumbnailsAsync).toHaveBeenCalledWith([1], { maxWidth: 1_080, maxHeight: 1_080 });
+  expect(reader.release).toHaveBeenCalledTimes(1);
   await press('Play Clip');
   await waitFor(() => expect(useVideoPlayer).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.mp4$/)));
   expect(jest.mocked(useVideoPlayer).mock.results[0]!.value.play).toHaveBeenCalledTimes(1);

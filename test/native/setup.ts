@@ -29,5 +29,11 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('expo-video', () => {
   const player = { status: 'readyToPlay', play: jest.fn(), addListener: () => ({ remove: jest.fn() }) };
-  return { useVideoPlayer: jest.fn(() => player), VideoView: () => null };
+  const createVideoPlayer = jest.fn(() => ({
+    ...player,
+    duration: 83,
+    generateThumbnailsAsync: jest.fn(async () => [{ uri: 'file:///frame.jpg' }]),
+    release: jest.fn(),
+  }));
+  return { useVideoPlayer: jest.fn(() => player), createVideoPlayer, VideoView: () => null };
 });

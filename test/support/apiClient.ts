@@ -1,4 +1,11 @@
-import { createId, createShortId, type PropertyType, type Value } from '@rowlark/core';
+import {
+  createId,
+  createShortId,
+  FORMAT_TYPES,
+  type Format,
+  type PropertyType,
+  type Value,
+} from '@rowlark/core';
 import type { Backend, BackendRequest } from '../../services/backend/backend';
 
 export type ApiClient = ReturnType<typeof apiClient>;
@@ -22,15 +29,15 @@ export function apiClient(backend: Backend, token?: string) {
   /** `createClass('Books', { Title: 'string', Pages: 'integer' }, [['Dune', 412]])`. `ids` holds property ids by name. */
   async function createClass<Name extends string>(
     name: string,
-    types: Record<Name, PropertyType>,
+    types: Record<Name, PropertyType | Format>,
     rows: Value[][] = [],
   ) {
     const id = createId();
-    const properties = Object.entries<PropertyType>(types).map(([name, type], order) => ({
+    const properties = Object.entries<PropertyType | Format>(types).map(([name, type], order) => ({
       id: createShortId(),
       classId: id,
       name,
-      type,
+      ...(typeof type === 'string' ? { type } : { type: FORMAT_TYPES[type.kind][0], format: type }),
       order,
     }));
     const puts = rows.map((row, index) => ({

@@ -93,19 +93,21 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
         onChangeText={setTyped}
         onSubmitEditing={submit}
       />
-      <View style={[styles.list, { height: Math.min(items.length + 1, ROWS_IN_SIGHT) * ROW_HEIGHT }]}>
+      <View style={[styles.list, { height: Math.min(items.length + 1.5, ROWS_IN_SIGHT) * ROW_HEIGHT }]}>
+        {found.length === 0 && !addition ? (
+          <Text tone="muted" style={styles.nothing}>
+            {t(items.length > 0 ? 'fields.picker.noMatch' : 'fields.picker.empty')}
+          </Text>
+        ) : null}
+        {found.length > 0 ? (
+          <LongList key={search} data={found} renderItem={renderItem} keyboardShouldPersistTaps="handled" />
+        ) : null}
         {addition ? (
           <Touchable onPress={add} style={styles.row}>
             <Icon name="add-circle-outline" tone="primary" />
             <RowTexts title={addition.label} tone="primary" numberOfLines={2} style={styles.texts} />
           </Touchable>
         ) : null}
-        {found.length === 0 && !addition ? (
-          <Text tone="muted" style={styles.nothing}>
-            {t(items.length > 0 ? 'fields.picker.noMatch' : 'fields.picker.empty')}
-          </Text>
-        ) : null}
-        <LongList key={search} data={found} renderItem={renderItem} keyboardShouldPersistTaps="handled" />
       </View>
     </Dialog>
   );

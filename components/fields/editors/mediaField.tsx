@@ -5,11 +5,12 @@ import type { EditorProps } from '../props';
 
 /** The draft of a picture or movie is its key. */
 export function mediaField(kind: MediaKind): ComponentType<EditorProps> {
-  return function MediaDraftField({ media, field: { label, value, error, onChange } }) {
+  return function MediaDraftField({ media, isIdle, field: { label, value, error, onChange } }) {
     return (
       <MediaField
         onPicking={() => undefined}
         {...media}
+        isIdle={isIdle}
         kind={kind}
         label={label}
         value={value || null}

@@ -1,5 +1,7 @@
 import { memoize } from '../../collections';
 import {
+  formatSuitsType,
+  PLAIN,
   valueKindOf,
   type Format,
   type FormatKind,
@@ -94,6 +96,13 @@ export function holdsNumbers(property: ValueType): boolean {
 
 export function holdsFractions(property: ValueType): boolean {
   return holdsNumbers(property) && !rulesOf(property).isWhole;
+}
+
+/** What a whole number is compared with need not be whole. It keeps its unit. */
+export function withFractions(property: ValueType): ValueType {
+  if (!rulesOf(property).isWhole) return property;
+  const widened: ValueType = { type: 'double', format: property.format };
+  return formatSuitsType(widened) ? widened : PLAIN.double;
 }
 
 /** Short text that people read, which a link's ids are not. */

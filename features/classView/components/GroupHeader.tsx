@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ValueCell } from '../../../components/fields';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { Icon, SelectionMark, Text, Touchable } from '../../../components/ui';
+import { usePalette } from '../../../context/appearance';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useIsCramped } from '../../../hooks/useIsCramped';
-import { groupLabel, type Columns, type Group } from '../../../services/views';
+import { groupLabel, wordedFor, type Columns, type Group } from '../../../services/views';
 import { SIZES } from '../../../theme';
 import type { Selection } from '../useSelection';
 import { Aggregates } from './Aggregates';
@@ -22,7 +24,12 @@ interface Props {
 export function GroupHeader({ group, columns, color, isFolded, selection, onFold }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const title = groupLabel(group.key, columns, t);
+  const palette = usePalette();
+  const [grouping] = columns;
+  const value = groupLabel(group.key, columns, t);
+  const title = grouping
+    ? t('classView.group', { property: grouping.property.name, value, ...wordedFor(grouping.property) })
+    : value;
   const isSelected = group.members.every(({ object }) => selection.ids.has(object.id));
   const isCramped = useIsCramped();
   const count = (
@@ -47,14 +54,20 @@ export function GroupHeader({ group, columns, color, isFolded, selection, onFold
       )}
       <Touchable aria-expanded={!isFolded} onPress={() => onFold()} style={styles.summary}>
         <View style={styles.line}>
-          <Text
-            variant="section"
-            tone={group.key === null && columns[0] ? 'muted' : 'text'}
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </Text>
+          {grouping && group.key !== null ? (
+            <ValueCell
+              property={grouping.property}
+              value={group.key}
+              text={title}
+              variant="section"
+              color={palette.text}
+              style={styles.title}
+            />
+          ) : (
+            <Text variant="section" tone={grouping ? 'muted' : 'text'} style={styles.title}>
+              {title}
+            </Text>
+          )}
           {isCramped ? null : count}
           <Icon name={isFolded ? 'chevron-forward' : 'chevron-down'} size={16} tone="muted" />
         </View>

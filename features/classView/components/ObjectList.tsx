@@ -9,6 +9,7 @@ import type { ViewResult } from '../../../services/views';
 import { itemKey, layOutList, rowOf, type ListItem } from '../listModel';
 import type { Folds } from '../useFolds';
 import { useRestartAtTop } from '../useRestartAtTop';
+import type { RowActions } from '../useRowActions';
 import type { Selection } from '../useSelection';
 import { GroupHeader } from './GroupHeader';
 import { ObjectRow } from './ObjectRow';
@@ -20,7 +21,7 @@ interface Props {
   search: string;
   folds: Folds;
   selection: Selection;
-  onOpen(objectId: string): void;
+  actions: RowActions;
 }
 
 const itemType = ({ kind }: ListItem): string => kind;
@@ -32,7 +33,7 @@ export function ObjectList({
   search,
   folds,
   selection,
-  onOpen,
+  actions,
   children,
 }: PropsWithChildren<Props>): ReactNode {
   const list = useRef<FlashListRef<ListItem>>(null);
@@ -74,10 +75,11 @@ export function ObjectList({
         return (
           <ObjectRow
             row={row}
+            groupKey={item.group.key}
             columns={columns}
             color={groupColor}
             isSelected={isSelected}
-            onOpen={onOpen}
+            actions={actions}
             onSelect={selection.toggle}
           />
         );

@@ -9,6 +9,7 @@ import { ClassNotices } from './ClassNotices';
 import { EmptyResult } from './EmptyResult';
 import { ObjectList } from './ObjectList';
 import { useFolds } from '../useFolds';
+import { useRowActions } from '../useRowActions';
 import type { Search } from '../useSearch';
 import type { Selection } from '../useSelection';
 
@@ -26,6 +27,7 @@ interface Props {
 export function ResultArea(props: Props): ReactNode {
   const { dataClass, view, result, search, selection, routes, onOpenSettings } = props;
   const folds = useFolds(view, search.text);
+  const actions = useRowActions(dataClass, result.groups, routes.openObject);
   const notices = <ClassNotices dataClass={dataClass} />;
   if (result.total.count === 0 && result.unfinishedSearch) return <Spinner />;
   if (result.total.count === 0) {
@@ -59,7 +61,7 @@ export function ResultArea(props: Props): ReactNode {
       search={search.text}
       folds={folds}
       selection={selection}
-      onOpen={routes.openObject}
+      actions={actions}
     >
       {notices}
     </ObjectList>

@@ -9,22 +9,32 @@ import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeNewerProperties } from '../../../services/describeRecords';
+import { describeNewerProperties, describeObject } from '../../../services/describeRecords';
+import { leadingDateOf } from '../../../services/entry';
 import { ConflictNotice, openHistory } from '../../history';
-import { titleOf } from '../objectForm';
+import { addingPath } from '../addingPath';
+import type { Neighbours } from '../useNeighbours';
 import { useObjectForm, type Subject } from '../useObjectForm';
 import { FieldList } from './FieldList';
+import { LinkingObjects } from './LinkingObjects';
+import { NeighbourButtons } from './NeighbourButtons';
 
-export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnother(): void }): ReactNode {
-  const { dataClass, objectId } = subject;
-  const { form, opening, restored, fields, isGone, isBusy, trackPick, submit, remove, leave } =
+interface Props extends Subject {
+  neighbours: Neighbours | undefined;
+  onAddAnother(): void;
+}
+
+export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): ReactNode {
+  const { dataClass, objectId, purpose, values } = subject;
+  const { form, openedClass, restored, fields, isGone, isBusy, isUnsaved, trackPick, submit, remove, leave } =
     useObjectForm(subject);
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const { toast } = useFeedback();
   const { t } = useTranslation();
   const classPath = `/class/${dataClass.id}` as const;
-  const title = titleOf(opening, useFormatter());
-  const newTitle = title ? t('objectEditor.copy', { title }) : t('objectEditor.newObject');
+  const { title } = describeObject(dataClass.properties, values, useFormatter(), t);
+  const place =
+    neighbours && t('objectEditor.place', { number: neighbours.position + 1, total: neighbours.count });
   const leftOut = describeNewerProperties(dataClass, t);
 
   function addAnother(): void {
@@ -32,27 +42,45 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
     onAddAnother();
   }
 
+  function afterSaving(goOn: () => void): void {
+    if (!isUnsaved) return goOn();
+    submit(() => {
+      toast({ message: t('objectEditor.saved') });
+      goOn();
+    });
+  }
+
+  const repeat = (): void => router.replace(addingPath(dataClass.id, { repeatOf: objectId }));
+
   const actions = (
     <>
       <IconButton
         isBare
         icon="copy-outline"
         label={t('objectEditor.duplicate')}
-        onPress={() => router.replace(`${classPath}/new-object?copyOf=${objectId}`)}
+        onPress={() => router.replace(addingPath(dataClass.id, { copyOf: objectId }))}
       />
       <IconButton icon="trash-outline" tone="error" label={t('objectEditor.delete')} onPress={remove} />
     </>
   );
+  const buttons = (
+    <ButtonRow>
+      {objectId ? null : (
+        <Button look="tonal" label={t('objectEditor.saveAndAdd')} onPress={() => submit(addAnother)} />
+      )}
+      {objectId && !isGone && leadingDateOf(dataClass.properties) ? (
+        <Button look="tonal" label={t('objectEditor.repeat')} onPress={() => afterSaving(repeat)} />
+      ) : null}
+      <Button label={t('common.save')} isBusy={isBusy} onPress={() => submit(leave)} />
+    </ButtonRow>
+  );
   // The notice goes into the footer, where it cannot push the field that is being typed in out of sight.
   const footer = (
     <>
-      {isGone ? <Notice kind="warning" message={t('objectEditor.isGone')} /> : null}
-      <ButtonRow>
-        {objectId ? null : (
-          <Button look="plain" label={t('objectEditor.saveAndAdd')} onPress={() => submit(addAnother)} />
-        )}
-        <Button label={t('common.save')} isBusy={isBusy} onPress={() => submit(leave)} />
-      </ButtonRow>
+      {isGone && canWrite ? <Notice kind="warning" message={t('objectEditor.isGone')} /> : null}
+      <NeighbourButtons neighbours={neighbours} onStep={afterSaving}>
+        {canWrite ? buttons : <Notice message={t('common.refusals.lapsed')} />}
+      </NeighbourButtons>
     </>
   );
 
@@ -62,26 +90,28 @@ export function ObjectEditor({ onAddAnother, ...subject }: Subject & { onAddAnot
         <TopBar
           exit="close"
           parent={classPath}
-          title={objectId ? (title ?? t('objectEditor.untitled')) : newTitle}
-          subtitle={dataClass.name}
+          title={t(`objectEditor.titles.${purpose}`, { title })}
+          subtitle={place ? `${place} · ${dataClass.name}` : dataClass.name}
           actions={objectId && canWrite && !isGone ? actions : null}
         />
       }
-      footer={canWrite ? fields.length > 0 && footer : <Notice message={t('common.refusals.lapsed')} />}
+      footer={(fields.length > 0 || !canWrite) && footer}
     >
       {canWrite ? <ReplacingFeedNotice dataClass={dataClass} /> : null}
       {objectId ? <ConflictNotice classId={dataClass.id} objectId={objectId} /> : null}
       <FieldList
         form={form}
         fields={fields}
-        objects={dataClass.objects}
-        startsFocused={!objectId && !title && !restored}
+        openedClass={openedClass}
+        purpose={purpose}
+        wasRestored={restored !== undefined}
         isReadOnly={!canWrite}
         onPicking={trackPick}
         interruptedId={restored?.pickingId}
         onDone={() => submit(leave)}
       />
       <UpdateNotice message={leftOut} />
+      {objectId && !isGone ? <LinkingObjects classId={dataClass.id} objectId={objectId} /> : null}
       {objectId ? (
         <Button
           look="plain"

@@ -1,96 +1,99 @@
-import { holdsStrings, isBasic, isMediaKind, PLAIN, type DataObject } from '@rowlark/core';
+import { holdsNumbers, isComparable, rulesOf, valueKindOf, type DataObject, type Value } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Suggestions, useDrafts, ValueField } from '../../../components/fields';
-import { MediaField } from '../../../components/media';
+import { useDrafts, ValueField } from '../../../components/fields';
 import { Card, Field, Text } from '../../../components/ui';
-import { isChanged, type FormField, type ObjectForm } from '../objectForm';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { isChanged, wasRetyped, type FormField, type ObjectForm } from '../objectForm';
 
 interface Props {
   control: Control<ObjectForm>;
   field: FormField;
+  /** As the form was opened with them, so that a sync renders no field again. */
+  objects: readonly DataObject[];
+  /** What a log's latest entry holds here. */
+  last: Value;
   autoFocus: boolean;
+  isNew: boolean;
+  isIdle: boolean;
   isLast: boolean;
   isReadOnly: boolean;
+  wasPicking: boolean;
   onFocus(id: string): void;
   onPicking(id: string, pick: Promise<boolean>): void;
-  wasPicking: boolean;
-  /** Given to the field in use alone, so that a sync renders none of the others again. */
-  active: { objects: readonly DataObject[]; goOn(): void } | undefined;
+  onChosen?(id: string): void;
+  onReturnKey?(): void;
 }
 
 export const PropertyField = memo(function PropertyField(props: Props): ReactNode {
-  const { control, field, autoFocus, isLast, isReadOnly, onFocus, onPicking, wasPicking, active } = props;
-  const { id, name, type, openedType, storedType } = field;
+  const { control, field, objects, last, autoFocus, isNew, isIdle, isLast, isReadOnly, wasPicking } = props;
+  const { id, name, stored, edited, initial } = field;
   const drafts = useDrafts();
+  const formatter = useFormatter();
   const { t } = useTranslation();
-  const typeNow = { type: t(`common.types.${storedType ?? type}`) };
+  const typeNow = { type: t(`common.types.${valueKindOf(stored ?? edited)}`) };
+  // A blank tick is an answer too.
+  const isRequired =
+    Boolean(stored?.required) &&
+    edited === stored &&
+    rulesOf(edited).keysAt(0, formatter).blankKey === undefined;
 
   function validate(text: string | undefined): string | undefined {
-    if (!isChanged(field, text) || text === '') return undefined;
-    if (storedType && storedType !== type) return t('objectEditor.noLongerFits', typeNow);
-    return isMediaKind(type) ? undefined : drafts.errorOf(PLAIN[type], text);
-  }
-
-  function describeChange(): string | undefined {
-    if (!storedType) return t('objectEditor.propertyDeleted');
-    return storedType === openedType ? undefined : t('objectEditor.propertyRetyped', typeNow);
+    if (drafts.read(edited, text ?? initial) === null)
+      return isRequired ? t('objectEditor.isRequired') : undefined;
+    if (!isChanged(field, text)) return undefined;
+    return stored && stored !== edited
+      ? t('objectEditor.noLongerFits', typeNow)
+      : drafts.errorOf(edited, text);
   }
 
   const {
-    field: { value = field.initial, onChange, ref },
+    field: { value: entered, onChange, ref },
     fieldState: { error },
   } = useController({ control, name: `entered.${id}`, rules: { validate } });
+  const value = entered ?? initial;
 
-  if (isMediaKind(type)) {
-    return (
-      <MediaField
-        kind={type}
-        label={name}
-        value={value || null}
-        onChange={(key) => onChange(key ?? '')}
-        onPicking={(pick) => onPicking(id, pick)}
-        wasInterrupted={wasPicking}
-        isReadOnly={isReadOnly}
-        error={error?.message}
-      />
-    );
+  function hint(): string | undefined {
+    if (!stored) return t('objectEditor.propertyDeleted');
+    if (wasRetyped(field)) return t('objectEditor.propertyRetyped', typeNow);
+    const lastText = last !== null && t('objectEditor.last', { value: formatter.value(edited, last) });
+    return [isRequired && t('objectEditor.required'), lastText].filter(Boolean).join(' · ');
   }
-  if (isReadOnly) {
+
+  if (isReadOnly && isComparable(edited)) {
+    const shown = formatter.value(edited, drafts.read(edited, value) ?? null) || value;
     return (
       <Card>
         <Field label={name}>
-          <Text selectable tone={value ? 'text' : 'muted'}>
-            {value || t('objectEditor.noValue')}
+          <Text selectable tone={shown ? 'text' : 'muted'}>
+            {shown || t('objectEditor.noValue')}
           </Text>
         </Field>
       </Card>
     );
   }
-  const returnKey = {
-    returnKeyType: isLast ? 'done' : 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: active?.goOn,
-  } as const;
   return (
-    <View>
-      <ValueField
-        {...(isBasic(field) ? returnKey : undefined)}
-        ref={ref}
-        property={PLAIN[type]}
-        label={name}
-        value={value}
-        autoFocus={autoFocus}
-        onChange={onChange}
-        onFocus={() => onFocus(id)}
-        hint={describeChange()}
-        error={error?.message}
-      />
-      {active && holdsStrings(field) ? (
-        <Suggestions objects={active.objects} propertyId={id} typed={value} onPick={onChange} />
-      ) : null}
-    </View>
+    <ValueField
+      opensLinks
+      ref={ref}
+      property={edited}
+      objects={objects}
+      label={name}
+      value={value}
+      hint={hint()}
+      error={error?.message}
+      isIdle={isIdle}
+      autoFocus={autoFocus}
+      // A number that was filled in for the user gives way to the first digit.
+      selectTextOnFocus={isNew && holdsNumbers(edited) && initial !== '' && entered === undefined}
+      returnKeyType={isLast ? 'done' : 'next'}
+      submitBehavior="submit"
+      onSubmitEditing={props.onReturnKey}
+      onChange={onChange}
+      onFocus={() => props.onFocus(id)}
+      onChosen={() => props.onChosen?.(id)}
+      media={{ isReadOnly, wasInterrupted: wasPicking, onPicking: (pick) => props.onPicking(id, pick) }}
+    />
   );
 });

@@ -1,9 +1,9 @@
-import { filterSchema, LIMITS, type DataObject, type Filter } from '@rowlark/core';
+import { LIMITS, rulesOf, type DataObject, type Filter } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Field, IconButton, Select, Text } from '../../../components/ui';
-import type { Column, Condition } from '../../../services/views';
+import { Button, Field, IconButton, Select, Text, type SelectChoice } from '../../../components/ui';
+import { OPERATORS, wordedFor, type Column, type Condition } from '../../../services/views';
 import { OperandField } from './OperandField';
 
 interface Props {
@@ -16,10 +16,16 @@ interface Props {
 export function FilterList({ column, conditions, objects, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { filters } = column.slot;
-  const operators = filterSchema.shape.op.options.map((value) => ({
-    value,
-    label: t(`viewSettings.filters.operators.${value}`),
-  }));
+  const { operators, usualOperator, isCoded } = rulesOf(column.property);
+  // The API may have set an operator that is not offered.
+  const choicesWith = (chosen: Filter['op']): SelectChoice<Filter['op']>[] =>
+    [...new Set([...operators, chosen])].map((value) => ({
+      value,
+      label: t(`viewSettings.filters.operators.${value}`, { ...wordedFor(column.property) }),
+    }));
+  // An object's id is no part of a title, and the other way round.
+  const keepsOperand = (from: Filter['op'], to: Filter['op']): boolean =>
+    !isCoded || OPERATORS[from].isTextual === OPERATORS[to].isTextual;
   return (
     <Field label={t('viewSettings.filters.title')}>
       {conditions.map((condition, position) => {
@@ -37,9 +43,11 @@ export function FilterList({ column, conditions, objects, onChange }: Props): Re
               <Select
                 hidesLabel
                 label={t('viewSettings.filters.operator', { number })}
-                choices={operators}
+                choices={choicesWith(condition.filter.op)}
                 value={condition.filter.op}
-                onChange={(op) => change({ op })}
+                onChange={(op) =>
+                  change(keepsOperand(condition.filter.op, op) ? { op } : { op, operand: '' })
+                }
                 style={styles.fill}
               />
               <IconButton
@@ -63,9 +71,7 @@ export function FilterList({ column, conditions, objects, onChange }: Props): Re
           look="plain"
           icon="add"
           label={t('viewSettings.filters.add')}
-          onPress={() =>
-            onChange([...filters, { op: column.family === 'text' ? 'contains' : 'gt', operand: '' }])
-          }
+          onPress={() => onChange([...filters, { op: usualOperator, operand: '' }])}
           style={styles.add}
         />
       ) : null}

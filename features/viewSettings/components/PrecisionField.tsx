@@ -13,7 +13,7 @@ import { Field, IconButton, RadioChips, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import type { Column } from '../../../services/views';
 import { CORNERS } from '../../../theme';
-import { exampleKey } from '../examples';
+import { exampleAverage, exampleKey } from '../examples';
 
 interface Props {
   column: Column;
@@ -27,11 +27,9 @@ export function PrecisionField({ column, objects, onChange }: Props): ReactNode 
   if (rulesOf(column.property).usualPrecision === null) return null;
   const { precision } = column.slot;
   const label = t('viewSettings.precision.title');
-  const example = column.format(exampleKey(column, objects));
-  const hint = t(
-    `viewSettings.precision.${rulesOf(column.property).isWhole ? 'averageExample' : 'example'}`,
-    { example },
-  );
+  const hint = rulesOf(column.property).isWhole
+    ? t('viewSettings.precision.averageExample', { example: exampleAverage(column) })
+    : t('viewSettings.precision.example', { example: column.format(exampleKey(column, objects)) });
 
   if (column.family === 'date') {
     return (

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '../../../components/ui';
 import { useAccent } from '../../../hooks/useAccent';
 import { useIsCramped } from '../../../hooks/useIsCramped';
-import type { Column } from '../../../services/views';
+import { wordedFor, type Column } from '../../../services/views';
 import { CORNERS } from '../../../theme';
 
 interface Props {
@@ -18,12 +18,13 @@ interface Props {
 }
 
 /** The slot's direction, and on a second line its filters and aggregation. */
-function summaryOf({ family, slot: { sort, filters, aggregation } }: Column, t: TFunction): string {
+function summaryOf({ property, family, slot: { sort, filters, aggregation } }: Column, t: TFunction): string {
+  const wording = { ...wordedFor(property) };
   const extras = [
     filters.length > 0 && t('viewSettings.filterCount', { count: filters.length }),
-    aggregation && t(`viewSettings.aggregation.${aggregation}`),
+    aggregation && t(`viewSettings.aggregation.${aggregation}`, wording),
   ];
-  const direction = family !== 'media' && t(`viewSettings.sort.${family}.${sort}`);
+  const direction = family !== 'media' && t(`viewSettings.sort.${family}.${sort}`, wording);
   return [direction, extras.filter(Boolean).join(' · ')].filter(Boolean).join('\n');
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorSwatches, Field, PillTabs, RadioChips, Select } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
-import { assignSlot, type Column, type Condition } from '../../../services/views';
+import { assignSlot, wordedFor, type Column, type Condition } from '../../../services/views';
 import { FilterList } from './FilterList';
 import { PrecisionField } from './PrecisionField';
 
@@ -24,7 +24,9 @@ function AggregationField({ column, onChange }: { column: Column } & Pick<Props,
         label={t('viewSettings.aggregation.title')}
         choices={[null, ...rulesOf(column.property).aggregations].map((value) => ({
           value,
-          label: t(value ? `viewSettings.aggregation.${value}` : 'viewSettings.none'),
+          label: t(value ? `viewSettings.aggregation.${value}` : 'viewSettings.none', {
+            ...wordedFor(column.property),
+          }),
         }))}
         value={column.slot.aggregation}
         onChange={(aggregation) => onChange({ aggregation })}

@@ -1,0 +1,43 @@
+import type { DataObject, Key } from '@rowlark/core';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useListHandover } from '../../context/openingList';
+import { isRepetitive } from '../../services/entry';
+import type { ClassData } from '../../services/store/snapshot';
+import type { Group, Row } from '../../services/views';
+import { useAdding } from '../objectEditor';
+import { listAround } from './listModel';
+import { useValueChange, type ChangeValue } from './useValueChange';
+
+export interface RowActions {
+  open(row: Row, groupKey: Key | null): void;
+  changeValue: ChangeValue;
+  /** Only in a log whose entries come again and again. */
+  repeat: ((entry: DataObject) => void) | undefined;
+}
+
+/** It keeps its identity when the groups change, so that rows which did not change are not rendered again. */
+export function useRowActions(
+  { properties }: ClassData,
+  groups: readonly Group[],
+  openObject: (objectId: string) => void,
+): RowActions {
+  const handOver = useListHandover();
+  const changeValue = useValueChange();
+  const add = useAdding();
+  const offersRepeat = isRepetitive(properties);
+  const shown = useRef(groups);
+  useLayoutEffect(() => {
+    shown.current = groups;
+  }, [groups]);
+  return useMemo(
+    () => ({
+      open(row, groupKey) {
+        handOver(listAround(shown.current, groupKey, row));
+        openObject(row.object.id);
+      },
+      changeValue,
+      repeat: offersRepeat ? ({ classId, id }) => add(classId, { repeatOf: id }) : undefined,
+    }),
+    [add, changeValue, handOver, offersRepeat, openObject],
+  );
+}
