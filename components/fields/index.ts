@@ -3,7 +3,6 @@ export { TextCell } from './cells/TextCell';
 export type { Drafts } from './drafts';
 export { ObjectPicker } from './editors/ObjectPicker';
 export { SearchDialog } from './editors/SearchDialog';
-export { Suggestions } from './editors/Suggestions';
 export { fieldKindOf } from './fieldKinds';
 export { optionColorOf } from './optionColors';
 export type { CellProps, DraftFieldProps } from './props';

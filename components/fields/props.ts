@@ -19,10 +19,10 @@ export interface EditorSetting {
   objects?: readonly DataObject[];
   /** Another field of the form is in use, so this one puts its suggestions and its sign key away. */
   isIdle?: boolean;
-  /** The value is only compared with, so nothing is added or opened for it, and a blank differs from "no". */
+  /** The value is only compared with, so nothing is added or opened for it. */
   isOperand?: boolean;
-  /** A link's object can be opened from here. Under a dialog or a sheet it would open unseen. */
-  opensLinks?: boolean;
+  /** In an object's own form a link can be opened, and a blank tick is a no. Elsewhere it is no answer yet. */
+  isInObjectForm?: boolean;
   /** One tap has entered the whole value, so a form can move on. */
   onChosen?(): void;
   media?: Pick<MediaFieldProps, 'onPicking' | 'wasInterrupted' | 'isReadOnly'>;

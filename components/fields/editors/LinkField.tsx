@@ -22,7 +22,7 @@ export function LinkField({
   property,
   objects,
   isOperand,
-  opensLinks,
+  isInObjectForm,
   onChosen,
   field,
 }: EditorProps): ReactNode {
@@ -82,7 +82,7 @@ export function LinkField({
             onPress={() => onChange('')}
           />
         ) : null}
-        {target && opensLinks ? (
+        {target && isInObjectForm ? (
           <IconButton
             isBare
             icon="arrow-forward-circle-outline"

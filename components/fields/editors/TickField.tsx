@@ -5,12 +5,16 @@ import type { EditorProps } from '../props';
 import { useDrafts } from '../useDrafts';
 import { ChosenField } from './ChosenField';
 
-export function TickField({ property, isOperand, field }: EditorProps): ReactNode {
+export function TickField({ property, isInObjectForm, field }: EditorProps): ReactNode {
   const drafts = useDrafts();
   const formatter = useFormatter();
   const value = drafts.read(property, field.value);
   const enter = (tick: number): void => field.onChange(drafts.write(property, tick));
-  return isOperand ? (
+  return isInObjectForm ? (
+    <ChosenField field={{ ...field, hidesLabel: true }}>
+      <SwitchRow label={field.label} value={Boolean(value)} onChange={(isOn) => enter(Number(isOn))} />
+    </ChosenField>
+  ) : (
     <ChosenField field={field}>
       <RadioChips
         label={field.label}
@@ -18,10 +22,6 @@ export function TickField({ property, isOperand, field }: EditorProps): ReactNod
         value={typeof value === 'number' ? value : undefined}
         onChange={enter}
       />
-    </ChosenField>
-  ) : (
-    <ChosenField field={{ ...field, hidesLabel: true }}>
-      <SwitchRow label={field.label} value={Boolean(value)} onChange={(isOn) => enter(Number(isOn))} />
     </ChosenField>
   );
 }

@@ -1,8 +1,8 @@
-import { holdsStrings, isMediaKind, LIMITS, valueKindOf, type Property, type Value } from '@rowlark/core';
+import { isMediaKind, LIMITS, valueKindOf, type Property, type Value } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Suggestions, useDrafts, ValueField } from '../../../components/fields';
+import { useDrafts, ValueField } from '../../../components/fields';
 import { Button, Dialog, Notice, Select, Text } from '../../../components/ui';
 import type { ShowFailure } from '../../../context/save';
 import type { ClassData } from '../../../services/store/snapshot';
@@ -110,6 +110,7 @@ export function BulkEditDialog({
         {typed ? (
           <ValueField
             property={typed}
+            objects={objects}
             label={t('classView.bulkEdit.value')}
             error={error}
             value={draft}
@@ -120,9 +121,6 @@ export function BulkEditDialog({
           <Text variant="caption" tone="muted">
             {t('classView.bulkEdit.mediaClears')}
           </Text>
-        ) : null}
-        {property && holdsStrings(property) ? (
-          <Suggestions objects={objects} propertyId={property.id} typed={draft} onPick={changeDraft} />
         ) : null}
       </ScrollView>
       {failure ? <Notice kind="error" message={failure} /> : null}

@@ -1,4 +1,4 @@
-import { PLAIN, type Key } from '@rowlark/core';
+import { isCalculated, PLAIN, type Key } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +34,8 @@ interface Props {
 }
 
 const isThumbnail = ({ family }: Column): boolean => family === 'media';
-const hasControl = ({ property }: Column): boolean => Boolean(fieldKindOf(property).Control);
+const hasControl = ({ property }: Column): boolean =>
+  Boolean(fieldKindOf(property).Control) && !isCalculated(property);
 
 const cell = (figure: Figure | undefined, style?: CellProps['style']): ReactNode =>
   figure && <FigureCell key={figure.column.index} figure={figure} style={style} />;

@@ -75,7 +75,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   }
   return (
     <ValueField
-      opensLinks
+      isInObjectForm
       ref={ref}
       property={edited}
       objects={objects}
