@@ -6,7 +6,7 @@ import { classIdSchema, createShortId, idSchema, propertyIdSchema } from '../ids
 import { LIMITS } from '../limits';
 import { nameUpTo, textUpTo } from '../text';
 import { formatSchema, valueKindOf, type Format, type ValueType } from '../values/formats';
-import { holdsStrings, isBasic, linkedClassIdOf } from '../values/kinds';
+import { holdsDates, holdsStrings, isBasic, isComparable, linkedClassIdOf, rulesOf } from '../values/kinds';
 import { propertyTypeSchema } from '../values/value';
 import { byCreation, settingBaseSchema } from './base';
 
@@ -96,6 +96,16 @@ const withoutCalculated = memoize(
   (properties: readonly Pick<Property, 'formula'>[]) => properties.filter((one) => !isCalculated(one)),
   new WeakMap(),
 );
+
+/** A property's default in its stored form. Undefined if it has none, or one that it cannot hold. */
+export function suitedDefault(property: ValueType & Pick<Property, 'default'>): PropertyDefault | undefined {
+  const given = property.default ?? undefined;
+  if (!given || given.kind === 'none') return given;
+  if (!isComparable(property)) return undefined;
+  if (given.kind !== 'value') return given.kind === 'last' || holdsDates(property) ? given : undefined;
+  const value = rulesOf(property).check(given.value) ?? undefined;
+  return value === undefined ? undefined : { kind: 'value', value };
+}
 
 export function canBeTitle(property: ValueType): boolean {
   return isBasic(property) && !linkedClassIdOf(property);

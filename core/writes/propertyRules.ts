@@ -11,6 +11,7 @@ import { FORMAT_TYPES, formatSuitsType, type ValueType } from '../values/formats
 import { isBasic } from '../values/kinds';
 import { NEUTRAL_NOTATION } from '../values/notation';
 import type { AccountState } from './account';
+import { defaultAfter, findSettingFault } from './propertyChecks';
 import {
   admitEach,
   checkedPatch,
@@ -97,7 +98,12 @@ export const propertyRules: WriteRules<'properties'> = {
         reason: 'invalid',
         detail: "retypes: Must start from the property's first type.",
       };
-    return checkedPatch('properties', suitedPropertySchema, stored, wanted);
+    // What sync brings has a stamp, and was checked when it was saved. Another device's change must not undo that.
+    const fresh = edit.changeId === undefined ? suitedPropertySchema.safeParse(wanted).data : undefined;
+    const detail = fresh && findSettingFault(edit, stored, fresh, account);
+    if (detail) return { id: base.id, reason: 'invalid', detail };
+    const settled = { ...wanted, ...(fresh && defaultAfter(edit, stored, fresh)) };
+    return checkedPatch('properties', suitedPropertySchema, stored, settled);
   },
 
   admit(writes, account) {

@@ -4,6 +4,7 @@ import {
   groupBy,
   idSchema,
   isSubscribed,
+  linkedClassIdOf,
   type AccountState,
   type ClassUsage,
   type IdentifiedEdit,
@@ -11,6 +12,7 @@ import {
   type RecordKind,
   type RecordOf,
   type UserProfile,
+  type ValueType,
 } from '@rowlark/core';
 import type { Queryable } from '../database/pool';
 import { selectPartialObjects } from '../objects/queries';
@@ -50,6 +52,10 @@ async function loadTargets(
   return selectPartialObjects(db, ownerId, ids, namedPropertyIds(edits));
 }
 
+function linkedClassIds(edits: readonly IdentifiedEdit<RecordKind>[]): string[] {
+  return edits.flatMap((edit) => linkedClassIdOf(edit as ValueType) ?? []);
+}
+
 function byId(records: RecordOf[]): Map<string, RecordOf> {
   return new Map(records.map((record) => [record.id, record]));
 }
@@ -72,7 +78,7 @@ export async function loadAccountState<K extends RecordKind>(
   const classIds = [...new Set([...targets.map(classIdOf), ...edits.map(({ classId }) => classId)])];
   const { rows: classes } = await db.query<RecordOf>(
     `SELECT ${TABLES.classes.fieldsWith({ importPlans: "'[]'::json" })} FROM classes WHERE owner_id = $1 AND id = ANY($2)`,
-    [ownerId, classIds],
+    [ownerId, kind === 'properties' ? [...classIds, ...linkedClassIds(edits)] : classIds],
   );
   const needsProperties = kind === 'objects' || kind === 'properties';
   const properties = groupBy(
