@@ -34,6 +34,8 @@ export const backup = {
     opening: 'Reading the backup',
     madeAt: 'Made {{date}}',
     classes: 'Classes to add',
+    looseLinks_one: '{{names}} links to a class that is left out, so it comes back as a string of titles.',
+    looseLinks_other: '{{names}} link to classes that are left out, so they come back as strings of titles.',
     withoutMedia_one:
       '{{count, number}} picture or movie is not in this backup. If it came from an address, it is downloaded again.',
     withoutMedia_other:

@@ -1,7 +1,9 @@
 import {
   dataClassSchema,
   feedSchema,
+  formatSuitsType,
   httpUrlSchema,
+  idSchema,
   instantSchema,
   LIMITS,
   mediaKeySchema,
@@ -16,7 +18,7 @@ import { z } from 'zod';
 export const MANIFEST_PATH = 'rowlark-backup.json';
 
 /** Raise it with any change that an older app would misread, and keep reading every earlier version. */
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 const BOOKKEEPING = {
   id: true,
@@ -36,11 +38,27 @@ const backedUpFeedSchema = z.object({
   options: feedSchema.shape.options.omit({ runId: true }).partial(),
 });
 
+const backedUpPropertySchema = z
+  .object(
+    propertySchema.pick({
+      id: true,
+      name: true,
+      type: true,
+      format: true,
+      default: true,
+      required: true,
+      isTitle: true,
+    }).shape,
+  )
+  .refine(formatSuitsType, { path: ['format'] });
+
 // Parsing drops the fields that a schema does not name, which is also how records become a backup's settings.
 export const backedUpClassSchema = z.object({
+  /** Version 1 has none. */
+  id: dataClassSchema.shape.id.optional(),
   ...dataClassSchema.pick({ name: true, icon: true, color: true, importPlans: true }).shape,
   properties: z
-    .array(z.object(propertySchema.pick({ id: true, name: true, type: true }).shape))
+    .array(backedUpPropertySchema)
     .max(LIMITS.propertiesPerClass)
     .refine(
       (properties) => new Set(properties.map(({ id }) => id)).size === properties.length,
@@ -49,6 +67,8 @@ export const backedUpClassSchema = z.object({
   views: z.array(backedUpViewSchema).max(VIEW_INDEXES.length),
   feed: backedUpFeedSchema.optional(),
   objectCount: z.int().min(0),
+  /** Of the objects in Recently deleted that links lead to. */
+  deletedCount: z.int().min(0).max(LIMITS.recentlyDeletedObjects).default(0),
   objectsFile: z.string(),
 });
 
@@ -70,12 +90,17 @@ export const manifestSchema = manifestHeadSchema.extend({
 });
 
 /** One line of a class's objects file. */
-export const backedUpObjectSchema = z.object(
-  storedObjectSchema.pick({ createdAt: true, values: true, origin: true }).shape,
-);
+export const backedUpObjectSchema = z.object({
+  id: idSchema.optional(),
+  presence: z.literal('deleted').optional(),
+  ...storedObjectSchema.pick({ createdAt: true, values: true, origin: true }).shape,
+  /** Of the objects that it links to, by their ids. */
+  titles: z.record(idSchema, z.string()).optional(),
+});
 
 export type Manifest = z.infer<typeof manifestSchema>;
 export type BackedUpClass = z.infer<typeof backedUpClassSchema>;
+export type BackedUpProperty = z.infer<typeof backedUpPropertySchema>;
 export type BackedUpObject = z.infer<typeof backedUpObjectSchema>;
 
 export class BackupError extends Error {

@@ -1,5 +1,5 @@
 export { BackupError, type BackedUpClass } from './format';
 export { usedMedia } from './mediaFiles';
 export { openBackup, type Backup } from './openBackup';
-export { findMisfit, restoreBackup } from './restoreBackup';
+export { findLooseLinks, findMisfit, restoreBackup } from './restoreBackup';
 export { writeBackup } from './writeBackup';

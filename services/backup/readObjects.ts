@@ -21,11 +21,12 @@ function readValues(given: Values, properties: PropertyMap): Values | undefined 
 /** A class's objects with every value checked, and keyed by its new property. */
 export async function readObjects(
   chunks: AsyncIterable<Uint8Array>,
-  { objectsFile, objectCount }: BackedUpClass,
+  { objectsFile, objectCount, deletedCount }: BackedUpClass,
   properties: PropertyMap,
 ): Promise<BackedUpObject[]> {
   const objects: BackedUpObject[] = [];
   const restoreOrigin = createOriginRestorer(properties);
+  const awaited = { live: objectCount, deleted: deletedCount };
   let lineNumber = 0;
 
   function take(line: string): void {
@@ -33,8 +34,8 @@ export async function readObjects(
     if (line.trim() === '') return;
     const object = backedUpObjectSchema.safeParse(parseJson(line, place)).data;
     const values = object && readValues(object.values, properties);
-    if (!values || objects.length === objectCount) throw new BackupError('damaged', place);
-    objects.push({ createdAt: object.createdAt, values, origin: restoreOrigin(object) });
+    if (!values || awaited[object.presence ?? 'live']-- === 0) throw new BackupError('damaged', place);
+    objects.push({ ...object, values, origin: restoreOrigin(object) });
   }
 
   let unfinished = '';
@@ -48,6 +49,6 @@ export async function readObjects(
     if (unfinished.length > (properties.size + 1) * LONGEST_CELL) throw new BackupError('overblown');
   }
   if (unfinished !== '') take(unfinished);
-  if (objects.length < objectCount) throw new BackupError('damaged', objectsFile);
+  if (awaited.live + awaited.deleted > 0) throw new BackupError('damaged', objectsFile);
   return objects;
 }

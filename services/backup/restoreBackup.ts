@@ -1,38 +1,27 @@
 import {
-  createIdSequence,
-  createShortId,
-  FEED_DEFAULTS,
   LIMITS,
-  mapPropertyIds,
+  linkedClassIdOf,
   mediaKeyForUrl,
   nameKey,
   sumOf,
   uniqueName,
-  type Edit,
   type MediaSource,
 } from '@rowlark/core';
 import type { AccountMedia } from '../media/accountMedia';
 import type { SliceOptions } from '../steps';
 import type { Change } from '../store/save';
 import type { AccountSnapshot } from '../store/snapshot';
-import type { BackedUpClass, BackedUpObject } from './format';
+import type { BackedUpClass } from './format';
 import { mediaCellsOf } from './mediaFiles';
 import type { Backup } from './openBackup';
 import { trackProgress } from './progress';
-import { readObjects } from './readObjects';
+import { readClass, settleProperties, type NewClass } from './restoreClass';
+import { assignRestoredIds } from './restoredIds';
 
 interface RestoreTarget<Result> {
-  classNames: readonly string[];
+  classes: readonly { id: string; name: string }[];
   media: Pick<AccountMedia, 'add' | 'discard'>;
   save(change: Change): Promise<Result>;
-}
-
-interface NewClass {
-  dataClass: Edit<'classes'>;
-  properties: BackedUpClass['properties'];
-  views: Edit<'views'>[];
-  feeds: Edit<'feeds'>[];
-  objects: BackedUpObject[];
 }
 
 /** Why the account cannot take these classes whole. */
@@ -48,31 +37,16 @@ export function findMisfit(
   return count > room ? { reason: 'limit', count, room } : undefined;
 }
 
-async function readClass(
-  backedUp: BackedUpClass,
-  classId: string,
-  lines: AsyncIterable<Uint8Array>,
-): Promise<NewClass> {
-  const properties = new Map(
-    backedUp.properties.map((property, order) => [
-      property.id,
-      { ...property, id: createShortId(), classId, order },
-    ]),
-  );
-  const { name, icon, color, importPlans, views, feed } = mapPropertyIds(
-    backedUp,
-    (id) => properties.get(id)?.id ?? null,
-  );
-  const objects = await readObjects(lines, backedUp, properties);
-  return {
-    dataClass: { id: classId, name, icon, color, importPlans },
-    properties: [...properties.values()],
-    views: views.map((view) => ({ ...view, classId })),
-    feeds: feed
-      ? [{ ...feed, classId, state: 'stopped', options: { ...FEED_DEFAULTS.options, ...feed.options } }]
-      : [],
-    objects: objects.map((object) => ({ ...object, classId })),
-  };
+/** The links that would come back as strings, since their class is neither among `chosen` nor in the account. */
+export function findLooseLinks(
+  chosen: readonly BackedUpClass[],
+  classes: RestoreTarget<unknown>['classes'],
+): string[] {
+  const classIds = new Set([...chosen, ...classes].map(({ id }) => id));
+  return chosen
+    .flatMap(({ properties }) => properties.filter(linkedClassIdOf))
+    .filter((link) => !classIds.has(linkedClassIdOf(link)))
+    .map(({ name }) => name);
 }
 
 /** Adds the classes under new ids, in one save that comes only after every byte has been checked. */
@@ -89,14 +63,15 @@ export async function restoreBackup<Result>(
   const track = trackProgress(sumOf(paths, sizeOf), options);
   const readTracked = (path: string): AsyncIterable<Uint8Array> => track(read(path), sizeOf(path));
 
-  const takenNames = new Set(target.classNames.map(nameKey));
-  const nextClassId = createIdSequence();
+  const takenNames = new Set(target.classes.map(({ name }) => nameKey(name)));
   const classes: NewClass[] = [];
-  for (const backedUp of chosen) {
+  for (const [backedUp, ids] of assignRestoredIds(chosen)) {
     const name = uniqueName(backedUp.name, takenNames, LIMITS.classNameLength);
     takenNames.add(nameKey(name));
-    classes.push(await readClass({ ...backedUp, name }, nextClassId(), readTracked(backedUp.objectsFile)));
+    classes.push(await readClass({ ...backedUp, name }, ids, readTracked(backedUp.objectsFile)));
   }
+  const accountClassIds = new Set(target.classes.map(({ id }) => id));
+  for (const restored of classes) settleProperties(restored, accountClassIds);
 
   const cells = classes.flatMap(mediaCellsOf);
   const usedKeys = new Set(cells.map(({ key }) => key));

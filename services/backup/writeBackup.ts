@@ -1,15 +1,15 @@
-import { LIMITS, sumOf, type DataObject } from '@rowlark/core';
+import { LIMITS, sumOf } from '@rowlark/core';
 import { csvFile, fullSheet } from '../exporting';
 import { encodeInTurns } from '../files';
 import type { AccountMedia } from '../media/accountMedia';
 import type { SliceOptions } from '../steps';
 import type { ClassData } from '../store/snapshot';
 import { entriesOfFiles, type NewZipEntry } from '../zip/writeZip';
+import { objectLines, withLinkedDeletions } from './backedUpObjects';
 import { backedUpClassSchema, BACKUP_VERSION, BackupError, MANIFEST_PATH, type Manifest } from './format';
 import { withExtension, type UsedMedia } from './mediaFiles';
 import { trackProgress } from './progress';
 
-const PART_CHARACTERS = 64 * 1024;
 // Only the progress bar goes by this.
 const TYPICAL_CELL_BYTES = 20;
 
@@ -19,17 +19,6 @@ interface BackupContent {
   /** Without it, the archive lists pictures and movies but holds none. */
   mediaSource?: Pick<AccountMedia, 'read'>;
   now: number;
-}
-
-function* objectLines(objects: readonly DataObject[]): Generator<string> {
-  let part = '';
-  for (const { createdAt, values, origin } of objects) {
-    part += `${JSON.stringify({ createdAt, values, origin: origin ?? undefined })}\n`;
-    if (part.length < PART_CHARACTERS) continue;
-    yield part;
-    part = '';
-  }
-  yield part;
 }
 
 /** Hands objects on until, all classes together, they pass what a restore would take. */
@@ -64,6 +53,7 @@ function manifestOf(
       backedUpClassSchema.parse({
         ...dataClass,
         objectCount: dataClass.objects.length,
+        deletedCount: dataClass.deletedObjects.length,
         objectsFile: objectsFileOf(index),
       }),
     ),
@@ -81,7 +71,8 @@ export function writeBackup(
   backup: BackupContent,
   options: SliceOptions = {},
 ): { entries: AsyncIterable<NewZipEntry>; mediaFiles: ReadonlyMap<string, string> } {
-  const { classes, mediaSource } = backup;
+  const { mediaSource } = backup;
+  const classes = withLinkedDeletions(backup.classes);
   const wanted = mediaSource ? backup.media : [];
   const mediaFiles = new Map<string, string>();
   const limited = limitToRestorable();
@@ -113,13 +104,13 @@ export function writeBackup(
     for (const [index, dataClass] of classes.entries()) {
       const lines = {
         path: objectsFileOf(index),
-        content: limited(encodeInTurns(objectLines(dataClass.objects))),
+        content: limited(encodeInTurns(objectLines(dataClass))),
       };
       for (const { path, content } of [lines, tables[index] as NewZipEntry])
         yield { path, content: track(content, expectedBytesOf(dataClass)) };
     }
 
-    const manifest = JSON.stringify(manifestOf(backup, mediaFiles), null, 2);
+    const manifest = JSON.stringify(manifestOf({ ...backup, classes }, mediaFiles), null, 2);
     yield { path: MANIFEST_PATH, content: track(encodeInTurns([manifest]), 0) };
   }
 

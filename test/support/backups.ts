@@ -9,8 +9,12 @@ import type { SliceOptions } from '../../services/steps';
 import { zipFile } from '../../services/zip/writeZip';
 import { openLocalStore } from './localStore';
 
-/** Written by the first release. It is never made again, since users hold files like it. */
-export const VERSION_1_BACKUP = readFileSync(path.join(__dirname, '../fixtures/backup-v1.zip'));
+/** A backup as its version's first release wrote it. None is ever made again, since users hold files like it. */
+export function sampleBackup(version: number) {
+  return readFileSync(path.join(__dirname, `../fixtures/backup-v${version}.zip`));
+}
+
+export const VERSION_1_BACKUP = sampleBackup(1);
 
 export function inMemory(bytes: Uint8Array): FileBytes {
   return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
@@ -26,6 +30,9 @@ export function repacked(archive: Uint8Array, change: (files: Record<string, Uin
 export function withText(archive: Uint8Array, file: string, from: string | RegExp, to: string) {
   return repacked(archive, (files) => (files[file] = strToU8(strFromU8(files[file]).replace(from, to))));
 }
+
+const named = <C extends { name: string }>(classes: readonly C[], only?: string) =>
+  classes.filter(({ name }) => name === (only ?? name));
 
 /** An account's store on real SQLite, with its pictures and movies in `files`. */
 export async function createKeeper(tier: Tier = 't9999') {
@@ -47,16 +54,16 @@ export async function createKeeper(tier: Tier = 't9999') {
   return {
     store,
     files,
-    backUp(options?: SliceOptions) {
-      const { classes, assets } = store.snapshot();
+    backUp(options?: SliceOptions & { only?: string }) {
+      const { assets } = store.snapshot();
+      const classes = named(store.snapshot().classes, options?.only);
       const content = { classes, media: usedMedia(classes, assets), mediaSource: media, now: Date.now() };
       return buffer(zipFile('Backup', writeBackup(content, options).entries).content);
     },
-    async restore(archive: Uint8Array, options?: SliceOptions) {
+    async restore(archive: Uint8Array, options?: SliceOptions & { only?: string }) {
       const backup = await openBackup(inMemory(archive));
-      const classNames = store.snapshot().classes.map(({ name }) => name);
-      const target = { classNames, media, save: store.save.bind(store) };
-      return restoreBackup(backup, backup.manifest.classes, target, options);
+      const target = { classes: store.snapshot().classes, media, save: store.save.bind(store) };
+      return restoreBackup(backup, named(backup.manifest.classes, options?.only), target, options);
     },
   };
 }

@@ -10,7 +10,13 @@ import { useSnapshot } from '../../../context/account';
 import { useMediaFiles } from '../../../context/media';
 import { useSave } from '../../../context/save';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { findMisfit, restoreBackup, type BackedUpClass, type Backup } from '../../../services/backup';
+import {
+  findLooseLinks,
+  findMisfit,
+  restoreBackup,
+  type BackedUpClass,
+  type Backup,
+} from '../../../services/backup';
 import { useJob } from '../useJob';
 import { JobFooter } from './JobFooter';
 import { RefusalNotice } from './RefusalNotice';
@@ -33,14 +39,18 @@ export function RestoreStep({ fileName, backup, onClose }: Props): ReactNode {
   const chosen = manifest.classes.filter((backedUp) => !leftOut.has(backedUp));
   const count = chosen.length;
   const withoutFile = manifest.media.filter(({ file }) => file === null).length;
+  const looseLinks = findLooseLinks(chosen, snapshot.classes);
 
   const job = useJob(async (options) => {
     const undoMessage = t('backup.restore.done', { count });
-    const classNames = snapshot.classes.map(({ name }) => name);
     const result = await restoreBackup(
       backup,
       chosen,
-      { classNames, media, save: (change) => save(change, { undoMessage, closesScreen: true }) },
+      {
+        classes: snapshot.classes,
+        media,
+        save: (change) => save(change, { undoMessage, closesScreen: true }),
+      },
       options,
     );
     // If another device took the room meanwhile, the paywall has opened to say what was skipped.
@@ -99,6 +109,12 @@ export function RestoreStep({ fileName, backup, onClose }: Props): ReactNode {
           />
         ))}
       </Card>
+      {looseLinks.length > 0 ? (
+        <Notice
+          kind="warning"
+          message={t('backup.restore.looseLinks', { count: looseLinks.length, names: looseLinks.join(', ') })}
+        />
+      ) : null}
     </Screen>
   );
 }
