@@ -1,5 +1,12 @@
-import { memoize, propertyTypeSchema, type PropertyType } from '@rowlark/core';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  FORMAT_TYPES,
+  memoize,
+  propertyTypeSchema,
+  valueKindOf,
+  type FormatKind,
+  type ValueKind,
+} from '@rowlark/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCramped } from '../../hooks/useIsCramped';
@@ -12,14 +19,18 @@ import {
 } from '../../services/importing';
 import { SIZES } from '../../theme';
 import { Icon, Select, Text, Touchable } from '../ui';
+import { FormatSetting } from './FormatSetting';
 import { joinChoices } from './joinChoices';
 import { JoinedLabel } from './JoinedLabel';
+import { Nested } from './Nested';
 import { PropertyNameDialog } from './PropertyNameDialog';
 import type { ImportSession } from './useImportSession';
 
 // No property's id starts with a colon.
 const NEW = ':new';
 const IGNORE = ':ignore';
+
+const VALUE_KINDS = [...propertyTypeSchema.options, ...(Object.keys(FORMAT_TYPES) as FormatKind[])];
 
 interface Props {
   session: ImportSession;
@@ -35,64 +46,60 @@ function toDestination(choice: string | Destination): Destination {
   return choice === IGNORE ? { kind: 'ignore' } : { kind: 'property', propertyId: choice };
 }
 
-function Nested({ children }: PropsWithChildren): ReactNode {
-  return (
-    <View style={[styles.row, styles.nested]}>
-      <Icon name="return-down-forward" size={16} tone="muted" />
-      <View style={styles.name}>{children}</View>
-    </View>
-  );
-}
-
 function NewPropertyRow({ session, reading, source, column }: Props): ReactNode {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
   const [isRenaming, setRenaming] = useState(false);
   const name = column?.property.name ?? columnLabel(source, t);
-  const chosen = session.choices.columns.get(source.key)?.destination;
-  const change = (wish: { name?: string; type?: PropertyType }): void =>
-    session.chooseForColumn(source, {
-      destination: { ...(chosen?.kind === 'new' && chosen), ...wish, kind: 'new' },
-    });
+  const columnChoice = session.choices.columns.get(source.key) ?? {};
+  const wished = columnChoice.destination?.kind === 'new' ? columnChoice.destination : undefined;
+  const change = (wish: { name?: string; holds?: ValueKind }): void =>
+    session.chooseForColumn(source, { destination: { ...wished, ...wish, kind: 'new' } });
+  const holds = column && (wished?.holds ?? valueKindOf(column.property));
 
   return (
-    <View style={!isCramped && styles.row}>
-      <Touchable
-        aria-label={t('importing.columns.rename', { name })}
-        disabled={!column}
-        onPress={() => setRenaming(true)}
-        style={[styles.row, !isCramped && styles.name]}
-      >
-        <Text numberOfLines={2} style={styles.label}>
-          {name}
-        </Text>
-        <Icon name="create-outline" size={16} tone="muted" />
-      </Touchable>
-      <Select<PropertyType | Destination | undefined>
-        hidesLabel
-        look="pill"
-        label={t('importing.columns.typeOf', { name })}
-        choices={[
-          ...propertyTypeSchema.options.map((value) => ({ value, label: t(`common.types.${value}`) })),
-          ...joinChoices(source, reading, t),
-          { value: undefined, label: t('importing.columns.ignore') },
-        ]}
-        value={column?.property.type}
-        onChange={(choice = toDestination(IGNORE)) =>
-          typeof choice === 'string'
-            ? change({ type: choice })
-            : session.chooseForColumn(source, { destination: choice })
-        }
-        style={styles.type}
-      />
-      {isRenaming ? (
-        <PropertyNameDialog
-          name={name}
-          onRename={(typed) => change({ name: typed })}
-          onClose={() => setRenaming(false)}
+    <>
+      <View style={!isCramped && styles.row}>
+        <Touchable
+          aria-label={t('importing.columns.rename', { name })}
+          disabled={!column}
+          onPress={() => setRenaming(true)}
+          style={[styles.row, !isCramped && styles.name]}
+        >
+          <Text numberOfLines={2} style={styles.label}>
+            {name}
+          </Text>
+          <Icon name="create-outline" size={16} tone="muted" />
+        </Touchable>
+        <Select<ValueKind | Destination | undefined>
+          hidesLabel
+          look="pill"
+          label={t('importing.columns.typeOf', { name })}
+          choices={[
+            { value: undefined, label: t('importing.columns.ignore') },
+            ...joinChoices(source, reading, t),
+            ...VALUE_KINDS.map((value) => ({ value, label: t(`common.types.${value}`) })),
+          ]}
+          value={holds}
+          onChange={(choice = toDestination(IGNORE)) =>
+            typeof choice === 'string'
+              ? change({ holds: choice })
+              : session.chooseForColumn(source, { destination: choice })
+          }
+          style={styles.type}
         />
+        {isRenaming ? (
+          <PropertyNameDialog
+            name={name}
+            onRename={(typed) => change({ name: typed })}
+            onClose={() => setRenaming(false)}
+          />
+        ) : null}
+      </View>
+      {column && holds ? (
+        <FormatSetting holds={holds} session={session} column={column} choice={columnChoice} />
       ) : null}
-    </View>
+    </>
   );
 }
 
@@ -115,7 +122,7 @@ export function ColumnRow(props: Props): ReactNode {
 
   const label = columnLabel(source, t);
   // A class can have 200 properties, and each row lists them all.
-  const nameOfType = memoize((type: PropertyType) => t(`common.types.${type}`));
+  const nameOfKind = memoize((kind: ValueKind) => t(`common.types.${kind}`));
   const labelStyle = isCramped ? styles.ownLine : styles.name;
   return (
     <>
@@ -133,10 +140,12 @@ export function ColumnRow(props: Props): ReactNode {
           look="pill"
           label={t('importing.columns.propertyFor', { column: label })}
           choices={[
-            ...session.properties.map(({ id, name, type }) => ({
-              value: id,
-              label: name,
-              detail: nameOfType(column?.property.id === id ? column.property.type : type),
+            ...session.properties.map((property) => ({
+              value: property.id,
+              label: property.name,
+              detail: nameOfKind(
+                valueKindOf(column?.property.id === property.id ? column.property : property),
+              ),
             })),
             ...joinChoices(source, reading, t),
             { value: NEW, label: t('importing.columns.newProperty') },
@@ -160,7 +169,6 @@ const styles = StyleSheet.create({
   row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrapping: { flexWrap: 'wrap' },
   ownLine: { width: '100%' },
-  nested: { paddingLeft: 6 },
   name: { flex: 1, minWidth: 0 },
   label: { flexShrink: 1 },
   destination: { width: '52%' },

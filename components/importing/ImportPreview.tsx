@@ -9,6 +9,7 @@ import {
 import { Notice } from '../ui';
 import { ColumnMapping } from './ColumnMapping';
 import { LeftOutList } from './LeftOutList';
+import { LinkQuestions } from './LinkQuestions';
 import { PreviewTable } from './PreviewTable';
 import { QuestionCard } from './QuestionCard';
 import { EncodingChoice, FormatChoice, ReadingOptions, TableChoice } from './ReadingOptions';
@@ -82,6 +83,9 @@ export function ImportPreview({
               question={question}
               onAnswer={session.chooseForColumn}
             />
+          ))}
+          {reading.linkDoubts.map((doubts) => (
+            <LinkQuestions key={doubts.column.source.key} doubts={doubts} session={session} />
           ))}
           {reading.retypes.map((offer) => (
             <RetypeCard key={offer.property.id} offer={offer} onAnswer={session.chooseForColumn} />

@@ -1,8 +1,8 @@
-import { DATE_PRECISIONS, toWallTime } from '@rowlark/core';
+import { DATE_PRECISIONS, rulesOf, toWallTime, type Key } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeAnswer, describeQuestion, type Question } from '../../services/importing';
+import { describeQuestion, type Question } from '../../services/importing';
 import { Notice, PillTabs, RadioChips } from '../ui';
 import type { ImportSession } from './useImportSession';
 
@@ -17,11 +17,15 @@ export function QuestionCard({ question, onAnswer }: Props): ReactNode {
   const { column, topic } = question;
   const title = describeQuestion(question, t);
 
-  const choices = question.answers.map(({ answer, value }) => {
-    // Without thousands marks, or the answers would be as unclear as the question.
-    const shown = typeof value === 'string' ? formatter.date(toWallTime(value), DATE_PRECISIONS.day) : value;
-    return { value: answer, label: String(shown ?? describeAnswer(answer, t)) };
-  });
+  // Without thousands marks, or the answers would be as unclear as the question.
+  const show = (value: Key): string =>
+    typeof value === 'string'
+      ? formatter.date(toWallTime(value), DATE_PRECISIONS.day)
+      : String(rulesOf(column.property).toCell?.(value) ?? value);
+  const choices = question.answers.map(({ answer, name, value = null }) => ({
+    value: answer,
+    label: value === null ? name : show(value),
+  }));
 
   const Answers = choices.length === 2 ? PillTabs : RadioChips;
   return (
@@ -29,7 +33,7 @@ export function QuestionCard({ question, onAnswer }: Props): ReactNode {
       <Answers
         label={title}
         choices={choices}
-        value={column[topic] ?? undefined}
+        value={question.chosen}
         onChange={(answer) => onAnswer(column.source, { [topic]: answer })}
       />
     </Notice>

@@ -1,5 +1,8 @@
+import { linkedClassIdOf } from '@rowlark/core';
+import memoizeOne from 'memoize-one';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSnapshot } from '../../context/account';
 import { useLocale } from '../../context/locale';
 import { useNotation } from '../../hooks/useNotation';
 import { useSteps } from '../../hooks/useSteps';
@@ -12,12 +15,13 @@ import {
   type ImportSource,
   type ImportTarget,
   type LayoutChoices,
+  type LinkedClass,
   type Problem,
   type Reading,
   type SourceColumn,
 } from '../../services/importing';
 
-type SessionTarget = Omit<ImportTarget, 'notation' | 'locale' | 't'>;
+type SessionTarget = Omit<ImportTarget, 'classes' | 'notation' | 'locale' | 't'>;
 
 export interface ImportSession {
   /** While `isReading`, these are still those from before the latest choice. */
@@ -28,6 +32,8 @@ export interface ImportSession {
   /** Only bytes have an encoding to choose. */
   isFile: boolean;
   properties: ImportTarget['properties'];
+  /** Those that a new link can lead to. */
+  classes: readonly LinkedClass[];
   choices: ImportChoices;
   chooseLayout(layout: LayoutChoices): void;
   /** Takes a line that was left out back in, or leaves it out again. The table's `keptLines` lists them. */
@@ -39,6 +45,38 @@ export interface ImportSession {
 function useStable<T>(value: T): T {
   const content = JSON.stringify(value);
   return useMemo(() => JSON.parse(content) as T, [content]);
+}
+
+/** The account's classes, and the one that the import would make. */
+function useLinkableClasses(classId: string | undefined): readonly LinkedClass[] {
+  const { t } = useTranslation();
+  const saved = useSnapshot(({ classes }) => classes);
+  const unsaved = useMemo(
+    () =>
+      classId && {
+        id: classId,
+        name: t('importing.links.thisClass'),
+        properties: [],
+        objects: [],
+        deletedObjects: [],
+      },
+    [classId, t],
+  );
+  return !unsaved || saved.some(({ id }) => id === classId) ? saved : [...saved, unsaved];
+}
+
+/** Those that links lead to. A change in any other leaves the list as it is. */
+function useLinkedClasses(
+  classes: readonly LinkedClass[],
+  { properties }: SessionTarget,
+  { columns }: ImportChoices,
+): LinkedClass[] {
+  const [asStableList] = useState(() => memoizeOne((...list: LinkedClass[]) => list));
+  const linkedIds = [
+    ...properties.map(linkedClassIdOf),
+    ...Array.from(columns.values(), (choice) => choice.linkedClassId),
+  ];
+  return asStableList(...classes.filter(({ id }) => linkedIds.includes(id)));
 }
 
 /** Reads a source in the background, and again after each choice. Choices outlast a change of source. */
@@ -54,15 +92,20 @@ export function useImportSession(
   const target = useStable(givenTarget);
   const layout = useStable({ ...givenLayout, ...choices.layout });
   const { columns } = choices;
+  const linkable = useLinkableClasses(target.classId);
+  const classes = useLinkedClasses(linkable, target, choices);
 
   const read = useMemo(() => (source === undefined ? undefined : createReader(source)), [source]);
   const start = useMemo(
     () =>
       read &&
       function* () {
-        return { read, outcome: yield* read({ ...target, notation, locale, t }, { layout, columns }) };
+        return {
+          read,
+          outcome: yield* read({ ...target, classes, notation, locale, t }, { layout, columns }),
+        };
       },
-    [read, target, notation, locale, t, layout, columns],
+    [read, target, classes, notation, locale, t, layout, columns],
   );
   const { result, isWorking, progress } = useSteps(start);
   const outcome = result?.read === read ? result?.outcome : undefined;
@@ -93,6 +136,7 @@ export function useImportSession(
     progress,
     isFile: typeof source !== 'string',
     properties: target.properties,
+    classes: linkable,
     choices,
     chooseLayout,
     keepLine,

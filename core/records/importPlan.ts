@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { propertyIdSchema } from '../ids';
 import { LIMITS } from '../limits';
 import { textUpTo } from '../text';
+import { BARE_UNIT_NAMES } from '../values/kinds/rules';
 
 /** Those that are looked for. A `sep=` line may name another. */
 export const SEPARATORS = [',', ';', '\t', '|'] as const;
@@ -43,6 +44,9 @@ const cellFormatSchema = z.enum([
 /** Two-digit years run from 1950 to 2049, or end with this year; or years count in the Buddhist era. */
 const yearReadingSchema = z.enum(['usual', 'past', 'buddhist']);
 
+/** What a duration such as 3:45 counts. */
+export const CLOCK_FORMS = ['hoursMinutes', 'minutesSeconds'] as const;
+
 /** A property's second column is subtracted from the first, or gives its sign or its time of day. */
 const joinRoleSchema = z.enum(['minus', 'sign', 'time']);
 
@@ -56,6 +60,8 @@ export const importPlanSchema = z.object({
         propertyId: propertyIdSchema.nullable(),
         format: cellFormatSchema.nullable(),
         years: yearReadingSchema.optional(),
+        bareUnit: z.enum(BARE_UNIT_NAMES).optional(),
+        clockForm: z.enum(CLOCK_FORMS).optional(),
         role: joinRoleSchema.optional(),
         /** Ignored on purpose, so it stays ignored even where a property has its name. */
         isDeclined: z.boolean(),
@@ -71,4 +77,5 @@ export type CellFormat = z.infer<typeof cellFormatSchema>;
 export type ImportPlan = z.infer<typeof importPlanSchema>;
 export type PlannedColumn = ImportPlan['columns'][number];
 export type YearReading = z.infer<typeof yearReadingSchema>;
+export type ClockForm = (typeof CLOCK_FORMS)[number];
 export type JoinRole = z.infer<typeof joinRoleSchema>;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { propertyTypeSchema } from '@rowlark/core';
+import { formatSchema, formatSuitsType, propertyTypeSchema } from '@rowlark/core';
 import { z } from 'zod';
 import { inspect, type Report } from './report';
 
@@ -9,7 +9,11 @@ const USAGE =
   'Usage: npm run -s inspect -- FILE [--locale en-US] [--encoding utf-8] [--properties FILE.json]';
 
 const propertiesFileSchema = z.object({
-  properties: z.array(z.object({ name: z.string(), type: propertyTypeSchema })),
+  properties: z.array(
+    z
+      .object({ name: z.string(), type: propertyTypeSchema, format: formatSchema.nullish() })
+      .refine(formatSuitsType, 'The format needs another type.'),
+  ),
 });
 
 // npm runs scripts from the project's root, and says in INIT_CWD where it was called.

@@ -1,8 +1,7 @@
-import { notationOfLocale, PLAIN, rulesOf, type PropertyType, type Value } from '@rowlark/core';
+import { isComparable, linkedClassIdOf, notationOfLocale, type Value, type ValueType } from '@rowlark/core';
 import { createI18n } from '../../services/i18n';
 import {
   countWarnings,
-  describeAnswer,
   describeMessage,
   describeQuestion,
   describeRetype,
@@ -13,6 +12,7 @@ import {
   readImportNow,
   textAt,
   type ImportSource,
+  type LinkedClass,
 } from '../../services/importing';
 
 const LISTED_WARNINGS = 20;
@@ -21,15 +21,26 @@ interface InspectOptions {
   locale?: string;
   encoding?: string;
   /** Without them, types are suggested as for a new class. */
-  properties?: { name: string; type: PropertyType }[];
+  properties?: (ValueType & { name: string })[];
 }
 
 /** A refused file has only `messages`. */
 export interface Report {
-  properties?: { name: string; type: PropertyType; column: string | null }[];
+  properties?: (ValueType & { name: string; column: string | null })[];
   rows?: Value[][];
   warnings?: number;
   messages: string[];
+}
+
+/** There is no account here, so each link leads to a class without objects. */
+function emptyClass(id: string): LinkedClass {
+  return {
+    id,
+    name: id,
+    properties: [{ id: 'title', name: 'Title', type: 'string' }],
+    objects: [],
+    deletedObjects: [],
+  };
 }
 
 /** What Import would make of a file, with the preselected answer to every question. */
@@ -38,10 +49,11 @@ export function inspect(
   { locale = 'en-US', encoding, properties = [] }: InspectOptions = {},
 ): Report {
   const { t } = createI18n(locale);
-  const given = properties.map(({ name, type }, index) => ({ id: `p${index}`, name, type }));
+  const given = properties.map(({ name, type, format }, index) => ({ id: `p${index}`, name, type, format }));
+  const classes = given.flatMap((property) => linkedClassIdOf(property) ?? []).map(emptyClass);
   const { reading, problem } = readImportNow(
     source,
-    { properties: given, notation: notationOfLocale(locale), locale, t },
+    { properties: given, classes, notation: notationOfLocale(locale), locale, t },
     { encoding },
   );
   if (problem) return { messages: [describeMessage(problem, t)] };
@@ -59,9 +71,9 @@ export function inspect(
       `${t('importing.options.table')}: ${chosenTable}. ${t('importing.options.tableHint', { count: tables.length })}`,
     );
   for (const question of reading.questions) {
-    const taken = question.answers.filter(({ answer }) => answer === question.column[question.topic]);
-    const assumed = taken.map(({ answer, value }) =>
-      t('importing.assumedAnswer', { answer: value, format: describeAnswer(answer, t) }),
+    const taken = question.answers.filter(({ answer }) => answer === question.chosen);
+    const assumed = taken.map(({ name, value }) =>
+      t('importing.assumedAnswer', { answer: value === undefined ? name : `${value} (${name})` }),
     );
     messages.push([describeQuestion(question, t), ...assumed].join(' '));
   }
@@ -81,15 +93,14 @@ export function inspect(
     }),
   );
   return {
-    properties: shown.map(({ name, type, column }) => ({
-      name,
-      type: column?.property.type ?? type,
-      column: column?.source.header ?? null,
-    })),
+    properties: shown.map(({ column, ...property }) => {
+      const { name, type, format } = column?.property ?? property;
+      return { name, type, ...(format && { format }), column: column?.source.header ?? null };
+    }),
     rows: reading.table.lines.map((_, row) =>
-      shown.map(({ type, column }) => {
+      shown.map(({ column }) => {
         const value = column?.values[row] ?? null;
-        return column && value !== null && rulesOf(PLAIN[type]).family === 'media'
+        return column && value !== null && (column.link || !isComparable(column.property))
           ? textAt(column, row)
           : value;
       }),

@@ -4,7 +4,6 @@ import {
   currencyIn,
   FORMAT_TYPES,
   groupBy,
-  LIMITS,
   nameKey,
   newConversion,
   optionsOf,
@@ -27,6 +26,7 @@ import {
   changeSettings,
   countLabels,
   labelsIn,
+  mostUsedLabels,
   valuesAs,
   valuesOf,
   type PropertySettings,
@@ -73,10 +73,9 @@ function startList(kind: 'choice' | 'tags'): Start {
     const empty = { id: current.id, ...shapeOf({ kind, options: [] }) };
     const counts = countLabels(empty, valuesIn(scene, empty));
     const listed = optionsOf(scene.saved && counts.size > 0 ? scene.saved : current) ?? [];
-    const mostUsed = [...counts].sort(([, a], [, b]) => b - a).slice(0, LIMITS.optionsPerProperty);
     return addOptions(empty, [
       ...listed.flatMap(({ label }) => labelsIn(empty, label)),
-      ...mostUsed.map(([label]) => label).sort(scene.compareText),
+      ...mostUsedLabels(counts).sort(scene.compareText),
     ]);
   };
 }

@@ -42,7 +42,7 @@ export function useFeedTest({ properties, feed }: ClassData, url: string, format
   const plan = feed?.options.mapping?.plan;
   const session = useImportSession(
     reply?.failure ? undefined : reply?.body,
-    { properties, plans: plan && [plan], addsProperties: true, expectsFractions: true },
+    { properties, plans: plan && [plan], addsProperties: true, expectsFractions: true, cannotAsk: true },
     { format, location: plan?.layout.location, encoding: plan?.layout.encoding },
   );
   const { reading, problem, chooseLayout } = session;

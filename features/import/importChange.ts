@@ -5,6 +5,7 @@ import { forEachInSteps, type Steps } from '../../services/steps';
 import type { Change, SaveResult } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
 import { drawUpLedger, isAnswered, verdictOn, type Ledger, type Review } from './ledger';
+import { lateLinksOf, objectsOfRows, withRowLinks } from './rowLinks';
 
 /** The class that an import goes into. A new one has only its id and name so far. */
 type TargetClass = Pick<ClassData, 'id' | 'name' | 'properties' | 'views' | 'objects' | 'importPlans'>;
@@ -18,9 +19,9 @@ export interface ImportRecord {
   saves: SaveResult[];
 }
 
-/** What the saves so far have made of each line. Rows that are still to be added count as past the cap. */
-export function ledgerOf({ review, saves }: ImportRecord): Ledger {
-  return drawUpLedger(review, { room: sumOf(saves, ({ added }) => added), isSaved: true });
+/** What the saves so far, and one more with `room`, make of each line. The other rows count as past the cap. */
+export function ledgerOf({ review, saves }: ImportRecord, room = 0): Ledger {
+  return drawUpLedger(review, { room: sumOf(saves, ({ added }) => added) + room, isSaved: true });
 }
 
 /** A key that repeats, or that the user found to name two things, would mislead the next import. */
@@ -46,28 +47,40 @@ function mediaWrittenBy(edits: ReadonlyMap<number, Edit<'objects'>>, reading: Ro
 export function* nextChange(record: ImportRecord, room: number): Steps<Change> {
   const { into, review, saves, fileName = '' } = record;
   const { reading, matches } = review;
-  const { groups } = ledgerOf(record);
+  const [before, after] = [ledgerOf(record), ledgerOf(record, room)];
+  const [objectsBefore, objectsAfter] = [objectsOfRows(review, before), objectsOfRows(review, after)];
   const codec = originCodecFor(reading, into);
   const isFirst = saves.length === 0;
-  const edits = new Map<number, Edit<'objects'>>();
+
+  function editOf(row: number): Edit<'objects'> {
+    const verdict = verdictOn(review, row);
+    if (verdict === 'add')
+      return { id: reading.rowIds?.[row], classId: into.id, ...additionOf(reading, row, codec) };
+    const answer = { verdict, isGiven: isAnswered(review, row) };
+    return updateOf(reading, row, matches.get(row) as Match, answer, codec);
+  }
 
   // "The same" is stored even where it changes no value, so that the next import need not ask again.
-  const confirmed = groups.known.filter(
-    (row) => isAnswered(review, row) && matches.get(row)?.differences.length,
+  const confirmed = after.groups.known.filter(
+    (row) => isFirst && isAnswered(review, row) && matches.get(row)?.differences.length,
   );
-  yield* forEachInSteps(isFirst ? [...groups.updated, ...confirmed] : [], (row) => {
-    const answer = { verdict: verdictOn(review, row), isGiven: isAnswered(review, row) };
-    edits.set(row, updateOf(reading, row, matches.get(row) as Match, answer, codec));
-  });
-  yield* forEachInSteps(groups.pastCap.slice(0, room), (row) => {
-    edits.set(row, { classId: into.id, ...additionOf(reading, row, codec) });
+  const saved = new Set(isFirst ? [] : [...before.toAdd, ...before.toUpdate]);
+  const inFileOrder = [...after.toAdd, ...after.toUpdate, ...confirmed].sort((a, b) => a - b);
+  const edits = new Map<number, Edit<'objects'>>();
+  const objects: Edit<'objects'>[] = [];
+  yield* forEachInSteps(inFileOrder, (row) => {
+    if (saved.has(row)) {
+      objects.push(...lateLinksOf(editOf(row), objectsBefore, objectsAfter));
+      return;
+    }
+    for (const { id, classId, values } of after.newTargets.get(row) ?? [])
+      objects.push({ id, classId, values });
+    const edit = withRowLinks(editOf(row), objectsAfter, codec);
+    edits.set(row, edit);
+    objects.push(edit);
   });
 
-  const change = {
-    objects: [...edits.values()],
-    media: mediaWrittenBy(edits, reading),
-    importedFrom: fileName,
-  };
+  const change = { objects, media: mediaWrittenBy(edits, reading), importedFrom: fileName };
   if (!isFirst) return change;
   const importPlans = rememberPlan(into.importPlans, {
     ...reading.plan,

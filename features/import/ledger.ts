@@ -1,4 +1,10 @@
-import { skippedLines, type LeftOutLines, type Reading } from '../../services/importing';
+import {
+  skippedLines,
+  type LeftOutLines,
+  type NewTarget,
+  type ReadColumn,
+  type Reading,
+} from '../../services/importing';
 import {
   writtenColumns,
   type Match,
@@ -24,10 +30,11 @@ export interface Ledger {
   /** Every row is in exactly one. */
   groups: Record<RowGroup, number[]>;
   leftOut: LeftOutLines[];
-  /** With those past the cap. */
   toAdd: number[];
   toUpdate: number[];
   unanswered: number[];
+  /** The objects that are made for links, by the first row that needs them. */
+  newTargets: Map<number, NewTarget[]>;
 }
 
 function answerKey({ reading, matches }: Review, row: number): string {
@@ -57,15 +64,35 @@ export function drawUpLedger(review: Review, { room, isSaved }: { room: number; 
     toAdd: [],
     toUpdate: [],
     unanswered: [],
+    newTargets: new Map(),
   };
+  const { columns, newTargets } = review.reading;
+  const links = columns.filter(({ link }) => link);
+  const awaited = new Map(newTargets);
+  let roomLeft = room;
+
+  /** Takes the room for `count` objects and the new ones that the row links to. After one refusal there is none. */
+  function takeRoom(row: number, written: readonly ReadColumn[], count: number): boolean {
+    const targets = [...new Set(written.flatMap(({ values }) => awaited.get(values[row] ?? null) ?? []))];
+    const fits = count + targets.length <= roomLeft;
+    roomLeft = fits ? roomLeft - count - targets.length : 0;
+    if (fits && targets.length > 0) {
+      ledger.newTargets.set(row, targets);
+      for (const { id } of targets) awaited.delete(id);
+    }
+    return fits;
+  }
 
   function enter(row: number, match: Match | undefined): RowGroup {
     const verdict = verdictOn(review, row);
     if (!match || verdict === 'add') {
+      if (!takeRoom(row, links, 1)) return 'pastCap';
       ledger.toAdd.push(row);
-      return ledger.toAdd.length > room ? 'pastCap' : 'added';
+      return 'added';
     }
-    if (writtenColumns(match, verdict).length > 0) {
+    const written = writtenColumns(match, verdict);
+    if (written.length > 0) {
+      if (!takeRoom(row, written, 0)) return 'pastCap';
       ledger.toUpdate.push(row);
       return 'updated';
     }

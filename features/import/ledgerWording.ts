@@ -94,8 +94,8 @@ export function describeValue(
 }
 
 /** What the main button will do. */
-export function describeAction({ groups, toAdd, toUpdate, unanswered }: Ledger, t: TFunction): string {
-  const added = toAdd.length - groups.pastCap.length;
+export function describeAction({ toAdd, toUpdate, unanswered }: Ledger, t: TFunction): string {
+  const added = toAdd.length;
   const updated = toUpdate.length;
   if (unanswered.length > 0) return t('importLedger.actions.answer', { count: unanswered.length });
   if (updated === 0) return t('importLedger.actions.add', { count: added });

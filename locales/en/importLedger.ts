@@ -43,6 +43,11 @@ export const importLedger = {
     takenBackNote_one: 'Line {{list}} is read as a row',
     takenBackNote_other: 'Lines {{list}} are read as rows',
   },
+  targets: {
+    title_one: '{{name}} gets {{count, number}} linked object',
+    title_other: '{{name}} gets {{count, number}} linked objects',
+    note: 'Only its title is filled in',
+  },
   warnings: {
     title_one: '{{count, number}} warning: a cell stays blank',
     title_other: '{{count, number}} warnings: cells stay blank',

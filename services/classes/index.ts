@@ -16,6 +16,7 @@ export {
   createRelabeller,
   findCaseVariants,
   labelsIn,
+  mostUsedLabels,
   relabelOption,
   withOptions,
   type LabelCounts,

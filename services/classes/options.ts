@@ -36,6 +36,12 @@ export function countLabels(property: ValueType, values: readonly Value[]): Labe
   return counts;
 }
 
+/** As many as a list can hold. */
+export function mostUsedLabels(counts: LabelCounts): string[] {
+  const mostUsed = [...counts].sort(([, a], [, b]) => b - a).slice(0, LIMITS.optionsPerProperty);
+  return mostUsed.map(([label]) => label);
+}
+
 /** With the labels that are not listed yet at the end, as far as there is room, each in the least used colour. */
 export function addOptions<S extends PropertySettings>(settings: S, labels: readonly string[]): S {
   const options = [...(optionsOf(settings) ?? [])];

@@ -85,7 +85,13 @@ export function* readReply(
   const isSettled = mapping?.url === url && mapping.plan.layout.format === format;
   const plan = isSettled ? mapping.plan : yield* suggestPlan(body, feed, { ...target, properties });
   const fullPlan = withAwaitedColumns(plan ?? { layout: { format }, columns: [], keyPropertyId }, properties);
-  const { reading: rows, problem } = yield* readWithPlan(body, fullPlan, properties, target.notation);
+  const { reading: rows, problem } = yield* readWithPlan(
+    body,
+    fullPlan,
+    properties,
+    target.notation,
+    target.classes,
+  );
   if (problem) return { failure: { code: 'unreadable', problem } };
 
   const hasKey = rows.columns.some(({ property }) => property.id === keyPropertyId);

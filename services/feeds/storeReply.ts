@@ -44,7 +44,8 @@ export async function storeReply(
   const fetchedAt = new Date(store.now()).toISOString();
   const dataClass = classOf(store, feed);
   const { properties } = dataClass;
-  const read = await runInSlices(readReply(body, feed, { properties, notation, t }), { signal });
+  const target = { properties, classes: store.snapshot().classes, notation, t };
+  const read = await runInSlices(readReply(body, feed, target), { signal });
   if (read.failure) return read;
   const { rows, newMapping: mapping } = read;
   const planFor = (target: ClassData): Steps<TickChange> =>

@@ -4,7 +4,7 @@ import type { ImportSource } from './decode';
 import type { Table } from './table';
 
 const SAMPLED_ROWS = 20;
-const BARE_NUMBER = /^-?\d+(?:[.,]\d*[1-9])?(?:e[-+]\d+)?$/;
+const BARE_NUMBER = /^-?\d+(?:[.,]\d*[1-9])?(?:e[-+]?\d+)?%?$/;
 const ISO_DATE = /^\d{4}-\d\d-\d\d(?:T|$)/;
 
 function isSpelledAsExported(cell: string): boolean {

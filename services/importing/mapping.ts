@@ -7,18 +7,19 @@ import {
   type JoinRole,
   type Notation,
   type PlannedColumn,
-  type PropertyType,
+  type ValueKind,
   type YearReading,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { meaningOf } from '../meanings';
+import type { LinkScope } from './links';
 import { findPlan, plannedColumns } from './plans';
 import type { JoinedColumn, TargetProperty } from './reading';
 import { suggestDifference, suggestJoin } from './suggestJoins';
-import { columnLabel, headerKey, oneLine, type SourceColumn, type Table } from './table';
+import { columnLabel, headerKey, oneLine, type CellUnits, type SourceColumn, type Table } from './table';
 
 /** The class that rows are read for, and the device that reads them. */
-export interface ImportTarget {
+export interface ImportTarget extends LinkScope {
   /** None for a new class. */
   properties: readonly TargetProperty[];
   /** What earlier imports, or a feed's last test, settled. */
@@ -30,25 +31,33 @@ export interface ImportTarget {
   /** The properties that are blank in every object. */
   blankPropertyIds?: readonly string[];
   notation: Notation;
-  /** Such as "th-TH", for the calendar that people there use. */
+  /** Such as "th-TH", for the calendar and the currency that people there use. */
   locale?: string;
   t: TFunction;
 }
 
 export type Destination =
   | { kind: 'property'; propertyId: string }
-  | { kind: 'new'; name?: string; type?: PropertyType }
+  | { kind: 'new'; name?: string; holds?: ValueKind }
   /** Into the property that the column with this key fills. */
   | { kind: 'join'; key: string; role: JoinRole }
   | { kind: 'ignore' };
 
 /** What a person chose for a column in the preview. */
-export interface ColumnChoice {
+export interface ColumnChoice extends CellUnits {
   destination?: Destination;
   format?: CellFormat;
   years?: YearReading;
   /** The answer to an offer to change the type of its property. */
   retypes?: boolean;
+  /** These three complete the format of a new property. An empty one leaves it plain. */
+  currency?: string;
+  unit?: string;
+  linkedClassId?: string;
+  /** Whether a link's titles that no object has become objects. */
+  addsMissing?: boolean;
+  /** The objects that are meant where a title repeats. */
+  targetIds?: readonly string[];
 }
 
 /** By column key. */
@@ -59,9 +68,8 @@ export interface MappedColumn {
   joined?: JoinedColumn;
   id: string;
   name: string;
-  /** Left open for a new property whose type is to be suggested. */
-  type: PropertyType | undefined;
-  isNew: boolean;
+  /** Undefined for a new property. */
+  existing: TargetProperty | undefined;
 }
 
 export interface Mapping {
@@ -202,11 +210,11 @@ export function mapColumns(table: Table, target: ImportTarget, choices: ColumnCh
     else if (destination.kind === 'ignore') mapping.declined.push(source);
     else if (destination.kind === 'property') {
       const property = properties.find(({ id }) => id === destination.propertyId);
-      if (property) mapping.mapped.push({ ...property, source, isNew: false });
+      if (property) mapping.mapped.push({ source, id: property.id, name: property.name, existing: property });
     } else if (room-- <= 0) mapping.isOverLimit = true;
     else {
       const name = nameProperty(source, destination.name);
-      mapping.mapped.push({ source, id: source.id, name, type: destination.type, isNew: true });
+      mapping.mapped.push({ source, id: source.id, name, existing: undefined });
     }
   }
   for (const [source, destination] of destinations) {

@@ -2,6 +2,7 @@ import { currencyIn, LIMITS, type CellFormat } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { kindOf } from './cellKinds';
 import { currenciesOf, unitOf } from './columns/convert';
+import { isDecimalMark } from './columns/formats';
 import type { Mapping } from './mapping';
 import { asList, excerpt, type Notice } from './messages';
 import { textAt, type ReadColumn } from './reading';
@@ -65,9 +66,10 @@ export function columnNotices(
 ): Notice[] {
   const notices: Notice[] = [];
   const column = excerpt(columnLabel(read.source, t));
-  const isNumeric = read.format === '.' || read.format === ',';
-  const unit = isNumeric && unitOf(read.source);
-  const currencies = isNumeric ? currenciesIn(read) : [];
+  const isNumeric = isDecimalMark(read.format);
+  const isPlainNumber = isNumeric && !read.property.format;
+  const unit = isPlainNumber && unitOf(read.source);
+  const currencies = isPlainNumber ? currenciesIn(read) : [];
 
   if (isMixed) notices.push({ code: isNumeric ? 'mixedDecimalMarks' : 'mixedDateOrders', column });
   if (earlierOrder && read.format)

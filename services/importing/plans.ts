@@ -37,10 +37,10 @@ export function knownHeadersOf(
   properties: readonly TargetProperty[],
   plans: readonly ImportPlan[],
 ): KnownHeaders {
-  const types = new Map(properties.map(({ id, type }) => [id, type]));
+  const byId = new Map(properties.map((property) => [property.id, property]));
   return new Map([
-    ...[...plannedColumns(plans)].map(([key, { propertyId }]) => [key, types.get(propertyId ?? '')] as const),
-    ...properties.map(({ name, type }) => [headerKey(name), type] as const),
+    ...[...plannedColumns(plans)].map(([key, { propertyId }]) => [key, byId.get(propertyId ?? '')] as const),
+    ...properties.map((property) => [headerKey(property.name), property] as const),
   ]);
 }
 
@@ -74,6 +74,8 @@ export function toPlan(
         // A column without values has not shown its format yet.
         format: read?.values.some((value) => value !== null) ? read.format : null,
         ...(read?.years && { years: read.years }),
+        ...(read?.bareUnit && { bareUnit: read.bareUnit }),
+        ...(read?.clockForm && { clockForm: read.clockForm }),
         ...(read?.joined?.source === source && { role: read.joined.role }),
         isDeclined: declined.includes(source),
       };

@@ -13,9 +13,9 @@ export function propertyEditsFor(
   { id: classId, properties, views, objects }: Pick<ClassData, 'id' | 'properties' | 'views' | 'objects'>,
 ): Pick<Change, 'properties' | 'views'> {
   const added = newPropertiesOf(reading);
-  const retyped = reading.columns.flatMap(({ property: { id, type }, retypedWith }) => {
+  const retyped = reading.columns.flatMap(({ property: { id, type, format }, retypedWith }) => {
     const stored = retypedWith && properties.find((property) => property.id === id);
-    return stored ? { id, classId, ...retype(stored, { type }, newConversion(retypedWith)) } : [];
+    return stored ? { id, classId, ...retype(stored, { type, format }, newConversion(retypedWith)) } : [];
   });
   const kept = properties.map((property) => ({
     ...property,
@@ -31,7 +31,11 @@ export function propertyEditsFor(
   return {
     properties: [
       ...retyped,
-      ...added.map((property, index) => ({ ...property, classId, order: firstOrder + index })),
+      ...added.map(({ findTarget: _unstored, ...property }, index) => ({
+        ...property,
+        classId,
+        order: firstOrder + index,
+      })),
     ],
     views:
       properties.length === 0

@@ -147,14 +147,16 @@ describe('a better type for a property', () => {
   it('is preselected where a cell would stay blank, and can be declined', () => {
     const text = 'Amount\n200\n1.37';
     expect(read(text, { properties: whole })).toMatchObject({
-      retypes: [{ to: 'double', text: '1.37', isAccepted: true }],
+      retypes: [{ to: { type: 'double' }, text: '1.37', isAccepted: true }],
       columns: [{ values: [200, 1.37] }],
     });
     expect(read(text, { properties: whole, columns: { Amount: { retypes: false } } })).toMatchObject({
       retypes: [{ isAccepted: false }],
       columns: [{ values: [200, null], unreadable: [1] }],
     });
-    expect(read(`Payee\n${'x'.repeat(2001)}`).retypes).toMatchObject([{ to: 'text', isAccepted: true }]);
+    expect(read(`Payee\n${'x'.repeat(2001)}`).retypes).toMatchObject([
+      { to: { type: 'text' }, isAccepted: true },
+    ]);
   });
 
   it('is offered for a property that earlier files left blank, and for no other string', () => {

@@ -3,6 +3,7 @@ import { asPart, runNow, type Steps } from '../steps';
 import type { ImportSource } from './decode';
 import { findTable } from './findTable';
 import { followPlan } from './followPlan';
+import type { LinkedClass } from './links';
 import type { ColumnChoices, ImportTarget } from './mapping';
 import { ImportError, type Problem } from './messages';
 import { findPlan, knownHeadersOf } from './plans';
@@ -81,6 +82,7 @@ export function readWithPlan(
   plan: ImportPlan,
   properties: readonly TargetProperty[],
   notation: Notation,
+  classes: readonly LinkedClass[] = [],
 ): Steps<Outcome<Rows>> {
-  return orProblem(followPlan(source, plan, properties, notation));
+  return orProblem(followPlan(source, plan, properties, notation, classes));
 }

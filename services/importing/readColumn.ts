@@ -1,12 +1,15 @@
-import { PLAIN, rulesOf, type DateOrder, type PropertyType } from '@rowlark/core';
+import { rulesOf, type DateOrder, type ValueType } from '@rowlark/core';
 import type { Steps } from '../steps';
 import { cellText, isNoValueMark } from './cells';
-import { convertColumn, onlyIntegers, type Converted } from './columns/convert';
-import { weighDateFormats, weighNumberFormats, type Evidence } from './columns/formats';
+import { convertColumn, onlyFitting, type Converted } from './columns/convert';
+import { suitsProperty, weighDateFormats, weighNumberFormats, type Evidence } from './columns/formats';
 import { JOINS, joinValues } from './columns/joins';
+import { asValuesOf } from './columns/variants';
 import { withYears } from './columns/years';
 import type { ColumnRecipe, JoinedColumn, ReadColumn } from './reading';
 import type { SourceColumn } from './table';
+
+const REMEMBERED_TYPES = 3;
 
 /** Debit and Credit are one column of amounts, dealt out over two. So they share a format. */
 export function asOneColumn({ source, joined }: Pick<ColumnRecipe, 'source' | 'joined'>): SourceColumn {
@@ -15,22 +18,41 @@ export function asOneColumn({ source, joined }: Pick<ColumnRecipe, 'source' | 'j
   return { ...source, holdsJsonNumbers, cells: source.cells.concat(cells) };
 }
 
+export function asRecipeSays(source: SourceColumn, recipe: ColumnRecipe): SourceColumn {
+  return asValuesOf(withYears(source, recipe.years), recipe.property, recipe);
+}
+
+/** The second column, if it can take part in such a property's value. */
+export function suitedJoin(joined: JoinedColumn | undefined, property: ValueType): JoinedColumn | undefined {
+  return joined && JOINS[joined.role].family === rulesOf(property).family ? joined : undefined;
+}
+
 export function* weighFormats(
   source: SourceColumn,
-  type: PropertyType,
+  property: ValueType,
   localOrder: DateOrder,
 ): Steps<Evidence | undefined> {
-  const { family } = rulesOf(PLAIN[type]);
-  if (family === 'number') return yield* weighNumberFormats(source);
+  const { family, bareUnits } = rulesOf(property);
+  // Any unit will do for finding the decimal mark.
+  const [bareUnit] = bareUnits?.sizes.keys() ?? [];
+  if (family === 'number') return yield* weighNumberFormats(asValuesOf(source, property, { bareUnit }));
   return family === 'date' ? yield* weighDateFormats(source, localOrder) : undefined;
 }
 
-function* withJoined(
-  { source, format }: ColumnRecipe,
-  first: Converted,
-  joined: JoinedColumn,
-): Steps<Converted> {
-  const second = joined.role === 'minus' ? yield* convertColumn(joined.source, format ?? '.') : undefined;
+/** Gives the likeliest format to a recipe that has none, or one for another kind of property. */
+export function* withSuitedFormat(recipe: ColumnRecipe, localOrder: DateOrder): Steps<ColumnRecipe> {
+  const { format, property } = recipe;
+  if (format && suitsProperty(format, property)) return recipe;
+  const best = (yield* weighFormats(asOneColumn(recipe), property, localOrder))?.best;
+  return { ...recipe, format: best?.find((candidate) => candidate === localOrder) ?? best?.[0] ?? null };
+}
+
+function* withJoined(recipe: ColumnRecipe, first: Converted, joined: JoinedColumn): Steps<Converted> {
+  const { source, format } = recipe;
+  const second =
+    joined.role === 'minus'
+      ? yield* convertColumn(asRecipeSays(joined.source, recipe), format ?? '.')
+      : undefined;
   const { values, unreadable } = yield* joinValues(
     first,
     JOINS[joined.role].prepare(joined.source, second?.values ?? [], first.values),
@@ -48,8 +70,25 @@ function* withJoined(
 }
 
 export function* readColumn(recipe: ColumnRecipe): Steps<ReadColumn> {
-  const { source, property, format, years, joined } = recipe;
-  const own = yield* convertColumn(withYears(source, years), format ?? property.type);
-  const converted = joined ? yield* withJoined(recipe, own, joined) : own;
-  return { ...recipe, ...(rulesOf(property).isWhole ? onlyIntegers(converted) : converted) };
+  const { source, property, format, joined } = recipe;
+  const { check, isWhole } = rulesOf(property);
+  const own = yield* convertColumn(asRecipeSays(source, recipe), format);
+  if (!joined) return { ...recipe, ...(isWhole ? onlyFitting(own, Number.isSafeInteger) : own) };
+  const both = yield* withJoined(recipe, own, joined);
+  return {
+    ...recipe,
+    ...onlyFitting(both, (value) => typeof value === 'string' || check(value) !== undefined),
+  };
+}
+
+/** Adds what the cells were read as before the property's last changes of type or format. */
+export function* withEarlierTypes(column: ReadColumn, localOrder: DateOrder): Steps<ReadColumn> {
+  const { id, name, retypes = [] } = column.link ?? column.property;
+  const inEarlierTypes: Converted['values'][] = [];
+  for (const { from: type, fromFormat: format } of retypes.slice(-REMEMBERED_TYPES)) {
+    const property = { id, name, type, format };
+    const recipe = { ...column, property, joined: suitedJoin(column.joined, property) };
+    inEarlierTypes.push((yield* readColumn(yield* withSuitedFormat(recipe, localOrder))).values);
+  }
+  return { ...column, inEarlierTypes };
 }

@@ -1,19 +1,12 @@
-import {
-  holdsDates,
-  holdsFractions,
-  PLAIN,
-  rulesOf,
-  type CellFormat,
-  type PlannedColumn,
-  type PropertyType,
-} from '@rowlark/core';
+import { holdsDates, type CellFormat, type PlannedColumn } from '@rowlark/core';
 import { pinZone } from '../classes';
-import { asPart, type Steps } from '../steps';
+import { asPart, withProgress, type Steps } from '../steps';
 import { convertColumn } from './columns/convert';
-import { isDateOrder, type Evidence } from './columns/formats';
-import { JOINS } from './columns/joins';
-import { areCounts, suggestType } from './columns/suggestType';
+import { isDateOrder, isDecimalMark, type Evidence } from './columns/formats';
+import { areCounts } from './columns/suggestType';
+import { doubtUnits, knownBareUnit, type UnitDoubts } from './columns/unitDoubts';
 import { doubtYears, type YearDoubt } from './columns/years';
+import { matchLinks, readingTitles } from './links';
 import {
   mapColumns,
   type ColumnChoice,
@@ -21,19 +14,26 @@ import {
   type ImportTarget,
   type MappedColumn,
 } from './mapping';
+import { draftProperty, type PropertyDraft } from './newProperty';
 import { columnNotices, tableNotices } from './notices';
 import { findPlan, plannedColumns, toPlan } from './plans';
-import { contradicts, formatQuestions, yearQuestions } from './questions';
-import { asOneColumn, readColumn, weighFormats } from './readColumn';
-import type { ReadColumn, Reading } from './reading';
+import { contradicts, currencyQuestions, formatQuestions, unitQuestions, yearQuestions } from './questions';
+import { asOneColumn, readColumn, suitedJoin, weighFormats, withEarlierTypes } from './readColumn';
+import type { ColumnRecipe, ReadColumn, Reading } from './reading';
 import { findBetterType } from './retypes';
 import { headerKey, type Table } from './table';
 
-interface Weighed extends MappedColumn {
-  type: PropertyType;
-  isSuggested: boolean;
-  obstacle: string | undefined;
+interface Weighed
+  extends
+    Pick<ColumnRecipe, 'source' | 'joined' | 'property' | 'link' | 'isNew'>,
+    Omit<PropertyDraft, 'valueType'> {
   evidence: Evidence | undefined;
+}
+
+interface ColumnWithDoubts {
+  column: ReadColumn;
+  yearDoubt: YearDoubt | undefined;
+  unitDoubts: UnitDoubts;
 }
 
 type Findings = Pick<Reading, 'columns' | 'questions' | 'retypes' | 'notices'>;
@@ -47,14 +47,15 @@ interface Hints {
   target: ImportTarget;
 }
 
-function* weighColumn(mapped: MappedColumn, { notation }: ImportTarget): Steps<Weighed> {
-  const { type, obstacle } = mapped.type
-    ? { type: mapped.type, obstacle: undefined }
-    : yield* suggestType(asOneColumn(mapped), notation.dateOrder);
-  const joins = mapped.joined && JOINS[mapped.joined.role].family === rulesOf(PLAIN[type]).family;
-  const typed = { ...mapped, type, joined: joins ? mapped.joined : undefined };
-  const evidence = yield* weighFormats(asOneColumn(typed), type, notation.dateOrder);
-  return { ...typed, isSuggested: !mapped.type, obstacle, evidence };
+function* weighColumn(mapped: MappedColumn, target: ImportTarget, choice: ColumnChoice = {}): Steps<Weighed> {
+  const { source, id, name, existing } = mapped;
+  const { valueType, ...draft } = existing
+    ? { valueType: existing }
+    : yield* draftProperty(asOneColumn(mapped), choice, target);
+  const { property, link } = readingTitles({ ...valueType, id, name }, target);
+  const joined = suitedJoin(mapped.joined, property);
+  const evidence = yield* weighFormats(asOneColumn({ source, joined }), property, target.notation.dateOrder);
+  return { ...draft, source, joined, property, link, isNew: !existing, evidence };
 }
 
 function chooseFormat(column: Weighed, { choice, remembered, inThisFile, target }: Hints): CellFormat | null {
@@ -68,17 +69,25 @@ function chooseFormat(column: Weighed, { choice, remembered, inThisFile, target 
   return preferences.find((format) => format && best.includes(format)) ?? null;
 }
 
-function* readWeighed(weighed: Weighed, hints: Hints): Steps<{ column: ReadColumn; doubt?: YearDoubt }> {
-  const { source, joined, id, name, type, isNew, isSuggested } = weighed;
+function* readWeighed(weighed: Weighed, hints: Hints): Steps<ColumnWithDoubts> {
+  const { source, joined, property, link, isNew, mayNarrow } = weighed;
   const { choice, remembered, target } = hints;
   const format = chooseFormat(weighed, hints);
-  const doubt = isDateOrder(format)
+  const yearDoubt = isDateOrder(format)
     ? doubtYears(source, (yield* convertColumn(source, format)).values, target.locale)
     : undefined;
-  const years = holdsDates({ type }) ? (choice?.years ?? remembered?.years ?? doubt?.likelier) : undefined;
-  const column = yield* readColumn({ source, joined, property: { id, name, type }, isNew, format, years });
-  const narrows = isSuggested && holdsFractions({ type }) && !target.expectsFractions && areCounts(column);
-  return { column: narrows ? { ...column, property: { id, name, type: 'integer' } } : column, doubt };
+  const unitDoubts = isDecimalMark(format) ? yield* doubtUnits(asOneColumn(weighed), property, format) : {};
+  const answers = {
+    format,
+    years: holdsDates(property) ? (choice?.years ?? remembered?.years ?? yearDoubt?.likelier) : undefined,
+    bareUnit:
+      knownBareUnit(property, [choice?.bareUnit, remembered?.bareUnit]) ?? unitDoubts.bareUnit?.likelier,
+    clockForm: choice?.clockForm ?? remembered?.clockForm ?? unitDoubts.clockForm?.likelier,
+  };
+  const column = yield* readColumn({ source, joined, property, link, isNew, ...answers });
+  if (mayNarrow && !target.expectsFractions && areCounts(column))
+    column.property = { ...property, type: 'integer' };
+  return { column, yearDoubt, unitDoubts };
 }
 
 function* withEarlierOrder(column: ReadColumn, format: CellFormat | null | undefined): Steps<ReadColumn> {
@@ -89,29 +98,38 @@ function* withEarlierOrder(column: ReadColumn, format: CellFormat | null | undef
 /** Adds a column to the reading, in the better type if there is one and it is accepted. */
 function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoint: boolean): Steps<void> {
   const { choice, remembered, target } = hints;
+  const { t } = target;
   let weighed = given;
-  let { column, doubt } = yield* readWeighed(weighed, hints);
+  let read = yield* readWeighed(weighed, hints);
 
-  const better = yield* findBetterType(column, target);
+  const better = yield* findBetterType(read.column, target);
   if (better) {
+    const { source, joined, property } = given;
     // 1.250 needs no wider type if it turns out to be over a thousand.
     const isOpen =
-      better.text !== undefined && formatQuestions(column, given.evidence, fileUsesPoint).length > 0;
+      better.text !== undefined && formatQuestions(read.column, given.evidence, fileUsesPoint, t).length > 0;
     const isAccepted = choice?.retypes ?? !isOpen;
-    reading.retypes.push({ ...better, source: column.source, property: column.property, isAccepted });
+    reading.retypes.push({ ...better, source, property, isAccepted });
     if (isAccepted) {
-      weighed = yield* weighColumn({ ...given, type: better.to }, target);
-      ({ column, doubt } = yield* readWeighed(weighed, hints));
-      column = { ...column, retypedWith: pinZone(target.notation, []) };
+      const existing = { ...property, ...better.to };
+      weighed = yield* weighColumn(
+        { source, joined, id: property.id, name: property.name, existing },
+        target,
+      );
+      read = yield* readWeighed(weighed, hints);
+      read.column.retypedWith = pinZone(target.notation, []);
     }
   }
 
-  const { evidence, obstacle } = weighed;
-  column = yield* withEarlierOrder(column, remembered?.format);
+  const { evidence, obstacle, doubtfulCurrencies } = weighed;
+  const inBothOrders = yield* withEarlierOrder(read.column, remembered?.format);
+  const column = yield* withEarlierTypes(inBothOrders, target.notation.dateOrder);
   reading.columns.push(column);
   reading.questions.push(
-    ...formatQuestions(column, evidence, fileUsesPoint),
-    ...yearQuestions(column, doubt),
+    ...formatQuestions(column, evidence, fileUsesPoint, t),
+    ...yearQuestions(column, read.yearDoubt, t),
+    ...unitQuestions(column, read.unitDoubts, t),
+    ...currencyQuestions(column, doubtfulCurrencies, choice?.currency, t),
   );
   reading.notices.push(
     ...columnNotices(
@@ -121,7 +139,7 @@ function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoi
         obstacle,
         earlierOrder: contradicts(column) ? remembered?.format : undefined,
       },
-      target.t,
+      t,
     ),
   );
 }
@@ -131,8 +149,10 @@ export function* readColumns(table: Table, target: ImportTarget, choices: Column
   const mapping = mapColumns(table, target, choices);
   const partCount = mapping.mapped.length * 2;
   const weighed: Weighed[] = [];
-  for (const mapped of mapping.mapped)
-    weighed.push(yield* asPart(weighed.length, partCount, weighColumn(mapped, target)));
+  for (const mapped of mapping.mapped) {
+    const steps = weighColumn(mapped, target, choices.get(mapped.source.key));
+    weighed.push(yield* asPart(weighed.length, partCount, steps));
+  }
 
   const knownPlan = findPlan(target.plans ?? [], table);
   const planned = plannedColumns(knownPlan ? [knownPlan] : []);
@@ -156,5 +176,6 @@ export function* readColumns(table: Table, target: ImportTarget, choices: Column
     yield* asPart(weighed.length + index, partCount, addColumn(found, column, hints, fileUsesPoint));
   }
   const plan = toPlan(table, found.columns, mapping.declined, knownPlan);
-  return { ...found, table, rowCount: table.lines.length, plan };
+  const rows = { table, rowCount: table.lines.length, columns: found.columns };
+  return { ...found, ...(yield* withProgress(1, matchLinks(rows, target, choices))), plan };
 }

@@ -7,7 +7,6 @@ import {
   type MediaSource,
   type Notation,
   type Property,
-  type PropertyType,
   type Value,
   type Values,
   type ValueType,
@@ -15,10 +14,12 @@ import {
 } from '@rowlark/core';
 import { cellText } from './cells';
 import type { Converted } from './columns/convert';
+import type { Links } from './links';
 import { excerpt, type Notice } from './messages';
-import type { SourceColumn, Table } from './table';
+import type { CellUnits, SourceColumn, Table } from './table';
 
-export type TargetProperty = Pick<Property, 'id' | 'name' | keyof ValueType>;
+export type TargetProperty = Pick<Property, 'id' | 'name' | 'isTitle' | 'formula' | keyof ValueType> &
+  Partial<Pick<Property, 'retypes'>>;
 
 /** A second column that takes part in a property's value. */
 export interface JoinedColumn {
@@ -27,11 +28,13 @@ export interface JoinedColumn {
 }
 
 /** How one property's values come from the file. */
-export interface ColumnRecipe {
+export interface ColumnRecipe extends CellUnits {
   source: SourceColumn;
   joined?: JoinedColumn;
   /** With the type that it has after the import. */
   property: TargetProperty;
+  /** Set for a link. Until its titles are matched, `property` has their type. */
+  link?: TargetProperty;
   /** The property has yet to be saved. */
   isNew: boolean;
   /** Set where the import changes the property's type. */
@@ -43,6 +46,8 @@ export interface ColumnRecipe {
 export interface ReadColumn extends ColumnRecipe, Converted {
   /** The dates as the last file of this kind would have been read, where its order was another. */
   inEarlierOrder?: Value[];
+  /** The values as the property would have taken them before each of its changes of type or format. */
+  inEarlierTypes?: Value[][];
 }
 
 /** Values by column, wherever they come from. */
@@ -62,11 +67,14 @@ export type Answer = CellFormat | YearReading;
 /** A column that reads more than one way. */
 export interface Question {
   column: ReadColumn;
-  /** The column's field that holds the answer in force, and the choice's field that changes it. */
-  topic: 'format' | 'years';
+  /** The field of the column's choice that takes the answer. */
+  topic: 'format' | 'years' | 'currency' | keyof CellUnits;
   /** A cell that shows the difference. */
   text: string;
-  answers: { answer: Answer; value: Value }[];
+  /** The answer in force. */
+  chosen: string | undefined;
+  /** `value` is what the cell then reads as, where that says more than the answer's name. */
+  answers: { answer: string; name: string; value?: Value }[];
 }
 
 /** A change of a property's type that would be part of the import. */
@@ -74,13 +82,13 @@ export interface RetypeOffer {
   source: SourceColumn;
   /** As it is now. */
   property: TargetProperty;
-  to: PropertyType;
+  to: ValueType;
   /** A cell that stays blank without it. Undefined where the reason is that the property has no values yet. */
   text: string | undefined;
   isAccepted: boolean;
 }
 
-export interface Reading extends Rows {
+export interface Reading extends Rows, Links {
   questions: Question[];
   retypes: RetypeOffer[];
   notices: Notice[];

@@ -1,8 +1,8 @@
-import { holdsStrings, LIMITS, PLAIN, rulesOf, type PropertyType } from '@rowlark/core';
+import { formatSuitsType, holdsStrings, LIMITS, rulesOf, type PropertyType } from '@rowlark/core';
 import type { Steps } from '../steps';
 import { firstTexts } from './cells';
-import { suggestType } from './columns/suggestType';
 import type { ImportTarget } from './mapping';
+import { draftProperty } from './newProperty';
 import { readColumn } from './readColumn';
 import { textAt, type ReadColumn, type RetypeOffer } from './reading';
 
@@ -12,9 +12,10 @@ type BetterType = Pick<RetypeOffer, 'to' | 'text'>;
 const WIDER: Partial<Record<PropertyType, PropertyType>> = { integer: 'double', string: 'text' };
 
 function* findWiderType(column: ReadColumn): Steps<BetterType | undefined> {
-  const to = WIDER[column.property.type];
-  if (!to || column.unreadable.length === 0) return undefined;
-  const { values } = yield* readColumn({ ...column, property: { ...column.property, type: to } });
+  const type = WIDER[column.property.type];
+  const to = type && { type, format: column.property.format };
+  if (!to || !formatSuitsType(to) || column.unreadable.length === 0) return undefined;
+  const { values } = yield* readColumn({ ...column, property: { ...column.property, ...to } });
   // A whole number that is too large for an integer would lose digits as a double.
   const row = column.unreadable.find((at) => values[at] !== null && !Number.isInteger(values[at]));
   return row === undefined
@@ -28,15 +29,15 @@ function* findFirstRealType(column: ReadColumn, target: ImportTarget): Steps<Bet
   const wasImportedBlank =
     target.blankPropertyIds?.includes(property.id) &&
     target.plans?.some(({ columns }) => columns.some(({ propertyId }) => propertyId === property.id));
-  const [text] = wasImportedBlank && !joined ? firstTexts(source.cells, 1) : [];
+  const [text] = wasImportedBlank && !joined && !property.format ? firstTexts(source.cells, 1) : [];
   if (text === undefined || (!holdsStrings(property) && unreadable.length === 0)) return undefined;
-  const { type } = yield* suggestType(source, target.notation.dateOrder);
-  const differs = rulesOf(PLAIN[type]).family !== rulesOf(property).family;
-  return differs ? { to: type, text: undefined } : undefined;
+  const { valueType } = yield* draftProperty(source, {}, target);
+  const differs = rulesOf(valueType).family !== rulesOf(property).family;
+  return differs ? { to: valueType, text: undefined } : undefined;
 }
 
 /** A type that suits the column better than its property's, and costs the class none of its values. */
 export function* findBetterType(column: ReadColumn, target: ImportTarget): Steps<BetterType | undefined> {
-  if (column.isNew) return undefined;
+  if (column.isNew || column.link) return undefined;
   return (yield* findWiderType(column)) ?? (yield* findFirstRealType(column, target));
 }

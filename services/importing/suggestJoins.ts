@@ -1,4 +1,4 @@
-import { holdsDates, PLAIN, rulesOf, type JoinRole } from '@rowlark/core';
+import { holdsDates, holdsNumbers, rulesOf, type JoinRole } from '@rowlark/core';
 import { meaningOf } from '../meanings';
 import { firstTexts } from './cells';
 import { headerWords } from './columns/codes';
@@ -16,8 +16,8 @@ interface Filled {
   property: TargetProperty;
 }
 
-function isNumeric({ type }: TargetProperty): boolean {
-  return rulesOf(PLAIN[type]).family === 'number';
+function isNumeric(property: TargetProperty): boolean {
+  return holdsNumbers(property) && !rulesOf(property).isCoded;
 }
 
 function isBeside(first: SourceColumn, second: SourceColumn): boolean {

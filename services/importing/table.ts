@@ -4,15 +4,25 @@ import {
   LIMITS,
   nameKey,
   uniqueName,
-  type PropertyType,
+  type PlannedColumn,
   type TableLayout,
+  type ValueType,
   type YearReading,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { cellText, isBlank } from './cells';
 import { ImportError, type LeftOutReason } from './messages';
 
-export interface SourceColumn {
+/** What cells that name no unit are counted in. */
+export type CellUnits = Pick<PlannedColumn, 'bareUnit' | 'clockForm'>;
+
+/** What decides how cells read, beside their column's format. */
+export interface ColumnReading extends CellUnits {
+  years?: YearReading;
+  valueType?: ValueType;
+}
+
+export interface SourceColumn extends ColumnReading {
   /** The id that a property made from this column gets. */
   id: string;
   /** Counted from 1. */
@@ -27,7 +37,6 @@ export interface SourceColumn {
   holdsJsonNumbers?: boolean;
   /** `cleanText` would change none of its cells. */
   isClean?: boolean;
-  years?: YearReading;
   cells: string[];
 }
 
@@ -72,8 +81,8 @@ export interface LayoutChoices extends TableLayout {
   keptLines?: readonly number[];
 }
 
-/** By `headerKey`, the headers that a class expects, each with its property's type if it has one. */
-export type KnownHeaders = ReadonlyMap<string, PropertyType | undefined>;
+/** By `headerKey`, the headers that a class expects, each with its property if it has one. */
+export type KnownHeaders = ReadonlyMap<string, ValueType | undefined>;
 
 export type RawColumn = Omit<SourceColumn, 'id' | 'position' | 'key'>;
 

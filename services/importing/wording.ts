@@ -1,3 +1,4 @@
+import { valueKindOf, type ValueType } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { LeftOutReason } from './messages';
 import type { Answer, ColumnRecipe, Question, RetypeOffer, Warning } from './reading';
@@ -26,12 +27,14 @@ export function describeRetype(
   { property, to, text }: RetypeOffer,
   t: TFunction,
 ): { offer: string; reason: string } {
-  const { name, type } = property;
+  const { name } = property;
+  // A measure stays one, so it is the stored type that changes.
+  const kindOf = property.format ? ({ type }: ValueType) => type : valueKindOf;
   return {
     offer: t('importing.retype.offer', {
       name,
-      from: t(`common.types.${type}`),
-      to: t(`common.types.${to}`),
+      from: t(`common.types.${kindOf(property)}`),
+      to: t(`common.types.${kindOf(to)}`),
     }),
     reason:
       text === undefined
@@ -47,7 +50,7 @@ export function describeWarning(
 ): { place: string; fault: string } {
   return {
     place: t(`importing.warning.${layout.format ?? 'csv'}`, { line, column: describeSources(column, t) }),
-    fault: t(`importing.warning.${column.property.type}`, { text }),
+    fault: t(`importing.warning.${valueKindOf(column.property)}`, { ...column.property.format, text }),
   };
 }
 

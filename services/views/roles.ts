@@ -70,10 +70,14 @@ function named(properties: readonly PropertyShape[], pattern: RegExp): PropertyS
   return matching.sort((a, b) => a.name.length - b.name.length)[0];
 }
 
+function likeliestCategory(candidates: readonly PropertyShape[]): PropertyShape | undefined {
+  return withMeaning(candidates, 'category') ?? named(candidates, CATEGORY) ?? candidates[0];
+}
+
 /** A string whose values repeat. Without values, the second string: the first is mostly a name. */
 function findCategory(strings: readonly PropertyShape[], rows: readonly Values[]): PropertyShape | undefined {
   const candidates = rows.length === 0 ? strings.slice(1) : strings.filter((one) => repeats(one, rows));
-  return withMeaning(candidates, 'category') ?? named(candidates, CATEGORY) ?? candidates[0];
+  return likeliestCategory(candidates);
 }
 
 /** Judges by the properties' names and by `rows`, the values that the class starts with, if any. */
@@ -95,9 +99,12 @@ export function findRoles(properties: readonly PropertyShape[], rows: readonly V
     ranked: [...new Set([...leading, ...shown, ...basic, ...properties])].filter(
       ({ type }) => !isMediaKind(type),
     ),
-    name: withMeaning(strings, 'payee') ?? strings[0],
+    name: withMeaning(shown.filter(holdsStrings), 'payee') ?? strings[0],
     date: dates[0],
-    category: categories.find((one) => !holdsNumbers(one)) ?? findCategory(strings, rows) ?? categories[0],
+    category:
+      likeliestCategory(categories.filter((one) => !holdsNumbers(one))) ??
+      findCategory(strings, rows) ??
+      categories[0],
     numbers: [...new Set(quantity ? [quantity, ...numbers] : numbers)],
     addsUp: quantity !== undefined,
     media: properties.find(({ type }) => isMediaKind(type)),

@@ -3,7 +3,7 @@ import { ledgerOf, nextChange } from '../../features/import/importChange';
 import { drawUpLedger, withAnswer } from '../../features/import/ledger';
 import { summarize } from '../../features/import/ledgerWording';
 import { createI18n } from '../../services/i18n';
-import { readImportNow } from '../../services/importing';
+import { createReader } from '../../services/importing';
 import { recognizeRows } from '../../services/importing/recognition';
 import { runNow } from '../../services/steps';
 import { createKeeper } from './backups';
@@ -28,14 +28,12 @@ export async function createImporter(propertyList: string, tier?: Tier) {
   });
 
   /** `answer` goes to every doubtful row. */
-  function preview(text: string, { key, answer }: any = {}) {
-    const { properties, importPlans: plans } = dataClass();
-    const reading = readImportNow(text, {
-      properties,
-      plans,
-      notation: notationOfLocale('en-US'),
-      t,
-    }).reading!;
+  function preview(text: string, { key, answer, columns = {} }: any = {}) {
+    const { id: classId, properties, importPlans: plans } = dataClass();
+    const { classes } = store.snapshot();
+    const target = { classId, classes, properties, plans, notation: notationOfLocale('en-US'), t };
+    const choices = { layout: {}, columns: new Map<string, any>(Object.entries(columns)) };
+    const reading = runNow(createReader(text)(target, choices)).reading!;
     const recognition = runNow(
       recognizeRows(reading, dataClass(), key ? idOf(key) : reading.plan.keyPropertyId),
     );
@@ -62,6 +60,7 @@ export async function createImporter(propertyList: string, tier?: Tier) {
     ...keeper,
     dataClass,
     advance,
+    preview,
     counts: (text: string, choices?) => preview(text, choices).counts,
     rows: () => dataClass().objects.map(({ values }) => dataClass().properties.map(({ id }) => values[id])),
     import(text: string, choices?) {

@@ -10,6 +10,7 @@ import { CountRow, type CountLook } from './CountRow';
 import { LineCounts } from './LineCounts';
 import { IgnoredCount, WarningCount } from './LossCounts';
 import { RowList } from './RowList';
+import { TargetCounts } from './TargetCounts';
 
 const LOOKS: Record<RowGroup, CountLook> = {
   added: { icon: 'add-circle', tone: 'success' },
@@ -55,6 +56,7 @@ export function LedgerCard({ review, ledger, room, openGroup, onOpen, session, o
         <CountRow key={group} {...LOOKS[group]} {...texts} onPress={() => onOpen(group)} />
       ))}
       <LineCounts table={reading.table} skipped={ledger.leftOut} session={session} />
+      <TargetCounts ledger={ledger} />
       <WarningCount reading={reading} />
       <IgnoredCount reading={reading} session={session} />
       {openGroup ? (

@@ -39,7 +39,9 @@ function useSuggestedName({ fileName = '' }: ChosenSource): string {
 
 export function ReviewStep({ header, source, dataClass, importer, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
+  const [newClassId] = useState(createId);
   const session = useImportSession(source.content, {
+    classId: dataClass?.id ?? newClassId,
     properties: dataClass?.properties ?? [],
     plans: dataClass?.importPlans,
     blankPropertyIds: useMemo(() => dataClass && blankPropertyIdsOf(dataClass), [dataClass]),
@@ -62,7 +64,7 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
     if (badName) return nameField.current?.focus();
     if (!review || ledger?.unanswered.length) return setOpenGroup('doubtful');
     const into = dataClass ?? {
-      id: createId(),
+      id: newClassId,
       name,
       properties: [],
       views: [],

@@ -1,12 +1,13 @@
 import {
   currencyIn,
+  holdsStrings,
+  memoize,
   PLAIN,
   readDate,
   readNumberWith,
   rulesOf,
   type CellFormat,
   type Notation,
-  type PropertyType,
   type Value,
 } from '@rowlark/core';
 import type { Steps } from '../../steps';
@@ -14,6 +15,7 @@ import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
 import { unitAfterNumber, withoutUnit } from '../units';
 import { readCountedDate } from './countedDates';
+import { formattedNumberReader } from './formattedNumbers';
 import { plainDate, plainNumber, plainString } from './plainCells';
 import { YEAR_RULES } from './years';
 
@@ -24,8 +26,8 @@ export interface Converted {
   unreadable: number[];
 }
 
-/** Numbers and dates are read by their column's format, everything else by its type. */
-type ReadAs = CellFormat | PropertyType;
+/** Numbers and dates are read by their column's format. Text has none. */
+type ReadAs = CellFormat | null;
 
 type CellReader = (text: string) => Value | undefined;
 
@@ -65,7 +67,9 @@ export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
   switch (readAs) {
     case '.':
     case ',':
-      return numberReader(column, readAs);
+      return column.valueType
+        ? formattedNumberReader(column.valueType, readAs, column)
+        : numberReader(column, readAs);
     case 'dmy':
     case 'mdy':
     case 'ymd': {
@@ -77,24 +81,32 @@ export function cellReader(column: SourceColumn, readAs: ReadAs): CellReader {
     case 'epochSeconds':
     case 'epochMilliseconds':
       return (text) => readCountedDate(readAs, text, IN_DEVICE_ZONE);
-    default: {
-      const { parse } = rulesOf(PLAIN[readAs]);
-      return (text) => parse(text, IN_DEVICE_ZONE);
+    case null: {
+      const { parse, isCategory } = rulesOf(column.valueType ?? PLAIN.string);
+      const read: CellReader = (text) => parse(text, IN_DEVICE_ZONE);
+      return isCategory ? memoize(read) : read;
     }
   }
 }
 
-function plainReader({ isClean, years }: SourceColumn, readAs: ReadAs): CellReader {
+const needsCloserLook: CellReader = () => undefined;
+
+function plainReader({ isClean, years, valueType }: SourceColumn, readAs: ReadAs): CellReader {
+  if (valueType) {
+    const { check, isCoded, isCategory } = rulesOf(valueType);
+    if (isCoded || isCategory) return needsCloserLook;
+    if (readAs === '.') return (cell) => (Number.isNaN(+cell) ? undefined : check(plainNumber(cell)));
+    return isClean && holdsStrings(valueType) ? plainString : needsCloserLook;
+  }
   if (readAs === '.') return plainNumber;
-  if (readAs === 'dmy' && !years) return plainDate;
-  return readAs === 'string' && isClean ? plainString : () => undefined;
+  return readAs === 'dmy' && !years ? plainDate : needsCloserLook;
 }
 
 // Suggesting a type, weighing formats and each change in the preview all ask for the same conversions.
-const conversions = new WeakMap<SourceColumn, Partial<Record<ReadAs, Converted>>>();
+const conversions = new WeakMap<SourceColumn, Partial<Record<`${ReadAs}`, Converted>>>();
 
 export function* convertColumn(column: SourceColumn, readAs: ReadAs): Steps<Converted> {
-  const known = conversions.get(column)?.[readAs];
+  const known = conversions.get(column)?.[`${readAs}`];
   if (known) return known;
 
   const { cells } = column;
@@ -118,7 +130,7 @@ export function* convertColumn(column: SourceColumn, readAs: ReadAs): Steps<Conv
   const converted = { values: values as Value[], unreadable };
   // ISO dates are the same in every order.
   const alike = isPlain && readAs === 'dmy' && { mdy: converted, ymd: converted };
-  conversions.set(column, { ...conversions.get(column), ...alike, [readAs]: converted });
+  conversions.set(column, { ...conversions.get(column), ...alike, [`${readAs}`]: converted });
   return converted;
 }
 
@@ -126,12 +138,12 @@ export function areAllWhole(values: readonly Value[]): boolean {
   return values.every((value) => value === null || Number.isSafeInteger(value));
 }
 
-/** Numbers as an integer property takes them. */
-export function onlyIntegers(numbers: Converted): Converted {
-  if (areAllWhole(numbers.values)) return numbers;
-  const unreadable = [...numbers.unreadable];
-  const values = numbers.values.map((value, row) => {
-    if (value === null || Number.isSafeInteger(value)) return value;
+/** Leaves the values unread that do not fit. */
+export function onlyFitting(converted: Converted, fits: (value: Value) => boolean): Converted {
+  if (converted.values.every((value) => value === null || fits(value))) return converted;
+  const unreadable = [...converted.unreadable];
+  const values = converted.values.map((value, row) => {
+    if (value === null || fits(value)) return value;
     unreadable.push(row);
     return null;
   });

@@ -1,4 +1,4 @@
-import { PLAIN, rulesOf, type CellFormat, type DateOrder, type PropertyType } from '@rowlark/core';
+import { rulesOf, type CellFormat, type DateOrder, type Notation, type ValueType } from '@rowlark/core';
 import type { Steps } from '../../steps';
 import { kindOf } from '../cellKinds';
 import { cellText, firstTexts } from '../cells';
@@ -119,8 +119,12 @@ export function* weighDateFormats(written: SourceColumn, localOrder: DateOrder):
   };
 }
 
-export function suitsType(format: CellFormat, type: PropertyType): boolean {
-  return rulesOf(PLAIN[type]).family === (format === '.' || format === ',' ? 'number' : 'date');
+export function isDecimalMark(format: CellFormat | null): format is Notation['decimalMark'] {
+  return format === '.' || format === ',';
+}
+
+export function suitsProperty(format: CellFormat, property: ValueType): boolean {
+  return rulesOf(property).family === (isDecimalMark(format) ? 'number' : 'date');
 }
 
 export function isDateOrder(format: CellFormat | null | undefined): format is DateOrder {

@@ -16,8 +16,8 @@ const pieces = [
 it.each([
   ['.', plainNumber],
   ['dmy', plainDate],
-  ['string', plainString],
-])('the quick way to read cells as "%s" never differs from the reader', (readAs, readPlain) => {
+  [null, plainString],
+])('the quick way to read cells in the format %j never differs from the reader', (readAs, readPlain) => {
   const read = cellReader({ cells: [] }, readAs);
   fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(...pieces), maxLength: 4 }).map(cleanText), (cell) => {

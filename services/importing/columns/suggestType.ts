@@ -5,6 +5,7 @@ import {
   withPlainDigits,
   type DateOrder,
   type PropertyType,
+  type ValueKind,
 } from '@rowlark/core';
 import { holdsForAll, type Steps } from '../../steps';
 import { kindOf } from '../cellKinds';
@@ -15,6 +16,7 @@ import { hasCodeHeader, hasMoneyHeader, headerWords, holdsCodes } from './codes'
 import { areAllWhole, convertColumn, currenciesOf } from './convert';
 import { spellsDate } from './countedDates';
 import { weighDateFormats, weighNumberFormats, type Evidence } from './formats';
+import { suggestFormat } from './suggestFormat';
 import { inLikelyEra } from './years';
 
 const DAY_HEADER = /(?<!to )\b(?:date|fecha|yyyymmdd|buchungstag)\b|datum\b|^(?:day|when)$/;
@@ -113,18 +115,22 @@ function* suggestByContent(column: SourceColumn, localOrder: DateOrder): Steps<S
   return mostlyAre('number', 'year') ? yield* suggestNumber(column) : suggestMedia(column, texts);
 }
 
-const suggestions = new WeakMap<SourceColumn, Suggestion>();
+type SuggestedKind = Pick<Suggestion, 'obstacle'> & { kind: ValueKind };
+
+const suggestions = new WeakMap<SourceColumn, SuggestedKind>();
 
 /**
- * The type that keeps every cell of a column. Numbers come out as doubles, since only their format can tell
- * whether 1.200 is whole.
+ * The type or format that keeps every cell of a column. Plain numbers come out as doubles, since only their decimal
+ * mark can tell whether 1.200 is whole.
  */
-export function* suggestType(column: SourceColumn, localOrder: DateOrder): Steps<Suggestion> {
+export function* suggestKind(column: SourceColumn, localOrder: DateOrder): Steps<SuggestedKind> {
   const known = suggestions.get(column);
   if (known) return known;
-  const suggestion = yield* suggestByContent(column, localOrder);
+  const plain = yield* suggestByContent(column, localOrder);
   const fitsString = (cell: string): boolean => cell.length <= LIMITS.stringLength;
-  if (holdsStrings(suggestion) && !(yield* holdsForAll(column.cells, fitsString))) suggestion.type = 'text';
+  if (holdsStrings(plain) && !(yield* holdsForAll(column.cells, fitsString))) plain.type = 'text';
+  const format = yield* suggestFormat(column, plain);
+  const suggestion = format ? { kind: format } : { kind: plain.type, obstacle: plain.obstacle };
   suggestions.set(column, suggestion);
   return suggestion;
 }

@@ -1,6 +1,7 @@
 import { usualYear, withLatinDigits, type Value, type YearReading } from '@rowlark/core';
 import { firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
+import { variantOf } from './variants';
 
 const BUDDHIST_ERA = 543;
 /** 1857 to 2156. */
@@ -16,14 +17,8 @@ export const YEAR_RULES: Record<YearReading, (written: string) => number> = {
   buddhist: (written) => usualYear(written) - (BUDDHIST_YEAR.test(written) ? BUDDHIST_ERA : 0),
 };
 
-// Conversions are kept by column, so each reading of a column has to keep its identity.
-const variants = new WeakMap<SourceColumn, Partial<Record<YearReading, SourceColumn>>>();
-
 export function withYears(column: SourceColumn, years: YearReading = 'usual'): SourceColumn {
-  if (years === 'usual') return column;
-  const variant = variants.get(column)?.[years] ?? { ...column, years };
-  variants.set(column, { ...variants.get(column), [years]: variant });
-  return variant;
+  return years === 'usual' ? column : variantOf(column, { years });
 }
 
 function mayBeBuddhist({ cells }: SourceColumn): boolean {

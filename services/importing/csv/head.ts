@@ -1,4 +1,4 @@
-import { PLAIN, rulesOf } from '@rowlark/core';
+import { holdsNumbers, rulesOf } from '@rowlark/core';
 import { isValueKind, type CellKind } from '../cellKinds';
 import { cellText } from '../cells';
 import { headerKey, type KnownHeaders } from '../table';
@@ -26,8 +26,10 @@ export function readHead({ sample, start: { index, isHeader } }: Section, knownH
   const firstValues = body.slice(0, 3).findIndex((row) => row.kinds().some(isValueKind));
   const seen = kindsBelow(sample, index + Math.max(0, firstValues));
   const kinds = cells.map((header, column) => {
-    const type = knownHeaders.get(headerKey(cellText(header)));
-    const family = type && rulesOf(PLAIN[type]).family;
+    const property = knownHeaders.get(headerKey(cellText(header)));
+    // Numbers with a format may be written as words: "TRUE", "1h 30m".
+    const family =
+      !property || (property.format && holdsNumbers(property)) ? undefined : rulesOf(property).family;
     return family === 'media' ? 'text' : (family ?? seen[column] ?? 'blank');
   });
   const lengths = body.map((row) => row.cells.length).sort((a, b) => a - b);

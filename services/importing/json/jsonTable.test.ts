@@ -67,9 +67,9 @@ it.each([
   [
     'late keys and null objects',
     '[{"a":true,"b":null},{"b":{"c":1},"d":"x // \\"y\\\\"}]',
-    'a:string,b.c:integer,d:string',
+    'a:integer,b.c:integer,d:string',
     [
-      ['true', null, null],
+      [1, null, null],
       [null, 1, 'x // "y\\'],
     ],
   ],

@@ -2,7 +2,14 @@ import memoizeOne from 'memoize-one';
 import { BLANK, comparableText, coversRow, type OriginCodec } from '../../origins';
 import type { Steps } from '../../steps';
 import type { ReadColumn, Rows } from '../reading';
-import { digestObjects, offsetFor, type Digests, type KnownObject, type ObjectDigests } from './digests';
+import {
+  comparedValue,
+  digestObjects,
+  offsetFor,
+  type Digests,
+  type KnownObject,
+  type ObjectDigests,
+} from './digests';
 
 /** How a row stands to an object, column by column. */
 export interface Comparison {
@@ -43,8 +50,8 @@ export function* createComparer(
   // Digests are short, so one is believed only where an edit has replaced the value itself.
   function isSameValue(column: ReadColumn, row: number, { values, origin }: KnownObject): boolean {
     const { id } = column.property;
-    const inFile = column.values[row] ?? null;
-    const inObject = values[id] ?? null;
+    const inFile = comparedValue(column, column.values[row]);
+    const inObject = comparedValue(column, values[id]);
     return (
       inFile === inObject ||
       comparableText(inFile, offsetFor(column, inFile, undefined)) ===

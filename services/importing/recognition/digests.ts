@@ -1,4 +1,5 @@
 import { holdsDates, type DataObject, type Value } from '@rowlark/core';
+import { titleKey } from '../../links/titles';
 import { BLANK, coversRow, digestOf, type CellNote, type OriginCodec } from '../../origins';
 import { forEachInSteps, type Steps } from '../../steps';
 import type { ReadColumn, Rows } from '../reading';
@@ -15,8 +16,14 @@ export interface ObjectDigests {
   imported: Digests;
 }
 
+/** A file knows a link by its title, which also outlasts a restore. */
+export function comparedValue({ property }: ReadColumn, value: Value = null): Value {
+  const target = value === null ? undefined : property.findTarget?.(`${value}`);
+  return target && target.title !== null ? titleKey(target.titleType, target.title) : value;
+}
+
 export function noteOf(column: ReadColumn, row: number): CellNote {
-  const value = column.values[row] ?? null;
+  const value = comparedValue(column, column.values[row]);
   const offset = holdsDates(column.property) && hasLocalTimes(column) ? deviceOffsetOf(value) : undefined;
   return { digest: digestOf(value, offset), offset };
 }
@@ -35,6 +42,17 @@ export function* digestRows({ columns, rowCount, table }: Rows): Steps<Digests> 
   return digests;
 }
 
+/** For each digest that a cell had under an earlier type or format, the one that it has now. */
+function* convertDigests(column: ReadColumn): Steps<Map<number, number>> {
+  const converted = new Map<number, number>();
+  for (const values of column.inEarlierTypes ?? [])
+    yield* forEachInSteps(values.keys(), (row) => {
+      converted.set(digestOf(values[row] ?? null), noteOf(column, row).digest);
+    });
+  converted.delete(BLANK);
+  return converted;
+}
+
 export function* digestObjects(
   objects: readonly KnownObject[],
   columns: readonly ReadColumn[],
@@ -42,19 +60,21 @@ export function* digestObjects(
 ): Steps<ObjectDigests> {
   const current = new Int32Array(objects.length * columns.length);
   const imported = new Int32Array(current.length);
+  const conversions = new Map<ReadColumn, ReadonlyMap<number, number>>();
+  for (const column of columns) conversions.set(column, yield* convertDigests(column));
   let at = 0;
   yield* forEachInSteps(objects, ({ values, origin }) => {
     const notes = codec.read(origin);
     const hasOrigin = coversRow(origin);
     for (const column of columns) {
-      const value = values[column.property.id] ?? null;
+      const value = comparedValue(column, values[column.property.id]);
       const note = notes.get(column.property.id);
       const offset = offsetFor(column, value, note);
       const digest = digestOf(value, offset);
       const noted = note?.digest ?? (hasOrigin ? BLANK : digest);
       const isUnedited = noted === (note?.offset === offset ? digest : digestOf(value, note?.offset));
       current[at] = digest;
-      imported[at++] = isUnedited ? digest : noted;
+      imported[at++] = isUnedited ? digest : (conversions.get(column)?.get(noted) ?? noted);
     }
   });
   return { current, imported };

@@ -1,0 +1,24 @@
+import { holdsDates, holdsNumbers, memoize, type ValueType } from '@rowlark/core';
+import type { CellUnits, ColumnReading, SourceColumn } from '../table';
+
+const variantsOf = memoize(
+  (column: SourceColumn) =>
+    memoize((reading: string): SourceColumn => ({ ...column, ...(JSON.parse(reading) as ColumnReading) })),
+  new WeakMap(),
+);
+
+/** Conversions are kept by column, so each way to read a column has to keep its identity. */
+export function variantOf(column: SourceColumn, reading: ColumnReading): SourceColumn {
+  return variantsOf(column)(JSON.stringify(reading));
+}
+
+/** The column as a property reads it. For plain numbers and dates, the column's format says it all. */
+export function asValuesOf(
+  column: SourceColumn,
+  property: ValueType,
+  { bareUnit, clockForm }: CellUnits = {},
+): SourceColumn {
+  const { type, format } = property;
+  if (!format && (holdsNumbers(property) || holdsDates(property))) return column;
+  return variantOf(column, { valueType: { type, format }, bareUnit, clockForm });
+}
