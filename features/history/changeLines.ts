@@ -1,4 +1,4 @@
-import { isDeepEqual, type Filter, type Slot } from '@rowlark/core';
+import { createCatalog, isDeepEqual, showFormula, type Filter, type Slot } from '@rowlark/core';
 import { editedFields, isComposite, verbOf, type Revision } from '../../services/history/revisions';
 import { isBlankAt } from '../../services/store/writtenValues';
 import { ACCENTS } from '../../theme';
@@ -39,6 +39,8 @@ function settingText(field: string, value: unknown, wording: Wording): string {
   const text = String(value);
   if (field === 'propertyId') return snapshot.records.properties.get(text)?.name ?? '';
   if (field === 'classId') return snapshot.records.classes.get(text)?.name ?? '';
+  if (field === 'formula')
+    return showFormula(text, createCatalog([...snapshot.classes, ...snapshot.deletedClasses]));
   if (field === 'color') {
     const [name] = Object.entries(ACCENTS).find(([, { light }]) => light === text.toUpperCase()) ?? [];
     return t(`common.colors.${name}`, { defaultValue: text });

@@ -1,3 +1,4 @@
+import { compileFormula, createCatalog } from '@rowlark/core';
 import { createI18n } from '../../services/i18n';
 import { formatterFor } from '../../services/views';
 import { openBooks } from '../../test/support/historyScene';
@@ -49,6 +50,31 @@ it('tells each kind of save in plain words', async () => {
     'Deleted the property Pages · 2 values · and 1 more change',
     'Deleted 2 objects',
   ]);
+});
+
+it('shows formats and formulas as people read them, and undoes them', async () => {
+  const { store, classId, books, set, rows } = await openBooks();
+  const { stored: formula } = compileFormula('[Pages] * 2', classId, createCatalog([books()]));
+  const saves = [
+    await store.save({
+      properties: [
+        { id: 'pages', type: 'double', format: { kind: 'money', currency: 'EUR' }, required: true },
+      ],
+    }),
+    await set(['dune'], { pages: 9 }),
+    await store.save({ properties: [{ id: 'notes', type: 'double', formula }] }),
+  ];
+  expect((await linesOf(store)).slice(1)).toEqual([
+    'Edited the property Pages · Type integer → double · Format none → money EUR · Required none → on',
+    'Edited Dune · Pages €412.00 → €9.00',
+    'Edited the property Notes · Type text → double · Formula none → [Pages] * 2',
+  ]);
+  for (const saved of saves) expect((await store.undo(saved)).left.size).toBe(0);
+  expect(books().properties.slice(1)).toMatchObject([
+    { type: 'integer', format: null, required: null },
+    { type: 'text', formula: null, needsProtocol: null },
+  ]);
+  expect(rows()[0]).toEqual(['Dune', 412, null]);
 });
 
 it("shows an undo and a redo as the entry's state, and of an object only its own part", async () => {

@@ -1,4 +1,5 @@
 import {
+  allValuesOf,
   hasContent,
   isMediaKind,
   readValue,
@@ -73,7 +74,8 @@ export function objectTitle(
   const { values = {}, writtenAs = {} } = hasContent(stored) ? stored : otherwise;
   const properties = liveProperties(classId, wording);
   const read = properties.map((property) => [property.id, readValue({ values, writtenAs }, property)]);
-  return describeObject(properties, Object.fromEntries(read), formatter, t).title;
+  const shown = allValuesOf({ id, values: Object.fromEntries(read) }, properties);
+  return describeObject(properties, shown, formatter, t).title;
 }
 
 export function nameOf({ kind, id, classId, before, after }: Revision, wording: Wording): string {

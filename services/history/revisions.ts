@@ -5,6 +5,7 @@ import {
   hasContent,
   isDeepEqual,
   isLive,
+  memoize,
   RECORD_KINDS,
   TYPE_FIELDS,
   VIEW_DEFAULTS,
@@ -49,9 +50,16 @@ export function isComposite(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
+// Odd, so that a product loses none of a value's hash.
+const factorOf = memoize((propertyId: string) => fnv1a(propertyId) | 1);
+
+/** The same in any order, since the server keeps values in its own. */
 export function digestOf({ values }: StoredObject): number {
   let digest = 0;
-  for (const id in values) if (values[id] !== null) digest ^= fnv1a(id + values[id]);
+  for (const id in values) {
+    const value = values[id];
+    if (value !== null) digest ^= Math.imul(factorOf(id), fnv1a(String(value)));
+  }
   return digest;
 }
 

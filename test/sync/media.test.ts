@@ -151,6 +151,24 @@ test('a picture that was removed before it was sent is still there for Undo', as
   assert.deepEqual(await phone.user.onDisk(), [key]);
 });
 
+test("a replaced picture comes back with Undo on History's last day", async (t) => {
+  const phone = await startPhone(t);
+  const pictureOf = () => Object.values(phone.store.state.visible.objects.get('lark').values).find(Boolean);
+  const first = await phone.pick('picture');
+  await phone.save('picture', first);
+  const replacing = await phone.save('picture', await phone.pick('picture'));
+  await phone.allSent();
+  await removeUnusedMedia(world.server.context);
+  world.pass((LIMITS.historyDays - 0.5) * DAY_MS);
+  await removeUnusedMedia(world.server.context);
+  await phone.restart();
+  await phone.store.undo(replacing);
+  await phone.allSent();
+  world.pass(2 * DAY_MS);
+  await removeUnusedMedia(world.server.context);
+  assert.deepEqual([pictureOf(), (await phone.user.onDisk()).includes(first)], [first, true]);
+});
+
 test('a refused file stays on the device with its reason until a retry gets it through', async (t) => {
   const phone = await startPhone(t);
   world.server.context.media.quotaBytes = 1;

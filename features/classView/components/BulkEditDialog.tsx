@@ -1,4 +1,4 @@
-import { isMediaKind, LIMITS, valueKindOf, type Property, type Value } from '@rowlark/core';
+import { isMediaKind, LIMITS, storedProperties, valueKindOf, type Property, type Value } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -99,7 +99,7 @@ export function BulkEditDialog({
         <Select
           label={t('classView.bulkEdit.property')}
           placeholder={t('classView.bulkEdit.choose')}
-          choices={properties.map((choice) => ({
+          choices={storedProperties(properties).map((choice) => ({
             value: choice.id,
             label: choice.name,
             note: t(`common.types.${valueKindOf(choice)}`),
