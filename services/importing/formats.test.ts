@@ -72,12 +72,13 @@ describe('cells are read into a property of any format', () => {
   });
 });
 
-describe('a number without its unit is asked about', () => {
+describe('a number that leaves its size open is asked about', () => {
   it.each([
     ['percent', '15|7', [0.15, 0.07], { bareUnit: 'fraction' }, [15, 7]],
     ['percent', '0,15|1', [0.15, 1], { bareUnit: 'percent' }, [0.0015, 0.01]],
     ['duration', '1.5|8', [5400, 28_800], { bareUnit: 'minutes' }, [90, 480]],
     ['duration', '90|2h', [5400, 7200], { bareUnit: 'seconds' }, [90, 7200]],
+    ['duration', '1,440 min|2 h', [86_400, 7200], { format: ',' }, [86.4, 7200]],
     ['duration', '3:45|0:04:10', [13_500, 250], { clockForm: 'minutesSeconds' }, [225, 250]],
   ])('%s with %s', (holds, cells, preselected, answer, answered) => {
     expect(inspectColumn(cells, holds)).toMatchObject({ values: preselected, asks: true });

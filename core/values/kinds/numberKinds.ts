@@ -216,6 +216,8 @@ export function unitKind({ unit }: FormatOf<'unit'>, { type }: ValueType): Numbe
   });
 }
 
+/** The notation decides what "1,500 min" is. */
+const MARKED_AMOUNT = /\d{1,9}(?:[.,]\d{3}){1,3}(?= ?[a-z])/gi;
 const SECOND_STEPS = [1, 2, 5, 10, 15, 30];
 
 export const DURATION = numberKind({
@@ -224,7 +226,8 @@ export const DURATION = numberKind({
   showsMeasure: true,
   addsUp: true,
   expects: 'a number of seconds',
-  read: (text) => readDuration(withPlainDigits(text)),
+  read: (text, readDigits) =>
+    readDuration(withPlainDigits(text).replace(MARKED_AMOUNT, (amount) => `${readDigits(amount) ?? amount}`)),
   bareUnits: {
     sizes: new Map([
       ['hours', 3_600],

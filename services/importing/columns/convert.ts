@@ -95,6 +95,7 @@ function plainReader({ isClean, years, valueType }: SourceColumn, readAs: ReadAs
   if (valueType) {
     const { check, isCoded, isCategory } = rulesOf(valueType);
     if (isCoded || isCategory) return needsCloserLook;
+    // `plainNumber` alone would take any currency.
     if (readAs === '.') return (cell) => (Number.isNaN(+cell) ? undefined : check(plainNumber(cell)));
     return isClean && holdsStrings(valueType) ? plainString : needsCloserLook;
   }
