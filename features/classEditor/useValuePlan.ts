@@ -11,6 +11,7 @@ import {
   type Surroundings,
   type ValuePlan,
 } from '../../services/classes';
+import { useShape } from './useShape';
 
 export function useSurroundings(): Surroundings {
   const notation = useNotation();
@@ -26,10 +27,12 @@ export function useValuePlan(
   title: PropertySettings | undefined,
 ): ValuePlan | undefined {
   const surroundings = useSurroundings();
+  const shape = useShape(settings);
+  const titleShape = useShape(title);
   return useMemo(() => {
     const dataClass = surroundings.classes.find(({ id }) => id === saved?.classId);
-    if (!saved || !dataClass || !isReshaped(saved, settings)) return undefined;
-    const targets = createLinkTargets(dataClass, title, surroundings);
-    return planValues(everyObjectOf(dataClass), saved, settings, targets, surroundings.notation);
-  }, [saved, settings, surroundings, title]);
+    if (!saved || !dataClass || !isReshaped(saved, shape)) return undefined;
+    const targets = createLinkTargets(dataClass, titleShape, surroundings);
+    return planValues(everyObjectOf(dataClass), saved, shape, targets, surroundings.notation);
+  }, [saved, shape, surroundings, titleShape]);
 }

@@ -101,17 +101,20 @@ test('any run of changes clears just what it warns of, leaves valid values, and 
         const { store, addClass, classOf, plan, as, shown, settings } = await openWork(PLAIN.string, values);
         await addClass('clients', [{ id: 'name', type: 'string' }], ['A', '12']);
         await store.save({ objects: [{ id: 'work0', presence: 'deleted' }] });
+        const [first, saves] = [[shown(), settings()], []];
         for (const kind of run) {
           const before = [shown(), settings(), classOf('clients').objects] as const;
           const { change, losses } = plan(as(kind));
           await store.undo(await store.save(change));
           expect([shown(), settings(), classOf('clients').objects]).toEqual(before);
-          await store.save(plan(as(kind)).change);
+          saves.unshift(await store.save(plan(as(kind)).change));
           const gone = before[0].filter(Boolean).length - shown().filter(Boolean).length;
           expect(gone).toBe(losses[0]?.cleared.length ?? 0);
           const kept = classOf().objects.flatMap((object) => object.values.a ?? []);
           expect(kept.map((value) => rulesOf(settings()).check(value))).toEqual(kept);
         }
+        for (const saved of saves) await store.undo(saved);
+        expect([shown(), settings()]).toEqual(first);
       },
     ),
     { seed: 17, numRuns: 120 },

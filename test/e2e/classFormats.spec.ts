@@ -1,15 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TestAccount } from '../support/testServer';
-import { button, choose, expect, field, test, text } from './fixtures';
-import {
-  answer,
-  chooseAction,
-  chooseType,
-  expectStored,
-  kindTile,
-  openProperty,
-  undo,
-} from './support/entry';
+import { button, choose, expect, field, reloadAt, test, text } from './fixtures';
+import { answer, chooseAction, chooseType, expectStored, kindTile, openProperty } from './support/entry';
 import { radio, seedView } from './support/views';
 
 async function chooseFormat(page: Page, row: number, title: string) {
@@ -92,36 +84,52 @@ test('a new class gets formats, defaults and rules, which outlast a restart', as
   expect(link.format.classId).toBe(link.classId);
 });
 
-test('choices start from the values, and are merged, renamed and moved in one undoable save', async ({
+test('choices start from the values, and are merged, renamed and moved in one save that History undoes', async ({
   page,
   account,
   open,
 }) => {
   const rows = [['Red'], ['red'], ['Red'], ['Rot'], ['Weiss']];
-  const cellar = await account.api.createClass('Cellar', { Colour: 'string' }, rows);
+  const cellar = await account.api.createClass('Cellar', { Colour: 'string' }, [...rows, ['Rot']]);
+  await account.api.delete(`/objects/${cellar.objectIds.at(-1)}`);
+  const deleted = async () =>
+    (await account.api.get('/changes')).body.objects
+      .filter(({ presence }) => presence === 'deleted')
+      .map(({ values }) => values[cellar.ids.Colour]);
   await seedView(account.api, cellar, [
     null,
     { propertyId: 'Colour', filters: [{ op: 'neq', operand: 'Weiss' }] },
   ]);
   const operand = async () => (await account.api.get('/views')).body[0].slots[1].filters[0].operand;
-  await open(`/class/${cellar.id}/edit`);
+  await open(`/class/${cellar.id}`);
+  await press(page, 'Edit class');
   await chooseFormat(page, 0, 'Choice');
-  await press(page, 'Merge spellings', 'Rot, 1 object');
+  await press(page, 'Merge spellings', 'Rot, 2 objects');
   await field(page, 'Label').fill('Red');
   await press(page, 'Merge', 'Weiss, 1 object');
   await field(page, 'Label').fill('White');
   await radio(page, 'Amber').click();
   await press(page, 'Move up', 'Apply');
-  await expect(button(page, 'Red, 4 objects')).toBeVisible();
+  await field(page, 'New option').fill('Rosé');
+  await press(page, 'Add option');
+  const { x, y, height } = (await button(page, 'Red, 5 objects').boundingBox())!;
+  await page.mouse.move(x - 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x - 20, y + height * 1.8, { steps: 8 });
+  await page.mouse.up();
   await press(page, 'Done', 'Save');
 
   await expectStored(account, cellar.id, [['Red'], ['Red'], ['Red'], ['Red'], ['White']]);
   await expectProperties(account, [
-    { format: { options: [{ label: 'White', color: '#B45309' }, { label: 'Red' }] } },
+    { format: { options: [{ label: 'White', color: '#B45309' }, { label: 'Rosé' }, { label: 'Red' }] } },
   ]);
+  await expect.poll(deleted).toEqual(['Red']);
   await expect.poll(operand).toBe('White');
-  await undo(page);
+  await reloadAt(page, `/class/${cellar.id}`);
+  await press(page, 'History', /^Undo: /);
   await expectStored(account, cellar.id, rows);
+  await expectProperties(account, [{ format: null }]);
+  await expect.poll(deleted).toEqual(['Rot']);
   await expect.poll(operand).toBe('Weiss');
 });
 

@@ -10,7 +10,7 @@ test("every kind's settings open, and a choice is saved with a renamed option", 
   await press('Type of Size: string');
   for (const [tile, shown] of [
     ['Money', 'US dollar'],
-    ['Measure', '1 value will be altered: “09” → “9 kg”.'],
+    ['Measure', 'Whole numbers only'],
     ['Rating', '10 stars'],
     ['Duration', 'What do the numbers count?'],
     ['Link', 'Links to'],

@@ -4,13 +4,15 @@ import { ChoiceRow } from '../../../../components/ChoiceRow';
 import { Card, Text } from '../../../../components/ui';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { unitQuestionOf } from '../../chooseKind';
+import { useShape } from '../../useShape';
 import type { SettingsProps } from './props';
 
 /** Asks what bare numbers count, where they become percentages or durations or are made of them. */
 export function UnitQuestion({ settings, scene, onChange }: SettingsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const question = useMemo(() => unitQuestionOf(scene, settings), [scene, settings]);
+  const shape = useShape(settings);
+  const question = useMemo(() => unitQuestionOf(scene, shape), [scene, shape]);
   if (!question || !scene.saved) return null;
   const example = formatter.value(scene.saved, question.example);
   return (
@@ -21,7 +23,7 @@ export function UnitQuestion({ settings, scene, onChange }: SettingsProps): Reac
           key={name}
           role="radio"
           title={t(`classEditor.counts.${name}`)}
-          note={`${example} → ${formatter.value(settings, result) || t('classEditor.counts.cleared')}`}
+          note={`${example} → ${formatter.value(shape, result) || t('classEditor.counts.cleared')}`}
           isChosen={unitSize === settings.unitSize}
           onPress={() => onChange({ ...settings, unitSize })}
         />
