@@ -12,6 +12,7 @@ interface Props {
   isChosen: boolean;
   onPress(): void;
   disabled?: boolean;
+  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +25,7 @@ export function ChoiceRow({
   isChosen,
   onPress,
   disabled,
+  trailing,
   style,
 }: Props): ReactNode {
   return (
@@ -36,6 +38,7 @@ export function ChoiceRow({
     >
       <SelectionMark kind={role} isSelected={isChosen} />
       <RowTexts title={title} note={note} numberOfLines={numberOfLines} style={styles.texts} />
+      {trailing}
     </Touchable>
   );
 }

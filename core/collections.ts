@@ -21,6 +21,14 @@ export function sumOf<T>(items: readonly T[], amountOf: (item: T) => number): nu
   return items.reduce((sum, item) => sum + amountOf(item), 0);
 }
 
+/** Many times faster than `flat` without a JIT. The batches keep within the engine's limit on arguments. */
+export function concatenate<T>(lists: readonly (readonly T[])[]): T[] {
+  let all: T[] = [];
+  for (let start = 0; start < lists.length; start += 1_000)
+    all = all.concat(...lists.slice(start, start + 1_000));
+  return all;
+}
+
 /** Remembers the result for every key. Given a `WeakMap`, only for as long as the key lives. */
 export function memoize<K, V>(
   compute: (key: K) => V,

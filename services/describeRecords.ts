@@ -1,5 +1,6 @@
 import {
   groupBy,
+  isCalculated,
   rulesOf,
   titlePropertyOf,
   type Patch,
@@ -9,6 +10,7 @@ import {
   type ValueType,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
+import { resultText } from './formulas/wording';
 import type { ClassData } from './store/snapshot';
 import { shortened, type Formatter } from './views';
 
@@ -16,7 +18,7 @@ const SHOWN_VALUES = 5;
 
 /** An object outside any view: its title, or else its first value, and a few others. */
 export function describeObject(
-  properties: readonly Pick<Property, 'id' | 'name' | 'isTitle' | keyof ValueType>[],
+  properties: readonly Pick<Property, 'id' | 'name' | 'isTitle' | 'formula' | keyof ValueType>[],
   values: Values,
   formatter: Formatter,
   t: TFunction,
@@ -28,7 +30,10 @@ export function describeObject(
     .slice(0, SHOWN_VALUES)
     .map((property) => {
       const { family, showsMeasure } = rulesOf(property);
-      const text = shortened(formatter.value(property, values[property.id] ?? null));
+      const value = values[property.id] ?? '';
+      const text = isCalculated(property)
+        ? resultText(property, value, formatter)
+        : shortened(formatter.value(property, value));
       return family === 'media' || (family === 'number' && !showsMeasure)
         ? `${property.name} ${text}`.trim()
         : text;

@@ -1,4 +1,4 @@
-import type { DataObject, Key, Value, ValueType } from '@rowlark/core';
+import type { DataObject, Key, Property, Value, ValueType } from '@rowlark/core';
 import type { RefCallback } from 'react';
 import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
 import type { TEXT_STYLES } from '../../theme';
@@ -14,7 +14,7 @@ export interface DraftFieldProps extends Omit<TextFieldProps, 'onChange' | 'onCh
 
 /** What an editor may want to know of the place that it is in. */
 export interface EditorSetting {
-  property: ValueType & { id?: string };
+  property: ValueType & Partial<Pick<Property, 'id' | 'calculation'>>;
   /** The class's objects, whose values of the property are offered. */
   objects?: readonly DataObject[];
   /** Another field of the form is in use, so this one puts its suggestions and its sign key away. */

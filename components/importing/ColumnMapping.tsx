@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Reading } from '../../services/importing';
+import { isCalculatedColumn, type Reading } from '../../services/importing';
 import { Button, Card, SectionTitle } from '../ui';
 import { ColumnRow } from './ColumnRow';
 import type { ImportSession } from './useImportSession';
@@ -22,7 +22,12 @@ export function ColumnMapping({ session, reading }: { session: ImportSession; re
   if (all.length === 0) return null;
 
   const read = new Map(reading.columns.map((column) => [column.source, column]));
-  const unmatched = all.filter((source) => !read.has(source) && !session.choices.columns.has(source.key));
+  const unmatched = all.filter(
+    (source) =>
+      !read.has(source) &&
+      !session.choices.columns.has(source.key) &&
+      !isCalculatedColumn(source, session.properties),
+  );
   const addUnmatched = (): void =>
     unmatched.forEach((source) => session.chooseForColumn(source, { destination: { kind: 'new' } }));
 

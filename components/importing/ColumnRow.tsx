@@ -2,6 +2,7 @@ import {
   FORMAT_TYPES,
   memoize,
   propertyTypeSchema,
+  storedProperties,
   valueKindOf,
   type FormatKind,
   type ValueKind,
@@ -12,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import {
   columnLabel,
+  isCalculatedColumn,
   type Destination,
   type ReadColumn,
   type Rows,
@@ -140,7 +142,7 @@ export function ColumnRow(props: Props): ReactNode {
           look="pill"
           label={t('importing.columns.propertyFor', { column: label })}
           choices={[
-            ...session.properties.map((property) => ({
+            ...storedProperties(session.properties).map((property) => ({
               value: property.id,
               label: property.name,
               detail: nameOfKind(
@@ -149,7 +151,14 @@ export function ColumnRow(props: Props): ReactNode {
             })),
             ...joinChoices(source, reading, t),
             { value: NEW, label: t('importing.columns.newProperty') },
-            { value: IGNORE, label: t('importing.columns.ignore') },
+            {
+              value: IGNORE,
+              label: t(
+                isCalculatedColumn(source, session.properties)
+                  ? 'formulas.calculated'
+                  : 'importing.columns.ignore',
+              ),
+            },
           ]}
           value={column?.isNew ? NEW : (column?.property.id ?? IGNORE)}
           onChange={(choice) => session.chooseForColumn(source, { destination: toDestination(choice) })}

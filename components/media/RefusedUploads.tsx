@@ -1,3 +1,4 @@
+import { allValuesOf } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +47,10 @@ export function RefusedUploads({ files }: { files: readonly OwnFile[] }): ReactN
         <ListRow
           key={`${object.id} ${property.id}`}
           icon={property.type === 'movie' ? 'videocam-outline' : 'image-outline'}
-          title={describeObject(dataClass.properties, object.values, formatter, t).title}
+          title={
+            describeObject(dataClass.properties, allValuesOf(object, dataClass.properties), formatter, t)
+              .title
+          }
           note={t('media.uploads.place', { className: dataClass.name, property: property.name })}
           onPress={() => router.push(`/class/${dataClass.id}/object/${object.id}`)}
         />

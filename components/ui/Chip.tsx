@@ -79,6 +79,8 @@ const useStyles = themedStyles((palette) => ({
   target: { minHeight: SIZES.target, maxWidth: '100%', justifyContent: 'center', borderRadius: CORNERS.pill },
   chip: {
     minHeight: 34,
+    minWidth: SIZES.target,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -21,7 +21,8 @@ interface Props<T> extends FieldProps {
   value: T;
   onChange(value: T): void;
   placeholder?: string;
-  look?: 'field' | 'pill';
+  /** A word is a pill that is only as wide as its label, to stand in a sentence. */
+  look?: 'field' | 'pill' | 'word';
   disabled?: boolean;
 }
 
@@ -39,7 +40,7 @@ export function Select<T>({
   const [isOpen, setOpen] = useState(false);
   const chosen = choices.find((choice) => choice.value === value);
   const shown = chosen?.label ?? placeholder ?? '';
-  const isPill = look === 'pill';
+  const isPill = look !== 'field';
   const noteTone = isPill ? 'onPrimaryTint' : 'muted';
 
   function open(): void {
@@ -65,7 +66,7 @@ export function Select<T>({
           variant={isPill ? 'label' : 'body'}
           tone={chosen && !isPill ? 'text' : noteTone}
           numberOfLines={1}
-          style={styles.label}
+          style={look === 'word' ? styles.wordLabel : styles.label}
         >
           {shown}
         </Text>
@@ -118,7 +119,15 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   pill: { minHeight: 44, borderRadius: CORNERS.pill, backgroundColor: palette.primaryTint },
+  word: {
+    minHeight: 44,
+    gap: 4,
+    paddingRight: 10,
+    borderRadius: CORNERS.row,
+    backgroundColor: palette.primaryTint,
+  },
   label: { flex: 1 },
+  wordLabel: { flexShrink: 1 },
   menu: { marginHorizontal: -14 },
   itemLabel: { flexGrow: 1, flexShrink: 1 },
   item: {

@@ -75,11 +75,20 @@ export function blanks(count: number): Cell[] {
   return new Array<Cell>(count).fill(null);
 }
 
+function fillFromOne(results: Cell[], rows: Rows, cells: Cells, calculate: (cell: unknown) => Cell): void {
+  for (let at = 0, count = rows.length; at < count; at++) {
+    const row = rows[at] as number;
+    const cell = cells[row];
+    results[row] = cell === null ? null : calculate(cell);
+  }
+}
+
 /** Applies a function of up to four cells to each row. A blank among them gives a blank, unless it `takesBlanks`. */
 export function eachRow(calculate: CellFunction, { takesBlanks = false } = {}): ColumnFunction {
   const call = calculate as (...cells: unknown[]) => Cell;
   return incremental<Cell>((results, rows, [first = [], second, third, fourth]) => {
     // Spelled out, since a list of arguments for each row takes several times as long without a JIT.
+    if (!second && !takesBlanks) return fillFromOne(results, rows, first, call);
     for (let at = 0, count = rows.length; at < count; at++) {
       const row = rows[at] as number;
       const a = first[row];

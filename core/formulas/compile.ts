@@ -1,3 +1,4 @@
+import { convertsValues } from '../records/property';
 import { PLAIN, type ValueType } from '../values/formats';
 import { holdsFractions, isBasic, linkedClassIdOf } from '../values/kinds';
 import { showFormula, type Catalog } from './catalog';
@@ -26,8 +27,11 @@ function compileConstant({ value }: Node<'Constant'>, { classId }: Scope): Step 
 
 function compilePath({ parts, start, end }: Node<'Path'>, scope: Scope): Step {
   const route = resolvePath(parts, scope.classId, scope.catalog);
-  for (const property of [...route.properties, ...(route.backLinks ?? [])])
+  for (const property of [...route.properties, ...(route.backLinks ?? [])]) {
+    // Said before any other mistake, since the property's own type is still open.
+    if (property.id === scope.propertyId) throw new FormulaError('circle', { start, end }, property.name);
     scope.uses.push({ start, end, property });
+  }
   route.bindings.forEach((binding, at) => scope.bindings.push({ ...(parts[at] as Span), ...binding }));
   return routeStep(route, scope.classId);
 }
@@ -55,7 +59,9 @@ function compileCall(call: Node<'Call'>, scope: Scope): Step {
   const { needAt = (at) => (listed[at] ?? listed.at(-1)) as Need } = definition;
   const operands = args.map((arg) => (isAggregate ? compileExpression : compileValue)(arg, scope));
   const needs = args.map((_, at) => needAt(at, args.length));
-  return applied(definition, meetNeeds(operands, needs, scope), call).step;
+  const { step } = applied(definition, meetNeeds(operands, needs, scope), call);
+  const results = step.inputs.filter((_, at) => needs[at] === 'result');
+  return { ...step, isAsStored: results.length > 0 && results.every(({ isAsStored }) => isAsStored) };
 }
 
 function compileToken(node: Exclude<Expression, Node<'BinaryExpression'>>, scope: Scope): Step {
@@ -141,18 +147,19 @@ export function compileFormula(
   formula: string,
   classId: string,
   catalog: Catalog,
-  resultType?: ValueType,
+  { propertyId, resultType }: { propertyId?: string; resultType?: ValueType } = {},
 ): CompiledFormula {
   function quote({ start, end }: Span): string {
     const text = showFormula(formula.slice(start, end), catalog);
     return text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
   }
-  const scope: Scope = { classId, catalog, quote, uses: [], bindings: [], clocks: new Set() };
+  const scope: Scope = { classId, propertyId, catalog, quote, uses: [], bindings: [], clocks: new Set() };
   const whole = compileValue(parseFormula(formula), scope);
   const { type, format = null } = resultType ?? (isBasic(whole.step.type) ? whole.step.type : PLAIN.string);
   const wanted = { type, format };
   const exact = asResult(whole, wanted, scope);
-  const result = applied(toValueOf(wanted), [exact], whole).step;
+  const needsTidying = !exact.isAsStored || convertsValues(exact.type, wanted);
+  const result = needsTidying ? applied(toValueOf(wanted), [exact], whole).step : { ...exact, type: wanted };
   return {
     stored: scope.bindings
       .reduceRight(
@@ -162,7 +169,7 @@ export function compileFormula(
       .trim(),
     steps: inRunningOrder(result),
     result,
-    passedOn: holdsFractions(wanted) ? exact : result,
+    passedOn: needsTidying && holdsFractions(wanted) ? exact : result,
     uses: scope.uses,
     clocks: scope.clocks,
   };

@@ -1,4 +1,5 @@
 import { isCalendarDay } from '../values/dates';
+import { roundDecimal } from '../values/decimals';
 import { PLAIN, type ValueType } from '../values/formats';
 import { holdsDates, rulesOf } from '../values/kinds';
 import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../values/wallTime';
@@ -24,19 +25,18 @@ export const TO_TEXT: Operation = {
 
 /** A formula's result as a value of its property. A whole number is rounded as views do. */
 export function toValueOf(property: ValueType): Operation {
-  const { check, isWhole } = rulesOf(property);
+  const { check, isWhole, isCoded } = rulesOf(property);
   if (sortOf(property) !== 'number')
     return {
       gives: () => property,
       calculate: () => eachRow((value: string) => check(value) ?? null),
       impossible: ([text]) => (String(text).trim() === '' ? 'emptyText' : 'tooLong'),
     };
-  const tidy = isWhole
-    ? (value: number) => Math.sign(value) * Math.round(Math.abs(withoutNoise(value)))
-    : withoutNoise;
+  const tidy = isWhole ? (value: number) => roundDecimal(withoutNoise(value), 0) : withoutNoise;
+  const takesAnyNumber = !isWhole && !isCoded;
   return {
     gives: () => property,
-    calculate: () => eachRow((value: number) => check(tidy(value)) ?? null),
+    calculate: () => eachRow(takesAnyNumber ? tidy : (value: number) => check(tidy(value)) ?? null),
     impossible: 'doesNotFit',
   };
 }

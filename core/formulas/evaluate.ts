@@ -36,7 +36,9 @@ export function evaluate(
   let characters = 0;
   for (const step of steps) {
     // No step writes much more text than it reads, so this bounds both time and memory.
-    const texts = step.inputs.filter(({ type }) => sortOf(type) === 'text');
+    const texts = step.inputs.filter(
+      ({ type, constant }) => sortOf(type) === 'text' && constant === undefined,
+    );
     characters += sumOf(texts.map(outputOf), countCharacters);
     if (characters > LIMITS.formulaCharactersRead)
       return allBlank(data.idsOf(classId).length, { cause: 'tooMuchText' });

@@ -2,6 +2,7 @@
 // 1 / 3 * 3 is 1, and lose it only where a number is shown, compared or rounded.
 
 const DIGITS = 15;
+const LAST_DIGIT = 10 ** (1 - DIGITS);
 const TOLERANCE = 2 * Number.EPSILON;
 // Most numbers have at most nine digits before the point and six after it, and those are quick to tell.
 const SHORT_LIMIT = 1e9;
@@ -12,9 +13,11 @@ const { isFinite } = Number;
 
 export function withoutNoise(value: number): number {
   const short = round(value * SHORT_SCALE) / SHORT_SCALE;
-  const size = value < 0 ? -value : value;
-  if (size < SHORT_LIMIT && (short === value || abs(short - value) <= size * TOLERANCE)) return short;
-  return Number.isSafeInteger(value) ? value : Number(value.toPrecision(DIGITS));
+  if (short === value && value && value < SHORT_LIMIT && value > -SHORT_LIMIT) return value;
+  const size = abs(value);
+  // Adding zero turns -0 into 0.
+  if (size < SHORT_LIMIT && abs(short - value) <= size * TOLERANCE) return short + 0;
+  return Number.isSafeInteger(value) ? value : (finite(Number(value.toPrecision(DIGITS))) ?? value);
 }
 
 /** A difference inherits the noise of its larger terms, which would make 0.100000000000023 of 1000.1 − 1000. */
@@ -32,7 +35,7 @@ export function add(a: number, b: number): number {
 
 export function compareNumbers(a: number, b: number): number {
   const difference = a - b;
-  const isClear = abs(difference) * 10 ** (DIGITS - 1) > abs(a);
+  const isClear = abs(difference / a) > LAST_DIGIT;
   return isClear ? difference : withoutNoise(a) - withoutNoise(b);
 }
 

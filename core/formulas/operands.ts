@@ -22,6 +22,8 @@ export interface Operand extends Span {
 /** One formula being compiled, and what has been found in it so far. */
 export interface Scope {
   classId: string;
+  /** Of the property that has the formula. */
+  propertyId: string | undefined;
   catalog: Catalog;
   /** A part as people read it. */
   quote(span: Span): string;

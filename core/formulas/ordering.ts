@@ -1,8 +1,8 @@
-import { memoize } from '../collections';
+import { concatenate, memoize } from '../collections';
 import { isCalendarDay } from '../values/dates';
 import type { ValueType } from '../values/formats';
 import { rulesOf, type Key } from '../values/kinds';
-import type { Cell, Cells } from './columns';
+import { allRows, type Cell, type Cells, type Rows } from './columns';
 import { compareDates, instantOf } from './dates';
 import { compareNumbers, withoutNoise } from './noise';
 import { sortOf, type Sort } from './types';
@@ -11,8 +11,8 @@ interface Ordering<V extends Key = Key> {
   compare(a: V, b: V): number;
   /** The same for values that count as equal. */
   keyOf(value: V): Key;
-  /** Gives each of a column's values a number that sorts as the value does. */
-  placesIn(cells: Cells<V | null>): (value: V) => number;
+  /** Gives each of the values a number that sorts as the value does. */
+  placesIn(values: V[]): (value: V) => number;
 }
 
 // One locale, so that every device works out the same.
@@ -31,8 +31,8 @@ function textOrdering(keyOf: (text: string) => string): Ordering<string> {
   return {
     compare: compareTexts,
     keyOf,
-    placesIn(cells) {
-      const keys = new Set(cells.flatMap((text) => (text === null ? [] : keyOf(text))));
+    placesIn(texts) {
+      const keys = new Set(texts.map(keyOf));
       const places = new Map([...keys].sort(compareTexts).map((key, place) => [key, place]));
       return (text) => places.get(keyOf(text)) as number;
     },
@@ -49,7 +49,7 @@ const DATES: Ordering<string> = {
   compare: compareDates,
   keyOf: instantOf,
   // Days among themselves need no time zone, which is dear to ask for.
-  placesIn: (cells) => (cells.every((date) => date === null || isCalendarDay(date)) ? Date.parse : instantOf),
+  placesIn: (dates) => (dates.every(isCalendarDay) ? Date.parse : instantOf),
 };
 
 const IDS = textOrdering((id) => id);
@@ -59,35 +59,44 @@ export function orderingOf(type: ValueType): Ordering {
   return (ORDERINGS as Record<Sort, unknown>)[sortOf(type)] as Ordering;
 }
 
-/** Formulas that go by the same column share the work, and an edit that leaves the column alone repeats none. */
-function oncePerColumn<T>(work: (cells: Cells, type: ValueType) => T): (cells: Cells, type: ValueType) => T {
-  const known = new WeakMap<Cells, T>();
-  return (cells, type) => memoize((column: Cells) => work(column, type), known)(cells);
+/** The rows by the key of their cell, which is worked out once for each different cell. */
+function rowsByKey<K>(cells: Cells, rows: Rows, keyOf: (cell: Cell) => K): Map<K, number[]> {
+  const byKey = new Map<K, number[]>();
+  const rowsWithKey = memoize((_key: K): number[] => [], byKey);
+  const byCell = new Map<Cell, number[]>();
+  for (let at = 0, count = rows.length; at < count; at++) {
+    const row = rows[at] as number;
+    const cell = cells[row] as Cell;
+    let members = byCell.get(cell);
+    if (!members) byCell.set(cell, (members = rowsWithKey(keyOf(cell))));
+    members.push(row);
+  }
+  return byKey;
 }
 
-/** The rows that are not blank, ascending. Equals keep their order. */
-export const ascendingRows = oncePerColumn((cells, type): readonly number[] => {
-  const placeOf = orderingOf(type).placesIn(cells as Cells<Key | null>);
-  // Rows with one place are chained, so that only the places are sorted, which takes no comparison function.
-  const firstRowAt = new Map<number, number>();
-  const nextRow = new Array<number | undefined>(cells.length).fill(undefined);
-  for (let row = cells.length - 1; row >= 0; row--) {
-    if (cells[row] === null) continue;
-    const place = placeOf(cells[row] as Key);
-    nextRow[row] = firstRowAt.get(place);
-    firstRowAt.set(place, row);
-  }
-  const rows: number[] = [];
-  for (const place of new Float64Array([...firstRowAt.keys()]).sort())
-    for (let row = firstRowAt.get(place); row !== undefined; row = nextRow[row]) rows.push(row);
-  return rows;
-});
+const knownOrders = new WeakMap<Cells, Rows>();
 
-/** A number for each row, from 0 on, that is the same for equal values. Blanks are a group too. */
-export const groupNumbers = oncePerColumn((cells, type): readonly number[] => {
+/** The rows that are not blank, ascending. Equals keep their order. Formulas that go by one column share the work. */
+export function ascendingRows(column: Cells, type: ValueType): Rows {
+  function sort(cells: Cells): Rows {
+    const values = new Set(cells);
+    values.delete(null);
+    const placeOf = orderingOf(type).placesIn([...values] as Key[]);
+    const byPlace = rowsByKey(cells, allRows(cells.length), (cell) =>
+      cell === null ? NaN : placeOf(cell as Key),
+    );
+    byPlace.delete(NaN);
+    // A typed array sorts without a comparison function, which is many times quicker.
+    const places = new Float64Array([...byPlace.keys()]).sort();
+    return concatenate(Array.from(places, (place) => byPlace.get(place) as Rows));
+  }
+  return memoize(sort, knownOrders)(column);
+}
+
+/** The rows in groups of equal values. Blanks are a group too, except that an empty tick goes with no. */
+export function splitRows(rows: Rows, cells?: Cells, type?: ValueType): Rows[] {
+  if (!cells || !type) return [rows];
   const { keyOf } = orderingOf(type);
   const blank = rulesOf(type).dimension === 'truth' ? 0 : null;
-  let count = 0;
-  const numberOfKey = memoize((_key: Cell) => count++);
-  return cells.map(memoize((cell: Cell) => numberOfKey(cell === null ? blank : keyOf(cell as Key))));
-});
+  return [...rowsByKey(cells, rows, (cell) => (cell === null ? blank : keyOf(cell as Key))).values()];
+}

@@ -43,7 +43,12 @@ export function inDependencyOrder(
 
 export function createProgram(catalog: Catalog): Program {
   const compiled = memoize((property: FormulaProperty) =>
-    catchMistake(() => compileFormula(property.formula ?? '', property.classId, catalog, property)),
+    catchMistake(() =>
+      compileFormula(property.formula ?? '', property.classId, catalog, {
+        propertyId: property.id,
+        resultType: property,
+      }),
+    ),
   );
   const plans = new Map<string, FormulaPlan | Mistake>();
   /** For each member of a circle, the property at which the circle closes. */

@@ -1,5 +1,7 @@
 import memoizeOne from 'memoize-one';
+import { isCalculated } from '../records/property';
 import { PLAIN, type ValueType } from '../values/formats';
+import { isBasic, rulesOf } from '../values/kinds';
 import type { Value } from '../values/value';
 import type { FormulaProperty } from './catalog';
 import { eachRow, rowsById, type Cells } from './columns';
@@ -29,12 +31,17 @@ export function uniformStep(classId: string, type: ValueType, valueIn: (data: Fo
 }
 
 export function constantStep(classId: string, type: ValueType, constant: Value): Step {
-  return { ...uniformStep(classId, type, () => constant), constant };
+  return {
+    ...uniformStep(classId, type, () => constant),
+    constant,
+    isAsStored: rulesOf(type).check(constant) === constant,
+  };
 }
 
 export function propertyStep(property: FormulaProperty): Step {
   return {
     type: property,
+    isAsStored: isBasic(property) && !isCalculated(property),
     inputs: [],
     run: (_columns, data) => data.cellsOf(property),
     whyBlank: () => ({ cause: 'blankValue', name: property.name }),
@@ -47,9 +54,10 @@ export function linkedStep(link: Step, property: FormulaProperty): Step {
     const values = new Map(ids.map((id, row) => [id, targets[row]]));
     return eachRow((id: string) => values.get(id) ?? null);
   });
+  const source = propertyStep(property);
   return {
-    type: property,
-    inputs: [link, idsStep(property.classId), propertyStep(property)],
+    ...source,
+    inputs: [link, idsStep(property.classId), source],
     run: ([links = [], ids = [], targets = []]) => followerOf(ids, targets)(links),
     whyBlank(row, [links = [], ids = []]) {
       if (links[row] === null) return { input: 0, row };

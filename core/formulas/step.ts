@@ -46,6 +46,8 @@ export interface Step extends Typed {
   inputs: readonly Step[];
   /** Each of its cells holds several values. */
   isList?: boolean;
+  /** It only picks among stored and written-out values, which need no tidying. */
+  isAsStored?: boolean;
   run(columns: Cells[], data: FormulaData): Cells;
   /** The reason for a blank cell, or the input's cell that it comes from. */
   whyBlank(row: number, columns: Cells[]): BlankReason | { input: number; row: number };

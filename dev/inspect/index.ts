@@ -11,7 +11,12 @@ const USAGE =
 const propertiesFileSchema = z.object({
   properties: z.array(
     z
-      .object({ name: z.string(), type: propertyTypeSchema, format: formatSchema.nullish() })
+      .object({
+        name: z.string(),
+        type: propertyTypeSchema,
+        format: formatSchema.nullish(),
+        formula: z.string().nullish(),
+      })
       .refine(formatSuitsType, 'The format needs another type.'),
   ),
 });

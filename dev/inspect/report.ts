@@ -1,4 +1,4 @@
-import { isComparable, linkedClassIdOf, notationOfLocale, type Value, type ValueType } from '@rowlark/core';
+import { isComparable, linkedClassIdOf, notationOfLocale, type Property, type Value } from '@rowlark/core';
 import { createI18n } from '../../services/i18n';
 import {
   countWarnings,
@@ -14,19 +14,22 @@ import {
   type ImportSource,
   type LinkedClass,
 } from '../../services/importing';
+import { withResults } from './calculate';
 
 const LISTED_WARNINGS = 20;
+
+type GivenProperty = Pick<Property, 'name' | 'type' | 'format' | 'formula'>;
 
 interface InspectOptions {
   locale?: string;
   encoding?: string;
   /** Without them, types are suggested as for a new class. */
-  properties?: (ValueType & { name: string })[];
+  properties?: GivenProperty[];
 }
 
 /** A refused file has only `messages`. */
 export interface Report {
-  properties?: (ValueType & { name: string; column: string | null })[];
+  properties?: (GivenProperty & { column: string | null })[];
   rows?: Value[][];
   warnings?: number;
   messages: string[];
@@ -49,7 +52,13 @@ export function inspect(
   { locale = 'en-US', encoding, properties = [] }: InspectOptions = {},
 ): Report {
   const { t } = createI18n(locale);
-  const given = properties.map(({ name, type, format }, index) => ({ id: `p${index}`, name, type, format }));
+  const given = properties.map(({ name, type, format, formula }, index) => ({
+    id: `p${index}`,
+    name,
+    type,
+    format,
+    formula,
+  }));
   const classes = given.flatMap((property) => linkedClassIdOf(property) ?? []).map(emptyClass);
   const { reading, problem } = readImportNow(
     source,
@@ -92,10 +101,16 @@ export function inspect(
       column: reading.columns.find((column) => column.property.id === property.id),
     }),
   );
-  return {
+  const report = {
     properties: shown.map(({ column, ...property }) => {
-      const { name, type, format } = column?.property ?? property;
-      return { name, type, ...(format && { format }), column: column?.source.header ?? null };
+      const { name, type, format, formula } = column?.property ?? property;
+      return {
+        name,
+        type,
+        ...(format && { format }),
+        ...(formula && { formula }),
+        column: column?.source.header ?? null,
+      };
     }),
     rows: reading.table.lines.map((_, row) =>
       shown.map(({ column }) => {
@@ -108,4 +123,5 @@ export function inspect(
     warnings: countWarnings(reading),
     messages,
   };
+  return withResults(report, t);
 }

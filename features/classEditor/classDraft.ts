@@ -4,7 +4,7 @@ import type { ClassDesign } from '../../services/classes';
 
 /** Names are checked at Save, so a draft may hold any. */
 const propertyDesignSchema = propertySchema
-  .pick({ id: true, type: true, format: true, default: true, required: true, isTitle: true })
+  .pick({ id: true, type: true, format: true, formula: true, default: true, required: true, isTitle: true })
   .extend({
     name: z.string(),
     unitSize: z.number().optional(),

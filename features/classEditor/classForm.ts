@@ -19,7 +19,7 @@ export function blankRow(): Row {
 
 /** A row that was added and never filled in is left out, rather than held against the user. */
 export function isBlankRow({ name, settings }: Row): boolean {
-  return name.trim() === '' && holdsStrings(settings) && !settings.format;
+  return name.trim() === '' && holdsStrings(settings) && !settings.format && !settings.formula;
 }
 
 /** So that settings which were changed and changed back equal the first ones. */

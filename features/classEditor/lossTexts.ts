@@ -1,4 +1,4 @@
-import { convertsValues, sumOf, valueKindOf, type Key } from '@rowlark/core';
+import { convertsValues, isCalculated, sumOf, valueKindOf, type Key } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { countOf, type Loss, type TypedValue } from '../../services/classes';
 import type { Formatter } from '../../services/views';
@@ -26,7 +26,8 @@ export function describeValues(loss: Loss, formatter: Formatter, t: TFunction): 
   const { property, to, cleared, altered, ambiguous, deletedCount } = loss;
   const show = (value: Key): string => quote({ type: property, value }, formatter);
   const changes = [...new Map(altered.map(({ before, after }) => [before, after]))];
-  const clearing = to && (convertsValues(property, to) ? 'clears' : 'removes');
+  const clearing =
+    to && (isCalculated(to) ? 'replaces' : convertsValues(property, to) ? 'clears' : 'removes');
   const sentences = [
     [clearing ?? 'deletes', cleared.length, listExamples([...new Set(cleared)], show)],
     [
@@ -48,7 +49,7 @@ function describeLoss(loss: Loss, formatter: Formatter, t: TFunction): string {
   const { property, to } = loss;
   const sentences = describeValues(loss, formatter, t);
   if (!to) return sentences.join(' ');
-  const isRetyped = valueKindOf(property) !== valueKindOf(to);
+  const isRetyped = valueKindOf(property) !== valueKindOf(to) && !isCalculated(to);
   const opening = t(`classEditor.losses.${isRetyped ? 'retyped' : 'changed'}`, {
     name: property.name,
     from: t(`common.types.${valueKindOf(property)}`),

@@ -1,4 +1,4 @@
-import type { DataObject, Property, Value } from '@rowlark/core';
+import { allValuesOf, type DataObject, type Property, type Value } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshotReader } from '../../context/account';
@@ -24,7 +24,12 @@ export function useValueChange(): ChangeValue {
         const object = dataClass?.objects.find((other) => other.id === id);
         if (!dataClass || !object) return {};
         const value = next(object.values[property.id] ?? null);
-        const { title } = describeObject(dataClass.properties, object.values, formatter, t);
+        const { title } = describeObject(
+          dataClass.properties,
+          allValuesOf(object, dataClass.properties),
+          formatter,
+          t,
+        );
         message = t('classView.valueChanged', {
           title,
           property: property.name,

@@ -7,6 +7,7 @@ import {
   NEUTRAL_NOTATION,
   parseValue,
   PLAIN,
+  storedProperties,
   uniqueName,
   type Feed,
 } from '@rowlark/core';
@@ -78,9 +79,9 @@ export function propertyChoices(
     new Set(all.map((property) => nameKey(property.name))),
     LIMITS.propertyNameLength,
   );
-  const freeDates = all.filter((property) => holdsDates(property) && !isMapped(property));
+  const freeDates = storedProperties(all).filter((property) => holdsDates(property) && !isMapped(property));
   return {
-    keyPropertyId: reading ? all.filter(isMapped) : all,
+    keyPropertyId: reading ? all.filter(isMapped) : [...storedProperties(all)],
     fetchTimePropertyId: all.some(({ id }) => id === spare.id)
       ? freeDates
       : [...freeDates, { id: spare.id, name, type: 'date' }],

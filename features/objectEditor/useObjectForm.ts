@@ -1,4 +1,4 @@
-import { LIMITS, type Values } from '@rowlark/core';
+import { LIMITS, storedProperties, type Values } from '@rowlark/core';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, useWatch, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,9 @@ export interface Subject {
 
 interface ObjectFormControl {
   form: UseFormReturn<ObjectForm>;
-  /** The class as the form was opened with it. */
+  /** The id that the object has once it is saved. */
+  savedId: string;
+  /** The class as the form was opened with it, without its calculated properties. */
   openedClass: ClassData;
   restored: ObjectDraft | undefined;
   fields: FormField[];
@@ -60,7 +62,8 @@ export function useObjectForm({
   purpose,
   values: given,
 }: Subject): ObjectFormControl {
-  const { id: classId, properties, objects } = dataClass;
+  const { id: classId, objects } = dataClass;
+  const properties = storedProperties(dataClass.properties);
   const drafts = useDrafts();
   const notation = useNotation();
   const save = useSave();
@@ -68,9 +71,13 @@ export function useObjectForm({
   const { t } = useTranslation();
   const readSnapshot = useSnapshotReader();
   // The screen's own copy may still lack the object that was added a moment ago.
-  const [openedClass] = useState(() => readSnapshot().classes.find(({ id }) => id === classId) ?? dataClass);
+  const [openedClass] = useState(() => {
+    const latest = readSnapshot().classes.find(({ id }) => id === classId) ?? dataClass;
+    return { ...latest, properties: storedProperties(latest.properties) };
+  });
   const draft = useFormDraft(path, classId, objectDraftSchema);
   const { restored } = draft;
+  const savedId = objectId ?? draft.newId;
   const [start] = useState(() => openingWith(restored, openingFor(purpose, openedClass, given, Date.now())));
   const now = useCurrentMinute(Object.values(start.clocks).some(Boolean));
   const fields = useMemo(
@@ -123,8 +130,7 @@ export function useObjectForm({
       return false;
     }
     const views = viewsShowingTimes(dataClass, values);
-    const id = objectId ?? draft.newId;
-    return (await save({ objects: [{ id, classId, values }], views }))?.skipped === 0;
+    return (await save({ objects: [{ id: savedId, classId, values }], views }))?.skipped === 0;
   }
 
   /** The form scrolls to a field that is typed in. Any other may be out of sight. */
@@ -167,6 +173,7 @@ export function useObjectForm({
 
   return {
     form,
+    savedId,
     openedClass,
     restored,
     fields,

@@ -1,4 +1,4 @@
-import { holdsDates, roundDecimal, rulesOf, type DataObject, type Key } from '@rowlark/core';
+import { holdsDates, readerOf, roundDecimal, rulesOf, type DataObject, type Key } from '@rowlark/core';
 import type { Column } from '../../services/views';
 
 const SAMPLE_NUMBER = 1234.5678912;
@@ -8,7 +8,9 @@ const SAMPLE_AVERAGES = [SAMPLE_NUMBER, 11 / 3, 2 / 3];
 
 /** A number or date at the slot's precision: one of the class's own if there is one. */
 export function exampleKey({ property, keyOf }: Column, objects: readonly DataObject[]): Key {
-  const own = objects.findLast(({ values }) => values[property.id])?.values[property.id];
+  const read = readerOf(property);
+  const latest = objects.findLast(read);
+  const own = latest && read(latest);
   const sample = SAMPLE_NUMBER / 100 ** (rulesOf(property).hiddenDecimals ?? 0);
   return keyOf(own ?? (holdsDates(property) ? SAMPLE_DATE : sample));
 }

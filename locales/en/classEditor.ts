@@ -123,6 +123,8 @@ export const classEditor = {
     clears_other: '{{count, number}} incompatible values will be cleared{{examples}}',
     removes_one: '{{count, number}} value will be cleared{{examples}}',
     removes_other: '{{count, number}} values will be cleared{{examples}}',
+    replaces_one: 'The formula takes the place of {{count, number}} stored value{{examples}}',
+    replaces_other: 'The formula takes the place of {{count, number}} stored values{{examples}}',
     deletes_one: '{{name}} is deleted, with its value.',
     deletes_other: '{{name}} is deleted, with its {{count, number}} values.',
     alters_one: '{{count, number}} value will be altered{{examples}}',

@@ -7,6 +7,7 @@ export { common } from './common';
 export { exporting } from './exporting';
 export { feed } from './feed';
 export { fields } from './fields';
+export { formulas } from './formulas';
 export { history } from './history';
 export { importLedger } from './importLedger';
 export { importing } from './importing';

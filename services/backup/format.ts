@@ -47,6 +47,7 @@ const backedUpPropertySchema = z
       format: true,
       default: true,
       required: true,
+      formula: true,
       isTitle: true,
     }).shape,
   )

@@ -1,6 +1,7 @@
 import {
   FEED_DEFAULTS,
   linkedClassIdOf,
+  mapFormulaIds,
   mapPropertyIds,
   PLAIN,
   rulesOf,
@@ -96,6 +97,11 @@ export function settleProperties(restored: NewClass, accountClassIds: ReadonlySe
       property.format = null;
       replaceValues(restored, property, (id) => rulesOf(PLAIN.string).check(titles.get(`${id}`)) ?? null);
     }
+    // What is not restored keeps its id, and so is the account's own if that has it.
+    property.formula &&= mapFormulaIds(property.formula, {
+      classId: (id) => ids.classId(id) ?? id,
+      propertyId: (id) => ids.propertyId(id) ?? id,
+    });
     // Two devices may have given it a default and a type that do not go together.
     property.default &&= suitedDefault(property) ?? null;
   }

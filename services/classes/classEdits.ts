@@ -88,7 +88,7 @@ export function planClassEdit(
     ]);
     if (isReshaped(before, design)) {
       const { conversion, edits, loss } = planValues(objects, before, design, targets, surroundings.notation);
-      Object.assign(fields, retype(before, design, conversion));
+      Object.assign(fields, retype(before, design, conversion), changedFields(before, design, ['formula']));
       objectEdits.push(edits);
       losses.push(loss);
       if (convertsValues(before, design)) media.push(mediaSourcesOf(valuesOf(objects, id), design.type));

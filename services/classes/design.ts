@@ -13,10 +13,10 @@ import {
 
 export const LOOKS = ['name', 'icon', 'color'] as const;
 
-/** Those of a property's fields that are stored and merged one by one. Its type and format go together. */
+/** Those of a property's fields that are stored and merged one by one. Its type, format and formula go together. */
 export const SINGLE_FIELDS = ['name', 'default', 'required', 'isTitle'] as const;
 
-const STORED_FIELDS = ['id', 'type', 'format', ...SINGLE_FIELDS] as const;
+const STORED_FIELDS = ['id', 'type', 'format', 'formula', ...SINGLE_FIELDS] as const;
 
 /** A label as the objects have it, and what it becomes. Null takes it from them. */
 export type Relabel = [from: string, to: string | null];

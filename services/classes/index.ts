@@ -7,6 +7,7 @@ export {
   type PropertyDesign,
   type PropertySettings,
 } from './design';
+export { formulaClassOf, objectsUnder } from './draftClass';
 export { createLinkTargets, type Surroundings } from './linkTargets';
 export { rebaseDesign } from './mergeDesigns';
 export { nameError } from './names';

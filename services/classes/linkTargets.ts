@@ -1,7 +1,9 @@
 import {
   createIdSequence,
+  isCalculated,
   memoize,
   nameKey,
+  propertyValue,
   titlePropertyOf,
   type Edit,
   type Key,
@@ -53,13 +55,13 @@ export function createLinkTargets(
     find(classId, title) {
       const { title: property, match } = targetOf(classId);
       const alike = match?.('', title) ?? [];
-      const exact = alike.filter(({ values }) => property && values[property.id] === title);
+      const exact = alike.filter((object) => property && propertyValue(object, property) === title);
       return (exact.length > 0 ? exact : alike).map(({ id }) => id);
     },
     add(classId, title) {
       const key = `${classId} ${nameKey(String(title))}`;
       const property = targetOf(classId).title;
-      if (property && !added.has(key) && added.size < room)
+      if (property && !isCalculated(property) && !added.has(key) && added.size < room)
         added.set(key, { id: nextId(), classId, values: { [property.id]: title } });
       return added.get(key)?.id;
     },

@@ -10,7 +10,7 @@ import {
 } from './design';
 import { withOptions } from './options';
 
-const SHAPE_FIELDS = ['type', 'format', 'unitSize', 'relabels', 'createsTargets'] as const;
+const SHAPE_FIELDS = ['type', 'format', 'formula', 'unitSize', 'relabels', 'createsTargets'] as const;
 
 /** `theirs`, with what was done between `base` and `mine` laid over it. What either side removed stays removed. */
 function mergeLists<T>(
@@ -30,9 +30,11 @@ function mergeLists<T>(
   });
 }
 
-/** Another kind of value goes before other settings of the old kind. Two lists of options are merged. */
+/** Another kind of value or formula goes before other settings of the old kind. Two lists of options are merged. */
 function mergeShapes(base: PropertyDesign, mine: PropertyDesign, theirs: PropertyDesign): PropertyDesign {
-  const retyped = [mine, theirs].find((side) => convertsValues(base, side));
+  const retyped = [mine, theirs].find(
+    (side) => convertsValues(base, side) || (base.formula ?? null) !== (side.formula ?? null),
+  );
   if (retyped) return retyped;
   const [before, my, their] = [base, mine, theirs].map(optionsOf);
   if (!before || !my || !their) return 'format' in changedFields(base, mine, ['format']) ? mine : theirs;
@@ -54,6 +56,7 @@ function mergeProperty(base: PropertyDesign, mine: PropertyDesign, theirs: Prope
       ...theirs,
       ...myFields,
       format: null,
+      formula: null,
       default: keepsDefault ? chooser.default : null,
     }),
     ...changedFields(undefined, shape, SHAPE_FIELDS),

@@ -2,13 +2,14 @@ import {
   convertsValues,
   convertValue,
   holdsDates,
-  isDeepEqual,
+  isCalculated,
   isLive,
   justAfter,
   linkedClassIdOf,
   memoize,
   nameKey,
   newConversion,
+  readerOf,
   type Conversion,
   type DataObject,
   type Edit,
@@ -19,7 +20,7 @@ import {
   type ValueType,
 } from '@rowlark/core';
 import { isAltered, type TypedValue } from './alteration';
-import type { PropertySettings } from './design';
+import { changedFields, type PropertySettings } from './design';
 import type { LinkTargets } from './linkTargets';
 import { createRelabeller } from './options';
 import { pinZone, valuesOf } from './retyping';
@@ -28,7 +29,7 @@ import { pinZone, valuesOf } from './retyping';
 export interface Loss {
   property: Property;
   /** Undefined when the property is deleted. */
-  to: ValueType | undefined;
+  to: PropertySettings | undefined;
   cleared: Key[];
   altered: { before: Key; after: TypedValue }[];
   /** Those that are the title of several objects, and link to the oldest. */
@@ -63,8 +64,7 @@ export function deletionLoss(objects: readonly DataObject[], property: Property)
 }
 
 export function isReshaped(property: Property, to: PropertySettings): boolean {
-  const hasSameFormat = isDeepEqual(property.format ?? null, to.format ?? null);
-  return property.type !== to.type || !hasSameFormat || Boolean(to.relabels);
+  return Object.keys(changedFields(property, to, ['type', 'format', 'formula', 'relabels'])).length > 0;
 }
 
 /** A link stands for its object's title, and any other value for itself. */
@@ -85,7 +85,9 @@ function conversionFor(
 }
 
 function contentsOf(objects: readonly DataObject[], property: Property): TypedValue[] {
-  return valuesOf(objects, property.id).flatMap((value) => contentOf(property, value) ?? []);
+  return objects
+    .map(readerOf(property))
+    .flatMap((value) => (value !== null && contentOf(property, value)) || []);
 }
 
 function convert({ value, type }: TypedValue, to: ValueType, conversion: Conversion): Value {
@@ -125,6 +127,8 @@ export function planValues(
   const loss: Loss = { property, to, cleared: [], altered: [], ambiguous: [], deletedCount: 0 };
   const plan: ValuePlan = { conversion, edits: [], loss, missingTitles: new Map() };
 
+  if (isCalculated(to)) return { ...plan, loss: { ...deletionLoss(objects, property), to } };
+
   function link(linkedId: string, title: TypedValue): Outcome {
     const [oldest, another] = targets.find(linkedId, title.value);
     if (oldest) return { value: oldest, isAmbiguous: another !== undefined };
@@ -144,11 +148,17 @@ export function planValues(
   });
   const readUnedited = memoize((value: Key) => convert({ value, type: property }, to, conversion));
 
+  const read = readerOf(property);
   for (const object of objects) {
-    const before = object.values[property.id] ?? null;
-    if (before === null) continue;
+    const before = read(object);
+    // Blank results are stored too, over any value from before the property was calculated.
+    const storesResult = isCalculated(property) && isLive(object);
+    if (before === null) {
+      if (storesResult) plan.edits.push(editOf(object, property.id, null));
+      continue;
+    }
     const { value, alteredTo, isAmbiguous } = outcomeOf(before);
-    if (value !== readUnedited(before)) plan.edits.push(editOf(object, property.id, value));
+    if (storesResult || value !== readUnedited(before)) plan.edits.push(editOf(object, property.id, value));
 
     if (value === null) loss.cleared.push(before);
     else if (isAmbiguous) loss.ambiguous.push(before);

@@ -4,6 +4,7 @@ import {
   holdsDates,
   isCalendarDay,
   rulesOf,
+  storedProperties,
   type Property,
   type PropertyDefault,
   type Value,
@@ -43,7 +44,7 @@ export function defaultOf(property: Design, contents: DesignedContents): Propert
 
 export function clocksOf(contents: Contents): Clocks {
   const clocks: Clocks = {};
-  for (const date of contents.properties.filter(holdsDates)) {
+  for (const date of storedProperties(contents.properties).filter(holdsDates)) {
     const { kind } = defaultOf(date, contents);
     if (kind === 'today' || kind === 'now') clocks[date.id] = kind;
   }
@@ -68,7 +69,7 @@ function settledDefault(property: Property, { objects }: Contents): Value {
 /** What a new object starts with. */
 export function defaultValues(contents: Contents, now: number): Values {
   const values = readClocks(clocksOf(contents), now);
-  for (const property of contents.properties) {
+  for (const property of storedProperties(contents.properties)) {
     const value = settledDefault(property, contents);
     if (value !== null) values[property.id] = value;
   }

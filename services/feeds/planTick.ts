@@ -1,4 +1,11 @@
-import { holdsDates, type DataObject, type Edit, type Feed, type Values } from '@rowlark/core';
+import {
+  holdsDates,
+  storedProperties,
+  type DataObject,
+  type Edit,
+  type Feed,
+  type Values,
+} from '@rowlark/core';
 import { mediaAt, valuesAt, type Rows } from '../importing';
 import { forEachInSteps, type Steps } from '../steps';
 import type { Change } from '../store/save';
@@ -57,7 +64,7 @@ export function* planTick(
 ): Steps<TickChange> {
   const { id: feedId, classId, mode, options } = feed;
   const { keyPropertyId, keepNewest, fetchTimePropertyId } = options;
-  const ages = agesFor(feed, reply, properties);
+  const ages = agesFor(feed, reply, storedProperties(properties));
   const kept = keptRows(reply.rows, ages.ofRow, keepNewest ?? Infinity);
   const rows = onlyRows(reply.rows, kept);
   const { owned, others } = splitByOwner(objects, feedId);
@@ -83,7 +90,9 @@ export function* planTick(
   const erased = [...twins, ...surplus.flatMap(({ object }) => object ?? [])];
 
   // The property may have been deleted or retyped since Start.
-  const timeProperty = properties.filter(holdsDates).find(({ id }) => id === fetchTimePropertyId);
+  const timeProperty = storedProperties(properties)
+    .filter(holdsDates)
+    .find(({ id }) => id === fetchTimePropertyId);
   const fetchTime = timeProperty && { [timeProperty.id]: fetchedAt };
   const blanks = blankRow(options);
   const written = new Map<number, Edit<'objects'>>();

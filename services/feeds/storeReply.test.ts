@@ -26,6 +26,16 @@ test('append adds every fetched row, the same ones too', async () => {
   expect(await tick('level,id\n1,a\n2,b')).toBe('a1 a1 b2');
 });
 
+test('a column is passed over for as long as its property is calculated', async () => {
+  const { device, ids, tick } = await scene();
+  await device.start({ format: 'csv' });
+  await tick('id,level\na,1');
+  await device.store.save({ properties: [{ id: ids.Level, formula: '7' }] });
+  await tick('id,level\nb,2');
+  await device.store.save({ properties: [{ id: ids.Level, formula: null }] });
+  expect(await tick('id,level\nc,3')).toBe('a1 b c3');
+});
+
 test('replace sends only the difference, in one request', async () => {
   const { device, server, tick, message } = await scene();
   await device.start({ mode: 'replace' });

@@ -1,4 +1,4 @@
-import { rulesOf, type ImportPlan, type Notation } from '@rowlark/core';
+import { rulesOf, storedProperties, type ImportPlan, type Notation } from '@rowlark/core';
 import type { Steps } from '../steps';
 import { JOINS } from './columns/joins';
 import { knownBareUnit } from './columns/unitDoubts';
@@ -58,7 +58,7 @@ export function* followPlan(
 
   const columns: ReadColumn[] = [];
   // The plan has no format for a column that was empty, and the wrong kind for a property that was retyped.
-  for (const recipe of recipesOf(plan, table, properties, classes))
+  for (const recipe of recipesOf(plan, table, storedProperties(properties), classes))
     columns.push(yield* readColumn(yield* withSuitedFormat(recipe, dateOrder)));
   const rowCount = table.lines.length;
   const isEmptyList = rowCount === 0 && table.layout.format === 'json';

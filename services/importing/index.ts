@@ -1,6 +1,12 @@
 export { ENCODINGS, TOO_LARGE, type ImportSource } from './decode';
 export type { LinkDoubts, LinkedClass, NewTarget, RepeatedTitle } from './links';
-export { withChoice, type ColumnChoice, type Destination, type ImportTarget } from './mapping';
+export {
+  isCalculatedColumn,
+  withChoice,
+  type ColumnChoice,
+  type Destination,
+  type ImportTarget,
+} from './mapping';
 export { matchRows } from './matchRows';
 export { asList, describeMessage, type LeftOutReason, type Notice, type Problem } from './messages';
 export { leftOutNotices } from './notices';

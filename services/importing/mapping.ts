@@ -1,6 +1,8 @@
 import {
+  isCalculated,
   LIMITS,
   nameKey,
+  storedProperties,
   uniqueName,
   type CellFormat,
   type ImportPlan,
@@ -110,11 +112,12 @@ function createNamer(
 /** Where each column goes: by a person's choice, else as remembered, else by name, else by meaning. */
 function findDestinations(
   table: Table,
-  { properties, plans = [], t }: ImportTarget,
+  { properties: all, plans = [], t }: ImportTarget,
   choices: ColumnChoices,
 ): Map<SourceColumn, Destination> {
+  const properties = storedProperties(all);
   const destinations = new Map<SourceColumn, Destination>();
-  const freeIds = new Set(properties.map(({ id }) => id));
+  const freeIds = new Set(all.map(({ id }) => id));
   const unjoinedKeys = new Set(table.columns.map(({ key }) => key));
   const claim = (destination: Destination): boolean => {
     if (destination.kind === 'join') return unjoinedKeys.delete(destination.key);
@@ -150,7 +153,7 @@ function findDestinations(
   const inThisPlan = plannedColumns(plan ? [plan] : []);
   const inAnyPlan = plannedColumns(plans);
   const assignByName = (toKey: (name: string) => string, nameOf: (column: SourceColumn) => string): void => {
-    const ids = new Map(properties.map(({ id, name }) => [toKey(name), id]));
+    const ids = new Map(all.map(({ id, name }) => [toKey(name), id]));
     assign((column) => to(ids.get(toKey(nameOf(column)))));
   };
 
@@ -209,7 +212,8 @@ export function mapColumns(table: Table, target: ImportTarget, choices: ColumnCh
     if (!destination) mapping.unmatched.push(source);
     else if (destination.kind === 'ignore') mapping.declined.push(source);
     else if (destination.kind === 'property') {
-      const property = properties.find(({ id }) => id === destination.propertyId);
+      // The column of a calculated property is passed over.
+      const property = storedProperties(properties).find(({ id }) => id === destination.propertyId);
       if (property) mapping.mapped.push({ source, id: property.id, name: property.name, existing: property });
     } else if (room-- <= 0) mapping.isOverLimit = true;
     else {
@@ -224,6 +228,12 @@ export function mapColumns(table: Table, target: ImportTarget, choices: ColumnCh
     else mapping.unmatched.push(source);
   }
   return mapping;
+}
+
+export function isCalculatedColumn({ header }: SourceColumn, properties: readonly TargetProperty[]): boolean {
+  return properties.some(
+    (property) => isCalculated(property) && headerKey(property.name) === headerKey(header),
+  );
 }
 
 /** Adds a choice. A property that it names is taken from whichever column had been given it. */

@@ -1,4 +1,4 @@
-import { rulesOf, type Key } from '@rowlark/core';
+import { concatenate, rulesOf, type Key } from '@rowlark/core';
 import { aggregateValues, storedValues } from './aggregations';
 import type { Column, Columns } from './columns';
 import type { Row } from './rows';
@@ -51,14 +51,6 @@ export class Group extends Summary {
   get rows(): readonly Row[] {
     return (this.sorted ??= this.sorter.sort(this.members));
   }
-}
-
-/** Many times faster than `flat` without a JIT. The batches keep within the engine's limit on arguments. */
-function concatenate<T>(lists: readonly (readonly T[])[]): T[] {
-  let all: T[] = [];
-  for (let start = 0; start < lists.length; start += 1_000)
-    all = all.concat(...lists.slice(start, start + 1_000));
-  return all;
 }
 
 function groupsMayOverlap([grouping]: Columns): boolean {

@@ -178,6 +178,24 @@ test('History, with a conflict and an open entry', async ({ page, context, accou
   await inspect(page.getByRole('dialog').getByText('7,654,321'));
 });
 
+test('the formula editor, and results in the Object editor', async ({ page, account, open }) => {
+  await open(await createBirds(account));
+  await button(page, 'Edit class').click();
+  await openProperty(page, 1);
+  await button(page, /^Calculated/).click();
+  await page.getByRole('radio', { name: /Moving average/ }).click();
+  await inspect(text(page, 'Preview'));
+  await button(page, 'Functions').click();
+  await inspect(field(page, 'Search'));
+  await button(page, /^IF\(/).click();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await inspect(page.getByRole('alert'));
+  await button(page, 'Delete the last part').click();
+  for (const name of ['Done', 'Done', 'Save', 'Clear and save']) await button(page, name).click();
+  await page.getByTestId('object-row').first().click();
+  await inspect(page.getByRole('list', { name: 'Calculated' }));
+});
+
 test('import and feed', async ({ page, account, open }) => {
   const csv = `${SPECIES},${SEEN},${COUNT}\nLark,03/04/26,12\nGull,01/04/26,many`;
   const source = await startFeedSource();

@@ -1,4 +1,4 @@
-import { linkedClassIdOf, type DataObject } from '@rowlark/core';
+import { allValuesOf, linkedClassIdOf, type DataObject } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,8 +38,9 @@ export function LinkField({
 
   const findLive = (objectId: string): DataObject | undefined =>
     linked?.objects.find(({ id }) => id === objectId);
-  const titleOf = ({ values }: DataObject): string =>
-    describeObject(linked?.properties ?? [], values, formatter, t).title;
+  const titleOf = (object: DataObject): string =>
+    describeObject(linked?.properties ?? [], allValuesOf(object, linked?.properties ?? []), formatter, t)
+      .title;
   const target = value ? findLive(value) : undefined;
   const latest = value ? [] : latestIds.flatMap((id) => findLive(id) ?? []);
   const placeholder = linked

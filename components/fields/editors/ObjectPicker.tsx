@@ -1,4 +1,13 @@
-import { PLAIN, titlePropertyOf, type DataObject, type Property, type Value } from '@rowlark/core';
+import {
+  allValuesOf,
+  PLAIN,
+  propertyValue,
+  titlePropertyOf,
+  type DataObject,
+  type Property,
+  type Value,
+  type ValueReader,
+} from '@rowlark/core';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -9,10 +18,10 @@ interface Props extends Omit<SearchDialogProps<DataObject>, 'textOf' | 'describe
   properties: readonly Property[];
 }
 
-function repeatedValues(objects: readonly DataObject[], propertyId: string): Set<Value | undefined> {
-  const seen = new Set<Value | undefined>();
-  const repeated = new Set<Value | undefined>();
-  for (const { values } of objects) (seen.has(values[propertyId]) ? repeated : seen).add(values[propertyId]);
+function repeatedValues(objects: readonly DataObject[], read: ValueReader): Set<Value> {
+  const seen = new Set<Value>();
+  const repeated = new Set<Value>();
+  for (const value of objects.map(read)) (seen.has(value) ? repeated : seen).add(value);
   return repeated;
 }
 
@@ -21,20 +30,23 @@ export function ObjectPicker({ properties, ...dialog }: Props): ReactNode {
   const formatter = useFormatter();
   const { t } = useTranslation();
   const titleProperty = useMemo(() => titlePropertyOf(properties), [properties]);
-  const titleId = titleProperty?.id ?? '';
-  const repeated = useMemo(() => repeatedValues(dialog.items, titleId), [dialog.items, titleId]);
+  const titleOf = useCallback<ValueReader>(
+    (object) => (titleProperty ? propertyValue(object, titleProperty) : null),
+    [titleProperty],
+  );
+  const repeated = useMemo(() => repeatedValues(dialog.items, titleOf), [dialog.items, titleOf]);
   const textOf = useCallback(
-    ({ values }: DataObject) =>
-      (titleProperty && formatter.value(titleProperty, values[titleProperty.id] ?? null)) ||
-      describeObject(properties, values, formatter, t).title,
+    (object: DataObject) =>
+      (titleProperty && formatter.value(titleProperty, propertyValue(object, titleProperty))) ||
+      describeObject(properties, allValuesOf(object, properties), formatter, t).title,
     [formatter, properties, t, titleProperty],
   );
 
-  function describe({ values, createdAt }: DataObject): { title: string; note: string } {
-    const { title, note } = describeObject(properties, values, formatter, t);
+  function describe(object: DataObject): { title: string; note: string } {
+    const { title, note } = describeObject(properties, allValuesOf(object, properties), formatter, t);
     const added =
-      repeated.has(values[titleId]) &&
-      t('classView.addedOn', { date: formatter.value(PLAIN.date, createdAt) });
+      repeated.has(titleOf(object)) &&
+      t('classView.addedOn', { date: formatter.value(PLAIN.date, object.createdAt) });
     return { title, note: [note, added].filter(Boolean).join(' · ') };
   }
 

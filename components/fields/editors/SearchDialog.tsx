@@ -27,6 +27,8 @@ export interface SearchDialogProps<T> {
   additionOf?(typed: string): Addition | undefined;
   /** Opens the keyboard even over a list that is all in sight. */
   startsTyping?: boolean;
+  /** Shows long titles and notes whole. */
+  wraps?: boolean;
   onPick(item: T): void;
   /** Also called before a pick or an addition. */
   onClose(): void;
@@ -67,11 +69,11 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
       <Touchable onPress={() => pick(item)} style={[styles.row, isChosen?.(item) && styles.chosen]}>
         {leading}
         <View style={styles.texts}>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={props.wraps ? undefined : 1}>
             {texts.title}
           </Text>
           {texts.note ? (
-            <Text variant="caption" tone="secondary" numberOfLines={2}>
+            <Text variant="caption" tone="secondary" numberOfLines={props.wraps ? undefined : 2}>
               {texts.note}
             </Text>
           ) : null}

@@ -1,4 +1,4 @@
-import type { DataObject } from '@rowlark/core';
+import type { DataObject, Property } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,15 +7,15 @@ import { createSuggester } from './suggest';
 
 interface Props {
   objects: readonly DataObject[];
-  propertyId: string;
+  property: Pick<Property, 'id' | 'calculation'>;
   typed: string;
   onPick(value: string): void;
 }
 
-function SuggestionChips({ objects, propertyId, typed, onPick }: Props): ReactNode {
+function SuggestionChips({ objects, property, typed, onPick }: Props): ReactNode {
   const { t } = useTranslation();
   // Ranked once, so that a sync or a feed never moves a chip under the user's thumb.
-  const [suggest] = useState(() => createSuggester(objects, propertyId));
+  const [suggest] = useState(() => createSuggester(objects, property));
   const values = suggest(typed);
   if (values.length === 0) return null;
   return (
@@ -39,7 +39,7 @@ function SuggestionChips({ objects, propertyId, typed, onPick }: Props): ReactNo
 
 /** One line of a string property's existing values that fit what has been typed. */
 export function Suggestions(props: Props): ReactNode {
-  return <SuggestionChips key={props.propertyId} {...props} />;
+  return <SuggestionChips key={props.property.id} {...props} />;
 }
 
 const styles = StyleSheet.create({ line: { flexGrow: 0 }, chips: { gap: 6 }, chip: { maxWidth: 240 } });

@@ -28,7 +28,12 @@ export function WordsField({
     <View style={style}>
       <TextField autoComplete="off" {...field} {...lines} onChangeText={onChange} />
       {isShort && !isIdle && objects && property.id ? (
-        <Suggestions objects={objects} propertyId={property.id} typed={field.value} onPick={onChange} />
+        <Suggestions
+          objects={objects}
+          property={{ ...property, id: property.id }}
+          typed={field.value}
+          onPick={onChange}
+        />
       ) : null}
     </View>
   );

@@ -1,4 +1,12 @@
-import { holdsStrings, optionsOf, rulesOf, titlePropertyOf, type DataObject } from '@rowlark/core';
+import {
+  holdsStrings,
+  optionsOf,
+  propertyValue,
+  readerOf,
+  rulesOf,
+  titlePropertyOf,
+  type DataObject,
+} from '@rowlark/core';
 import type { ClassData } from '../../../services/store/snapshot';
 import { foldForSearch } from '../../../services/views';
 import type { EditorSetting } from '../props';
@@ -18,11 +26,8 @@ export function labelsIn(property: Offering, value: string): string[] {
 
 /** What the objects hold in a property, each once, that of the newest object first. */
 export function usedLabels(property: Offering, objects: Objects = []): string[] {
-  const values = new Set<string>();
-  for (let at = objects.length - 1; property.id && at >= 0; at--) {
-    const value = objects[at]?.values[property.id];
-    if (typeof value === 'string') values.add(value);
-  }
+  const held = property.id ? objects.map(readerOf({ ...property, id: property.id })) : [];
+  const values = new Set(held.reverse().filter((value) => typeof value === 'string'));
   return [...new Set([...values].flatMap((value) => labelsIn(property, value)))];
 }
 
@@ -61,7 +66,7 @@ export function inPickingOrder({
   const property = titlePropertyOf(properties);
   if (!property || !holdsStrings(property)) return [...objects].reverse();
   return objects
-    .map((object) => ({ object, title: foldForSearch(String(object.values[property.id] ?? '\uffff')) }))
+    .map((object) => ({ object, title: foldForSearch(String(propertyValue(object, property) ?? '\uffff')) }))
     .sort((a, b) => (a.title < b.title ? -1 : Number(a.title > b.title)))
     .map(({ object }) => object);
 }

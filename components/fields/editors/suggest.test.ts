@@ -3,7 +3,7 @@ import { createSuggester } from './suggest';
 const authors = ['Frank Herbert', 'Émile Zola', null, 'Frank Herbert', 'Anne Frank', 'Franz Kafka'];
 const suggest = createSuggester(
   authors.map((author) => ({ values: { author } })),
-  'author',
+  { id: 'author' },
 );
 
 test('the start of any word matches, the most used value first and then the newest', () => {

@@ -1,16 +1,15 @@
-import type { DataObject } from '@rowlark/core';
+import { readerOf, type Property, type Valued } from '@rowlark/core';
 import { foldForSearch } from '../../../services/views';
 
 const MOST_SUGGESTIONS = 8;
 
 /** Makes the function that completes typed text from a property's values, the most used first, then the newest. */
 export function createSuggester(
-  objects: readonly Pick<DataObject, 'values'>[],
-  propertyId: string,
+  objects: readonly Valued[],
+  property: Pick<Property, 'id' | 'calculation'>,
 ): (typed: string) => string[] {
   const counts = new Map<string, number>();
-  for (const { values } of [...objects].reverse()) {
-    const value = values[propertyId];
+  for (const value of objects.map(readerOf(property)).reverse()) {
     if (typeof value === 'string') counts.set(value, (counts.get(value) ?? 0) + 1);
   }
   const ranked = [...counts]

@@ -1,4 +1,4 @@
-import { titlePropertyOf, type DataObject } from '@rowlark/core';
+import { isCalculated, titlePropertyOf, type DataObject } from '@rowlark/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSave } from '../../../context/save';
@@ -33,7 +33,7 @@ export function useTargetAdding(
   function additionOf(typed: string): Addition | undefined {
     const property = linked && titlePropertyOf(linked.properties);
     const title = (property && drafts.read(property, typed)) ?? null;
-    if (!linked || !property || title === null) return undefined;
+    if (!linked || !property || isCalculated(property) || title === null) return undefined;
     if (linked.objects.some(({ values }) => values[property.id] === title)) return undefined;
     return {
       label: t('fields.link.add', { typed, className: linked.name }),

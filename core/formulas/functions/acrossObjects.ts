@@ -11,7 +11,7 @@ import {
   type Rows,
 } from '../columns';
 import { add, finite } from '../noise';
-import { ascendingRows, groupNumbers, orderingOf } from '../ordering';
+import { ascendingRows, orderingOf, splitRows } from '../ordering';
 import { averageType, sumType } from '../types';
 import { wholePart } from './numbers';
 import type { FormulaFunction } from './operation';
@@ -34,11 +34,13 @@ function eachGroup(
   const groupsOf = memoizeOne(splitRows);
   let last: { groups: Rows[]; columns: Cells[]; results: Cells } | undefined;
   return memoizeOne((...columns: Cells[]) => {
-    const partAt = (at: number): [Cells, ValueType] => [columns[at] as Cells, types[at] as ValueType];
     const count = columns[0]?.length ?? 0;
     const groups = groupsOf(
-      orderAt === undefined ? allRows(count) : ascendingRows(...partAt(orderAt)),
-      perAt < columns.length ? groupNumbers(...partAt(perAt)) : undefined,
+      orderAt === undefined
+        ? allRows(count)
+        : ascendingRows(columns[orderAt] as Cells, types[orderAt] as ValueType),
+      columns[perAt],
+      types[perAt],
     );
     const kept = last?.groups === groups ? last : undefined;
     const changed = kept && changedRows(kept.columns, columns);
@@ -50,13 +52,6 @@ function eachGroup(
     last = { groups, columns, results };
     return results;
   });
-}
-
-function splitRows(rows: Rows, groupOfRow: Rows | undefined): Rows[] {
-  if (!groupOfRow) return [rows];
-  const groups: number[][] = [];
-  rows.forEach((row) => (groups[groupOfRow[row] as number] ??= []).push(row));
-  return groups.filter(Boolean);
 }
 
 /** The place among `rows` before which none has changed. */
@@ -128,7 +123,7 @@ function rank(type: ValueType): GroupWork {
 
 export const FUNCTIONS_ACROSS_OBJECTS = {
   PREVIOUS: {
-    takes: { value: 'any', order: 'order', per: 'any' },
+    takes: { value: 'result', order: 'order', per: 'any' },
     optional: 1,
     example: 'PREVIOUS([Odometer], [Date], [Car])',
     gives: ({ type }) => type,

@@ -27,8 +27,7 @@ function rounding(example: string, round: (value: number, decimals: number) => n
     calculate: () =>
       eachRow((value: number, decimals: number = 0) => {
         const kept = Math.max(-MOST_DECIMALS, Math.min(wholePart(decimals), MOST_DECIMALS));
-        const exact = finite(withoutNoise(value));
-        return exact && finite(round(exact, kept));
+        return finite(round(withoutNoise(value), kept));
       }),
   };
 }
@@ -105,7 +104,7 @@ export const NUMBER_FUNCTIONS = {
     takes: { number: 'number' },
     example: 'INT([Days] / 7)',
     gives: (value) => numberLike(value, true),
-    calculate: () => eachRow((value: number) => finite(Math.floor(withoutNoise(value)))),
+    calculate: () => eachRow((value: number) => Math.floor(withoutNoise(value))),
   },
   ABS: {
     takes: { number: 'number' },

@@ -56,10 +56,12 @@ function useTileTexts({ currencies: [currency = 'USD'] }: PropertyScene) {
 interface Props {
   kind: ValueKind;
   scene: PropertyScene;
+  /** For a calculated property. */
+  onlyBasic: boolean;
   onChoose(kind: ValueKind): void;
 }
 
-export function KindTiles({ kind, scene, onChoose }: Props): ReactNode {
+export function KindTiles({ kind, scene, onlyBasic, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const textsOf = useTileTexts(scene);
 
@@ -68,7 +70,7 @@ export function KindTiles({ kind, scene, onChoose }: Props): ReactNode {
     else onChoose(tile === 'contact' ? likeliestContact(scene) : tile);
   }
 
-  return SECTIONS.map(({ name, columns, tiles }) => (
+  return SECTIONS.filter(({ name }) => !onlyBasic || name !== 'data').map(({ name, columns, tiles }) => (
     <View key={name} style={styles.section}>
       <SectionTitle title={t(`classEditor.sections.${name}`)} />
       <View role="radiogroup" aria-label={t(`classEditor.sections.${name}`)} style={styles.tiles}>

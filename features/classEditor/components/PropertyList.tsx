@@ -35,6 +35,7 @@ export function PropertyList({ form, classId, dataClass }: Props): ReactNode {
             key={id}
             id={id}
             control={form.control}
+            classId={classId}
             saved={saved.get(id)}
             title={title}
             unlistedNames={dataClass?.newer?.propertyNames}

@@ -1,4 +1,4 @@
-import { LIMITS, valueKindOf, type Property } from '@rowlark/core';
+import { isCalculated, LIMITS, valueKindOf, type Property } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { isBlankRow, type ClassForm } from '../classForm';
 import type { RowActions } from '../usePropertyRows';
 import { useValuePlan } from '../useValuePlan';
 import { DraggableRow, type DraggableRowProps } from './DraggableRow';
+import { FormulaSummary } from './FormulaSummary';
 import { RetypeWarning } from './RetypeWarning';
 import { RowMenuButton } from './RowMenuButton';
 import { SettingsSummary } from './SettingsSummary';
@@ -21,6 +22,7 @@ const LONGEST_SHARED_NAME = 20;
 
 interface Props extends DraggableRowProps {
   control: Control<ClassForm>;
+  classId: string;
   saved: Property | undefined;
   /** The property that gives the class's objects their titles. */
   title: PropertySettings | undefined;
@@ -41,6 +43,7 @@ const RowWarning = memo(function RowWarning({
 
 export const PropertyRow = memo(function PropertyRow({
   control,
+  classId,
   saved,
   title,
   unlistedNames = [],
@@ -66,7 +69,7 @@ export const PropertyRow = memo(function PropertyRow({
     fieldState,
   } = useController({ control, name: `rows.${id}.name`, rules: { validate } });
   const name = nameField.value.trim() || t('classEditor.unnamedProperty');
-  const kindName = t(`common.types.${valueKindOf(settings)}`);
+  const kindName = t(isCalculated(settings) ? 'formulas.kind' : `common.types.${valueKindOf(settings)}`);
   const isStacked = isCramped || name.length > LONGEST_SHARED_NAME;
 
   return (
@@ -90,7 +93,7 @@ export const PropertyRow = memo(function PropertyRow({
         />
         <Touchable
           aria-label={`${t('classEditor.propertyType', { name })}: ${kindName}`}
-          onPress={() => actions.open(id, { startsWithTiles: !settings.format })}
+          onPress={() => actions.open(id, { startsWithTiles: !settings.format && !settings.formula })}
           style={[styles.kind, isStacked ? styles.kindBelow : styles.kindBeside]}
         >
           <Text variant="label" tone="onPrimaryTint" numberOfLines={1}>
@@ -100,6 +103,7 @@ export const PropertyRow = memo(function PropertyRow({
         </Touchable>
         <RowMenuButton id={id} name={name} actions={actions} />
       </View>
+      {isCalculated(settings) ? <FormulaSummary control={control} classId={classId} id={id} /> : null}
       <SettingsSummary settings={settings} />
       {saved && isReshaped(saved, settings) ? (
         <RowWarning saved={saved} settings={settings} title={title} />

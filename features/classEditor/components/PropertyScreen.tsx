@@ -1,5 +1,6 @@
 import {
   canBeTitle,
+  isCalculated,
   isComparable,
   isDeepEqual,
   valueKindOf,
@@ -12,7 +13,16 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Screen, TopBar } from '../../../components/layout';
-import { Button, Card, Dialog, Overlay, SectionTitle, SwitchRow, Text } from '../../../components/ui';
+import {
+  Button,
+  Card,
+  Dialog,
+  ListRow,
+  Overlay,
+  SectionTitle,
+  SwitchRow,
+  Text,
+} from '../../../components/ui';
 import { countOf, type PropertySettings } from '../../../services/classes';
 import { chooseKind } from '../chooseKind';
 import type { ClassForm } from '../classForm';
@@ -20,6 +30,8 @@ import { KINDS } from '../kinds';
 import type { RowActions } from '../usePropertyRows';
 import { usePropertyScene } from '../usePropertyScene';
 import { useValuePlan } from '../useValuePlan';
+import { FormulaPage } from './FormulaPage';
+import { FormulaTile } from './FormulaSummary';
 import { ChosenKind, KindTiles } from './KindTiles';
 import { RetypeWarning } from './RetypeWarning';
 import { DefaultSettings } from './settings/DefaultSettings';
@@ -58,11 +70,14 @@ export function PropertyScreen({
   const [opened] = useState(actions.allSettings);
   const [showsTiles, setShowsTiles] = useState(startsWithTiles);
   const [hasShownSettings, setShownSettings] = useState(!startsWithTiles);
+  const [showsFormula, setShowsFormula] = useState(false);
   const [isLeaving, setLeaving] = useState(false);
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const kindSetting = useRef<TypedSetting>(null);
   const defaultSetting = useRef<TypedSetting>(null);
+  const formulaPage = useRef<{ isChanged: boolean }>(null);
 
+  const hasFormula = isCalculated(settings);
   const kind = valueKindOf(settings);
   const { Settings } = KINDS[kind];
   const heading = name || t('classEditor.unnamedProperty');
@@ -78,73 +93,113 @@ export function PropertyScreen({
     scroll.current?.scrollTo({ y: 0, animated: false });
   }
 
+  function takeFormula(calculated: Partial<PropertySettings>): void {
+    actions.change({ id, type: settings.type, isTitle: settings.isTitle, ...calculated });
+    setShowsFormula(false);
+    setShowsTiles(false);
+    setShownSettings(true);
+  }
+
   function finish(): void {
     if ([kindSetting, defaultSetting].every(({ current }) => current?.settle() ?? true)) actions.close();
   }
 
   function leave(): void {
+    if (showsFormula) return formulaPage.current?.isChanged ? setLeaving(true) : setShowsFormula(false);
     kindSetting.current?.settle();
     if (isDeepEqual(actions.allSettings(), opened)) actions.close();
     else setLeaving(true);
   }
 
   function discard(): void {
+    setLeaving(false);
+    if (showsFormula) return setShowsFormula(false);
     opened.filter((earlier) => earlier.id === id || earlier.isTitle).forEach(actions.change);
     actions.close();
   }
+
+  const formulaTile = (
+    <FormulaTile control={control} classId={classId} id={id} onPress={() => setShowsFormula(true)} />
+  );
 
   return (
     <Overlay label={heading} onClose={leave}>
       {/* On Android an overlay lies outside the app's own root, and options are dragged. */}
       <GestureHandlerRootView>
-        <Screen
-          scrollRef={scroll}
-          header={
-            <TopBar
-              exit="close"
-              title={heading}
-              subtitle={t('classEditor.propertyOf', { name: className })}
-              onExit={leave}
-            />
-          }
-          footer={<Button label={t('common.done')} onPress={finish} />}
-        >
-          {showsTiles ? (
-            <KindTiles kind={kind} scene={scene} onChoose={choose} />
-          ) : (
-            <ChosenKind kind={kind} onPress={() => setShowsTiles(true)} />
-          )}
-          {Settings ? <Settings {...shared} ref={kindSetting} /> : null}
-          <UnitQuestion {...shared} />
-          {plan && countOf(plan.loss) > 0 ? <RetypeWarning loss={plan.loss} /> : null}
+        {showsFormula ? (
+          <FormulaPage
+            ref={formulaPage}
+            title={heading}
+            control={control}
+            classId={classId}
+            settings={settings}
+            onDone={takeFormula}
+            onExit={leave}
+          />
+        ) : (
+          <Screen
+            scrollRef={scroll}
+            header={
+              <TopBar
+                exit="close"
+                title={heading}
+                subtitle={t('classEditor.propertyOf', { name: className })}
+                onExit={leave}
+              />
+            }
+            footer={<Button label={t('common.done')} onPress={finish} />}
+          >
+            {hasFormula ? (
+              <>
+                {formulaTile}
+                <SectionTitle title={t('formulas.shownAs')} />
+              </>
+            ) : null}
+            {showsTiles ? (
+              <KindTiles kind={kind} scene={scene} onlyBasic={hasFormula} onChoose={choose} />
+            ) : (
+              <ChosenKind kind={kind} onPress={() => setShowsTiles(true)} />
+            )}
+            {Settings ? <Settings {...shared} ref={kindSetting} /> : null}
+            {hasFormula ? null : <UnitQuestion {...shared} />}
+            {plan && countOf(plan.loss) > 0 ? <RetypeWarning loss={plan.loss} /> : null}
+            {hasFormula ? null : formulaTile}
 
-          <SectionTitle title={t('classEditor.sections.entry')} />
-          <Card>
-            {isComparable(settings) ? (
-              <DefaultSettings
-                // A typed default starts afresh with what the property holds.
-                key={JSON.stringify([settings.type, settings.format])}
-                {...shared}
-                siblings={opened.map((sibling) => (sibling.id === id ? settings : sibling))}
-                ref={defaultSetting}
-              />
-            ) : null}
-            <SwitchRow
-              label={t('classEditor.required')}
-              note={t('classEditor.requiredNote')}
-              value={Boolean(settings.required)}
-              onChange={(required) => actions.change({ ...settings, required })}
-            />
-            {canBeTitle(settings) ? (
-              <SwitchRow
-                label={t('classEditor.useAsTitle')}
-                note={t(`classEditor.${isTitle && !settings.isTitle ? 'isUsualTitle' : 'titleNote'}`)}
-                value={Boolean(settings.isTitle)}
-                onChange={(isChosen) => actions.change({ ...settings, isTitle: isChosen })}
-              />
-            ) : null}
-          </Card>
-        </Screen>
+            <SectionTitle title={t('classEditor.sections.entry')} />
+            <Card>
+              {isComparable(settings) && !hasFormula ? (
+                <DefaultSettings
+                  // A typed default starts afresh with what the property holds.
+                  key={JSON.stringify([settings.type, settings.format])}
+                  {...shared}
+                  siblings={opened.map((sibling) => (sibling.id === id ? settings : sibling))}
+                  ref={defaultSetting}
+                />
+              ) : null}
+              {hasFormula ? (
+                <ListRow
+                  {...t(`formulas.${saved?.formula ? 'store' : 'remove'}`, { returnObjects: true })}
+                  onPress={() => actions.change({ ...settings, formula: null })}
+                />
+              ) : (
+                <SwitchRow
+                  label={t('classEditor.required')}
+                  note={t('classEditor.requiredNote')}
+                  value={Boolean(settings.required)}
+                  onChange={(required) => actions.change({ ...settings, required })}
+                />
+              )}
+              {canBeTitle(settings) ? (
+                <SwitchRow
+                  label={t('classEditor.useAsTitle')}
+                  note={t(`classEditor.${isTitle && !settings.isTitle ? 'isUsualTitle' : 'titleNote'}`)}
+                  value={Boolean(settings.isTitle)}
+                  onChange={(isChosen) => actions.change({ ...settings, isTitle: isChosen })}
+                />
+              ) : null}
+            </Card>
+          </Screen>
+        )}
       </GestureHandlerRootView>
       {/* The app's own question would open behind this overlay. */}
       {isLeaving ? (

@@ -1,4 +1,4 @@
-import { convertsValues } from '@rowlark/core';
+import { convertsValues, isCalculated } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
@@ -17,7 +17,7 @@ export function RetypeWarning({ loss, style }: Props): ReactNode {
   const { t } = useTranslation();
   if (!loss?.to) return null;
   const warning = describeValues(loss, formatter, t).join('\n');
-  if (!warning && !convertsValues(loss.property, loss.to)) return null;
+  if (!warning && (isCalculated(loss.to) || !convertsValues(loss.property, loss.to))) return null;
   return (
     <View role="alert" style={style}>
       <Notice kind={warning ? 'warning' : 'info'} message={warning || t('classEditor.retype.allFit')} />

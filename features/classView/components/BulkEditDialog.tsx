@@ -25,13 +25,8 @@ interface Form {
   asksToClear?: boolean;
 }
 
-export function BulkEditDialog({
-  dataClass: { properties, objects },
-  count,
-  isBusy,
-  onApply,
-  onDismiss,
-}: Props): ReactNode {
+export function BulkEditDialog({ dataClass, count, isBusy, onApply, onDismiss }: Props): ReactNode {
+  const properties = storedProperties(dataClass.properties);
   const drafts = useDrafts();
   const { t } = useTranslation();
   const [form, setForm] = useState<Form>({ draft: '' });
@@ -110,7 +105,7 @@ export function BulkEditDialog({
         {typed ? (
           <ValueField
             property={typed}
-            objects={objects}
+            objects={dataClass.objects}
             label={t('classView.bulkEdit.value')}
             error={error}
             value={draft}

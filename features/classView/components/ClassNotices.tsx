@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FailedMediaNotice } from '../../../components/media';
 import { useSnapshot } from '../../../context/account';
 import type { ClassData } from '../../../services/store/snapshot';
+import { BrokenFormulasNotice } from '../../formulas';
 import { LapseNotice } from '../../paywall';
 
 export function ClassNotices({ dataClass }: { dataClass: ClassData }): ReactNode {
@@ -9,6 +10,7 @@ export function ClassNotices({ dataClass }: { dataClass: ClassData }): ReactNode
   return (
     <>
       {canWrite ? null : <LapseNotice />}
+      <BrokenFormulasNotice dataClass={dataClass} />
       <FailedMediaNotice dataClass={dataClass} />
     </>
   );

@@ -1,4 +1,11 @@
-import { linkedClassIdOf, type DataObject, type Property } from '@rowlark/core';
+import {
+  allValuesOf,
+  isCalculated,
+  linkedClassIdOf,
+  propertyValue,
+  type DataObject,
+  type Property,
+} from '@rowlark/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +35,8 @@ function LinkSection({ linking, link, title, objectId }: SectionProps): ReactNod
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const objects = useMemo(
-    () => linking.objects.filter(({ values }) => values[link.id] === objectId).reverse(),
-    [link.id, linking.objects, objectId],
+    () => linking.objects.filter((object) => propertyValue(object, link) === objectId).reverse(),
+    [link, linking.objects, objectId],
   );
   // Each of them would only repeat this object's title.
   const properties = useMemo(
@@ -43,7 +50,7 @@ function LinkSection({ linking, link, title, objectId }: SectionProps): ReactNod
         {objects.slice(0, SHOWN_AT_ONCE).map((object) => (
           <ListRow
             key={object.id}
-            {...describeObject(properties, object.values, formatter, t)}
+            {...describeObject(properties, allValuesOf(object, properties), formatter, t)}
             onPress={() => open(object)}
           />
         ))}
@@ -55,13 +62,15 @@ function LinkSection({ linking, link, title, objectId }: SectionProps): ReactNod
               onPress={() => setShowsAll(true)}
             />
           ) : null}
-          <Button
-            look="plain"
-            icon="add"
-            label={t('objectEditor.linking.add')}
-            accessibilityLabel={t('objectEditor.linking.addTo', { title })}
-            onPress={() => add(linking.id, { link: link.id, to: objectId })}
-          />
+          {isCalculated(link) ? null : (
+            <Button
+              look="plain"
+              icon="add"
+              label={t('objectEditor.linking.add')}
+              accessibilityLabel={t('objectEditor.linking.addTo', { title })}
+              onPress={() => add(linking.id, { link: link.id, to: objectId })}
+            />
+          )}
         </ButtonRow>
       </Card>
       {showsAll ? (

@@ -1,3 +1,4 @@
+import { allValuesOf, isCalculated } from '@rowlark/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { addingPath } from '../addingPath';
 import type { Neighbours } from '../useNeighbours';
 import { useObjectForm, type Subject } from '../useObjectForm';
 import { FieldList } from './FieldList';
+import { FormResults } from './FormResults';
 import { LinkingObjects } from './LinkingObjects';
 import { NeighbourButtons } from './NeighbourButtons';
 
@@ -26,13 +28,30 @@ interface Props extends Subject {
 
 export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): ReactNode {
   const { dataClass, objectId, purpose, values } = subject;
-  const { form, openedClass, restored, fields, isGone, isBusy, isUnsaved, trackPick, submit, remove, leave } =
-    useObjectForm(subject);
+  const {
+    form,
+    savedId,
+    openedClass,
+    restored,
+    fields,
+    isGone,
+    isBusy,
+    isUnsaved,
+    trackPick,
+    submit,
+    remove,
+    leave,
+  } = useObjectForm(subject);
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const { toast } = useFeedback();
   const { t } = useTranslation();
   const classPath = `/class/${dataClass.id}` as const;
-  const { title } = describeObject(dataClass.properties, values, useFormatter(), t);
+  const { title } = describeObject(
+    dataClass.properties,
+    allValuesOf({ id: objectId, values }, dataClass.properties),
+    useFormatter(),
+    t,
+  );
   const place =
     neighbours && t('objectEditor.place', { number: neighbours.position + 1, total: neighbours.count });
   const leftOut = describeNewerProperties(dataClass, t);
@@ -110,6 +129,9 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
         interruptedId={restored?.pickingId}
         onDone={() => submit(leave)}
       />
+      {dataClass.properties.some(isCalculated) ? (
+        <FormResults control={form.control} fields={fields} dataClass={dataClass} objectId={savedId} />
+      ) : null}
       <UpdateNotice message={leftOut} />
       {objectId && !isGone ? <LinkingObjects classId={dataClass.id} objectId={objectId} /> : null}
       {objectId ? (

@@ -1,4 +1,4 @@
-import { isComparable, rulesOf, slotSchema, valueKindOf, type Slot } from '@rowlark/core';
+import { isComparable, propertyValue, rulesOf, slotSchema, valueKindOf, type Slot } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorSwatches, Field, PillTabs, RadioChips, Select } from '../../../components/ui';
@@ -61,7 +61,7 @@ export function SlotEditor({ dataClass, isGroup, slot, column, conditions, onCha
             assignSlot(
               slot,
               property,
-              objects.map(({ values }) => values),
+              property && objects.map((object) => ({ [property.id]: propertyValue(object, property) })),
             ),
           )
         }

@@ -1,0 +1,3 @@
+export { BrokenFormulasNotice } from './BrokenFormulasNotice';
+export { FormulaScreen } from './FormulaScreen';
+export { LiveResults } from './LiveResults';

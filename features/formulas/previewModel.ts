@@ -1,0 +1,62 @@
+import { groupBy, holdsDates, storedProperties, titlePropertyOf } from '@rowlark/core';
+import type { TFunction } from 'i18next';
+import { reasonText, resultText, type DraftClass, type Trial } from '../../services/formulas';
+import { shortened, type Formatter } from '../../services/views';
+
+const SHOWN_RESULTS = 3;
+const SHOWN_REASONS = 3;
+
+export interface PreviewLine {
+  title: string;
+  text: string;
+  isBlank: boolean;
+}
+
+/** The result of the latest object that has one. */
+export function latestResult({ type, evaluate }: Trial, formatter: Formatter): string {
+  const value = evaluate().values.findLast((one) => one !== null) ?? null;
+  return value === null ? '' : resultText(type, value, formatter);
+}
+
+/** The latest objects' results, and a line for each of the commonest reasons for a blank. */
+export function previewOf(
+  { type, evaluate }: Trial,
+  { properties, objects }: DraftClass,
+  formatter: Formatter,
+  t: TFunction,
+): { lines: PreviewLine[]; blankCount: number } {
+  const { values, whyBlank } = evaluate();
+  const stored = storedProperties(properties);
+  const naming = [...new Set([stored.find(holdsDates) ?? stored[0], titlePropertyOf(stored)])];
+  const titleOf = (row: number): string =>
+    naming
+      .map(
+        (property) =>
+          property && shortened(formatter.value(property, objects[row]?.values[property.id] ?? null)),
+      )
+      .filter(Boolean)
+      .join(' · ') || t('records.blankObject');
+
+  const latestFirst = [...values.keys()].reverse();
+  const blankRows = latestFirst.filter((row) => values[row] === null);
+  const results = latestFirst
+    .filter((row) => values[row] !== null)
+    .slice(0, SHOWN_RESULTS)
+    .map((row) => ({
+      title: titleOf(row),
+      text: resultText(type, values[row] ?? '', formatter),
+      isBlank: false,
+    }));
+  const reasons = [...groupBy(blankRows, (row) => JSON.stringify(whyBlank(row))).values()]
+    .sort((a, b) => b.length - a.length)
+    .slice(0, SHOWN_REASONS)
+    .map(([row = 0, ...others]) => {
+      const reason = whyBlank(row);
+      const title =
+        others.length > 0
+          ? t('formulas.andOthers', { title: titleOf(row), count: others.length })
+          : titleOf(row);
+      return { title, text: reason ? reasonText(reason, t) : '', isBlank: true };
+    });
+  return { lines: [...results, ...reasons], blankCount: blankRows.length };
+}

@@ -1,0 +1,39 @@
+import type { Span } from '@rowlark/core';
+
+/** A formula being written. */
+export interface Typing {
+  text: string;
+  selection: Span;
+}
+
+function replaced(text: string, { start, end }: Span, piece: string): Typing {
+  const caret = start + piece.length;
+  return { text: text.slice(0, start) + piece + text.slice(end), selection: { start: caret, end: caret } };
+}
+
+/** Puts a piece in the selection's place, with the space before it that a person would type. */
+export function insertPiece({ text, selection }: Typing, piece: string): Typing {
+  const { start, end } = selection;
+  if (piece === ')' && text[end] === ')') return replaced(text, { start: end, end: end + 1 }, piece);
+  const previous = text.charAt(start - 1);
+  const needsSpace =
+    /[^\s(]/.test(previous) && !',)'.includes(piece) && !['<=', '>=', '<>'].includes(previous + piece);
+  return replaced(text, selection, needsSpace ? ` ${piece}` : piece);
+}
+
+/** Wraps the selection in a function, and leaves the caret before its closing parenthesis. */
+export function insertCall(typing: Typing, name: string, takesParts: boolean): Typing {
+  const inner = takesParts ? typing.text.slice(typing.selection.start, typing.selection.end) : '';
+  const { text, selection } = insertPiece(typing, `${name}(${inner})`);
+  const caret = selection.end - Number(takesParts);
+  return { text, selection: { start: caret, end: caret } };
+}
+
+/** Deletes the selection, or else the whole name, word or sign before the caret. */
+export function deleteBack({ text, selection }: Typing): Typing {
+  const { start, end } = selection;
+  if (start < end) return replaced(text, selection, '');
+  const [last = ''] = /\s?(?:\[[^[\]]*\]|[A-Z]+\(|\S)?\s?$/u.exec(text.slice(0, start)) ?? [];
+  const closes = last.endsWith('(') && text[end] === ')';
+  return replaced(text, { start: start - last.length, end: end + Number(closes) }, '');
+}
