@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { OpenAccount } from '../services/session/openAccount';
 import { useOpenAccount } from './account';
 
@@ -23,6 +23,7 @@ export function useListHandover(): (list: OpeningList) => void {
 /** The list from which the caller's first object was opened, if it was opened from one. */
 export function useOpeningList(objectId: string | undefined): OpeningList | undefined {
   const account = useOpenAccount();
+  useEffect(() => void latestLists.delete(account), [account]);
   return useState(() => {
     const list = latestLists.get(account);
     return objectId && list?.idAt(list.position) === objectId ? list : undefined;

@@ -40,7 +40,15 @@ export function MediaField(props: MediaFieldProps): ReactNode {
   }, [wasInterrupted]);
   // The field kept what it had, so a refusal is no lasting error.
   const moveOn = useEffectEvent(forgetProblem);
-  useEffect(() => void moveOn(), [isIdle, value]);
+  useEffect(() => {
+    if (isIdle) moveOn();
+  }, [isIdle]);
+
+  function remove(): void {
+    forgetProblem();
+    onChange(null);
+  }
+
   return (
     <Field label={label} error={problem ?? error}>
       <View style={[styles.box, !value && styles.empty]}>
@@ -68,7 +76,7 @@ export function MediaField(props: MediaFieldProps): ReactNode {
                 icon="trash-outline"
                 tone="error"
                 label={t('media.actions.remove', { label })}
-                onPress={() => onChange(null)}
+                onPress={remove}
               />
             ) : null}
           </View>

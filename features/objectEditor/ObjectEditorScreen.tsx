@@ -1,4 +1,4 @@
-import type { DataObject } from '@rowlark/core';
+import { linkedClassIdOf, type DataObject } from '@rowlark/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,8 @@ function ObjectPage({ dataClass, params, neighbours }: Props): ReactNode {
   const isSource = ({ id }: DataObject): boolean => id === (objectId ?? copyOf ?? repeatOf);
   const deletedSource = hadDraft ? dataClass.deletedObjects.find(isSource) : undefined;
   const source = useLastKnown(dataClass.objects.find(isSource) ?? deletedSource);
-  const linked = link && to ? { [link]: to } : {};
+  const linkProperty = dataClass.properties.filter(linkedClassIdOf).find(({ id }) => id === link);
+  const linked = linkProperty && to ? { [linkProperty.id]: to } : {};
 
   if (objectId && !source && !hadDraft)
     return <DeadEnd title={t('objectEditor.missing')} message={t('common.missingClass.message')} />;

@@ -69,6 +69,26 @@ test('a gym set takes two taps and its digits', async ({ page, account, open }) 
   await expect(field(page, 'Time of When')).toHaveValue('7:15');
 });
 
+test('Repeat in the editor saves the entry first, and a form left open overnight takes the new day', async ({
+  page,
+  account,
+  open,
+}) => {
+  const { id } = await account.api.createClass('Weight', { Day: 'date', Kg: 'double' }, [['2024-03-01', 78]]);
+  await page.clock.install({ time: new Date('2024-03-14T23:50:00-04:00') });
+  await open(`/class/${id}`);
+  await page.getByTestId('object-row').click();
+  await fillObject(page, { Kg: '78.2' });
+  await button(page, 'Repeat').click();
+  await expect(field(page, 'Day')).toHaveValue('Mar 14, 2024');
+  await page.clock.setSystemTime(new Date('2024-03-15T07:00:00-04:00'));
+  await button(page, 'Save').click();
+  await expectStored(account, id, [
+    ['2024-03-01', 78.2],
+    ['2024-03-15', 78.2],
+  ]);
+});
+
 test('every form starts with the defaults, and asks for what is required', async ({
   page,
   account,
