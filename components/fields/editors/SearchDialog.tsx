@@ -1,4 +1,13 @@
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
@@ -43,6 +52,8 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
   const search = useDeferredValue(typed);
   const find = useMemo(() => createFinder(items, textOf), [items, textOf]);
   const found = useMemo(() => find(search), [find, search]);
+  const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   const addition = typed.trim() ? additionOf?.(typed.trim()) : undefined;
   const searchLabel = t(additionOf ? 'fields.picker.searchOrAdd' : 'fields.picker.search');
 
@@ -102,7 +113,13 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
           </Text>
         ) : null}
         {found.length > 0 ? (
-          <LongList key={search} data={found} renderItem={renderItem} keyboardShouldPersistTaps="handled" />
+          <LongList
+            ref={list}
+            maintainVisibleContentPosition={{ disabled: true }}
+            data={found}
+            renderItem={renderItem}
+            keyboardShouldPersistTaps="handled"
+          />
         ) : null}
         {addition ? (
           <Touchable onPress={add} style={styles.row}>
