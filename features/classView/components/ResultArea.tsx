@@ -26,7 +26,9 @@ interface Props {
 /** The list, the chart, or the reason why there is neither. */
 export function ResultArea(props: Props): ReactNode {
   const { dataClass, view, result, search, selection, routes, onOpenSettings } = props;
-  const folds = useFolds(view, search.text);
+  // The matches follow later, and must not take back a fold or a scroll that came first.
+  const keywords = search.typed.trim();
+  const folds = useFolds(view, keywords);
   const actions = useRowActions(dataClass, result.groups, routes.openObject);
   const notices = <ClassNotices dataClass={dataClass} />;
   if (result.total.count === 0 && result.unfinishedSearch) return <Spinner />;
@@ -58,7 +60,7 @@ export function ResultArea(props: Props): ReactNode {
     <ObjectList
       view={view}
       result={result}
-      search={search.text}
+      search={keywords}
       folds={folds}
       selection={selection}
       actions={actions}
