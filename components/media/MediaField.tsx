@@ -9,7 +9,7 @@ import { Button, Field, IconBadge, IconButton } from '../ui';
 import { MediaPreview } from './MediaPreview';
 import { useMediaPicker } from './useMediaPicker';
 
-const KIND_ICONS = { picture: 'image-outline', movie: 'videocam-outline' } as const;
+export const KIND_ICONS = { picture: 'image-outline', movie: 'videocam-outline' } as const;
 const ORIGINS: Record<MediaKind, MediaOrigin[]> = { picture: ['library', 'camera'], movie: ['library'] };
 
 export interface MediaFieldProps {

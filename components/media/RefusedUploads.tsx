@@ -1,4 +1,4 @@
-import { allValuesOf } from '@rowlark/core';
+import { allValuesOf, type MediaKind } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { mayPassLater, type OwnFile } from '../../services/media/ownFiles';
 import { editsToPutBack, findRefusedPlaces } from '../../services/media/refusedFiles';
 import { ButtonRow } from '../ButtonRow';
 import { Button, ListRow, Notice, Text } from '../ui';
+import { KIND_ICONS } from './MediaField';
 import { describeFailure } from './describeFailure';
 
 const SHOWN_PLACES = 5;
@@ -46,7 +47,7 @@ export function RefusedUploads({ files }: { files: readonly OwnFile[] }): ReactN
       {places.slice(0, SHOWN_PLACES).map(({ dataClass, object, property }) => (
         <ListRow
           key={`${object.id} ${property.id}`}
-          icon={property.type === 'movie' ? 'videocam-outline' : 'image-outline'}
+          icon={KIND_ICONS[property.type as MediaKind]}
           title={
             describeObject(dataClass.properties, allValuesOf(object, dataClass.properties), formatter, t)
               .title

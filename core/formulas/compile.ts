@@ -53,7 +53,7 @@ function compileCall(call: Node<'Call'>, scope: Scope): Step {
     throw new FormulaError('wrongParts', call, signatureOf(name));
   if ('readClock' in definition) {
     scope.clocks.add(definition.readClock);
-    return uniformStep(scope.classId, definition.type, ({ now }) => definition.readClock(now));
+    return uniformStep(scope.classId, definition.type, ({ now }) => definition.readClock(now()));
   }
 
   const { needAt = (at) => (listed[at] ?? listed.at(-1)) as Need } = definition;

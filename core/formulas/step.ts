@@ -5,7 +5,7 @@ import type { Typed } from './types';
 
 /** What formulas read. */
 export interface FormulaData {
-  now: number;
+  now(): number;
   /** Of the live objects. The same list for as long as none comes or goes. */
   idsOf(classId: string): Cells;
   cellsOf(property: FormulaProperty): Cells;

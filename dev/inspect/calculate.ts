@@ -22,7 +22,7 @@ export function withResults(report: Required<Report>, t: TFunction): Report {
   const { planOf, run } = createCalculator(
     createCatalog([{ id: classId, name: '', presence: 'live', properties }]),
   );
-  const { evaluationOf } = run({ now: Date.now(), objectsOf: () => objects });
+  const { evaluationOf } = run({ now: Date.now, objectsOf: () => objects });
   const results = properties.map((property) =>
     isCalculated(property) ? evaluationOf(property).values : undefined,
   );

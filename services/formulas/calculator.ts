@@ -21,7 +21,7 @@ export type FormulaObject = Pick<DataObject, 'id' | 'values'>;
 
 /** What formulas are worked out on. */
 export interface Inputs {
-  now: number;
+  now(): number;
   /** Live ones, in creation order. An object that is unchanged since the last run is the same object. */
   objectsOf(classId: string): readonly FormulaObject[];
 }

@@ -73,6 +73,13 @@ test('a meter that rises over all objects is not split by who read it', () => {
   );
 });
 
+test('a class’s only number is offered its totals and average, even if it happens to rise', () => {
+  const weights = classOf('Log', { Day: 'date', Kg: 'double' }, [['2024-03-01', 70], ['2024-03-02', 71]]);
+  expect(offersFor(weights)).toEqual(
+    expect.arrayContaining(['Running total of Kg | by Day | 141', 'Moving average of Kg | by Day | 70.5']),
+  );
+});
+
 test('links are offered hours times a rate, and its sum', () => {
   const clients = classOf('Clients', { Name: 'string', Age: 'integer', Rate: EUROS }, [['Acme', 3, 80]]);
   const kinds = { Client: linkTo('Clients'), Time: { kind: 'duration' } } as const;

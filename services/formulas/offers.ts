@@ -118,9 +118,9 @@ function proposeForNumbers(fillers: Fillers, valuesOf: ValuesOf): Proposal[] {
       isLikely: meter,
     },
     { name: 'product', picked: { value: quantity, factor: price ?? meter }, isLikely: price },
-    { name: 'runningTotal', picked: { value: summed, order, per: '' }, isLikely: true },
-    { name: 'movingAverage', picked: { value: quantity, last: '7', order, per } },
-    { name: 'share', picked: { value: amount, per: '' } },
+    { name: 'runningTotal', picked: { value: summed ?? meter, order, per: '' }, isLikely: true },
+    { name: 'movingAverage', picked: { value: quantity ?? meter, last: '7', order, per } },
+    { name: 'share', picked: { value: amount ?? meter, per: '' } },
     { name: 'quotient', picked: { value: price ?? meter, divisor: quantity } },
   ];
 }

@@ -46,7 +46,7 @@ export function createWorkbench(
   const catalog = createCatalog(classes);
   const columns = createStoredColumns();
   const objects = new Map(classes.map((one) => [one.id, one.objects]));
-  const inputs = { now, objectsOf: (classId: string) => objects.get(classId) ?? [] };
+  const inputs = { now: () => now, objectsOf: (classId: string) => objects.get(classId) ?? [] };
 
   function tryAs(formula: string, { type, format = null }: ValueType): Trial | Mistake {
     const tried = { ...property, type, format, formula };

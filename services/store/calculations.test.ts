@@ -59,13 +59,17 @@ test('a view follows a balance in objects that did not change, and keeps the row
 });
 
 test('an object can be tried out among the others without changing them', () => {
-  const [shown] = calculated([ledger]);
+  const calculations = createCalculations();
+  const [shown] = calculations.attach([ledger], 0);
   const { calculation } = shown.properties[3];
+  const results = calculation.results();
   expect(calculation.tryOut({ id: 'new', values: { 'Ledger-0': 2, 'Ledger-1': 1 } })).toEqual({ value: 71 });
   expect(calculation.tryOut({ id: 'Ledger0', values: { 'Ledger-0': 9, 'Ledger-1': 1 } })).toEqual({
     value: -24,
   });
-  expect(columnOf(shown, 'Balance')).toEqual([100, 70, 75]);
+  calculations.attach([ledger], 1);
+  expect(calculation.results()).toBe(results);
+  expect(results.values).toEqual([100, 70, 75]);
 });
 
 test('TODAY moves at the device’s midnight and with its zone, and NOW each minute', () => {
@@ -75,8 +79,8 @@ test('TODAY moves at the device’s midnight and with its zone, and NOW each min
   const [before] = calculations.attach([clocks], evening);
   expect(columnOf(before, 'Today')).toEqual([1]);
   expect([1, 2].map((hours) => calculations.areOutdatedAt(evening + hours * HOUR_MS))).toEqual([false, true]);
-  expect(columnOf(before, 'Hour')).toEqual([22]);
-  expect(calculations.areOutdatedAt(evening + MINUTE_MS)).toBe(true);
+  expect(columnOf(before, 'Hour')).toEqual([23]);
+  expect(calculations.areOutdatedAt(evening + HOUR_MS + MINUTE_MS)).toBe(true);
 
   const [after] = calculations.attach([clocks], evening + 2 * HOUR_MS);
   expect(after.objects).not.toBe(before.objects);
@@ -86,6 +90,13 @@ test('TODAY moves at the device’s midnight and with its zone, and NOW each min
     const [abroad] = calculations.attach([clocks], evening + 2 * HOUR_MS);
     expect([columnOf(abroad, 'Today'), columnOf(abroad, 'Hour')]).toEqual([[1], [19]]);
   });
+});
+
+test('a formula that is first read a day after the last change knows that day', () => {
+  const calculations = createCalculations();
+  const [clocks] = calculations.attach([classOf('Clocks', { Today: integer('DAY(TODAY())') })], 0);
+  expect(calculations.areOutdatedAt(24 * HOUR_MS)).toBe(false);
+  expect(columnOf(clocks, 'Today')).toEqual([2]);
 });
 
 test('a link shows a calculated title', () => {

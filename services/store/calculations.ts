@@ -33,9 +33,9 @@ const hasFormulas = memoize(
   new WeakMap(),
 );
 
-function inputsOf(classes: readonly ClassData[], now: number): Inputs {
+function objectsIn(classes: readonly ClassData[]): Inputs['objectsOf'] {
   const objects = new Map(classes.map((dataClass) => [dataClass.id, dataClass.objects]));
-  return { now, objectsOf: (classId) => objects.get(classId) ?? [] };
+  return (classId) => objects.get(classId) ?? [];
 }
 
 function resultsOf(ids: readonly string[], values: readonly Value[]): Results {
@@ -51,7 +51,8 @@ function withObject(objects: readonly FormulaObject[], object: FormulaObject): F
 /** For as long as the classes keep their properties, and the device its zone. */
 function createStage(first: readonly ClassData[], startedAt: number): Calculations {
   const calculator = createCalculator(createCatalog(first));
-  let latest = calculator.run(inputsOf(first, startedAt));
+  let time = startedAt;
+  let latest = calculator.run({ now: () => time, objectsOf: objectsIn(first) });
   /** The properties whose results someone may be showing. */
   const watched = new Set<Property>();
 
@@ -81,13 +82,13 @@ function createStage(first: readonly ClassData[], startedAt: number): Calculatio
     };
   }
 
-  function movedClassIds({ now, objectsOf }: Inputs): Set<string> {
+  function movedClassIds(objectsOf: Inputs['objectsOf'], now: number): Set<string> {
     const moved = [...watched].filter((property) => {
       const plan = calculator.planOf(property);
       if (isMistake(plan)) return false;
       return (
         [...plan.classIds].some((classId) => objectsOf(classId) !== latest.objectsOf(classId)) ||
-        [...plan.clocks].some((readClock) => readClock(now) !== readClock(latest.now))
+        [...plan.clocks].some((readClock) => readClock(now) !== readClock(time))
       );
     });
     return new Set(moved.map(({ classId }) => classId));
@@ -111,12 +112,19 @@ function createStage(first: readonly ClassData[], startedAt: number): Calculatio
 
   return {
     attach(classes, now) {
-      const inputs = inputsOf(classes, now);
-      const moved = movedClassIds(inputs);
-      latest = calculator.run(inputs);
+      const objectsOf = objectsIn(classes);
+      const moved = movedClassIds(objectsOf, now);
+      time = now;
+      if (moved.size > 0 || classes.some(({ id, objects }) => objects !== latest.objectsOf(id)))
+        latest = calculator.run({ now: latest.now, objectsOf });
       return classes.map((one) => (hasFormulas(one.properties) ? show(one, moved.has(one.id)) : one));
     },
-    areOutdatedAt: (now) => movedClassIds({ ...latest, now }).size > 0,
+    areOutdatedAt(now) {
+      if (movedClassIds(latest.objectsOf, now).size > 0) return true;
+      // For the formulas that have not been read yet.
+      time = now;
+      return false;
+    },
   };
 }
 

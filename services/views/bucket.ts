@@ -6,6 +6,9 @@ import { Group } from './group';
 import { mergeSorted, type Comparison, type Row } from './rows';
 import type { Matches, RowSearch } from './search';
 
+// Fewer changed rows than this are sooner sorted in one by one.
+const SHARE_WORTH_CHECKING = 0.05;
+
 /** All rows with one group key. Each step keeps its last outcome, and redoes only what a new query changes. */
 export class Bucket {
   /** What was left after each test of the last filter, in the order they were applied. */
@@ -74,7 +77,9 @@ export class Bucket {
 
   /** The sorted rows, with those that were only recalculated in their old places. Undefined if that breaks the order. */
   private sortedInPlace(removed: ReadonlySet<DataObject>, added: readonly Row[]): Row[] | undefined {
-    if (this.sorted.length === 0 || !added.some(({ object }) => removed.has(object))) return undefined;
+    if (this.sorted.length === 0 || added.length < this.sorted.length * SHARE_WORTH_CHECKING)
+      return undefined;
+    if (!added.some(({ object }) => removed.has(object))) return undefined;
     const renewed = new Map(added.map((row) => [row.object, row]));
     const rows = this.sorted
       .map((row) => (removed.has(row.object) ? renewed.get(row.object) : row))

@@ -230,7 +230,7 @@ test('it is grouped, filtered, searched, charted and exported, and nothing write
   await expect(page.getByRole('menuitem')).toHaveCount(5);
   await page.reload();
   await showView(page, 'V2');
-  await expect(page.getByRole('img', { name: /^Line chart.*Distance.*2 series/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Line chart of 2 series.*100.km to 600.km/ })).toBeVisible();
 });
 
 test('a rename leaves it alone, and a deletion flags it until that is undone', async ({
