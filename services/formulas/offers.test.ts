@@ -74,7 +74,10 @@ test('a meter that rises over all objects is not split by who read it', () => {
 });
 
 test('a class’s only number is offered its totals and average, even if it happens to rise', () => {
-  const weights = classOf('Log', { Day: 'date', Kg: 'double' }, [['2024-03-01', 70], ['2024-03-02', 71]]);
+  const weights = classOf('Log', { Day: 'date', Kg: 'double' }, [
+    ['2024-03-01', 70],
+    ['2024-03-02', 71],
+  ]);
   expect(offersFor(weights)).toEqual(
     expect.arrayContaining(['Running total of Kg | by Day | 141', 'Moving average of Kg | by Day | 70.5']),
   );
