@@ -21,6 +21,7 @@ import {
 import { createLinkTargets, type Surroundings } from './linkTargets';
 import { mergeProperties } from './mergeDesigns';
 import { countOf, deletionLoss, isReshaped, planValues, type Loss } from './planValues';
+import { recodeView, type Recoding } from './recodeView';
 import { relabelFilters } from './relabelFilters';
 import { everyObjectOf, mediaSourcesOf, valuesOf } from './retyping';
 
@@ -45,10 +46,20 @@ function onePerObject(edits: readonly Edit<'objects'>[]): Edit<'objects'>[] {
   return [...merged.values()];
 }
 
-function planViews({ views, properties }: ClassData, wanted: readonly PropertyDesign[]): Edit<'views'>[] {
+function planViews(
+  { views, properties }: ClassData,
+  wanted: readonly PropertyDesign[],
+  recodings: ReadonlyMap<string, Recoding>,
+): Edit<'views'>[] {
   const relabelled = relabelFilters(views, wanted);
   const edits = relabelled.filter((view) => !views.includes(view)).map(({ id, slots }) => ({ id, slots }));
-  return [...byId([...edits, ...adaptViews(relabelled, properties, wanted)]).values()];
+  const adapted = relabelled.flatMap((view) =>
+    adaptViews([view], properties, wanted).map((edit) => {
+      const recoded = recodeView(view, edit.slots, recodings);
+      return { ...edit, slots: recoded.slots, ...changedFields(view, recoded, ['rulers']) };
+    }),
+  );
+  return [...byId([...edits, ...adapted]).values()];
 }
 
 /**
@@ -72,6 +83,7 @@ export function planClassEdit(
   const losses = deleted.map((property) => deletionLoss(objects, property));
   const objectEdits: Edit<'objects'>[][] = [];
   const media: MediaSource[][] = [];
+  const recodings = new Map<string, Recoding>();
 
   let order = -1;
   for (const design of wanted) {
@@ -87,10 +99,17 @@ export function planClassEdit(
       'order',
     ]);
     if (isReshaped(before, design)) {
-      const { conversion, edits, loss } = planValues(objects, before, design, targets, surroundings.notation);
+      const { conversion, edits, loss, counterpartOf } = planValues(
+        objects,
+        before,
+        design,
+        targets,
+        surroundings.notation,
+      );
       Object.assign(fields, retype(before, design, conversion), changedFields(before, design, ['formula']));
       objectEdits.push(edits);
       losses.push(loss);
+      recodings.set(id, { from: before, to: design, counterpartOf });
       if (convertsValues(before, design)) media.push(mediaSourcesOf(valuesOf(objects, id), design.type));
     }
     if (!isEmpty(fields)) properties.push({ ...fields, id, classId });
@@ -100,7 +119,7 @@ export function planClassEdit(
   const change = {
     classes: isEmpty(looks) ? [] : [{ ...looks, id: classId }],
     properties,
-    views: planViews(current, wanted),
+    views: planViews(current, wanted, recodings),
     objects: [...targets.added(), ...onePerObject(objectEdits.flat())],
     media: media.flat(),
   };

@@ -28,8 +28,12 @@ export interface LinkTargets {
   find(classId: string, title: Key): string[];
   /** The id of a new object with this title. Undefined where the plan has no room for it. */
   add(classId: string, title: Key): string | undefined;
+  /** The id that `add` has given to this title. */
+  findAdded(classId: string, title: Key): string | undefined;
   added(): Edit<'objects'>[];
 }
+
+const keyOf = (classId: string, title: Key): string => `${classId} ${nameKey(String(title))}`;
 
 /** `ownTitle` is the title property that the edited class is about to have. */
 export function createLinkTargets(
@@ -59,12 +63,13 @@ export function createLinkTargets(
       return (exact.length > 0 ? exact : alike).map(({ id }) => id);
     },
     add(classId, title) {
-      const key = `${classId} ${nameKey(String(title))}`;
+      const key = keyOf(classId, title);
       const property = targetOf(classId).title;
       if (property && !isCalculated(property) && !added.has(key) && added.size < room)
         added.set(key, { id: nextId(), classId, values: { [property.id]: title } });
       return added.get(key)?.id;
     },
+    findAdded: (classId, title) => added.get(keyOf(classId, title))?.id,
     added: () => [...added.values()],
   };
 }

@@ -45,6 +45,8 @@ export interface ValuePlan {
   loss: Loss;
   /** The titles that a link's class lacks, whether or not they are added, by their `nameKey`. */
   missingTitles: Map<string, TypedValue>;
+  /** What a filter's or a ruler's value becomes. No object is added for it. */
+  counterpartOf(value: Key): Value;
 }
 
 interface Outcome {
@@ -125,7 +127,14 @@ export function planValues(
   const conversion = conversionFor(contentsOf(objects, property), type, notation, to.unitSize);
   const relabel = createRelabeller(to, to.relabels ?? []);
   const loss: Loss = { property, to, cleared: [], altered: [], ambiguous: [], deletedCount: 0 };
-  const plan: ValuePlan = { conversion, edits: [], loss, missingTitles: new Map() };
+  const plan: ValuePlan = { conversion, edits: [], loss, missingTitles: new Map(), counterpartOf };
+
+  function counterpartOf(stored: Key): Value {
+    const before = contentOf(property, stored);
+    const value = before ? convert(before, type, conversion) : null;
+    if (!classId || value === null) return value;
+    return targets.find(classId, value)[0] ?? targets.findAdded(classId, value) ?? null;
+  }
 
   if (isCalculated(to)) return { ...plan, loss: { ...deletionLoss(objects, property), to } };
 
