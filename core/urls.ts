@@ -11,3 +11,9 @@ export const httpUrlSchema = textUpTo(LIMITS.urlLength).refine(
   isHttpUrl,
   'The address must start with http:// or https://.',
 );
+
+const MAIL_ADDRESS = /^[^\s@,;<>]+@[\p{L}\p{M}\d-]+(?:\.[\p{L}\p{M}\d-]+)+$/u;
+
+export function isMailAddress(text: string): boolean {
+  return MAIL_ADDRESS.test(text);
+}

@@ -16,7 +16,6 @@ export {
   countLabels,
   createRelabeller,
   findCaseVariants,
-  labelsIn,
   mostUsedLabels,
   relabelOption,
   withOptions,

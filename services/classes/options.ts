@@ -1,10 +1,10 @@
 import {
   groupBy,
   joinTags,
+  labelsIn,
   LIMITS,
   nameKey,
   optionsOf,
-  rulesOf,
   type Format,
   type Key,
   type Option,
@@ -23,16 +23,10 @@ export function withOptions<S extends PropertySettings>(settings: S, options: re
   return { ...settings, format: { ...settings.format, options } as Format };
 }
 
-/** A choice's one label, or each of the tags. */
-export function labelsIn(property: ValueType, value: Key): string[] {
-  return (rulesOf(property).partsOf?.(value) ?? [value]).map(String);
-}
-
 export function countLabels(property: ValueType, values: readonly Value[]): LabelCounts {
   const counts = new Map<string, number>();
   for (const value of values)
-    for (const label of value === null ? [] : labelsIn(property, value))
-      counts.set(label, (counts.get(label) ?? 0) + 1);
+    for (const label of labelsIn(property, value)) counts.set(label, (counts.get(label) ?? 0) + 1);
   return counts;
 }
 

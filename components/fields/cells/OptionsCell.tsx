@@ -1,9 +1,9 @@
+import { labelsIn } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../../context/appearance';
 import { CORNERS, FONTS, tintIn } from '../../../theme';
 import { Text } from '../../ui';
-import { labelsIn } from '../editors/offers';
 import { optionColorOf } from '../optionColors';
 import type { CellProps } from '../props';
 

@@ -1,4 +1,4 @@
-import { joinTags, nameKey, rulesOf } from '@rowlark/core';
+import { joinTags, labelsIn, nameKey, rulesOf } from '@rowlark/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -6,7 +6,7 @@ import { Chip, ChipRow, ColorDot, Icon } from '../../ui';
 import { optionColorOf } from '../optionColors';
 import type { EditorProps } from '../props';
 import { ChosenField } from './ChosenField';
-import { labelsIn, offerLabels, usedLabels } from './offers';
+import { offerLabels, usedLabels } from './offers';
 import { SearchDialog, type Addition } from './SearchDialog';
 
 /** A choice or tags, as chips. A tap on a chosen chip takes it off again. */

@@ -1,9 +1,9 @@
 import {
   holdsStrings,
+  labelsIn,
   optionsOf,
   propertyValue,
   readerOf,
-  rulesOf,
   titlePropertyOf,
   type DataObject,
 } from '@rowlark/core';
@@ -17,12 +17,6 @@ type Objects = readonly Pick<DataObject, 'values'>[];
 /** A longer list shows only its latest labels as chips, and the others through a search. */
 const MOST_CHIPS = 12;
 const CHIPS_OF_LONG_LIST = 6;
-
-/** The tags of a value, or else the value itself. */
-export function labelsIn(property: Offering, value: string): string[] {
-  if (value.trim() === '') return [];
-  return rulesOf(property).partsOf?.(value).map(String) ?? [value];
-}
 
 /** What the objects hold in a property, each once, that of the newest object first. */
 export function usedLabels(property: Offering, objects: Objects = []): string[] {

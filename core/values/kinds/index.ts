@@ -116,6 +116,12 @@ export function optionsOf({ format }: ValueType): readonly Option[] | undefined 
   return format && 'options' in format ? format.options : undefined;
 }
 
+/** A choice's one label, or each of the tags. A blank has none. */
+export function labelsIn(property: ValueType, value: Value): string[] {
+  const text = String(value ?? '');
+  return text.trim() === '' ? [] : (rulesOf(property).partsOf?.(text).map(String) ?? [text]);
+}
+
 /** The class that a link leads to. */
 export function linkedClassIdOf({ format }: ValueType): string | undefined {
   return format?.kind === 'link' ? format.classId : undefined;

@@ -76,6 +76,7 @@ test.each([
   ['(555) 010.0199', 'tel:5550100199', phone],
   ['ask reception', undefined, phone],
   ['jo@example.com', 'mailto:jo@example.com', email],
-  ['jo@example.com?body=hi', 'mailto:jo@example.com%3Fbody%3Dhi', email],
+  ['jo@example.com?body=hi', undefined, email],
+  ['jo?body=hi@example.com', 'mailto:jo%3Fbody%3Dhi@example.com', email],
   ['jo', undefined, email],
 ])('%s opens %s', (value, address, property) => expect(rulesOf(property).addressOf(value)).toBe(address));

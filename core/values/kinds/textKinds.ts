@@ -1,7 +1,7 @@
 import { joinTags, splitTags } from '../../conversions/version2/tags';
 import { LIMITS } from '../../limits';
 import { cleanText, nameKey } from '../../text';
-import { isHttpUrl } from '../../urls';
+import { isHttpUrl, isMailAddress } from '../../urls';
 import type { FormatOf, Option } from '../formats';
 import { withLatinDigits } from '../latinDigits';
 import type { Value } from '../value';
@@ -44,7 +44,6 @@ export const STRING = textKind(true, LIMITS.stringLength);
 export const TEXT = textKind(false, LIMITS.textLength);
 
 const BARE_HOST = /^[^\s/?#:@]+\.[^\s/?#:@.]{2,}(?::\d+)?(?:[/?#]|$)/;
-const MAIL_ADDRESS = /^[^\s@,;<>]+@[^\s@,;<>]+$/;
 
 export const WEB: TextRules = {
   ...STRING,
@@ -68,7 +67,7 @@ export const EMAIL: TextRules = {
   ...STRING,
   // Escaped, so that a "?" or "&" in it cannot add a recipient or a body.
   addressOf: (text) =>
-    MAIL_ADDRESS.test(text) ? `mailto:${text.split('@').map(encodeURIComponent).join('@')}` : undefined,
+    isMailAddress(text) ? `mailto:${text.split('@').map(encodeURIComponent).join('@')}` : undefined,
 };
 
 /** Spells a label as the list does. One that is not listed stays as it is. */

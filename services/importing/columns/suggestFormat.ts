@@ -4,6 +4,7 @@ import {
   holdsNumbers,
   holdsStrings,
   isHttpUrl,
+  isMailAddress,
   PLAIN,
   splitTags,
   sumOf,
@@ -25,7 +26,6 @@ const FEWEST_MENTIONS = 6;
 const MOST_SINGLES_SHARE = 0.2;
 
 const LABEL = /^(?=.{1,40}$).*\p{L}/u;
-const MAIL_ADDRESS = /^[^\s@,;<>]+@[\p{L}\d-]+(?:\.[\p{L}\d-]+)+$/u;
 const INTERNATIONAL_PHONE = /^\+[1-9](?:[ ()/-]{0,2}\d){7,14}$/;
 /** Past midnight, below zero, a lap time, or with units. "14h30" is a time of day in France, and "400m" a distance. */
 const NO_TIME_OF_DAY =
@@ -98,7 +98,7 @@ const SIGNS_IN_STRINGS: [FormatKind, (texts: readonly string[]) => Steps<boolean
   ['yesNo', areYesOrNo],
   ['duration', areDurations],
   ['web', (texts) => allShow(texts, (text) => isHttpUrl(text.replace(/^www\./i, 'https://$&')))],
-  ['email', (texts) => allShow(texts, (text) => MAIL_ADDRESS.test(text))],
+  ['email', (texts) => allShow(texts, isMailAddress)],
   ['phone', (texts) => allShow(texts, (text) => INTERNATIONAL_PHONE.test(text))],
   ['tags', areTags],
   ['choice', areChoices],

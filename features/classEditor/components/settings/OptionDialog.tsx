@@ -1,4 +1,4 @@
-import { cleanText, LIMITS, optionsOf, type Option } from '@rowlark/core';
+import { cleanText, labelsIn, LIMITS, optionsOf, type Option } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -12,13 +12,7 @@ import {
   Text,
   TextField,
 } from '../../../../components/ui';
-import {
-  labelsIn,
-  nameError,
-  relabelOption,
-  withOptions,
-  type PropertySettings,
-} from '../../../../services/classes';
+import { nameError, relabelOption, withOptions, type PropertySettings } from '../../../../services/classes';
 import { moved } from '../../classForm';
 import type { SettingsProps } from './props';
 

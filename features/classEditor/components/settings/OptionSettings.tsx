@@ -1,4 +1,4 @@
-import { LIMITS, optionsOf, parseValue } from '@rowlark/core';
+import { labelsIn, LIMITS, optionsOf, parseValue } from '@rowlark/core';
 import { useImperativeHandle, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import {
   countLabels,
   createRelabeller,
   findCaseVariants,
-  labelsIn,
   relabelOption,
 } from '../../../../services/classes';
 import { valuesIn } from '../../chooseKind';
