@@ -3,24 +3,29 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { convertValue, NEUTRAL_NOTATION, PLAIN, readValue, rulesOf } from '..';
 
-const folder = path.join(__dirname, 'version1');
-const sources = readdirSync(folder)
-  .sort()
-  .map((name) => readFileSync(path.join(folder, name), 'utf8').replaceAll('\r', ''));
+function sourcesOf(version) {
+  const folder = path.join(__dirname, version);
+  return readdirSync(folder)
+    .sort()
+    .map((name) => readFileSync(path.join(folder, name), 'utf8').replaceAll('\r', ''));
+}
+const importsOf = (version) =>
+  sourcesOf(version).flatMap((source) => [...source.matchAll(/from '(.+)'/g)].map(([, name]) => name));
 const german = { decimalMark: ',', dateOrder: 'dmy', offsets: [[0, 60]] };
 
-test('the released conversions are unchanged', () => {
-  expect(createHash('sha256').update(sources.join('')).digest('hex')).toBe(
-    '138d0374259f28a891179493690c46bac80828c8bce9a5c9232f077c4c7cd594',
-  );
+test.each([
+  ['version1', '138d0374259f28a891179493690c46bac80828c8bce9a5c9232f077c4c7cd594'],
+  ['version2', '63a15edea21e70d40c1aa5b7a3a7719d44ae6d26b17793afdcdf8ddce8e14766'],
+])('the conversions of %s are unchanged', (version, hash) => {
+  expect(createHash('sha256').update(sourcesOf(version).join('')).digest('hex')).toBe(hash);
 });
 
-test('the released conversions import nothing from outside their folder but a hash', () => {
-  const imported = sources.flatMap((source) => [...source.matchAll(/from '(.+)'/g)].map(([, name]) => name));
-  expect(imported.filter((name) => !name.startsWith('./'))).toEqual([
+test('the conversions import nothing but earlier ones and a hash', () => {
+  expect(importsOf('version1').filter((name) => !name.startsWith('./'))).toEqual([
     '@noble/hashes/sha2.js',
     '@noble/hashes/utils.js',
   ]);
+  expect(importsOf('version2').filter((name) => !/^\.\/|^\.\.\/version1/.test(name))).toEqual([]);
 });
 
 test('a cleared value stays cleared when the parsers learn to read it', () => {
