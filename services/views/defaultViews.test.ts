@@ -140,11 +140,21 @@ describe('when properties change', () => {
     expect(adaptViews([view], before, after).map(idsOf)).toEqual([['Title', 'Read', 'Pages', 'Cover', null]]);
   });
 
-  test('a first picture takes the last slot of a full view, unless that slot filters or aggregates', () => {
+  test('a first picture takes the last slot of a full view that neither filters nor aggregates', () => {
     const after = propertiesOf({ Title: 'string', Pages: 'integer', Cover: 'picture' });
     const adapted = (last) => adaptViews([viewOf([null, 'Title', 'Pages', 'Title', last])], before, after);
     expect(adapted('Pages').map(idsOf)).toEqual([[null, 'Title', 'Pages', 'Title', 'Cover']]);
-    expect(adapted(pages)).toEqual([]);
+    expect(adapted(pages).map(idsOf)).toEqual([[null, 'Title', 'Pages', 'Cover', 'Pages']]);
+  });
+
+  test('so does a calculated property, which leaves the first two slots and other results alone', () => {
+    const [sheets, days, rate] = propertiesOf({ Sheets: 'double', Days: 'double', Rate: 'double' }).map(
+      (property) => ({ ...property, formula: '1' }),
+    );
+    const adapted = (third, known, added) =>
+      adaptViews([viewOf([null, 'Title', 'Pages', third, 'Sheets'])], known, [...known, added]).map(idsOf);
+    expect(adapted('Title', [...before, sheets], days)).toEqual([[null, 'Title', 'Pages', 'Days', 'Sheets']]);
+    expect(adapted('Days', [...before, sheets, days], rate)).toEqual([]);
   });
 
   test('a number that becomes a string loses its filters and its sum', () => {

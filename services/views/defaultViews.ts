@@ -2,6 +2,8 @@ import {
   DATE_PRECISIONS,
   encodingOf,
   holdsDates,
+  isCalculated,
+  isComparable,
   isMediaKind,
   linkedClassIdOf,
   toWallTime,
@@ -9,6 +11,7 @@ import {
   VIEW_DEFAULTS,
   viewIdOf,
   type RecordBase,
+  type Slot,
   type Values,
   type ViewSetting,
 } from '@rowlark/core';
@@ -170,6 +173,9 @@ export function adaptViews(
   const earlier = new Map(before.map((property) => [property.id, property]));
   const added = after.filter(({ id }) => !earlier.has(id));
   const { ranked, media } = findRoles(added, rows);
+  // These take the place of others at the end of the first view, or nothing would show for them.
+  const firstMedia = media && !before.some(({ type }) => isMediaKind(type)) ? [media] : [];
+  const worthASlot = [...added.filter(isCalculated), ...firstMedia];
   return views.flatMap(({ id, classId, index, displayMode, slots: oldSlots }) => {
     const waiting = [...new Set([...ranked, ...added])];
     const fitted = areFirstRows ? raisePrecisions({ slots: oldSlots, displayMode }, before, rows) : oldSlots;
@@ -181,10 +187,13 @@ export function adaptViews(
         old && encodingOf(old) === encodingOf(held) && linkedClassIdOf(old) === linkedClassIdOf(held);
       return isAlike ? slot : assignSlot(slot, held);
     });
-    // A class's first picture or movie is worth the last slot of its first view.
-    const isFirstMedia = media && !before.some(({ type }) => isMediaKind(type));
-    if (index === 0 && isFirstMedia && waiting.includes(media) && onlyShows(slots[4]))
-      slots[4] = assignSlot(slots[4], media);
+    const isPlain = (slot: Slot): boolean =>
+      after.some((one) => one.id === slot.propertyId && isComparable(one) && !isCalculated(one));
+    const newcomers = index === 0 ? worthASlot.filter((property) => waiting.includes(property)) : [];
+    for (const place of [4, 3] as const) {
+      const newcomer = onlyShows(slots[place]) && isPlain(slots[place]) && newcomers.pop();
+      if (newcomer) slots[place] = assignSlot(slots[place], newcomer, rows);
+    }
     return slots.some((slot, i) => slot !== oldSlots[i]) ? [{ id, classId, index, slots }] : [];
   });
 }
