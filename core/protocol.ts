@@ -1,8 +1,5 @@
 /** Raise it with any change that an app of the version before would misread. */
-export const PROTOCOL_VERSION = 2;
-
-/** An older app would show a calculated property as an empty field to fill in. */
-export const FORMULAS_PROTOCOL_VERSION = 2;
+export const PROTOCOL_VERSION = 1;
 
 /** The server asks older apps to update. */
 export const OLDEST_PROTOCOL_VERSION = 1;

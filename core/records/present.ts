@@ -19,7 +19,6 @@ const PRESENTERS: { [K in RecordKind]: Presenter<K> } = {
     properties.sort(byOrder).map((property) => ({
       ...property,
       formula: property.formula && showFormula(property.formula, catalog),
-      needsProtocol: undefined,
     })),
   views: (views, properties) =>
     views.sort((a, b) => a.index - b.index).map((view) => readView(view, properties)),

@@ -41,8 +41,6 @@ export const propertySchema = settingBaseSchema.extend({
   isTitle: z.boolean().nullish(),
   /** Makes it calculated. It is stored with ids where people and the API see names. */
   formula: nameUpTo(LIMITS.storedFormulaLength).nullish(),
-  /** Tells older apps to leave it out. The write rules set it. */
-  needsProtocol: z.int32().nullish(),
 });
 
 export type PropertyDefault = z.infer<typeof defaultSchema>;
@@ -50,7 +48,7 @@ export type StoredProperty = z.infer<typeof propertySchema>;
 export type Property = StoredProperty & ValueType & { calculation?: Calculation };
 
 /** They only make sense together, so a merge or an undo takes all or none. */
-export const TYPE_FIELDS = ['type', 'format', 'retypes', 'formula', 'needsProtocol'] as const;
+export const TYPE_FIELDS = ['type', 'format', 'retypes', 'formula'] as const;
 
 type TypeHistory = Pick<Property, (typeof TYPE_FIELDS)[number]>;
 

@@ -42,7 +42,7 @@ const CHECKS: { [K in RecordKind]: (record: RecordOf<K>) => boolean } = {
  */
 export function isUnderstood<K extends RecordKind>(
   kind: K,
-  record: RecordOf<K> & { needsProtocol?: number | null },
+  record: RecordOf<K> & { needsProtocol?: number },
 ): boolean {
   return (record.needsProtocol ?? 0) <= PROTOCOL_VERSION && CHECKS[kind](record);
 }

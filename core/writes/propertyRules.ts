@@ -2,7 +2,6 @@ import { groupBy, memoize } from '../collections';
 import { newConversion } from '../conversions';
 import { createShortId } from '../ids';
 import { LIMITS } from '../limits';
-import { FORMULAS_PROTOCOL_VERSION } from '../protocol';
 import { isLive } from '../records/base';
 import type { Edit } from '../records/kinds';
 import { firstTypeOf, isCalculated, propertySchema, retype, type Property } from '../records/property';
@@ -90,8 +89,6 @@ export const propertyRules: WriteRules<'properties'> = {
       formula: null,
     };
     const wanted = { ...current, ...edit, ...erasure, ...base };
-    if (wanted.formula || wanted.needsProtocol)
-      wanted.needsProtocol = wanted.formula ? FORMULAS_PROTOCOL_VERSION : null;
     if (stored && firstTypeOf({ ...stored, ...wanted }).type !== firstTypeOf(stored).type)
       return {
         id: base.id,

@@ -21,7 +21,7 @@ const CHOICE_TEXTS: Record<string, string> = {
 };
 
 /** They mean nothing to a reader, or only follow from another. */
-const UNSHOWN_FIELDS: readonly string[] = ['retypes', 'needsProtocol', 'order'];
+const UNSHOWN_FIELDS: readonly string[] = ['retypes', 'order'];
 
 /** Any setting reads as its parts in turn, so a new one needs no more than a name in the locale. */
 function settingText(field: string, value: unknown, wording: Wording): string {

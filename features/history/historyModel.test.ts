@@ -72,7 +72,7 @@ it('shows formats and formulas as people read them, and undoes them', async () =
   for (const saved of saves) expect((await store.undo(saved)).left.size).toBe(0);
   expect(books().properties.slice(1)).toMatchObject([
     { type: 'integer', format: null, required: null },
-    { type: 'text', formula: null, needsProtocol: null },
+    { type: 'text', formula: null },
   ]);
   expect(rows()[0]).toEqual(['Dune', 412, null]);
 });

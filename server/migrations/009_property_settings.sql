@@ -6,5 +6,4 @@ ALTER TABLE properties
   ADD default_value jsonb,
   ADD required boolean,
   ADD formula text,
-  ADD needs_protocol integer,
   ADD is_title boolean;

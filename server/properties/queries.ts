@@ -11,7 +11,6 @@ export const propertyTable = defineTable('properties', {
     required: ['required', 'boolean'],
     isTitle: ['is_title', 'boolean'],
     formula: ['formula', 'text'],
-    needsProtocol: ['needs_protocol', 'integer'],
     order: ['position', 'integer'],
     retypes: ['retypes', 'jsonb'],
   },
