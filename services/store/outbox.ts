@@ -88,6 +88,18 @@ function* foldIn(
   return appended(others, patches.length > 0 ? [itemOf({ kind, patches, media }, savedAt)] : []);
 }
 
+/** The item as it is after a change to the outbox: itself, or the one that it was folded into. */
+export function followItem(
+  item: OutboxItem,
+  before: readonly OutboxItem[],
+  after: readonly OutboxItem[],
+): OutboxItem | undefined {
+  if (after.includes(item)) return item;
+  const source = restlessSourceOf(item);
+  if (source === undefined) return undefined;
+  return after.find((other) => !before.includes(other) && restlessSourceOf(other) === source);
+}
+
 /** `underWay` holds the items that the server may already have, which are left as they are. */
 export function* enqueue(
   outbox: readonly OutboxItem[],

@@ -154,6 +154,23 @@ test('an item that always fails is shown, and setting it aside lets the rest go'
   expect([loop.state().stuckItem, await namesOnServer()]).toEqual([undefined, ['Books', 'Birds']]);
 });
 
+test("a feed's rows that always fail can be set aside, however often it adds to them", async () => {
+  const { server, store, loop } = await startLoop();
+  await store.save({ classes: [{ id: 'readings', name: 'Readings' }] });
+  await jest.advanceTimersByTimeAsync(10);
+  server.interfere({ pushing: 'objects', status: 500, times: Infinity });
+  const offered = [];
+  for (let tick = 0; tick < 24; tick++) {
+    await store.save({ objects: [{ classId: 'readings', feedId: 'feed' }] });
+    offered.push(store.state.outbox.includes(loop.state().stuckItem));
+    await jest.advanceTimersByTimeAsync(5_000);
+  }
+  expect(offered.slice(2)).not.toContain(false);
+  expect(server.requests.filter(({ method }) => method === 'POST').length).toBeLessThan(15);
+  await store.setAside(loop.state().stuckItem!);
+  expect([loop.state().stuckItem, store.snapshot().held]).toEqual([undefined, 24]);
+});
+
 test('a 409 moves the refused objects to Not saved', async () => {
   const { server, store, addClass } = await startLoop();
   await addClass('Books');

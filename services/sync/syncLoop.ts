@@ -2,7 +2,7 @@ import { HOUR_MS } from '@rowlark/core';
 import type { Backend } from '../backend/backend';
 import { createListeners } from '../listeners';
 import type { AccountStore } from '../store/accountStore';
-import { sendableItems } from '../store/outbox';
+import { followItem, sendableItems } from '../store/outbox';
 import type { OutboxItem } from '../store/types';
 import { backoffDelay, LONGEST_BACKOFF_MS } from './backoff';
 import { runSyncRound } from './syncRound';
@@ -53,8 +53,8 @@ export class SyncLoop {
     let { outbox } = store.state;
     this.stopWatchingStore = store.subscribe(() => {
       if (store.state.outbox === outbox) return;
+      this.followStuckItem(outbox);
       outbox = store.state.outbox;
-      if (this.current.stuckItem && !outbox.includes(this.current.stuckItem)) this.forgetFailures();
       // While backing off, a save waits its turn like the rest.
       if (!this.running && this.failedRounds === 0) this.schedule();
     });
@@ -99,9 +99,12 @@ export class SyncLoop {
     void this.syncNow();
   }
 
-  private forgetFailures(): void {
-    this.failedRounds = this.itemFailures = 0;
-    this.publish({ stuckItem: undefined });
+  /** A feed's next rows take the stuck ones in, which does not end their failing. */
+  private followStuckItem(outboxBefore: readonly OutboxItem[]): void {
+    if (!this.current.stuckItem) return;
+    const stuckItem = followItem(this.current.stuckItem, outboxBefore, this.store.state.outbox);
+    if (!stuckItem) this.failedRounds = this.itemFailures = 0;
+    this.publish({ stuckItem });
   }
 
   private async runRound(): Promise<void> {
