@@ -75,6 +75,11 @@ export const history = {
   left: {
     changedValues_one: '{{count, number}} value has changed since, and stays as it is.',
     changedValues_other: '{{count, number}} values have changed since, and stay as they are.',
+    unfitValues_one: '{{count, number}} value stays, since the earlier one does not fit its property’s type.',
+    unfitValues_other:
+      '{{count, number}} values stay, since the earlier ones do not fit their property’s type.',
+    linkedObjects_one: '{{count, number}} object stays, since another links to it.',
+    linkedObjects_other: '{{count, number}} objects stay, since others link to them.',
     editedObjects_one: '{{count, number}} object has been edited since, and stays.',
     editedObjects_other: '{{count, number}} objects have been edited since, and stay.',
     changedSettings_one: '{{count, number}} setting has changed since, and stays as it is.',

@@ -1,6 +1,7 @@
 import {
   hasContent,
   isLive,
+  linkedClassIdOf,
   memoize,
   readValue,
   type Edit,
@@ -15,13 +16,16 @@ import { heldObjects } from '../store/notSaved';
 import type { Change } from '../store/save';
 import type { DeviceState } from '../store/types';
 import { agreeAt, isBlankAt, writtenAt } from '../store/writtenValues';
+import { linkedAmong } from './linkedObjects';
 import { revertSettings } from './revertSettings';
 import { digestOf, verbOf, type Revision } from './revisions';
 
 /** Why something could not be taken back. */
 export type Obstacle =
   | 'changedValues'
+  | 'unfitValues'
   | 'editedObjects'
+  | 'linkedObjects'
   | 'changedSettings'
   | 'usedProperties'
   | 'usedClasses'
@@ -33,6 +37,11 @@ export type Obstacle =
 /** How many things each obstacle held back. */
 export type Leftovers = Map<Obstacle, number>;
 
+interface PlannedUndo {
+  change: Change;
+  left: Leftovers;
+}
+
 interface Plan {
   records: RecordSets;
   /** The objects in Not saved. */
@@ -43,12 +52,23 @@ interface Plan {
   objectEdits: ReadonlyMap<string, Edit<'objects'>>;
   /** Those that will be live once the objects' edits are made. */
   stayingObjects(classId: string): ({ id: string } & WrittenValues)[];
+  /** As it will be after the undo. Undefined if it will be deleted. */
+  propertyOf(id: string): Property | undefined;
+  /** The properties whose change of type cannot be taken back. */
+  keptTypeIds: Set<string>;
   leave(obstacle: Obstacle): undefined;
+}
+
+/** False where the property would show a blank, or a link into another class than its own. */
+function isReadable(holder: WrittenValues, property: Property, { objects }: RecordSets): boolean {
+  const value = readValue(holder, property);
+  const linkedId = linkedClassIdOf(property);
+  return value !== null && (!linkedId || (objects.get(String(value))?.classId ?? linkedId) === linkedId);
 }
 
 function reverseObject(
   revision: Revision,
-  { records, held, revivedIds, leave }: Plan,
+  { records, held, propertyOf, leave }: Plan,
 ): Edit<'objects'> | undefined {
   const { id, classId, before, after, digest } = revision;
   const current = records.objects.get(id);
@@ -64,9 +84,13 @@ function reverseObject(
   const ids = Object.keys(before.values ?? {}).filter((propertyId) => {
     if (agreeAt(current, before, propertyId)) return false;
     if (!agreeAt(current, after, propertyId)) return leave('changedValues');
-    return (
-      isLive(records.properties.get(propertyId)) || revivedIds.has(propertyId) || leave('deletedProperty')
-    );
+    const property = propertyOf(propertyId);
+    if (!property) return leave('deletedProperty');
+    const wouldBlank =
+      !isBlankAt(before, propertyId) &&
+      !isReadable(writtenAt(before, [propertyId]), property, records) &&
+      isReadable(current, property, records);
+    return !wouldBlank || leave('unfitValues');
   });
   const edit: Edit<'objects'> = ids.length > 0 ? writtenAt(before, ids) : {};
   edit.id = id;
@@ -103,21 +127,25 @@ function reverseSetting(revision: Revision, plan: Plan): Edit<RecordKind> | unde
   const fields = revertSettings(before, after, current, () => plan.leave('changedSettings'));
   if (Object.keys(fields).length === 0) return undefined;
 
-  const property = current as Property;
-  if (fields.retypes && fields.retypes.length < property.retypes.length) {
-    const reverted = { ...property, ...fields } as Property;
+  if (kind === 'properties') {
+    const [property, reverted] = [current, { ...current, ...fields }] as [Property, Property];
+    const [from, to] = [linkedClassIdOf(property), linkedClassIdOf(reverted)];
+    const goesBack = reverted.retypes.length < property.retypes.length || Boolean(from && to && from !== to);
     const wouldBeCleared = (holder: WrittenValues): boolean =>
-      readValue(holder, reverted) === null && readValue(holder, property) !== null;
-    if (isUsed(revision, plan, wouldBeCleared)) return plan.leave('usedProperties');
+      !isReadable(holder, reverted, plan.records) && isReadable(holder, property, plan.records);
+    if (goesBack && isUsed(revision, plan, wouldBeCleared)) {
+      plan.keptTypeIds.add(id);
+      return plan.leave('usedProperties');
+    }
   }
   return { id, presence: current.presence, ...fields };
 }
 
-/** The change that takes the revisions back, value by value. What has changed since stays, with all that it needs. */
-export function* planUndo(
+function* planAround(
+  keptTypeIds: Set<string>,
   revisions: readonly Revision[],
   { visible: records, notSaved }: DeviceState,
-): Steps<{ change: Change; left: Leftovers }> {
+): Steps<PlannedUndo> {
   const settings = revisions.filter(({ kind }) => kind !== 'objects');
   const idsOf = (test: (revision: Revision) => boolean): Set<string> =>
     new Set(settings.filter(test).map(({ id }) => id));
@@ -134,6 +162,14 @@ export function* planUndo(
         .ofClass(classId)
         .filter(({ id, presence }) => (objectEdits.get(id)?.presence ?? presence) === 'live'),
     ),
+    propertyOf: memoize((id: string) => {
+      const current = records.properties.get(id);
+      if (!hasContent(current) || (current.presence !== 'live' && !plan.revivedIds.has(id))) return undefined;
+      const { before, after } = settings.find((each) => each.kind === 'properties' && each.id === id) ?? {};
+      if (!before || !after || keptTypeIds.has(id)) return current;
+      return { ...current, ...revertSettings(before, after, current, () => undefined) } as Property;
+    }),
+    keptTypeIds,
     leave: (obstacle) => void left.set(obstacle, (left.get(obstacle) ?? 0) + 1),
   };
   const isReachable = memoize((classId: string): boolean => {
@@ -146,6 +182,10 @@ export function* planUndo(
       revision.kind === 'objects' && isReachable(revision.classId) && reverseObject(revision, plan);
     if (edit) objectEdits.set(revision.id, edit);
   });
+  for (const id of yield* linkedAmong(objectEdits, records)) {
+    objectEdits.delete(id);
+    plan.leave('linkedObjects');
+  }
   const change: Partial<Record<RecordKind, Edit<RecordKind>[]>> = { objects: [...objectEdits.values()] };
   for (const revision of settings) {
     const edit = isReachable(revision.classId) && reverseSetting(revision, plan);
@@ -153,4 +193,12 @@ export function* planUndo(
     yield 1;
   }
   return { change: change as Change, left };
+}
+
+/** The change that takes the revisions back, value by value. What has changed since stays, with all that it needs. */
+export function* planUndo(revisions: readonly Revision[], state: DeviceState): Steps<PlannedUndo> {
+  const keptTypeIds = new Set<string>();
+  const planned = yield* planAround(keptTypeIds, revisions, state);
+  // The values were planned for the earlier types, so one that turns out to stay calls for a second look at them.
+  return keptTypeIds.size === 0 ? planned : yield* planAround(keptTypeIds, revisions, state);
 }

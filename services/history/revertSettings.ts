@@ -1,4 +1,4 @@
-import { fieldsOf, isDeepEqual, TYPE_FIELDS, type Field, type Patch } from '@rowlark/core';
+import { fieldsOf, formatSchema, isDeepEqual, TYPE_FIELDS, type Field, type Patch } from '@rowlark/core';
 import { INCIDENTAL_FIELDS, isComposite, pickFields, type Fields } from './revisions';
 
 /** `list` without one copy of each of `others`. */
@@ -50,6 +50,18 @@ function revertPart(
   return reverted ?? current;
 }
 
+/** A list of options can be taken back among later changes to it, for as long as no value was converted. */
+function revertFormat(before: Fields, after: Fields, current: Fields, leave: () => void): Fields {
+  const isSameType = [before, after].every(
+    (side) => isDeepEqual(side.retypes, current.retypes) && side.formula === (current.formula ?? null),
+  );
+  const { data: format } = formatSchema.safeParse(
+    isSameType && revertPart('format', before.format, after.format, current.format, leave),
+  );
+  if (!format) leave();
+  return format && !isDeepEqual(format, current.format) ? { format } : {};
+}
+
 /** The fields to write in order to take a change to a class, property or view back, part by part. */
 export function revertSettings(before: Fields, after: Fields, current: Patch, leave: () => void): Fields {
   const fields = fieldsOf(after as Patch);
@@ -59,7 +71,7 @@ export function revertSettings(before: Fields, after: Fields, current: Patch, le
   const holdsTypeOf = (side: Fields): boolean =>
     isDeepEqual(pickFields(side, typeFields), pickFields(current, typeFields));
   if (holdsTypeOf(after)) Object.assign(reverted, pickFields(before, typeFields));
-  else if (!holdsTypeOf(before)) leave();
+  else if (!holdsTypeOf(before)) Object.assign(reverted, revertFormat(before, after, current, leave));
 
   for (const field of fields.filter((each) => !typeFields.includes(each))) {
     const now = current[field] ?? null;

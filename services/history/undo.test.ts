@@ -1,5 +1,6 @@
 import { DAY_MS, LIMITS, viewIdOf } from '@rowlark/core';
 import fc from 'fast-check';
+import { optionsOf } from '../../test/support/formattedClasses';
 import { openBooks } from '../../test/support/historyScene';
 
 const BOTH = ['dune', 'emma'];
@@ -144,6 +145,75 @@ describe('Undo', () => {
       }),
     );
     expect(books().views[1]).toMatchObject({ name: '', chartKind: 'bar' });
+  });
+});
+
+describe('Undo among formats', () => {
+  const linkTo = (classId: string) => ({ type: 'string', format: { kind: 'link', classId } }) as const;
+
+  it('leaves the links alone while their property has to stay a link', async () => {
+    const { store, classId, set, rows } = await openBooks();
+    await set(['dune'], { notes: 'Emma' });
+    const linked = await store.save({
+      properties: [{ id: 'notes', ...linkTo(classId) }],
+      objects: [{ id: 'dune', values: { notes: 'emma' } }],
+    });
+    const later = await set(['emma'], { notes: 'dune' });
+    const left = await leftBy(store.undo(linked));
+    expect(rows().map(([, , notes]) => notes)).toEqual(['emma', 'dune']);
+    expect(left).toEqual({ usedProperties: 1, unfitValues: 1 });
+    await store.undo(later);
+    expect(await leftBy(store.undo(linked))).toEqual({});
+    expect(rows().map(([, , notes]) => notes)).toEqual(['Emma', null]);
+  });
+
+  it('keeps the class that a later link leads to', async () => {
+    const { store, classId, books, set } = await openBooks();
+    await store.save({
+      classes: [{ id: 'shelves', name: 'Shelves' }],
+      properties: [{ id: 'notes', ...linkTo('shelves') }],
+    });
+    const moved = await store.save({ properties: [{ id: 'notes', ...linkTo(classId) }] });
+    await set(['emma'], { notes: 'dune' });
+    expect(await leftBy(store.undo(moved))).toEqual({ usedProperties: 1 });
+    expect(books().properties[2].format).toEqual({ kind: 'link', classId });
+  });
+
+  it('blanks no value for one that its type can no longer hold', async () => {
+    const { store, set, rows } = await openBooks();
+    const edited = await set(['dune'], { title: '1984' });
+    const retyped = await store.save({ properties: [{ id: 'title', type: 'integer' }] });
+    const left = await leftBy(store.undo(edited));
+    expect([rows()[0][0], left]).toEqual([1984, { unfitValues: 1 }]);
+    await store.undo(retyped);
+    await store.undo(edited);
+    expect(rows()).toEqual(AS_CREATED);
+  });
+
+  it('spares new objects that others link to, and those that these link to', async () => {
+    const { store, classId, set, rows } = await openBooks();
+    await store.save({ properties: [{ id: 'notes', ...linkTo(classId) }] });
+    const sequels = { one: 'two', two: null, three: 'four', four: 'three' };
+    const added = await store.save({
+      objects: Object.entries(sequels).map(([id, notes]) => ({ id, classId, values: { title: id, notes } })),
+    });
+    await set(['dune'], { notes: 'one' });
+    const left = await leftBy(store.undo(added));
+    expect(rows().map(([title]) => title)).toEqual(['Dune', 'Emma', 'one', 'two']);
+    expect(left).toEqual({ linkedObjects: 2 });
+  });
+
+  it('renames a choice back among those added since', async () => {
+    const { store, books } = await openBooks();
+    const list = (...labels: string[]) =>
+      store.save({
+        properties: [{ id: 'title', format: { kind: 'choice', options: optionsOf(...labels) } }],
+      });
+    await list('Dune', 'Emma');
+    const renamed = await list('Arrakis', 'Emma');
+    await list('Arrakis', 'Emma', 'Kim');
+    expect(await leftBy(store.undo(renamed))).toEqual({});
+    expect(books().properties[0].format).toMatchObject({ options: optionsOf('Dune', 'Emma', 'Kim') });
   });
 });
 
