@@ -1,11 +1,11 @@
-import { readRelativeDate, type Key } from '@rowlark/core';
+import type { Key } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { OpeningList } from '../../context/openingList';
 import {
   aggregateLabel,
   filledColumns,
   formatAggregate,
-  OPERATORS,
+  operandLabel,
   wordedFor,
   type Columns,
   type Condition,
@@ -92,16 +92,12 @@ export function aggregateFigures({ aggregates }: Summary, columns: Columns, t: T
   });
 }
 
-/** "Pages > 150", with the operand as it is compared. A relative date stays relative. */
-export function conditionLabel({ column, filter, operand }: Condition, t: TFunction): string {
-  const isShownAsTyped = OPERATORS[filter.op].isTextual || readRelativeDate(filter.operand);
-  const shown =
-    operand === undefined || operand === null || isShownAsTyped
-      ? filter.operand
-      : column.format(operand, filter.operand);
-  return t(`classView.conditions.${filter.op}`, {
-    property: column.property.name,
-    operand: shown,
-    ...wordedFor(column.property),
+/** "Pages > 150" */
+export function conditionLabel(condition: Condition, t: TFunction): string {
+  const { property } = condition.column;
+  return t(`classView.conditions.${condition.filter.op}`, {
+    property: property.name,
+    operand: operandLabel(condition),
+    ...wordedFor(property),
   });
 }

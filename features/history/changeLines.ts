@@ -1,8 +1,8 @@
-import { createCatalog, isDeepEqual, showFormula, type Filter, type Slot } from '@rowlark/core';
-import { editedFields, isComposite, verbOf, type Revision } from '../../services/history/revisions';
+import { isDeepEqual, optionsOf, type Option, type Property, type Slot } from '@rowlark/core';
+import { editedFields, verbOf, type Fields, type Revision } from '../../services/history/revisions';
 import { isBlankAt } from '../../services/store/writtenValues';
-import { ACCENTS } from '../../theme';
-import { propertiesOf, showValue, type ShownValue, type Wording } from './naming';
+import { propertiesOf, propertyOf, showValue, type ShownValue, type Wording } from './naming';
+import { settingText, type Owner } from './settingTexts';
 
 /** One value or setting. That of a record which came or went as a whole has no `before`. */
 export interface ChangeLine {
@@ -11,75 +11,79 @@ export interface ChangeLine {
   after: ShownValue;
 }
 
-/** Where the locale names a setting's choices. */
-const CHOICE_TEXTS: Record<string, string> = {
-  type: 'common.types',
-  kind: 'common.types',
-  aggregation: 'viewSettings.aggregation',
-  sort: 'viewSettings.sort',
-  chartKind: 'chart.kinds',
-};
-
-/** They mean nothing to a reader, or only follow from another. */
-const UNSHOWN_FIELDS: readonly string[] = ['retypes', 'order'];
-
-/** Any setting reads as its parts in turn, so a new one needs no more than a name in the locale. */
-function settingText(field: string, value: unknown, wording: Wording): string {
-  const { snapshot, t } = wording;
-  if (value === null || value === undefined) return '';
-  if (typeof value === 'boolean') return t(value ? 'history.on' : 'history.off');
-  if (field === 'filters')
-    return (value as Filter[])
-      .map(({ op, operand }) => `${t(`viewSettings.filters.operators.${op}`)} ${operand}`)
-      .join(', ');
-  if (isComposite(value)) {
-    const parts = Object.entries(value).map(([key, part]) => settingText(key, part, wording));
-    return parts.filter(Boolean).join(Array.isArray(value) ? ', ' : ' ');
-  }
-  const text = String(value);
-  if (field === 'propertyId') return snapshot.records.properties.get(text)?.name ?? '';
-  if (field === 'classId') return snapshot.records.classes.get(text)?.name ?? '';
-  if (field === 'formula')
-    return showFormula(text, createCatalog([...snapshot.classes, ...snapshot.deletedClasses]));
-  if (field === 'color') {
-    const [name] = Object.entries(ACCENTS).find(([, { light }]) => light === text.toUpperCase()) ?? [];
-    return t(`common.colors.${name}`, { defaultValue: text });
-  }
-  return field in CHOICE_TEXTS ? t(`${CHOICE_TEXTS[field]}.${text}`, { defaultValue: text }) : text;
+/** A record or a slot, before or after a change. */
+interface Side extends Owner {
+  settings: object;
 }
+
+/** They mean nothing to a reader, or are told with the type. */
+const UNSHOWN_FIELDS: readonly string[] = ['format', 'retypes', 'order'];
 
 function settingLines(
   fields: readonly string[],
-  before: object | undefined,
-  after: object,
+  before: Side | undefined,
+  after: Side,
   wording: Wording,
 ): ChangeLine[] {
   const { t } = wording;
-  return fields.flatMap((field) => {
-    const [was, is] = [before, after].map(
-      (side) => (side as Record<string, unknown> | undefined)?.[field] ?? null,
-    );
-    if (UNSHOWN_FIELDS.includes(field) || isDeepEqual(was, is)) return [];
-    const show = (value: unknown): ShownValue => ({
-      text: settingText(field, value, wording) || t('history.none'),
+  const order = Object.keys(t('history.fields', { returnObjects: true }));
+  return fields
+    .filter((field) => !UNSHOWN_FIELDS.includes(field))
+    .sort((a, b) => order.indexOf(a) - order.indexOf(b))
+    .flatMap((field) => {
+      const sides = [before, after];
+      const values = sides.map((side) => (side?.settings as Record<string, unknown> | undefined)?.[field]);
+      // A switch that was never set is off.
+      const unset = values.some((value) => typeof value === 'boolean') ? false : null;
+      const [was, is] = sides.map((side, at) => settingText(field, values[at] ?? unset, side ?? {}, wording));
+      if (was === is) return [];
+      return {
+        label: t(`history.fields.${field}`, { defaultValue: field }),
+        before: before && { text: was || t('history.none') },
+        after: { text: is || t('history.none') },
+      };
     });
-    return {
-      label: t(`history.fields.${field}`, { defaultValue: field }),
-      before: before && show(was),
-      after: show(is),
-    };
-  });
+}
+
+function detailed(lines: ChangeLine[], detail: string | undefined, { t }: Wording): ChangeLine[] {
+  return lines.map((line) => ({ ...line, label: t('history.detailed', { text: line.label, detail }) }));
 }
 
 function slotLines(before: Slot | undefined, after: Slot, index: number, wording: Wording): ChangeLine[] {
-  const { t } = wording;
-  const property =
-    before?.propertyId === after.propertyId && settingText('propertyId', after.propertyId, wording);
-  const slot = property || t('viewSettings.slots', { returnObjects: true })[index];
-  return settingLines(Object.keys(after), before, after, wording).map((line) => ({
-    ...line,
-    label: t('history.ofSlot', { setting: line.label, slot }),
-  }));
+  if (isDeepEqual(before, after)) return [];
+  const sideOf = (slot: Slot): Side => ({
+    settings: slot,
+    slot,
+    property: propertyOf(slot.propertyId, wording),
+  });
+  const property = before?.propertyId === after.propertyId ? sideOf(after).property : undefined;
+  const name = property?.name ?? wording.t('viewSettings.slots', { returnObjects: true })[index];
+  return detailed(
+    settingLines(Object.keys(after), before && sideOf(before), sideOf(after), wording),
+    name,
+    wording,
+  );
+}
+
+/** Names the options that went or came, or else all of them in their order, and then each new colour. */
+function optionLines(
+  before: readonly Option[] | undefined,
+  after: readonly Option[],
+  wording: Wording,
+): ChangeLine[] {
+  const earlier = new Map(before?.map((option) => [option.label, option]));
+  const staying = after.filter(({ label }) => earlier.has(label));
+  const hasSameLabels = staying.length === earlier.size && staying.length === after.length;
+  const untold = new Set(hasSameLabels ? [] : staying.map(({ label }) => label));
+  function listOf(options: readonly Option[]): Side {
+    const labels = options.map(({ label }) => label).filter((label) => !untold.has(label));
+    return { settings: { options: labels.join(', ') } };
+  }
+  const colorLines = staying.flatMap((option) => {
+    const was = { settings: earlier.get(option.label) ?? {} };
+    return detailed(settingLines(['color'], was, { settings: option }, wording), option.label, wording);
+  });
+  return [...settingLines(['options'], before && listOf(before), listOf(after), wording), ...colorLines];
 }
 
 function valueLines({ classId, before, after }: Revision, wording: Wording): ChangeLine[] {
@@ -88,20 +92,29 @@ function valueLines({ classId, before, after }: Revision, wording: Wording): Cha
     .filter(({ id }) => old || !isBlankAt(shown, id))
     .map((property) => ({
       label: property.name,
-      before: old && showValue(old, property, wording),
-      after: showValue(shown, property, wording),
+      before: old && showValue(old, property, wording, shown),
+      after: showValue(shown, property, wording, old),
     }));
 }
 
 export function linesOf(revision: Revision, wording: Wording): ChangeLine[] {
-  const { kind, before, after } = revision;
+  const { kind, id, before, after } = revision;
   if (kind === 'objects') return valueLines(revision, wording);
   // A new record's name is its heading.
   const fields = editedFields(revision).filter(
     (field) => field !== 'slots' && (field !== 'name' || verbOf(revision) !== 'added'),
   );
+  const current = kind === 'properties' ? propertyOf(id, wording) : undefined;
+  const sideOf = (settings: Fields): Side => ({
+    settings,
+    property: current && ({ ...current, ...settings } as Property),
+  });
+  const [was, is] = [before && sideOf(before), sideOf(after)];
+  const optionsAt = ({ property }: Side): readonly Option[] | undefined => property && optionsOf(property);
+  const options = fields.includes('format') && optionsAt(is);
   return [
     ...(after.slots ?? []).flatMap((slot, index) => slotLines(before?.slots?.[index], slot, index, wording)),
-    ...settingLines(fields, before, after, wording),
+    ...settingLines(fields, was, is, wording),
+    ...(options ? optionLines(was && (optionsAt(was) ?? []), options, wording) : []),
   ];
 }

@@ -1,5 +1,6 @@
 import { sumOf } from '@rowlark/core';
 import type { IconName } from '../../components/ui';
+import { aroundDifference, cutTo } from '../../services/history/differences';
 import type { HistoryEntry } from '../../services/history/entries';
 import { editedFields, verbOf, type Revision, type Verb } from '../../services/history/revisions';
 import { shortened } from '../../services/views';
@@ -19,6 +20,9 @@ interface RevisionDescription {
 
 const SHOWN_LINES = 200;
 
+/** In characters. A row has two short lines, and an old value must leave room for the new one. */
+const IN_A_ROW = { context: 12, oldValue: 40 };
+
 const VERB_ICONS: Record<Verb, IconName> = {
   added: 'add-circle-outline',
   edited: 'pencil-outline',
@@ -30,7 +34,12 @@ const VERB_ICONS: Record<Verb, IconName> = {
 function inBrief({ label, before, after }: ChangeLine, { t }: Wording): string {
   if (!before) return `${label} ${shortened(after.text)}`;
   if (before.media && after.media) return t('history.replaced', { label });
-  return t('history.change', { label, before: shortened(before.text), after: shortened(after.text) });
+  const [was, is] = aroundDifference(before.text, after.text, IN_A_ROW.context);
+  return t('history.change', {
+    label,
+    before: cutTo(IN_A_ROW.oldValue, shortened(was)),
+    after: shortened(is),
+  });
 }
 
 /** "180 added, 32 updated" */

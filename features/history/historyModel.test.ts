@@ -1,6 +1,7 @@
 import { compileFormula, createCatalog } from '@rowlark/core';
 import { createI18n } from '../../services/i18n';
 import { formatterFor } from '../../services/views';
+import { optionsOf } from '../../test/support/formattedClasses';
 import { openBooks } from '../../test/support/historyScene';
 import { describeEntry } from './describeEntry';
 import { actsOf } from './historyModel';
@@ -44,7 +45,7 @@ it('tells each kind of save in plain words', async () => {
     'Cleared Notes on 2 objects',
     'Added Kim',
     'Imported library.csv · 2 added, 1 updated',
-    'Changed the view V1 · Filters (Pages) none → greater than 150 · Aggregation (Pages) none → Sum',
+    'Changed the view V1 · Filters (Pages) none → greater than 150.00 · Aggregation (Pages) none → Sum',
     'Edited the property Pages · Type integer → double',
     'Reordered the properties',
     'Deleted the property Pages · 2 values · and 1 more change',
@@ -65,7 +66,7 @@ it('shows formats and formulas as people read them, and undoes them', async () =
     await store.save({ properties: [{ id: 'notes', type: 'double', formula }] }),
   ];
   expect((await linesOf(store)).slice(1)).toEqual([
-    'Edited the property Pages · Type integer → double · Format none → money EUR · Required none → on',
+    'Edited the property Pages · Type integer → money (EUR) · Required off → on',
     'Edited Dune · Pages €412.00 → €9.00',
     'Edited the property Notes · Type text → double · Formula none → [Pages] * 2',
   ]);
@@ -75,6 +76,49 @@ it('shows formats and formulas as people read them, and undoes them', async () =
     { type: 'text', formula: null },
   ]);
   expect(rows()[0]).toEqual(['Dune', 412, null]);
+});
+
+it('names what links, ticks, defaults, options and chart settings stand for', async () => {
+  const { store, classId, viewId, set, setSlot } = await openBooks();
+  const setProperty = (id: string, settings: object) => store.save({ properties: [{ id, ...settings }] });
+  const choiceOf = (...labels: string[]) => ({ format: { kind: 'choice', options: optionsOf(...labels) } });
+  await setProperty('pages', { format: { kind: 'yesNo' }, default: { kind: 'value', value: 1 } });
+  await setSlot({ filters: [{ op: 'eq', operand: '0' }], aggregation: 'sum' });
+  await setProperty('notes', { type: 'string', format: { kind: 'link', classId } });
+  await setProperty('notes', { default: { kind: 'value', value: 'emma' } });
+  await setSlot({ propertyId: 'notes', filters: [{ op: 'neq', operand: 'emma' }], aggregation: null });
+  await set(['dune'], { notes: 'emma' });
+  await setProperty('notes', { format: null, default: { kind: 'last' } });
+  await setProperty('title', choiceOf('Dune', 'Emma'));
+  await setProperty('title', choiceOf('Dune', 'Kim'));
+  await setProperty('title', choiceOf('Kim', 'Dune'));
+  const ruler = { axis: 'x', scale: 'date', value: Date.UTC(2024, 2, 14), label: '' } as const;
+  await store.save({ views: [{ id: viewId, sectorMode: 'aggregate', sectorSlot: 3, rulers: [ruler] }] });
+  await store.save({ classes: [{ id: classId, icon: 'partly-sunny' }] });
+  expect((await linesOf(store)).slice(1).map((line) => line.replace(/^.*? · /, ''))).toEqual([
+    'Type integer → yes or no · Default none → Yes',
+    'Filters (Pages) none → equal to No · Aggregation (Pages) none → Number ticked',
+    'Type text → link (Books)',
+    'Default none → Emma',
+    expect.stringContaining('equal to No → not equal to Emma'),
+    'Notes (empty) → Emma',
+    'Type link (Books) → string · Default Emma → Last used',
+    'Type string → choice · Options none → Dune, Emma',
+    'Options Emma → Kim',
+    'Options Dune, Kim → Kim, Dune',
+    'Sector value Object count → Aggregate · Sector slot none → Third · Rulers none → X axis at Mar 14, 2024',
+    'Icon Grid → Weather',
+  ]);
+});
+
+it('shows where a long text was changed', async () => {
+  const { store, set } = await openBooks();
+  const filler = 'All work and no play. '.repeat(200);
+  await set(['dune'], { notes: `${filler}Call Ann. ${filler}`.trim() });
+  await set(['dune'], { notes: `${filler}Call Bob. ${filler}`.trim() });
+  expect((await linesOf(store)).at(-1)).toBe(
+    'Edited Dune · Notes …play. Call Ann. All work… → …play. Call Bob. All work…',
+  );
 });
 
 it("shows an undo and a redo as the entry's state, and of an object only its own part", async () => {

@@ -1,14 +1,18 @@
 import {
   allValuesOf,
+  firstTypeOf,
   hasContent,
   isMediaKind,
+  linkedClassIdOf,
   readValue,
   type MediaKind,
   type Property,
+  type ValueType,
   type WrittenValues,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { describeObject } from '../../services/describeRecords';
+import { aroundDifference, cutTo } from '../../services/history/differences';
 import type { Revision } from '../../services/history/revisions';
 import type { AccountSnapshot } from '../../services/store/snapshot';
 import { writtenAt } from '../../services/store/writtenValues';
@@ -27,6 +31,7 @@ export interface ShownValue {
 }
 
 const SHOWN_CHARACTERS = 2_000;
+const SHOWN_CONTEXT = 40;
 
 function liveProperties(classId: string, { snapshot }: Wording): readonly Property[] {
   return [...snapshot.classes, ...snapshot.deletedClasses].find(({ id }) => id === classId)?.properties ?? [];
@@ -44,22 +49,54 @@ export function propertiesOf(
   return [...liveProperties(classId, wording), ...deleted].filter(({ id }) => id in values);
 }
 
+/** Also a deleted one. */
+export function propertyOf(id: string | null, wording: Wording): Property | undefined {
+  const stored = wording.snapshot.records.properties.get(id ?? '');
+  if (!hasContent(stored)) return undefined;
+  return liveProperties(stored.classId, wording).find((property) => property.id === id) ?? stored;
+}
+
+/** The title behind an id that the property holds, or held while it was a link. */
+export function linkedTitle(property: Property, id: string, wording: Wording): string | undefined {
+  const earlier = property.retypes.map(({ from, fromFormat }) => ({ type: from, format: fromFormat }));
+  const target = [property, ...earlier].some(linkedClassIdOf) && wording.snapshot.records.objects.get(id);
+  if (!target) return undefined;
+  return hasContent(target) ? objectTitle(target.classId, id, {}, wording) : wording.formatter.words.deleted;
+}
+
+function writtenTypeOf({ writtenAs }: WrittenValues, property: Property): ValueType {
+  const written = writtenAs[property.id];
+  if (!written) return firstTypeOf(property);
+  return { type: written.type, format: property.retypes.find(({ id }) => id === written.retypeId)?.toFormat };
+}
+
+function showInFull(source: Partial<WrittenValues>, property: Property, wording: Wording): ShownValue {
+  const { formatter, t } = wording;
+  const written = writtenAt(source, [property.id]);
+  const read = readValue(written, property);
+  // A later change of type may have left no way to read it but as it was written.
+  const shownAs = read === null ? writtenTypeOf(written, property) : property;
+  const value = read ?? written.values[property.id] ?? null;
+  if (value === null) return { text: t('history.blank') };
+  if (isMediaKind(shownAs.type))
+    return {
+      text: t(`common.types.${shownAs.type}`),
+      media: { kind: shownAs.type, mediaKey: String(value) },
+    };
+  return { text: linkedTitle(property, String(value), wording) ?? formatter.value(shownAs, value) };
+}
+
+/** Of a long text that stands `beside` another version, it shows the part in which they differ. */
 export function showValue(
   source: Partial<WrittenValues>,
   property: Property,
-  { formatter, t }: Wording,
+  wording: Wording,
+  beside?: Partial<WrittenValues>,
 ): ShownValue {
-  const written = writtenAt(source, [property.id]);
-  const value = readValue(written, property);
-  // A later change of type may have left no way to read it.
-  if (value === null) return { text: String(written.values[property.id] ?? t('history.blank')) };
-  if (isMediaKind(property.type))
-    return {
-      text: t(`common.types.${property.type}`),
-      media: { kind: property.type, mediaKey: String(value) },
-    };
-  const text = formatter.value(property, value);
-  return { text: text.length > SHOWN_CHARACTERS ? `${text.slice(0, SHOWN_CHARACTERS)}…` : text };
+  const shown = showInFull(source, property, wording);
+  const otherText = beside ? showInFull(beside, property, wording).text : '';
+  const [excerpt] = aroundDifference(shown.text, otherText, SHOWN_CONTEXT);
+  return { ...shown, text: cutTo(SHOWN_CHARACTERS, excerpt) };
 }
 
 /** `otherwise` names an object that is no longer there. */

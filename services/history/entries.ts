@@ -3,6 +3,7 @@ import { holdsForAll, type Steps } from '../steps';
 import type { Change, SaveResult } from '../store/save';
 import type { DeviceState } from '../store/types';
 import { isBlankAt, writtenAt } from '../store/writtenValues';
+import { aroundDifference, cutTo } from './differences';
 import { foldedInto } from './folding';
 import {
   editedFields,
@@ -45,6 +46,7 @@ type Occasion = Pick<HistoryEntry, 'savedAt' | 'importedFrom' | 'undoes' | 'isPa
 
 const LEAD_VALUES = 3;
 const LEAD_CHARACTERS = 200;
+const LEAD_CONTEXT = 60;
 
 function isIntended(revision: Revision): boolean {
   return verbOf(revision) !== 'edited' || editedFields(revision).length > 0;
@@ -65,14 +67,18 @@ const LEAD_TESTS: ((revision: Revision) => boolean)[] = [
 ];
 
 export function cutShort(revision: Revision): Revision {
-  function cut(side: Fields): Fields {
-    if (revision.kind !== 'objects') return pickFields(side, ['presence', ...editedFields(revision)]);
+  const { kind, before, after } = revision;
+  function cut(side: Fields, other: Fields | undefined): Fields {
+    if (kind !== 'objects') return pickFields(side, ['presence', ...editedFields(revision)]);
     const { values, writtenAs } = writtenAt(side, Object.keys(side.values ?? {}).slice(0, LEAD_VALUES));
-    for (const [id, value] of Object.entries(values))
-      if (typeof value === 'string') values[id] = value.slice(0, LEAD_CHARACTERS);
+    for (const [id, value] of Object.entries(values)) {
+      const otherText = String(other?.values?.[id] ?? '');
+      if (typeof value === 'string' && Math.max(value.length, otherText.length) > LEAD_CHARACTERS)
+        values[id] = cutTo(LEAD_CHARACTERS, aroundDifference(value, otherText, LEAD_CONTEXT)[0]);
+    }
     return { presence: side.presence, values, writtenAs };
   }
-  return { ...revision, before: revision.before && cut(revision.before), after: cut(revision.after) };
+  return { ...revision, before: before && cut(before, after), after: cut(after, before) };
 }
 
 function countValues(lead: Revision, { objects }: RecordSets): number | undefined {

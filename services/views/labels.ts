@@ -1,7 +1,15 @@
-import { valueKindOf, type Aggregation, type Key, type ValueType, type ViewSetting } from '@rowlark/core';
+import {
+  readRelativeDate,
+  valueKindOf,
+  type Aggregation,
+  type Key,
+  type ValueType,
+  type ViewSetting,
+} from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { Column, Columns } from './columns';
 import { shortened } from './figures';
+import { OPERATORS, type Condition } from './filters';
 
 /** The view's own name, or else V1, V2 or V3. */
 export function viewLabel({ name, index }: Pick<ViewSetting, 'name' | 'index'>, t: TFunction): string {
@@ -17,6 +25,14 @@ export function matchLabel(matchCount: number, objectCount: number, t: TFunction
 export function groupLabel(key: Key | null, [groupColumn]: Columns, t: TFunction): string {
   if (!groupColumn) return t('views.allGroup');
   return key === null ? t('views.emptyGroup') : shortened(groupColumn.format(key));
+}
+
+/** The operand as it is compared. A relative date stays relative. */
+export function operandLabel({ column, filter, operand }: Condition): string {
+  const isShownAsTyped = OPERATORS[filter.op].isTextual || readRelativeDate(filter.operand);
+  return operand === undefined || operand === null || isShownAsTyped
+    ? filter.operand
+    : column.format(operand, filter.operand);
 }
 
 /** Makes `t` prefer the text whose key ends in the property's kind, such as `sum_yesNo`. */

@@ -33,13 +33,13 @@ function LostValues({ conflict, wording }: { conflict: OpenConflict; wording: Wo
   return propertiesOf(classId, lost, wording).map((property) => (
     <Card key={property.id} style={styles.value}>
       <Text variant="caption" tone="muted">
-        {property.name}
+        {property.presence === 'live' ? property.name : `${property.name} ${wording.formatter.words.deleted}`}
       </Text>
-      <ValueView value={showValue(lost, property, wording)} label={property.name} />
+      <ValueView value={showValue(lost, property, wording, current)} label={property.name} />
       {hasContent(current) && !agreeAt(current, lost, property.id) ? (
         <View style={styles.kept}>
           <Text tone="muted">{wording.t('history.conflict.now')}</Text>
-          <ValueView value={showValue(current, property, wording)} label={property.name} tone="muted" />
+          <ValueView value={showValue(current, property, wording, lost)} label={property.name} tone="muted" />
         </View>
       ) : null}
     </Card>
