@@ -28,7 +28,7 @@ interface ConflictAnswers {
 export function useConflictAnswers(): ConflictAnswers {
   const { store } = useOpenAccount();
   const attempt = useAttempt();
-  const { toast } = useFeedback();
+  const { confirm, toast } = useFeedback();
   const { t } = useTranslation();
   const reportFailure = (): void => toast({ message: t('common.saveFailed') });
   return {
@@ -37,7 +37,14 @@ export function useConflictAnswers(): ConflictAnswers {
       // At the cap, the paywall says how many fitted.
       if (result?.skipped === 0) toast({ message: t(`history.conflict.kept.${keeping}`) });
     },
-    dismiss(conflicts) {
+    async dismiss(conflicts) {
+      const question = {
+        title: t('history.conflict.dismissTitle', { count: conflicts.length }),
+        message: t('history.conflict.dismissMessage'),
+        confirmLabel: t('history.conflict.dismiss'),
+      };
+      const dropsValues = conflicts.some(({ objectId }) => objectId);
+      if (dropsValues && !(await confirm(question))) return;
       const message = t('history.conflict.dismissed', { count: conflicts.length });
       const onPress = (): void => void store.reopenConflicts(conflicts).catch(reportFailure);
       return store

@@ -1,11 +1,7 @@
 import {
   createId,
-  currentTypeOf,
   hasContent,
-  LIMITS,
   mergeValues,
-  readValue,
-  rulesOf,
   type Edit,
   type Property,
   type RecordSets,
@@ -15,23 +11,10 @@ import { forEachInSteps, type Steps } from '../steps';
 import type { Change } from '../store/save';
 import type { OpenConflict } from '../store/types';
 import { agreeAt, isBlankAt, writtenAt } from '../store/writtenValues';
+import { joinValues } from './joinValues';
 
 /** "replaced" puts the losing values in the place of those that both devices set. */
 export type Keeping = 'both' | 'replaced';
-
-const PARAGRAPH_BREAK = '\n\n';
-
-/** Both texts, one after the other. Undefined for values that cannot share a property. */
-function joinedText(kept: WrittenValues, lost: WrittenValues, property: Property): WrittenValues | undefined {
-  const { family, isBasic } = rulesOf(property);
-  if (family !== 'text' || isBasic) return undefined;
-  const first = String(readValue(kept, property) ?? '');
-  const second = PARAGRAPH_BREAK + (readValue(lost, property) ?? '');
-  const text = first.endsWith(second) ? first : first + second;
-  if (text.length > LIMITS.textLength) return undefined;
-  const written = currentTypeOf(property);
-  return { values: { [property.id]: text }, writtenAs: written ? { [property.id]: written } : {} };
-}
 
 /** Sorts the lost values into those that fit into the object as it is now, and those that need a second object. */
 export function fitInto(
@@ -46,7 +29,7 @@ export function fitInto(
     if (!hasContent(property) || agreeAt(current, lost, id)) continue;
     const isFree = isBlankAt(current, id) || agreeAt(current, base, id);
     if (!isFree && isBlankAt(lost, id)) continue;
-    const fitted = isFree ? writtenAt(lost, [id]) : joinedText(current, lost, property);
+    const fitted = isFree ? writtenAt(lost, [id]) : joinValues(property, current, lost, base);
     if (fitted) fitting = mergeValues(fitting, fitted);
     else clashing.push(property);
   }

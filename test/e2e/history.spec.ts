@@ -261,6 +261,7 @@ test("an offline bulk edit and deletion keep the other device's notes, and all a
   await press(page, 'Sync: 3 conflicts', /^Review/);
   await expect(page.getByRole('group', { name: /^Book 2 / })).toContainText('Pages222Now:7');
   await press(page, 'Dismiss all');
+  await answer(page, 'Dismiss');
   await expect(page.getByRole('group')).toHaveCount(0);
   await press(page, 'Undo', 'Keep all');
   await expectStored(account, id, [

@@ -91,6 +91,38 @@ test('two notes are joined, and a replaced number can take its place again', asy
   assert.deepEqual(await rowsOnBoth(), twice([['Dune', 1, 'Lent out\n\nSlow start']]));
 });
 
+test('Keep both writes the lines that two notes share once, and merges tags', async () => {
+  const { phone, tablet, classId, dune, syncBoth, rowsOnBoth } = await world.twoDevices();
+  const write = ({ store }: Device, notes: string, tags: string) =>
+    store.save({ objects: [{ id: dune, values: { notes, tags } }] });
+  await phone.store.save({
+    properties: [
+      { id: 'notes', classId, name: 'Notes', type: 'text' },
+      { id: 'tags', classId, name: 'Tags', type: 'string', format: { kind: 'tags', options: [] } },
+    ],
+  });
+  await write(phone, 'Bought in May\nShelf 3', 'Novel, Unread');
+  await syncBoth();
+  await write(phone, 'Bought in May\nSlow start\nShelf 3', 'Novel, Long');
+  await write(tablet, 'Bought in May\nLent out\nShelf 3', 'Novel, Unread, Lent');
+  await syncBoth();
+  await keepBoth(tablet);
+  assert.deepEqual(
+    await rowsOnBoth(),
+    twice([['Dune', 412, 'Bought in May\nLent out\nSlow start\nShelf 3', 'Novel, Lent, Long']]),
+  );
+});
+
+test('Keep both closes a conflict whose value was typed in again meanwhile', async () => {
+  const { phone, tablet, setPages, syncBoth, rowsOnBoth } = await world.twoDevices();
+  await setPages(phone, 1);
+  await setPages(tablet, 2);
+  await syncBoth();
+  await setPages(tablet, 1);
+  await keepBoth(tablet);
+  assert.deepEqual([conflictsOn(tablet), await rowsOnBoth()], [[], twice([['Dune', 1]])]);
+});
+
 test('a conflict outlasts a restart, History, Recently deleted and a full plan', async () => {
   const { account, phone, tablet, dune, add, setPages, syncBoth, rowsOnBoth } = await world.twoDevices(
     numbered(99),
