@@ -27,7 +27,7 @@ const FOLLOWS_TOP = { disabled: true };
 export function HistoryScreen(): ReactNode {
   const { classId, objectId } = useLocalSearchParams<{ classId?: string; objectId?: string }>();
   const scope = { classId, objectId };
-  const { data: entries, isError, refetch } = useHistory(scope);
+  const { data: entries, isError, isFetching, refetch } = useHistory(scope);
   const conflicts = useConflicts(scope);
   const [openId, setOpenId] = useState<string>();
   const { bottom } = useSafeAreaInsets();
@@ -77,7 +77,7 @@ export function HistoryScreen(): ReactNode {
           <BlankSlate icon="alert-circle-outline" title={t('history.unreadable')}>
             <Button label={t('common.retry')} onPress={refetch} />
           </BlankSlate>
-        ) : entries ? (
+        ) : entries && !isFetching ? (
           <BlankSlate
             icon="time-outline"
             title={t('history.empty.title')}

@@ -65,23 +65,19 @@ function slotLines(before: Slot | undefined, after: Slot, index: number, wording
   );
 }
 
-/** Names the options that went or came, or else all of them in their order, and then each new colour. */
+/** The list of labels, and then each new colour. */
 function optionLines(
   before: readonly Option[] | undefined,
   after: readonly Option[],
   wording: Wording,
 ): ChangeLine[] {
-  const earlier = new Map(before?.map((option) => [option.label, option]));
-  const staying = after.filter(({ label }) => earlier.has(label));
-  const hasSameLabels = staying.length === earlier.size && staying.length === after.length;
-  const untold = new Set(hasSameLabels ? [] : staying.map(({ label }) => label));
-  function listOf(options: readonly Option[]): Side {
-    const labels = options.map(({ label }) => label).filter((label) => !untold.has(label));
-    return { settings: { options: labels.join(', ') } };
-  }
-  const colorLines = staying.flatMap((option) => {
-    const was = { settings: earlier.get(option.label) ?? {} };
-    return detailed(settingLines(['color'], was, { settings: option }, wording), option.label, wording);
+  const listOf = (options: readonly Option[]): Side => ({
+    settings: { options: options.map(({ label }) => label).join(', ') },
+  });
+  const colorLines = after.flatMap((option) => {
+    const earlier = before?.find(({ label, color }) => label === option.label && color !== option.color);
+    const lines = earlier ? settingLines(['color'], { settings: earlier }, { settings: option }, wording) : [];
+    return detailed(lines, option.label, wording);
   });
   return [...settingLines(['options'], before && listOf(before), listOf(after), wording), ...colorLines];
 }

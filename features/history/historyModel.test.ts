@@ -104,7 +104,7 @@ it('names what links, ticks, defaults, options and chart settings stand for', as
     'Notes (empty) → Emma',
     'Type link (Books) → string · Default Emma → Last used',
     'Type string → choice · Options none → Dune, Emma',
-    'Options Emma → Kim',
+    'Options Dune, Emma → Dune, Kim',
     'Options Dune, Kim → Kim, Dune',
     'Sector value Object count → Aggregate · Sector slot none → Third · Rulers none → X axis at Mar 14, 2024',
     'Icon Grid → Weather',

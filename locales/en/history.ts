@@ -141,6 +141,7 @@ export const history = {
     keepBoth: 'Keep both',
     keepAll: 'Keep all',
     kept: { both: 'Both changes are kept', replaced: 'The replaced values are back' },
+    answered: 'After a conflict',
     dismissed_one: 'Conflict dismissed',
     dismissed_other: '{{count, number}} conflicts dismissed',
   },

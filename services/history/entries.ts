@@ -31,6 +31,8 @@ export interface HistoryEntry {
   /** How many values went with the property, where the lead deletes one. */
   valueCount?: number;
   importedFrom?: string;
+  /** It brought back what had lost to another device. */
+  answersConflicts?: boolean;
   /** The entries that it takes back. */
   undoes?: readonly string[];
   /** It left some of those as they were. */
@@ -42,7 +44,7 @@ export interface NewEntry {
   revisions: readonly Revision[];
 }
 
-type Occasion = Pick<HistoryEntry, 'savedAt' | 'importedFrom' | 'undoes' | 'isPartial'>;
+type Occasion = Pick<HistoryEntry, 'savedAt' | 'importedFrom' | 'answersConflicts' | 'undoes' | 'isPartial'>;
 
 const LEAD_VALUES = 3;
 const LEAD_CHARACTERS = 200;

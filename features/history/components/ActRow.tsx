@@ -29,6 +29,7 @@ export function ActRow({ act: { entry, state }, scope, wording, isFirst, isLast,
     formatter.time(toWallTime(entry.savedAt)),
     !scope.classId && snapshot.records.classes.get(entry.classId)?.name,
     state === 'partlyUndone' && t('history.undo.partly'),
+    entry.answersConflicts && t('history.conflict.answered'),
     ...notes,
   ];
   return (
