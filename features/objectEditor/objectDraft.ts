@@ -1,4 +1,4 @@
-import { isComparable, propertySchema, type Values } from '@rowlark/core';
+import { isComparable, propertySchema } from '@rowlark/core';
 import { z } from 'zod';
 import { isChanged, type FormField, type ObjectForm, type Opening } from './objectForm';
 
@@ -54,14 +54,4 @@ export function openingWith(
 
 export function formOf(draft: ObjectDraft | undefined): ObjectForm {
   return { entered: Object.fromEntries(draft?.fields.map(({ id, entered }) => [id, entered]) ?? []) };
-}
-
-/** The draft's fields where saving `changed` would replace a `stored` value that came after they were filled in. */
-export function overtakenFields(
-  draft: ObjectDraft | undefined,
-  fields: readonly FormField[],
-  { changed, stored }: Record<'changed' | 'stored', Values>,
-): FormField[] {
-  const restored = fields.filter(({ id }) => id in changed && draft?.fields.some((kept) => kept.id === id));
-  return restored.filter(({ id, untouched }) => ![untouched, changed[id]].includes(stored[id] ?? null));
 }

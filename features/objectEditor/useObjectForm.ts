@@ -97,7 +97,7 @@ export function useObjectForm({
     hasChanges: isUnsaved,
     readDraft: () => draftOf(fields, form.getValues(), { isStored, pickingId }),
   });
-  const settleChanges = useOvertakenQuestion(restored, fields);
+  const settleChanges = useOvertakenQuestion(fields);
   // A second tap or return key can come before the next render, and must not add the object twice.
   const isSaving = useRef(false);
 

@@ -232,6 +232,23 @@ test('a note that lost to another device is shown, outlasts signing out, and is 
   await expect(field(page, 'Pages')).toHaveValue('500');
 });
 
+test('a form that was open while another device wrote a note asks before it replaces that', async ({
+  page,
+  account,
+  open,
+}) => {
+  const { id, ids, objectIds } = await createBooks(account, 1);
+  await open(`/class/${id}/object/${objectIds[0]}`);
+  await fillObject(page, { Pages: '500', Notes: 'Lent' });
+  await account.api.patch(`/objects/${objectIds[0]}`, { values: { [ids.Notes]: NOTE } });
+  await account.api.patch(`/classes/${id}`, { name: 'Novels' });
+  await text(page, 'Novels').waitFor();
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText(NOTE);
+  await answer(page, 'Keep newer');
+  await expectStored(account, id, [['Book 1', 500, NOTE]]);
+});
+
 test("an offline bulk edit and deletion keep the other device's notes, and all are answered at once", async ({
   page,
   context,
