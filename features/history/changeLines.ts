@@ -76,7 +76,9 @@ function optionLines(
   });
   const colorLines = after.flatMap((option) => {
     const earlier = before?.find(({ label, color }) => label === option.label && color !== option.color);
-    const lines = earlier ? settingLines(['color'], { settings: earlier }, { settings: option }, wording) : [];
+    const lines = earlier
+      ? settingLines(['color'], { settings: earlier }, { settings: option }, wording)
+      : [];
     return detailed(lines, option.label, wording);
   });
   return [...settingLines(['options'], before && listOf(before), listOf(after), wording), ...colorLines];

@@ -25,7 +25,7 @@ function useHasLasted(isTrue: boolean, milliseconds: number): boolean {
 
 /** The cloud in a header, which opens Sync. */
 export function SyncStatusButton(): ReactNode {
-  const { kind, icon, tone, title, waiting } = useSyncStatus();
+  const { kind, icon, tone, title, waiting, count } = useSyncStatus();
   const isSlow = useHasLasted(waiting > 0, QUIET_MS);
   const { t } = useTranslation();
   const isSending = kind === 'waiting' && !isSlow;
@@ -37,9 +37,9 @@ export function SyncStatusButton(): ReactNode {
       style={styles.target}
     >
       <Icon name={isSending ? 'cloud-outline' : icon} size={22} tone={isQuiet ? 'secondary' : tone} />
-      {isQuiet || waiting === 0 ? null : (
+      {isQuiet || count === 0 ? null : (
         <Text variant="label" tone={tone} isNumeric maxFontSizeMultiplier={TEXT_GROWTH.bar}>
-          {waiting > LARGEST_COUNT ? `${LARGEST_COUNT}+` : waiting}
+          {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
         </Text>
       )}
     </Touchable>

@@ -23,6 +23,8 @@ interface SyncStatus {
   title: string;
   /** The changes that need no one's attention, and go out by themselves. */
   waiting: number;
+  /** The number that goes with the icon. */
+  count: number;
 }
 
 export function useSyncStatus(): SyncStatus {
@@ -47,5 +49,5 @@ export function useSyncStatus(): SyncStatus {
     waiting,
     count: conflicts.length,
   });
-  return { kind, title, waiting, ...LOOKS[kind] };
+  return { kind, title, waiting, count: kind === 'conflicts' ? conflicts.length : waiting, ...LOOKS[kind] };
 }

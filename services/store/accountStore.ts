@@ -220,7 +220,10 @@ export class AccountStore {
   }
 
   /** The gate that every change to the records passes, and the one place where History is written. */
-  private async write(change: Change, { onProgress, undo, answersConflicts, alongWith }: WriteOptions): Promise<SaveResult> {
+  private async write(
+    change: Change,
+    { onProgress, undo, answersConflicts, alongWith }: WriteOptions,
+  ): Promise<SaveResult> {
     const [savedAt, now] = [this.clock.now(), this.now()];
     const state = this.current;
     // A plan can run out with no pull to say so.
@@ -234,7 +237,12 @@ export class AccountStore {
     );
     if (batches.length === 0) return result;
 
-    const occasion = { savedAt: stamp.updatedAt, importedFrom: change.importedFrom, answersConflicts, ...undo };
+    const occasion = {
+      savedAt: stamp.updatedAt,
+      importedFrom: change.importedFrom,
+      answersConflicts,
+      ...undo,
+    };
     if (undo && result.skipped > 0) occasion.isPartial = true;
     const history = await runInSlices(entriesOf(change, result, occasion, state));
     const outbox = await runInSlices(enqueue(state.outbox, batches, savedAt, this.underWay));
