@@ -214,7 +214,7 @@ test('a note that lost to another device is shown, outlasts signing out, and is 
   await editBook(page, 'Book 1', { Notes: NOTE });
   await account.api.patch(`/objects/${objectIds[0]}`, { values: { [ids.Pages]: 500 } });
   await context.setOffline(false);
-  await expect(button(page, 'Sync: 1 conflict')).toBeVisible();
+  await expect(button(page, 'Sync: 1 conflict')).toContainText('1');
   await expect(button(page, 'Review 1 conflict')).toBeVisible();
 
   await press(page, 'Back', 'Settings');

@@ -38,7 +38,9 @@ function LostValues({ conflict, wording }: { conflict: OpenConflict; wording: Wo
       <ValueView value={showValue(lost, property, wording, current)} label={property.name} />
       {hasContent(current) && !agreeAt(current, lost, property.id) ? (
         <View style={styles.kept}>
-          <Text tone="muted">{wording.t('history.conflict.now')}</Text>
+          <Text tone="muted" style={styles.keptLabel}>
+            {wording.t('history.conflict.now')}
+          </Text>
           <ValueView value={showValue(current, property, wording, lost)} label={property.name} tone="muted" />
         </View>
       ) : null}
@@ -128,6 +130,7 @@ export function AllConflictsCard({
 
 const useStyles = themedStyles((palette) => ({
   value: { gap: 2, padding: 12, borderRadius: CORNERS.row },
+  keptLabel: { flexShrink: 0 },
   kept: {
     flexDirection: 'row',
     gap: 6,
