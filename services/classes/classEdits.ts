@@ -18,8 +18,10 @@ import {
   type ClassDesign,
   type PropertyDesign,
 } from './design';
+import { formulaClassOf } from './draftClass';
 import { createLinkTargets, type Surroundings } from './linkTargets';
 import { mergeProperties } from './mergeDesigns';
+import { findOutgrownResults, withFractions } from './outgrownResults';
 import { countOf, deletionLoss, isReshaped, planValues, type Loss } from './planValues';
 import { recodeView, type Recoding } from './recodeView';
 import { relabelFilters } from './relabelFilters';
@@ -73,7 +75,10 @@ export function planClassEdit(
   surroundings: Surroundings,
 ): { change: Change; losses: Loss[] } {
   const classId = current.id;
-  const wanted = mergeProperties(opened, edited, current);
+  const merged = mergeProperties(opened, edited, current);
+  const draft = formulaClassOf(classId, { ...edited, properties: merged });
+  const outgrown = byId(findOutgrownResults(draft, surroundings.classes));
+  const wanted = merged.map((design) => (outgrown.has(design.id) ? withFractions(design) : design));
   const [stored, kept] = [byId(current.properties), byId(wanted)];
   const objects = everyObjectOf(current);
   const targets = createLinkTargets(current, titlePropertyOf(wanted), surroundings);
@@ -114,6 +119,15 @@ export function planClassEdit(
     }
     if (!isEmpty(fields)) properties.push({ ...fields, id, classId });
   }
+
+  for (const other of outgrown.values())
+    if (other.classId !== classId)
+      properties.push({
+        id: other.id,
+        classId: other.classId,
+        type: withFractions(other).type,
+        format: other.format,
+      });
 
   const looks = changedFields(opened, edited, LOOKS);
   const change = {

@@ -1,0 +1,47 @@
+import {
+  catchMistake,
+  compileFormula,
+  createCatalog,
+  formatSuitsType,
+  isCalculated,
+  isMistake,
+  PLAIN,
+  rulesOf,
+  type Catalog,
+  type FormulaClass,
+  type FormulaProperty,
+  type ValueType,
+} from '@rowlark/core';
+
+export function withFractions<P extends ValueType>(property: P): P {
+  return { ...property, type: PLAIN.double.type };
+}
+
+/** Undefined for a formula with a mistake. */
+function givesFractions({ formula, classId }: FormulaProperty, catalog: Catalog): boolean | undefined {
+  const compiled = catchMistake(() => compileFormula(formula ?? '', classId, catalog));
+  return isMistake(compiled) ? undefined : !rulesOf(compiled.result.type).isWhole;
+}
+
+/** The calculated integers, in any class, that would start to round because what they read gains fractions. */
+export function findOutgrownResults(
+  edited: FormulaClass,
+  classes: readonly FormulaClass[],
+): FormulaProperty[] {
+  const before = createCatalog(classes);
+  const after = [edited, ...classes.filter(({ id }) => id !== edited.id)];
+  const exactSoFar = after
+    .flatMap(({ properties }) => properties.filter(isCalculated))
+    .filter((one) => rulesOf(one).isWhole && formatSuitsType(withFractions(one)))
+    .filter((one) => givesFractions(one, before) === false);
+
+  const outgrown = new Set<FormulaProperty>();
+  const widen = (one: FormulaProperty): FormulaProperty => (outgrown.has(one) ? withFractions(one) : one);
+  // Each round reaches the formulas that read those of the last.
+  for (;;) {
+    const catalog = createCatalog(after.map((one) => ({ ...one, properties: one.properties.map(widen) })));
+    const found = exactSoFar.filter((one) => !outgrown.has(one) && givesFractions(one, catalog));
+    if (found.length === 0) return [...outgrown];
+    for (const one of found) outgrown.add(one);
+  }
+}
