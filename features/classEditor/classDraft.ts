@@ -19,4 +19,8 @@ const designSchema: z.ZodType<ClassDesign> = z.object({
   properties: z.array(propertyDesignSchema),
 });
 
-export const classDraftSchema = z.object({ opened: designSchema, edited: designSchema });
+export const classDraftSchema = z.object({
+  opened: designSchema,
+  edited: designSchema,
+  typedFormula: z.object({ id: z.string(), text: z.string() }).nullish(),
+});

@@ -7,10 +7,17 @@ export interface Row {
   settings: PropertySettings;
 }
 
+/** What the formula editor holds of a row, before Done has made it the row's formula. */
+export interface TypedFormula {
+  id: string;
+  text: string;
+}
+
 /** Rows are kept by id, apart from their order, so that moving or deleting one renders none of the others' inputs. */
 export interface ClassForm extends Omit<ClassDesign, 'properties'> {
   order: string[];
   rows: Record<string, Row>;
+  typedFormula: TypedFormula | null;
 }
 
 export function blankRow(): Row {
@@ -32,7 +39,7 @@ export function savedDesignOf({ name, icon, color, properties }: ClassDesign): C
   return { name, icon, color, properties: properties.map(storedFieldsOf) };
 }
 
-export function formOf(design: ClassDesign | undefined): ClassForm {
+export function formOf(design: ClassDesign | undefined, typedFormula: TypedFormula | null = null): ClassForm {
   const { name, icon, color } = design ?? { ...CLASS_DEFAULTS, name: '' };
   const rows = design?.properties.map(({ name, ...settings }) => ({ name, settings })) ?? [blankRow()];
   return {
@@ -41,6 +48,7 @@ export function formOf(design: ClassDesign | undefined): ClassForm {
     color,
     order: rows.map(({ settings }) => settings.id),
     rows: Object.fromEntries(rows.map((row) => [row.settings.id, row])),
+    typedFormula,
   };
 }
 

@@ -21,7 +21,9 @@ export function useClassForm(dataClass: ClassData | undefined): ClassFormControl
   const path = dataClass ? `/class/${dataClass.id}/edit` : '/new-class';
   const draft = useFormDraft(path, dataClass?.id, classDraftSchema);
   const { restored } = draft;
-  const [defaultValues] = useState(() => formOf(restored?.edited ?? (dataClass && savedDesignOf(dataClass))));
+  const [defaultValues] = useState(() =>
+    formOf(restored?.edited ?? (dataClass && savedDesignOf(dataClass)), restored?.typedFormula),
+  );
   const form = useForm({ defaultValues });
   const { getValues, reset, subscribe } = form;
   // What the user's changes are measured from.
@@ -32,7 +34,9 @@ export function useClassForm(dataClass: ClassData | undefined): ClassFormControl
     if (!restored || !dataClass) return;
     const current = savedDesignOf(dataClass);
     if (isDeepEqual(current, opened.current)) return;
-    reset(formOf(rebaseDesign(opened.current, typedDesignOf(getValues()), current)));
+    reset(
+      formOf(rebaseDesign(opened.current, typedDesignOf(getValues()), current), getValues('typedFormula')),
+    );
     opened.current = current;
   }, [dataClass, getValues, reset, restored]);
 
@@ -40,7 +44,13 @@ export function useClassForm(dataClass: ClassData | undefined): ClassFormControl
     draft,
     subscribe,
     hasChanges: form.formState.isDirty || restored !== undefined,
-    readDraft: () => ({ content: { opened: opened.current, edited: typedDesignOf(getValues()) } }),
+    readDraft: () => ({
+      content: {
+        opened: opened.current,
+        edited: typedDesignOf(getValues()),
+        typedFormula: getValues('typedFormula'),
+      },
+    }),
   });
   const saveClass = useSaveClass(dataClass, draft.newId);
 

@@ -3,12 +3,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { PropertySettings } from '../../services/classes';
-import { blankRow, designOf, moved, withoutUnset, type ClassForm } from './classForm';
+import { blankRow, designOf, moved, withoutUnset, type ClassForm, type TypedFormula } from './classForm';
 import type { Movable } from './useDragging';
 
 interface OpenRow {
   id: string;
   startsWithTiles: boolean;
+  restoredFormula?: string;
 }
 
 export interface RowActions extends Movable {
@@ -19,6 +20,8 @@ export interface RowActions extends Movable {
   allSettings(): PropertySettings[];
   /** A property that becomes the title takes that from any other. */
   change(settings: PropertySettings): void;
+  /** For the form's draft. Null when the formula editor closes. */
+  keepFormula(typed: TypedFormula | null): void;
   /** Opens the property's own screen. */
   open(id: string, how: Omit<OpenRow, 'id'>): void;
   close(): void;
@@ -42,7 +45,10 @@ function titleOf(form: ClassForm): PropertySettings | undefined {
 export function usePropertyRows(form: UseFormReturn<ClassForm>): PropertyRows {
   const { control, getFieldState, getValues, setValue, setFocus, subscribe, trigger } = form;
   const [addedId, setAddedId] = useState<string>();
-  const [openRow, setOpenRow] = useState<OpenRow>();
+  const [openRow, setOpenRow] = useState((): OpenRow | undefined => {
+    const typed = getValues('typedFormula');
+    return typed ? { id: typed.id, startsWithTiles: false, restoredFormula: typed.text } : undefined;
+  });
 
   const actions = useMemo((): RowActions => {
     const ids = (): string[] => getValues('order');
@@ -79,6 +85,7 @@ export function usePropertyRows(form: UseFormReturn<ClassForm>): PropertyRows {
         for (const other of others) setSettings({ ...other, isTitle: false });
         setSettings(settings);
       },
+      keepFormula: (typed) => setValue('typedFormula', typed, { shouldDirty: true }),
       open(id, how) {
         Keyboard.dismiss();
         setOpenRow({ id, ...how });

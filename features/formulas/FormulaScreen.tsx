@@ -12,6 +12,9 @@ import { useFormulaDraft } from './useFormulaDraft';
 interface Props {
   title: string;
   workbench: Workbench;
+  /** The last text given to `onType` before the app ended. */
+  restored: string | undefined;
+  onType(text: string): void;
   /** With the formula in its stored form. */
   onDone(result: ValueType & { formula: string }): void;
   onExit(): void;
@@ -19,10 +22,13 @@ interface Props {
   ref: Ref<{ isChanged: boolean }>;
 }
 
-export function FormulaScreen({ title, workbench, onDone, onExit, ref }: Props): ReactNode {
+export function FormulaScreen({ title, workbench, restored, onType, onDone, onExit, ref }: Props): ReactNode {
   const { t } = useTranslation();
-  const { text, offers, chosen, references, fillers, trial, isChanged, type, choose } =
-    useFormulaDraft(workbench);
+  const { text, offers, chosen, references, fillers, trial, isChanged, type, choose } = useFormulaDraft(
+    workbench,
+    restored,
+    onType,
+  );
   const previewed = useDeferredValue(trial);
   const editor = useRef<FormulaEditorHandle>(null);
   const [submitted, setSubmitted] = useState<string>();

@@ -32,8 +32,7 @@ interface FormulaDraft extends Draft {
   choose(offer: Offer, changed?: Offer): void;
 }
 
-function openDraft(workbench: Workbench, fillers: Fillers): Draft {
-  const text = showFormula(workbench.property.formula ?? '', workbench.catalog);
+function openDraft(text: string, workbench: Workbench, fillers: Fillers): Draft {
   const chosen = recognizeOffer(text, fillers);
   const others = findOffers(workbench, fillers).filter((offer) => formulaOf(offer) !== text);
   return { text, chosen, offers: chosen ? [chosen, ...others] : others };
@@ -47,28 +46,44 @@ function chosenTypeOf({ property, tryOut }: Workbench): ValueType | undefined {
   return !isMistake(trial) && isDeepEqual(trial.type, { type, format }) ? undefined : { type, format };
 }
 
-export function useFormulaDraft(workbench: Workbench): FormulaDraft {
+export function useFormulaDraft(
+  workbench: Workbench,
+  restored: string | undefined,
+  onType: (text: string) => void,
+): FormulaDraft {
   const { t } = useTranslation();
   const references = useMemo(() => referencesOf(workbench), [workbench]);
   const fillers = useMemo(() => fillersOf(references, t), [references, t]);
-  const [opened] = useState(() => openDraft(workbench, fillers));
+  const [opened] = useState(() => showFormula(workbench.property.formula ?? '', workbench.catalog));
+  const [openedRecipe] = useState(() => recognizeOffer(opened, fillers)?.name);
   const [chosenType] = useState(() => chosenTypeOf(workbench));
-  const [draft, setDraft] = useState(opened);
+  const [draft, setDraft] = useState(() => openDraft(restored ?? opened, workbench, fillers));
   const { text, chosen, offers } = draft;
-  const isChanged = text !== opened.text;
-  const trial = useMemo(
-    () => workbench.tryOut(text, chosen && isChanged ? resultTypeOf(chosen) : chosenType),
-    [workbench, text, chosen, isChanged, chosenType],
-  );
+  const isChanged = text !== opened;
+  const trial = useMemo(() => {
+    if (!chosen || !isChanged) return workbench.tryOut(text, chosenType);
+    const suggested = workbench.tryOut(text, resultTypeOf(chosen));
+    // A format that was chosen for this recipe, or before there was a formula, goes before a bare number.
+    const isStillMeant = !opened || chosen.name === openedRecipe;
+    return isStillMeant && chosenType && !isMistake(suggested) && !suggested.type.format
+      ? workbench.tryOut(text, chosenType)
+      : suggested;
+  }, [workbench, text, chosen, isChanged, chosenType, opened, openedRecipe]);
+
+  function change(changed: Draft): void {
+    setDraft(changed);
+    onType(changed.text);
+  }
+
   return {
     ...draft,
     references,
     fillers,
     trial,
     isChanged,
-    type: (typed) => setDraft({ offers, text: typed, chosen: undefined }),
+    type: (typed) => change({ offers, text: typed, chosen: undefined }),
     choose: (offer, changed = offer) =>
-      setDraft({
+      change({
         offers: offers.map((one) => (one === offer ? changed : one)),
         text: formulaOf(changed),
         chosen: changed,

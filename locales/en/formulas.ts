@@ -6,7 +6,12 @@ export const formulas = {
   fromOthers: 'From other properties',
   subtitle: 'Calculated · {{name}}',
   shownAs: 'Shown as',
-  store: { title: 'Turn into stored values', note: 'Objects keep the results that they show now' },
+  store: {
+    title: 'Turn into stored values',
+    note: 'Objects keep the results that they show now',
+    saveFirst: 'Save the changed formula first',
+    allBlank: 'The formula has a mistake, so all will be blank',
+  },
   remove: { title: 'Remove the formula', note: 'Values are entered instead' },
   suggested: 'Suggested',
   more: 'More suggestions',

@@ -168,6 +168,28 @@ test('a formula is tapped together, and its mistakes are marked in place', async
   await expect(button(page, 'Calculated From other properties')).toBeVisible();
 });
 
+test('a changed formula keeps its chosen format, and is saved before its results are stored', async ({
+  page,
+  account,
+  open,
+}) => {
+  const { id } = await account.api.createClass(
+    'Shop',
+    { Price: 'double', Size: 'double', Count: 'integer' },
+    [[2.5, 2, 3]],
+  );
+  const cost = { classId: id, name: 'Cost', type: 'double', format: EUROS, formula: '[Price] * [Size]' };
+  await account.api.mustPost('/properties', cost);
+  await open(`/class/${id}/edit`);
+  await openProperty(page, 3);
+  await press(page, /^Calculated/);
+  await choose(page, 'Times', 'Count');
+  await expect(line(page, '2.5: €7.50')).toBeVisible();
+  await press(page, 'Done');
+  await expect(text(page, 'Save the changed formula first')).toBeVisible();
+  await expect(button(page, /^Turn into stored values/)).toBeHidden();
+});
+
 test('the Object editor shows results as they are typed, those across objects too', async ({
   page,
   account,

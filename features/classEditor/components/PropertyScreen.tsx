@@ -13,16 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Screen, TopBar } from '../../../components/layout';
-import {
-  Button,
-  Card,
-  Dialog,
-  ListRow,
-  Overlay,
-  SectionTitle,
-  SwitchRow,
-  Text,
-} from '../../../components/ui';
+import { Button, Card, Dialog, Overlay, SectionTitle, SwitchRow, Text } from '../../../components/ui';
 import { countOf, type PropertySettings } from '../../../services/classes';
 import { chooseKind } from '../chooseKind';
 import type { ClassForm } from '../classForm';
@@ -30,6 +21,7 @@ import { KINDS } from '../kinds';
 import type { RowActions } from '../usePropertyRows';
 import { usePropertyScene } from '../usePropertyScene';
 import { useValuePlan } from '../useValuePlan';
+import { EndFormulaRow } from './EndFormulaRow';
 import { FormulaPage } from './FormulaPage';
 import { FormulaTile } from './FormulaSummary';
 import { ChosenKind, KindTiles } from './KindTiles';
@@ -47,6 +39,8 @@ interface Props {
   title: PropertySettings | undefined;
   /** Opens on the tiles, where a plain type is chosen with one tap. */
   startsWithTiles: boolean;
+  /** Opens on the formula editor, with the text that it held when the app ended. */
+  restoredFormula?: string;
   actions: RowActions;
 }
 
@@ -58,6 +52,7 @@ export function PropertyScreen({
   saved,
   title,
   startsWithTiles,
+  restoredFormula,
   actions,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -70,7 +65,9 @@ export function PropertyScreen({
   const [opened] = useState(actions.allSettings);
   const [showsTiles, setShowsTiles] = useState(startsWithTiles);
   const [hasShownSettings, setShownSettings] = useState(!startsWithTiles);
-  const [showsFormula, setShowsFormula] = useState(false);
+  const [formulaEditor, setFormulaEditor] = useState<{ restored?: string } | undefined>(
+    restoredFormula === undefined ? undefined : { restored: restoredFormula },
+  );
   const [isLeaving, setLeaving] = useState(false);
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const kindSetting = useRef<TypedSetting>(null);
@@ -93,9 +90,14 @@ export function PropertyScreen({
     scroll.current?.scrollTo({ y: 0, animated: false });
   }
 
+  function closeFormula(): void {
+    actions.keepFormula(null);
+    setFormulaEditor(undefined);
+  }
+
   function takeFormula(calculated: Partial<PropertySettings>): void {
     actions.change({ id, type: settings.type, isTitle: settings.isTitle, ...calculated });
-    setShowsFormula(false);
+    closeFormula();
     setShowsTiles(false);
     setShownSettings(true);
   }
@@ -105,7 +107,7 @@ export function PropertyScreen({
   }
 
   function leave(): void {
-    if (showsFormula) return formulaPage.current?.isChanged ? setLeaving(true) : setShowsFormula(false);
+    if (formulaEditor) return formulaPage.current?.isChanged ? setLeaving(true) : closeFormula();
     kindSetting.current?.settle();
     if (isDeepEqual(actions.allSettings(), opened)) actions.close();
     else setLeaving(true);
@@ -113,26 +115,28 @@ export function PropertyScreen({
 
   function discard(): void {
     setLeaving(false);
-    if (showsFormula) return setShowsFormula(false);
+    if (formulaEditor) return closeFormula();
     opened.filter((earlier) => earlier.id === id || earlier.isTitle).forEach(actions.change);
     actions.close();
   }
 
   const formulaTile = (
-    <FormulaTile control={control} classId={classId} id={id} onPress={() => setShowsFormula(true)} />
+    <FormulaTile control={control} classId={classId} id={id} onPress={() => setFormulaEditor({})} />
   );
 
   return (
     <Overlay label={heading} onClose={leave}>
       {/* On Android an overlay lies outside the app's own root, and options are dragged. */}
       <GestureHandlerRootView>
-        {showsFormula ? (
+        {formulaEditor ? (
           <FormulaPage
             ref={formulaPage}
             title={heading}
             control={control}
             classId={classId}
             settings={settings}
+            restored={formulaEditor.restored}
+            onType={(text) => actions.keepFormula({ id, text })}
             onDone={takeFormula}
             onExit={leave}
           />
@@ -177,8 +181,9 @@ export function PropertyScreen({
                 />
               ) : null}
               {hasFormula ? (
-                <ListRow
-                  {...t(`formulas.${saved?.formula ? 'store' : 'remove'}`, { returnObjects: true })}
+                <EndFormulaRow
+                  saved={saved}
+                  formula={settings.formula}
                   onPress={() => actions.change({ ...settings, formula: null })}
                 />
               ) : (
