@@ -10,6 +10,7 @@ import { FormulaError, type MistakeCode, type Span } from './mistakes';
 import { applied, converted, meetNeeds, single, titled, type Operand, type Scope } from './operands';
 import { parseFormula, type Expression } from './parse';
 import { resolvePath } from './paths';
+import { pitfallOfAggregate, pitfallOfOperator } from './pitfalls';
 import { constantStep, routeStep, uniformStep } from './sources';
 import type { Step } from './step';
 import { writeBinding } from './syntax';
@@ -60,6 +61,7 @@ function compileCall(call: Node<'Call'>, scope: Scope): Step {
   const operands = args.map((arg) => (isAggregate ? compileExpression : compileValue)(arg, scope));
   const needs = args.map((_, at) => needAt(at, args.length));
   const { step } = applied(definition, meetNeeds(operands, needs, scope), call);
+  if (isAggregate) scope.pitfall ??= pitfallOfAggregate(step.inputs);
   const results = step.inputs.filter((_, at) => needs[at] === 'result');
   return { ...step, isAsStored: results.length > 0 && results.every(({ isAsStored }) => isAsStored) };
 }
@@ -93,6 +95,7 @@ function compileExpression(node: Expression, scope: Scope): Operand {
   for (const link of chain.reverse()) {
     const right = compileValue(link.right, scope);
     const operator = operatorFor(link.operator, left.step, right.step);
+    scope.pitfall ??= pitfallOfOperator(operator.needs, left.step, right.step);
     const inputs = meetNeeds([single(left, scope), right], operator.needs, scope);
     left = applied(operator, inputs, { start: left.start, end: right.end });
   }
@@ -131,7 +134,7 @@ function inRunningOrder(last: Step): Step[] {
   return steps.reverse();
 }
 
-export interface CompiledFormula extends Pick<Scope, 'uses' | 'clocks'> {
+export interface CompiledFormula extends Pick<Scope, 'uses' | 'clocks' | 'pitfall'> {
   /** The formula with ids in place of names. */
   stored: string;
   /** In the order that they run. */
@@ -172,5 +175,6 @@ export function compileFormula(
     passedOn: needsTidying && holdsFractions(wanted) ? exact : result,
     uses: scope.uses,
     clocks: scope.clocks,
+    pitfall: scope.pitfall,
   };
 }

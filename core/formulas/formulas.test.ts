@@ -236,6 +236,8 @@ test.each([
   ['[Client].[Fee]', 'unknownName', '[Fee]'],
   ['[Time].[Rate]', 'notALink', '[Time]'],
   ['2 * Pay', 'bareWord', 'Pay'],
+  ['Unit price / 2', 'bareWord', 'Unit price'],
+  ['IF([Pay] > 1 and [Pay] < 3, 1)', 'joiningWord', 'and'],
   ['constructor(1)', 'unknownFunction', 'constructor'],
   ['[Client].[Name] * 2', 'textForNumber', '[Client].[Name]'],
   ['[Pay] > "5"', 'textForNumber', '"5"'],
@@ -264,6 +266,21 @@ test.each([
 ])('%s is the mistake %s at %p', (formula, code, at) =>
   expect(tryFormula(formula, [work, clients])).toMatchObject({ code, at }),
 );
+
+test.each([
+  ['IF([Name] = "", 1, 2)', 'comparesWithBlank'],
+  ['[Paid] = FALSE', 'comparesTick'],
+  ['1 < [Size] < 3', 'chainsComparisons'],
+  ['[Size] / SUM([Size])', 'aggregatesOne'],
+  ['IF([Paid] = TRUE, SUM([Size], 1), "")', undefined],
+  ['AND([Paid] > 0, [Size] = 0, ([Size] > 1) = FALSE, COUNT([Boxes].[Name]))', undefined],
+])('%s works, with the pitfall %s', (formula, pitfall) => {
+  const kinds = { Name: 'string', Size: 'double', Paid: { kind: 'yesNo' }, In: linkTo('Boxes') } as const;
+  expect(tryFormula(formula, [classOf('Boxes', kinds)])).toMatchObject({
+    pitfall,
+    values: expect.any(Array),
+  });
+});
 
 test('the values of many objects need an aggregate', () =>
   expect(tryFormula('[Work].[Pay] + 1', [clients, work]).message).toBe(

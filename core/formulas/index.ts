@@ -14,6 +14,7 @@ export {
   type Span,
 } from './mistakes';
 export { withoutNoise } from './noise';
+export type { Pitfall } from './pitfalls';
 export * from './program';
 export type { BlankCause, BlankReason, FormulaData, Outcome } from './step';
 export { mapFormulaIds, writeReference } from './syntax';

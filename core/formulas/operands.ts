@@ -9,6 +9,7 @@ import { TO_TEXT } from './conversions';
 import type { Need, Operation } from './functions/operation';
 import { FormulaError, type MistakeCode, type Span } from './mistakes';
 import { deletion } from './paths';
+import type { Pitfall } from './pitfalls';
 import { constantStep, linkedStep } from './sources';
 import type { Step } from './step';
 import { CLASS_ENCODING, type Binding } from './syntax';
@@ -30,6 +31,8 @@ export interface Scope {
   uses: (Span & { property: FormulaProperty })[];
   bindings: (Span & Binding)[];
   clocks: Set<(now: number) => Value>;
+  /** The first that was found. */
+  pitfall?: Pitfall;
 }
 
 export function applied(operation: Operation, inputs: Step[], { start, end }: Span): Operand {

@@ -22,6 +22,9 @@ const PRECEDENCE = ['= <> < <= > >= ≠ ≤ ≥', '&', '+ - − –', '* / × ÷
 
 const NUMBER = /(\d+(?:\.\d*)?|\.\d+)(e[-+]?\d+)?(%)?/iy;
 const WORD = /[\p{L}_][\p{L}\p{N}_]*/uy;
+/** The rest of a name that was written without its brackets. */
+const MORE_WORDS = /(?: +[\p{L}\p{N}_]+)+/uy;
+const JOINING_WORD = /(?:and|or)\b/iy;
 const STARTS_VALUE = /[\p{L}\d"“”„«([{]/u;
 const OPENS = /["“”„«»[]/;
 const CLOSING_PARENTHESIS = ')'.charCodeAt(0);
@@ -96,7 +99,9 @@ function takeWord(scanner: Scanner): Token | undefined {
   if (!name) return undefined;
   const args = takeParenthesized(scanner);
   const isTruth = /^(?:true|false)$/i.test(name) && !args?.length;
-  return isTruth ? { type: 'Constant', value: /^t/i.test(name) } : { type: 'Call', name, args };
+  if (isTruth) return { type: 'Constant', value: /^t/i.test(name) };
+  const [rest = ''] = (!args && take(scanner, MORE_WORDS)) || [];
+  return { type: 'Call', name: name + rest, args };
 }
 
 function takeSigned(scanner: Scanner): Token | undefined {
@@ -128,6 +133,8 @@ function checkEnd(this: Scanner): void {
   if (char === '' || (depth && ',)'.includes(char))) return;
   if (char === ',') throw mistakeAt(this, index, 'strayComma');
   if (char === ';') throw mistakeAt(this, index, 'straySemicolon');
+  const [word] = take(this, JOINING_WORD) ?? [];
+  if (word) throw new FormulaError('joiningWord', { start: index, end: this.index }, word.toUpperCase());
   throw mistakeAt(this, index, STARTS_VALUE.test(char) ? 'missingOperator' : 'unexpected');
 }
 

@@ -24,6 +24,13 @@ test('keys write a formula as a person would space it, and step out of a functio
   expect(after('[Due] -|', call('TODAY', false))).toBe('[Due] - TODAY()|');
 });
 
+test('properties tapped in a row become the parts of a function', () => {
+  expect(after('|', call('RUNNINGSUM'), ...keys('[A]', '−', '[B]', '[Day]'))).toBe(
+    'RUNNINGSUM([A] − [B], [Day]|)',
+  );
+  expect(after('|', call('MAX'), ...keys('[Day]'), call('TODAY', false))).toBe('MAX([Day], TODAY()|)');
+});
+
 test.each([
   ['1 + [Unit price]|', '1 +|'],
   ['1 + ROUND(|)', '1 +|'],

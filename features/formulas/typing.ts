@@ -11,11 +11,16 @@ function replaced(text: string, { start, end }: Span, piece: string): Typing {
   return { text: text.slice(0, start) + piece + text.slice(end), selection: { start: caret, end: caret } };
 }
 
-/** Puts a piece in the selection's place, with the space before it that a person would type. */
+const ENDS_VALUE = /[\])\d"”]$/;
+const STARTS_VALUE = /^[[A-Z]/;
+
+/** Puts a piece in the selection's place, with the space or comma before it that a person would type. */
 export function insertPiece({ text, selection }: Typing, piece: string): Typing {
   const { start, end } = selection;
   if (piece === ')' && text[end] === ')') return replaced(text, { start: end, end: end + 1 }, piece);
   const previous = text.charAt(start - 1);
+  const isNextPart = text[end] === ')' && ENDS_VALUE.test(previous) && STARTS_VALUE.test(piece);
+  if (isNextPart) return replaced(text, selection, `, ${piece}`);
   const needsSpace =
     /[^\s(]/.test(previous) && !',)'.includes(piece) && !['<=', '>=', '<>'].includes(previous + piece);
   return replaced(text, selection, needsSpace ? ` ${piece}` : piece);

@@ -1,4 +1,4 @@
-import { FORMULA_MISTAKES, type BlankCause, type FunctionName } from '@rowlark/core';
+import { FORMULA_MISTAKES, type BlankCause, type FunctionName, type Pitfall } from '@rowlark/core';
 
 export const formulas = {
   calculated: 'Calculated',
@@ -89,6 +89,13 @@ export const formulas = {
     since: 'since',
   },
   mistakes: FORMULA_MISTAKES,
+  pitfalls: {
+    comparesWithBlank: 'A blank equals nothing, not even "". To test for one, use ISBLANK(…).',
+    comparesTick: 'A tick that was never set is blank, and does not equal FALSE. NOT(…) finds those too.',
+    chainsComparisons:
+      'To test whether a value lies between two others, write AND(low < value, value < high).',
+    aggregatesOne: 'This takes only the object’s own value. For the sum over all objects, use TOTAL(…).',
+  } satisfies Record<Pitfall, string>,
   blanks: {
     blankValue: '{{name}} is blank',
     divisionByZero: 'Division by zero',

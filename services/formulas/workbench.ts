@@ -9,6 +9,7 @@ import {
   type FormulaClass,
   type FormulaProperty,
   type Mistake,
+  type Pitfall,
   type ValueType,
 } from '@rowlark/core';
 import { createCalculator, createStoredColumns, type FormulaObject } from './calculator';
@@ -22,6 +23,7 @@ export interface DraftClass extends FormulaClass {
 export interface Trial {
   stored: string;
   type: ValueType;
+  pitfall: Pitfall | undefined;
   evaluate(): Evaluation;
 }
 
@@ -55,7 +57,12 @@ export function createWorkbench(
     const plan = calculator.planOf(tried);
     if (isMistake(plan)) return plan;
     const run = calculator.run(inputs);
-    return { stored: plan.stored, type: { type, format }, evaluate: () => run.evaluationOf(tried) };
+    return {
+      stored: plan.stored,
+      type: { type, format },
+      pitfall: plan.pitfall,
+      evaluate: () => run.evaluationOf(tried),
+    };
   }
 
   return {

@@ -87,6 +87,7 @@ export function tryFormula(
   )!.calculation!;
   return {
     type,
+    pitfall: compiled.pitfall,
     values: calculation.results().values,
     reasons: () => dataClass.objects.map((object) => calculation.tryOut(object).reason),
   };

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SectionTitle, Text } from '../../../components/ui';
+import { Notice, SectionTitle, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { DraftClass, Trial } from '../../../services/formulas';
 import { previewOf } from '../previewModel';
@@ -20,6 +20,7 @@ export const Preview = memo(function Preview({
   const total = dataClass.objects.length;
   return (
     <>
+      {trial.pitfall ? <Notice kind="warning" message={t(`formulas.pitfalls.${trial.pitfall}`)} /> : null}
       <SectionTitle
         title={t('formulas.preview')}
         note={total > 0 ? t('formulas.blankCount', { count: blankCount, total }) : undefined}
