@@ -12,9 +12,10 @@ export interface PreviewLine {
   isBlank: boolean;
 }
 
-/** The result of the latest object that has one. */
+/** The result of the latest object that has one. A zero shows little, so any other goes before it. */
 export function latestResult({ type, evaluate }: Trial, formatter: Formatter): string {
-  const value = evaluate().values.findLast((one) => one !== null) ?? null;
+  const { values } = evaluate();
+  const value = values.findLast(Boolean) ?? values.findLast((one) => one !== null) ?? null;
   return value === null ? '' : resultText(type, value, formatter);
 }
 

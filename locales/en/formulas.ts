@@ -33,6 +33,8 @@ export const formulas = {
     value: 'Value',
     factor: 'Times',
     divisor: 'Divided by',
+    sign: 'Minus or plus',
+    other: 'Second value',
     order: 'In the order of',
     per: 'For each',
     size: 'Per',
@@ -49,6 +51,7 @@ export const formulas = {
   recipes: {
     product: { title: '{{value}} × {{factor}}', sentence: '[value] times [factor]' },
     quotient: { title: '{{value}} ÷ {{divisor}}', sentence: '[value] divided by [divisor]' },
+    difference: { title: '{{value}} {{sign}} {{other}}', sentence: '[value] [sign] [other]' },
     change: { title: 'Change in {{value}}', sentence: 'Change in [value] by [order] [per]' },
     rate: {
       title: '{{value}} per {{size}} {{meterUnit}}',
@@ -57,6 +60,10 @@ export const formulas = {
     runningTotal: {
       title: 'Running total of {{value}}',
       sentence: 'Total so far of [value] by [order] [per]',
+    },
+    balance: {
+      title: 'Balance of {{value}} {{sign}} {{other}}',
+      sentence: 'Total so far of [value] [sign] [other] by [order] [per]',
     },
     movingAverage: {
       title: 'Moving average of {{value}}',
@@ -87,6 +94,8 @@ export const formulas = {
     Y: 'whole years',
     until: 'until',
     since: 'since',
+    '-': 'minus',
+    '+': 'plus',
   },
   mistakes: FORMULA_MISTAKES,
   pitfalls: {

@@ -50,6 +50,7 @@ test('a fuel log is offered its distance, consumption and cost, by its values an
     'D × E | €55.97',
     'Running total of D | by A | 147 L',
     'Days since A | 7 days',
+    'Running total of E | by A | €7.00',
     'Moving average of D | by A, for each B | 31 L',
     'Share of the total E | 24.99%',
     'E ÷ D | €0.05',
@@ -106,4 +107,83 @@ test('a statement is offered its balance first, and dates the time between them 
   ]);
   expect(offersFor(shifts)).toEqual(['Time from From to To | 1:30', 'Days until From | 2 days']);
   expect(offersFor(classOf('Notes', { Title: 'string' }))).toEqual([]);
+});
+
+test('among plain numbers, the one that keeps step with the meter is what is used up', () => {
+  const kinds = { No: 'integer', Price: 'double', Litres: 'double', Km: 'integer', Day: 'date' } as const;
+  const log = classOf('Log', kinds, [
+    [1, 1.7, 40, 50_000, '2024-03-01'],
+    [2, 1.75, 39, 50_600, '2024-03-10'],
+    [3, 1.8, 19, 50_900, '2024-03-15'],
+    [4, 1.72, 42, 51_600, '2024-03-29'],
+  ]);
+  expect(offersFor(log).slice(0, 4)).toEqual([
+    'Change in Km | by Day | 700',
+    'Litres per 100 Km | by Day | 6',
+    'Litres × Price | 72.24',
+    'Running total of Litres | by Day | 140',
+  ]);
+});
+
+test.each([
+  [
+    'Balance of In minus Out | by Day | 64.5',
+    [
+      [null, 100],
+      [30, null],
+      [0.5, 0],
+      [5, null],
+    ],
+  ],
+  [
+    'Balance of In plus Out | by Day | 64.5',
+    [
+      [null, 100],
+      [-30, null],
+      [-0.5, 0],
+      [-5, null],
+    ],
+  ],
+  [
+    'Running total of In | by Day | 64.5',
+    [
+      [7, 100],
+      [2, -30],
+      [9, -0.5],
+      [1, -5],
+    ],
+  ],
+])('a numbered statement is first offered %s', (offer, amounts) => {
+  const rows = amounts.map((pair, at) => [at + 1, `2024-03-0${at + 1}`, `2024-03-0${at + 2}`, ...pair]);
+  const kinds = { No: 'integer', Day: 'date', Booked: 'date', Out: 'double', In: 'double' } as const;
+  expect(offersFor(classOf('Bank', kinds, rows))[0]).toBe(offer);
+});
+
+test('a difference starts from the larger amount, and a time from the earlier date', () => {
+  const kinds = { Repaid: EUROS, Lent: EUROS, Back: 'date', Given: 'date' } as const;
+  const offers = offersFor(classOf('Loans', kinds, [[20, 50, '2024-03-09', '2024-03-02']]));
+  expect(offers).toEqual(
+    expect.arrayContaining(['Lent minus Repaid | €30.00', 'Time from Given to Back | 7 days']),
+  );
+});
+
+test('a client’s number is not taken for its rate, and all that links here is counted', () => {
+  const clients = classOf('Clients', { No: 'integer', Rate: 'integer' }, [
+    [1, 80],
+    [2, 50],
+  ]);
+  const work = classOf('Work', { Task: 'string', Hours: 'double', Client: linkTo('Clients') }, [
+    ['Logo', 1.5, 'Clients0'],
+    [null, 4, 'Clients1'],
+  ]);
+  expect(offersFor(work, clients)[0]).toBe('Hours × Client › Rate | 200');
+  expect(offersFor(clients, work)).toContain('Count of Work › Client | 1');
+});
+
+test('quantities that happen to be 1 and 2 are still multiplied', () => {
+  const order = classOf('Order', { Count: 'integer', Price: EUROS }, [
+    [1, 4],
+    [2, 3.5],
+  ]);
+  expect(offersFor(order)[0]).toBe('Count × Price | €7.00');
 });

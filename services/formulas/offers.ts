@@ -1,15 +1,18 @@
+import { isCalculated, isCalendarDay, isMistake, linkedClassIdOf, memoize, rulesOf } from '@rowlark/core';
 import {
-  dimensionOf,
-  isCalculated,
-  isCalendarDay,
-  isMistake,
-  rulesOf,
-  sumOf,
-  type Dimension,
-  type Key,
-} from '@rowlark/core';
+  areSerial,
+  ascending,
+  best,
+  findAlike,
+  findInAndOut,
+  findMeter,
+  findUsedUp,
+  isMoney,
+  measures,
+  MOST_TRIED,
+  type ValuesOf,
+} from './clues';
 import {
-  changeIn,
   formulaOf,
   isQuantity,
   placesOf,
@@ -21,69 +24,9 @@ import {
 import type { Filler, Reference } from './references';
 import type { Workbench } from './workbench';
 
-// Offers go by formats and values alone, so that they work with names in any language.
-
 const SAMPLE_SIZE = 200;
-const MOST_TRIED = 5;
-/** A meter may have been misread now and then. */
-const RISING_SHARE = 0.9;
-
-/** The results that are not blank. */
-type ValuesOf = (formula: string) => Key[];
-
-const measures = (dimension: Dimension) => (reference: Reference) =>
-  dimensionOf(reference.property) === dimension;
-const isMoney = measures('currency');
-
-/** The first that passes the first test that any passes, or else the first of all. */
-function best(
-  references: readonly Reference[],
-  ...tests: ((reference: Reference) => unknown)[]
-): Reference | undefined {
-  return tests.map((test) => references.find(test)).find(Boolean) ?? references[0];
-}
-
-/** Those that split a log into series, such as its cars. */
-function seriesOf({ groups }: Fillers, valuesOf: ValuesOf): Filler[] {
-  return groups.slice(0, MOST_TRIED).filter(({ property, text }) => {
-    if (!property || dimensionOf(property) || rulesOf(property).partsOf) return false;
-    const values = valuesOf(text);
-    return rulesOf(property).isCategory || new Set(values).size < values.length;
-  });
-}
-
-/** A number that only rises, as an odometer does, and the series within which it does. */
-function findMeter(fillers: Fillers, valuesOf: ValuesOf): { meter?: Reference; per?: Filler } {
-  const [order] = fillers.dates;
-  if (!order) return {};
-  const stored = fillers.numbers.filter(
-    (one) => !isCalculated(one.property) && !rulesOf(one.property).addsUp,
-  );
-  const series = seriesOf(fillers, valuesOf);
-  // While there is one car only, its odometer rises over all objects too.
-  const single = series.filter(({ text }) => new Set(valuesOf(text)).size < 2);
-  const groupings = [...new Set([...single, ...fillers.groups.slice(0, 1), ...series])];
-  const tried = stored
-    .slice(0, MOST_TRIED)
-    .flatMap((meter) =>
-      groupings.map((per) => ({ meter, per, steps: valuesOf(changeIn(meter, order, per)) as number[] })),
-    );
-  const sizeOf = ({ text }: Filler): number => sumOf(valuesOf(text), Number);
-  const [largest] = tried
-    .filter(
-      ({ steps }) =>
-        steps.length > 0 && steps.filter((step) => step > 0).length >= RISING_SHARE * steps.length,
-    )
-    .sort((a, b) => sizeOf(b.meter) - sizeOf(a.meter));
-  if (largest || tried.some(({ steps }) => steps.length > 0)) return largest ?? { per: series[0] };
-
-  // Without values to go by: one of several measures.
-  const measured = stored.filter(measures('unit'));
-  return {
-    meter: measured[1] && best(measured, ({ property }) => rulesOf(property).isWhole),
-    per: series[0],
-  };
-}
+/** What holds for so few may be chance. */
+const FEW_OBJECTS = 3;
 
 interface Proposal {
   name: RecipeName;
@@ -92,16 +35,49 @@ interface Proposal {
   isLikely?: unknown;
 }
 
+/** Serial numbers come last. They are left out once there are too many to be quantities that happen to be 1, 2, 3. */
+function withoutSerials(fillers: Fillers, valuesOf: ValuesOf, objectCount: number): Fillers {
+  function rest(references: Reference[], read: ValuesOf): Reference[] {
+    const serials = references
+      .slice(0, MOST_TRIED)
+      .filter(({ property, text }) => !property.format && areSerial(read(text)));
+    const others = references.filter((one) => !serials.includes(one));
+    return others.length > 0 && objectCount > FEW_OBJECTS ? others : [...others, ...serials];
+  }
+  const numbers = rest(fillers.numbers, valuesOf);
+  const linked = rest(fillers.factors.slice(fillers.numbers.length), (text) => [...new Set(valuesOf(text))]);
+  return { ...fillers, numbers, factors: [...numbers, ...linked] };
+}
+
+function proposeBalances({ numbers, dates: [order] }: Fillers, valuesOf: ValuesOf): Proposal[] {
+  const holds = (condition: string): boolean => valuesOf(condition).includes(1);
+  const [value, other] = findInAndOut(numbers, valuesOf) ?? [];
+  const sign = other && holds(`${other.text} > 0`) ? '-' : '+';
+  const signed = numbers
+    .slice(0, MOST_TRIED)
+    .find(({ text }) => holds(`${text} < 0`) && holds(`${text} > 0`));
+  return [
+    { name: 'balance', picked: { value, sign, other, order, per: '' }, isLikely: true },
+    { name: 'runningTotal', picked: { value: signed, order, per: '' }, isLikely: true },
+  ];
+}
+
 function proposeForNumbers(fillers: Fillers, valuesOf: ValuesOf): Proposal[] {
   const { numbers, factors, dates } = fillers;
-  const { meter, per = '' } = findMeter(fillers, valuesOf);
+  const { meter, per = fillers.groups[0] } = findMeter(fillers, valuesOf);
   const [order] = dates;
   const amounts = numbers.filter((one) => one !== meter);
   const amount = best(amounts, ({ property }) => rulesOf(property).addsUp && isCalculated(property), isMoney);
   const quantities = amounts.filter((one) => !isMoney(one) && !isCalculated(one.property));
+  const usedUp = meter && order && per && findUsedUp(quantities, [meter, order, per], valuesOf);
   const quantity =
-    best(quantities, ({ property }) => rulesOf(property).addsUp, measures('unit'), measures('ratio')) ??
-    amount;
+    best(
+      quantities,
+      ({ property }) => rulesOf(property).addsUp,
+      measures('unit'),
+      measures('ratio'),
+      (one) => one === usedUp,
+    ) ?? amount;
   const price = best(
     amounts.filter((one) => one !== quantity),
     isMoney,
@@ -109,6 +85,8 @@ function proposeForNumbers(fillers: Fillers, valuesOf: ValuesOf): Proposal[] {
   const linkedPrice = best(factors.slice(numbers.length), isMoney);
   // Beside a quantity, stored money is mostly the price of one.
   const summed = price && !isCalculated(amount?.property ?? {}) ? quantity : amount;
+  const [first, second] = findAlike(meter ? [...amounts, meter] : amounts);
+  const [less, more] = ascending(first, second, valuesOf);
   return [
     { name: 'product', picked: { value: quantity, factor: linkedPrice }, isLikely: true },
     { name: 'change', picked: { value: meter ?? quantity, order, per }, isLikely: meter },
@@ -119,6 +97,8 @@ function proposeForNumbers(fillers: Fillers, valuesOf: ValuesOf): Proposal[] {
     },
     { name: 'product', picked: { value: quantity, factor: price ?? meter }, isLikely: price },
     { name: 'runningTotal', picked: { value: summed ?? meter, order, per: '' }, isLikely: true },
+    { name: 'difference', picked: { value: more, sign: '-', other: less }, isLikely: more && isMoney(more) },
+    { name: 'runningTotal', picked: { value: amount, order, per: '' } },
     { name: 'movingAverage', picked: { value: quantity ?? meter, last: '7', order, per } },
     { name: 'share', picked: { value: amount ?? meter, per: '' } },
     { name: 'quotient', picked: { value: price ?? meter, divisor: quantity } },
@@ -126,7 +106,7 @@ function proposeForNumbers(fillers: Fillers, valuesOf: ValuesOf): Proposal[] {
 }
 
 function proposeForDates({ dates }: Fillers, valuesOf: ValuesOf): Proposal[] {
-  const [start, end] = dates;
+  const [start, end] = ascending(dates[0], dates[1], valuesOf);
   const hasTimes = end && valuesOf(end.text).some((date) => !isCalendarDay(String(date)));
   const ahead = dates.slice(0, MOST_TRIED).find(({ text }) => valuesOf(`${text} >= TODAY() + 1`).includes(1));
   const hasPassed = start && !ahead && valuesOf(start.text).length > 0;
@@ -140,16 +120,19 @@ function proposeForDates({ dates }: Fillers, valuesOf: ValuesOf): Proposal[] {
   ];
 }
 
-function proposeForLinks({ linked, linking }: Fillers): Proposal[] {
+function proposeForLinks({ numbers, factors, linked, linking }: Fillers, classId: string): Proposal[] {
   const summed = best(
     linking.filter(isQuantity).reverse(),
     isMoney,
     ({ property }) => rulesOf(property).addsUp,
   );
+  // Any other property may be blank, and would go uncounted.
+  const counted = linking.find(({ property }) => linkedClassIdOf(property) === classId);
+  const linkedNumber = best(factors.slice(numbers.length), isMoney);
   return [
     { name: 'linkingTotal', picked: { aggregate: 'SUM', value: summed }, isLikely: true },
-    { name: 'linkingTotal', picked: { aggregate: 'COUNT', value: linking[0] }, isLikely: !summed },
-    { name: 'linkedValue', picked: { value: linked.find(isQuantity) ?? linked[1] ?? linked[0] } },
+    { name: 'linkingTotal', picked: { aggregate: 'COUNT', value: counted }, isLikely: !summed },
+    { name: 'linkedValue', picked: { value: linkedNumber ?? linked[1] ?? linked[0] } },
   ];
 }
 
@@ -167,22 +150,29 @@ function offerOf({ name, picked }: Proposal, fillers: Fillers): Offer | undefine
     : undefined;
 }
 
-/** What the property could be, the likeliest first. What another property already works out comes last. */
-export function findOffers(workbench: Workbench, fillers: Fillers): Offer[] {
+/** What the property could be, the likeliest first. Last comes what is blank throughout, or worked out already. */
+export function findOffers(workbench: Workbench, allFillers: Fillers): Offer[] {
   const { tryOut, dataClass, property } = workbench.sample(SAMPLE_SIZE);
+  const trialOf = memoize((formula: string) => tryOut(formula));
   const valuesOf: ValuesOf = (formula) => {
-    const trial = tryOut(formula);
+    const trial = trialOf(formula);
     return isMistake(trial) ? [] : trial.evaluate().values.filter((value) => value !== null);
   };
+  const fillers = withoutSerials(allFillers, valuesOf, dataClass.objects.length);
   const taken = new Set(dataClass.properties.map(({ id, formula }) => id !== property.id && formula));
-  return [proposeForLinks, proposeForDates, proposeForNumbers]
-    .flatMap((propose) => propose(fillers, valuesOf))
+  const ranked = [
+    ...proposeForLinks(fillers, dataClass.id),
+    ...proposeBalances(fillers, valuesOf),
+    ...proposeForDates(fillers, valuesOf),
+    ...proposeForNumbers(fillers, valuesOf),
+  ]
     .flatMap((proposal) => {
       const offer = offerOf(proposal, fillers);
-      const trial = offer && tryOut(formulaOf(offer));
+      const trial = offer && trialOf(formulaOf(offer));
       if (!trial || isMistake(trial)) return [];
-      return { offer, rank: taken.has(trial.stored) ? 2 : Number(!proposal.isLikely) };
+      const isBlank = dataClass.objects.length > FEW_OBJECTS && valuesOf(formulaOf(offer)).length === 0;
+      return { offer, rank: isBlank || taken.has(trial.stored) ? 2 : Number(!proposal.isLikely) };
     })
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ offer }) => offer);
+    .sort((a, b) => a.rank - b.rank);
+  return [...new Map(ranked.map(({ offer }) => [formulaOf(offer), offer])).values()];
 }

@@ -16,18 +16,20 @@ import type { Filler, Reference, References } from './references';
 const AGGREGATES = ['SUM', 'COUNT', 'AVERAGE', 'MIN', 'MAX'] as const;
 const TIME_UNITS = ['days', 'clock', 'M', 'Y'] as const;
 const DIRECTIONS = ['until', 'since'] as const;
+const SIGNS = ['-', '+'] as const;
 
 /** What the places of recipes can be filled with. */
 export type Fillers = Record<'numbers' | 'factors' | 'dates' | 'orders' | 'linked' | 'linking', Reference[]> &
-  Record<'groups' | 'aggregates' | 'timeUnits' | 'directions' | 'sizes' | 'counts', Filler[]>;
+  Record<'groups' | 'aggregates' | 'timeUnits' | 'directions' | 'signs' | 'sizes' | 'counts', Filler[]>;
 
 export function isQuantity({ property }: Reference): boolean {
   return holdsNumbers(property) && !rulesOf(property).isCategory;
 }
 
 export function fillersOf({ own, linked, linking }: References, t: TFunction): Fillers {
-  const worded = (texts: typeof AGGREGATES | typeof TIME_UNITS | typeof DIRECTIONS): Filler[] =>
-    texts.map((text) => ({ text, label: t(`formulas.words.${text}`) }));
+  const worded = (
+    texts: typeof AGGREGATES | typeof TIME_UNITS | typeof DIRECTIONS | typeof SIGNS,
+  ): Filler[] => texts.map((text) => ({ text, label: t(`formulas.words.${text}`) }));
   const counted = (...numbers: number[]): Filler[] =>
     numbers.map((number) => ({ text: String(number), label: t('formulas.words.number', { number }) }));
   const numbers = own.filter(isQuantity);
@@ -46,6 +48,7 @@ export function fillersOf({ own, linked, linking }: References, t: TFunction): F
     aggregates: worded(AGGREGATES),
     timeUnits: worded(TIME_UNITS),
     directions: worded(DIRECTIONS),
+    signs: worded(SIGNS),
     sizes: counted(1, 100, 1_000),
     counts: counted(2, 3, 4, 5, 7, 10, 12, 14, 30),
   };
@@ -65,7 +68,7 @@ function recipe<Place extends PlaceName>(definition: Recipe<Place>): Recipe {
   return definition as Recipe;
 }
 
-function call(name: string, ...parts: Filler[]): string {
+export function call(name: string, ...parts: Filler[]): string {
   return `${name}(${parts.flatMap(({ text }) => text || []).join(', ')})`;
 }
 
@@ -91,6 +94,10 @@ export const RECIPES = {
     write: ({ value, divisor }) =>
       `${value.text} / ${dimensionIn(value) === 'time' ? divisor.text : inHours(divisor)}`,
   }),
+  difference: recipe({
+    places: { value: 'factors', sign: 'signs', other: 'factors' },
+    write: ({ value, sign, other }) => `${value.text} ${sign.text} ${other.text}`,
+  }),
   change: recipe({
     places: { value: 'numbers', order: 'orders', per: 'groups' },
     write: ({ value, order, per }) => changeIn(value, order, per),
@@ -105,6 +112,13 @@ export const RECIPES = {
   runningTotal: recipe({
     places: { value: 'numbers', order: 'orders', per: 'groups' },
     write: ({ value, order, per }) => call('RUNNINGSUM', value, order, per),
+  }),
+  balance: recipe({
+    places: { value: 'numbers', sign: 'signs', other: 'numbers', order: 'orders', per: 'groups' },
+    write({ value, sign, other, order, per }) {
+      const text = `IFBLANK(${value.text}, 0) ${sign.text} IFBLANK(${other.text}, 0)`;
+      return call('RUNNINGSUM', { ...value, text }, order, per);
+    },
   }),
   movingAverage: recipe({
     places: { value: 'numbers', last: 'counts', order: 'orders', per: 'groups' },
