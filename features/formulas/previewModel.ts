@@ -1,4 +1,4 @@
-import { groupBy, holdsDates, storedProperties, titlePropertyOf } from '@rowlark/core';
+import { groupBy, holdsDates, memoize, storedProperties, titlePropertyOf } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { reasonText, resultText, type DraftClass, type Trial } from '../../services/formulas';
 import { shortened, type Formatter } from '../../services/views';
@@ -12,20 +12,31 @@ export interface PreviewLine {
   isBlank: boolean;
 }
 
+/** By the class's first date, which the preview shows, and then by creation. */
+const latestFirstIn = memoize(({ properties, objects }: DraftClass): number[] => {
+  const dateId = storedProperties(properties).find(holdsDates)?.id ?? '';
+  const dateOf = (row: number): string => String(objects[row]?.values[dateId] ?? '');
+  return [...objects.keys()].sort((a, b) =>
+    dateOf(a) === dateOf(b) ? b - a : dateOf(a) < dateOf(b) ? 1 : -1,
+  );
+}, new WeakMap());
+
 /** The result of the latest object that has one. A zero shows little, so any other goes before it. */
-export function latestResult({ type, evaluate }: Trial, formatter: Formatter): string {
+export function latestResult({ type, evaluate }: Trial, dataClass: DraftClass, formatter: Formatter): string {
   const { values } = evaluate();
-  const value = values.findLast(Boolean) ?? values.findLast((one) => one !== null) ?? null;
+  const results = latestFirstIn(dataClass).map((row) => values[row]);
+  const value = results.find(Boolean) ?? results.find((one) => one !== null) ?? null;
   return value === null ? '' : resultText(type, value, formatter);
 }
 
 /** The latest objects' results, and a line for each of the commonest reasons for a blank. */
 export function previewOf(
   { type, evaluate }: Trial,
-  { properties, objects }: DraftClass,
+  dataClass: DraftClass,
   formatter: Formatter,
   t: TFunction,
 ): { lines: PreviewLine[]; blankCount: number } {
+  const { properties, objects } = dataClass;
   const { values, whyBlank } = evaluate();
   const stored = storedProperties(properties);
   const naming = [...new Set([stored.find(holdsDates) ?? stored[0], titlePropertyOf(stored)])];
@@ -38,7 +49,7 @@ export function previewOf(
       .filter(Boolean)
       .join(' · ') || t('records.blankObject');
 
-  const latestFirst = [...values.keys()].reverse();
+  const latestFirst = latestFirstIn(dataClass);
   const blankRows = latestFirst.filter((row) => values[row] === null);
   const results = latestFirst
     .filter((row) => values[row] !== null)

@@ -38,7 +38,7 @@ const OfferResult = memo(function OfferResult({
   const trial = workbench.tryOut(formulaOf(offer), resultTypeOf(offer));
   return (
     <Text variant="caption" tone="muted" isNumeric numberOfLines={2} style={styles.result}>
-      {isMistake(trial) ? '' : latestResult(trial, formatter)}
+      {isMistake(trial) ? '' : latestResult(trial, workbench.dataClass, formatter)}
     </Text>
   );
 });
