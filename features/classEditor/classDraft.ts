@@ -1,6 +1,7 @@
-import { propertySchema } from '@rowlark/core';
+import { isDeepEqual, propertySchema } from '@rowlark/core';
 import { z } from 'zod';
 import type { ClassDesign } from '../../services/classes';
+import { savedDesignOf } from './classForm';
 
 /** Names are checked at Save, so a draft may hold any. */
 const propertyDesignSchema = propertySchema
@@ -24,3 +25,11 @@ export const classDraftSchema = z.object({
   edited: designSchema,
   typedFormula: z.object({ id: z.string(), text: z.string() }).nullish(),
 });
+
+/** The app may have ended between Save and the removal of the draft. */
+export function isSavedAs(
+  { edited, typedFormula }: z.infer<typeof classDraftSchema>,
+  saved: ClassDesign,
+): boolean {
+  return !typedFormula && isDeepEqual(savedDesignOf(edited), savedDesignOf(saved));
+}

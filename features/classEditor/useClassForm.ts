@@ -6,7 +6,7 @@ import { goBack } from '../../hooks/goBack';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { rebaseDesign } from '../../services/classes';
 import type { ClassData } from '../../services/store/snapshot';
-import { classDraftSchema } from './classDraft';
+import { classDraftSchema, isSavedAs } from './classDraft';
 import { designOf, formOf, savedDesignOf, typedDesignOf, type ClassForm } from './classForm';
 import { useSaveClass } from './useSaveClass';
 
@@ -19,7 +19,12 @@ interface ClassFormControl {
 
 export function useClassForm(dataClass: ClassData | undefined): ClassFormControl {
   const path = dataClass ? `/class/${dataClass.id}/edit` : '/new-class';
-  const draft = useFormDraft(path, dataClass?.id, classDraftSchema);
+  const found = useFormDraft(path, dataClass?.id, classDraftSchema);
+  const [draft] = useState(() =>
+    found.restored && dataClass && isSavedAs(found.restored, dataClass)
+      ? { ...found, restored: undefined }
+      : found,
+  );
   const { restored } = draft;
   const [defaultValues] = useState(() =>
     formOf(restored?.edited ?? (dataClass && savedDesignOf(dataClass)), restored?.typedFormula),

@@ -195,6 +195,31 @@ test("a class's edit comes back, and gives way to what was done to the class mea
   await phone.expectNoDraft();
 });
 
+test('a half-written formula comes back in its editor until it is discarded', async () => {
+  const phone = await createBirds();
+  phone.open(`/class/${phone.id}/edit`);
+  for (const name of [/^Type of Name/, /^Calculated/, 'Close', /^Calculated/, 'Insert Count', 'Insert +'])
+    await press(name);
+  await phone.restart();
+  await screen.findByDisplayValue('[Count] +');
+  for (const name of ['Close', 'Discard']) await press(name);
+  await phone.restart();
+  await screen.findByDisplayValue('Birds');
+  expect(screen.queryByDisplayValue('[Count] +')).toBeNull();
+});
+
+test('a class’s edit that was saved just before the app ended does not count as unsaved', async () => {
+  const phone = await createBirds();
+  phone.open(`/class/${phone.id}/edit`);
+  await type('Name', 'Garden birds');
+  await phone.stallAfterNextCommit();
+  await press('Save');
+  await phone.restart();
+  await expectField('Name', 'Garden birds');
+  expect(screen.queryByText('Your unsaved changes are back.')).toBeNull();
+  await phone.expectNoDraft();
+});
+
 test("a feed's restored setting gives way to one that was saved meanwhile, once that arrives", async () => {
   const phone = await createBirds();
   phone.open(`/class/${phone.id}/feed`);
