@@ -9,11 +9,12 @@ import { SIZES, TEXT_GROWTH } from '../../theme';
 import { IconButton, Text } from '../ui';
 
 const EXIT_ICONS = { back: 'chevron-back', close: 'close' } as const;
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TEXT_GROWTH.bar };
 
 interface Props {
   title: string;
   subtitle?: string;
+  /** For names that the screen shows nowhere else. */
+  wraps?: boolean;
   /** "close" suits a form. The first screen has "none", and a large title. */
   exit?: 'back' | 'close' | 'none';
   /** Where the exit leads when there is no screen to go back to. */
@@ -27,6 +28,7 @@ interface Props {
 export function TopBar({
   title,
   subtitle,
+  wraps = false,
   exit = 'back',
   parent,
   onExit = () => goBack(parent),
@@ -43,11 +45,21 @@ export function TopBar({
           <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={onExit} />
         )}
         <View style={styles.titles}>
-          <Text role="heading" variant={exit === 'none' ? 'display' : 'title'} {...ONE_LINE}>
+          <Text
+            role="heading"
+            variant={exit === 'none' ? 'display' : 'title'}
+            numberOfLines={wraps ? 3 : 1}
+            maxFontSizeMultiplier={TEXT_GROWTH.bar}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="muted" {...ONE_LINE}>
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={wraps ? 2 : 1}
+              maxFontSizeMultiplier={TEXT_GROWTH.bar}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -1,5 +1,14 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { Modal, Platform } from 'react-native';
 
 interface Props {
   label: string;
@@ -7,8 +16,18 @@ interface Props {
   onClose(): void;
 }
 
+/** Sets how many overlays lie over the enclosing one. */
+const CoverCount = createContext<Dispatch<SetStateAction<number>> | undefined>(undefined);
+
 /** A clear layer over the whole screen while it is mounted, which keeps focus and screen readers inside. */
 export function Overlay({ label, onClose, children }: PropsWithChildren<Props>): ReactNode {
+  const [coverCount, setCoverCount] = useState(0);
+  const setCountBelow = useContext(CoverCount);
+  useLayoutEffect(() => {
+    setCountBelow?.((count) => count + 1);
+    return () => setCountBelow?.((count) => count - 1);
+  }, [setCountBelow]);
+
   return (
     <Modal
       transparent
@@ -16,9 +35,12 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<Props>):
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // In a browser a covered one loses its role, and would stay in a screen reader's reach as a second modal.
+      // On a phone the upper one is its child, and must not be hidden with it.
+      aria-hidden={Platform.OS === 'web' && coverCount > 0}
       onRequestClose={onClose}
     >
-      {children}
+      <CoverCount value={setCoverCount}>{children}</CoverCount>
     </Modal>
   );
 }

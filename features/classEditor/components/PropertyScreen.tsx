@@ -145,6 +145,7 @@ export function PropertyScreen({
             scrollRef={scroll}
             header={
               <TopBar
+                wraps
                 exit="close"
                 title={heading}
                 subtitle={t('classEditor.propertyOf', { name: className })}
