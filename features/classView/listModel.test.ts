@@ -8,6 +8,7 @@ import {
   itemKey,
   layOutList,
   listAround,
+  placesOf,
   withShortCaption,
 } from './listModel';
 
@@ -33,6 +34,16 @@ test('an opened row knows its place among the rows of all groups', () => {
   const [heavy, light, blank] = table.objects.map(({ id }) => id);
   expect([position, count]).toEqual([2, 3]);
   expect([-1, 0, 1, 2, 3].map(idAt)).toEqual([undefined, light, heavy, blank, undefined]);
+});
+
+test("an object's place counts the headers above it", () => {
+  const { groups } = run(['Shelf', 'Weight']);
+  expect([...table.objects, { id: 'gone' }].map(({ id }) => placesOf(groups, id))).toEqual([
+    [2],
+    [1],
+    [4],
+    [],
+  ]);
 });
 
 test.each([

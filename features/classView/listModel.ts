@@ -68,6 +68,16 @@ export function listAround(groups: readonly Group[], groupKey: Key | null, row: 
   return { count, position, idAt };
 }
 
+/** Where an object is listed, counting headers and rows. Only the groups that hold it are sorted. */
+export function placesOf(groups: readonly Group[], objectId: string): number[] {
+  const isWanted = ({ object }: Row): boolean => object.id === objectId;
+  let end = 0;
+  return groups.flatMap((group) => {
+    end += 1 + group.count;
+    return group.members.some(isWanted) ? end - group.count + group.rows.findIndex(isWanted) : [];
+  });
+}
+
 const CAPTION_LENGTH = 22;
 
 /** For a row, where a long name would be repeated down the list and crowd out the values. */

@@ -20,6 +20,7 @@ export function useRowActions(
   { properties }: ClassData,
   groups: readonly Group[],
   openObject: (objectId: string) => void,
+  holdRow: (objectId: string) => void,
 ): RowActions {
   const handOver = useListHandover();
   const changeValue = useValueChange();
@@ -35,9 +36,12 @@ export function useRowActions(
         handOver(listAround(shown.current, groupKey, row));
         openObject(row.object.id);
       },
-      changeValue,
+      changeValue(object, property, next) {
+        holdRow(object.id);
+        changeValue(object, property, next);
+      },
       repeat: offersRepeat ? ({ classId, id }) => add(classId, { repeatOf: id }) : undefined,
     }),
-    [add, changeValue, handOver, offersRepeat, openObject],
+    [add, changeValue, handOver, holdRow, offersRepeat, openObject],
   );
 }

@@ -74,6 +74,7 @@ export const classView = {
     choose: 'Choose one',
     value: 'New value',
     needsValue: 'Enter a value, or press Clear to empty the property.',
+    replacesTags: 'These replace the tags that are there.',
     mediaClears: 'Pictures and movies are added one object at a time. Here they can be cleared.',
     set: 'Set',
     clear: 'Clear',

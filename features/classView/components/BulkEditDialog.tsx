@@ -1,4 +1,12 @@
-import { isMediaKind, LIMITS, storedProperties, valueKindOf, type Property, type Value } from '@rowlark/core';
+import {
+  isMediaKind,
+  LIMITS,
+  rulesOf,
+  storedProperties,
+  valueKindOf,
+  type Property,
+  type Value,
+} from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -107,6 +115,7 @@ export function BulkEditDialog({ dataClass, count, isBusy, onApply, onDismiss }:
             property={typed}
             objects={dataClass.objects}
             label={t('classView.bulkEdit.value')}
+            hint={rulesOf(typed).partsOf && t('classView.bulkEdit.replacesTags')}
             error={error}
             value={draft}
             onChange={changeDraft}

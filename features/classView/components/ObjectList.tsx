@@ -1,4 +1,4 @@
-import type { ViewSetting } from '@rowlark/core';
+import type { DataObject, ViewSetting } from '@rowlark/core';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -18,6 +18,8 @@ import { TotalsLine } from './TotalsLine';
 interface Props {
   view: ViewSetting;
   result: ViewResult;
+  /** While `result` is held back, the objects as they are now. */
+  newerObjects: readonly DataObject[] | undefined;
   search: string;
   folds: Folds;
   selection: Selection;
@@ -30,6 +32,7 @@ const itemType = ({ kind }: ListItem): string => kind;
 export function ObjectList({
   view,
   result,
+  newerObjects,
   search,
   folds,
   selection,
@@ -41,6 +44,7 @@ export function ObjectList({
   const groupColor = useAccent()(view.slots[0].color);
   const { columns, groups } = result;
   const { items, headerIndices } = useMemo(() => layOutList(groups, folds.ids), [groups, folds.ids]);
+  const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
   const { key, onScroll } = useRestartAtTop(`${view.id} ${search}`);
 
   const renderItem: ListRenderItem<ListItem> = ({ item, index, target }) => {
@@ -75,6 +79,7 @@ export function ObjectList({
         return (
           <ObjectRow
             row={row}
+            object={newer.get(row.object.id) ?? row.object}
             groupKey={item.group.key}
             columns={columns}
             color={groupColor}

@@ -1,4 +1,4 @@
-import { isCalculated, PLAIN, type Key } from '@rowlark/core';
+import { isCalculated, PLAIN, type DataObject, type Key } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,6 +24,8 @@ import { RowControls } from './RowControls';
 
 interface Props {
   row: Row;
+  /** The row's object as it is now, which its controls show. */
+  object: DataObject;
   groupKey: Key | null;
   columns: Columns;
   color: string;
@@ -41,7 +43,7 @@ const cell = (figure: Figure | undefined, style?: CellProps['style']): ReactNode
   figure && <FigureCell key={figure.column.index} figure={figure} style={style} />;
 
 export const ObjectRow = memo(function ObjectRow(props: Props): ReactNode {
-  const { row, groupKey, columns, color, isSelected, actions, onSelect } = props;
+  const { row, object, groupKey, columns, color, isSelected, actions, onSelect } = props;
   const styles = useStyles();
   const formatter = useFormatter();
   const { t } = useTranslation();
@@ -110,7 +112,7 @@ export const ObjectRow = memo(function ObjectRow(props: Props): ReactNode {
       <View style={[card, styles.split]}>
         {body}
         <RowControls
-          object={row.object}
+          object={object}
           title={description || placeholder}
           properties={[...new Set(controlled)]}
           showsNames={shown.filter(({ needsCaption }) => needsCaption).length > 1}
@@ -135,7 +137,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: 12,
   },
   split: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  besideControls: { flexGrow: 1, flexShrink: 1, flexBasis: 104, paddingRight: 6, borderRadius: CORNERS.row },
+  besideControls: { flexGrow: 1, flexShrink: 1, flexBasis: 132, paddingRight: 6, borderRadius: CORNERS.row },
   lines: { flex: 1, gap: 3 },
   flow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 3 },
   inFlow: { maxWidth: '100%' },

@@ -12,6 +12,7 @@ import { useFolds } from '../useFolds';
 import { useRowActions } from '../useRowActions';
 import type { Search } from '../useSearch';
 import type { Selection } from '../useSelection';
+import { useSteadyResult } from '../useSteadyResult';
 
 interface Props {
   dataClass: ClassData;
@@ -25,11 +26,12 @@ interface Props {
 
 /** The list, the chart, or the reason why there is neither. */
 export function ResultArea(props: Props): ReactNode {
-  const { dataClass, view, result, search, selection, routes, onOpenSettings } = props;
+  const { dataClass, view, search, selection, routes, onOpenSettings } = props;
   // The matches follow later, and must not take back a fold or a scroll that came first.
   const keywords = search.typed.trim();
   const folds = useFolds(view, keywords);
-  const actions = useRowActions(dataClass, result.groups, routes.openObject);
+  const { result, hold } = useSteadyResult(props.result, `${view.id} ${view.displayMode} ${keywords}`);
+  const actions = useRowActions(dataClass, result.groups, routes.openObject, hold);
   const notices = <ClassNotices dataClass={dataClass} />;
   if (result.total.count === 0 && result.unfinishedSearch) return <Spinner />;
   if (result.total.count === 0) {
@@ -60,6 +62,7 @@ export function ResultArea(props: Props): ReactNode {
     <ObjectList
       view={view}
       result={result}
+      newerObjects={result === props.result ? undefined : dataClass.objects}
       search={keywords}
       folds={folds}
       selection={selection}

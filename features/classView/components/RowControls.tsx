@@ -1,4 +1,4 @@
-import type { DataObject, Property } from '@rowlark/core';
+import { rulesOf, type DataObject, type Property } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,7 @@ interface Props {
   /** What the row is known by. */
   title: string;
   properties: readonly Property[];
-  /** A view's only number needs no name. */
+  /** A view's only number needs no name. A tick always has one, or it would seem to select its row. */
   showsNames: boolean;
   actions: RowActions;
   disabled: boolean;
@@ -30,7 +30,7 @@ export function RowControls({ object, title, properties, showsNames, actions, di
             <Control
               key={property.id}
               label={t('classView.valueOfRow', { property: property.name, title })}
-              caption={showsNames ? property.name : undefined}
+              caption={showsNames || rulesOf(property).isCategory ? property.name : undefined}
               value={object.values[property.id] ?? null}
               disabled={disabled}
               onChange={(next) => changeValue(object, property, next)}
