@@ -25,6 +25,8 @@ export interface EditorSetting {
   isInObjectForm?: boolean;
   /** One tap has entered the whole value, so a form can move on. */
   onChosen?(): void;
+  /** A value is on its way, and a form's Save has to wait for it. `outcome` is false if it was refused. */
+  onPending?(outcome: Promise<boolean>): void;
   media?: Pick<MediaFieldProps, 'onPicking' | 'wasInterrupted' | 'isReadOnly'>;
 }
 

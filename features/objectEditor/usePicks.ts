@@ -6,16 +6,16 @@ interface PickUnderWay {
 }
 
 interface Picks {
-  /** Takes a pick as it starts. It resolves with false if its file is refused. */
+  /** Takes a pick as it starts. It resolves with false if it is refused. */
   track(fieldId: string, outcome: Promise<boolean>): void;
   /** The field of the latest pick that is still under way. */
   pickingId: string | undefined;
   isWaitedFor: boolean;
-  /** Resolves once every pick has ended: with false if a file was refused, or the form was left meanwhile. */
+  /** Resolves once every pick has ended: with false if one was refused, or the form was left meanwhile. */
   finish(): Promise<boolean>;
 }
 
-/** The pictures and movies that are still on their way into a form. A long movie can take a minute. */
+/** The pictures, movies and new linked objects that are still on their way into a form. A long movie can take a minute. */
 export function usePicks(): Picks {
   const [underWay, setUnderWay] = useState<readonly PickUnderWay[]>([]);
   const [isWaitedFor, setWaitedFor] = useState(false);

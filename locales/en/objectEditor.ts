@@ -30,6 +30,8 @@ export const objectEditor = {
   isGone: 'This object was deleted meanwhile. Saving brings it back.',
   propertyDeleted: 'This property was deleted meanwhile.',
   propertyRetyped: 'The type was changed to {{type}} meanwhile.',
+  measureChanged: 'This was changed from {{before}} to {{now}} meanwhile.',
+  hiddenEntry: 'You had entered “{{text}}”. {{mistake}}',
   noLongerFits: 'The type was changed to {{type}} meanwhile. Clear this field to save the others.',
   overtaken: {
     title: 'Changed since you filled this in',

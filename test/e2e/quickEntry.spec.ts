@@ -176,3 +176,71 @@ test('on a small screen the calendar shows its sixth week', async ({ page, accou
   await button(page, 'Pick Day from a calendar').click();
   await expect(button(page, 'Mar 31, 2024')).toBeInViewport({ ratio: 0.95 });
 });
+
+test('a row that its own count filters out stays under the thumb', async ({ page, account, open }) => {
+  const pantry = await account.api.createClass('Pantry', { Item: 'string', Tins: { kind: 'count' } }, [
+    ['Beans', 1],
+    ['Soup', 1],
+  ]);
+  await seedView(account.api, pantry, [
+    null,
+    'Item',
+    { propertyId: 'Tins', filters: [{ op: 'lt', operand: '2' }] },
+  ]);
+  await open(`/class/${pantry.id}`);
+  // Each tap goes to the same spot, as soon as the one before it has been saved.
+  await button(page, 'Increase Tins of Beans').evaluate(async (step) => {
+    const { x, y, width, height } = step.getBoundingClientRect();
+    const message = () => /Tins: \d/.exec(document.body.innerText)?.[0];
+    for (let taps = 0; taps < 3; taps++) {
+      const earlier = message();
+      (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+      while (!message() || message() === earlier) await new Promise(requestAnimationFrame);
+    }
+  });
+  await expectStored(account, pantry.id, [
+    ['Beans', 4],
+    ['Soup', 1],
+  ]);
+  await expect(text(page, 'Beans')).toBeHidden();
+});
+
+test('an open form tells of another unit, and of a number that stars cannot show', async ({
+  page,
+  account,
+  open,
+}) => {
+  const { id, ids } = await account.api.createClass('Gym', {
+    Weight: { kind: 'unit', unit: 'kg' },
+    Effort: 'integer',
+  });
+  await open(`/class/${id}/new-object`);
+  await fillObject(page, { Weight: '15', Effort: '12' });
+  await account.api.patch(`/properties/${ids.Weight}`, { format: { kind: 'unit', unit: 'lb' } });
+  await account.api.patch(`/properties/${ids.Effort}`, { format: { kind: 'rating', max: 5 } });
+  await expect(text(page, 'This was changed from kg to lb meanwhile.')).toBeVisible();
+  await expect(radio(page, '5 stars')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(text(page, 'You had entered “12”. Choose from 1 to 5 stars.')).toBeVisible();
+});
+
+test('Save waits for the object that the picker is adding', async ({ page, account, open }) => {
+  const { api } = account;
+  const clients = await api.createClass('Clients', { Name: 'string' }, [['Bolt']]);
+  const jobs = await api.createClass('Jobs', { Client: { kind: 'link', classId: clients.id } }, [
+    clients.objectIds,
+  ]);
+  await open(`/class/${jobs.id}/object/${jobs.objectIds[0]}`);
+  const save = await button(page, 'Save').elementHandle();
+  await button(page, 'Client: Bolt').click();
+  await field(page, 'Search or add').fill('Crane');
+  await button(page, 'Add “Crane” to Clients').evaluate(async (add: HTMLElement, next) => {
+    add.click();
+    await Promise.resolve();
+    (next as HTMLElement).click();
+  }, save);
+  const clientIds = async () =>
+    (await api.get(`/objects?classId=${clients.id}`)).body.map(({ id }: { id: string }) => id);
+  await expect.poll(clientIds).toHaveLength(2);
+  await expectStored(account, jobs.id, [(await clientIds()).slice(1)]);
+});

@@ -24,6 +24,7 @@ export function LinkField({
   isOperand,
   isInObjectForm,
   onChosen,
+  onPending,
   field,
 }: EditorProps): ReactNode {
   const { label, value, onChange } = field;
@@ -34,7 +35,7 @@ export function LinkField({
   const [isPicking, setPicking] = useState(false);
   const [latestIds] = useState(() => usedLabels(property, objects).slice(0, LATEST_OFFERED));
   const candidates = useMemo(() => isPicking && linked && inPickingOrder(linked), [isPicking, linked]);
-  const { additionOf, failure } = useTargetAdding(linked, choose);
+  const { additionOf, failure } = useTargetAdding(linked, choose, onPending);
 
   const findLive = (objectId: string): DataObject | undefined =>
     linked?.objects.find(({ id }) => id === objectId);

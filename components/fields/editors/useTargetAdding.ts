@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSave } from '../../../context/save';
 import { defaultValues } from '../../../services/entry';
 import type { ClassData } from '../../../services/store/snapshot';
+import type { EditorSetting } from '../props';
 import { useDrafts } from '../useDrafts';
 import type { Addition } from './SearchDialog';
 
@@ -17,17 +18,20 @@ interface TargetAdding {
 export function useTargetAdding(
   linked: ClassData | undefined,
   onAdded: (objectId: string) => void,
+  onPending: EditorSetting['onPending'],
 ): TargetAdding {
   const drafts = useDrafts();
   const save = useSave();
   const { t } = useTranslation();
   const [failure, showFailure] = useState<string>();
 
-  async function add(dataClass: ClassData, titled: DataObject['values']): Promise<void> {
+  async function add(dataClass: ClassData, titled: DataObject['values']): Promise<boolean> {
     showFailure(undefined);
     const values = { ...defaultValues(dataClass, Date.now()), ...titled };
     const result = await save({ objects: [{ classId: dataClass.id, values }] }, { showFailure });
-    if (result?.skipped === 0 && result.objectIds[0]) onAdded(result.objectIds[0]);
+    const objectId = result?.skipped === 0 ? result.objectIds[0] : undefined;
+    if (objectId) onAdded(objectId);
+    return objectId !== undefined;
   }
 
   function additionOf(typed: string): Addition | undefined {
@@ -37,7 +41,10 @@ export function useTargetAdding(
     if (linked.objects.some(({ values }) => values[property.id] === title)) return undefined;
     return {
       label: t('fields.link.add', { typed, className: linked.name }),
-      onPress: () => void add(linked, { [property.id]: title }),
+      onPress() {
+        const outcome = add(linked, { [property.id]: title });
+        onPending?.(outcome);
+      },
     };
   }
 

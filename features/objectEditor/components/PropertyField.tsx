@@ -2,9 +2,10 @@ import { holdsNumbers, isComparable, rulesOf, valueKindOf, type DataObject, type
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDrafts, ValueField } from '../../../components/fields';
+import { fieldKindOf, useDrafts, ValueField } from '../../../components/fields';
 import { Card, Field, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { measureOf } from '../../../services/classes';
 import { isChanged, wasRetyped, type FormField, type ObjectForm } from '../objectForm';
 
 interface Props {
@@ -43,9 +44,11 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
     if (drafts.read(edited, text ?? initial) === null)
       return isRequired ? t('objectEditor.isRequired') : undefined;
     if (!isChanged(field, text)) return undefined;
-    return stored && stored !== edited
-      ? t('objectEditor.noLongerFits', typeNow)
-      : drafts.errorOf(edited, text);
+    if (stored && stored !== edited) return t('objectEditor.noLongerFits', typeNow);
+    const mistake = drafts.errorOf(edited, text);
+    // Stars and a switch cannot show what was typed before the property changed.
+    const isHidden = mistake && fieldKindOf(edited).entry !== 'typed' && wasRetyped(field);
+    return isHidden ? t('objectEditor.hiddenEntry', { text, mistake }) : mistake;
   }
 
   const {
@@ -57,6 +60,8 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   function hint(): string | undefined {
     if (!stored) return t('objectEditor.propertyDeleted');
     if (wasRetyped(field)) return t('objectEditor.propertyRetyped', typeNow);
+    const [before, now] = [field.opened, stored].map(measureOf);
+    if (before && now && before !== now) return t('objectEditor.measureChanged', { before, now });
     const lastText = last !== null && t('objectEditor.last', { value: formatter.value(edited, last) });
     return [isRequired && t('objectEditor.required'), lastText].filter(Boolean).join(' · ');
   }
@@ -93,6 +98,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
       onChange={onChange}
       onFocus={() => props.onFocus(id)}
       onChosen={() => props.onChosen?.(id)}
+      onPending={(outcome) => props.onPicking(id, outcome)}
       media={{ isReadOnly, wasInterrupted: wasPicking, onPicking: (pick) => props.onPicking(id, pick) }}
     />
   );
