@@ -10,7 +10,7 @@ import { FormulaError, type MistakeCode, type Span } from './mistakes';
 import { applied, converted, meetNeeds, single, titled, type Operand, type Scope } from './operands';
 import { parseFormula, type Expression } from './parse';
 import { resolvePath } from './paths';
-import { pitfallOfAggregate, pitfallOfOperator } from './pitfalls';
+import { pitfallOfAggregate, pitfallOfOperator, pitfallOfParts } from './pitfalls';
 import { constantStep, routeStep, uniformStep } from './sources';
 import type { Step } from './step';
 import { writeBinding } from './syntax';
@@ -61,6 +61,7 @@ function compileCall(call: Node<'Call'>, scope: Scope): Step {
   const operands = args.map((arg) => (isAggregate ? compileExpression : compileValue)(arg, scope));
   const needs = args.map((_, at) => needAt(at, args.length));
   const { step } = applied(definition, meetNeeds(operands, needs, scope), call);
+  scope.pitfall ??= pitfallOfParts(operands);
   if (isAggregate) scope.pitfall ??= pitfallOfAggregate(step.inputs);
   const results = step.inputs.filter((_, at) => needs[at] === 'result');
   return { ...step, isAsStored: results.length > 0 && results.every(({ isAsStored }) => isAsStored) };

@@ -272,6 +272,8 @@ test.each([
   ['[Paid] = FALSE', 'comparesTick'],
   ['1 < [Size] < 3', 'chainsComparisons'],
   ['[Size] / SUM([Size])', 'aggregatesOne'],
+  ['MAX([Size], 1,000)', 'commaInNumber'],
+  ['DATE(2024,3,14)', undefined],
   ['IF([Paid] = TRUE, SUM([Size], 1), "")', undefined],
   ['AND([Paid] > 0, [Size] = 0, ([Size] > 1) = FALSE, COUNT([Boxes].[Name]))', undefined],
 ])('%s works, with the pitfall %s', (formula, pitfall) => {

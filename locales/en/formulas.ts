@@ -104,6 +104,7 @@ export const formulas = {
     chainsComparisons:
       'To test whether a value lies between two others, write AND(low < value, value < high).',
     aggregatesOne: 'This takes only the object’s own value. For the sum over all objects, use TOTAL(…).',
+    commaInNumber: 'A comma starts the next part. Write numbers as 1000 or 1.5.',
   } satisfies Record<Pitfall, string>,
   blanks: {
     blankValue: '{{name}} is blank',
