@@ -1,4 +1,4 @@
-import { newConversion, NEUTRAL_NOTATION, notationOfLocale, retype } from '@rowlark/core';
+import { NEUTRAL_NOTATION, newConversion, notationOfLocale, propertyValue, retype } from '@rowlark/core';
 import { countWarnings, readWithPlan } from '../../services/importing';
 import { runNow } from '../../services/steps';
 import { formatterFor } from '../../services/views';
@@ -182,4 +182,13 @@ it.each([
   await importer.edit(0, 'Value', edit);
   await importer.edit(1, 'Name', 'Plum jam');
   expect(importer.counts(text)).toEqual({ known: 2 });
+});
+
+test('a result stops rounding when an import gives fractions to what it reads', async () => {
+  const importer = await createImporter('Hours:integer');
+  const pay = { id: 'pay', classId: 'class', name: 'Pay', type: 'integer', formula: '[Hours] * 3' };
+  await importer.store.save({ properties: [pay] });
+  await importer.import('Hours\n2.5');
+  const { objects, properties } = importer.dataClass();
+  expect(propertyValue(objects[0], properties[1])).toBe(7.5);
 });

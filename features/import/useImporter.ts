@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { useSnapshot } from '../../context/account';
+import { useSnapshot, useSnapshotReader } from '../../context/account';
 import { openPaywall } from '../../context/paywall';
 import { useSave } from '../../context/save';
 import { useSoleMutation } from '../../context/soleMutation';
 import { useUndo } from '../../context/undo';
+import { withOutgrownResults } from '../../services/classes';
 import { nextTurn, runInSlices } from '../../services/steps';
 import { ledgerOf, nextChange, type ImportRecord } from './importChange';
 
@@ -22,6 +23,7 @@ export interface Importer {
 
 export function useImporter(): Importer {
   const save = useSave();
+  const readSnapshot = useSnapshotReader();
   const undoSaves = useUndo();
   const room = useSnapshot(({ cap, usedObjects }) => Math.max(0, cap - usedObjects));
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
@@ -31,7 +33,8 @@ export function useImporter(): Importer {
     async mutationFn(before: ImportRecord) {
       // Lets the spinner show before thousands of objects are made.
       await nextTurn();
-      const saved = await save(await runInSlices(nextChange(before, room)));
+      const change = await runInSlices(nextChange(before, room));
+      const saved = await save(withOutgrownResults(change, readSnapshot().classes));
       if (!saved) return;
 
       const after = { ...before, saves: [...before.saves, saved] };

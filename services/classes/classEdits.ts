@@ -18,10 +18,9 @@ import {
   type ClassDesign,
   type PropertyDesign,
 } from './design';
-import { formulaClassOf } from './draftClass';
 import { createLinkTargets, type Surroundings } from './linkTargets';
 import { mergeProperties } from './mergeDesigns';
-import { findOutgrownResults, withFractions } from './outgrownResults';
+import { withOutgrownResults } from './outgrownResults';
 import { countOf, deletionLoss, isReshaped, planValues, type Loss } from './planValues';
 import { recodeView, type Recoding } from './recodeView';
 import { relabelFilters } from './relabelFilters';
@@ -75,10 +74,7 @@ export function planClassEdit(
   surroundings: Surroundings,
 ): { change: Change; losses: Loss[] } {
   const classId = current.id;
-  const merged = mergeProperties(opened, edited, current);
-  const draft = formulaClassOf(classId, { ...edited, properties: merged });
-  const outgrown = byId(findOutgrownResults(draft, surroundings.classes));
-  const wanted = merged.map((design) => (outgrown.has(design.id) ? withFractions(design) : design));
+  const wanted = mergeProperties(opened, edited, current);
   const [stored, kept] = [byId(current.properties), byId(wanted)];
   const objects = everyObjectOf(current);
   const targets = createLinkTargets(current, titlePropertyOf(wanted), surroundings);
@@ -120,15 +116,6 @@ export function planClassEdit(
     if (!isEmpty(fields)) properties.push({ ...fields, id, classId });
   }
 
-  for (const other of outgrown.values())
-    if (other.classId !== classId)
-      properties.push({
-        id: other.id,
-        classId: other.classId,
-        type: withFractions(other).type,
-        format: other.format,
-      });
-
   const looks = changedFields(opened, edited, LOOKS);
   const change = {
     classes: isEmpty(looks) ? [] : [{ ...looks, id: classId }],
@@ -137,5 +124,8 @@ export function planClassEdit(
     objects: [...targets.added(), ...onePerObject(objectEdits.flat())],
     media: media.flat(),
   };
-  return { change, losses: losses.filter((loss) => countOf(loss) > 0) };
+  return {
+    change: withOutgrownResults(change, surroundings.classes),
+    losses: losses.filter((loss) => countOf(loss) > 0),
+  };
 }

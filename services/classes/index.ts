@@ -21,5 +21,6 @@ export {
   withOptions,
   type LabelCounts,
 } from './options';
+export { withOutgrownResults } from './outgrownResults';
 export { countOf, isReshaped, planValues, valuesAs, type Loss, type ValuePlan } from './planValues';
 export { everyObjectOf, pinZone, valuesOf } from './retyping';

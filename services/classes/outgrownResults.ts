@@ -12,8 +12,10 @@ import {
   type FormulaProperty,
   type ValueType,
 } from '@rowlark/core';
+import type { Change } from '../store/save';
+import { byId } from './design';
 
-export function withFractions<P extends ValueType>(property: P): P {
+function withFractions<P extends ValueType>(property: P): P {
   return { ...property, type: PLAIN.double.type };
 }
 
@@ -24,12 +26,7 @@ function givesFractions({ formula, classId }: FormulaProperty, catalog: Catalog)
 }
 
 /** The calculated integers, in any class, that would start to round because what they read gains fractions. */
-export function findOutgrownResults(
-  edited: FormulaClass,
-  classes: readonly FormulaClass[],
-): FormulaProperty[] {
-  const before = createCatalog(classes);
-  const after = [edited, ...classes.filter(({ id }) => id !== edited.id)];
+function findOutgrownResults(before: Catalog, after: readonly FormulaClass[]): FormulaProperty[] {
   const exactSoFar = after
     .flatMap(({ properties }) => properties.filter(isCalculated))
     .filter((one) => rulesOf(one).isWhole && formatSuitsType(withFractions(one)))
@@ -44,4 +41,21 @@ export function findOutgrownResults(
     if (found.length === 0) return [...outgrown];
     for (const one of found) outgrown.add(one);
   }
+}
+
+function classAfter(dataClass: FormulaClass, { properties: edits = [] }: Change): FormulaClass {
+  const properties = byId(dataClass.properties);
+  for (const { id = '', ...edit } of edits)
+    if (edit.classId === dataClass.id)
+      properties.set(id, { ...properties.get(id), ...edit, id } as FormulaProperty);
+  return { ...dataClass, properties: [...properties.values()] };
+}
+
+/** The change, which then also makes doubles of the results that it would leave rounded. */
+export function withOutgrownResults(change: Change, classes: readonly FormulaClass[]): Change {
+  const after = classes.map((dataClass) => classAfter(dataClass, change));
+  const widened = findOutgrownResults(createCatalog(classes), after)
+    .map(withFractions)
+    .map(({ id, classId, type }) => ({ id, classId, type }));
+  return widened.length > 0 ? { ...change, properties: [...(change.properties ?? []), ...widened] } : change;
 }

@@ -2,6 +2,7 @@ import { notationOfLocale, type Tier } from '@rowlark/core';
 import { ledgerOf, nextChange } from '../../features/import/importChange';
 import { drawUpLedger, withAnswer } from '../../features/import/ledger';
 import { summarize } from '../../features/import/ledgerWording';
+import { withOutgrownResults } from '../../services/classes';
 import { createI18n } from '../../services/i18n';
 import { createReader } from '../../services/importing';
 import { recognizeRows } from '../../services/importing/recognition';
@@ -51,7 +52,10 @@ export async function createImporter(propertyList: string, tier?: Tier) {
   async function advance(before) {
     const record = {
       ...before,
-      saves: [...before.saves, await store.save(runNow(nextChange(before, room())))],
+      saves: [
+        ...before.saves,
+        await store.save(withOutgrownResults(runNow(nextChange(before, room())), store.snapshot().classes)),
+      ],
     };
     return { record, summary: summarize(ledgerOf(record), t) };
   }
