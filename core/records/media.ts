@@ -64,7 +64,7 @@ export const MEDIA_BYTE_LIMITS: Record<MediaKind, number> = {
 export const MAX_PICTURE_PIXELS = LIMITS.pictureMegapixels * 1_000_000;
 
 export function isMediaKind(type: string): type is MediaKind {
-  return type === 'picture' || type === 'movie';
+  return Object.hasOwn(mediaKindSchema.enum, type);
 }
 
 export function isMediaKey(text: string): boolean {
