@@ -336,6 +336,10 @@ test('days until move on at midnight', async ({ page, account, open }) => {
   await page.clock.install();
   await open(`/class/${id}`);
   const days = parseInt(await text(page, /^\d+ to go$/).innerText());
+  // The jump would time out a font that is still loading.
+  await page.evaluate(
+    async () => void (await Promise.all(Array.from(document.fonts, (font) => font.load()))),
+  );
   await page.clock.fastForward('24:00:00');
   await expect(text(page, `${days - 1} to go`)).toBeVisible();
 });
