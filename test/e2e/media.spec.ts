@@ -41,7 +41,7 @@ const undecodablePicture = () => pictureFile(Buffer.from('RIFF\x10\0\0\0WEBP and
 
 async function expectMovieToPlay(page: Page) {
   await expect(button(page, 'Play Clip')).toContainText(/0:0\d/);
-  await expect(button(page, 'Play Clip').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(button(page, 'Play Clip').locator('img').first()).not.toHaveJSProperty('naturalWidth', 0);
   await button(page, 'Play Clip').click();
   const playedTime = () => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
   await expect.poll(playedTime).toBeGreaterThan(0);
@@ -154,7 +154,7 @@ test('a picture seen once shows offline, until signing out removes it', async ({
   await page.reload();
   await expectPicture(page, 'Photo');
   await text(page, 'Skylark').click();
-  await expect(button(page, 'View Photo').locator('img')).toHaveJSProperty('naturalWidth', 192);
+  await expect(button(page, 'View Photo').locator('img').first()).toHaveJSProperty('naturalWidth', 192);
 
   expect(await filesOnDevice(page, 'seen')).toBe(1);
   await page.goto('/settings');
@@ -178,7 +178,7 @@ test('a picture is replaced or removed only by Save', async ({ page, open, birds
   expect(await media.assets()).toHaveLength(1);
 
   await text(page, 'Skylark').click();
-  await expect(button(page, 'View Photo').locator('img')).toHaveJSProperty('naturalWidth', 640);
+  await expect(button(page, 'View Photo').locator('img').first()).toHaveJSProperty('naturalWidth', 640);
   await button(page, 'Remove Photo').click();
   await saveObject(page, {});
   const savedValues = async () =>
@@ -305,7 +305,7 @@ test('a list of 1,500 pictures asks only for the thumbnails near the screen', as
   const asked: string[] = [];
   await page.route(/\/media\//, (route) => (asked.push(route.request().url()), route.fulfill({ body })));
   const expectThumbnailOf = (name: RegExp) =>
-    expect(button(page, name).locator('img')).toHaveJSProperty('naturalWidth', 192);
+    expect(button(page, name).locator('img').first()).toHaveJSProperty('naturalWidth', 192);
 
   await open(`/class/${id}`);
   await expectThumbnailOf(/^Bird 0\b/);
