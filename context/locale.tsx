@@ -3,11 +3,14 @@ import { createContext, useEffect, useMemo, useState, type PropsWithChildren, ty
 import { I18nextProvider } from 'react-i18next';
 import { createI18n } from '../services/i18n';
 import { watchZone } from '../services/platform/deviceStatus';
+import { deviceFirstWeekday } from '../services/platform/firstWeekday';
 import { useRequiredContext } from './requiredContext';
 
 export interface Region {
   locale: string;
   zone: string;
+  /** Sunday is 0. */
+  firstWeekday: number;
 }
 
 const RegionContext = createContext<Region | undefined>(undefined);
@@ -15,9 +18,10 @@ const RegionContext = createContext<Region | undefined>(undefined);
 export function LocaleProvider({ children }: PropsWithChildren): ReactNode {
   const [locale] = useState(() => new Intl.DateTimeFormat().resolvedOptions().locale);
   const [i18n] = useState(() => createI18n(locale));
+  const [firstWeekday] = useState(deviceFirstWeekday);
   const [zone, setZone] = useState(renewDeviceZone);
   useEffect(() => watchZone(setZone), []);
-  const region = useMemo(() => ({ locale, zone }), [locale, zone]);
+  const region = useMemo(() => ({ locale, zone, firstWeekday }), [locale, zone, firstWeekday]);
   return (
     <RegionContext value={region}>
       <I18nextProvider i18n={i18n}>{children}</I18nextProvider>

@@ -1,5 +1,4 @@
 import {
-  DATE_PRECISIONS,
   subscriptionStatusSchema,
   toWallTime,
   type ReportedTier,
@@ -37,7 +36,7 @@ export function usePlan(): Plan {
     tier: profile.tier,
     standing: standingOf(profile, canWrite, store.now()),
     isActive: canWrite,
-    date: end === null ? '' : date(toWallTime(end), DATE_PRECISIONS.day),
+    date: end === null ? '' : date(toWallTime(end), 'day'),
     cap,
     used: usedObjects,
   };

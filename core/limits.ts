@@ -13,6 +13,10 @@ export const LIMITS = {
   rulerLabelLength: 20,
   rulersPerView: 2,
   filtersPerSlot: 20,
+  // Beside those of its slots.
+  filtersPerView: 100,
+  valuesPerFilter: 500,
+  highlightsPerSlot: 5,
   optionsPerProperty: 500,
   unitLength: 20,
   formulaLength: 2_000,

@@ -1,6 +1,7 @@
-import { useLocale } from '../context/locale';
+import { useRegion } from '../context/locale';
 import { formatterFor, type Formatter } from '../services/views';
 
 export function useFormatter(): Formatter {
-  return formatterFor(useLocale());
+  const { locale, firstWeekday } = useRegion();
+  return formatterFor(locale, firstWeekday);
 }

@@ -1,4 +1,4 @@
-import { DATE_PRECISIONS, notationOfLocale, PLAIN, toWallTime } from '@rowlark/core';
+import { notationOfLocale, PLAIN, toWallTime } from '@rowlark/core';
 import { basicSheet, csvText } from '../../services/exporting';
 import { formatterFor } from '../../services/views';
 import { mockHermesDate, mockHermesIntl } from '../../test/support/hermes';
@@ -23,7 +23,7 @@ it('shows, groups and exports a time in Almaty by the offset that it had then', 
   const { properties, objects } = tableOf({ At: 'date' }, [[stored]]);
   inTimeZone('Asia/Almaty', () => {
     expect(draftsIn('en-GB').write(PLAIN.date, stored)).toBe(joinDateDraft('1 Jun 2023', '0:30'));
-    expect(formatterFor('en-GB').date(toWallTime(stored), DATE_PRECISIONS.month)).toBe('Jun 2023');
+    expect(formatterFor('en-GB').date(toWallTime(stored), 'month')).toBe('Jun 2023');
     expect(csvText(basicSheet(properties, objects), 'comma')).toContain('2023-06-01T00:30:00+06:00');
   });
 });

@@ -1,5 +1,4 @@
 import {
-  DATE_PRECISIONS,
   gregorianDateFormat,
   holdsDates,
   isCalendarDay,
@@ -66,8 +65,8 @@ export function createDrafts(locale: string, notation: Notation): Drafts {
   /** In the locale's own form where that reads back as the same date, and else in ISO's. */
   function writeDate(date: string): string {
     const wallTime = toWallTime(date);
-    const [isoDay = '', isoTime] = plainWallTime(wallTime, DATE_PRECISIONS.minute).split('T');
-    const localDay = formatterFor(locale).date(wallTime, DATE_PRECISIONS.day);
+    const [isoDay = '', isoTime] = plainWallTime(wallTime, 'minute').split('T');
+    const localDay = formatterFor(locale).date(wallTime, 'day');
     const day = readDateDraft(localDay) === isoDay ? localDay : isoDay;
     if (isCalendarDay(date)) return day;
     const iso = joinDateDraft(isoDay, isoTime);

@@ -1,4 +1,4 @@
-import { DATE_PRECISIONS, rulesOf, toWallTime, type Key } from '@rowlark/core';
+import { rulesOf, toWallTime, type Key } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -20,7 +20,7 @@ export function QuestionCard({ question, onAnswer }: Props): ReactNode {
   // Without thousands marks, or the answers would be as unclear as the question.
   const show = (value: Key): string =>
     typeof value === 'string'
-      ? formatter.date(toWallTime(value), DATE_PRECISIONS.day)
+      ? formatter.date(toWallTime(value), 'day')
       : String(rulesOf(column.property).toCell?.(value) ?? value);
   const choices = question.answers.map(({ answer, name, value = null }) => ({
     value: answer,

@@ -2,16 +2,15 @@ import { isCalendarDay } from '../values/dates';
 import { roundDecimal } from '../values/decimals';
 import { PLAIN, type ValueType } from '../values/formats';
 import { holdsDates, rulesOf } from '../values/kinds';
-import { DATE_PRECISIONS, plainWallTime, toWallTime } from '../values/wallTime';
+import { plainWallTime } from '../values/periods';
+import { toWallTime } from '../values/wallTime';
 import { eachRow } from './columns';
 import type { Operation } from './functions/operation';
 import { withoutNoise } from './noise';
 import { sortOf } from './types';
 
 function dateText(date: string): string {
-  return isCalendarDay(date)
-    ? date
-    : plainWallTime(toWallTime(date), DATE_PRECISIONS.minute).replace('T', ' ');
+  return isCalendarDay(date) ? date : plainWallTime(toWallTime(date), 'minute').replace('T', ' ');
 }
 
 /** A number or a date as text, which is the same in every locale. */

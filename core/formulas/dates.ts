@@ -1,13 +1,8 @@
 import { DAY_MS } from '../limits';
 import { isCalendarDay } from '../values/dates';
 import { wallTimeToInstant } from '../values/notation';
-import {
-  DATE_PRECISIONS,
-  plainWallTime,
-  toWallTime,
-  truncateWallTime,
-  type WallTime,
-} from '../values/wallTime';
+import { plainWallTime, truncateWallTime } from '../values/periods';
+import { toWallTime, type WallTime } from '../values/wallTime';
 
 // In a formula a date stays in its stored form. Days count by the device's calendar, on which each has 24 hours, and
 // durations by the time that really passed.
@@ -20,7 +15,7 @@ function isInCalendar(time: number): boolean {
 }
 
 export function storedDay(time: WallTime): string | null {
-  return isInCalendar(time) ? plainWallTime(time, DATE_PRECISIONS.day) : null;
+  return isInCalendar(time) ? plainWallTime(time, 'day') : null;
 }
 
 export function storedInstant(instant: number): string | null {
@@ -28,7 +23,7 @@ export function storedInstant(instant: number): string | null {
 }
 
 export function dayOf(date: string): WallTime {
-  return truncateWallTime(toWallTime(date), DATE_PRECISIONS.day);
+  return truncateWallTime(toWallTime(date), 'day');
 }
 
 /** A calendar day starts at the device's midnight. */

@@ -3,6 +3,7 @@ import { classIdSchema, propertyIdSchema } from '../ids';
 import { LIMITS } from '../limits';
 import { textUpTo } from '../text';
 import { AGGREGATION_NAMES, DEFAULT_PRECISION, isComparable, OPERATOR_NAMES, rulesOf } from '../values/kinds';
+import { NAMED_PERIODS } from '../values/periods';
 import { colorSchema, isLive, settingBaseSchema } from './base';
 import type { Property } from './property';
 
@@ -10,20 +11,51 @@ export const VIEW_INDEXES = [0, 1, 2] as const;
 
 export const MAX_PRECISION = 6;
 
+export const LAYOUT_NAMES = ['rows', 'table', 'gallery'] as const;
+
+/** In points. */
+export const COLUMN_WIDTHS = { least: 44, most: 800 } as const;
+
+const operandSchema = textUpTo(LIMITS.stringLength);
+const directionSchema = z.enum(['asc', 'desc']);
+const precisionSchema = z.int().min(0).max(MAX_PRECISION);
+const periodSchema = z.enum(NAMED_PERIODS).nullish();
+
 export const filterSchema = z.object({
   op: z.enum(OPERATOR_NAMES),
-  operand: textUpTo(LIMITS.stringLength),
+  operand: operandSchema,
+  /** For `anyOf` and `noneOf`. An empty one stands for a blank. */
+  operands: z.array(operandSchema).max(LIMITS.valuesPerFilter).optional(),
 });
+
+/** A filter in no slot. It has a precision only if it comes from one, and so keeps its meaning. */
+const propertyFilterSchema = filterSchema.extend({
+  propertyId: propertyIdSchema,
+  precision: precisionSchema.optional(),
+  period: periodSchema,
+});
+
+/** Colours the values that meet its condition. */
+const highlightSchema = filterSchema.extend({ color: colorSchema });
 
 export const aggregationSchema = z.enum(AGGREGATION_NAMES);
 
 export const slotSchema = z.object({
   propertyId: propertyIdSchema.nullable(),
   filters: z.array(filterSchema).max(LIMITS.filtersPerSlot),
-  sort: z.enum(['asc', 'desc']),
+  sort: directionSchema,
   color: colorSchema,
-  precision: z.int().min(0).max(MAX_PRECISION),
+  precision: precisionSchema,
+  period: periodSchema,
   aggregation: aggregationSchema.nullable(),
+  /** The first that applies wins. */
+  highlights: z.array(highlightSchema).max(LIMITS.highlightsPerSlot).nullish(),
+});
+
+const tableColumnSchema = z.object({
+  propertyId: propertyIdSchema,
+  width: z.int().min(COLUMN_WIDTHS.least).max(COLUMN_WIDTHS.most).optional(),
+  isHidden: z.boolean().optional(),
 });
 
 export const rulerSchema = z.object({
@@ -46,9 +78,23 @@ export const viewSchema = settingBaseSchema.extend({
   /** Plots slots 3 and 4 on the Y axis beside slot 2. */
   plotsExtraSlots: z.boolean(),
   rulers: z.array(rulerSchema).max(LIMITS.rulersPerView),
+  /** Of the list. Rows, unless it says otherwise. */
+  layout: z.enum(LAYOUT_NAMES).nullish(),
+  filters: z.array(propertyFilterSchema).max(LIMITS.filtersPerView).nullish(),
+  /** Goes before the slots' own order. Without a property, rows sort by when they were added. */
+  rowOrder: z.object({ propertyId: propertyIdSchema.nullable(), sort: directionSchema }).nullish(),
+  /** By a slot's aggregate, or without a slot by the number of objects. */
+  groupOrder: z.object({ slot: z.int().min(1).max(4).nullable(), sort: directionSchema }).nullish(),
+  /** Only those that were resized or hidden. */
+  tableColumns: z.array(tableColumnSchema).max(LIMITS.propertiesPerClass).nullish(),
 });
 
 export type Filter = z.infer<typeof filterSchema>;
+export type PropertyFilter = z.infer<typeof propertyFilterSchema>;
+export type Highlight = z.infer<typeof highlightSchema>;
+export type TableColumn = z.infer<typeof tableColumnSchema>;
+export type Direction = z.infer<typeof directionSchema>;
+export type Layout = (typeof LAYOUT_NAMES)[number];
 export type Slot = z.infer<typeof slotSchema>;
 export type Ruler = z.infer<typeof rulerSchema>;
 export type ViewSetting = z.infer<typeof viewSchema>;
@@ -79,23 +125,42 @@ export function viewIdOf(classId: string, index: number): string {
   return `${classId}-v${index}`;
 }
 
-function readSlot(slot: Slot, index: number, properties: readonly Property[]): Slot {
+/** The list itself where nothing is left out. */
+function keeping<T>(list: T[], isKept: (item: T) => boolean): T[] {
+  return list.every(isKept) ? list : list.filter(isKept);
+}
+
+/** The settings themselves where no part differs. */
+function withParts<T extends object>(settings: T, parts: Partial<T>): T {
+  const changed = Object.entries(parts).filter(([name, part]) => part !== settings[name as keyof T]);
+  return changed.length > 0 ? { ...settings, ...Object.fromEntries(changed) } : settings;
+}
+
+function canAsk(property: Property | undefined, { op }: Filter): boolean {
+  return property !== undefined && (isComparable(property) || rulesOf(property).operators.includes(op));
+}
+
+function readSlot(slot: Slot, index: number, property: Property | undefined): Slot {
   if (slot.propertyId === null) return slot;
-  const property = properties.find(({ id }) => id === slot.propertyId);
-  if (!isLive(property) || (index === 0 && !isComparable(property))) return emptySlot(slot.color);
-  const aggregation = rulesOf(property).aggregations.find((offered) => offered === slot.aggregation) ?? null;
-  const filters = isComparable(property) ? slot.filters : [];
-  const isIntact = aggregation === slot.aggregation && filters.length === slot.filters.length;
-  return isIntact ? slot : { ...slot, aggregation, filters };
+  if (!property || (index === 0 && !isComparable(property))) return emptySlot(slot.color);
+  return withParts(slot, {
+    aggregation: rulesOf(property).aggregations.find((offered) => offered === slot.aggregation) ?? null,
+    filters: keeping(slot.filters, (filter) => canAsk(property, filter)),
+  });
 }
 
 /**
- * A stored view as it applies to today's properties: the slot of a deleted property is cleared, and whatever
- * its type no longer offers is reset. Nothing is rewritten, so undoing the change brings both back.
+ * A stored view as it applies to today's properties: what it says of a deleted property is cleared, and whatever
+ * a type no longer offers is reset. Nothing is rewritten, so undoing the change brings both back.
  */
 export function readView(view: ViewSetting, properties: readonly Property[]): ViewSetting {
-  const slots = view.slots.map((slot, index) => readSlot(slot, index, properties));
-  return slots.every((slot, i) => slot === view.slots[i])
-    ? view
-    : { ...view, slots: slots as ViewSetting['slots'] };
+  const live = new Map<string | null, Property>(properties.filter(isLive).map((one) => [one.id, one]));
+  const slots = view.slots.map((slot, index) => readSlot(slot, index, live.get(slot.propertyId)));
+  const orderedBy = view.rowOrder?.propertyId;
+  return withParts(view, {
+    slots: slots.every((slot, i) => slot === view.slots[i]) ? view.slots : (slots as ViewSetting['slots']),
+    filters: view.filters && keeping(view.filters, (filter) => canAsk(live.get(filter.propertyId), filter)),
+    rowOrder: orderedBy && !live.has(orderedBy) ? null : view.rowOrder,
+    tableColumns: view.tableColumns && keeping(view.tableColumns, ({ propertyId }) => live.has(propertyId)),
+  });
 }

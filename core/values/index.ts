@@ -11,6 +11,8 @@ export * from './plainDigits';
 export * from './decimals';
 export * from './formats';
 export * from './kinds';
+export * from './dateSpans';
+export * from './periods';
 export * from './relativeDates';
 export * from './wallTime';
 export * from './value';

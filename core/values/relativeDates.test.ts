@@ -1,6 +1,6 @@
 import { inTimeZone } from '../../test/support/timeZone';
 import { readRelativeDate, resolveRelativeDate } from './relativeDates';
-import { plainWallTime } from './wallTime';
+import { plainWallTime } from './periods';
 
 // 31 March, 22:30 in New York, where it is not yet April.
 const now = Date.parse('2024-04-01T02:30:00Z');
@@ -17,7 +17,7 @@ test.each([
   ['in 1 year', '2025-03-31T00:00'],
 ])('"%s" is %s', (operand, time) => {
   const resolved = inTimeZone('America/New_York', () => resolveRelativeDate(readRelativeDate(operand), now));
-  expect(plainWallTime(resolved, 4)).toBe(time);
+  expect(plainWallTime(resolved, 'minute')).toBe(time);
 });
 
 test.each(['30 days', 'in 3 days ago', '2024-03-01', 'constructor'])(

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../limits';
-import { DATE_PRECISIONS, toWallTime, truncateWallTime, type WallTime } from './wallTime';
+import { truncateWallTime } from './periods';
+import { toWallTime, type WallTime } from './wallTime';
 
 const RELATIVE_UNITS = ['minute', 'hour', 'day', 'week', 'month', 'year'] as const;
 
@@ -36,7 +37,7 @@ export function addMonths(day: WallTime, months: number): WallTime {
 
 /** Minutes and hours count from the instant `now`. Longer units give the start of a calendar day. */
 export function resolveRelativeDate({ amount, unit }: RelativeDate, now: number): WallTime {
-  const today = truncateWallTime(toWallTime(now), DATE_PRECISIONS.day);
+  const today = truncateWallTime(toWallTime(now), 'day');
   switch (unit) {
     case 'minute':
       return toWallTime(now + amount * MINUTE_MS);

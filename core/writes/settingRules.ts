@@ -16,7 +16,7 @@ const placedFeedSchema = feedSchema.refine(({ id, classId }) => id === feedIdOf(
 export const viewRules: WriteRules<'views'> = {
   idFor: ({ classId = '', index = 0 }) => viewIdOf(classId, index),
   patchFor(edit, base, stored) {
-    const erasure = base.presence === 'erased' && VIEW_DEFAULTS;
+    const erasure = base.presence === 'erased' && { ...VIEW_DEFAULTS, filters: null };
     return checkedPatch('views', placedViewSchema, stored, {
       ...VIEW_DEFAULTS,
       ...stored,

@@ -1,9 +1,8 @@
 import { createI18n } from '../../services/i18n';
-import { createViewEngine, figureOf, spoken } from '../../services/views';
+import { conditionLabel, createViewEngine, figureOf, spoken } from '../../services/views';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
 import {
   aggregateFigures,
-  conditionLabel,
   groupId,
   itemKey,
   layOutList,

@@ -5,10 +5,7 @@ import {
   aggregateLabel,
   filledColumns,
   formatAggregate,
-  operandLabel,
-  wordedFor,
   type Columns,
-  type Condition,
   type Figure,
   type Group,
   type Row,
@@ -90,7 +87,7 @@ export function withShortCaption(figure: Figure): Figure {
 /** An aggregate of no values is left out. */
 export function aggregateFigures({ aggregates }: Summary, columns: Columns, t: TFunction): Figure[] {
   return filledColumns(columns).flatMap((column) => {
-    const { aggregation } = column.slot;
+    const { aggregation } = column;
     const value = aggregates[column.index] ?? null;
     if (aggregation === null || value === null) return [];
     return {
@@ -99,15 +96,5 @@ export function aggregateFigures({ aggregates }: Summary, columns: Columns, t: T
       caption: aggregateLabel(column, aggregation, t),
       text: formatAggregate(value, column, aggregation),
     };
-  });
-}
-
-/** "Pages > 150" */
-export function conditionLabel(condition: Condition, t: TFunction): string {
-  const { property } = condition.column;
-  return t(`classView.conditions.${condition.filter.op}`, {
-    property: property.name,
-    operand: operandLabel(condition),
-    ...wordedFor(property),
   });
 }

@@ -12,7 +12,7 @@ export interface Folds {
 /** Each view and grouping has its own folds. So has a search, whose matches should not start out hidden. */
 export function useFolds({ index, slots: [group] }: ViewSetting, search: string): Folds {
   const [byScope, setByScope] = useState<Record<string, ReadonlySet<string>>>({});
-  const scope = [index, group.propertyId, group.precision, search].join();
+  const scope = [index, group.propertyId, group.precision, group.period, search].join();
   return useMemo(() => {
     const ids = byScope[scope] ?? new Set();
     return {

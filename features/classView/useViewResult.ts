@@ -16,16 +16,35 @@ export function useViewResult({ properties, objects, view, search, searchesAllPr
   // Relative dates move on while the screen stays open.
   const now = useCurrentMinute();
   const engine = useViewEngine();
-  const { index, slots } = view;
+  const { index, slots, filters, rowOrder, groupOrder } = view;
   const { first, finish } = useMemo(() => {
-    const query = { properties, objects, view: { index, slots }, search, searchesAllProperties, now };
+    const query = {
+      properties,
+      objects,
+      view: { index, slots, filters, rowOrder, groupOrder },
+      search,
+      searchesAllProperties,
+      now,
+    };
     const soFar = engine.run(query, SEARCH_PATIENCE_MS);
     function* finishSearch(): Steps<ViewResult> {
       yield* soFar.unfinishedSearch ?? [];
       return engine.run(query);
     }
     return { first: soFar, finish: soFar.unfinishedSearch && finishSearch };
-  }, [engine, properties, objects, index, slots, search, searchesAllProperties, now]);
+  }, [
+    engine,
+    properties,
+    objects,
+    index,
+    slots,
+    filters,
+    rowOrder,
+    groupOrder,
+    search,
+    searchesAllProperties,
+    now,
+  ]);
   const rest = useSteps(finish);
   const result = (finish && !rest.isWorking && rest.result) || first;
 

@@ -1,10 +1,9 @@
 import {
   createCatalog,
-  DATE_PRECISIONS,
   DAY_MS,
-  granularityOf,
   holdsDates,
   linkedClassIdOf,
+  periodOf,
   rulesOf,
   showFormula,
   unitOf,
@@ -16,7 +15,7 @@ import {
   type Slot,
 } from '@rowlark/core';
 import { measureOf } from '../../services/classes';
-import { createColumns, operandLabel, readConditions, wordedFor } from '../../services/views';
+import { createValueColumn, operandLabel, readCondition, wordedFor } from '../../services/views';
 import { ACCENTS } from '../../theme';
 import { linkedTitle, propertyOf, type Wording } from './naming';
 
@@ -57,26 +56,28 @@ function defaultText(start: PropertyDefault, property: Property, wording: Wordin
 }
 
 function filtersText(filters: Filter[], { property, slot }: Owner, wording: Wording): string {
-  const columns = slot && property ? createColumns([slot], [property], wording.formatter) : [];
-  // The time counts only for relative dates, which are shown as they were typed.
-  const conditions = readConditions(columns, 0);
-  const texts = filters.map(({ op, operand }, position) => {
-    const condition = conditions[position];
+  const { formatter } = wording;
+  const column = slot && property && createValueColumn(property, slot, formatter);
+  const texts = filters.map((filter) => {
+    const { op, operand } = filter;
+    // The time counts only for relative dates, which are shown as they were typed.
+    const condition = column && readCondition(filter, column, { now: 0, formatter });
     const operator = wording.t(`viewSettings.filters.operators.${op}`, {
       ...(property && wordedFor(property)),
     });
     const shown =
-      condition && (linkedTitle(condition.column.property, operand, wording) ?? operandLabel(condition));
+      condition &&
+      (linkedTitle(condition.column.property, operand, wording) ?? operandLabel(condition, wording.t));
     return `${operator} ${shown ?? operand}`;
   });
   return texts.join(', ');
 }
 
 function rulerText({ axis, value, scale, label }: Ruler, { formatter, t }: Wording): string {
-  const precision = value % DAY_MS === 0 ? DATE_PRECISIONS.day : DATE_PRECISIONS.minute;
+  const period = value % DAY_MS === 0 ? 'day' : 'minute';
   return t('history.ruler', {
     name: label || t(`chart.settings.axes.${axis}`),
-    value: scale === 'date' ? formatter.date(value, precision) : formatter.number(value),
+    value: scale === 'date' ? formatter.date(value, period) : formatter.number(value),
   });
 }
 
@@ -91,7 +92,7 @@ export function settingText(field: string, value: unknown, owner: Owner, wording
   if (field === 'type' && property) return typeText(property, wording);
   if (field === 'default') return property ? defaultText(value as PropertyDefault, property, wording) : '';
   if (field === 'precision' && property && holdsDates(property))
-    return t(`viewSettings.precision.${granularityOf(value as number)}`);
+    return t(`viewSettings.precision.${periodOf({ precision: value as number })}`);
 
   const text = String(value);
   if (field === 'propertyId') return propertyOf(text, wording)?.name ?? '';

@@ -1,4 +1,4 @@
-import { DATE_PRECISIONS, toWallTime } from '@rowlark/core';
+import { toWallTime } from '@rowlark/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -25,9 +25,7 @@ function LastSyncRow(): ReactNode {
 
   function when(): string {
     if (!last) return t('syncStatus.notSinceLaunch');
-    return last.ageMs < JUST_NOW_MS
-      ? t('syncStatus.justNow')
-      : formatter.date(toWallTime(last.at), DATE_PRECISIONS.minute);
+    return last.ageMs < JUST_NOW_MS ? t('syncStatus.justNow') : formatter.date(toWallTime(last.at), 'minute');
   }
 
   return <ListRow icon="time-outline" title={t('syncStatus.lastSync')} note={when()} />;

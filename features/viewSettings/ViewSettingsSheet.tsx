@@ -45,7 +45,7 @@ export function ViewSettingsSheet({ dataClass, view, result, onChange, onClose }
               isGroup={index === 0}
               slot={slot}
               column={column}
-              conditions={result.conditions.filter((condition) => condition.column === column)}
+              conditions={result.conditions.filter(({ place }) => place.slot === index)}
               onChange={(patch) => onChange({ slots: editSlot(view.slots, index, patch) })}
             />
           </SlotCard>

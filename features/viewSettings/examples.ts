@@ -1,5 +1,5 @@
 import { holdsDates, readerOf, roundDecimal, rulesOf, type DataObject, type Key } from '@rowlark/core';
-import type { Column } from '../../services/views';
+import type { ValueColumn } from '../../services/views';
 
 const SAMPLE_NUMBER = 1234.5678912;
 const SAMPLE_DATE = '2024-03-14T15:09:00.000Z';
@@ -7,7 +7,7 @@ const SAMPLE_DATE = '2024-03-14T15:09:00.000Z';
 const SAMPLE_AVERAGES = [SAMPLE_NUMBER, 11 / 3, 2 / 3];
 
 /** A number or date at the slot's precision: one of the class's own if there is one. */
-export function exampleKey({ property, keyOf }: Column, objects: readonly DataObject[]): Key {
+export function exampleKey({ property, keyOf }: ValueColumn, objects: readonly DataObject[]): Key {
   const read = readerOf(property);
   const latest = objects.findLast(read);
   const own = latest && read(latest);
@@ -16,7 +16,7 @@ export function exampleKey({ property, keyOf }: Column, objects: readonly DataOb
 }
 
 /** For whole numbers, where precision shows only in an average. */
-export function exampleAverage({ property, aggregateRules }: Column): string {
+export function exampleAverage({ property, aggregateRules }: ValueColumn): string {
   const { decimals = 0, format } = aggregateRules('average');
   const average = SAMPLE_AVERAGES.find((sample) => rulesOf(property).check(Math.ceil(sample)));
   return format(roundDecimal(average ?? 0, decimals));

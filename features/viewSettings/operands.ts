@@ -1,11 +1,11 @@
 import { NEUTRAL_NOTATION, parseValue, rulesOf, withFractions } from '@rowlark/core';
 import type { Drafts } from '../../components/fields';
-import type { Column } from '../../services/views';
+import type { ValueColumn } from '../../services/views';
 
 // A view syncs to devices with other locales, so a number or date is stored in one form whatever was typed.
 
 /** The operand to store for what was typed. Text that is no number or date, such as "today", stays as it is. */
-export function storedOperand(typed: string, column: Column, drafts: Drafts): string {
+export function storedOperand(typed: string, column: ValueColumn, drafts: Drafts): string {
   const operandType = withFractions(column.property);
   const value = drafts.read(operandType, typed);
   if (value === undefined) return typed.trim();
@@ -13,7 +13,7 @@ export function storedOperand(typed: string, column: Column, drafts: Drafts): st
 }
 
 /** A stored operand as this device's user would type it. */
-export function typedOperand(stored: string, column: Column, drafts: Drafts): string {
+export function typedOperand(stored: string, column: ValueColumn, drafts: Drafts): string {
   const operandType = withFractions(column.property);
   const value = parseValue(operandType, stored, NEUTRAL_NOTATION) ?? null;
   const isStoredForm = value !== null && rulesOf(operandType).write(value, NEUTRAL_NOTATION) === stored;

@@ -24,6 +24,6 @@ export { shell } from './shell';
 export { signIn } from './signIn';
 export { syncStatus } from './syncStatus';
 export { templates } from './templates';
-export { valueWords } from './valueWords';
+export { periodWords, valueWords } from './valueWords';
 export { viewSettings } from './viewSettings';
 export { views } from './views';

@@ -13,5 +13,10 @@ export const viewTable = defineTable('views', {
     sectorSlot: ['sector_slot', 'smallint'],
     plotsExtraSlots: ['plots_extra_slots', 'boolean'],
     rulers: ['rulers', 'jsonb'],
+    layout: ['layout', 'text'],
+    filters: ['filters', 'jsonb'],
+    rowOrder: ['row_order', 'jsonb'],
+    groupOrder: ['group_order', 'jsonb'],
+    tableColumns: ['table_columns', 'jsonb'],
   },
 });

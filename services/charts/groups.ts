@@ -36,7 +36,7 @@ export function isGroupKind(kind: ViewSetting['chartKind']): boolean {
 
 /** A slot without an aggregation is summed, or counted if it holds no numbers. */
 export function groupMeasureOf(column: Column): Measure {
-  return { column, aggregation: column.slot.aggregation ?? (column.family === 'number' ? 'sum' : 'count') };
+  return { column, aggregation: column.aggregation ?? (column.family === 'number' ? 'sum' : 'count') };
 }
 
 /** The chosen slot or, while that is empty, the first that holds numbers. */

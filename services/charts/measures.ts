@@ -1,4 +1,4 @@
-import { aggregateTypeOf, truncateWallTime, type Aggregation, type ValueType } from '@rowlark/core';
+import { aggregateTypeOf, type Aggregation, type ValueType } from '@rowlark/core';
 import { mean } from 'd3-array';
 import { aggregate, formatAggregate, type Column, type Row } from '../views';
 
@@ -31,7 +31,7 @@ export function measureRows(rows: readonly Row[], measure: Measure): number | nu
   if (!aggregation) return rows[0]?.keys[column.index] as number | null;
   if (scaleOf(measure) === 'number') return aggregate(rows, column, aggregation);
   const middle = mean(rows, ({ keys }) => keys[column.index] as number | null);
-  return middle === undefined ? null : truncateWallTime(middle, column.slot.precision);
+  return middle === undefined ? null : (column.startOf?.(middle) as number);
 }
 
 export function formatMeasure(value: number, { column, aggregation }: Measure): string {

@@ -1,5 +1,4 @@
 import {
-  DATE_PRECISIONS,
   NEUTRAL_NOTATION,
   parseValue,
   PLAIN,
@@ -64,8 +63,7 @@ export function rulerValue(ruler: Ruler, plot: Plot | undefined): Value {
   const { axis, value } = ruler;
   if (!fitsAxis(ruler, plot)) return null;
   if (scaleOn(axis, plot) === 'number') return value;
-  const { day, minute } = DATE_PRECISIONS;
-  const plain = plainWallTime(value, truncateWallTime(value, day) === value ? day : minute);
+  const plain = plainWallTime(value, truncateWallTime(value, 'day') === value ? 'day' : 'minute');
   return parseValue(PLAIN.date, plain, NEUTRAL_NOTATION) ?? null;
 }
 

@@ -45,7 +45,7 @@ export function plotOf({ chartKind, plotsExtraSlots }: SeriesSettings, columns: 
   const usual: Aggregation = chartKind === 'bar' && y.family === 'number' ? 'sum' : 'average';
   const measureOf = (column: Column): Measure => ({
     column,
-    aggregation: chartKind === 'point' ? null : (column.slot.aggregation ?? y.slot.aggregation ?? usual),
+    aggregation: chartKind === 'point' ? null : (column.aggregation ?? y.aggregation ?? usual),
   });
   const main = measureOf(y);
   const beside = (plotsExtraSlots ? extras : [])

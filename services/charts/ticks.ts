@@ -1,17 +1,15 @@
 import {
   countDecimals,
-  DATE_PRECISIONS,
-  DAY_MS,
-  granularityOf,
   gregorianDateFormat,
-  HOUR_MS,
   MAX_PRECISION,
   memoize,
-  MINUTE_MS,
+  periodOf,
+  PERIODS,
   PLAIN,
   rulesOf,
   truncateWallTime,
   withoutNoise,
+  type Period,
   type ValueType,
 } from '@rowlark/core';
 import { max } from 'd3-array';
@@ -45,8 +43,6 @@ const UNITS = [
 ] as const;
 const ABBREVIATED_FROM = 1e4;
 const EXPONENTS_FROM = 1e15;
-
-const PERIOD_MS = { year: 365 * DAY_MS, month: 30 * DAY_MS, day: DAY_MS, hour: HOUR_MS, minute: MINUTE_MS };
 
 function limitCount(count: number, [low, high]: Domain, finestStep: number): number {
   return Math.max(1, Math.min(count, Math.round((high - low) / finestStep)));
@@ -130,24 +126,25 @@ function numberRules(measure: Measure, language: Language): TickRules {
 
 /** The part of a date that changes from tick to tick, and the precision of the rest. */
 const datePartsFor = memoize((locale: string) => {
-  const part = (options: Intl.DateTimeFormatOptions, rest?: number) => ({
+  const part = (options: Intl.DateTimeFormatOptions, rest?: Period) => ({
     format: gregorianDateFormat(locale, options),
     rest,
   });
   return {
     year: part({ year: 'numeric' }),
-    month: part({ month: 'short' }, DATE_PRECISIONS.year),
-    day: part({ month: 'short', day: 'numeric' }, DATE_PRECISIONS.year),
-    hour: part({ hour: 'numeric' }, DATE_PRECISIONS.day),
-    minute: part({ hour: 'numeric', minute: '2-digit' }, DATE_PRECISIONS.day),
+    month: part({ month: 'short' }, 'year'),
+    day: part({ month: 'short', day: 'numeric' }, 'year'),
+    hour: part({ hour: 'numeric' }, 'day'),
+    minute: part({ hour: 'numeric', minute: '2-digit' }, 'day'),
   };
 });
 
 function dateTicks(values: number[], locale: string): Tick[] {
-  const coarsest = Object.values(DATE_PRECISIONS).find((precision) =>
-    values.every((value) => truncateWallTime(value, precision) === value),
+  const parts = datePartsFor(locale);
+  const coarsest = (Object.keys(parts) as (keyof typeof parts)[]).find((period) =>
+    values.every((value) => truncateWallTime(value, period) === value),
   );
-  const { format, rest } = datePartsFor(locale)[granularityOf(coarsest ?? DATE_PRECISIONS.minute)];
+  const { format, rest } = parts[coarsest ?? 'minute'];
   const rests = rest === undefined ? [] : values.map((value) => formatterFor(locale).date(value, rest));
   return values.map((value, i) => ({
     value,
@@ -156,13 +153,9 @@ function dateTicks(values: number[], locale: string): Tick[] {
 }
 
 function dateRules({ column }: Measure, { locale }: Language): TickRules {
-  const { precision } = column.slot;
-  const period = PERIOD_MS[granularityOf(precision)];
+  const { usualLength: period, shift } = PERIODS[periodOf(column.grain)];
   return {
-    around: (value) => [
-      truncateWallTime(value - 1, precision),
-      truncateWallTime(value + 1.5 * period, precision),
-    ],
+    around: (value) => [shift(value, -1), shift(value, 1)],
     round: (domain, count) =>
       scaleUtc()
         .domain(domain)

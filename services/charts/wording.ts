@@ -1,4 +1,4 @@
-import { granularityOf } from '@rowlark/core';
+import { periodOf } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import {
   aggregateLabel,
@@ -61,7 +61,7 @@ export function titleOf(measures: readonly Measure[], by: Column | null | undefi
   const isByPeriod = by.family === 'date' && measures[0]?.aggregation !== null;
   return t('chart.title.by', {
     subject,
-    by: isByPeriod ? t(`chart.periods.${granularityOf(by.slot.precision)}`) : by.property.name,
+    by: isByPeriod ? t(`chart.periods.${periodOf(by.grain)}`) : by.property.name,
   });
 }
 

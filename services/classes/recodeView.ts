@@ -27,7 +27,8 @@ function recodeFilter(filter: Filter, { from, to, counterpartOf }: Recoding): Fi
   const { op, operand } = filter;
   const { family, operators, write } = rulesOf(to);
   if (!operators.includes(op) || holdsDates(from) || holdsDates(to)) return [];
-  if (OPERATORS[op].isTextual) return family === 'text' && rulesOf(from).family === 'text' ? [filter] : [];
+  if (OPERATORS[op].takes === 'text')
+    return family === 'text' && rulesOf(from).family === 'text' ? [filter] : [];
   const keepsOrder = holdsNumbers(from) && holdsNumbers(to);
   if ((op === 'gt' || op === 'lt') && !keepsOrder) return [];
   const before = parseValue(from, operand, NEUTRAL_NOTATION) ?? null;

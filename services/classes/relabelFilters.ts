@@ -14,7 +14,7 @@ function relabelOperand({ op, operand }: Filter, property: PropertyDesign): stri
   // A condition on a label that was cleared stays, or the view would begin to show other objects.
   const renames = (property.relabels ?? []).flatMap(([from, to]) => (to === null ? [] : { from, to }));
   const hasParts = rulesOf(property).partsOf !== undefined;
-  const ignoresCase = hasParts || OPERATORS[op].isTextual;
+  const ignoresCase = hasParts || OPERATORS[op].takes === 'text';
   const rename = (label: string): string => {
     const exact = renames.find(({ from }) => from === label);
     const alike = ignoresCase ? renames.find(({ from }) => nameKey(from) === nameKey(label)) : undefined;

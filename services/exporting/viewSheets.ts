@@ -13,7 +13,7 @@ import {
   aggregateLabel,
   filledColumns,
   groupLabel,
-  mapSlots,
+  withoutFilters,
   type Column,
   type Columns,
   type Group,
@@ -25,8 +25,7 @@ import { objectSheet } from './objectSheet';
 
 /** The same groups and order, with no filter or search. */
 export function unfiltered(query: ViewQuery): ViewQuery {
-  const slots = mapSlots(query.view.slots, (slot) => ({ ...slot, filters: [] }));
-  return { ...query, view: { ...query.view, slots }, search: '' };
+  return { ...query, view: withoutFilters(query.view), search: '' };
 }
 
 /** An object that is in several groups stands where it comes first. */
@@ -39,7 +38,7 @@ export function objectsInOrder({ groups, total }: ViewResult): DataObject[] {
 export function roundingColumns(columns: Columns): Column[] {
   const finestLast = filledColumns(columns)
     .filter(({ property }) => holdsFractions(property))
-    .sort((a, b) => a.slot.precision - b.slot.precision);
+    .sort((a, b) => (a.decimals ?? 0) - (b.decimals ?? 0));
   return [...new Map(finestLast.map((column) => [column.property, column])).values()];
 }
 
@@ -72,7 +71,7 @@ function groupColumn(columns: Columns, t: TFunction): SheetColumn<Group> {
 }
 
 function aggregateColumn(column: Column, t: TFunction): SheetColumn<Group> | [] {
-  const { aggregation } = column.slot;
+  const { aggregation } = column;
   if (!aggregation) return [];
   const name = aggregateLabel(column, aggregation, t);
   const aggregated = aggregateTypeOf(column.property, aggregation);

@@ -16,7 +16,7 @@ import type { Offer } from './recipes';
 export function resultText(type: ValueType, value: Key, formatter: Formatter): string {
   if (typeof value === 'string') return shortened(formatter.value(type, value));
   const { keysAt, usualPrecision } = rulesOf(type);
-  const rounded = keysAt(usualPrecision ?? DEFAULT_PRECISION, formatter).keyOf(value);
+  const rounded = keysAt({ precision: usualPrecision ?? DEFAULT_PRECISION }, formatter).keyOf(value);
   return formatter.value(type, rounded || Number(value.toPrecision(2)));
 }
 

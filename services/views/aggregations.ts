@@ -1,5 +1,5 @@
 import { readerOf, roundDecimal, roundSum, type Aggregation } from '@rowlark/core';
-import type { Column } from './columns';
+import { isKeyed, type ValueColumn } from './columns';
 import type { Row } from './rows';
 
 /** Each is given at least one value. */
@@ -25,13 +25,16 @@ function greater(a: number, b: number): number {
 }
 
 /** The stored values that are not null. They pass for numbers, since other types are only ever counted. */
-export function storedValues(rows: readonly Row[], { index, property, blankKey }: Column): number[] {
+export function storedValues(rows: readonly Row[], column: ValueColumn): number[] {
+  const { property, blankKey } = column;
+  const index = isKeyed(column) ? column.index : undefined;
   const values: number[] = [];
   const read = readerOf(property);
   for (let i = 0; i < rows.length; i++) {
     const row = rows[i] as Row;
     // A key is much quicker to reach than the value that it was made from.
-    const value = (row.isRounded ? read(row.object) : row.keys[index]) ?? blankKey ?? null;
+    const value =
+      (row.isRounded || index === undefined ? read(row.object) : row.keys[index]) ?? blankKey ?? null;
     if (value !== null) values.push(value as number);
   }
   return values;
@@ -39,7 +42,7 @@ export function storedValues(rows: readonly Row[], { index, property, blankKey }
 
 export function aggregateValues(
   values: readonly number[],
-  column: Column,
+  column: ValueColumn,
   aggregation: Aggregation,
 ): number | null {
   if (values.length === 0) return aggregation === 'count' ? 0 : null;
@@ -47,9 +50,13 @@ export function aggregateValues(
 }
 
 /**
- * Aggregates the stored values that are not null, and rounds once to the slot's precision. With no values the
+ * Aggregates the stored values that are not null, and rounds once to the column's precision. With no values the
  * count is 0 and every other aggregate is null.
  */
-export function aggregate(rows: readonly Row[], column: Column, aggregation: Aggregation): number | null {
+export function aggregate(
+  rows: readonly Row[],
+  column: ValueColumn,
+  aggregation: Aggregation,
+): number | null {
   return aggregateValues(storedValues(rows, column), column, aggregation);
 }

@@ -6,6 +6,7 @@ import {
   isComparable,
   isMediaKind,
   linkedClassIdOf,
+  periodOf,
   toWallTime,
   truncateWallTime,
   VIEW_DEFAULTS,
@@ -53,8 +54,8 @@ function fittingPeriod({ id }: PropertyShape, rows: readonly Values[]): number {
   const { day, month, year } = DATE_PRECISIONS;
   const times = rows.flatMap((row) => row[id] ?? []).map(toWallTime);
   const countAt = (precision: number): number =>
-    new Set(times.map((time) => truncateWallTime(time, precision))).size;
-  const hasClockTimes = times.some((time) => time !== truncateWallTime(time, day));
+    new Set(times.map((time) => truncateWallTime(time, periodOf({ precision })))).size;
+  const hasClockTimes = times.some((time) => time !== truncateWallTime(time, 'day'));
   if (hasClockTimes && countAt(day) <= MAX_PERIODS) return day;
   return countAt(month) <= MAX_PERIODS ? month : year;
 }

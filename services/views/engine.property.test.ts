@@ -1,4 +1,4 @@
-import { filterSchema, rulesOf } from '@rowlark/core';
+import { NAMED_PERIODS, OPERATOR_NAMES, PERIODS, rulesOf } from '@rowlark/core';
 import fc from 'fast-check';
 import { plainView } from '../../test/support/plainView';
 import { inTimeZone } from '../../test/support/timeZone';
@@ -38,34 +38,62 @@ const VALUES = { string: text, text, integer, double, date };
 
 const row = fc.tuple(...Object.values(TYPES).map((type) => fc.option(VALUES[type])));
 
-function filtersOf(type) {
-  const operand = type === 'integer' ? fc.oneof(integer, double) : VALUES[type];
-  const filter = fc.record({
-    op: fc.constantFrom(...filterSchema.shape.op.options),
-    operand: operand.map(String),
-  });
-  return fc.oneof(
-    { weight: 3, arbitrary: fc.constant([]) },
-    fc.array(filter, { minLength: 1, maxLength: 2 }),
-  );
-}
-
-const layout = fc.array(
-  fc.record({
-    propertyId: fc.option(fc.constantFrom(...Object.keys(TYPES))),
-    sort: fc.constantFrom('asc', 'desc'),
-    precision: fc.nat(6),
-  }),
-  { minLength: 5, maxLength: 5 },
+const span = fc.oneof(
+  fc.constantFrom('today', 'yesterday', 'tomorrow'),
+  fc
+    .tuple(fc.constantFrom('last', 'this', 'next'), fc.constantFrom('week', 'month', 'quarter', 'year'))
+    .map((words) => words.join(' ')),
+  fc
+    .tuple(fc.constantFrom('last', 'next'), fc.constantFrom(1, 2, 9, 28, 60))
+    .map(([side, days]) => `${side} ${days} days`),
 );
 
-// Keywords that no month name holds, since the plain version knows only the ISO form of a date.
+function filterOf(type) {
+  const value = (type === 'integer' ? fc.oneof(integer, double) : VALUES[type]).map(String);
+  const operand = fc.tuple(value, fc.constantFrom('', '', ' ')).map((parts) => parts.join(''));
+  const operands = fc.array(fc.oneof({ weight: 3, arbitrary: value }, fc.constant('')), {
+    minLength: 1,
+    maxLength: 4,
+  });
+  const ops = OPERATOR_NAMES.filter((op) => op !== 'within');
+  const compared = fc.record({ op: fc.constantFrom(...ops), operand, operands });
+  return type === 'date'
+    ? fc.oneof(compared, fc.record({ op: fc.constant('within'), operand: span }))
+    : compared;
+}
+
+const someOf = (item) =>
+  fc.oneof({ weight: 2, arbitrary: fc.constant([]) }, fc.array(item, { minLength: 1, maxLength: 2 }));
+const withFields = (item, fields) =>
+  fc.tuple(item, fc.record(fields)).map((parts) => Object.assign({}, ...parts));
+
+const sort = fc.constantFrom('asc', 'desc');
+const anyProperty = fc.option(fc.constantFrom(...Object.keys(TYPES)));
+const grain = fc.oneof(
+  fc.record({ precision: fc.nat(6), period: fc.constantFrom(undefined, ...NAMED_PERIODS) }),
+  fc.constantFrom(...NAMED_PERIODS.map((period) => PERIODS[period].grain)),
+);
+
+const ownFilter = fc.oneof(
+  ...Object.entries(TYPES).map(([propertyId, type]) =>
+    withFields(filterOf(type), { propertyId: fc.constant(propertyId) }).chain((filter) =>
+      fc.oneof(
+        fc.constant(filter),
+        grain.map((kept) => ({ ...filter, ...kept })),
+      ),
+    ),
+  ),
+);
+
+const layout = fc.array(withFields(grain, { propertyId: anyProperty, sort }), { minLength: 5, maxLength: 5 });
+
+// Keywords that no shown date holds, since the plain version knows only the ISO form of a date.
 const search = fc.constantFrom(
   '',
   '',
-  'k',
-  'k z',
-  'k zo',
+  'z',
+  'z rk',
+  'z ok',
   'book',
   'BOOK 1',
   'book 10',
@@ -80,11 +108,16 @@ const search = fc.constantFrom(
 const change = fc.oneof(
   fc.record({ search }),
   fc.record({ layout }),
+  fc.record({ now: date.map(Date.parse) }),
+  fc.record({ filters: someOf(ownFilter) }),
+  fc.record({ rowOrder: fc.option(fc.record({ propertyId: anyProperty, sort })) }),
+  fc.record({ groupOrder: fc.option(fc.record({ slot: fc.option(fc.integer({ min: 1, max: 4 })), sort })) }),
   fc.record({ position: fc.nat(), row: fc.option(row) }),
   ...Object.entries(TYPES).map(([propertyId, type]) =>
     fc.record({
       propertyId: fc.constant(propertyId),
-      filters: filtersOf(type),
+      filters: someOf(filterOf(type)),
+      highlights: someOf(withFields(filterOf(type), { color: fc.constantFrom('#DC2626', '#047857') })),
       aggregation: fc.constantFrom(...rulesOf({ type }).aggregations),
     }),
   ),
@@ -107,14 +140,23 @@ test.each(['UTC', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe', '
     const agrees = fc.property(
       fc.array(row, { maxLength: 25, size: 'max' }),
       layout,
-      fc.array(change, { minLength: 12, maxLength: 12 }),
-      (rows, firstLayout, changes) => {
-        const engine = createViewEngine('en-US');
-        let state = { ...tableOf(TYPES, rows), layout: firstLayout, settings: {}, search: '' };
+      fc.array(change, { minLength: 16, maxLength: 16 }),
+      fc.constantFrom(0, 1, 6),
+      (rows, firstLayout, changes, firstWeekday) => {
+        const engine = createViewEngine('en-US', firstWeekday);
+        let state = {
+          ...tableOf(TYPES, rows),
+          layout: firstLayout,
+          settings: {},
+          search: '',
+          now: Date.parse('2024-03-10'),
+        };
         for (const next of changes) {
           state = applyChange(state, next);
-          const view = viewOf(state.layout.map((slot) => ({ ...slot, ...state.settings[slot.propertyId] })));
-          const { groups, total, columns } = engine.run({ ...state, view });
+          const { filters, rowOrder, groupOrder } = state;
+          const slots = state.layout.map((slot) => ({ ...slot, ...state.settings[slot.propertyId] }));
+          const view = viewOf(slots, { filters, rowOrder, groupOrder });
+          const { groups, total, columns, highlightOf } = engine.run({ ...state, view });
           expect({
             total: total.aggregates.slice(1),
             groups: groups.map((group) => ({
@@ -122,7 +164,10 @@ test.each(['UTC', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe', '
               ids: group.rows.map(({ object }) => object.id),
               aggregates: group.aggregates.slice(1),
             })),
-          }).toEqual(plainView({ ...state, slots: view.slots, timeZone }));
+            highlights: Object.fromEntries(
+              total.members.map((row) => [row.object.id, columns.map((column) => highlightOf(row, column))]),
+            ),
+          }).toEqual(plainView({ ...state, view, timeZone, firstWeekday }));
         }
       },
     );

@@ -1,28 +1,21 @@
-import {
-  isCalculated,
-  isComparable,
-  memoize,
-  type DataObject,
-  type Property,
-  type ViewSetting,
-} from '@rowlark/core';
+import { isCalculated, isComparable, memoize, type DataObject, type Property } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
 import { asPart, runFor, type Steps } from '../steps';
-import { createColumns, filledColumns, type Columns } from './columns';
-import { createRowFilter, readConditions, type Condition } from './filters';
-import { formatterFor } from './formatter';
-import { Total, uniteRows, type Group } from './group';
+import { filledColumns, type Columns } from './columns';
+import { createRowFilter } from './filters';
+import { formatterFor, type Formatter } from './formatter';
+import { orderGroups, Total, uniteRows, type Group } from './group';
+import { createPlanner, type PlannedView, type ViewPlan } from './plan';
 import { RowIndex } from './rowIndex';
-import type { Row } from './rows';
+import { type Row, type RowOrder } from './rows';
 import { createObjectTextReader, createRowSearch, createSlotTextReader } from './search';
-import type { Slots } from './slots';
 
 export interface ViewQuery {
   /** The class's live properties. The list is the same one for as long as none of them changes. */
   properties: readonly Property[];
   /** Never changed in place. An object that is unchanged since the last run is the same object. */
   objects: readonly DataObject[];
-  view: Pick<ViewSetting, 'index' | 'slots'>;
+  view: PlannedView;
   search?: string;
   /** Lets the search match in properties that are in no slot. */
   searchesAllProperties?: boolean;
@@ -30,9 +23,7 @@ export interface ViewQuery {
   now?: number;
 }
 
-export interface ViewResult {
-  columns: Columns;
-  conditions: readonly Condition[];
+export interface ViewResult extends ViewPlan {
   /** In the view's order. None is empty. */
   groups: readonly Group[];
   /** Everything that matches. */
@@ -53,47 +44,51 @@ type Found = Pick<ViewResult, 'groups' | 'matchesElsewhere'>;
 
 const NOTHING_FOUND: Found = { groups: [], matchesElsewhere: 0 };
 
-function layoutOf(columns: Columns): string {
-  return filledColumns(columns)
-    .map(({ index, property, slot }) => [index, property.id, slot.precision, slot.sort])
-    .join(';');
+/** Equal for two plans that can share their rows. */
+function rowShapeOf({ keyed, order }: Pick<ViewPlan, 'keyed' | 'order'>): string {
+  const columns = filledColumns(keyed).map(({ index, property, grain, sort }) => [
+    index,
+    property.id,
+    grain,
+    sort,
+  ]);
+  return JSON.stringify([columns, order.columns.map(({ index }) => index), order.creation]);
 }
 
-/** Runs the views of one class. Keep it between runs in one time zone: each redoes only what its query has changed. */
-export function createViewEngine(locale: string): ViewEngine {
-  const formatter = formatterFor(locale);
+type PlanQuery = Omit<ViewQuery, 'view' | 'now'>;
+
+function createPlanRunner(
+  formatter: Formatter,
+): (plan: ViewPlan, query: PlanQuery, patienceMs: number) => ViewResult {
   const objectTextFor = memoizeOne((properties: readonly Property[]) =>
     createObjectTextReader(properties.filter(isComparable), formatter),
   );
-  const indexOfView = memoize((_viewIndex: number) =>
+  const indexOfPlan = memoize((_planId: number) =>
     memoizeOne(
-      (properties: readonly Property[], columns: Columns) =>
-        new RowIndex(columns, properties.some(isCalculated)),
-      ([properties, columns], last) => properties === last[0] && layoutOf(columns) === layoutOf(last[1]),
+      (properties: readonly Property[], { keyed, order }: Pick<ViewPlan, 'keyed' | 'order'>) =>
+        new RowIndex(keyed, order, properties.some(isCalculated)),
+      ([properties, plan], last) => properties === last[0] && rowShapeOf(plan) === rowShapeOf(last[1]),
     ),
   );
 
-  const open = memoizeOne((viewIndex: number, slots: Slots, properties: readonly Property[]) => {
-    const columns = createColumns(slots, properties, formatter);
-    const searchable = properties.filter(isComparable);
-    const isAllShown = searchable.every(({ id }) => slots.some(({ propertyId }) => propertyId === id));
-    return {
-      columns,
-      index: indexOfView(viewIndex)(properties, columns),
-      slotText: createSlotTextReader(columns),
-      objectText: isAllShown ? () => '' : objectTextFor(properties),
-      aggregations: slots.map(({ aggregation }) => aggregation).join(),
-    };
-  });
+  const open = memoizeOne(
+    (id: number, columns: Columns, keyed: Columns, order: RowOrder, properties: readonly Property[]) => {
+      const searchable = properties.filter(isComparable);
+      const isAllShown = searchable.every((one) => columns.some((column) => column?.property === one));
+      return {
+        index: indexOfPlan(id)(properties, { keyed, order }),
+        slotText: createSlotTextReader(columns),
+        objectText: isAllShown ? () => '' : objectTextFor(properties),
+        aggregations: columns.map((column) => column?.aggregation).join(),
+      };
+    },
+  );
 
   let last: (Found & Pick<ViewQuery, 'objects'> & { columns: Columns }) | undefined;
 
-  function run(
-    { properties, objects, view, search = '', searchesAllProperties, now }: ViewQuery,
-    patienceMs = Infinity,
-  ): ViewResult {
-    const { columns, index, slotText, objectText, aggregations } = open(view.index, view.slots, properties);
-    const conditions = readConditions(columns, now ?? Date.now());
+  return (plan, { properties, objects, search = '', searchesAllProperties }, patienceMs) => {
+    const { id, columns, keyed, order, conditions } = plan;
+    const { index, slotText, objectText, aggregations } = open(id, columns, keyed, order, properties);
     const filter = createRowFilter(conditions);
     const rowSearch = createRowSearch(search, slotText, objectText);
 
@@ -111,7 +106,10 @@ export function createViewEngine(locale: string): ViewEngine {
         if (elsewhere.length > 0) foundElsewhere.push(elsewhere);
         if (members.length > 0) groups.push(bucket.groupOf(members, columns, aggregations));
       }
-      return { groups, matchesElsewhere: uniteRows(foundElsewhere, columns).length };
+      return {
+        groups: orderGroups(groups, plan),
+        matchesElsewhere: uniteRows(foundElsewhere, columns).length,
+      };
     }
 
     const steps = find();
@@ -128,15 +126,23 @@ export function createViewEngine(locale: string): ViewEngine {
       }
     }
     return {
-      columns,
-      conditions,
+      ...plan,
       groups,
       total,
       matchesElsewhere,
       prepareSearch,
       unfinishedSearch: found ? undefined : steps,
     };
-  }
+  };
+}
 
-  return { run };
+/** Runs the views of one class. Keep it between runs in one time zone: each redoes only what its query has changed. */
+export function createViewEngine(locale: string, firstWeekday?: number): ViewEngine {
+  const formatter = formatterFor(locale, firstWeekday);
+  const planOf = createPlanner(formatter);
+  const runPlan = createPlanRunner(formatter);
+  return {
+    run: (query, patienceMs = Infinity) =>
+      runPlan(planOf(query.view, query.properties, query.now ?? Date.now()), query, patienceMs),
+  };
 }

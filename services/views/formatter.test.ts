@@ -1,3 +1,4 @@
+import { periodOf } from '@rowlark/core';
 import fc from 'fast-check';
 import { inTimeZone } from '../../test/support/timeZone';
 import { formatterFor } from './formatter';
@@ -17,7 +18,9 @@ test.each(['en-US', 'de-DE', 'fr-FR', 'es-ES', 'en-IN', 'de-CH', 'sv-SE'])(
 
 test('a date shows as much as its precision holds', () => {
   const time = Date.parse('2024-03-14T09:41:30Z');
-  expect([0, 1, 2, 3, 4, 6].map((precision) => formatterFor('en-GB').date(time, precision))).toEqual([
+  expect(
+    [0, 1, 2, 3, 4, 6].map((precision) => formatterFor('en-GB').date(time, periodOf({ precision }))),
+  ).toEqual([
     '2024',
     'Mar 2024',
     '14 Mar 2024',

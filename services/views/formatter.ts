@@ -1,18 +1,18 @@
 import {
-  DATE_PRECISIONS,
-  granularityOf,
   gregorianDateFormat,
   memoize,
+  MONDAY,
   plainNumber,
   plainWallTime,
   rulesOf,
   truncateWallTime,
   type LocaleFormats,
+  type Period,
   type Value,
   type ValueType,
   type WallTime,
 } from '@rowlark/core';
-import { valueWords } from '../../locales/en';
+import { periodWords, valueWords } from '../../locales/en';
 
 /** Shows and orders values as one locale does. */
 export interface Formatter extends LocaleFormats {
@@ -53,35 +53,48 @@ function createNumberFormat(locale: string, style?: Intl.NumberFormatOptions): F
 function createDateFormat(locale: string): Formatter['date'] {
   const format = (options: Intl.DateTimeFormatOptions): ((time: WallTime) => string) =>
     memoize(gregorianDateFormat(locale, options));
-  const formats = {
-    year: format({ year: 'numeric' }),
+  const year = format({ year: 'numeric' });
+  const day = format({ year: 'numeric', month: 'short', day: 'numeric' });
+  const clock = format(CLOCK);
+  const dayAndClock = (time: WallTime): string => {
+    const midnight = truncateWallTime(time, 'day');
+    return `${day(midnight)}, ${clock(time - midnight)}`;
+  };
+  const formats: Record<Period, (start: WallTime) => string> = {
+    year,
+    quarter: (start) => periodWords.quarter(new Date(start).getUTCMonth() / 3 + 1, year(start)),
     month: format({ year: 'numeric', month: 'short' }),
-    day: format({ year: 'numeric', month: 'short', day: 'numeric' }),
-    clock: format(CLOCK),
+    week: (start) => periodWords.week(day(start)),
+    day,
+    hour: dayAndClock,
+    minute: dayAndClock,
   };
-  return (time, precision) => {
-    if (time < GREGORIAN_SINCE) return plainWallTime(truncateWallTime(time, precision), precision);
-    const granularity = granularityOf(precision);
-    const start = truncateWallTime(time, precision);
-    if (granularity !== 'hour' && granularity !== 'minute') return formats[granularity](start);
-    const day = truncateWallTime(time, DATE_PRECISIONS.day);
-    return `${formats.day(day)}, ${formats.clock(start - day)}`;
-  };
+  return (start, period) => (start < GREGORIAN_SINCE ? plainWallTime(start, period) : formats[period](start));
 }
 
-export const formatterFor = memoize((locale: string): Formatter => {
+const formattersIn = memoize((locale: string) => {
   const amountIn = memoize((currency: string) => createNumberFormat(locale, { style: 'currency', currency }));
-  const formats: LocaleFormats = {
+  const showPeriod = createDateFormat(locale);
+  const shared: Omit<Formatter, 'firstWeekday' | 'date' | 'value'> = {
     number: createNumberFormat(locale),
     money: (amount, currency, minDecimals) => amountIn(currency)(amount, minDecimals),
     percent: createNumberFormat(locale, { style: 'percent' }),
-    date: createDateFormat(locale),
+    time: gregorianDateFormat(locale, CLOCK),
     compareText: new Intl.Collator(locale, { numeric: true }).compare,
     words: valueWords,
   };
-  return {
-    ...formats,
-    time: gregorianDateFormat(locale, CLOCK),
-    value: (property, value) => (value === null ? '' : rulesOf(property).show(value, formats)),
-  };
+  return memoize((firstWeekday: number) => {
+    const formatter: Formatter = {
+      ...shared,
+      firstWeekday,
+      date: (time, period) => showPeriod(truncateWallTime(time, period, firstWeekday), period),
+      value: (property, value) => (value === null ? '' : rulesOf(property).show(value, formatter)),
+    };
+    return formatter;
+  });
 });
+
+/** A phone's first weekday is a setting beside its locale. It matters only to weeks. */
+export function formatterFor(locale: string, firstWeekday = MONDAY): Formatter {
+  return formattersIn(locale)(firstWeekday);
+}

@@ -1,7 +1,8 @@
 import { concatenate, rulesOf, type Key } from '@rowlark/core';
 import { aggregateValues, storedValues } from './aggregations';
 import type { Column, Columns } from './columns';
-import type { Row } from './rows';
+import type { ViewPlan } from './plan';
+import { signOf, type Row } from './rows';
 
 /** Some rows and their aggregates, which are worked out when first read. */
 export abstract class Summary {
@@ -22,8 +23,8 @@ export abstract class Summary {
   /** One for each slot: null where it has no aggregation, or nothing to aggregate. */
   get aggregates(): readonly (number | null)[] {
     return (this.aggregated ??= this.columns.map((column) =>
-      column?.slot.aggregation && column.index > 0
-        ? aggregateValues(this.valuesOf(column), column, column.slot.aggregation)
+      column?.aggregation && column.index > 0
+        ? aggregateValues(this.valuesOf(column), column, column.aggregation)
         : null,
     ));
   }
@@ -51,6 +52,16 @@ export class Group extends Summary {
   get rows(): readonly Row[] {
     return (this.sorted ??= this.sorter.sort(this.members));
   }
+}
+
+/** Groups that tie stay in the order of their values. Those without an aggregate, and the blank one, come last. */
+export function orderGroups(groups: Group[], { groupOrder }: Pick<ViewPlan, 'groupOrder'>): Group[] {
+  if (!groupOrder) return groups;
+  const { column, sort } = groupOrder;
+  const sizeOf = (group: Group): number | null =>
+    column ? (group.aggregates[column.index] ?? null) : group.count;
+  const rankOf = (group: Group): number => (group.key === null ? 2 : Number(sizeOf(group) === null));
+  return groups.sort((a, b) => rankOf(a) - rankOf(b) || signOf(sort) * ((sizeOf(a) ?? 0) - (sizeOf(b) ?? 0)));
 }
 
 function groupsMayOverlap([grouping]: Columns): boolean {

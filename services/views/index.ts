@@ -1,13 +1,31 @@
 export { aggregate } from './aggregations';
-export { createColumns, filledColumns, type Column, type Columns } from './columns';
+export {
+  createColumns,
+  createValueColumn,
+  filledColumns,
+  type Column,
+  type Columns,
+  type ValueColumn,
+} from './columns';
+export { columnToCompare, isApplied, readCondition, type Condition } from './conditions';
 export { adaptViews, defaultViews, viewsOf, type NewView } from './defaultViews';
 export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } from './engine';
 export { figureOf, shortened, spoken, type Figure } from './figures';
-export { OPERATORS, readConditions, type Condition } from './filters';
+export {
+  addFilter,
+  changeFilter,
+  mapConditions,
+  releasedFilters,
+  withoutFilters,
+  type FilterPlace,
+} from './filterEdits';
+export { foldForSearch } from './folding';
 export { formatterFor, type Formatter } from './formatter';
 export type { Group, Summary } from './group';
 export {
   aggregateLabel,
+  conditionLabel,
+  filterLabels,
   formatAggregate,
   groupLabel,
   matchLabel,
@@ -15,6 +33,7 @@ export {
   viewLabel,
   wordedFor,
 } from './labels';
-export { rowComparison, type Row } from './rows';
-export { foldForSearch } from './search';
-export { assignSlot, changeSlot, editSlot, mapSlots, type Slots } from './slots';
+export { OPERATORS } from './operators';
+export type { FilterCondition, PlannedView } from './plan';
+export { rowComparison, type Row, type RowOrder } from './rows';
+export { assignSlot, changeSlot, editSlot, fittingPrecision, mapSlots, type Slots } from './slots';

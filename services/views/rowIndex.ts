@@ -2,12 +2,13 @@ import { groupBy, memoize, rulesOf, type DataObject, type Key } from '@rowlark/c
 import { Bucket } from './bucket';
 import type { Columns } from './columns';
 import {
+  columnComparison,
   createRows,
   mergeSorted,
   rowComparison,
-  slotComparison,
   type Comparison,
   type Row,
+  type RowOrder,
   type SlotResults,
 } from './rows';
 
@@ -70,11 +71,12 @@ export class RowIndex {
 
   constructor(
     private readonly columns: Columns,
+    order: RowOrder,
     /** Whether search reads calculated properties, which may change in any object. */
     private readonly hasFormulas: boolean,
   ) {
-    const compareGroups = columns[0] ? slotComparison(columns[0], byExactGroupKey) : byExactGroupKey;
-    this.compareRows = rowComparison(columns);
+    const compareGroups = columns[0] ? columnComparison(columns[0], byExactGroupKey) : byExactGroupKey;
+    this.compareRows = rowComparison(order);
     this.compareBuckets = (a, b) => compareGroups({ keys: [a.key] }, { keys: [b.key] });
   }
 

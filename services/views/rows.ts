@@ -1,9 +1,9 @@
-import { byCreation, type DataObject, type Key, type Results } from '@rowlark/core';
+import { byCreation, type DataObject, type Direction, type Key, type Results } from '@rowlark/core';
 import { filledColumns, type Column, type Columns } from './columns';
 
 export interface Row {
   readonly object: DataObject;
-  /** One for each slot. */
+  /** One for each of its plan's keyed columns. */
   readonly keys: readonly (Key | null)[];
   /** Whether any of its numbers differs from the stored one. */
   readonly isRounded: boolean;
@@ -25,9 +25,10 @@ export function createRows(objects: readonly DataObject[], columns: Columns, res
     keyOf,
     blankKey,
   }));
+  const blanks = columns.map(() => null);
   return objects.map((object) => {
     const { values } = object;
-    const keys: (Key | null)[] = [null, null, null, null, null];
+    const keys: (Key | null)[] = blanks.slice();
     let isRounded = false;
     for (let i = 0, column = filled[0]; column; column = filled[++i]) {
       const value = (column.calculate ? column.calculate(object) : values[column.id]) ?? column.blankKey;
@@ -39,12 +40,16 @@ export function createRows(objects: readonly DataObject[], columns: Columns, res
   });
 }
 
-/** By one slot in its direction, with nulls last either way. */
-export function slotComparison<T extends Pick<Row, 'keys'>>(
-  { index, slot, compare }: Column,
+export function signOf(direction: Direction): number {
+  return direction === 'asc' ? 1 : -1;
+}
+
+/** By one column in its direction, with nulls last either way. */
+export function columnComparison<T extends Pick<Row, 'keys'>>(
+  { index, sort, compare }: Column,
   breakTie: Comparison<T>,
 ): Comparison<T> {
-  const direction = slot.sort === 'asc' ? 1 : -1;
+  const direction = signOf(sort);
   return (rowA, rowB) => {
     const a = rowA.keys[index] ?? null;
     const b = rowB.keys[index] ?? null;
@@ -54,11 +59,17 @@ export function slotComparison<T extends Pick<Row, 'keys'>>(
   };
 }
 
-/** By slots 1 to 4, then by creation. */
-export function rowComparison(columns: Columns): Comparison<Row> {
-  return filledColumns(columns.slice(1)).reduceRight<Comparison<Row>>(
-    (breakTie, column) => slotComparison(column, breakTie),
-    (a, b) => byCreation(a.object, b.object),
+/** By each column in turn, then by creation. */
+export interface RowOrder {
+  columns: readonly Column[];
+  creation: Direction;
+}
+
+export function rowComparison({ columns, creation }: RowOrder): Comparison<Row> {
+  const direction = signOf(creation);
+  return columns.reduceRight<Comparison<Row>>(
+    (breakTie, column) => columnComparison(column, breakTie),
+    (a, b) => direction * byCreation(a.object, b.object),
   );
 }
 

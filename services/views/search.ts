@@ -1,9 +1,9 @@
 import {
-  DATE_PRECISIONS,
   holdsDates,
   isCalculated,
   isCalendarDay,
   memoize,
+  PERIODS,
   propertyValue,
   rulesOf,
   storedProperties,
@@ -13,23 +13,9 @@ import {
 } from '@rowlark/core';
 import type { Steps } from '../steps';
 import { filledColumns, type Columns } from './columns';
-import { foldCase } from './filters';
+import { foldForSearch } from './folding';
 import type { Formatter } from './formatter';
 import type { Row } from './rows';
-
-// Unicode gives no plainer form for these. An iPhone types the curly apostrophe by itself.
-const PLAIN_FORMS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', '’': "'" };
-
-// One character at a time, because on a phone `normalize` is a call to the operating system.
-const foldCharacter = memoize((character: string) => {
-  const folded = foldCase(character.normalize('NFKD').replace(/[\u0300-\u036f]/g, '')).toLowerCase();
-  return PLAIN_FORMS[folded] ?? folded;
-});
-
-/** Search ignores accents as well as case. */
-export function foldForSearch(text: string): string {
-  return text.replace(/[\u00a0-\uffff]/g, foldCharacter).toLowerCase();
-}
 
 // No keyword holds a line break, so none can match across two values.
 function bothForms(plain: string, shown: string): string {
@@ -52,10 +38,10 @@ export function createSlotTextReader(columns: Columns): TextReader {
 function createValueText(property: Property, formatter: Formatter): (value: Key) => string {
   const { keysAt, show } = rulesOf(property);
   if (!holdsDates(property)) {
-    const { plain } = keysAt(0, formatter);
+    const { plain } = keysAt({ precision: 0 }, formatter);
     return (value) => bothForms(plain(value), show(value, formatter));
   }
-  const { plain, keyOf } = keysAt(DATE_PRECISIONS.day, formatter);
+  const { plain, keyOf } = keysAt(PERIODS.day.grain, formatter);
   const dateText = (date: Key): string => bothForms(plain(keyOf(date)), show(date, formatter));
   // Dates are the dearest values to write, and the same days come up again and again.
   const dayText = memoize(dateText);

@@ -27,8 +27,8 @@ export function changeSlot(slots: Slots, index: number, patch: Partial<Slot>): S
 }
 
 /** Whether a slot does nothing but show its property, so that no result changes when another takes its place. */
-export function onlyShows({ filters, aggregation }: Slot): boolean {
-  return filters.length === 0 && aggregation === null;
+export function onlyShows({ filters, highlights, aggregation }: Slot): boolean {
+  return filters.length === 0 && !highlights?.length && aggregation === null;
 }
 
 /**
@@ -50,7 +50,7 @@ export function editSlot(before: Slots, index: number, patch: Partial<Slot>): Sl
 }
 
 /** The precision that shows the data: as many decimals as the numbers have, and minutes for dates with times. */
-function fittingPrecision(property: PropertyShape, rows: readonly Values[]): number {
+export function fittingPrecision(property: PropertyShape, rows: readonly Values[]): number {
   const { usualPrecision, hiddenDecimals = 0 } = rulesOf(property);
   const usual = usualPrecision ?? DEFAULT_PRECISION;
   if (!holdsDates(property) && !holdsFractions(property)) return usual;
@@ -78,7 +78,7 @@ export function raisePrecisions(
   return mapSlots(slots, (slot, index) => {
     const property = properties.find(({ id }) => id === slot.propertyId);
     if (!property || index === 0 || slot.filters.length > 0) return slot;
-    if (slot.precision !== rulesOf(property).usualPrecision) return slot;
+    if (slot.period || slot.precision !== rulesOf(property).usualPrecision) return slot;
     if (holdsDates(property) && displayMode === 'chart') return slot;
     const precision = fittingPrecision(property, rows);
     return precision > slot.precision ? { ...slot, precision } : slot;
@@ -92,8 +92,9 @@ export function assignSlot(
   rows: readonly Values[] = [],
 ): Slot {
   const offered = property ? rulesOf(property).aggregations : [];
+  const { period: _period, highlights: _highlights, ...kept } = slot;
   return {
-    ...slot,
+    ...kept,
     propertyId: property?.id ?? null,
     filters: [],
     precision: property ? fittingPrecision(property, rows) : DEFAULT_PRECISION,

@@ -1,4 +1,11 @@
-import type { DataObject, Property, Slot, Value } from '@rowlark/core';
+import {
+  type DataObject,
+  type Filter,
+  type Property,
+  type Slot,
+  type Value,
+  type ViewSetting,
+} from '@rowlark/core';
 
 // The view rules written as directly as possible, with none of the engine's code: decimals as whole
 // billionths, dates through Intl, and every step done afresh.
@@ -35,57 +42,118 @@ function aggregateOf(values: Value[], { aggregation, precision }: Slot): number 
 interface PlainQuery {
   properties: Property[];
   objects: DataObject[];
-  slots: Slot[];
+  view: ViewSetting;
   search: string;
   timeZone: string;
+  now: number;
+  firstWeekday: number;
 }
 
 export interface PlainResult {
   groups: { value: string | null; ids: string[]; aggregates: readonly (number | null)[] }[];
   total: readonly (number | null)[];
+  /** For each object that matches, the highlight in each slot. */
+  highlights: Record<string, (string | undefined)[]>;
 }
 
-export function plainView({ properties, objects, slots, search, timeZone }: PlainQuery): PlainResult {
-  const clock = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-  const collator = new Intl.Collator('en-US', { numeric: true });
-  const typeOf = (slot: Slot) => properties.find(({ id }) => id === slot.propertyId)?.type;
-  const valueOf = (object: DataObject, slot: Slot) => object.values[slot.propertyId ?? ''] ?? null;
+/** A property, and how finely it is compared. */
+type Reading = Pick<Slot, 'propertyId' | 'period'> & { precision?: number };
 
-  function atPrecision(value: Value, slot: Slot): Value {
-    if (typeof value === 'number') return roundFraction(billionths(value), UNIT, slot.precision);
+const fold = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+const dayAfter = (day: string, days = 1) =>
+  new Date(Date.parse(day) + days * 864e5).toISOString().slice(0, 10);
+
+function weekOf(day: string, firstWeekday: number): string {
+  return new Date(day).getUTCDay() === firstWeekday ? day : weekOf(dayAfter(day, -1), firstWeekday);
+}
+
+/** The name of the period that holds a local time such as `2024-03-14T09:05`. */
+function periodAt(local: string, period: string, firstWeekday: number): string {
+  if (period === 'week') return weekOf(local.slice(0, 10), firstWeekday);
+  if (period === 'quarter') return `${local.slice(0, 4)}-Q${'111222333444'[Number(local.slice(5, 7)) - 1]}`;
+  if (period === 'hour') return `${local.slice(0, 13)}:00`;
+  return local.slice(0, { year: 4, month: 7, day: 10 }[period] ?? 16);
+}
+
+function isWithin(day: string, span: string, today: string, firstWeekday: number): boolean {
+  const [which, unit] = span.split(' ');
+  const daysAhead = (Date.parse(day) - Date.parse(today)) / 864e5;
+  if (!unit) return daysAhead === { yesterday: -1, today: 0, tomorrow: 1 }[which];
+  if (span.endsWith('days'))
+    return which === 'last' ? daysAhead <= 0 && daysAhead > -unit : daysAhead >= 0 && daysAhead <= +unit;
+  const periodOf = (some: string) => periodAt(some, unit, firstWeekday);
+  let inside = today;
+  while (which !== 'this' && periodOf(inside) === periodOf(today))
+    inside = dayAfter(inside, which === 'last' ? -1 : 1);
+  return periodOf(day) === periodOf(inside);
+}
+
+export function plainView({
+  properties,
+  objects,
+  view,
+  search,
+  timeZone,
+  now,
+  firstWeekday,
+}: PlainQuery): PlainResult {
+  const { slots, rowOrder, groupOrder } = view;
+  const clock = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
+  const collator = new Intl.Collator('en-US', { numeric: true });
+  const typeOf = (slot: Reading) => properties.find(({ id }) => id === slot.propertyId)?.type;
+  const valueOf = (object: DataObject, slot: Reading) => object.values[slot.propertyId ?? ''] ?? null;
+  const localTime = (date: string) =>
+    date.length === 10 ? `${date}T00:00:00` : clock.format(new Date(date)).replace(' ', 'T');
+  const today = localTime(new Date(now).toISOString()).slice(0, 10);
+
+  function atPrecision(value: Value, slot: Reading): Value {
+    const { precision, period } = slot;
+    if (typeof value === 'number')
+      return precision === undefined ? value : roundFraction(billionths(value), UNIT, precision);
     if (value === null || typeOf(slot) !== 'date') return value;
-    const local = value.length === 10 ? `${value}T00:00` : clock.format(new Date(value)).replace(' ', 'T');
-    return (
-      [local.slice(0, 4), local.slice(0, 7), local.slice(0, 10), `${local.slice(0, 13)}:00`][
-        slot.precision
-      ] ?? local
-    );
+    if (precision === undefined) return localTime(value);
+    const usual = ['year', 'month', 'day', 'hour'][precision] ?? 'minute';
+    const isNamed = (period === 'week' && usual === 'day') || (period === 'quarter' && usual === 'month');
+    return periodAt(localTime(value), isNamed ? period : usual, firstWeekday);
   }
-  const keyOf = (object: DataObject, slot: Slot) => atPrecision(valueOf(object, slot), slot);
-  const textOf = (key: Value, slot: Slot) =>
-    typeOf(slot) === 'double' ? Number(key).toFixed(slot.precision) : String(key);
+  const keyOf = (object: DataObject, slot: Reading) => atPrecision(valueOf(object, slot), slot);
+  const textOf = (key: Value, slot: Reading) =>
+    typeOf(slot) === 'double' && slot.precision !== undefined
+      ? Number(key).toFixed(slot.precision)
+      : String(key);
   const compare = (a: Value, b: Value) =>
     typeof a === 'number' ? a - Number(b) : collator.compare(String(a), String(b));
 
-  function passes(object: DataObject, slot: Slot): boolean {
+  function passes(object: DataObject, { op, operand, operands = [] }: Filter, given: Reading): boolean {
+    const goesByOperand = typeOf(given) === 'date' && given.precision === undefined;
+    const slot = goesByOperand ? { ...given, precision: operand.includes(':') ? 4 : 2 } : given;
     const key = keyOf(object, slot);
-    return slot.filters.every(({ op, operand }) => {
-      if (operand.trim() === '') return true;
-      if (key === null) return op === 'neq';
-      if (op === 'contains') return textOf(key, slot).toLowerCase().includes(operand.toLowerCase());
-      if (op === 'containedIn') return operand.toLowerCase().includes(textOf(key, slot).toLowerCase());
-      const other = atPrecision(typeof key === 'number' ? Number(operand) : operand.trim(), slot);
-      return {
-        gt: compare(key, other) > 0,
-        lt: compare(key, other) < 0,
-        eq: key === other,
-        neq: key !== other,
-      }[op];
-    });
+    const read = (text: string) =>
+      atPrecision(['integer', 'double'].includes(typeOf(slot)) ? Number(text) : text.trim(), slot);
+    if (op === 'empty' || op === 'notEmpty') return (key === null) === (op === 'empty');
+    if (op === 'anyOf' || op === 'noneOf')
+      return (
+        operands.length === 0 || operands.some((one) => key === (one ? read(one) : null)) === (op === 'anyOf')
+      );
+    if (operand.trim() === '' || (op === 'within' && typeOf(slot) !== 'date')) return true;
+    if (key === null) return op === 'neq';
+    if (op === 'within')
+      return isWithin(localTime(valueOf(object, slot)).slice(0, 10), operand, today, firstWeekday);
+    if (op === 'contains') return fold(textOf(key, slot)).includes(fold(operand.trim()));
+    if (op === 'containedIn') return fold(operand).includes(fold(textOf(key, slot)));
+    const other = read(operand);
+    const order = compare(key, other);
+    return {
+      gt: order > 0,
+      lt: order < 0,
+      gte: order >= 0,
+      lte: order <= 0,
+      eq: key === other,
+      neq: key !== other,
+    }[op];
   }
 
   function matches(object: DataObject): boolean {
-    const fold = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
     const texts = slots.flatMap((slot) =>
       keyOf(object, slot) === null ? [] : fold(textOf(keyOf(object, slot), slot)),
     );
@@ -94,12 +162,12 @@ export function plainView({ properties, objects, slots, search, timeZone }: Plai
       .every((keyword) => keyword === '' || texts.some((text) => text.includes(keyword)));
   }
 
-  function order(a: Value, b: Value, slot: Slot): number {
+  function order(a: Value, b: Value, { sort }: Pick<Slot, 'sort'>): number {
     if (a === null || b === null) return Number(a === null) - Number(b === null);
-    return slot.sort === 'asc' ? compare(a, b) : compare(b, a);
+    return sort === 'asc' ? compare(a, b) : compare(b, a);
   }
 
-  const [groupSlot, ...shownSlots] = slots as [Slot, ...Slot[]];
+  const [groupSlot, ...shownSlots] = slots;
   const aggregatesOf = (rows: DataObject[]) =>
     shownSlots.map((slot) =>
       aggregateOf(
@@ -108,20 +176,42 @@ export function plainView({ properties, objects, slots, search, timeZone }: Plai
       ),
     );
   const rows = objects
-    .filter((object) => slots.every((slot) => passes(object, slot)) && matches(object))
-    .sort((a, b) => shownSlots.map((slot) => order(keyOf(a, slot), keyOf(b, slot), slot)).find(Boolean) ?? 0);
-  const groupKeys = [...new Set(rows.map((row) => keyOf(row, groupSlot)))]
+    .filter((object) => slots.every((slot) => slot.filters.every((filter) => passes(object, filter, slot))))
+    .filter((object) => (view.filters ?? []).every((filter) => passes(object, filter, filter)))
+    .filter(matches);
+  const sortedBy = rowOrder ? [rowOrder, ...shownSlots] : shownSlots;
+  if (rowOrder?.propertyId !== null)
+    rows.sort(
+      (a, b) => sortedBy.map((slot) => order(keyOf(a, slot), keyOf(b, slot), slot)).find(Boolean) ?? 0,
+    );
+  else if (rowOrder.sort === 'desc') rows.reverse();
+
+  const groups = [...new Set(rows.map((row) => keyOf(row, groupSlot)))]
     .sort()
-    .sort((a, b) => order(a, b, groupSlot));
-  return {
-    total: aggregatesOf(rows),
-    groups: groupKeys.map((key) => {
+    .sort((a, b) => order(a, b, groupSlot))
+    .map((key) => {
       const members = rows.filter((row) => keyOf(row, groupSlot) === key);
       return {
         value: key === null ? null : textOf(key, groupSlot),
         ids: members.map(({ id }) => id),
         aggregates: aggregatesOf(members),
       };
-    }),
+    });
+  if (groupOrder && (groupOrder.slot === null || slots[groupOrder.slot].aggregation)) {
+    const sizeOf = ({ ids, aggregates }) => (groupOrder.slot ? aggregates[groupOrder.slot - 1] : ids.length);
+    groups.sort(
+      (a, b) =>
+        Number(a.value === null) - Number(b.value === null) || order(sizeOf(a), sizeOf(b), groupOrder),
+    );
+  }
+
+  const highlightsOf = (row: DataObject) =>
+    slots.map(
+      ({ propertyId, highlights }) => highlights?.find((one) => passes(row, one, { propertyId }))?.color,
+    );
+  return {
+    total: aggregatesOf(rows),
+    groups,
+    highlights: Object.fromEntries(rows.map((row) => [row.id, highlightsOf(row)])),
   };
 }

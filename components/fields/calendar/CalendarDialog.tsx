@@ -1,6 +1,5 @@
 import {
   addMonths,
-  DATE_PRECISIONS,
   gregorianDateFormat,
   isStoredDate,
   memoize,
@@ -24,9 +23,9 @@ const monthFormatFor = memoize((locale: string) => {
   return (month: WallTime) => format(new Date(month).setUTCDate(15));
 });
 
-const dayOf = (date: string | number): WallTime => truncateWallTime(toWallTime(date), DATE_PRECISIONS.day);
+const dayOf = (date: string | number): WallTime => truncateWallTime(toWallTime(date), 'day');
 const yearOf = (time: WallTime): number => new Date(time).getUTCFullYear();
-const storedDay = (time: WallTime): string => plainWallTime(time, DATE_PRECISIONS.day);
+const storedDay = (time: WallTime): string => plainWallTime(time, 'day');
 
 /** Stays within the years that a date can have. */
 function turned(month: WallTime, months: number): WallTime {
@@ -51,7 +50,7 @@ export function CalendarDialog({ title, date, onPick, onClose }: Props): ReactNo
   const { t } = useTranslation();
   const [today] = useState(() => dayOf(Date.now()));
   const chosen = date ? dayOf(date) : undefined;
-  const [month, setMonth] = useState(truncateWallTime(chosen ?? today, DATE_PRECISIONS.month));
+  const [month, setMonth] = useState(truncateWallTime(chosen ?? today, 'month'));
   const [showsYears, setShowsYears] = useState(false);
   const monthName = monthFormatFor(useLocale())(month);
 

@@ -1,15 +1,8 @@
-import {
-  DATE_PRECISIONS,
-  gregorianDateFormat,
-  memoize,
-  truncateWallTime,
-  type WallTime,
-} from '@rowlark/core';
-import { useMemo, useState, type ReactNode } from 'react';
+import { gregorianDateFormat, memoize, truncateWallTime, type WallTime } from '@rowlark/core';
+import { useMemo, type ReactNode } from 'react';
 import { PanResponder, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../context/locale';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { deviceFirstWeekday } from '../../../services/platform/firstWeekday';
 import { SIZES, TEXT_GROWTH } from '../../../theme';
 import { Text } from '../../ui';
 import { CalendarCell } from './CalendarCell';
@@ -35,8 +28,7 @@ interface Props {
 export function MonthGrid({ month, today, chosen, onPick, onTurn }: Props): ReactNode {
   const formatter = useFormatter();
   const formatWeekday = weekdayFormatFor(useLocale());
-  const [firstWeekday] = useState(deviceFirstWeekday);
-  const weeks = weeksOf(month, firstWeekday);
+  const weeks = weeksOf(month, formatter.firstWeekday);
   const swipe = useMemo(
     () =>
       PanResponder.create({
@@ -63,11 +55,11 @@ export function MonthGrid({ month, today, chosen, onPick, onTurn }: Props): Reac
       {weeks.map((week) => (
         <View key={week[0]} style={styles.week}>
           {week.map((day) =>
-            truncateWallTime(day, DATE_PRECISIONS.month) === month ? (
+            truncateWallTime(day, 'month') === month ? (
               <CalendarCell
                 key={day}
                 number={new Date(day).getUTCDate()}
-                label={formatter.date(day, DATE_PRECISIONS.day)}
+                label={formatter.date(day, 'day')}
                 isChosen={day === chosen}
                 isPresent={day === today}
                 onPress={() => onPick(day)}

@@ -1,12 +1,10 @@
-import { DAY_MS, type WallTime } from '@rowlark/core';
+import { DAY_MS, truncateWallTime, type WallTime } from '@rowlark/core';
 import { range } from 'd3-array';
 
 export const WEEKS_SHOWN = 6;
 
 /** The weeks that hold the month which starts at `month`, with the days around it. Sunday is weekday 0. */
 export function weeksOf(month: WallTime, firstWeekday: number): WallTime[][] {
-  const daysBefore = (new Date(month).getUTCDay() - firstWeekday + 7) % 7;
-  return range(WEEKS_SHOWN).map((week) =>
-    range(7).map((day) => month + (week * 7 + day - daysBefore) * DAY_MS),
-  );
+  const start = truncateWallTime(month, 'week', firstWeekday);
+  return range(WEEKS_SHOWN).map((week) => range(7).map((day) => start + (week * 7 + day) * DAY_MS));
 }

@@ -1,22 +1,63 @@
 import { memoize } from '../../collections';
-import { MINUTE_MS } from '../../limits';
+import { DAY_MS, MINUTE_MS } from '../../limits';
 import { isCalendarDay, readDate } from '../dates';
 import { deviceOffsetAt } from '../deviceZone';
 import { NEUTRAL_NOTATION } from '../notation';
 import { readRelativeDate, resolveRelativeDate } from '../relativeDates';
-import { DATE_PRECISIONS, plainWallTime, toWallTime, truncateWallTime, type WallTime } from '../wallTime';
-import { DEFAULT_PRECISION, OPERATOR_NAMES, type KeyRules, type ValueRules } from './rules';
+import { periodOf, PERIODS, plainWallTime, type Grain, type Period } from '../periods';
+import { toWallTime, type WallTime } from '../wallTime';
+import {
+  BASIC_OPERATORS,
+  BLANK_OPERATORS,
+  BOUND_OPERATORS,
+  DEFAULT_PRECISION,
+  type KeyRules,
+  type LocaleFormats,
+  type ValueRules,
+} from './rules';
 
 // No notation comes with a typed value, so "01/02/03" could only be guessed at.
 const STARTS_WITH_ISO_DAY = /^\d{4}-\d\d-\d\d/;
 
-/** Reads a relative date, an ISO date, or just a year or month. Any other form would depend on the locale. */
+const PERIOD_OPERAND = /^(\d{4})(?:-(\d\d)|-Q([1-4]))?$/i;
+
+/** Reads a relative date, an ISO date, or just a year, quarter or month. Any other form would depend on the locale. */
 function readDateOperand(operand: string, now: number): WallTime | undefined {
   const relative = readRelativeDate(operand);
   if (relative) return resolveRelativeDate(relative, now);
-  const text = /^\d{4}(-\d\d)?$/.test(operand) ? `${operand}-01-01`.slice(0, 10) : operand;
+  const [, year, month, quarter = 1] = PERIOD_OPERAND.exec(operand) ?? [];
+  const text = year ? `${year}-${month ?? String(Number(quarter) * 3 - 2).padStart(2, '0')}-01` : operand;
   const date = /^\d{4}-/.test(text) && readDate(text, { decimalMark: '.', dateOrder: 'ymd' });
   return date ? toWallTime(date) : undefined;
+}
+
+/** "2024-03" means a month, "30 days ago" a day, and "2 hours ago" a minute. */
+function periodOfOperand(operand: string): Period {
+  const [, year, month, quarter] = PERIOD_OPERAND.exec(operand) ?? [];
+  if (year) return month ? 'month' : quarter ? 'quarter' : 'year';
+  const unit = readRelativeDate(operand)?.unit;
+  return unit === 'hour' || unit === 'minute' || operand.includes(':') ? 'minute' : 'day';
+}
+
+function dateKeys(grain: Grain, locale: LocaleFormats): KeyRules<WallTime, string> {
+  const period = periodOf(grain);
+  const { startOf, usualLength } = PERIODS[period];
+  const { firstWeekday } = locale;
+  const cut = grain.precision === null ? (time: WallTime) => time : startOf;
+  return {
+    keyOf: (date) => cut(toWallTime(date), firstWeekday),
+    startOf: (time) => cut(time, firstWeekday),
+    readOperand(operand, now) {
+      const time = readDateOperand(operand.trim(), now);
+      return time === undefined ? undefined : cut(time, firstWeekday);
+    },
+    compare: (a, b) => a - b,
+    format(key, stored) {
+      const hasNoTime = typeof stored === 'string' && isCalendarDay(stored);
+      return locale.date(key, hasNoTime && usualLength < DAY_MS ? 'day' : period);
+    },
+    plain: (key) => plainWallTime(key, period),
+  };
 }
 
 const offsetText = memoize((minutes: number) => {
@@ -46,24 +87,12 @@ export const DATE: ValueRules<string> = {
       : undefined,
   parse: (text, notation) => readDate(text, notation),
   write: (date) => date,
-  show: (date, locale) =>
-    locale.date(toWallTime(date), isCalendarDay(date) ? DATE_PRECISIONS.day : DATE_PRECISIONS.minute),
+  show: (date, locale) => locale.date(toWallTime(date), isCalendarDay(date) ? 'day' : 'minute'),
   toCell: withDeviceOffset,
-  keysAt: (precision, locale): KeyRules<WallTime, string> => ({
-    keyOf: (date) => truncateWallTime(toWallTime(date), precision),
-    readOperand(operand, now) {
-      const time = readDateOperand(operand, now);
-      return time === undefined ? undefined : truncateWallTime(time, precision);
-    },
-    compare: (a, b) => a - b,
-    format(key, stored) {
-      const hasNoTime = typeof stored === 'string' && isCalendarDay(stored);
-      return locale.date(key, hasNoTime ? Math.min(precision, DATE_PRECISIONS.day) : precision);
-    },
-    plain: (key) => plainWallTime(key, precision),
-  }),
+  keysAt: dateKeys,
+  grainOf: (operand) => PERIODS[periodOfOperand(operand.trim())].grain,
   usualPrecision: DEFAULT_PRECISION,
-  operators: OPERATOR_NAMES,
+  operators: [...BASIC_OPERATORS, ...BOUND_OPERATORS, 'within', ...BLANK_OPERATORS],
   usualOperator: 'gt',
   aggregations: ['count'],
 };

@@ -2,8 +2,7 @@ import { memoize } from '../../collections';
 import { idSchema } from '../../ids';
 import type { ValueType } from '../formats';
 import type { Value } from '../value';
-import { DATE_PRECISIONS } from '../wallTime';
-import type { Key, LocaleFormats, ValueRules } from './rules';
+import { BLANK_OPERATORS, LIST_OPERATORS, type Key, type LocaleFormats, type ValueRules } from './rules';
 import { STRING, textKeys, type TextRules } from './textKinds';
 
 /** A link is stored as an object's id, and shown, sorted, searched and exported as that object's title. */
@@ -38,8 +37,8 @@ export function linkKind({ findTarget }: ValueType, rulesOf: (type: ValueType) =
     parse: (text) => check(text.trim()),
     show,
     toCell,
-    keysAt(_precision, locale) {
-      const keysOf = memoize((rules: ValueRules) => rules.keysAt(DATE_PRECISIONS.minute, locale));
+    keysAt(_grain, locale) {
+      const keysOf = memoize((rules: ValueRules) => rules.keysAt({ precision: null }, locale));
       function compare(a: string, b: string): number {
         const [first, second] = [titleOf(a), titleOf(b)];
         if (!first || !second) return Number(!first) - Number(!second);
@@ -52,7 +51,7 @@ export function linkKind({ findTarget }: ValueType, rulesOf: (type: ValueType) =
         plain: (objectId: string) => toCell(objectId) ?? '',
       };
     },
-    operators: ['eq', 'neq', 'contains', 'containedIn'],
+    operators: ['eq', 'neq', 'contains', 'containedIn', ...LIST_OPERATORS, ...BLANK_OPERATORS],
     usualOperator: 'eq',
   };
 }

@@ -1,11 +1,12 @@
 import { isMediaKey, mediaKeyForUrl, type MediaKind } from '../../records/media';
 import { cleanText } from '../../text';
 import { isHttpUrl } from '../../urls';
+import { BLANK_OPERATORS } from './rules';
 import { TEXT, type TextRules } from './textKinds';
 
 const nothing = (): string => '';
 
-/** A picture or movie can only be shown and counted: it cannot be the group, and takes no filters. */
+/** A picture or movie can only be shown and counted: it cannot be the group, and a filter can only ask whether there is one. */
 export function mediaKind(kind: MediaKind): TextRules {
   return {
     ...TEXT,
@@ -24,6 +25,7 @@ export function mediaKind(kind: MediaKind): TextRules {
       format: nothing,
       plain: nothing,
     }),
-    operators: [],
+    operators: BLANK_OPERATORS,
+    usualOperator: 'empty',
   };
 }

@@ -6,11 +6,15 @@ import { plainNumber, roundDecimal } from '../decimals';
 import type { FormatOf, ValueType } from '../formats';
 import { NEUTRAL_NOTATION, type Notation } from '../notation';
 import { readNumber } from '../numbers';
+import type { Grain } from '../periods';
 import { withPlainDigits } from '../plainDigits';
 import {
   AGGREGATION_NAMES,
+  BASIC_OPERATORS,
+  BLANK_OPERATORS,
+  BOUND_OPERATORS,
   DEFAULT_PRECISION,
-  OPERATOR_NAMES,
+  LIST_OPERATORS,
   TALLY,
   type DigitReader,
   type KeyRules,
@@ -33,6 +37,8 @@ interface NumberDesign extends Partial<Omit<NumberRules, 'show'>> {
   blankKey?: number;
 }
 
+const same = (value: number): number => value;
+
 function writeNumber(value: number, { decimalMark }: Notation): string {
   return String(value).replace('.', decimalMark);
 }
@@ -53,15 +59,17 @@ function numberKind({
   const readTyped = (text: string, notation: Notation): number | undefined =>
     read(text, (digits) => readNumber(digits, notation));
 
-  function keysAt(precision: number, locale: LocaleFormats): KeyRules<number, number> {
+  function keysAt(grain: Grain, locale: LocaleFormats): KeyRules<number, number> {
+    const precision = grain.precision ?? 0;
     const decimals = Math.max(precision, leastPrecision) + (traits.hiddenDecimals ?? 0);
+    const round = grain.precision === null ? same : (value: number) => roundDecimal(value, decimals);
     return {
       decimals,
       blankKey,
-      keyOf: traits.isWhole ? (value) => value : (value) => roundDecimal(value, decimals),
+      keyOf: traits.isWhole ? same : round,
       readOperand(operand) {
         const value = readTyped(operand, NEUTRAL_NOTATION);
-        return value === undefined ? undefined : roundDecimal(value, decimals);
+        return value === undefined ? undefined : round(value);
       },
       compare: (a, b) => a - b,
       format: (key) => show(key, locale, precision),
@@ -80,7 +88,12 @@ function numberKind({
     show: (value, locale) => show(value, locale, 0),
     keysAt,
     usualPrecision: DEFAULT_PRECISION,
-    operators: OPERATOR_NAMES,
+    operators: [
+      ...BASIC_OPERATORS,
+      ...BOUND_OPERATORS,
+      ...(traits.isWhole ? LIST_OPERATORS : []),
+      ...BLANK_OPERATORS,
+    ],
     usualOperator: 'gt',
     aggregations: AGGREGATION_NAMES,
     ...traits,

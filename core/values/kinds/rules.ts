@@ -1,10 +1,21 @@
 import type { ValueType } from '../formats';
 import type { Notation } from '../notation';
+import type { Grain, Period } from '../periods';
 import type { Value } from '../value';
 import type { WallTime } from '../wallTime';
 
 export const AGGREGATION_NAMES = ['count', 'sum', 'min', 'max', 'average', 'median'] as const;
-export const OPERATOR_NAMES = ['contains', 'containedIn', 'gt', 'lt', 'eq', 'neq'] as const;
+export const BASIC_OPERATORS = ['contains', 'containedIn', 'gt', 'lt', 'eq', 'neq'] as const;
+export const BOUND_OPERATORS = ['gte', 'lte'] as const;
+export const LIST_OPERATORS = ['anyOf', 'noneOf'] as const;
+export const BLANK_OPERATORS = ['empty', 'notEmpty'] as const;
+export const OPERATOR_NAMES = [
+  ...BASIC_OPERATORS,
+  ...BOUND_OPERATORS,
+  ...LIST_OPERATORS,
+  'within',
+  ...BLANK_OPERATORS,
+] as const;
 export const BARE_UNIT_NAMES = ['fraction', 'percent', 'hours', 'minutes', 'seconds'] as const;
 
 /** Two decimals for a number, and the day for a date. */
@@ -37,7 +48,9 @@ export interface LocaleFormats {
   money(amount: number, currency: string, minDecimals: number): string;
   /** Takes 15 for 15%. */
   percent(percentage: number): string;
-  date(time: WallTime, precision: number): string;
+  date(time: WallTime, period: Period): string;
+  /** Sunday is 0. */
+  firstWeekday: number;
   /** "Book 2" comes before "Book 10". */
   compareText(a: string, b: string): number;
   words: { yes: string; no: string; untitled: string; deleted: string };
@@ -46,6 +59,8 @@ export interface LocaleFormats {
 /** How a view groups, sorts and filters values at one precision. */
 export interface KeyRules<K extends Key = Key, V extends Key = Key> {
   keyOf(value: V): K;
+  /** For dates, the key of any moment. */
+  startOf?(time: WallTime): K;
   /** What a blank counts as, if anything. */
   blankKey?: K;
   /** How many decimals a number's aggregates are rounded to. */
@@ -102,7 +117,9 @@ export interface ValueRules<V extends Key = Key> {
   /** What another app can open, if the value is fit for that. */
   addressOf?(value: V): string | undefined;
 
-  keysAt(precision: number, locale: LocaleFormats): KeyRules<Key, V>;
+  keysAt(grain: Grain, locale: LocaleFormats): KeyRules<Key, V>;
+  /** What a condition outside any slot compares at, where that follows from its operand. */
+  grainOf?(operand: string): Grain;
   /** A slot's precision until values call for another. Null where it has no effect. */
   usualPrecision: number | null;
   /** How many of a stored number's decimals its precision does not count: two for a percentage. */

@@ -5,7 +5,14 @@ import { isHttpUrl, isMailAddress } from '../../urls';
 import type { FormatOf, Option } from '../formats';
 import { withLatinDigits } from '../latinDigits';
 import type { Value } from '../value';
-import { OPERATOR_NAMES, type KeyRules, type LocaleFormats, type ValueRules } from './rules';
+import {
+  BASIC_OPERATORS,
+  BLANK_OPERATORS,
+  LIST_OPERATORS,
+  type KeyRules,
+  type LocaleFormats,
+  type ValueRules,
+} from './rules';
 
 export type TextRules = ValueRules<string>;
 
@@ -32,9 +39,9 @@ function textKind(isBasic: boolean, maxLength: number): TextRules {
     parse: check,
     write: same,
     show: same,
-    keysAt: (_precision, locale) => textKeys(locale.compareText),
+    keysAt: (_grain, locale) => textKeys(locale.compareText),
     usualPrecision: null,
-    operators: OPERATOR_NAMES,
+    operators: [...BASIC_OPERATORS, ...(isBasic ? LIST_OPERATORS : []), ...BLANK_OPERATORS],
     usualOperator: 'contains',
     aggregations: ['count'],
   };
@@ -90,7 +97,7 @@ export function choiceKind({ options }: FormatOf<'choice'>): TextRules {
     ...STRING,
     isCategory: true,
     parse: (text) => STRING.check(spell(text)),
-    keysAt: (_precision, locale) => textKeys(createOrder(options, locale)),
+    keysAt: (_grain, locale) => textKeys(createOrder(options, locale)),
     usualOperator: 'eq',
   };
 }
@@ -104,7 +111,7 @@ export function tagsKind({ options }: FormatOf<'tags'>): TextRules {
       typeof value === 'string' ? STRING.check(joinTags(splitTags(cleanText(value)))) : undefined,
     parse: (text) => STRING.check(joinTags(splitTags(cleanText(text)).map(spell))),
     partsOf: splitTags,
-    keysAt(_precision, locale) {
+    keysAt(_grain, locale) {
       const compareTags = createOrder(options, locale);
       return textKeys((a, b) => {
         const [first, second] = [splitTags(a), splitTags(b)];
@@ -113,7 +120,7 @@ export function tagsKind({ options }: FormatOf<'tags'>): TextRules {
         return x && y ? compareTags(x, y) : first.length - second.length;
       });
     },
-    operators: ['eq', 'neq', 'containedIn'],
+    operators: ['eq', 'neq', 'containedIn', ...LIST_OPERATORS, ...BLANK_OPERATORS],
     usualOperator: 'eq',
   };
 }

@@ -33,7 +33,7 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const hasRoomToPin = height / fontScale >= LEAST_HEIGHT_TO_PIN;
   const readingCard = children ? (
-    <ReadingCard classId={classId} columns={result.columns} reading={reading} onStep={onStep} />
+    <ReadingCard classId={classId} result={result} reading={reading} onStep={onStep} />
   ) : null;
 
   const shareImage = (): void =>

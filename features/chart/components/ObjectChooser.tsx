@@ -4,22 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import { LongList } from '../../../components/layout';
 import { Dialog, Icon, Text, Touchable } from '../../../components/ui';
 import { rowLabel, type Reading } from '../../../services/charts';
-import { rowComparison, type Columns, type Row } from '../../../services/views';
+import { rowComparison, type Row, type ViewResult } from '../../../services/views';
 
 const ROW_HEIGHT = 52;
 const ROWS_IN_SIGHT = 7.5;
 
 interface Props {
   reading: Reading;
-  columns: Columns;
+  result: ViewResult;
   onChoose(row: Row): void;
   onClose(): void;
 }
 
 /** The objects behind a mark that stands for several. */
-export function ObjectChooser({ reading: { rows, cells }, columns, onChoose, onClose }: Props): ReactNode {
+export function ObjectChooser({
+  reading: { rows, cells },
+  result: { columns, order },
+  onChoose,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const sorted = useMemo(() => [...rows].sort(rowComparison(columns)), [rows, columns]);
+  const sorted = useMemo(() => [...rows].sort(rowComparison(order)), [rows, order]);
   return (
     <Dialog
       title={t('common.objectCount', { count: rows.length })}

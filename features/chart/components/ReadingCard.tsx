@@ -5,19 +5,19 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import type { Reading } from '../../../services/charts';
-import type { Columns, Row } from '../../../services/views';
+import { type Row, type ViewResult } from '../../../services/views';
 import { cardSurface, SIZES, TEXT_STYLES } from '../../../theme';
 import { ObjectChooser } from './ObjectChooser';
 
 interface Props {
   classId: string;
-  columns: Columns;
+  result: ViewResult;
   reading: Reading | undefined;
   onStep(by: 1 | -1): void;
 }
 
 /** The tapped values. Its arrows reach every mark, also by keyboard and with a screen reader. */
-export function ReadingCard({ classId, columns, reading, onStep }: Props): ReactNode {
+export function ReadingCard({ classId, result, reading, onStep }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const labelHeight = TEXT_STYLES.small.lineHeight * useWindowDimensions().fontScale;
@@ -80,7 +80,7 @@ export function ReadingCard({ classId, columns, reading, onStep }: Props): React
       {reading && isChoosing ? (
         <ObjectChooser
           reading={reading}
-          columns={columns}
+          result={result}
           onChoose={openRow}
           onClose={() => setChoosing(false)}
         />

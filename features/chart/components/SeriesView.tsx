@@ -45,7 +45,7 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
   const height = Math.round(clamp(screen.height - taken, 190, 640));
   const fontSize = LABEL_SIZE * clamp(screen.fontScale, 1, 1.3);
 
-  const { layers, shown, toggle } = useLegend(chart.series, sizeOf, chart.ys[0].column.slot.color);
+  const { layers, shown, toggle } = useLegend(chart.series, sizeOf, chart.ys[0].column.color);
   const drawn = useMemo(() => {
     if (shown.length === 0) return undefined;
     const series = shown.flatMap(({ members }) => members);

@@ -19,7 +19,7 @@ export function Aggregates({ summary, columns }: { summary: Summary; columns: Co
           {...figure}
           property={column.property}
           variant="label"
-          color={accent(column.slot.color)}
+          color={accent(column.color)}
         />
       ))}
     </View>

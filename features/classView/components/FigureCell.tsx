@@ -17,7 +17,7 @@ export function FigureCell({ figure, style }: { figure: Figure } & Pick<CellProp
       caption={caption}
       text={text}
       variant={EMPHASIS[column.index - 1] ?? 'small'}
-      color={useAccent()(column.slot.color)}
+      color={useAccent()(column.color)}
       style={style}
     />
   );

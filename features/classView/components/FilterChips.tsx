@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { Chip, Icon } from '../../../components/ui';
-import { changeSlot, type Condition } from '../../../services/views';
+import { changeFilter, conditionLabel, type FilterCondition } from '../../../services/views';
 import { SIZES } from '../../../theme';
-import { conditionLabel } from '../listModel';
 import type { ChangeView } from '../useEditableView';
 
 interface Props {
   view: ViewSetting;
-  conditions: readonly Condition[];
+  conditions: readonly FilterCondition[];
   onChangeView: ChangeView;
   onOpenSettings(): void;
 }
@@ -25,15 +24,9 @@ export function FilterChips({
   children,
 }: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
-  const filled = conditions.filter(({ operand }) => operand !== null);
-
-  function remove({ column, position }: Condition): void {
-    const filters = column.slot.filters.filter((_, other) => other !== position);
-    onChangeView(
-      { slots: changeSlot(view.slots, column.index, { filters }) },
-      t('classView.conditionRemoved'),
-    );
-  }
+  const filled = conditions.filter(({ status }) => status !== 'blank');
+  const remove = ({ place }: FilterCondition): void =>
+    onChangeView(changeFilter(view, place, null), t('classView.conditionRemoved'));
 
   return (
     <ScrollView
@@ -46,7 +39,7 @@ export function FilterChips({
       {children}
       {filled.map((shown, index) => {
         const condition = conditionLabel(shown, t);
-        return shown.operand === undefined ? (
+        return shown.status === 'unreadable' ? (
           <Chip
             key={index}
             label={t('classView.notApplied', { condition })}

@@ -1,4 +1,4 @@
-import { DATE_PRECISIONS, toWallTime } from '@rowlark/core';
+import { toWallTime } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Dialog, Notice, Spinner, Text } from '../../../components/ui';
@@ -80,7 +80,7 @@ export function ActDialog({ act: { entry, state, undoIds }, scope, wording, onCl
     >
       <ScrollView tabIndex={0} contentContainerStyle={styles.sections}>
         <Text variant="caption" tone="muted">
-          {formatter.date(toWallTime(entry.savedAt), DATE_PRECISIONS.minute)}
+          {formatter.date(toWallTime(entry.savedAt), 'minute')}
         </Text>
         {isPending ? <Spinner /> : null}
         {isError ? <Notice kind="error" message={t('history.unreadable')} /> : null}

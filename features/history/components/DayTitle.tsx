@@ -1,4 +1,4 @@
-import { calendarDayAt, DATE_PRECISIONS, toWallTime } from '@rowlark/core';
+import { calendarDayAt, toWallTime } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../../components/ui';
@@ -14,5 +14,5 @@ export function DayTitle({ day }: { day: string }): ReactNode {
     [calendarDayAt(now)]: t('history.today'),
     [calendarDayAt(now, -1)]: t('history.yesterday'),
   };
-  return <SectionTitle title={names[day] ?? formatter.date(toWallTime(day), DATE_PRECISIONS.day)} />;
+  return <SectionTitle title={names[day] ?? formatter.date(toWallTime(day), 'day')} />;
 }

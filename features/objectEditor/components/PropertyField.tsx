@@ -38,7 +38,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   const isRequired =
     Boolean(stored?.required) &&
     edited === stored &&
-    rulesOf(edited).keysAt(0, formatter).blankKey === undefined;
+    rulesOf(edited).keysAt({ precision: 0 }, formatter).blankKey === undefined;
 
   function validate(text: string | undefined): string | undefined {
     if (drafts.read(edited, text ?? initial) === null)

@@ -15,7 +15,7 @@ interface Props {
 
 export function FilterList({ column, conditions, objects, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { filters } = column.slot;
+  const filters = conditions.map(({ filter }) => filter);
   const { operators, usualOperator, isCoded } = rulesOf(column.property);
   // The API may have set an operator that is not offered.
   const choicesWith = (chosen: Filter['op']): SelectChoice<Filter['op']>[] =>
@@ -25,7 +25,7 @@ export function FilterList({ column, conditions, objects, onChange }: Props): Re
     }));
   // An object's id is no part of a title, and the other way round.
   const keepsOperand = (from: Filter['op'], to: Filter['op']): boolean =>
-    !isCoded || OPERATORS[from].isTextual === OPERATORS[to].isTextual;
+    !isCoded || OPERATORS[from].takes === OPERATORS[to].takes;
   return (
     <Field label={t('viewSettings.filters.title')}>
       {conditions.map((condition, position) => {

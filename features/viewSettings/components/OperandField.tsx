@@ -52,7 +52,16 @@ function TextOperand({ label, condition: { column, filter }, objects, onChange }
   );
 }
 
-function NumberOrDateOperand({ label, condition: { column, filter, operand }, onChange }: Props): ReactNode {
+function NumberOrDateOperand({
+  label,
+  condition: {
+    column,
+    filter,
+    status,
+    operands: [operand],
+  },
+  onChange,
+}: Props): ReactNode {
   const drafts = useDrafts();
   const { t } = useTranslation();
   const [typed, setTyped] = useState<{ text: string; stored: string }>();
@@ -67,7 +76,7 @@ function NumberOrDateOperand({ label, condition: { column, filter, operand }, on
     placeholder: t(`viewSettings.filters.placeholders.${kind}`),
     hint: isAdjusted ? t('viewSettings.filters.comparedAs', { value: column.format(operand) }) : undefined,
     error:
-      operand === undefined
+      status === 'unreadable'
         ? t(`viewSettings.filters.unreadable.${kind}`, { ...wordedFor(operandType) })
         : undefined,
     value,
@@ -85,7 +94,7 @@ export function OperandField(props: Props): ReactNode {
   const { property, family } = condition.column;
   const { op, operand } = condition.filter;
   // Tags are matched whole, whatever the operator.
-  if (OPERATORS[op].isTextual && !rulesOf(property).partsOf) return <TextOperand {...props} />;
+  if (OPERATORS[op].takes === 'text' && !rulesOf(property).partsOf) return <TextOperand {...props} />;
   if (fieldKindOf(property).entry !== 'typed')
     return (
       <ValueField

@@ -1,10 +1,11 @@
 import {
-  DATE_PRECISIONS,
-  GRANULARITIES,
-  granularityOf,
   MAX_PRECISION,
+  PERIOD_NAMES,
+  periodOf,
+  PERIODS,
   rulesOf,
   type DataObject,
+  type Slot,
 } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,14 +19,14 @@ import { exampleAverage, exampleKey } from '../examples';
 interface Props {
   column: Column;
   objects: readonly DataObject[];
-  onChange(precision: number): void;
+  onChange(grain: Pick<Slot, 'precision' | 'period'>): void;
 }
 
 export function PrecisionField({ column, objects, onChange }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   if (rulesOf(column.property).usualPrecision === null) return null;
-  const { precision } = column.slot;
+  const precision = column.grain.precision ?? 0;
   const label = t('viewSettings.precision.title');
   const hint = rulesOf(column.property).isWhole
     ? t('viewSettings.precision.averageExample', { example: exampleAverage(column) })
@@ -36,9 +37,9 @@ export function PrecisionField({ column, objects, onChange }: Props): ReactNode 
       <Field label={label} hint={hint}>
         <RadioChips
           label={label}
-          choices={GRANULARITIES.map((value) => ({ value, label: t(`viewSettings.precision.${value}`) }))}
-          value={granularityOf(precision)}
-          onChange={(granularity) => onChange(DATE_PRECISIONS[granularity])}
+          choices={PERIOD_NAMES.map((value) => ({ value, label: t(`viewSettings.precision.${value}`) }))}
+          value={periodOf(column.grain)}
+          onChange={(period) => onChange({ period: null, ...PERIODS[period].grain })}
         />
       </Field>
     );
@@ -52,7 +53,7 @@ export function PrecisionField({ column, objects, onChange }: Props): ReactNode 
           icon="remove"
           label={t('viewSettings.precision.fewer')}
           disabled={precision === 0}
-          onPress={() => onChange(precision - 1)}
+          onPress={() => onChange({ precision: precision - 1 })}
         />
         <Text variant="strong" aria-live="polite" isNumeric>
           {precision}
@@ -62,7 +63,7 @@ export function PrecisionField({ column, objects, onChange }: Props): ReactNode 
           icon="add"
           label={t('viewSettings.precision.more')}
           disabled={precision === MAX_PRECISION}
-          onPress={() => onChange(precision + 1)}
+          onPress={() => onChange({ precision: precision + 1 })}
         />
       </View>
     </View>

@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The slot's direction, and on a second line its filters and aggregation. */
-function summaryOf({ property, family, slot: { sort, filters, aggregation } }: Column, t: TFunction): string {
+function summaryOf({ property, family }: Column, { sort, filters, aggregation }: Slot, t: TFunction): string {
   const wording = { ...wordedFor(property) };
   const extras = [
     filters.length > 0 && t('viewSettings.filterCount', { count: filters.length }),
@@ -42,7 +42,7 @@ export function SlotCard({
   const isCramped = useIsCramped();
   const summary = column && !isOpen && (
     <Text variant="caption" tone="muted" style={!isCramped && styles.summary}>
-      {summaryOf(column, t)}
+      {summaryOf(column, slot, t)}
     </Text>
   );
   return (

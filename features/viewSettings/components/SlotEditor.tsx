@@ -28,7 +28,7 @@ function AggregationField({ column, onChange }: { column: Column } & Pick<Props,
             ...wordedFor(column.property),
           }),
         }))}
-        value={column.slot.aggregation}
+        value={column.aggregation}
         onChange={(aggregation) => onChange({ aggregation })}
       />
     </Field>
@@ -85,11 +85,7 @@ export function SlotEditor({ dataClass, isGroup, slot, column, conditions, onCha
               onChange={(sort) => onChange({ sort })}
             />
           </Field>
-          <PrecisionField
-            column={compared}
-            objects={objects}
-            onChange={(precision) => onChange({ precision })}
-          />
+          <PrecisionField column={compared} objects={objects} onChange={onChange} />
         </>
       ) : null}
       <Field label={t('viewSettings.color')}>

@@ -1,13 +1,4 @@
-import {
-  DATE_PRECISIONS,
-  DAY_MS,
-  HOUR_MS,
-  memoize,
-  MINUTE_MS,
-  toWallTime,
-  truncateWallTime,
-  type Value,
-} from '@rowlark/core';
+import { DAY_MS, HOUR_MS, memoize, MINUTE_MS, toWallTime, truncateWallTime, type Value } from '@rowlark/core';
 import type { ReadColumn } from '../reading';
 import { isInstant } from './localTimes';
 
@@ -39,8 +30,8 @@ export function areDaysApart(dates: DatePair): boolean {
 
 /** One side lacks the time of day, or the seconds, which a spreadsheet drops. */
 export function differInDetail(dates: DatePair): boolean {
-  const precision = dates.every(isInstant) ? DATE_PRECISIONS.minute : DATE_PRECISIONS.day;
-  const [first, second] = dates.map((date) => truncateWallTime(toWallTime(`${date}`), precision));
+  const period = dates.every(isInstant) ? 'minute' : 'day';
+  const [first, second] = dates.map((date) => truncateWallTime(toWallTime(`${date}`), period));
   return first === second;
 }
 

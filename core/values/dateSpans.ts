@@ -1,0 +1,42 @@
+import { DAY_MS } from '../limits';
+import { PERIODS, truncateWallTime, type Period } from './periods';
+import { toWallTime, type WallTime } from './wallTime';
+
+/** From the start of one day up to, but without, that of another. */
+export type DateSpan = [start: WallTime, end: WallTime];
+
+const DAYS_FROM_TODAY = new Map([
+  ['yesterday', -1],
+  ['today', 0],
+  ['tomorrow', 1],
+]);
+
+const PERIODS_FROM_NOW = { last: -1, this: 0, next: 1 } as const;
+
+const CALENDAR_PERIOD = /^(last|this|next) (week|month|quarter|year)$/;
+const COUNTED_DAYS = /^(last|next) ([1-9]\d{0,3}) days?$/;
+
+/**
+ * Reads an operand such as "today", "last month" or "next 30 days". The last 30 days end with today, and the next 30
+ * run from today to the 30th day after it.
+ */
+export function readDateSpan(operand: string, now: number, firstWeekday: number): DateSpan | undefined {
+  const text = operand.trim().toLowerCase();
+  const today = truncateWallTime(toWallTime(now), 'day');
+  const days = (first: number, last: number): DateSpan => [
+    today + first * DAY_MS,
+    today + (last + 1) * DAY_MS,
+  ];
+
+  const day = DAYS_FROM_TODAY.get(text);
+  if (day !== undefined) return days(day, day);
+
+  const [, side, count] = COUNTED_DAYS.exec(text) ?? [];
+  if (count) return side === 'last' ? days(1 - Number(count), 0) : days(0, Number(count));
+
+  const [, which, period] = CALENDAR_PERIOD.exec(text) ?? [];
+  if (!period) return undefined;
+  const { startOf, shift } = PERIODS[period as Period];
+  const start = shift(startOf(today, firstWeekday), PERIODS_FROM_NOW[which as keyof typeof PERIODS_FROM_NOW]);
+  return [start, shift(start, 1)];
+}

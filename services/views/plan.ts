@@ -1,0 +1,126 @@
+import { isComparable, VIEW_DEFAULTS, type Direction, type Property, type ViewSetting } from '@rowlark/core';
+import memoizeOne from 'memoize-one';
+import {
+  createColumns,
+  createValueColumn,
+  filledColumns,
+  keyedAt,
+  type Column,
+  type Columns,
+  type ValueColumn,
+} from './columns';
+import {
+  columnToCompare,
+  isApplied,
+  prepareTest,
+  readCondition,
+  type Condition,
+  type Moment,
+} from './conditions';
+import type { FilterPlace } from './filterEdits';
+import type { Formatter } from './formatter';
+import type { Row, RowOrder } from './rows';
+
+/** The settings that decide a view's result. */
+export type PlannedView = Pick<ViewSetting, 'index' | 'slots' | 'filters' | 'rowOrder' | 'groupOrder'>;
+
+export interface FilterCondition extends Condition {
+  place: FilterPlace;
+}
+
+/** All that the engine knows of a view. */
+export interface ViewPlan {
+  /** Plans with the same id follow one another, so each can build on the work done for the last. */
+  id: number;
+  /** What is shown and searched. The first makes the groups. */
+  columns: Columns;
+  /** Those, and any other that the order needs. */
+  keyed: Columns;
+  order: RowOrder;
+  /** Without one, groups go by their value. Without a column, by their number of objects. */
+  groupOrder: { column: Column | null; sort: Direction } | undefined;
+  conditions: readonly FilterCondition[];
+  /** The colour that a highlight gives to a row's value, if any. */
+  highlightOf(row: Row, column: ValueColumn): string | undefined;
+}
+
+type Arrangement = Pick<ViewPlan, 'keyed' | 'order'>;
+
+function arrange(
+  columns: Columns,
+  rowOrder: PlannedView['rowOrder'],
+  properties: readonly Property[],
+  formatter: Formatter,
+): Arrangement {
+  if (rowOrder?.propertyId === null)
+    return { keyed: columns, order: { columns: [], creation: rowOrder.sort } };
+  const bySlots = filledColumns(columns.slice(1));
+  const property = properties.find(({ id }) => id === rowOrder?.propertyId);
+  if (!rowOrder || !property || !isComparable(property))
+    return { keyed: columns, order: { columns: bySlots, creation: 'asc' } };
+  const asStored = createValueColumn(property, { precision: null }, formatter);
+  const first = keyedAt(columns.length, asStored, { ...VIEW_DEFAULTS.slots[1], sort: rowOrder.sort });
+  return { keyed: [...columns, first], order: { columns: [first, ...bySlots], creation: 'asc' } };
+}
+
+function planGroupOrder({ groupOrder }: PlannedView, columns: Columns): ViewPlan['groupOrder'] {
+  if (!groupOrder) return undefined;
+  const { slot, sort } = groupOrder;
+  if (slot === null) return { column: null, sort };
+  return columns[slot]?.aggregation ? { column: columns[slot], sort } : undefined;
+}
+
+function planConditions(
+  { slots, filters }: PlannedView,
+  columns: Columns,
+  properties: readonly Property[],
+  moment: Moment,
+): FilterCondition[] {
+  const inSlots = filledColumns(columns).flatMap((column) =>
+    (slots[column.index]?.filters ?? []).map((filter, position) => ({
+      ...readCondition(filter, column, moment),
+      place: { slot: column.index, position },
+    })),
+  );
+  const others = (filters ?? []).flatMap((filter, position) => {
+    const property = properties.find(({ id }) => id === filter.propertyId);
+    if (!property) return [];
+    const column = columnToCompare(property, filter, moment.formatter);
+    return { ...readCondition(filter, column, moment), place: { slot: null, position } };
+  });
+  return [...inSlots, ...others];
+}
+
+const noHighlight = (): undefined => undefined;
+
+function planHighlights({ slots }: PlannedView, columns: Columns, moment: Moment): ViewPlan['highlightOf'] {
+  const highlights = filledColumns(columns).flatMap((column) =>
+    (slots[column.index]?.highlights ?? []).flatMap((highlight) => {
+      const compared = columnToCompare(column.property, highlight, moment.formatter);
+      const condition = readCondition(highlight, compared, moment);
+      return isApplied(condition) ? { column, color: highlight.color, passes: prepareTest(condition) } : [];
+    }),
+  );
+  if (highlights.length === 0) return noHighlight;
+  return (row, column) => highlights.find((one) => one.column === column && one.passes(row))?.color;
+}
+
+export type Planner = (view: PlannedView, properties: readonly Property[], now: number) => ViewPlan;
+
+/** Compiles stored views. A plan, and its columns, keep their identity for as long as what they are made of does. */
+export function createPlanner(formatter: Formatter): Planner {
+  const columnsOf = memoizeOne(createColumns);
+  const arrangementOf = memoizeOne(arrange);
+  return memoizeOne((view, properties, now) => {
+    const columns = columnsOf(view.slots, properties, formatter);
+    const moment = { now, formatter };
+    return {
+      id: view.index,
+      columns,
+      ...arrangementOf(columns, view.rowOrder, properties, formatter),
+      groupOrder: planGroupOrder(view, columns),
+      conditions: planConditions(view, columns, properties, moment),
+      highlightOf: planHighlights(view, columns, moment),
+    };
+  });
+}
