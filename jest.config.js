@@ -7,7 +7,7 @@ const logic = {
   testMatch: sourceRoots.map((root) => `<rootDir>/${root}/**/*.test.ts`),
   // d3 comes as .mjs files, which Jest leaves alone unless told.
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble|d3-|internmap|country-to-currency)'],
+  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble|d3-|internmap|country-to-currency|saxen)'],
 };
 
 const untranspiled = [
@@ -21,6 +21,7 @@ const untranspiled = [
   'color',
   'country-to-currency',
   'nanoid',
+  'saxen',
   '@noble',
 ];
 
