@@ -56,6 +56,8 @@ const tableColumnSchema = z.object({
   propertyId: propertyIdSchema,
   width: z.int().min(COLUMN_WIDTHS.least).max(COLUMN_WIDTHS.most).optional(),
   isHidden: z.boolean().optional(),
+  /** Null for none. Without it, the property's slot or format decides. */
+  total: aggregationSchema.nullish(),
 });
 
 export const rulerSchema = z.object({
@@ -85,7 +87,7 @@ export const viewSchema = settingBaseSchema.extend({
   rowOrder: z.object({ propertyId: propertyIdSchema.nullable(), sort: directionSchema }).nullish(),
   /** By a slot's aggregate, or without a slot by the number of objects. */
   groupOrder: z.object({ slot: z.int().min(1).max(4).nullable(), sort: directionSchema }).nullish(),
-  /** Only those that were resized or hidden. */
+  /** Only those that were changed. */
   tableColumns: z.array(tableColumnSchema).max(LIMITS.propertiesPerClass).nullish(),
 });
 

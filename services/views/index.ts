@@ -37,3 +37,12 @@ export { OPERATORS } from './operators';
 export type { FilterCondition, PlannedView } from './plan';
 export { rowComparison, type Row, type RowOrder } from './rows';
 export { assignSlot, changeSlot, editSlot, fittingPrecision, mapSlots, type Slots } from './slots';
+export {
+  changeTableColumn,
+  columnSettingOf,
+  tableColumnOf,
+  tableColumnsOf,
+  tablePropertiesOf,
+  totalAggregationOf,
+  type TotalledColumn,
+} from './tableColumns';
