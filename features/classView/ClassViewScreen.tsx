@@ -8,6 +8,7 @@ import { ViewSettingsSheet } from '../viewSettings';
 import { ClassHeader } from './components/ClassHeader';
 import { ElsewhereLine } from './components/ElsewhereLine';
 import { FilterChips } from './components/FilterChips';
+import { LayoutButton } from './components/LayoutButton';
 import { NewerPartsNotice } from './components/NewerPartsNotice';
 import { ResultArea } from './components/ResultArea';
 import { SearchProgress } from './components/SearchProgress';
@@ -52,6 +53,11 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
           matchCount={result.total.count}
           search={search.typed}
           onSearch={search.change}
+          searchTools={
+            <>
+              <LayoutButton view={view} onChange={changeView} />
+            </>
+          }
           onEditClass={routes.editClass}
           onSelect={canSelect ? () => selection.toggle([]) : undefined}
         >
@@ -88,6 +94,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       <ResultArea
         dataClass={dataClass}
         view={view}
+        changeView={changeView}
         result={result}
         search={search}
         selection={selection}

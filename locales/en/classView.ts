@@ -1,6 +1,9 @@
 export const classView = {
   tabs: 'Views',
   display: { label: 'Display', list: 'List', chart: 'Chart' },
+  layout: 'Layout',
+  layoutButton: 'Layout: {{layout}}',
+  layouts: { rows: 'Rows', table: 'Table', gallery: 'Gallery' },
   search: 'Search',
   clearSearch: 'Clear search',
   editClass: 'Edit class',

@@ -44,7 +44,7 @@ type Sides = Pick<Revision, 'before' | 'after' | 'digest'>;
 export const SHOWN_REVISIONS = 100;
 
 /** Mere switches, and what Import notes for itself. Undo takes them back with the rest, but they make no entry. */
-export const INCIDENTAL_FIELDS: readonly string[] = ['displayMode', 'importPlans', 'origin'];
+export const INCIDENTAL_FIELDS: readonly string[] = ['displayMode', 'layout', 'importPlans', 'origin'];
 
 export function isComposite(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;

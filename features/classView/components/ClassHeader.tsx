@@ -14,6 +14,8 @@ interface Props {
   matchCount: number;
   search: string;
   onSearch(text: string): void;
+  /** The buttons beside the search field. */
+  searchTools: ReactNode;
   onEditClass(): void;
   /** Left out while no selection can be started. */
   onSelect?(): void;
@@ -25,6 +27,7 @@ export function ClassHeader({
   matchCount,
   search,
   onSearch,
+  searchTools,
   onEditClass,
   onSelect,
   children,
@@ -45,6 +48,7 @@ export function ClassHeader({
         <View style={styles.line}>{children}</View>
         <View style={styles.line}>
           <SearchField value={search} onChange={onSearch} />
+          {searchTools}
           {onSelect ? (
             <IconButton
               icon="checkmark-circle-outline"

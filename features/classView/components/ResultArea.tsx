@@ -1,5 +1,5 @@
 import type { ViewSetting } from '@rowlark/core';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Spinner } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { ViewResult } from '../../../services/views';
@@ -7,7 +7,9 @@ import { ChartPanel } from '../../chart';
 import type { ClassRoutes } from '../useClassRoutes';
 import { ClassNotices } from './ClassNotices';
 import { EmptyResult } from './EmptyResult';
-import { ObjectList } from './ObjectList';
+import { layoutOf } from '../layouts';
+import type { ChangeView } from '../useEditableView';
+import { useScrolling } from '../useScrolling';
 import { useFolds } from '../useFolds';
 import { useRowActions } from '../useRowActions';
 import type { Search } from '../useSearch';
@@ -17,6 +19,7 @@ import { useSteadyResult } from '../useSteadyResult';
 interface Props {
   dataClass: ClassData;
   view: ViewSetting;
+  changeView: ChangeView;
   result: ViewResult;
   search: Search;
   selection: Selection;
@@ -26,12 +29,15 @@ interface Props {
 
 /** The list, the chart, or the reason why there is neither. */
 export function ResultArea(props: Props): ReactNode {
-  const { dataClass, view, search, selection, routes, onOpenSettings } = props;
+  const { dataClass, view, changeView, search, selection, routes, onOpenSettings } = props;
   // The matches follow later, and must not take back a fold or a scroll that came first.
   const keywords = search.typed.trim();
   const folds = useFolds(view, keywords);
   const { result, hold } = useSteadyResult(props.result, `${view.id} ${view.displayMode} ${keywords}`);
   const actions = useRowActions(dataClass, result.groups, routes.openObject, hold);
+  const newerObjects = result === props.result ? undefined : dataClass.objects;
+  const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
+  const scrolling = useScrolling(`${view.id} ${keywords}`);
   const notices = <ClassNotices dataClass={dataClass} />;
   if (result.total.count === 0 && result.unfinishedSearch) return <Spinner />;
   if (result.total.count === 0) {
@@ -58,17 +64,19 @@ export function ResultArea(props: Props): ReactNode {
       />
     );
   }
+  const { Component: Layout } = layoutOf(view);
   return (
-    <ObjectList
+    <Layout
+      dataClass={dataClass}
       view={view}
+      changeView={changeView}
       result={result}
-      newerObjects={result === props.result ? undefined : dataClass.objects}
-      search={keywords}
+      latestOf={(object) => newer.get(object.id) ?? object}
       folds={folds}
       selection={selection}
       actions={actions}
-    >
-      {notices}
-    </ObjectList>
+      scrolling={scrolling}
+      notices={notices}
+    />
   );
 }

@@ -19,8 +19,8 @@ import {
 } from '../../../services/views';
 import { cardSurface, CORNERS } from '../../../theme';
 import type { RowActions } from '../useRowActions';
-import { FigureCell } from './FigureCell';
-import { RowControls } from './RowControls';
+import { FigureCell } from '../components/FigureCell';
+import { RowControls } from '../components/RowControls';
 
 interface Props {
   row: Row;

@@ -1,0 +1,20 @@
+import type { Layout, ViewSetting } from '@rowlark/core';
+import type { ComponentType } from 'react';
+import type { IconName } from '../../components/ui';
+import type { LayoutProps } from './layoutProps';
+import { RowsLayout } from './rows/RowsLayout';
+
+interface LayoutKind {
+  name: Layout;
+  icon: IconName;
+  Component: ComponentType<LayoutProps>;
+}
+
+/** In the menu's order. A new layout is a row here and a folder beside this file. */
+export const LAYOUTS: readonly [LayoutKind, ...LayoutKind[]] = [
+  { name: 'rows', icon: 'list-outline', Component: RowsLayout },
+];
+
+export function layoutOf({ layout }: ViewSetting): LayoutKind {
+  return LAYOUTS.find(({ name }) => name === layout) ?? LAYOUTS[0];
+}
