@@ -22,6 +22,8 @@ interface Props {
   /** For a bar that lies over its screen, in place of going back. */
   onExit?(): void;
   actions?: ReactNode;
+  /** More of the header follows below, and draws the edge. */
+  isContinued?: boolean;
 }
 
 /** Its children, such as tabs or a search field, go under the title. */
@@ -33,13 +35,14 @@ export function TopBar({
   parent,
   onExit = () => goBack(parent),
   actions,
+  isContinued,
   children,
 }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { t } = useTranslation();
   return (
-    <View style={[styles.bar, { paddingTop: top + 10 }]}>
+    <View style={[styles.bar, isContinued && styles.continued, { paddingTop: top + 10 }]}>
       <View style={styles.row}>
         {exit === 'none' ? null : (
           <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={onExit} />
@@ -80,6 +83,7 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
   },
+  continued: { paddingBottom: 8, borderBottomWidth: 0 },
   row: { minHeight: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 10 },
   titles: { flex: 1 },
   actions: { height: SIZES.target, flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -11,6 +11,15 @@ export interface Choice<T> {
   label: string;
 }
 
+/** A label up to this long fits its share of a phone's bar. */
+const SHORT_LABEL = 7;
+
+/** A long label gives way down to an equal share of the line, and a short one not at all. */
+function shareOf(label: string, count: number): ViewStyle {
+  const share = `${100 / count}%` as const;
+  return label.length > SHORT_LABEL ? { minWidth: share } : { maxWidth: share, flexShrink: 0 };
+}
+
 interface Props<T> {
   /** Names the group for screen readers. */
   label: string;
@@ -52,7 +61,7 @@ export function PillTabs<T>({
             {...state}
             aria-label={choice.icon && choice.label}
             onPress={() => onChange(choice.value)}
-            style={styles.target}
+            style={[styles.target, isDense && shareOf(choice.label, choices.length)]}
           >
             <View style={[styles.pill, isDense && styles.dense, isChosen && styles.chosen]}>
               {choice.icon ? (

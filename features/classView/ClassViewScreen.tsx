@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { READABLE_COLUMN, Screen, withRouteClass } from '../../components/layout';
+import { useLastView } from '../../context/lastView';
 import type { ClassData } from '../../services/store/snapshot';
 import { LiveMark } from '../feed';
 import { ConflictNotice } from '../history';
@@ -8,6 +9,8 @@ import { ViewSettingsSheet } from '../viewSettings';
 import { ClassHeader } from './components/ClassHeader';
 import { ElsewhereLine } from './components/ElsewhereLine';
 import { FilterChips } from './components/FilterChips';
+import { GivingWayFrame } from './components/GivingWayFrame';
+import { HeaderControls } from './components/HeaderControls';
 import { LayoutButton } from './components/LayoutButton';
 import { NewerPartsNotice } from './components/NewerPartsNotice';
 import { ResultArea } from './components/ResultArea';
@@ -18,12 +21,13 @@ import { Toolbar } from './components/Toolbar';
 import { ViewTabs } from './components/ViewTabs';
 import { useClassRoutes } from './useClassRoutes';
 import { useEditableView, useViewGuard } from './useEditableView';
+import { useGivingWay } from './useGivingWay';
 import { useSearch } from './useSearch';
 import { useSelection } from './useSelection';
 import { useViewResult } from './useViewResult';
 
 function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
-  const [viewIndex, setViewIndex] = useState(0);
+  const [viewIndex, setViewIndex] = useLastView(dataClass.id);
   const [isSheetOpen, setSheetOpen] = useState(false);
   const search = useSearch();
   const [view, changeView] = useEditableView(dataClass, viewIndex);
@@ -36,6 +40,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   });
   const selection = useSelection(result.total.members);
   const routes = useClassRoutes(dataClass.id);
+  const givingWay = useGivingWay(selection.isActive || search.typed !== '');
   const hasObjects = dataClass.objects.length > 0;
   const canSelect = hasObjects && view.displayMode === 'list' && selection.isAllowed && !selection.isActive;
 
@@ -44,40 +49,22 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
     if (checkChangeable()) setSheetOpen(true);
   }
 
-  return (
-    <Screen
-      scrolls={false}
-      header={
-        <ClassHeader
-          dataClass={dataClass}
-          matchCount={result.total.count}
-          search={search.typed}
-          onSearch={search.change}
-          searchTools={
-            <>
-              <LayoutButton view={view} onChange={changeView} />
-            </>
-          }
-          onEditClass={routes.editClass}
-          onSelect={canSelect ? () => selection.toggle([]) : undefined}
-        >
-          {selection.isActive ? (
-            <SelectionSummary selection={selection} total={result.total} />
-          ) : (
-            <ViewTabs
-              view={view}
-              savedViews={dataClass.views}
-              onChoose={setViewIndex}
-              onChange={changeView}
-            />
-          )}
-        </ClassHeader>
-      }
-      footer={selection.isActive ? <SelectionBar dataClass={dataClass} selection={selection} /> : null}
-    >
-      {searchProgress === undefined ? null : <SearchProgress fraction={searchProgress} />}
-      <ConflictNotice classId={dataClass.id} style={styles.notice} />
-      <NewerPartsNotice dataClass={dataClass} viewIndex={viewIndex} />
+  const controls = (
+    <>
+      <HeaderControls
+        search={search}
+        searchTools={
+          <>
+            <LayoutButton view={view} onChange={changeView} />
+          </>
+        }
+      >
+        {selection.isActive ? (
+          <SelectionSummary selection={selection} total={result.total} />
+        ) : (
+          <ViewTabs view={view} savedViews={dataClass.views} onChoose={setViewIndex} onChange={changeView} />
+        )}
+      </HeaderControls>
       <FilterChips
         view={view}
         conditions={result.conditions}
@@ -86,21 +73,43 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       >
         <LiveMark feed={dataClass.feed} />
       </FilterChips>
-      <ElsewhereLine
-        count={result.matchesElsewhere}
-        isShown={search.coversAllProperties}
-        onChange={search.setCoversAllProperties}
-      />
-      <ResultArea
-        dataClass={dataClass}
-        view={view}
-        changeView={changeView}
-        result={result}
-        search={search}
-        selection={selection}
-        routes={routes}
-        onOpenSettings={openSettings}
-      />
+    </>
+  );
+
+  return (
+    <Screen
+      scrolls={false}
+      header={
+        <ClassHeader
+          dataClass={dataClass}
+          matchCount={result.total.count}
+          onEditClass={routes.editClass}
+          onSelect={canSelect ? () => selection.toggle([]) : undefined}
+        />
+      }
+      footer={selection.isActive ? <SelectionBar dataClass={dataClass} selection={selection} /> : null}
+    >
+      <GivingWayFrame givingWay={givingWay} controls={controls}>
+        {searchProgress === undefined ? null : <SearchProgress fraction={searchProgress} />}
+        <ConflictNotice classId={dataClass.id} style={styles.notice} />
+        <NewerPartsNotice dataClass={dataClass} viewIndex={viewIndex} />
+        <ElsewhereLine
+          count={result.matchesElsewhere}
+          isShown={search.coversAllProperties}
+          onChange={search.setCoversAllProperties}
+        />
+        <ResultArea
+          dataClass={dataClass}
+          view={view}
+          changeView={changeView}
+          result={result}
+          search={search}
+          selection={selection}
+          routes={routes}
+          givingWay={givingWay}
+          onOpenSettings={openSettings}
+        />
+      </GivingWayFrame>
       {selection.isActive ? null : (
         <Toolbar
           routes={routes}

@@ -1,4 +1,4 @@
-import type { Key } from '@rowlark/core';
+import type { Key, ViewSetting } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { OpeningList } from '../../context/openingList';
 import {
@@ -17,6 +17,19 @@ export type ListItem =
   | { kind: 'header'; group: Group; isFolded: boolean }
   /** It names its row by position, so that a group is sorted only when it comes on screen. */
   | { kind: 'row'; group: Group; position: number };
+
+/** Equal for two views that list the same objects in the same places. */
+export function arrangementOf(view: ViewSetting): string {
+  const { id, displayMode, layout, slots, filters, rowOrder, groupOrder } = view;
+  const bySlots = slots.map((slot) => [
+    slot.propertyId,
+    slot.filters,
+    slot.sort,
+    slot.precision,
+    slot.period,
+  ]);
+  return JSON.stringify([id, displayMode, layout, bySlots, filters, rowOrder, groupOrder]);
+}
 
 export function groupId({ key }: Group): string {
   return JSON.stringify([key]);

@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { Keyboard, type NativeScrollEvent, type ScrollViewProps } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, type ScrollViewProps } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { GivingWay } from './useGivingWay';
 
 /** For the list that scrolls up and down: `<LongList key={scrolling.key} {...scrolling.props} />`. */
 export interface Scrolling {
@@ -15,7 +16,7 @@ export interface Scrolling {
  * FlashList holds on to the first item in sight, which suits objects that arrive but not a new `query`.
  * The key starts a list afresh if it has been scrolled when the query changes.
  */
-export function useScrolling(query: string, report?: (scroll: NativeScrollEvent) => void): Scrolling {
+export function useScrolling(query: string, { follow, show }: Pick<GivingWay, 'follow' | 'show'>): Scrolling {
   const refreshControl = usePullToRefresh();
   const [isScrolled, setScrolled] = useState(false);
   const [shown, setShown] = useState({ query, key: 0 });
@@ -23,6 +24,7 @@ export function useScrolling(query: string, report?: (scroll: NativeScrollEvent)
     setShown({ query, key: shown.key + Number(isScrolled) });
     setScrolled(false);
   }
+  useEffect(() => show(), [query, show]);
   return {
     key: shown.key,
     props: {
@@ -31,7 +33,7 @@ export function useScrolling(query: string, report?: (scroll: NativeScrollEvent)
       onScrollBeginDrag: Keyboard.dismiss,
       onScroll({ nativeEvent }) {
         setScrolled(nativeEvent.contentOffset.y > 0);
-        report?.(nativeEvent);
+        follow(nativeEvent);
       },
     },
   };

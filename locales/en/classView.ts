@@ -6,6 +6,7 @@ export const classView = {
   layouts: { rows: 'Rows', table: 'Table', gallery: 'Gallery' },
   search: 'Search',
   clearSearch: 'Clear search',
+  more: 'More',
   editClass: 'Edit class',
   toolbar: { add: 'Add', import: 'Import', export: 'Export', feed: 'Feed', settings: 'View settings' },
   total_one: 'Total: {{objects}} in {{count, number}} group',

@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import type { TestAccount } from '../support/testServer';
 import { button, choose, expect, field, reloadAt, test, text } from './fixtures';
-import { answer, chooseAction, chooseType, expectStored, kindTile, openProperty } from './support/entry';
+import {
+  answer,
+  chooseAction,
+  chooseType,
+  expectStored,
+  fromClassMenu,
+  kindTile,
+  openProperty,
+} from './support/entry';
 import { radio, seedView } from './support/views';
 
 async function chooseFormat(page: Page, row: number, title: string) {
@@ -102,7 +110,7 @@ test('choices start from the values, and are merged, renamed and moved in one sa
   ]);
   const operand = async () => (await account.api.get('/views')).body[0].slots[1].filters[0].operand;
   await open(`/class/${cellar.id}`);
-  await press(page, 'Edit class');
+  await fromClassMenu(page, 'Edit class');
   await chooseFormat(page, 0, 'Choice');
   await press(page, 'Merge spellings', 'Rot, 2 objects');
   await field(page, 'Label').fill('Red');
@@ -126,7 +134,8 @@ test('choices start from the values, and are merged, renamed and moved in one sa
   await expect.poll(deleted).toEqual(['Red']);
   await expect.poll(operand).toBe('White');
   await reloadAt(page, `/class/${cellar.id}`);
-  await press(page, 'History', /^Undo: /);
+  await fromClassMenu(page, 'History');
+  await press(page, /^Undo: /);
   await expectStored(account, cellar.id, rows);
   await expectProperties(account, [{ format: null }]);
   await expect.poll(deleted).toEqual(['Rot']);
@@ -141,7 +150,7 @@ test('names become links and minutes durations, and go back', async ({ page, acc
     ['Globex', 45],
   ]);
   await open(`/class/${work.id}`);
-  await press(page, 'Edit class');
+  await fromClassMenu(page, 'Edit class');
   await chooseFormat(page, 0, 'Link');
   await choose(page, 'Links to', 'Other');
   await expect(text(page, 'Create the 2 missing objects')).toBeVisible();
@@ -157,7 +166,8 @@ test('names become links and minutes durations, and go back', async ({ page, acc
     [expect.any(String), 2_700],
   ]);
 
-  await press(page, 'Edit class', 'Type of For: link', 'Link Change');
+  await fromClassMenu(page, 'Edit class');
+  await press(page, 'Type of For: link', 'Link Change');
   await kindTile(page, 'String').click();
   await press(page, 'Done', 'Type of Time: duration', 'Duration Change');
   await kindTile(page, 'Double').click();

@@ -5,7 +5,7 @@ import { button, expect, FAILED_REQUEST, field, test, text } from './fixtures';
 import { expectAccessible, expectNoOverflow } from './support/accessibility';
 import { planOption } from './support/account';
 import { selectedValues } from './support/chart';
-import { answer, kindTile, openProperty, saveObject } from './support/entry';
+import { answer, fromClassMenu, kindTile, openProperty, saveObject } from './support/entry';
 import { pasteForImport, previewRows, startImport } from './support/importing';
 import { feedStatus, fillFeed } from './support/feeds';
 import { inViewSettings, radio, seedView, setSlot, showView } from './support/views';
@@ -97,7 +97,7 @@ test('an empty account, its three starts and its settings', async ({ page, open 
 test('a class as list and charts, with its settings and export', async ({ page, account, open }) => {
   await open(await createBirds(account));
   await inspect(page.getByTestId('object-row'));
-  await button(page, 'Select objects').click();
+  await fromClassMenu(page, 'Select objects');
   await inspect(button(page, 'Set property'));
   await button(page, 'Stop selecting').click();
   await inViewSettings(page, async () => {
@@ -125,7 +125,9 @@ test('the editors and what keeps data safe, offline and in the dark', async ({
   consoleGuard.allow(FAILED_REQUEST);
   await page.emulateMedia({ colorScheme: 'dark' });
   await open(await createBirds(account));
-  await visit(page, 'Edit class', button(page, 'Add property'));
+  await fromClassMenu(page, 'Edit class');
+  await inspect(button(page, 'Add property'));
+  await leave(page);
   await page.getByTestId('object-row').first().click();
   await saveObject(page, { [COUNT]: 'many' });
   await inspect(page.getByRole('alert'));
@@ -178,7 +180,7 @@ test('History, with a conflict and an open entry', async ({ page, context, accou
 
 test('the formula editor, and results in the Object editor', async ({ page, account, open }) => {
   await open(await createBirds(account));
-  await button(page, 'Edit class').click();
+  await fromClassMenu(page, 'Edit class');
   await openProperty(page, 1);
   await button(page, /^Calculated/).click();
   await page.getByRole('radio', { name: /Running total/ }).click();
@@ -248,7 +250,8 @@ test('the keyboard reaches and works each kind of control', async ({ page, accou
   await openAndEscape(button(page, `Actions for ${CLASS}`), button(page, 'Back up'));
   await work(button(page, `${CLASS}, 3 objects`), 'Enter');
 
-  await work(button(page, 'Select objects'), 'Space');
+  await openAndEscape(button(page, 'More'), button(page, 'Select objects'));
+  await fromClassMenu(page, 'Select objects');
   await work(page.getByTestId('object-row').first(), 'Space');
   await expect(text(page, '1 selected')).toBeVisible();
   await work(button(page, 'Set property'), 'Enter');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { createWork, someWork } from '../support/formattedClasses';
 import { button, choose, expect, field, test, text } from './fixtures';
 import { expectAccessible, expectNoOverflow } from './support/accessibility';
-import { answer, expectStored, fillObject, saveObject } from './support/entry';
+import { answer, expectStored, fillObject, fromClassMenu, saveObject } from './support/entry';
 import { inViewSettings, radio, rowTitles, seedView, setSlot } from './support/views';
 
 const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
@@ -98,7 +98,7 @@ test('rows, groups, aggregates, filters and bulk edit follow the formats', async
     await expect(text(page, chip)).toBeVisible();
   await expect.poll(() => rowTitles(page)).toEqual(['Porch', 'Porch']);
 
-  await button(page, 'Select objects').click();
+  await fromClassMenu(page, 'Select objects');
   await button(page, 'Select all 1').click();
   await button(page, 'Set property').click();
   await choose(page, 'Property', 'Stage');

@@ -7,6 +7,7 @@ import {
   chooseAction,
   expectStored,
   fillObject,
+  fromClassMenu,
   openProperty,
   saveObject,
   undo,
@@ -52,7 +53,8 @@ async function press(page: Page, ...names: (string | RegExp)[]) {
 
 /** From Class view to the formula editor of a new property. */
 async function startFormula(page: Page, name: string) {
-  await press(page, 'Edit class', 'Add property');
+  await fromClassMenu(page, 'Edit class');
+  await press(page, 'Add property');
   await field(page, 'Property name').last().fill(name);
   await openProperty(page, -1);
   await press(page, /^Calculated/);
@@ -246,7 +248,7 @@ test('it is grouped, filtered, searched, charted and exported, and nothing write
   await search(page, 'short');
   await rows(page).toEqual(['400 km', '100 km']);
 
-  await press(page, 'Select objects');
+  await fromClassMenu(page, 'Select objects');
   await page.getByTestId('object-row').first().click();
   await press(page, 'Set property', /^Property: /);
   await expect(page.getByRole('menuitem')).toHaveCount(5);
@@ -264,7 +266,7 @@ test('a rename leaves it alone, and a deletion flags it until that is undone', a
   await fuel.calculate('Cost', '[Litres] * [Price]', { format: EUROS });
   await seedView(account.api, fuel, [null, 'Date', 'Cost']);
   await open(fuel.path);
-  await press(page, 'Edit class');
+  await fromClassMenu(page, 'Edit class');
   await field(page, 'Property name').nth(3).fill('Volume');
   await expect(text(page, '[Volume] * [Price]')).toBeVisible();
   await press(page, 'Move or delete Price');
@@ -290,7 +292,7 @@ test('stored values become calculated and calculated ones stored, each with Undo
   ]);
   await open(`/class/${id}`);
   async function makeCalculated() {
-    await press(page, 'Edit class');
+    await fromClassMenu(page, 'Edit class');
     await openProperty(page, 0);
     await press(page, /^Calculated/);
     await field(page, 'Formula').fill('[Size] * 2');
@@ -310,7 +312,7 @@ test('stored values become calculated and calculated ones stored, each with Undo
   ]);
 
   await makeCalculated();
-  await press(page, 'Edit class');
+  await fromClassMenu(page, 'Edit class');
   await openProperty(page, 0);
   await press(page, /^Turn into stored values/, 'Done', 'Save');
   await expectStored(account, id, [

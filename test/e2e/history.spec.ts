@@ -18,6 +18,7 @@ import {
   chooseType,
   expectStored,
   fillObject,
+  fromClassMenu,
   saveObject,
   undo,
 } from './support/entry';
@@ -42,7 +43,8 @@ async function press(page: Page, ...names: (string | RegExp)[]) {
 }
 
 async function setAllPages(page: Page, pages: string) {
-  await press(page, 'Select objects', /^Select all/, 'Set property');
+  await fromClassMenu(page, 'Select objects');
+  await press(page, /^Select all/, 'Set property');
   await choose(page, 'Property', 'Pages');
   await field(page, 'New value').fill(pages);
   await answer(page, 'Set');
@@ -51,7 +53,7 @@ async function setAllPages(page: Page, pages: string) {
 async function editBook(page: Page, title: string, texts: Record<string, string>) {
   await text(page, title).click();
   await saveObject(page, texts);
-  await button(page, 'Select objects').waitFor();
+  await page.getByRole('toolbar').waitFor();
 }
 
 const entry = (page: Page, title: string) => page.getByTestId('history-row').filter({ hasText: title });
@@ -65,11 +67,12 @@ test('a bulk edit is undone after a deletion, a restart and offline, and then re
   const { id } = await createBooks(account);
   await open(`/class/${id}`);
   await setAllPages(page, '7');
-  await press(page, 'Select objects', /^Select all/, 'Delete');
+  await fromClassMenu(page, 'Select objects');
+  await press(page, /^Select all/, 'Delete');
   await answer(page, 'Delete');
   await expectStored(account, id, []);
   await reloadAt(page, `/class/${id}`);
-  await press(page, 'History');
+  await fromClassMenu(page, 'History');
   await context.setOffline(true);
   for (const title of ['Set Pages on 35 objects', 'Deleted 35 objects']) {
     await press(page, `Undo: ${title}`);
@@ -105,7 +108,9 @@ test("an object's History undoes only its own part, and Undo says what it had to
   await press(page, 'Undo: Edited Book 1');
   await expectStored(account, id, [BOOKS[0], ['Book 2', 8, null], ['Book 3', 7, null]]);
 
-  await press(page, 'Back', 'History', 'Undo: Set Pages on 3 objects');
+  await press(page, 'Back');
+  await fromClassMenu(page, 'History');
+  await press(page, 'Undo: Set Pages on 3 objects');
   await expect(page.getByRole('dialog', { name: 'Partly undone' })).toContainText(
     '1 value has changed since',
   );
@@ -115,7 +120,8 @@ test("an object's History undoes only its own part, and Undo says what it had to
   await press(page, 'Back');
   await server.setPlan(account.id, 't99', -1);
   await button(page, 'Export my data').waitFor();
-  await press(page, 'History', 'Undo: Edited Book 2');
+  await fromClassMenu(page, 'History');
+  await press(page, 'Undo: Edited Book 2');
   await expect(page.getByRole('dialog', { name: 'Not undone' })).toContainText('Without a subscription');
 });
 
@@ -138,13 +144,14 @@ test('Set with nothing typed wipes nothing, and Clear asks first', async ({ page
 test('a deleted property comes back after the class was edited again', async ({ page, account, open }) => {
   const { id } = await createBooks(account, 2);
   await open(`/class/${id}`);
-  await press(page, 'Edit class', 'Move or delete Pages');
+  await fromClassMenu(page, 'Edit class');
+  await press(page, 'Move or delete Pages');
   await chooseAction(page, 'Delete');
   await press(page, 'Save');
   await answer(page, 'Clear and save');
-  await press(page, 'Edit class');
+  await fromClassMenu(page, 'Edit class');
   await saveObject(page, { Name: 'Novels' });
-  await press(page, 'History');
+  await fromClassMenu(page, 'History');
   await expect(entry(page, 'Deleted the property Pages')).toContainText('2 values');
   await press(page, 'Undo: Deleted the property Pages');
   await expectStored(account, id, BOOKS.slice(0, 2));
@@ -163,7 +170,7 @@ test('a filter and a sum come back after a switch to the chart', async ({ page, 
   await expect(chip).toBeVisible();
 
   await showAs(page, 'List');
-  await press(page, 'Edit class');
+  await fromClassMenu(page, 'Edit class');
   await chooseType(page, 1, 'string');
   await press(page, 'Save');
   await showAs(page, 'Chart');
@@ -188,8 +195,9 @@ test("an import's toast does not follow into a form, and its Undo spares what wa
   await fillObject(page, { Pages: '500' });
   expect(await button(page, 'Undo').count()).toBe(0);
   await press(page, 'Save');
-  await button(page, 'Select objects').waitFor();
-  await press(page, 'History', 'Undo: Imported library.csv');
+  await page.getByRole('toolbar').waitFor();
+  await fromClassMenu(page, 'History');
+  await press(page, 'Undo: Imported library.csv');
   await expect(page.getByRole('dialog')).toContainText('1 object has been edited since, and stays.');
   await expectStored(account, (await account.api.get('/classes')).body[0].id, [['Dune', 500]]);
 

@@ -3,7 +3,15 @@ import { TEST_MOVIE, testPicture } from '../support/mediaHost';
 import type { TestAccount } from '../support/testServer';
 import { button, choose, expect, FAILED_REQUEST, field, test, text } from './fixtures';
 import { chooseBackup, valuesOnServer } from './support/backup';
-import { answer, chooseAction, chooseType, expectStored, saveObject, undo } from './support/entry';
+import {
+  answer,
+  chooseAction,
+  chooseType,
+  expectStored,
+  fromClassMenu,
+  saveObject,
+  undo,
+} from './support/entry';
 import { savedFile } from './support/exporting';
 import { pasteForImport, startImport } from './support/importing';
 
@@ -35,7 +43,7 @@ test('deleting one object or many is undone, offline too', async ({
   await expect(text(page, 'Dune')).toBeVisible();
   await context.setOffline(false);
 
-  await button(page, 'Select objects').click();
+  await fromClassMenu(page, 'Select objects');
   await button(page, 'Select all 2').click();
   await button(page, 'Delete').click();
   await answer(page, 'Delete');
@@ -86,7 +94,7 @@ test('deleting a class is undone with its objects', async ({ page, account, open
 test('a bulk edit is undone', async ({ page, account, open }) => {
   const { id } = await createBooks(account);
   await open(`/class/${id}`);
-  await button(page, 'Select objects').click();
+  await fromClassMenu(page, 'Select objects');
   await button(page, 'Select all 2').click();
   await button(page, 'Set property').click();
   await choose(page, 'Property', 'Pages');
@@ -109,7 +117,8 @@ test('a bulk edit past 100 MB is refused in its dialog, which keeps the text', a
   const { id } = await account.api.createClass('Diary', { Notes: 'text' }, rows);
   const long = 'a long day '.repeat(9_000);
   await open(`/class/${id}`);
-  for (const name of ['Select objects', /^Select all/, 'Set property']) await button(page, name).click();
+  await fromClassMenu(page, 'Select objects');
+  for (const name of [/^Select all/, 'Set property']) await button(page, name).click();
   await choose(page, 'Property', 'Notes');
   await field(page, 'New value').fill(long);
   await answer(page, 'Set');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@rowlark/core';
 import { button, expect, FAILED_REQUEST, field, reloadAt, test, text } from './fixtures';
+import { fromClassMenu } from './support/entry';
 import { copyExport, savedFile } from './support/exporting';
 import { rowTitles, seedView, showAs } from './support/views';
 
@@ -81,7 +82,7 @@ test('the editors name a newer property and guard its name, and a newer view doe
   await expect(text(page, 'This class has no properties')).toBeHidden();
   await button(page, 'Close').click();
 
-  await button(page, 'Edit class').click();
+  await fromClassMenu(page, 'Edit class');
   await expect(leftOut).toBeVisible();
   await button(page, 'Add property').click();
   await field(page, 'Property name').fill('where');

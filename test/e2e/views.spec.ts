@@ -1,6 +1,7 @@
 import { DAY_MS } from '@rowlark/core';
 import { button, choose, expect, field, test, text } from './fixtures';
 import { chooseChartKind, drawnPoints, selectedValues } from './support/chart';
+import { fromClassMenu } from './support/entry';
 import {
   addFilter,
   inViewSettings,
@@ -129,7 +130,7 @@ test('a bulk edit or delete touches only what is selected and in view, and can b
   await expect(text(page, 'Pages 474')).toBeVisible();
   await expect(text(page, 'Pages 99')).toHaveCount(2);
 
-  await button(page, 'Select objects').click();
+  await fromClassMenu(page, 'Select objects');
   await page.getByRole('checkbox', { name: 'Select the group All' }).click();
   await button(page, 'Delete').click();
   await page
@@ -202,6 +203,8 @@ test('after a lapse nothing can be selected, but a filter can still be lifted', 
   await expectRows(page, ['Beowulf', 'Dune', 'Dune Messiah', 'Emma']);
   await expect(page.getByText(/read-only/i).filter({ visible: true })).toBeVisible();
   await text(page, 'Emma').click({ delay: 900 });
+  await button(page, 'More').click();
+  await expect(button(page, 'History')).toBeVisible();
   await expect(page.getByRole('checkbox').or(button(page, 'Select objects'))).toHaveCount(0);
 });
 

@@ -8,7 +8,9 @@ import type { ClassRoutes } from '../useClassRoutes';
 import { ClassNotices } from './ClassNotices';
 import { EmptyResult } from './EmptyResult';
 import { layoutOf } from '../layouts';
+import { arrangementOf } from '../listModel';
 import type { ChangeView } from '../useEditableView';
+import type { GivingWay } from '../useGivingWay';
 import { useScrolling } from '../useScrolling';
 import { useFolds } from '../useFolds';
 import { useRowActions } from '../useRowActions';
@@ -24,12 +26,13 @@ interface Props {
   search: Search;
   selection: Selection;
   routes: ClassRoutes;
+  givingWay: GivingWay;
   onOpenSettings(): void;
 }
 
 /** The list, the chart, or the reason why there is neither. */
 export function ResultArea(props: Props): ReactNode {
-  const { dataClass, view, changeView, search, selection, routes, onOpenSettings } = props;
+  const { dataClass, view, changeView, search, selection, routes, givingWay, onOpenSettings } = props;
   // The matches follow later, and must not take back a fold or a scroll that came first.
   const keywords = search.typed.trim();
   const folds = useFolds(view, keywords);
@@ -37,7 +40,7 @@ export function ResultArea(props: Props): ReactNode {
   const actions = useRowActions(dataClass, result.groups, routes.openObject, hold);
   const newerObjects = result === props.result ? undefined : dataClass.objects;
   const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
-  const scrolling = useScrolling(`${view.id} ${keywords}`);
+  const scrolling = useScrolling(`${arrangementOf(view)} ${keywords} ${result.total.count === 0}`, givingWay);
   const notices = <ClassNotices dataClass={dataClass} />;
   if (result.total.count === 0 && result.unfinishedSearch) return <Spinner />;
   if (result.total.count === 0) {

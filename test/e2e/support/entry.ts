@@ -55,6 +55,12 @@ export async function chooseAction(page: Page, name: string) {
     .toBe(false);
 }
 
+/** Picks from the menu in Class view's top bar. */
+export async function fromClassMenu(page: Page, name: 'Select objects' | 'History' | 'Edit class') {
+  await button(page, 'More').click();
+  await chooseAction(page, name);
+}
+
 export async function undo(page: Page) {
   await button(page, 'Undo').click();
   await expect(page.getByText('Undone')).toBeVisible();
