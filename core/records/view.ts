@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { classIdSchema, propertyIdSchema } from '../ids';
 import { LIMITS } from '../limits';
 import { textUpTo } from '../text';
-import { AGGREGATION_NAMES, DEFAULT_PRECISION, isComparable, OPERATOR_NAMES, rulesOf } from '../values/kinds';
+import {
+  AGGREGATION_NAMES,
+  BASIC_OPERATORS,
+  DEFAULT_PRECISION,
+  isComparable,
+  OPERATOR_NAMES,
+  rulesOf,
+} from '../values/kinds';
 import { NAMED_PERIODS } from '../values/periods';
 import { colorSchema, isLive, settingBaseSchema } from './base';
 import type { Property } from './property';
@@ -28,6 +35,15 @@ export const filterSchema = z.object({
   operands: z.array(operandSchema).max(LIMITS.valuesPerFilter).optional(),
 });
 
+/** Release 1.0.0 reads slots unchecked, and fails on any other operator. */
+const slotFilterSchema = z.object({
+  op: z.enum(
+    BASIC_OPERATORS,
+    `Must be one of ${BASIC_OPERATORS.join(', ')}. Others go in the view's own filters.`,
+  ),
+  operand: operandSchema,
+});
+
 /** A filter in no slot. It has a precision only if it comes from one, and so keeps its meaning. */
 const propertyFilterSchema = filterSchema.extend({
   propertyId: propertyIdSchema,
@@ -42,7 +58,7 @@ export const aggregationSchema = z.enum(AGGREGATION_NAMES);
 
 export const slotSchema = z.object({
   propertyId: propertyIdSchema.nullable(),
-  filters: z.array(filterSchema).max(LIMITS.filtersPerSlot),
+  filters: z.array(slotFilterSchema).max(LIMITS.filtersPerSlot),
   sort: directionSchema,
   color: colorSchema,
   precision: precisionSchema,
@@ -100,6 +116,10 @@ export type Layout = (typeof LAYOUT_NAMES)[number];
 export type Slot = z.infer<typeof slotSchema>;
 export type Ruler = z.infer<typeof rulerSchema>;
 export type ViewSetting = z.infer<typeof viewSchema>;
+
+export function fitsSlot(filter: Filter): filter is Slot['filters'][number] {
+  return BASIC_OPERATORS.some((op) => op === filter.op);
+}
 
 function emptySlot(color: string): Slot {
   return {

@@ -13,10 +13,19 @@ const placedFeedSchema = feedSchema.refine(({ id, classId }) => id === feedIdOf(
   error: 'Must be the class id and "-feed".',
 });
 
+const ERASED_VIEW = {
+  ...VIEW_DEFAULTS,
+  layout: null,
+  filters: null,
+  rowOrder: null,
+  groupOrder: null,
+  tableColumns: null,
+};
+
 export const viewRules: WriteRules<'views'> = {
   idFor: ({ classId = '', index = 0 }) => viewIdOf(classId, index),
   patchFor(edit, base, stored) {
-    const erasure = base.presence === 'erased' && { ...VIEW_DEFAULTS, filters: null };
+    const erasure = base.presence === 'erased' && ERASED_VIEW;
     return checkedPatch('views', placedViewSchema, stored, {
       ...VIEW_DEFAULTS,
       ...stored,

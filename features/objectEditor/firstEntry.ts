@@ -10,12 +10,13 @@ const { day, minute } = DATE_PRECISIONS;
 /** A class's lists show days until its first object tells them that a date has times. */
 export function viewsShowingTimes({ properties, objects, views }: Log, values: Values): Change['views'] {
   if (objects.length > 0) return [];
-  const hidesTime = ({ propertyId, precision, filters }: Slot, index: number): boolean => {
+  const hidesTime = ({ propertyId, precision, period, filters }: Slot, index: number): boolean => {
     const property = properties.filter(holdsDates).find(({ id }) => id === propertyId);
     const date = property && values[property.id];
     return (
       index > 0 &&
       precision === day &&
+      !period &&
       filters.length === 0 &&
       typeof date === 'string' &&
       !isCalendarDay(date)

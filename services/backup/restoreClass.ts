@@ -6,11 +6,12 @@ import {
   PLAIN,
   rulesOf,
   suitedDefault,
+  VIEW_DEFAULTS,
   type Edit,
   type Key,
   type Value,
 } from '@rowlark/core';
-import { mapSlots } from '../views';
+import { mapConditions, mapOperands } from '../views';
 import type { BackedUpClass, BackedUpObject, BackedUpProperty } from './format';
 import { readObjects } from './readObjects';
 import type { RestoredIds } from './restoredIds';
@@ -59,7 +60,7 @@ export async function readClass(
   };
 }
 
-/** Changes a property's values wherever they stand: in objects, in filters and as its default. */
+/** Changes a property's values wherever they stand: in objects, in conditions and as its default. */
 function replaceValues(
   { objects, views }: NewClass,
   property: BackedUpProperty,
@@ -67,15 +68,14 @@ function replaceValues(
 ): void {
   const { id } = property;
   for (const { values } of objects) if (values[id]) values[id] = replace(values[id]);
-  for (const view of views)
-    view.slots &&= mapSlots(view.slots, (slot) => ({
-      ...slot,
-      filters: slot.filters.map((filter) =>
-        slot.propertyId === id
-          ? { ...filter, operand: `${replace(filter.operand) ?? filter.operand}` }
-          : filter,
-      ),
-    }));
+  const replaceOperand = (operand: string): string => `${replace(operand) ?? operand}`;
+  for (const view of views) {
+    const replaced = mapConditions(
+      { ...view, slots: view.slots ?? VIEW_DEFAULTS.slots },
+      (filter, propertyId) => (propertyId === id ? mapOperands(filter, replaceOperand) : filter),
+    );
+    Object.assign(view, replaced);
+  }
   if (property.default?.kind !== 'value') return;
   const value = replace(property.default.value);
   property.default = value === null ? null : { kind: 'value', value };

@@ -22,7 +22,7 @@ import { createLinkTargets, type Surroundings } from './linkTargets';
 import { mergeProperties } from './mergeDesigns';
 import { withOutgrownResults } from './outgrownResults';
 import { countOf, deletionLoss, isReshaped, planValues, type Loss } from './planValues';
-import { recodeView, type Recoding } from './recodeView';
+import { recodeViews, type Recoding } from './recodeViews';
 import { relabelFilters } from './relabelFilters';
 import { everyObjectOf, mediaSourcesOf, valuesOf } from './retyping';
 
@@ -53,14 +53,7 @@ function planViews(
   recodings: ReadonlyMap<string, Recoding>,
 ): Edit<'views'>[] {
   const relabelled = relabelFilters(views, wanted);
-  const edits = relabelled.filter((view) => !views.includes(view)).map(({ id, slots }) => ({ id, slots }));
-  const adapted = relabelled.flatMap((view) =>
-    adaptViews([view], properties, wanted).map((edit) => {
-      const recoded = recodeView(view, edit.slots, recodings);
-      return { ...edit, slots: recoded.slots, ...changedFields(view, recoded, ['rulers']) };
-    }),
-  );
-  return [...byId([...edits, ...adapted]).values()];
+  return recodeViews(views, adaptViews(relabelled, properties, wanted), recodings, relabelled);
 }
 
 /**

@@ -23,4 +23,5 @@ export {
 } from './options';
 export { withOutgrownResults } from './outgrownResults';
 export { countOf, isReshaped, planValues, valuesAs, type Loss, type ValuePlan } from './planValues';
+export { recodeViews } from './recodeViews';
 export { everyObjectOf, pinZone, valuesOf } from './retyping';

@@ -7,10 +7,10 @@ import {
   type Filter,
   type ViewSetting,
 } from '@rowlark/core';
-import { mapSlots, OPERATORS } from '../views';
+import { mapConditions, mapOperands, OPERATORS } from '../views';
 import { byId, type PropertyDesign } from './design';
 
-function relabelOperand({ op, operand }: Filter, property: PropertyDesign): string {
+function relabelOperand(op: Filter['op'], operand: string, property: PropertyDesign): string {
   // A condition on a label that was cleared stays, or the view would begin to show other objects.
   const renames = (property.relabels ?? []).flatMap(([from, to]) => (to === null ? [] : { from, to }));
   const hasParts = rulesOf(property).partsOf !== undefined;
@@ -29,22 +29,19 @@ function relabelOperand({ op, operand }: Filter, property: PropertyDesign): stri
   return isDeepEqual(renamed, labels) ? operand : joinTags(renamed);
 }
 
-/** The views with conditions that name options by their new labels. A view without any keeps its identity. */
+/** The views with conditions that name options by their new labels. */
 export function relabelFilters(
   views: readonly ViewSetting[],
   properties: readonly PropertyDesign[],
 ): ViewSetting[] {
   const relabelled = byId(properties.filter(({ relabels }) => relabels));
-  return views.map((view) => {
-    const slots = mapSlots(view.slots, (slot) => {
-      const property = relabelled.get(slot.propertyId ?? '');
-      if (!property) return slot;
-      const filters = slot.filters.map((filter) => ({
-        ...filter,
-        operand: relabelOperand(filter, property),
-      }));
-      return { ...slot, filters };
-    });
-    return isDeepEqual(slots, view.slots) ? view : { ...view, slots };
-  });
+  return views.map((view) => ({
+    ...view,
+    ...mapConditions(view, (filter, propertyId) => {
+      const property = relabelled.get(propertyId);
+      return property
+        ? mapOperands(filter, (operand) => relabelOperand(filter.op, operand, property))
+        : filter;
+    }),
+  }));
 }

@@ -32,11 +32,13 @@ function revertPart(
   if (isDeepEqual(before, after) || isDeepEqual(before, current)) return current;
   if (isDeepEqual(after, current)) return before;
   let reverted: unknown;
-  if (Array.isArray(before) && Array.isArray(after) && Array.isArray(current)) {
+  if ([before, after, current].some(Array.isArray)) {
+    // A list that is not set is an empty one.
+    const [was, became, is] = [before ?? [], after ?? [], current ?? []] as [unknown[], unknown[], unknown[]];
     reverted =
       name === 'slots'
-        ? current.map((slot, index) => revertPart('slot', before[index], after[index], slot, leave))
-        : revertList(before, after, current);
+        ? is.map((slot, index) => revertPart('slot', was[index], became[index], slot, leave))
+        : revertList(was, became, is);
   } else if (isComposite(before) && isComposite(after) && isComposite(current)) {
     // The settings of one property would be wrong for another.
     if (before.propertyId === current.propertyId && after.propertyId === current.propertyId) {

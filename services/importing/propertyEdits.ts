@@ -1,4 +1,5 @@
 import { newConversion, retype } from '@rowlark/core';
+import { recodeViews } from '../classes';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
 import { adaptViews, defaultViews } from '../views';
@@ -23,6 +24,13 @@ export function propertyEditsFor(
   }));
   const areFirstRows = objects.length === 0;
   if (added.length + retyped.length === 0 && !(areFirstRows && properties.length > 0)) return {};
+  const recodings = new Map(
+    properties.flatMap((from) =>
+      retyped
+        .filter(({ id }) => id === from.id)
+        .map((edit) => [from.id, { from, to: { ...from, ...edit }, counterpartOf: () => null }] as const),
+    ),
+  );
   const firstOrder = (properties.at(-1)?.order ?? -1) + 1;
   const length = Math.min(reading.rowCount, ROWS_THAT_SHAPE_VIEWS);
   const rows = Array.from({ length }, (_, index) =>
@@ -40,7 +48,11 @@ export function propertyEditsFor(
     views:
       properties.length === 0
         ? defaultViews(classId, added, rows)
-        : adaptViews(views, properties, [...kept, ...added], rows, { areFirstRows }),
+        : recodeViews(
+            views,
+            adaptViews(views, properties, [...kept, ...added], rows, { areFirstRows }),
+            recodings,
+          ),
   };
 }
 

@@ -1,4 +1,5 @@
 import {
+  fitsSlot,
   isDeepEqual,
   rulesOf,
   type Filter,
@@ -7,9 +8,10 @@ import {
   type ValueType,
   type ViewSetting,
 } from '@rowlark/core';
+import { OPERATORS } from './operators';
 import { changeSlot, mapSlots } from './slots';
 
-type Filtered = Pick<ViewSetting, 'slots' | 'filters'>;
+export type Filtered = Pick<ViewSetting, 'slots' | 'filters'>;
 
 /** Where a view keeps a filter: in a slot, or with `slot` null among its own. */
 export interface FilterPlace {
@@ -18,26 +20,45 @@ export interface FilterPlace {
 }
 
 /** Each of these gives only the fields that change, so that a save leaves the others alone. */
-type FilterEdit = Partial<Filtered>;
+export type FilterEdit = Partial<Filtered>;
+
+export function filterEditBetween(before: Filtered, { slots, filters }: Filtered): FilterEdit {
+  return {
+    ...(!isDeepEqual(slots, before.slots) && { slots }),
+    ...(!isDeepEqual(filters, before.filters) && { filters }),
+  };
+}
 
 export function addFilter({ filters }: Filtered, filter: PropertyFilter): FilterEdit {
   return { filters: [...(filters ?? []), filter] };
 }
 
-/** Null removes it. */
-export function changeFilter(
-  view: Filtered,
-  { slot, position }: FilterPlace,
-  change: Filter | null,
-): FilterEdit {
-  const edit = <F extends Filter>(filters: readonly F[]): F[] =>
-    filters.flatMap((filter, other) => {
-      if (other !== position) return filter;
-      const { operands: _operands, ...rest } = filter;
-      return change ? ({ ...rest, ...change } as F) : [];
-    });
-  if (slot === null) return { filters: edit(view.filters ?? []) };
-  return { slots: changeSlot(view.slots, slot, { filters: edit(view.slots[slot]?.filters ?? []) }) };
+export function removeFilter({ slots, filters }: Filtered, { slot, position }: FilterPlace): FilterEdit {
+  const isOther = (_: Filter, other: number): boolean => other !== position;
+  if (slot === null) return { filters: filters?.filter(isOther) };
+  return { slots: changeSlot(slots, slot, { filters: slots[slot]?.filters.filter(isOther) }) };
+}
+
+/** One that its slot cannot hold any more goes first among the view's own, which are listed right after. */
+export function placeAfterChange(place: FilterPlace, changed: Filter): FilterPlace {
+  return place.slot === null || fitsSlot(changed) ? place : { slot: null, position: 0 };
+}
+
+/** Only a slot's operators round, so a filter that changes to another loses its precision. */
+export function changeFilter(view: Filtered, place: FilterPlace, changed: Filter): FilterEdit {
+  const own = view.filters ?? [];
+  const replaceIn = <F extends Filter>(filters: readonly F[], replace: (old: F) => F): F[] =>
+    filters.map((filter, position) => (position === place.position ? replace(filter) : filter));
+  if (place.slot === null) {
+    const filters = replaceIn(own, ({ operands: _operands, ...old }) =>
+      fitsSlot(changed) ? { ...old, ...changed } : { propertyId: old.propertyId, ...changed },
+    );
+    return { filters };
+  }
+  const { propertyId, filters = [] } = view.slots[place.slot] ?? {};
+  if (fitsSlot(changed))
+    return { slots: changeSlot(view.slots, place.slot, { filters: replaceIn(filters, () => changed) }) };
+  return propertyId ? { ...removeFilter(view, place), filters: [{ propertyId, ...changed }, ...own] } : {};
 }
 
 /** A slot's filters as the view's own, which let the same objects pass. */
@@ -53,10 +74,10 @@ export function withoutFilters<V extends Filtered>(view: V): V {
   return { ...view, slots: mapSlots(view.slots, (slot) => ({ ...slot, filters: [] })), filters: null };
 }
 
-/** Passes every filter and highlight through `change`, which gives null to drop one. */
+/** Passes every filter and highlight through `change`, which gives its new operands, or null to drop it. */
 export function mapConditions(
   view: Filtered,
-  change: (filter: Filter, propertyId: string) => Filter | null,
+  change: (filter: Filter, propertyId: string) => Omit<Filter, 'op'> | null,
 ): FilterEdit {
   const map = <F extends Filter>(filters: readonly F[], idOf: (filter: F) => string | null): F[] =>
     filters.flatMap((filter) => {
@@ -70,8 +91,32 @@ export function mapConditions(
     ...(slot.highlights && { highlights: map(slot.highlights, () => slot.propertyId) }),
   }));
   const filters = view.filters && map(view.filters, ({ propertyId }) => propertyId);
+  return filterEditBetween(view, { slots, filters });
+}
+
+/** Passes the operand, or each one of a list, through `change`. A blank stays one. */
+export function mapOperands(
+  { operand, operands }: Filter,
+  change: (operand: string) => string,
+): Omit<Filter, 'op'> {
+  const map = (text: string): string => (text === '' ? text : change(text));
+  return { operand: map(operand), ...(operands && { operands: [...new Set(operands.map(map))] }) };
+}
+
+function isFilled({ op, operand, operands = [] }: Filter): boolean {
+  const { takes } = OPERATORS[op];
+  return takes === 'none' || (takes === 'list' ? operands : operand.trim()).length > 0;
+}
+
+/** As a view is saved: without the conditions that still lack their operand, or the lists that this leaves empty. */
+export function withoutBlanks({ slots, filters }: Filtered): Filtered {
+  const own = filters?.filter(isFilled);
   return {
-    ...(!isDeepEqual(slots, view.slots) && { slots }),
-    ...(!isDeepEqual(filters, view.filters) && { filters }),
+    slots: mapSlots(slots, ({ highlights, ...slot }) => ({
+      ...slot,
+      filters: slot.filters.filter(isFilled),
+      ...(highlights?.some(isFilled) && { highlights: highlights.filter(isFilled) }),
+    })),
+    filters: own?.length ? own : null,
   };
 }

@@ -14,9 +14,16 @@ export { figureOf, shortened, spoken, type Figure } from './figures';
 export {
   addFilter,
   changeFilter,
+  filterEditBetween,
   mapConditions,
+  mapOperands,
+  placeAfterChange,
   releasedFilters,
+  removeFilter,
+  withoutBlanks,
   withoutFilters,
+  type Filtered,
+  type FilterEdit,
   type FilterPlace,
 } from './filterEdits';
 export { foldForSearch } from './folding';
@@ -36,7 +43,15 @@ export {
 export { OPERATORS } from './operators';
 export type { FilterCondition, PlannedView } from './plan';
 export { rowComparison, type Row, type RowOrder } from './rows';
-export { assignSlot, changeSlot, editSlot, fittingPrecision, mapSlots, type Slots } from './slots';
+export {
+  assignSlot,
+  changeSlot,
+  editSlot,
+  fittingPrecision,
+  holdsAlike,
+  mapSlots,
+  type Slots,
+} from './slots';
 export {
   changeTableColumn,
   columnSettingOf,

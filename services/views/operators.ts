@@ -15,6 +15,7 @@ type KeyTest = (key: Key) => boolean;
 
 interface Operator {
   takes: OperandKind;
+  comparesOrder?: boolean;
   acceptsBlank?(operands: Operands): boolean;
   prepare(operands: Operands, column: ValueColumn): KeyTest;
 }
@@ -24,6 +25,7 @@ type Prepare = Operator['prepare'];
 function comparing(accepts: (order: number) => boolean): Operator {
   return {
     takes: 'value',
+    comparesOrder: true,
     prepare:
       ([operand], { compare }) =>
       (key) =>

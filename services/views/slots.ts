@@ -2,14 +2,17 @@ import {
   countDecimals,
   DATE_PRECISIONS,
   DEFAULT_PRECISION,
+  encodingOf,
   holdsDates,
   holdsFractions,
   isCalendarDay,
+  linkedClassIdOf,
   MAX_PRECISION,
   rulesOf,
   type Property,
   type Slot,
   type Values,
+  type ValueType,
   type ViewSetting,
 } from '@rowlark/core';
 
@@ -31,22 +34,31 @@ export function onlyShows({ filters, highlights, aggregation }: Slot): boolean {
   return filters.length === 0 && !highlights?.length && aggregation === null;
 }
 
+/** Whether a stored value, and so an operand, means the same after a change of type. */
+export function holdsAlike(before: ValueType, after: ValueType): boolean {
+  return encodingOf(before) === encodingOf(after) && linkedClassIdOf(before) === linkedClassIdOf(after);
+}
+
 /**
  * A change made in View settings. Rows are known and searched by their first property, so when that is replaced
  * it moves down to a slot that is empty or repeats another.
  */
 export function editSlot(before: Slots, index: number, patch: Partial<Slot>): Slots {
   const slots = changeSlot(before, index, patch);
-  const { propertyId, precision } = before[1];
+  const { propertyId, precision, period, highlights } = before[1];
   if (!patch.propertyId || !propertyId || slots.some((slot) => slot.propertyId === propertyId)) return slots;
   const isRepeat = (slot: Slot): boolean =>
     slots.some(
-      (other) => other !== slot && other.propertyId === slot.propertyId && other.precision === slot.precision,
+      (other) =>
+        other !== slot &&
+        other.propertyId === slot.propertyId &&
+        other.precision === slot.precision &&
+        !other.period === !slot.period,
     );
   const spare = slots.findIndex(
     (slot, i) => i > 2 && onlyShows(slot) && (!slot.propertyId || isRepeat(slot)),
   );
-  return changeSlot(slots, spare, { propertyId, precision });
+  return changeSlot(slots, spare, { propertyId, precision, period, highlights });
 }
 
 /** The precision that shows the data: as many decimals as the numbers have, and minutes for dates with times. */

@@ -120,7 +120,8 @@ export function tagsKind({ options }: FormatOf<'tags'>): TextRules {
         return x && y ? compareTags(x, y) : first.length - second.length;
       });
     },
-    operators: ['eq', 'neq', 'containedIn', ...LIST_OPERATORS, ...BLANK_OPERATORS],
+    // On tags, `neq` and `containedIn` ask what the lists do.
+    operators: ['eq', ...LIST_OPERATORS, ...BLANK_OPERATORS],
     usualOperator: 'eq',
   };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { Chip, Icon } from '../../../components/ui';
-import { changeFilter, conditionLabel, type FilterCondition } from '../../../services/views';
+import { conditionLabel, removeFilter, type FilterCondition } from '../../../services/views';
 import { SIZES } from '../../../theme';
 import type { ChangeView } from '../useEditableView';
 
@@ -26,7 +26,7 @@ export function FilterChips({
   const { t } = useTranslation();
   const filled = conditions.filter(({ status }) => status !== 'blank');
   const remove = ({ place }: FilterCondition): void =>
-    onChangeView(changeFilter(view, place, null), t('classView.conditionRemoved'));
+    onChangeView(removeFilter(view, place), t('classView.conditionRemoved'));
 
   return (
     <ScrollView

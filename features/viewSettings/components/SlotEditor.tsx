@@ -1,4 +1,12 @@
-import { isComparable, propertyValue, rulesOf, slotSchema, valueKindOf, type Slot } from '@rowlark/core';
+import {
+  fitsSlot,
+  isComparable,
+  propertyValue,
+  rulesOf,
+  slotSchema,
+  valueKindOf,
+  type Slot,
+} from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorSwatches, Field, PillTabs, RadioChips, Select } from '../../../components/ui';
@@ -71,7 +79,7 @@ export function SlotEditor({ dataClass, isGroup, slot, column, conditions, onCha
           column={compared}
           conditions={conditions}
           objects={objects}
-          onChange={(filters) => onChange({ filters })}
+          onChange={(filters) => onChange({ filters: filters.filter(fitsSlot) })}
         />
       ) : null}
       {column && !isGroup ? <AggregationField column={column} onChange={onChange} /> : null}
