@@ -1,5 +1,5 @@
 export { usualYear, type DateOrder } from './calendarDays';
-export { currenciesNamedBy } from './currencies';
+export { currenciesNamedBy, decimalsOfCurrency } from './currencies';
 export * from './dates';
 export * from './deviceZone';
 export * from './latinDigits';

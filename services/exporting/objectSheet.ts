@@ -1,5 +1,5 @@
 import { isMediaKind, readerOf, type Property, type Value, type Valued } from '@rowlark/core';
-import type { Sheet } from './csv';
+import type { Sheet } from './sheet';
 
 /** Turns a stored value into what is written. */
 type Rewrite = (value: number | string) => Value;
@@ -13,11 +13,11 @@ export function objectSheet(
   const columns = properties.map((property) => {
     const read = readerOf(property);
     const rewrite = rewriteOf(property);
-    function cellOf(object: Valued): Value {
+    function rewritten(object: Valued): Value {
       const value = read(object);
       return rewrite && value !== null ? rewrite(value) : value;
     }
-    return { name: property.name, valueType: property, cellOf };
+    return { name: property.name, valueType: property, cellOf: rewrite ? rewritten : read };
   });
   return { columns, items: objects };
 }

@@ -2,10 +2,10 @@ import {
   aggregateTypeOf,
   holdsFractions,
   isBasic,
+  periodOf,
   PLAIN,
-  rulesOf,
+  withFractions,
   type DataObject,
-  type Key,
   type Property,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
@@ -20,7 +20,7 @@ import {
   type ViewQuery,
   type ViewResult,
 } from '../views';
-import type { Sheet, SheetColumn } from './csv';
+import type { Sheet, SheetColumn } from './sheet';
 import { objectSheet } from './objectSheet';
 
 /** The same groups and order, with no filter or search. */
@@ -58,15 +58,14 @@ function groupColumn(columns: Columns, t: TFunction): SheetColumn<Group> {
   const [grouping] = columns;
   const name = grouping?.property.name ?? t('exporting.groupHeader');
   const unnamed = groupLabel(null, columns, t);
-  if (grouping?.family === 'number') {
-    // Spelled here, since the label of the empty group stands among them.
-    const { toCell = (key: Key) => key } = rulesOf(grouping.property);
-    return { name, valueType: PLAIN.double, cellOf: ({ key }) => (key === null ? unnamed : toCell(key)) };
-  }
+  if (grouping?.family === 'number')
+    return { name, valueType: grouping.property, blankLabel: unnamed, cellOf: ({ key }) => key };
+  const isDay = grouping?.family === 'date' && periodOf(grouping.grain) === 'day';
   return {
     name,
-    valueType: PLAIN.string,
-    cellOf: ({ key }) => (grouping && key !== null ? grouping.plain(key) : unnamed),
+    valueType: isDay ? PLAIN.date : PLAIN.string,
+    blankLabel: unnamed,
+    cellOf: ({ key }) => (grouping && key !== null ? grouping.plain(key) : null),
   };
 }
 
@@ -74,9 +73,8 @@ function aggregateColumn(column: Column, t: TFunction): SheetColumn<Group> | [] 
   const { aggregation } = column;
   if (!aggregation) return [];
   const name = aggregateLabel(column, aggregation, t);
-  const aggregated = aggregateTypeOf(column.property, aggregation);
   // The average of whole numbers has decimals.
-  const valueType = holdsFractions(aggregated) ? aggregated : PLAIN.double;
+  const valueType = withFractions(aggregateTypeOf(column.property, aggregation));
   return { name, valueType, cellOf: ({ aggregates }) => aggregates[column.index] ?? null };
 }
 

@@ -10,6 +10,8 @@ export interface NewZipEntry {
   content: AsyncIterable<Uint8Array>;
   /** For what is compressed already, such as a picture. */
   isStored?: boolean;
+  /** For what is worth that time, such as a workbook's XML. */
+  isCompressed?: boolean;
 }
 
 type Entries = Iterable<NewZipEntry> | AsyncIterable<NewZipEntry>;
@@ -20,8 +22,10 @@ async function* zipChunks(entries: Entries): AsyncGenerator<Uint8Array> {
     if (error) throw error;
     written.push(chunk);
   });
-  for await (const { path, content, isStored } of entries) {
-    const entry = isStored ? new ZipPassThrough(path) : new ZipDeflate(path, { level: DEFLATE_LEVEL });
+  for await (const { path, content, isStored, isCompressed } of entries) {
+    const entry = isStored
+      ? new ZipPassThrough(path)
+      : new ZipDeflate(path, { level: isCompressed ? 1 : DEFLATE_LEVEL });
     zip.add(entry);
     for await (const chunk of content) {
       entry.push(chunk);

@@ -1,16 +1,9 @@
-import {
-  holdsDates,
-  holdsFractions,
-  holdsNumbers,
-  rulesOf,
-  sumOf,
-  type Value,
-  type ValueType,
-} from '@rowlark/core';
+import { holdsDates, holdsFractions, holdsNumbers, rulesOf, sumOf, type Value } from '@rowlark/core';
 import Papa from 'papaparse';
-import { encodeInTurns, type StreamedFile } from '../files';
-import { escapeFormula } from '../formulaText';
-import { inTurns, type Progress } from '../steps';
+import { encodeInTurns, type StreamedFile } from '../../files';
+import { escapeFormula } from '../../formulaText';
+import { inTurns, type Progress } from '../../steps';
+import type { Sheet, SheetColumn } from '../sheet';
 
 const CELLS_PER_PART = 6_000;
 const CHARACTERS_PER_PART = 192 * 1024;
@@ -24,19 +17,6 @@ const NUL = '\0';
 /** "semicolon" also writes decimal commas, as spreadsheets in much of Europe expect. */
 export type Dialect = 'comma' | 'semicolon';
 
-export interface SheetColumn<Item> {
-  name: string;
-  valueType: ValueType;
-  /** As it is stored. */
-  cellOf(item: Item): Value;
-}
-
-/** One row for each item. */
-export interface Sheet<Item = unknown> {
-  columns: readonly SheetColumn<Item>[];
-  items: readonly Item[];
-}
-
 function quoted(texts: Value[]): string[] {
   return Papa.unparse([texts], { delimiter: NUL, quotes: (text) => MISLEADING.test(text) }).split(NUL);
 }
@@ -49,7 +29,11 @@ function holdsText({ valueType }: SheetColumn<unknown>): boolean {
 function spelled(column: SheetColumn<unknown>, items: readonly unknown[], dialect: Dialect): Value[] {
   const { toCell } = rulesOf(column.valueType);
   const values = items.map(column.cellOf);
-  const cells = toCell ? values.map((value) => (value === null ? null : toCell(value))) : values;
+  const { blankLabel = null } = column;
+  const cells =
+    toCell || blankLabel
+      ? values.map((value) => (value === null ? blankLabel : toCell ? toCell(value) : value))
+      : values;
   if (holdsText(column)) return cells.map((cell) => cell && escapeFormula(cell as string));
   const hasCommas = holdsFractions(column.valueType) && dialect === 'semicolon';
   return hasCommas ? cells.map((cell) => cell && `${cell}`.replace('.', ',')) : cells;
