@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Progress, Steps } from '../services/steps';
 import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
-import { useOpenAccount } from './account';
+import { useOpenAccount, useSnapshotReader } from './account';
 import { useFeedback } from './feedback';
-import { isPaywallReason, openPaywall } from './paywall';
+import { isPaywallReason, openPaywall, usePlanOffer, type PaywallCause } from './paywall';
 import { useProgress } from './progress';
 import { useUndo } from './undo';
 
@@ -31,28 +31,45 @@ type Attempt = (
   showFailure?: ShowFailure,
 ) => Promise<SaveResult | undefined>;
 
-/** Tells the user what stopped a write: the paywall for the cap or a lapse, else a message. */
+/**
+ * Tells the user what stopped a write. For the cap or a lapse that is the paywall, over the screen, and after a
+ * purchase there the write goes ahead.
+ */
 export function useAttempt(): Attempt {
   const { toast } = useFeedback();
   const track = useProgress();
+  const offerPlans = usePlanOffer();
+  const readSnapshot = useSnapshotReader();
   const { t } = useTranslation();
   return useCallback(
-    async (write, showFailure = (message) => toast({ message })) => {
+    async function attempt(write, showFailure = (message) => toast({ message })): ReturnType<Attempt> {
+      async function afterPurchase(cause: PaywallCause): ReturnType<Attempt> {
+        const before = readSnapshot().classes;
+        if (!(await offerPlans(cause))) return undefined;
+        // The change was planned from these. If any has changed since, its screen plans it anew at the next Save.
+        const { classes } = readSnapshot();
+        return before.every((known) => classes.includes(known)) ? attempt(write, showFailure) : undefined;
+      }
+
       try {
         const result = await track(t('common.saving'), write);
-        const { added, skipped } = result;
-        if (skipped > 0) openPaywall({ reason: 'limit', added, skipped });
+        const { added, skipped, entryIds } = result;
+        if (skipped === 0) return result;
+        const cause = { reason: 'limit', added, skipped } as const;
+        if (entryIds.length === 0) return (await afterPurchase(cause)) ?? result;
+        openPaywall(cause);
         return result;
       } catch (error) {
         const { refusal, roomNeeded } = error instanceof SaveRefusedError ? error : {};
         if (!refusal) showFailure(t('common.saveFailed'));
-        else if (isPaywallReason(refusal.reason)) openPaywall({ reason: refusal.reason, needed: roomNeeded });
+        else if (isPaywallReason(refusal.reason))
+          return afterPurchase({ reason: refusal.reason, needed: roomNeeded });
         else
           showFailure(t(`common.refusals.${refusal.reason}`, { ...LIMIT_FIGURES, detail: refusal.detail }));
         return undefined;
       }
     },
-    [t, toast, track],
+    [offerPlans, readSnapshot, t, toast, track],
   );
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   useContext,
@@ -22,6 +23,8 @@ const CoverCount = createContext<Dispatch<SetStateAction<number>> | undefined>(u
 /** A clear layer over the whole screen while it is mounted, which keeps focus and screen readers inside. */
 export function Overlay({ label, onClose, children }: PropsWithChildren<Props>): ReactNode {
   const [coverCount, setCoverCount] = useState(0);
+  // It would cover a screen that opens over its own, such as the paywall.
+  const isInFront = useIsFocused();
   const setCountBelow = useContext(CoverCount);
   useLayoutEffect(() => {
     setCountBelow?.((count) => count + 1);
@@ -30,6 +33,7 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<Props>):
 
   return (
     <Modal
+      visible={isInFront}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

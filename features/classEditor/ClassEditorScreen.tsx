@@ -3,18 +3,16 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
+import { PlanNeededNotice } from '../../components/PlanNeededNotice';
 import { Button, TextField } from '../../components/ui';
-import { useSnapshot } from '../../context/account';
 import { nameError } from '../../services/classes';
 import type { ClassData } from '../../services/store/snapshot';
-import { LapseNotice } from '../paywall';
 import { LooksPicker } from './components/LooksPicker';
 import { PropertyList } from './components/PropertyList';
 import { useClassForm } from './useClassForm';
 
 function ClassEditor({ dataClass }: { dataClass?: ClassData }): ReactNode {
   const { t } = useTranslation();
-  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const { form, classId, submit } = useClassForm(dataClass);
   const { isSubmitting } = form.formState;
 
@@ -27,9 +25,13 @@ function ClassEditor({ dataClass }: { dataClass?: ClassData }): ReactNode {
           subtitle={dataClass?.name}
         />
       }
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          <PlanNeededNotice />
+          <Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
+        </>
+      }
     >
-      {canWrite ? null : <LapseNotice />}
       <Controller
         name="name"
         control={form.control}

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useSnapshot, useSnapshotReader } from '../../context/account';
-import { openPaywall } from '../../context/paywall';
+import { openPaywall, usePlanOffer } from '../../context/paywall';
 import { useSave } from '../../context/save';
 import { useSoleMutation } from '../../context/soleMutation';
 import { useUndo } from '../../context/undo';
 import { withOutgrownResults } from '../../services/classes';
 import { nextTurn, runInSlices } from '../../services/steps';
+import type { AccountSnapshot } from '../../services/store/snapshot';
 import { ledgerOf, nextChange, type ImportRecord } from './importChange';
 
 export interface Importer {
@@ -21,19 +22,26 @@ export interface Importer {
   undo(): Promise<boolean>;
 }
 
+function roomIn({ cap, usedObjects }: AccountSnapshot): number {
+  return Math.max(0, cap - usedObjects);
+}
+
 export function useImporter(): Importer {
   const save = useSave();
   const readSnapshot = useSnapshotReader();
+  const offerPlans = usePlanOffer();
   const undoSaves = useUndo();
-  const room = useSnapshot(({ cap, usedObjects }) => Math.max(0, cap - usedObjects));
+  const room = useSnapshot(roomIn);
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const [record, setRecord] = useState<ImportRecord>();
 
   const { mutate: advance, isPending: isSaving } = useSoleMutation({
     async mutationFn(before: ImportRecord) {
+      // The plan decides how many rows fit, so it comes first.
+      if (!readSnapshot().canWrite && !(await offerPlans({ reason: 'lapsed' }))) return;
       // Lets the spinner show before thousands of objects are made.
       await nextTurn();
-      const change = await runInSlices(nextChange(before, room));
+      const change = await runInSlices(nextChange(before, roomIn(readSnapshot())));
       const saved = await save(withOutgrownResults(change, readSnapshot().classes));
       if (!saved) return;
 

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { Screen, TopBar } from '../../components/layout';
 import { Button, IconButton, Notice, Text } from '../../components/ui';
 import { UpdateNotice } from '../../components/UpdateNotice';
+import { useResumeOnClose } from '../../context/paywall';
 import { useServices } from '../../context/services';
 import { useBillingStore, usePlan } from '../../context/subscription';
 import type { Setback } from '../../services/billing/checkOut';
@@ -35,6 +36,7 @@ export function PaywallScreen(): ReactNode {
   const billedBy = useBillingStore();
   const { place, underWay, setback } = useCheckout();
   const [tier, setTier] = useState(() => suggestTier(plan, params.skipped + params.needed));
+  useResumeOnClose();
   const offers = useQuery({
     queryKey: ['offers'],
     queryFn: billing ? () => billing.getOffers() : skipToken,
@@ -97,6 +99,9 @@ export function PaywallScreen(): ReactNode {
           <Button look="tonal" label={t('common.retry')} onPress={() => void offers.refetch()} />
         </Notice>
       ) : null}
+      <Text variant="caption" tone="secondary">
+        {t('paywall.objectMeaning')}
+      </Text>
       <View role={hasOffers ? 'radiogroup' : 'group'} aria-label={t('paywall.plans')} style={styles.plans}>
         {PAID_TIERS.map((paid) => (
           <PlanCard

@@ -7,6 +7,7 @@ import { useStoreOrder } from '../../context/subscription';
 import { goBack } from '../../hooks/goBack';
 import type { Billing } from '../../services/billing/billing';
 import type { Order, Setback } from '../../services/billing/checkOut';
+import { usableCap } from '../../services/billing/standing';
 
 interface Checkout {
   place(billing: Billing, order: Order): void;
@@ -18,7 +19,7 @@ interface Checkout {
 export function useCheckout(): Checkout {
   const { toast } = useFeedback();
   const { t } = useTranslation();
-  const cap = useSnapshot((snapshot) => (snapshot.canWrite ? snapshot.cap : 0));
+  const cap = useSnapshot(usableCap);
   const [capAtFirst] = useState(cap);
   const hasLeft = useRef(false);
   const { mutate, data, variables, isPending, isError } = useStoreOrder();

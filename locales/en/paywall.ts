@@ -2,6 +2,7 @@ export const paywall = {
   title: 'Choose a plan',
   seePlans: 'See plans',
   headline: 'Room for everything you keep track of',
+  objectMeaning: 'An object is one row of a table: one book, one expense, one weigh-in.',
   benefits: [
     'Lists and charts that work offline',
     'CSV, JSON and live feeds',
@@ -55,6 +56,10 @@ export const paywall = {
       message: 'Export your data before then. Afterwards it is read-only.',
     },
     export: 'Export my data',
+  },
+  atSave: {
+    none: 'Saving needs a plan. You choose one next, and your work stays here.',
+    lapsed: 'Your plan has ended. Saving offers the plans, and your work stays here.',
   },
   subscribed: 'Your plan now holds {{cap, number}} objects.',
   changesLater: 'Your plan changes to {{cap, number}} objects when the current one ends.',

@@ -15,3 +15,8 @@ export function standingOf(
   if (willRenew) return 'renewing';
   return Date.parse(subscriptionExpiresAt) - now <= ADVICE_MS ? 'endingSoon' : 'ending';
 }
+
+/** A plan that has lapsed keeps its cap, but gives no room. */
+export function usableCap({ canWrite, cap }: { canWrite: boolean; cap: number }): number {
+  return canWrite ? cap : 0;
+}

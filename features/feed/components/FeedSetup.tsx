@@ -5,6 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useReducedMotion } from 'react-native-reanimated';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen } from '../../../components/layout';
+import { PlanNeededNotice } from '../../../components/PlanNeededNotice';
 import { Button, Notice } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import type { FeedStatus } from '../../../services/feeds';
@@ -40,7 +41,9 @@ export function FeedSetup({ dataClass, status }: { dataClass: ClassData; status:
           dataClass={dataClass}
           rowsPerReply={(test.reading ?? status.last)?.rowCount}
         />
-      ) : null}
+      ) : (
+        <PlanNeededNotice />
+      )}
       <ButtonRow>
         <Button look="tonal" label={t('feed.test')} isBusy={test.isFetching} onPress={form.runTest} />
         <Button icon="play-outline" label={t('feed.start')} isBusy={isBusy} onPress={form.start} />
@@ -56,7 +59,6 @@ export function FeedSetup({ dataClass, status }: { dataClass: ClassData; status:
       footer={footer}
       scrollRef={scroller}
     >
-      {canWrite ? null : <Notice kind="warning" message={t('common.refusals.lapsed')} />}
       {feed ? (
         <StatusCard feed={feed} objects={objects} status={status} />
       ) : (

@@ -1,10 +1,11 @@
 import { createId, LIMITS, nameKey, uniqueName } from '@rowlark/core';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { ImportPreview, useImportSession } from '../../../components/importing';
 import { Screen } from '../../../components/layout';
-import { Button, Spinner, Text, TextField } from '../../../components/ui';
+import { PlanNeededNotice } from '../../../components/PlanNeededNotice';
+import { Button, Spinner, TextField } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { nameError } from '../../../services/classes';
@@ -76,11 +77,7 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
 
   const footer = ledger ? (
     <>
-      {canWrite ? null : (
-        <Text variant="label" tone="warning" style={styles.note}>
-          {t('common.refusals.lapsed')}
-        </Text>
-      )}
+      <PlanNeededNotice />
       <Button
         label={describeAction(ledger, t)}
         // The counts are about to change.
@@ -137,5 +134,3 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ note: { textAlign: 'center', marginBottom: 2 } });

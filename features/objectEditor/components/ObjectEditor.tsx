@@ -1,10 +1,12 @@
 import { allValuesOf, isCalculated } from '@rowlark/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen, TopBar } from '../../../components/layout';
+import { PlanNeededNotice } from '../../../components/PlanNeededNotice';
 import { ReplacingFeedNotice } from '../../../components/ReplacingFeedNotice';
+import { SeePlansButton } from '../../../components/SeePlansButton';
 import { BlankSlate, Button, IconButton, Notice } from '../../../components/ui';
 import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useSnapshot } from '../../../context/account';
@@ -43,6 +45,9 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
     leave,
   } = useObjectForm(subject);
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
+  // A form that has been open for typing stays so through a lapse.
+  const [isEditable, setEditable] = useState(canWrite || !objectId || restored !== undefined);
+  if (canWrite && !isEditable) setEditable(true);
   const { toast } = useFeedback();
   const { t } = useTranslation();
   const classPath = `/class/${dataClass.id}` as const;
@@ -97,8 +102,9 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
   const footer = (
     <>
       {isGone && canWrite ? <Notice kind="warning" message={t('objectEditor.isGone')} /> : null}
+      {isEditable ? <PlanNeededNotice /> : <Notice message={t('common.refusals.lapsed')} />}
       <NeighbourButtons neighbours={neighbours} onStep={afterSaving}>
-        {canWrite ? buttons : <Notice message={t('common.refusals.lapsed')} />}
+        {isEditable ? buttons : <SeePlansButton reason="lapsed" />}
       </NeighbourButtons>
     </>
   );
@@ -124,7 +130,7 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
         openedClass={openedClass}
         purpose={purpose}
         wasRestored={restored !== undefined}
-        isReadOnly={!canWrite}
+        isReadOnly={!isEditable}
         onPicking={trackPick}
         interruptedId={restored?.pickingId}
         onDone={() => submit(leave)}
