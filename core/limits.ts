@@ -40,6 +40,7 @@ export const LIMITS = {
   // Unless the server's settings say otherwise.
   mediaBytesPerAccount: 5 * 1024 * MEGABYTE,
   mediaRedirects: 5,
+  thumbnailsFetchedAhead: 10_000,
   // The largest import, once every cell carries its property's id.
   objectRequestBytes: 100 * MEGABYTE,
   recordRequestBytes: 10 * MEGABYTE,

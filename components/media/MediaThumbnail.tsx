@@ -8,14 +8,21 @@ import { Icon } from '../ui';
 import { MovieMark } from './MovieMark';
 import { useMediaLook, type MediaProps } from './useMediaLook';
 
-/** A small square for a row. It fetches only the thumbnail, and only while it is mounted. */
+interface Props extends MediaProps {
+  size?: number;
+  /** Fills the width of a tile. That takes the sharper preview, until which the thumbnail stands in. */
+  isCover?: boolean;
+}
+
+/** A square for a row or a tile. It fetches its picture only while it is mounted. */
 export const MediaThumbnail = memo(function MediaThumbnail({
   size = SIZES.target,
+  isCover,
   ...props
-}: MediaProps & { size?: number }): ReactNode {
+}: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { look, icon, picture, seconds, failure } = useMediaLook(props, 'thumbnail');
+  const { look, icon, picture, seconds, failure } = useMediaLook(props, isCover ? 'preview' : 'thumbnail');
   const isPlayable = look === 'shown' && !picture;
   return (
     <View
@@ -26,15 +33,19 @@ export const MediaThumbnail = memo(function MediaThumbnail({
         styles.tile,
         isPlayable && styles.playable,
         failure && styles.failed,
-        { width: size, height: size },
+        isCover ? styles.cover : { width: size, height: size },
       ]}
     >
       {picture ? (
         <Image {...picture} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : (
-        <Icon name={icon} size={size / 2} tone={failure ? 'error' : isPlayable ? 'primary' : 'muted'} />
+        <Icon
+          name={icon}
+          size={isCover ? size : size / 2}
+          tone={failure ? 'error' : isPlayable ? 'primary' : 'muted'}
+        />
       )}
-      {seconds === undefined ? null : <MovieMark isSmall seconds={seconds} />}
+      {seconds === undefined ? null : <MovieMark isSmall={!isCover} seconds={seconds} />}
     </View>
   );
 });
@@ -47,6 +58,7 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  cover: { width: '100%', aspectRatio: 1, borderRadius: 0, borderWidth: 0 },
   playable: { backgroundColor: palette.primaryTint },
   failed: { backgroundColor: palette.errorTint, borderWidth: 1, borderColor: palette.error },
 }));

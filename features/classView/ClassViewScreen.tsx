@@ -7,7 +7,6 @@ import { LiveMark } from '../feed';
 import { ConflictNotice } from '../history';
 import { ViewSettingsSheet } from '../viewSettings';
 import { ClassHeader } from './components/ClassHeader';
-import { ElsewhereLine } from './components/ElsewhereLine';
 import { FilterChips } from './components/FilterChips';
 import { GivingWayFrame } from './components/GivingWayFrame';
 import { HeaderControls } from './components/HeaderControls';
@@ -15,16 +14,19 @@ import { LayoutButton } from './components/LayoutButton';
 import { NewerPartsNotice } from './components/NewerPartsNotice';
 import { ResultArea } from './components/ResultArea';
 import { SearchProgress } from './components/SearchProgress';
+import { SearchScopeLines } from './components/SearchScopeLines';
 import { SelectionBar } from './components/SelectionBar';
 import { SelectionSummary } from './components/SelectionSummary';
 import { Toolbar } from './components/Toolbar';
 import { ViewTabs } from './components/ViewTabs';
+import { countFolded } from './listModel';
 import { useClassRoutes } from './useClassRoutes';
 import { useEditableView, useViewGuard } from './useEditableView';
+import { useFolds } from './useFolds';
 import { useGivingWay } from './useGivingWay';
 import { useSearch } from './useSearch';
+import { useSearchResult } from './useSearchResult';
 import { useSelection } from './useSelection';
-import { useViewResult } from './useViewResult';
 
 function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   const [viewIndex, setViewIndex] = useLastView(dataClass.id);
@@ -32,13 +34,10 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   const search = useSearch();
   const [view, changeView] = useEditableView(dataClass, viewIndex);
   const checkChangeable = useViewGuard(dataClass, viewIndex);
-  const { result, searchProgress } = useViewResult({
-    ...dataClass,
-    view,
-    search: search.text,
-    searchesAllProperties: search.coversAllProperties,
-  });
-  const selection = useSelection(result.total.members);
+  const { filtered, shown, filteredOut, searchProgress } = useSearchResult(dataClass, view, search);
+  // The matches follow what is typed, and must not take back a fold that came first.
+  const folds = useFolds(view, search.typed.trim());
+  const selection = useSelection(shown.total.members, dataClass.objects);
   const routes = useClassRoutes(dataClass.id);
   const givingWay = useGivingWay(selection.isActive || search.typed !== '');
   const hasObjects = dataClass.objects.length > 0;
@@ -60,14 +59,14 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
         }
       >
         {selection.isActive ? (
-          <SelectionSummary selection={selection} total={result.total} />
+          <SelectionSummary selection={selection} total={shown.total} />
         ) : (
           <ViewTabs view={view} savedViews={dataClass.views} onChoose={setViewIndex} onChange={changeView} />
         )}
       </HeaderControls>
       <FilterChips
         view={view}
-        conditions={result.conditions}
+        conditions={filtered.conditions}
         onChangeView={changeView}
         onOpenSettings={openSettings}
       >
@@ -82,28 +81,38 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       header={
         <ClassHeader
           dataClass={dataClass}
-          matchCount={result.total.count}
+          matchCount={shown.total.count}
           onEditClass={routes.editClass}
           onSelect={canSelect ? () => selection.toggle([]) : undefined}
         />
       }
-      footer={selection.isActive ? <SelectionBar dataClass={dataClass} selection={selection} /> : null}
+      footer={
+        selection.isActive ? (
+          <SelectionBar
+            dataClass={dataClass}
+            selection={selection}
+            folded={countFolded(shown.groups, folds.ids, selection.ids)}
+          />
+        ) : null
+      }
     >
       <GivingWayFrame givingWay={givingWay} controls={controls}>
         {searchProgress === undefined ? null : <SearchProgress fraction={searchProgress} />}
         <ConflictNotice classId={dataClass.id} style={styles.notice} />
         <NewerPartsNotice dataClass={dataClass} viewIndex={viewIndex} />
-        <ElsewhereLine
-          count={result.matchesElsewhere}
-          isShown={search.coversAllProperties}
-          onChange={search.setCoversAllProperties}
+        <SearchScopeLines
+          search={search}
+          elsewhere={filtered.matchesElsewhere}
+          filteredOut={filteredOut ?? 0}
         />
         <ResultArea
           dataClass={dataClass}
           view={view}
           changeView={changeView}
-          result={result}
+          result={shown}
           search={search}
+          matchesOutside={filteredOut === undefined ? undefined : filteredOut + filtered.matchesElsewhere}
+          folds={folds}
           selection={selection}
           routes={routes}
           givingWay={givingWay}
@@ -113,7 +122,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       {selection.isActive ? null : (
         <Toolbar
           routes={routes}
-          onExport={() => routes.exportView(viewIndex, search.text, search.coversAllProperties)}
+          onExport={() => routes.exportView(viewIndex, search)}
           onOpenSettings={openSettings}
         />
       )}
@@ -121,7 +130,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
         <ViewSettingsSheet
           dataClass={dataClass}
           view={view}
-          result={result}
+          result={filtered}
           onChange={changeView}
           onClose={() => setSheetOpen(false)}
         />

@@ -1,6 +1,7 @@
 import type { Layout, ViewSetting } from '@rowlark/core';
 import type { ComponentType } from 'react';
 import type { IconName } from '../../components/ui';
+import { GalleryLayout } from './gallery/GalleryLayout';
 import type { LayoutProps } from './layoutProps';
 import { RowsLayout } from './rows/RowsLayout';
 
@@ -13,6 +14,7 @@ interface LayoutKind {
 /** In the menu's order. A new layout is a row here and a folder beside this file. */
 export const LAYOUTS: readonly [LayoutKind, ...LayoutKind[]] = [
   { name: 'rows', icon: 'list-outline', Component: RowsLayout },
+  { name: 'gallery', icon: 'images-outline', Component: GalleryLayout },
 ];
 
 export function layoutOf({ layout }: ViewSetting): LayoutKind {

@@ -28,8 +28,8 @@ test('a folded group keeps only its header, and no two items share a key', () =>
 });
 
 test('an opened row knows its place among the rows of all groups', () => {
-  const { groups } = run(['Shelf', 'Weight']);
-  const { position, count, idAt } = listAround(groups, null, groups[1].rows[0]);
+  const result = run(['Shelf', 'Weight']);
+  const { position, count, idAt } = listAround(result, null, result.groups[1].rows[0]);
   const [heavy, light, blank] = table.objects.map(({ id }) => id);
   expect([position, count]).toEqual([2, 3]);
   expect([-1, 0, 1, 2, 3].map(idAt)).toEqual([undefined, light, heavy, blank, undefined]);

@@ -1,4 +1,4 @@
-import type { Key, ViewSetting } from '@rowlark/core';
+import { sumOf, type Key, type ViewSetting } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { OpeningList } from '../../context/openingList';
 import {
@@ -10,6 +10,7 @@ import {
   type Group,
   type Row,
   type Summary,
+  type ViewResult,
 } from '../../services/views';
 
 export type ListItem =
@@ -38,6 +39,7 @@ export function groupId({ key }: Group): string {
 export function layOutList(
   groups: readonly Group[],
   foldedIds: ReadonlySet<string>,
+  objectsPerLine = 1,
 ): { items: ListItem[]; headerIndices: number[] } {
   const items: ListItem[] = [{ kind: 'intro' }];
   const headerIndices: number[] = [];
@@ -46,7 +48,8 @@ export function layOutList(
     headerIndices.push(items.length);
     items.push({ kind: 'header', group, isFolded });
     const rowCount = isFolded ? 0 : group.count;
-    for (let position = 0; position < rowCount; position++) items.push({ kind: 'row', group, position });
+    for (let position = 0; position < rowCount; position += objectsPerLine)
+      items.push({ kind: 'row', group, position });
   }
   return { items, headerIndices };
 }
@@ -61,8 +64,23 @@ export function itemKey(item: ListItem): string {
   return item.kind === 'header' ? groupId(item.group) : '[]';
 }
 
-/** All rows as one list. A group is still sorted only when one of its rows is asked for. */
-export function listAround(groups: readonly Group[], groupKey: Key | null, row: Row): OpeningList {
+/** For groups that overlap, as tags do. An object counts in the opened group, or else in the first that holds it. */
+function listEachOnce(groups: readonly Group[], groupKey: Key | null, row: Row): OpeningList {
+  const opened = new Set(groups.find(({ key }) => key === groupKey)?.members);
+  const kept = groups.flatMap(({ key, rows }) =>
+    key === groupKey ? rows : rows.filter((one) => !opened.has(one)),
+  );
+  const rows = [...new Set(kept)];
+  return { count: rows.length, position: rows.indexOf(row), idAt: (wanted) => rows[wanted]?.object.id };
+}
+
+/** All objects as one list. A group is still sorted only when one of its rows is asked for. */
+export function listAround(
+  { groups, total }: Pick<ViewResult, 'groups' | 'total'>,
+  groupKey: Key | null,
+  row: Row,
+): OpeningList {
+  if (sumOf(groups, ({ count }) => count) > total.count) return listEachOnce(groups, groupKey, row);
   let count = 0;
   let position = -1;
   const parts = groups.map((group) => {
@@ -86,6 +104,19 @@ export function placesOf(groups: readonly Group[], objectId: string): number[] {
     end += 1 + group.count;
     return group.members.some(isWanted) ? end - group.count + group.rows.findIndex(isWanted) : [];
   });
+}
+
+/** How many of these objects are listed only in folded groups. */
+export function countFolded(
+  groups: readonly Group[],
+  foldedIds: ReadonlySet<string>,
+  objectIds: ReadonlySet<string>,
+): number {
+  if (foldedIds.size === 0) return 0;
+  const unseen = new Set(objectIds);
+  for (const group of groups)
+    if (!foldedIds.has(groupId(group))) for (const { object } of group.members) unseen.delete(object.id);
+  return unseen.size;
 }
 
 const CAPTION_LENGTH = 22;

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
 import { useAdding } from '../objectEditor';
+import type { Search } from './useSearch';
 
 export interface ClassRoutes {
   openObject(objectId: string): void;
   addObject(): void;
   importObjects(): void;
-  exportView(viewIndex: number, search: string, searchesAllProperties: boolean): void;
+  exportView(viewIndex: number, search: Search): void;
   openFeed(): void;
   editClass(): void;
 }
@@ -23,8 +24,13 @@ export function useClassRoutes(classId: string): ClassRoutes {
     openObject: useCallback((objectId) => open(classId, `object/${objectId}`), [classId]),
     addObject: () => add(classId),
     importObjects: whenSubscribed(() => open(classId, 'import')),
-    exportView: (view, search, searchesAllProperties) =>
-      open(classId, 'export', { view, search, ...(searchesAllProperties && { searchAll: 1 }) }),
+    exportView: (view, { text, scope }) =>
+      open(classId, 'export', {
+        view,
+        search: text,
+        ...(scope !== 'slots' && { searchAll: 1 }),
+        ...(scope === 'class' && { unfiltered: 1 }),
+      }),
     openFeed: () => open(classId, 'feed'),
     editClass: () => open(classId, 'edit'),
   };

@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useListHandover } from '../../context/openingList';
 import { isRepetitive } from '../../services/entry';
 import type { ClassData } from '../../services/store/snapshot';
-import type { Group, Row } from '../../services/views';
+import type { Row, ViewResult } from '../../services/views';
 import { useAdding } from '../objectEditor';
 import { listAround } from './listModel';
 import { useValueChange, type ChangeValue } from './useValueChange';
@@ -15,10 +15,10 @@ export interface RowActions {
   repeat: ((entry: DataObject) => void) | undefined;
 }
 
-/** It keeps its identity when the groups change, so that rows which did not change are not rendered again. */
+/** It keeps its identity when the result changes, so that rows which did not change are not rendered again. */
 export function useRowActions(
   { properties }: ClassData,
-  groups: readonly Group[],
+  result: ViewResult,
   openObject: (objectId: string) => void,
   holdRow: (objectId: string) => void,
 ): RowActions {
@@ -26,10 +26,10 @@ export function useRowActions(
   const changeValue = useValueChange();
   const add = useAdding();
   const offersRepeat = isRepetitive(properties);
-  const shown = useRef(groups);
+  const shown = useRef(result);
   useLayoutEffect(() => {
-    shown.current = groups;
-  }, [groups]);
+    shown.current = result;
+  }, [result]);
   return useMemo(
     () => ({
       open(row, groupKey) {

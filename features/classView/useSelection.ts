@@ -1,4 +1,4 @@
-import { toggled } from '@rowlark/core';
+import { toggled, type DataObject } from '@rowlark/core';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -11,8 +11,12 @@ export interface Selection {
   isActive: boolean;
   /** Only objects that are shown now, so that nothing out of sight is ever changed. */
   ids: ReadonlySet<string>;
+  /** How many ticks the search or the filters hide. They count again once their objects show. */
+  hiddenCount: number;
   /** Selects the rows, or unselects them if all are selected. It starts a selection if there is none. */
   toggle(rows: readonly Row[]): void;
+  /** Removes every tick, the hidden ones too. */
+  clear(): void;
   end(): void;
 }
 
@@ -20,7 +24,7 @@ const NOTHING: ReadonlySet<string> = new Set();
 
 const idsOf = (rows: readonly Row[]): string[] => rows.map(({ object }) => object.id);
 
-export function useSelection(shown: readonly Row[]): Selection {
+export function useSelection(shown: readonly Row[], objects: readonly DataObject[]): Selection {
   const [chosen, setChosen] = useState<ReadonlySet<string>>();
   const isAllowed = useSnapshot(({ canWrite }) => canWrite);
   const isActive = isAllowed && chosen !== undefined;
@@ -28,11 +32,16 @@ export function useSelection(shown: readonly Row[]): Selection {
     () => (chosen ? new Set(idsOf(shown).filter((id) => chosen.has(id))) : NOTHING),
     [chosen, shown],
   );
+  const hiddenCount = useMemo(
+    () => (chosen ? objects.filter(({ id }) => chosen.has(id) && !ids.has(id)).length : 0),
+    [chosen, ids, objects],
+  );
   const toggle = useCallback(
     (rows: readonly Row[]) =>
       setChosen((before = NOTHING) => (isAllowed ? toggled(before, idsOf(rows)) : undefined)),
     [isAllowed],
   );
+  const clear = useCallback(() => setChosen(NOTHING), []);
   const end = useCallback(() => setChosen(undefined), []);
 
   useFocusEffect(
@@ -46,5 +55,8 @@ export function useSelection(shown: readonly Row[]): Selection {
     }, [end, isActive]),
   );
 
-  return useMemo(() => ({ isAllowed, isActive, ids, toggle, end }), [isAllowed, isActive, ids, toggle, end]);
+  return useMemo(
+    () => ({ isAllowed, isActive, ids, hiddenCount, toggle, clear, end }),
+    [isAllowed, isActive, ids, hiddenCount, toggle, clear, end],
+  );
 }

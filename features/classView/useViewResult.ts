@@ -9,7 +9,10 @@ const IDLE_AFTER_MS = 300;
 const SEARCH_PATIENCE_MS = 60;
 
 /** A long search goes on in slices, and `searchProgress` says how far it is. */
-export function useViewResult({ properties, objects, view, search, searchesAllProperties }: ViewQuery): {
+export function useViewResult(
+  { properties, objects, view, search, searchesAllProperties }: ViewQuery,
+  patienceMs = SEARCH_PATIENCE_MS,
+): {
   result: ViewResult;
   searchProgress: number | undefined;
 } {
@@ -26,7 +29,7 @@ export function useViewResult({ properties, objects, view, search, searchesAllPr
       searchesAllProperties,
       now,
     };
-    const soFar = engine.run(query, SEARCH_PATIENCE_MS);
+    const soFar = engine.run(query, patienceMs);
     function* finishSearch(): Steps<ViewResult> {
       yield* soFar.unfinishedSearch ?? [];
       return engine.run(query);
@@ -44,6 +47,7 @@ export function useViewResult({ properties, objects, view, search, searchesAllPr
     search,
     searchesAllProperties,
     now,
+    patienceMs,
   ]);
   const rest = useSteps(finish);
   const result = (finish && !rest.isWorking && rest.result) || first;

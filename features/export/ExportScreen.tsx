@@ -12,7 +12,7 @@ import { useDialect } from '../../hooks/useDialect';
 import { describeNewerParts } from '../../services/describeRecords';
 import type { Sheet } from '../../services/exporting';
 import type { ClassData } from '../../services/store/snapshot';
-import { viewLabel, viewsOf } from '../../services/views';
+import { viewLabel, viewsOf, withoutFilters } from '../../services/views';
 import { CsvPreview } from './components/CsvPreview';
 import { ExportActions } from './components/ExportActions';
 import { EXPORT_KINDS, type ExportKind } from './exportModel';
@@ -24,11 +24,13 @@ interface ExportParams {
   view?: string;
   search?: string;
   searchAll?: string;
+  /** The search was widened to what the view's filters hide. */
+  unfiltered?: string;
 }
 
 function Export({ dataClass: shown }: { dataClass: ClassData }): ReactNode {
   // These are decoded already, and `useLocalSearchParams` would decode them again.
-  const { view: viewIndex, search, searchAll }: ExportParams = useRoute().params ?? {};
+  const { view: viewIndex, search, searchAll, unfiltered }: ExportParams = useRoute().params ?? {};
   const { t } = useTranslation();
   const [kind, setKind] = useState<ExportKind>('objects');
   const [isEverything, setEverything] = useState(false);
@@ -38,7 +40,8 @@ function Export({ dataClass: shown }: { dataClass: ClassData }): ReactNode {
   const dataClass = content.classes.find((each) => each.id === shown.id) ?? shown;
   const { id, name: className, properties, objects } = dataClass;
   const views = useMemo(() => viewsOf(dataClass), [dataClass]);
-  const view = (views[Number(viewIndex)] ?? views[0]) as ViewSetting;
+  const stored = (views[Number(viewIndex)] ?? views[0]) as ViewSetting;
+  const view = useMemo(() => (unfiltered === '1' ? withoutFilters(stored) : stored), [stored, unfiltered]);
   const query = { properties, objects, view, search, searchesAllProperties: searchAll === '1' };
   const { prepared, progress } = usePreparedExport(query, { kind, isEverything });
 

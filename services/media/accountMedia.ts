@@ -23,6 +23,7 @@ import {
   localChange,
   type OwnFile,
 } from './ownFiles';
+import { ThumbnailPrefetch } from './thumbnailPrefetch';
 import { UploadQueue } from './uploadQueue';
 
 const SIZES_TO_FALL_BACK_ON: PictureSize[] = ['preview', 'original', 'thumbnail'];
@@ -47,6 +48,10 @@ export class AccountMedia {
     private readonly folders: MediaFolders,
   ) {
     const uploads = (this.uploads = new UploadQueue(store, backend, sync, folders.unsent));
+    const prefetch = new ThumbnailPrefetch(store, sync, {
+      isHere: (key) => folders.seen.has(seenNameOf(key, 'thumbnail')),
+      fetch: (key, signal) => this.fetchPicture(key, 'thumbnail', signal),
+    });
     let reviewed = store.state;
     const onStoreChange = (): void => {
       const { outbox, notSaved, pull } = store.state;
@@ -54,7 +59,15 @@ export class AccountMedia {
       reviewed = store.state;
       void this.review();
     };
-    this.stops = [store.subscribe(onStoreChange), sync.subscribe(() => uploads.wake()), () => uploads.stop()];
+    this.stops = [
+      store.subscribe(onStoreChange),
+      sync.subscribe(() => uploads.wake()),
+      () => uploads.stop(),
+      store.subscribe(() => prefetch.wake()),
+      sync.subscribe(() => prefetch.wake()),
+      () => prefetch.stop(),
+    ];
+    prefetch.wake();
     void this.discard(listOwnFiles(store.state.local).map(({ key }) => key));
   }
 
@@ -125,7 +138,7 @@ export class AccountMedia {
   /** Brings a stored picture onto this device, unless it is here in that size. */
   async fetchPicture(key: string, size: PictureSize, signal: AbortSignal): Promise<void> {
     const { seen } = this.folders;
-    if (await seen.open(seenNameOf(key, size))) return;
+    if (await seen.has(seenNameOf(key, size))) return;
     await seen.write(
       seenNameOf(key, size),
       await download(this.backend, `/media/${key}?size=${size}`, signal),

@@ -11,6 +11,7 @@ export type DeviceFile = PickedFile & FileToSend;
 
 /** Files by name. One is either there whole or not at all. */
 export interface MediaFolder {
+  has(name: string): Promise<boolean>;
   open(name: string): Promise<DeviceFile | undefined>;
   write(name: string, chunks: AsyncIterable<Uint8Array>): Promise<void>;
   /** The source must not be used afterwards. */
@@ -24,6 +25,6 @@ export interface MediaFolder {
 export interface MediaFolders {
   /** Those that the server may not have yet. */
   unsent: MediaFolder;
-  /** Pictures that have been shown. The system may clear them when space runs out. */
+  /** Pictures that have been shown or fetched ahead. The system may clear them when space runs out. */
   seen: MediaFolder;
 }

@@ -35,6 +35,7 @@ function openFolder(directory: Directory): MediaFolder {
 
   return {
     take,
+    has: async (name) => new File(directory, name).exists,
     async open(name) {
       const file = new File(directory, name);
       return file.exists ? deviceFileOf(file) : undefined;

@@ -17,6 +17,7 @@ function openFolder(cacheName: string): MediaFolder {
   }
 
   return {
+    has: async (name) => (await (await cache).match(addressOf(name))) !== undefined,
     async open(name) {
       const file = await (await (await cache).match(addressOf(name)))?.blob();
       if (!file) return undefined;

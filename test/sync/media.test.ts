@@ -23,6 +23,7 @@ function memoryFolder(): MediaFolder & { files: Map<string, Blob> } {
   const files = new Map<string, Blob>();
   return {
     files,
+    has: async (name) => files.has(name),
     async open(name) {
       const file = files.get(name);
       return file && { ...openFileBytes({ file }), uri: name, file, content: file };

@@ -5,21 +5,22 @@ import { READABLE_COLUMN } from '../../../components/layout';
 import { BlankSlate, Button } from '../../../components/ui';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ClassRoutes } from '../useClassRoutes';
+import type { Search } from '../useSearch';
 
 interface Props {
   hasObjects: boolean;
-  search: string;
+  search: Search;
+  matchesOutside: number;
   routes: ClassRoutes;
-  onClearSearch(): void;
   onOpenSettings(): void;
 }
 
 /** Says why there is nothing to show. Its children go above. */
 export function EmptyResult({
   hasObjects,
-  search,
+  search: { text: search, change, setScope },
+  matchesOutside,
   routes,
-  onClearSearch,
   onOpenSettings,
   children,
 }: PropsWithChildren<Props>): ReactNode {
@@ -32,7 +33,18 @@ export function EmptyResult({
       contentContainerStyle={styles.content}
     >
       {children}
-      {hasObjects ? (
+      {matchesOutside > 0 ? (
+        <BlankSlate
+          icon="search-outline"
+          title={t('classView.outside.title')}
+          message={t('classView.outside.message', { search })}
+        >
+          <Button
+            label={t('classView.outside.show', { count: matchesOutside })}
+            onPress={() => setScope('class')}
+          />
+        </BlankSlate>
+      ) : hasObjects ? (
         <BlankSlate
           icon={search ? 'search-outline' : 'funnel-outline'}
           title={t('classView.noMatches.title')}
@@ -41,7 +53,7 @@ export function EmptyResult({
           <Button
             look="tonal"
             label={t(search ? 'classView.noMatches.clear' : 'classView.noMatches.change')}
-            onPress={search ? onClearSearch : onOpenSettings}
+            onPress={search ? () => change('') : onOpenSettings}
           />
         </BlankSlate>
       ) : (

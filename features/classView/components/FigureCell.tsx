@@ -1,24 +1,37 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ValueCell, type CellProps } from '../../../components/fields';
 import { useAccent } from '../../../hooks/useAccent';
-import type { Figure } from '../../../services/views';
 import { withShortCaption } from '../listModel';
+import type { RowFigure } from '../useRowSummary';
+import { Highlighted } from './Highlighted';
 
-/** For slots 1 to 4. */
-const EMPHASIS = ['headline', 'strong', 'caption', 'small'] as const;
+interface Props extends Pick<CellProps, 'variant' | 'style'> {
+  figure: RowFigure;
+}
 
-/** A row's value, in its slot's colour and emphasis. */
-export function FigureCell({ figure, style }: { figure: Figure } & Pick<CellProps, 'style'>): ReactNode {
+/** A row's value, in its slot's colour or that of its highlight. */
+export function FigureCell({ figure, variant, style }: Props): ReactNode {
+  const accent = useAccent();
   const { column, value, caption, text } = withShortCaption(figure);
-  return (
+  const { highlight } = figure;
+  const cell = (
     <ValueCell
       property={column.property}
       value={value}
       caption={caption}
       text={text}
-      variant={EMPHASIS[column.index - 1] ?? 'small'}
-      color={useAccent()(column.color)}
-      style={style}
+      variant={variant}
+      color={accent(highlight ?? column.color)}
+      style={highlight ? styles.flagged : style}
     />
   );
+  if (!highlight) return cell;
+  return (
+    <Highlighted color={highlight} style={style}>
+      {cell}
+    </Highlighted>
+  );
 }
+
+const styles = StyleSheet.create({ flagged: { flexShrink: 1 } });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { ValueCell } from '../../../components/fields';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { Icon, SelectionMark, Text, Touchable } from '../../../components/ui';
@@ -19,9 +19,11 @@ interface Props {
   isFolded: boolean;
   selection: Selection;
   onFold(): void;
+  /** Its width and margins, where they are not those of the rows. */
+  style?: ViewStyle;
 }
 
-export function GroupHeader({ group, columns, color, isFolded, selection, onFold }: Props): ReactNode {
+export function GroupHeader({ group, columns, color, isFolded, selection, onFold, style }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const palette = usePalette();
@@ -38,7 +40,7 @@ export function GroupHeader({ group, columns, color, isFolded, selection, onFold
     </Text>
   );
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, style]}>
       {selection.isActive ? (
         <Touchable
           role="checkbox"

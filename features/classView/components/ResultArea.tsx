@@ -12,7 +12,7 @@ import { arrangementOf } from '../listModel';
 import type { ChangeView } from '../useEditableView';
 import type { GivingWay } from '../useGivingWay';
 import { useScrolling } from '../useScrolling';
-import { useFolds } from '../useFolds';
+import type { Folds } from '../useFolds';
 import { useRowActions } from '../useRowActions';
 import type { Search } from '../useSearch';
 import type { Selection } from '../useSelection';
@@ -24,6 +24,9 @@ interface Props {
   changeView: ChangeView;
   result: ViewResult;
   search: Search;
+  /** How many objects match the search outside what is shown. Undefined while they are being counted. */
+  matchesOutside: number | undefined;
+  folds: Folds;
   selection: Selection;
   routes: ClassRoutes;
   givingWay: GivingWay;
@@ -32,24 +35,36 @@ interface Props {
 
 /** The list, the chart, or the reason why there is neither. */
 export function ResultArea(props: Props): ReactNode {
-  const { dataClass, view, changeView, search, selection, routes, givingWay, onOpenSettings } = props;
-  // The matches follow later, and must not take back a fold or a scroll that came first.
+  const {
+    dataClass,
+    view,
+    changeView,
+    search,
+    matchesOutside,
+    folds,
+    selection,
+    routes,
+    givingWay,
+    onOpenSettings,
+  } = props;
+  // The matches follow later, and must not take back a scroll that came first.
   const keywords = search.typed.trim();
-  const folds = useFolds(view, keywords);
-  const { result, hold } = useSteadyResult(props.result, `${view.id} ${view.displayMode} ${keywords}`);
-  const actions = useRowActions(dataClass, result.groups, routes.openObject, hold);
+  const listKey = `${arrangementOf(view)} ${keywords} ${search.scope}`;
+  const { result, hold } = useSteadyResult(props.result, listKey);
+  const actions = useRowActions(dataClass, result, routes.openObject, hold);
   const newerObjects = result === props.result ? undefined : dataClass.objects;
   const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
-  const scrolling = useScrolling(`${arrangementOf(view)} ${keywords} ${result.total.count === 0}`, givingWay);
+  const scrolling = useScrolling(`${listKey} ${result.total.count === 0}`, givingWay);
   const notices = <ClassNotices dataClass={dataClass} />;
-  if (result.total.count === 0 && result.unfinishedSearch) return <Spinner />;
+  if (result.total.count === 0 && (result.unfinishedSearch || matchesOutside === undefined))
+    return <Spinner />;
   if (result.total.count === 0) {
     return (
       <EmptyResult
         hasObjects={dataClass.objects.length > 0}
-        search={search.text}
+        search={search}
+        matchesOutside={matchesOutside ?? 0}
         routes={routes}
-        onClearSearch={() => search.change('')}
         onOpenSettings={onOpenSettings}
       >
         {notices}

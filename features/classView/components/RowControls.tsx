@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { fieldKindOf } from '../../../components/fields';
 import { IconButton } from '../../../components/ui';
 import type { RowActions } from '../useRowActions';
+import { Highlighted } from './Highlighted';
 
 interface Props {
   object: DataObject;
   /** What the row is known by. */
   title: string;
-  properties: readonly Property[];
+  controlled: readonly { property: Property; highlight: string | undefined }[];
   /** A view's only number needs no name. A tick always has one, or it would seem to select its row. */
   showsNames: boolean;
   actions: RowActions;
@@ -18,24 +19,25 @@ interface Props {
 }
 
 /** What a row can do without opening its object. */
-export function RowControls({ object, title, properties, showsNames, actions, disabled }: Props): ReactNode {
+export function RowControls({ object, title, controlled, showsNames, actions, disabled }: Props): ReactNode {
   const { t } = useTranslation();
   const { changeValue, repeat } = actions;
   return (
     <View style={styles.controls}>
-      {properties.map((property) => {
+      {controlled.map(({ property, highlight }) => {
         const { Control } = fieldKindOf(property);
+        if (!Control) return null;
+        const label = t('classView.valueOfRow', { property: property.name, title });
         return (
-          Control && (
+          <Highlighted key={property.id} color={highlight}>
             <Control
-              key={property.id}
-              label={t('classView.valueOfRow', { property: property.name, title })}
+              label={highlight ? t('classView.highlighted', { value: label }) : label}
               caption={showsNames || rulesOf(property).isCategory ? property.name : undefined}
               value={object.values[property.id] ?? null}
               disabled={disabled}
               onChange={(next) => changeValue(object, property, next)}
             />
-          )
+          </Highlighted>
         );
       })}
       {repeat ? (

@@ -6,19 +6,23 @@ import type { ClassData } from '../../../services/store/snapshot';
 import { useBulkActions } from '../useBulkActions';
 import type { Selection } from '../useSelection';
 import { BulkEditDialog } from './BulkEditDialog';
+import { OutOfSightNote } from './OutOfSightNote';
 
 interface Props {
   dataClass: ClassData;
   selection: Selection;
+  /** How many of the selected objects are in folded groups. */
+  folded: number;
 }
 
-export function SelectionBar({ dataClass, selection }: Props): ReactNode {
+export function SelectionBar({ dataClass, selection, folded }: Props): ReactNode {
   const actions = useBulkActions(selection);
   const { t } = useTranslation();
   const [isEditing, setEditing] = useState(false);
   const count = selection.ids.size;
   return (
     <>
+      <OutOfSightNote selection={selection} folded={folded} />
       <ButtonRow>
         <Button
           look="tonal"

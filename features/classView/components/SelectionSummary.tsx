@@ -9,6 +9,7 @@ import type { Selection } from '../useSelection';
 export function SelectionSummary({ selection, total }: { selection: Selection; total: Summary }): ReactNode {
   const { t } = useTranslation();
   const count = selection.ids.size;
+  const isAllSelected = count === total.count;
   return (
     <>
       <IconButton icon="close" label={t('classView.selection.end')} onPress={selection.end} />
@@ -21,11 +22,11 @@ export function SelectionSummary({ selection, total }: { selection: Selection; t
       >
         {t('classView.selection.count', { count })}
       </Text>
-      {total.count > 0 ? (
+      {total.count + selection.hiddenCount > 0 ? (
         <Button
           look="plain"
-          label={t(`classView.selection.${count === total.count ? 'none' : 'all'}`, { count: total.count })}
-          onPress={() => selection.toggle(total.members)}
+          label={t(`classView.selection.${isAllSelected ? 'none' : 'all'}`, { count: total.count })}
+          onPress={() => (isAllSelected ? selection.clear() : selection.toggle(total.members))}
         />
       ) : null}
     </>

@@ -1,33 +1,26 @@
-import { isCalculated, PLAIN, type DataObject, type Key } from '@rowlark/core';
+import { isCalculated, type DataObject, type Key } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fieldKindOf, type CellProps } from '../../../components/fields';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { SelectionMark, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { useAccent } from '../../../hooks/useAccent';
 import { useIsCramped } from '../../../hooks/useIsCramped';
-import {
-  figureOf,
-  filledColumns,
-  spoken,
-  type Column,
-  type Columns,
-  type Figure,
-  type Row,
-} from '../../../services/views';
+import { figureOf, type Column, type Row } from '../../../services/views';
 import { cardSurface, CORNERS } from '../../../theme';
-import type { RowActions } from '../useRowActions';
 import { FigureCell } from '../components/FigureCell';
 import { RowControls } from '../components/RowControls';
+import { highlightIn, isPicture, shownColumns, type RowPlan } from '../rowModel';
+import type { RowActions } from '../useRowActions';
+import { useRowSummary, type RowFigure } from '../useRowSummary';
 
-interface Props {
+interface Props extends RowPlan {
   row: Row;
   /** The row's object as it is now, which its controls show. */
   object: DataObject;
   groupKey: Key | null;
-  columns: Columns;
+  /** Of the groups, as it is stored. */
   color: string;
   /** Undefined unless objects are being selected. */
   isSelected: boolean | undefined;
@@ -35,32 +28,38 @@ interface Props {
   onSelect(rows: readonly Row[]): void;
 }
 
-const isThumbnail = ({ family }: Column): boolean => family === 'media';
+/** For slots 1 to 4. */
+const EMPHASIS = ['headline', 'strong', 'caption', 'small'] as const;
+
 const hasControl = ({ property }: Column): boolean =>
   Boolean(fieldKindOf(property).Control) && !isCalculated(property);
 
-const cell = (figure: Figure | undefined, style?: CellProps['style']): ReactNode =>
-  figure && <FigureCell key={figure.column.index} figure={figure} style={style} />;
+const cell = (figure: RowFigure | undefined, style?: CellProps['style']): ReactNode =>
+  figure && (
+    <FigureCell
+      key={figure.column.index}
+      figure={figure}
+      variant={EMPHASIS[figure.column.index - 1] ?? 'small'}
+      style={style}
+    />
+  );
 
 export const ObjectRow = memo(function ObjectRow(props: Props): ReactNode {
-  const { row, object, groupKey, columns, color, isSelected, actions, onSelect } = props;
+  const { row, object, groupKey, columns, highlightOf, color, isSelected, actions, onSelect } = props;
   const styles = useStyles();
-  const formatter = useFormatter();
-  const { t } = useTranslation();
+  const accent = useAccent();
   const layout = useIsCramped() ? STACKED : SIDE_BY_SIDE;
-  const shown = filledColumns(columns.slice(1));
-  const controlled = shown.filter(hasControl).map(({ property }) => property);
-  const figures = shown
-    .filter((column) => !isThumbnail(column) && !hasControl(column))
-    .map((column) => figureOf(row, column));
+  const shown = shownColumns(columns);
+  const controlled = shown
+    .filter(hasControl)
+    .map(({ property }) => ({ property, highlight: highlightIn(row, property, props) }));
+  const written = shown.filter((column) => !isPicture(column) && !hasControl(column));
+  const { figures, placeholder, title, label } = useRowSummary(row, written, props);
   const [first, second, third, fourth] = figures;
-  const description = figures.flatMap((figure) => (figure ? spoken(figure) : [])).join(', ');
-  const placeholder = description
-    ? t('views.emptyGroup')
-    : t('classView.addedOn', { date: formatter.value(PLAIN.date, row.object.createdAt) });
+  const edge = accent((columns[0] && highlightOf(row, columns[0])) ?? color);
   const isSelecting = isSelected !== undefined;
   const hasControls = controlled.length > 0 || actions.repeat !== undefined;
-  const card = [styles.card, isSelected && styles.selected, { borderLeftColor: color }];
+  const card = [styles.card, isSelected && styles.selected, { borderLeftColor: edge }];
 
   const heading = (style?: CellProps['style']): ReactNode =>
     cell(first, style) ?? (
@@ -74,13 +73,13 @@ export const ObjectRow = memo(function ObjectRow(props: Props): ReactNode {
       testID="object-row"
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={description || placeholder}
+      aria-label={label}
       onPress={() => (isSelecting ? onSelect([row]) : actions.open(row, groupKey))}
       onLongPress={() => onSelect([row])}
       style={[styles.body, hasControls ? styles.besideControls : card]}
     >
       {isSelecting ? <SelectionMark isSelected={isSelected} /> : null}
-      {shown.filter(isThumbnail).map((column) => cell(figureOf(row, column)))}
+      {shown.filter(isPicture).map((column) => cell(figureOf(row, column)))}
       {hasControls ? (
         <View style={styles.lines}>
           {heading()}
@@ -113,8 +112,8 @@ export const ObjectRow = memo(function ObjectRow(props: Props): ReactNode {
         {body}
         <RowControls
           object={object}
-          title={description || placeholder}
-          properties={[...new Set(controlled)]}
+          title={title}
+          controlled={controlled}
           showsNames={shown.filter(({ needsCaption }) => needsCaption).length > 1}
           actions={actions}
           disabled={isSelecting}

@@ -1,0 +1,83 @@
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { LongList } from '../../../components/layout';
+import { useAccent } from '../../../hooks/useAccent';
+import type { Group } from '../../../services/views';
+import type { LayoutProps } from '../layoutProps';
+import { itemKey, layOutList, type ListItem } from '../listModel';
+import { GroupHeader } from './GroupHeader';
+import { TotalsLine } from './TotalsLine';
+
+interface Props extends Pick<
+  LayoutProps,
+  'view' | 'result' | 'folds' | 'selection' | 'scrolling' | 'notices'
+> {
+  /** The width and margins of the totals and the headers. */
+  column: ViewStyle;
+  objectsPerLine: number;
+  /** `position` is that of the line's first object in its group. */
+  renderLine(group: Group, position: number): ReactNode;
+}
+
+const itemType = ({ kind }: ListItem): string => kind;
+
+/** The totals, then each group's objects under a header that sticks and folds. */
+export function GroupedList(props: Props): ReactNode {
+  const { view, result, folds, selection, scrolling, notices, column, objectsPerLine, renderLine } = props;
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const groupColor = useAccent()(view.slots[0].color);
+  const { columns, groups } = result;
+  const { items, headerIndices } = useMemo(
+    () => layOutList(groups, folds.ids, objectsPerLine),
+    [groups, folds.ids, objectsPerLine],
+  );
+
+  const renderItem: ListRenderItem<ListItem> = ({ item, index, target }) => {
+    switch (item.kind) {
+      case 'intro':
+        return (
+          <View style={[column, styles.intro]}>
+            {notices}
+            {columns[0] ? <TotalsLine result={result} folds={folds} /> : null}
+          </View>
+        );
+      case 'header': {
+        const fold = (): void => {
+          // Folding from deep inside a long group would otherwise land far down the list.
+          if (target === 'StickyHeader') void list.current?.scrollToIndex({ index });
+          folds.toggle([item.group]);
+        };
+        return (
+          <GroupHeader
+            group={item.group}
+            isFolded={item.isFolded}
+            columns={columns}
+            color={groupColor}
+            selection={selection}
+            onFold={fold}
+            style={column}
+          />
+        );
+      }
+      case 'row':
+        return <>{renderLine(item.group, item.position)}</>;
+    }
+  };
+
+  return (
+    <LongList
+      key={scrolling.key}
+      {...scrolling.props}
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={itemKey}
+      getItemType={itemType}
+      stickyHeaderIndices={headerIndices}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: 12 }, intro: { paddingTop: 6, gap: 8 } });
