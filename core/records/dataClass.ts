@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { classIdSchema } from '../ids';
 import { LIMITS } from '../limits';
 import { nameUpTo } from '../text';
+import { answerSchema } from './answer';
 import { colorSchema, settingBaseSchema } from './base';
 import { importPlanSchema } from './importPlan';
 
@@ -14,6 +15,7 @@ export const dataClassSchema = settingBaseSchema.extend({
   color: colorSchema,
   /** One for each set of headers that was imported, newest first. */
   importPlans: z.array(importPlanSchema).max(REMEMBERED_IMPORT_PLANS),
+  answer: answerSchema.nullish(),
 });
 
 export type DataClass = z.infer<typeof dataClassSchema>;

@@ -1,3 +1,4 @@
+export * from './answer';
 export * from './base';
 export * from './dataClass';
 export * from './dataObject';

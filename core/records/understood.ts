@@ -3,6 +3,7 @@ import { memoize } from '../collections';
 import { PROTOCOL_VERSION } from '../protocol';
 import { FORMAT_TYPES } from '../values/formats';
 import { propertyTypeSchema } from '../values/value';
+import { answerSchema } from './answer';
 import { presenceSchema } from './base';
 import { dataClassSchema } from './dataClass';
 import type { StoredObject } from './dataObject';
@@ -28,8 +29,8 @@ function isObjectUnderstood({ presence, writtenAs }: StoredObject): boolean {
 }
 
 const CHECKS: { [K in RecordKind]: (record: RecordOf<K>) => boolean } = {
-  // A class works without the plans that it remembers, so they are checked one by one.
-  classes: checkedOnce(dataClassSchema.omit({ importPlans: true })),
+  // A class works without its answer and the plans that it remembers, so they are checked one by one.
+  classes: checkedOnce(dataClassSchema.omit({ importPlans: true, answer: true })),
   properties: checkedOnce(propertySchema),
   views: checkedOnce(viewSchema),
   feeds: checkedOnce(feedSchema),
@@ -47,5 +48,6 @@ export function isUnderstood<K extends RecordKind>(
   return (record.needsProtocol ?? 0) <= PROTOCOL_VERSION && CHECKS[kind](record);
 }
 
+export const isAnswerUnderstood = checkedOnce(answerSchema);
 export const isPlanUnderstood = checkedOnce(importPlanSchema);
 export const isAssetUnderstood = checkedOnce(mediaAssetSchema);

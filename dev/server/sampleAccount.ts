@@ -1,27 +1,45 @@
-import { DAY_MS, RECORD_KINDS, type RecordKind } from '@rowlark/core';
+import { Readable } from 'node:stream';
+import { createUploadKey, DAY_MS, isMediaKind, RECORD_KINDS, type RecordKind } from '@rowlark/core';
 import { findOrCreateAccount } from '../../server/accounts/queries';
 import { setSubscription } from '../../server/accounts/setSubscription';
 import type { ServerContext } from '../../server/context';
+import { storeFile } from '../../server/media/storeFile';
 import { writeRecords } from '../../server/records/writeRecords';
 import { createI18n } from '../../services/i18n';
-import { planTemplate, TEMPLATE_NAMES } from '../../services/templates';
+import { objectsOfRows, planTemplate, TEMPLATE_NAMES } from '../../services/templates';
 import { addSampleFeedClass } from './sampleFeedClass';
+import { drawPicture } from './samplePictures';
 import { sampleRows } from './sampleRows';
 
 export const SAMPLE_EMAIL = 'sample@example.com';
 
-/** Gives an account a class from each template, with a year of made-up objects. */
+async function storePicture(context: ServerContext, ownerId: string, bytes: Buffer): Promise<string> {
+  const key = createUploadKey();
+  const file = { chunks: Readable.from([bytes]), declaredBytes: bytes.length };
+  await storeFile(context, { ownerId, key, kind: 'picture' }, file);
+  return key;
+}
+
+/** Gives an account the classes of every template, with a year of made-up objects. */
 async function addSampleClasses(context: ServerContext, ownerId: string): Promise<void> {
-  const { t } = createI18n('en');
-  const rows = sampleRows(context.now());
+  const setting = { t: createI18n('en').t, regionCode: 'IE', now: context.now() };
+  const rowsByClass = sampleRows(setting.now);
   for (const template of TEMPLATE_NAMES) {
-    const { classId, propertyIds, change } = planTemplate(template, t);
-    change.objects = rows[template].map((row) => ({
-      classId,
-      values: Object.fromEntries(row.map((value, index) => [propertyIds[index], value])),
-    }));
+    const plan = planTemplate(template, setting);
     for (const kind of RECORD_KINDS)
-      await writeRecords<RecordKind>(context, ownerId, kind, [{ edits: change[kind] ?? [] }]);
+      await writeRecords<RecordKind>(context, ownerId, kind, [{ edits: plan.change[kind] ?? [] }]);
+
+    for (const planned of plan.classes) {
+      const { name, examples } = planned.source;
+      const rows = rowsByClass[name] ?? examples;
+      const objects = objectsOfRows(rows, planned, plan, setting);
+      const picture = planned.properties.find(({ type }) => isMediaKind(type));
+      for (const [position, { values }] of objects.entries()) {
+        const bytes = await drawPicture(name, rows[position] ?? []);
+        if (picture && bytes) values[picture.id] = await storePicture(context, ownerId, bytes);
+      }
+      await writeRecords(context, ownerId, 'objects', [{ edits: objects }]);
+    }
   }
 }
 

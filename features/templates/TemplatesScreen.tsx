@@ -1,3 +1,4 @@
+import { useLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,14 +24,12 @@ export function TemplatesScreen(): ReactNode {
   const classes = useSnapshot((snapshot) => snapshot.classes);
   const save = useSave();
   const { t } = useTranslation();
+  const [{ regionCode }] = useLocales();
 
   const { mutate: start, isPending: isSaving } = useSoleMutation({
     async mutationFn(template: TemplateName) {
-      const { classId, change } = planTemplate(
-        template,
-        t,
-        classes.map(({ name }) => name),
-      );
+      const takenNames = classes.map(({ name }) => name);
+      const { classId, change } = planTemplate(template, { t, regionCode, takenNames });
       if (await save(change)) router.replace(`/class/${classId}`);
     },
   });
@@ -40,17 +39,17 @@ export function TemplatesScreen(): ReactNode {
       <Text tone="secondary">{t('templates.intro')}</Text>
       {TEMPLATE_NAMES.map((template) => {
         const name = t(`templates.names.${template}`);
-        const { icon, color } = TEMPLATES[template];
-        const propertyNames = propertiesOf(template).map(([key]) => t(`templates.properties.${key}`));
+        const [main] = TEMPLATES[template];
+        const propertyNames = propertiesOf(main).map(([key]) => t(`templates.properties.${key}`));
         return (
           <Touchable key={template} disabled={isSaving} onPress={() => start(template)} style={styles.card}>
-            <ClassBadge icon={icon} color={color} />
+            <ClassBadge icon={main.icon} color={main.color} />
             <View style={styles.texts}>
               <Text variant="headline">{name}</Text>
               <Text variant="caption" tone="secondary">
                 {t(`templates.summaries.${template}`)}
               </Text>
-              <Text variant="small" tone="muted">
+              <Text variant="small" tone="muted" numberOfLines={1}>
                 {propertyNames.join(' · ')}
               </Text>
             </View>

@@ -1,3 +1,4 @@
+export { answers } from './answers';
 export { backup } from './backup';
 export { chart } from './chart';
 export { classEditor } from './classEditor';

@@ -7,6 +7,7 @@ export const classTable = defineTable('classes', {
     icon: ['icon', 'text'],
     color: ['color', 'text'],
     importPlans: ['import_plans', 'jsonb'],
+    answer: ['answer', 'jsonb'],
   },
   // The class's tombstone tells devices that all of these are gone.
   afterErase: ({ db, ownerId }, classes) =>

@@ -57,7 +57,7 @@ const backedUpPropertySchema = z
 export const backedUpClassSchema = z.object({
   /** Version 1 has none. */
   id: dataClassSchema.shape.id.optional(),
-  ...dataClassSchema.pick({ name: true, icon: true, color: true, importPlans: true }).shape,
+  ...dataClassSchema.pick({ name: true, icon: true, color: true, importPlans: true, answer: true }).shape,
   properties: z
     .array(backedUpPropertySchema)
     .max(LIMITS.propertiesPerClass)

@@ -35,7 +35,7 @@ export async function readClass(
 ): Promise<NewClass> {
   const classId = ids.ownClassId;
   const mapped = mapPropertyIds(backedUp, (id) => ids.propertyId(id) ?? null);
-  const { name, icon, color, importPlans, views, feed } = mapped;
+  const { name, icon, color, importPlans, answer, views, feed } = mapped;
   const properties = new Map(
     mapped.properties.map((property, order) => [
       property.id,
@@ -44,7 +44,7 @@ export async function readClass(
   );
   const read = await readObjects(lines, backedUp, properties);
   return {
-    dataClass: { id: classId, name, icon, color, importPlans },
+    dataClass: { id: classId, name, icon, color, importPlans, answer },
     properties: [...properties.values()],
     views: views.map((view) => ({ ...view, classId })),
     feeds: feed

@@ -37,6 +37,12 @@ function expectedBytesOf({ objects, properties }: ClassData): number {
   return objects.length * properties.length * TYPICAL_CELL_BYTES;
 }
 
+/** A backup holds no deleted property, and without it the answer would be another one. */
+function answerToKeep({ answer, properties }: ClassData): ClassData['answer'] {
+  const needed = [answer?.propertyId, answer?.datePropertyId].filter(Boolean);
+  return needed.every((id) => properties.some((property) => property.id === id)) ? answer : null;
+}
+
 function objectsFileOf(classIndex: number): string {
   return `objects/${classIndex + 1}.jsonl`;
 }
@@ -52,6 +58,7 @@ function manifestOf(
     classes: classes.map((dataClass, index) =>
       backedUpClassSchema.parse({
         ...dataClass,
+        answer: answerToKeep(dataClass),
         objectCount: dataClass.objects.length,
         deletedCount: dataClass.deletedObjects.length,
         objectsFile: objectsFileOf(index),

@@ -2,6 +2,7 @@ import {
   byOrder,
   createObjectReader,
   hasContent,
+  isAnswerUnderstood,
   isLive,
   isPlanUnderstood,
   isUnderstood,
@@ -128,12 +129,14 @@ export function createClassReader(): ClassReader {
         hasFeed: feeds.newer.length > 0,
         objectCount: newerCount,
       };
+      const { answer } = dataClass;
       return {
         ...dataClass,
         ...objects,
         importPlans: dataClass.importPlans.filter(
           (plan) => isPlanUnderstood(plan) && !usesNewerProperty(plan, read),
         ),
+        answer: answer && isAnswerUnderstood(answer) && !usesNewerProperty(answer, read) ? answer : null,
         properties: read.properties,
         deletedProperties: read.deletedProperties,
         views,

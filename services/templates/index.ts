@@ -1,2 +1,4 @@
-export { planTemplate } from './planTemplate';
-export { propertiesOf, TEMPLATE_NAMES, TEMPLATES, type TemplateName } from './templates';
+export { objectsOfRows, previewTemplate, type ExampleSetting } from './examples';
+export { planTemplate, type TemplatePlan, type TemplateSetting } from './planTemplate';
+export { propertiesOf, type ClassKey, type ExampleRow, type TemplateName } from './template';
+export { TEMPLATE_NAMES, TEMPLATES } from './templates';

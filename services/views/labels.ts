@@ -59,7 +59,11 @@ export function wordedFor(property: ValueType): object {
 }
 
 /** "Pages average". */
-export function aggregateLabel({ property }: ValueColumn, aggregation: Aggregation, t: TFunction): string {
+export function aggregateLabel(
+  { property }: Pick<ValueColumn, 'property'>,
+  aggregation: Aggregation,
+  t: TFunction,
+): string {
   return t(`views.aggregateOf.${aggregation}`, { property: property.name, ...wordedFor(property) });
 }
 

@@ -1,0 +1,63 @@
+import {
+  holdsDates,
+  isComparable,
+  rulesOf,
+  type Answer,
+  type AnswerPeriod,
+  type Property,
+  type ViewSetting,
+} from '@rowlark/core';
+import type { ClassData } from '../store/snapshot';
+import { viewsOf } from '../views';
+
+/** A pinned answer, with what it names in today's class. */
+export interface Question extends Answer {
+  view: ViewSetting;
+  property: Property | undefined;
+  date: Property | undefined;
+}
+
+/** Why an answer cannot be given. It comes back once that is undone. */
+export interface Obstacle {
+  obstacle: 'deleted' | 'retyped' | 'brokenFormula' | 'newerView';
+  name?: string;
+}
+
+export function isObstacle(read: Question | Obstacle): read is Obstacle {
+  return 'obstacle' in read;
+}
+
+/** As a `within` filter writes it. */
+export function spanOfPeriod(period: AnswerPeriod): string {
+  return period === 'day' ? 'today' : `this ${period}`;
+}
+
+function findObstacle(
+  { properties, deletedProperties }: ClassData,
+  id: string | null | undefined,
+  suits: (property: Property) => boolean,
+): Obstacle | undefined {
+  if (!id) return undefined;
+  const property = properties.find((one) => one.id === id);
+  if (!property) return { obstacle: 'deleted', name: deletedProperties?.find((one) => one.id === id)?.name };
+  if (!suits(property)) return { obstacle: 'retyped', name: property.name };
+  return property.calculation?.mistake() && { obstacle: 'brokenFormula', name: property.name };
+}
+
+export function readQuestion(dataClass: ClassData, answer: Answer): Question | Obstacle {
+  const { viewIndex, measure, propertyId, datePropertyId, period } = answer;
+  if (dataClass.newer?.viewIndexes.includes(viewIndex)) return { obstacle: 'newerView' };
+  const valueObstacle = findObstacle(dataClass, propertyId, (property) =>
+    measure === 'latest' ? isComparable(property) : rulesOf(property).aggregations.includes(measure),
+  );
+  if (valueObstacle) return valueObstacle;
+  const dateObstacle = findObstacle(dataClass, datePropertyId, holdsDates);
+  // A total over all time only loses its trend.
+  if (dateObstacle && (period || measure === 'latest')) return dateObstacle;
+  return {
+    ...answer,
+    view: viewsOf(dataClass)[viewIndex] as ViewSetting,
+    property: dataClass.properties.find(({ id }) => id === propertyId),
+    date: dateObstacle ? undefined : dataClass.properties.find(({ id }) => id === datePropertyId),
+  };
+}

@@ -1,0 +1,51 @@
+import type { Answer, Property } from '@rowlark/core';
+import type { TFunction } from 'i18next';
+import { aggregateLabel, conditionLabel, isApplied, wordedFor } from '../views';
+import { answerViewOf } from './answerView';
+import { filterDigestOf } from './filterDigest';
+import type { Obstacle, Question } from './question';
+import { spanConditionOf, type AnswerContext } from './workOut';
+
+/** "Amount sum", "Weight, latest" or "Objects". */
+export function measureLabel(
+  measure: Answer['measure'],
+  property: Property | undefined,
+  t: TFunction,
+): string {
+  if (!property) return t('answers.objects');
+  if (measure === 'latest') return t('answers.latestOf', { property: property.name });
+  return aggregateLabel({ property }, measure, t);
+}
+
+/** Says what the figure is, as the view's filters are now. It reads no object, so it can be shown before the figure. */
+export function captionOf(
+  question: Question,
+  properties: readonly Property[],
+  { engine, now }: AnswerContext,
+  t: TFunction,
+): string {
+  const { view, property, measure, filterDigest } = question;
+  const { conditions } = engine.run({
+    properties,
+    objects: [],
+    view: answerViewOf(question, properties),
+    now,
+  });
+  const span = spanConditionOf(conditions);
+  const others = conditions.filter((condition) => condition !== span && isApplied(condition));
+  const isAsPinned = filterDigest === filterDigestOf(view, properties) && conditions.every(isApplied);
+  const name = isAsPinned && others.length > 0 && view.name.trim();
+  const what =
+    property && measure === 'sum'
+      ? t('answers.sumOf', { property: property.name, ...wordedFor(property) })
+      : measureLabel(measure, property, t);
+  return [
+    ...(name && !property ? [] : [what]),
+    ...(name ? [name] : others.map((condition) => conditionLabel(condition, t))),
+    ...(span ? [span.filter.operand.trim()] : []),
+  ].join(', ');
+}
+
+export function obstacleText({ obstacle, name }: Obstacle, t: TFunction): string {
+  return t(`answers.obstacles.${obstacle}`, { name: name ?? t('answers.itsProperty') });
+}
