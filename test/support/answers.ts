@@ -12,5 +12,6 @@ export function cardOf(dataClass: ClassData, now: number, engine = createViewEng
   if (isObstacle(question)) return { caption: obstacleText(question, t) };
   const context = { engine, formatter: formatterFor('en-US'), now };
   const caption = captionOf(question, dataClass.properties, context, t);
-  return { caption, ...runNow(workOut(question, dataClass, context)) };
+  const outcome = runNow(workOut(question, dataClass, context));
+  return { ...outcome, caption, text: outcome.text?.replace(/\s/g, ' ') };
 }

@@ -131,8 +131,8 @@ const FUTURE_CASES = {
     dataClassSchema,
     ({ snapshot, books }, [field]) =>
       assert.deepEqual(
-        [snapshot.newerClassCount, books?.importPlans],
-        field === 'importPlans' ? [0, []] : [1, undefined],
+        [snapshot.newerClassCount, books?.[field]],
+        { importPlans: [0, []], answer: [0, null] }[field] ?? [1, undefined],
       ),
   ],
   properties: [
