@@ -16,6 +16,7 @@ export * from './Overlay';
 export * from './PillTabs';
 export * from './RadioChips';
 export * from './RowTexts';
+export * from './SearchField';
 export * from './SectionTitle';
 export * from './Select';
 export * from './SelectionMark';

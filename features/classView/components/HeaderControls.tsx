@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { SearchField } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { SIZES } from '../../../theme';
 import type { Search } from '../useSearch';
-import { SearchField } from './SearchField';
 
 interface Props {
   search: Search;

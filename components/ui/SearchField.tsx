@@ -1,12 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Searchbar } from 'react-native-paper';
-import { Icon, IconButton } from '../../../components/ui';
-import { usePalette } from '../../../context/appearance';
-import { themedStyles } from '../../../hooks/themedStyles';
-import { CORNERS, FONTS, SIZES } from '../../../theme';
+import { usePalette } from '../../context/appearance';
+import { themedStyles } from '../../hooks/themedStyles';
+import { CORNERS, FONTS, SIZES } from '../../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
-export function SearchField({ value, onChange }: { value: string; onChange(text: string): void }): ReactNode {
+interface Props {
+  value: string;
+  onChange(text: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ value, onChange, autoFocus }: Props): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const { t } = useTranslation();
@@ -18,6 +25,7 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
       placeholder={t('classView.search')}
       placeholderTextColor={palette.muted}
       value={value}
+      autoFocus={autoFocus}
       onChangeText={onChange}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
