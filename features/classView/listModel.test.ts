@@ -86,3 +86,17 @@ test.each([
   const { conditions } = run([{ propertyId, precision: 1, filters: [{ op, operand }] }]);
   expect(conditionLabel(conditions[0], t)).toBe(label);
 });
+
+test('previous and next meet an object with several tags once, and keep the opened group whole', () => {
+  const tagged = tableOf({ Name: 'string', Tags: { kind: 'tags', options: [] } }, [
+    ['A', 'red'],
+    ['B', 'blue, red'],
+    ['C', 'blue'],
+  ]);
+  const result = createViewEngine('en-GB').run({ ...tagged, view: viewOf(['Tags', 'Name']) });
+  const red = result.groups[1];
+  const { position, count, idAt } = listAround(result, red.key, red.rows[1]);
+  const [a, b, c] = tagged.objects.map(({ id }) => id);
+  expect([position, count]).toEqual([2, 3]);
+  expect([0, 1, 2, 3].map(idAt)).toEqual([c, a, b, undefined]);
+});

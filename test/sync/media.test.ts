@@ -258,3 +258,24 @@ test('a restored database takes up the files that are still in the media directo
   await phone.sync.syncNow();
   assert.deepEqual(await buffer((await phone.media.read(movie))!), TEST_MOVIE);
 });
+
+test('thumbnails are fetched ahead once nothing waits to sync, and only once across a restart', async (t) => {
+  const phone = await startPhone(t);
+  const upload = async () => (await phone.user.upload('picture', await testPicture())).body.key;
+  const fetched = () => phone.requests.filter(({ path }) => path.endsWith('?size=thumbnail')).length;
+  phone.interfere({ pushing: 'objects', status: 500, times: Infinity });
+  await phone.save('picture', await upload());
+  await upload();
+  await eventually(async () => (await phone.sync.syncNow(), phone.store.state.assets.size === 2));
+  const requestsBefore = phone.requests.length;
+  await eventually(() => phone.requests.length > requestsBefore);
+  assert.equal(fetched(), 0);
+
+  phone.stopInterfering();
+  await phone.allSent();
+  await eventually(() => phone.folders.seen.files.size === 2);
+  await phone.restart();
+  await upload();
+  await eventually(() => phone.folders.seen.files.size === 3);
+  assert.equal(fetched(), 3);
+});

@@ -30,3 +30,10 @@ export async function expectPicture(page: Page, property: string) {
   await expect(pictureOf(page, property)).toBeVisible();
   await expect(pictureOf(page, property)).not.toHaveJSProperty('naturalWidth', 0);
 }
+
+export function filesOnDevice(page: Page, folder: 'unsent' | 'seen') {
+  return page.evaluate(async (prefix) => {
+    const name = (await caches.keys()).find((known) => known.startsWith(prefix));
+    return name ? (await (await caches.open(name)).keys()).length : 0;
+  }, folder);
+}
