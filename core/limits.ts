@@ -30,6 +30,9 @@ export const LIMITS = {
   urlLength: 2_000,
   importBytes: 25 * MEGABYTE,
   importColumns: 1_000,
+  // Unpacked. A million rows that hold nothing but formatting take up to 250 MB.
+  workbookBytes: 300 * MEGABYTE,
+  filledCellsPerSheet: 5_000_000,
   feedReplyBytes: 10 * MEGABYTE,
   // Of an account's live objects, and again of its deleted ones.
   valueBytesPerAccount: 100 * MEGABYTE,

@@ -12,7 +12,7 @@ import { LeftOutList } from './LeftOutList';
 import { LinkQuestions } from './LinkQuestions';
 import { PreviewTable } from './PreviewTable';
 import { QuestionCard } from './QuestionCard';
-import { EncodingChoice, FormatChoice, ReadingOptions, TableChoice } from './ReadingOptions';
+import { EncodingChoice, FormatChoice, ReadingOptions, SheetChoice, TableChoice } from './ReadingOptions';
 import { RetypeCard } from './RetypeCard';
 import { SourceCard } from './SourceCard';
 import type { ImportSession } from './useImportSession';
@@ -21,6 +21,7 @@ import { WarningList } from './WarningList';
 /** Notices that mean that something in the file will be lost. */
 const LOSSES = new Set<ReadingNotice['code']>([
   'garbled',
+  'uncalculated',
   'brokenRows',
   'unevenRows',
   'otherOrder',
@@ -38,6 +39,8 @@ interface Props {
   hidesFormat?: boolean;
   /** For a screen that lists the warnings and the lines left out itself. */
   hidesLists?: boolean;
+  /** What else can be done with a workbook's sheets. */
+  belowSheet?: ReactNode;
   onRemove?(): void;
 }
 
@@ -54,6 +57,7 @@ export function ImportPreview({
   name,
   hidesFormat,
   hidesLists,
+  belowSheet,
   onRemove,
   children,
 }: PropsWithChildren<Props>): ReactNode {
@@ -68,7 +72,9 @@ export function ImportPreview({
   return (
     <>
       <SourceCard session={session} name={name} onRemove={onRemove} />
-      {hidesFormat ? null : <FormatChoice session={session} />}
+      {hidesFormat || !session.isText ? null : <FormatChoice session={session} />}
+      {reading ? <SheetChoice session={session} table={reading.table} /> : null}
+      {reading ? belowSheet : null}
       {problem ? (
         <Notice kind={needsEncoding || reading ? 'warning' : 'error'} message={describeMessage(problem, t)} />
       ) : null}
@@ -91,7 +97,7 @@ export function ImportPreview({
             <RetypeCard key={offer.property.id} offer={offer} onAnswer={session.chooseForColumn} />
           ))}
           {children}
-          <ColumnMapping session={session} reading={reading} />
+          {reading.table.columns.length > 0 ? <ColumnMapping session={session} reading={reading} /> : null}
           <Notices reading={reading} kind="info" />
           {problem ? null : <PreviewTable reading={reading} />}
           {hidesLists ? null : <WarningList reading={reading} />}
@@ -100,7 +106,7 @@ export function ImportPreview({
       ) : null}
       <ReadingOptions
         session={session}
-        offersEncoding={session.isFile && !showsEncoding && reading !== undefined}
+        offersEncoding={session.isFile && session.isText && !showsEncoding && reading !== undefined}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { SEPARATORS, type TableLayout } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeSeparator, ENCODINGS, type Table } from '../../services/importing';
+import { chosenSheetOf, describeSeparator, ENCODINGS, type Table } from '../../services/importing';
 import { PillTabs, Select, TextField } from '../ui';
 import { Disclosure } from './Disclosure';
 import type { ImportSession } from './useImportSession';
@@ -42,7 +42,26 @@ export function EncodingChoice({ session: { choices, problem, reading, chooseLay
   );
 }
 
-export function TableChoice({ session, table: { tables } }: Props & { table: Table }): ReactNode {
+export function SheetChoice({ session, table }: Props & { table: Table }): ReactNode {
+  const { t } = useTranslation();
+  const { sheets = [] } = table;
+  if (sheets.length < 2) return null;
+  return (
+    <Select
+      label={t('importing.options.sheet')}
+      hint={t('importing.options.sheetHint', { count: sheets.length })}
+      choices={sheets.map(({ name, isHidden }) => ({
+        value: name,
+        label: name,
+        note: isHidden ? t('importing.options.hiddenSheet') : undefined,
+      }))}
+      value={session.choices.layout.sheet ?? chosenSheetOf(table)}
+      onChange={session.chooseSheet}
+    />
+  );
+}
+
+export function TableChoice({ session, table: { tables, sheets } }: Props & { table: Table }): ReactNode {
   const { t } = useTranslation();
   if (tables.length === 0) return null;
   return (
@@ -51,7 +70,7 @@ export function TableChoice({ session, table: { tables } }: Props & { table: Tab
       hint={t('importing.options.tableHint', { count: tables.length })}
       choices={tables.map((table) => ({
         value: table,
-        label: table.name || t('importing.options.wholeDocument'),
+        label: table.name || t(sheets ? 'importing.options.wholeSheet' : 'importing.options.wholeDocument'),
         note: t('importing.source.rows', { count: table.rowCount }),
       }))}
       value={tables.find(({ isChosen }) => isChosen)}
@@ -60,10 +79,22 @@ export function TableChoice({ session, table: { tables } }: Props & { table: Tab
   );
 }
 
-function CsvOptions({ session: { reading, choices, chooseLayout } }: Props): ReactNode {
+function SeparatorChoice({ session: { reading, choices, chooseLayout } }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Select
+      label={t('importing.options.separator')}
+      placeholder={t('importing.options.auto')}
+      choices={SEPARATORS.map((value) => ({ value, label: describeSeparator(value, t) }))}
+      value={choices.layout.separator ?? reading?.table.layout.separator}
+      onChange={(separator) => chooseLayout({ separator })}
+    />
+  );
+}
+
+function HeaderLineField({ session: { reading, chooseLayout } }: Props): ReactNode {
   const { t } = useTranslation();
   const [typedLine, setTypedLine] = useState<string>();
-  const found = reading?.table.layout;
 
   function typeLine(text: string): void {
     const digits = text.replace(/\D/g, '');
@@ -72,36 +103,30 @@ function CsvOptions({ session: { reading, choices, chooseLayout } }: Props): Rea
   }
 
   return (
-    <>
-      <Select
-        label={t('importing.options.separator')}
-        placeholder={t('importing.options.auto')}
-        choices={SEPARATORS.map((value) => ({ value, label: describeSeparator(value, t) }))}
-        value={choices.layout.separator ?? found?.separator}
-        onChange={(separator) => chooseLayout({ separator })}
-      />
-      <TextField
-        label={t('importing.options.headerLine')}
-        hint={t('importing.options.headerLineHint')}
-        inputMode="numeric"
-        maxLength={7}
-        value={typedLine ?? String(found?.headerLine ?? '')}
-        onChangeText={typeLine}
-        onBlur={() => setTypedLine(undefined)}
-      />
-    </>
+    <TextField
+      label={t('importing.options.headerLine')}
+      hint={t('importing.options.headerLineHint')}
+      inputMode="numeric"
+      maxLength={7}
+      value={typedLine ?? String(reading?.table.layout.headerLine ?? '')}
+      onChangeText={typeLine}
+      onBlur={() => setTypedLine(undefined)}
+    />
   );
 }
 
 /** What is rarely needed, because the reader works it out. */
 export function ReadingOptions({ session, offersEncoding }: Props & { offersEncoding: boolean }): ReactNode {
   const { t } = useTranslation();
-  const isCsv = session.reading?.table.layout.format === 'csv' || session.problem?.code === 'unclosedQuote';
-  if (!isCsv && !offersEncoding) return null;
+  const table = session.reading?.table;
+  const isCsv = table?.format === 'csv' || session.problem?.code === 'unclosedQuote';
+  const hasLines = isCsv || table?.layout.headerLine !== undefined;
+  if (!hasLines && !offersEncoding) return null;
   return (
     <Disclosure icon="options-outline" title={t('importing.options.title')}>
       {offersEncoding ? <EncodingChoice session={session} /> : null}
-      {isCsv ? <CsvOptions session={session} /> : null}
+      {isCsv ? <SeparatorChoice session={session} /> : null}
+      {hasLines ? <HeaderLineField session={session} /> : null}
     </Disclosure>
   );
 }

@@ -16,9 +16,9 @@ interface Props {
 
 /** "CSV · semicolons · header on line 5 · 84 rows" */
 function describeTable({ table, rowCount }: Reading, t: TFunction): string {
-  const { format = 'csv', separator, headerLine = 1, location } = table.layout;
+  const { separator, headerLine = 1, location } = table.layout;
   return [
-    t(`importing.options.${format}`),
+    t(`importing.options.${table.format}`),
     separator && table.columns.length > 1 && describeSeparator(separator, t),
     headerLine === 0 && t('importing.source.noHeader'),
     headerLine > 1 && t('importing.source.headerOnLine', { line: headerLine }),

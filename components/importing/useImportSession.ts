@@ -7,6 +7,7 @@ import { useLocale } from '../../context/locale';
 import { useNotation } from '../../hooks/useNotation';
 import { useSteps } from '../../hooks/useSteps';
 import {
+  binaryFormatOf,
   createReader,
   NO_CHOICES,
   withChoice,
@@ -31,11 +32,15 @@ export interface ImportSession {
   progress: number | undefined;
   /** Only bytes have an encoding to choose. */
   isFile: boolean;
+  /** It is CSV or JSON, and no workbook. */
+  isText: boolean;
   properties: ImportTarget['properties'];
   /** Those that a new link can lead to. */
   classes: readonly LinkedClass[];
   choices: ImportChoices;
   chooseLayout(layout: LayoutChoices): void;
+  /** Starts afresh, since the choices for one sheet say nothing about another. */
+  chooseSheet(sheet: string): void;
   /** Takes a line that was left out back in, or leaves it out again. The table's `keptLines` lists them. */
   keepLine(line: number, isKept: boolean): void;
   chooseForColumn(column: SourceColumn, choice: ColumnChoice): void;
@@ -135,10 +140,12 @@ export function useImportSession(
     isReading: isWorking,
     progress,
     isFile: typeof source !== 'string',
+    isText: source === undefined || !binaryFormatOf(source),
     properties: target.properties,
     classes: linkable,
     choices,
     chooseLayout,
+    chooseSheet: (sheet) => setChoices({ ...NO_CHOICES, layout: { sheet } }),
     keepLine,
     chooseForColumn,
   };

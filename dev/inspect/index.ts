@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { inspect, type Report } from './report';
 
 const USAGE =
-  'Usage: npm run -s inspect -- FILE [--locale en-US] [--encoding utf-8] [--properties FILE.json]';
+  'Usage: npm run -s inspect -- FILE [--locale en-US] [--encoding utf-8] [--sheet NAME] [--properties FILE.json]';
 
 const propertiesFileSchema = z.object({
   properties: z.array(
@@ -27,7 +27,12 @@ const read = (path: string): Buffer => readFileSync(resolve(process.env.INIT_CWD
 function run(): Report {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { locale: { type: 'string' }, encoding: { type: 'string' }, properties: { type: 'string' } },
+    options: {
+      locale: { type: 'string' },
+      encoding: { type: 'string' },
+      sheet: { type: 'string' },
+      properties: { type: 'string' },
+    },
   });
   if (!positionals[0]) return { messages: [USAGE] };
   const given = values.properties

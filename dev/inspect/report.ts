@@ -1,6 +1,7 @@
 import { isComparable, linkedClassIdOf, notationOfLocale, type Property, type Value } from '@rowlark/core';
 import { createI18n } from '../../services/i18n';
 import {
+  chosenSheetOf,
   countWarnings,
   describeMessage,
   describeQuestion,
@@ -23,6 +24,8 @@ type GivenProperty = Pick<Property, 'name' | 'type' | 'format' | 'formula'>;
 interface InspectOptions {
   locale?: string;
   encoding?: string;
+  /** Of a workbook. Without it, the first that holds a table. */
+  sheet?: string;
   /** Without them, types are suggested as for a new class. */
   properties?: GivenProperty[];
 }
@@ -49,7 +52,7 @@ function emptyClass(id: string): LinkedClass {
 /** What Import would make of a file, with the preselected answer to every question. */
 export function inspect(
   source: ImportSource,
-  { locale = 'en-US', encoding, properties = [] }: InspectOptions = {},
+  { locale = 'en-US', encoding, sheet, properties = [] }: InspectOptions = {},
 ): Report {
   const { t } = createI18n(locale);
   const given = properties.map(({ name, type, format, formula }, index) => ({
@@ -63,9 +66,12 @@ export function inspect(
   const { reading, problem } = readImportNow(
     source,
     { properties: given, classes, notation: notationOfLocale(locale), locale, t },
-    { encoding },
+    { encoding, sheet },
   );
   if (problem) return { messages: [describeMessage(problem, t)] };
+
+  if (sheet !== undefined && chosenSheetOf(reading.table) !== sheet)
+    return { messages: [`There is no sheet named “${sheet}”.`] };
 
   const messages = [...leftOutNotices(reading.table), ...reading.notices].map((notice) =>
     describeMessage(notice, t),
@@ -73,7 +79,11 @@ export function inspect(
   const obstruction = findObstruction(reading);
   if (obstruction) return { messages: [describeMessage(obstruction, t), ...messages] };
 
-  const { tables } = reading.table;
+  const { tables, sheets = [] } = reading.table;
+  if (sheets.length > 1)
+    messages.push(
+      `${t('importing.options.sheet')}: ${chosenSheetOf(reading.table)}. ${t('importing.options.sheetHint', { count: sheets.length })}`,
+    );
   const chosenTable = tables.find(({ isChosen }) => isChosen)?.name;
   if (chosenTable)
     messages.push(

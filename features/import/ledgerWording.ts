@@ -18,9 +18,9 @@ export function namesOf(columns: Iterable<ReadColumn>): { list: string; count: n
 }
 
 /** What the counts add up to. */
-export function describeTotal({ groups, leftOut }: Ledger, { layout }: Table, t: TFunction): string {
+export function describeTotal({ groups, leftOut }: Ledger, { format, layout }: Table, t: TFunction): string {
   const count = sumOf(ROW_GROUPS, (group) => groups[group].length) + leftOut.length;
-  const hasHeaderLine = layout.format !== 'json' && layout.headerLine !== 0;
+  const hasHeaderLine = format !== 'json' && layout.headerLine !== 0;
   return t(hasHeaderLine ? 'importLedger.total.lines' : 'importLedger.total.rows', { count });
 }
 

@@ -57,7 +57,7 @@ export const importLedger = {
     title_other: '{{count, number}} columns ignored',
     keep: 'Import {{column}} as a new property',
   },
-  place: { csv: 'Line {{line}}', json: 'Row {{line}}' },
+  place: { csv: 'Line {{line}}', json: 'Row {{line}}', xlsx: 'Line {{line}}' },
   differs_one: '{{list}} differs',
   differs_other: '{{list}} differ',
   editsStay: 'your edits stay',

@@ -7,8 +7,8 @@ export const importing = {
   asNewClass: 'as a new class',
   source: {
     chooseFile: 'Choose a file',
-    fileHint: 'CSV or JSON, from a spreadsheet, a bank or another app',
-    dropHint: 'Or drop it here: CSV or JSON, from a spreadsheet, a bank or another app',
+    fileHint: 'Excel, CSV or JSON, from a spreadsheet, a bank or another app',
+    dropHint: 'Or drop it here: Excel, CSV or JSON, from a spreadsheet, a bank or another app',
     pasteTitle: 'Or paste',
     textLabel: 'CSV or JSON text',
     textExample: 'Title,Pages\nDune,412',
@@ -32,6 +32,11 @@ export const importing = {
     auto: 'Auto-detect',
     csv: 'CSV',
     json: 'JSON',
+    xlsx: 'Excel',
+    sheet: 'Sheet',
+    sheetHint: 'This workbook has {{count, number}} sheets, and only this one is read.',
+    hiddenSheet: 'Hidden',
+    wholeSheet: 'The whole sheet',
     encoding: 'Encoding',
     chooseEncoding: 'Choose an encoding',
     separator: 'Separator',
@@ -158,6 +163,8 @@ export const importing = {
   warning: {
     csv: 'Line {{line}}, {{column}}',
     json: 'Row {{line}}, {{column}}',
+    xlsx: 'Line {{line}}, {{column}}',
+    error: 'The sheet has the error {{text}} here.',
     integer: NOT_WHOLE,
     double: '“{{text}}” is not a number.',
     date: '“{{text}}” is not a date.',
@@ -183,11 +190,34 @@ export const importing = {
     empty: 'There is nothing to read: the content is empty.',
     noRows: 'There are no data rows to import.',
     webPage:
-      'This is a web page (HTML), not CSV or JSON. The site may want you to sign in, or offer a download link.',
-    xml: 'This is XML, not CSV or JSON. Export the data as CSV and try again.',
+      'This is a web page (HTML), not CSV or JSON. The site may want you to sign in, or offer a download link. If it is named as a workbook, open it in a spreadsheet app and save it as .xlsx.',
+    xml: 'This is XML, not CSV or JSON. Export the data as CSV or .xlsx and try again.',
     workbook:
       'This is a workbook (such as .xlsx) or a zip archive, not CSV or JSON. Save the sheet as CSV, or copy its cells and paste them.',
-    notText: 'This is a PDF, a picture or another binary file, not CSV or JSON.',
+    notText: 'This is a PDF, a picture or another binary file, not CSV, JSON or a workbook.',
+    damagedWorkbook:
+      'This workbook is damaged or incomplete. Download it again, or open it in a spreadsheet app and save a new copy.',
+    password:
+      'This file is protected by a password. Open it in a spreadsheet app, save a copy without the password, and import that.',
+    xls: 'This is an Excel 97–2003 workbook (.xls), which Rowlark cannot read. Open it in a spreadsheet app and save it as .xlsx or CSV.',
+    xlsb: 'This is a binary Excel workbook (.xlsb), which Rowlark cannot read. Open it in Excel and save it as .xlsx or CSV.',
+    ods: 'This is an OpenDocument file (.ods), which Rowlark cannot read. Open it in LibreOffice and save it as .xlsx or CSV.',
+    numbers:
+      'This is a Numbers document (.numbers), which Rowlark cannot read. In Numbers, choose Export, then Excel or CSV.',
+    backup: 'This is a Rowlark backup. To restore it, open Backup in Settings.',
+    archive:
+      'This is a zip archive or a document, not a workbook. If it holds an .xlsx or CSV file, unpack it and choose that file.',
+    unpacksTooLarge:
+      'This workbook unpacks to more than the {{limit}} MB that one import can take. Copy the cells that you need into a new workbook.',
+    tooManyFilledCells:
+      'This workbook has more than the {{limit, number}} filled cells that one sheet can bring. Split it into smaller files.',
+    hiddenRows_one: 'Line {{list}} is hidden in the sheet, and is read like the others.',
+    hiddenRows_other:
+      '{{count, number}} rows are hidden in the sheet, and are read like the others: lines {{list}}.',
+    uncalculated_one:
+      'A formula on line {{list}} was saved without its result, which stays blank. To get it, open the workbook in a spreadsheet app and save it.',
+    uncalculated_other:
+      'Formulas on lines {{list}} were saved without their results, which stay blank. To get them, open the workbook in a spreadsheet app and save it.',
     needsEncoding: 'This file is not UTF-8 text. Choose its encoding, so that no letter is garbled.',
     noTable: 'This JSON holds a single value, not objects or a list of them.',
     jsonCutOff: 'The JSON ends before it is complete. It may have been cut off.',

@@ -29,14 +29,12 @@ const BYTES_PER_STEP = 131_072;
 
 export const TOO_LARGE: Problem = { code: 'tooLarge', limit: toMegabytes(LIMITS.importBytes) };
 
-// How zip archives (.xlsx, .ods, .numbers) and .xls files start; then PDF, PNG, JPEG, gzip and SQLite.
-const WORKBOOK_STARTS = ['PK\x03\x04', '\xd0\xcf\x11\xe0'];
+// How PDF, PNG, JPEG, gzip and SQLite start.
 const BINARY_STARTS = ['%PDF-', '\x89PNG', '\xff\xd8\xff', '\x1f\x8b', 'SQLite format'];
 
-function refuseBinary(bytes: Uint8Array): void {
+export function startsWithMark(bytes: Uint8Array, marks: readonly string[]): boolean {
   const start = String.fromCharCode(...bytes.subarray(0, 16));
-  if (WORKBOOK_STARTS.some((mark) => start.startsWith(mark))) throw new ImportError({ code: 'workbook' });
-  if (BINARY_STARTS.some((mark) => start.startsWith(mark))) throw new ImportError({ code: 'notText' });
+  return marks.some((mark) => start.startsWith(mark));
 }
 
 /** A byte order mark decides the encoding, else the one chosen. */
@@ -56,9 +54,8 @@ export function* decode(
   source: ImportSource,
   encoding: string | undefined,
 ): Steps<{ text: string; isGarbled: boolean }> {
-  if (source.length > LIMITS.importBytes) throw new ImportError(TOO_LARGE);
   const isFile = typeof source !== 'string';
-  if (isFile) refuseBinary(source);
+  if (isFile && startsWithMark(source, BINARY_STARTS)) throw new ImportError({ code: 'notText' });
   const text = isFile ? yield* toText(source, encoding) : source.replace(/^\ufeff/, '');
   // UTF-16 read as anything else has a NUL beside each letter.
   const isGarbled = text.includes('\ufffd') || /^\0?(?:[^\0]\0){3}/.test(text);

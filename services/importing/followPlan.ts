@@ -61,7 +61,7 @@ export function* followPlan(
   for (const recipe of recipesOf(plan, table, storedProperties(properties), classes))
     columns.push(yield* readColumn(yield* withSuitedFormat(recipe, dateOrder)));
   const rowCount = table.lines.length;
-  const isEmptyList = rowCount === 0 && table.layout.format === 'json';
+  const isEmptyList = rowCount === 0 && table.format === 'json';
   if (columns.length === 0 && !isEmptyList) throw new ImportError({ code: 'nothingMapped' });
   if (rowCount === 0 && skippedLines(table).some(({ reason }) => reason === 'tooManyCells'))
     throw new ImportError({ code: 'noRows' });

@@ -11,9 +11,11 @@ export { matchRows } from './matchRows';
 export { asList, describeMessage, type LeftOutReason, type Notice, type Problem } from './messages';
 export { leftOutNotices } from './notices';
 export * from './read';
+export { binaryFormatOf } from './readers';
 export * from './reading';
 export {
   cellsAt,
+  chosenSheetOf,
   columnLabel,
   skippedLines,
   type LayoutChoices,

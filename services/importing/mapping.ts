@@ -175,7 +175,7 @@ function findDestinations(
   const lastKeys = table.columns.map(({ header }) => header.slice(header.lastIndexOf('.') + 1));
   assignByName(looseKey, (column) => {
     const last = lastKeys[table.columns.indexOf(column)] ?? '';
-    return table.layout.format === 'json' && lastKeys.indexOf(last) === lastKeys.lastIndexOf(last)
+    return table.format === 'json' && lastKeys.indexOf(last) === lastKeys.lastIndexOf(last)
       ? last
       : column.key;
   });

@@ -4,6 +4,8 @@ import type { TFunction } from 'i18next';
 export type Problem =
   | { code: 'empty' | 'noRows' | 'webPage' | 'xml' | 'workbook' | 'notText' | 'needsEncoding' }
   | { code: 'noTable' | 'jsonCutOff' | 'tooSparse' | 'nothingMapped' }
+  | { code: 'damagedWorkbook' | 'password' | 'xls' | 'xlsb' | 'ods' | 'numbers' | 'backup' | 'archive' }
+  | { code: 'unpacksTooLarge' | 'tooManyFilledCells'; limit: number }
   | { code: 'tooLarge' | 'tooDeep' | 'tooManyColumns'; limit: number }
   | { code: 'unclosedQuote'; line: number }
   | { code: 'invalidJson'; line: number; text: string }
@@ -24,6 +26,7 @@ export type Notice =
   | { code: LeftOutReason; line: number; lastLine: number; count: number }
   | { code: 'garbled' | 'noHeader' }
   | { code: 'brokenRows' | 'unevenRows' | 'blankHeaders' | 'unmatchedColumns'; list: string; count: number }
+  | { code: 'hiddenRows' | 'uncalculated'; list: string; count: number }
   | { code: 'joined'; column: string; name: string }
   | { code: 'otherOrder'; column: string; order: string; earlierOrder: string }
   | { code: 'tooManyProperties'; limit: number }

@@ -39,6 +39,8 @@ function isFormatKind(kind: ValueKind): kind is FormatKind {
 
 /** An ISO code starts with its country's. Letters such as "Ft" are no sure sign of money elsewhere. */
 function settledCurrency(column: SourceColumn, locale: string): string | undefined {
+  const stated = column.statedType?.format;
+  if (stated && 'currency' in stated) return stated.currency;
   const currencies = possibleCurrencies(column);
   const [, region = '-'] = /-([A-Z]{2})\b/.exec(locale) ?? [];
   const mark = currencyMarkIn(firstTexts(column.cells, 1).join()) ?? '';
@@ -63,6 +65,8 @@ function* countMisfits(column: SourceColumn, max: 5 | 10): Steps<number> {
 
 /** What follows the first number, or stands in the header's brackets. */
 function unitShownBy(column: SourceColumn): string | undefined {
+  const stated = column.statedType?.format;
+  if (stated && 'unit' in stated) return stated.unit;
   const [, afterNumber] = /\d\s*(\D{1,20})$/.exec(firstTexts(column.cells, 1).join()) ?? [];
   return unitOf(column) ?? afterNumber ?? /[([]([^()[\]]{1,20})[)\]]$/.exec(column.header)?.[1];
 }

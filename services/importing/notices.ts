@@ -22,7 +22,7 @@ export function leftOutNotices({ leftOut }: Table): Notice[] {
 }
 
 export function tableNotices(table: Table, { unmatched, isOverLimit }: Mapping, t: TFunction): Notice[] {
-  const notices: Notice[] = [];
+  const notices = [...(table.notices ?? [])];
   const nameless = table.columns.filter(({ header }) => header === '').map(({ position }) => position);
   const repeated = table.columns.filter(
     ({ header, key }) => header !== '' && !oneLine(header).startsWith(key),

@@ -82,7 +82,7 @@ describe('any input', () => {
   );
 
   it.each([
-    ['workbook', bytesOf('PK\x03\x04\x14\0')],
+    ['damagedWorkbook', bytesOf('PK\x03\x04\x14\0')],
     ['notText', bytesOf('%PDF-1.7')],
     ['needsEncoding', bytesOf('a\0,\0b\0\n\0')],
     ['xml', '<?xml version="1.0"?><rows/>'],

@@ -9,7 +9,7 @@ import { ImportError, type Problem } from './messages';
 import { findPlan, knownHeadersOf } from './plans';
 import { readColumns } from './readColumns';
 import type { Reading, Rows, TargetProperty } from './reading';
-import type { LayoutChoices, Table } from './table';
+import { chosenSheetOf, type LayoutChoices, type Table } from './table';
 
 export interface ImportChoices {
   layout: LayoutChoices;
@@ -54,8 +54,11 @@ export function createReader(
   let parsed: { layout: LayoutChoices; table: Table } | undefined;
 
   function* read(target: ImportTarget, { layout, columns }: ImportChoices): Steps<Reading> {
-    if (parsed?.layout !== layout)
-      parsed = { layout, table: yield* asPart(0, 2, findTableFor(target, source, layout)) };
+    if (parsed?.layout !== layout) {
+      // A choice such as a header line is about the sheet that was on show.
+      const sheet = layout.sheet ?? (parsed && chosenSheetOf(parsed.table));
+      parsed = { layout, table: yield* asPart(0, 2, findTableFor(target, source, { ...layout, sheet })) };
+    }
     return yield* asPart(1, 2, readColumns(parsed.table, target, columns));
   }
   return (target, choices) => orProblem(read(target, choices));

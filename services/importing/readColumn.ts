@@ -14,8 +14,8 @@ const REMEMBERED_TYPES = 3;
 /** Debit and Credit are one column of amounts, dealt out over two. So they share a format. */
 export function asOneColumn({ source, joined }: Pick<ColumnRecipe, 'source' | 'joined'>): SourceColumn {
   if (joined?.role !== 'minus') return source;
-  const { cells, holdsJsonNumbers = source.holdsJsonNumbers } = joined.source;
-  return { ...source, holdsJsonNumbers, cells: source.cells.concat(cells) };
+  const { cells, holdsTypedNumbers = source.holdsTypedNumbers } = joined.source;
+  return { ...source, holdsTypedNumbers, cells: source.cells.concat(cells) };
 }
 
 export function asRecipeSays(source: SourceColumn, recipe: ColumnRecipe): SourceColumn {

@@ -100,6 +100,8 @@ export interface Warning {
   line: number;
   column: ReadColumn;
   text: string;
+  /** The workbook itself has an error there. */
+  isError?: boolean;
 }
 
 export function valuesAt({ columns }: ValueColumns, row: number): Values {
@@ -141,7 +143,12 @@ export function listWarnings({ table, columns }: Rows, limit: number): Warning[]
     .flatMap((column) =>
       column.unreadable
         .slice(0, limit)
-        .map((row) => ({ line: table.lines[row] ?? 0, column, text: excerpt(textAt(column, row)) })),
+        .map((row) => ({
+          line: table.lines[row] ?? 0,
+          column,
+          text: excerpt(textAt(column, row)),
+          isError: column.source.errorRows?.includes(row),
+        })),
     )
     .sort((a, b) => a.line - b.line)
     .slice(0, limit);

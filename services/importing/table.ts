@@ -11,7 +11,8 @@ import {
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { cellText, isBlank } from './cells';
-import { ImportError, type LeftOutReason } from './messages';
+import { ImportError, type LeftOutReason, type Notice } from './messages';
+import type { FileFormat } from './readers';
 
 /** What cells that name no unit are counted in. */
 export type CellUnits = Pick<PlannedColumn, 'bareUnit' | 'clockForm'>;
@@ -33,8 +34,12 @@ export interface SourceColumn extends ColumnReading {
   key: string;
   /** A better name than the header, where the format has one. */
   shortName?: string;
-  /** Its numbers were JSON numbers, so their decimal mark is not in question. */
-  holdsJsonNumbers?: boolean;
+  /** The file stores its numbers as numbers, so their decimal mark is not in question. */
+  holdsTypedNumbers?: boolean;
+  /** What the formats of a workbook's cells say that they all hold. */
+  statedType?: ValueType;
+  /** The rows in which a workbook has an error, such as #N/A. No property takes that for a value. */
+  errorRows?: readonly number[];
   /** `cleanText` would change none of its cells. */
   isClean?: boolean;
   cells: string[];
@@ -52,14 +57,21 @@ export interface LeftOutLines {
 /** One of several tables in a file. */
 export interface TableChoice {
   /** What to choose in order to read it. */
-  layout: Pick<TableLayout, 'location' | 'headerLine'>;
-  /** Empty for the top level of a JSON document. */
+  layout: Pick<LayoutChoices, 'location' | 'headerLine' | 'range'>;
+  /** Empty for the top level of a JSON document, and for a whole sheet. */
   name: string;
   rowCount: number;
   isChosen: boolean;
 }
 
+export interface SheetChoice {
+  name: string;
+  isHidden: boolean;
+  isChosen: boolean;
+}
+
 export interface Table {
+  format: FileFormat;
   /** As chosen or worked out. */
   layout: TableLayout;
   columns: SourceColumn[];
@@ -73,12 +85,23 @@ export interface Table {
   unevenLines: number[];
   /** Empty unless the file holds several. */
   tables: TableChoice[];
+  /** A workbook's. */
+  sheets?: SheetChoice[];
+  /** What only this format's reader can know. */
+  notices?: Notice[];
   isGarbled?: boolean;
 }
+
+/** A table as its format's reader gives it. */
+export type FoundTable = Omit<Table, 'format'>;
 
 export interface LayoutChoices extends TableLayout {
   /** Lines to read as data although they look like something else. */
   keptLines?: readonly number[];
+  /** The name of a workbook's sheet. */
+  sheet?: string;
+  /** The cells of a table that the sheet defines, such as "A5:F15". Empty for the whole sheet. */
+  range?: string;
 }
 
 /** By `headerKey`, the headers that a class expects, each with its property if it has one. */
@@ -111,8 +134,12 @@ export function cellsAt({ columns }: Table, row: number): string[] {
   return columns.map(({ cells }) => cells[row] ?? '');
 }
 
+export function chosenSheetOf({ sheets }: Table): string | undefined {
+  return sheets?.find(({ isChosen }) => isChosen)?.name;
+}
+
 /** What counts as skipped: the rows left out below the header that hold anything. */
-export function skippedLines({ leftOut, layout: { headerLine = 0 } }: Table): LeftOutLines[] {
+export function skippedLines({ leftOut, layout: { headerLine = 0 } }: FoundTable): LeftOutLines[] {
   return leftOut.filter(
     ({ reason, line, text }) => text !== '' && reason !== 'aboveHeader' && line > headerLine,
   );

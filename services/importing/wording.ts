@@ -44,13 +44,16 @@ export function describeRetype(
 }
 
 export function describeWarning(
-  { line, column, text }: Warning,
-  { layout }: Table,
+  { line, column, text, isError }: Warning,
+  { format }: Table,
   t: TFunction,
 ): { place: string; fault: string } {
   return {
-    place: t(`importing.warning.${layout.format ?? 'csv'}`, { line, column: describeSources(column, t) }),
-    fault: t(`importing.warning.${valueKindOf(column.property)}`, { ...column.property.format, text }),
+    place: t(`importing.warning.${format}`, { line, column: describeSources(column, t) }),
+    fault: t(`importing.warning.${isError ? 'error' : valueKindOf(column.property)}`, {
+      ...column.property.format,
+      text,
+    }),
   };
 }
 

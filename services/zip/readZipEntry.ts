@@ -1,49 +1,77 @@
 import { Inflate, ZipPassThrough } from 'fflate';
 import { chunksOf, type FileBytes } from '../files';
 import { inTurns } from '../steps';
-import { holds, LOCAL_HEADER, viewOf, type ZipEntry } from './zipDirectory';
+import { lookUpIn, lookUpNow } from './lookup';
+import { findPackedBytes, type ZipEntry } from './zipDirectory';
 import { ZipError } from './zipError';
 
 const METHODS = { stored: 0, deflate: 8 };
 // Deflate can unpack to a thousand times its size.
 const PACKED_CHUNK_BYTES = 16 * 1024;
+const PACKED_BYTES_PER_STEP = 2 * 1024;
+const UNPACKED_BYTES_PER_STEP = 64 * 1024;
 
-async function packedBytes(file: FileBytes, { path, offset, packedSize }: ZipEntry): Promise<FileBytes> {
-  const header = await viewOf(file, offset, LOCAL_HEADER.length);
-  if (!holds(header, 0, LOCAL_HEADER)) throw new ZipError('damaged', path);
-  const start = offset + LOCAL_HEADER.length + header.getUint16(26, true) + header.getUint16(28, true);
-  if (start + packedSize > file.size) throw new ZipError('damaged', path);
-  return { size: packedSize, read: (at, length) => file.read(start + at, length) };
+interface Unpacker {
+  /** Takes the next packed bytes. Never gives more than the entry's stated size in all. */
+  unpack(packed: Uint8Array): Generator<Uint8Array>;
+  /** Throws unless all of the entry has come, and unchanged. */
+  verify(): void;
 }
 
-async function* inflated(packed: FileBytes, path: string): AsyncGenerator<Uint8Array> {
-  const unpacked: Uint8Array[] = [];
-  const inflate = new Inflate((chunk) => unpacked.push(chunk));
-  let remaining = packed.size;
-  for await (const chunk of chunksOf(packed, PACKED_CHUNK_BYTES)) {
-    remaining -= chunk.length;
+function createUnpacker(entry: ZipEntry, chunkBytes = Infinity): Unpacker {
+  const { path, method } = entry;
+  if (entry.isEncrypted || !Object.values(METHODS).includes(method)) throw new ZipError('unsupported', path);
+  const inflated: Uint8Array[] = [];
+  const inflate = new Inflate((chunk) => inflated.push(chunk));
+  // It works out the size and CRC of what passes through it.
+  const tally = new ZipPassThrough(path);
+  tally.ondata = () => undefined;
+  let remaining = entry.packedSize;
+
+  function inflateNext(packed: Uint8Array): Uint8Array[] {
+    remaining -= packed.length;
     try {
-      inflate.push(chunk, remaining === 0);
+      inflate.push(packed, remaining === 0);
     } catch {
       throw new ZipError('damaged', path);
     }
-    yield* unpacked.splice(0);
+    return inflated.splice(0);
   }
+
+  return {
+    *unpack(packed) {
+      for (const bytes of method === METHODS.stored ? [packed] : inflateNext(packed)) {
+        if (tally.size + bytes.length > entry.size) throw new ZipError('damaged', path);
+        for (let from = 0; from < bytes.length; from += chunkBytes) {
+          const chunk = bytes.subarray(from, from + chunkBytes);
+          tally.push(chunk);
+          yield chunk;
+        }
+      }
+    },
+    verify() {
+      tally.push(new Uint8Array(), true);
+      if (tally.size !== entry.size || tally.crc >>> 0 !== entry.crc) throw new ZipError('damaged', path);
+    },
+  };
 }
 
 /** Never gives more than `entry.size` bytes. They can be trusted only once the last has come without an error. */
 export async function* readZipEntry(file: FileBytes, entry: ZipEntry): AsyncGenerator<Uint8Array> {
-  const { path, method } = entry;
-  if (entry.isEncrypted || !Object.values(METHODS).includes(method)) throw new ZipError('unsupported', path);
-  const packed = await packedBytes(file, entry);
-  // It works out the size and CRC of what passes through it.
-  const tally = new ZipPassThrough(path);
-  tally.ondata = () => undefined;
-  for await (const chunk of inTurns(method === METHODS.stored ? chunksOf(packed) : inflated(packed, path))) {
-    if (tally.size + chunk.length > entry.size) throw new ZipError('damaged', path);
-    tally.push(chunk);
-    yield chunk;
-  }
-  tally.push(new Uint8Array(), true);
-  if (tally.size !== entry.size || tally.crc >>> 0 !== entry.crc) throw new ZipError('damaged', path);
+  const { unpack, verify } = createUnpacker(entry);
+  const start = await lookUpIn(file, findPackedBytes(file.size, entry));
+  const packed: FileBytes = { size: entry.packedSize, read: (at, length) => file.read(start + at, length) };
+  const chunkBytes = entry.method === METHODS.stored ? undefined : PACKED_CHUNK_BYTES;
+  for await (const chunk of inTurns(chunksOf(packed, chunkBytes))) yield* unpack(chunk);
+  verify();
+}
+
+/** The same for an archive in memory, in chunks that are small enough for one step of work. */
+export function* unpackZipEntry(archive: Uint8Array, entry: ZipEntry): Generator<Uint8Array> {
+  const { unpack, verify } = createUnpacker(entry, UNPACKED_BYTES_PER_STEP);
+  const start = lookUpNow(archive, findPackedBytes(archive.length, entry));
+  const packed = archive.subarray(start, start + entry.packedSize);
+  for (let from = 0; from < packed.length; from += PACKED_BYTES_PER_STEP)
+    yield* unpack(packed.subarray(from, from + PACKED_BYTES_PER_STEP));
+  verify();
 }

@@ -2,9 +2,10 @@
 // checks no CRC. So entries are found here, by the directory at the end of the archive (PKWARE's APPNOTE 4.3).
 import { strFromU8 } from 'fflate';
 import type { FileBytes } from '../files';
+import { lookUpIn, viewOf, type Lookup } from './lookup';
 import { ZipError } from './zipError';
 
-export const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
+const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const DIRECTORY_ENTRY = { signature: 0x02014b50, length: 46 };
 const END = { signature: 0x06054b50, length: 22 };
 const END_64 = { signature: 0x06064b50, length: 56 };
@@ -26,13 +27,7 @@ export interface ZipEntry {
   offset: number;
 }
 
-export async function viewOf(file: FileBytes, offset: number, length: number): Promise<DataView> {
-  const bytes =
-    offset < file.size ? await file.read(offset, Math.min(length, file.size - offset)) : new Uint8Array();
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
-export function holds(view: DataView, at: number, { signature, length }: typeof END): boolean {
+function holds(view: DataView, at: number, { signature, length }: typeof END): boolean {
   return at >= 0 && at + length <= view.byteLength && view.getUint32(at, true) === signature;
 }
 
@@ -40,20 +35,20 @@ function uint64(view: DataView, at: number): number {
   return view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
 }
 
-async function locateDirectory(file: FileBytes): Promise<{ offset: number; length: number }> {
-  const tailLength = Math.min(file.size, END_64_LOCATOR.length + END.length + LONGEST_COMMENT);
-  const tail = await viewOf(file, file.size - tailLength, tailLength);
+function* locateDirectory(fileSize: number): Lookup<{ offset: number; length: number }> {
+  const tailLength = Math.min(fileSize, END_64_LOCATOR.length + END.length + LONGEST_COMMENT);
+  const tail = yield* viewOf(fileSize - tailLength, tailLength);
   let end = tailLength - END.length;
   while (end >= 0 && !holds(tail, end, END)) end--;
   if (end < 0) {
-    const startsAsZip = holds(await viewOf(file, 0, LOCAL_HEADER.length), 0, LOCAL_HEADER);
+    const startsAsZip = holds(yield* viewOf(0, LOCAL_HEADER.length), 0, LOCAL_HEADER);
     throw new ZipError(startsAsZip ? 'incomplete' : 'notZip');
   }
 
   const locator = end - END_64_LOCATOR.length;
   if (!holds(tail, locator, END_64_LOCATOR))
     return { length: tail.getUint32(end + 12, true), offset: tail.getUint32(end + 16, true) };
-  const end64 = await viewOf(file, uint64(tail, locator + 8), END_64.length);
+  const end64 = yield* viewOf(uint64(tail, locator + 8), END_64.length);
   if (!holds(end64, 0, END_64)) throw new ZipError('incomplete');
   return { length: uint64(end64, 40), offset: uint64(end64, 48) };
 }
@@ -70,9 +65,9 @@ function readZip64Figures(entry: ZipEntry, view: DataView, from: number, to: num
   }
 }
 
-export async function listZipEntries(file: FileBytes): Promise<ZipEntry[]> {
-  const { offset, length } = await locateDirectory(file);
-  const view = await viewOf(file, offset, Math.min(length, LONGEST_DIRECTORY));
+export function* findEntries(fileSize: number): Lookup<ZipEntry[]> {
+  const { offset, length } = yield* locateDirectory(fileSize);
+  const view = yield* viewOf(offset, Math.min(length, LONGEST_DIRECTORY));
   const entries: ZipEntry[] = [];
   for (let at = 0; at < length;) {
     if (!holds(view, at, DIRECTORY_ENTRY)) throw new ZipError('incomplete');
@@ -98,4 +93,17 @@ export async function listZipEntries(file: FileBytes): Promise<ZipEntry[]> {
     at = comment + view.getUint16(at + 32, true);
   }
   return entries;
+}
+
+export function listZipEntries(file: FileBytes): Promise<ZipEntry[]> {
+  return lookUpIn(file, findEntries(file.size));
+}
+
+/** Where an entry's packed bytes start. */
+export function* findPackedBytes(fileSize: number, { path, offset, packedSize }: ZipEntry): Lookup<number> {
+  const header = yield* viewOf(offset, LOCAL_HEADER.length);
+  if (!holds(header, 0, LOCAL_HEADER)) throw new ZipError('damaged', path);
+  const start = offset + LOCAL_HEADER.length + header.getUint16(26, true) + header.getUint16(28, true);
+  if (start + packedSize > fileSize) throw new ZipError('damaged', path);
+  return start;
 }

@@ -75,7 +75,7 @@ export function RowDetails({ review, row }: Props): ReactNode {
   const match = review.matches.get(row);
   const isDoubtful = match?.standing === 'doubtful';
   const place = [
-    t(`importLedger.place.${table.layout.format ?? 'csv'}`, { line: table.lines[row] }),
+    t(`importLedger.place.${table.format}`, { line: table.lines[row] }),
     isDoubtful && t('importLedger.differs', namesOf(match.differences)),
     match?.standing === 'known' && match.isEdited && t('importLedger.editsStay'),
     match?.standing === 'known' && match.hasBlanks && t('importLedger.blanksEraseNothing'),

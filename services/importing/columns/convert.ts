@@ -114,11 +114,13 @@ export function* convertColumn(column: SourceColumn, readAs: ReadAs): Steps<Conv
   const values = cells.map(plainReader(column, readAs));
   const unreadable: number[] = [];
   const read = cellReader(column, readAs);
+  const errorRows = new Set(column.errorRows);
+  for (const row of errorRows) values[row] = undefined;
   let row = values.indexOf(undefined);
   const isPlain = row === -1;
   for (let characters = 0; row !== -1; row = values.indexOf(undefined, row + 1)) {
     const text = cellText(cells[row] ?? '');
-    const value = text === '' ? null : read(text);
+    const value = errorRows.has(row) ? undefined : text === '' ? null : read(text);
     if (value === undefined) unreadable.push(row);
     values[row] = value ?? null;
     characters += text.length + CELL_COST;

@@ -10,7 +10,7 @@ import {
 type CountFormat = Extract<CellFormat, 'serialDays' | 'epochSeconds' | 'epochMilliseconds'>;
 
 /** Spreadsheets count days from 30 December 1899. */
-const SERIAL_DAY_OF_1970 = 25_569;
+export const SERIAL_DAY_OF_1970 = 25_569;
 
 /** The sizes that tell the counts apart. Each spans at least the years 1973 to 2100. */
 const RANGES: [CountFormat, number, number][] = [

@@ -85,7 +85,7 @@ function* compare(column: SourceColumn, usual: CellFormat, other: CellFormat): S
 }
 
 export function* weighNumberFormats(column: SourceColumn): Steps<Evidence> {
-  if (column.holdsJsonNumbers) return undisputed('.');
+  if (column.holdsTypedNumbers) return undisputed('.');
   return yield* compare(column, '.', ',');
 }
 

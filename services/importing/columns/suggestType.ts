@@ -2,6 +2,7 @@ import {
   holdsStrings,
   isHttpUrl,
   LIMITS,
+  valueKindOf,
   withPlainDigits,
   type DateOrder,
   type PropertyType,
@@ -124,6 +125,7 @@ const suggestions = new WeakMap<SourceColumn, SuggestedKind>();
  * mark can tell whether 1.200 is whole.
  */
 export function* suggestKind(column: SourceColumn, localOrder: DateOrder): Steps<SuggestedKind> {
+  if (column.statedType) return { kind: valueKindOf(column.statedType) };
   const known = suggestions.get(column);
   if (known) return known;
   const plain = yield* suggestByContent(column, localOrder);

@@ -1,9 +1,10 @@
 import { SEPARATORS } from '@rowlark/core';
 import { isValueKind, kindOf } from '../cellKinds';
+import { findTableStart, type TableStart } from '../grid/header';
+import type { SampleRow } from '../grid/sample';
 import type { KnownHeaders } from '../table';
-import { findTableStart, type TableStart } from './header';
 import { CHUNK_LENGTH } from './rows';
-import { sampleText, type SampleRow } from './sample';
+import { sampleText } from './sampleText';
 
 const ROWS_TO_WEIGH = 10;
 

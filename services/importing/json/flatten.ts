@@ -20,7 +20,7 @@ function splitTuples({ header, cells }: RawColumn): RawColumn[] {
   const length = tuples.reduce((longest, tuple) => Math.max(longest, tuple.length), 0);
   return Array.from({ length }, (_, place) => ({
     header: `${header}.${place}`,
-    holdsJsonNumbers: true,
+    holdsTypedNumbers: true,
     cells: tuples.map((tuple) => tuple[place] ?? ''),
   }));
 }
@@ -33,7 +33,7 @@ function mergeSpellings(columns: readonly RawColumn[]): RawColumn[] {
     if (!first) return firstByKey.set(headerKey(column.header), column);
     if (column.cells.some((cell, row) => cell && first.cells[row])) return true;
     first.cells = first.cells.map((cell, row) => cell || (column.cells[row] ?? ''));
-    first.holdsJsonNumbers ||= column.holdsJsonNumbers;
+    first.holdsTypedNumbers ||= column.holdsTypedNumbers;
     return false;
   });
 }
@@ -59,7 +59,7 @@ export function* flatten(rows: JsonRows): Steps<RawColumn[]> {
     const column = columns.get(header) ?? columnFor(header);
     // {"a.b": 1, "a": {"b": 2}} repeats a header. The space, which is trimmed later, keeps the two apart.
     if (column.cells[row]) return put(row, `${header} `, value);
-    if (typeof value === 'number') column.holdsJsonNumbers = true;
+    if (typeof value === 'number') column.holdsTypedNumbers = true;
     if (!Array.isArray(value)) column.cells[row] = String(value ?? '');
     else column.cells[row] = value.every(isScalar) ? value.join(', ') : JSON.stringify(value);
     if (column.cells[row] && holdsTuples.get(column) !== false) holdsTuples.set(column, isTuple(value));

@@ -1,7 +1,13 @@
-import type { JsonLocation } from '@rowlark/core';
 import { asPart, type Steps } from '../../steps';
 import { ImportError } from '../messages';
-import { headerKey, toSourceColumns, type KnownHeaders, type RawColumn, type Table } from '../table';
+import {
+  headerKey,
+  toSourceColumns,
+  type KnownHeaders,
+  type FoundTable,
+  type LayoutChoices,
+  type RawColumn,
+} from '../table';
 import { flatten } from './flatten';
 import { locateTables, type JsonTable } from './locate';
 import { isObject, isScalar, parseJson, type Json } from './parseJson';
@@ -33,9 +39,9 @@ function hasKnownKey(row: Json, prefix: string, knownHeaders: KnownHeaders): boo
 
 export function* readJsonTable(
   text: string,
-  chosen: JsonLocation | undefined,
+  { location: chosen }: LayoutChoices,
   knownHeaders: KnownHeaders,
-): Steps<Table> {
+): Steps<FoundTable> {
   const root = yield* asPart(0, 2, parseJson(text));
   const jsonTables = locateTables(root);
   const fitsClass = ({ location }: JsonTable): boolean => {
@@ -63,4 +69,10 @@ export function* readJsonTable(
       isChosen: other.shape === location.shape && other.path.join() === location.path.join(),
     })),
   };
+}
+
+const JSON_START = /^(?:\{\s*(?:["'}]|\w+\s*:|$)|\[\s*(?:[[\]{"]|-?[\d.]+\s*(?:,|\]$)|null|$))/;
+
+export function startsAsJson(start: string): boolean {
+  return JSON_START.test(start.replace(/^\/\/.*/gm, '').trimStart());
 }

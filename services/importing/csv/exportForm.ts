@@ -1,7 +1,7 @@
 import { getBOMEncoding } from '@exodus/bytes/encoding.js';
-import { isValueKind, kindOf } from './cellKinds';
-import type { ImportSource } from './decode';
-import type { Table } from './table';
+import { isValueKind, kindOf } from '../cellKinds';
+import type { ImportSource } from '../decode';
+import type { FoundTable } from '../table';
 
 const SAMPLED_ROWS = 20;
 const BARE_NUMBER = /^-?\d+(?:[.,]\d*[1-9])?(?:e[-+]?\d+)?%?$/;
@@ -12,7 +12,7 @@ function isSpelledAsExported(cell: string): boolean {
 }
 
 /** Whether a CSV file is written just as Export writes one, in which every line is an object. */
-export function hasExportForm(source: ImportSource, text: string, table: Table): boolean {
+export function hasExportForm(source: ImportSource, text: string, table: FoundTable): boolean {
   const { layout, leftOut, unevenLines, columns } = table;
   const lastCells = columns.flatMap(({ cells }) => cells.slice(-SAMPLED_ROWS));
   // The clipboard has no byte order mark, and dated rows that are pasted with a total are likelier a statement.

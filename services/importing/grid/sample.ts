@@ -1,7 +1,6 @@
 import { LIMITS } from '@rowlark/core';
 import { kindOf, type CellKind } from '../cellKinds';
 import { countFilled, extentOf } from '../cells';
-import { CHUNK_LENGTH, rowBatchesOf } from './rows';
 
 export const SAMPLE_ROWS = 250;
 const ROWS_THAT_SHOW_A_KIND = 8;
@@ -50,18 +49,6 @@ export function sampleOf(grid: NumberedRows, from: number, to: number): SampleRo
   return isDoubleSpaced
     ? rows.map((row, at) => ({ ...row, followsGap: row.line - (rows[at - 1]?.line ?? 0) > 2 }))
     : rows;
-}
-
-/** The top of a text as one separator splits it. */
-export function sampleText(text: string, separator: string): SampleRow[] {
-  const rows: string[][] = [];
-  const lines: number[] = [];
-  for (const batch of rowBatchesOf(text, separator)) {
-    rows.push(...batch.rows);
-    lines.push(...batch.lines);
-    if (batch.end >= CHUNK_LENGTH || rows.length >= SAMPLE_ROWS) break;
-  }
-  return sampleOf({ lines, rowAt: (row) => rows[row] ?? [] }, 0, rows.length);
 }
 
 function commonKind(kinds: readonly CellKind[]): CellKind {

@@ -1,0 +1,132 @@
+import { memoize } from '@rowlark/core';
+import { isNoValueMark } from '../cells';
+import type { NumberFormat } from './numberFormat';
+import { columnIndexOf, readRange } from './references';
+import { createCellStore, type SheetCells } from './sheetCells';
+import { cellOfXmlText, joinRuns, toCell } from './strings';
+import { serialOfIsoText } from './timeFormats';
+import type { Workbook } from './workbook';
+import { elementsIn, named, refuseAsDamaged } from './xml';
+
+/** The start of a row, or a cell. What is in a cell goes to the parser unless it has one of the usual forms. */
+const ROW_OR_CELL = new RegExp(
+  '<(?:c(?: r="([A-Z]{1,3})(\\d{1,9})"|\\b)([^<>/]*)(?:/>|>(?:' +
+    '(<f\\b[^<>]*(?:/>|>[^<]*</f>))?<v>([^<]*)</v></c>|' +
+    '<is><t(?: xml:space="preserve")?>([^<]*)</t></is></c>|' +
+    '([^]*?(?:</c\\s*>|$))))|row\\b([^<>]*))',
+  'g',
+);
+const HOLDS_SOMETHING = /<(?:v|is|f)\b/;
+const REFERENCE = /\sr\s*=\s*["']([^"']*)["']/;
+const HIDDEN = /\shidden\s*=\s*["'](?:1|true)/;
+const REMEMBERED_ATTRIBUTES = 5_000;
+
+const ERROR: NumberFormat = { holds: 'error', spell: String };
+
+interface CellKind {
+  type: string;
+  format: NumberFormat;
+}
+
+export interface SheetRows {
+  cells: SheetCells;
+  hiddenLines: Set<number>;
+  /** Where a formula was saved without its result. */
+  uncalculatedLines: Set<number>;
+  /** The formulas that give 0, unless one gives anything else. */
+  zeroResults: { row: number; column: number }[] | undefined;
+}
+
+/** Reads a sheet's rows as they come. A row or cell that does not say where it is follows the one before it. */
+export function createRowReader({ strings, counting, formatOfStyle }: Workbook): {
+  rows: SheetRows;
+  read(xml: string): void;
+} {
+  const { cells, add, checkSize } = createCellStore();
+  const rows: SheetRows = { cells, hiddenLines: new Set(), uncalculatedLines: new Set(), zeroResults: [] };
+  const columnOf = memoize(columnIndexOf);
+  const kinds = new Map<string, CellKind>();
+  let [line, column] = [0, -1];
+
+  function kindOf(written: string): CellKind {
+    const [, place] = REFERENCE.exec(written) ?? [];
+    const { firstLine = line, firstColumn = column } = readRange(place) ?? {};
+    [line, column] = [firstLine, firstColumn];
+    const others = written.replace(REFERENCE, '');
+    const known = kinds.get(others);
+    if (known) return known;
+    const { t = 'n', s = 0 } = elementsIn(`<c${others}/>`, ['c'])[0]?.attributes ?? {};
+    const kind = { type: t, format: formatOfStyle(Number(s)) };
+    if (kinds.size < REMEMBERED_ATTRIBUTES) kinds.set(others, kind);
+    return kind;
+  }
+
+  function addText(text: string): void {
+    if (text !== '') add(line, column, text);
+  }
+
+  function addValue({ type, format }: CellKind, value: string, asCell: (text: string) => string): void {
+    if (value === '') return;
+    if (type === 's') return addText(strings[+value] ?? refuseAsDamaged());
+    if (type === 'b') return addText(/1|true/i.test(value) ? 'TRUE' : 'FALSE');
+    if (type === 'e') return add(line, column, isNoValueMark(value) ? value : '#N/A', ERROR);
+    let number = type === 'n' ? +value : NaN;
+    if (type === 'd' && format.holds === 'time') number = serialOfIsoText(value.trim(), counting);
+    if (Number.isFinite(number)) add(line, column, format.spell(number), format);
+    else addText(asCell(value));
+  }
+
+  function noteFormula({ type }: CellKind, result: string): void {
+    if (result === '' && type !== 'str') rows.uncalculatedLines.add(line);
+    else if (result === '0') rows.zeroResults?.push({ row: cells.lines.length - 1, column });
+    else rows.zeroResults = undefined;
+  }
+
+  function readUnusualCell(kind: CellKind, content: string): void {
+    const elements = elementsIn(`<c>${content}`, ['v', 't', 'f']);
+    const inline = joinRuns(elements);
+    const value = named(elements, 'v')[0]?.text.trim() ?? '';
+    if (inline === '') addValue(kind, value, toCell);
+    else addText(toCell(inline));
+    if (named(elements, 'f').length > 0) noteFormula(kind, inline || value);
+  }
+
+  function startRow(attributes: string): void {
+    line = Number(REFERENCE.exec(attributes)?.[1]) || line + 1;
+    column = -1;
+  }
+
+  /** Rows that hold only formatting matter for nothing but the count. */
+  function skipRows(xml: string): void {
+    const last = xml.slice(xml.lastIndexOf('<row')).split('>', 1).join();
+    if (REFERENCE.test(last)) startRow(last);
+    else line += xml.split('<row').length - 1;
+  }
+
+  function read(xml: string): void {
+    if (!HOLDS_SOMETHING.test(xml)) return skipRows(xml);
+    ROW_OR_CELL.lastIndex = 0;
+    // The groups are taken by index, since taking a match apart is slow without a JIT.
+    for (let match = ROW_OR_CELL.exec(xml); match; match = ROW_OR_CELL.exec(xml)) {
+      const attributes = match[3];
+      if (attributes === undefined) {
+        startRow(match[8] ?? '');
+        if (HIDDEN.test(match[0])) rows.hiddenLines.add(line);
+        continue;
+      }
+      const letters = match[1];
+      column = letters ? columnOf(letters) : column + 1;
+      if (letters) line = Number(match[2]);
+      const kind = kinds.get(attributes) ?? kindOf(attributes);
+      const value = match[5];
+      if (value !== undefined) {
+        addValue(kind, value, cellOfXmlText);
+        if (match[4]) noteFormula(kind, value);
+      } else if (match[6] !== undefined) addText(cellOfXmlText(match[6]));
+      else if (match[7] !== undefined && match[7] !== '</c>') readUnusualCell(kind, match[7]);
+    }
+    checkSize();
+  }
+
+  return { rows, read };
+}

@@ -1,0 +1,74 @@
+import { withProgress, type Steps } from '../../steps';
+import { placeTable, readGridTable, type Placement } from '../grid/gridTable';
+import { asList, type Notice } from '../messages';
+import type { FoundTable, KnownHeaders, LayoutChoices, SourceColumn } from '../table';
+import { likeliestTable, placeDefinedTable, tableChoices, withOwnReason } from './definedTables';
+import type { Sheet } from './sheet';
+import { rowFrom } from './sheetCells';
+import { toGrid, type SheetGrid } from './sheetGrid';
+import { withCellTypes } from './typedColumns';
+
+const TALLEST_HEADER = 3;
+
+/** In a header of two tiers, the names without a group are merged down, and the lower tier has them all. */
+function* placeInGrid(
+  grid: SheetGrid,
+  { merges }: Sheet,
+  layout: LayoutChoices,
+  knownHeaders: KnownHeaders,
+): Steps<Placement> {
+  const found = yield* placeTable(grid, layout, knownHeaders);
+  const { sample, start } = found.section;
+  const { line = 0 } = sample[start.index] ?? {};
+  const tall = merges.find(({ firstLine, lastLine }) => firstLine === line && lastLine > line);
+  if (!tall || !start.isHeader || layout.headerLine !== undefined || tall.lastLine - line >= TALLEST_HEADER)
+    return found;
+  const hasLowerTier = grid.rowAt(rowFrom(grid, tall.lastLine)).some(Boolean);
+  return hasLowerTier
+    ? yield* placeTable(grid, { ...layout, headerLine: tall.lastLine }, knownHeaders)
+    : found;
+}
+
+function noticesOf({ hiddenLines, uncalculatedLines }: Sheet, { lines }: FoundTable): Notice[] {
+  const hidden = hiddenLines.size > 0 ? lines.filter((line) => hiddenLines.has(line)) : [];
+  const notices: Notice[] = [];
+  if (uncalculatedLines.size > 0) notices.push({ code: 'uncalculated', ...asList([...uncalculatedLines]) });
+  if (hidden.length > 0) notices.push({ code: 'hiddenRows', ...asList(hidden) });
+  return notices;
+}
+
+/** A sheet is read as its CSV file would be, unless it says itself where its table lies. */
+export function* readSheetTable(
+  sheet: Sheet,
+  layout: LayoutChoices,
+  knownHeaders: KnownHeaders,
+): Steps<FoundTable> {
+  const defined =
+    layout.range === undefined
+      ? likeliestTable(sheet, knownHeaders)
+      : sheet.definedTables.find(({ reference }) => reference === layout.range);
+  const grid = yield* toGrid(sheet.cells, defined);
+  const placement =
+    defined && layout.headerLine === undefined
+      ? { ...placeDefinedTable(grid, defined), tables: [] }
+      : yield* withProgress(1, placeInGrid(grid, sheet, layout, knownHeaders));
+  const tables = placement.tables.length > 0 ? placement.tables : tableChoices(sheet, defined);
+  const { table, rows } = yield* withProgress(
+    1,
+    readGridTable(grid, { ...placement, tables }, layout, knownHeaders),
+  );
+
+  const columns: SourceColumn[] = [];
+  for (const column of table.columns) {
+    const source = grid.sources[column.position - 1];
+    columns.push(source ? withCellTypes(column, source, rows) : column);
+    yield 1;
+  }
+  return {
+    ...table,
+    columns,
+    leftOut: defined ? table.leftOut.map((lines) => withOwnReason(lines, defined, sheet)) : table.leftOut,
+    keptLines: layout.keptLines,
+    notices: noticesOf(sheet, table),
+  };
+}

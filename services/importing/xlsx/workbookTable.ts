@@ -1,0 +1,90 @@
+import { asPart, withProgress, type Steps } from '../../steps';
+import { ZipError } from '../../zip/zipError';
+import { firstTexts } from '../cells';
+import { ImportError } from '../messages';
+import { headerKey, type FoundTable, type KnownHeaders, type LayoutChoices } from '../table';
+import { readSheet, type Sheet } from './sheet';
+import { readSheetTable } from './sheetTable';
+import { openWorkbook, type SheetEntry, type Workbook } from './workbook';
+import { refuseAsDamaged } from './xml';
+
+/** In an export of our own, every line under the first is an object, also one that looks like a total. */
+const EXPORT_LAYOUT: LayoutChoices = { headerLine: 1, tableCount: 1, leavesOut: [] };
+const SENTENCE = /(?:\S+\s+){4}\S|:$/;
+
+interface OpenWorkbook extends Workbook {
+  readSheets: Map<SheetEntry, Sheet>;
+}
+
+// Each choice in the preview reads the table again, which should not mean unpacking it again.
+const opened = new WeakMap<Uint8Array, OpenWorkbook>();
+
+function* tableOn(
+  entry: SheetEntry,
+  workbook: OpenWorkbook,
+  layout: LayoutChoices,
+  knownHeaders: KnownHeaders,
+): Steps<FoundTable> {
+  const sheet = workbook.readSheets.get(entry) ?? (yield* readSheet(workbook, entry.path));
+  workbook.readSheets.set(entry, sheet);
+  const { headerLine = EXPORT_LAYOUT.headerLine } = layout;
+  const settled = workbook.counting.isExact ? { ...EXPORT_LAYOUT, ...layout, headerLine } : layout;
+  const table = yield* withProgress(1, readSheetTable(sheet, settled, knownHeaders));
+  const sheets = workbook.sheets.map((other) => ({
+    name: other.name,
+    isHidden: other.isHidden,
+    isChosen: other === entry,
+  }));
+  return { ...table, sheets };
+}
+
+/** False for an empty sheet, and for a cover with a few lines about the workbook. */
+export function holdsTable({ columns, lines }: FoundTable): boolean {
+  const texts = firstTexts(columns[0]?.cells ?? [], 20);
+  const isProse = texts.filter((text) => SENTENCE.test(text.slice(0, 200))).length * 2 >= texts.length;
+  const namedColumns = columns.filter(({ header }) => header !== '' && !header.endsWith(':')).length;
+  if (lines.length === 0) return false;
+  return namedColumns > 1 || columns.length > 2 || (lines.length > 1 && !isProse) || lines.length > 20;
+}
+
+/** The first visible sheet that holds a table, unless a later one has more of the class's names. */
+function* likeliestTable(
+  workbook: OpenWorkbook,
+  layout: LayoutChoices,
+  knownHeaders: KnownHeaders,
+): Steps<FoundTable> {
+  const visible = workbook.sheets.filter(({ isHidden }) => !isHidden);
+  let best: { table: FoundTable; rank: number } | undefined;
+  for (const entry of visible.length > 0 ? visible : workbook.sheets) {
+    const table = yield* tableOn(entry, workbook, layout, knownHeaders);
+    const known = table.columns.filter(({ key }) => knownHeaders.has(headerKey(key))).length;
+    // One name may be chance.
+    const rank = holdsTable(table) ? 2 + (known > 1 ? known : 0) : Math.sign(table.lines.length);
+    if (rank > (best?.rank ?? -1)) best = { table, rank };
+    if (rank > 1 && known >= knownHeaders.size) break;
+  }
+  if (!best) throw new ImportError({ code: 'noRows' });
+  return best.table;
+}
+
+export function* readWorkbookTable(
+  bytes: Uint8Array,
+  layout: LayoutChoices,
+  knownHeaders: KnownHeaders,
+): Steps<FoundTable> {
+  try {
+    const workbook = opened.get(bytes) ?? {
+      ...(yield* asPart(0, 5, openWorkbook(bytes))),
+      readSheets: new Map(),
+    };
+    opened.set(bytes, workbook);
+    const chosen = workbook.sheets.find(({ name }) => name === layout.sheet);
+    const steps = chosen
+      ? tableOn(chosen, workbook, layout, knownHeaders)
+      : likeliestTable(workbook, layout, knownHeaders);
+    return yield* asPart(0.25, 1.25, steps);
+  } catch (error) {
+    if (error instanceof ZipError) refuseAsDamaged();
+    throw error;
+  }
+}
