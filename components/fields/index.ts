@@ -1,6 +1,8 @@
 export { CalendarDialog } from './calendar/CalendarDialog';
 export { TextCell } from './cells/TextCell';
 export type { Drafts } from './drafts';
+export { AffixedField } from './editors/AffixedField';
+export { createFinder } from './editors/offers';
 export { ObjectPicker } from './editors/ObjectPicker';
 export { SearchDialog } from './editors/SearchDialog';
 export { fieldKindOf } from './fieldKinds';

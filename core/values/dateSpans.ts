@@ -16,6 +16,17 @@ const PERIODS_FROM_NOW = { last: -1, this: 0, next: 1 } as const;
 const CALENDAR_PERIOD = /^(last|this|next) (week|month|quarter|year)$/;
 const COUNTED_DAYS = /^(last|next) ([1-9]\d{0,3}) days?$/;
 
+export interface CountedDays {
+  side: 'last' | 'next';
+  count: number;
+}
+
+/** Reads an operand such as "next 30 days". */
+export function readCountedDays(operand: string): CountedDays | undefined {
+  const [, side, count] = COUNTED_DAYS.exec(operand.trim().toLowerCase()) ?? [];
+  return count ? { side: side as CountedDays['side'], count: Number(count) } : undefined;
+}
+
 /**
  * Reads an operand such as "today", "last month" or "next 30 days". The last 30 days end with today, and the next 30
  * run from today to the 30th day after it.
@@ -31,8 +42,8 @@ export function readDateSpan(operand: string, now: number, firstWeekday: number)
   const day = DAYS_FROM_TODAY.get(text);
   if (day !== undefined) return days(day, day);
 
-  const [, side, count] = COUNTED_DAYS.exec(text) ?? [];
-  if (count) return side === 'last' ? days(1 - Number(count), 0) : days(0, Number(count));
+  const counted = readCountedDays(text);
+  if (counted) return counted.side === 'last' ? days(1 - counted.count, 0) : days(0, counted.count);
 
   const [, which, period] = CALENDAR_PERIOD.exec(text) ?? [];
   if (!period) return undefined;

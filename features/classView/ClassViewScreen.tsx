@@ -3,11 +3,12 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { READABLE_COLUMN, Screen, withRouteClass } from '../../components/layout';
 import { useLastView } from '../../context/lastView';
 import type { ClassData } from '../../services/store/snapshot';
+import type { FilterPlace } from '../../services/views';
 import { LiveMark } from '../feed';
+import { FilterButton, FilterChips, FiltersSheet } from '../filters';
 import { ConflictNotice } from '../history';
 import { ViewSettingsSheet } from '../viewSettings';
 import { ClassHeader } from './components/ClassHeader';
-import { FilterChips } from './components/FilterChips';
 import { GivingWayFrame } from './components/GivingWayFrame';
 import { HeaderControls } from './components/HeaderControls';
 import { LayoutButton } from './components/LayoutButton';
@@ -28,9 +29,11 @@ import { useSearch } from './useSearch';
 import { useSearchResult } from './useSearchResult';
 import { useSelection } from './useSelection';
 
+type OpenSheet = { kind: 'settings'; startsWithOrder?: boolean } | { kind: 'filters'; place?: FilterPlace };
+
 function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   const [viewIndex, setViewIndex] = useLastView(dataClass.id);
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [sheet, setSheet] = useState<OpenSheet>();
   const search = useSearch();
   const [view, changeView] = useEditableView(dataClass, viewIndex);
   const checkChangeable = useViewGuard(dataClass, viewIndex);
@@ -43,10 +46,13 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
   const hasObjects = dataClass.objects.length > 0;
   const canSelect = hasObjects && view.displayMode === 'list' && selection.isAllowed && !selection.isActive;
 
-  function openSettings(): void {
+  function openSheet(wanted: OpenSheet): void {
     Keyboard.dismiss();
-    if (checkChangeable()) setSheetOpen(true);
+    if (checkChangeable()) setSheet(wanted);
   }
+  const openSettings = (): void => openSheet({ kind: 'settings' });
+  const openFilters = (place?: FilterPlace): void => openSheet({ kind: 'filters', place });
+  const sheetProps = { dataClass, view, onChange: changeView, onClose: () => setSheet(undefined) };
 
   const controls = (
     <>
@@ -54,6 +60,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
         search={search}
         searchTools={
           <>
+            <FilterButton conditions={filtered.conditions} onPress={openFilters} />
             <LayoutButton view={view} onChange={changeView} />
           </>
         }
@@ -65,10 +72,12 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
         )}
       </HeaderControls>
       <FilterChips
+        dataClass={dataClass}
         view={view}
         conditions={filtered.conditions}
         onChangeView={changeView}
-        onOpenSettings={openSettings}
+        onEdit={openFilters}
+        onEditOrder={() => openSheet({ kind: 'settings', startsWithOrder: true })}
       >
         <LiveMark feed={dataClass.feed} />
       </FilterChips>
@@ -117,6 +126,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
           routes={routes}
           givingWay={givingWay}
           onOpenSettings={openSettings}
+          onOpenFilters={openFilters}
         />
       </GivingWayFrame>
       {selection.isActive ? null : (
@@ -126,14 +136,11 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
           onOpenSettings={openSettings}
         />
       )}
-      {isSheetOpen ? (
-        <ViewSettingsSheet
-          dataClass={dataClass}
-          view={view}
-          result={filtered}
-          onChange={changeView}
-          onClose={() => setSheetOpen(false)}
-        />
+      {sheet?.kind === 'settings' ? (
+        <ViewSettingsSheet {...sheetProps} result={filtered} startsWithOrder={sheet.startsWithOrder} />
+      ) : null}
+      {sheet?.kind === 'filters' ? (
+        <FiltersSheet {...sheetProps} matchCount={filtered.total.count} place={sheet.place} />
       ) : null}
     </Screen>
   );

@@ -16,8 +16,8 @@ interface Side extends Owner {
   settings: object;
 }
 
-/** They mean nothing to a reader, or are told with the type. */
-const UNSHOWN_FIELDS: readonly string[] = ['format', 'retypes', 'order'];
+/** They mean nothing to a reader, or are told with the type or the precision. */
+const UNSHOWN_FIELDS: readonly string[] = ['format', 'retypes', 'order', 'period'];
 
 function settingLines(
   fields: readonly string[],
@@ -59,7 +59,7 @@ function slotLines(before: Slot | undefined, after: Slot, index: number, wording
   const property = before?.propertyId === after.propertyId ? sideOf(after).property : undefined;
   const name = property?.name ?? wording.t('viewSettings.slots', { returnObjects: true })[index];
   return detailed(
-    settingLines(Object.keys(after), before && sideOf(before), sideOf(after), wording),
+    settingLines(Object.keys({ ...before, ...after }), before && sideOf(before), sideOf(after), wording),
     name,
     wording,
   );

@@ -4,18 +4,30 @@ import {
   holdsDates,
   linkedClassIdOf,
   periodOf,
+  readRelativeDate,
   rulesOf,
   showFormula,
   unitOf,
   valueKindOf,
   type Filter,
+  type Grain,
+  type Highlight,
   type Property,
   type PropertyDefault,
+  type PropertyFilter,
   type Ruler,
   type Slot,
+  type ViewSetting,
 } from '@rowlark/core';
 import { measureOf } from '../../services/classes';
-import { createValueColumn, operandLabel, readCondition, wordedFor } from '../../services/views';
+import {
+  columnToCompare,
+  operandLabel,
+  operatorLabel,
+  readCondition,
+  rowOrderLabel,
+  wordedFor,
+} from '../../services/views';
 import { ACCENTS } from '../../theme';
 import { linkedTitle, propertyOf, type Wording } from './naming';
 
@@ -55,22 +67,52 @@ function defaultText(start: PropertyDefault, property: Property, wording: Wordin
   );
 }
 
-function filtersText(filters: Filter[], { property, slot }: Owner, wording: Wording): string {
-  const { formatter } = wording;
-  const column = slot && property && createValueColumn(property, slot, formatter);
-  const texts = filters.map((filter) => {
-    const { op, operand } = filter;
-    // The time counts only for relative dates, which are shown as they were typed.
-    const condition = column && readCondition(filter, column, { now: 0, formatter });
-    const operator = wording.t(`viewSettings.filters.operators.${op}`, {
-      ...(property && wordedFor(property)),
-    });
-    const shown =
-      condition &&
-      (linkedTitle(condition.column.property, operand, wording) ?? operandLabel(condition, wording.t));
-    return `${operator} ${shown ?? operand}`;
+function colorText(color: string, { t }: Wording): string {
+  const [name] = Object.entries(ACCENTS).find(([, { light }]) => light === color.toUpperCase()) ?? [];
+  return t(`common.colors.${name}`, { defaultValue: color });
+}
+
+/** "is any of Food, Car" */
+function conditionText(
+  filter: Filter & Partial<Grain>,
+  property: Property | undefined,
+  wording: Wording,
+): string {
+  const { formatter, t } = wording;
+  const operator = operatorLabel(filter.op, property, t);
+  // What a relative date came to at the time is not known.
+  if (!property || readRelativeDate(filter.operand)) return `${operator} ${filter.operand}`.trim();
+  const condition = readCondition(filter, columnToCompare(property, filter, formatter), {
+    now: 0,
+    formatter,
   });
+  return `${operator} ${linkedTitle(property, filter.operand, wording) ?? operandLabel(condition, t)}`.trim();
+}
+
+function filtersText(filters: PropertyFilter[], { property, slot }: Owner, wording: Wording): string {
+  const texts = filters.map((filter) => {
+    if (slot)
+      return conditionText({ ...filter, precision: slot.precision, period: slot.period }, property, wording);
+    const filtered = propertyOf(filter.propertyId, wording);
+    return `${filtered?.name ?? ''} ${conditionText(filter, filtered, wording)}`.trim();
+  });
+  return texts.join(slot ? ', ' : '; ');
+}
+
+function highlightsText(highlights: Highlight[], { property }: Owner, wording: Wording): string {
+  const texts = highlights.map((highlight) =>
+    wording.t('history.detailed', {
+      text: conditionText(highlight, property, wording),
+      detail: colorText(highlight.color, wording),
+    }),
+  );
   return texts.join(', ');
+}
+
+function groupOrderText({ slot, sort }: NonNullable<ViewSetting['groupOrder']>, { t }: Wording): string {
+  const name =
+    slot === null ? t('viewSettings.order.byCount') : t('viewSettings.slots', { returnObjects: true })[slot];
+  return t('viewSettings.order.summary', { name, direction: t(`viewSettings.sort.number.${sort}`) });
 }
 
 function rulerText({ axis, value, scale, label }: Ruler, { formatter, t }: Wording): string {
@@ -87,21 +129,24 @@ export function settingText(field: string, value: unknown, owner: Owner, wording
   const { property } = owner;
   if (value === null) return '';
   if (typeof value === 'boolean') return t(value ? 'history.on' : 'history.off');
-  if (field === 'filters') return filtersText(value as Filter[], owner, wording);
+  if (field === 'filters') return filtersText(value as PropertyFilter[], owner, wording);
+  if (field === 'highlights') return highlightsText(value as Highlight[], owner, wording);
+  if (field === 'groupOrder') return groupOrderText(value as NonNullable<ViewSetting['groupOrder']>, wording);
+  if (field === 'rowOrder') {
+    const order = value as NonNullable<ViewSetting['rowOrder']>;
+    return rowOrderLabel(order, propertyOf(order.propertyId, wording), t);
+  }
   if (field === 'rulers') return (value as Ruler[]).map((ruler) => rulerText(ruler, wording)).join(', ');
   if (field === 'type' && property) return typeText(property, wording);
   if (field === 'default') return property ? defaultText(value as PropertyDefault, property, wording) : '';
   if (field === 'precision' && property && holdsDates(property))
-    return t(`viewSettings.precision.${periodOf({ precision: value as number })}`);
+    return t(`viewSettings.precision.${periodOf({ ...owner.slot, precision: value as number })}`);
 
   const text = String(value);
   if (field === 'propertyId') return propertyOf(text, wording)?.name ?? '';
   if (field === 'formula')
     return showFormula(text, createCatalog([...snapshot.classes, ...snapshot.deletedClasses]));
-  if (field === 'color') {
-    const [name] = Object.entries(ACCENTS).find(([, { light }]) => light === text.toUpperCase()) ?? [];
-    return t(`common.colors.${name}`, { defaultValue: text });
-  }
+  if (field === 'color') return colorText(text, wording);
   const options = { defaultValue: text, ...(property && wordedFor(property)) };
   return field in CHOICE_TEXTS ? t(`${CHOICE_TEXTS[field]}.${text}`, options) : text;
 }

@@ -1,56 +1,72 @@
 import { LIMITS, type ViewSetting } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle, TextField } from '../../components/ui';
+import { Sheet } from '../../components/layout';
+import { SectionTitle, Text, TextField } from '../../components/ui';
+import { isGroupKind } from '../../services/charts';
 import type { ClassData } from '../../services/store/snapshot';
-import { editSlot, matchLabel, viewLabel, type ViewResult } from '../../services/views';
+import { matchLabel, viewLabel, type ViewResult } from '../../services/views';
 import { ChartSettings } from '../chart';
-import { Sheet } from './components/Sheet';
+import { useViewDraft } from '../filters';
+import type { Folding } from './components/FoldingCard';
+import { OrderCard } from './components/OrderCard';
 import { SlotCard } from './components/SlotCard';
-import { SlotEditor } from './components/SlotEditor';
 
 interface Props {
   dataClass: ClassData;
   view: ViewSetting;
   result: ViewResult;
+  /** Puts Order first, unfolded. */
+  startsWithOrder?: boolean;
   onChange(patch: Partial<ViewSetting>): void;
   onClose(): void;
 }
 
+/** A slot's index, or the order. */
+type CardName = number | 'order';
+
 /** Every change is saved as it is made, so there is nothing to confirm or to lose. */
-export function ViewSettingsSheet({ dataClass, view, result, onChange, onClose }: Props): ReactNode {
+export function ViewSettingsSheet({
+  dataClass,
+  view,
+  result,
+  startsWithOrder,
+  onChange,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const [openIndex, setOpenIndex] = useState<number>();
+  const draft = useViewDraft(dataClass, view, onChange);
+  const [openCard, setOpenCard] = useState<CardName | undefined>(startsWithOrder ? 'order' : undefined);
+  const foldingOf = (card: CardName): Folding => ({
+    isOpen: card === openCard,
+    onToggle: () => setOpenCard(card === openCard ? undefined : card),
+  });
+  const hasAxes = view.displayMode === 'chart' && !isGroupKind(view.chartKind);
+  const slotNames = t(hasAxes ? 'viewSettings.axisSlots' : 'viewSettings.slots', { returnObjects: true });
   const matches = matchLabel(result.total.count, dataClass.objects.length, t);
+  const orderCard = <OrderCard draft={draft} result={result} {...foldingOf('order')} />;
   return (
     <Sheet
       title={t('viewSettings.title')}
       subtitle={t('viewSettings.subtitle', { view: viewLabel(view, t), matches })}
       onClose={onClose}
     >
-      {view.slots.map((slot, index) => {
-        const column = result.columns[index] ?? null;
-        const isOpen = index === openIndex;
-        return (
-          <SlotCard
-            key={index}
-            index={index}
-            slot={slot}
-            column={column}
-            isOpen={isOpen}
-            onToggle={() => setOpenIndex(isOpen ? undefined : index)}
-          >
-            <SlotEditor
-              dataClass={dataClass}
-              isGroup={index === 0}
-              slot={slot}
-              column={column}
-              conditions={result.conditions.filter(({ place }) => place.slot === index)}
-              onChange={(patch) => onChange({ slots: editSlot(view.slots, index, patch) })}
-            />
-          </SlotCard>
-        );
-      })}
+      {startsWithOrder ? orderCard : null}
+      <Text variant="caption" tone="muted">
+        {t(view.displayMode === 'chart' ? 'viewSettings.chartSlotHint' : 'viewSettings.slotHint')}
+      </Text>
+      {draft.view.slots.map((slot, index) => (
+        <SlotCard
+          key={index}
+          name={slotNames[index] ?? ''}
+          draft={draft}
+          index={index}
+          slot={slot}
+          column={result.columns[index] ?? null}
+          {...foldingOf(index)}
+        />
+      ))}
+      {startsWithOrder ? null : orderCard}
       <TextField
         label={t('viewSettings.name')}
         placeholder={viewLabel({ ...view, name: '' }, t)}

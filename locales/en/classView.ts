@@ -20,9 +20,6 @@ export const classView = {
   valueChanged: '{{title}} · {{property}}: {{value}}',
   highlighted: '{{value}} (highlighted)',
   repeat: 'Repeat {{title}}',
-  removeCondition: 'Remove filter {{condition}}',
-  conditionRemoved: 'Filter removed',
-  notApplied: '{{condition}} (not applied)',
   searching: 'Searching',
   elsewhere: {
     hidden_one: '{{count, number}} more object matches in other properties',

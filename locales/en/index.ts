@@ -8,6 +8,7 @@ export { common } from './common';
 export { exporting } from './exporting';
 export { feed } from './feed';
 export { fields } from './fields';
+export { filters } from './filters';
 export { formulas } from './formulas';
 export { history } from './history';
 export { importLedger } from './importLedger';

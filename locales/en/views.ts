@@ -19,6 +19,8 @@ export const views = {
     notEmpty: '{{property}} is not empty',
     eq_tags: '{{property}} has {{operand}}',
     neq_tags: '{{property}} lacks {{operand}}',
+    anyOf_tags: '{{property}} has any of {{operand}}',
+    noneOf_tags: '{{property}} lacks {{operand}}',
     containedIn_tags: '{{property}} has any of {{operand}}',
   },
   searchedFor: 'Search “{{search}}”',

@@ -5,11 +5,14 @@ import {
   type Filter,
   type PropertyFilter,
   type Slot,
+  type Values,
   type ValueType,
   type ViewSetting,
 } from '@rowlark/core';
+import type { Column } from './columns';
 import { OPERATORS } from './operators';
-import { changeSlot, mapSlots } from './slots';
+import type { FilterCondition } from './plan';
+import { assignSlot, changeSlot, editSlot, mapSlots, type PropertyShape } from './slots';
 
 export type Filtered = Pick<ViewSetting, 'slots' | 'filters'>;
 
@@ -62,12 +65,40 @@ export function changeFilter(view: Filtered, place: FilterPlace, changed: Filter
 }
 
 /** A slot's filters as the view's own, which let the same objects pass. */
-export function releasedFilters(
+function releasedFilters(
   { propertyId, filters, precision, period }: Slot,
   property: ValueType,
 ): PropertyFilter[] {
   const grain = rulesOf(property).usualPrecision === null ? {} : { precision, ...(period && { period }) };
   return propertyId === null ? [] : filters.map((filter) => ({ ...filter, propertyId, ...grain }));
+}
+
+/** Puts another property in a slot, or none. The slot's filters stay on the property that it `held`. */
+export function reassignSlot(
+  view: Filtered,
+  index: number,
+  [held, wanted]: [held: ValueType | undefined, wanted: PropertyShape | undefined],
+  rows?: readonly Values[],
+): FilterEdit {
+  const slot = view.slots[index];
+  if (!slot) return {};
+  const released = held ? releasedFilters(slot, held) : [];
+  // What `assignSlot` leaves out must be cleared.
+  const assigned = { period: undefined, highlights: undefined, ...assignSlot(slot, wanted, rows) };
+  return {
+    slots: editSlot(view.slots, index, assigned),
+    ...(released.length > 0 && { filters: [...released, ...(view.filters ?? [])] }),
+  };
+}
+
+/** Those of a slot, and the view's own on its property. */
+export function conditionsOfSlot(
+  conditions: readonly FilterCondition[],
+  { index, property }: Column,
+): FilterCondition[] {
+  return conditions.filter(({ place, column }) =>
+    place.slot === null ? column.property.id === property.id : place.slot === index,
+  );
 }
 
 export function withoutFilters<V extends Filtered>(view: V): V {
@@ -108,12 +139,13 @@ function isFilled({ op, operand, operands = [] }: Filter): boolean {
   return takes === 'none' || (takes === 'list' ? operands : operand.trim()).length > 0;
 }
 
-/** As a view is saved: without the conditions that still lack their operand, or the lists that this leaves empty. */
+/** As a view is saved: without the conditions that still lack their operand, and without what is empty or unset. */
 export function withoutBlanks({ slots, filters }: Filtered): Filtered {
   const own = filters?.filter(isFilled);
   return {
-    slots: mapSlots(slots, ({ highlights, ...slot }) => ({
+    slots: mapSlots(slots, ({ highlights, period, ...slot }) => ({
       ...slot,
+      ...(period && { period }),
       filters: slot.filters.filter(isFilled),
       ...(highlights?.some(isFilled) && { highlights: highlights.filter(isFilled) }),
     })),

@@ -3,22 +3,32 @@ export {
   createColumns,
   createValueColumn,
   filledColumns,
+  isKeyed,
   type Column,
   type Columns,
   type ValueColumn,
 } from './columns';
-export { columnToCompare, isApplied, readCondition, type Condition } from './conditions';
+export {
+  columnToCompare,
+  isApplied,
+  prepareTest,
+  readCondition,
+  type Condition,
+  type Moment,
+} from './conditions';
 export { adaptViews, defaultViews, viewsOf, type NewView } from './defaultViews';
 export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } from './engine';
+export { exampleAverage, exampleKey } from './examples';
 export { figureOf, shortened, spoken, type Figure } from './figures';
 export {
   addFilter,
   changeFilter,
+  conditionsOfSlot,
   filterEditBetween,
   mapConditions,
   mapOperands,
   placeAfterChange,
-  releasedFilters,
+  reassignSlot,
   removeFilter,
   withoutBlanks,
   withoutFilters,
@@ -32,26 +42,21 @@ export type { Group, Summary } from './group';
 export {
   aggregateLabel,
   conditionLabel,
+  directionLabel,
   filterLabels,
   formatAggregate,
   groupLabel,
   matchLabel,
   operandLabel,
+  operatorLabel,
+  rowOrderLabel,
   viewLabel,
   wordedFor,
 } from './labels';
-export { OPERATORS } from './operators';
-export type { FilterCondition, PlannedView } from './plan';
+export { OPERATORS, type OperandKind } from './operators';
+export { createPlanner, type FilterCondition, type PlannedView } from './plan';
 export { rowComparison, type Row, type RowOrder } from './rows';
-export {
-  assignSlot,
-  changeSlot,
-  editSlot,
-  fittingPrecision,
-  holdsAlike,
-  mapSlots,
-  type Slots,
-} from './slots';
+export { assignSlot, changeSlot, fittingPrecision, holdsAlike, mapSlots, type Slots } from './slots';
 export {
   changeTableColumn,
   columnSettingOf,

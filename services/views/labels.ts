@@ -1,8 +1,13 @@
 import {
+  periodOf,
   readRelativeDate,
+  rulesOf,
   valueKindOf,
   type Aggregation,
+  type Direction,
   type Key,
+  type OperatorName,
+  type Property,
   type ValueType,
   type ViewSetting,
 } from '@rowlark/core';
@@ -28,13 +33,44 @@ export function groupLabel(key: Key | null, [groupColumn]: Columns, t: TFunction
   return key === null ? t('views.emptyGroup') : shortened(groupColumn.format(key));
 }
 
-/** The operand as it is compared. A relative date stays relative. */
-export function operandLabel({ column, filter, status, operands }: Condition, t: TFunction): string {
+/** "30 days ago" on a slot of days. On one of months it stands for a whole month. */
+function meansItsWords({ column, filter: { operand } }: Condition): boolean {
+  const grain = readRelativeDate(operand) && rulesOf(column.property).grainOf?.(operand);
+  return grain !== undefined && periodOf(grain) === periodOf(column.grain);
+}
+
+/** The operand as it is compared. */
+export function operandLabel(condition: Condition, t: TFunction): string {
+  const { column, filter, status, operands } = condition;
   const { takes } = OPERATORS[filter.op];
-  if (takes === 'list')
-    return operands.map((key) => (key === null ? t('views.emptyGroup') : column.format(key))).join(', ');
-  const isShownAsTyped = takes !== 'value' || status !== 'applied' || readRelativeDate(filter.operand);
-  return isShownAsTyped ? filter.operand.trim() : column.format(operands[0] as Key, filter.operand);
+  if (takes === 'list') {
+    const texts = operands.map((key) => (key === null ? t('views.emptyGroup') : column.format(key)));
+    return (status === 'applied' ? texts : (filter.operands ?? [])).join(', ');
+  }
+  if (takes === 'none') return '';
+  const isShownAsTyped = takes !== 'value' || status !== 'applied' || meansItsWords(condition);
+  return isShownAsTyped ? filter.operand.trim() : column.format(operands[0] as Key);
+}
+
+export function operatorLabel(op: OperatorName, property: ValueType | undefined, t: TFunction): string {
+  return t(`filters.operators.${op}`, { ...(property && wordedFor(property)) });
+}
+
+/** "A to Z", or without a property the order in which objects were added. */
+export function directionLabel(sort: Direction, property: ValueType | undefined, t: TFunction): string {
+  const family = property ? rulesOf(property).family : 'date';
+  if (family === 'media') return '';
+  return t(`viewSettings.sort.${family}.${sort}`, { ...(property && wordedFor(property)) });
+}
+
+/** "Use by · Oldest first" */
+export function rowOrderLabel(
+  { sort }: { sort: Direction },
+  property: Property | undefined,
+  t: TFunction,
+): string {
+  const name = property?.name ?? t('viewSettings.order.added');
+  return t('viewSettings.order.summary', { name, direction: directionLabel(sort, property, t) });
 }
 
 /** "Pages > 150" */

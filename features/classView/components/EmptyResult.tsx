@@ -12,7 +12,7 @@ interface Props {
   search: Search;
   matchesOutside: number;
   routes: ClassRoutes;
-  onOpenSettings(): void;
+  onOpenFilters(): void;
 }
 
 /** Says why there is nothing to show. Its children go above. */
@@ -21,7 +21,7 @@ export function EmptyResult({
   search: { text: search, change, setScope },
   matchesOutside,
   routes,
-  onOpenSettings,
+  onOpenFilters,
   children,
 }: PropsWithChildren<Props>): ReactNode {
   const refreshControl = usePullToRefresh();
@@ -53,7 +53,7 @@ export function EmptyResult({
           <Button
             look="tonal"
             label={t(search ? 'classView.noMatches.clear' : 'classView.noMatches.change')}
-            onPress={search ? () => change('') : onOpenSettings}
+            onPress={search ? () => change('') : onOpenFilters}
           />
         </BlankSlate>
       ) : (

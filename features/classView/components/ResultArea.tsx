@@ -31,6 +31,7 @@ interface Props {
   routes: ClassRoutes;
   givingWay: GivingWay;
   onOpenSettings(): void;
+  onOpenFilters(): void;
 }
 
 /** The list, the chart, or the reason why there is neither. */
@@ -65,7 +66,7 @@ export function ResultArea(props: Props): ReactNode {
         search={search}
         matchesOutside={matchesOutside ?? 0}
         routes={routes}
-        onOpenSettings={onOpenSettings}
+        onOpenFilters={props.onOpenFilters}
       >
         {notices}
       </EmptyResult>

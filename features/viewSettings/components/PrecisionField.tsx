@@ -12,9 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Field, IconButton, RadioChips, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import type { Column } from '../../../services/views';
+import { exampleAverage, exampleKey, type Column } from '../../../services/views';
 import { CORNERS } from '../../../theme';
-import { exampleAverage, exampleKey } from '../examples';
 
 interface Props {
   column: Column;

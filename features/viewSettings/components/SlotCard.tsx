@@ -1,83 +1,51 @@
 import type { Slot } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Text, Touchable } from '../../../components/ui';
-import { useAccent } from '../../../hooks/useAccent';
-import { useIsCramped } from '../../../hooks/useIsCramped';
-import { wordedFor, type Column } from '../../../services/views';
-import { CORNERS } from '../../../theme';
+import { ColorDot } from '../../../components/ui';
+import { conditionsOfSlot, directionLabel, wordedFor, type Column } from '../../../services/views';
+import type { ViewDraft } from '../../filters';
+import { FoldingCard, type Folding } from './FoldingCard';
+import { isSortOverridden, SlotEditor, type SlotProps } from './SlotEditor';
 
-interface Props {
-  index: number;
-  slot: Slot;
-  column: Column | null;
-  isOpen: boolean;
-  onToggle(): void;
-}
-
-/** The slot's direction, and on a second line its filters and aggregation. */
-function summaryOf({ property, family }: Column, { sort, filters, aggregation }: Slot, t: TFunction): string {
-  const wording = { ...wordedFor(property) };
+/** The slot's direction, and on a second line what else it does. */
+function summaryOf(
+  column: Column,
+  { sort, highlights, aggregation }: Slot,
+  draft: ViewDraft,
+  t: TFunction,
+): string {
+  const filterCount = conditionsOfSlot(draft.conditions, column).filter(
+    ({ status }) => status !== 'blank',
+  ).length;
   const extras = [
-    filters.length > 0 && t('viewSettings.filterCount', { count: filters.length }),
-    aggregation && t(`viewSettings.aggregation.${aggregation}`, wording),
+    filterCount > 0 && t('viewSettings.filterCount', { count: filterCount }),
+    highlights?.length && t('viewSettings.highlightCount', { count: highlights.length }),
+    aggregation && t(`viewSettings.aggregation.${aggregation}`, { ...wordedFor(column.property) }),
   ];
-  const direction = family !== 'media' && t(`viewSettings.sort.${family}.${sort}`, wording);
+  const direction = !isSortOverridden(draft.view, column.index) && directionLabel(sort, column.property, t);
   return [direction, extras.filter(Boolean).join(' · ')].filter(Boolean).join('\n');
 }
 
-/** Its children show while it is open. */
 export function SlotCard({
-  index,
-  slot,
-  column,
+  name,
   isOpen,
   onToggle,
-  children,
-}: PropsWithChildren<Props>): ReactNode {
-  const backgroundColor = useAccent()(slot.color);
+  ...props
+}: SlotProps & Folding & { name: string }): ReactNode {
   const { t } = useTranslation();
-  const isCramped = useIsCramped();
-  const summary = column && !isOpen && (
-    <Text variant="caption" tone="muted" style={!isCramped && styles.summary}>
-      {summaryOf(column, slot, t)}
-    </Text>
-  );
+  const { draft, slot, column } = props;
   return (
-    <Card style={styles.card}>
-      <Touchable aria-expanded={isOpen} onPress={() => onToggle()} style={styles.header}>
-        <View style={[styles.dot, { backgroundColor }]} />
-        <View style={styles.names}>
-          <Text variant="caption" tone="muted">
-            {t('viewSettings.slots', { returnObjects: true })[index]}
-          </Text>
-          <Text variant="strong" tone={column ? 'text' : 'muted'} numberOfLines={1}>
-            {column?.property.name ?? t('viewSettings.none')}
-          </Text>
-          {isCramped ? summary : null}
-        </View>
-        {isCramped ? null : summary}
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
-      </Touchable>
-      {isOpen ? <View style={styles.body}>{children}</View> : null}
-    </Card>
+    <FoldingCard
+      mark={<ColorDot color={slot.color} />}
+      caption={name}
+      title={column?.property.name ?? t('viewSettings.none')}
+      isUnset={!column}
+      summary={column ? summaryOf(column, slot, draft, t) : undefined}
+      isOpen={isOpen}
+      onToggle={onToggle}
+    >
+      <SlotEditor {...props} />
+    </FoldingCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingVertical: 10,
-    paddingHorizontal: 14,
-    borderRadius: CORNERS.card,
-  },
-  dot: { width: 12, height: 12, borderRadius: CORNERS.pill },
-  names: { flex: 1 },
-  summary: { maxWidth: '50%', textAlign: 'right' },
-  body: { padding: 14, paddingTop: 2, gap: 12 },
-});

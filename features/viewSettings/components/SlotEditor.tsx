@@ -1,33 +1,46 @@
 import {
-  fitsSlot,
   isComparable,
   propertyValue,
   rulesOf,
-  slotSchema,
   valueKindOf,
+  type Direction,
+  type Property,
   type Slot,
+  type ViewSetting,
 } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ColorSwatches, Field, PillTabs, RadioChips, Select } from '../../../components/ui';
-import type { ClassData } from '../../../services/store/snapshot';
-import { assignSlot, wordedFor, type Column, type Condition } from '../../../services/views';
-import { FilterList } from './FilterList';
+import { ColorSwatches, Field, RadioChips, Select } from '../../../components/ui';
+import { changeSlot, reassignSlot, wordedFor, type Column } from '../../../services/views';
+import { SlotFilters, SlotHighlights, type ViewDraft } from '../../filters';
+import { DirectionTabs } from './DirectionTabs';
 import { PrecisionField } from './PrecisionField';
 
-interface Props {
-  dataClass: ClassData;
-  isGroup: boolean;
+export interface SlotProps {
+  draft: ViewDraft;
+  index: number;
   slot: Slot;
   column: Column | null;
-  conditions: readonly Condition[];
-  onChange(patch: Partial<Slot>): void;
 }
 
-function AggregationField({ column, onChange }: { column: Column } & Pick<Props, 'onChange'>): ReactNode {
+/** By slot, the order that takes the place of its direction. The later slots only ever break ties. */
+const OVERRIDING_ORDERS = ['groupOrder', 'rowOrder'] as const;
+
+export function isSortOverridden(view: ViewSetting, index: number): boolean {
+  const order = OVERRIDING_ORDERS[index];
+  return Boolean(order && view[order]);
+}
+
+function AggregationField({
+  column,
+  onChange,
+}: {
+  column: Column;
+  onChange(patch: Partial<Slot>): void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
-    <Field label={t('viewSettings.aggregation.title')}>
+    <Field label={t('viewSettings.aggregation.title')} hint={t('viewSettings.aggregation.hint')}>
       <RadioChips
         label={t('viewSettings.aggregation.title')}
         choices={[null, ...rulesOf(column.property).aggregations].map((value) => ({
@@ -43,9 +56,29 @@ function AggregationField({ column, onChange }: { column: Column } & Pick<Props,
   );
 }
 
-export function SlotEditor({ dataClass, isGroup, slot, column, conditions, onChange }: Props): ReactNode {
+function SortField({ draft: { view, change }, index, slot }: SlotProps): ReactNode {
   const { t } = useTranslation();
+  const overriding = isSortOverridden(view, index) ? OVERRIDING_ORDERS[index] : undefined;
+  const choose = (sort: Direction): void =>
+    change({ slots: changeSlot(view.slots, index, { sort }), ...(overriding && { [overriding]: null }) });
+  return (
+    <Field label={t('viewSettings.sort.title')} hint={overriding && t('viewSettings.sort.overridden')}>
+      <DirectionTabs
+        label={t('viewSettings.sort.title')}
+        value={overriding ? undefined : slot.sort}
+        labelOf={(sort) => t(`viewSettings.sort.${sort}`)}
+        onChange={choose}
+      />
+    </Field>
+  );
+}
+
+export function SlotEditor(props: SlotProps): ReactNode {
+  const { t } = useTranslation();
+  const { draft, index, slot, column } = props;
+  const { dataClass, view, change } = draft;
   const { properties, objects } = dataClass;
+  const isGroup = index === 0;
   const choices = properties
     .filter((property) => !isGroup || isComparable(property))
     .map((property) => ({
@@ -53,56 +86,38 @@ export function SlotEditor({ dataClass, isGroup, slot, column, conditions, onCha
       label: property.name,
       note: t(`common.types.${valueKindOf(property)}`),
     }));
-  const directions = slotSchema.shape.sort.options.map((value) => ({
-    value,
-    label: t(`viewSettings.sort.${value}`),
-  }));
   const compared = column && isComparable(column.property) ? column : undefined;
+  const edit = (patch: Partial<Slot>): void => change({ slots: changeSlot(view.slots, index, patch) });
+
+  function assign(property: Property | undefined): void {
+    const rows = property && objects.map((object) => ({ [property.id]: propertyValue(object, property) }));
+    change(reassignSlot(view, index, [column?.property, property], rows));
+  }
+
   return (
     <>
       <Select
         label={t('viewSettings.property')}
         choices={[{ value: undefined, label: t('viewSettings.none') }, ...choices]}
         value={column?.property}
-        onChange={(property) =>
-          onChange(
-            assignSlot(
-              slot,
-              property,
-              property && objects.map((object) => ({ [property.id]: propertyValue(object, property) })),
-            ),
-          )
-        }
+        onChange={assign}
       />
-      {compared ? (
-        <FilterList
-          column={compared}
-          conditions={conditions}
-          objects={objects}
-          onChange={(filters) => onChange({ filters: filters.filter(fitsSlot) })}
-        />
-      ) : null}
-      {column && !isGroup ? <AggregationField column={column} onChange={onChange} /> : null}
+      {column ? <SlotFilters draft={draft} column={column} /> : null}
+      {column && !isGroup ? <AggregationField column={column} onChange={edit} /> : null}
       {compared ? (
         <>
-          <Field label={t('viewSettings.sort.title')}>
-            <PillTabs
-              label={t('viewSettings.sort.title')}
-              choices={directions}
-              value={slot.sort}
-              onChange={(sort) => onChange({ sort })}
-            />
-          </Field>
-          <PrecisionField column={compared} objects={objects} onChange={onChange} />
+          <SortField {...props} />
+          <PrecisionField column={compared} objects={objects} onChange={edit} />
         </>
       ) : null}
       <Field label={t('viewSettings.color')}>
         <ColorSwatches
           label={t('viewSettings.color')}
           value={slot.color}
-          onChange={(color) => onChange({ color })}
+          onChange={(color) => edit({ color })}
         />
       </Field>
+      {compared && !isGroup ? <SlotHighlights draft={draft} column={compared} /> : null}
     </>
   );
 }

@@ -9,10 +9,10 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ROOM_BELOW_CARET } from '../../../components/layout';
-import { Button, Overlay, Text } from '../../../components/ui';
-import { themedStyles } from '../../../hooks/themedStyles';
-import { CORNERS, MOTION_MS, SIZES, TEXT_GROWTH } from '../../../theme';
+import { ROOM_BELOW_CARET } from './Screen';
+import { Button, Overlay, Text } from '../ui';
+import { themedStyles } from '../../hooks/themedStyles';
+import { CORNERS, MOTION_MS, SIZES, TEXT_GROWTH } from '../../theme';
 
 interface Props {
   title: string;

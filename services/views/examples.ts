@@ -1,5 +1,5 @@
 import { holdsDates, readerOf, roundDecimal, rulesOf, type DataObject, type Key } from '@rowlark/core';
-import type { ValueColumn } from '../../services/views';
+import type { ValueColumn } from './columns';
 
 const SAMPLE_NUMBER = 1234.5678912;
 const SAMPLE_DATE = '2024-03-14T15:09:00.000Z';

@@ -3,25 +3,21 @@ import {
   holdsFractions,
   holdsStrings,
   LIMITS,
+  periodOf,
   PLAIN,
+  readRelativeDate,
   rulesOf,
   withFractions,
-  type DataObject,
 } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldKindOf, useDrafts, ValueField } from '../../../components/fields';
-import { OPERATORS, wordedFor, type Condition } from '../../../services/views';
-import { exampleKey } from '../examples';
+import { exampleKey, isKeyed, OPERATORS, wordedFor } from '../../../services/views';
 import { storedOperand, typedOperand } from '../operands';
 import { DateOperandField } from './DateOperandField';
+import type { OperandProps } from './props';
 
-interface Props {
-  label: string;
-  condition: Condition;
-  objects: readonly DataObject[];
-  onChange(operand: string): void;
-}
+type Props = Omit<OperandProps, 'onChange'> & { onChange(operand: string): void };
 
 const INPUT = {
   hidesLabel: true,
@@ -40,10 +36,10 @@ function TextOperand({ label, condition: { column, filter }, objects, onChange }
       property={{ ...PLAIN.string, id: property.id }}
       objects={holdsStrings(property) ? objects : undefined}
       label={label}
-      placeholder={t('viewSettings.filters.placeholders.text')}
+      placeholder={t('filters.placeholders.text')}
       hint={
         isShownOtherwise
-          ? t('viewSettings.filters.plainForm', { example: column.plain(exampleKey(column, objects)) })
+          ? t('filters.plainForm', { example: column.plain(exampleKey(column, objects)) })
           : undefined
       }
       value={filter.operand}
@@ -68,17 +64,21 @@ function NumberOrDateOperand({
   const kind = column.family === 'date' ? 'date' : 'number';
   const operandType = withFractions(column.property);
   const value = typed?.stored === filter.operand ? typed.text : typedOperand(filter.operand, column, drafts);
+  const isRounded = isKeyed(column) || 'precision' in filter;
   const isAdjusted =
-    typeof operand === 'number' && (kind === 'date' || operand !== drafts.read(operandType, value));
+    typeof operand === 'number' &&
+    (kind === 'date'
+      ? isRounded || readRelativeDate(filter.operand)
+      : operand !== drafts.read(operandType, value));
   const field = {
     ...INPUT,
     label,
-    placeholder: t(`viewSettings.filters.placeholders.${kind}`),
-    hint: isAdjusted ? t('viewSettings.filters.comparedAs', { value: column.format(operand) }) : undefined,
+    placeholder: t(`filters.placeholders.${kind}`),
+    hint: isAdjusted
+      ? t(isRounded ? 'filters.roundedTo' : 'filters.resolvedTo', { value: column.format(operand) })
+      : undefined,
     error:
-      status === 'unreadable'
-        ? t(`viewSettings.filters.unreadable.${kind}`, { ...wordedFor(operandType) })
-        : undefined,
+      status === 'unreadable' ? t(`filters.unreadable.${kind}`, { ...wordedFor(operandType) }) : undefined,
     value,
     onChange(text: string) {
       const stored = storedOperand(text, column, drafts);
@@ -86,13 +86,20 @@ function NumberOrDateOperand({
       onChange(stored);
     },
   };
-  return kind === 'date' ? <DateOperandField {...field} /> : <ValueField property={operandType} {...field} />;
+  return kind === 'date' ? (
+    <DateOperandField {...field} period={isRounded ? periodOf(column.grain) : 'day'} />
+  ) : (
+    <ValueField property={operandType} {...field} />
+  );
 }
 
-export function OperandField(props: Props): ReactNode {
-  const { label, condition, objects, onChange } = props;
+/** One value, typed or chosen. */
+export function OperandField(given: OperandProps): ReactNode {
+  const { label, condition, objects } = given;
   const { property, family } = condition.column;
   const { op, operand } = condition.filter;
+  const onChange = (changed: string): void => given.onChange({ op, operand: changed });
+  const props = { ...given, onChange };
   // Tags are matched whole, whatever the operator.
   if (OPERATORS[op].takes === 'text' && !rulesOf(property).partsOf) return <TextOperand {...props} />;
   if (fieldKindOf(property).entry !== 'typed')

@@ -1,0 +1,69 @@
+import {
+  holdsNumbers,
+  NEUTRAL_NOTATION,
+  optionsOf,
+  readerOf,
+  rulesOf,
+  type DataObject,
+  type Key,
+  type Property,
+} from '@rowlark/core';
+import {
+  createValueColumn,
+  foldForSearch,
+  isApplied,
+  prepareTest,
+  type Condition,
+  type Formatter,
+  type Row,
+} from '../../services/views';
+
+export interface ListedValue {
+  key: Key;
+  text: string;
+}
+
+/** How many objects hold each value. Tags count one by one, and null counts the blanks. */
+export function countValues(property: Property, objects: readonly DataObject[]): Map<Key | null, number> {
+  const { partsOf } = rulesOf(property);
+  const counts = new Map<Key | null, number>();
+  for (const value of objects.map(readerOf(property)))
+    for (const key of value !== null && partsOf ? partsOf(value) : [value])
+      counts.set(key, (counts.get(key) ?? 0) + 1);
+  return counts;
+}
+
+export function objectsPassing(
+  conditions: readonly Condition[],
+  objects: readonly DataObject[],
+  formatter: Formatter,
+): readonly DataObject[] {
+  // Made anew, since a slot's own column reads the keys of the engine's rows.
+  const tests = conditions.filter(isApplied).map((condition) => {
+    const { property, grain } = condition.column;
+    return prepareTest({ ...condition, column: createValueColumn(property, grain, formatter) });
+  });
+  return objects.filter((object) => tests.every((passes) => passes({ object } as Row)));
+}
+
+/** Numbers from low to high. Else the options as listed, and then from A to Z: a phone's collator is too slow for thousands. */
+export function listValues(
+  property: Property,
+  keys: Iterable<Key | null>,
+  formatter: Formatter,
+): ListedValue[] {
+  const listed = (key: Key): ListedValue => ({ key, text: formatter.value(property, key) });
+  const options = new Set<Key>(optionsOf(property)?.map(({ label }) => label));
+  const others = [...new Set(keys)].filter((key) => key !== null).filter((key) => !options.has(key));
+  const isNumeric = holdsNumbers(property);
+  const sorted = others
+    .map(listed)
+    .map((value) => ({ value, rank: isNumeric ? value.key : foldForSearch(value.text) }))
+    .sort((a, b) => (a.rank < b.rank ? -1 : Number(a.rank > b.rank)));
+  return [...[...options].map(listed), ...sorted.map(({ value }) => value)];
+}
+
+/** A list's operand for a value. */
+export function operandOf(property: Property, key: Key | null): string {
+  return key === null ? '' : rulesOf(property).write(key, NEUTRAL_NOTATION);
+}

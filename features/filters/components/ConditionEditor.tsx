@@ -1,0 +1,105 @@
+import { rulesOf } from '@rowlark/core';
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, Select, Text } from '../../../components/ui';
+import { operatorLabel, OPERATORS, shortened, type OperandKind } from '../../../services/views';
+import { nearMissOf } from '../nearMiss';
+import { withOperator } from '../offers';
+import { OperandField } from './OperandField';
+import type { OperandProps } from './props';
+import { SpanField } from './SpanField';
+import { ValueChecklist } from './ValueChecklist';
+
+interface Props extends Omit<OperandProps, 'label'> {
+  /** Names its controls for screen readers, with its number. */
+  kind: 'filter' | 'highlight';
+  number: number;
+  /** Where conditions on several properties stand together. */
+  namesProperty?: boolean;
+  onRemove(): void;
+}
+
+const OPERAND_EDITORS: Record<OperandKind, ComponentType<OperandProps> | null> = {
+  text: OperandField,
+  value: OperandField,
+  list: ValueChecklist,
+  span: SpanField,
+  none: null,
+};
+
+/** A filter or a highlight: its operator and its operand. Its children go below. */
+export function ConditionEditor({
+  kind,
+  number,
+  namesProperty,
+  onRemove,
+  children,
+  ...operand
+}: PropsWithChildren<Props>): ReactNode {
+  const { t } = useTranslation();
+  const { condition, objects, onChange } = operand;
+  const { op } = condition.filter;
+  const { property } = condition.column;
+  const OperandEditor = OPERAND_EDITORS[OPERATORS[op].takes];
+  // The API may have set an operator that is not offered. It stands in for one of the same name.
+  const operators = new Map(
+    [...rulesOf(property).operators, op].map((one) => [operatorLabel(one, property, t), one]),
+  );
+  const nearMiss = nearMissOf(condition, objects);
+  return (
+    <View style={styles.editor}>
+      <View style={styles.line}>
+        <View style={[styles.fill, namesProperty && styles.sentence]}>
+          {namesProperty ? (
+            <Text role="heading" variant="headline" style={styles.name}>
+              {property.name}
+            </Text>
+          ) : null}
+          <Select
+            hidesLabel
+            look={namesProperty ? 'word' : 'field'}
+            label={t(`filters.names.${kind}.operator`, { number })}
+            choices={[...operators].map(([label, value]) => ({ value, label }))}
+            value={op}
+            onChange={(chosen) => onChange(withOperator(condition, chosen))}
+          />
+        </View>
+        <IconButton
+          isBare
+          icon="close"
+          label={t(`filters.names.${kind}.remove`, { number })}
+          onPress={onRemove}
+        />
+      </View>
+      {OperandEditor ? (
+        <OperandEditor
+          key={property.id}
+          label={t(`filters.names.${kind}.operand`, { number })}
+          {...operand}
+        />
+      ) : null}
+      {nearMiss === undefined ? null : (
+        <View style={styles.sentence}>
+          <Text variant="caption" tone="warning" style={styles.name}>
+            {t('filters.nearMiss.hint')}
+          </Text>
+          <Button
+            look="plain"
+            label={t('filters.nearMiss.fix', { value: shortened(nearMiss) })}
+            onPress={() => onChange({ op, operand: nearMiss })}
+          />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4, marginRight: -8 },
+  fill: { flex: 1 },
+  sentence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  name: { flexShrink: 1 },
+});
