@@ -111,6 +111,34 @@ it('names what links, ticks, defaults, options and chart settings stand for', as
   ]);
 });
 
+it('words a view’s own filters, its orders, a period and highlights', async () => {
+  const { store, classId, viewId, setSlot } = await openBooks();
+  const setView = (settings: object) => store.save({ views: [{ id: viewId, ...settings }] });
+  await store.save({ properties: [{ id: 'read', classId, name: 'Read', type: 'date' }] });
+  await setSlot({ propertyId: 'read' });
+  await setSlot({ period: 'week' });
+  await setSlot({ highlights: [{ op: 'lt', operand: 'today', color: '#DC2626' }] });
+  await setView({
+    filters: [
+      { propertyId: 'title', op: 'noneOf', operand: '', operands: ['Dune', ''] },
+      { propertyId: 'read', op: 'within', operand: 'last month' },
+      { propertyId: 'notes', op: 'empty', operand: '' },
+    ],
+  });
+  await setView({
+    rowOrder: { propertyId: 'title', sort: 'desc' },
+    groupOrder: { slot: null, sort: 'desc' },
+  });
+  await setView({ rowOrder: { propertyId: null, sort: 'desc' } });
+  expect((await linesOf(store)).slice(3).map((line) => line.replace(/^.*? · /, ''))).toEqual([
+    'Precision (Read) Day → Week',
+    'Highlights (Read) none → less than today (Red)',
+    expect.stringContaining('Filters none → Title is none of Dune, (empty); Read'),
+    'Order of rows none → Title, Z to A · Order of groups none → Number of objects, High to low',
+    'Order of rows Title, Z to A → When added, Newest first',
+  ]);
+});
+
 it('shows where a long text was changed', async () => {
   const { store, set } = await openBooks();
   const filler = 'All work and no play. '.repeat(200);

@@ -184,6 +184,15 @@ it.each([
   expect(importer.counts(text)).toEqual({ known: 2 });
 });
 
+test('a view’s filters stay when an import gives fractions to their property', async () => {
+  const importer = await createImporter('Hours:integer');
+  const filters = [{ propertyId: 'Hours', op: 'gte', operand: '2' }];
+  await importer.store.save({ views: [{ classId: 'class', index: 0, filters }] });
+  await importer.import('Hours\n2.5');
+  const { properties, views } = importer.dataClass();
+  expect([properties[0].type, views[0].filters]).toEqual(['double', filters]);
+});
+
 test('a result stops rounding when an import gives fractions to what it reads', async () => {
   const importer = await createImporter('Hours:integer');
   const pay = { id: 'pay', classId: 'class', name: 'Pay', type: 'integer', formula: '[Hours] * 3' };

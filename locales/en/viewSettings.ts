@@ -53,7 +53,7 @@ export const viewSettings = {
     byValue: 'Their value',
     byCount: 'Number of objects',
     ofGroups: 'Groups: {{order}}',
-    summary: '{{name}} · {{direction}}',
+    summary: '{{name}}, {{direction}}',
   },
   precision: {
     title: 'Precision',

@@ -7,11 +7,13 @@ const classNamed = ({ store }, name: string) => store.snapshot().classes.find((o
 
 /** Everything in a copy of Work that refers to a client. */
 function referencesIn({ properties: [, link], objects, views }) {
+  const [{ slots, filters }] = views;
   return {
     classId: link.format?.classId,
     values: objects.map(({ values }) => values[link.id]),
     shown: objects.map(({ values }) => formatterFor('en-US').value(link, values[link.id])),
-    others: [link.default.value, views[0].slots[1].filters[0].operand],
+    others: [link.default.value, slots[1].filters[0].operand],
+    listed: [...filters, ...slots[1].highlights].flatMap(({ operands }) => operands),
   };
 }
 
@@ -33,6 +35,7 @@ test.each([
     values: [acme.id, deletedObjects[0].id],
     shown: ['Acme', 'Bolt (deleted)'],
     others: [acme.id, acme.id],
+    listed: [acme.id, '', acme.id, ''],
   });
   expect(acme.id).not.toBe('acme');
 });
@@ -54,6 +57,7 @@ describe.each([
       values: ['Acme', 'Bolt'],
       shown: ['Acme', 'Bolt'],
       others: ['Acme', 'Acme'],
+      listed: ['Acme', '', 'Acme', ''],
     });
   });
 });

@@ -2,6 +2,7 @@ import { PLAIN, viewIdOf } from '@rowlark/core';
 import { openWork } from '../../test/support/classEditing';
 import { viewOf } from '../../test/support/viewFixtures';
 import { createViewEngine } from '../views';
+import { relabelOption } from './options';
 
 async function openFiltered(shape, values, op, operand, rulers = []) {
   const work = await openWork(shape, values);
@@ -28,6 +29,51 @@ test.each([
   const { save, as, matches } = await openFiltered(PLAIN[type], values, op, operand);
   await save(as(kind));
   expect(matches()).toEqual(['work1']);
+});
+
+/** The condition as a filter of the view, and as a highlight. */
+async function openAsking(shape, values, filter) {
+  const work = await openFiltered(shape, values, 'neq', '');
+  const { slots } = viewOf([null, 'b', { propertyId: 'a', highlights: [{ ...filter, color: '#DC2626' }] }]);
+  await work.store.save({
+    views: [{ id: viewIdOf('work', 0), slots, filters: [{ ...filter, propertyId: 'a' }] }],
+  });
+  return { ...work, asked: () => [work.view().filters, work.view().slots[2].highlights] };
+}
+
+const anyOf = (...operands) => ({ op: 'anyOf', operand: '', operands });
+
+test.each([
+  ['integer', [20, 45], { op: 'gte', operand: '30' }, 'duration', { operand: '0:30' }],
+  ['integer', [20, 45], { op: 'gte', operand: '30' }, 'string', null],
+  ['integer', [20, 45], anyOf('45', ''), 'string', anyOf('45', '')],
+  ['string', ['Acme', 'Bolt'], anyOf('Bolt', ''), 'link', anyOf('clients1', '')],
+  ['string', ['5', 'n/a'], anyOf('5', 'n/a'), 'integer', null],
+  ['string', ['a, b', 'c'], anyOf('a, b'), 'tags', null],
+  ['string', ['a, b', 'c'], anyOf('c'), 'tags', anyOf('c')],
+  ['date', ['2024-03-14'], { op: 'within', operand: 'today' }, 'string', null],
+  ['date', ['2024-03-14'], { op: 'empty', operand: '' }, 'string', { op: 'empty' }],
+])(
+  'of the %ss %j, a filter or highlight %j becomes as %s %j',
+  async (type, values, filter, kind, recoded) => {
+    const { save, as, asked } = await openAsking(PLAIN[type], values, filter);
+    await save(as(kind));
+    expect(asked()).toMatchObject(recoded ? [[recoded], [recoded]] : [[], []]);
+  },
+);
+
+test('lists follow a merged option, and Undo takes that back', async () => {
+  const { store, save, as, settings, asked } = await openAsking(
+    PLAIN.string,
+    ['Red', 'Rot'],
+    anyOf('Rot', 'Red', ''),
+  );
+  await save(as('choice'));
+  const before = asked();
+  const saved = await save(relabelOption(settings(), ['Rot', 'Red']));
+  expect(asked()).toMatchObject([[anyOf('Red', '')], [anyOf('Red', '')]]);
+  await store.undo(saved);
+  expect(asked()).toEqual(before);
 });
 
 test('a condition on a link goes back to its title', async () => {

@@ -125,6 +125,20 @@ describe('Undo', () => {
     expect(books().views[0].displayMode).toBe('chart');
   });
 
+  it('takes the first filter or highlight out from among later ones', async () => {
+    const { store, viewId, books, slot, setSlot } = await openBooks();
+    const [one, two] = ['1', '2'].map((operand) => ({ ...over(operand), propertyId: 'pages' }));
+    const [red, green] = ['#DC2626', '#047857'].map((color) => ({ ...over('1'), color }));
+    const firsts = [
+      await store.save({ views: [{ id: viewId, filters: [one] }] }),
+      await setSlot({ highlights: [red] }),
+    ];
+    await store.save({ views: [{ id: viewId, filters: [one, two] }] });
+    await setSlot({ highlights: [red, green] });
+    for (const first of firsts) await store.undo(first);
+    expect([books().views[0].filters, slot().highlights]).toEqual([[two], [green]]);
+  });
+
   it('gives no filter to a slot that now holds another property', async () => {
     const { store, slot, setSlot } = await openBooks();
     await setSlot({ filters: [over('1')] });

@@ -58,6 +58,29 @@ test('a view follows a balance in objects that did not change, and keeps the row
   expect(after[0]).toBe(before[0]);
 });
 
+test.each([
+  ['a running sum', 'Ledger-3', [0, 1, 1, -50], ['Ledger0']],
+  ['a link', 'Work-1', [1, 0, 1, 10], ['Work1']],
+])('a filter on a result that is in no slot follows %s', (_, propertyId, [at, ...edit], passing) => {
+  const [link, calculations, engine] = [createLinker(), createCalculations(), createViewEngine('en')];
+  const clients = classOf('Clients', { Name: 'string', Rate: 'integer' }, [
+    ['Acme', 80],
+    ['Bolt', 90],
+  ]);
+  const work = classOf('Work', { Client: linkTo('Clients'), Fee: integer('[Client].[Rate]') }, [
+    ['Clients0'],
+    ['Clients1'],
+  ]);
+  const view = viewOf([], { filters: [{ propertyId, op: 'gte', operand: '70' }] });
+  function passingIn(classes: ClassData[]) {
+    const filtered = calculations.attach(link(classes), 0).find(({ id }) => propertyId.startsWith(id));
+    return engine.run({ ...filtered, view }).total.members.map(({ object }) => object.id);
+  }
+  const classes = [ledger, clients, work];
+  expect(passingIn(classes).length).toBeGreaterThan(1);
+  expect(passingIn(classes.with(at, withValue(classes[at], ...edit)))).toEqual(passing);
+});
+
 test('an object can be tried out among the others without changing them', () => {
   const calculations = createCalculations();
   const [shown] = calculations.attach([ledger], 0);

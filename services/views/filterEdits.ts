@@ -65,7 +65,7 @@ export function changeFilter(view: Filtered, place: FilterPlace, changed: Filter
 }
 
 /** A slot's filters as the view's own, which let the same objects pass. */
-function releasedFilters(
+export function releasedFilters(
   { propertyId, filters, precision, period }: Slot,
   property: ValueType,
 ): PropertyFilter[] {

@@ -29,6 +29,7 @@ export {
   mapOperands,
   placeAfterChange,
   reassignSlot,
+  releasedFilters,
   removeFilter,
   withoutBlanks,
   withoutFilters,

@@ -63,7 +63,7 @@ export function directionLabel(sort: Direction, property: ValueType | undefined,
   return t(`viewSettings.sort.${family}.${sort}`, { ...(property && wordedFor(property)) });
 }
 
-/** "Use by · Oldest first" */
+/** "Use by, Oldest first" */
 export function rowOrderLabel(
   { sort }: { sort: Direction },
   property: Property | undefined,

@@ -79,6 +79,27 @@ export function testContract(getServer: () => ServerUnderContract) {
     assert.equal((await api.post('/views', { id: 'another', classId: books.id, index: 1 })).status, 422);
   });
 
+  test('a view keeps its own filters, orders and highlights, and a slot only the six operators', async () => {
+    const { api, books } = await withBooks();
+    const atLeast = { op: 'gte', operand: '100' };
+    const slotsWith = (settings: object) =>
+      VIEW_DEFAULTS.slots.map((slot, i) => ({
+        ...slot,
+        ...(i === 1 && { propertyId: books.ids.Pages, ...settings }),
+      }));
+    const settings = {
+      slots: slotsWith({ highlights: [{ ...atLeast, color: '#DC2626' }] }),
+      filters: [{ propertyId: books.ids.Title, op: 'anyOf', operand: '', operands: ['Dune', ''] }],
+      rowOrder: { propertyId: null, sort: 'desc' },
+      groupOrder: { slot: 1, sort: 'asc' },
+    };
+    const { id } = await api.mustPost('/views', { classId: books.id, index: 0, ...settings });
+    const { slots, filters, rowOrder, groupOrder } = (await api.patch(`/views/${id}`, { name: 'Long' })).body;
+    assert.deepEqual({ slots, filters, rowOrder, groupOrder }, settings);
+    assert.equal((await api.patch(`/views/${id}`, { slots: slotsWith({ filters: [atLeast] }) })).status, 400);
+    assert.equal((await api.patch(`/views/${id}`, { filters: null })).body.filters, null);
+  });
+
   test('a value of the wrong type is refused by name', async () => {
     const { api, listed, book } = await withBooks();
     for (const pages of ['abc', 5.5, 2 ** 53, {}, true]) {
@@ -211,7 +232,12 @@ export function testContract(getServer: () => ServerUnderContract) {
       classId: books.id,
       url: 'http://sensor.example/?key=Secret',
     });
-    const view = await api.mustPost('/views', { classId: books.id, index: 0, name: 'Secret' });
+    const view = await api.mustPost('/views', {
+      classId: books.id,
+      index: 0,
+      name: 'Secret',
+      filters: [{ propertyId: books.ids.Title, op: 'eq', operand: 'Secret' }],
+    });
     for (const path of [`/properties/${books.ids.Pages}`, `/feeds/${feed.id}`, `/views/${view.id}`])
       await api.patch(path, { presence: 'erased' });
     assert.doesNotMatch(JSON.stringify((await api.get('/changes')).body), /"Pages"|:41241241|Secret/);

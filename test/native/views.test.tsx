@@ -15,7 +15,7 @@ async function openBooks() {
 
 test('View settings filters and aggregates the list', async () => {
   await openBooks();
-  for (const label of ['View settings', 'Second · Y axis', 'Average', 'Add condition'])
+  for (const label of ['View settings', 'Second', 'Average', 'Add condition'])
     fireEvent.press(await screen.findByText(label));
   fireEvent.changeText(screen.getByLabelText('Value 1'), '150');
   expect(await screen.findByText('V1 · 2 of 3 objects')).toBeOnTheScreen();

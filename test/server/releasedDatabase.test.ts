@@ -9,6 +9,7 @@ import { unseal } from '../../server/auth/secrets';
 import { apiClient } from '../support/apiClient';
 import { TEST_MOVIE } from '../support/mediaHost';
 import { startTestServer, type TestServer } from '../support/testServer';
+import { createViewEngine } from '../../services/views';
 import { createDevice } from '../sync/device';
 
 const TOKEN = 'sample-token';
@@ -64,6 +65,13 @@ test("release 1's session still opens its records, which read as they did and ca
     ['Emma', null, 7.25, '2024-05-01T13:00:00.000Z', null],
   ]);
   assert.equal(device.classOf('books')?.deletedObjects[0]?.values.title, 'Ulysses');
+  const books = device.classOf('books')!;
+  const [view] = books.views;
+  const { total } = createViewEngine('en-US').run({ ...books, view: view! });
+  assert.deepEqual(
+    [total.members.map(({ object }) => object.id), total.aggregates[1], view?.filters, view?.rowOrder],
+    [['dune'], 412, null, null],
+  );
   for (const record of [
     'classes/books',
     'properties/price',

@@ -37,7 +37,12 @@ export async function createLinkedKeeper() {
   const keeper = await createKeeper();
   const propertiesIn = (classId: string, list: string) =>
     propertiesOf(list).map((property) => ({ ...property, ...SETTINGS[property.name], classId }));
-  const onlyAcme = { propertyId: 'Client', filters: [{ op: 'eq' as const, operand: 'acme' }] };
+  const listsAcme = { op: 'anyOf' as const, operand: '', operands: ['acme', ''] };
+  const onlyAcme = {
+    propertyId: 'Client',
+    filters: [{ op: 'eq' as const, operand: 'acme' }],
+    highlights: [{ ...listsAcme, color: '#DC2626' }],
+  };
   await keeper.store.save({
     classes: [
       { id: 'clients', name: 'Clients' },
@@ -49,6 +54,8 @@ export async function createLinkedKeeper() {
         classId: 'work',
         index: 0,
         slots: mapSlots(VIEW_DEFAULTS.slots, (slot, at) => ({ ...slot, ...(at === 1 && onlyAcme) })),
+        filters: [{ ...listsAcme, propertyId: 'Client' }],
+        rowOrder: { propertyId: 'Fee', sort: 'desc' },
       },
     ],
     objects: [

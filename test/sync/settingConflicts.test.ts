@@ -55,6 +55,24 @@ test('switching to the chart leaves view settings that were changed elsewhere', 
   assert.deepEqual([name, displayMode], ['Unread', 'chart']);
 });
 
+test('a filter from one device and an order from another both stay', async () => {
+  const { phone, tablet, classId, ids, syncBoth } = await world.twoDevices();
+  const id = viewIdOf(classId, 0);
+  await phone.store.save({ views: [{ classId, index: 0 }] });
+  await syncBoth();
+  const filters = [{ propertyId: ids.Pages, op: 'gte' as const, operand: '100' }];
+  const rowOrder = { propertyId: ids.Pages, sort: 'desc' as const };
+  await tablet.store.save({ views: [{ id, filters }] });
+  world.pass(MINUTE_MS);
+  await phone.store.save({ views: [{ id, rowOrder }] });
+  await syncBoth();
+  const views = [phone, tablet].map((device) => device.classOf(classId)!.views[0]!);
+  assert.deepEqual(
+    views.map((view) => [view.filters, view.rowOrder]),
+    twice([filters, rowOrder]),
+  );
+});
+
 const namesOn = (devices, classId) =>
   devices.map((device) => device.classOf(classId)?.properties.map(({ name }) => name));
 

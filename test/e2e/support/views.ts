@@ -73,3 +73,11 @@ export function rowTitles(page: Page) {
         .map((row) => (row as HTMLElement).innerText.split('\n')[0]),
     );
 }
+
+/** Opens the Filters sheet by its button, or by a chip, runs `change` and closes it again. */
+export async function inFilters(page: Page, change: () => Promise<unknown>, chip?: string) {
+  await button(page, chip ? `Edit filter ${chip}` : 'Filters').click();
+  await change();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Done')).toBeHidden();
+}
