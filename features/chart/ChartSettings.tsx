@@ -38,7 +38,7 @@ function GroupOptions({ view, result: { columns }, onChange }: ChartSettingsProp
   const label = t('chart.settings.sectorMode');
   return (
     <>
-      <Field label={label}>
+      <Field label={label} hint={t('chart.settings.sectorModeHint')}>
         <PillTabs
           label={label}
           choices={viewSchema.shape.sectorMode.options.map((value) => ({
@@ -105,7 +105,7 @@ export function ChartSettings(props: ChartSettingsProps): ReactNode {
   return (
     <>
       <Card>
-        <Field label={label}>
+        <Field label={label} hint={t('chart.settings.kindHint')}>
           <RadioChips
             label={label}
             choices={viewSchema.shape.chartKind.options.map((value) => ({

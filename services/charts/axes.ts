@@ -1,6 +1,22 @@
 import { extent, range, sum } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import type { Domain, Tick, TickRules } from './ticks';
+
+export type Domain = [number, number];
+
+export interface Tick {
+  value: number;
+  /** A date's second line holds its year or day, where that changes. */
+  lines: string[];
+}
+
+export interface TickRules {
+  /** Gives a lone value room on both sides. */
+  around(value: number): Domain;
+  /** Widens a domain to round ends. */
+  round(domain: Domain, count: number): Domain;
+  /** About `count` round values, never finer than the data. */
+  ticks(domain: Domain, count: number): Tick[];
+}
 
 /** The room for a drawing, in points, and the size of its labels. */
 export interface Frame {

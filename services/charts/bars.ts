@@ -1,9 +1,8 @@
 import { groupBy } from '@rowlark/core';
 import { max, min, pairs } from 'd3-array';
-import { clamp } from './axes';
+import { clamp, type Domain } from './axes';
 import { addsUp } from './measures';
 import type { Mark, SeriesChart } from './series';
-import type { Domain } from './ticks';
 
 const MOST_BARS_SIDE_BY_SIDE = 48;
 const WIDEST_LANE = 56;
@@ -22,8 +21,8 @@ interface BarArrangement {
   widthsIn(plotWidth: number, domain: Domain): { band: number; lane: number; bar: number };
 }
 
-/** Side by side, or stacked where they add up and would otherwise be slivers. */
-export function arrangeBars(marks: readonly Mark[], { ys }: SeriesChart): BarArrangement {
+/** Side by side, or stacked where they add up and would otherwise be slivers. `widest` is in the units of X. */
+export function arrangeBars(marks: readonly Mark[], { ys }: SeriesChart, widest = Infinity): BarArrangement {
   const marksAt = groupBy(marks, ({ x }) => x);
   const shared = [...marksAt.values()].filter((together) => together.length > 1);
   const mostShared = max(shared, (together) => together.length) ?? 1;
@@ -49,7 +48,7 @@ export function arrangeBars(marks: readonly Mark[], { ys }: SeriesChart): BarArr
     bases,
     lanes,
     widthsIn(plotWidth, [low, high]) {
-      const gap = closest ?? high - low;
+      const gap = Math.min(closest ?? high - low, widest);
       const narrowest = Math.min(NARROWEST_SPARSE_BAND, plotWidth / marksAt.size / 2);
       const band = clamp(plotWidth * (gap / (high - low + gap)), narrowest, WIDEST_LANE * laneCount);
       const lane = (band * FILLED_SHARE) / laneCount;

@@ -82,6 +82,11 @@ test('group bars run both ways from zero', () => {
   ]);
 });
 
+test("names follow the view's order of groups where it has one", () => {
+  const { values } = chartOf({ groupOrder: { slot: 2, sort: 'asc' } }, { aggregation: 'sum' });
+  expect(values).toBe('Rent 1, Nil 1, Gift 2, Salary 1, Unknown 1');
+});
+
 test('months keep the order of the view', () => {
   const rows = [['2024-01-01'], ['2024-02-01'], ['2024-02-02']];
   const { view, result } = resultOf({ When: 'date' }, rows, [{ propertyId: 'When', precision: 1 }]);

@@ -1,12 +1,12 @@
 import type { ViewSetting } from '@rowlark/core';
 import { extent, sort, sum } from 'd3-array';
 import { filledColumns, type Column, type Columns, type Group, type ViewResult } from '../views';
+import type { Colorable } from './colors';
 import { addsUp, isDrawable, measureRows, type Measure } from './measures';
 
 type GroupSettings = Pick<ViewSetting, 'sectorMode' | 'sectorSlot'>;
 
-export interface GroupValue {
-  id: string;
+export interface GroupValue extends Colorable {
   group: Group;
   value: number;
 }
@@ -15,7 +15,7 @@ export interface GroupValue {
 export interface GroupChart {
   /** Null where objects are counted. */
   measure: Measure | null;
-  /** Names go from the largest value down. Dates and numbers keep the view's order. */
+  /** In the view's order, except that names go from the largest value down unless the view orders its groups. */
   values: GroupValue[];
   /** The groups that have nothing to aggregate. */
   blanks: Group[];
@@ -49,17 +49,22 @@ export function sectorColumnOf({ sectorSlot }: GroupSettings, columns: Columns):
   );
 }
 
-export function buildGroupChart(settings: GroupSettings, { columns, groups }: ViewResult): GroupChart {
+export function buildGroupChart(settings: GroupSettings, result: ViewResult): GroupChart {
+  const { columns, groups, groupPlaces, groupOrder } = result;
+  const ownColor = groupPlaces.size > 1 ? undefined : columns[0]?.color;
   const column = settings.sectorMode === 'aggregate' ? sectorColumnOf(settings, columns) : undefined;
   const measure = column ? groupMeasureOf(column) : null;
   const chart: GroupChart = { measure, values: [], blanks: [], oversizedCount: 0 };
   for (const group of groups) {
     const value = measure ? measureRows(group.members, measure) : group.count;
+    const place = groupPlaces.get(group.key) as number;
     if (value === null) chart.blanks.push(group);
-    else if (isDrawable(value)) chart.values.push({ id: JSON.stringify(group.key), group, value });
+    else if (isDrawable(value))
+      chart.values.push({ id: JSON.stringify(group.key), place, ownColor, group, value });
     else chart.oversizedCount++;
   }
-  if (columns[0]?.family === 'text') chart.values = sort(chart.values, ({ value }) => -Math.abs(value));
+  if (columns[0]?.family === 'text' && !groupOrder)
+    chart.values = sort(chart.values, ({ value }) => -Math.abs(value));
   return chart;
 }
 

@@ -1,4 +1,5 @@
 export { centreInFrame, clamp, LABEL_GAP, LINE_HEIGHT } from './axes';
+export { createPainter, type Colorable, type Layer } from './colors';
 export {
   buildGroupChart,
   groupBarsOf,
@@ -22,7 +23,7 @@ export {
   summarizeSectors,
 } from './groupWording';
 export { layOutSeries, nearestSpot, spotId, type Point, type SeriesLayout, type Spot } from './layout';
-export { legendOf, type LegendEntry } from './legend';
+export { legendOf } from './legend';
 export { moveRuler, rulerTypeOn, rulerValue, scaleOn, suggestRuler, turnRuler } from './rulers';
 export { buildSeriesChart, plotOf, type Plot, type Series, type SeriesChart } from './series';
 export { describeSeriesChart, readSpot, seriesLabel, summarizeSeries } from './seriesWording';

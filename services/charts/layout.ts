@@ -1,10 +1,10 @@
-import type { Ruler } from '@rowlark/core';
+import { PERIODS, type Ruler } from '@rowlark/core';
 import { least, max } from 'd3-array';
 import { clamp, domainOf, horizontalAxis, LABEL_GAP, LINE_HEIGHT, textWidth, verticalAxis } from './axes';
 import type { Axis, Box, Frame } from './axes';
 import { arrangeBars } from './bars';
-import { scaleOf } from './measures';
-import { fitsAxis, placeRulers, type PlacedRuler } from './rulers';
+import { periodOn, scaleOf } from './measures';
+import { fitsAxis, placeRulers, positionOf, type PlacedRuler } from './rulers';
 import type { Mark, Series, SeriesChart } from './series';
 import { tickRulesFor } from './ticks';
 import type { Language } from './wording';
@@ -51,9 +51,12 @@ export function layOutSeries(
   const { width, height, fontSize } = frame;
   const rulers = allRulers.filter((ruler) => fitsAxis(ruler, chart));
   const ruled = (on: Ruler['axis']): number[] =>
-    rulers.filter(({ axis }) => axis === on).map(({ value }) => value);
+    rulers.filter(({ axis }) => axis === on).map((ruler) => positionOf(ruler, chart));
   const marks = shown.flatMap((series) => series.marks);
-  const bars = kind === 'bar' ? arrangeBars(marks, chart) : undefined;
+  const period = periodOn(chart.x);
+  // Bars spread into empty periods beside them, unless a ruler may stand there.
+  const widest = period && ruled('x').length > 0 ? PERIODS[period].usualLength : undefined;
+  const bars = kind === 'bar' ? arrangeBars(marks, chart, widest) : undefined;
   const topOf = (mark: Mark): number => mark.y + (bars?.bases.get(mark) ?? 0);
 
   const roomForLabels = (lineCount: number): number =>

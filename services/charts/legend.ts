@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 
 /** More colours than this cannot be told apart. */
-const MAX_COLORS = 12;
+export const MAX_COLORS = 12;
 const COLORS_IN_A_CROWD = 8;
 
 export interface LegendEntry<T> {

@@ -1,4 +1,4 @@
-import { aggregateTypeOf, type Aggregation, type ValueType } from '@rowlark/core';
+import { aggregateTypeOf, periodOf, type Aggregation, type Period, type ValueType } from '@rowlark/core';
 import { mean } from 'd3-array';
 import { aggregate, formatAggregate, type Column, type Row } from '../views';
 
@@ -19,6 +19,11 @@ export function isDrawable(value: number, scale: Scale = 'number'): boolean {
 
 export function scaleOf({ column, aggregation }: Measure): Scale {
   return column.family === 'date' && aggregation !== 'count' ? 'date' : 'number';
+}
+
+/** What each mark on a date axis stands for. */
+export function periodOn(measure: Measure): Period | undefined {
+  return scaleOf(measure) === 'date' ? periodOf(measure.column.grain) : undefined;
 }
 
 export function valueTypeOf({ column: { property }, aggregation }: Measure): ValueType {

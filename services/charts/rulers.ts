@@ -1,6 +1,9 @@
 import {
+  DAY_MS,
+  MINUTE_MS,
   NEUTRAL_NOTATION,
   parseValue,
+  PERIODS,
   PLAIN,
   plainWallTime,
   toWallTime,
@@ -12,7 +15,7 @@ import {
 } from '@rowlark/core';
 import { formatterFor } from '../views';
 import type { Axis, Box } from './axes';
-import { isDrawable, scaleOf, valueTypeOf, type Measure, type Scale } from './measures';
+import { isDrawable, periodOn, scaleOf, valueTypeOf, type Measure, type Scale } from './measures';
 import type { Plot, SeriesChart } from './series';
 
 export interface PlacedRuler {
@@ -40,6 +43,22 @@ export function rulerTypeOn(axis: Ruler['axis'], plot: Plot | undefined): ValueT
 export function fitsAxis({ axis, value, scale }: Ruler, plot: Plot | undefined): boolean {
   const actual = scaleOn(axis, plot);
   return (scale ?? actual) === actual && isDrawable(value, actual);
+}
+
+/**
+ * Where on its axis a ruler is drawn. A period's mark stands for all of the period, which reaches halfway to the next
+ * mark on either side. So 28 September is at the far edge of September's bar, and a day meets that day's mark.
+ */
+export function positionOf({ axis, value }: Ruler, plot: Plot): number {
+  const measure = measureOn(axis, plot);
+  const period = periodOn(measure);
+  if (!period) return value;
+  const start = measure.column.startOf?.(value) as number;
+  const [before, after] = [PERIODS[period].shift(start, -1), PERIODS[period].shift(start, 1)];
+  const isWholeDay = after - start >= DAY_MS && truncateWallTime(value, 'day') === value;
+  const middle = value + (isWholeDay ? DAY_MS : MINUTE_MS) / 2;
+  const share = (middle - start) / (after - start);
+  return (before + start) / 2 + (share * (after - before)) / 2;
 }
 
 /** A ruler that starts in the middle of the data, where it can be seen. */
@@ -102,7 +121,8 @@ export function placeRulers(
   const step = height + 2;
   const taken = rulers
     .filter(({ axis }) => axis === 'y')
-    .map(({ value }) => ({ top: y.place(value), bottom: y.place(value) }));
+    .map((ruler) => y.place(positionOf(ruler, chart)))
+    .map((at) => ({ top: at, bottom: at }));
 
   function takeStrip(tops: number[]): number {
     const isFree = (top: number): boolean =>
@@ -126,12 +146,12 @@ export function placeRulers(
   return rulers.map((ruler) => {
     const texts = { label: ruler.label.trim(), value: formatRuler(ruler, chart, locale) };
     if (ruler.axis === 'y') {
-      const at = y.place(ruler.value);
+      const at = y.place(positionOf(ruler, chart));
       const top = takeStrip([-1, 0, -2, 1, -3, 2].map((steps) => at + 1 + steps * step));
       const line = { x1: plot.left, x2: plot.right, y1: at, y2: at };
       return { ...texts, line, strip: { top, height, side: clearerSide(top), indent: 0 } };
     }
-    const at = x.place(ruler.value);
+    const at = x.place(positionOf(ruler, chart));
     const top = takeStrip([0, 1, 2, 3].map((steps) => plot.top + steps * step));
     const side = at - plot.left < plot.right - at ? 'left' : 'right';
     const line = { x1: at, x2: at, y1: plot.top, y2: plot.bottom };

@@ -1,5 +1,6 @@
 import { groupBy, type Aggregation, type ViewSetting } from '@rowlark/core';
 import type { Column, Columns, Group, Row, ViewResult } from '../views';
+import type { Colorable } from './colors';
 import { isDrawable, measureRows, scaleOf, type Measure } from './measures';
 
 type SeriesSettings = Pick<ViewSetting, 'chartKind' | 'plotsExtraSlots'>;
@@ -17,8 +18,7 @@ export interface Mark {
   rows: readonly Row[];
 }
 
-export interface Series {
-  id: string;
+export interface Series extends Colorable {
   /** Null where the chart is not split into groups. */
   group: Group | null;
   measure: Measure;
@@ -76,14 +76,18 @@ export function buildSeriesChart(settings: SeriesSettings, result: ViewResult): 
 
   const [groupColumn] = result.columns;
   const isSplit = groupColumn && groupColumn.property !== plot.x.column.property;
+  const hasSeveralGroups = isSplit && result.groupPlaces.size > 1;
   for (const group of isSplit ? result.groups : [null]) {
     const rows = rowsWith(plot.x.column, (group ?? result.total).members);
-    for (const measure of plot.ys) {
+    const groupPlace = group ? (result.groupPlaces.get(group.key) as number) : 0;
+    for (const [position, measure] of plot.ys.entries()) {
       const all = marksOf(rowsWith(measure.column, rows), measure);
       const marks = all.filter(({ x, y }) => isDrawable(x) && isDrawable(y));
       chart.oversizedCount += all.length - marks.length;
       const id = JSON.stringify([group?.key, measure.column.index]);
-      if (marks.length > 0) chart.series.push({ id, group, measure, marks });
+      const place = groupPlace * plot.ys.length + position;
+      const ownColor = hasSeveralGroups ? undefined : measure.column.color;
+      if (marks.length > 0) chart.series.push({ id, place, ownColor, group, measure, marks });
     }
   }
   return chart;

@@ -1,39 +1,11 @@
-import {
-  countDecimals,
-  gregorianDateFormat,
-  MAX_PRECISION,
-  memoize,
-  periodOf,
-  PERIODS,
-  PLAIN,
-  rulesOf,
-  truncateWallTime,
-  withoutNoise,
-  type Period,
-  type ValueType,
-} from '@rowlark/core';
+import { countDecimals, MAX_PRECISION, PLAIN, rulesOf, withoutNoise, type ValueType } from '@rowlark/core';
 import { max } from 'd3-array';
-import { scaleLinear, scaleUtc } from 'd3-scale';
+import { scaleLinear } from 'd3-scale';
 import { formatterFor } from '../views';
+import type { Domain, TickRules } from './axes';
+import { dateRules } from './dateTicks';
 import { scaleOf, valueTypeOf, type Measure } from './measures';
 import type { Language } from './wording';
-
-export type Domain = [number, number];
-
-export interface Tick {
-  value: number;
-  /** A date's second line holds its year or day, where that changes. */
-  lines: string[];
-}
-
-export interface TickRules {
-  /** Gives a lone value room on both sides. */
-  around(value: number): Domain;
-  /** Widens a domain to round ends. */
-  round(domain: Domain, count: number): Domain;
-  /** About `count` round values, never finer than the data. */
-  ticks(domain: Domain, count: number): Tick[];
-}
 
 const UNITS = [
   ['trillions', 1e12],
@@ -124,55 +96,6 @@ function numberRules(measure: Measure, language: Language): TickRules {
   };
 }
 
-/** The part of a date that changes from tick to tick, and the precision of the rest. */
-const datePartsFor = memoize((locale: string) => {
-  const part = (options: Intl.DateTimeFormatOptions, rest?: Period) => ({
-    format: gregorianDateFormat(locale, options),
-    rest,
-  });
-  return {
-    year: part({ year: 'numeric' }),
-    month: part({ month: 'short' }, 'year'),
-    day: part({ month: 'short', day: 'numeric' }, 'year'),
-    hour: part({ hour: 'numeric' }, 'day'),
-    minute: part({ hour: 'numeric', minute: '2-digit' }, 'day'),
-  };
-});
-
-function dateTicks(values: number[], locale: string): Tick[] {
-  const parts = datePartsFor(locale);
-  const coarsest = (Object.keys(parts) as (keyof typeof parts)[]).find((period) =>
-    values.every((value) => truncateWallTime(value, period) === value),
-  );
-  const { format, rest } = parts[coarsest ?? 'minute'];
-  const rests = rest === undefined ? [] : values.map((value) => formatterFor(locale).date(value, rest));
-  return values.map((value, i) => ({
-    value,
-    lines: [format(value), ...(rests[i] === rests[i - 1] ? [] : [rests[i] as string])],
-  }));
-}
-
-function dateRules({ column }: Measure, { locale }: Language): TickRules {
-  const { usualLength: period, shift } = PERIODS[periodOf(column.grain)];
-  return {
-    around: (value) => [shift(value, -1), shift(value, 1)],
-    round: (domain, count) =>
-      scaleUtc()
-        .domain(domain)
-        .nice(limitCount(count, domain, period))
-        .domain()
-        .map(Number) as Domain,
-    ticks: (domain, count) =>
-      dateTicks(
-        scaleUtc()
-          .domain(domain)
-          .ticks(limitCount(count, domain, period))
-          .map(Number),
-        locale,
-      ),
-  };
-}
-
 export function tickRulesFor(measure: Measure, language: Language): TickRules {
-  return (scaleOf(measure) === 'date' ? dateRules : numberRules)(measure, language);
+  return scaleOf(measure) === 'date' ? dateRules(measure.column, language) : numberRules(measure, language);
 }

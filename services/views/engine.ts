@@ -1,6 +1,7 @@
-import { isCalculated, isComparable, memoize, type DataObject, type Property } from '@rowlark/core';
+import { isCalculated, isComparable, memoize, type DataObject, type Key, type Property } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
 import { asPart, runFor, type Steps } from '../steps';
+import type { Bucket } from './bucket';
 import { filledColumns, type Columns } from './columns';
 import { createRowFilter } from './filters';
 import { formatterFor, type Formatter } from './formatter';
@@ -26,6 +27,10 @@ export interface ViewQuery {
 export interface ViewResult extends ViewPlan {
   /** In the view's order. None is empty. */
   groups: readonly Group[];
+  /** The position of each group among all that the class has, whatever the filters and the search leave. */
+  groupPlaces: ReadonlyMap<Key | null, number>;
+  /** The search that the matches are for. */
+  search: string;
   /** Everything that matches. */
   total: Total;
   /** How many objects pass the filters and match the search only thanks to properties in no slot. */
@@ -40,9 +45,9 @@ export interface ViewEngine {
   run(query: ViewQuery, patienceMs?: number): ViewResult;
 }
 
-type Found = Pick<ViewResult, 'groups' | 'matchesElsewhere'>;
+type Found = Pick<ViewResult, 'groups' | 'groupPlaces' | 'search' | 'matchesElsewhere'>;
 
-const NOTHING_FOUND: Found = { groups: [], matchesElsewhere: 0 };
+const NOTHING_FOUND: Found = { groups: [], groupPlaces: new Map(), search: '', matchesElsewhere: 0 };
 
 /** Equal for two plans that can share their rows. */
 function rowShapeOf({ keyed, order }: Pick<ViewPlan, 'keyed' | 'order'>): string {
@@ -84,7 +89,10 @@ function createPlanRunner(
     },
   );
 
-  let last: (Found & Pick<ViewQuery, 'objects'> & { columns: Columns }) | undefined;
+  const placesOf = memoizeOne(
+    (buckets: readonly Bucket[]) => new Map(buckets.map(({ key }, place) => [key, place])),
+  );
+  let last: { found: Found; objects: readonly DataObject[]; columns: Columns } | undefined;
 
   return (plan, { properties, objects, search = '', searchesAllProperties }, patienceMs) => {
     const { id, columns, keyed, order, conditions } = plan;
@@ -108,16 +116,17 @@ function createPlanRunner(
       }
       return {
         groups: orderGroups(groups, plan),
+        groupPlaces: placesOf(buckets),
+        search,
         matchesElsewhere: uniteRows(foundElsewhere, columns).length,
       };
     }
 
     const steps = find();
     const found = runFor(steps, patienceMs);
-    if (found) last = { ...found, columns, objects };
-    const { groups, matchesElsewhere } =
-      last?.columns === columns && last.objects === objects ? last : NOTHING_FOUND;
-    const total = new Total(groups, columns);
+    if (found) last = { found, columns, objects };
+    const shown = last?.columns === columns && last.objects === objects ? last.found : NOTHING_FOUND;
+    const total = new Total(shown.groups, columns);
     function* prepareSearch(): Steps<void> {
       for (const [position, row] of total.members.entries()) {
         slotText(row);
@@ -127,9 +136,8 @@ function createPlanRunner(
     }
     return {
       ...plan,
-      groups,
+      ...shown,
       total,
-      matchesElsewhere,
       prepareSearch,
       unfinishedSearch: found ? undefined : steps,
     };

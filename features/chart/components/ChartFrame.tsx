@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -8,33 +8,49 @@ import { useClass } from '../../../context/account';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useShareFile } from '../../../hooks/useShareFile';
 import type { Description, Reading } from '../../../services/charts';
+import { filterLabels, matchLabel } from '../../../services/views';
 import { cardSurface, SIZES } from '../../../theme';
 import type { ChartProps } from '../props';
 import { ReadingCard } from './ReadingCard';
 
 /** On a phone held sideways, or with large text, pinned values would leave no room for the chart. */
 const LEAST_HEIGHT_TO_PIN = 500;
+/** The card below the chart, with tapped values and without. */
+const PINNED_HEIGHTS = { reading: 126, hint: 58 };
 
 interface Props extends ChartProps, Description {
   reading: Reading | undefined;
   onStep(by: 1 | -1): void;
   /** Buttons below the notes. They are no part of a shared image. */
   actions?: ReactNode;
+  /** For a drawing that takes whatever height the screen has left. */
+  fillsRoom?: boolean;
 }
 
 /** The card around a drawing, which is its child, and the tapped values below it. */
 export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
-  const { classId, result, title, notes, reading, onStep, actions, children } = props;
+  const { classId, result, title, notes, reading, onStep, actions, fillsRoom, children } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { share, isSharing } = useShareFile();
-  const name = useClass(classId)?.name;
+  const { name, objects = [] } = useClass(classId) ?? {};
+  const filters = filterLabels(result.conditions, result.search, t);
+  const scroller = useRef<ScrollView>(null);
+  const titlesEnd = useRef(0);
   const picture = useRef<View>(null);
   const { height, fontScale } = useWindowDimensions();
   const hasRoomToPin = height / fontScale >= LEAST_HEIGHT_TO_PIN;
   const readingCard = children ? (
     <ReadingCard classId={classId} result={result} reading={reading} onStep={onStep} />
   ) : null;
+  const grows = fillsRoom && styles.grows;
+  const pinnedHeight = PINNED_HEIGHTS[reading ? 'reading' : 'hint'] * fontScale;
+
+  // Where even the smallest drawing leaves too little room, the title gives way and not the axis or the legend.
+  const needsRoom = fillsRoom && hasRoomToPin && reading !== undefined;
+  useEffect(() => {
+    if (needsRoom) scroller.current?.scrollTo({ y: titlesEnd.current });
+  }, [needsRoom]);
 
   const shareImage = (): void =>
     share(async () => ({
@@ -45,21 +61,30 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
     }));
 
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, fillsRoom && styles.bounded]}>
       <ScrollView
+        ref={scroller}
         keyboardDismissMode="on-drag"
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
+        style={[styles.scroller, grows]}
+        contentContainerStyle={[styles.content, grows]}
       >
-        <View style={styles.card}>
-          <View ref={picture} collapsable={false} style={styles.picture}>
-            <View style={styles.titles}>
+        <View style={[styles.card, grows]}>
+          <View ref={picture} collapsable={false} style={[styles.picture, grows]}>
+            <View
+              style={styles.titles}
+              onLayout={({ nativeEvent: { layout } }) => (titlesEnd.current = layout.y + layout.height)}
+            >
               <Text role="heading" variant="strong">
                 {title}
               </Text>
               <Text variant="small" tone="muted">
-                {t('chart.subtitle', { name, count: result.total.count })}
+                {t('chart.subtitle', { name, objects: matchLabel(result.total.count, objects.length, t) })}
               </Text>
+              {filters.length > 0 ? (
+                <Text variant="small" tone="muted" numberOfLines={4}>
+                  {t('chart.filtered', { filters: filters.join(' · ') })}
+                </Text>
+              ) : null}
             </View>
             {children ?? (
               <Text tone="secondary" style={styles.nothing}>
@@ -90,13 +115,24 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
         {actions}
         {hasRoomToPin ? null : readingCard}
       </ScrollView>
-      {hasRoomToPin ? <View style={styles.pinned}>{readingCard}</View> : null}
+      {hasRoomToPin ? (
+        <>
+          <View style={[styles.pinned, fillsRoom && { minHeight: pinnedHeight }]}>{readingCard}</View>
+          <View
+            style={fillsRoom && [styles.spare, { height: PINNED_HEIGHTS.reading * fontScale - pinnedHeight }]}
+          />
+        </>
+      ) : null}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
+  grows: { flexGrow: 1 },
+  // Kept free where there is room, so that a tap does not resize the drawing.
+  spare: { flexShrink: 1_000 },
+  bounded: { maxHeight: 880 },
   // The tapped values follow a short chart directly, and stay in sight below a long one.
   scroller: { flexGrow: 0 },
   content: { paddingHorizontal: SIZES.margin, paddingTop: 12, paddingBottom: 4, gap: 8 },

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { usePalette } from '../../../context/appearance';
-import { thinLine, type Series, type SeriesLayout, type Spot } from '../../../services/charts';
-import type { Layer } from '../useLegend';
+import { thinLine, type Layer, type Series, type SeriesLayout, type Spot } from '../../../services/charts';
 
 interface Props {
   spot: Spot;

@@ -2,7 +2,7 @@ import { LIMITS, rulerSchema, type Ruler } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconButton, PillTabs, Text, TextField } from '../../../components/ui';
+import { Button, Card, Field, IconButton, PillTabs, Text, TextField } from '../../../components/ui';
 import { buildSeriesChart, plotOf, scaleOn, suggestRuler, turnRuler } from '../../../services/charts';
 import type { ChartSettingsProps } from '../props';
 import { RulerValueField } from './RulerValueField';
@@ -55,7 +55,9 @@ export function RulerList({ view, result, onChange }: ChartSettingsProps): React
     <>
       {rulers.map(renderRuler)}
       {rulers.length < LIMITS.rulersPerView ? (
-        <Button look="tonal" icon="add" label={t('chart.settings.addRuler')} onPress={addRuler} />
+        <Field hidesLabel label={t('chart.settings.addRuler')} hint={t('chart.settings.rulerHint')}>
+          <Button look="tonal" icon="add" label={t('chart.settings.addRuler')} onPress={addRuler} />
+        </Field>
       ) : null}
     </>
   );

@@ -15,6 +15,7 @@ import {
   totalOf,
   valuesOfSign,
   type GroupValue,
+  type Layer,
 } from '../../../services/charts';
 import { groupLabel } from '../../../services/views';
 import { SIZES } from '../../../theme';
@@ -22,7 +23,7 @@ import type { ChartProps } from '../props';
 import { useChoice } from '../useChoice';
 import { useGroupChart } from '../useGroupChart';
 import { useLanguage } from '../useLanguage';
-import { useLegend, type Layer } from '../useLegend';
+import { useLegend } from '../useLegend';
 import { ChartFrame } from './ChartFrame';
 import { GroupingHint } from './GroupingHint';
 import { LegendMark } from './LegendMark';
@@ -45,7 +46,7 @@ export function SectorView(props: ChartProps): ReactNode {
   const hasNegatives = chart.values.some(({ value }) => value < 0);
   const sign = wantsNegatives && hasNegatives ? -1 : 1;
   const values = useMemo(() => valuesOfSign(chart, sign), [chart, sign]);
-  const { layers, shown, toggle } = useLegend(values, sizeOf, props.view.slots[0].color);
+  const { layers, shown, toggle } = useLegend(values, sizeOf);
   const sectors = useMemo(() => sectorsOf(shown.flatMap(({ members }) => members)), [shown]);
   const choice = useChoice(sectors, ({ id }) => id);
 

@@ -8,11 +8,11 @@ import {
   clamp,
   dotsPath,
   thinLine,
+  type Layer,
   type Series,
   type SeriesLayout,
   type Spot,
 } from '../../../services/charts';
-import type { Layer } from '../useLegend';
 import { Axes } from './Axes';
 import { victoryFrame } from './victoryFrame';
 import { PaintedPath } from './victoryShapes';

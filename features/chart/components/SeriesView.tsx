@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Chip, ChipRow, Text } from '../../../components/ui';
 import {
   clamp,
@@ -12,12 +12,12 @@ import {
   spotId,
   summarizeSeries,
 } from '../../../services/charts';
-import type { Series, SeriesChart } from '../../../services/charts';
-import { SIZES } from '../../../theme';
+import type { Layer, Series, SeriesChart } from '../../../services/charts';
+import { TEXT_STYLES } from '../../../theme';
 import type { ChartProps } from '../props';
 import { useChoice } from '../useChoice';
 import { useLanguage } from '../useLanguage';
-import { useLegend, type Layer } from '../useLegend';
+import { useLegend } from '../useLegend';
 import { ChartFrame } from './ChartFrame';
 import { ChosenSpot } from './ChosenSpot';
 import { LegendMark } from './LegendMark';
@@ -25,8 +25,9 @@ import { RulerLabels } from './RulerLabels';
 import { SeriesDrawing } from './SeriesDrawing';
 import { TapArea } from './TapArea';
 
-/** What the rest of the screen takes. The width is measured later, but the height stays put under a keyboard. */
-const SURROUND = { width: 62, height: 510, heightIfWide: 450 };
+/** What the margins take, until the room is measured. */
+const MARGINS = 62;
+const LEAST_HEIGHT = 190;
 const LABEL_SIZE = 11;
 
 function sizeOf({ marks }: Series): number {
@@ -40,12 +41,12 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
   const language = useLanguage();
   const { t } = language;
   const screen = useWindowDimensions();
-  const [width, setWidth] = useState(screen.width - SURROUND.width);
-  const taken = screen.width > SIZES.readableWidth ? SURROUND.heightIfWide : SURROUND.height;
-  const height = Math.round(clamp(screen.height - taken, 190, 640));
+  const [room, setRoom] = useState({ width: screen.width - MARGINS, height: LEAST_HEIGHT });
+  const { width } = room;
+  const height = Math.floor(room.height - TEXT_STYLES.small.lineHeight * screen.fontScale);
   const fontSize = LABEL_SIZE * clamp(screen.fontScale, 1, 1.3);
 
-  const { layers, shown, toggle } = useLegend(chart.series, sizeOf, chart.ys[0].column.color);
+  const { layers, shown, toggle } = useLegend(chart.series, sizeOf);
   const drawn = useMemo(() => {
     if (shown.length === 0) return undefined;
     const series = shown.flatMap(({ members }) => members);
@@ -57,6 +58,11 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
     };
   }, [chart, shown, rulers, width, height, fontSize, language]);
   const choice = useChoice(drawn?.spots ?? [], spotId);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen behind another is measured as zero wide.
+    if (layout.width > 0) setRoom(layout);
+  }
 
   function renderLegendChip(layer: Layer<Series>): ReactNode {
     const isShown = shown.includes(layer);
@@ -80,32 +86,36 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
       {...describeSeriesChart(chart, rulers, language)}
       reading={choice.chosen && readSpot(choice.chosen, chart, columns, language)}
       onStep={choice.step}
+      fillsRoom={drawn !== undefined}
     >
       {drawn ? (
-        // A screen behind another is measured as zero wide.
-        <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
-          <View>
-            <View aria-hidden testID="chart-drawing">
-              <SeriesDrawing layout={drawn.layout} layers={shown} />
-              <RulerLabels layout={drawn.layout} />
-              {choice.chosen ? (
-                <ChosenSpot spot={choice.chosen} layout={drawn.layout} layers={shown} />
-              ) : null}
+        <View style={styles.fill}>
+          <View style={[styles.fill, styles.room]} onLayout={measure}>
+            <View style={StyleSheet.absoluteFill}>
+              <View>
+                <View aria-hidden testID="chart-drawing">
+                  <SeriesDrawing layout={drawn.layout} layers={shown} />
+                  <RulerLabels layout={drawn.layout} />
+                  {choice.chosen ? (
+                    <ChosenSpot spot={choice.chosen} layout={drawn.layout} layers={shown} />
+                  ) : null}
+                </View>
+                <TapArea
+                  summary={drawn.summary}
+                  onTap={(point) => choice.toggle(nearestSpot(drawn.layout, point))}
+                />
+              </View>
+              <Text
+                variant="small"
+                tone="muted"
+                numberOfLines={1}
+                style={[styles.axisName, { paddingLeft: drawn.layout.plot.left }]}
+              >
+                {chart.x.column.property.name}
+              </Text>
             </View>
-            <TapArea
-              summary={drawn.summary}
-              onTap={(point) => choice.toggle(nearestSpot(drawn.layout, point))}
-            />
           </View>
-          <Text
-            variant="small"
-            tone="muted"
-            numberOfLines={1}
-            style={[styles.axisName, { paddingLeft: drawn.layout.plot.left }]}
-          >
-            {chart.x.column.property.name}
-          </Text>
-          {layers.length > 1 ? (
+          {layers.length > 1 || !layers[0]?.item?.ownColor ? (
             <ChipRow role="group" aria-label={t('chart.legend.label')}>
               {layers.map(renderLegendChip)}
             </ChipRow>
@@ -116,4 +126,8 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
   );
 }
 
-const styles = StyleSheet.create({ axisName: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  room: { minHeight: LEAST_HEIGHT },
+  axisName: { textAlign: 'center' },
+});
