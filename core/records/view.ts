@@ -99,7 +99,7 @@ export const viewSchema = settingBaseSchema.extend({
   /** Of the list. Rows, unless it says otherwise. */
   layout: z.enum(LAYOUT_NAMES).nullish(),
   filters: z.array(propertyFilterSchema).max(LIMITS.filtersPerView).nullish(),
-  /** Goes before the slots' own order. Without a property, rows sort by when they were added. */
+  /** Goes before the slots' own order. Without a property, and among equal dates, rows go by when they were added. */
   rowOrder: z.object({ propertyId: propertyIdSchema.nullable(), sort: directionSchema }).nullish(),
   /** By a slot's aggregate, or without a slot by the number of objects. */
   groupOrder: z.object({ slot: z.int().min(1).max(4).nullable(), sort: directionSchema }).nullish(),

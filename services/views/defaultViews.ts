@@ -64,11 +64,25 @@ function byPeriod(slots: Slots, precision: number): Slots {
   return changeSlot(slots, 0, { precision, sort: 'desc' });
 }
 
+/** What a chart has on X and Y. */
+function axesOf({ date, numbers, measure }: Roles): (PropertyShape | undefined)[] {
+  if (date) return [date, numbers[0]];
+  return measure && numbers[1] ? [numbers[1], measure.property] : numbers.slice(0, 2);
+}
+
+/** Sums up the main number in each group. */
+function withMeasure(slots: Slots, { measure }: Roles): Slots {
+  if (!measure || !slots[0].propertyId) return slots;
+  const at = slots.findIndex(({ propertyId }) => propertyId === measure.property.id);
+  return changeSlot(slots, at, { aggregation: measure.aggregation });
+}
+
 /** The first properties, the same by category or month, and a pair that can be charted. */
-function viewsOfDesign({ date, category, numbers }: Roles, fill: Fill): Settings[] {
+function plainViews(roles: Roles, fill: Fill): Settings[] {
+  const { date, category } = roles;
   const plain = fill(undefined);
   const byCategory = category && fill(category);
-  const [x, y] = date ? [date, ...numbers] : numbers;
+  const [x, y] = axesOf(roles);
   return [
     { slots: plain },
     { slots: byCategory ?? (date ? byPeriod(fill(date), DATE_PRECISIONS.month) : plain) },
@@ -81,14 +95,25 @@ function viewsOfDesign({ date, category, numbers }: Roles, fill: Fill): Settings
 /** In a log, such as a statement or a sensor's readings, the date comes first. In a collection the name does. */
 function isLog({ ranked, name, date, numbers }: Roles, rows: readonly Values[]): boolean {
   const isStatement = numbers.some((number) => meaningOf(number.name) === 'amount');
-  return date !== undefined && (ranked[0] !== name || isStatement || rows.length === 1);
+  const isStamped = date?.default?.kind === 'today' || date?.default?.kind === 'now';
+  return date !== undefined && (ranked[0] !== name || isStatement || isStamped || rows.length === 1);
+}
+
+function viewsOfDesign(roles: Roles, fill: Fill): Settings[] {
+  const newestFirst: Partial<Settings> =
+    roles.date && isLog(roles, []) ? { rowOrder: { propertyId: roles.date.id, sort: 'desc' } } : {};
+  return plainViews(roles, fill).map((view) => ({
+    ...view,
+    ...newestFirst,
+    slots: withMeasure(view.slots, roles),
+  }));
 }
 
 function chartOfValues(roles: Roles, fill: Fill, rows: readonly Values[]): Settings {
-  const { name, date, category, numbers, addsUp } = roles;
-  const [x, y] = date ? [date, ...numbers] : numbers;
+  const { name, date, category, measure } = roles;
+  const [x, y] = axesOf(roles);
   if (!y) return { slots: fill(category), chartKind: 'sector' };
-  if (date && addsUp) {
+  if (date && measure?.aggregation === 'sum') {
     const slots = changeSlot(fill(category, [x, y]), 1, { precision: fittingPeriod(date, rows) });
     return { slots: changeSlot(slots, 2, { aggregation: 'sum' }), chartKind: 'bar', displayMode: 'chart' };
   }
@@ -98,9 +123,9 @@ function chartOfValues(roles: Roles, fill: Fill, rows: readonly Values[]): Setti
   return { slots: fill(undefined, [x, y]), chartKind, displayMode: 'chart' };
 }
 
-/** By period and by category, each with the main number's sum or average, and a chart. */
+/** By period and by category, with the main number's sum or average where that is known, and a chart. */
 function viewsOfValues(roles: Roles, fill: Fill, rows: readonly Values[]): Settings[] {
-  const { name, date, category, numbers, addsUp } = roles;
+  const { name, date, category, numbers } = roles;
   const [number] = numbers;
   const leadsWithDate = isLog(roles, rows);
   // The strings of a single reading name its sensor, and will be the same in every row.
@@ -109,10 +134,9 @@ function viewsOfValues(roles: Roles, fill: Fill, rows: readonly Values[]): Setti
 
   const listBy = (group?: PropertyShape): Slots => {
     const slots = fill(group, leadsWithDate || (name && name !== group) ? leading : []);
-    return mapSlots(slots, (slot) => ({
+    return mapSlots(withMeasure(slots, roles), (slot) => ({
       ...slot,
       sort: leadsWithDate && slot.propertyId === date?.id ? 'desc' : 'asc',
-      aggregation: group && slot.propertyId === number?.id ? (addsUp ? 'sum' : 'average') : null,
     }));
   };
   const plain = { slots: listBy() };
@@ -130,15 +154,7 @@ function withChartOfGroups(slots: Slots): Settings {
     : { slots, chartKind: 'sector' };
 }
 
-/** Three views for a new class. `rows` are the values that it starts with, if any. */
-export function defaultViews(
-  classId: string,
-  properties: readonly PropertyShape[],
-  rows: readonly Values[] = [],
-): NewView[] {
-  const roles = findRoles(properties, rows);
-  const fill = createFill(roles, rows);
-  const views = rows.length > 0 ? viewsOfValues(roles, fill, rows) : viewsOfDesign(roles, fill);
+function asViews(classId: string, views: readonly Settings[]): NewView[] {
   return views.map((settings, index) => ({
     ...VIEW_DEFAULTS,
     ...settings,
@@ -148,13 +164,25 @@ export function defaultViews(
   }));
 }
 
-/** A class's three views. One that was never saved, as in a class made through the API, is its default. */
+/** Three views for a new class. `rows` are the values that it starts with, if any. */
+export function defaultViews(
+  classId: string,
+  properties: readonly PropertyShape[],
+  rows: readonly Values[] = [],
+): NewView[] {
+  const roles = findRoles(properties, rows);
+  const fill = createFill(roles, rows);
+  return asViews(classId, rows.length > 0 ? viewsOfValues(roles, fill, rows) : viewsOfDesign(roles, fill));
+}
+
+/** A class's three views. One that was never saved, as in a class made through the API, is a plain one. */
 export function viewsOf(
   dataClass: RecordBase & { properties: readonly PropertyShape[]; views: readonly ViewSetting[] },
 ): ViewSetting[] {
   const { id, presence, createdAt, changeId, properties, views } = dataClass;
   const base = { presence, createdAt, updatedAt: createdAt, changeId };
-  return defaultViews(id, properties).map(
+  const roles = findRoles(properties, []);
+  return asViews(id, plainViews(roles, createFill(roles, []))).map(
     (unsaved) => views.find(({ index }) => index === unsaved.index) ?? { ...base, ...unsaved },
   );
 }

@@ -1,4 +1,11 @@
-import { isComparable, VIEW_DEFAULTS, type Direction, type Property, type ViewSetting } from '@rowlark/core';
+import {
+  holdsDates,
+  isComparable,
+  VIEW_DEFAULTS,
+  type Direction,
+  type Property,
+  type ViewSetting,
+} from '@rowlark/core';
 import memoizeOne from 'memoize-one';
 import {
   createColumns,
@@ -60,7 +67,11 @@ function arrange(
     return { keyed: columns, order: { columns: bySlots, creation: 'asc' } };
   const asStored = createValueColumn(property, { precision: null }, formatter);
   const first = keyedAt(columns.length, asStored, { ...VIEW_DEFAULTS.slots[1], sort: rowOrder.sort });
-  return { keyed: [...columns, first], order: { columns: [first, ...bySlots], creation: 'asc' } };
+  // Of two entries on one day, the one added later is the newer.
+  const order: RowOrder = holdsDates(property)
+    ? { columns: [first], creation: rowOrder.sort }
+    : { columns: [first, ...bySlots], creation: 'asc' };
+  return { keyed: [...columns, first], order };
 }
 
 function planGroupOrder({ groupOrder }: PlannedView, columns: Columns): ViewPlan['groupOrder'] {

@@ -6,6 +6,7 @@ import {
   isHttpUrl,
   isMediaKind,
   rulesOf,
+  type Aggregation,
   type Value,
   type Values,
 } from '@rowlark/core';
@@ -22,19 +23,16 @@ export interface Roles {
   category?: PropertyShape;
   /** Those worth charting, the main one first. */
   numbers: PropertyShape[];
-  /** Whether the main number adds up, as money does and a temperature does not. */
-  addsUp: boolean;
+  /** The main number, if it is known how to sum it up. A plain one may be a year or a size. */
+  measure?: { property: PropertyShape; aggregation: Aggregation };
   media?: PropertyShape;
 }
 
 const MAX_CATEGORIES = 300;
 const ROWS_THAT_SHOW_A_CONSTANT = 10;
 
-/** Ids, positions and a device's reports about itself. */
-const BOOKKEEPING =
-  /\b(?:ids?|uuid|guid|isbn ?\d*|iban|code|index|ref|reference|serial ?(?:no|number)?|lat|latitude|lon|lng|longitude|wifi|rssi|uptime|firmware)$/;
-const CATEGORY = /\b(?:genre|shelf|type|kind|group)$/;
-const QUANTITY = /\b(?:cost|total|quantity|steps|distance)$/;
+/** No format marks an id or a coordinate. */
+const BOOKKEEPING = /\b(?:id|isbn ?\d*|lat|latitude|lon|longitude)$/;
 
 function valuesOf({ id }: PropertyShape, rows: readonly Values[]): NonNullable<Value>[] {
   return rows.flatMap((row) => row[id] ?? []);
@@ -64,14 +62,21 @@ function withMeaning(properties: readonly PropertyShape[], meaning: Meaning): Pr
   return properties.find(({ name }) => meaningOf(name) === meaning);
 }
 
-function named(properties: readonly PropertyShape[], pattern: RegExp): PropertyShape | undefined {
-  const matching = properties.filter(({ name }) => pattern.test(wordsOf(name)));
-  // "type" says more than "magType".
-  return matching.sort((a, b) => a.name.length - b.name.length)[0];
+function likeliestCategory(candidates: readonly PropertyShape[]): PropertyShape | undefined {
+  return withMeaning(candidates, 'category') ?? candidates[0];
 }
 
-function likeliestCategory(candidates: readonly PropertyShape[]): PropertyShape | undefined {
-  return withMeaning(candidates, 'category') ?? named(candidates, CATEGORY) ?? candidates[0];
+/** Money, time, counts and a statement's bare amount are summed. Ratings and percentages are averaged. */
+function findMeasure(numbers: readonly PropertyShape[]): Roles['measure'] {
+  const addsUp = (number: PropertyShape): boolean | undefined => rulesOf(number).addsUp;
+  const amount = withMeaning(
+    numbers.filter((number) => addsUp(number) !== false),
+    'amount',
+  );
+  const summed = amount ?? numbers.find(addsUp);
+  if (summed) return { property: summed, aggregation: 'sum' };
+  const averaged = numbers.find((number) => addsUp(number) === false);
+  return averaged && { property: averaged, aggregation: 'average' };
 }
 
 /** A string whose values repeat. Without values, the second string: the first is mostly a name. */
@@ -80,7 +85,7 @@ function findCategory(strings: readonly PropertyShape[], rows: readonly Values[]
   return likeliestCategory(candidates);
 }
 
-/** Judges by the properties' names and by `rows`, the values that the class starts with, if any. */
+/** Judges by the properties' formats and by `rows`, the values that the class starts with, if any. */
 export function findRoles(properties: readonly PropertyShape[], rows: readonly Values[]): Roles {
   const shown = properties.filter((property) => isWorthShowing(property, rows));
   const basic = properties.filter(isBasic);
@@ -88,11 +93,7 @@ export function findRoles(properties: readonly PropertyShape[], rows: readonly V
   const strings = shown.filter((property) => holdsStrings(property) && !categories.includes(property));
   const dates = shown.filter(holdsDates);
   const numbers = shown.filter((property) => holdsNumbers(property) && !categories.includes(property));
-  const quantity =
-    withMeaning(numbers, 'amount') ??
-    numbers.find((number) => rulesOf(number).addsUp) ??
-    withMeaning(numbers, 'pages') ??
-    named(numbers, QUANTITY);
+  const measure = findMeasure(numbers);
   // In a file, a second date mostly trails the first: posted, updated.
   const leading = rows.length === 0 ? shown : shown.filter((property) => dates.indexOf(property) < 1);
   return {
@@ -105,8 +106,8 @@ export function findRoles(properties: readonly PropertyShape[], rows: readonly V
       likeliestCategory(categories.filter((one) => !holdsNumbers(one))) ??
       findCategory(strings, rows) ??
       categories[0],
-    numbers: [...new Set(quantity ? [quantity, ...numbers] : numbers)],
-    addsUp: quantity !== undefined,
+    numbers: [...new Set(measure ? [measure.property, ...numbers] : numbers)],
+    measure,
     media: properties.find(({ type }) => isMediaKind(type)),
   };
 }

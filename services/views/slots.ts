@@ -19,7 +19,7 @@ import {
 export type Slots = ViewSetting['slots'];
 
 /** All that a view needs to know of a property, which may not be saved yet. */
-export type PropertyShape = Pick<Property, 'id' | 'name' | 'type' | 'format' | 'formula'>;
+export type PropertyShape = Pick<Property, 'id' | 'name' | 'type' | 'format' | 'formula' | 'default'>;
 
 export function mapSlots(slots: Slots, change: (slot: Slot, index: number) => Slot): Slots {
   return slots.map(change) as Slots;

@@ -179,12 +179,10 @@ export function plainView({
     .filter((object) => slots.every((slot) => slot.filters.every((filter) => passes(object, filter, slot))))
     .filter((object) => (view.filters ?? []).every((filter) => passes(object, filter, filter)))
     .filter(matches);
-  const sortedBy = rowOrder ? [rowOrder, ...shownSlots] : shownSlots;
-  if (rowOrder?.propertyId !== null)
-    rows.sort(
-      (a, b) => sortedBy.map((slot) => order(keyOf(a, slot), keyOf(b, slot), slot)).find(Boolean) ?? 0,
-    );
-  else if (rowOrder.sort === 'desc') rows.reverse();
+  const goesByTime = rowOrder && (rowOrder.propertyId === null || typeOf(rowOrder) === 'date');
+  const sortedBy = [...(rowOrder ? [rowOrder] : []), ...(goesByTime ? [] : shownSlots)];
+  if (goesByTime && rowOrder.sort === 'desc') rows.reverse();
+  rows.sort((a, b) => sortedBy.map((slot) => order(keyOf(a, slot), keyOf(b, slot), slot)).find(Boolean) ?? 0);
 
   const groups = [...new Set(rows.map((row) => keyOf(row, groupSlot)))]
     .sort()
