@@ -5,13 +5,14 @@ import { test as base, button, choose, expect, field, text } from './fixtures';
 import {
   addRuler,
   chooseChartKind,
+  drawnBars,
   drawnPoints,
   drawnRulers,
   selectedValues,
   yValueAt,
 } from './support/chart';
 import { savedFile } from './support/exporting';
-import { inViewSettings, radio, seedView } from './support/views';
+import { inViewSettings, radio, search, seedView } from './support/views';
 
 interface Table {
   name: string;
@@ -158,6 +159,50 @@ test('a chart is shared as a picture that holds its bars', async ({ page, openCh
   expect(name).toMatch(/^Pressure - Systolic, sum by day.*\.png$/);
   const pixels = (await sharp(buffer).removeAlpha().raw().toBuffer()).toString('hex').match(/.{6}/g)!;
   expect(pixels.filter((color) => color === '7c3aed').length / pixels.length).toBeGreaterThan(0.05);
+});
+
+test('a filtered chart by quarter says so, keeps its colours, and leaves room for its values', async ({
+  page,
+  openChart,
+}) => {
+  const rows = ['Food', 'Rent', 'Travel'].flatMap((category, i) =>
+    ['2023-11-05', '2024-02-10', '2024-08-20', '2024-10-02'].map((day) => [
+      category,
+      day,
+      100 * (i + 1),
+      'By card',
+    ]),
+  );
+  await page.setViewportSize({ width: 390, height: 760 });
+  await openChart(
+    { name: 'Costs', types: { Category: 'string', Day: 'date', Amount: 'integer', Note: 'string' }, rows },
+    [
+      'Category',
+      { propertyId: 'Day', precision: 1, period: 'quarter' },
+      { propertyId: 'Amount', filters: [{ op: 'gt', operand: '100' }] },
+      'Note',
+    ],
+    { chartKind: 'bar', rulers: [{ axis: 'x', value: Date.UTC(2024, 8, 28), label: 'Moved' }] },
+  );
+  await expect(page.getByRole('heading', { name: 'Amount, sum by quarter' })).toBeVisible();
+  await expect(text(page, 'Costs · 8 of 12 objects')).toBeVisible();
+  const xAxis = page.getByTestId('chart-axis-x');
+  await expect(xAxis.locator('text')).toHaveText(['Q4', '2023', 'Q1', '2024', 'Q2', 'Q3', 'Q4']);
+  const [moved] = await drawnRulers(page);
+  expect((await drawnBars(page)).filter(({ left }) => left > moved!.x1)).toHaveLength(2);
+
+  await button(page, 'Next value').click();
+  await expect(selectedValues(page)).toContainText(/Rent.*Q4 2023.*200.*By card/);
+  await expect(xAxis).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByRole('group', { name: 'Legend' })).toBeInViewport({ ratio: 0.99 });
+
+  const bars = page.getByTestId('chart-bars');
+  const travelColor = await bars.first().getAttribute('fill');
+  await search(page, 'travel');
+  await expect(text(page, 'Filtered: Amount > 100 · Search “travel”')).toBeVisible();
+  await expect(bars).toHaveCount(1);
+  await expect(bars).toHaveAttribute('fill', travelColor!);
+  await expect(button(page, 'Hide Travel')).toBeVisible();
 });
 
 test('with 200 groups, long labels and close rulers, no label clashes at any width', async ({

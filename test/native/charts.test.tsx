@@ -24,6 +24,8 @@ async function openChart(settings: Partial<ViewSetting>, rows = BOOKS, yearType:
   await api.mustPost('/views', { classId: id, index: 0, slots, displayMode: 'chart', ...settings });
   phone.open(`/class/${id}`);
   await screen.findByText('Tap the chart to see values');
+  const room = screen.queryByTestId('chart-room');
+  if (room) fireEvent(room, 'layout', { nativeEvent: { layout: { width: 328, height: 340 } } });
 }
 
 function nativeViews(testId: string, type: string) {

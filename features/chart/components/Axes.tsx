@@ -64,6 +64,7 @@ export function Axes({ layout }: { layout: SeriesLayout }): ReactNode {
       <VictoryAxis
         {...frame}
         dependentAxis={axis === 'y'}
+        orientation={axis === 'x' ? 'bottom' : 'left'}
         offsetX={frame.padding.left}
         offsetY={frame.padding.bottom}
         tickValues={layout[axis].ticks.map(({ value }) => value)}

@@ -17,6 +17,7 @@ import { ReadingCard } from './ReadingCard';
 const LEAST_HEIGHT_TO_PIN = 500;
 /** The card below the chart, with tapped values and without. */
 const PINNED_HEIGHTS = { reading: 126, hint: 58 };
+const TOP_MARGIN = 12;
 
 interface Props extends ChartProps, Description {
   reading: Reading | undefined;
@@ -49,7 +50,7 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
   // Where even the smallest drawing leaves too little room, the title gives way and not the axis or the legend.
   const needsRoom = fillsRoom && hasRoomToPin && reading !== undefined;
   useEffect(() => {
-    if (needsRoom) scroller.current?.scrollTo({ y: titlesEnd.current });
+    if (needsRoom) scroller.current?.scrollTo({ y: TOP_MARGIN + titlesEnd.current });
   }, [needsRoom]);
 
   const shareImage = (): void =>
@@ -135,7 +136,7 @@ const useStyles = themedStyles((palette) => ({
   bounded: { maxHeight: 880 },
   // The tapped values follow a short chart directly, and stay in sight below a long one.
   scroller: { flexGrow: 0 },
-  content: { paddingHorizontal: SIZES.margin, paddingTop: 12, paddingBottom: 4, gap: 8 },
+  content: { paddingHorizontal: SIZES.margin, paddingTop: TOP_MARGIN, paddingBottom: 4, gap: 8 },
   pinned: { paddingHorizontal: SIZES.margin, paddingTop: 4, paddingBottom: 8 },
   card: { ...cardSurface(palette), overflow: 'hidden' },
   picture: { padding: 14, gap: 6, backgroundColor: palette.card },

@@ -1,6 +1,12 @@
 import { sum } from 'd3-array';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+} from 'react-native';
 import { Chip, ChipRow, Text } from '../../../components/ui';
 import {
   clamp,
@@ -25,8 +31,6 @@ import { RulerLabels } from './RulerLabels';
 import { SeriesDrawing } from './SeriesDrawing';
 import { TapArea } from './TapArea';
 
-/** What the margins take, until the room is measured. */
-const MARGINS = 62;
 const LEAST_HEIGHT = 190;
 const LABEL_SIZE = 11;
 
@@ -40,23 +44,22 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
   const { columns } = props.result;
   const language = useLanguage();
   const { t } = language;
-  const screen = useWindowDimensions();
-  const [room, setRoom] = useState({ width: screen.width - MARGINS, height: LEAST_HEIGHT });
-  const { width } = room;
-  const height = Math.floor(room.height - TEXT_STYLES.small.lineHeight * screen.fontScale);
-  const fontSize = LABEL_SIZE * clamp(screen.fontScale, 1, 1.3);
+  const { fontScale } = useWindowDimensions();
+  const [room, setRoom] = useState<LayoutRectangle>();
 
   const { layers, shown, toggle } = useLegend(chart.series, sizeOf);
   const drawn = useMemo(() => {
-    if (shown.length === 0) return undefined;
+    if (shown.length === 0 || !room) return undefined;
+    const height = Math.floor(room.height - TEXT_STYLES.small.lineHeight * fontScale);
+    const fontSize = LABEL_SIZE * clamp(fontScale, 1, 1.3);
     const series = shown.flatMap(({ members }) => members);
-    const layout = layOutSeries(chart, series, rulers, { width, height, fontSize }, language);
+    const layout = layOutSeries(chart, series, rulers, { width: room.width, height, fontSize }, language);
     return {
       layout,
       spots: [...layout.spots.values()].flat(),
       summary: summarizeSeries(chart, layout, language),
     };
-  }, [chart, shown, rulers, width, height, fontSize, language]);
+  }, [chart, shown, rulers, room, fontScale, language]);
   const choice = useChoice(drawn?.spots ?? [], spotId);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -86,34 +89,36 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
       {...describeSeriesChart(chart, rulers, language)}
       reading={choice.chosen && readSpot(choice.chosen, chart, columns, language)}
       onStep={choice.step}
-      fillsRoom={drawn !== undefined}
+      fillsRoom={shown.length > 0}
     >
-      {drawn ? (
+      {shown.length > 0 ? (
         <View style={styles.fill}>
-          <View style={[styles.fill, styles.room]} onLayout={measure}>
-            <View style={StyleSheet.absoluteFill}>
-              <View>
-                <View aria-hidden testID="chart-drawing">
-                  <SeriesDrawing layout={drawn.layout} layers={shown} />
-                  <RulerLabels layout={drawn.layout} />
-                  {choice.chosen ? (
-                    <ChosenSpot spot={choice.chosen} layout={drawn.layout} layers={shown} />
-                  ) : null}
+          <View testID="chart-room" style={[styles.fill, styles.room]} onLayout={measure}>
+            {drawn ? (
+              <View style={StyleSheet.absoluteFill}>
+                <View>
+                  <View aria-hidden testID="chart-drawing">
+                    <SeriesDrawing layout={drawn.layout} layers={shown} />
+                    <RulerLabels layout={drawn.layout} />
+                    {choice.chosen ? (
+                      <ChosenSpot spot={choice.chosen} layout={drawn.layout} layers={shown} />
+                    ) : null}
+                  </View>
+                  <TapArea
+                    summary={drawn.summary}
+                    onTap={(point) => choice.toggle(nearestSpot(drawn.layout, point))}
+                  />
                 </View>
-                <TapArea
-                  summary={drawn.summary}
-                  onTap={(point) => choice.toggle(nearestSpot(drawn.layout, point))}
-                />
+                <Text
+                  variant="small"
+                  tone="muted"
+                  numberOfLines={1}
+                  style={[styles.axisName, { paddingLeft: drawn.layout.plot.left }]}
+                >
+                  {chart.x.column.property.name}
+                </Text>
               </View>
-              <Text
-                variant="small"
-                tone="muted"
-                numberOfLines={1}
-                style={[styles.axisName, { paddingLeft: drawn.layout.plot.left }]}
-              >
-                {chart.x.column.property.name}
-              </Text>
-            </View>
+            ) : null}
           </View>
           {layers.length > 1 || !layers[0]?.item?.ownColor ? (
             <ChipRow role="group" aria-label={t('chart.legend.label')}>
