@@ -46,15 +46,31 @@ export function roundDecimal(value: number, decimals: number): number {
   return roundEstimate(value, error, decimals) ?? Big(value).round(decimals, Big.roundHalfUp).toNumber() + 0;
 }
 
-/** The decimal sum of `terms`, divided by `divisor` and rounded once. */
-export function roundSum(terms: readonly number[], divisor: number, decimals: number): number {
+/** A sum in floats, and that of its negative terms. Together they bound its error. */
+export interface FloatSum {
+  sum: number;
+  negatives: number;
+}
+
+export function floatSum(terms: readonly number[]): FloatSum {
   let sum = 0;
-  let magnitude = 0;
+  let negatives = 0;
   for (let i = terms.length - 1; i >= 0; i--) {
     const term = terms[i] as number;
     sum += term;
-    magnitude += term < 0 ? -term : term;
+    if (term < 0) negatives += term;
   }
+  return { sum, negatives };
+}
+
+/** The decimal sum of `terms`, divided by `divisor` and rounded once. Their float sum may be added up in any order. */
+export function roundSum(
+  terms: readonly number[],
+  divisor: number,
+  decimals: number,
+  { sum, negatives } = floatSum(terms),
+): number {
+  const magnitude = sum - 2 * negatives;
   const error = (magnitude / divisor) * (terms.length + 2) * Number.EPSILON;
   return (
     roundEstimate(sum / divisor, error, decimals) ??

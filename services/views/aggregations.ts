@@ -1,15 +1,45 @@
-import { readerOf, roundDecimal, roundSum, type Aggregation } from '@rowlark/core';
+import {
+  concatenate,
+  floatSum,
+  readerOf,
+  roundDecimal,
+  roundSum,
+  sumOf,
+  type Aggregation,
+  type FloatSum,
+} from '@rowlark/core';
 import { isKeyed, type ValueColumn } from './columns';
 import type { Row } from './rows';
 
+/** Some rows' stored values that are not null. They pass for numbers, since other types are only ever counted. */
+export class Sample {
+  private added: FloatSum | undefined;
+
+  constructor(
+    readonly values: readonly number[],
+    private readonly parts?: readonly Sample[],
+  ) {}
+
+  static unite(parts: readonly Sample[]): Sample {
+    return new Sample(concatenate(parts.map(({ values }) => values)), parts);
+  }
+
+  /** A total adds up its groups' sums, and not all of their values again. */
+  floatSum(): FloatSum {
+    if (!this.parts) return (this.added ??= floatSum(this.values));
+    const sums = this.parts.map((part) => part.floatSum());
+    return { sum: sumOf(sums, ({ sum }) => sum), negatives: sumOf(sums, ({ negatives }) => negatives) };
+  }
+}
+
 /** Each is given at least one value. */
-const AGGREGATIONS: Record<Aggregation, (values: readonly number[], decimals: number) => number> = {
-  count: (values) => values.length,
-  sum: (values, decimals) => roundSum(values, 1, decimals),
-  min: (values, decimals) => roundDecimal(values.reduce(lesser), decimals),
-  max: (values, decimals) => roundDecimal(values.reduce(greater), decimals),
-  average: (values, decimals) => roundSum(values, values.length, decimals),
-  median(values, decimals) {
+const AGGREGATIONS: Record<Aggregation, (sample: Sample, decimals: number) => number> = {
+  count: ({ values }) => values.length,
+  sum: (sample, decimals) => roundSum(sample.values, 1, decimals, sample.floatSum()),
+  min: ({ values }, decimals) => roundDecimal(values.reduce(lesser), decimals),
+  max: ({ values }, decimals) => roundDecimal(values.reduce(greater), decimals),
+  average: (sample, decimals) => roundSum(sample.values, sample.values.length, decimals, sample.floatSum()),
+  median({ values }, decimals) {
     const sorted = new Float64Array(values).sort();
     const middle = [sorted[(values.length - 1) >> 1], sorted[values.length >> 1]] as number[];
     return roundSum(middle, 2, decimals);
@@ -24,29 +54,28 @@ function greater(a: number, b: number): number {
   return b > a ? b : a;
 }
 
-/** The stored values that are not null. They pass for numbers, since other types are only ever counted. */
-export function storedValues(rows: readonly Row[], column: ValueColumn): number[] {
-  const { property, blankKey } = column;
-  const index = isKeyed(column) ? column.index : undefined;
-  const values: number[] = [];
+export function sampleOf(rows: readonly Row[], column: ValueColumn): Sample {
+  const { property, blankKey = null } = column;
+  const index = isKeyed(column) ? column.index : -1;
   const read = readerOf(property);
-  for (let i = 0; i < rows.length; i++) {
+  const { length } = rows;
+  const values: number[] = [];
+  for (let i = 0; i < length; i++) {
     const row = rows[i] as Row;
     // A key is much quicker to reach than the value that it was made from.
-    const value =
-      (row.isRounded || index === undefined ? read(row.object) : row.keys[index]) ?? blankKey ?? null;
+    const value = index < 0 || row.isRounded ? (read(row.object) ?? blankKey) : row.keys[index];
     if (value !== null) values.push(value as number);
   }
-  return values;
+  return new Sample(values);
 }
 
-export function aggregateValues(
-  values: readonly number[],
+export function aggregateSample(
+  sample: Sample,
   column: ValueColumn,
   aggregation: Aggregation,
 ): number | null {
-  if (values.length === 0) return aggregation === 'count' ? 0 : null;
-  return AGGREGATIONS[aggregation](values, column.aggregateRules(aggregation).decimals ?? 0);
+  if (sample.values.length === 0) return aggregation === 'count' ? 0 : null;
+  return AGGREGATIONS[aggregation](sample, column.aggregateRules(aggregation).decimals ?? 0);
 }
 
 /**
@@ -58,5 +87,5 @@ export function aggregate(
   column: ValueColumn,
   aggregation: Aggregation,
 ): number | null {
-  return aggregateValues(storedValues(rows, column), column, aggregation);
+  return aggregateSample(sampleOf(rows, column), column, aggregation);
 }

@@ -9,12 +9,32 @@ import type { Matches, RowSearch } from './search';
 // Fewer changed rows than this are sooner sorted in one by one.
 const SHARE_WORTH_CHECKING = 0.05;
 
+/** What a search matched, and the shorter search that it narrowed. */
+interface Searched {
+  text: string;
+  matches: Matches;
+  earlier?: Searched;
+}
+
+/** The longest search so far that `text` goes on from. Typing on can only narrow what that has matched. */
+function longestIn(text: string, last: Searched): Searched {
+  let searched = last;
+  while (searched.earlier && !text.startsWith(searched.text)) searched = searched.earlier;
+  return searched;
+}
+
+function* narrow(record: { searched: Searched }, earlier: Searched, search: RowSearch): Steps<Matches> {
+  const matches = yield* search.apply(earlier.matches, earlier.text);
+  record.searched = { text: search.text, matches, earlier };
+  return matches;
+}
+
 /** All rows with one group key. Each step keeps its last outcome, and redoes only what a new query changes. */
 export class Bucket {
   /** What was left after each test of the last filter, in the order they were applied. */
   private stages: { signature: string; rows: readonly Row[] }[] = [];
-  private filtered?: { signature: string; matches: Matches; searched: { text: string; matches: Matches } };
-  private grouped?: { aggregations: string; group: Group };
+  private filtered?: { signature: string; searched: Searched };
+  private grouped?: { aggregations: string; groups: WeakMap<readonly Row[], Group> };
 
   constructor(
     readonly key: Key | null,
@@ -38,30 +58,28 @@ export class Bucket {
   /** For when values in no slot may have changed. */
   forgetSearch(): void {
     for (const row of this.rows) row.objectText = undefined;
-    if (this.filtered)
-      this.filtered = { ...this.filtered, searched: { text: '', matches: this.filtered.matches } };
+    // A search that is under way keeps the old record.
+    if (this.filtered) this.filtered = { ...this.filtered, searched: longestIn('', this.filtered.searched) };
   }
 
-  *select(filter: RowFilter, search: RowSearch): Steps<Matches> {
+  /** The matches if they are known, as they are when a key is deleted. Otherwise the steps that find them. */
+  select(filter: RowFilter, search: RowSearch): Matches | Steps<Matches> {
     if (this.filtered?.signature !== filter.signature) {
       const matches = { inSlots: this.applyFilter(filter), elsewhere: [] };
-      this.filtered = { signature: filter.signature, matches, searched: { text: '', matches } };
+      this.filtered = { signature: filter.signature, searched: { text: '', matches } };
     }
     const { filtered } = this;
-    if (filtered.searched.text !== search.text) {
-      // Typing on can only narrow what has already matched.
-      const last = search.text.startsWith(filtered.searched.text) ? filtered.searched : undefined;
-      const matches = yield* search.apply((last ?? filtered).matches, last?.text ?? '');
-      filtered.searched = { text: search.text, matches };
-    }
-    return filtered.searched.matches;
+    const searched = (filtered.searched = longestIn(search.text, filtered.searched));
+    return searched.text === search.text ? searched.matches : narrow(filtered, searched, search);
   }
 
   /** `aggregations` is equal for two runs whose slots aggregate alike. */
   groupOf(members: readonly Row[], columns: Columns, aggregations: string): Group {
-    if (this.grouped?.group.members !== members || this.grouped.aggregations !== aggregations)
-      this.grouped = { aggregations, group: new Group(this.key, members, columns, this) };
-    return this.grouped.group;
+    if (this.grouped?.aggregations !== aggregations) this.grouped = { aggregations, groups: new WeakMap() };
+    const { groups } = this.grouped;
+    let group = groups.get(members);
+    if (!group) groups.set(members, (group = new Group(this.key, members, columns, this)));
+    return group;
   }
 
   /** Orders some of the rows, comparing only those that were never sorted before. */
@@ -91,14 +109,10 @@ export class Bucket {
     return isInOrder ? rows : undefined;
   }
 
-  /** New tests go last, so that while one operand is being typed only its own test runs again. */
   private applyFilter({ tests }: RowFilter): readonly Row[] {
-    const known = this.stages.flatMap(
-      (stage) => tests.find((test) => test.signature === stage.signature) ?? [],
-    );
     let { rows } = this;
     let isUnchanged = true;
-    this.stages = [...new Set([...known, ...tests])].map(({ signature, passes }, step) => {
+    this.stages = tests.map(({ signature, passes }, step) => {
       const last = this.stages[step];
       isUnchanged &&= last?.signature === signature;
       rows = last && isUnchanged ? last.rows : rows.filter(passes);

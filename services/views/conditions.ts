@@ -1,5 +1,5 @@
-import { readDateSpan, rulesOf, type Filter, type Grain, type Property } from '@rowlark/core';
-import { createValueColumn, type ValueColumn } from './columns';
+import { readDateSpan, rulesOf, type Filter, type Grain, type Key, type Property } from '@rowlark/core';
+import { createValueColumn, isKeyed, type ValueColumn } from './columns';
 import type { Formatter } from './formatter';
 import { OPERATORS, type OperandKind, type Operands } from './operators';
 import type { Row } from './rows';
@@ -80,8 +80,9 @@ export function prepareTest({ column, filter, operands }: Condition): (row: Row)
   const blankPasses = acceptsBlank?.(operands) ?? false;
   const accepts = prepare(operands, column);
   const { keyIn } = column;
+  const index = isKeyed(column) ? column.index : -1;
   return (row) => {
-    const key = keyIn(row);
+    const key = index < 0 ? keyIn(row) : (row.keys[index] as Key | null);
     return key === null ? blankPasses : accepts(key);
   };
 }

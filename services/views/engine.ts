@@ -3,7 +3,7 @@ import memoizeOne from 'memoize-one';
 import { asPart, runFor, type Steps } from '../steps';
 import type { Bucket } from './bucket';
 import { filledColumns, type Columns } from './columns';
-import { createRowFilter } from './filters';
+import { createRowFilter, type RowFilter } from './filters';
 import { formatterFor, type Formatter } from './formatter';
 import { orderGroups, Total, uniteRows, type Group } from './group';
 import { createPlanner, type PlannedView, type ViewPlan } from './plan';
@@ -92,24 +92,24 @@ function createPlanRunner(
   const placesOf = memoizeOne(
     (buckets: readonly Bucket[]) => new Map(buckets.map(({ key }, place) => [key, place])),
   );
+  const filters = new Map<number, RowFilter>();
   let last: { found: Found; objects: readonly DataObject[]; columns: Columns } | undefined;
 
   return (plan, { properties, objects, search = '', searchesAllProperties }, patienceMs) => {
     const { id, columns, keyed, order, conditions } = plan;
     const { index, slotText, objectText, aggregations } = open(id, columns, keyed, order, properties);
-    const filter = createRowFilter(conditions);
+    const filter = createRowFilter(conditions, filters.get(id));
+    filters.set(id, filter);
     const rowSearch = createRowSearch(search, slotText, objectText);
 
     function* find(): Steps<Found> {
       const groups: Group[] = [];
       const foundElsewhere: (readonly Row[])[] = [];
       const buckets = index.bucketsOf(objects);
-      for (const [position, bucket] of buckets.entries()) {
-        const { inSlots, elsewhere } = yield* asPart(
-          position,
-          buckets.length,
-          bucket.select(filter, rowSearch),
-        );
+      for (let at = 0, bucket = buckets[0]; bucket; bucket = buckets[++at]) {
+        const selected = bucket.select(filter, rowSearch);
+        const { inSlots, elsewhere } =
+          'inSlots' in selected ? selected : yield* asPart(at, buckets.length, selected);
         const members = searchesAllProperties ? inSlots.concat(elsewhere) : inSlots;
         if (elsewhere.length > 0) foundElsewhere.push(elsewhere);
         if (members.length > 0) groups.push(bucket.groupOf(members, columns, aggregations));

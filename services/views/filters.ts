@@ -20,15 +20,22 @@ function sourceOf(column: ValueColumn): unknown {
   return [id, column.grain, calculation && numberOf(calculation.results())];
 }
 
-export function createRowFilter(conditions: readonly Condition[]): RowFilter {
-  // Comparing is far cheaper than folding text, so it goes first.
+/**
+ * The tests that the `earlier` filter had keep their order and go first, so that while one operand is being typed only
+ * its own test runs again. Among the others, comparing goes before folding text, which is far dearer.
+ */
+export function createRowFilter(conditions: readonly Condition[], earlier: RowFilter | undefined): RowFilter {
   const costOf = ({ filter }: Condition): number => Number(OPERATORS[filter.op].takes === 'text');
-  const tests = conditions
+  const given = conditions
     .filter(isApplied)
     .sort((a, b) => costOf(a) - costOf(b))
     .map((condition) => ({
       signature: JSON.stringify([sourceOf(condition.column), condition.filter.op, condition.operands]),
       passes: prepareTest(condition),
     }));
+  const known = (earlier?.tests ?? []).flatMap(
+    ({ signature }) => given.find((test) => test.signature === signature) ?? [],
+  );
+  const tests = [...new Set([...known, ...given])];
   return { signature: tests.map(({ signature }) => signature).join(), tests };
 }

@@ -1,5 +1,5 @@
 import { concatenate, rulesOf, type Key } from '@rowlark/core';
-import { aggregateValues, storedValues } from './aggregations';
+import { aggregateSample, Sample, sampleOf } from './aggregations';
 import type { Column, Columns } from './columns';
 import type { ViewPlan } from './plan';
 import { signOf, type Row } from './rows';
@@ -14,7 +14,7 @@ export abstract class Summary {
     protected readonly columns: Columns,
   ) {}
 
-  abstract valuesOf(column: Column): readonly number[];
+  abstract sample(column: Column): Sample;
 
   get count(): number {
     return this.members.length;
@@ -24,14 +24,14 @@ export abstract class Summary {
   get aggregates(): readonly (number | null)[] {
     return (this.aggregated ??= this.columns.map((column) =>
       column?.aggregation && column.index > 0
-        ? aggregateValues(this.valuesOf(column), column, column.aggregation)
+        ? aggregateSample(this.sample(column), column, column.aggregation)
         : null,
     ));
   }
 }
 
 export class Group extends Summary {
-  private readonly values: number[][] = [];
+  private readonly samples: Sample[] = [];
   private sorted: readonly Row[] | undefined;
 
   constructor(
@@ -44,8 +44,8 @@ export class Group extends Summary {
     super(members, columns);
   }
 
-  valuesOf(column: Column): readonly number[] {
-    return (this.values[column.index] ??= storedValues(this.members, column));
+  sample(column: Column): Sample {
+    return (this.samples[column.index] ??= sampleOf(this.members, column));
   }
 
   /** In the view's order. Sorted when first read, so that a chart or a group off screen never pays for it. */
@@ -88,8 +88,8 @@ export class Total extends Summary {
     );
   }
 
-  valuesOf(column: Column): readonly number[] {
-    if (groupsMayOverlap(this.columns)) return storedValues(this.members, column);
-    return concatenate(this.groups.map((group) => group.valuesOf(column)));
+  sample(column: Column): Sample {
+    if (groupsMayOverlap(this.columns)) return sampleOf(this.members, column);
+    return Sample.unite(this.groups.map((group) => group.sample(column)));
   }
 }
