@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
 import { CORNERS } from '../../theme';
+import { Chip } from './Chip';
 import { Dialog } from './Dialog';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -21,8 +22,8 @@ interface Props<T> extends FieldProps {
   value: T;
   onChange(value: T): void;
   placeholder?: string;
-  /** A word is a pill that is only as wide as its label, to stand in a sentence. */
-  look?: 'field' | 'pill' | 'word';
+  /** A word is a pill that is only as wide as its label, to stand in a sentence. A chip is a quieter word. */
+  look?: 'field' | 'pill' | 'word' | 'chip';
   disabled?: boolean;
 }
 
@@ -40,6 +41,7 @@ export function Select<T>({
   const [isOpen, setOpen] = useState(false);
   const chosen = choices.find((choice) => choice.value === value);
   const shown = chosen?.label ?? placeholder ?? '';
+  const name = `${field.label}: ${shown}`;
   const isPill = look !== 'field';
   const noteTone = isPill ? 'onPrimaryTint' : 'muted';
 
@@ -55,28 +57,32 @@ export function Select<T>({
 
   return (
     <Field {...field}>
-      <Touchable
-        aria-label={`${field.label}: ${shown}`}
-        aria-expanded={isOpen}
-        disabled={disabled}
-        onPress={open}
-        style={[styles.anchor, styles[look]]}
-      >
-        <Text
-          variant={isPill ? 'label' : 'body'}
-          tone={chosen && !isPill ? 'text' : noteTone}
-          numberOfLines={1}
-          style={look === 'word' ? styles.wordLabel : styles.label}
+      {look === 'chip' ? (
+        <Chip label={shown} accessibilityLabel={name} trailingIcon="chevron-down" onPress={open} />
+      ) : (
+        <Touchable
+          aria-label={name}
+          aria-expanded={isOpen}
+          disabled={disabled}
+          onPress={open}
+          style={[styles.anchor, styles[look]]}
         >
-          {shown}
-        </Text>
-        {chosen?.note ? (
-          <Text variant="caption" tone={noteTone}>
-            {chosen.note}
+          <Text
+            variant={isPill ? 'label' : 'body'}
+            tone={chosen && !isPill ? 'text' : noteTone}
+            numberOfLines={1}
+            style={look === 'word' ? styles.wordLabel : styles.label}
+          >
+            {shown}
           </Text>
-        ) : null}
-        <Icon name="chevron-down" size={16} tone={noteTone} />
-      </Touchable>
+          {chosen?.note ? (
+            <Text variant="caption" tone={noteTone}>
+              {chosen.note}
+            </Text>
+          ) : null}
+          <Icon name="chevron-down" size={16} tone={noteTone} />
+        </Touchable>
+      )}
       {isOpen ? (
         <Dialog title={field.label} onDismiss={() => setOpen(false)}>
           <ScrollView

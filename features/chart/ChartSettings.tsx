@@ -97,10 +97,13 @@ function SeriesOptions({ view, result, onChange }: ChartSettingsProps): ReactNod
   );
 }
 
+/** A list offers only the kinds, each of which switches to the chart. */
 export function ChartSettings(props: ChartSettingsProps): ReactNode {
   const { view, onChange } = props;
   const { t } = useTranslation();
   const hasAxes = !isGroupKind(view.chartKind);
+  const isChart = view.displayMode === 'chart';
+  const Options = hasAxes ? SeriesOptions : GroupOptions;
   const label = t('chart.settings.kind');
   return (
     <>
@@ -113,13 +116,13 @@ export function ChartSettings(props: ChartSettingsProps): ReactNode {
               label: t(`chart.kinds.${value}`),
               icon: KIND_ICONS[value],
             }))}
-            value={view.chartKind}
+            value={isChart ? view.chartKind : undefined}
             onChange={(chartKind) => onChange({ chartKind, displayMode: 'chart' })}
           />
         </Field>
-        {hasAxes ? <SeriesOptions {...props} /> : <GroupOptions {...props} />}
+        {isChart ? <Options {...props} /> : null}
       </Card>
-      {hasAxes ? <RulerList {...props} /> : null}
+      {isChart && hasAxes ? <RulerList {...props} /> : null}
     </>
   );
 }

@@ -62,7 +62,7 @@ export function FiltersSheet({ dataClass, view, matchCount, place, onChange, onC
         </Card>
       ))}
       {conditions.length === 0 ? (
-        <Field label={t('filters.filterBy')}>
+        <Field label={t('filters.filterBy')} hint={t('filters.hint')}>
           <ChipRow>
             {properties.slice(0, MOST_PROPERTY_CHIPS).map((property) => (
               <Chip key={property.id} label={property.name} onPress={() => add(property)} />
@@ -97,4 +97,4 @@ export function FiltersSheet({ dataClass, view, matchCount, place, onChange, onC
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: 10 } });
+const styles = StyleSheet.create({ card: { paddingTop: 6 } });

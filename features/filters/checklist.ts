@@ -46,7 +46,12 @@ export function objectsPassing(
   return objects.filter((object) => tests.every((passes) => passes({ object } as Row)));
 }
 
-/** Numbers from low to high. Else the options as listed, and then from A to Z: a phone's collator is too slow for thousands. */
+/** Puts "Book 2" before "Book 10". A phone's collator is too slow for thousands. */
+function rankOfText(text: string): string {
+  return foldForSearch(text).replace(/\d+/g, (digits) => digits.padStart(16, '0'));
+}
+
+/** Numbers from low to high. Else the options as listed, and then from A to Z. */
 export function listValues(
   property: Property,
   keys: Iterable<Key | null>,
@@ -58,7 +63,7 @@ export function listValues(
   const isNumeric = holdsNumbers(property);
   const sorted = others
     .map(listed)
-    .map((value) => ({ value, rank: isNumeric ? value.key : foldForSearch(value.text) }))
+    .map((value) => ({ value, rank: isNumeric ? value.key : rankOfText(value.text) }))
     .sort((a, b) => (a.rank < b.rank ? -1 : Number(a.rank > b.rank)));
   return [...[...options].map(listed), ...sorted.map(({ value }) => value)];
 }

@@ -8,6 +8,7 @@ const BY_THE_CLOCK = {
 export const filters = {
   title: 'Filters',
   filterBy: 'Filter by',
+  hint: 'Any property can be used, whether this view shows it or not.',
   add: 'Add condition',
   and: 'and',
   showAll: 'Show all {{count}} conditions',
@@ -112,9 +113,13 @@ export const filters = {
     full: 'A condition holds at most {{count}} values.',
   },
   nearMiss: {
-    hint: 'Capitals and accents count here.',
+    hint: 'No value is written so. Capitals and accents count here.',
     fix: 'Use “{{value}}”',
     offer: 'Did you mean “{{value}}”?',
   },
-  highlights: { title: 'Highlights', add: 'Add highlight', color: 'Colour of highlight {{number}}' },
+  highlights: {
+    title: 'Highlight the values that meet a condition',
+    add: 'Add highlight',
+    color: 'Colour of highlight {{number}}',
+  },
 };

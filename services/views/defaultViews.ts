@@ -1,11 +1,9 @@
 import {
   DATE_PRECISIONS,
-  encodingOf,
   holdsDates,
   isCalculated,
   isComparable,
   isMediaKind,
-  linkedClassIdOf,
   periodOf,
   toWallTime,
   truncateWallTime,
@@ -21,6 +19,7 @@ import { findRoles, type Roles } from './roles';
 import {
   assignSlot,
   changeSlot,
+  holdsAlike,
   mapSlots,
   onlyShows,
   raisePrecisions,
@@ -212,9 +211,7 @@ export function adaptViews(
       const held = after.find((property) => property.id === slot.propertyId);
       if (!held) return slotIndex > 0 && waiting.length > 0 ? assignSlot(slot, waiting.shift(), rows) : slot;
       const old = earlier.get(held.id);
-      const isAlike =
-        old && encodingOf(old) === encodingOf(held) && linkedClassIdOf(old) === linkedClassIdOf(held);
-      return isAlike ? slot : assignSlot(slot, held);
+      return old && holdsAlike(old, held) ? slot : assignSlot(slot, held);
     });
     const isPlain = (slot: Slot): boolean =>
       after.some((one) => one.id === slot.propertyId && isComparable(one) && !isCalculated(one));

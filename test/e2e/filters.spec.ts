@@ -152,7 +152,7 @@ test('a slot says what it compares, keeps its filters, and has periods, orders a
   ]);
   await open(`/class/${expenses.id}`);
   await inViewSettings(page, async () => {
-    await expect(button(page, /^First/)).not.toContainText('axis');
+    await expect(page.getByRole('dialog')).not.toContainText(/axis|ruler/i);
     await setSlot(page, 0);
     await addFilter(page, 'greater than', '30 days ago');
     await expect(text(page, 'At the slot’s precision, that is Feb 2024.')).toBeVisible();

@@ -1,14 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 import { startFeedSource } from '../support/feedSource';
 import type { TestAccount } from '../support/testServer';
-import { button, expect, FAILED_REQUEST, field, test, text } from './fixtures';
+import { button, choose, expect, FAILED_REQUEST, field, test, text } from './fixtures';
 import { expectAccessible, expectNoOverflow } from './support/accessibility';
 import { planOption } from './support/account';
 import { selectedValues } from './support/chart';
 import { answer, fromClassMenu, kindTile, openProperty, saveObject } from './support/entry';
 import { pasteForImport, previewRows, startImport } from './support/importing';
 import { feedStatus, fillFeed } from './support/feeds';
-import { inViewSettings, radio, seedView, setSlot, showView } from './support/views';
+import { inFilters, inViewSettings, radio, seedView, setSlot, showView } from './support/views';
 
 test.use({ viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
 
@@ -103,6 +103,11 @@ test('a class as list and charts, with its settings and export', async ({ page, 
   await inViewSettings(page, async () => {
     await setSlot(page, 2);
     await inspect(field(page, 'Value 1'));
+  });
+  await inFilters(page, async () => {
+    await choose(page, 'Condition 1', 'is any of');
+    await inspect(page.getByRole('group', { name: 'Value 1' }));
+    await choose(page, 'Condition 1', 'greater than');
   });
   await visit(page, 'Export', button(page, 'Copy'));
   for (const [view, summary] of [

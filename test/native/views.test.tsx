@@ -23,6 +23,18 @@ test('View settings filters and aggregates the list', async () => {
   expect(screen.queryByText('Kim')).toBeNull();
 });
 
+test('the Filters sheet ticks values, and the chip’s cross removes the condition', async () => {
+  await openBooks();
+  fireEvent.press(screen.getByLabelText('Filters'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Pages' }));
+  fireEvent.press(await screen.findByLabelText('Condition 1: at least'));
+  fireEvent.press(await screen.findByText('is any of'));
+  fireEvent.press(await screen.findByLabelText('300, 1 object'));
+  await waitFor(() => expect(screen.getAllByTestId('object-row')).toHaveLength(1));
+  fireEvent.press(screen.getByLabelText('Remove filter Pages: 300'));
+  await waitFor(() => expect(screen.getAllByTestId('object-row')).toHaveLength(3));
+});
+
 test('a long press selects objects to delete', async () => {
   await openBooks();
   fireEvent(screen.getByText('Kim'), 'longPress');

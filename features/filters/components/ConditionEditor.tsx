@@ -2,7 +2,7 @@ import { rulesOf } from '@rowlark/core';
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, Select, Text } from '../../../components/ui';
+import { Button, IconButton, Notice, Select, Text } from '../../../components/ui';
 import { operatorLabel, OPERATORS, shortened, type OperandKind } from '../../../services/views';
 import { nearMissOf } from '../nearMiss';
 import { withOperator } from '../offers';
@@ -58,7 +58,7 @@ export function ConditionEditor({
           ) : null}
           <Select
             hidesLabel
-            look={namesProperty ? 'word' : 'field'}
+            look={namesProperty ? 'chip' : 'field'}
             label={t(`filters.names.${kind}.operator`, { number })}
             choices={[...operators].map(([label, value]) => ({ value, label }))}
             value={op}
@@ -80,16 +80,13 @@ export function ConditionEditor({
         />
       ) : null}
       {nearMiss === undefined ? null : (
-        <View style={styles.sentence}>
-          <Text variant="caption" tone="warning" style={styles.name}>
-            {t('filters.nearMiss.hint')}
-          </Text>
+        <Notice kind="warning" icon="bulb-outline" message={t('filters.nearMiss.hint')}>
           <Button
-            look="plain"
+            look="tonal"
             label={t('filters.nearMiss.fix', { value: shortened(nearMiss) })}
             onPress={() => onChange({ op, operand: nearMiss })}
           />
-        </View>
+        </Notice>
       )}
       {children}
     </View>

@@ -101,7 +101,7 @@ export function SpanField({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   sides: { minWidth: 136 },
-  count: { width: 76 },
+  count: { width: 68 },
 });
