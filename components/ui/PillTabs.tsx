@@ -104,7 +104,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  dense: { paddingHorizontal: 1 },
+  dense: { paddingHorizontal: 4 },
   chosen: { backgroundColor: palette.primaryTint, borderColor: `${palette.primary}55` },
   label: { fontSize: 14, textAlign: 'center' },
 }));

@@ -12,6 +12,7 @@ export interface Stance {
   isAway: boolean;
   /** The offset at which the list last turned round. */
   turn: number;
+  /** The list's, or 0 until it has been scrolled. */
   height: number;
 }
 
@@ -26,7 +27,7 @@ export function stanceAfter(before: Stance, reading: Reading, room: number, isMo
   const { height, contentHeight } = reading;
   // iOS reports the bounce past either end.
   const offset = Math.max(0, Math.min(reading.offset, contentHeight - height));
-  if (offset === 0) return { ...AT_TOP, height };
+  if (offset === 0) return AT_TOP;
   const wasResized = before.height > 0 && height !== before.height;
   if (isMoving || wasResized) return { isAway: before.isAway, turn: offset, height };
   const turn = before.isAway ? Math.max(before.turn, offset) : Math.min(before.turn, offset);

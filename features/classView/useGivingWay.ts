@@ -12,6 +12,8 @@ export interface GivingWay {
   measure(event: LayoutChangeEvent): void;
   follow(scroll: NativeScrollEvent): void;
   show(): void;
+  /** For a list that starts afresh. */
+  restart(): void;
 }
 
 /** Moves the header's controls away while a list scrolls down. It renders nothing again to do so. */
@@ -44,6 +46,7 @@ export function useGivingWay(isInUse: boolean): GivingWay {
         take(stays ? { ...next, isAway: false } : next);
       },
       show: () => take({ ...now.current.stance, isAway: false }),
+      restart: () => take(AT_TOP),
     };
   }, [progress, room]);
 

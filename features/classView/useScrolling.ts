@@ -16,7 +16,10 @@ export interface Scrolling {
  * FlashList holds on to the first item in sight, which suits objects that arrive but not a new `query`.
  * The key starts a list afresh if it has been scrolled when the query changes.
  */
-export function useScrolling(query: string, { follow, show }: Pick<GivingWay, 'follow' | 'show'>): Scrolling {
+export function useScrolling(
+  query: string,
+  { follow, restart }: Pick<GivingWay, 'follow' | 'restart'>,
+): Scrolling {
   const refreshControl = usePullToRefresh();
   const [isScrolled, setScrolled] = useState(false);
   const [shown, setShown] = useState({ query, key: 0 });
@@ -24,7 +27,7 @@ export function useScrolling(query: string, { follow, show }: Pick<GivingWay, 'f
     setShown({ query, key: shown.key + Number(isScrolled) });
     setScrolled(false);
   }
-  useEffect(() => show(), [query, show]);
+  useEffect(() => restart(), [query, restart]);
   return {
     key: shown.key,
     props: {

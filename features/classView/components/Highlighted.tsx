@@ -14,10 +14,17 @@ export function Highlighted({ color, style, children }: PropsWithChildren<Props>
   const accent = useAccent();
   return (
     <View style={[styles.line, style]}>
-      {color ? <Icon name="flag" size={12} color={accent(color)} /> : null}
+      {color ? (
+        <View style={styles.flag}>
+          <Icon name="flag" size={12} color={accent(color)} />
+        </View>
+      ) : null}
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: 3 } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  flag: { alignSelf: 'center' },
+});
