@@ -62,7 +62,8 @@ export function useFormResuming(): void {
     if (!hasSeenClasses || !store.snapshot().canWrite) return;
     async function resume(): Promise<void> {
       const draft = await takeDraftToResume(store);
-      if (draft?.classId) router.push(`/class/${draft.classId}`);
+      const classPath = draft?.classId && `/class/${draft.classId}`;
+      if (classPath && classPath !== draft.path) router.push(classPath as Href);
       if (draft) router.push(draft.path as Href);
     }
     // A draft that could not be offered still fills its form when that is opened.

@@ -1,6 +1,6 @@
 export { CalendarDialog } from './calendar/CalendarDialog';
 export { TextCell } from './cells/TextCell';
-export type { Drafts } from './drafts';
+export { splitDateDraft, type Drafts } from './drafts';
 export { AffixedField } from './editors/AffixedField';
 export { createFinder } from './editors/offers';
 export { ObjectPicker } from './editors/ObjectPicker';

@@ -32,6 +32,11 @@ export function arrangementOf(view: ViewSetting): string {
   return JSON.stringify([id, displayMode, layout, bySlots, filters, rowOrder, groupOrder]);
 }
 
+export interface ListLines {
+  items: readonly ListItem[];
+  headerIndices: number[];
+}
+
 export function groupId({ key }: Group): string {
   return JSON.stringify([key]);
 }
@@ -40,7 +45,7 @@ export function layOutList(
   groups: readonly Group[],
   foldedIds: ReadonlySet<string>,
   objectsPerLine = 1,
-): { items: ListItem[]; headerIndices: number[] } {
+): ListLines {
   const items: ListItem[] = [{ kind: 'intro' }];
   const headerIndices: number[] = [];
   for (const group of groups) {

@@ -14,6 +14,8 @@ export interface GivingWay {
   show(): void;
   /** For a list that starts afresh. */
   restart(): void;
+  /** Keeps the controls away, however the list scrolls, until its result is called. */
+  makeRoom(): () => void;
 }
 
 /** Moves the header's controls away while a list scrolls down. It renders nothing again to do so. */
@@ -21,7 +23,7 @@ export function useGivingWay(isInUse: boolean): GivingWay {
   const mustStay = useIsScreenReaderOn() || isInUse;
   const progress = useSharedValue(0);
   const room = useSharedValue(0);
-  const now = useRef({ stance: AT_TOP, room: 0, movesUntil: 0, mustStay });
+  const now = useRef({ stance: AT_TOP, room: 0, movesUntil: 0, mustStay, mustGo: false });
 
   const givingWay = useMemo((): GivingWay => {
     function take(stance: Stance): void {
@@ -39,7 +41,7 @@ export function useGivingWay(isInUse: boolean): GivingWay {
         if (layout.height > 0) room.set((now.current.room = layout.height));
       },
       follow({ contentOffset, contentSize, layoutMeasurement: { height } }) {
-        if (height === 0) return;
+        if (height === 0 || now.current.mustGo) return;
         const reading = { offset: contentOffset.y, height, contentHeight: contentSize.height };
         const { stance, room: taken, movesUntil, mustStay: stays } = now.current;
         const next = stanceAfter(stance, reading, taken, Date.now() < movesUntil);
@@ -47,6 +49,14 @@ export function useGivingWay(isInUse: boolean): GivingWay {
       },
       show: () => take({ ...now.current.stance, isAway: false }),
       restart: () => take(AT_TOP),
+      makeRoom() {
+        now.current.mustGo = true;
+        take({ ...now.current.stance, isAway: true });
+        return () => {
+          now.current.mustGo = false;
+          take(AT_TOP);
+        };
+      },
     };
   }, [progress, room]);
 

@@ -6,6 +6,9 @@ import type { GivingWay } from './useGivingWay';
 /** For the list that scrolls up and down: `<LongList key={scrolling.key} {...scrolling.props} />`. */
 export interface Scrolling {
   key: number;
+  /** It changes when other objects are asked for, or another order. */
+  query: string;
+  makeRoom: GivingWay['makeRoom'];
   props: Pick<
     ScrollViewProps,
     'onScroll' | 'onScrollBeginDrag' | 'keyboardShouldPersistTaps' | 'refreshControl'
@@ -16,10 +19,7 @@ export interface Scrolling {
  * FlashList holds on to the first item in sight, which suits objects that arrive but not a new `query`.
  * The key starts a list afresh if it has been scrolled when the query changes.
  */
-export function useScrolling(
-  query: string,
-  { follow, restart }: Pick<GivingWay, 'follow' | 'restart'>,
-): Scrolling {
+export function useScrolling(query: string, { follow, restart, makeRoom }: GivingWay): Scrolling {
   const refreshControl = usePullToRefresh();
   const [isScrolled, setScrolled] = useState(false);
   const [shown, setShown] = useState({ query, key: 0 });
@@ -30,6 +30,8 @@ export function useScrolling(
   useEffect(() => restart(), [query, restart]);
   return {
     key: shown.key,
+    query,
+    makeRoom,
     props: {
       refreshControl,
       keyboardShouldPersistTaps: 'handled',

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } fr
 import type { ViewResult } from '../../services/views';
 import { placesOf } from './listModel';
 
-const HOLD_MS = 1_500;
+export const HOLD_MS = 1_500;
 
 interface Shown {
   result: ViewResult;

@@ -25,6 +25,7 @@ export { settings } from './settings';
 export { shell } from './shell';
 export { signIn } from './signIn';
 export { syncStatus } from './syncStatus';
+export { table } from './table';
 export { templates } from './templates';
 export { periodWords, valueWords } from './valueWords';
 export { viewSettings } from './viewSettings';

@@ -11,7 +11,8 @@ import { AffixedField } from './AffixedField';
 
 /** A day that is typed or picked, with a time beside it for those who want one. */
 export function DateField({ field }: EditorProps): ReactNode {
-  const { label, hidesLabel, hint, error, style, value, onChange, ref, autoFocus, ...input } = field;
+  const { label, hidesLabel, hint, error, style, value, onChange, ref, autoFocus, selection, ...input } =
+    field;
   const drafts = useDrafts();
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
@@ -40,6 +41,7 @@ export function DateField({ field }: EditorProps): ReactNode {
           {...shared}
           ref={ref}
           autoFocus={autoFocus}
+          selection={selection}
           label={label}
           value={day}
           onChangeText={(typed) => onChange(joinDateDraft(typed, time))}

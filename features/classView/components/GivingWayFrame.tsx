@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { themedStyles } from '../../../hooks/themedStyles';
 import type { GivingWay } from '../useGivingWay';
@@ -20,7 +21,7 @@ export function GivingWayFrame({ givingWay, controls, children }: PropsWithChild
   }));
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
-    <View style={styles.window}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.window}>
       <Animated.View style={[styles.fill, slide]}>
         <View onLayout={measure} onFocus={show}>
           {controls}
@@ -28,7 +29,7 @@ export function GivingWayFrame({ givingWay, controls, children }: PropsWithChild
         <View style={styles.fill}>{children}</View>
       </Animated.View>
       <Animated.View style={[styles.edge, fade]} />
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { LongList } from '../../../components/layout';
 import { useAccent } from '../../../hooks/useAccent';
 import type { Group } from '../../../services/views';
 import type { LayoutProps } from '../layoutProps';
-import { itemKey, layOutList, type ListItem } from '../listModel';
+import { itemKey, type ListItem, type ListLines } from '../listModel';
 import { GroupHeader } from './GroupHeader';
 import { TotalsLine } from './TotalsLine';
 
@@ -15,7 +15,10 @@ interface Props extends Pick<
 > {
   /** The width and margins of the totals and the headers. */
   column: ViewStyle;
-  objectsPerLine: number;
+  lines: ListLines;
+  /** For a layout that scrolls the list itself. */
+  list?: RefObject<FlashListRef<ListItem> | null>;
+  listProps?: Pick<ScrollViewProps, 'contentContainerStyle' | 'tabIndex'>;
   /** `position` is that of the line's first object in its group. */
   renderLine(group: Group, position: number): ReactNode;
 }
@@ -24,20 +27,17 @@ const itemType = ({ kind }: ListItem): string => kind;
 
 /** The totals, then each group's objects under a header that sticks and folds. */
 export function GroupedList(props: Props): ReactNode {
-  const { view, result, folds, selection, scrolling, notices, column, objectsPerLine, renderLine } = props;
-  const list = useRef<FlashListRef<ListItem>>(null);
+  const { view, result, folds, selection, scrolling, notices, column, lines, listProps, renderLine } = props;
+  const ownList = useRef<FlashListRef<ListItem>>(null);
+  const list = props.list ?? ownList;
   const groupColor = useAccent()(view.slots[0].color);
-  const { columns, groups } = result;
-  const { items, headerIndices } = useMemo(
-    () => layOutList(groups, folds.ids, objectsPerLine),
-    [groups, folds.ids, objectsPerLine],
-  );
+  const { columns } = result;
 
   const renderItem: ListRenderItem<ListItem> = ({ item, index, target }) => {
     switch (item.kind) {
       case 'intro':
         return (
-          <View style={[column, styles.intro]}>
+          <View style={[column, styles.intro, lines.items[1]?.kind === 'header' && styles.overHeader]}>
             {notices}
             {columns[0] ? <TotalsLine result={result} folds={folds} /> : null}
           </View>
@@ -70,14 +70,19 @@ export function GroupedList(props: Props): ReactNode {
       key={scrolling.key}
       {...scrolling.props}
       ref={list}
-      data={items}
+      data={lines.items}
       renderItem={renderItem}
       keyExtractor={itemKey}
       getItemType={itemType}
-      stickyHeaderIndices={headerIndices}
+      stickyHeaderIndices={lines.headerIndices}
       contentContainerStyle={styles.content}
+      {...listProps}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: 12 }, intro: { paddingTop: 6, gap: 8 } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: 12 },
+  intro: { gap: 8 },
+  overHeader: { paddingTop: 6 },
+});

@@ -5,11 +5,12 @@ import type { Group } from '../../../services/views';
 import { SIZES } from '../../../theme';
 import { GroupedList } from '../components/GroupedList';
 import type { LayoutProps } from '../layoutProps';
+import { layOutList } from '../listModel';
 import { coverProperties, TILE_GAP, tilesPerLine } from './galleryModel';
 import { Tile } from './Tile';
 
 export function GalleryLayout(props: LayoutProps): ReactNode {
-  const { dataClass, result, selection, actions } = props;
+  const { dataClass, result, folds, selection, actions } = props;
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const perLine = tilesPerLine(width - left - right - 2 * SIZES.margin, fontScale);
@@ -44,7 +45,11 @@ export function GalleryLayout(props: LayoutProps): ReactNode {
     </View>
   );
 
-  return <GroupedList {...props} column={styles.column} objectsPerLine={perLine} renderLine={renderLine} />;
+  const lines = useMemo(
+    () => layOutList(result.groups, folds.ids, perLine),
+    [result.groups, folds.ids, perLine],
+  );
+  return <GroupedList {...props} column={styles.column} lines={lines} renderLine={renderLine} />;
 }
 
 const styles = StyleSheet.create({

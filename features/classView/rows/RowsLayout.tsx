@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { READABLE_COLUMN } from '../../../components/layout';
 import type { Group, Row } from '../../../services/views';
 import { GroupedList } from '../components/GroupedList';
 import type { LayoutProps } from '../layoutProps';
+import { layOutList } from '../listModel';
 import { ObjectRow } from './ObjectRow';
 
 export function RowsLayout(props: LayoutProps): ReactNode {
-  const { view, result, latestOf, selection, actions } = props;
+  const { view, result, latestOf, folds, selection, actions } = props;
+  const lines = useMemo(() => layOutList(result.groups, folds.ids), [result.groups, folds.ids]);
 
   function renderRow(group: Group, position: number): ReactNode {
     const row = group.rows[position] as Row;
@@ -25,5 +27,5 @@ export function RowsLayout(props: LayoutProps): ReactNode {
     );
   }
 
-  return <GroupedList {...props} column={READABLE_COLUMN} objectsPerLine={1} renderLine={renderRow} />;
+  return <GroupedList {...props} column={READABLE_COLUMN} lines={lines} renderLine={renderRow} />;
 }

@@ -1,0 +1,115 @@
+import { holdsDates, isBasic, isComparable, type DataObject } from '@rowlark/core';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { splitDateDraft, useDrafts, ValueField } from '../../../components/fields';
+import { Button, Notice } from '../../../components/ui';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { shortened } from '../../../services/views';
+import { Answers } from './Answers';
+import { isTyped } from './cellKinds';
+import { isSameCell, type Cursor } from './cursor';
+import { problemOf, type Target } from './entries';
+import type { Entries } from './useEntries';
+
+interface Props {
+  cursor: Cursor;
+  target: Target;
+  label: string;
+  objects: readonly DataObject[];
+  entries: Entries;
+  onNext(): void;
+  onFocusChange(hasFocus: boolean): void;
+}
+
+/** The property's own editor. It stays mounted down a column, so that the keyboard stays open. */
+export function CellField({
+  cursor,
+  target,
+  label,
+  objects,
+  entries,
+  onNext,
+  onFocusChange,
+}: Props): ReactNode {
+  const { object, property, stored } = target;
+  const drafts = useDrafts();
+  const formatter = useFormatter();
+  const { t } = useTranslation();
+  const entry = entries.all.find((one) => isSameCell(one, cursor));
+  // Until it is touched, the field follows the stored value.
+  const text = entry?.text ?? drafts.write(property, stored);
+  const problem = entry && problemOf(entry, target, drafts);
+
+  const input = useRef<{ focus(): void }>(null);
+  const keepInput = useCallback((field: { focus(): void } | null) => void (input.current = field), []);
+  useLayoutEffect(() => input.current?.focus(), [cursor]);
+
+  // A short value gives way to the first key, until the user places the caret.
+  const [caretPlacedAt, placeCaret] = useState<Cursor>();
+  const isReplaced = isBasic(property) && !entry && caretPlacedAt !== cursor;
+  const selection = useMemo(() => {
+    const { length } = holdsDates(property) ? splitDateDraft(text).day : text;
+    return isReplaced && cursor ? { start: 0, end: length } : undefined;
+  }, [cursor, isReplaced, property, text]);
+
+  function enter(draft: string): void {
+    placeCaret(cursor);
+    entries.enter(cursor, target, draft);
+    if (!isTyped(property)) void entries.submit(cursor);
+  }
+
+  function keepMine(): void {
+    entries.overrule(cursor, stored);
+    void entries.submit(cursor);
+    input.current?.focus();
+  }
+
+  function keepNewer(): void {
+    entries.discard(cursor);
+    input.current?.focus();
+  }
+
+  function error(): string | undefined {
+    if (!entry?.wasSubmitted) return undefined;
+    if (problem === 'required') return t('objectEditor.isRequired');
+    return problem === 'unreadable' ? drafts.errorOf(property, text) : entry.failure;
+  }
+
+  const shown = shortened(formatter.value(property, stored));
+  return (
+    <>
+      <ValueField
+        // A picture's field remembers what it picked.
+        key={isComparable(property) ? undefined : object.id}
+        ref={keepInput}
+        hidesLabel
+        property={property}
+        objects={objects}
+        label={label}
+        value={text}
+        error={error()}
+        selection={selection}
+        // A browser would select a moment late, over the first key.
+        selectTextOnFocus={isReplaced && Platform.OS !== 'web'}
+        onPressIn={() => placeCaret(cursor)}
+        returnKeyType="next"
+        submitBehavior="submit"
+        // A browser knows only this older name for it.
+        blurOnSubmit={false}
+        onSubmitEditing={onNext}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
+        onChange={enter}
+      />
+      {problem === 'overtaken' ? (
+        <Notice kind="warning" message={t(`table.editor.overtaken${shown ? '' : 'Blank'}`, { shown })}>
+          <Answers>
+            <Button look="plain" label={t('objectEditor.overtaken.keepNewer')} onPress={keepNewer} />
+            <Button look="danger" label={t('objectEditor.overtaken.useMine')} onPress={keepMine} />
+          </Answers>
+        </Notice>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { KeyboardEvent } from 'react';
+import { Platform } from 'react-native';
+import type { Move } from './cursor';
+import type { Editing } from './useEditing';
+
+const ARROWS: Record<string, Move> = {
+  ArrowUp: 'up',
+  ArrowDown: 'down',
+  ArrowLeft: 'left',
+  ArrowRight: 'right',
+};
+
+/** The keys that the table takes from the focused element, which needs the others itself. */
+function keysTakenFrom(focused: HTMLElement, rows: HTMLElement | undefined): readonly string[] {
+  if (focused === rows) return [...Object.keys(ARROWS), 'Enter', ' ', 'Tab', 'Escape'];
+  if (focused.tagName === 'INPUT') return ['ArrowUp', 'ArrowDown', 'Tab', 'Escape'];
+  if (focused.tagName === 'TEXTAREA') return ['Tab', 'Escape'];
+  // A field of chips or stars is focused by its frame, from which Tab leads to them.
+  return focused.role ? ['Escape'] : [...Object.keys(ARROWS), 'Enter', 'Escape'];
+}
+
+/** False leaves the key to the browser, so that Tab can leave the table. */
+function act({ key, shiftKey }: KeyboardEvent, editing: Editing): boolean {
+  const { cursor, isOpen } = editing;
+  if (key === 'Tab') {
+    const hasMoved = cursor !== undefined && editing.move(shiftKey ? 'left' : 'right');
+    if (isOpen && !hasMoved) editing.finish();
+    return hasMoved || isOpen;
+  }
+  if (key === 'Escape') editing.cancel();
+  else if (ARROWS[key] || !cursor) editing.move(ARROWS[key] ?? 'down');
+  else if (isOpen) editing.next();
+  else editing.press(cursor);
+  return true;
+}
+
+/** For the view around the table and its editor. Only a browser reports keys outside a text field. */
+export function tableKeys(editing: Editing, rowsOf: () => HTMLElement | undefined): object | undefined {
+  if (Platform.OS !== 'web') return undefined;
+  return {
+    onKeyDownCapture(event: KeyboardEvent<HTMLElement>) {
+      const focused = event.target as HTMLElement;
+      // React passes on the keys of a dialog that was opened from here.
+      const isOurs = event.currentTarget.contains(focused) && !event.nativeEvent.isComposing;
+      if (!isOurs || event.altKey || event.ctrlKey || event.metaKey) return;
+      if (!keysTakenFrom(focused, rowsOf()).includes(event.key) || !act(event, editing)) return;
+      event.preventDefault();
+      event.stopPropagation();
+    },
+  };
+}

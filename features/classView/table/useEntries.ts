@@ -1,0 +1,124 @@
+import { isComparable, type Value } from '@rowlark/core';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useDrafts } from '../../../components/fields';
+import { useSnapshotReader } from '../../../context/account';
+import { useFormDraft } from '../../../context/formDrafts';
+import { useSave } from '../../../context/save';
+import type { Steps } from '../../../services/steps';
+import type { Change } from '../../../services/store/save';
+import { isSameCell, type Cell } from './cursor';
+import { keptEntriesSchema, lockOf, problemOf, targetOf, valueOf, type Entry, type Target } from './entries';
+
+export interface Entries {
+  all: readonly Entry[];
+  /** `seen` is the cell as the screen showed it. */
+  enter(cell: Cell, seen: Target, text: string): void;
+  /** Lets the entry replace a value that came from elsewhere. */
+  overrule(cell: Cell, newer: Value): void;
+  discard(cell: Cell): void;
+  /**
+   * Undefined if the user has to mend the entry first. Otherwise it is stored in the background, so that typing can go
+   * on in the next cell, and the promise says whether it was. One that was not stays among the entries.
+   */
+  submit(cell: Cell): Promise<boolean> | undefined;
+}
+
+/** Entries lie apart from the rows, which are recycled, and in a draft, which outlasts the table and the app. */
+export function useEntries(classId: string): Entries {
+  const drafts = useDrafts();
+  const save = useSave();
+  const readSnapshot = useSnapshotReader();
+  const draft = useFormDraft(`/class/${classId}`, classId, keptEntriesSchema);
+
+  function currentTarget(cell: Cell): Target | undefined {
+    return targetOf(
+      readSnapshot().classes.find(({ id }) => id === classId),
+      cell,
+    );
+  }
+
+  // The app can end after a save and before its entry is removed.
+  const [all, setAll] = useState<readonly Entry[]>(() =>
+    (draft.restored ?? []).filter((entry) => {
+      const target = currentTarget(entry);
+      return !target || valueOf(entry, target, drafts) !== target.stored;
+    }),
+  );
+  // A save goes on after the table has gone, and a key can come before the next render.
+  const latest = useRef(all);
+  const entryAt = (cell: Cell): Entry | undefined => latest.current.find((entry) => isSameCell(entry, cell));
+
+  function keep(): void {
+    draft.keep(() => {
+      const content = keptEntriesSchema.parse(latest.current);
+      const isMedia = (entry: Entry): boolean => {
+        const target = currentTarget(entry);
+        return target !== undefined && !isComparable(target.property);
+      };
+      const mediaKeys = content.filter(isMedia).map(({ text }) => text);
+      return content.length > 0 ? { content, mediaKeys } : undefined;
+    });
+  }
+  const keepRestored = useEffectEvent(keep);
+  useEffect(() => keepRestored(), []);
+
+  function put(cell: Cell, entry: Entry | undefined): void {
+    latest.current = latest.current.filter((other) => !isSameCell(other, cell)).concat(entry ?? []);
+    setAll(latest.current);
+    keep();
+  }
+
+  function amend(cell: Cell, patchOf: (entry: Entry) => Partial<Entry>): void {
+    const entry = entryAt(cell);
+    if (entry) put(cell, { ...entry, ...patchOf(entry) });
+  }
+
+  const overrule: Entries['overrule'] = (cell, value) =>
+    amend(cell, ({ known }) => ({ known: [...known, value] }));
+
+  async function store(submitted: Entry): Promise<boolean> {
+    let isPlanned = false;
+    let failure: string | undefined;
+    // A sync can come between the check and the save's turn.
+    function* plan(): Steps<Change> {
+      const target = currentTarget(submitted);
+      const entry = { ...submitted, known: (entryAt(submitted) ?? submitted).known };
+      if (!target || problemOf(entry, target, drafts)) return {};
+      const value = valueOf(entry, target, drafts) ?? null;
+      isPlanned = true;
+      overrule(entry, value);
+      return value === target.stored
+        ? {}
+        : { objects: [{ id: entry.objectId, values: { [entry.propertyId]: value } }] };
+    }
+    const isStored =
+      Boolean(await save(plan, { showFailure: (message) => (failure = message) })) && isPlanned;
+    // Otherwise the user has come back and entered something else.
+    if (entryAt(submitted)?.text === submitted.text) {
+      if (isStored) put(submitted, undefined);
+      else amend(submitted, () => ({ isSaving: false, wasSubmitted: true, failure }));
+    }
+    return isStored;
+  }
+
+  return {
+    all,
+    overrule,
+    discard: (cell) => put(cell, undefined),
+    enter({ objectId, propertyId }, { property, stored }, text) {
+      const cell = { objectId, propertyId };
+      const { known = [stored], wasSubmitted, isSaving } = entryAt(cell) ?? {};
+      const isAsItWas = !isSaving && known.length === 1 && text === drafts.write(property, known[0] ?? null);
+      put(cell, isAsItWas ? undefined : { ...cell, text, known, wasSubmitted });
+    },
+    submit(cell) {
+      const entry = entryAt(cell);
+      if (!entry) return Promise.resolve(true);
+      const target = currentTarget(cell);
+      if (!target || lockOf(target, readSnapshot().canWrite)) return Promise.resolve(false);
+      const hasProblem = problemOf(entry, target, drafts) !== undefined;
+      put(cell, { ...entry, isSaving: !hasProblem, wasSubmitted: hasProblem, failure: undefined });
+      return hasProblem ? undefined : store(entry);
+    },
+  };
+}

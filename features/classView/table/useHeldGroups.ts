@@ -1,0 +1,36 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { Group } from '../../../services/views';
+import type { LayoutProps } from '../layoutProps';
+import { HOLD_MS } from '../useSteadyResult';
+
+interface HeldGroups {
+  groups: readonly Group[];
+  latestOf: LayoutProps['latestOf'];
+  hold(): void;
+}
+
+/**
+ * After `hold`, the rows keep their places until a moment after the editing has ended, whatever the edits do to the
+ * filters and the order. Their values are always the latest. Another search or other settings end the hold.
+ */
+export function useHeldGroups(props: LayoutProps, isEditing: boolean): HeldGroups {
+  const { dataClass, result, scrolling } = props;
+  const scope = scrolling.query;
+  const [held, setHeld] = useState<{ groups: readonly Group[]; scope: string }>();
+  if (held && held.scope !== scope) setHeld(undefined);
+  const groups = held?.groups ?? result.groups;
+
+  useEffect(() => {
+    if (!held || isEditing) return undefined;
+    const timer = setTimeout(() => setHeld(undefined), HOLD_MS);
+    return () => clearTimeout(timer);
+  }, [held, isEditing]);
+
+  const newerObjects = groups === result.groups ? undefined : dataClass.objects;
+  const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
+  return {
+    groups,
+    latestOf: (object) => newer.get(object.id) ?? props.latestOf(object),
+    hold: () => setHeld({ groups, scope }),
+  };
+}
