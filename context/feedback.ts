@@ -28,6 +28,8 @@ export interface Feedback {
   /** Undefined hides it again. */
   showProgress(progress: WorkProgress | undefined): void;
   toast(toast: Toast): void;
+  /** For what opens where the toast lies. */
+  hideToast(): void;
   /** Resolves with undefined when the user cancels. */
   ask<Answer>(question: Question<Answer>): Promise<Answer | undefined>;
   /** Asks before something destructive. */

@@ -1,4 +1,4 @@
-interface Listeners {
+export interface Listeners {
   /** Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
   notify(): void;

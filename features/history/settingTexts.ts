@@ -17,6 +17,7 @@ import {
   type PropertyFilter,
   type Ruler,
   type Slot,
+  type TableColumn,
   type ViewSetting,
 } from '@rowlark/core';
 import { measureOf } from '../../services/classes';
@@ -124,6 +125,24 @@ function rulerText({ axis, value, scale, label }: Ruler, { formatter, t }: Wordi
   });
 }
 
+/** "Fee hidden, Notes 240 wide" */
+function tableColumnsText(columns: TableColumn[], wording: Wording): string {
+  const { t } = wording;
+  const texts = columns.flatMap(({ propertyId, isHidden, width, total }) => {
+    const column = propertyOf(propertyId, wording);
+    const property = column?.name ?? '';
+    const totalName = total
+      ? t(`viewSettings.aggregation.${total}`, { ...(column && wordedFor(column)) })
+      : t('table.column.none');
+    return [
+      isHidden && t('table.history.hidden', { property }),
+      width && t('table.history.width', { property, width }),
+      total !== undefined && t('table.history.total', { property, total: totalName }),
+    ];
+  });
+  return texts.filter(Boolean).join(', ');
+}
+
 /** A setting in the words of the screen that sets it. One that is plain text needs no line here. */
 export function settingText(field: string, value: unknown, owner: Owner, wording: Wording): string {
   const { snapshot, t } = wording;
@@ -138,6 +157,7 @@ export function settingText(field: string, value: unknown, owner: Owner, wording
     return rowOrderLabel(order, propertyOf(order.propertyId, wording), t);
   }
   if (field === 'rulers') return (value as Ruler[]).map((ruler) => rulerText(ruler, wording)).join(', ');
+  if (field === 'tableColumns') return tableColumnsText(value as TableColumn[], wording);
   if (field === 'type' && property) return typeText(property, wording);
   if (field === 'default') return property ? defaultText(value as PropertyDefault, property, wording) : '';
   if (field === 'precision' && property && holdsDates(property))

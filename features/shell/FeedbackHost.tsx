@@ -51,6 +51,7 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
       ask,
       showProgress,
       toast: (next) => setToast((shown) => ({ ...next, serial: (shown?.serial ?? 0) + 1 })),
+      hideToast: () => setToast(undefined),
       confirm: async ({ confirmLabel, ...asked }) =>
         (await ask({ ...asked, answers: [{ label: confirmLabel, value: true, isDestructive: true }] })) ??
         false,

@@ -71,6 +71,7 @@ export const history = {
     sectorSlot: 'Sector slot',
     plotsExtraSlots: 'More series',
     rulers: 'Rulers',
+    tableColumns: 'Table columns',
   },
 
   undoOf: 'Undo: {{title}}',

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { Button, Icon, IconButton, Text, Touchable } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
+import { useFeedback } from '../../../context/feedback';
 import { themedStyles } from '../../../hooks/themedStyles';
 import type { ClassData } from '../../../services/store/snapshot';
 import { CORNERS, SIZES, TEXT_GROWTH } from '../../../theme';
@@ -34,6 +35,8 @@ export function CellEditor({ dataClass, cursor, target, editing, makeRoom }: Pro
   const lock = lockOf(target, canWrite);
   const title = useObjectTitle(dataClass.properties, target.object);
   const label = t('table.editor.label', { property: target.property.name, title });
+  const { hideToast } = useFeedback();
+  useEffect(hideToast, [hideToast]);
   const [hasFocus, setHasFocus] = useState(false);
   useEffect(() => (hasFocus ? makeRoom?.() : undefined), [hasFocus, makeRoom]);
   return (

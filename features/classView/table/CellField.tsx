@@ -22,6 +22,11 @@ interface Props {
   onFocusChange(hasFocus: boolean): void;
 }
 
+/** A field applies a selection when it is another object, so each cell gets one. */
+function useSelectionTo(end: number | undefined, cursor: Cursor): { start: number; end: number } | undefined {
+  return useMemo(() => (end === undefined || !cursor ? undefined : { start: 0, end }), [cursor, end]);
+}
+
 /** The property's own editor. It stays mounted down a column, so that the keyboard stays open. */
 export function CellField({
   cursor,
@@ -48,10 +53,8 @@ export function CellField({
   // A short value gives way to the first key, until the user places the caret.
   const [caretPlacedAt, placeCaret] = useState<Cursor>();
   const isReplaced = isBasic(property) && !entry && caretPlacedAt !== cursor;
-  const selection = useMemo(() => {
-    const { length } = holdsDates(property) ? splitDateDraft(text).day : text;
-    return isReplaced && cursor ? { start: 0, end: length } : undefined;
-  }, [cursor, isReplaced, property, text]);
+  const end = (holdsDates(property) ? splitDateDraft(text).day : text).length;
+  const selection = useSelectionTo(isReplaced ? end : undefined, cursor);
 
   function enter(draft: string): void {
     placeCaret(cursor);

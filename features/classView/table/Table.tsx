@@ -1,31 +1,28 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSnapshot } from '../../../context/account';
 import { SIZES } from '../../../theme';
 import type { LayoutProps } from '../layoutProps';
 import type { ListItem } from '../listModel';
 import { CellEditor } from './CellEditor';
 import { placeColumns } from './columnPlaces';
 import { isSameCell } from './cursor';
-import { lockOf, targetOf } from './entries';
 import { Line } from './Line';
 import { SidewaysScroller } from './SidewaysScroller';
 import { TableHeader } from './TableHeader';
-import { tableKeys } from './tableKeys';
 import { TableRows } from './TableRows';
 import { TotalCell } from './TotalCell';
 import { UnsavedNotice } from './UnsavedNotice';
 import { useColumns } from './useColumns';
 import { useEditing } from './useEditing';
 import { useSideways } from './useSideways';
+import { useTableKeys } from './useTableKeys';
 
 /** The header, the rows and the totals, and below them the editor of the open cell. */
 export function Table({ width, ...props }: LayoutProps & { width: number }): ReactNode {
   const { dataClass, result, scrolling } = props;
   const list = useRef<FlashListRef<ListItem>>(null);
-  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
   const { sizes, hidden, columnOf } = useColumns(props);
   const endRoom = hidden.length > 0 ? SIZES.target : 0;
@@ -36,23 +33,14 @@ export function Table({ width, ...props }: LayoutProps & { width: number }): Rea
     sizes.map(({ property }) => property.id),
   );
 
-  const { cursor, isOpen, entries } = editing;
-  const target = useMemo(
-    () => (cursor && isOpen ? targetOf(dataClass, cursor) : undefined),
-    [cursor, dataClass, isOpen],
-  );
-  const edited = target && !lockOf(target, canWrite) ? cursor : undefined;
+  const keys = useTableKeys(editing, list);
+  const { cursor, target, hasField, entries } = editing;
   const [unsaved, ...moreUnsaved] = entries.all.filter(
-    (entry) => !entry.isSaving && !(edited && isSameCell(entry, edited)),
+    (entry) => !entry.isSaving && !(hasField && cursor && isSameCell(entry, cursor)),
   );
-
-  // Without a field to type in, the keys go to the list.
-  useEffect(() => {
-    if (Platform.OS === 'web' && cursor && !edited) list.current?.getScrollableNode()?.focus();
-  }, [cursor, edited]);
 
   return (
-    <View style={styles.fill} {...tableKeys(editing, () => list.current?.getScrollableNode())}>
+    <View style={styles.fill} {...keys}>
       <SidewaysScroller sideways={sideways} width={width}>
         <TableHeader {...props} places={places} hidden={hidden} sideways={sideways} />
         <TableRows {...props} list={list} editing={editing} sideways={sideways} columnOf={columnOf} />

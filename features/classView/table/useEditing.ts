@@ -8,7 +8,7 @@ import { layOutList, rowOf, type ListLines } from '../listModel';
 import { useClassRoutes } from '../useClassRoutes';
 import { isTick } from './cellKinds';
 import { cellBeyond, indexOfCursor, neighbourOf, type Cursor, type Move } from './cursor';
-import { lockOf, targetOf } from './entries';
+import { lockOf, targetOf, type Target } from './entries';
 import { useEntries, type Entries } from './useEntries';
 import { useHeldGroups } from './useHeldGroups';
 
@@ -20,6 +20,10 @@ export interface Editing extends ListLines {
   cursorIndex: number;
   /** Whether the cursor's cell is open in the editor. */
   isOpen: boolean;
+  /** The open cell. */
+  target: Target | undefined;
+  /** The open cell can be changed. */
+  hasField: boolean;
   /** Opens a cell, or toggles its tick. It keeps its identity. */
   press(cell: Cursor): void;
   open(cell: Cursor): void;
@@ -42,7 +46,13 @@ export function useEditing(props: LayoutProps, propertyIds: readonly string[]): 
   const routes = useClassRoutes(dataClass.id);
   const entries = useEntries(dataClass.id);
   const [place, setPlace] = useState<{ cursor?: Cursor; isOpen: boolean }>({ isOpen: false });
-  const { cursor, isOpen } = place;
+  const { cursor } = place;
+  // The editor closes when its object or its property is deleted.
+  const target = useMemo(
+    () => (place.cursor && place.isOpen ? targetOf(dataClass, place.cursor) : undefined),
+    [dataClass, place],
+  );
+  const isOpen = target !== undefined;
   const { groups, latestOf, hold } = useHeldGroups(props, isOpen);
 
   const isGrouped = Boolean(result.columns[0]);
@@ -70,11 +80,11 @@ export function useEditing(props: LayoutProps, propertyIds: readonly string[]): 
   }
 
   function press(cell: Cursor): void {
-    const target = targetOf(dataClass, cell);
-    const toggles = target && isTick(target.property) && !lockOf(target, canWrite);
+    const pressed = targetOf(dataClass, cell);
+    const toggles = pressed && isTick(pressed.property) && !lockOf(pressed, canWrite);
     if (!goTo(cell, !toggles) || !toggles) return;
     hold();
-    actions.changeValue(target.object, target.property, (stored) => (stored ? 0 : 1));
+    actions.changeValue(pressed.object, pressed.property, (stored) => (stored ? 0 : 1));
   }
 
   function move(direction: Move): boolean {
@@ -110,6 +120,8 @@ export function useEditing(props: LayoutProps, propertyIds: readonly string[]): 
     cursor,
     cursorIndex,
     isOpen,
+    target,
+    hasField: isOpen && !lockOf(target, canWrite),
     press: useCallback((cell) => latest.current.press(cell), []),
     open: (cell) => void goTo(cell, true),
     move,

@@ -1,5 +1,5 @@
 import { isComparable, type Value } from '@rowlark/core';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useDrafts } from '../../../components/fields';
 import { useSnapshotReader } from '../../../context/account';
 import { useFormDraft } from '../../../context/formDrafts';
@@ -8,6 +8,7 @@ import type { Steps } from '../../../services/steps';
 import type { Change } from '../../../services/store/save';
 import { isSameCell, type Cell } from './cursor';
 import { keptEntriesSchema, lockOf, problemOf, targetOf, valueOf, type Entry, type Target } from './entries';
+import { useSharedEntries } from './useSharedEntries';
 
 export interface Entries {
   all: readonly Entry[];
@@ -38,19 +39,17 @@ export function useEntries(classId: string): Entries {
   }
 
   // The app can end after a save and before its entry is removed.
-  const [all, setAll] = useState<readonly Entry[]>(() =>
+  const [all, shared] = useSharedEntries(classId, () =>
     (draft.restored ?? []).filter((entry) => {
       const target = currentTarget(entry);
       return !target || valueOf(entry, target, drafts) !== target.stored;
     }),
   );
-  // A save goes on after the table has gone, and a key can come before the next render.
-  const latest = useRef(all);
-  const entryAt = (cell: Cell): Entry | undefined => latest.current.find((entry) => isSameCell(entry, cell));
+  const entryAt = (cell: Cell): Entry | undefined => shared.read().find((entry) => isSameCell(entry, cell));
 
   function keep(): void {
     draft.keep(() => {
-      const content = keptEntriesSchema.parse(latest.current);
+      const content = keptEntriesSchema.parse(shared.read());
       const isMedia = (entry: Entry): boolean => {
         const target = currentTarget(entry);
         return target !== undefined && !isComparable(target.property);
@@ -63,8 +62,8 @@ export function useEntries(classId: string): Entries {
   useEffect(() => keepRestored(), []);
 
   function put(cell: Cell, entry: Entry | undefined): void {
-    latest.current = latest.current.filter((other) => !isSameCell(other, cell)).concat(entry ?? []);
-    setAll(latest.current);
+    const others = shared.read().filter((other) => !isSameCell(other, cell));
+    shared.write(entry ? [...others, entry] : others);
     keep();
   }
 

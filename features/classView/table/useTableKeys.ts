@@ -1,5 +1,7 @@
-import type { KeyboardEvent } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, type KeyboardEvent, type RefObject } from 'react';
 import { Platform } from 'react-native';
+import type { ListItem } from '../listModel';
 import type { Move } from './cursor';
 import type { Editing } from './useEditing';
 
@@ -35,7 +37,15 @@ function act({ key, shiftKey }: KeyboardEvent, editing: Editing): boolean {
 }
 
 /** For the view around the table and its editor. Only a browser reports keys outside a text field. */
-export function tableKeys(editing: Editing, rowsOf: () => HTMLElement | undefined): object | undefined {
+export function useTableKeys(
+  editing: Editing,
+  list: RefObject<FlashListRef<ListItem> | null>,
+): object | undefined {
+  const { cursor, hasField } = editing;
+  useEffect(() => {
+    if (Platform.OS === 'web' && cursor && !hasField) list.current?.getScrollableNode()?.focus();
+  }, [cursor, hasField, list]);
+
   if (Platform.OS !== 'web') return undefined;
   return {
     onKeyDownCapture(event: KeyboardEvent<HTMLElement>) {
@@ -43,7 +53,11 @@ export function tableKeys(editing: Editing, rowsOf: () => HTMLElement | undefine
       // React passes on the keys of a dialog that was opened from here.
       const isOurs = event.currentTarget.contains(focused) && !event.nativeEvent.isComposing;
       if (!isOurs || event.altKey || event.ctrlKey || event.metaKey) return;
-      if (!keysTakenFrom(focused, rowsOf()).includes(event.key) || !act(event, editing)) return;
+      if (
+        !keysTakenFrom(focused, list.current?.getScrollableNode()).includes(event.key) ||
+        !act(event, editing)
+      )
+        return;
       event.preventDefault();
       event.stopPropagation();
     },
