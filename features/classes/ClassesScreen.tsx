@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READABLE_COLUMN, Screen, TopBar } from '../../components/layout';
-import { BlankSlate, Button, Card, IconButton } from '../../components/ui';
+import { BlankSlate, Button, IconButton } from '../../components/ui';
 import { UpdateNotice } from '../../components/UpdateNotice';
 import { UsageMeter } from '../../components/UsageMeter';
 import { useSnapshot, useSyncState } from '../../context/account';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
 import { SIZES } from '../../theme';
+import { useAnswers } from '../answers';
 import { LapseNotice } from '../paywall';
 import { SyncStatusButton } from '../syncStatus';
 import { ClassCard } from './components/ClassCard';
@@ -26,6 +27,7 @@ export function ClassesScreen(): ReactNode {
   const { needsUpdate } = useSyncState();
   const whenSubscribed = useWhenSubscribed();
   const menu = useClassMenu();
+  const answerOf = useAnswers(classes);
   const refreshControl = usePullToRefresh();
   const { bottom } = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -41,6 +43,13 @@ export function ClassesScreen(): ReactNode {
   const actions = (
     <>
       <SyncStatusButton />
+      {hasClasses ? (
+        <IconButton
+          icon="search-outline"
+          label={t('search.title')}
+          onPress={() => router.navigate('/search')}
+        />
+      ) : null}
       <IconButton
         icon="settings-outline"
         label={t('classes.settings')}
@@ -48,12 +57,22 @@ export function ClassesScreen(): ReactNode {
       />
     </>
   );
+  const footer = (
+    <View style={styles.footer}>
+      {canWrite ? <UsageMeter /> : null}
+      <View style={styles.starts}>
+        <OtherStarts look="plain" />
+      </View>
+    </View>
+  );
 
   return (
     <Screen scrolls={false} header={<TopBar exit="none" title={t('classes.title')} actions={actions} />}>
       <FlatList
         data={classes}
-        renderItem={({ item }) => <ClassCard dataClass={item} onMenu={() => menu.open(item)} />}
+        renderItem={({ item }) => (
+          <ClassCard dataClass={item} answer={answerOf(item)} onMenu={() => menu.open(item)} />
+        )}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.column, { paddingBottom: bottom + ROOM_FOR_FLOATING_BUTTON }]}
         ListHeaderComponent={
@@ -61,11 +80,6 @@ export function ClassesScreen(): ReactNode {
             {needsUpdate ? <UpdateNotice message={t('newer.server')} /> : null}
             {newerCount > 0 ? <UpdateNotice message={t('newer.classes', { count: newerCount })} /> : null}
             <LapseNotice />
-            {hasClasses && canWrite ? (
-              <Card>
-                <UsageMeter />
-              </Card>
-            ) : null}
           </View>
         }
         ListEmptyComponent={
@@ -78,8 +92,7 @@ export function ClassesScreen(): ReactNode {
             <OtherStarts look="tonal" />
           </BlankSlate>
         }
-        ListFooterComponent={hasClasses ? <OtherStarts look="plain" /> : null}
-        ListFooterComponentStyle={styles.starts}
+        ListFooterComponent={hasClasses ? footer : null}
       />
       {hasClasses ? (
         <View style={[styles.floating, { bottom: bottom + SIZES.margin }]}>{newClass}</View>
@@ -90,8 +103,9 @@ export function ClassesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { ...READABLE_COLUMN, flexGrow: 1, paddingTop: SIZES.margin, gap: 8 },
+  column: { ...READABLE_COLUMN, flexGrow: 1, paddingTop: 8, gap: 8 },
   header: { gap: 8 },
+  footer: { paddingTop: 8, gap: 8 },
   starts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   floating: { ...READABLE_COLUMN, position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
 });

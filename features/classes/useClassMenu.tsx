@@ -7,6 +7,7 @@ import { useSave } from '../../context/save';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
 import type { ClassData } from '../../services/store/snapshot';
+import { openPinning } from '../answers';
 import { openHistory } from '../history';
 import { RenameDialog } from './components/RenameDialog';
 
@@ -16,7 +17,7 @@ interface ClassMenu {
   dialog: ReactNode;
 }
 
-/** Rename, edit, back up and delete. */
+/** Rename, edit, pin, back up and delete. */
 export function useClassMenu(): ClassMenu {
   const showMenu = useActionMenu();
   const whenSubscribed = useWhenSubscribed();
@@ -50,6 +51,11 @@ export function useClassMenu(): ClassMenu {
         label: t('classes.edit'),
         icon: 'create-outline',
         onPress: whenSubscribed(() => router.navigate(`/class/${id}/edit`)),
+      },
+      {
+        label: t(dataClass.answer ? 'answers.change' : 'answers.pin'),
+        icon: 'pin-outline',
+        onPress: () => openPinning(id),
       },
       { label: t('history.title'), icon: 'time-outline', onPress: () => openHistory({ classId: id }) },
       {

@@ -21,6 +21,7 @@ export { objectEditor } from './objectEditor';
 export { paywall } from './paywall';
 export { recentlyDeleted } from './recentlyDeleted';
 export { records } from './records';
+export { search } from './search';
 export { settings } from './settings';
 export { shell } from './shell';
 export { signIn } from './signIn';

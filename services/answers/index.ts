@@ -1,4 +1,4 @@
+export { createAnswerer, type Answerer, type Caption, type CaptionedOutcome } from './answerer';
 export { filterDigestOf } from './filterDigest';
-export { isObstacle, readQuestion, type Obstacle, type Question } from './question';
-export { captionOf, measureLabel, obstacleText } from './wording';
-export { workOut, type AnswerContext, type Outcome } from './workOut';
+export type { Outcome } from './workOut';
+export { measureLabel } from './wording';

@@ -17,15 +17,15 @@ export function measureLabel(
   return aggregateLabel({ property }, measure, t);
 }
 
-/** Says what the figure is, as the view's filters are now. It reads no object, so it can be shown before the figure. */
+/** Says what the figure is, as the view's filters are now. */
 export function captionOf(
   question: Question,
   properties: readonly Property[],
-  { engine, now }: AnswerContext,
+  { planner, now }: Pick<AnswerContext, 'planner' | 'now'>,
   t: TFunction,
 ): string {
   const { view, property, measure, filterDigest } = question;
-  const { conditions } = engine.run({
+  const { conditions } = planner.run({
     properties,
     objects: [],
     view: answerViewOf(question, properties),

@@ -20,6 +20,8 @@ import { spansUpTo, TREND_LENGTH } from './trendSpans';
 
 export interface AnswerContext {
   engine: ViewEngine;
+  /** Runs views on no objects, for their plans alone. That would cost `engine` the rows that it keeps. */
+  planner: ViewEngine;
   formatter: Formatter;
   now: number;
 }
@@ -105,7 +107,7 @@ function latestOutcome(question: Question, { columns, total, highlightOf }: View
 }
 
 export function* workOut(question: Question, contents: Contents, context: AnswerContext): Steps<Outcome> {
-  const { engine, formatter, now } = context;
+  const { engine, planner, formatter, now } = context;
   const { properties, objects } = contents;
   const { measure } = question;
   const result = engine.run({ properties, objects, view: answerViewOf(question, properties), now });
@@ -121,7 +123,7 @@ export function* workOut(question: Question, contents: Contents, context: Answer
     text: value === null ? undefined : format(value),
     color: column
       ? undefined
-      : colorOfCount(members, engine.run({ properties, objects: [], view: question.view, now })),
+      : colorOfCount(members, planner.run({ properties, objects: [], view: question.view, now })),
     isNegativeAmount: isNegativeAmount(value, question),
     trend: yield* trendOfTotal(question, result, { properties, objects }, context),
     isLevel: measure !== 'sum' && measure !== 'count',

@@ -5,83 +5,101 @@ import { View } from 'react-native';
 import { ClassBadge } from '../../../components/ClassBadge';
 import { IconButton, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsCramped } from '../../../hooks/useIsCramped';
 import type { ClassData } from '../../../services/store/snapshot';
-import { cardSurface, SIZES } from '../../../theme';
+import { cardSurface, CORNERS, SIZES } from '../../../theme';
+import { AnswerFigure, openPinning, spokenAnswer, type ShownAnswer } from '../../answers';
 import { LiveMark } from '../../feed';
+import { useAdding } from '../../objectEditor';
 
-const NAMED_PROPERTIES = 3;
+interface Props {
+  dataClass: ClassData;
+  answer: ShownAnswer | undefined;
+  onMenu(): void;
+}
 
-export function ClassCard({ dataClass, onMenu }: { dataClass: ClassData; onMenu(): void }): ReactNode {
+/** Its buttons lie beside each other and none inside another, where a screen reader would not find it. */
+export function ClassCard({ dataClass, answer, onMenu }: Props): ReactNode {
   const styles = useStyles();
-  const formatter = useFormatter();
-  const { t } = useTranslation();
-  const { id, name, icon, color, properties, newer } = dataClass;
+  const add = useAdding();
   const isCramped = useIsCramped();
-  const count = dataClass.objects.length;
-  const objects = t('common.objectCount', { count });
-  const propertyNames = properties
-    .map((property) => property.name)
-    .concat(newer?.propertyNames ?? [])
-    .slice(0, NAMED_PROPERTIES);
+  const { t } = useTranslation();
+  const { id, name, icon, color } = dataClass;
+  const objects = t('common.objectCount', { count: dataClass.objects.length });
+
+  function openAnswer(): void {
+    if (answer?.caption.isObstacle) openPinning(id);
+    else router.navigate(`/class/${id}?view=${dataClass.answer?.viewIndex}`);
+  }
+
   return (
-    <View style={styles.frame}>
-      <Touchable
-        aria-label={`${name}, ${objects}`}
-        onPress={() => router.navigate(`/class/${id}`)}
-        onLongPress={onMenu}
-        style={styles.card}
-      >
-        <ClassBadge icon={icon} color={color} />
-        <View style={styles.texts}>
-          <Text variant="headline" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {isCramped ? objects : propertyNames.join(' · ') || t('classes.noProperties')}
-          </Text>
-          <View style={styles.line}>
-            <LiveMark feed={dataClass.feed} />
-          </View>
-        </View>
-        {isCramped ? null : (
-          <View style={styles.count}>
-            <Text variant="headline" isNumeric>
-              {formatter.number(count)}
+    <View testID="class-card" style={styles.card}>
+      <View style={styles.top}>
+        <Touchable
+          aria-label={`${name}, ${objects}`}
+          onPress={() => router.navigate(`/class/${id}`)}
+          onLongPress={onMenu}
+          style={[styles.heading, answer && styles.aboveAnswer]}
+        >
+          {isCramped ? null : <ClassBadge icon={icon} color={color} size={36} />}
+          <View style={styles.texts}>
+            <Text variant="headline" numberOfLines={2} style={styles.name}>
+              {name}
             </Text>
             <Text variant="caption" tone="muted">
-              {t('classes.objects', { count })}
+              {objects}
             </Text>
+            <LiveMark feed={dataClass.feed} />
           </View>
-        )}
-      </Touchable>
-      <View style={styles.menu}>
-        <IconButton
-          isBare
-          icon="ellipsis-vertical"
-          tone="muted"
-          label={t('classes.actionsFor', { name })}
-          onPress={onMenu}
-        />
+        </Touchable>
+        <View style={styles.buttons}>
+          <IconButton icon="add" label={t('classes.addTo', { name })} onPress={() => add(id)} />
+          <IconButton
+            isBare
+            icon="ellipsis-vertical"
+            tone="muted"
+            label={t('classes.actionsFor', { name })}
+            onPress={onMenu}
+          />
+        </View>
       </View>
+      {answer ? (
+        <Touchable
+          aria-label={spokenAnswer(answer, t)}
+          onPress={openAnswer}
+          onLongPress={onMenu}
+          style={styles.answer}
+        >
+          <AnswerFigure answer={answer} color={color} />
+        </Touchable>
+      ) : null}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { justifyContent: 'center' },
-  card: {
-    ...cardSurface(palette),
+  card: cardSurface(palette),
+  top: { flexDirection: 'row', alignItems: 'flex-start' },
+  heading: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 10,
     padding: 14,
-    paddingRight: SIZES.target,
+    paddingRight: 6,
+    borderRadius: CORNERS.card,
+    minHeight: SIZES.target,
   },
-  texts: { flex: 1 },
-  line: { flexDirection: 'row' },
-  count: { alignItems: 'flex-end', marginLeft: -6 },
-  // Beside the card's own button rather than inside it, where a screen reader would not find it.
-  menu: { position: 'absolute', right: 0 },
+  aboveAnswer: { paddingBottom: 4 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  name: { maxWidth: '100%' },
+  buttons: { flexDirection: 'row', paddingTop: 10 },
+  answer: {
+    minHeight: SIZES.target,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    paddingTop: 2,
+    paddingBottom: 12,
+    borderRadius: CORNERS.card,
+  },
 }));

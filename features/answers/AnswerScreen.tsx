@@ -1,0 +1,84 @@
+import type { Answer, ViewSetting } from '@rowlark/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Screen, TopBar, withRouteClass } from '../../components/layout';
+import { Button, Card, PillTabs, SwitchRow, Text } from '../../components/ui';
+import { useSave } from '../../context/save';
+import { useSoleMutation } from '../../context/soleMutation';
+import { goBack } from '../../hooks/goBack';
+import type { ClassData } from '../../services/store/snapshot';
+import { viewLabel, viewsOf } from '../../services/views';
+import { answerOf, draftFor, hasFilters, type AnswerDraft } from './answerDraft';
+import { AnswerFigure } from './components/AnswerFigure';
+import { SubjectChoice } from './components/SubjectChoice';
+import { TimeChoice } from './components/TimeChoice';
+import { useAnswers } from './useAnswers';
+
+function Pinning({ dataClass }: { dataClass: ClassData }): ReactNode {
+  const { id, name, color, properties, answer: pinned } = dataClass;
+  const params = useLocalSearchParams<{ view?: string }>();
+  const save = useSave();
+  const { t } = useTranslation();
+  const views = useMemo(() => viewsOf(dataClass), [dataClass]);
+  const viewAt = (index: number): ViewSetting => (views[index] ?? views[0]) as ViewSetting;
+  const startAt = (index: number): AnswerDraft => draftFor(viewAt(index), properties, pinned);
+  const [draft, setDraft] = useState(() => startAt(Number(params.view ?? pinned?.viewIndex)));
+  const change = (part: Partial<AnswerDraft>): void => setDraft({ ...draft, ...part });
+  const view = viewAt(draft.viewIndex);
+  const tried = useMemo(
+    (): [ClassData] => [{ ...dataClass, answer: answerOf(draft, view, dataClass.properties) }],
+    [dataClass, draft, view],
+  );
+  const preview = useAnswers(tried)(tried[0]);
+
+  const { mutate: pin, isPending } = useSoleMutation({
+    async mutationFn(answer: Answer | null | undefined) {
+      const undoMessage = t(answer ? 'answers.pinned' : 'answers.unpinned', { name });
+      if (await save({ classes: [{ id, answer }] }, { undoMessage, closesScreen: true })) goBack();
+    },
+  });
+
+  return (
+    <Screen
+      header={
+        <TopBar exit="close" title={t('answers.pin')} subtitle={name}>
+          <Card testID="answer-preview">{preview && <AnswerFigure answer={preview} color={color} />}</Card>
+        </TopBar>
+      }
+      footer={
+        <ButtonRow>
+          {pinned ? (
+            <Button look="tonal" label={t('answers.unpin')} disabled={isPending} onPress={() => pin(null)} />
+          ) : null}
+          <Button label={t('answers.save')} disabled={isPending} onPress={() => pin(tried[0].answer)} />
+        </ButtonRow>
+      }
+    >
+      <Text variant="caption" tone="secondary">
+        {t('answers.intro')}
+      </Text>
+      <PillTabs
+        label={t('answers.view')}
+        choices={views.map((one) => ({ value: one.index, label: viewLabel(one, t) }))}
+        value={draft.viewIndex}
+        onChange={(index) => setDraft(startAt(index))}
+      />
+      <SubjectChoice key={view.index} view={view} properties={properties} subject={draft} onChange={change} />
+      <TimeChoice properties={properties} draft={draft} onChange={change} />
+      {view.name.trim() && hasFilters(view) ? (
+        <Card>
+          <SwitchRow
+            label={t('answers.usesName', { name: view.name })}
+            note={t('answers.usesNameHint')}
+            value={draft.usesName}
+            onChange={(usesName) => change({ usesName })}
+          />
+        </Card>
+      ) : null}
+    </Screen>
+  );
+}
+
+export const AnswerScreen = withRouteClass(Pinning);

@@ -1,0 +1,55 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/ui';
+import { useAccent } from '../../../hooks/useAccent';
+import { useIsCramped } from '../../../hooks/useIsCramped';
+import { TEXT_GROWTH } from '../../../theme';
+import type { ShownAnswer } from '../useAnswers';
+import { Trend } from './Trend';
+
+export function spokenAnswer({ caption, outcome }: ShownAnswer, t: TFunction): string {
+  if (!outcome) return caption.text;
+  return t('answers.spoken', { figure: outcome.text ?? t('answers.noValue'), caption: caption.text });
+}
+
+/** It has its full height before the figure comes, so that nothing moves then. `color` is the class's. */
+export function AnswerFigure({ answer, color }: { answer: ShownAnswer; color: string }): ReactNode {
+  const accent = useAccent();
+  const isCramped = useIsCramped();
+  const { t } = useTranslation();
+  const { caption, outcome } = answer;
+  if (caption.isObstacle)
+    return (
+      <Text variant="caption" tone="warning">
+        {caption.text}
+      </Text>
+    );
+  return (
+    <View>
+      <View style={styles.line}>
+        <Text
+          variant="title"
+          tone={outcome?.text === undefined ? 'muted' : outcome.isNegativeAmount ? 'error' : 'text'}
+          isNumeric
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={TEXT_GROWTH.button}
+          style={[styles.figure, outcome?.color ? { color: accent(outcome.color) } : null]}
+        >
+          {outcome ? (outcome.text ?? t('answers.blank')) : t('answers.pending')}
+        </Text>
+        {outcome && !isCramped ? <Trend outcome={outcome} color={accent(color)} /> : null}
+      </View>
+      <Text variant="caption" tone="muted">
+        {caption.text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: 32, flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+  figure: { flex: 1, fontSize: 24, lineHeight: 30 },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../../context/appearance';
+import type { Outcome } from '../../../services/answers';
+import { barHeights } from '../barHeights';
+
+const HEIGHT = 32;
+const STUB = 3;
+
+/** A few bars, the latest in full colour. */
+export function Trend({ outcome, color }: { outcome: Outcome; color: string }): ReactNode {
+  const { error } = usePalette();
+  const { trend, isLevel } = outcome;
+  if (trend.length === 0) return null;
+  return (
+    <View testID="trend" style={styles.bars}>
+      {barHeights(outcome).map((height, at) => (
+        <View
+          key={at}
+          style={[
+            styles.bar,
+            at < trend.length - 1 && styles.earlier,
+            {
+              height: Math.max(STUB, height * HEIGHT),
+              backgroundColor: !isLevel && (trend[at] ?? 0) < 0 ? error : color,
+            },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  bar: { width: 9, borderRadius: 3 },
+  earlier: { opacity: 0.35 },
+});

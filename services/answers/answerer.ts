@@ -1,0 +1,64 @@
+import { memoize } from '@rowlark/core';
+import type { TFunction } from 'i18next';
+import { asPart, type Steps } from '../steps';
+import type { ClassData } from '../store/snapshot';
+import { createViewEngine, formatterFor } from '../views';
+import { isObstacle, readQuestion } from './question';
+import { captionOf, obstacleText } from './wording';
+import { workOut, type Outcome } from './workOut';
+
+export interface Caption {
+  text: string;
+  /** It tells why there is no figure. */
+  isObstacle: boolean;
+}
+
+/** With the caption that it belongs to, since a newer one may be on screen by now. */
+export type CaptionedOutcome = Outcome & { caption: string };
+
+export interface Answerer {
+  /** It reads no object, so it can be shown at once. Undefined where nothing is pinned. */
+  captionOf(dataClass: ClassData, now: number): Caption | undefined;
+  /** By class id. */
+  outcomesOf(classes: readonly ClassData[], now: number): Steps<ReadonlyMap<string, CaptionedOutcome>>;
+}
+
+/** Keep it between runs in one time zone: each redoes only the classes, and the rows, that have changed. */
+export function createAnswerer(locale: string, firstWeekday: number, t: TFunction): Answerer {
+  const formatter = formatterFor(locale, firstWeekday);
+  const planner = createViewEngine(locale, firstWeekday);
+  const engineOf = memoize((_classId: string) => createViewEngine(locale, firstWeekday));
+  const known = new WeakMap<ClassData, { now: number; outcome: CaptionedOutcome }>();
+
+  function* outcomeOf(dataClass: ClassData, now: number): Steps<CaptionedOutcome | undefined> {
+    const last = known.get(dataClass);
+    if (last?.now === now) return last.outcome;
+    const question = dataClass.answer && readQuestion(dataClass, dataClass.answer);
+    if (!question || isObstacle(question)) return undefined;
+    const context = { engine: engineOf(dataClass.id), planner, formatter, now };
+    const outcome = {
+      ...(yield* workOut(question, dataClass, context)),
+      caption: captionOf(question, dataClass.properties, context, t),
+    };
+    known.set(dataClass, { now, outcome });
+    return outcome;
+  }
+
+  return {
+    captionOf(dataClass, now) {
+      if (!dataClass.answer) return undefined;
+      const question = readQuestion(dataClass, dataClass.answer);
+      if (isObstacle(question)) return { text: obstacleText(question, t), isObstacle: true };
+      return { text: captionOf(question, dataClass.properties, { planner, now }, t), isObstacle: false };
+    },
+
+    *outcomesOf(classes, now) {
+      const outcomes = new Map<string, CaptionedOutcome>();
+      for (const [position, dataClass] of classes.entries()) {
+        const outcome = yield* asPart(position, classes.length, outcomeOf(dataClass, now));
+        if (outcome) outcomes.set(dataClass.id, outcome);
+      }
+      return outcomes;
+    },
+  };
+}
