@@ -8,9 +8,10 @@ import { Button, Card, PillTabs, SwitchRow, Text } from '../../components/ui';
 import { useSave } from '../../context/save';
 import { useSoleMutation } from '../../context/soleMutation';
 import { goBack } from '../../hooks/goBack';
+import { filtersIn } from '../../services/answers';
 import type { ClassData } from '../../services/store/snapshot';
 import { viewLabel, viewsOf } from '../../services/views';
-import { answerOf, draftFor, hasFilters, type AnswerDraft } from './answerDraft';
+import { answerOf, draftFor, type AnswerDraft } from './answerDraft';
 import { AnswerFigure } from './components/AnswerFigure';
 import { SubjectChoice } from './components/SubjectChoice';
 import { TimeChoice } from './components/TimeChoice';
@@ -67,7 +68,7 @@ function Pinning({ dataClass }: { dataClass: ClassData }): ReactNode {
       />
       <SubjectChoice key={view.index} view={view} properties={properties} subject={draft} onChange={change} />
       <TimeChoice properties={properties} draft={draft} onChange={change} />
-      {view.name.trim() && hasFilters(view) ? (
+      {view.name.trim() && filtersIn(view).length > 0 ? (
         <Card>
           <SwitchRow
             label={t('answers.usesName', { name: view.name })}

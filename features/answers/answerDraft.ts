@@ -55,10 +55,6 @@ export function likeliestProperty(view: ViewSetting, properties: readonly Proper
   return candidates.find(holdsNumbers) ?? candidates[0];
 }
 
-export function hasFilters({ slots, filters }: ViewSetting): boolean {
-  return Boolean(filters?.length) || slots.some((slot) => slot.filters.length > 0);
-}
-
 /** Starts from the pinned answer if it is this view's and can still be given, and else from the view's first total. */
 export function draftFor(
   view: ViewSetting,

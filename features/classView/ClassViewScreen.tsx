@@ -90,6 +90,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       header={
         <ClassHeader
           dataClass={dataClass}
+          viewIndex={viewIndex}
           matchCount={shown.total.count}
           onEditClass={routes.editClass}
           onSelect={canSelect ? () => selection.toggle([]) : undefined}

@@ -9,6 +9,7 @@ import {
   showFormula,
   unitOf,
   valueKindOf,
+  type Answer,
   type Filter,
   type Grain,
   type Highlight,
@@ -30,6 +31,7 @@ import {
   wordedFor,
 } from '../../services/views';
 import { ACCENTS } from '../../theme';
+import { answerText } from './answerText';
 import { linkedTitle, propertyOf, type Wording } from './naming';
 
 /** What a setting belongs to, as that was at the time. */
@@ -156,6 +158,7 @@ export function settingText(field: string, value: unknown, owner: Owner, wording
     const order = value as NonNullable<ViewSetting['rowOrder']>;
     return rowOrderLabel(order, propertyOf(order.propertyId, wording), t);
   }
+  if (field === 'answer') return answerText(value as Answer, wording);
   if (field === 'rulers') return (value as Ruler[]).map((ruler) => rulerText(ruler, wording)).join(', ');
   if (field === 'tableColumns') return tableColumnsText(value as TableColumn[], wording);
   if (field === 'type' && property) return typeText(property, wording);

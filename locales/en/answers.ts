@@ -42,6 +42,9 @@ export const answers = {
   unpin: 'Unpin',
   pinned: 'Pinned to the card of {{name}}',
   unpinned: 'Unpinned from the card of {{name}}',
-  inHistory: '{{measure}} in view {{number}}',
-  byDate: 'by {{name}}',
+  history: {
+    inView: '{{measure}} in view {{number}}',
+    byDate: 'by {{name}}',
+    named: 'under the view’s name',
+  },
 };

@@ -51,6 +51,7 @@ export const history = {
     name: 'Name',
     icon: 'Icon',
     color: 'Colour',
+    answer: 'Answer',
     type: 'Type',
     options: 'Options',
     default: 'Default',

@@ -9,6 +9,7 @@ import {
 } from '@rowlark/core';
 import type { ClassData } from '../store/snapshot';
 import { viewsOf } from '../views';
+import { filtersIn } from './filterDigest';
 
 /** A pinned answer, with what it names in today's class. */
 export interface Question extends Answer {
@@ -54,9 +55,14 @@ export function readQuestion(dataClass: ClassData, answer: Answer): Question | O
   const dateObstacle = findObstacle(dataClass, datePropertyId, holdsDates);
   // A total over all time only loses its trend.
   if (dateObstacle && (period || measure === 'latest')) return dateObstacle;
+  const view = viewsOf(dataClass)[viewIndex] as ViewSetting;
+  const filterObstacle = filtersIn(view)
+    .map((filter) => findObstacle(dataClass, filter.propertyId, () => true))
+    .find(Boolean);
+  if (filterObstacle) return filterObstacle;
   return {
     ...answer,
-    view: viewsOf(dataClass)[viewIndex] as ViewSetting,
+    view,
     property: dataClass.properties.find(({ id }) => id === propertyId),
     date: dateObstacle ? undefined : dataClass.properties.find(({ id }) => id === datePropertyId),
   };

@@ -96,12 +96,13 @@ function latestOutcome(question: Question, { columns, total, highlightOf }: View
   const rows = total.members.filter((row) => column?.keyIn(row) !== null).sort(newestFirst);
   const [latest] = rows;
   const figure = latest && column ? figureOf(latest, column) : undefined;
-  const hasTrend = question.date && column?.family === 'number' && rows.length > 1;
+  const dates = column?.family === 'number' ? columns[DATE_SLOT] : null;
+  const dated = dates ? rows.slice(0, TREND_LENGTH).filter((row) => dates.keyIn(row) !== null) : [];
   return {
     text: figure?.text,
     color: latest && figure && highlightOf(latest, figure.column),
     isNegativeAmount: isNegativeAmount(figure?.value, question),
-    trend: (hasTrend ? rows.slice(0, TREND_LENGTH) : []).map((row) => Number(column?.keyIn(row))).reverse(),
+    trend: dated.length > 1 ? dated.map((row) => Number(column?.keyIn(row))).reverse() : [],
     isLevel: true,
   };
 }

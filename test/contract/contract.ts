@@ -100,6 +100,21 @@ export function testContract(getServer: () => ServerUnderContract) {
     assert.equal((await api.patch(`/views/${id}`, { filters: null })).body.filters, null);
   });
 
+  test('a class keeps its answer through other edits, and refuses one that asks nothing', async () => {
+    const { api, books } = await withBooks();
+    const path = `/classes/${books.id}`;
+    const answer = { viewIndex: 1, measure: 'sum', propertyId: books.ids.Pages };
+    await api.patch(path, { answer });
+    await api.patch(path, { name: 'Novels' });
+    for (const fault of [{ propertyId: null }, { period: 'month' }, { viewIndex: 3 }, { measure: 'most' }]) {
+      const { status, body } = await api.patch(path, { answer: { ...answer, ...fault } });
+      assert.equal(status, 400);
+      assert.match(JSON.stringify(body.error), new RegExp(`answer.${Object.keys(fault)[0]}`));
+    }
+    assert.deepEqual((await api.get(path)).body.answer, answer);
+    assert.equal((await api.patch(path, { answer: null })).body.answer, null);
+  });
+
   test('a value of the wrong type is refused by name', async () => {
     const { api, listed, book } = await withBooks();
     for (const pages of ['abc', 5.5, 2 ** 53, {}, true]) {

@@ -27,8 +27,8 @@ export function AnswerFigure({ answer, color }: { answer: ShownAnswer; color: st
       </Text>
     );
   return (
-    <View>
-      <View style={styles.line}>
+    <View style={styles.line}>
+      <View style={styles.texts}>
         <Text
           variant="title"
           tone={outcome?.text === undefined ? 'muted' : outcome.isNegativeAmount ? 'error' : 'text'}
@@ -40,16 +40,17 @@ export function AnswerFigure({ answer, color }: { answer: ShownAnswer; color: st
         >
           {outcome ? (outcome.text ?? t('answers.blank')) : t('answers.pending')}
         </Text>
-        {outcome && !isCramped ? <Trend outcome={outcome} color={accent(color)} /> : null}
+        <Text variant="caption" tone="muted">
+          {caption.text}
+        </Text>
       </View>
-      <Text variant="caption" tone="muted">
-        {caption.text}
-      </Text>
+      {isCramped ? null : <Trend outcome={outcome} color={accent(color)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: 32, flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
-  figure: { flex: 1, fontSize: 24, lineHeight: 30 },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+  texts: { flex: 1 },
+  figure: { fontSize: 24, lineHeight: 30 },
 });

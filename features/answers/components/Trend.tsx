@@ -7,11 +7,11 @@ import { barHeights } from '../barHeights';
 const HEIGHT = 32;
 const STUB = 3;
 
-/** A few bars, the latest in full colour. */
-export function Trend({ outcome, color }: { outcome: Outcome; color: string }): ReactNode {
+/** A few bars, the latest in full colour. Their room is kept before they come, or the caption would wrap anew. */
+export function Trend({ outcome, color }: { outcome: Outcome | undefined; color: string }): ReactNode {
   const { error } = usePalette();
+  if (!outcome?.trend.length) return <View style={styles.bars} />;
   const { trend, isLevel } = outcome;
-  if (trend.length === 0) return null;
   return (
     <View testID="trend" style={styles.bars}>
       {barHeights(outcome).map((height, at) => (
@@ -32,7 +32,15 @@ export function Trend({ outcome, color }: { outcome: Outcome; color: string }): 
 }
 
 const styles = StyleSheet.create({
-  bars: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  bars: {
+    width: 81,
+    height: HEIGHT,
+    marginBottom: 3,
+    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 3,
+  },
   bar: { width: 9, borderRadius: 3 },
   earlier: { opacity: 0.35 },
 });

@@ -5,11 +5,13 @@ import { IconButton } from '../../../components/ui';
 import { useActionMenu } from '../../../hooks/useActionMenu';
 import type { ClassData } from '../../../services/store/snapshot';
 import { matchLabel } from '../../../services/views';
+import { openPinning } from '../../answers';
 import { openHistory } from '../../history';
 import { SyncStatusButton } from '../../syncStatus';
 
 interface Props {
   dataClass: ClassData;
+  viewIndex: number;
   matchCount: number;
   onEditClass(): void;
   /** Left out while no selection can be started. */
@@ -17,7 +19,7 @@ interface Props {
 }
 
 /** The part of the header that always stays. Its menu holds what is done more rarely. */
-export function ClassHeader({ dataClass, matchCount, onEditClass, onSelect }: Props): ReactNode {
+export function ClassHeader({ dataClass, viewIndex, matchCount, onEditClass, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const openMenu = useActionMenu();
   const select = {
@@ -29,6 +31,7 @@ export function ClassHeader({ dataClass, matchCount, onEditClass, onSelect }: Pr
   function showMore(): void {
     openMenu(dataClass.name, [
       ...(onSelect ? [select] : []),
+      { icon: 'pin-outline', label: t('answers.pin'), onPress: () => openPinning(dataClass.id, viewIndex) },
       {
         icon: 'time-outline',
         label: t('history.title'),

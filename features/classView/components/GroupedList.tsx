@@ -39,7 +39,7 @@ export function GroupedList(props: Props): ReactNode {
         return (
           <View style={[column, styles.intro, lines.items[1]?.kind === 'header' && styles.overHeader]}>
             {notices}
-            {columns[0] ? <TotalsLine result={result} folds={folds} /> : null}
+            {columns[0] ? <TotalsLine view={view} result={result} folds={folds} /> : null}
           </View>
         );
       case 'header': {

@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import type { ViewResult } from '../../../services/views';
 import { CORNERS } from '../../../theme';
+import { PinButton } from '../../answers';
+import type { LayoutProps } from '../layoutProps';
 import { groupId } from '../listModel';
-import type { Folds } from '../useFolds';
 import { Aggregates } from './Aggregates';
 
-export function TotalsLine({ result, folds }: { result: ViewResult; folds: Folds }): ReactNode {
+export function TotalsLine({
+  view,
+  result,
+  folds,
+}: Pick<LayoutProps, 'view' | 'result' | 'folds'>): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { total, groups, columns } = result;
@@ -25,6 +29,7 @@ export function TotalsLine({ result, folds }: { result: ViewResult; folds: Folds
         </Text>
         <Aggregates summary={total} columns={columns} />
       </View>
+      <PinButton view={view} />
       <IconButton
         isBare
         icon={isAllFolded ? 'chevron-expand-outline' : 'chevron-collapse-outline'}

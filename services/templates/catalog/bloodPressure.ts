@@ -23,9 +23,9 @@ export const BLOOD_PRESSURE: TemplateClass = {
       slots: [
         ['when', newest('month')],
         ['when', newest('minute')],
-        ['pulse', WHOLE_AVERAGE],
         ['systolic', { ...WHOLE_AVERAGE, ...redIf('gte', '140') }],
         ['diastolic', { ...WHOLE_AVERAGE, ...redIf('gte', '90') }],
+        ['pulse', WHOLE_AVERAGE],
       ],
     },
     {
