@@ -151,6 +151,18 @@ test('the editors and what keeps data safe, offline and in the dark', async ({
   await visit(page, /^Backup/, button(page, /^Choose a backup/));
 });
 
+test('an answer, its card and the search of all classes', async ({ page, account, open }) => {
+  await open(`${await createBirds(account)}/answer`);
+  await radio(page, 'Another total').click();
+  await inspect(radio(page, 'Median'));
+  await button(page, 'Pin').click();
+  await inspect(button(page, /^7,407,407,340, /));
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await button(page, 'Search all classes').click();
+  await page.getByRole('searchbox').fill('watten');
+  await inspect(page.getByTestId('match'));
+});
+
 test("a property's own screen", async ({ page, account, open }) => {
   await open(`${await createBirds(account)}/edit`);
   await openProperty(page, 1);
