@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from '../server/createServer';
 import { listen } from '../server/http/listen';
 import { spawnExpo } from './expoCli';
+import { buildFirstBundle } from './firstBundle';
 import { portsBeside } from './ports';
 import { ensureDatabase } from './server/database';
 import { inboxPage, startMailInbox } from './server/mailInbox';
@@ -39,6 +40,7 @@ Sign in as ${SAMPLE_EMAIL} for sample data, or with any other address. The code 
 
   const expo = spawnExpo('start', '--port', String(ports.expo), 'dev');
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
+  void buildFirstBundle(`http://localhost:${ports.expo}`);
   const [exitCode] = await once(expo, 'exit');
   for (const part of [...listeners, server, inbox, provider]) await part.close();
   process.exit(exitCode);
