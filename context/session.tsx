@@ -1,4 +1,4 @@
-import type { Session } from '@rowlark/core';
+import { MINUTE_MS, type Session } from '@rowlark/core';
 import {
   createContext,
   useEffect,
@@ -8,25 +8,31 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import type { SessionEnd } from '../services/backend/backend';
-import { watchForeground } from '../services/platform/deviceStatus';
+import { watchForeground, watchOnline } from '../services/platform/deviceStatus';
 import { removeDeletedAccounts } from '../services/session/deviceAccounts';
-import { loadSession, saveSession, wasSignedIn } from '../services/session/savedSession';
+import {
+  loadEnding,
+  loadSession,
+  saveSession,
+  wasSignedIn,
+  type SessionEnding,
+} from '../services/session/savedSession';
+import { resendSignOuts } from '../services/session/signOuts';
 import { useRequiredContext } from './requiredContext';
 import { useServices } from './services';
 
 interface SessionActions {
   begin(session: Session): void;
   /** Clears the token and nothing else. A late answer to an earlier token leaves the current session alone. */
-  end(token: string, cause?: SessionEnd): void;
+  end(token: string, ending: SessionEnding): void;
 }
 
 interface SessionControl extends SessionActions {
   session: Session | undefined;
   /** No one signed out, yet the device does not give the token back. */
   isUnreadable: boolean;
-  /** The last session ended with its account. */
-  wasDeleted: boolean;
+  /** How the last session ended, until the next begins. */
+  ending: SessionEnding | undefined;
 }
 
 const SessionContext = createContext<SessionControl | undefined>(undefined);
@@ -34,14 +40,14 @@ const SessionContext = createContext<SessionControl | undefined>(undefined);
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [session, setSession] = useState(() => loadSession(services));
-  const [wasDeleted, setWasDeleted] = useState(false);
+  const [ending, setEnding] = useState(() => loadEnding(services));
   const currentToken = useRef(session?.token);
   const isUnreadable = !session && wasSignedIn(services);
 
   const actions = useMemo((): SessionActions => {
-    function change(next: Session | undefined, cause?: SessionEnd): void {
-      setWasDeleted(cause?.accountDeleted === true);
-      saveSession(services, next);
+    function change(next: Session | undefined, cause?: SessionEnding): void {
+      setEnding(cause);
+      saveSession(services, next, cause);
       currentToken.current = next?.token;
       setSession(next);
     }
@@ -53,7 +59,24 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     };
   }, [services]);
 
-  useEffect(() => void removeDeletedAccounts(services, loadSession(services)?.profile.id), [services]);
+  useEffect(() => {
+    void removeDeletedAccounts(services, loadSession(services)?.profile.id).then((hasRemoved) => {
+      // Sign-in would otherwise go on saying that the data is kept.
+      if (!hasRemoved || loadEnding(services) !== 'expired') return;
+      saveSession(services, undefined, 'deleted');
+      setEnding('deleted');
+    });
+  }, [services]);
+
+  useEffect(() => {
+    const resend = (): void => void resendSignOuts(services);
+    const timer = setInterval(resend, MINUTE_MS);
+    const stopWatching = watchOnline((isOnline) => isOnline && resend());
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }, [services]);
 
   // iOS can launch the app in the background while the keychain is still locked.
   useEffect(() => {
@@ -67,8 +90,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   }, [isUnreadable, services]);
 
   const control = useMemo(
-    () => ({ session, isUnreadable, wasDeleted, ...actions }),
-    [session, isUnreadable, wasDeleted, actions],
+    () => ({ session, isUnreadable, ending, ...actions }),
+    [session, isUnreadable, ending, actions],
   );
   return <SessionContext value={control}>{children}</SessionContext>;
 }

@@ -1,4 +1,5 @@
 import {
+  capOf,
   subscriptionStatusSchema,
   toWallTime,
   type ReportedTier,
@@ -9,7 +10,7 @@ import { useEffect } from 'react';
 import { call } from '../services/backend/backend';
 import type { Billing } from '../services/billing/billing';
 import { checkOut, type Ending, type Order } from '../services/billing/checkOut';
-import { watchReceipts } from '../services/billing/receipts';
+import { hasKeptReceipt, watchReceipts } from '../services/billing/receipts';
 import { standingOf, type Standing } from '../services/billing/standing';
 import { formatterFor } from '../services/views';
 import { useOpenAccount, useSnapshot } from './account';
@@ -21,23 +22,34 @@ export interface Plan {
   tier: ReportedTier;
   standing: Standing;
   isActive: boolean;
-  /** The day on which it renews, ends or ended, written for the locale. */
+  /** The tier that a store will go on charging for. */
+  renewsAs: ReportedTier | undefined;
+  /** A purchase is paid for, and the server has yet to confirm it. */
+  isUnconfirmed: boolean;
+  /** The day on which it renews, changes, ends or ended, written for the locale. */
   date: string;
   cap: number;
+  /** After a change of tier. */
+  nextCap: number;
   used: number;
 }
 
 export function usePlan(): Plan {
   const { store } = useOpenAccount();
-  const { profile, canWrite, cap, usedObjects } = useSnapshot((snapshot) => snapshot);
+  const { profile, canWrite, cap, usedObjects, local } = useSnapshot((snapshot) => snapshot);
   const { date } = formatterFor(useLocale());
-  const end = profile.subscriptionExpiresAt;
+  const standing = standingOf(profile, canWrite, store.now());
+  const next = profile.tierChange ?? profile;
+  const end = (standing === 'changing' && profile.tierChange?.at) || profile.subscriptionExpiresAt;
   return {
     tier: profile.tier,
-    standing: standingOf(profile, canWrite, store.now()),
+    standing,
     isActive: canWrite,
+    renewsAs: canWrite && profile.willRenew ? next.tier : undefined,
+    isUnconfirmed: hasKeptReceipt({ local }),
     date: end === null ? '' : date(toWallTime(end), 'day'),
     cap,
+    nextCap: capOf(next),
     used: usedObjects,
   };
 }

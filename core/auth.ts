@@ -5,7 +5,18 @@ import { profileSchema } from './subscription';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+// RFC 5322's unquoted form, with the letters of any script. Nothing in it can part recipients or headers.
+const ATOM = "[\\p{L}\\p{M}\\p{N}!#$%&'*+/=?^_`{|}~-]+";
+const LABEL = '(?!-)[\\p{L}\\p{M}\\p{N}-]+';
+const ADDRESS = new RegExp(`^${ATOM}(\\.${ATOM})*@(${LABEL}\\.)+(?=\\p{L})${LABEL}$`, 'u');
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .normalize()
+  .max(254)
+  .pipe(z.email({ pattern: ADDRESS }));
 
 /** Spaces are what a code picks up when it is copied from a mail. */
 export const mailedCodeSchema = z
@@ -33,6 +44,9 @@ export const codeSentSchema = z.object({ sent: z.literal(true), email: z.string(
 
 /** Also beside the `error` of a 401, where the token's account was deleted. */
 export const accountDeletionSchema = z.object({ accountDeleted: z.boolean() });
+
+/** Beside the `error` of a 429, as in its `Retry-After` header. */
+export const waitSchema = z.object({ retryAfterSeconds: z.number() });
 
 export const serverInfoSchema = z.object({
   signInProviders: z

@@ -25,12 +25,14 @@ export const profileSchema = z.object({
   objectCap: z.int().optional(),
   subscriptionExpiresAt: z.iso.datetime().nullable(),
   willRenew: z.boolean(),
+  /** Present when `tier` ends before the subscription does, as a grant on top of a purchase can. */
+  tierChange: z.object({ tier: reportedTierSchema, at: z.iso.datetime() }).optional(),
   createdAt: z.iso.datetime(),
 });
 
 export type UserProfile = z.infer<typeof profileSchema>;
 
-export type Subscription = Pick<UserProfile, 'tier' | 'subscriptionExpiresAt' | 'willRenew'>;
+export type Subscription = Pick<UserProfile, 'tier' | 'subscriptionExpiresAt' | 'willRenew' | 'tierChange'>;
 
 /**
  * One that is due to renew counts as renewed until its store says otherwise, so no outage of the store, the

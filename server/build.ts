@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { dependencies } from './package.json';
+import { makeInstallable } from './webBuild/makeInstallable';
 
 const WEB_BUILD = path.join(__dirname, '..', 'dist');
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
@@ -29,11 +30,12 @@ async function compress(file: string): Promise<void> {
     await writeFile(`${file}.${extension}`, await compressor(content));
 }
 
-async function compressWebBuild(): Promise<unknown> {
-  const files = existsSync(WEB_BUILD) ? await readdir(WEB_BUILD, { recursive: true }) : [];
-  return Promise.all(
+async function finishWebBuild(): Promise<void> {
+  if (!existsSync(path.join(WEB_BUILD, 'sw.js'))) await makeInstallable(WEB_BUILD);
+  const files = await readdir(WEB_BUILD, { recursive: true });
+  await Promise.all(
     files.filter((file) => /\.(js|wasm|ttf)$/.test(file)).map((file) => compress(path.join(WEB_BUILD, file))),
   );
 }
 
-void Promise.all([bundleCommands(), compressWebBuild()]);
+void Promise.all([bundleCommands(), existsSync(WEB_BUILD) && finishWebBuild()]);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READABLE_COLUMN, Screen, TopBar } from '../../components/layout';
+import { NewReleaseNotice } from '../../components/NewReleaseNotice';
 import { BlankSlate, Button, IconButton } from '../../components/ui';
 import { UpdateNotice } from '../../components/UpdateNotice';
 import { UsageMeter } from '../../components/UsageMeter';
@@ -79,6 +80,7 @@ export function ClassesScreen(): ReactNode {
           <View style={styles.header}>
             {needsUpdate ? <UpdateNotice message={t('newer.server')} /> : null}
             {newerCount > 0 ? <UpdateNotice message={t('newer.classes', { count: newerCount })} /> : null}
+            <NewReleaseNotice />
             <LapseNotice />
           </View>
         }

@@ -15,6 +15,7 @@ import type { Setback } from '../../services/billing/checkOut';
 import { FooterLink, LegalLinks } from '../legal';
 import { PaywallIntro } from './components/PaywallIntro';
 import { PlanCard } from './components/PlanCard';
+import { UnconfirmedNotice } from './components/UnconfirmedNotice';
 import { suggestTier } from './suggestTier';
 import { useCheckout } from './useCheckout';
 
@@ -35,7 +36,9 @@ export function PaywallScreen(): ReactNode {
   const plan = usePlan();
   const billedBy = useBillingStore();
   const { place, underWay, setback } = useCheckout();
-  const [tier, setTier] = useState(() => suggestTier(plan, params.skipped + params.needed));
+  const [tier, setTier] = useState(() =>
+    suggestTier(plan, params.reason === 'limit' ? params.skipped + params.needed : undefined),
+  );
   useResumeOnClose();
   const offers = useQuery({
     queryKey: ['offers'],
@@ -45,23 +48,36 @@ export function PaywallScreen(): ReactNode {
 
   const chosen = offers.data?.find((offer) => offer.tier === tier);
   const hasOffers = Boolean(offers.data?.length);
-  const isRenewing = plan.standing === 'renewing';
-  const otherStore = billing && isRenewing && billedBy !== billing.store ? billedBy : undefined;
+  const isBuying = PAID_TIERS.some((paid) => paid === underWay);
+  // Every receipt is unconfirmed for a moment, which is no news.
+  const isWaiting = plan.isUnconfirmed && !isBuying && underWay !== 'restore';
+  const otherStore = billing && plan.renewsAs && billedBy !== billing.store ? billedBy : undefined;
+  // On a full disk the receipt could not be kept, and only the order knows of it.
+  const shownSetback = plan.isUnconfirmed && setback === 'unconfirmed' ? undefined : setback;
   const hasNewerPlan = plan.isActive && plan.tier === 'newer';
 
   const footer = (
     <>
-      {setback ? (
+      {isWaiting ? <UnconfirmedNotice /> : null}
+      {shownSetback ? (
         <Notice
-          kind={MILD_SETBACKS.includes(setback) ? 'info' : 'error'}
-          message={t(`paywall.outcomes.${setback}`)}
+          kind={MILD_SETBACKS.includes(shownSetback) ? 'info' : 'error'}
+          message={t(`paywall.outcomes.${shownSetback}`)}
         />
       ) : null}
-      {billing ? (
+      {billing && isWaiting ? (
+        <Button
+          look="tonal"
+          label={t('paywall.checkAgain')}
+          isBusy={underWay === 'confirm'}
+          onPress={() => place(billing, 'confirm')}
+        />
+      ) : null}
+      {billing && !isWaiting ? (
         <Button
           label={t('paywall.subscribe')}
-          disabled={!chosen || hasNewerPlan || otherStore !== undefined || (isRenewing && tier === plan.tier)}
-          isBusy={offers.isFetching || (underWay !== undefined && underWay !== 'restore')}
+          disabled={!chosen || hasNewerPlan || otherStore !== undefined || tier === plan.renewsAs}
+          isBusy={offers.isFetching || isBuying}
           onPress={() => place(billing, tier)}
         />
       ) : null}

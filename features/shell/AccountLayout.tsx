@@ -1,18 +1,22 @@
 import type { Session } from '@rowlark/core';
-import { reloadAppAsync } from 'expo';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { Screen } from '../../components/layout';
+import { NewReleaseNotice } from '../../components/NewReleaseNotice';
 import { BlankSlate, Button, Spinner } from '../../components/ui';
 import { AccountProvider, useSnapshot, useSyncState } from '../../context/account';
 import { FeedsProvider } from '../../context/feeds';
 import { useFormResuming } from '../../context/formDrafts';
+import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
 import { useSyncActions } from '../../context/syncActions';
+import { restartApp } from '../../services/platform/homeScreen';
+import { signOutOnServer } from '../../services/session/signOuts';
 import { NewerStoreError } from '../../services/store/migrations';
 import { SubscriptionWatcher } from '../paywall';
+import { useWayToDestination } from './destination';
 import { FeedbackHost } from './FeedbackHost';
 import { useAccountOpening } from './useAccountOpening';
 
@@ -22,9 +26,17 @@ function FirstPull({ session }: { session: Session }): ReactNode {
   const { isServerReachable, needsUpdate } = useSyncState();
   const count = useSnapshot(({ pulledSoFar }) => pulledSoFar);
   const { end } = useSession();
+  const services = useServices();
   const { t } = useTranslation();
+
+  function leave(): void {
+    void signOutOnServer(services, session.token);
+    end(session.token, 'signedOut');
+  }
+
   return (
     <Screen>
+      {needsUpdate ? <NewReleaseNotice /> : null}
       {isServerReachable ? (
         <Spinner message={t('shell.firstPull.loading', { count })} />
       ) : (
@@ -34,7 +46,7 @@ function FirstPull({ session }: { session: Session }): ReactNode {
           message={t(needsUpdate ? 'newer.server' : 'shell.firstPull.message')}
         >
           <Button label={t('common.retry')} onPress={syncNow} />
-          <Button look="plain" label={t('shell.firstPull.leave')} onPress={() => end(session.token)} />
+          <Button look="plain" label={t('shell.firstPull.leave')} onPress={leave} />
         </BlankSlate>
       )}
     </Screen>
@@ -48,12 +60,13 @@ function FormResumer(): null {
 
 function AccountStack({ session }: { session: Session }): ReactNode {
   const hasPulled = useSnapshot((snapshot) => snapshot.hasPulled);
+  const isOnItsWay = useWayToDestination(hasPulled);
   if (!hasPulled) return <FirstPull session={session} />;
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
-      <SubscriptionWatcher />
-      <FormResumer />
+      {isOnItsWay ? null : <SubscriptionWatcher />}
+      {isOnItsWay ? null : <FormResumer />}
     </>
   );
 }
@@ -69,7 +82,7 @@ function OpenedAccount({ session }: { session: Session }): ReactNode {
       <Screen>
         {error ? (
           <BlankSlate icon="albums-outline" title={t('shell.cannotOpen.title')} message={message}>
-            <Button label={t('shell.reload')} onPress={() => void reloadAppAsync()} />
+            <Button label={t('shell.reload')} onPress={() => void restartApp()} />
           </BlankSlate>
         ) : (
           <Spinner

@@ -1,4 +1,3 @@
-import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { Screen } from '../../components/layout';
 import { BlankSlate, Button } from '../../components/ui';
 import { FixedAppearance } from '../../context/appearance';
 import { createI18n } from '../../services/i18n';
+import { restartApp } from '../../services/platform/homeScreen';
 import { SIZES } from '../../theme';
 import { PAPER_THEMES } from './paperTheme';
 
@@ -24,7 +24,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
           message={t('shell.crash.message')}
         >
           <Button label={t('common.retry')} onPress={() => void retry()} />
-          <Button look="plain" label={t('shell.crash.restart')} onPress={() => void reloadAppAsync()} />
+          <Button look="plain" label={t('shell.crash.restart')} onPress={() => void restartApp()} />
         </BlankSlate>
       </ScrollView>
     </Screen>

@@ -13,6 +13,7 @@ import { createQueryClient } from '../../context/account';
 import { AppearanceProvider } from '../../context/appearance';
 import { LocaleProvider } from '../../context/locale';
 import { SessionProvider, useSession } from '../../context/session';
+import { DestinationProvider } from './destination';
 import { ThemedFrame } from './ThemedFrame';
 
 const FONT_FILES = {
@@ -56,7 +57,9 @@ export function RootLayout(): ReactNode {
         <AppearanceProvider>
           <SessionProvider>
             <ThemedFrame>
-              <SessionStack />
+              <DestinationProvider>
+                <SessionStack />
+              </DestinationProvider>
             </ThemedFrame>
           </SessionProvider>
         </AppearanceProvider>

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { useAppearance } from '../../context/appearance';
+import { tintBrowser } from '../../services/platform/homeScreen';
 import { PALETTES } from '../../theme';
 import { PAPER_THEMES } from './paperTheme';
 
@@ -33,6 +34,7 @@ export function ThemedFrame({ children }: PropsWithChildren): ReactNode {
   }, [background, scheme]);
 
   useEffect(() => void setBackgroundColorAsync(background), [background]);
+  useEffect(() => tintBrowser(PALETTES[scheme].card), [scheme]);
 
   return (
     <GestureHandlerRootView>

@@ -2,6 +2,7 @@ import type { Session } from '@rowlark/core';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
+import { askToKeepStorage } from '../../services/platform/homeScreen';
 import { openAccount, type OpenAccount } from '../../services/session/openAccount';
 import { nowAndThen } from '../../services/steps';
 
@@ -19,11 +20,18 @@ export function useAccountOpening(session: Session): Opening {
   const [opening, setOpening] = useState<Opening>({});
   const lastClose = useRef<Promise<unknown>>(Promise.resolve());
 
+  useEffect(askToKeepStorage, []);
+
   useEffect(() => {
     const onProgress = nowAndThen((progress) => setOpening((before) => ({ ...before, progress })));
     // The file has to be closed before it is opened again.
     const opened = lastClose.current.then(() =>
-      openAccount(services, session, (cause) => end(session.token, cause), onProgress),
+      openAccount(
+        services,
+        session,
+        (cause) => end(session.token, cause?.accountDeleted ? 'deleted' : 'expired'),
+        onProgress,
+      ),
     );
     opened.then(
       (account) => setOpening({ account }),

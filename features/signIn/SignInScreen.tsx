@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, TextField } from '../../components/ui';
 import { useSession } from '../../context/session';
 import { CodeStep } from './components/CodeStep';
+import { ProblemNotice } from './components/ProblemNotice';
 import { ProviderButtons } from './components/ProviderButtons';
 import { SignInFrame } from './components/SignInFrame';
 import { useSignIn } from './useSignIn';
@@ -15,7 +16,7 @@ const resolver = zodResolver(signInRequestSchema);
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const signIn = useSignIn();
-  const { isUnreadable, wasDeleted } = useSession();
+  const { isUnreadable, ending } = useSession();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: '' } });
   const { field, fieldState } = useController({ control, name: 'email' });
   const submit = handleSubmit(({ email }) => signIn.take({ claim: { email } }));
@@ -24,7 +25,7 @@ export function SignInScreen(): ReactNode {
   return (
     <SignInFrame title={t('common.appName')} message={t('signIn.tagline')}>
       {isUnreadable ? <Notice message={t('signIn.unreadable')} /> : null}
-      {wasDeleted ? <Notice message={t('signIn.accountDeleted')} /> : null}
+      {ending && ending !== 'signedOut' ? <Notice message={t(`signIn.endings.${ending}`)} /> : null}
       <TextField
         label={t('signIn.email')}
         hint={t('signIn.emailHint')}
@@ -38,7 +39,7 @@ export function SignInScreen(): ReactNode {
         enterKeyHint="send"
         inputMode="email"
       />
-      {signIn.problem ? <Notice kind="error" message={t(`signIn.errors.${signIn.problem}`)} /> : null}
+      <ProblemNotice signIn={signIn} />
       <Button label={t('signIn.sendCode')} isBusy={signIn.underWay === 'mail'} onPress={submit} />
       <ProviderButtons signIn={signIn} />
     </SignInFrame>

@@ -1,9 +1,10 @@
-import { codeSentSchema, sessionSchema, type ProviderName, type SocialRequest } from '@rowlark/core';
+import { codeSentSchema, sessionSchema, type ProviderName } from '@rowlark/core';
 import { useState } from 'react';
 import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
 import { useSoleMutation } from '../../context/soleMutation';
 import { call, type BackendError, type BackendRequest } from '../../services/backend/backend';
+import { findAwaitedCode, keepAwaitedCode, type Claim } from '../../services/session/awaitedCode';
 import { authorizeInBrowser } from '../../services/session/socialSignIn';
 
 const PROBLEMS = [
@@ -18,12 +19,6 @@ const PROBLEMS = [
 
 const answerSchema = sessionSchema.or(codeSentSchema);
 
-/** Who is signing in: the holder of an address, or whoever a provider has just sent back. */
-export interface Claim {
-  email?: string;
-  social?: SocialRequest;
-}
-
 /** A claim without a code asks for one to be mailed. */
 type Step = { provider: ProviderName } | { provider?: undefined; claim: Claim; code?: string };
 
@@ -32,6 +27,8 @@ export interface SignIn {
   awaitingCode: Claim | undefined;
   underWay: ProviderName | 'mail' | 'code' | undefined;
   problem: (typeof PROBLEMS)[number] | 'unreachable' | undefined;
+  /** After too many tries, the device's time at which the server takes another. */
+  retryAt: number | undefined;
   take(step: Step, onSuccess?: () => void): void;
   startOver(): void;
 }
@@ -48,14 +45,22 @@ function nameOf(step: Step): SignIn['underWay'] {
 }
 
 export function useSignIn(): SignIn {
-  const { backend } = useServices();
+  const services = useServices();
+  const { backend, clock } = services;
   const { begin } = useSession();
-  const [awaitingCode, setAwaitingCode] = useState<Claim>();
+  const [awaitingCode, setAwaitingCode] = useState(() => findAwaitedCode(services));
+  const [retryAt, setRetryAt] = useState<number>();
+
+  function awaitCode(claim: Claim | undefined): void {
+    keepAwaitedCode(services, claim);
+    setAwaitingCode(claim);
+  }
 
   async function send(claim: Claim, code?: string): Promise<void> {
     const answer = await call(backend, requestFor(claim, code), answerSchema);
-    if ('token' in answer) begin(answer);
-    else setAwaitingCode({ email: answer.email, ...claim });
+    if (!('token' in answer)) return awaitCode({ email: answer.email, ...claim });
+    keepAwaitedCode(services, undefined);
+    begin(answer);
   }
 
   const { mutate, reset, variables, isPending, error } = useSoleMutation<void, BackendError, Step>(
@@ -65,6 +70,8 @@ export function useSignIn(): SignIn {
         const social = await authorizeInBrowser(backend, step.provider);
         if (social) await send({ social });
       },
+      onError: ({ retryAfterSeconds }) =>
+        setRetryAt(retryAfterSeconds && clock.now() + retryAfterSeconds * 1_000),
     },
     // A provider's popup may be left open for ever, so it holds nothing else up.
     (step) => !step.provider,
@@ -74,10 +81,11 @@ export function useSignIn(): SignIn {
     awaitingCode,
     underWay: isPending ? nameOf(variables) : undefined,
     problem: error ? (PROBLEMS.find((known) => known === error.code) ?? 'unreachable') : undefined,
+    retryAt,
     take: (step, onSuccess) => mutate(step, { onSuccess }),
     startOver() {
       reset();
-      setAwaitingCode(undefined);
+      awaitCode(undefined);
     },
   };
 }

@@ -50,7 +50,7 @@ export const legal = {
       },
       {
         heading: 'On your device',
-        text: 'A copy of your data is kept so that Rowlark works offline. Signing out removes it, unless it holds changes that the server does not have yet. The camera is used only when you take a picture, and of your photo library Rowlark sees only what you choose.',
+        text: 'A copy of your data is kept so that Rowlark works offline. Signing out removes it, unless it holds changes or a purchase that the server does not have yet. The camera is used only when you take a picture, and of your photo library Rowlark sees only what you choose.',
       },
       {
         heading: 'Taking it away',

@@ -20,6 +20,7 @@ export const paywall = {
     year: 'Renews each year at {{price}} until you cancel in your store account, at least a day before it is due.',
   },
   subscribe: 'Subscribe',
+  checkAgain: 'Check my purchase again',
   restore: 'Restore purchases',
   stores: { appStore: 'the App Store', googlePlay: 'Google Play', other: 'another store' },
   otherStore: 'Your plan is billed by {{store}}. Change it there, so that you do not pay twice.',
@@ -72,7 +73,5 @@ export const paywall = {
     purchaseEnded: 'That subscription has expired. Choose a plan to start a new one.',
     otherAccount: 'That subscription belongs to another Rowlark account. Sign in to that account to use it.',
     invalidReceipt: 'The store did not confirm that purchase. Your plan is unchanged.',
-    storeNotConfigured:
-      'This server is not set up for purchases from this store. Restore your purchase once it is.',
   },
 };

@@ -7,6 +7,8 @@ export const settings = {
     standing: {
       none: 'Choose a plan to create classes and add objects.',
       renewing: 'Active · renews on {{date}}',
+      renewalDue: 'Active · waiting for the store to confirm its renewal',
+      changing: 'Active · until {{date}}, then {{nextCap, number}} objects',
       ending: 'Active · ends on {{date}}',
       endingSoon: 'Active · ends on {{date}}',
       lapsed: 'Expired · read-only',
@@ -34,6 +36,9 @@ export const settings = {
     title_zero: 'Sign out?',
     title: 'Sign out with unsent changes?',
     message_zero: 'Your data is safe on the server. It is removed from this device until you sign in again.',
+    purchaseTitle: 'Sign out before your purchase is confirmed?',
+    purchaseMessage:
+      'Its receipt and your data stay on this device. Rowlark confirms it when you next sign in to this account here, so do not buy again.',
     message_one:
       '{{count, number}} change has not reached the server. Your data stays on this device, and syncing goes on when you next sign in to this account here.',
     message_other:

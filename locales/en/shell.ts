@@ -1,5 +1,10 @@
 export const shell = {
   reload: 'Reload',
+  release: {
+    title: 'A new Rowlark is ready',
+    message: 'Updating takes a moment. Your data and unsent changes stay.',
+    update: 'Update now',
+  },
   firstPull: {
     loading_zero: 'Fetching your classes',
     loading_one: 'Fetching your classes: {{count, number}} object so far',

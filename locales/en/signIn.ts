@@ -14,7 +14,17 @@ export const signIn = {
   resent: 'A new code is on its way. The earlier one no longer works.',
   otherAddress: 'Use another address',
   unreadable: 'This device could not read your saved sign-in. Sign in again to get back to your data.',
-  accountDeleted: 'Your account was deleted, and its data has been removed from this device.',
+  endings: {
+    deleted: 'Your account was deleted, and its data has been removed from this device.',
+    expired: 'Your sign-in has ended. Sign in again to go on: your data and unsent changes are kept.',
+  },
+  wait: {
+    minutes_one: 'Too many tries. Try again in {{count, number}} minute.',
+    minutes_other: 'Too many tries. Try again in {{count, number}} minutes.',
+    hours_one: 'Too many tries. Try again in {{count, number}} hour.',
+    hours_other: 'Too many tries. Try again in {{count, number}} hours.',
+    over: 'You can try again now.',
+  },
   errors: {
     email: 'Enter an e-mail address, such as name@example.com.',
     code: 'Enter the six digits from the e-mail.',

@@ -2,12 +2,14 @@ import { Router } from 'express';
 import { markAsDeleted } from '../auth/deletionMarks';
 import { revokeIdentities } from '../auth/social/identities';
 import type { ServerContext } from '../context';
+import { storedAddress } from '../mail/addresses';
 import { cancelAccountMedia, removeAccountFiles } from '../media/accountRemoval';
 import { changeAccount } from './changeAccount';
 
 async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   await revokeIdentities(context, userId);
-  await changeAccount(context.pool, userId, async ({ db }, { email }) => {
+  await changeAccount(context.pool, userId, async ({ db }, profile) => {
+    const email = profile.email && storedAddress(profile.email);
     await cancelAccountMedia(db, userId);
     await db.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
     await db.query("DELETE FROM sign_in_steps WHERE details ->> 'email' = $1", [email]);

@@ -5,11 +5,12 @@ import { NEXT_VERSION } from './queries';
 export async function setSubscription(
   db: Queryable,
   userId: string,
-  { tier, subscriptionExpiresAt, willRenew }: Subscription,
+  { tier, subscriptionExpiresAt, willRenew, tierChange }: Subscription,
 ): Promise<void> {
   await db.query(
-    `UPDATE users SET tier = $2, subscription_expires_at = $3, will_renew = $4, version = ${NEXT_VERSION}
+    `UPDATE users SET tier = $2, subscription_expires_at = $3, will_renew = $4, tier_change = $5,
+       version = ${NEXT_VERSION}
      WHERE id = $1`,
-    [userId, tier, subscriptionExpiresAt, willRenew],
+    [userId, tier, subscriptionExpiresAt, willRenew, tierChange],
   );
 }

@@ -24,17 +24,18 @@ export function createEmailCodes({ pool, mailer, secret, now }: ServerContext): 
     async send(email) {
       await sends.use(email);
       const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-      await pool.query(
-        `INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
-         ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3`,
-        [email, macOf(email, code), new Date(now() + SIGN_IN_CODE_MINUTES * 60_000)],
-      );
       const mail = {
         to: email,
         subject: `${code} is your Rowlark code`,
         text: `Enter ${code} in Rowlark to sign in. It works once, for ${SIGN_IN_CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this message.\n`,
       };
       await orUnavailable(mailer.send(mail), 'mailUnavailable', 'The code could not be mailed.');
+      // Only now, so that a mail that fails leaves the earlier code good.
+      await pool.query(
+        `INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
+         ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3`,
+        [email, macOf(email, code), new Date(now() + SIGN_IN_CODE_MINUTES * 60_000)],
+      );
     },
 
     async redeem(email, code) {

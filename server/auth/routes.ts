@@ -6,12 +6,15 @@ import { findOrCreateAccount } from '../accounts/queries';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/errors';
 import { createRateLimit, networkOf } from '../http/rateLimit';
+import { addressSchema } from '../mail/addresses';
 import { isMarkedAsDeleted } from './deletionMarks';
 import { createEmailCodes } from './emailCodes';
 import { hashOf } from './secrets';
 import { endSession, requireSession, startSession } from './sessions';
 import { browserRoutes } from './social/browserRoutes';
 import { exchangeHandOver } from './social/exchange';
+
+const signInSchema = signInRequestSchema.extend({ email: addressSchema });
 
 export function authRoutes(context: ServerContext): Router {
   const { pool, signInsPerHour } = context;
@@ -20,7 +23,7 @@ export function authRoutes(context: ServerContext): Router {
   const router = Router();
 
   router.post('/signin', json(), async (request, response) => {
-    const { email, code } = parseInput(signInRequestSchema, request.body);
+    const { email, code } = parseInput(signInSchema, request.body);
     await callers.use(networkOf(request));
     if (code === undefined) {
       await codes.send(email);

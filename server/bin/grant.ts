@@ -1,10 +1,11 @@
-import { DAY_MS, emailSchema, isSubscribed, PAID_TIERS } from '@rowlark/core';
+import { DAY_MS, isSubscribed, PAID_TIERS } from '@rowlark/core';
 import { z } from 'zod';
 import { migrate } from '../database/migrate';
 import { createPool } from '../database/pool';
 import { createLogger } from '../logging';
 import { loadEnvironment, readSettings } from '../settings/readSettings';
 import { databaseSettings } from '../settings/schemas';
+import { addressSchema } from '../mail/addresses';
 import { setGrant } from '../subscriptions/grant';
 import { runCommand } from './runCommand';
 
@@ -13,8 +14,8 @@ const USAGE = `Usage:
   npm run grant -- EMAIL none                        takes the grant away`;
 
 const argumentsSchema = z.union([
-  z.tuple([emailSchema, z.enum(PAID_TIERS), z.iso.date()]),
-  z.tuple([emailSchema, z.literal('none')]),
+  z.tuple([addressSchema, z.enum(PAID_TIERS), z.iso.date()]),
+  z.tuple([addressSchema, z.literal('none')]),
 ]);
 
 runCommand(async () => {

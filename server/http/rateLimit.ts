@@ -3,7 +3,7 @@ import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { hashOf } from '../auth/secrets';
-import { httpError } from './errors';
+import { HttpError } from './errors';
 
 export interface RateLimit {
   /** Counts one use, and throws a 429 when there have been too many. */
@@ -14,8 +14,9 @@ export interface RateLimit {
 function refuseWith(message: string): (error: unknown) => never {
   return (error) => {
     if (!(error instanceof RateLimiterRes)) throw error;
-    const headers = { 'Retry-After': String(Math.ceil(error.msBeforeNext / 1_000)) };
-    throw httpError(429, 'tooManyRequests', message, { headers });
+    const retryAfterSeconds = Math.ceil(error.msBeforeNext / 1_000);
+    const body = { error: { code: 'tooManyRequests', message }, retryAfterSeconds };
+    throw new HttpError({ status: 429, body }, { headers: { 'Retry-After': String(retryAfterSeconds) } });
   };
 }
 

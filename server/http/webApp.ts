@@ -3,6 +3,14 @@ import serveCompressed from 'express-static-gzip';
 
 // Expo puts a hash of the content into these files' names.
 const HASHED_FILES = ['/_expo/*file', '/assets/*file'];
+const NAMED_FILES = [
+  '/index.html',
+  '/sw.js',
+  '/register.js',
+  '/manifest.webmanifest',
+  '/favicon.ico',
+  '/icons/:name',
+];
 
 export function webAppRoutes(root: string): Router {
   const revalidated = { root, headers: { 'Cache-Control': 'no-cache' } };
@@ -17,7 +25,7 @@ export function webAppRoutes(root: string): Router {
   });
   return Router()
     .get(HASHED_FILES, hashedFiles)
-    .get('/favicon.ico', (_request, response) => response.sendFile('favicon.ico', revalidated))
+    .get(NAMED_FILES, (request, response) => response.sendFile(request.path, revalidated))
     .get('/{*page}', (request, response, next) => {
       // The app routes its own pages, so a browser gets the same document at every address.
       if (request.path === '/' || request.accepts(['json', 'html']) === 'html')

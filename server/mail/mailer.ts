@@ -15,8 +15,9 @@ export interface Mailer {
 export function createSmtpMailer(url: string, from: string, requireTLS = false): Mailer {
   const transport = createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
   return {
-    async send(mail) {
-      await transport.sendMail(mail);
+    async send({ to, ...mail }) {
+      // As a string, it would be parsed as a list of names and addresses.
+      await transport.sendMail({ ...mail, to: { name: '', address: to } });
     },
   };
 }

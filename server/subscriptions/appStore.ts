@@ -11,6 +11,8 @@ import {
   type JWSRenewalInfoDecodedPayload,
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
+import { decodeJwt } from 'jose';
+import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import {
   invalidReceipt,
@@ -45,6 +47,8 @@ const UNKNOWN_TRANSACTION = [
   APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND,
   APIError.ACCOUNT_NOT_FOUND,
 ];
+
+const claimSchema = z.object({ originalTransactionId: z.string().regex(/^\d{1,32}$/) });
 
 type Realm = keyof typeof HOSTS;
 
@@ -83,6 +87,15 @@ function explain(error: unknown): never {
   throw error;
 }
 
+/** Read without the signature, so it may be anyone's. */
+function claimedIdOf(signedTransaction: string): string {
+  try {
+    return claimSchema.parse(decodeJwt(signedTransaction)).originalTransactionId;
+  } catch {
+    throw invalidReceipt();
+  }
+}
+
 function accessEndOf(
   status: number | undefined,
   { expiresDate, revocationDate, isUpgraded }: JWSTransactionDecodedPayload,
@@ -99,6 +112,8 @@ function accessEndOf(
 function verifierFor(realm: Realm, settings: AppStoreSettings, outside: Outside): Required<StoreVerifier> {
   const { rootCertificates, checksRevocation, bundleId, appAppleId } = settings;
   const signatures = new SignedDataVerifier(rootCertificates, checksRevocation, realm, bundleId, appAppleId);
+  // A receipt only names a purchase, and may outlive its certificate. Revocation is checked on the status.
+  const receipts = new SignedDataVerifier(rootCertificates, false, realm, bundleId, appAppleId);
   const api = createApiClient(settings, realm, outside);
 
   async function refresh(originalId: string): Promise<StorePurchase> {
@@ -112,7 +127,9 @@ function verifierFor(realm: Realm, settings: AppStoreSettings, outside: Outside)
       signatures.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo ?? ''),
     ]).catch(() => {
       // This came from Apple itself, so the fault is not the buyer's.
-      throw new Error("The App Store's answer could not be verified. Check the root certificates.");
+      throw new Error(
+        "The App Store's answer could not be verified. Check the root certificates, and the way to Apple's OCSP responder.",
+      );
     });
     const now = outside.now();
     const expiresAt = accessEndOf(latest.status, transaction, renewal, now);
@@ -127,8 +144,16 @@ function verifierFor(realm: Realm, settings: AppStoreSettings, outside: Outside)
   }
 
   async function verify(signedTransaction: string): Promise<StorePurchase> {
-    const { originalTransactionId = '' } = await signatures.verifyAndDecodeTransaction(signedTransaction);
-    return refresh(originalTransactionId);
+    const originalId = claimedIdOf(signedTransaction);
+    await receipts
+      .verifyAndDecodeTransaction(signedTransaction)
+      .catch(async (error: VerificationException) => {
+        // The library refuses a forgery just as it refuses everything when our settings are wrong. So the receipt
+        // is at fault only if Apple disowns it, or if Apple's own answer passes. Otherwise this throws an outage.
+        if (error.status !== VerificationStatus.INVALID_ENVIRONMENT) await refresh(originalId);
+        throw error;
+      });
+    return refresh(originalId);
   }
 
   async function readNotification(signedPayload: string): Promise<StorePurchase | undefined> {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@rowlark/core';
 import { gaxios, JWT } from 'google-auth-library';
 import { z } from 'zod';
 import {
@@ -22,6 +23,8 @@ const GRANTING_STATES = [
   'SUBSCRIPTION_STATE_CANCELED',
 ];
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
+// These come with the same statuses.
+const WRONG_PACKAGE_REASONS = ['applicationNotFound', 'purchaseTokenDoesNotMatchPackageName'];
 // A token becomes a segment of a path, which ".." would climb out of.
 const PURCHASE_TOKEN = /^[\w-][\w.-]{0,2000}$/;
 
@@ -30,6 +33,7 @@ const subscriptionSchema = z.object({
   acknowledgementState: z.string().optional(),
   linkedPurchaseToken: z.string().optional(),
   externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional(),
+  pausedStateContext: z.object({ autoResumeTime: z.string().transform(Date.parse).optional() }).optional(),
   lineItems: z.array(
     z.object({
       productId: z.string(),
@@ -40,14 +44,29 @@ const subscriptionSchema = z.object({
   ),
 });
 
+const refusalSchema = z.object({ error: z.object({ errors: z.array(z.object({ reason: z.string() })) }) });
+
 /** The client's own messages quote the address, which holds the purchase token. */
 function explain(error: unknown): never {
   if (!(error instanceof gaxios.GaxiosError)) throw error;
-  const { status, code, config } = error;
+  const { status, code, config, response } = error;
+  const reasons = refusalSchema.safeParse(response?.data).data?.error.errors.map(({ reason }) => reason);
+  const ownFault = reasons?.find((reason) => WRONG_PACKAGE_REASONS.includes(reason));
+  if (ownFault) throw new Error(`Google Play answered ${ownFault}. Check the package name.`);
   // The same statuses from the token endpoint are about our credentials, not the purchase.
   const isAboutPurchase = config.url.pathname.includes('/purchases/');
   if (isAboutPurchase && UNKNOWN_TOKEN_STATUSES.includes(Number(status))) throw invalidReceipt();
   throw new Error(`The call to ${config.url.host} failed: ${status ?? code}.`);
+}
+
+/** A hold ends when the card is mended. A pause ends at its time, or earlier if the user resumes it. */
+function resumeCheckOf(
+  { subscriptionState, pausedStateContext }: z.infer<typeof subscriptionSchema>,
+  now: number,
+): number | undefined {
+  if (subscriptionState === 'SUBSCRIPTION_STATE_ON_HOLD') return now;
+  if (subscriptionState !== 'SUBSCRIPTION_STATE_PAUSED') return undefined;
+  return Math.min(now + HOUR_MS, pausedStateContext?.autoResumeTime ?? Infinity);
 }
 
 export function createGooglePlayVerifier(
@@ -72,7 +91,8 @@ export function createGooglePlayVerifier(
     const { data } = await client
       .request({ url: `${purchasesUrl}/subscriptionsv2/tokens/${token}` })
       .catch(explain);
-    const { subscriptionState, lineItems, ...subscription } = subscriptionSchema.parse(data);
+    const subscription = subscriptionSchema.parse(data);
+    const { subscriptionState, lineItems } = subscription;
     // A deferred change of plan also lists the next product, which has no order yet.
     const [owned] = lineItems
       .filter((item) => item.latestSuccessfulOrderId)
@@ -87,7 +107,11 @@ export function createGooglePlayVerifier(
     if (subscriptionState === 'SUBSCRIPTION_STATE_PENDING') return { ...idle, expiresAt: null };
     if (!owned) throw invalidReceipt();
     if (!GRANTING_STATES.includes(subscriptionState) || owned.expiryTime <= now())
-      return { ...idle, expiresAt: Math.min(owned.expiryTime, now()) };
+      return {
+        ...idle,
+        expiresAt: Math.min(owned.expiryTime, now()),
+        mayResumeAt: resumeCheckOf(subscription, now()),
+      };
     const awaitsAcknowledgement = subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
     return {
       ...idle,

@@ -1,15 +1,9 @@
-import {
-  DAY_MS,
-  isSubscribed,
-  capOf,
-  type StoreName,
-  type Subscription,
-  type SubscriptionStatus,
-} from '@rowlark/core';
+import { DAY_MS, type StoreName, type SubscriptionStatus } from '@rowlark/core';
 import { findAccount } from '../accounts/queries';
 import { setSubscription } from '../accounts/setSubscription';
 import type { Queryable } from '../database/pool';
 import { CHORE_INTERVAL_MS } from '../housekeeping';
+import { planOf, type Term } from './planOf';
 import type { StorePurchase } from './storeVerifier';
 
 export type Seller = StoreName | 'operator';
@@ -19,8 +13,9 @@ const WATCH_MS = 3 * CHORE_INTERVAL_MS;
 // Both stores retry a failed payment for up to 60 days.
 const RECOVERY_MS = 60 * DAY_MS;
 
-function nextCheckOf({ expiresAt, acknowledge }: StorePurchase, now: number): Date | null {
+function nextCheckOf({ expiresAt, acknowledge, mayResumeAt }: StorePurchase, now: number): Date | null {
   if (acknowledge || expiresAt === null) return new Date(now);
+  if (mayResumeAt !== undefined) return new Date(Math.max(now, mayResumeAt));
   if (expiresAt > now) return new Date(Math.min(now + DAY_MS, Math.max(now, expiresAt - WATCH_MS)));
   return expiresAt + RECOVERY_MS > now ? new Date(now + DAY_MS) : null;
 }
@@ -46,20 +41,14 @@ export async function storePurchase(
   if (replaces) await db.query(upsert, [seller, userId, tier, replaces, '', null, false, 'infinity', null]);
 }
 
-/** Gives a locked account the highest tier among its running purchases, until the last of them ends. */
+/** Gives a locked account the plan that its purchases add up to. */
 export async function settleSubscription(db: Queryable, userId: string, now: number): Promise<void> {
-  const { rows } = await db.query<Subscription>(
+  const { rows } = await db.query<Term>(
     `SELECT tier, will_renew AS "willRenew", iso_instant(expires_at) AS "subscriptionExpiresAt"
-     FROM purchases WHERE user_id = $1 AND expires_at IS NOT NULL ORDER BY expires_at DESC`,
+     FROM purchases WHERE user_id = $1 AND expires_at IS NOT NULL`,
     [userId],
   );
-  const [last] = rows;
-  const running = rows.filter((purchase) => isSubscribed(purchase, now)).sort((a, b) => capOf(b) - capOf(a));
-  await setSubscription(db, userId, {
-    tier: (running[0] ?? last)?.tier ?? 'none',
-    subscriptionExpiresAt: last?.subscriptionExpiresAt ?? null,
-    willRenew: running.some(({ willRenew }) => willRenew),
-  });
+  await setSubscription(db, userId, planOf(rows, now));
 }
 
 export async function subscriptionStatus(db: Queryable, userId: string): Promise<SubscriptionStatus> {

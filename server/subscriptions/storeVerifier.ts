@@ -13,6 +13,8 @@ export interface StorePurchase {
   /** In the past once it grants nothing, and null if it has not been paid for. */
   expiresAt: number | null;
   willRenew: boolean;
+  /** When to ask again about one that is suspended, in a store that does not announce its return. */
+  mayResumeAt?: number;
   /** The id of the purchase whose place it takes. */
   replaces?: string;
   /** Present while the store waits to hear that the purchase was delivered. */

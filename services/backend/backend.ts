@@ -1,4 +1,4 @@
-import { accountDeletionSchema, errorBodySchema } from '@rowlark/core';
+import { accountDeletionSchema, errorBodySchema, waitSchema } from '@rowlark/core';
 import { z } from 'zod';
 import type { FileBytes } from '../files';
 
@@ -44,7 +44,10 @@ export interface Backend {
 
 /** `code` is the server's own, or "unreachable" when no answer of ours arrived. */
 export class BackendError extends Error {
-  constructor(readonly code: string) {
+  constructor(
+    readonly code: string,
+    readonly retryAfterSeconds?: number,
+  ) {
     super(`The server call failed: ${code}`);
   }
 }
@@ -60,7 +63,8 @@ export async function call<T>(
     const body = bodySchema.safeParse(answer.body);
     if (body.success) return body.data;
   }
-  throw new BackendError(errorCodeOf(answer) ?? 'unreachable');
+  const wait = waitSchema.safeParse(answer?.body).data;
+  throw new BackendError(errorCodeOf(answer) ?? 'unreachable', wait?.retryAfterSeconds);
 }
 
 /** The bytes at `path`, as they arrive. */

@@ -1,9 +1,10 @@
 import { capOf, OBJECT_CAPS, type PaidTier } from '@rowlark/core';
 import type { OpenAccount } from '../session/openAccount';
 import type { Billing } from './billing';
-import { deliverReceipt, type Delivery } from './receipts';
+import { deliverReceipt, resendReceipts, type Delivery } from './receipts';
 
-export type Order = PaidTier | 'restore';
+/** "confirm" sends the receipts that the device has kept. */
+export type Order = PaidTier | 'restore' | 'confirm';
 
 export type Setback =
   Exclude<Extract<Delivery, string>, 'purchasePending'> | 'failed' | 'pending' | 'nothingToRestore';
@@ -14,14 +15,21 @@ export interface Ending {
   setback?: Setback;
 }
 
+function endingOf(delivery: Delivery, order: Order): Ending {
+  if (typeof delivery === 'string') return { setback: delivery === 'purchasePending' ? 'pending' : delivery };
+  if (order === 'restore' || order === 'confirm' || order === delivery.tier)
+    return { news: { key: 'subscribed', cap: capOf(delivery) } };
+  return { news: { key: 'changesLater', cap: OBJECT_CAPS[order] } };
+}
+
 export async function checkOut(account: OpenAccount, billing: Billing, order: Order): Promise<Ending> {
+  if (order === 'confirm') {
+    const latest = (await resendReceipts(account)).at(-1);
+    return latest ? endingOf(latest, order) : {};
+  }
   const { profile } = account.store.snapshot();
   const result = await (order === 'restore' ? billing.restore() : billing.purchase(order, profile.id));
   if (result.outcome !== 'purchased')
     return result.outcome === 'cancelled' ? {} : { setback: result.outcome };
-  const delivery = await deliverReceipt(account, { store: billing.store, receipt: result.receipt });
-  if (typeof delivery === 'string') return { setback: delivery === 'purchasePending' ? 'pending' : delivery };
-  if (order === 'restore' || order === delivery.tier)
-    return { news: { key: 'subscribed', cap: capOf(delivery) } };
-  return { news: { key: 'changesLater', cap: OBJECT_CAPS[order] } };
+  return endingOf(await deliverReceipt(account, { store: billing.store, receipt: result.receipt }), order);
 }

@@ -1,36 +1,50 @@
 import {
   receiptSchema,
+  sha256Of,
   subscriptionStatusSchema,
   type Receipt,
   type SubscriptionStatus,
 } from '@rowlark/core';
 import { call, type BackendError } from '../backend/backend';
 import type { OpenAccount } from '../session/openAccount';
+import type { AccountSnapshot } from '../store/snapshot';
 import type { Billing } from './billing';
 
 type Account = Pick<OpenAccount, 'store' | 'sync' | 'backend'>;
 
-const KEPT_RECEIPT_KEY = 'receipt';
-const RESEND_MS = 30_000;
+const KEY_PREFIX = 'receipt';
+// Well within the server's sixty receipts an hour.
+const RESEND_MS = 120_000;
 // The server may have to wait for the store more than once.
 const VERIFY_TIMEOUT_MS = 40_000;
 
-/** The server's answers that sending the same receipt again would not change. */
-const VERDICTS = [
-  'invalidReceipt',
-  'otherAccount',
-  'purchaseEnded',
-  'purchasePending',
-  'storeNotConfigured',
-] as const;
+/** What the store itself has said. With all but the first, the server holds the purchase and follows it. */
+const VERDICTS = ['invalidReceipt', 'otherAccount', 'purchaseEnded', 'purchasePending'] as const;
 
 export type Delivery = SubscriptionStatus | (typeof VERDICTS)[number] | 'unconfirmed';
 
-/** The user has paid by now, so the receipt is kept on the device until the server has judged it. */
-export async function deliverReceipt({ store, sync, backend }: Account, receipt: Receipt): Promise<Delivery> {
+type LocalData = Pick<AccountSnapshot, 'local'>;
+
+function keptReceipts({ local }: LocalData): { key: string; receipt: Receipt }[] {
+  return [...local].flatMap(([key, value]) => {
+    const receipt = key.startsWith(KEY_PREFIX) && receiptSchema.safeParse(value).data;
+    return receipt ? { key, receipt } : [];
+  });
+}
+
+/** Whether this device holds a purchase that the server has yet to confirm. */
+export function hasKeptReceipt(snapshot: LocalData): boolean {
+  return keptReceipts(snapshot).length > 0;
+}
+
+/** The user has paid by now, so the receipt is kept on the device until its store has judged it. */
+export async function deliverReceipt(
+  { store, sync, backend }: Account,
+  receipt: Receipt,
+  key = `${KEY_PREFIX} ${sha256Of(receipt.receipt)}`,
+): Promise<Delivery> {
   // A full disk must not stop the receipt from being sent, and Restore can always fetch it again.
-  const keep = (kept?: Receipt): Promise<void> =>
-    store.setLocal(KEPT_RECEIPT_KEY, kept).catch(() => undefined);
+  const keep = (kept?: Receipt): Promise<void> => store.setLocal(key, kept).catch(() => undefined);
   await keep(receipt);
   const delivery = await call(
     backend,
@@ -39,18 +53,23 @@ export async function deliverReceipt({ store, sync, backend }: Account, receipt:
   ).catch(
     ({ code }: BackendError): Delivery => VERDICTS.find((verdict) => verdict === code) ?? 'unconfirmed',
   );
-  if (delivery !== 'unconfirmed') await Promise.all([keep(undefined), sync.syncNow()]);
+  if (delivery === 'unconfirmed') return delivery;
+  // The plan first, so that there is no moment with neither, in which it would be offered again.
+  await sync.syncNow();
+  await keep(undefined);
   return delivery;
 }
 
-/** Delivers purchases that complete by themselves, and one that the server has yet to hear of. */
+/** Resolves with how the delivery of each kept receipt ended. */
+export function resendReceipts(account: Account): Promise<Delivery[]> {
+  const kept = keptReceipts(account.store.snapshot());
+  return Promise.all(kept.map(({ key, receipt }) => deliverReceipt(account, receipt, key)));
+}
+
+/** Delivers purchases that complete by themselves, and those that the server has yet to confirm. */
 export function watchReceipts(account: Account, billing: Billing): () => void {
-  function resend(): void {
-    const { data: kept } = receiptSchema.safeParse(account.store.snapshot().local.get(KEPT_RECEIPT_KEY));
-    if (kept) void deliverReceipt(account, kept);
-  }
-  resend();
-  const timer = setInterval(resend, RESEND_MS);
+  void resendReceipts(account);
+  const timer = setInterval(() => void resendReceipts(account), RESEND_MS);
   const stopWatching = billing.watch(
     ({ receipt }) => void deliverReceipt(account, { store: billing.store, receipt }),
   );

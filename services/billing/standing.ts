@@ -1,19 +1,25 @@
-import { DAY_MS, type UserProfile } from '@rowlark/core';
+import { DAY_MS, type Subscription } from '@rowlark/core';
 
 const ADVICE_MS = 7 * DAY_MS;
 
-/** "ending" runs to a known end; "endingSoon" is near enough to it to advise an export. */
-export type Standing = 'none' | 'renewing' | 'ending' | 'endingSoon' | 'lapsed';
+/**
+ * "renewalDue" is past its date and waits for the store's word. "changing" goes on at a lower tier. "ending" runs
+ * to a known end; "endingSoon" is near enough to it to advise an export.
+ */
+export type Standing = 'none' | 'renewing' | 'renewalDue' | 'changing' | 'ending' | 'endingSoon' | 'lapsed';
 
 export function standingOf(
-  { subscriptionExpiresAt, willRenew }: Pick<UserProfile, 'subscriptionExpiresAt' | 'willRenew'>,
+  { subscriptionExpiresAt, willRenew, tierChange }: Omit<Subscription, 'tier'>,
   canWrite: boolean,
   now: number,
 ): Standing {
   if (subscriptionExpiresAt === null) return 'none';
   if (!canWrite) return 'lapsed';
-  if (willRenew) return 'renewing';
-  return Date.parse(subscriptionExpiresAt) - now <= ADVICE_MS ? 'endingSoon' : 'ending';
+  const left = Date.parse(subscriptionExpiresAt) - now;
+  if (!willRenew && left <= ADVICE_MS) return 'endingSoon';
+  if (tierChange && Date.parse(tierChange.at) > now) return 'changing';
+  if (!willRenew) return 'ending';
+  return left > 0 ? 'renewing' : 'renewalDue';
 }
 
 /** A plan that has lapsed keeps its cap, but gives no room. */

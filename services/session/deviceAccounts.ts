@@ -36,20 +36,25 @@ export async function removeAccountData(
   clearTemporaryFiles();
 }
 
-/** An account that left its data here when its session ended has no token left by which to hear of its deletion. */
+/**
+ * An account that left its data here when its session ended has no token left by which to hear of its deletion.
+ * Resolves with whether there was one.
+ */
 export async function removeDeletedAccounts(
   services: AppServices,
   signedInId: string | undefined,
-): Promise<void> {
-  async function removeIfDeleted(id: string): Promise<void> {
+): Promise<boolean> {
+  async function removeIfDeleted(id: string): Promise<boolean> {
     const request = { method: 'GET', path: `/auth/deletions/${id}` } as const;
     const { accountDeleted } = await call(services.backend, request, accountDeletionSchema);
     if (accountDeleted) await removeAccountData(services, id);
+    return accountDeleted;
   }
   // What fails is asked again at the next launch.
-  await Promise.allSettled(
+  const results = await Promise.allSettled(
     listAccounts(services)
       .filter((id) => id !== signedInId)
       .map(removeIfDeleted),
   );
+  return results.some((result) => result.status === 'fulfilled' && result.value);
 }

@@ -1,10 +1,17 @@
 import { sessionSchema, type Session } from '@rowlark/core';
+import { z } from 'zod';
 import type { AppServices } from '../appServices';
 
 type Stores = Pick<AppServices, 'preferences' | 'secrets'>;
 
 const TOKEN_KEY = 'rowlark.token';
 const PROFILE_KEY = 'rowlark.profile';
+const ENDING_KEY = 'rowlark.sessionEnding';
+
+const endingSchema = z.enum(['signedOut', 'expired', 'deleted']);
+
+/** "expired" stands for any sign-in that the server no longer accepts. */
+export type SessionEnding = z.infer<typeof endingSchema>;
 
 /** It takes both halves, so a token that outlived a reinstall in the keychain signs no one in. */
 export function loadSession({ preferences, secrets }: Stores): Session | undefined {
@@ -22,13 +29,23 @@ export function wasSignedIn({ preferences }: Stores): boolean {
   return preferences.get(PROFILE_KEY) !== null;
 }
 
+/** It is kept because a session can end in the background, long before anyone looks. */
+export function loadEnding({ preferences }: Stores): SessionEnding | undefined {
+  return endingSchema.safeParse(preferences.get(ENDING_KEY)).data;
+}
+
 /** A session that cannot be saved lasts until the app is closed. */
-export function saveSession({ preferences, secrets }: Stores, session: Session | undefined): void {
+export function saveSession(
+  { preferences, secrets }: Stores,
+  session: Session | undefined,
+  ending?: SessionEnding,
+): void {
   try {
     // The profile goes first and comes last, so that no failure pairs it with another account's token.
     preferences.set(PROFILE_KEY, null);
     secrets.set(TOKEN_KEY, session?.token ?? null);
     if (session) preferences.set(PROFILE_KEY, JSON.stringify(session.profile));
+    preferences.set(ENDING_KEY, ending ?? null);
   } catch {
     // Refusing to sign in would lock the user out of the data on this device.
   }

@@ -19,7 +19,7 @@ export async function authorizeInBrowser(
     throw new BackendError('noBrowser');
   });
   if (result.type !== 'success') return undefined;
-  const { code, error } = Object.fromEntries(new URL(result.url).searchParams);
-  if (error) throw new BackendError(error);
+  const { code, error, retryAfterSeconds } = Object.fromEntries(new URL(result.url).searchParams);
+  if (error) throw new BackendError(error, Number(retryAfterSeconds) || undefined);
   return code ? { code, verifier } : undefined;
 }

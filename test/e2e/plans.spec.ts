@@ -1,5 +1,7 @@
+import { setSubscription } from '../../server/accounts/setSubscription';
+import { setGrant } from '../../server/subscriptions/grant';
 import { button, expect, FAILED_REQUEST, field, text } from './fixtures';
-import { buyPlan, paywall } from './support/account';
+import { buyPlan, paywall, planOption } from './support/account';
 import { expectStored } from './support/entry';
 import { feedStatus, fillFeed, test } from './support/feeds';
 import { pasteForImport, startImport } from './support/importing';
@@ -74,4 +76,35 @@ test('an object that meets the cap at Save is added once the plan is larger', as
   await expect(paywall(page)).toBeVisible();
   await buyPlan(page, 't999');
   await expect(button(page, /^Books, 100 objects/)).toBeVisible();
+});
+
+test('Settings gives each tier its own date, and an ending plan is offered again', async ({
+  page,
+  server,
+  account,
+  open,
+}) => {
+  const { pool } = server.context;
+  await server.setPlan(account.id, 't999', 3);
+  await open('/settings');
+  await button(page, 'Change plan').click();
+  await expect(planOption(page, 't999')).toBeChecked();
+  await buyPlan(page, 't999');
+  await expect(text(page, /^Active · renews on/)).toBeVisible();
+
+  await setGrant(
+    pool,
+    account.email,
+    { tier: 't9999', expiresAt: Date.parse('2099-06-15T12:00Z') },
+    Date.now(),
+  );
+  await expect(text(page, '9,999-object plan')).toBeVisible();
+  await expect(text(page, 'Active · until Jun 15, 2099, then 999 objects')).toBeVisible();
+
+  await setSubscription(pool, account.id, {
+    tier: 't999',
+    subscriptionExpiresAt: '2020-01-01T00:00:00.000Z',
+    willRenew: true,
+  });
+  await expect(text(page, 'Active · waiting for the store to confirm its renewal')).toBeVisible();
 });

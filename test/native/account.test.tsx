@@ -1,4 +1,4 @@
-import { challengeOf } from '@rowlark/core';
+import { challengeOf, MINUTE_MS } from '@rowlark/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -32,6 +32,21 @@ test('signing in by mail keeps the form through a failure, and stores the token'
   await press('Sign in');
   await expectText('Create your first class');
   expect(loadSession(services)?.profile.id).toBe(account.id);
+});
+
+test('the app comes back to the code for as long as that works', async () => {
+  const { account, services, open } = await signedOutPhone();
+  open();
+  await type('E-mail', account.email);
+  await press('Send code');
+  await expectText('Check your mail');
+  screen.unmount();
+  open();
+  await expectText('Check your mail');
+  screen.unmount();
+  services.clock = { ...services.clock, now: () => Date.now() + 11 * MINUTE_MS };
+  open();
+  await expectText('Send code');
 });
 
 test('a social sign-in shows the browser only the challenge, and gives the server the verifier', async () => {

@@ -164,11 +164,32 @@ test('an outage is a 503, and not a lapse', async () => {
   assert.equal(await world.planOf(account), 'lapsed');
 });
 
-test('a revocation check that cannot be made is an outage, not a refusal', async () => {
-  const { root, sign } = createSigner(world.apple.failingOcspUrl);
-  const verifier = world.apple.verifier({ rootCertificates: [root], checksRevocation: true });
-  const { transaction } = await world.apple.sell('t99');
-  await assert.rejects(verifier.verify(await sign(transaction)), /could not be checked/);
+test('a paid receipt is never called invalid for a certificate check that fails or a wrong root file', async (t) => {
+  const { apple, server } = world;
+  const [healthy, { signer }] = [apple.verifier(), apple.state];
+  t.after(() => {
+    apple.state.signer = signer;
+    server.context.stores.appStore = healthy;
+  });
+  apple.state.signer = createSigner(apple.failingOcspUrl);
+  const rootCertificates = [apple.state.signer.root];
+
+  for (const environment of ['Production', 'Sandbox']) {
+    const account = await server.createAccount('none');
+    const bought = await apple.sell('t99', account.id, { environment });
+    const offerWith = (settings: Parameters<typeof apple.verifier>[0]) => {
+      server.context.stores.appStore = apple.verifier(settings);
+      return world.offer(account, 'appStore', bought);
+    };
+    // A 200 that is no OCSP response stands for a responder that says "try later", or a proxy's page.
+    for (const status of [503, 200]) {
+      apple.state.ocspStatus = status;
+      assert.equal(await offerWith({ rootCertificates, checksRevocation: true }), '503 storeUnavailable');
+    }
+    assert.equal(await offerWith({ rootCertificates: [createSigner().root] }), '503 storeUnavailable');
+    assert.equal(await offerWith({ rootCertificates, bundleId: 'app.mistyped' }), '503 storeUnavailable');
+    assert.equal(await offerWith({ rootCertificates }), 't99');
+  }
 });
 
 test("wrong root certificates are the server's fault, and do not disown a known purchase", async () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { LIMITS } from '@rowlark/core';
+import { API_PATH } from '../../server/webBuild/serviceWorker';
 import { mediaApi } from '../support/mediaApi';
 import { testPicture } from '../support/mediaHost';
 import { startServerWithRoutes, type Route } from '../support/routeList';
@@ -232,4 +233,11 @@ test('an odd id gets a 4xx, and no odd query causes a 500', async () => {
       assert.ok(Math.max(...statuses) < 500, `${nameOf(route)} ${odd}`);
     }
   }
+});
+
+test("the web app's service worker leaves every route to the server", () => {
+  assert.deepEqual(
+    routes.filter(({ path }) => !API_PATH.test(path)),
+    [],
+  );
 });

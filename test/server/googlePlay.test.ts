@@ -147,3 +147,60 @@ test("an operator's grant counts beside a purchase, which takes over when the gr
   await world.pass(1.01);
   assert.equal(await world.planOf(account), 't99 renewing');
 });
+
+test("a wrong package name is the server's fault, and disowns no purchase", async () => {
+  const { receipt } = world.google.sell('t99');
+  await assert.rejects(world.google.verifier('app.mistyped').verify(receipt), /Check the package name/);
+});
+
+test('a pause of three months is followed to its end, and a mended card counts from the next round', async () => {
+  const { account, resource } = await subscriber();
+  const autoResumeTime = new Date(world.now() + 120 * DAY_MS).toISOString();
+  const resume = () =>
+    Object.assign(resource, {
+      subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
+      lineItems: [world.google.item('t999')],
+    });
+  Object.assign(resource, {
+    subscriptionState: 'SUBSCRIPTION_STATE_PAUSED',
+    pausedStateContext: { autoResumeTime },
+  });
+  for (const days of [31, 65, 23.99]) await world.pass(days);
+  assert.equal(await world.planOf(account), 'lapsed');
+  resume();
+  await world.pass(0.01);
+  assert.equal(await world.planOf(account), 't999 renewing');
+
+  resource.subscriptionState = 'SUBSCRIPTION_STATE_ON_HOLD';
+  await world.pass(35);
+  assert.equal(await world.planOf(account), 'lapsed');
+  resume();
+  await world.pass(0);
+  assert.equal(await world.planOf(account), 't999 renewing');
+});
+
+test('beside a grant, each tier is reported with its own date', async () => {
+  const { account, resource } = await subscriber('t999');
+  const purchase = { subscriptionExpiresAt: resource.lineItems[0].expiryTime, willRenew: true };
+  async function planWithGrant(tier: PaidTier, end: string) {
+    const { pool } = world.server.context;
+    await setGrant(pool, account.email, { tier, expiresAt: Date.parse(end) }, world.now());
+    const {
+      id: _id,
+      email: _email,
+      createdAt: _createdAt,
+      ...plan
+    } = (await account.api.get('/changes')).body.profile;
+    return plan;
+  }
+  const [soon, late] = [5, 400].map((days) => new Date(world.now() + days * DAY_MS).toISOString());
+  for (const at of [soon!, late!]) {
+    assert.deepEqual(await planWithGrant('t99', at), { tier: 't999', ...purchase });
+    assert.deepEqual(await planWithGrant('t999', at), { tier: 't999', ...purchase });
+    assert.deepEqual(await planWithGrant('t9999', at), {
+      tier: 't9999',
+      ...purchase,
+      tierChange: { tier: 't999', at },
+    });
+  }
+});

@@ -76,9 +76,10 @@ test('five wrong tries end the guessing, even at once and from many callers, and
   const { wrong } = await mailCode();
   const answers = await Promise.all(Array.from({ length: 8 }, () => signIn(wrong)));
   assert.deepEqual(answers.map(({ status }) => status).sort(), [400, 400, 400, 400, 400, 429, 429, 429]);
-  const { status, retryAfter } = await signIn((await mailCode(wrong.email)).right);
+  const { status, retryAfter, body } = await signIn((await mailCode(wrong.email)).right);
   assert.equal(status, 429);
   assert.ok(Number(retryAfter) > 0 && Number(retryAfter) <= 600);
+  assert.equal(body.retryAfterSeconds, Number(retryAfter));
 });
 
 test('an address gets at most ten mails an hour', async () => {
@@ -99,6 +100,10 @@ test('an address cannot carry further recipients or headers', async () => {
     'a@example.com, b@example.com',
     'a@example.com\r\nBcc: b@example.com',
     'A <a@example.com>',
+    'a@b@example.com',
+    'a;b@example.com',
+    'a@192.0.2.1',
+    'a@xn--a.example',
   ])
     assert.equal((await signIn({ email })).status, 400);
 });
@@ -112,6 +117,32 @@ test('a mail server that will not encrypt is sent nothing, and the caller hears 
   const email = freshEmail();
   const { status, body } = await signIn({ email });
   assert.deepEqual([status, body.error.code, server.codeFor(email)], [503, 'mailUnavailable', undefined]);
+});
+
+test('a new code that cannot be mailed leaves the one in hand good, and one that can replaces it', async (t) => {
+  const { right } = await mailCode();
+  const send = t.mock.method(server.context.mailer, 'send', () => Promise.reject(new Error('Down')));
+  assert.equal((await signIn({ email: right.email })).status, 503);
+  assert.equal((await signIn(right)).status, 200);
+  send.mock.restore();
+  const [first, second] = [(await mailCode(right.email)).right, (await mailCode(right.email)).right];
+  if (first.code !== second.code) assert.equal((await signIn(first)).status, 400);
+  assert.equal((await signIn(second)).status, 200);
+});
+
+test('any address that mail can reach signs in, and both spellings of a domain are one account', async () => {
+  const profileOf = async (email: string) => (await signIn((await mailCode(email)).right)).body.profile;
+  for (const email of [
+    'r&d@example.com',
+    "o'neil+a=b/c@example.com",
+    'jö@example.com',
+    'jo@müller.de',
+    'jo@пример.рф',
+  ])
+    assert.equal((await profileOf(email)).email, email);
+  const { code } = (await mailCode('jo@müller.de')).right;
+  const { body } = await signIn({ email: 'jo@xn--mller-kva.de', code });
+  assert.equal(body.profile.id, (await profileOf('jo@müller.de')).id);
 });
 
 test('the database holds neither a token nor a code', async () => {

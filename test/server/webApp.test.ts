@@ -8,6 +8,8 @@ import { startTestServer, type TestServer } from '../support/testServer';
 
 const FILES = {
   'index.html': 'The page',
+  'sw.js': 'The worker',
+  'manifest.webmanifest': '{}',
   '_expo/app-123.js': 'The script',
   '_expo/app-123.js.br': brotliCompressSync('The script'),
 };
@@ -35,6 +37,15 @@ test("each of the app's addresses gives the page, fresh and under a policy that 
       headers['content-security-policy']!,
       /frame-ancestors 'none';.*script-src 'self' 'wasm-unsafe-eval';/,
     );
+  }
+});
+
+test('the files that keep their name from release to release are never used unchecked', async () => {
+  const types = { '/sw.js': /javascript/, '/manifest.webmanifest': /manifest\+json/, '/index.html': /html/ };
+  for (const [address, type] of Object.entries(types)) {
+    const { status, headers } = await get(address);
+    assert.deepEqual([status, headers['cache-control']], [200, 'no-cache']);
+    assert.match(headers['content-type']!, type);
   }
 });
 

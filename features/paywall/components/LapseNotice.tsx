@@ -5,12 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Notice } from '../../../components/ui';
 import { openPaywall } from '../../../context/paywall';
 import { usePlan } from '../../../context/subscription';
+import { UnconfirmedNotice } from './UnconfirmedNotice';
 
-/** Says that there is no plan, that it has lapsed, or that it soon will. Otherwise it shows nothing. */
+/** Says that there is no plan, that it has lapsed or soon will, or that a purchase is being confirmed. */
 export function LapseNotice({ offersPlans = true }: { offersPlans?: boolean }): ReactNode {
-  const { standing, date } = usePlan();
+  const { standing, date, isUnconfirmed } = usePlan();
   const { t } = useTranslation();
-  if (standing === 'renewing' || standing === 'ending' || (standing === 'none' && !offersPlans)) return null;
+  if (isUnconfirmed) return <UnconfirmedNotice />;
+  if (standing !== 'lapsed' && standing !== 'endingSoon' && (standing !== 'none' || !offersPlans))
+    return null;
   return (
     <Notice
       kind="warning"

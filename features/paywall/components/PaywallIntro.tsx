@@ -15,7 +15,7 @@ interface Props {
 
 /** Why the paywall has opened, or else what a plan gives. Never both, so that the plans fit a small screen. */
 export function PaywallIntro({ reason, added, skipped, needed }: Props): ReactNode {
-  const { tier, cap, used, standing, isActive } = usePlan();
+  const { tier, cap, used, standing, isActive, isUnconfirmed } = usePlan();
   const { t } = useTranslation();
   const way = tier === PAID_TIERS.at(-1) ? 'largest' : 'upgrade';
   const excess = used + needed - cap;
@@ -39,5 +39,6 @@ export function PaywallIntro({ reason, added, skipped, needed }: Props): ReactNo
         message={t(`paywall.limit.${way}`, { cap })}
       />
     );
-  return standing === 'lapsed' || standing === 'endingSoon' ? <LapseNotice offersPlans={false} /> : <Pitch />;
+  const isEnding = standing === 'lapsed' || standing === 'endingSoon';
+  return isEnding && !isUnconfirmed ? <LapseNotice offersPlans={false} /> : <Pitch />;
 }

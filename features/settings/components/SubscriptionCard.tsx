@@ -8,7 +8,7 @@ import { usePlan } from '../../../context/subscription';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
 
 export function SubscriptionCard(): ReactNode {
-  const { standing, isActive, date, cap } = usePlan();
+  const { standing, isActive, date, cap, nextCap } = usePlan();
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -19,7 +19,7 @@ export function SubscriptionCard(): ReactNode {
             {cap > 0 ? t('settings.plan.name', { cap }) : t('settings.plan.noName')}
           </Text>
           <Text variant="caption" tone={isActive ? 'success' : 'muted'}>
-            {t(`settings.plan.standing.${standing}`, { date })}
+            {t(`settings.plan.standing.${standing}`, { date, nextCap })}
           </Text>
         </View>
       </View>

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Button, Notice, TextField } from '../../../components/ui';
+import type { Claim } from '../../../services/session/awaitedCode';
 import { FONTS } from '../../../theme';
-import type { Claim, SignIn } from '../useSignIn';
+import type { SignIn } from '../useSignIn';
+import { ProblemNotice } from './ProblemNotice';
 import { SignInFrame } from './SignInFrame';
 
 const resolver = zodResolver(z.object({ code: mailedCodeSchema }));
@@ -45,9 +47,7 @@ export function CodeStep({ signIn, claim }: { signIn: SignIn; claim: Claim }): R
         inputMode="numeric"
         contentStyle={styles.digits}
       />
-      {problem && problem !== 'wrongCode' ? (
-        <Notice kind="error" message={t(`signIn.errors.${problem}`)} />
-      ) : null}
+      {problem === 'wrongCode' ? null : <ProblemNotice signIn={signIn} />}
       {isResent && !problem ? <Notice kind="success" message={t('signIn.resent')} /> : null}
       <Button label={t('signIn.submit')} isBusy={underWay === 'code'} onPress={submit} />
       <Button look="tonal" label={t('signIn.resend')} isBusy={underWay === 'mail'} onPress={resend} />

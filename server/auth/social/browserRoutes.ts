@@ -45,7 +45,9 @@ export function browserRoutes(context: ServerContext, callers: RateLimit): Route
   ): Promise<void> {
     const url = await destination().catch((err: unknown) => {
       logger.warn({ err }, 'A social sign-in failed');
-      return `${returnTo}?error=${err instanceof HttpError ? err.answer.body.error.code : 'providerFailed'}`;
+      if (!(err instanceof HttpError)) return `${returnTo}?error=providerFailed`;
+      const wait = err.headers['Retry-After'];
+      return `${returnTo}?error=${err.answer.body.error.code}${wait ? `&retryAfterSeconds=${wait}` : ''}`;
     });
     response.redirect(303, url);
   }

@@ -1,6 +1,7 @@
 import { challengeOf, type CodeSent, type Session, type SocialRequest } from '@rowlark/core';
 import { findAccount, findOrCreateAccount } from '../../accounts/queries';
 import type { ServerContext } from '../../context';
+import { readableAddress } from '../../mail/addresses';
 import type { EmailCodes } from '../emailCodes';
 import { startSession } from '../sessions';
 import { findIdentityOwner, saveIdentity } from './identities';
@@ -23,7 +24,7 @@ export async function exchangeHandOver(
   if (!knownId && email && !isEmailVouchedFor) {
     if (mailedCode === undefined) {
       await codes.send(email);
-      return { sent: true, email };
+      return { sent: true, email: readableAddress(email) };
     }
     await codes.redeem(email, mailedCode);
   }

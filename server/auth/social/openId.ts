@@ -1,6 +1,6 @@
-import { emailSchema } from '@rowlark/core';
 import { decodeJwt } from 'jose';
 import * as oauth from 'oauth4webapi';
+import { addressSchema } from '../../mail/addresses';
 import type { SignInProvider } from './providers';
 
 const TIMEOUT_MS = 10_000;
@@ -93,7 +93,7 @@ export async function proveUser(
   if (!claims) throw new Error('The provider sent no ID token.');
   return {
     subject: claims.sub,
-    email: emailSchema.safeParse(claims.email).data,
+    email: addressSchema.safeParse(claims.email).data,
     isEmailVouchedFor: provider.vouchesForEmail(claims),
     refreshToken: provider.wantsRevocation ? tokens.refresh_token : undefined,
   };

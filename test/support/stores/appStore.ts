@@ -20,23 +20,30 @@ interface Subscription {
 
 /** The App Store Server API's Get All Subscription Statuses, and the real verifier pointed at it. */
 export async function startAppStore(now: () => number) {
-  const { root, sign } = createSigner();
+  const signer = createSigner();
+  const { root } = signer;
   const apiKeys = ellipticKeys();
   const subscriptions = new Map<string, Subscription>();
-  const state = { isDown: false };
+  const state = { isDown: false, signer, ocspStatus: 503 };
+  const sign = (payload: object) => state.signer.sign(payload);
 
   const app = express()
-    .post('/ocsp', (_request, response) => void response.sendStatus(503))
+    .post('/ocsp', (_request, response) => void response.sendStatus(state.ocspStatus))
     .get('/:host/inApps/v1/subscriptions/:id', async ({ params, headers }, response) => {
-      await jwtVerify(headers.authorization!.replace('Bearer ', ''), apiKeys.publicKey, {
+      const { payload } = await jwtVerify(headers.authorization!.replace('Bearer ', ''), apiKeys.publicKey, {
         issuer: 'issuer',
         audience: 'appstoreconnect-v1',
       });
+      if (payload.bid !== APP.bundleId) return void response.sendStatus(401);
       if (state.isDown)
         return void response.status(500).json({ errorCode: 5000001, errorMessage: 'Please try again.' });
       const environment = ENVIRONMENTS[params.host];
       const found = subscriptions.get(params.id);
-      if (!found || found.transaction.environment !== environment)
+      if (
+        !found ||
+        found.transaction.bundleId !== APP.bundleId ||
+        found.transaction.environment !== environment
+      )
         return void response
           .status(404)
           .json({ errorCode: 4040010, errorMessage: 'Transaction id not found.' });

@@ -36,6 +36,9 @@ export async function startGooglePlay(now: () => number) {
       if (state.refusesAcknowledgement) return void response.sendStatus(503);
       subscriptions.get(params.token)!.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
       response.status(200).end();
+    })
+    .use((_request, response) => {
+      response.status(404).json({ error: { code: 404, errors: [{ reason: 'applicationNotFound' }] } });
     });
   const { fetch, close } = await serveLocally(app);
 
@@ -50,9 +53,9 @@ export async function startGooglePlay(now: () => number) {
     state,
     close,
     item,
-    verifier: () =>
+    verifier: (packageName = 'app.rowlark') =>
       createGooglePlayVerifier(
-        { packageName: 'app.rowlark', email: SERVICE_ACCOUNT, key: pemOf(keys.privateKey) },
+        { packageName, email: SERVICE_ACCOUNT, key: pemOf(keys.privateKey) },
         { fetch, now },
       ),
 
