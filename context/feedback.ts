@@ -22,6 +22,7 @@ export interface Question<Answer> {
 export interface WorkProgress {
   label: string;
   fraction: number;
+  onCancel?(): void;
 }
 
 export interface Feedback {

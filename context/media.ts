@@ -6,6 +6,9 @@ import { BackendError } from '../services/backend/backend';
 import type { AccountMedia } from '../services/media/accountMedia';
 import { mediaStateOf, type MediaState } from '../services/media/mediaState';
 import { findOwnFile } from '../services/media/ownFiles';
+import { shrinkPicture } from '../services/platform/shrinkPicture';
+import { gatherThumbnails, type Thumbnails } from '../services/report';
+import type { Progress } from '../services/steps';
 import { useOpenAccount, useSnapshot, useSyncState } from './account';
 import { useFeedback } from './feedback';
 import { openPaywall } from './paywall';
@@ -20,6 +23,21 @@ export function useMediaState(key: string): MediaState {
 /** For bringing files into the account and taking them out. Showing one goes through the hooks below. */
 export function useMediaFiles(): Pick<AccountMedia, 'add' | 'read' | 'discard' | 'discardRefused'> {
   return useOpenAccount().media;
+}
+
+/** Gives small copies of pictures: from the server while it can be reached, and else from this device. */
+export function useThumbnails(): (
+  keys: readonly string[],
+  onProgress: Progress,
+  signal: AbortSignal,
+) => Promise<Thumbnails> {
+  const { media, store, sync } = useOpenAccount();
+  function isOnServer(key: string): boolean {
+    const { isOnline, isServerReachable } = sync.state();
+    return isOnline && isServerReachable && store.state.assets.get(key)?.status === 'stored';
+  }
+  return (keys, onProgress, signal) =>
+    gatherThumbnails(keys, { media, isOnServer, shrink: shrinkPicture }, onProgress, signal);
 }
 
 interface Picture {

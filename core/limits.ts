@@ -59,6 +59,9 @@ export const LIMITS = {
   backupBytes: 20_000 * MEGABYTE,
   // Unlike pictures and movies, the objects of a backup are held in memory while it is restored.
   backupDataBytes: 250 * MEGABYTE,
+  // A report is one page of HTML in a web view's memory, with its pictures inside.
+  reportCells: 200_000,
+  reportPictures: 2_000,
   recentlyDeletedDays: 30,
   recentlyDeletedObjects: 50_000,
   // Of classes in an account, and of properties in a class.

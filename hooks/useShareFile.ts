@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFeedback } from '../context/feedback';
-import { useProgress } from '../context/progress';
+import { useCancellableProgress } from '../context/progress';
 import { useSoleMutation } from '../context/soleMutation';
 import type { Delivery, OutgoingFile } from '../services/files';
 import { shareFile, type Destination } from '../services/platform/shareFile';
-import type { Progress } from '../services/steps';
+import { throwIfCancelled, type Progress } from '../services/steps';
 
 const DESTINATIONS: Destination[] = ['shareSheet', 'folder'];
 
-type MakeFile = (onProgress: Progress) => OutgoingFile | Promise<OutgoingFile>;
+/** Undefined if it has reached the user another way. */
+type MakeFile = (
+  onProgress: Progress,
+  signal: AbortSignal,
+) => OutgoingFile | Promise<OutgoingFile | undefined>;
 
 /** Hands a file to the user. Resolves with undefined if they back out, and rejects if it cannot be written. */
 export function useDeliverFile(): (file: OutgoingFile) => Promise<Delivery | undefined> {
@@ -28,12 +32,16 @@ export function useDeliverFile(): (file: OutgoingFile) => Promise<Delivery | und
 /** Makes a file and hands it to the user, or says that it could not. */
 export function useShareFile(): { share(makeFile: MakeFile): void; isSharing: boolean } {
   const deliver = useDeliverFile();
-  const track = useProgress();
+  const track = useCancellableProgress();
   const { toast } = useFeedback();
   const { t } = useTranslation();
   const { mutate, isPending } = useSoleMutation({
     mutationFn: (makeFile: MakeFile) =>
-      track(t('exporting.preparing'), async (onProgress) => deliver(await makeFile(onProgress))),
+      track(t('exporting.preparing'), async (onProgress, signal) => {
+        const file = await makeFile(onProgress, signal);
+        throwIfCancelled(signal);
+        return file && deliver(file);
+      }),
     onError: () => toast({ message: t('exporting.shareFailed') }),
   });
   return { share: mutate, isSharing: isPending };

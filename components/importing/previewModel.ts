@@ -1,23 +1,11 @@
 import { holdsFractions, rulesOf } from '@rowlark/core';
 import { textAt, type ReadColumn } from '../../services/importing';
 import type { Formatter } from '../../services/views';
-
-export const PREVIEW_ROWS = 10;
-const LONGEST_CELL = 26;
-
-export interface PreviewColumn {
-  id: string;
-  name: string;
-  isNumeric: boolean;
-  /** In characters. */
-  width: number;
-  cells: { text: string; isUnreadable: boolean }[];
-}
+import { PREVIEW_ROWS, type GridColumn } from '../PreviewGrid';
 
 /** The first rows of a column as they will be stored. A cell that cannot be read shows its original text. */
-export function previewColumn(column: ReadColumn, formatter: Formatter): PreviewColumn {
+export function previewColumn(column: ReadColumn, formatter: Formatter): GridColumn {
   const { property } = column;
-  const { id, name } = property;
   const { family } = rulesOf(property);
   const values = column.values.slice(0, PREVIEW_ROWS);
   // Amounts line up on their cents.
@@ -31,8 +19,7 @@ export function previewColumn(column: ReadColumn, formatter: Formatter): Preview
     let text = value === null || family === 'media' ? original : formatter.value(property, value);
     if (holdsFractions(property) && !property.format && typeof value === 'number')
       text = formatter.number(value, decimals);
-    return { text: text.slice(0, LONGEST_CELL * 2), isUnreadable: value === null && original !== '' };
+    return { text, isUnreadable: value === null && original !== '' };
   });
-  const longest = Math.max(name.length, ...cells.map(({ text }) => text.length));
-  return { id, name, isNumeric: family === 'number', width: Math.min(longest, LONGEST_CELL), cells };
+  return { name: property.name, isNumeric: family === 'number', cells };
 }

@@ -1,2 +1,3 @@
+export { ChartCapture } from './ChartCapture';
 export { ChartPanel } from './ChartPanel';
 export { ChartSettings } from './ChartSettings';

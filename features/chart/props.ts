@@ -1,4 +1,6 @@
 import type { ViewSetting } from '@rowlark/core';
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
 import type { ViewResult } from '../../services/views';
 
 export interface ChartProps {
@@ -7,6 +9,8 @@ export interface ChartProps {
   /** Holds at least one object. */
   result: ViewResult;
   onOpenSettings(): void;
+  /** Is given the part that an image of the chart shows. */
+  pictureRef?: RefObject<View | null>;
 }
 
 export interface ChartSettingsProps {

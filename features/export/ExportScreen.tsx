@@ -2,23 +2,18 @@ import { isBasic, type ViewSetting } from '@rowlark/core';
 import { router, useRoute } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceRow } from '../../components/ChoiceRow';
 import { HeldChangesOption } from '../../components/HeldChangesOption';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
-import { Card, ListRow, Meter, Notice, SwitchRow } from '../../components/ui';
+import { Card, ListRow, PillTabs, SwitchRow, Text } from '../../components/ui';
 import { UpdateNotice } from '../../components/UpdateNotice';
 import { useFileContent } from '../../context/heldChanges';
-import { useDialect } from '../../hooks/useDialect';
 import { describeNewerParts } from '../../services/describeRecords';
-import type { Sheet } from '../../services/exporting';
+import { unfiltered as everythingOf, WRITERS } from '../../services/exporting';
 import type { ClassData } from '../../services/store/snapshot';
 import { viewLabel, viewsOf, withoutFilters } from '../../services/views';
-import { CsvPreview } from './components/CsvPreview';
-import { ExportActions } from './components/ExportActions';
-import { EXPORT_KINDS, type ExportKind } from './exportModel';
-import { usePreparedExport } from './usePreparedExport';
-
-const NO_SHEET: Sheet = { columns: [], items: [] };
+import { EXPORT_FORMATS, type ExportFormat } from './exportModel';
+import { useReportExport } from './useReportExport';
+import { useSheetExport } from './useSheetExport';
 
 interface ExportParams {
   view?: string;
@@ -32,9 +27,8 @@ function Export({ dataClass: shown }: { dataClass: ClassData }): ReactNode {
   // These are decoded already, and `useLocalSearchParams` would decode them again.
   const { view: viewIndex, search, searchAll, unfiltered }: ExportParams = useRoute().params ?? {};
   const { t } = useTranslation();
-  const [kind, setKind] = useState<ExportKind>('objects');
+  const [format, setFormat] = useState<ExportFormat>('csv');
   const [isEverything, setEverything] = useState(false);
-  const [dialect, setDialect] = useDialect();
   const content = useFileContent(shown.id);
 
   const dataClass = content.classes.find((each) => each.id === shown.id) ?? shown;
@@ -42,8 +36,15 @@ function Export({ dataClass: shown }: { dataClass: ClassData }): ReactNode {
   const views = useMemo(() => viewsOf(dataClass), [dataClass]);
   const stored = (views[Number(viewIndex)] ?? views[0]) as ViewSetting;
   const view = useMemo(() => (unfiltered === '1' ? withoutFilters(stored) : stored), [stored, unfiltered]);
-  const query = { properties, objects, view, search, searchesAllProperties: searchAll === '1' };
-  const { prepared, progress } = usePreparedExport(query, { kind, isEverything });
+  const query = useMemo(() => {
+    const asShown = { properties, objects, view, search, searchesAllProperties: searchAll === '1' };
+    return isEverything ? everythingOf(asShown) : asShown;
+  }, [properties, objects, view, search, searchAll, isEverything]);
+
+  const source = { classId: id, className, query, isEverything };
+  const report = useReportExport(source, format === 'pdf');
+  const parts = useSheetExport(source, format === 'pdf' ? undefined : WRITERS[format]) ?? report;
+  const everything = parts.rounds ? 'rounded' : 'exact';
 
   return (
     <Screen
@@ -54,53 +55,30 @@ function Export({ dataClass: shown }: { dataClass: ClassData }): ReactNode {
           parent={`/class/${id}`}
         />
       }
-      footer={
-        <ExportActions
-          fileTitle={t(`exporting.fileTitles.${kind}`, { className })}
-          sheet={prepared?.sheet ?? NO_SHEET}
-          dialect={dialect}
-        />
-      }
+      footer={parts.actions}
     >
       <UpdateNotice message={describeNewerParts(dataClass, t, view.index)} />
-      <Card role="radiogroup" aria-label={t('exporting.what')}>
-        {EXPORT_KINDS.map((offered) => (
-          <ChoiceRow
-            key={offered}
-            role="radio"
-            title={t(`exporting.kinds.${offered}`)}
-            note={t(`exporting.kindNotes.${offered}`)}
-            isChosen={offered === kind}
-            onPress={() => setKind(offered)}
-          />
-        ))}
-      </Card>
+      <PillTabs
+        label={t('exporting.format')}
+        choices={EXPORT_FORMATS.map((value) => ({ value, label: t(`exporting.formats.${value}`) }))}
+        value={format}
+        onChange={setFormat}
+      />
+      <Text variant="caption" tone="secondary">
+        {t(`exporting.formatNotes.${format}`)}
+      </Text>
+      {parts.choices}
       <Card>
         <SwitchRow
-          label={t(`exporting.everything.${kind}`)}
-          note={t(`exporting.everythingNotes.${kind}`)}
+          label={t(`exporting.everything.${everything}`)}
+          note={t(`exporting.everythingNotes.${everything}`)}
           value={isEverything}
           onChange={setEverything}
         />
-        <SwitchRow
-          label={t('exporting.semicolons')}
-          note={t('exporting.semicolonsNote')}
-          value={dialect === 'semicolon'}
-          onChange={(isOn) => setDialect(isOn ? 'semicolon' : 'comma')}
-        />
+        {parts.switches}
       </Card>
       <HeldChangesOption content={content} />
-      {!prepared ? (
-        <Meter label={t('exporting.preparing')} fraction={progress} />
-      ) : prepared.sheet.columns.length > 0 ? (
-        <CsvPreview {...prepared} dialect={dialect} />
-      ) : (
-        <Notice
-          kind="warning"
-          title={t('exporting.nothingBasic.title')}
-          message={t('exporting.nothingBasic.message')}
-        />
-      )}
+      {parts.preview}
       {properties.every(isBasic) ? null : (
         <Card>
           <ListRow

@@ -1,10 +1,10 @@
-import { csvText, type Dialect } from '../../services/exporting';
+import { csvText, unfiltered, WRITERS, type Dialect } from '../../services/exporting';
 import { createI18n } from '../../services/i18n';
 import { runNow } from '../../services/steps';
 import { createViewEngine } from '../../services/views';
 import { inTimeZone } from '../../test/support/timeZone';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
-import { prepareExport, type ExportChoices } from './exportModel';
+import { prepareSheets, type ExportKind } from './exportModel';
 
 const { t } = createI18n('en-US');
 
@@ -20,15 +20,16 @@ const parcels = tableOf(
 
 function exported(
   slots: Parameters<typeof viewOf>[0],
-  options: Partial<ExportChoices> & { search?: string; dialect?: Dialect } = {},
+  options: { kind?: ExportKind; isEverything?: boolean; search?: string; dialect?: Dialect } = {},
 ) {
   const { search, dialect = 'comma', kind = 'objects', isEverything = false } = options;
   const query = { ...parcels, view: viewOf(slots), search };
   return inTimeZone('America/New_York', () => {
-    const { sheet, scope } = runNow(
-      prepareExport(createViewEngine('en-US'), query, { kind, isEverything }, t),
+    const choices = { className: 'Parcels', writer: WRITERS.csv, kind, isRounded: !isEverything };
+    const [sheet] = runNow(
+      prepareSheets(createViewEngine('en-US'), isEverything ? unfiltered(query) : query, choices, t),
     );
-    return { lines: csvText(sheet, dialect).split('\r\n'), scope };
+    return { lines: csvText(sheet, dialect).split('\r\n'), scope: sheet.scope };
   });
 }
 

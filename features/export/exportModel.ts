@@ -5,59 +5,78 @@ import {
   objectsInOrder,
   roundingColumns,
   summarySheet,
-  unfiltered,
-  type Sheet,
+  WRITERS,
+  type NamedSheet,
+  type Writer,
+  type WriterName,
 } from '../../services/exporting';
 import type { Steps } from '../../services/steps';
-import type { Column, ViewEngine, ViewQuery } from '../../services/views';
+import {
+  matchLabel,
+  type Column,
+  type ViewEngine,
+  type ViewQuery,
+  type ViewResult,
+} from '../../services/views';
+
+/** The report is laid out from the view itself, and not from sheets. */
+export type ExportFormat = WriterName | 'pdf';
+
+export const EXPORT_FORMATS: ExportFormat[] = [...(Object.keys(WRITERS) as WriterName[]), 'pdf'];
 
 export const EXPORT_KINDS = ['objects', 'summary'] as const;
 
 export type ExportKind = (typeof EXPORT_KINDS)[number];
 
-export interface ExportChoices {
+export interface SheetChoices {
+  className: string;
+  writer: Writer;
   kind: ExportKind;
-  /** Ignores the view's filters, search and precision. */
-  isEverything: boolean;
+  /** To the precision of the view's slots. */
+  isRounded: boolean;
 }
 
-export interface PreparedExport {
-  sheet: Sheet;
+export interface PreparedSheet extends NamedSheet {
   /** "212 of 1,500 objects, Weight rounded, 3 properties left out" */
   scope: string;
+}
+
+export type PreparedSheets = readonly [PreparedSheet, ...PreparedSheet[]];
+
+export function* runView(engine: ViewEngine, query: ViewQuery): Steps<ViewResult> {
+  yield* engine.run(query, 0).unfinishedSearch ?? [];
+  return engine.run(query);
 }
 
 function changesAny({ property, keyOf }: Column, objects: readonly DataObject[]): boolean {
   return objects.map(readerOf(property)).some((value) => value !== null && keyOf(value) !== value);
 }
 
-export function* prepareExport(
+export function* prepareSheets(
   engine: ViewEngine,
   query: ViewQuery,
-  { kind, isEverything }: ExportChoices,
+  { className, writer, kind, isRounded }: SheetChoices,
   t: TFunction,
-): Steps<PreparedExport> {
-  const exported = isEverything ? unfiltered(query) : query;
-  yield* engine.run(exported, 0).unfinishedSearch ?? [];
-  const result = engine.run(exported);
-  const shown = result.total.count;
-  const count = query.objects.length;
-  const amount =
-    shown === count ? t('common.objectCount', { count }) : t('exporting.someObjects', { shown, count });
-  if (kind === 'summary') {
-    const scope = t('exporting.groups', { objects: amount, count: result.groups.length });
-    return { sheet: summarySheet(result, t), scope };
-  }
+): Steps<PreparedSheets> {
+  const result = yield* runView(engine, query);
+  const amount = matchLabel(result.total.count, query.objects.length, t);
+  const summary = {
+    ...summarySheet(result, t),
+    name: t('exporting.summarySheet'),
+    scope: t('exporting.groups', { objects: amount, count: result.groups.length }),
+  };
+  if (kind === 'summary') return [summary];
 
   const objects = objectsInOrder(result);
-  const rounding = isEverything
-    ? []
-    : roundingColumns(result.columns).filter((column) => changesAny(column, objects));
+  const rounding = isRounded
+    ? roundingColumns(result.columns).filter((column) => changesAny(column, objects))
+    : [];
   const sheet = basicSheet(query.properties, objects, rounding);
   const leftOut = query.properties.length - sheet.columns.length;
   const remarks: string[] = rounding.map(({ property }) =>
     t('exporting.rounded', { property: property.name }),
   );
   if (leftOut > 0) remarks.push(t('exporting.leftOut', { count: leftOut }));
-  return { sheet, scope: [amount, ...remarks].join(', ') };
+  const first = { ...sheet, name: className, scope: [amount, ...remarks].join(', ') };
+  return writer.holdsSeveralSheets ? [first, summary] : [first];
 }

@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
@@ -31,6 +32,7 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
   const [question, setQuestion] = useState<OpenQuestion>();
   const [progress, showProgress] = useState<WorkProgress>();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   // The toast is a live region, which iOS does not have.
   useAnnouncement(Platform.OS === 'ios' ? toast?.message : undefined);
@@ -103,10 +105,20 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
         </Snackbar>
       ) : null}
       {progress ? (
-        <View style={[styles.place, styles.progress, { bottom: TOAST_LIFT + keyboardHeight + bottom }]}>
+        <View
+          style={[
+            styles.place,
+            styles.progress,
+            !progress.onCancel && styles.passive,
+            { bottom: TOAST_LIFT + keyboardHeight + bottom },
+          ]}
+        >
           <Card>
             <Text variant="strong">{progress.label}</Text>
             <Meter {...progress} />
+            {progress.onCancel ? (
+              <Button look="plain" label={t('common.cancel')} onPress={progress.onCancel} />
+            ) : null}
           </Card>
         </View>
       ) : null}
@@ -116,7 +128,8 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   place: { maxWidth: SIZES.readableWidth, alignSelf: 'center' },
-  progress: { position: 'absolute', width: '100%', padding: SIZES.margin, pointerEvents: 'none' },
+  progress: { position: 'absolute', width: '100%', padding: SIZES.margin },
+  passive: { pointerEvents: 'none' },
   toast: { borderRadius: CORNERS.card, marginHorizontal: SIZES.margin },
   action: { minHeight: SIZES.target },
 });

@@ -1,16 +1,23 @@
 export const exporting = {
   title: 'Export',
   subtitle: '{{className}} · {{view}}',
+  format: 'File format',
+  formats: { csv: 'CSV', xlsx: 'Excel', pdf: 'PDF' },
+  formatNotes: {
+    csv: 'Plain text that any spreadsheet opens.',
+    xlsx: 'A workbook with real numbers, dates and formats, and the group summary on a second sheet.',
+    pdf: 'A report of this view, to print or send. It has the columns of the view’s table.',
+  },
   what: 'What to export',
   kinds: { objects: 'Objects (basic properties)', summary: 'Group summary' },
   kindNotes: {
     objects: 'A row for each, in this view’s order',
     summary: 'Each group’s count and aggregates',
   },
-  everything: { objects: 'All objects, unrounded', summary: 'All objects' },
+  everything: { rounded: 'All objects, unrounded', exact: 'All objects' },
   everythingNotes: {
-    objects: 'No filters, search or precision',
-    summary: 'No filters or search',
+    rounded: 'No filters, search or precision',
+    exact: 'No filters or search',
   },
   semicolons: 'Semicolons and decimal commas',
   semicolonsNote: 'For spreadsheets that write 1,5',
@@ -18,8 +25,6 @@ export const exporting = {
   preview: 'Preview',
   previewText: 'CSV preview',
   firstRows: 'first {{shown, number}} of {{count, number}} rows',
-  someObjects_one: '{{shown, number}} of {{count, number}} object',
-  someObjects_other: '{{shown, number}} of {{count, number}} objects',
   groups_one: '{{objects}} in {{count, number}} group',
   groups_other: '{{objects}} in {{count, number}} groups',
   rounded: '{{property}} rounded',
@@ -29,8 +34,11 @@ export const exporting = {
   backupNote: 'A backup holds text, pictures and movies too',
   nothingBasic: {
     title: 'No basic properties',
-    message: 'This class has only text, pictures or movies, which a CSV export leaves out.',
+    message:
+      'This class has only text, pictures or movies, which this format leaves out. A PDF report has them.',
   },
+  sheets: 'Sheets',
+  summarySheet: 'Summary',
   groupHeader: 'Group',
   countHeader: 'Count',
   fileTitles: { objects: '{{className}}', summary: '{{className}} summary' },

@@ -22,6 +22,7 @@ export { paywall } from './paywall';
 export { recentlyDeleted } from './recentlyDeleted';
 export { records } from './records';
 export { search } from './search';
+export { report } from './report';
 export { settings } from './settings';
 export { shell } from './shell';
 export { signIn } from './signIn';

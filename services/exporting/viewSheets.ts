@@ -24,7 +24,7 @@ import type { Sheet, SheetColumn } from './sheet';
 import { objectSheet } from './objectSheet';
 
 /** The same groups and order, with no filter or search. */
-export function unfiltered(query: ViewQuery): ViewQuery {
+export function unfiltered<Query extends ViewQuery>(query: Query): Query {
   return { ...query, view: withoutFilters(query.view), search: '' };
 }
 

@@ -109,7 +109,13 @@ test('a class as list and charts, with its settings and export', async ({ page, 
     await inspect(page.getByRole('group', { name: 'Value 1' }));
     await choose(page, 'Condition 1', 'greater than');
   });
-  await visit(page, 'Export', button(page, 'Copy'));
+  await button(page, 'Export').click();
+  await inspect(button(page, 'Copy'));
+  await radio(page, 'Excel').click();
+  await inspect(page.getByRole('table', { name: 'Preview' }));
+  await radio(page, 'PDF').click();
+  await inspect(page.getByTestId('report-page'));
+  await leave(page);
   for (const [view, summary] of [
     ['V2', /^Line chart.*2 series/],
     ['V3', /^Sector chart.*largest is/],

@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
+import { printToFileAsync } from 'expo-print';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
@@ -71,6 +72,34 @@ test('Export copies and shares after a lapse, and says when the clipboard refuse
   jest.mocked(setStringAsync).mockRejectedValueOnce(new Error('Too large'));
   await press('Copy');
   await expectText(/Use Save\/Share instead/);
+});
+
+test('a workbook and a report are handed over under the class’s name', async () => {
+  const { books, open } = await phoneWithBooks();
+  const printed = new File(Paths.cache, 'random-name.pdf');
+  jest.mocked(printToFileAsync).mockImplementation(async () => {
+    printed.create();
+    printed.write('%PDF');
+    return { uri: printed.uri, numberOfPages: 1 };
+  });
+  open(`/class/${books.id}/export?view=0`);
+  await press('Excel', 'radio');
+  await press('Save/Share');
+  const workbook = await deliveredFile();
+  expect(workbook.name).toBe('Books.xlsx');
+  expect(Object.keys(unzipSync(workbook.bytes))).toContain('xl/worksheets/sheet2.xml');
+
+  await press('PDF', 'radio');
+  fireEvent(await screen.findByLabelText('The report’s first page'), 'layout', {
+    nativeEvent: { layout: { width: 358 } },
+  });
+  await press('Save/Share');
+  await waitFor(() => expect(printToFileAsync).toHaveBeenCalled());
+  const { name, bytes } = await deliveredFile();
+  expect([name, `${bytes}`, printed.exists]).toEqual(['Books.pdf', '%PDF', false]);
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ html: expect.stringContaining('Lent to Ana'), textZoom: 100 }),
+  );
 });
 
 test('Recently deleted exports with text, restores, and deletes for good', async () => {

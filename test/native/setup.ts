@@ -37,3 +37,5 @@ jest.mock('expo-video', () => {
   }));
   return { useVideoPlayer: jest.fn(() => player), createVideoPlayer, VideoView: () => null };
 });
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));

@@ -16,3 +16,8 @@ export function inTimeZone<T>(zone: string, body: () => T): T {
     moveTo('UTC');
   }
 }
+
+export async function inTimeZoneAsync<T>(zone: string, body: () => Promise<T>): Promise<T> {
+  moveTo(zone);
+  return body().finally(() => moveTo('UTC'));
+}

@@ -90,6 +90,10 @@ export function holdsDates(property: ValueType): boolean {
   return rulesOf(property).family === 'date';
 }
 
+export function holdsPictures({ type }: ValueType): boolean {
+  return type === 'picture';
+}
+
 export function holdsNumbers(property: ValueType): boolean {
   return rulesOf(property).family === 'number';
 }

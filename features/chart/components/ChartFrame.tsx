@@ -38,12 +38,26 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
   const filters = filterLabels(result.conditions, result.search, t);
   const scroller = useRef<ScrollView>(null);
   const titlesEnd = useRef(0);
-  const picture = useRef<View>(null);
+  const ownPicture = useRef<View>(null);
+  const picture = props.pictureRef ?? ownPicture;
   const { height, fontScale } = useWindowDimensions();
   const hasRoomToPin = height / fontScale >= LEAST_HEIGHT_TO_PIN;
   const readingCard = children ? (
     <ReadingCard classId={classId} result={result} reading={reading} onStep={onStep} />
   ) : null;
+  // A report says this itself.
+  const scope = (
+    <>
+      <Text variant="small" tone="muted">
+        {t('chart.subtitle', { name, objects: matchLabel(result.total.count, objects.length, t) })}
+      </Text>
+      {filters.length > 0 ? (
+        <Text variant="small" tone="muted" numberOfLines={4}>
+          {t('chart.filtered', { filters: filters.join(' · ') })}
+        </Text>
+      ) : null}
+    </>
+  );
   const grows = fillsRoom && styles.grows;
   const pinnedHeight = PINNED_HEIGHTS[reading ? 'reading' : 'hint'] * fontScale;
 
@@ -78,14 +92,7 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
               <Text role="heading" variant="strong">
                 {title}
               </Text>
-              <Text variant="small" tone="muted">
-                {t('chart.subtitle', { name, objects: matchLabel(result.total.count, objects.length, t) })}
-              </Text>
-              {filters.length > 0 ? (
-                <Text variant="small" tone="muted" numberOfLines={4}>
-                  {t('chart.filtered', { filters: filters.join(' · ') })}
-                </Text>
-              ) : null}
+              {props.pictureRef ? null : scope}
             </View>
             {children ?? (
               <Text tone="secondary" style={styles.nothing}>

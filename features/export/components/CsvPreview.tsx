@@ -1,39 +1,35 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Card, SectionTitle, Text } from '../../../components/ui';
+import { PREVIEW_ROWS } from '../../../components/PreviewGrid';
+import { Card, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { csvText, type Dialect, type Sheet } from '../../../services/exporting';
+import { csvText, type Dialect } from '../../../services/exporting';
+import type { PreparedSheet } from '../exportModel';
+import { PreviewTitle } from './PreviewTitle';
 
-const SHOWN_ROWS = 10;
 // A phone cannot draw a line that is many screens wide.
 const OVERLONG_LINE = /^(.{240}).+/gmu;
 
 interface Props {
-  sheet: Sheet;
+  sheet: PreparedSheet;
   dialect: Dialect;
-  /** What the file holds and leaves out. */
-  scope: string;
 }
 
-export function CsvPreview({ sheet, dialect, scope }: Props): ReactNode {
+export function CsvPreview({ sheet, dialect }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const count = sheet.items.length;
   const text = useMemo(
     () =>
-      csvText({ ...sheet, items: sheet.items.slice(0, SHOWN_ROWS) }, dialect).replace(OVERLONG_LINE, '$1…'),
+      csvText({ ...sheet, items: sheet.items.slice(0, PREVIEW_ROWS) }, dialect).replace(OVERLONG_LINE, '$1…'),
     [sheet, dialect],
   );
   return (
     <>
-      <SectionTitle
-        title={t('exporting.preview')}
-        note={count > SHOWN_ROWS ? t('exporting.firstRows', { shown: SHOWN_ROWS, count }) : undefined}
-      />
+      <PreviewTitle sheet={sheet} />
       <Card style={styles.card}>
         <Text variant="label" tone="secondary" aria-live="polite" style={styles.scope}>
-          {scope}
+          {sheet.scope}
         </Text>
         <ScrollView horizontal role="region" aria-label={t('exporting.previewText')} tabIndex={0}>
           <Text variant="caption" style={styles.text}>

@@ -10,15 +10,22 @@ const CHARACTERS_PER_PART = 192 * 1024;
 const LINE_END = '\r\n';
 const BYTE_ORDER_MARK = '\ufeff';
 // Whatever opens the file guesses its separator and its kind. Quotes keep text from passing for either.
-const MISLEADING = /[,;\t|]|^[[{<#`]/;
+const NEEDS_QUOTES = /[",;|\t\r\n\ufeff]|^[[{<#` ]| $/;
 // No stored text holds one, so it can part the cells of a column.
 const NUL = '\0';
 
 /** "semicolon" also writes decimal commas, as spreadsheets in much of Europe expect. */
 export type Dialect = 'comma' | 'semicolon';
 
-function quoted(texts: Value[]): string[] {
-  return Papa.unparse([texts], { delimiter: NUL, quotes: (text) => MISLEADING.test(text) }).split(NUL);
+/** Papa is slow to find that a text needs no quotes, so it gets only those that do. */
+function quoted(texts: readonly Value[]): Value[] {
+  const written = texts.slice();
+  const places: number[] = [];
+  for (let at = 0; at < texts.length; at++)
+    if (NEEDS_QUOTES.test((texts[at] ?? '') as string)) places.push(at);
+  const inQuotes = Papa.unparse([places.map((at) => texts[at])], { delimiter: NUL, quotes: true }).split(NUL);
+  places.forEach((at, turn) => (written[at] = inQuotes[turn] as string));
+  return written;
 }
 
 function holdsText({ valueType }: SheetColumn<unknown>): boolean {
@@ -78,7 +85,13 @@ function* csvParts(sheet: Sheet, dialect: Dialect, start: string, onProgress?: P
       const written = columns.map((column, at) =>
         holdsText(column) ? quoted(cells[at] ?? []) : (cells[at] ?? []),
       );
-      yield run.map((_, row) => LINE_END + lineOf(written.map((column) => column[row]))).join('');
+      const line: unknown[] = [];
+      let text = '';
+      for (let row = 0; row < run.length; row++) {
+        for (let at = 0; at < written.length; at++) line[at] = (written[at] as Value[])[row];
+        text += LINE_END + lineOf(line);
+      }
+      yield text;
       rowCount += run.length;
       onProgress?.(rowCount / items.length);
     }

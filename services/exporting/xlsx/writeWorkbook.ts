@@ -10,9 +10,21 @@ import { DECLARATION, escapeText, MAIN_NAMESPACE, Numbering, SCHEMAS } from './x
 const SPREADSHEET = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 const RELATIONSHIPS = `${SCHEMAS}/officeDocument/2006/relationships`;
 
+/** By this Import knows that every row is an object, and every digit meant. */
+const APPLICATION_XML =
+  `${DECLARATION}<Properties xmlns="${SCHEMAS}/officeDocument/2006/extended-properties">` +
+  '<Application>Rowlark</Application></Properties>';
+
 const CHARACTERS_PER_PART = 64 * 1024;
 /** The share of the work that goes into the sheets. Their texts follow. */
 const SHEETS_SHARE = 0.85;
+
+// Without a JIT, as on a phone, deflating takes several times as long as all the rest. So it is kept for the parts
+// that could make a file too large to mail or to import.
+const DEFLATED_FROM = { cells: 200_000, characters: 3_000_000 };
+
+/** Most texts have nothing to escape, and no spaces that a reader could drop. */
+const NEEDS_CARE = /[\u0000-\u001f&<>_\ufffe\uffff]|^ | $|  /;
 
 const SHEET_NAME_LENGTH = 31;
 const UNFIT_FOR_A_SHEET_NAME = /[\u0000-\u001f\\/?*:[\]]+/g;
@@ -24,6 +36,7 @@ interface Part {
   path: string;
   kind: string;
   xml(): Iterable<string>;
+  isLarge?(): boolean;
 }
 
 function legalNames(sheets: Sheets): string[] {
@@ -50,7 +63,7 @@ function workbookXml(sheets: Sheets): string {
   });
   return (
     `${DECLARATION}<workbook xmlns="${MAIN_NAMESPACE}" xmlns:r="${RELATIONSHIPS}">` +
-    `<fileVersion appName="Rowlark"/><bookViews><workbookView/></bookViews>` +
+    '<bookViews><workbookView/></bookViews>' +
     `<sheets>${tabs.join('')}</sheets><definedNames>${ranges.join('')}</definedNames></workbook>`
   );
 }
@@ -70,16 +83,25 @@ function contentTypesXml(parts: readonly Part[]): string {
   return (
     `${DECLARATION}<Types xmlns="${SCHEMAS}/package/2006/content-types">` +
     '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>' +
-    `<Default Extension="xml" ContentType="application/xml"/>${types.join('')}</Types>`
+    '<Default Extension="xml" ContentType="application/xml"/><Override PartName="/docProps/app.xml" ' +
+    `ContentType="application/vnd.openxmlformats-officedocument.extended-properties+xml"/>${types.join('')}</Types>`
   );
 }
+
+function stringXml(text: string): string {
+  return NEEDS_CARE.test(text)
+    ? `<si><t xml:space="preserve">${escapeText(text)}</t></si>`
+    : `<si><t>${text}</t></si>`;
+}
+
+const lengthInXml = ({ length }: string): number => length + 16;
 
 function* stringsParts(texts: readonly string[], onProgress: Progress): Generator<string> {
   yield `${DECLARATION}<sst xmlns="${MAIN_NAMESPACE}">`;
   let count = 0;
-  for (const run of splitBySize(texts, ({ length }) => length + 40, CHARACTERS_PER_PART)) {
+  for (const run of splitBySize(texts, lengthInXml, CHARACTERS_PER_PART)) {
     onProgress(count / texts.length);
-    yield run.map((text) => `<si><t xml:space="preserve">${escapeText(text)}</t></si>`).join('');
+    yield run.map(stringXml).join('');
     count += run.length;
   }
   yield '</sst>';
@@ -100,26 +122,34 @@ function* entriesOf(sheets: Sheets, onProgress: Progress): Generator<NewZipEntry
     ...sheets.map((sheet, at) => ({
       path: `worksheets/sheet${at + 1}.xml`,
       kind: 'worksheet',
+      isLarge: () => sizeOf(sheet) >= DEFLATED_FROM.cells,
       xml: () => worksheetParts(sheet, shared, between(startOf(at), startOf(at + 1))),
     })),
     {
       path: 'sharedStrings.xml',
       kind: 'sharedStrings',
+      isLarge: () => sumOf(shared.strings.texts(), lengthInXml) >= DEFLATED_FROM.characters,
       xml: () => stringsParts(shared.strings.texts(), between(SHEETS_SHARE, 1)),
     },
     { path: 'styles.xml', kind: 'styles', xml: () => [shared.styles.toXml()] },
   ];
 
-  const entry = (path: string, xml: Iterable<string>): NewZipEntry => ({
+  const entry = (path: string, xml: Iterable<string>, isCompressed = false): NewZipEntry => ({
     path,
     content: encodeInTurns(xml),
-    isCompressed: true,
+    isCompressed,
   });
   yield entry('[Content_Types].xml', [contentTypesXml(parts)]);
-  yield entry('_rels/.rels', [relationshipsXml([{ path: 'xl/workbook.xml', kind: 'officeDocument' }])]);
+  yield entry('_rels/.rels', [
+    relationshipsXml([
+      { path: 'xl/workbook.xml', kind: 'officeDocument' },
+      { path: 'docProps/app.xml', kind: 'extended-properties' },
+    ]),
+  ]);
+  yield entry('docProps/app.xml', [APPLICATION_XML]);
   yield entry('xl/workbook.xml', [workbookXml(sheets)]);
   yield entry('xl/_rels/workbook.xml.rels', [relationshipsXml(parts)]);
-  for (const { path, xml } of parts) yield entry(`xl/${path}`, xml());
+  for (const { path, xml, isLarge } of parts) yield entry(`xl/${path}`, xml(), isLarge?.());
   onProgress(1);
 }
 

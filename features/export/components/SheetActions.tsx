@@ -4,29 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Button } from '../../../components/ui';
 import { useFeedback } from '../../../context/feedback';
-import { useProgress } from '../../../context/progress';
+import { useCancellableProgress } from '../../../context/progress';
 import { useSoleMutation } from '../../../context/soleMutation';
 import { useShareFile } from '../../../hooks/useShareFile';
-import { csvFile, csvTextInTurns, type Dialect, type Sheet } from '../../../services/exporting';
+import {
+  csvTextInTurns,
+  type Dialect,
+  type Sheet,
+  type Sheets,
+  type Writer,
+} from '../../../services/exporting';
 
 interface Props {
   fileTitle: string;
-  sheet: Sheet;
+  writer: Writer;
+  /** Undefined while there is nothing to write. */
+  sheets: Sheets | undefined;
   dialect: Dialect;
 }
 
-export function ExportActions({ fileTitle, sheet, dialect }: Props): ReactNode {
+export function SheetActions({ fileTitle, writer, sheets, dialect }: Props): ReactNode {
   const { share, isSharing } = useShareFile();
   const { toast } = useFeedback();
-  const track = useProgress();
+  const track = useCancellableProgress();
   const { t } = useTranslation();
-  const disabled = sheet.columns.length === 0;
 
   const { mutate: copy, isPending: isCopying } = useSoleMutation({
-    async mutationFn() {
+    async mutationFn(sheet: Sheet) {
       const text = await track(t('exporting.preparing'), (onProgress) =>
         csvTextInTurns(sheet, dialect, onProgress),
       );
+      if (text === undefined) return;
       // Android's clipboard refuses a long text.
       const isCopied = await setStringAsync(text).catch(() => false);
       toast({ message: t(isCopied ? 'exporting.copied' : 'exporting.copyFailed') });
@@ -35,20 +43,24 @@ export function ExportActions({ fileTitle, sheet, dialect }: Props): ReactNode {
 
   return (
     <ButtonRow>
-      <Button
-        look="tonal"
-        icon="copy-outline"
-        label={t('exporting.copy')}
-        disabled={disabled}
-        isBusy={isCopying}
-        onPress={() => copy()}
-      />
+      {writer.isText ? (
+        <Button
+          look="tonal"
+          icon="copy-outline"
+          label={t('exporting.copy')}
+          disabled={!sheets}
+          isBusy={isCopying}
+          onPress={() => sheets && copy(sheets[0])}
+        />
+      ) : null}
       <Button
         icon="share-outline"
         label={t('exporting.share')}
-        disabled={disabled}
+        disabled={!sheets}
         isBusy={isSharing}
-        onPress={() => share((onProgress) => csvFile(fileTitle, sheet, dialect, onProgress))}
+        onPress={() =>
+          sheets && share((onProgress) => writer.write(fileTitle, sheets, { dialect, onProgress }))
+        }
       />
     </ButtonRow>
   );

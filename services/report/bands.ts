@@ -1,0 +1,83 @@
+import { splitBySize, sumOf } from '@rowlark/core';
+import { max, quantile } from 'd3-array';
+import type { Steps } from '../steps';
+import { METRICS, turned, widthWithin, type Paper } from './paper';
+import type { Cell, Line, TableContent } from './table';
+import { boldSize, textWidth } from './textFit';
+
+const { size, across } = METRICS.cell;
+
+/** Of a column's text. Beyond `squeezed` a text may have to wrap, and beyond `number` even a number. */
+const WIDTHS = { least: 20, name: 60, squeezed: 90, number: 130, most: 320 };
+/** No column is as wide as this many characters. */
+const MEASURED_LENGTH = 150;
+/** Of a character, with its share of the room that is lost at the ends of lines. */
+const USUAL_EM = 0.6;
+
+/** With these a header, a group and an object always fit on a page that lies on its side. */
+export const MOST_LINES: Record<Line['kind'], number> = { header: 6, group: 3, object: 26, total: 10 };
+
+interface Need {
+  index: number;
+  least: number;
+  wanted: number;
+}
+
+/** The columns that share a page. Each band starts with the table's first column. */
+export type Band = { index: number; width: number }[];
+
+export function sizeOf({ isHighlighted }: Cell, kind: Line['kind']): number {
+  return isHighlighted || kind !== 'object' ? boldSize(size) : size;
+}
+
+function needOf({ columns, header, lines }: TableContent, index: number): Need {
+  function widthIn({ kind, cells }: Line): number | undefined {
+    const cell = cells[index] as Cell;
+    if (cell.pictureKey) return METRICS.picture;
+    if (!cell.text) return undefined;
+    const width = textWidth(cell.text.slice(0, MEASURED_LENGTH), sizeOf(cell, kind));
+    return Math.max(width, textWidth((cell.note ?? '').slice(0, MEASURED_LENGTH), size));
+  }
+  const widths = lines.map(widthIn) as number[];
+  const widest = max(widths) ?? 0;
+  const words = (header.cells[index] as Cell).text.split(' ');
+  const name = Math.min(max(words, (word) => textWidth(word, boldSize(size))) ?? 0, WIDTHS.name);
+  const values =
+    columns[index]?.family === 'number'
+      ? Math.min(widest, WIDTHS.number)
+      : Math.min(quantile(widths, 0.9) ?? 0, WIDTHS.squeezed);
+  // A long text gets the room that spares it from being shortened, as far as a column can give that.
+  const longest = max(lines, ({ cells }) => cells[index]?.text.length) ?? 0;
+  const whole = Math.min((longest * USUAL_EM * size) / MOST_LINES.object, WIDTHS.most);
+  const least = Math.max(values, name, whole, WIDTHS.least);
+  const wanted = Math.max(least, Math.min(Math.max(widest, widthIn(header) ?? 0), WIDTHS.most));
+  return { index, least: Math.ceil(least) + 2 * across + 1, wanted: Math.ceil(wanted) + 2 * across + 1 };
+}
+
+const leastOf = ({ least }: Need): number => least;
+
+/** Spare room goes first to the columns whose text would wrap, and then to all alike. */
+function fill(needs: readonly Need[], room: number): Band {
+  const spare = room - sumOf(needs, leastOf);
+  const wish = sumOf(needs, ({ least, wanted }) => wanted - least);
+  const granted = Math.min(spare / (wish || 1), 1);
+  const extra = (spare - wish * granted) / needs.length;
+  return needs.map(({ index, least, wanted }) => ({
+    index,
+    width: least + (wanted - least) * granted + extra,
+  }));
+}
+
+/** Turns the paper for a wide table. One that is wider still is printed in several bands, one after the other. */
+export function* arrangeBands(table: TableContent, upright: Paper): Steps<{ paper: Paper; bands: Band[] }> {
+  const needs: Need[] = [];
+  for (const index of table.columns.keys()) {
+    needs.push(needOf(table, index));
+    yield index / table.columns.length;
+  }
+  const paper = sumOf(needs, leastOf) <= widthWithin(upright) ? upright : turned(upright);
+  const room = widthWithin(paper);
+  const [first, ...others] = needs as [Need, ...Need[]];
+  const runs = others.length > 0 ? [...splitBySize(others, leastOf, room - first.least)] : [[]];
+  return { paper, bands: runs.map((run) => fill([first, ...run], room)) };
+}
