@@ -89,5 +89,5 @@ const useStyles = themedStyles((palette) => ({
   object: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flexShrink: 1 },
   body: { flexGrow: 0 },
-  field: { ...READABLE_COLUMN, paddingBottom: 10, gap: 6 },
+  field: { ...READABLE_COLUMN, paddingTop: 2, paddingBottom: 10, gap: 6 },
 }));

@@ -22,9 +22,15 @@ interface Props {
   onFocusChange(hasFocus: boolean): void;
 }
 
-/** A field applies a selection when it is another object, so each cell gets one. */
-function useSelectionTo(end: number | undefined, cursor: Cursor): { start: number; end: number } | undefined {
-  return useMemo(() => (end === undefined || !cursor ? undefined : { start: 0, end }), [cursor, end]);
+/** A browser's field applies a selection only when it is another object, so each cell and each text gets one. */
+function useSelectionOf(
+  text: string | undefined,
+  cursor: Cursor,
+): { start: number; end: number } | undefined {
+  return useMemo(
+    () => cursor && (text === undefined ? undefined : { start: 0, end: text.length }),
+    [cursor, text],
+  );
 }
 
 /** The property's own editor. It stays mounted down a column, so that the keyboard stays open. */
@@ -53,8 +59,8 @@ export function CellField({
   // A short value gives way to the first key, until the user places the caret.
   const [caretPlacedAt, placeCaret] = useState<Cursor>();
   const isReplaced = isBasic(property) && !entry && caretPlacedAt !== cursor;
-  const end = (holdsDates(property) ? splitDateDraft(text).day : text).length;
-  const selection = useSelectionTo(isReplaced ? end : undefined, cursor);
+  const firstText = holdsDates(property) ? splitDateDraft(text).day : text;
+  const selection = useSelectionOf(isReplaced ? firstText : undefined, cursor);
 
   function enter(draft: string): void {
     placeCaret(cursor);

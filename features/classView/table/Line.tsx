@@ -5,6 +5,9 @@ import { SIZES, TEXT_STYLES } from '../../../theme';
 import type { ColumnPlace } from './columnPlaces';
 import type { ColumnWindow } from './useSideways';
 
+/** With the rule below it. */
+export const LEAST_LINE_HEIGHT = SIZES.target + 1;
+
 // A browser would scroll what is merely hidden, to show a focused cell.
 const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
 
@@ -26,7 +29,7 @@ export function Line({ window, look, renderCell }: Props): ReactNode {
   const { frozen, drawn, scrollWidth, shift } = window;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const height = Math.max(SIZES.target + 1, Math.ceil(2 * TEXT_STYLES.caption.lineHeight * fontScale) + 8);
+  const height = Math.max(LEAST_LINE_HEIGHT, Math.ceil(2 * TEXT_STYLES.caption.lineHeight * fontScale) + 8);
   return (
     <View style={[styles.line, styles[look], { height }]}>
       <View style={{ width: frozen.width }}>{renderCell(frozen, true)}</View>

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
+import { LEAST_LINE_HEIGHT } from './Line';
 import type { Sideways } from './useSideways';
 
 const STICKY: object = { position: 'sticky', left: 0 };
@@ -33,4 +34,5 @@ export function SidewaysScroller({
   );
 }
 
-const styles = StyleSheet.create({ scroller: { flex: 1 } });
+// However tall the editor below it is, the header, the open cell and the totals show.
+const styles = StyleSheet.create({ scroller: { flex: 1, minHeight: 3 * LEAST_LINE_HEIGHT } });

@@ -80,6 +80,6 @@ export function TableRows({ list, editing, sideways, columnOf, ...props }: Props
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, minHeight: SIZES.target + 1 },
+  fill: { flex: 1 },
   column: { maxWidth: '100%', paddingHorizontal: SIZES.margin },
 });

@@ -1,21 +1,23 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { ListItem } from '../listModel';
 import { offsetShowing } from './columnPlaces';
 import type { Editing } from './useEditing';
 import type { Sideways } from './useSideways';
 
-/** Brings the cursor's cell into sight when it moves, and when the editor or the keyboard changes the list's height. */
+/** Brings the cursor's cell into sight when it moves, and keeps it there when the editor or the keyboard takes room. */
 export function useReveal(
   list: RefObject<FlashListRef<ListItem> | null>,
   listHeight: number,
   { cursor, cursorIndex, headerIndices, isOpen }: Editing,
   sideways: Sideways,
 ): void {
-  const reveal = useEffectEvent(() => {
+  const tallest = useRef(0);
+  const reveal = useEffectEvent((hasMoved: boolean) => {
+    tallest.current = Math.max(tallest.current, listHeight);
     const rows = list.current;
     if (!cursor || !rows || cursorIndex < 0 || listHeight === 0) return;
-    sideways.reveal(cursor.propertyId);
+    if (hasMoved) sideways.reveal(cursor.propertyId);
     const row = rows.getLayout(cursorIndex);
     if (!row) return;
     const header = isOpen ? undefined : headerIndices.findLast((index) => index < cursorIndex);
@@ -23,8 +25,10 @@ export function useReveal(
     const current = rows.getAbsoluteLastScrollOffset();
     const start = rows.getFirstItemOffset() + row.y - stuckHeight;
     const offset = offsetShowing(start, stuckHeight + row.height, current, listHeight);
-    if (offset !== current) rows.scrollToOffset({ offset, animated: false });
+    // The header changes the height too, while the user scrolls away from the cell.
+    const isCovered = offset > current && start < current + tallest.current;
+    if (hasMoved ? offset !== current : isOpen && isCovered) rows.scrollToOffset({ offset, animated: false });
   });
-  const heightWhileOpen = isOpen && listHeight;
-  useEffect(() => reveal(), [cursor, heightWhileOpen]);
+  useEffect(() => reveal(true), [cursor]);
+  useEffect(() => reveal(false), [listHeight]);
 }
