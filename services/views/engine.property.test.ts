@@ -94,6 +94,7 @@ const search = fc.constantFrom(
   'z',
   'z rk',
   'z ok',
+  'bo',
   'book',
   'BOOK 1',
   'book 10',
@@ -104,12 +105,17 @@ const search = fc.constantFrom(
   '-03',
 );
 
-/** One thing that happens while a view is open. */
-const change = fc.oneof(
+const onlyFilter = (filter) => filter.map((one) => ({ filters: [one] }));
+
+/** The things that happen while a view is open. */
+const CHANGES = [
   fc.record({ search }),
   fc.record({ layout }),
   fc.record({ now: date.map(Date.parse) }),
   fc.record({ filters: someOf(ownFilter) }),
+  onlyFilter(span.map((operand) => ({ propertyId: 'When', op: 'within', operand }))),
+  onlyFilter(grain.map((kept) => ({ propertyId: 'Amount', op: 'gt', operand: '0', ...kept }))),
+  fc.record({ rowOrder: fc.record({ propertyId: fc.constant(null), sort }) }),
   fc.record({ rowOrder: fc.option(fc.record({ propertyId: anyProperty, sort })) }),
   fc.record({ groupOrder: fc.option(fc.record({ slot: fc.option(fc.integer({ min: 1, max: 4 })), sort })) }),
   fc.record({ position: fc.nat(), row: fc.option(row) }),
@@ -121,7 +127,12 @@ const change = fc.oneof(
       aggregation: fc.constantFrom(...rulesOf({ type }).aggregations),
     }),
   ),
-);
+];
+
+// Each session keeps coming back to one thing, since that is where the engine builds on its last run.
+const session = fc
+  .constantFrom(...CHANGES)
+  .chain((usual) => fc.array(fc.oneof(usual, fc.oneof(...CHANGES)), { minLength: 16, maxLength: 16 }));
 
 function applyChange(state, { position, row, propertyId, ...rest }) {
   if (propertyId) return { ...state, settings: { ...state.settings, [propertyId]: rest } };
@@ -140,7 +151,7 @@ test.each(['UTC', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe', '
     const agrees = fc.property(
       fc.array(row, { maxLength: 25, size: 'max' }),
       layout,
-      fc.array(change, { minLength: 16, maxLength: 16 }),
+      session,
       fc.constantFrom(0, 1, 6),
       (rows, firstLayout, changes, firstWeekday) => {
         const engine = createViewEngine('en-US', firstWeekday);

@@ -1,4 +1,5 @@
 import {
+  memoize,
   type DataObject,
   type Filter,
   type Property,
@@ -59,6 +60,14 @@ export interface PlainResult {
 /** A property, and how finely it is compared. */
 type Reading = Pick<Slot, 'propertyId' | 'period'> & { precision?: number };
 
+const collator = new Intl.Collator('en-US', { numeric: true });
+const localTimeIn = memoize((timeZone: string) => {
+  const clock = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
+  return memoize((date: string) =>
+    date.length === 10 ? `${date}T00:00:00` : clock.format(new Date(date)).replace(' ', 'T'),
+  );
+});
+
 const fold = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 const dayAfter = (day: string, days = 1) =>
   new Date(Date.parse(day) + days * 864e5).toISOString().slice(0, 10);
@@ -98,12 +107,9 @@ export function plainView({
   firstWeekday,
 }: PlainQuery): PlainResult {
   const { slots, rowOrder, groupOrder } = view;
-  const clock = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
-  const collator = new Intl.Collator('en-US', { numeric: true });
   const typeOf = (slot: Reading) => properties.find(({ id }) => id === slot.propertyId)?.type;
   const valueOf = (object: DataObject, slot: Reading) => object.values[slot.propertyId ?? ''] ?? null;
-  const localTime = (date: string) =>
-    date.length === 10 ? `${date}T00:00:00` : clock.format(new Date(date)).replace(' ', 'T');
+  const localTime = localTimeIn(timeZone);
   const today = localTime(new Date(now).toISOString()).slice(0, 10);
 
   function atPrecision(value: Value, slot: Reading): Value {
