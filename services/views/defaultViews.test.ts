@@ -1,6 +1,7 @@
 import { DAY_MS, EDIT_SCHEMAS, readView } from '@rowlark/core';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
-import { adaptViews, defaultViews, viewsOf } from './defaultViews';
+import { adaptViews } from './adaptViews';
+import { defaultViews, viewsOf } from './defaultViews';
 import { createViewEngine } from './engine';
 
 const propertiesOf = (types) => tableOf(types, []).properties;

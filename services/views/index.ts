@@ -1,3 +1,4 @@
+export { adaptViews } from './adaptViews';
 export { aggregate } from './aggregations';
 export {
   createColumns,
@@ -16,7 +17,7 @@ export {
   type Condition,
   type Moment,
 } from './conditions';
-export { adaptViews, defaultViews, viewsOf, type NewView } from './defaultViews';
+export { defaultViews, viewsOf, type NewView } from './defaultViews';
 export { createViewEngine, type ViewEngine, type ViewQuery, type ViewResult } from './engine';
 export { exampleAverage, exampleKey } from './examples';
 export { figureOf, shortened, spoken, type Figure } from './figures';
