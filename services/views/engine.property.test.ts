@@ -118,6 +118,12 @@ const CHANGES = [
   fc.record({ rowOrder: fc.record({ propertyId: fc.constant(null), sort }) }),
   fc.record({ rowOrder: fc.option(fc.record({ propertyId: anyProperty, sort })) }),
   fc.record({ groupOrder: fc.option(fc.record({ slot: fc.option(fc.integer({ min: 1, max: 4 })), sort })) }),
+  sort.map((direction) => ({
+    layout: [{ propertyId: 'Name' }, { propertyId: 'Amount' }],
+    settings: { Amount: { aggregation: 'sum' } },
+    groupOrder: { slot: 1, sort: direction },
+  })),
+  onlyFilter(text.map((operand) => ({ propertyId: 'Name', op: 'contains', operand }))),
   fc.record({ position: fc.nat(), row: fc.option(row) }),
   ...Object.entries(TYPES).map(([propertyId, type]) =>
     fc.record({
