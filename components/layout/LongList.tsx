@@ -20,6 +20,9 @@ function sortCellsForTab({ key, currentTarget: focused }: KeyboardEvent<HTMLElem
   focused.after(...cells.slice(place + 1));
 }
 
+/** Left alone, FlashList fills its first screen two rows at a time, and lays the screen out again for each pair. */
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
+
 const TAB_ORDER: object = Platform.OS === 'web' ? { onKeyDown: sortCellsForTab } : {};
 
 /**
@@ -53,7 +56,7 @@ export function LongList<T>({
   }, [isHidden, list]);
   return (
     <Freeze freeze={isHidden}>
-      <FlashList CellRendererComponent={Cell} {...props} ref={list} />
+      <FlashList CellRendererComponent={Cell} overrideProps={FIRST_BATCH} {...props} ref={list} />
     </Freeze>
   );
 }
