@@ -100,6 +100,7 @@ test('the header gives way, a list restarts at its top, and a class reopens on i
   const longName = 'Everything we have in the shed';
   await seedView(account.api, stock, [null, 'Name'], { name: longName });
   await seedView(account.api, stock, [null, 'Name'], { index: 1, name: 'Month', layout: 'gallery' });
+  await seedView(account.api, stock, [null, 'Name'], { index: 2, layout: 'table' });
   await open(`/class/${stock.id}`);
   const isCut = (label: HTMLElement) => label.scrollWidth > label.clientWidth;
   expect(await text(page, 'Month').evaluate(isCut)).toBe(false);
@@ -125,6 +126,11 @@ test('the header gives way, a list restarts at its top, and a class reopens on i
   await expect(text(page, 'Item 199')).not.toBeInViewport();
   await expect(searchField).toBeInViewport({ ratio: 1 });
   await search(page, '');
+
+  await showView(page, 'V3');
+  await button(page, 'Layout: Table').waitFor();
+  await scrollUntil(page, 1_500, expectAway);
+  await scrollUntil(page, -100, expectBack);
 
   await showView(page, 'Month');
   await page.getByTestId('object-tile').first().waitFor();

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Animated } from 'react-native';
+import { viewOf } from '../support/viewFixtures';
 import { createPhone } from './renderApp';
 
 async function openBooks() {
@@ -58,4 +59,19 @@ test('at the top of a list nothing moves by an empty range, which iOS would divi
     emptyRanges.includes(props.style?.transform?.[0]?.translateY),
   );
   expect(moved.length).toBe(0);
+});
+
+test('the gallery draws a tile for each object, which opens it', async () => {
+  const phone = await createPhone();
+  const { api } = phone.account;
+  const { id, ids } = await api.createClass('Wines', { Name: 'string', Label: 'picture' }, [
+    ['Gavi'],
+    ['Soave'],
+  ]);
+  const { slots } = viewOf([null, ids.Name]);
+  await api.mustPost('/views', { classId: id, index: 0, slots, layout: 'gallery' });
+  phone.open(`/class/${id}`);
+  expect(await screen.findAllByTestId('object-tile')).toHaveLength(2);
+  fireEvent.press(screen.getByLabelText('Soave'));
+  expect(await screen.findByDisplayValue('Soave')).toBeOnTheScreen();
 });
