@@ -1,1 +1,1 @@
-export { ignoreSignInReturn as redirectSystemPath } from '../features/signIn';
+export { redirectSystemPath } from '../features/shell';

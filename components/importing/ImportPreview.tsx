@@ -1,15 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  describeMessage,
-  findObstruction,
-  type Notice as ReadingNotice,
-  type Reading,
-} from '../../services/importing';
+import { describeMessage, findObstruction } from '../../services/importing';
 import { Notice } from '../ui';
 import { ColumnMapping } from './ColumnMapping';
 import { LeftOutList } from './LeftOutList';
 import { LinkQuestions } from './LinkQuestions';
+import { Notices } from './Notices';
 import { PreviewTable } from './PreviewTable';
 import { QuestionCard } from './QuestionCard';
 import { EncodingChoice, FormatChoice, ReadingOptions, SheetChoice, TableChoice } from './ReadingOptions';
@@ -17,19 +13,6 @@ import { RetypeCard } from './RetypeCard';
 import { SourceCard } from './SourceCard';
 import type { ImportSession } from './useImportSession';
 import { WarningList } from './WarningList';
-
-/** Notices that mean that something in the file will be lost. */
-const LOSSES = new Set<ReadingNotice['code']>([
-  'garbled',
-  'uncalculated',
-  'brokenRows',
-  'unevenRows',
-  'otherOrder',
-  'tooManyProperties',
-  'mixedDateOrders',
-  'mixedDecimalMarks',
-  'mixedCurrencies',
-]);
 
 interface Props {
   session: ImportSession;
@@ -42,13 +25,6 @@ interface Props {
   /** What else can be done with a workbook's sheets. */
   belowSheet?: ReactNode;
   onRemove?(): void;
-}
-
-function Notices({ reading, kind }: { reading: Reading; kind: 'warning' | 'info' }): ReactNode {
-  const { t } = useTranslation();
-  const notices = reading.notices.filter(({ code }) => LOSSES.has(code) === (kind === 'warning'));
-  if (notices.length === 0) return null;
-  return <Notice kind={kind} message={notices.map((notice) => describeMessage(notice, t)).join('\n')} />;
 }
 
 /** What the reader made of a source, and every choice that changes it. Children go above the columns. */

@@ -9,7 +9,7 @@ import { Icon, IconButton, Meter, Text } from '../ui';
 import type { ImportSession } from './useImportSession';
 
 interface Props {
-  session: ImportSession;
+  session: Pick<ImportSession, 'reading' | 'progress'>;
   name: string | undefined;
   onRemove?(): void;
 }

@@ -1,1 +1,3 @@
 export { BackupScreen } from './BackupScreen';
+export { RefusalNotice } from './components/RefusalNotice';
+export { RestoreStep } from './components/RestoreStep';

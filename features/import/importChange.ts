@@ -16,7 +16,12 @@ export interface ImportRecord {
   review: Review;
   /** Pasted text has none. */
   fileName?: string;
-  saves: SaveResult[];
+  /** How many objects each save added for it. */
+  saves: Pick<SaveResult, 'added'>[];
+}
+
+export function newTargetClass(id: string, name: string): TargetClass {
+  return { id, name, properties: [], views: [], objects: [], importPlans: [] };
 }
 
 /** What the saves so far, and one more with `room`, make of each line. The other rows count as past the cap. */
@@ -90,6 +95,35 @@ export function* nextChange(record: ImportRecord, room: number): Steps<Change> {
     classes: [{ id: into.id, name: into.name, importPlans }],
     ...propertyEditsFor(reading, into),
     ...change,
+  };
+}
+
+function countObjects({ toAdd, newTargets }: Ledger): number {
+  return toAdd.length + [...newTargets.values()].flat().length;
+}
+
+/** The records after one more save, which has room for `room` objects and gives it to the first ones first. */
+export function afterSave(records: readonly ImportRecord[], room: number): ImportRecord[] {
+  let left = room;
+  return records.map((record) => {
+    const added = countObjects(ledgerOf(record, left)) - countObjects(ledgerOf(record));
+    left -= added;
+    return { ...record, saves: [...record.saves, { added }] };
+  });
+}
+
+/** The next save of several imports at once, such as a workbook's sheets. */
+export function* nextJointChange(records: readonly ImportRecord[], room: number): Steps<Change> {
+  const changes: Change[] = [];
+  for (const [index, { saves }] of afterSave(records, room).entries())
+    changes.push(yield* nextChange(records[index] as ImportRecord, saves.at(-1)?.added ?? 0));
+  return {
+    classes: changes.flatMap(({ classes = [] }) => classes),
+    properties: changes.flatMap(({ properties = [] }) => properties),
+    views: changes.flatMap(({ views = [] }) => views),
+    objects: changes.flatMap(({ objects = [] }) => objects),
+    media: changes.flatMap(({ media = [] }) => media),
+    importedFrom: changes[0]?.importedFrom,
   };
 }
 

@@ -1,1 +1,2 @@
-export { ClassImportScreen, ImportScreen } from './ImportScreen';
+export { ClassImportScreen, ImportScreen, OpenedFileImport } from './ImportScreen';
+export { readForImport } from './useFileOpener';

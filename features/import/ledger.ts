@@ -7,10 +7,13 @@ import {
 } from '../../services/importing';
 import {
   writtenColumns,
+  type KnownClass,
   type Match,
   type Recognition,
   type Verdict,
 } from '../../services/importing/recognition';
+
+export const NEW_CLASS: KnownClass = { properties: [], objects: [], deletedObjects: [] };
 
 export const ROW_GROUPS = ['added', 'updated', 'known', 'deleted', 'doubtful', 'pastCap'] as const;
 
@@ -54,6 +57,12 @@ export function withAnswer(review: Review, rows: readonly number[], verdict: Ver
   const answers = new Map(review.answers);
   for (const row of rows) answers.set(answerKey(review, row), verdict);
   return answers;
+}
+
+/** Counts the lines of several tables together. Its rows no longer say which table they are from. */
+export function countTogether(ledgers: readonly Ledger[]): Pick<Ledger, 'groups' | 'leftOut'> {
+  const groups = ROW_GROUPS.map((group) => [group, ledgers.flatMap((ledger) => ledger.groups[group])]);
+  return { groups: Object.fromEntries(groups), leftOut: ledgers.flatMap(({ leftOut }) => leftOut) };
 }
 
 /** Until the import is saved, a doubtful row stays among the doubtful, where its answer can be changed. */

@@ -104,7 +104,7 @@ export function describeAction({ toAdd, toUpdate, unanswered }: Ledger, t: TFunc
 }
 
 /** "N added, M skipped (reason)" */
-export function summarize({ groups, leftOut }: Ledger, t: TFunction): string {
+export function summarize({ groups, leftOut }: Pick<Ledger, 'groups' | 'leftOut'>, t: TFunction): string {
   const skippedGroups = SKIPPED_GROUPS.filter((group) => groups[group].length > 0);
   const reasons = [
     ...skippedGroups.map((group) => t(`importLedger.summary.reasons.${group}`)),

@@ -5,13 +5,25 @@ import { describeMessage, TOO_LARGE } from '../../services/importing';
 import { openFileBytes } from '../../services/platform/fileBytes';
 import type { PickedFile } from '../../services/platform/pickFile';
 
+interface ReadFile {
+  fileName: string;
+  content: Uint8Array;
+}
+
 interface FileOpener {
   openFile(picking: PickedFile | Promise<PickedFile | undefined>): Promise<void>;
   /** Why the last file was not read. */
   fileError: string | undefined;
 }
 
-export function useFileOpener(onRead: (file: { fileName: string; content: Uint8Array }) => void): FileOpener {
+/** Undefined for a file past the limit, which is not read at all. */
+export async function readForImport(picked: PickedFile): Promise<ReadFile | undefined> {
+  const file = openFileBytes(picked);
+  if (file.size > LIMITS.importBytes) return undefined;
+  return { fileName: picked.name, content: await file.read(0, file.size) };
+}
+
+export function useFileOpener(onRead: (file: ReadFile) => void): FileOpener {
   const { t } = useTranslation();
   const [fileError, setFileError] = useState<string>();
   const openFile = useCallback(
@@ -19,9 +31,9 @@ export function useFileOpener(onRead: (file: { fileName: string; content: Uint8A
       try {
         const picked = await picking;
         if (!picked) return;
-        const file = openFileBytes(picked);
-        if (file.size > LIMITS.importBytes) setFileError(describeMessage(TOO_LARGE, t));
-        else onRead({ fileName: picked.name, content: await file.read(0, file.size) });
+        const file = await readForImport(picked);
+        if (file) onRead(file);
+        else setFileError(describeMessage(TOO_LARGE, t));
       } catch {
         setFileError(t('importing.source.cannotOpen'));
       }

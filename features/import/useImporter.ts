@@ -1,3 +1,4 @@
+import { sumOf } from '@rowlark/core';
 import { useState } from 'react';
 import { useSnapshot, useSnapshotReader } from '../../context/account';
 import { openPaywall, usePlanOffer } from '../../context/paywall';
@@ -6,18 +7,19 @@ import { useSoleMutation } from '../../context/soleMutation';
 import { useUndo } from '../../context/undo';
 import { withOutgrownResults } from '../../services/classes';
 import { nextTurn, runInSlices } from '../../services/steps';
+import type { SaveResult } from '../../services/store/save';
 import type { AccountSnapshot } from '../../services/store/snapshot';
-import { ledgerOf, nextChange, type ImportRecord } from './importChange';
+import { afterSave, ledgerOf, nextJointChange, type ImportRecord } from './importChange';
 
 export interface Importer {
-  /** Set once something has been saved. */
-  record: ImportRecord | undefined;
+  /** One for each class, once something has been saved. */
+  records: ImportRecord[] | undefined;
   /** How many more objects the plan allows. */
   room: number;
   canWrite: boolean;
   isSaving: boolean;
   /** Saves as much more of an import as fits. */
-  advance(record: ImportRecord): void;
+  advance(records: ImportRecord[]): void;
   /** Resolves with whether all of the import was taken back. */
   undo(): Promise<boolean>;
 }
@@ -33,34 +35,34 @@ export function useImporter(): Importer {
   const undoSaves = useUndo();
   const room = useSnapshot(roomIn);
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
-  const [record, setRecord] = useState<ImportRecord>();
+  const [done, setDone] = useState<{ records: ImportRecord[]; saves: SaveResult[] }>();
 
   const { mutate: advance, isPending: isSaving } = useSoleMutation({
-    async mutationFn(before: ImportRecord) {
+    async mutationFn(before: ImportRecord[]) {
       // The plan decides how many rows fit, so it comes first.
       if (!readSnapshot().canWrite && !(await offerPlans({ reason: 'lapsed' }))) return;
       // Lets the spinner show before thousands of objects are made.
       await nextTurn();
-      const change = await runInSlices(nextChange(before, roomIn(readSnapshot())));
+      const change = await runInSlices(nextJointChange(before, roomIn(readSnapshot())));
       const saved = await save(withOutgrownResults(change, readSnapshot().classes));
       if (!saved) return;
 
-      const after = { ...before, saves: [...before.saves, saved] };
-      setRecord(after);
+      const records = afterSave(before, saved.added);
+      setDone((earlier) => ({ records, saves: [...(earlier?.saves ?? []), saved] }));
       // Rows past the cap are never handed to `save`, so it opens the paywall only if the room shrank meanwhile.
-      const skipped = ledgerOf(after).groups.pastCap.length;
+      const skipped = sumOf(records, (record) => ledgerOf(record).groups.pastCap.length);
       if (skipped > 0 && saved.skipped === 0) openPaywall({ reason: 'limit', added: saved.added, skipped });
     },
-    // The record holds the whole file.
+    // A record holds the whole file.
     gcTime: 0,
     throwOnError: true,
   });
 
   async function undo(): Promise<boolean> {
-    const isUndone = await undoSaves([...(record?.saves ?? [])].reverse());
-    if (isUndone) setRecord(undefined);
+    const isUndone = await undoSaves([...(done?.saves ?? [])].reverse());
+    if (isUndone) setDone(undefined);
     return isUndone;
   }
 
-  return { record, room, canWrite, isSaving, advance, undo };
+  return { records: done?.records, room, canWrite, isSaving, advance, undo };
 }

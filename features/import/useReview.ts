@@ -1,10 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useSteps } from '../../hooks/useSteps';
 import type { Reading } from '../../services/importing';
-import { recognizeRows, type KnownClass, type Verdict } from '../../services/importing/recognition';
-import { withAnswer, type Answers, type Review } from './ledger';
-
-const NEW_CLASS: KnownClass = { properties: [], objects: [], deletedObjects: [] };
+import { recognizeRows, type Verdict } from '../../services/importing/recognition';
+import { NEW_CLASS, withAnswer, type Answers, type Review } from './ledger';
 
 export type OnAnswer = (rows: readonly number[], verdict: Verdict) => void;
 

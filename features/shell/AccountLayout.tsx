@@ -15,6 +15,7 @@ import { useSyncActions } from '../../context/syncActions';
 import { restartApp } from '../../services/platform/homeScreen';
 import { signOutOnServer } from '../../services/session/signOuts';
 import { NewerStoreError } from '../../services/store/migrations';
+import { OpenedFileWatcher } from '../openFile';
 import { SubscriptionWatcher } from '../paywall';
 import { useWayToDestination } from './destination';
 import { FeedbackHost } from './FeedbackHost';
@@ -67,6 +68,7 @@ function AccountStack({ session }: { session: Session }): ReactNode {
       <Stack screenOptions={{ headerShown: false }} />
       {isOnItsWay ? null : <SubscriptionWatcher />}
       {isOnItsWay ? null : <FormResumer />}
+      {isOnItsWay ? null : <OpenedFileWatcher />}
     </>
   );
 }

@@ -101,5 +101,6 @@ export const importLedger = {
     },
     rest: 'Import the rest',
     toast: 'Imported into {{name}}',
+    toastForSheets: 'Imported into {{count, number}} classes',
   },
 };

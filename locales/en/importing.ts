@@ -5,6 +5,7 @@ export const importing = {
   title: 'Import',
   into: 'into {{name}}',
   asNewClass: 'as a new class',
+  asNewClasses: 'as new classes',
   source: {
     chooseFile: 'Choose a file',
     fileHint: 'Excel, CSV or JSON, from a spreadsheet, a bank or another app',
@@ -103,6 +104,23 @@ export const importing = {
     takeBack: 'Take line {{line}} back in',
     leaveOut: 'Leave line {{line}} out',
     showMore: 'Show more',
+  },
+  sheets: {
+    offer: 'Make a class of each sheet',
+    onlyOne: 'Import one sheet only',
+    reading: 'Reading every sheet…',
+    hint: 'Each sheet that is ticked becomes a class of its own. To choose its types and columns, import it by itself.',
+    withoutRows: 'Without rows, and left out: {{list}}.',
+    action_zero: 'Import',
+    action_one: 'Import {{objects}} into {{count, number}} class',
+    action_other: 'Import {{objects}} into {{count, number}} classes',
+  },
+  opened: {
+    destination: 'Import into',
+    newClass: 'A new class',
+    unnamedFile: 'Opened file',
+    opening: 'Opening the file…',
+    failed: 'The file could not be opened',
   },
   className: 'Class name',
   defaultClassName: 'My table',
@@ -210,7 +228,7 @@ export const importing = {
     unpacksTooLarge:
       'This workbook unpacks to more than the {{limit}} MB that one import can take. Copy the cells that you need into a new workbook.',
     tooManyFilledCells:
-      'This workbook has more than the {{limit, number}} filled cells that one sheet can bring. Split it into smaller files.',
+      'This sheet has more than the {{limit, number}} filled cells that one import can take. Split it into smaller files.',
     hiddenRows_one: 'Line {{list}} is hidden in the sheet, and is read like the others.',
     hiddenRows_other:
       '{{count, number}} rows are hidden in the sheet, and are read like the others: lines {{list}}.',

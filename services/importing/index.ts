@@ -12,6 +12,7 @@ export { asList, describeMessage, type LeftOutReason, type Notice, type Problem 
 export { leftOutNotices } from './notices';
 export * from './read';
 export { binaryFormatOf } from './readers';
+export { holdsTable } from './xlsx/workbookTable';
 export * from './reading';
 export {
   cellsAt,
@@ -20,6 +21,7 @@ export {
   skippedLines,
   type LayoutChoices,
   type LeftOutLines,
+  type SheetChoice,
   type SourceColumn,
   type Table,
 } from './table';

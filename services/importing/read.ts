@@ -66,6 +66,7 @@ export function createReader(
 
 /** Why a table that was read cannot be imported as it is mapped now. */
 export function findObstruction({ rowCount, columns, table }: Rows): Problem | undefined {
+  if (table.problem) return table.problem;
   if (rowCount === 0 || table.columns.length === 0) return { code: 'noRows' };
   return columns.length === 0 ? { code: 'nothingMapped' } : undefined;
 }

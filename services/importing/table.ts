@@ -11,7 +11,7 @@ import {
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { cellText, isBlank } from './cells';
-import { ImportError, type LeftOutReason, type Notice } from './messages';
+import { ImportError, type LeftOutReason, type Notice, type Problem } from './messages';
 import type { FileFormat } from './readers';
 
 /** What cells that name no unit are counted in. */
@@ -89,6 +89,8 @@ export interface Table {
   sheets?: SheetChoice[];
   /** What only this format's reader can know. */
   notices?: Notice[];
+  /** Why this sheet has no rows, in a workbook whose other sheets can still be chosen. */
+  problem?: Problem;
   isGarbled?: boolean;
 }
 

@@ -1,7 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 /** What lies in the cache, by name. */
-export const TEMPORARY = { exports: 'outgoing', partialFiles: 'partial', pickedDocument: 'picked-document' };
+export const TEMPORARY = {
+  exports: 'outgoing',
+  partialFiles: 'partial',
+  pickedDocument: 'picked-document',
+  openedDocument: 'opened-document',
+};
 
 /** Where Expo's pickers, its image manipulator and expo-print leave their files, on both systems. */
 const EXPO_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
@@ -12,6 +17,7 @@ export function clearTemporaryFiles(): void {
   const entries = [
     ...folders.map((name) => new Directory(Paths.cache, name)),
     new File(Paths.cache, TEMPORARY.pickedDocument),
+    new File(Paths.cache, TEMPORARY.openedDocument),
   ];
   for (const entry of entries) if (entry.exists) entry.delete();
 }

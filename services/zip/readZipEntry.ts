@@ -1,6 +1,7 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 import { chunksOf, type FileBytes } from '../files';
 import { inTurns } from '../steps';
+import { crc32 } from './crc32';
 import { lookUpIn, lookUpNow } from './lookup';
 import { findPackedBytes, type ZipEntry } from './zipDirectory';
 import { ZipError } from './zipError';
@@ -8,7 +9,7 @@ import { ZipError } from './zipError';
 const METHODS = { stored: 0, deflate: 8 };
 // Deflate can unpack to a thousand times its size.
 const PACKED_CHUNK_BYTES = 16 * 1024;
-const PACKED_BYTES_PER_STEP = 2 * 1024;
+const PACKED_BYTES_PER_STEP = 4 * 1024;
 const UNPACKED_BYTES_PER_STEP = 64 * 1024;
 
 interface Unpacker {
@@ -23,10 +24,7 @@ function createUnpacker(entry: ZipEntry, chunkBytes = Infinity): Unpacker {
   if (entry.isEncrypted || !Object.values(METHODS).includes(method)) throw new ZipError('unsupported', path);
   const inflated: Uint8Array[] = [];
   const inflate = new Inflate((chunk) => inflated.push(chunk));
-  // It works out the size and CRC of what passes through it.
-  const tally = new ZipPassThrough(path);
-  tally.ondata = () => undefined;
-  let remaining = entry.packedSize;
+  let [remaining, size, crc] = [entry.packedSize, 0, 0];
 
   function inflateNext(packed: Uint8Array): Uint8Array[] {
     remaining -= packed.length;
@@ -41,17 +39,17 @@ function createUnpacker(entry: ZipEntry, chunkBytes = Infinity): Unpacker {
   return {
     *unpack(packed) {
       for (const bytes of method === METHODS.stored ? [packed] : inflateNext(packed)) {
-        if (tally.size + bytes.length > entry.size) throw new ZipError('damaged', path);
+        size += bytes.length;
+        if (size > entry.size) throw new ZipError('damaged', path);
         for (let from = 0; from < bytes.length; from += chunkBytes) {
           const chunk = bytes.subarray(from, from + chunkBytes);
-          tally.push(chunk);
+          crc = crc32(chunk, crc);
           yield chunk;
         }
       }
     },
     verify() {
-      tally.push(new Uint8Array(), true);
-      if (tally.size !== entry.size || tally.crc >>> 0 !== entry.crc) throw new ZipError('damaged', path);
+      if (size !== entry.size || crc !== entry.crc) throw new ZipError('damaged', path);
     },
   };
 }

@@ -1,8 +1,10 @@
 import { buffer } from 'node:stream/consumers';
+import { crc32 as zlibCrc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { inMemory } from '../../test/support/backups';
 import { chunksOf, encodeInTurns } from '../files';
+import { crc32 } from './crc32';
 import { readZipEntry } from './readZipEntry';
 import { entriesOfFiles, zipFile } from './writeZip';
 import { listZipEntries } from './zipDirectory';
@@ -37,6 +39,13 @@ test('any bytes come back from an archive, also those that look like its own hea
     );
   });
   await fc.assert(comesBack, { seed: 7, numRuns: 40 });
+});
+
+test('the checksum is that of zlib, wherever the bytes are cut', () => {
+  const isSame = fc.property(fc.uint8Array({ maxLength: 99 }), fc.nat(99), (bytes, cut) => {
+    expect(crc32(bytes.subarray(cut), crc32(bytes.subarray(0, cut)))).toBe(zlibCrc32(bytes));
+  });
+  fc.assert(isSame, { seed: 7 });
 });
 
 test('sizes and offsets are read from ZIP64 records', async () => {

@@ -49,6 +49,18 @@ function testXcodeProject() {
     });
   });
 
+  test('tables and backups can be opened, as copies that need no security scope', () => {
+    expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
+    expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual(
+      expect.arrayContaining([
+        'public.comma-separated-values-text',
+        'public.json',
+        'org.openxmlformats.spreadsheetml.sheet',
+        'public.zip-archive',
+      ]),
+    );
+  });
+
   test('http feeds, the return from sign-in and dark mode are let through', () => {
     // Any other key beside this one would make iOS ignore it.
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
@@ -83,6 +95,16 @@ function testGradleProject() {
     });
     expect(application.activity[0]['intent-filter']).toContainEqual(
       expect.objectContaining({ data: [{ $: { 'android:scheme': 'rowlark' } }] }),
+    );
+  });
+
+  test('tables and backups that another app lends can be opened', () => {
+    const data = [
+      { 'android:scheme': 'content' },
+      ...['text/csv', 'application/json', 'application/zip'].map((type) => ({ 'android:mimeType': type })),
+    ];
+    expect(application.activity[0]['intent-filter']).toContainEqual(
+      expect.objectContaining({ data: expect.arrayContaining(data.map(($) => ({ $ }))) }),
     );
   });
 

@@ -20,6 +20,7 @@ const HEADINGS = {
   '/import': 'Import',
   '/new-class': 'New class',
   '/not-saved': 'Not saved',
+  '/open-file': 'Import',
   '/paywall': 'Choose a plan',
   '/privacy': 'Privacy',
   '/recently-deleted': 'Recently deleted',

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ImportSession } from '../../../components/importing';
@@ -71,6 +71,12 @@ export function LedgerCard({ review, ledger, room, openGroup, onOpen, session, o
       ) : null}
     </Card>
   );
+}
+
+/** For a table that can be looked into, but not changed. */
+export function ClosedLedger(props: Pick<Props, 'review' | 'ledger' | 'room'>): ReactNode {
+  const [openGroup, setOpenGroup] = useState<RowGroup>();
+  return <LedgerCard {...props} openGroup={openGroup} onOpen={setOpenGroup} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,9 +9,14 @@ import { Button, Spinner, TextField } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { nameError } from '../../../services/classes';
-import { blankPropertyIdsOf, findObstruction, NO_CHOICES } from '../../../services/importing';
+import {
+  blankPropertyIdsOf,
+  findObstruction,
+  NO_CHOICES,
+  type SheetChoice,
+} from '../../../services/importing';
 import type { ClassData } from '../../../services/store/snapshot';
-import { classNameFromFile } from '../importChange';
+import { classNameFromFile, newTargetClass } from '../importChange';
 import { drawUpLedger, type RowGroup } from '../ledger';
 import { describeAction } from '../ledgerWording';
 import type { Importer } from '../useImporter';
@@ -27,6 +32,9 @@ interface Props {
   /** Undefined for a new class. */
   dataClass: ClassData | undefined;
   importer: Importer;
+  /** For a file that was opened from outside, and so came without a class. */
+  destinationChoice?: ReactNode;
+  onEachSheet(sheets: SheetChoice[]): void;
   onCancel(): void;
 }
 
@@ -38,7 +46,15 @@ function useSuggestedName({ fileName = '' }: ChosenSource): string {
   );
 }
 
-export function ReviewStep({ header, source, dataClass, importer, onCancel }: Props): ReactNode {
+export function ReviewStep({
+  header,
+  source,
+  dataClass,
+  importer,
+  destinationChoice,
+  onEachSheet,
+  onCancel,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [newClassId] = useState(createId);
   const session = useImportSession(source.content, {
@@ -64,16 +80,19 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
   function start(): void {
     if (badName) return nameField.current?.focus();
     if (!review || ledger?.unanswered.length) return setOpenGroup('doubtful');
-    const into = dataClass ?? {
-      id: newClassId,
-      name,
-      properties: [],
-      views: [],
-      objects: [],
-      importPlans: [],
-    };
-    importer.advance({ into, review, fileName: source.fileName, saves: [] });
+    const into = dataClass ?? newTargetClass(newClassId, name);
+    importer.advance([{ into, review, fileName: source.fileName, saves: [] }]);
   }
+
+  const sheets = session.reading?.table.sheets ?? [];
+  const eachSheet = !dataClass && sheets.length > 1 && (
+    <Button
+      look="tonal"
+      icon="albums-outline"
+      label={t('importing.sheets.offer')}
+      onPress={() => onEachSheet(sheets)}
+    />
+  );
 
   const footer = ledger ? (
     <>
@@ -92,10 +111,12 @@ export function ReviewStep({ header, source, dataClass, importer, onCancel }: Pr
 
   return (
     <Screen header={header} footer={footer}>
+      {destinationChoice}
       <ImportPreview
         hidesLists
         session={session}
         name={source.fileName ?? t('importing.source.pastedText')}
+        belowSheet={eachSheet}
         onRemove={onCancel}
       >
         {reading && !review ? <Spinner message={t('importLedger.comparing')} /> : null}

@@ -1,32 +1,32 @@
 import { OBJECT_CAPS } from '@rowlark/core';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout';
 import { SeePlansButton } from '../../../components/SeePlansButton';
-import { BlankSlate, Button } from '../../../components/ui';
+import { BlankSlate, Button, SectionTitle } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { ledgerOf, type ImportRecord } from '../importChange';
-import type { RowGroup } from '../ledger';
+import { countTogether } from '../ledger';
 import { summarize } from '../ledgerWording';
 import type { Importer } from '../useImporter';
-import { LedgerCard } from './LedgerCard';
+import { ClosedLedger } from './LedgerCard';
 
 interface Props {
   header: ReactNode;
-  record: ImportRecord;
+  records: ImportRecord[];
   importer: Importer;
   isNewClass: boolean;
 }
 
-export function SummaryStep({ header, record, importer, isNewClass }: Props): ReactNode {
+export function SummaryStep({ header, records, importer, isNewClass }: Props): ReactNode {
   const { t } = useTranslation();
   const { toast } = useFeedback();
-  const { into, review } = record;
-  const ledger = useMemo(() => ledgerOf(record), [record]);
-  const [openGroup, setOpenGroup] = useState<RowGroup>();
-  const rest = ledger.groups.pastCap.length;
+  const only = records.length === 1 ? records[0]?.into : undefined;
+  const parts = useMemo(() => records.map((record) => ({ ...record, ledger: ledgerOf(record) })), [records]);
+  const total = useMemo(() => countTogether(parts.map(({ ledger }) => ledger)), [parts]);
+  const rest = total.groups.pastCap.length;
   const isTopTier = useSnapshot(({ cap }) => cap >= OBJECT_CAPS.t9999);
   const canGoOn = rest > 0 && (importer.room > 0 || !isTopTier);
 
@@ -37,11 +37,13 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
       void importer.undo();
     };
     toast({
-      message: t('importLedger.summary.toast', { name: into.name }),
+      message: only
+        ? t('importLedger.summary.toast', { name: only.name })
+        : t('importLedger.summary.toastForSheets', { count: records.length }),
       action: { label: t('common.undo'), onPress: undo },
       isForNextScreen: true,
     });
-    router.dismissTo(`/class/${into.id}`);
+    router.dismissTo(only ? `/class/${only.id}` : '/');
   }
 
   return (
@@ -49,23 +51,22 @@ export function SummaryStep({ header, record, importer, isNewClass }: Props): Re
       header={header}
       footer={<Button look={canGoOn ? 'tonal' : 'filled'} label={t('common.done')} onPress={finish} />}
     >
-      <BlankSlate icon={rest > 0 ? 'lock-closed-outline' : 'checkmark'} title={summarize(ledger, t)}>
+      <BlankSlate icon={rest > 0 ? 'lock-closed-outline' : 'checkmark'} title={summarize(total, t)}>
         {canGoOn && importer.room > 0 ? (
           <Button
             label={t('importLedger.summary.rest')}
             isBusy={importer.isSaving}
-            onPress={() => importer.advance(record)}
+            onPress={() => importer.advance(records)}
           />
         ) : null}
         {canGoOn && importer.room === 0 ? <SeePlansButton reason="limit" /> : null}
       </BlankSlate>
-      <LedgerCard
-        review={review}
-        ledger={ledger}
-        room={importer.room}
-        openGroup={openGroup}
-        onOpen={setOpenGroup}
-      />
+      {parts.map(({ into, review, ledger }) => (
+        <Fragment key={into.id}>
+          {only ? null : <SectionTitle title={into.name} />}
+          <ClosedLedger review={review} ledger={ledger} room={importer.room} />
+        </Fragment>
+      ))}
       <Button
         look="plain"
         icon="arrow-undo-outline"

@@ -16,6 +16,9 @@ const REGIONS = new Map(
   }),
 );
 
+/** Its scale is worked out from the cells. */
+const RATING: ValueType = { type: 'integer', format: { kind: 'rating', max: 5 } };
+
 const isZero = isSymbol(/^0$/);
 
 function withoutNoise(value: number, { isExact }: Counting): number {
@@ -96,10 +99,12 @@ function labelsOf(tokens: readonly Token[]): [before: string, after: string] {
   return [label(tokens.slice(0, digits[0])), label(tokens.slice(digits[1]))];
 }
 
-function statedMoney({ text, locale = '' }: Token): ValueType | undefined {
+function statedMoney({ text, locale = '' }: Token, { isExact }: Counting): ValueType | undefined {
   const region = /-([A-Z]{2})$/.exec(locale)?.[1] ?? REGIONS.get(String(parseInt(locale.slice(-4), 16)));
   const named = currenciesNamedBy(text);
-  const currency = named.length === 1 ? named[0] : named.find((code) => region && code.startsWith(region));
+  // An export of ours has a sign only for the commonest of its currencies.
+  const currency =
+    named.length === 1 || isExact ? named[0] : named.find((code) => region && code.startsWith(region));
   return currency ? { type: 'double', format: { kind: 'money', currency } } : undefined;
 }
 
@@ -107,19 +112,21 @@ function statedMoney({ text, locale = '' }: Token): ValueType | undefined {
 function labelledFormat(
   [tokens = [], negative = tokens]: readonly Token[][],
   plain: NumberFormat,
+  counting: Counting,
 ): NumberFormat {
   const [before, after] = labelsOf(tokens);
   const followedBy = (label: string) => (value: number) => `${plain.spell(value)} ${label}`;
   const currency = tokens.find(({ role }) => role === 'currency');
   const mark = [before, after].find((label) => label && currencyMarkIn(label) === label);
   if (currency || mark) {
-    const statedType = currency && statedMoney(currency);
+    const statedType = currency && statedMoney(currency, counting);
     if (!mark) return { ...plain, statedType };
     const leads = mark === before && /\p{Sc}$/u.test(mark);
     const ledByMark = (value: number): string => plain.spell(value).replace(/^-?/, (sign) => sign + mark);
     return { ...plain, statedType, spell: leads ? ledByMark : followedBy(mark) };
   }
 
+  if (after === '★' && counting.isExact) return { ...plain, statedType: RATING };
   if (after === '%') return { ...plain, spell: (value) => `${plain.spell(value)}%` };
   // "Cr" beside "Dr" is a sign, and the "K" of `0,"K"` a scale.
   const isScaled = tokens[tokens.findLastIndex(isPlaceholder) + 1]?.text === ',';
@@ -141,7 +148,7 @@ export function numberFormatOf(code: string, counting: Counting): NumberFormat {
   const plain = plainFormat(tokens, counting);
   if (!tokens.some(isPlaceholder)) return sections.length > 1 ? wordFormat(sections, plain) : plain;
   if (tokens.some(isSymbol(/^%$/))) return percentFormat(counting);
-  const labelled = labelledFormat(sections, plain);
+  const labelled = labelledFormat(sections, plain, counting);
 
   return labelled === plain && isCode(tokens) ? codeFormat(code, sections, plain) : labelled;
 }

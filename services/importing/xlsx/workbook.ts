@@ -1,4 +1,4 @@
-import { memoize, sumOf } from '@rowlark/core';
+import { cleanText, memoize, sumOf } from '@rowlark/core';
 import { withProgress, type Steps } from '../../steps';
 import { ImportError } from '../messages';
 import { builtInCode } from './formatCodes';
@@ -43,12 +43,6 @@ function findPart(
   return relationships.find((other) => other.type === type && entries.has(other.path))?.path;
 }
 
-function* isOwnExport(archive: Archive, relationships: readonly Relationship[]): Steps<boolean> {
-  const path = findPart(archive, relationships, 'extended-properties');
-  const [application] = path ? yield* readPart(archive, path, ['Application']) : [];
-  return application?.text === OWN_APPLICATION;
-}
-
 /** The code of each style's number format. */
 function* readStyles(archive: Archive, path: string): Steps<string[]> {
   const elements = yield* readPart(archive, path, ['numFmt', 'xf']);
@@ -74,18 +68,22 @@ export function* openWorkbook(bytes: Uint8Array): Steps<Workbook> {
   const atRoot = yield* withProgress(0, readRelationships(archive, ''));
   const path = findPart(archive, atRoot, 'officeDocument');
   const elements = path?.endsWith('.xml')
-    ? yield* withProgress(0, readPart(archive, path, ['sheet', 'workbookPr', 'calcPr']))
+    ? yield* withProgress(0, readPart(archive, path, ['sheet', 'workbookPr', 'calcPr', 'fileVersion']))
     : [];
   const listed = named(elements, 'sheet', 'sheets');
   if (!path || listed.length === 0) throw new ImportError(problemOfArchive(archive));
 
   const parts = yield* withProgress(0, readRelationships(archive, path));
   const partsById = new Map(parts.map((part) => [part.id, part]));
-  const sheets = listed.flatMap(({ attributes: { id, name = '', state = 'visible' } }) => {
+  const sheets = listed.flatMap(({ attributes: { id, name = '', state = 'visible' } }, index) => {
     // The sheet of an old macro may have no part.
     const part = id ? (partsById.get(id) ?? refuseAsDamaged()) : undefined;
     return part?.type === 'worksheet'
-      ? { name: unescapeText(name), isHidden: state !== 'visible', path: part.path }
+      ? {
+          name: cleanText(unescapeText(name)).trim() ? unescapeText(name) : `${index + 1}`,
+          isHidden: state !== 'visible',
+          path: part.path,
+        }
       : [];
   });
   const [stylesPath, stringsPath] = ['styles', 'sharedStrings'].map((type) => findPart(archive, parts, type));
@@ -94,7 +92,7 @@ export function* openWorkbook(bytes: Uint8Array): Steps<Workbook> {
 
   const counting = {
     countsFrom1904: isTrue(named(elements, 'workbookPr', 'workbook')[0]?.attributes.date1904),
-    isExact: yield* withProgress(0, isOwnExport(archive, atRoot)),
+    isExact: named(elements, 'fileVersion')[0]?.attributes.appName === OWN_APPLICATION,
   };
   const codes = stylesPath ? yield* withProgress(0, readStyles(archive, stylesPath)) : [];
   const formatOfCode = memoize((code: string) => numberFormatOf(code, counting));

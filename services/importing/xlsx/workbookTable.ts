@@ -1,7 +1,7 @@
 import { asPart, withProgress, type Steps } from '../../steps';
 import { ZipError } from '../../zip/zipError';
 import { firstTexts } from '../cells';
-import { ImportError } from '../messages';
+import { ImportError, type Problem } from '../messages';
 import { headerKey, type FoundTable, type KnownHeaders, type LayoutChoices } from '../table';
 import { readSheet, type Sheet } from './sheet';
 import { readSheetTable } from './sheetTable';
@@ -10,6 +10,7 @@ import { refuseAsDamaged } from './xml';
 
 /** In an export of our own, every line under the first is an object, also one that looks like a total. */
 const EXPORT_LAYOUT: LayoutChoices = { headerLine: 1, tableCount: 1, leavesOut: [] };
+const SHEET_LIMITS: Problem['code'][] = ['tooManyColumns', 'tooSparse', 'tooManyFilledCells'];
 const SENTENCE = /(?:\S+\s+){4}\S|:$/;
 
 interface OpenWorkbook extends Workbook {
@@ -19,17 +20,39 @@ interface OpenWorkbook extends Workbook {
 // Each choice in the preview reads the table again, which should not mean unpacking it again.
 const opened = new WeakMap<Uint8Array, OpenWorkbook>();
 
+function* readOrRefuse(
+  entry: SheetEntry,
+  workbook: OpenWorkbook,
+  layout: LayoutChoices,
+  knownHeaders: KnownHeaders,
+): Steps<FoundTable> {
+  const { headerLine = EXPORT_LAYOUT.headerLine } = layout;
+  const settled = workbook.counting.isExact ? { ...EXPORT_LAYOUT, ...layout, headerLine } : layout;
+  try {
+    const sheet = workbook.readSheets.get(entry) ?? (yield* readSheet(workbook, entry.path));
+    workbook.readSheets.set(entry, sheet);
+    return yield* withProgress(1, readSheetTable(sheet, settled, knownHeaders));
+  } catch (error) {
+    if (!(error instanceof ImportError) || !SHEET_LIMITS.includes(error.problem.code)) throw error;
+    return {
+      layout: {},
+      columns: [],
+      lines: [],
+      leftOut: [],
+      unevenLines: [],
+      tables: [],
+      problem: error.problem,
+    };
+  }
+}
+
 function* tableOn(
   entry: SheetEntry,
   workbook: OpenWorkbook,
   layout: LayoutChoices,
   knownHeaders: KnownHeaders,
 ): Steps<FoundTable> {
-  const sheet = workbook.readSheets.get(entry) ?? (yield* readSheet(workbook, entry.path));
-  workbook.readSheets.set(entry, sheet);
-  const { headerLine = EXPORT_LAYOUT.headerLine } = layout;
-  const settled = workbook.counting.isExact ? { ...EXPORT_LAYOUT, ...layout, headerLine } : layout;
-  const table = yield* withProgress(1, readSheetTable(sheet, settled, knownHeaders));
+  const table = yield* readOrRefuse(entry, workbook, layout, knownHeaders);
   const sheets = workbook.sheets.map((other) => ({
     name: other.name,
     isHidden: other.isHidden,
@@ -39,11 +62,11 @@ function* tableOn(
 }
 
 /** False for an empty sheet, and for a cover with a few lines about the workbook. */
-export function holdsTable({ columns, lines }: FoundTable): boolean {
+export function holdsTable({ columns, lines, problem }: FoundTable): boolean {
   const texts = firstTexts(columns[0]?.cells ?? [], 20);
   const isProse = texts.filter((text) => SENTENCE.test(text.slice(0, 200))).length * 2 >= texts.length;
   const namedColumns = columns.filter(({ header }) => header !== '' && !header.endsWith(':')).length;
-  if (lines.length === 0) return false;
+  if (lines.length === 0) return problem !== undefined;
   return namedColumns > 1 || columns.length > 2 || (lines.length > 1 && !isProse) || lines.length > 20;
 }
 
@@ -74,7 +97,7 @@ export function* readWorkbookTable(
 ): Steps<FoundTable> {
   try {
     const workbook = opened.get(bytes) ?? {
-      ...(yield* asPart(0, 5, openWorkbook(bytes))),
+      ...(yield* asPart(0, 2, openWorkbook(bytes))),
       readSheets: new Map(),
     };
     opened.set(bytes, workbook);
@@ -82,7 +105,7 @@ export function* readWorkbookTable(
     const steps = chosen
       ? tableOn(chosen, workbook, layout, knownHeaders)
       : likeliestTable(workbook, layout, knownHeaders);
-    return yield* asPart(0.25, 1.25, steps);
+    return yield* asPart(1, 2, steps);
   } catch (error) {
     if (error instanceof ZipError) refuseAsDamaged();
     throw error;

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeMessage, type Notice as ReadingNotice, type Reading } from '../../services/importing';
+import { Notice } from '../ui';
+
+/** Notices that mean that something in the file will be lost. */
+const LOSSES = new Set<ReadingNotice['code']>([
+  'garbled',
+  'uncalculated',
+  'brokenRows',
+  'unevenRows',
+  'otherOrder',
+  'tooManyProperties',
+  'mixedDateOrders',
+  'mixedDecimalMarks',
+  'mixedCurrencies',
+]);
+
+export function Notices({ reading, kind }: { reading: Reading; kind: 'warning' | 'info' }): ReactNode {
+  const { t } = useTranslation();
+  const notices = reading.notices.filter(({ code }) => LOSSES.has(code) === (kind === 'warning'));
+  if (notices.length === 0) return null;
+  return <Notice kind={kind} message={notices.map((notice) => describeMessage(notice, t)).join('\n')} />;
+}

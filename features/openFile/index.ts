@@ -1,0 +1,3 @@
+export { OpenedFileWatcher } from './OpenedFileWatcher';
+export { OpenFileScreen } from './OpenFileScreen';
+export { receiveFile } from './waitingFile';
