@@ -43,7 +43,7 @@ export const classView = {
   },
   noObjects: {
     title: 'No objects yet',
-    message: 'Add one by hand, or bring in many from CSV or JSON.',
+    message: 'Add one by hand, or bring in many from Excel, CSV or JSON.',
     add: 'Add the first object',
     import: 'Import CSV or JSON',
   },

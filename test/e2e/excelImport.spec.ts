@@ -73,7 +73,7 @@ test('each sheet becomes a class in one save, up to the cap, and one Undo takes 
   await expectNoOverflow(page);
   await button(page, 'Import 99 objects into 2 classes').click();
   await expect(paywall(page)).toBeVisible();
-  await buyPlan(page, 999);
+  await buyPlan(page, 't999');
   await expect(text(page, '99 added, 4 skipped (limit, a total)')).toBeVisible();
   await button(page, 'Import the rest').click();
   await expect(text(page, '102 added, 1 skipped (a total)')).toBeVisible();

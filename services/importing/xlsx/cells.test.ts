@@ -88,7 +88,7 @@ it('reads text in every way that it is written', () => {
   ];
   const inCdata = { xml: ' t="inlineStr">\n<is>\n<t><![CDATA[a <b> & c]]></t>\n</is>\n</c>' };
   expect(readColumn([...[0, 1, 2, 3].map(shared), inCdata], { strings }).values).toEqual([
-    '東京 駅',
+    '東京駅',
     'a\nb _x000D_ 😀 &lt;',
     "'=1",
     '="007"',

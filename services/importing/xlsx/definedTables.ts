@@ -31,7 +31,7 @@ export function likeliestTable(
       size: countCells(cells, table),
     }))
     .sort((a, b) => b.known - a.known || b.size - a.size);
-  const holdMost = sumOf(ranked, ({ size }) => size) * 2 > sumOf(cells.filled, (count) => count);
+  const holdMost = sumOf(ranked, ({ size }) => size) * 2 >= sumOf(cells.filled, (count) => count);
   return holdMost ? ranked[0]?.table : undefined;
 }
 

@@ -52,9 +52,7 @@ function clearPlaceholders({ cells, zeroResults = [], uncalculatedLines }: Sheet
 }
 
 function* readDefinedTables({ archive }: Workbook, sheetPath: string): Steps<DefinedTable[]> {
-  const parts = (yield* readRelationships(archive, sheetPath)).filter(
-    ({ type, path }) => type === 'table' && archive.entries.has(path),
-  );
+  const parts = (yield* readRelationships(archive, sheetPath)).filter(({ type }) => type === 'table');
   const tables: DefinedTable[] = [];
   for (const path of [...new Set(parts.map((part) => part.path))].slice(0, MOST_DEFINED_TABLES)) {
     const [table] = yield* readPart(archive, path, ['table']);

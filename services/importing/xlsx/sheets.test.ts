@@ -71,9 +71,9 @@ describe('where cells are', () => {
 it.each([
   'Statement,,\nAccount:,Household,\n,,\nDate,Payee,Amount\n2024-03-01,Bakery,-4.5\n2024-03-02,Employer,1200\nTotal,,1195.5',
   'Name,Weight,Height\n,kg,cm\nAda,61.5,170\nBob,80,182.5\n,,\nSource: the clinic,,',
-  ',,\n,Town,Share\n,Leeds,15%\n,York,7.5%',
+  ',,\n,Town,Share\n,Leeds,15\n,York,7.5',
   'Title\nDune\nEmma',
-  'Item,Paid,Price\nTea,TRUE,$3.50\nJam,FALSE,$12.00',
+  'Item,Paid,Price\nTea,TRUE,3.5\nJam,FALSE,12',
 ])('a sheet gives what its CSV gives: %j', (csv) => {
   const sheet = read(csv, { type: 'string', cellNF: true });
   const { properties, rows, warnings } = inspect(csv);

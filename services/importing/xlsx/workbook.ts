@@ -35,12 +35,14 @@ export interface Workbook {
   formatOfStyle(style: number): NumberFormat;
 }
 
-function findPart(
-  { entries }: Archive,
-  relationships: readonly Relationship[],
-  type: string,
-): string | undefined {
-  return relationships.find((other) => other.type === type && entries.has(other.path))?.path;
+function findPart(relationships: readonly Relationship[], type: string): string | undefined {
+  return relationships.find((other) => other.type === type)?.path;
+}
+
+function* isOwnExport(archive: Archive, relationships: readonly Relationship[]): Steps<boolean> {
+  const path = findPart(relationships, 'extended-properties') ?? '';
+  const [application] = archive.entries.has(path) ? yield* readPart(archive, path, ['Application']) : [];
+  return application?.text === OWN_APPLICATION;
 }
 
 /** The code of each style's number format. */
@@ -66,9 +68,9 @@ export function* openWorkbook(bytes: Uint8Array): Steps<Workbook> {
     throw new ImportError({ code: 'password' });
 
   const atRoot = yield* withProgress(0, readRelationships(archive, ''));
-  const path = findPart(archive, atRoot, 'officeDocument');
+  const path = findPart(atRoot, 'officeDocument');
   const elements = path?.endsWith('.xml')
-    ? yield* withProgress(0, readPart(archive, path, ['sheet', 'workbookPr', 'calcPr', 'fileVersion']))
+    ? yield* withProgress(0, readPart(archive, path, ['sheet', 'workbookPr', 'calcPr']))
     : [];
   const listed = named(elements, 'sheet', 'sheets');
   if (!path || listed.length === 0) throw new ImportError(problemOfArchive(archive));
@@ -86,20 +88,22 @@ export function* openWorkbook(bytes: Uint8Array): Steps<Workbook> {
         }
       : [];
   });
-  const [stylesPath, stringsPath] = ['styles', 'sharedStrings'].map((type) => findPart(archive, parts, type));
+  const [stylesPath, stringsPath] = ['styles', 'sharedStrings'].map((type) => findPart(parts, type));
   const paths = [stylesPath, stringsPath, ...sheets.map((sheet) => sheet.path)];
   checkUnpackedSize(sumOf(paths, (other = '') => archive.entries.get(other)?.size ?? 0));
 
   const counting = {
     countsFrom1904: isTrue(named(elements, 'workbookPr', 'workbook')[0]?.attributes.date1904),
-    isExact: named(elements, 'fileVersion')[0]?.attributes.appName === OWN_APPLICATION,
+    isExact: yield* withProgress(0, isOwnExport(archive, atRoot)),
   };
   const codes = stylesPath ? yield* withProgress(0, readStyles(archive, stylesPath)) : [];
   const formatOfCode = memoize((code: string) => numberFormatOf(code, counting));
   return {
     archive,
     sheets,
-    strings: stringsPath ? yield* readSharedStrings(archive, stringsPath) : [],
+    // Some writers name this part although they have no use for it.
+    strings:
+      stringsPath && archive.entries.has(stringsPath) ? yield* readSharedStrings(archive, stringsPath) : [],
     counting,
     asksForCalculation: isTrue(named(elements, 'calcPr')[0]?.attributes.fullCalcOnLoad),
     formatOfStyle: (style) => formatOfCode(codes[style] ?? 'General'),
