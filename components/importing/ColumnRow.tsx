@@ -19,6 +19,7 @@ import {
   type Rows,
   type SourceColumn,
 } from '../../services/importing';
+import { kindHint } from '../../services/views';
 import { SIZES } from '../../theme';
 import { Icon, Select, Text, Touchable } from '../ui';
 import { FormatSetting } from './FormatSetting';
@@ -80,7 +81,11 @@ function NewPropertyRow({ session, reading, source, column }: Props): ReactNode 
           choices={[
             { value: undefined, label: t('importing.columns.ignore') },
             ...joinChoices(source, reading, t),
-            ...VALUE_KINDS.map((value) => ({ value, label: t(`common.types.${value}`) })),
+            ...VALUE_KINDS.map((value) => ({
+              value,
+              label: t(`common.types.${value}`),
+              note: kindHint(value, t),
+            })),
           ]}
           value={holds}
           onChange={(choice = toDestination(IGNORE)) =>

@@ -9,11 +9,13 @@ import type { ChartProps } from './props';
 /** A drawing measures its room and is then drawn again, and nothing tells when that is over. */
 const SETTLING_MS = 300;
 
-interface Props extends Pick<ChartProps, 'classId' | 'view' | 'result'> {
+interface Props extends Pick<ChartProps, 'dataClass' | 'view' | 'result'> {
   /** Without a picture for a view whose properties make no chart. */
   onCapture(picture?: Picture): void;
   onFailure(): void;
 }
+
+const doNothing = (): void => undefined;
 
 async function capture(drawing: View | null): Promise<Picture | undefined> {
   if (!drawing) return undefined;
@@ -49,7 +51,7 @@ export function ChartCapture({ onCapture, onFailure, ...chart }: Props): ReactNo
   return (
     <View aria-hidden onLayout={() => setLaidOut(true)} style={styles.offScreen}>
       <FixedAppearance scheme="light">
-        <ChartPanel {...chart} pictureRef={drawing} onOpenSettings={() => undefined} />
+        <ChartPanel {...chart} pictureRef={drawing} onOpenObject={doNothing} onOpenSettings={doNothing} />
       </FixedAppearance>
     </View>
   );

@@ -1,1 +1,2 @@
 export { ClassViewScreen } from './ClassViewScreen';
+export { ClassBrowser } from './ClassBrowser';

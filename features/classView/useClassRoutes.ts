@@ -13,6 +13,9 @@ export interface ClassRoutes {
   editClass(): void;
 }
 
+/** Those that a view's result leads to. */
+export type ResultRoutes = Pick<ClassRoutes, 'openObject' | 'addObject' | 'importObjects'>;
+
 function open(classId: string, path: string, params = {}): void {
   router.navigate({ pathname: `/class/${classId}/${path}`, params });
 }

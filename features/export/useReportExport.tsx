@@ -21,7 +21,7 @@ interface CapturedChart {
 }
 
 /** It does no work until it is chosen. First the view is run, then its chart is drawn, and then the pages are laid out. */
-export function useReportExport({ classId, className, query }: ExportSource, isChosen: boolean): ExportParts {
+export function useReportExport({ className, query }: ExportSource, isChosen: boolean): ExportParts {
   const { t } = useTranslation();
   const engine = useViewEngine();
   const formatter = useFormatter();
@@ -73,7 +73,7 @@ export function useReportExport({ classId, className, query }: ExportSource, isC
         {renderPreview()}
         {result && awaitsChart ? (
           <ChartCapture
-            classId={classId}
+            dataClass={{ name: className, objects: query.objects }}
             view={view}
             result={result}
             onCapture={(picture) => setCaptured({ of: result, picture })}

@@ -1,4 +1,4 @@
-import { isDeepEqual, LIMITS, valueKindOf, type Property, type ViewSetting } from '@rowlark/core';
+import { isDeepEqual, LIMITS, type Property, type ViewSetting } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -6,7 +6,7 @@ import { SearchDialog } from '../../components/fields';
 import { Sheet } from '../../components/layout';
 import { Button, Card, Chip, ChipRow, Field } from '../../components/ui';
 import type { ClassData } from '../../services/store/snapshot';
-import { addFilter, matchLabel, type FilterPlace } from '../../services/views';
+import { addFilter, kindLabel, matchLabel, type FilterPlace } from '../../services/views';
 import { AddButton } from './components/AddButton';
 import { FilterEditor } from './components/FilterEditor';
 import { likelyOperator } from './offers';
@@ -87,7 +87,7 @@ export function FiltersSheet({ dataClass, view, matchCount, place, onChange, onC
           textOf={nameOf}
           describe={(property) => ({
             title: property.name,
-            note: t(`common.types.${valueKindOf(property)}`),
+            note: kindLabel(property, t),
           })}
           onPick={add}
           onClose={() => setChoosing(false)}

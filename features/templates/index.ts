@@ -1,1 +1,2 @@
 export { TemplatesScreen } from './TemplatesScreen';
+export { TemplatePreviewScreen } from './TemplatePreviewScreen';

@@ -17,8 +17,8 @@ export const classEditor = {
   sections: { basic: 'Basic', data: 'Data', formatted: 'With a format', entry: 'In objects' },
   kinds: {
     string: { title: 'String', note: 'One line' },
-    integer: { title: 'Integer', note: '412' },
-    double: { title: 'Double', note: '{{decimal}}' },
+    integer: { title: 'Integer', note: 'Whole: 412' },
+    double: { title: 'Double', note: 'Decimals: {{decimal}}' },
     date: { title: 'Date', note: 'Day or moment' },
     text: { title: 'Text', note: 'Notes' },
     picture: { title: 'Picture', note: 'Photo' },

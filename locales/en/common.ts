@@ -13,6 +13,7 @@ export const common = {
   undone: 'Undone',
   objectCount_one: '{{count, number}} object',
   objectCount_other: '{{count, number}} objects',
+  typeHints: { integer: 'whole numbers', double: 'with decimals', string: 'short text' },
   types: {
     integer: 'integer',
     double: 'double',

@@ -16,7 +16,7 @@ export const exporting = {
   },
   everything: { rounded: 'All objects, unrounded', exact: 'All objects' },
   everythingNotes: {
-    rounded: 'No filters, search or precision',
+    rounded: 'No filters, search or rounding',
     exact: 'No filters or search',
   },
   semicolons: 'Semicolons and decimal commas',

@@ -8,6 +8,7 @@ export const paywall = {
     'CSV, JSON and live feeds',
     'Always yours to read and export',
   ],
+  seeExamples: 'See examples first',
   plans: 'Plans',
   current: 'Your plan',
   tooSmall: 'Fewer than the {{used, number}} you have',
@@ -47,7 +48,10 @@ export const paywall = {
       'You use {{used, number}} of {{cap, number}}. Export and delete some to make room for {{excess, number}} more.',
   },
   lapse: {
-    none: { title: 'No plan yet', message: 'Choose a plan to create classes and add objects.' },
+    none: {
+      title: 'No plan yet',
+      message: 'Look at a template, or preview a file of your own. Saving needs a plan.',
+    },
     lapsed: {
       title: 'Your plan ended on {{date}}',
       message: 'Nothing was deleted. Your data is read-only, and you can still export it.',

@@ -2,6 +2,15 @@ export const templates = {
   title: 'Start from a template',
   intro:
     'Each comes with views, formulas and an answer for its card, and no objects. You can change everything later.',
+  examples: {
+    intro: 'Open one to see its lists and charts, with example rows. Only saving it needs a plan.',
+    count_one: '{{count, number}} example row',
+    count_other: '{{count, number}} example rows',
+    note: 'These rows are examples, and are not saved with it.',
+    readOnly: 'This row is only an example. Save the template to add your own.',
+    classes: 'Classes of this template',
+    save: 'Save this template',
+  },
   names: {
     expenses: '$t(templates.classes.expenses)',
     pantry: '$t(templates.classes.pantry)',

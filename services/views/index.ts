@@ -48,6 +48,8 @@ export {
   filterLabels,
   formatAggregate,
   groupLabel,
+  kindHint,
+  kindLabel,
   matchLabel,
   operandLabel,
   operatorLabel,

@@ -8,6 +8,7 @@ import {
   type Key,
   type OperatorName,
   type Property,
+  type ValueKind,
   type ValueType,
   type ViewSetting,
 } from '@rowlark/core';
@@ -92,6 +93,17 @@ export function filterLabels(conditions: readonly Condition[], search: string, t
 /** Makes `t` prefer the text whose key ends in the property's kind, such as `sum_yesNo`. */
 export function wordedFor(property: ValueType): object {
   return { context: valueKindOf(property) };
+}
+
+/** What a type holds, where its name is a technical word. */
+export function kindHint(kind: ValueKind, t: TFunction): string | undefined {
+  return t(`common.typeHints.${kind}`, { defaultValue: '' }) || undefined;
+}
+
+/** "double, with decimals" */
+export function kindLabel(property: ValueType, t: TFunction): string {
+  const kind = valueKindOf(property);
+  return [t(`common.types.${kind}`), kindHint(kind, t)].filter(Boolean).join(', ');
 }
 
 /** "Pages average". */

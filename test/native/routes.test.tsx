@@ -27,6 +27,7 @@ const HEADINGS = {
   '/search': 'Search all classes',
   '/settings': 'Settings',
   '/sync': 'Sync',
+  '/template/[name]': 'Start from a template',
   '/templates': 'Start from a template',
   '/terms': 'Terms',
 };

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { Icon, IconButton, Text } from '../../../components/ui';
-import { useClass } from '../../../context/account';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useShareFile } from '../../../hooks/useShareFile';
 import type { Description, Reading } from '../../../services/charts';
@@ -30,11 +29,11 @@ interface Props extends ChartProps, Description {
 
 /** The card around a drawing, which is its child, and the tapped values below it. */
 export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
-  const { classId, result, title, notes, reading, onStep, actions, fillsRoom, children } = props;
+  const { dataClass, result, title, notes, reading, onStep, actions, fillsRoom, children } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { share, isSharing } = useShareFile();
-  const { name, objects = [] } = useClass(classId) ?? {};
+  const { name, objects } = dataClass;
   const filters = filterLabels(result.conditions, result.search, t);
   const scroller = useRef<ScrollView>(null);
   const titlesEnd = useRef(0);
@@ -43,7 +42,7 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const hasRoomToPin = height / fontScale >= LEAST_HEIGHT_TO_PIN;
   const readingCard = children ? (
-    <ReadingCard classId={classId} result={result} reading={reading} onStep={onStep} />
+    <ReadingCard onOpenObject={props.onOpenObject} result={result} reading={reading} onStep={onStep} />
   ) : null;
   // A report says this itself.
   const scope = (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,14 +9,14 @@ import { cardSurface, SIZES, TEXT_STYLES } from '../../../theme';
 import { ObjectChooser } from './ObjectChooser';
 
 interface Props {
-  classId: string;
   result: ViewResult;
   reading: Reading | undefined;
+  onOpenObject(objectId: string): void;
   onStep(by: 1 | -1): void;
 }
 
 /** The tapped values. Its arrows reach every mark, also by keyboard and with a screen reader. */
-export function ReadingCard({ classId, result, reading, onStep }: Props): ReactNode {
+export function ReadingCard({ result, reading, onOpenObject, onStep }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const labelHeight = TEXT_STYLES.small.lineHeight * useWindowDimensions().fontScale;
@@ -25,7 +24,7 @@ export function ReadingCard({ classId, result, reading, onStep }: Props): ReactN
 
   function openRow({ object }: Row): void {
     setChoosing(false);
-    router.navigate(`/class/${classId}/object/${object.id}`);
+    onOpenObject(object.id);
   }
 
   return (

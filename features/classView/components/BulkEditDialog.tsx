@@ -1,12 +1,5 @@
-import {
-  isMediaKind,
-  LIMITS,
-  rulesOf,
-  storedProperties,
-  valueKindOf,
-  type Property,
-  type Value,
-} from '@rowlark/core';
+import { kindLabel } from '../../../services/views';
+import { isMediaKind, LIMITS, rulesOf, storedProperties, type Property, type Value } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -105,7 +98,7 @@ export function BulkEditDialog({ dataClass, count, isBusy, onApply, onDismiss }:
           choices={storedProperties(properties).map((choice) => ({
             value: choice.id,
             label: choice.name,
-            note: t(`common.types.${valueKindOf(choice)}`),
+            note: kindLabel(choice, t),
           }))}
           value={propertyId}
           onChange={(chosen) => setForm({ propertyId: chosen, draft: '' })}

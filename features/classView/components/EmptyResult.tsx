@@ -4,14 +4,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { BlankSlate, Button } from '../../../components/ui';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import type { ClassRoutes } from '../useClassRoutes';
+import type { ResultRoutes } from '../useClassRoutes';
 import type { Search } from '../useSearch';
 
 interface Props {
   hasObjects: boolean;
   search: Search;
   matchesOutside: number;
-  routes: ClassRoutes;
+  routes: ResultRoutes;
   onOpenFilters(): void;
 }
 

@@ -4,8 +4,7 @@ import { Spinner } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { ViewResult } from '../../../services/views';
 import { ChartPanel } from '../../chart';
-import type { ClassRoutes } from '../useClassRoutes';
-import { ClassNotices } from './ClassNotices';
+import type { ResultRoutes } from '../useClassRoutes';
 import { EmptyResult } from './EmptyResult';
 import { layoutOf } from '../layouts';
 import { arrangementOf } from '../listModel';
@@ -28,7 +27,8 @@ interface Props {
   matchesOutside: number | undefined;
   folds: Folds;
   selection: Selection;
-  routes: ClassRoutes;
+  routes: ResultRoutes;
+  notices: ReactNode;
   givingWay: GivingWay;
   onOpenSettings(): void;
   onOpenFilters(): void;
@@ -45,6 +45,7 @@ export function ResultArea(props: Props): ReactNode {
     folds,
     selection,
     routes,
+    notices,
     givingWay,
     onOpenSettings,
   } = props;
@@ -56,7 +57,6 @@ export function ResultArea(props: Props): ReactNode {
   const newerObjects = result === props.result ? undefined : dataClass.objects;
   const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
   const scrolling = useScrolling(`${listKey} ${result.total.count === 0}`, givingWay);
-  const notices = <ClassNotices dataClass={dataClass} />;
   if (result.total.count === 0 && (result.unfinishedSearch || matchesOutside === undefined))
     return <Spinner />;
   if (result.total.count === 0) {
@@ -76,9 +76,10 @@ export function ResultArea(props: Props): ReactNode {
     return (
       <ChartPanel
         key={view.id}
-        classId={dataClass.id}
+        dataClass={dataClass}
         view={view}
         result={result}
+        onOpenObject={routes.openObject}
         onOpenSettings={onOpenSettings}
       />
     );

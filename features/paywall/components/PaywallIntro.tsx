@@ -1,7 +1,8 @@
 import { PAID_TIERS } from '@rowlark/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui';
+import { Button, Notice } from '../../../components/ui';
 import { usePlan } from '../../../context/subscription';
 import { LapseNotice } from './LapseNotice';
 import { Pitch } from './Pitch';
@@ -40,5 +41,15 @@ export function PaywallIntro({ reason, added, skipped, needed }: Props): ReactNo
       />
     );
   const isEnding = standing === 'lapsed' || standing === 'endingSoon';
-  return isEnding && !isUnconfirmed ? <LapseNotice offersPlans={false} /> : <Pitch />;
+  if (isEnding && !isUnconfirmed) return <LapseNotice offersPlans={false} />;
+  // A reason means that a save is waiting behind the paywall.
+  const isFirstLook = standing === 'none' && reason === '';
+  return (
+    <>
+      <Pitch />
+      {isFirstLook ? (
+        <Button look="tonal" label={t('paywall.seeExamples')} onPress={() => router.replace('/templates')} />
+      ) : null}
+    </>
+  );
 }

@@ -1,8 +1,14 @@
-import { isComparable, valueKindOf } from '@rowlark/core';
+import { isComparable } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Select } from '../../../components/ui';
-import { aggregateLabel, directionLabel, filledColumns, type ViewResult } from '../../../services/views';
+import {
+  aggregateLabel,
+  directionLabel,
+  filledColumns,
+  kindLabel,
+  type ViewResult,
+} from '../../../services/views';
 import type { ViewDraft } from '../../filters';
 import { DirectionTabs } from './DirectionTabs';
 import { FoldingCard, type Folding } from './FoldingCard';
@@ -27,7 +33,7 @@ export function OrderCard({ draft: { dataClass, view, change }, result, ...foldi
     ...dataClass.properties.filter(isComparable).map((property) => ({
       value: property.id,
       label: property.name,
-      note: t(`common.types.${valueKindOf(property)}`),
+      note: kindLabel(property, t),
     })),
   ];
   const groupChoices = [

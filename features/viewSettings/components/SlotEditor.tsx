@@ -2,7 +2,6 @@ import {
   isComparable,
   propertyValue,
   rulesOf,
-  valueKindOf,
   type Direction,
   type Property,
   type Slot,
@@ -11,7 +10,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorSwatches, Field, RadioChips, Select } from '../../../components/ui';
-import { changeSlot, reassignSlot, wordedFor, type Column } from '../../../services/views';
+import { changeSlot, kindLabel, reassignSlot, wordedFor, type Column } from '../../../services/views';
 import { SlotFilters, SlotHighlights, type ViewDraft } from '../../filters';
 import { DirectionTabs } from './DirectionTabs';
 import { PrecisionField } from './PrecisionField';
@@ -84,7 +83,7 @@ export function SlotEditor(props: SlotProps): ReactNode {
     .map((property) => ({
       value: property,
       label: property.name,
-      note: t(`common.types.${valueKindOf(property)}`),
+      note: kindLabel(property, t),
     }));
   const compared = column && isComparable(column.property) ? column : undefined;
   const edit = (patch: Partial<Slot>): void => change({ slots: changeSlot(view.slots, index, patch) });
