@@ -73,8 +73,9 @@ function aggregateColumn(column: Column, t: TFunction): SheetColumn<Group> | [] 
   const { aggregation } = column;
   if (!aggregation) return [];
   const name = aggregateLabel(column, aggregation, t);
-  // The average of whole numbers has decimals.
-  const valueType = withFractions(aggregateTypeOf(column.property, aggregation));
+  const aggregated = aggregateTypeOf(column.property, aggregation);
+  // The average or median of whole numbers has decimals.
+  const valueType = ['average', 'median'].includes(aggregation) ? withFractions(aggregated) : aggregated;
   return { name, valueType, cellOf: ({ aggregates }) => aggregates[column.index] ?? null };
 }
 
