@@ -55,6 +55,11 @@ export function settledLayout({ layout, leftOut, unevenLines }: Table): TableLay
   return { ...layout, leavesOut: [...leavesOut] };
 }
 
+/** A column without values has not shown it yet, and a workbook's numbers say nothing about the next CSV file. */
+function showsNotation({ values, source }: ReadColumn, { format }: Table): boolean {
+  return !(format === 'xlsx' && source.holdsTypedNumbers) && values.some((value) => value !== null);
+}
+
 /** `earlier` is the plan that the class has for the same headers. */
 export function toPlan(
   table: Table,
@@ -71,8 +76,7 @@ export function toPlan(
       return {
         header: source.key,
         propertyId: read?.property.id ?? null,
-        // A column without values has not shown its format yet.
-        format: read?.values.some((value) => value !== null) ? read.format : null,
+        format: read && showsNotation(read, table) ? read.format : null,
         ...(read?.years && { years: read.years }),
         ...(read?.bareUnit && { bareUnit: read.bareUnit }),
         ...(read?.clockForm && { clockForm: read.clockForm }),

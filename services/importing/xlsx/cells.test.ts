@@ -104,6 +104,13 @@ it('reads numbers and dates that are stored as text, also among real ones', () =
   expect(readColumn([4, 5, 'soon'])).toMatchObject({ type: 'string', values: ['4', '5', 'soon'] });
 });
 
+it('keeps every digit of a long id, takes no blank for 0, and misses no cell for its attributes', () => {
+  const id = '12345678901234567891';
+  expect(readColumn([{ xml: `><v>${id}</v></c>` }]).values).toEqual([id]);
+  const declaring = { xml: ' xmlns:a="http://example.com/a"><v>2</v></c>' };
+  expect(readColumn([{ xml: '><v> </v></c>' }, declaring]).values).toEqual([null, 2]);
+});
+
 it('takes an error for a value in no kind of column', () => {
   const read = readColumn(['Leeds', { xml: ' t="e"><f>A1</f><v>#N/A</v></c>' }]);
   expect(read).toMatchObject({ values: ['Leeds', null], warnings: 1 });

@@ -10,7 +10,7 @@ import { elementsIn, named, refuseAsDamaged } from './xml';
 
 /** The start of a row, or a cell. What is in a cell goes to the parser unless it has one of the usual forms. */
 const ROW_OR_CELL = new RegExp(
-  '<(?:c(?: r="([A-Z]{1,3})(\\d{1,9})"|\\b)([^<>/]*)(?:/>|>(?:' +
+  '<(?:c(?: r="([A-Z]{1,3})(\\d{1,9})"|\\b)([^<>]*?)(?:/>|>(?:' +
     '(<f\\b[^<>]*(?:/>|>[^<]*</f>))?<v>([^<]*)</v></c>|' +
     '<is><t(?: xml:space="preserve")?>([^<]*)</t></is></c>|' +
     '([^]*?(?:</c\\s*>|$))))|row\\b([^<>]*))',
@@ -72,7 +72,10 @@ export function createRowReader({ strings, counting, formatOfStyle }: Workbook):
     if (type === 'e') return add(line, column, isNoValueMark(value) ? value : '#N/A', ERROR);
     let number = type === 'n' ? +value : NaN;
     if (type === 'd' && format.holds === 'time') number = serialOfIsoText(value.trim(), counting);
-    if (Number.isFinite(number)) add(line, column, format.spell(number), format);
+    // `Number` takes a blank for 0, and would change the last digits of a long id.
+    const isFaithful =
+      number === 0 ? value.trim() !== '' : Math.abs(number) < 2 ** 53 || !/^\d+$/.test(value);
+    if (isFaithful && Number.isFinite(number)) add(line, column, format.spell(number), format);
     else addText(asCell(value));
   }
 

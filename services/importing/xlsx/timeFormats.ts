@@ -1,4 +1,4 @@
-import { DAY_MS, memoize, PLAIN, rulesOf, type ValueType } from '@rowlark/core';
+import { DAY_MS, memoize, rulesOf, type ValueType } from '@rowlark/core';
 import { SERIAL_DAY_OF_1970 } from '../columns/countedDates';
 import { isPlaceholder, isSymbol, type Token } from './formatCodes';
 import type { Counting, NumberFormat } from './numberFormat';
@@ -57,7 +57,6 @@ function dateFormat(
   });
   return {
     holds: 'time',
-    statedType: PLAIN.date,
     spell(serial) {
       const milliseconds = toMilliseconds(serial);
       const serialDay = Math.floor(milliseconds / DAY_MS);
