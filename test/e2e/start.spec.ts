@@ -108,7 +108,8 @@ test('templates bring formats, defaults, formulas, links and an answer', async (
   await button(page, 'Add to Clients').click();
   await saveObject(page, { Name: 'Museum', 'Hourly rate': '80' });
   await button(page, 'Add to Hours').click();
-  await radio(page, 'Museum').click();
+  await button(page, 'Client: Choose from Clients').click();
+  await button(page, /^Museum/).click();
   await saveObject(page, { Task: 'Poster', Time: '1:30' });
   await expect(button(page, '1, To bill')).toBeVisible();
   await button(page, '$120.00, Pay, Unbilled').click();

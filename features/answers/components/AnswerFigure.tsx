@@ -9,6 +9,9 @@ import { TEXT_GROWTH } from '../../../theme';
 import type { ShownAnswer } from '../useAnswers';
 import { Trend } from './Trend';
 
+/** More than this need smaller type on a narrow phone. */
+const LARGE_CHARACTERS = 12;
+
 export function spokenAnswer({ caption, outcome }: ShownAnswer, t: TFunction): string {
   if (!outcome) return caption.text;
   return t('answers.spoken', { figure: outcome.text ?? t('answers.noValue'), caption: caption.text });
@@ -20,6 +23,7 @@ export function AnswerFigure({ answer, color }: { answer: ShownAnswer; color: st
   const isCramped = useIsCramped();
   const { t } = useTranslation();
   const { caption, outcome } = answer;
+  const figure = outcome ? (outcome.text ?? t('answers.blank')) : t('answers.pending');
   if (caption.isObstacle)
     return (
       <Text variant="caption" tone="warning">
@@ -36,9 +40,13 @@ export function AnswerFigure({ answer, color }: { answer: ShownAnswer; color: st
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={TEXT_GROWTH.button}
-          style={[styles.figure, outcome?.color ? { color: accent(outcome.color) } : null]}
+          style={[
+            styles.figure,
+            figure.length > LARGE_CHARACTERS && styles.long,
+            outcome?.color ? { color: accent(outcome.color) } : null,
+          ]}
         >
-          {outcome ? (outcome.text ?? t('answers.blank')) : t('answers.pending')}
+          {figure}
         </Text>
         <Text variant="caption" tone="muted">
           {caption.text}
@@ -52,5 +60,6 @@ export function AnswerFigure({ answer, color }: { answer: ShownAnswer; color: st
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
   texts: { flex: 1 },
+  long: { fontSize: 18 },
   figure: { fontSize: 24, lineHeight: 30 },
 });
