@@ -2,7 +2,7 @@ import { memoize } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { asPart, type Steps } from '../steps';
 import type { ClassData } from '../store/snapshot';
-import { createViewEngine, formatterFor } from '../views';
+import { createPlanner, createViewEngine, formatterFor } from '../views';
 import { isObstacle, readQuestion } from './question';
 import { captionOf, obstacleText } from './wording';
 import { workOut, type Outcome } from './workOut';
@@ -26,7 +26,7 @@ export interface Answerer {
 /** Keep it between runs in one time zone: each redoes only the classes, and the rows, that have changed. */
 export function createAnswerer(locale: string, firstWeekday: number, t: TFunction): Answerer {
   const formatter = formatterFor(locale, firstWeekday);
-  const planner = createViewEngine(locale, firstWeekday);
+  const planOf = createPlanner(formatter);
   const engineOf = memoize((_classId: string) => createViewEngine(locale, firstWeekday));
   const known = new WeakMap<ClassData, { now: number; outcome: CaptionedOutcome }>();
 
@@ -35,7 +35,7 @@ export function createAnswerer(locale: string, firstWeekday: number, t: TFunctio
     if (last?.now === now) return last.outcome;
     const question = dataClass.answer && readQuestion(dataClass, dataClass.answer);
     if (!question || isObstacle(question)) return undefined;
-    const context = { engine: engineOf(dataClass.id), planner, formatter, now };
+    const context = { engine: engineOf(dataClass.id), planOf, formatter, now };
     const outcome = {
       ...(yield* workOut(question, dataClass, context)),
       caption: captionOf(question, dataClass.properties, context, t),
@@ -49,7 +49,7 @@ export function createAnswerer(locale: string, firstWeekday: number, t: TFunctio
       if (!dataClass.answer) return undefined;
       const question = readQuestion(dataClass, dataClass.answer);
       if (isObstacle(question)) return { text: obstacleText(question, t), isObstacle: true };
-      return { text: captionOf(question, dataClass.properties, { planner, now }, t), isObstacle: false };
+      return { text: captionOf(question, dataClass.properties, { planOf, now }, t), isObstacle: false };
     },
 
     *outcomesOf(classes, now) {

@@ -5,7 +5,7 @@ import { openLocalStore } from '../../test/support/localStore';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
 import { createI18n } from '../i18n';
 import type { ClassData } from '../store/snapshot';
-import { objectsOfRows, planTemplate } from '../templates';
+import { objectsOfRows, planTemplate, previewTemplate, TEMPLATE_NAMES } from '../templates';
 import { createViewEngine } from '../views';
 import { filterDigestOf } from '.';
 
@@ -111,6 +111,17 @@ test('an answer keeps its meaning when slots change, and says what is missing un
   expect(cards()[1]).toBe('$1,680.00 Pay');
   await store.save({ properties: [{ id: idOf('Pay'), type: 'string' }] });
   expect(cards()[1]).toBe('Pay has another type now. Tap to pin another answer.');
+});
+
+test('a caption works out no formula, so that it costs a launch nothing', () => {
+  const setting = { t: createI18n('en-US').t, regionCode: 'US', now };
+  const classes = TEMPLATE_NAMES.flatMap((name) => previewTemplate(name, setting));
+  const reads = classes
+    .flatMap(({ properties }) => properties)
+    .flatMap(({ calculation }) => (calculation ? jest.spyOn(calculation, 'results') : []));
+  const answerer = newAnswerer();
+  expect(classes.map((one) => answerer.captionOf(one, now)?.text)).toContain('Consumption, latest');
+  expect(reads.flatMap(({ mock }) => mock.calls)).toEqual([]);
 });
 
 test('through random edits, an answer is the total that its view shows', () => {

@@ -21,16 +21,11 @@ export function measureLabel(
 export function captionOf(
   question: Question,
   properties: readonly Property[],
-  { planner, now }: Pick<AnswerContext, 'planner' | 'now'>,
+  { planOf, now }: Pick<AnswerContext, 'planOf' | 'now'>,
   t: TFunction,
 ): string {
   const { view, property, measure, filterDigest } = question;
-  const { conditions } = planner.run({
-    properties,
-    objects: [],
-    view: answerViewOf(question, properties),
-    now,
-  });
+  const { conditions } = planOf(answerViewOf(question, properties), properties, now);
   const span = spanConditionOf(conditions);
   const others = conditions.filter((condition) => condition !== span && isApplied(condition));
   const isAsPinned = filterDigest === filterDigestOf(view, properties) && conditions.every(isApplied);

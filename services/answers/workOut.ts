@@ -10,8 +10,10 @@ import {
   rowComparison,
   type FilterCondition,
   type Formatter,
+  type Planner,
   type Row,
   type ViewEngine,
+  type ViewPlan,
   type ViewResult,
 } from '../views';
 import { answerViewOf, DATE_SLOT, VALUE_SLOT } from './answerView';
@@ -20,8 +22,7 @@ import { spansUpTo, TREND_LENGTH } from './trendSpans';
 
 export interface AnswerContext {
   engine: ViewEngine;
-  /** Runs views on no objects, for their plans alone. That would cost `engine` the rows that it keeps. */
-  planner: ViewEngine;
+  planOf: Planner;
   formatter: Formatter;
   now: number;
 }
@@ -77,7 +78,7 @@ function* trendOfTotal(
 }
 
 /** A count of objects takes the colour of the first highlight that one of them meets, as of a date that has passed. */
-function colorOfCount(rows: readonly Row[], view: ViewResult): string | undefined {
+function colorOfCount(rows: readonly Row[], view: ViewPlan): string | undefined {
   for (const column of filledColumns(view.columns))
     for (const row of rows) {
       const color = view.highlightOf(row, column);
@@ -108,7 +109,7 @@ function latestOutcome(question: Question, { columns, total, highlightOf }: View
 }
 
 export function* workOut(question: Question, contents: Contents, context: AnswerContext): Steps<Outcome> {
-  const { engine, planner, formatter, now } = context;
+  const { engine, planOf, formatter, now } = context;
   const { properties, objects } = contents;
   const { measure } = question;
   const result = engine.run({ properties, objects, view: answerViewOf(question, properties), now });
@@ -122,9 +123,7 @@ export function* workOut(question: Question, contents: Contents, context: Answer
     column ? formatAggregate(total, column, measure) : formatter.number(total);
   return {
     text: value === null ? undefined : format(value),
-    color: column
-      ? undefined
-      : colorOfCount(members, planner.run({ properties, objects: [], view: question.view, now })),
+    color: column ? undefined : colorOfCount(members, planOf(question.view, properties, now)),
     isNegativeAmount: isNegativeAmount(value, question),
     trend: yield* trendOfTotal(question, result, { properties, objects }, context),
     isLevel: measure !== 'sum' && measure !== 'count',
