@@ -1,4 +1,4 @@
-import { holdsDates, isBasic, isComparable, type DataObject } from '@rowlark/core';
+import { holdsDates, isBasic, type DataObject } from '@rowlark/core';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -85,12 +85,13 @@ export function CellField({
     return problem === 'unreadable' ? drafts.errorOf(property, text) : entry.failure;
   }
 
+  // A pick that is under way must not end in the next cell, nor a line break make its Enter write one.
+  const isOwnField = !isTyped(property) || /[\r\n]/.test(String(stored));
   const shown = shortened(formatter.value(property, stored));
   return (
     <>
       <ValueField
-        // A picture's field remembers what it picked.
-        key={isComparable(property) ? undefined : object.id}
+        key={isOwnField ? object.id : undefined}
         ref={keepInput}
         hidesLabel
         property={property}
