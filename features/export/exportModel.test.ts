@@ -20,10 +20,16 @@ const parcels = tableOf(
 
 function exported(
   slots: Parameters<typeof viewOf>[0],
-  options: { kind?: ExportKind; isEverything?: boolean; search?: string; dialect?: Dialect } = {},
+  options: {
+    kind?: ExportKind;
+    isEverything?: boolean;
+    search?: string;
+    dialect?: Dialect;
+    settings?: object;
+  } = {},
 ) {
   const { search, dialect = 'comma', kind = 'objects', isEverything = false } = options;
-  const query = { ...parcels, view: viewOf(slots), search };
+  const query = { ...parcels, view: viewOf(slots, options.settings), search };
   return inTimeZone('America/New_York', () => {
     const choices = { className: 'Parcels', writer: WRITERS.csv, kind, isRounded: !isEverything };
     const [sheet] = runNow(
@@ -56,6 +62,17 @@ test('"All objects, unrounded" keeps only the order', () => {
   const { lines, scope } = exported(['Carrier', heavy], { search: 'desk', isEverything: true });
   expect(lines.map((line) => line.split(',')[2])).toEqual(['Weight', '0.25', '31.499', '1.005', '']);
   expect(scope).toBe('4 objects, 2 properties left out');
+});
+
+test('the view’s own filters and order hold, and "All objects" lifts the filters', () => {
+  const settings = {
+    filters: [{ propertyId: 'Carrier', op: 'notEmpty', operand: '' }],
+    rowOrder: { propertyId: 'Sent', sort: 'desc' },
+  };
+  const { lines, scope } = exported([null, 'Name'], { settings });
+  expect(lines.slice(1).map((line) => line.split(',')[0])).toEqual(['Desk', 'Book', 'Lamp']);
+  expect(scope).toMatch(/^3 of 4 objects/);
+  expect(exported([null, 'Name'], { settings, isEverything: true }).scope).toMatch(/^4 objects/);
 });
 
 test('a property in two slots takes the finer precision, and is called rounded only if a value changed', () => {

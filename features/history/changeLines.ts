@@ -19,8 +19,6 @@ interface Side extends Owner {
 /** They mean nothing to a reader, or are told with the type or the precision. */
 const UNSHOWN_FIELDS: readonly string[] = ['format', 'retypes', 'order', 'period'];
 
-const UNSET_VALUES: Record<string, string> = { layout: 'rows' };
-
 function settingLines(
   fields: readonly string[],
   before: Side | undefined,
@@ -36,9 +34,7 @@ function settingLines(
       const sides = [before, after];
       const values = sides.map((side) => (side?.settings as Record<string, unknown> | undefined)?.[field]);
       // A switch that was never set is off.
-      const unset = values.some((value) => typeof value === 'boolean')
-        ? false
-        : (UNSET_VALUES[field] ?? null);
+      const unset = values.some((value) => typeof value === 'boolean') ? false : null;
       const [was, is] = sides.map((side, at) => settingText(field, values[at] ?? unset, side ?? {}, wording));
       if (was === is) return [];
       return {

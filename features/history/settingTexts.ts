@@ -45,7 +45,6 @@ const CHOICE_TEXTS: Record<string, string> = {
   icon: 'classEditor.icons',
   aggregation: 'viewSettings.aggregation',
   sort: 'viewSettings.sort',
-  layout: 'classView.layouts',
   chartKind: 'chart.kinds',
   sectorMode: 'chart.settings.sectorModes',
   sectorSlot: 'viewSettings.slots',

@@ -1,5 +1,5 @@
 import { NEUTRAL_NOTATION, newConversion, notationOfLocale, propertyValue, retype } from '@rowlark/core';
-import { countWarnings, readWithPlan } from '../../services/importing';
+import { countWarnings, propertyEditsFor, readWithPlan } from '../../services/importing';
 import { runNow } from '../../services/steps';
 import { formatterFor } from '../../services/views';
 import { createImporter } from '../../test/support/importer';
@@ -191,6 +191,17 @@ test('a view’s filters stay when an import gives fractions to their property',
   await importer.import('Hours\n2.5');
   const { properties, views } = importer.dataClass();
   expect([properties[0].type, views[0].filters]).toEqual(['double', filters]);
+});
+
+test('an import that makes strings of numbers drops the bounds on them', async () => {
+  const importer = await createImporter('Code:integer');
+  const isFilled = { propertyId: 'Code', op: 'notEmpty', operand: '' };
+  const filters = [{ propertyId: 'Code', op: 'gte', operand: '20' }, isFilled];
+  await importer.store.save({ views: [{ classId: 'class', index: 0, filters }] });
+  const property = { ...importer.dataClass().properties[0], type: 'string' };
+  const columns = [{ property, retypedWith: NEUTRAL_NOTATION, values: ['A1'] }];
+  await importer.store.save(propertyEditsFor({ columns, rowCount: 1 }, importer.dataClass()));
+  expect(importer.dataClass().views[0].filters).toEqual([isFilled]);
 });
 
 test('a result stops rounding when an import gives fractions to what it reads', async () => {

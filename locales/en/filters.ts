@@ -8,7 +8,7 @@ const BY_THE_CLOCK = {
 export const filters = {
   title: 'Filters',
   filterBy: 'Filter by',
-  hint: 'Any property can be used, whether this view shows it or not.',
+  hint: 'A property need not be shown to be filtered by.',
   add: 'Add condition',
   and: 'and',
   showAll: 'Show all {{count}} conditions',
@@ -113,7 +113,7 @@ export const filters = {
     full: 'A condition holds at most {{count}} values.',
   },
   nearMiss: {
-    hint: 'No value is written so. Capitals and accents count here.',
+    hint: 'No value is exactly this. Capitals and accents count.',
     fix: 'Use “{{value}}”',
     offer: 'Did you mean “{{value}}”?',
   },

@@ -66,7 +66,6 @@ export const history = {
     highlights: 'Highlights',
     rowOrder: 'Order of rows',
     groupOrder: 'Order of groups',
-    layout: 'Layout',
     chartKind: 'Chart',
     sectorMode: 'Sector value',
     sectorSlot: 'Sector slot',
