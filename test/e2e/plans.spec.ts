@@ -2,7 +2,7 @@ import { setSubscription } from '../../server/accounts/setSubscription';
 import { setGrant } from '../../server/subscriptions/grant';
 import { button, expect, FAILED_REQUEST, field, text } from './fixtures';
 import { buyPlan, paywall, planOption } from './support/account';
-import { expectStored } from './support/entry';
+import { chooseAction, expectStored } from './support/entry';
 import { feedStatus, fillFeed, test } from './support/feeds';
 import { pasteForImport, startImport } from './support/importing';
 
@@ -16,6 +16,7 @@ test('a lapse while typing keeps each form, whose save goes ahead after a purcha
   source,
   consoleGuard,
 }) => {
+  test.slow();
   consoleGuard.allow(FAILED_REQUEST);
   const books = await account.api.createClass('Books', { Title: 'string' }, [['Dune']]);
   async function lapse() {
@@ -44,6 +45,13 @@ test('a lapse while typing keeps each form, whose save goes ahead after a purcha
   await button(page, 'Save').click();
   await buyPlan(page, 't99');
   await expect(button(page, /^Novels, 1 object/)).toBeVisible();
+
+  await button(page, 'Actions for Novels').click();
+  await chooseAction(page, 'Rename');
+  await field(page, 'Name').fill('Fiction');
+  await server.setPlan(account.id, 't99', -1);
+  await buyPlan(page, 't99');
+  await expect(field(page, 'Name')).toHaveValue('Fiction');
 
   await page.goto(`/class/${books.id}/import`);
   await pasteForImport(page, 'Title\nEmma\nWalden');
