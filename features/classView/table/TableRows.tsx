@@ -1,6 +1,6 @@
 import type { Property } from '@rowlark/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useState, type ReactNode, type RefObject } from 'react';
+import { useCallback, useState, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Group, Row } from '../../../services/views';
@@ -20,6 +20,17 @@ interface Props extends LayoutProps, Pick<TableColumns, 'columnOf'> {
   list: RefObject<FlashListRef<ListItem> | null>;
   editing: Editing;
   sideways: Sideways;
+}
+
+/** Leaves room around its children, and takes none while they show nothing. */
+function Spaced({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={styles.spaced}>
+      <View />
+      {children}
+      <View />
+    </View>
+  );
 }
 
 export function TableRows({ list, editing, sideways, columnOf, ...props }: Props): ReactNode {
@@ -69,6 +80,7 @@ export function TableRows({ list, editing, sideways, columnOf, ...props }: Props
       <GroupedList
         {...props}
         list={list}
+        notices={columns[0] ? props.notices : <Spaced>{props.notices}</Spaced>}
         // A header that sticks would take the little room above the keyboard.
         lines={{ items, headerIndices: isOpen ? [] : headerIndices }}
         column={styles.column}
@@ -81,5 +93,6 @@ export function TableRows({ list, editing, sideways, columnOf, ...props }: Props
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  spaced: { gap: 16, marginVertical: -8 },
   column: { maxWidth: '100%', paddingHorizontal: SIZES.margin },
 });

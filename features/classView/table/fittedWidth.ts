@@ -38,7 +38,7 @@ export function fittedWidth(
   const moreDigits = hasTotal && !rulesOf(property).max ? String(sample.count).length : 0;
   const letters = Math.max(
     LETTERS.least,
-    Math.min(property.name.length, LETTERS.mostOfName),
+    Math.min(property.name.length + 1, LETTERS.mostOfName),
     Math.min(lettersOfValues(property, sample, formatter) + moreDigits, LETTERS.mostOfValue),
   );
   return letters * LETTER_WIDTH + MARGINS;

@@ -13,6 +13,9 @@ import type { LayoutProps } from '../layoutProps';
 import type { ColumnSize } from './columnPlaces';
 import { fittedWidth, sampleOf } from './fittedWidth';
 
+/** Room for the number of objects below it. */
+const LEAST_FROZEN_WIDTH = 120;
+
 export interface TableColumns {
   /** The visible ones. */
   sizes: readonly ColumnSize[];
@@ -32,10 +35,12 @@ export function useColumns({ dataClass, view }: Pick<LayoutProps, 'dataClass' | 
     const settings = { slots, tableColumns };
     const shown = tablePropertiesOf(settings, properties);
     return {
-      sizes: shown.map((property) => {
+      sizes: shown.map((property, index) => {
         const chosen = columnSettingOf(settings, property.id)?.width;
         const hasTotal = totalAggregationOf(settings, property) !== null;
-        const width = chosen ?? fittedWidth(property, sample, hasTotal, formatter) * fontScale;
+        const least = index === 0 ? LEAST_FROZEN_WIDTH : 0;
+        const width =
+          chosen ?? Math.max(fittedWidth(property, sample, hasTotal, formatter), least) * fontScale;
         return { property, width, isFitted: chosen === undefined };
       }),
       hidden: properties.filter((property) => !shown.includes(property)),

@@ -1,6 +1,5 @@
-import { memoize } from '@rowlark/core';
-import { useState, useSyncExternalStore } from 'react';
-import { useOpenAccount } from '../../../context/account';
+import { useSyncExternalStore } from 'react';
+import { useAccountMemory } from '../../../context/accountMemory';
 import { createListeners, type Listeners } from '../../../services/listeners';
 import type { Entry } from './entries';
 
@@ -23,18 +22,11 @@ function createSharedEntries(restored: readonly Entry[]): SharedEntries {
   };
 }
 
-const classesOf = memoize((_account: object) => new Map<string, SharedEntries>(), new WeakMap());
-
 /** A class's entries. A save goes on after its table has gone, and the next table has to see how it ends. */
 export function useSharedEntries(
   classId: string,
   restore: () => readonly Entry[],
 ): [readonly Entry[], SharedEntries] {
-  const classes = classesOf(useOpenAccount());
-  const [shared] = useState(() => {
-    const found = classes.get(classId) ?? createSharedEntries(restore());
-    classes.set(classId, found);
-    return found;
-  });
+  const shared = useAccountMemory(`table entries ${classId}`, () => createSharedEntries(restore()));
   return [useSyncExternalStore(shared.subscribe, shared.read), shared];
 }
