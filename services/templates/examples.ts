@@ -1,6 +1,7 @@
 import {
   calendarDayAt,
   DAY_MS,
+  holdsDates,
   plainWallTime,
   roundDecimal,
   toWallTime,
@@ -48,7 +49,7 @@ function storedValue(
       Number(given) * measureIn(regionCode, property.measure).scale,
       property.isWhole ? 0 : 2,
     );
-  if (property.type !== 'date') return given;
+  if (!holdsDates(property)) return given;
   const offset = Number(given) * DAY_MS;
   if (property.default?.kind === 'now') return new Date(now + offset).toISOString();
   return plainWallTime(toWallTime(calendarDayAt(now)) + offset, 'day');
