@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { button, choose, expect, field, reloadAt, test, text } from './fixtures';
+import { buyPlan, paywall } from './support/account';
 import { chooseAction, fromClassMenu, saveObject, undo } from './support/entry';
+import { pickForImport, previewRows, startImport } from './support/importing';
 import { radio, search, seedView, showView } from './support/views';
 
 function back(page: Page) {
@@ -128,4 +130,58 @@ test('templates bring formats, defaults, formulas, links and an answer', async (
   await expect(button(page, /^30\smpg, Consumption, latest$/)).toBeVisible();
   // The examples are never stored.
   await expect.poll(async () => (await account.api.get('/objects')).body.length).toBe(4);
+});
+
+test('without a plan a template shows its examples, and saving it goes on after the purchase', async ({
+  page,
+  server,
+  open,
+}) => {
+  const visitor = await server.createAccount('none');
+  await open('/', visitor);
+  await expect(text(page, /^An object is one row/)).toBeVisible();
+  await button(page, 'See examples first').click();
+
+  await button(page, /^Expenses/).click();
+  await expect(text(page, '8 example rows')).toBeVisible();
+  await text(page, 'Train ticket').click();
+  await expect(text(page, /^This row is only an example/)).toBeVisible();
+  await showView(page, 'Split');
+  await expect(
+    page.getByRole('img', { name: /^Sector chart of 5 groups. The largest is Groceries/ }),
+  ).toBeVisible();
+  await back(page);
+
+  await button(page, /^Clients with Hours/).click();
+  await expect(text(page, '3 example rows')).toBeVisible();
+  await radio(page, 'Hours').click();
+  await expect(text(page, '6 example rows')).toBeVisible();
+  await button(page, 'Save this template').click();
+  await expect(paywall(page)).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(text(page, 'These rows are examples, and are not saved with it.')).toBeVisible();
+  await button(page, 'Save this template').click();
+  await buyPlan(page, 't99');
+  await expect(text(page, 'No objects yet')).toBeVisible();
+  await back(page);
+  await expect(button(page, 'Clients, 0 objects')).toBeVisible();
+  await expect(button(page, 'Hours, 0 objects')).toBeVisible();
+  await expect.poll(async () => (await visitor.api.get('/classes')).body.length).toBe(2);
+  expect((await visitor.api.get('/objects')).body).toEqual([]);
+});
+
+test('without a plan a file goes as far as the preview, and is saved after the purchase', async ({
+  page,
+  server,
+  open,
+}) => {
+  await open('/', await server.createAccount('none'));
+  await button(page, 'Close').click();
+  await button(page, 'Start from a file').click();
+  await pickForImport(page, 'Birds.csv', 'Name,Span\nWren,15.5\nKite,180');
+  await expect(previewRows(page)).toHaveCount(2);
+  await expect(text(page, /^Saving needs a plan/)).toBeVisible();
+  await startImport(page);
+  await buyPlan(page, 't99');
+  await expect(text(page, '2 added, 0 skipped')).toBeVisible();
 });
