@@ -29,6 +29,9 @@ function hand(name: string, bytes: Uint8Array) {
     : `content://com.android.externalstorage.documents/document/${encodeURIComponent(`primary:Download/${name}`)}`;
 }
 
+// The test renderer keeps only the path of its first address, where a phone passes all of it.
+const atLaunch = (path: string) => redirectSystemPath({ path, initial: true })!;
+
 const openWhileRunning = (path: string) =>
   act(async () => expect(redirectSystemPath({ path, initial: false })).toBeNull());
 
@@ -46,7 +49,7 @@ test('a workbook that starts the app waits for the sign-in, and lands in its pre
       },
     ]),
   );
-  open(address);
+  open(atLaunch(address));
   await type('E-mail', account.email);
   await press('Send code');
   await type('Code', server.codeFor(account.email));
@@ -63,14 +66,14 @@ test('a workbook that starts the app waits for the sign-in, and lands in its pre
 
 test('a running app takes a CSV file into the class that is chosen, shows a backup, and names a failure', async () => {
   const { account, open } = await createPhone();
-  await account.api.createClass('Books', { Title: 'string' }, [{ Title: 'Dune' }]);
-  open(hand('first.json', Buffer.from('[{"Title":"Dune"}]')));
+  await account.api.createClass('Books', { Title: 'string' }, [['Dune']]);
+  open(atLaunch(hand('first.json', Buffer.from('[{"Title":"Dune"}]'))));
   await expectText('JSON · 1 row');
 
   await openWhileRunning(hand('books.csv', Buffer.from('Title\nDune\nEmma')));
   await expectText('books.csv');
   await press('Import into: A new class');
-  await press('Books', 'radio');
+  await press('Books', 'menuitem');
   await press('Import 1 object');
   await expectText('1 added, 1 skipped (already there)');
 

@@ -25,6 +25,7 @@ it.each([
   ['#,##0;[Red]\\(#,##0\\)', [-1200, 5], 'integer', undefined],
   ['#\\ ##0', [1200, 5], 'integer', undefined],
   ['0.00E+00', [1.5e-7, 3e21], 'double', undefined],
+  ['0.00E+00', [482_000, 5], 'integer', undefined],
   ['# ?/?', [1.5, 0.25], 'double', undefined],
   ['0.0,"K"', [1500, 2500.5], 'double', undefined],
   ['0.00" Cr";0.00" Dr"', [5, -7.5], 'double', undefined],

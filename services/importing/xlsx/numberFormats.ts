@@ -29,7 +29,8 @@ function withoutNoise(value: number, { isExact }: Counting): number {
 /** A number is never rounded to its format. The zeros of 12.00 are added, since they show that it is no count. */
 function plainFormat(tokens: readonly Token[], counting: Counting): NumberFormat {
   const point = tokens.findIndex(isSymbol(/^\.$/));
-  const decimals = point === -1 ? 0 : tokens.slice(point).filter(isZero).length;
+  const isScientific = tokens.some(isSymbol(/^e[+-]$/i));
+  const decimals = point === -1 || isScientific ? 0 : tokens.slice(point).filter(isZero).length;
   return {
     holds: 'number',
     spell(value) {
