@@ -10,7 +10,7 @@ export interface NewZipEntry {
   content: AsyncIterable<Uint8Array>;
   /** For what is compressed already, such as a picture. */
   isStored?: boolean;
-  /** For what is worth that time, such as a large workbook's XML. */
+  /** For what is worth that time, such as a workbook's XML. */
   isCompressed?: boolean;
 }
 

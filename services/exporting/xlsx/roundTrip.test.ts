@@ -114,12 +114,13 @@ test('a new class gets the formats back, and a last row that looks like a total'
     { kind: 'unit', unit: 'kg' },
     { kind: 'duration' },
     { kind: 'yesNo' },
+    { kind: 'rating', max: 5 },
   ] as const;
   const types = Object.fromEntries(formats.map((format) => [format.kind, format]));
   const table = tableOf({ Name: 'string', ...types }, [
-    ['Tea', 1.5, 0.1, 0.5, 60, 1],
-    ['Jam', 2, 0.2, 1, 120, 0],
-    ['Total', 3.5, 0.3, 1.5, 180, 1],
+    ['Tea', 1.5, 0.1, 0.5, 60, 1, 4],
+    ['Jam', 2, 0.2, 1, 120, 0, 1],
+    ['Total', 3.5, 0.3, 1.5, 180, 1, 5],
   ]);
   const { reading } = readImportNow(await workbookOf(table), {
     properties: [],

@@ -19,10 +19,6 @@ const CHARACTERS_PER_PART = 64 * 1024;
 /** The share of the work that goes into the sheets. Their texts follow. */
 const SHEETS_SHARE = 0.85;
 
-// Without a JIT, as on a phone, deflating takes several times as long as all the rest. So it is kept for the parts
-// that could make a file too large to mail or to import.
-const DEFLATED_FROM = { cells: 200_000, characters: 3_000_000 };
-
 /** Most texts have nothing to escape, and no spaces that a reader could drop. */
 const NEEDS_CARE = /[\u0000-\u001f&<>_\ufffe\uffff]|^ | $|  /;
 
@@ -36,7 +32,6 @@ interface Part {
   path: string;
   kind: string;
   xml(): Iterable<string>;
-  isLarge?(): boolean;
 }
 
 function legalNames(sheets: Sheets): string[] {
@@ -122,22 +117,20 @@ function* entriesOf(sheets: Sheets, onProgress: Progress): Generator<NewZipEntry
     ...sheets.map((sheet, at) => ({
       path: `worksheets/sheet${at + 1}.xml`,
       kind: 'worksheet',
-      isLarge: () => sizeOf(sheet) >= DEFLATED_FROM.cells,
       xml: () => worksheetParts(sheet, shared, between(startOf(at), startOf(at + 1))),
     })),
     {
       path: 'sharedStrings.xml',
       kind: 'sharedStrings',
-      isLarge: () => sumOf(shared.strings.texts(), lengthInXml) >= DEFLATED_FROM.characters,
       xml: () => stringsParts(shared.strings.texts(), between(SHEETS_SHARE, 1)),
     },
     { path: 'styles.xml', kind: 'styles', xml: () => [shared.styles.toXml()] },
   ];
 
-  const entry = (path: string, xml: Iterable<string>, isCompressed = false): NewZipEntry => ({
+  const entry = (path: string, xml: Iterable<string>): NewZipEntry => ({
     path,
     content: encodeInTurns(xml),
-    isCompressed,
+    isCompressed: true,
   });
   yield entry('[Content_Types].xml', [contentTypesXml(parts)]);
   yield entry('_rels/.rels', [
@@ -149,7 +142,7 @@ function* entriesOf(sheets: Sheets, onProgress: Progress): Generator<NewZipEntry
   yield entry('docProps/app.xml', [APPLICATION_XML]);
   yield entry('xl/workbook.xml', [workbookXml(sheets)]);
   yield entry('xl/_rels/workbook.xml.rels', [relationshipsXml(parts)]);
-  for (const { path, xml, isLarge } of parts) yield entry(`xl/${path}`, xml(), isLarge?.());
+  for (const { path, xml } of parts) yield entry(`xl/${path}`, xml());
   onProgress(1);
 }
 
