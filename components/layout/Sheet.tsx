@@ -21,6 +21,8 @@ interface Props {
 }
 
 const SNAP_POINTS = ['94%'];
+/** How far a thumb may slip in a tap. On a phone, a drag that starts cancels the press. */
+const TAP_SLOP = 10;
 const ANIMATION = { duration: MOTION_MS.slow };
 const SheetScrollView = BottomSheetScrollView as KeyboardAwareScrollViewProps['ScrollViewComponent'];
 
@@ -57,7 +59,7 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
           enablePanDownToClose
           enableOverDrag={false}
           // Otherwise the sheet takes sideways drags too, and on Android the suggestions cannot scroll.
-          activeOffsetY={[-4, 4]}
+          activeOffsetY={[-TAP_SLOP, TAP_SLOP]}
           failOffsetX={[-8, 8]}
           // An attached sheet clips its frame, which a browser then scrolls to reach the focused button.
           detached

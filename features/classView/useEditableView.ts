@@ -35,7 +35,7 @@ export function useEditableView(dataClass: ClassData, index: number): [ViewSetti
   if (isOwnDraft && draft.savedAt && stored.updatedAt >= draft.savedAt) setDraft(undefined);
   const view = isOwnDraft ? draft.view : stored;
 
-  const change: ChangeView = async (patch, undoMessage) => {
+  async function change(patch: Partial<ViewSetting>, undoMessage?: string): Promise<void> {
     if (!checkChangeable()) return;
     const next = { view: { ...view, ...patch } };
     setDraft(next);
@@ -47,6 +47,7 @@ export function useEditableView(dataClass: ClassData, index: number): [ViewSetti
     const result = await save({ views }, { undoMessage });
     const savedAt = result?.writes.views?.[0]?.after.updatedAt;
     setDraft((latest) => (latest !== next ? latest : savedAt ? { ...next, savedAt } : undefined));
-  };
-  return [view, change];
+  }
+  // A button that got hold of the promise would take no tap until the save is through.
+  return [view, (patch, undoMessage) => void change(patch, undoMessage)];
 }

@@ -17,8 +17,7 @@ export async function chooseChartKind(
 /** With View settings open. */
 export async function addRuler(page: Page, ruler: { axis: 'X' | 'Y'; value: string; label?: string }) {
   const number = (await page.getByRole('group', { name: /^Ruler \d/ }).count()) + 1;
-  // A click right after the sheet has scrolled to the button can be taken for the end of that scroll.
-  await button(page, 'Add ruler').press('Enter');
+  await button(page, 'Add ruler').click();
   const card = page.getByRole('group', { name: `Ruler ${number}` });
   await card.getByRole('radio', { name: `${ruler.axis} axis` }).click();
   await card.getByRole('textbox', { name: 'Ruler value', exact: true }).fill(ruler.value);
