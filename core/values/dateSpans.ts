@@ -1,5 +1,5 @@
 import { DAY_MS } from '../limits';
-import { PERIODS, truncateWallTime, type Period } from './periods';
+import { MONDAY, PERIODS, truncateWallTime, type Period } from './periods';
 import { toWallTime, type WallTime } from './wallTime';
 
 /** From the start of one day up to, but without, that of another. */
@@ -50,4 +50,8 @@ export function readDateSpan(operand: string, now: number, firstWeekday: number)
   const { startOf, shift } = PERIODS[period as Period];
   const start = shift(startOf(today, firstWeekday), PERIODS_FROM_NOW[which as keyof typeof PERIODS_FROM_NOW]);
   return [start, shift(start, 1)];
+}
+
+export function isDateSpan(operand: string): boolean {
+  return readDateSpan(operand, 0, MONDAY) !== undefined;
 }

@@ -9,13 +9,12 @@ import {
   changeFilter,
   removeFilter,
   rowOrderLabel,
-  shortened,
   type FilterCondition,
   type FilterPlace,
 } from '../../services/views';
 import { SIZES } from '../../theme';
 import { FilterChip } from './components/FilterChip';
-import { nearMissOf } from './nearMiss';
+import { correctionOf } from './corrections';
 
 interface Props {
   dataClass: ClassData;
@@ -34,8 +33,8 @@ export function FilterChips(props: PropsWithChildren<Props>): ReactNode {
   const orderedBy = dataClass.properties.find(({ id }) => id === rowOrder?.propertyId);
 
   function renderCondition(condition: FilterCondition, position: number): ReactNode {
-    const { place, filter } = condition;
-    const nearMiss = nearMissOf(condition, dataClass.objects);
+    const { place } = condition;
+    const correction = correctionOf(condition, dataClass.objects);
     return (
       <Fragment key={position}>
         <FilterChip
@@ -43,13 +42,13 @@ export function FilterChips(props: PropsWithChildren<Props>): ReactNode {
           onEdit={() => onEdit(place)}
           onRemove={() => onChangeView(removeFilter(view, place), t('filters.removed'))}
         />
-        {nearMiss === undefined ? null : (
+        {correction ? (
           <Chip
-            label={t('filters.nearMiss.offer', { value: shortened(nearMiss) })}
+            label={t(`filters.corrections.${correction.kind}.offer`, { value: correction.value })}
             leading={<Icon name="bulb-outline" size={16} tone="warning" />}
-            onPress={() => onChangeView(changeFilter(view, place, { op: filter.op, operand: nearMiss }))}
+            onPress={() => onChangeView(changeFilter(view, place, correction.filter))}
           />
-        )}
+        ) : null}
       </Fragment>
     );
   }

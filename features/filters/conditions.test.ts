@@ -3,7 +3,7 @@ import { createI18n } from '../../services/i18n';
 import { conditionLabel, createPlanner, formatterFor, operatorLabel } from '../../services/views';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
 import { countValues, listValues, objectsPassing } from './checklist';
-import { nearMissOf } from './nearMiss';
+import { correctionOf } from './corrections';
 import { likelyOperator, withOperator } from './offers';
 
 const { t } = createI18n('en-US');
@@ -47,6 +47,7 @@ test.each([
   [['Pages', 'gt', 'many'], 'anyOf', { operand: '', operands: [] }],
   [['Pages', 'gt', '100'], 'lte', { operand: '100' }],
   [['Read', 'gt', '30 days ago'], 'within', { operand: '' }],
+  [['Read', 'eq', 'This month'], 'within', { operand: 'this month' }],
 ])('%j as %s keeps %j', (filter, op, kept) => {
   expect(withOperator(conditionOf(...filter), op)).toEqual({ op, ...kept });
 });
@@ -58,7 +59,36 @@ test.each([
   ['eq', 'caf', undefined],
   ['contains', 'cafe', undefined],
 ])('%s "%s" nearly meets %s', (op, operand, value) => {
-  expect(nearMissOf(conditionOf('Shop', op, operand), objects)).toBe(value);
+  const correction = correctionOf(conditionOf('Shop', op, operand), objects);
+  expect(correction?.filter).toEqual(value && { op, operand: value });
+});
+
+test.each([
+  ['groceries, Childcare', ['Groceries', 'Childcare', 'GROCERIES'], 'Car'],
+  ['Food, drink', undefined, undefined],
+  ['Groceries, Car', undefined, undefined],
+  ['The car went to childcare', undefined, undefined],
+])('"is contained in %s" means the whole values %j, without %s', (operand, operands, leftOut) => {
+  const labels = ['Groceries', 'Childcare', 'Car', 'GROCERIES', 'Food, drink', 'Food'];
+  const held = tableOf(
+    { Shop: 'string' },
+    labels.map((label) => [label]),
+  );
+  const correction = correctionOf(conditionOf('Shop', 'containedIn', operand), held.objects);
+  expect(correction).toEqual(
+    leftOut && { kind: 'wholeValues', filter: { op: 'anyOf', operand: '', operands }, value: leftOut },
+  );
+});
+
+test.each([
+  ['Read', 'eq', 'This Month ', 'this month'],
+  ['Read', 'gt', 'last 14 days', 'last 14 days'],
+  ['Read', 'eq', 'today', undefined],
+  ['Read', 'eq', 'this moth', undefined],
+  ['Pages', 'eq', 'this month', undefined],
+])('%s %s "%s" means within %s', (name, op, typed, operand) => {
+  const correction = correctionOf(conditionOf(name, op, typed), objects);
+  expect(correction?.filter).toEqual(operand && { op: 'within', operand });
 });
 
 test('a checklist has the options first, counts tags one by one, and goes by a slot’s conditions', () => {

@@ -1,6 +1,7 @@
 import {
   holdsDates,
   holdsStrings,
+  isDateSpan,
   joinTags,
   labelsIn,
   readerOf,
@@ -46,6 +47,7 @@ export function withOperator({ filter, column: { property }, status }: Condition
     const values = operands.filter((value) => value !== '');
     return { op, operand: partsOf ? joinTags(values) : values.length === 1 ? values.join() : '' };
   }
+  if (to === 'span' && isDateSpan(operand)) return { op, operand: operand.trim().toLowerCase() };
   // An object's id is no part of a title, and the other way round.
   const areBothTyped = !isCoded && [from, to].every((kind) => kind === 'text' || kind === 'value');
   return { op, operand: from === to || areBothTyped ? operand : '' };

@@ -112,10 +112,22 @@ export const filters = {
     noValues: 'No object has a value here yet.',
     full: 'A condition holds at most {{count}} values.',
   },
-  nearMiss: {
-    hint: 'No value is exactly this. Capitals and accents count.',
-    fix: 'Use “{{value}}”',
-    offer: 'Did you mean “{{value}}”?',
+  corrections: {
+    spelling: {
+      hint: 'No value is exactly this. Capitals and accents count.',
+      fix: 'Use “{{value}}”',
+      offer: 'Did you mean “{{value}}”?',
+    },
+    wholeValues: {
+      hint: 'This lets “{{value}}” through too, as a part of the text.',
+      fix: 'Match whole values only',
+      offer: 'Leave out “{{value}}”?',
+    },
+    span: {
+      hint: 'That is a period, not one date.',
+      fix: 'Use “is within {{value}}”',
+      offer: 'Did you mean within {{value}}?',
+    },
   },
   highlights: {
     title: 'Highlight the values that meet a condition',

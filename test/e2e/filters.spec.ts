@@ -138,6 +138,37 @@ test('a checklist of thousands is searched, and a near miss is mended in a tap',
   await expectRows(page, ['Market', 'Shop 2999']);
 });
 
+test('a list of values and a period, typed as text, are offered the conditions that mean them', async ({
+  page,
+  account,
+  open,
+}) => {
+  const expenses = await createExpenses(account);
+  await seedView(account.api, expenses, [
+    'Category',
+    'Payee',
+    'Date',
+    { propertyId: 'Category', filters: [{ op: 'containedIn', operand: 'Groceries, Childcare' }] },
+  ]);
+  await open(`/class/${expenses.id}`);
+  await expectRows(page, ['Café', 'Market', 'Crèche', 'Garage']);
+  await button(page, 'Leave out “Car”?').click();
+  await expectRows(page, ['Café', 'Market', 'Crèche']);
+
+  await inViewSettings(page, async () => {
+    await setSlot(page, 2);
+    await addFilter(page, 'equal to', 'This month');
+    await button(page, 'Use “is within this month”').click();
+    await expect(radio(page, 'This month')).toBeChecked();
+    await setSlot(page, 0);
+    await button(page, 'Add highlight').click();
+    await page.getByRole('group', { name: 'Value of highlight 1' }).getByText('Childcare').click();
+  });
+  await expectRows(page, ['Café', 'Crèche']);
+  await expect(chips(page)).toHaveText(['Date: this month', 'Category: Groceries, Childcare']);
+  await expect(button(page, /highlighted/)).toHaveText([/Crèche/]);
+});
+
 test('a slot says what it compares, keeps its filters, and has periods, orders and highlights', async ({
   page,
   account,

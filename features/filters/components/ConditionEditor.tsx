@@ -3,8 +3,8 @@ import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Notice, Select, Text } from '../../../components/ui';
-import { operatorLabel, OPERATORS, shortened, type OperandKind } from '../../../services/views';
-import { nearMissOf } from '../nearMiss';
+import { operatorLabel, OPERATORS, type OperandKind } from '../../../services/views';
+import { correctionOf } from '../corrections';
 import { withOperator } from '../offers';
 import { OperandField } from './OperandField';
 import type { OperandProps } from './props';
@@ -46,7 +46,7 @@ export function ConditionEditor({
   const operators = new Map(
     [...rulesOf(property).operators, op].map((one) => [operatorLabel(one, property, t), one]),
   );
-  const nearMiss = nearMissOf(condition, objects);
+  const correction = correctionOf(condition, objects);
   return (
     <View style={styles.editor}>
       <View style={styles.line}>
@@ -79,15 +79,19 @@ export function ConditionEditor({
           {...operand}
         />
       ) : null}
-      {nearMiss === undefined ? null : (
-        <Notice kind="warning" icon="bulb-outline" message={t('filters.nearMiss.hint')}>
+      {correction ? (
+        <Notice
+          kind="warning"
+          icon="bulb-outline"
+          message={t(`filters.corrections.${correction.kind}.hint`, { value: correction.value })}
+        >
           <Button
             look="tonal"
-            label={t('filters.nearMiss.fix', { value: shortened(nearMiss) })}
-            onPress={() => onChange({ op, operand: nearMiss })}
+            label={t(`filters.corrections.${correction.kind}.fix`, { value: correction.value })}
+            onPress={() => onChange(correction.filter)}
           />
         </Notice>
-      )}
+      ) : null}
       {children}
     </View>
   );

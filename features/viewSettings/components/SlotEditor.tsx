@@ -116,7 +116,7 @@ export function SlotEditor(props: SlotProps): ReactNode {
           onChange={(color) => edit({ color })}
         />
       </Field>
-      {compared && !isGroup ? <SlotHighlights draft={draft} column={compared} /> : null}
+      {compared ? <SlotHighlights draft={draft} column={compared} /> : null}
     </>
   );
 }
