@@ -2,6 +2,7 @@ export const report = {
   total: 'Total',
   continued: '{{name}}, continued',
   page: 'Page {{page, number}} of {{count, number}}',
+  column: 'Column {{to}} of {{count}}',
   columns: 'Columns {{from}} to {{to}} of {{count}}',
   chart: 'Chart',
   media: 'Picture',

@@ -20,6 +20,8 @@ export const MOST_LINES: Record<Line['kind'], number> = { header: 6, group: 3, o
 interface Need {
   index: number;
   least: number;
+  /** Spares its longest text from being shortened, as far as a column can. */
+  whole: number;
   wanted: number;
 }
 
@@ -46,15 +48,27 @@ function needOf({ columns, header, lines }: TableContent, index: number): Need {
     columns[index]?.family === 'number'
       ? Math.min(widest, WIDTHS.number)
       : Math.min(quantile(widths, 0.9) ?? 0, WIDTHS.squeezed);
-  // A long text gets the room that spares it from being shortened, as far as a column can give that.
   const longest = max(lines, ({ cells }) => cells[index]?.text.length) ?? 0;
-  const whole = Math.min((longest * USUAL_EM * size) / MOST_LINES.object, WIDTHS.most);
-  const least = Math.max(values, name, whole, WIDTHS.least);
-  const wanted = Math.max(least, Math.min(Math.max(widest, widthIn(header) ?? 0), WIDTHS.most));
-  return { index, least: Math.ceil(least) + 2 * across + 1, wanted: Math.ceil(wanted) + 2 * across + 1 };
+  const least = Math.max(values, name, WIDTHS.least);
+  const whole = Math.max(least, Math.min((longest * USUAL_EM * size) / MOST_LINES.object, WIDTHS.most));
+  const wanted = Math.max(whole, Math.min(Math.max(widest, widthIn(header) ?? 0), WIDTHS.most));
+  const padded = (width: number): number => Math.ceil(width) + 2 * across + 1;
+  return { index, least: padded(least), whole: padded(whole), wanted: padded(wanted) };
 }
 
 const leastOf = ({ least }: Need): number => least;
+const wholeOf = ({ whole }: Need): number => whole;
+
+/** Long texts get their room, but give up to half of it rather than double the pages with another band. */
+function withLongTexts(needs: readonly Need[], room: number): Need[] {
+  const least = sumOf(needs, leastOf);
+  const share = (room - least) / (sumOf(needs, wholeOf) - least);
+  const granted = share >= 0.5 && share < 1 ? share : 1;
+  return needs.map((need) => ({
+    ...need,
+    least: need.least + Math.floor((need.whole - need.least) * granted),
+  }));
+}
 
 /** Spare room goes first to the columns whose text would wrap, and then to all alike. */
 function fill(needs: readonly Need[], room: number): Band {
@@ -75,9 +89,9 @@ export function* arrangeBands(table: TableContent, upright: Paper): Steps<{ pape
     needs.push(needOf(table, index));
     yield index / table.columns.length;
   }
-  const paper = sumOf(needs, leastOf) <= widthWithin(upright) ? upright : turned(upright);
+  const paper = sumOf(needs, wholeOf) <= widthWithin(upright) ? upright : turned(upright);
   const room = widthWithin(paper);
-  const [first, ...others] = needs as [Need, ...Need[]];
+  const [first, ...others] = withLongTexts(needs, room) as [Need, ...Need[]];
   const runs = others.length > 0 ? [...splitBySize(others, leastOf, room - first.least)] : [[]];
   return { paper, bands: runs.map((run) => fill([first, ...run], room)) };
 }

@@ -41,8 +41,8 @@ function tableHtml({ band, lines }: Page, thumbnails: Thumbnails): string {
     return `<${tag}${attributes}>${escapeMarkup(text)}${note ? `<small>${escapeMarkup(note)}</small>` : ''}</${tag}>`;
   }
   const [header, ...rows] = lines.map(
-    ({ kind, cells, height }) =>
-      `<tr class="${kind}" style="height:${height}pt">${cells.map((cell) => cellHtml(cell, kind)).join('')}</tr>`,
+    ({ kind, cells, height, number }) =>
+      `<tr class="${kind}" style="height:${height}pt${number ? `;--number:'${number}'` : ''}">${cells.map((cell) => cellHtml(cell, kind)).join('')}</tr>`,
   );
   const columns = band.map(({ width }) => `<col style="width:${width.toFixed(1)}pt">`).join('');
   return header
@@ -54,8 +54,9 @@ function runningHeadHtml({ title, facts, table, pages }: Report, at: number, t: 
   const { band } = pages[at] as Page;
   const count = table.columns.length;
   const [from, to] = [band[1], band.at(-1)].map((column) => (column?.index ?? 0) + 1) as [number, number];
+  const range = { from: from === 2 ? 1 : from, to, count };
   const columns =
-    band.length < count ? [t('report.columns', { from: from === 2 ? 1 : from, to, count })] : [];
+    band.length < count ? [t(range.from === to ? 'report.column' : 'report.columns', range)] : [];
   const place = [...columns, t('report.page', { page: at + 1, count: pages.length })];
   return `<header><span>${at > 0 ? partsHtml([title, ...facts]) : ''}</span><span>${partsHtml(place)}</span></header>`;
 }

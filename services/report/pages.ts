@@ -22,6 +22,8 @@ export interface PlacedLine {
   cells: PlacedCell[];
   height: number;
   isShortened: boolean;
+  /** An object's, by which it is found again in another band. */
+  number?: number;
 }
 
 export interface Page {
@@ -82,6 +84,8 @@ export function* paginate(
   let group: Line | undefined;
   /** A group waits for its first object, so that it never ends a page. */
   let waiting: PlacedLine[] = [];
+  const isOneOfSeveral = band.length < header.cells.length;
+  let objectCount = 0;
 
   function add(added: readonly PlacedLine[]): void {
     page.lines.push(...added);
@@ -90,7 +94,8 @@ export function* paginate(
 
   for (const [index, line] of lines.entries()) {
     if (index % RECORDS_PER_STEP === 0) yield index / lines.length;
-    waiting.push(place(line, band));
+    const number = isOneOfSeveral && line.kind === 'object' ? ++objectCount : undefined;
+    waiting.push({ ...place(line, band), number });
     if (line.kind === 'group') {
       group = line;
       continue;

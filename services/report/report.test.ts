@@ -94,15 +94,13 @@ test('every cell is printed once, on a page that has its header and room for it'
     fc.lorem({ maxCount: 6 }),
     fc.constantFrom('語'.repeat(2_000), 'a\n'.repeat(900), null),
   );
-  const tables = fc
-    .constantFrom(1, 3, 20, 200)
-    .chain((width) =>
-      fc.array(fc.array(texts, { minLength: width, maxLength: width }), {
-        minLength: 1,
-        maxLength: 25,
-        size: 'max',
-      }),
-    );
+  const tables = fc.constantFrom(1, 3, 20, 200).chain((width) =>
+    fc.array(fc.array(texts, { minLength: width, maxLength: width }), {
+      minLength: 1,
+      maxLength: 25,
+      size: 'max',
+    }),
+  );
   const fits = fc.property(tables, fc.boolean(), fc.constantFrom('US', 'DE'), (rows, isGrouped, region) => {
     const names = rows[0].map((_, at) => `${at}`.padEnd(40, 'W'));
     const table = tableOf(Object.fromEntries(names.map((name) => [name, 'text'])), rows);
@@ -136,6 +134,27 @@ test('the paper follows the region, and turns for a wide table', () => {
     width: 792,
     height: 612,
   });
+});
+
+test('one long note does not put its column on pages of its own', () => {
+  const types = Object.fromEntries(Array.from({ length: 5 }, (_, at) => [`P${at}`, 'string' as const]));
+  const row = [...Array(5).fill('Twenty letters or so, and more'), 'Lorem ipsum. '.repeat(200)];
+  expect(reportOf(tableOf({ ...types, Note: 'text' }, [row])).pages.map(({ band }) => band.length)).toEqual([
+    6,
+  ]);
+});
+
+test('objects are numbered where their columns are printed in parts', () => {
+  const numbersOf = ({ pages }: Report) =>
+    pages.map(({ lines }) => lines.flatMap(({ number }) => number ?? []));
+  const types = Object.fromEntries(
+    Array.from({ length: 20 }, (_, at) => [`Measured ${at}`, 'double' as const]),
+  );
+  expect(numbersOf(reportOf(tableOf(types, [[1], [1]])))).toEqual([
+    [1, 2],
+    [1, 2],
+  ]);
+  expect(numbersOf(reportOf(shop))).toEqual([[]]);
 });
 
 test('a report past a limit is refused', () => {

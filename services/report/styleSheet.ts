@@ -35,6 +35,10 @@ th { background: ${tonal}; vertical-align: bottom }
 td img { width: ${picture}pt; height: ${picture}pt; object-fit: cover; border-radius: 3pt }
 small { display: block; font-size: 7pt; font-weight: normal; color: ${secondary} }
 .number { text-align: right; unicode-bidi: normal }
+.object td:first-child::before {
+  content: var(--number, none); float: left; width: 20pt; margin-left: -${20 + cell.across}pt;
+  font-size: 6pt; font-weight: normal; color: ${muted}; text-align: right; white-space: nowrap;
+}
 .group td { background: ${ground}; font-weight: bold }
 .total td { background: ${tonal}; font-weight: bold; border-bottom-color: ${text} }
 `;
