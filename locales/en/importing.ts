@@ -44,7 +44,7 @@ export const importing = {
     headerLine: 'Header line',
     headerLineHint: '0 if there is none.',
     table: 'Table',
-    tableHint: 'There are {{count, number}} tables here, and only this one is read.',
+    tableHint: 'There are {{count, number}} to choose from, and only this one is read.',
     wholeDocument: 'Top level',
     separators: {
       comma: 'commas',

@@ -8,7 +8,8 @@ export type CellKind = 'blank' | 'text' | 'year' | 'number' | 'date';
 export function kindOf(cell: string): CellKind {
   const text = cellText(cell);
   if (text === '' || isNoValueMark(text)) return 'blank';
-  if (!/\p{Nd}/u.test(text)) return 'text';
+  // An accounting format writes 0 as "$ -".
+  if (!/\p{Nd}|^-|-$/u.test(text)) return 'text';
   if (/^(?:1[89]|2[01])\d\d$/.test(text)) return 'year';
   if ((readNumberWith('.', text) ?? readNumberWith(',', text) ?? unitAfterNumber(text)) !== undefined)
     return 'number';

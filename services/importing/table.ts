@@ -120,14 +120,15 @@ export function headerKey(header: string): string {
   return nameKey(oneLine(header.replace(/[\u200b\u200e\u200f]/g, '')));
 }
 
-export function toSourceColumns(rawColumns: readonly RawColumn[]): SourceColumn[] {
+export function toSourceColumns(rawColumns: readonly RawColumn[], margin = 0): SourceColumn[] {
   const takenKeys = new Set<string>();
   return rawColumns.flatMap((raw, index) => {
     const header = cellText(cleanText(raw.header));
     if (header === '' && raw.cells.every(isBlank)) return [];
-    const key = uniqueName(oneLine(header) || `#${index + 1}`, takenKeys, LIMITS.stringLength);
+    const position = margin + index + 1;
+    const key = uniqueName(oneLine(header) || `#${position}`, takenKeys, LIMITS.stringLength);
     takenKeys.add(nameKey(key));
-    return { ...raw, id: createShortId(), position: index + 1, header, key };
+    return { ...raw, id: createShortId(), position, header, key };
   });
 }
 

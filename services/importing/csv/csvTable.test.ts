@@ -348,3 +348,25 @@ it('keeps long titles without an author after an empty line', () => {
   const { rows } = readText('Title,Author\nEmma,Austen\nKim,Kipling\n\nThe Song of Roland,\nBeowulf,\n');
   expect(rows.map(([title]) => title)).toEqual(['Emma', 'Kim', 'The Song of Roland', 'Beowulf']);
 });
+
+it.each([
+  [
+    'Region,Rep,Sales\nEast,Al,10\nEast,Bo,20\nEast Total,,30\nWest,Cy,5\nWest Total,,5\nGrand Total,,35',
+    [10, 20, 5],
+  ],
+  ['Region,Sales\nEast,10\nEast,20\nTotal East,30\nWest,5\nTotal West,5\n\nSource: the till', [10, 20, 5]],
+  ['Payee,Town,Paid\nShell,Ulm,40\nTotal,Bonn,40\nAral,Ulm,5\nTotal,Ulm,5\nEsso,Ulm,7', [40, 40, 5, 5, 7]],
+  ['Region,Rep,Sales\nEast,Al,10\nEast Total,,30\nWest,Cy,5\nWest Total,,6', [10, 30, 5, 6]],
+])('leaves out the totals under groups, if they add up and are no rows like the others: %j', (text, kept) => {
+  expect(readText(text).rows.map((row) => row.at(-1))).toEqual(kept);
+});
+
+it('reads a table that starts in a later column like any other', () => {
+  const text = ',,Stock,\n,,Item,Count\n,,Nut,3\n,,Bolt,4\n,,,\n,,* without the cellar,';
+  expect(readText(text).rows.map(String)).toEqual(['Nut,3', 'Bolt,4']);
+});
+
+it('takes a column of mostly accounting zeros for amounts', () => {
+  const text = 'Item,In,Out\nA, $-   ,-   €\nB, $5.50 ,5.50 €\nC, $-   ,-   €';
+  expect(readText(text).rows.map(String)).toEqual(['A,0,0', 'B,5.5,5.5', 'C,0,0']);
+});

@@ -1,5 +1,6 @@
 import { asPart, type Steps } from '../../steps';
 import type { ImportSource } from '../decode';
+import { withoutMargin } from '../grid/grid';
 import { placeTable, readGridTable } from '../grid/gridTable';
 import { skippedLines, type FoundTable, type KnownHeaders, type LayoutChoices } from '../table';
 import { hasExportForm } from './exportForm';
@@ -15,7 +16,7 @@ function* readAsLaidOut(whole: string, layout: LayoutChoices, knownHeaders: Know
   const text = whole.slice(separatorLine.length, whole.endsWith('\x1a') ? -1 : undefined);
   const separator = layout.separator ?? named ?? findSeparator(text, knownHeaders);
 
-  const grid = yield* asPart(0, 2, readGrid(text, separator, separatorLine ? 2 : 1));
+  const grid = withoutMargin(yield* asPart(0, 2, readGrid(text, separator, separatorLine ? 2 : 1)));
   const placement = yield* asPart(2, 4, placeTable(grid, layout, knownHeaders));
   return (yield* asPart(3, 4, readGridTable(grid, placement, { ...layout, separator }, knownHeaders))).table;
 }

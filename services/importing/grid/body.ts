@@ -2,11 +2,12 @@ import { inBatches, type Steps } from '../../steps';
 import { extentOf } from '../cells';
 import type { LeftOutReason } from '../messages';
 import { checkTableSize, type LayoutChoices, type LeftOutLines } from '../table';
-import { findFooter } from './footer';
+import { findFooter, type BodyRows } from './footer';
 import type { Grid } from './grid';
 import type { Head } from './head';
 import { createRowJudge, toLeftOut } from './leftOut';
 import type { Section } from './sections';
+import { findSubtotals } from './subtotals';
 
 /** A line that looks like one of these could be data all the same. */
 const GUESSES: readonly LeftOutReason[] = ['unitsRow', 'totalRow', 'closingNote'];
@@ -44,25 +45,32 @@ function* sortRows(grid: Grid, section: Section, head: Head, isLeftOut: Verdict)
   return { rows, leftOut };
 }
 
-function takeOffFooter({ rows, leftOut }: Body, grid: Grid, { kinds }: Head, isLeftOut: Verdict): void {
+/** Leaves out the rows that only the whole table shows to be no data. */
+function takeOffTotals(body: Body, grid: Grid, { kinds }: Head, isLeftOut: Verdict): void {
   const lineOf = (row = 0): number => grid.lines[row] ?? 0;
-  const lastLine = lineOf(rows.at(-1));
-  const lastGap = leftOut.findLast(({ reason, line }) => reason === 'emptyLines' && line < lastLine);
-  const rowCount = rows.length;
-  findFooter({
-    rowCount,
+  const viewOf = (rows: readonly number[]): BodyRows => ({
+    rowCount: rows.length,
     rowAt: (index) => grid.rowAt(rows[index] ?? -1),
     columnAt: (column) => columnOf(grid, rows, column),
     kinds,
-    rowAfterGap: lastGap ? rows.findLastIndex((row) => lineOf(row) < lastGap.line) + 1 : 0,
-  }).forEach((reason, fromEnd) => {
-    const index = rowCount - 1 - fromEnd;
-    const row = rows[index] ?? 0;
-    if (!isLeftOut(reason, lineOf(row))) return;
-    rows.splice(index, 1);
-    leftOut.push(toLeftOut(reason, grid.rowAt(row), lineOf(row)));
   });
-  leftOut.sort((a, b) => a.line - b.line);
+  const subtotals = findSubtotals(viewOf(body.rows)).map((index) => body.rows[index] ?? 0);
+  const reasons = new Map<number, LeftOutReason>(subtotals.map((row) => [row, 'totalRow']));
+
+  const rows = reasons.size > 0 ? body.rows.filter((row) => !reasons.has(row)) : body.rows;
+  const lastLine = lineOf(rows.at(-1));
+  const lastGap = body.leftOut.findLast(({ reason, line }) => reason === 'emptyLines' && line < lastLine);
+  const rowAfterGap = lastGap ? rows.findLastIndex((row) => lineOf(row) < lastGap.line) + 1 : 0;
+  findFooter({ ...viewOf(rows), rowAfterGap }).forEach((reason, fromEnd) =>
+    reasons.set(rows.at(-1 - fromEnd) ?? 0, reason),
+  );
+
+  for (const [row, reason] of reasons) {
+    if (isLeftOut(reason, lineOf(row))) body.leftOut.push(toLeftOut(reason, grid.rowAt(row), lineOf(row)));
+    else reasons.delete(row);
+  }
+  if (reasons.size > 0) body.rows = body.rows.filter((row) => !reasons.has(row));
+  body.leftOut.sort((a, b) => a.line - b.line);
 }
 
 function columnOf({ columns, lengths, rowAt }: Grid, rows: readonly number[], column: number): string[] {
@@ -105,6 +113,6 @@ export function* readBody(
   const isLeftOut: Verdict = (reason, line) =>
     !kept.has(line) && (!leavesOut || leavesOut.includes(reason) || !GUESSES.includes(reason));
   const body = yield* sortRows(grid, section, head, isLeftOut);
-  takeOffFooter(body, grid, head, isLeftOut);
+  takeOffTotals(body, grid, head, isLeftOut);
   return body;
 }

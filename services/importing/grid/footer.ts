@@ -4,23 +4,27 @@ import { cellText, countFilled, isBlank } from '../cells';
 import { isUnitLabel, unitAfterNumber, withoutUnit } from '../units';
 import { MENTIONS_TOTAL, ONLY_TOTAL, SOURCE_NOTE, STATISTIC } from './closingWords';
 
-const LONGEST_FOOTER = 20;
+export const LONGEST_FOOTER = 20;
 /** How far a sum may be off, since its parts may have been rounded after they were added. */
 const SLACK = 0.002;
 const DRAWN_LINE = /^[-_=]{5,}$/;
 
 type FooterReason = 'totalRow' | 'closingNote';
 
-interface Body {
+export interface BodyRows {
   rowCount: number;
   rowAt(row: number): string[];
   columnAt(column: number): string[];
   kinds: readonly CellKind[];
+}
+
+interface Body extends BodyRows {
   /** The first row after the last empty line that has rows on both sides, else 0. */
   rowAfterGap: number;
 }
 
-function addsUp(cells: readonly string[], row: number): boolean {
+/** Whether the cell in `row` is the sum of those above it. */
+export function addsUp(cells: readonly string[], row: number): boolean {
   const unit = unitAfterNumber(cellText(cells[row] ?? ''));
   return (['.', ','] as const).some((mark) => {
     const read = (cell = ''): number => readNumberWith(mark, withoutUnit(cellText(cell), unit)) ?? 0;

@@ -43,6 +43,7 @@ export function* readGridTable(
     layout: { separator: layout.separator, headerLine, tableCount },
     columns: toSourceColumns(
       columns.map((cells, column) => ({ header: headers[column] ?? '', cells, isClean: grid.isClean })),
+      grid.margin,
     ),
     lines: rows.map(lineOf),
     leftOut,

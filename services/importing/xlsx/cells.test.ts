@@ -32,6 +32,7 @@ it.each([
   ['Standard', [5, 45_352], 'integer', undefined],
   [9, [0.07, 1.1], 'double', { kind: 'percent' }],
   ['"$"#,##0.00', [-5, 1200.125], 'double', money('USD')],
+  [44, [-5, 0], 'double', money('USD')],
   ['[$$-1009]#,##0.00', [-5, 0], 'double', money('CAD')],
   ['[$$-en-AU]#,##0', [-5, 7], 'double', money('AUD')],
   ['#,##0.00\\ [$kr-414]', [1.2, 7], 'double', money('NOK')],
@@ -70,6 +71,13 @@ it.each([
   ['0.0%', 0.1 + 0.2, 0.3],
 ])('in the format %s, %d is %j', (code, value, stored) => {
   expect(readColumn([[value, code]]).values).toEqual([stored]);
+});
+
+it('keeps a number without a format in scale among percentages', () => {
+  expect(readColumn([[0.1, 9], 0.5, [0.25, 10]])).toMatchObject({
+    values: [0.1, 0.5, 0.25],
+    format: { kind: 'percent' },
+  });
 });
 
 it('reads dates that are written out, in the zone of the device', () => {

@@ -8,7 +8,10 @@ const DAY = 'yyyy-mm-dd';
 
 /** The formats that a workbook need not spell out. Of a date's, only the kind matters. From 27 on, some are Asian. */
 const BUILT_IN: [code: string, ids: number[]][] = [
-  ['0.00', [2, 4, 7, 8, 39, 40, 43, 44, 60, 62]],
+  ['0.00', [2, 4, 39, 40, 43, 60, 62]],
+  // Excel spells these out in its own currency. The libraries that do not, know them in dollars.
+  ['$0', [5, 6, 42]],
+  ['$0.00', [7, 8, 44]],
   ['0%', [9, 67]],
   ['0.00%', [10, 68]],
   [

@@ -5,6 +5,8 @@ export interface NumberFormat {
   /** Spells the number so that the column's reader gets all of it back, and sees what kind it is. */
   spell(value: number): string;
   holds: 'number' | 'time' | 'text' | 'error';
+  /** It spells 0.15 as "15%". */
+  isPercent?: boolean;
   /** Where the spelling alone might not show it. */
   statedType?: ValueType;
 }

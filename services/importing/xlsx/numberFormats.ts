@@ -44,7 +44,11 @@ function plainFormat(tokens: readonly Token[], counting: Counting): NumberFormat
 
 function percentFormat(counting: Counting): NumberFormat {
   const { toCell = String } = rulesOf({ type: 'double', format: { kind: 'percent' } });
-  return { holds: 'number', spell: (value) => String(toCell(withoutNoise(value, counting))) };
+  return {
+    holds: 'number',
+    isPercent: true,
+    spell: (value) => String(toCell(withoutNoise(value, counting))),
+  };
 }
 
 /** As `00000` and `(###) ###-####`, which are for postcodes and phones. */

@@ -148,3 +148,11 @@ describe('the choice of sheet', () => {
     expect(inspect(both, { sheet: 'Books' }).rows).toEqual(OBJECTS);
   });
 });
+
+it('passes over a cover with a title and a few details', () => {
+  const cover = {
+    name: 'About',
+    rows: [['Our books'], [], ['Author', 'Jo'], ['Updated', 'March'], ['Version', 2]],
+  };
+  expect(inspect(workbookOf([cover, { name: 'Books', rows: BOOKS }])).rows).toEqual(OBJECTS);
+});

@@ -1,5 +1,6 @@
 import { readNumberWith, type ValueType } from '@rowlark/core';
 import { isBlank, isNoValueMark } from '../cells';
+import { unitOf } from '../columns/convert';
 import type { SourceColumn } from '../table';
 import type { NumberFormat } from './numberFormat';
 import type { SheetColumn } from './sheetCells';
@@ -15,16 +16,29 @@ function sharedType(formats: readonly NumberFormat[]): ValueType | undefined {
   return types.size === 1 ? formats[0]?.statedType : undefined;
 }
 
+/** Among percentages, a number that has lost its format is still a fraction: 0.5 is 50%. */
+function cellsInOneScale(
+  column: SourceColumn,
+  formats: SheetColumn['formats'],
+  used: readonly NumberFormat[],
+): SourceColumn['cells'] {
+  const percent = used.find(({ isPercent }) => isPercent);
+  if (!percent || unitOf(column) !== '%') return column.cells;
+  return column.cells.map((cell, row) =>
+    formats[row]?.holds === 'number' && Number.isFinite(+cell) ? percent.spell(+cell) : cell,
+  );
+}
+
 /** Adds what a workbook knows about a column and a CSV file cannot say. `rows` are its rows in the sheet. */
 export function withCellTypes(
   column: SourceColumn,
   source: SheetColumn,
   rows: readonly number[],
 ): SourceColumn {
-  const { cells } = column;
   const formats = rows.map((row) => source.formats[row]);
   const used = [...new Set(formats)].filter((format) => format !== undefined);
   if (used.length === 0) return column;
+  const cells = cellsInOneScale(column, formats, used);
   const ofValues = used.filter(({ holds }) => holds !== 'error');
   const texts = cells.filter(
     (cell, row) => cell && !formats[row] && !isBlank(cell) && !isNoValueMark(cell.trim()),
@@ -42,6 +56,7 @@ export function withCellTypes(
   }
   return {
     ...column,
+    cells,
     errorRows,
     holdsTypedNumbers: ofValues.some(({ holds }) => holds !== 'text'),
     statedType: texts.length === 0 ? sharedType(ofValues) : undefined,

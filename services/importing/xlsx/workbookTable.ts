@@ -1,5 +1,6 @@
 import { asPart, withProgress, type Steps } from '../../steps';
 import { ZipError } from '../../zip/zipError';
+import { isValueKind, kindOf } from '../cellKinds';
 import { firstTexts } from '../cells';
 import { ImportError, type Problem } from '../messages';
 import { headerKey, type FoundTable, type KnownHeaders, type LayoutChoices } from '../table';
@@ -11,6 +12,7 @@ import { refuseAsDamaged } from './xml';
 /** In an export of our own, every line under the first is an object, also one that looks like a total. */
 const EXPORT_LAYOUT: LayoutChoices = { headerLine: 1, tableCount: 1, leavesOut: [] };
 const SHEET_LIMITS: Problem['code'][] = ['tooManyColumns', 'tooSparse', 'tooManyFilledCells'];
+const MOST_DETAILS = 8;
 const SENTENCE = /(?:\S+\s+){4}\S|:$/;
 
 interface OpenWorkbook extends Workbook {
@@ -61,12 +63,26 @@ function* tableOn(
   return { ...table, sheets };
 }
 
+/** A title over a few pairs, such as "Author, Jo" and "Version, 2". */
+function listsDetails({ columns, lines, leftOut }: FoundTable): boolean {
+  return (
+    columns.length === 2 &&
+    lines.length <= MOST_DETAILS &&
+    leftOut.some(({ reason, text }) => reason === 'aboveHeader' && text !== '') &&
+    !firstTexts(columns[1]?.cells ?? [], MOST_DETAILS)
+      .map(kindOf)
+      .every(isValueKind)
+  );
+}
+
 /** False for an empty sheet, and for a cover with a few lines about the workbook. */
-export function holdsTable({ columns, lines, problem }: FoundTable): boolean {
+export function holdsTable(table: FoundTable): boolean {
+  const { columns, lines, problem } = table;
   const texts = firstTexts(columns[0]?.cells ?? [], 20);
   const isProse = texts.filter((text) => SENTENCE.test(text.slice(0, 200))).length * 2 >= texts.length;
   const namedColumns = columns.filter(({ header }) => header !== '' && !header.endsWith(':')).length;
   if (lines.length === 0) return problem !== undefined;
+  if (listsDetails(table)) return false;
   return namedColumns > 1 || columns.length > 2 || (lines.length > 1 && !isProse) || lines.length > 20;
 }
 
@@ -82,7 +98,8 @@ function* likeliestTable(
     const table = yield* tableOn(entry, workbook, layout, knownHeaders);
     const known = table.columns.filter(({ key }) => knownHeaders.has(headerKey(key))).length;
     // One name may be chance.
-    const rank = holdsTable(table) ? 2 + (known > 1 ? known : 0) : Math.sign(table.lines.length);
+    const hasNames = known > 1 && table.lines.length > 0;
+    const rank = hasNames ? 2 + known : holdsTable(table) ? 2 : Math.sign(table.lines.length);
     if (rank > (best?.rank ?? -1)) best = { table, rank };
     if (rank > 1 && known >= knownHeaders.size) break;
   }
