@@ -109,6 +109,36 @@ test('cells are corrected down a column while their rows keep their places', asy
     .toBe(30);
 });
 
+test('the keys go on past chips, a picture and a row that is deleted meanwhile', async ({
+  page,
+  account,
+  open,
+}) => {
+  const { id, ids, objectIds } = await account.api.createClass(
+    'Shelf',
+    { Name: 'string', Notes: 'text', Read: { kind: 'yesNo' }, Cover: 'picture', Pages: 'integer' },
+    ['Dune', 'Emma', 'Ivanhoe', 'Kim'].map((name) => [name, 'Lent', 0, null, 1]),
+  );
+  await seedView(account.api, { id, ids }, [null, 'Name'], { layout: 'table' });
+  await open(`/class/${id}`);
+
+  await cell(page, 'Notes of Dune').click();
+  await page.keyboard.type(' to Ann');
+  for (const key of ['Tab', 'Tab', 'Space', 'Tab', 'Tab', 'ArrowRight']) await page.keyboard.press(key);
+  await expect(field(page, 'Pages of Dune')).toBeFocused();
+  await page.keyboard.type('412');
+  await account.api.delete(`/objects/${objectIds[1]}`);
+  await expect.poll(() => names(page)).toEqual(['Dune', 'Ivanhoe', 'Kim']);
+  await page.keyboard.type('\n528\n');
+  await page.keyboard.press('Escape');
+  await page.keyboard.type('368\n');
+  await expectStored(account, id, [
+    ['Dune', 'Lent to Ann', 1, null, 412],
+    ['Ivanhoe', 'Lent', 0, null, 528],
+    ['Kim', 'Lent', 0, null, 368],
+  ]);
+});
+
 test('an entry outlasts a change from elsewhere, another layout and a restart', async ({
   page,
   account,

@@ -37,7 +37,9 @@ export function CellEditor({ dataClass, cursor, target, editing, makeRoom }: Pro
   const label = t('table.editor.label', { property: target.property.name, title });
   const { hideToast } = useFeedback();
   useEffect(hideToast, [hideToast]);
-  const [hasFocus, setHasFocus] = useState(false);
+  // A field that makes way for another column's reports no blur.
+  const [focusedColumn, setFocusedColumn] = useState<string>();
+  const hasFocus = focusedColumn === cursor.propertyId;
   useEffect(() => (hasFocus ? makeRoom?.() : undefined), [hasFocus, makeRoom]);
   return (
     <View style={styles.bar}>
@@ -74,7 +76,7 @@ export function CellEditor({ dataClass, cursor, target, editing, makeRoom }: Pro
             objects={dataClass.objects}
             entries={editing.entries}
             onNext={editing.next}
-            onFocusChange={setHasFocus}
+            onFocusChange={(isFocused) => setFocusedColumn(isFocused ? cursor.propertyId : undefined)}
           />
         )}
       </ScrollView>

@@ -23,13 +23,10 @@ interface Props {
 }
 
 /** A browser's field applies a selection only when it is another object, so each cell and each text gets one. */
-function useSelectionOf(
-  text: string | undefined,
-  cursor: Cursor,
-): { start: number; end: number } | undefined {
+function useSelectionOf(text: string, isReplaced: boolean, cursor: Cursor): { start: number; end: number } {
   return useMemo(
-    () => cursor && (text === undefined ? undefined : { start: 0, end: text.length }),
-    [cursor, text],
+    () => cursor && { start: isReplaced ? 0 : text.length, end: text.length },
+    [cursor, isReplaced, text],
   );
 }
 
@@ -56,11 +53,12 @@ export function CellField({
   const keepInput = useCallback((field: { focus(): void } | null) => void (input.current = field), []);
   useLayoutEffect(() => input.current?.focus(), [cursor]);
 
-  // A short value gives way to the first key, until the user places the caret.
+  // A short value gives way to the first key, and a Text is continued, until the user places the caret.
   const [caretPlacedAt, placeCaret] = useState<Cursor>();
-  const isReplaced = isBasic(property) && !entry && caretPlacedAt !== cursor;
+  const isUntouched = !entry && caretPlacedAt !== cursor;
+  const isReplaced = isUntouched && isBasic(property);
   const firstText = holdsDates(property) ? splitDateDraft(text).day : text;
-  const selection = useSelectionOf(isReplaced ? firstText : undefined, cursor);
+  const selection = useSelectionOf(firstText, isReplaced, cursor);
 
   function enter(draft: string): void {
     placeCaret(cursor);
@@ -99,7 +97,7 @@ export function CellField({
         label={label}
         value={text}
         error={error()}
-        selection={selection}
+        selection={isUntouched ? selection : undefined}
         // A browser would select a moment late, over the first key.
         selectTextOnFocus={isReplaced && Platform.OS !== 'web'}
         onPressIn={() => placeCaret(cursor)}

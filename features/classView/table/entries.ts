@@ -11,13 +11,15 @@ const entrySchema = z.object({
   text: z.string(),
   /** The values that it may replace unasked: the one that the user saw first, and any that they saved or overruled. */
   known: z.array(z.union([z.number(), z.string(), z.null()])),
+  isSaving: z.boolean().optional(),
 });
 
 export const keptEntriesSchema = z.array(entrySchema);
 
 /** What was entered for a cell and is not stored yet. A cell that is only opened has none. */
 export interface Entry extends z.infer<typeof entrySchema> {
-  isSaving?: boolean;
+  /** The app ended before its save had its turn. */
+  wasInterrupted?: boolean;
   /** The user has tried to save it, so its problem shows. */
   wasSubmitted?: boolean;
   /** Why the store did not take it. */

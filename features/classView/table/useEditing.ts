@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import type { LayoutProps } from '../layoutProps';
-import { layOutList, rowOf, type ListLines } from '../listModel';
+import { rowOf, type ListLines } from '../listModel';
 import { useClassRoutes } from '../useClassRoutes';
 import { isTick } from './cellKinds';
 import { cellBeyond, indexOfCursor, neighbourOf, type Cursor, type Move } from './cursor';
 import { lockOf, targetOf, type Target } from './entries';
+import { layOutTable } from './tableLines';
 import { useEntries, type Entries } from './useEntries';
 import { useHeldGroups } from './useHeldGroups';
 
@@ -53,14 +54,13 @@ export function useEditing(props: LayoutProps, propertyIds: readonly string[]): 
     [dataClass, place],
   );
   const isOpen = target !== undefined;
-  const { groups, latestOf, hold } = useHeldGroups(props, isOpen);
+  const { groups, deletedIds, latestOf, hold } = useHeldGroups(props, isOpen);
 
-  const isGrouped = Boolean(result.columns[0]);
-  const { items, headerIndices } = useMemo(() => {
-    if (isGrouped) return layOutList(groups, folds.ids);
-    const all = layOutList(groups, new Set()).items;
-    return { items: all.filter(({ kind }) => kind !== 'header'), headerIndices: [] };
-  }, [folds.ids, groups, isGrouped]);
+  const foldedIds = result.columns[0] ? folds.ids : undefined;
+  const { items, headerIndices } = useMemo(
+    () => layOutTable(groups, foldedIds, deletedIds),
+    [deletedIds, foldedIds, groups],
+  );
   const cursorIndex = useMemo(
     () => (cursor ? indexOfCursor(items, groups, cursor) : -1),
     [cursor, groups, items],

@@ -40,9 +40,10 @@ export function useEntries(classId: string): Entries {
 
   // The app can end after a save and before its entry is removed.
   const [all, shared] = useSharedEntries(classId, () =>
-    (draft.restored ?? []).filter((entry) => {
+    (draft.restored ?? []).flatMap((entry) => {
       const target = currentTarget(entry);
-      return !target || valueOf(entry, target, drafts) !== target.stored;
+      const isStored = target && valueOf(entry, target, drafts) === target.stored;
+      return isStored ? [] : { ...entry, wasInterrupted: entry.isSaving };
     }),
   );
   const entryAt = (cell: Cell): Entry | undefined => shared.read().find((entry) => isSameCell(entry, cell));
@@ -58,8 +59,6 @@ export function useEntries(classId: string): Entries {
       return content.length > 0 ? { content, mediaKeys } : undefined;
     });
   }
-  const keepRestored = useEffectEvent(keep);
-  useEffect(() => keepRestored(), []);
 
   function put(cell: Cell, entry: Entry | undefined): void {
     const others = shared.read().filter((other) => !isSameCell(other, cell));
@@ -100,6 +99,25 @@ export function useEntries(classId: string): Entries {
     return isStored;
   }
 
+  function submit(cell: Cell): Promise<boolean> | undefined {
+    const entry = entryAt(cell);
+    if (!entry) return Promise.resolve(true);
+    const target = currentTarget(cell);
+    if (!target || lockOf(target, readSnapshot().canWrite)) return Promise.resolve(false);
+    const hasProblem = problemOf(entry, target, drafts) !== undefined;
+    put(cell, { ...entry, isSaving: !hasProblem, wasSubmitted: hasProblem, failure: undefined });
+    return hasProblem ? undefined : store(entry);
+  }
+
+  const resume = useEffectEvent(() => {
+    keep();
+    for (const entry of shared.read().filter(({ wasInterrupted }) => wasInterrupted)) {
+      put(entry, { ...entry, isSaving: false, wasInterrupted: false });
+      void submit(entry);
+    }
+  });
+  useEffect(() => resume(), []);
+
   return {
     all,
     overrule,
@@ -110,14 +128,6 @@ export function useEntries(classId: string): Entries {
       const isAsItWas = !isSaving && known.length === 1 && text === drafts.write(property, known[0] ?? null);
       put(cell, isAsItWas ? undefined : { ...cell, text, known, wasSubmitted });
     },
-    submit(cell) {
-      const entry = entryAt(cell);
-      if (!entry) return Promise.resolve(true);
-      const target = currentTarget(cell);
-      if (!target || lockOf(target, readSnapshot().canWrite)) return Promise.resolve(false);
-      const hasProblem = problemOf(entry, target, drafts) !== undefined;
-      put(cell, { ...entry, isSaving: !hasProblem, wasSubmitted: hasProblem, failure: undefined });
-      return hasProblem ? undefined : store(entry);
-    },
+    submit,
   };
 }

@@ -1,3 +1,4 @@
+import type { DataObject } from '@rowlark/core';
 import { useEffect, useMemo, useState } from 'react';
 import type { Group } from '../../../services/views';
 import type { LayoutProps } from '../layoutProps';
@@ -5,8 +6,21 @@ import { HOLD_MS } from '../useSteadyResult';
 
 interface HeldGroups {
   groups: readonly Group[];
+  /** Of the objects that the groups still hold, though they have been deleted. */
+  deletedIds: ReadonlySet<string>;
   latestOf: LayoutProps['latestOf'];
   hold(): void;
+}
+
+const NONE: ReadonlySet<string> = new Set();
+
+/** None missing is always the same set, so that a save does not lay the table out again. */
+function missingFrom(
+  objects: ReadonlyMap<string, DataObject>,
+  groups: readonly Group[],
+): ReadonlySet<string> {
+  const missing = groups.flatMap(({ members }) => members.filter(({ object }) => !objects.has(object.id)));
+  return missing.length === 0 ? NONE : new Set(missing.map(({ object }) => object.id));
 }
 
 /**
@@ -28,8 +42,13 @@ export function useHeldGroups(props: LayoutProps, isEditing: boolean): HeldGroup
 
   const newerObjects = groups === result.groups ? undefined : dataClass.objects;
   const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
+  const deletedIds = useMemo(
+    () => (newerObjects ? missingFrom(newer, groups) : NONE),
+    [groups, newer, newerObjects],
+  );
   return {
     groups,
+    deletedIds,
     latestOf: (object) => newer.get(object.id) ?? props.latestOf(object),
     hold: () => setHeld({ groups, scope }),
   };

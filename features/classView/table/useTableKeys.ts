@@ -13,12 +13,18 @@ const ARROWS: Record<string, Move> = {
 };
 
 /** The keys that the table takes from the focused element, which needs the others itself. */
-function keysTakenFrom(focused: HTMLElement, rows: HTMLElement | undefined): readonly string[] {
+function keysTakenFrom(
+  focused: HTMLElement,
+  table: HTMLElement,
+  rows: HTMLElement | undefined,
+): readonly string[] {
   if (focused === rows) return [...Object.keys(ARROWS), 'Enter', ' ', 'Tab', 'Escape'];
   if (focused.tagName === 'INPUT') return ['ArrowUp', 'ArrowDown', 'Tab', 'Escape'];
   if (focused.tagName === 'TEXTAREA') return ['Tab', 'Escape'];
   // A field of chips or stars is focused by its frame, from which Tab leads to them.
-  return focused.role ? ['Escape'] : [...Object.keys(ARROWS), 'Enter', 'Escape'];
+  if (!focused.role) return [...Object.keys(ARROWS), 'Enter', 'Escape'];
+  const isLast = Array.from(table.querySelectorAll('[tabindex="0"]')).at(-1) === focused;
+  return [...Object.keys(ARROWS), 'Escape', ...(isLast ? ['Tab'] : [])];
 }
 
 /** False leaves the key to the browser, so that Tab can leave the table. */
@@ -53,13 +59,15 @@ export function useTableKeys(
       // React passes on the keys of a dialog that was opened from here.
       const isOurs = event.currentTarget.contains(focused) && !event.nativeEvent.isComposing;
       if (!isOurs || event.altKey || event.ctrlKey || event.metaKey) return;
-      if (
-        !keysTakenFrom(focused, list.current?.getScrollableNode()).includes(event.key) ||
-        !act(event, editing)
-      )
-        return;
-      event.preventDefault();
-      event.stopPropagation();
+      const rows = list.current?.getScrollableNode();
+      if (keysTakenFrom(focused, event.currentTarget, rows).includes(event.key)) {
+        if (!act(event, editing)) return;
+        event.preventDefault();
+        event.stopPropagation();
+      } else if (focused === rows && cursor && event.key.length === 1) {
+        // The field takes the focus before the browser writes the character.
+        editing.open(cursor);
+      }
     },
   };
 }
