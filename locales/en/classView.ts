@@ -37,7 +37,7 @@ export const classView = {
   hideMatches: 'Hide',
   outside: {
     title: 'Found outside this view',
-    message: '“{{search}}” is not in what this view shows, but it is elsewhere in the class.',
+    message: '“{{search}}” is in a property that has no slot, or behind this view’s filters.',
     show_one: 'Show the match',
     show_other: 'Show all {{count, number}} matches',
   },

@@ -195,4 +195,9 @@ test('a search that outlasts its patience shows the earlier matches until it has
   expect(Array.from(soFar.unfinishedSearch)).toHaveLength(1);
   const finished = engine.run({ ...query, search: 'sand' }, 0);
   expect([firstValues(finished), finished.unfinishedSearch]).toEqual([['Dune', 'Sanditon'], undefined]);
+
+  // An empty result would take the list off the screen after each edit, with its open cell.
+  const afterEdit = engine.run({ ...query, objects: table.objects.slice(1), search: 'sand' }, 0);
+  expect(afterEdit.unfinishedSearch).toBeDefined();
+  expect(firstValues(afterEdit)).toEqual(['Dune', 'Sanditon']);
 });

@@ -35,7 +35,7 @@ export interface ViewResult extends ViewPlan {
   total: Total;
   /** How many objects pass the filters and match the search only thanks to properties in no slot. */
   matchesElsewhere: number;
-  /** The rest of a search that outlasted the run's patience. Until it is done, the matches are the earlier ones. */
+  /** The rest of a search that outlasted the run's patience. Until it is done, the matches and their objects are the earlier ones. */
   unfinishedSearch?: Steps<unknown>;
   /** Builds the text that a search will read, for a caller with time to spare. */
   prepareSearch(): Steps<void>;
@@ -93,7 +93,7 @@ function createPlanRunner(
     (buckets: readonly Bucket[]) => new Map(buckets.map(({ key }, place) => [key, place])),
   );
   const filters = new Map<number, RowFilter>();
-  let last: { found: Found; objects: readonly DataObject[]; columns: Columns } | undefined;
+  let last: { found: Found; columns: Columns } | undefined;
 
   return (plan, { properties, objects, search = '', searchesAllProperties }, patienceMs) => {
     const { id, columns, keyed, order, conditions } = plan;
@@ -124,8 +124,8 @@ function createPlanRunner(
 
     const steps = find();
     const found = runFor(steps, patienceMs);
-    if (found) last = { found, columns, objects };
-    const shown = last?.columns === columns && last.objects === objects ? last.found : NOTHING_FOUND;
+    if (found) last = { found, columns };
+    const shown = last?.columns === columns ? last.found : NOTHING_FOUND;
     const total = new Total(shown.groups, columns);
     function* prepareSearch(): Steps<void> {
       for (const [position, row] of total.members.entries()) {
