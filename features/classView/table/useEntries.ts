@@ -89,8 +89,11 @@ export function useEntries(classId: string): Entries {
         ? {}
         : { objects: [{ id: entry.objectId, values: { [entry.propertyId]: value } }] };
     }
+    // After a lapse, each save that was waiting would open the paywall again.
     const isStored =
-      Boolean(await save(plan, { showFailure: (message) => (failure = message) })) && isPlanned;
+      readSnapshot().canWrite &&
+      Boolean(await save(plan, { showFailure: (message) => (failure = message) })) &&
+      isPlanned;
     // Otherwise the user has come back and entered something else.
     if (entryAt(submitted)?.text === submitted.text) {
       if (isStored) put(submitted, undefined);
@@ -106,7 +109,7 @@ export function useEntries(classId: string): Entries {
     if (!target || lockOf(target, readSnapshot().canWrite)) return Promise.resolve(false);
     const hasProblem = problemOf(entry, target, drafts) !== undefined;
     put(cell, { ...entry, isSaving: !hasProblem, wasSubmitted: hasProblem, failure: undefined });
-    return hasProblem ? undefined : store(entry);
+    return hasProblem ? undefined : shared.inTurn(() => store(entry));
   }
 
   const resume = useEffectEvent(() => {

@@ -7,11 +7,14 @@ export interface SharedEntries extends Pick<Listeners, 'subscribe'> {
   /** As they are now, which a key or a save may need before the next render. */
   read(): readonly Entry[];
   write(entries: readonly Entry[]): void;
+  /** One save at a time, so that the draft of what is typed meanwhile never waits behind more than one. */
+  inTurn(save: () => Promise<boolean>): Promise<boolean>;
 }
 
 function createSharedEntries(restored: readonly Entry[]): SharedEntries {
   const listeners = createListeners();
   let entries = restored;
+  let lastSave = Promise.resolve(true);
   return {
     subscribe: listeners.subscribe,
     read: () => entries,
@@ -19,6 +22,7 @@ function createSharedEntries(restored: readonly Entry[]): SharedEntries {
       entries = next;
       listeners.notify();
     },
+    inTurn: (save) => (lastSave = lastSave.then(save, save)),
   };
 }
 
