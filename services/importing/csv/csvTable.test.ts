@@ -354,6 +354,11 @@ it.each([
     'Region,Rep,Sales\nEast,Al,10\nEast,Bo,20\nEast Total,,30\nWest,Cy,5\nWest Total,,5\nGrand Total,,35',
     [10, 20, 5],
   ],
+  [
+    'Region,Rep,Sales\nEast,Al,10\n,Al Total,10\nEast,Bo,7\n,Bo Total,7\nEast Total,,17\nWest,Cy,5\n,Cy Total,5\nWest Total,,5\nGrand Total,,22',
+    [10, 7, 5],
+  ],
+  ['In,Sum,Out,Cost\nPay,100,Rent,50\nGift,20,Food,30\nTotal,120,Total,80', [50, 30]],
   ['Region,Sales\nEast,10\nEast,20\nTotal East,30\nWest,5\nTotal West,5\n\nSource: the till', [10, 20, 5]],
   ['Payee,Town,Paid\nShell,Ulm,40\nTotal,Bonn,40\nAral,Ulm,5\nTotal,Ulm,5\nEsso,Ulm,7', [40, 40, 5, 5, 7]],
   ['Region,Rep,Sales\nEast,Al,10\nEast Total,,30\nWest,Cy,5\nWest Total,,6', [10, 30, 5, 6]],

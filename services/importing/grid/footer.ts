@@ -56,10 +56,15 @@ function isTotal(body: Body, row: number): boolean {
   if (STATISTIC.test(label)) return body.rowCount - row < LONGEST_FOOTER && isTotal(body, row - 1);
   if (label !== '' && !MENTIONS_TOTAL.test(label)) return false;
   if (body.kinds[labelColumn] === 'date') return true;
+  // Lists that stand side by side each have their own word for it.
   const hasOwnData = cells.some(
     (cell, column) =>
       kinds[column] === 'date' ||
-      (column > labelColumn && kinds[column] === 'text' && !/^\d+ /.test(cell) && !isUnitLabel(cell.trim())),
+      (column > labelColumn &&
+        kinds[column] === 'text' &&
+        cellText(cell) !== label &&
+        !/^\d+ /.test(cell) &&
+        !isUnitLabel(cell.trim())),
   );
   if (hasOwnData || numberColumns.length === 0) return false;
   if (ONLY_TOTAL.test(label)) {

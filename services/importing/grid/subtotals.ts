@@ -3,6 +3,9 @@ import { cellText, countFilled } from '../cells';
 import { MENTIONS_TOTAL } from './closingWords';
 import { addsUp, LONGEST_FOOTER, type BodyRows } from './footer';
 
+/** As many as Excel's outline has. */
+const MOST_LEVELS = 8;
+
 /** A table with subtotals ends in one, so the last rows show where to look. */
 function rowsCalledTotal({ rowCount, rowAt, columnAt, kinds }: BodyRows): number[] {
   const closing = Array.from({ length: Math.min(rowCount, LONGEST_FOOTER) }, (_, up) =>
@@ -23,27 +26,41 @@ function standsApart(cells: readonly string[], above: readonly string[]): boolea
   return countFilled(cells) < countFilled(above) || cells.some(namesGroup);
 }
 
+/** Those of `called` that add up the rows since the one before, in some column. Rows in `found` do not count. */
+function addingUp(
+  called: readonly number[],
+  columns: readonly string[][],
+  found: ReadonlySet<number>,
+): number[] {
+  return called.filter((row, at) => {
+    const from = (called[at - 1] ?? -1) + 1;
+    return columns.some((cells) => {
+      const group = cells.slice(from, row + 1).filter((_, down) => !found.has(from + down));
+      return addsUp(group, group.length - 1);
+    });
+  });
+}
+
 /**
- * The rows that a spreadsheet's Subtotal command or a pivot table puts under each group, and the total of them all.
+ * The rows that a spreadsheet's Subtotal command or a pivot table puts under each group, and under the groups of those.
  * Sums happen by chance, so it takes two groups that add up.
  */
 export function findSubtotals(body: BodyRows): number[] {
   const called = rowsCalledTotal(body);
   if (called.length < 2) return [];
   const columns = body.kinds.flatMap((kind, column) => (isValueKind(kind) ? [body.columnAt(column)] : []));
-  const subtotals = called.filter((row, at) => {
-    const from = (called[at - 1] ?? -1) + 1;
-    return (
-      from < row &&
-      standsApart(body.rowAt(row), body.rowAt(row - 1)) &&
-      columns.some((cells) => addsUp(cells.slice(from, row + 1), row - from))
+  const found = new Set<number>();
+  let totals = addingUp(called, columns, found).filter((row) =>
+    standsApart(body.rowAt(row), body.rowAt(row - 1)),
+  );
+  if (totals.length < 2) return [];
+  for (let level = 0; level < MOST_LEVELS && totals.length > 0; level++) {
+    for (const row of totals) found.add(row);
+    totals = addingUp(
+      called.filter((row) => !found.has(row)),
+      columns,
+      found,
     );
-  });
-  if (subtotals.length < 2) return [];
-
-  const found = new Set(subtotals);
-  const last = called.at(-1) ?? 0;
-  const isPart = (_: string, row: number): boolean => row <= last && !found.has(row);
-  const isGrandTotal = columns.some((cells) => addsUp(cells.filter(isPart), last - found.size));
-  return isGrandTotal && !found.has(last) ? [...subtotals, last] : subtotals;
+  }
+  return [...found];
 }
