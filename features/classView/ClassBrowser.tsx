@@ -52,7 +52,7 @@ export function ClassBrowser(props: Props): ReactNode {
   const { filtered, shown, filteredOut, searchProgress } = useSearchResult(dataClass, view, search);
   // The matches follow what is typed, and must not take back a fold that came first.
   const folds = useFolds(view, search.typed.trim());
-  const selection = useSelection(shown.total.members, dataClass.objects);
+  const selection = useSelection(shown.total.members, dataClass.objects, !routes.refuseChange);
   const givingWay = useGivingWay(selection.isActive || search.typed !== '');
   const hasObjects = dataClass.objects.length > 0;
   const canSelect = hasObjects && view.displayMode === 'list' && selection.isAllowed && !selection.isActive;

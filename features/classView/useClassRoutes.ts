@@ -14,7 +14,10 @@ export interface ClassRoutes {
 }
 
 /** Those that a view's result leads to. */
-export type ResultRoutes = Pick<ClassRoutes, 'openObject' | 'addObject' | 'importObjects'>;
+export interface ResultRoutes extends Pick<ClassRoutes, 'openObject' | 'addObject' | 'importObjects'> {
+  /** For objects that are not stored: takes the place of every change to one. */
+  refuseChange?(): void;
+}
 
 function open(classId: string, path: string, params = {}): void {
   router.navigate({ pathname: `/class/${classId}/${path}`, params });

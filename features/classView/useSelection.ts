@@ -24,9 +24,13 @@ const NOTHING: ReadonlySet<string> = new Set();
 
 const idsOf = (rows: readonly Row[]): string[] => rows.map(({ object }) => object.id);
 
-export function useSelection(shown: readonly Row[], objects: readonly DataObject[]): Selection {
+export function useSelection(
+  shown: readonly Row[],
+  objects: readonly DataObject[],
+  areStored: boolean,
+): Selection {
   const [chosen, setChosen] = useState<ReadonlySet<string>>();
-  const isAllowed = useSnapshot(({ canWrite }) => canWrite);
+  const isAllowed = useSnapshot(({ canWrite }) => canWrite) && areStored;
   const isActive = isAllowed && chosen !== undefined;
   const ids = useMemo(
     () => (chosen ? new Set(idsOf(shown).filter((id) => chosen.has(id))) : NOTHING),

@@ -53,7 +53,7 @@ export function ResultArea(props: Props): ReactNode {
   const keywords = search.typed.trim();
   const listKey = `${arrangementOf(view)} ${keywords} ${search.scope}`;
   const { result, hold } = useSteadyResult(props.result, listKey);
-  const actions = useRowActions(dataClass, result, routes.openObject, hold);
+  const actions = useRowActions(dataClass, result, routes, hold);
   const newerObjects = result === props.result && !result.unfinishedSearch ? undefined : dataClass.objects;
   const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
   const scrolling = useScrolling(`${listKey} ${result.total.count === 0}`, givingWay);

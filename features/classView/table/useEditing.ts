@@ -70,6 +70,10 @@ export function useEditing(props: LayoutProps, propertyIds: readonly string[]): 
     cursor && isOpen ? entries.submit(cursor) : Promise.resolve(true);
 
   function goTo(next: Cursor | undefined, opens: boolean): boolean {
+    if (opens && actions.refuseChange) {
+      actions.refuseChange();
+      return false;
+    }
     const mayLeave = submit() !== undefined;
     if (opens || isOpen) hold();
     // A new object either way, which brings the cell into sight and the focus to its field.

@@ -27,7 +27,7 @@ export function ExampleClass({
       view={views[viewIndex] as ViewSetting}
       changeView={changeView}
       onChooseView={setViewIndex}
-      routes={{ openObject: explain, addObject: explain, importObjects: explain }}
+      routes={{ openObject: explain, addObject: explain, importObjects: explain, refuseChange: explain }}
       renderHeader={() => (
         <TopBar
           isContinued
