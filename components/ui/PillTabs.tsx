@@ -12,7 +12,7 @@ export interface Choice<T> {
 }
 
 /** A label up to this long fits its share of a phone's bar. */
-const SHORT_LABEL = 7;
+const SHORT_LABEL = 5;
 
 /** A long label gives way down to an equal share of the line, and a short one not at all. */
 function shareOf(label: string, count: number): ViewStyle {

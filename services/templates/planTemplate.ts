@@ -72,7 +72,7 @@ function typeOf(holding: Holding, { t, regionCode }: TemplateSetting, classIdOf:
 }
 
 function planView(
-  { name, slots, filters, newestBy, rulers = [], ...settings }: TemplateView,
+  { name, slots, filters, orderedBy, rulers = [], ...settings }: TemplateView,
   idOf: IdOf<PropertyKey>,
   t: TFunction,
 ): Omit<NewView, 'id' | 'classId' | 'index'> {
@@ -85,7 +85,7 @@ function planView(
       return { ...empty, ...own, propertyId: key ? idOf(key) : null };
     }),
     filters: filters?.map(([key, op, operand = '']) => ({ propertyId: idOf(key), op, operand })) ?? null,
-    rowOrder: newestBy ? { propertyId: idOf(newestBy), sort: 'desc' } : null,
+    rowOrder: orderedBy ? { propertyId: idOf(orderedBy[0]), sort: orderedBy[1] } : null,
     rulers: rulers.map((ruler) => ({ ...ruler, label: t(`templates.rulers.${ruler.label}`) })),
   };
 }

@@ -40,7 +40,7 @@ export interface TemplateView extends Partial<
   name: keyof Texts['views'];
   slots: TemplateSlot[];
   filters?: [property: PropertyKey, op: Filter['op'], operand?: string][];
-  newestBy?: PropertyKey;
+  orderedBy?: [property: PropertyKey, sort: Slot['sort']];
   rulers?: (Ruler & { label: keyof Texts['rulers'] })[];
 }
 

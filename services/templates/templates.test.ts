@@ -44,6 +44,7 @@ test.each([
   ['Clients', 'Time', [4.5 * 3600, 11 * 3600, 4 * 3600]],
   ['Clients', 'Earned', [300, 935, 280]],
   ['Clients', 'Unbilled', [150, 425, 0]],
+  ['Clients', 'Entries to bill', [1, 2, 0]],
   ['Hours', 'Pay', [280, 510, 150, 297.5, 150, 127.5]],
   ['Hours', 'Unbilled', [0, 0, 0, 297.5, 150, 127.5]],
   ['Weight', 'Change', [null, -0.5, 0.2, -0.9]],
@@ -81,7 +82,8 @@ test.each([
     const { count, aggregates } = result.total;
     expect([count, ...aggregates.filter((value) => value !== null)]).toEqual(totals[view.index]);
     expect(result.conditions.every(isApplied)).toBe(true);
-    if (view.displayMode !== 'chart') continue;
+    // A list in groups has a chart too, behind the switch.
+    if (view.displayMode !== 'chart' && !view.slots[0].propertyId) continue;
     const drawn = isGroupKind(view.chartKind)
       ? buildGroupChart(view, result).values
       : buildSeriesChart(view, result)!.series.flatMap(({ marks }) => marks);
@@ -112,6 +114,17 @@ test('examples link by title, and choose from the lists that there are', () => {
       expect(optionsOf(property)!.map(({ label }) => label)).toEqual(
         expect.arrayContaining(valuesOf(dataClass, property.name)),
       );
+});
+
+test('a client without a rate is still to be billed', async () => {
+  const store = await openLocalStore();
+  await store.save(planTemplate('clients', { t, regionCode: 'US' }).change);
+  const [clients, hours] = store.snapshot().classes as [ClassData, ClassData];
+  const idOf = (name: string) => hours.properties.find((property) => property.name === name)!.id;
+  const { objectIds } = await store.save({ objects: [{ classId: clients.id, values: {} }] });
+  const values = { [idOf('Client')]: objectIds[0]!, [idOf('Time')]: 5400 };
+  await store.save({ objects: [{ classId: hours.id, values }] });
+  expect(cardOf(store.snapshot().classes[0]!, now)).toMatchObject({ text: '1', caption: 'To bill' });
 });
 
 test('a second class from the same template is numbered', () => {

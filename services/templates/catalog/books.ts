@@ -4,6 +4,7 @@ import {
   AVERAGE,
   DATE,
   DAYS,
+  GROUP_COUNTS,
   INTEGER,
   newest,
   PICTURE,
@@ -34,9 +35,9 @@ export const BOOKS: TemplateClass = {
     readingTime: { ...DAYS, formula: '[finished] - [started] + 1' },
   },
   views: [
-    { name: 'authors', slots: [['author'], ['title'], ['rating', AVERAGE], ['genre'], ['cover']] },
+    { name: 'authors', ...GROUP_COUNTS, slots: [['author'], ['title'], ['rating', AVERAGE], ['genre'], ['cover']] },
     {
-      name: 'read', filters: [['finished', 'notEmpty']], newestBy: 'finished',
+      name: 'read', ...GROUP_COUNTS, filters: [['finished', 'notEmpty']], orderedBy: ['finished', 'desc'],
       slots: [['finished', newest('year')], ['title'], ['pages', SUM], ['readingTime'], ['cover']],
     },
     { name: 'genres', ...SECTORS, slots: [['genre'], ['title'], ['rating', AVERAGE], ['author'], ['finished']] },

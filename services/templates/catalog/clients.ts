@@ -3,6 +3,8 @@ import type { TemplateClass } from '../template';
 import {
   BARS,
   DURATION,
+  GROUP_TOTALS,
+  INTEGER,
   LAST_USED,
   MONEY,
   MONTHLY,
@@ -30,10 +32,12 @@ export const CLIENTS: TemplateClass = {
     time: { ...DURATION, formula: 'SUM([hours].[time])' },
     earned: { ...MONEY, formula: 'SUM([hours].[pay])' },
     unbilled: { ...MONEY, formula: 'SUM([hours].[unbilled])' },
+    // A client who still lacks a rate is to be billed too.
+    openEntries: { ...INTEGER, formula: 'COUNT([hours].[client]) - SUM([hours].[billed])' },
   },
   views: [
     { name: 'all', slots: [[], ['name'], ['earned', SUM], ['time', SUM], ['rate']] },
-    { name: 'toBill', filters: [['unbilled', 'gt', '0']], slots: [[], ['name'], ['unbilled', SUM], ['email'], ['phone']] },
+    { name: 'toBill', filters: [['openEntries', 'gt', '0']], slots: [[], ['name'], ['unbilled', SUM], ['email'], ['phone']] },
     { name: 'split', ...SHARES_OF_SLOT_2, slots: [['name'], ['name'], ['earned', SUM], ['time', SUM], ['rate']] },
   ],
   answer: { viewIndex: 1, measure: 'count' },
@@ -60,9 +64,9 @@ export const HOURS: TemplateClass = {
     unbilled: { ...MONEY, formula: 'IF([billed], 0, [pay])' },
   },
   views: [
-    { name: 'log', newestBy: 'date', slots: [['date', newest('week')], ['client'], ['time', SUM], ['task'], ['date']] },
+    { name: 'log', ...GROUP_TOTALS, orderedBy: ['date', 'desc'], slots: [['date', newest('week')], ['client'], ['time', SUM], ['task'], ['date']] },
     {
-      name: 'unbilled', filters: [['billed', 'eq', 'no']], newestBy: 'date',
+      name: 'unbilled', ...GROUP_TOTALS, filters: [['billed', 'eq', 'no']], orderedBy: ['date', 'desc'],
       slots: [['client'], ['task'], ['pay', SUM], ['time', SUM], ['billed']],
     },
     { name: 'income', ...BARS, slots: [['client'], ['date', MONTHLY], ['pay', SUM], ['time', SUM], ['task']] },

@@ -1,6 +1,7 @@
 import { ACCENTS } from '../../../theme';
 import type { TemplateClass } from '../template';
 import {
+  GROUP_TOTALS,
   LAST_USED,
   MONEY,
   newest,
@@ -32,9 +33,9 @@ export const COLLECTION: TemplateClass = {
     gain: { ...MONEY, formula: '[worth] - [paid]' },
   },
   views: [
-    { name: 'gallery', layout: 'gallery', slots: [['series'], ['item'], ['worth', SUM], ['rating'], ['photo']] },
+    { name: 'gallery', ...GROUP_TOTALS, layout: 'gallery', slots: [['series'], ['item'], ['worth', SUM], ['rating'], ['photo']] },
     {
-      name: 'gains', newestBy: 'acquired',
+      name: 'gains', ...GROUP_TOTALS, orderedBy: ['acquired', 'desc'],
       slots: [['acquired', newest('year')], ['item'], ['gain', SUM], ['paid', SUM], ['photo']],
     },
     { name: 'worth', ...SHARES_OF_SLOT_2, slots: [['series'], ['item'], ['worth', SUM], ['condition'], ['photo']] },

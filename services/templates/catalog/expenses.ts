@@ -2,6 +2,7 @@ import { ACCENTS } from '../../../theme';
 import type { TemplateClass } from '../template';
 import {
   BARS,
+  GROUP_TOTALS,
   MONEY,
   MONTHLY,
   newest,
@@ -31,7 +32,7 @@ export const EXPENSES: TemplateClass = {
   },
   views: [
     {
-      name: 'months', newestBy: 'date',
+      name: 'months', ...GROUP_TOTALS, orderedBy: ['date', 'desc'],
       slots: [['date', newest('month')], ['payee'], ['amount', SUM], ['category'], ['date']],
     },
     { name: 'split', ...SHARES_OF_SLOT_2, slots: [['category'], ['payee'], ['amount', SUM], ['date'], ['receipt']] },

@@ -21,6 +21,8 @@ const FILLED = 'RUNNINGSUM([fuel], [odometer], [car])';
 const USED = `(${FILLED} - PREVIOUS(IF([fullTank], ${FILLED}), [odometer], [car]))`;
 const DRIVEN = '([odometer] - PREVIOUS(IF([fullTank], [odometer]), [odometer], [car]))';
 
+const THOUSANDTHS = { precision: 3 };
+
 // prettier-ignore
 export const FUEL: TemplateClass = {
   name: 'fuel',
@@ -28,7 +30,8 @@ export const FUEL: TemplateClass = {
   color: ACCENTS.blue.light,
   properties: {
     date: TODAY,
-    car: { choice: ['myCar'], ...LAST_USED },
+    // Fill-ups without a car would count as those of another one.
+    car: { choice: ['myCar'], ...LAST_USED, ...REQUIRED },
     odometer: { measure: 'distance', isWhole: true, ...REQUIRED },
     fuel: { measure: 'volume', ...REQUIRED },
     cost: MONEY,
@@ -49,8 +52,8 @@ export const FUEL: TemplateClass = {
       name: 'log',
       slots: [['date', newest('year')], ['date', newest('day')], ['cost', SUM], ['consumption', TENTHS], ['distance', SUM]],
     },
-    { name: 'economy', ...LINES, slots: [['car'], ['date'], ['consumption', AVERAGE], ['distance'], ['price']] },
-    { name: 'costs', ...BARS, slots: [['car'], ['date', MONTHLY], ['cost', SUM], ['fuel', SUM], ['price']] },
+    { name: 'trend', ...LINES, slots: [['car'], ['date'], ['consumption', AVERAGE], ['distance'], ['price', THOUSANDTHS]] },
+    { name: 'costs', ...BARS, slots: [['car'], ['date', MONTHLY], ['cost', SUM], ['fuel', SUM], ['price', THOUSANDTHS]] },
   ],
   answer: { viewIndex: 0, measure: 'latest', of: 'consumption', by: 'date' },
   examples: [

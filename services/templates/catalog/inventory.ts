@@ -1,6 +1,16 @@
 import { ACCENTS } from '../../../theme';
 import type { TemplateClass } from '../template';
-import { DATE, LAST_USED, MONEY, PICTURE, REQUIRED, SHARES_OF_SLOT_2, STRING, SUM } from './parts';
+import {
+  DATE,
+  GROUP_TOTALS,
+  LAST_USED,
+  MONEY,
+  PICTURE,
+  REQUIRED,
+  SHARES_OF_SLOT_2,
+  STRING,
+  SUM,
+} from './parts';
 
 // prettier-ignore
 export const INVENTORY: TemplateClass = {
@@ -18,9 +28,9 @@ export const INVENTORY: TemplateClass = {
     coveredUntil: { ...DATE, formula: 'EDATE([bought], [warranty])' },
   },
   views: [
-    { name: 'rooms', slots: [['room'], ['item'], ['value', SUM], ['bought'], ['photo']] },
+    { name: 'rooms', ...GROUP_TOTALS, slots: [['room'], ['item'], ['value', SUM], ['bought'], ['photo']] },
     {
-      name: 'covered', filters: [['coveredUntil', 'gte', 'today']],
+      name: 'covered', ...GROUP_TOTALS, filters: [['coveredUntil', 'gte', 'today']],
       slots: [['coveredUntil', { precision: 0 }], ['item'], ['value', SUM], ['coveredUntil'], ['serial']],
     },
     { name: 'worth', ...SHARES_OF_SLOT_2, slots: [['room'], ['item'], ['value', SUM], ['bought'], ['serial']] },

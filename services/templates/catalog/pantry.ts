@@ -1,6 +1,17 @@
 import { ACCENTS } from '../../../theme';
 import type { TemplateClass } from '../template';
-import { DATE, INTEGER, LAST_USED, redIf, REQUIRED, STARTS_AT_ONE, STRING, SUM } from './parts';
+import {
+  DATE,
+  GROUP_COUNTS,
+  GROUP_TOTALS,
+  INTEGER,
+  LAST_USED,
+  redIf,
+  REQUIRED,
+  STARTS_AT_ONE,
+  STRING,
+  SUM,
+} from './parts';
 
 const COUNT = { type: 'integer', format: { kind: 'count' } } as const;
 const USE_BY = redIf('lt', 'today');
@@ -20,12 +31,13 @@ export const PANTRY: TemplateClass = {
     toBuy: { ...INTEGER, formula: 'MAX(IFBLANK([keepAtLeast], 0) - IFBLANK([count], 0), 0)' },
   },
   views: [
-    { name: 'all', slots: [['place'], ['item'], ['kind'], ['useBy', USE_BY], ['count']] },
+    { name: 'all', ...GROUP_COUNTS, slots: [['place'], ['item'], ['kind'], ['useBy', USE_BY], ['count']] },
     {
-      name: 'expiring', filters: [['useBy', 'lte', 'in 7 days'], ['count', 'gt', '0']],
+      name: 'expiring', ...GROUP_COUNTS, filters: [['useBy', 'lte', 'in 7 days'], ['count', 'gt', '0']],
+      orderedBy: ['useBy', 'asc'],
       slots: [['place'], ['item'], ['kind'], ['useBy', USE_BY], ['count']],
     },
-    { name: 'low', filters: [['toBuy', 'gt', '0']], slots: [['kind'], ['item'], ['toBuy', SUM], ['place'], ['count']] },
+    { name: 'low', ...GROUP_TOTALS, filters: [['toBuy', 'gt', '0']], slots: [['kind'], ['item'], ['toBuy', SUM], ['place'], ['count']] },
   ],
   answer: { viewIndex: 1, measure: 'count' },
   examples: [

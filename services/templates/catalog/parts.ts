@@ -29,6 +29,10 @@ export const POINTS = { displayMode: 'chart', chartKind: 'point' } as const;
 export const SECTORS = { displayMode: 'chart', chartKind: 'sector' } as const;
 export const SHARES_OF_SLOT_2 = { ...SECTORS, sectorMode: 'aggregate', sectorSlot: 2 } as const;
 
+// For lists: what the switch to Chart shows.
+export const GROUP_COUNTS = { chartKind: 'groupBar' } as const;
+export const GROUP_TOTALS = { ...GROUP_COUNTS, sectorMode: 'aggregate', sectorSlot: 2 } as const;
+
 export function newest(period: keyof typeof PERIODS): Partial<Slot> {
   return { ...PERIODS[period].grain, sort: 'desc' };
 }
