@@ -19,7 +19,7 @@ import {
   type Rows,
   type SourceColumn,
 } from '../../services/importing';
-import { kindHint } from '../../services/views';
+import { hintedKind, kindHint } from '../../services/views';
 import { SIZES } from '../../theme';
 import { Icon, Select, Text, Touchable } from '../ui';
 import { FormatSetting } from './FormatSetting';
@@ -129,7 +129,7 @@ export function ColumnRow(props: Props): ReactNode {
 
   const label = columnLabel(source, t);
   // A class can have 200 properties, and each row lists them all.
-  const nameOfKind = memoize((kind: ValueKind) => t(`common.types.${kind}`));
+  const nameOfKind = memoize((kind: ValueKind) => hintedKind(kind, t));
   const labelStyle = isCramped ? styles.ownLine : styles.name;
   return (
     <>

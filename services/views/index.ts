@@ -48,6 +48,7 @@ export {
   filterLabels,
   formatAggregate,
   groupLabel,
+  hintedKind,
   kindHint,
   kindLabel,
   matchLabel,

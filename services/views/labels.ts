@@ -101,9 +101,12 @@ export function kindHint(kind: ValueKind, t: TFunction): string | undefined {
 }
 
 /** "double, with decimals" */
-export function kindLabel(property: ValueType, t: TFunction): string {
-  const kind = valueKindOf(property);
+export function hintedKind(kind: ValueKind, t: TFunction): string {
   return [t(`common.types.${kind}`), kindHint(kind, t)].filter(Boolean).join(', ');
+}
+
+export function kindLabel(property: ValueType, t: TFunction): string {
+  return hintedKind(valueKindOf(property), t);
 }
 
 /** "Pages average". */

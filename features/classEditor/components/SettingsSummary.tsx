@@ -1,10 +1,11 @@
-import { canBeTitle, linkedClassIdOf, optionsOf } from '@rowlark/core';
+import { canBeTitle, isCalculated, linkedClassIdOf, optionsOf, valueKindOf } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/ui';
 import { useClass } from '../../../context/account';
 import { measureOf, type PropertySettings } from '../../../services/classes';
+import { kindHint } from '../../../services/views';
 
 /** What a row's pill does not say: "EUR · Required". */
 export function SettingsSummary({ settings }: { settings: PropertySettings }): ReactNode {
@@ -13,6 +14,7 @@ export function SettingsSummary({ settings }: { settings: PropertySettings }): R
   const options = optionsOf(settings);
   const start = settings.default?.kind ?? 'none';
   const parts = [
+    !isCalculated(settings) && kindHint(valueKindOf(settings), t),
     measureOf(settings),
     options && t('classEditor.options.count', { count: options.length }),
     linked && t('classEditor.summary.link', { name: linked.name }),

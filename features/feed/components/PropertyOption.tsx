@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Select, SwitchRow } from '../../../components/ui';
 import type { TargetProperty } from '../../../services/importing';
+import { hintedKind } from '../../../services/views';
 import type { FeedControl, PropertyChoices } from '../feedForm';
 
 interface Props {
@@ -35,9 +36,7 @@ export function PropertyOption({ control, name, offered, saved, suggested }: Pro
           choices={offered.map(({ id, name: label, type }) => ({
             value: id,
             label,
-            note: t(
-              saved.some((property) => property.id === id) ? `common.types.${type}` : 'feed.options.new',
-            ),
+            note: saved.some((property) => property.id === id) ? hintedKind(type, t) : t('feed.options.new'),
           }))}
           value={field.value}
           onChange={field.onChange}
