@@ -86,7 +86,9 @@ test('a total is pinned to its card, and stays right through adds, sync, midnigh
 test('one search looks through every class, and opens a match', async ({ page, account, open }) => {
   const dishes = Array.from({ length: 8 }, (_, number) => [`Crème ${number + 1}`]);
   await account.api.createClass('Recipes', { Dish: 'string' }, [...dishes, ['Soup']]);
-  await account.api.createClass('Places', { Name: 'string', Notes: 'text' }, [['Aurora', 'Best CREME here']]);
+  await account.api.createClass('Places', { Name: 'string', Town: 'string', Notes: 'text' }, [
+    ['Aurora', 'Oslo', 'Best CREME here'],
+  ]);
   await open();
   await button(page, 'Search all classes').click();
   await search(page, 'creme');
@@ -95,7 +97,7 @@ test('one search looks through every class, and opens a match', async ({ page, a
   await button(page, 'Show all 8').click();
   await expect(page.getByTestId('match')).toHaveCount(9);
   await search(page, 'best crème');
-  await expect(page.getByTestId('match')).toHaveText(['AuroraNotes: Best CREME here']);
+  await expect(page.getByTestId('match')).toHaveText(['AuroraNotes: Best CREME here · Oslo']);
   await page.getByTestId('match').click();
   await expect(field(page, 'Name')).toHaveValue('Aurora');
   await saveObject(page, { Notes: 'Closed' });
@@ -125,6 +127,7 @@ test('templates bring formats, defaults, formulas, links and an answer', async (
     ['1360', '12'],
   ]) {
     await button(page, 'Add to Fuel').click();
+    await radio(page, 'My car').check();
     await saveObject(page, { Odometer, Fuel, Cost: '40' });
   }
   await expect(button(page, /^30\smpg, Consumption, latest$/)).toBeVisible();
@@ -148,8 +151,17 @@ test('without a plan a template shows its examples, and saving it goes on after 
   await expect(text(page, /^This row is only an example/)).toBeVisible();
   await showView(page, 'Split');
   await expect(
-    page.getByRole('img', { name: /^Sector chart of 5 groups. The largest is Groceries/ }),
+    page.getByRole('img', { name: /^Sector chart of 6 groups. The largest is Groceries/ }),
   ).toBeVisible();
+  await back(page);
+
+  await button(page, /^Pantry/).click();
+  await expect(text(page, /^This row is only an example/)).toBeHidden();
+  await button(page, /^Increase Count of Butter/).click();
+  await expect(text(page, /^This row is only an example/)).toBeVisible();
+  await expect(paywall(page)).toBeHidden();
+  await radio(page, 'Chart').click();
+  await expect(page.getByRole('heading', { name: 'Objects by Place' })).toBeVisible();
   await back(page);
 
   await button(page, /^Clients with Hours/).click();

@@ -47,15 +47,18 @@ export function MatchRow({ dataClass: { id, color, properties }, object, search 
   const formatter = useFormatter();
   const accent = useAccent();
   const { t } = useTranslation();
-  const { title, note } = describeObject(properties, allValuesOf(object, properties), formatter, t);
+  const values = allValuesOf(object, properties);
+  const { title } = describeObject(properties, values, formatter, t);
   const excerpt = excerptOf(object, properties, search, title, formatter);
+  const others = properties.filter(({ name }) => name !== excerpt?.name);
+  const notes = [excerpt && t('search.excerpt', excerpt), describeObject(others, values, formatter, t).note];
   return (
     <Touchable
       testID="match"
       onPress={() => router.navigate(`/class/${id}/object/${object.id}`)}
       style={[styles.match, { borderLeftColor: accent(color) }]}
     >
-      <RowTexts title={title} note={excerpt ? t('search.excerpt', excerpt) : note} numberOfLines={2} />
+      <RowTexts title={title} note={notes.filter(Boolean).join(' · ')} numberOfLines={2} />
     </Touchable>
   );
 }
