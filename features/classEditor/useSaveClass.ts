@@ -32,11 +32,17 @@ export function useSaveClass(current: ClassData | undefined, newId: string): Sav
 
   return async (opened, design) => {
     if (!current) return create(design);
-    const { change, losses } = planClassEdit(opened, design, current, surroundings);
+    const {
+      change,
+      losses,
+      removedFilterCount: count,
+    } = planClassEdit(opened, design, current, surroundings);
     if (Object.values(change).every((edits) => edits.length === 0)) return true;
     if (losses.length > 0 && !(await confirm(lossQuestion(losses, formatter, t)))) return false;
-    return Boolean(
-      await save(change, { undoMessage: t('classEditor.saved', { name: design.name }), closesScreen: true }),
-    );
+    const undoMessage = t(count > 0 ? 'classEditor.savedWithoutFilters' : 'classEditor.saved', {
+      name: design.name,
+      count,
+    });
+    return Boolean(await save(change, { undoMessage, closesScreen: true }));
   };
 }

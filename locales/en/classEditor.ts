@@ -150,6 +150,8 @@ export const classEditor = {
   created: 'Created “{{name}}”',
   open: 'Open',
   saved: 'Saved “{{name}}”',
+  savedWithoutFilters_one: 'Saved “{{name}}”, and removed a filter that no longer fits',
+  savedWithoutFilters_other: 'Saved “{{name}}”, and removed {{count}} filters that no longer fit',
   icons: {
     grid: 'Grid',
     book: 'Book',

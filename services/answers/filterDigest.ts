@@ -1,12 +1,5 @@
-import { fnv1a, type Filter, type Property, type Slot, type ViewSetting } from '@rowlark/core';
-
-type Filtered = Pick<ViewSetting, 'slots' | 'filters'>;
-
-/** Those of the slots, and the view's own. */
-export function filtersIn({ slots, filters }: Filtered): (Filter & Pick<Slot, 'propertyId'>)[] {
-  const inSlots = slots.flatMap(({ propertyId, filters: own }) => own.map((one) => ({ ...one, propertyId })));
-  return [...inSlots, ...(filters ?? [])];
-}
+import { fnv1a, type Property } from '@rowlark/core';
+import { filtersIn, type Filtered } from '../views';
 
 /** Changes with what a view's filters ask. It goes by the properties' names, since a restore gives them new ids. */
 export function filterDigestOf(view: Filtered, properties: readonly Pick<Property, 'id' | 'name'>[]): number {

@@ -8,8 +8,7 @@ import {
   type ViewSetting,
 } from '@rowlark/core';
 import type { ClassData } from '../store/snapshot';
-import { viewsOf } from '../views';
-import { filtersIn } from './filterDigest';
+import { filtersIn, viewsOf } from '../views';
 
 /** A pinned answer, with what it names in today's class. */
 export interface Question extends Answer {

@@ -22,7 +22,7 @@ import { createLinkTargets, type Surroundings } from './linkTargets';
 import { mergeProperties } from './mergeDesigns';
 import { withOutgrownResults } from './outgrownResults';
 import { countOf, deletionLoss, isReshaped, planValues, type Loss } from './planValues';
-import { recodeViews, type Recoding } from './recodeViews';
+import { countRemovedFilters, recodeViews, type Recoding } from './recodeViews';
 import { relabelFilters } from './relabelFilters';
 import { everyObjectOf, mediaSourcesOf, valuesOf } from './retyping';
 
@@ -58,14 +58,14 @@ function planViews(
 
 /**
  * The change that holds only what the user did between `opened` and `edited`, so that whatever another device
- * did to the class meanwhile stays, and what it costs the class's values.
+ * did to the class meanwhile stays, and what it costs the class's values and filters.
  */
 export function planClassEdit(
   opened: ClassDesign,
   edited: ClassDesign,
   current: ClassData,
   surroundings: Surroundings,
-): { change: Change; losses: Loss[] } {
+): { change: Change; losses: Loss[]; removedFilterCount: number } {
   const classId = current.id;
   const wanted = mergeProperties(opened, edited, current);
   const [stored, kept] = [byId(current.properties), byId(wanted)];
@@ -120,5 +120,6 @@ export function planClassEdit(
   return {
     change: withOutgrownResults(change, surroundings.classes),
     losses: losses.filter((loss) => countOf(loss) > 0),
+    removedFilterCount: countRemovedFilters(current.views, change.views, recodings),
   };
 }

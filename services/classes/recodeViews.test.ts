@@ -56,7 +56,8 @@ test.each([
 ])(
   'of the %ss %j, a filter or highlight %j becomes as %s %j',
   async (type, values, filter, kind, recoded) => {
-    const { save, as, asked } = await openAsking(PLAIN[type], values, filter);
+    const { plan, save, as, asked } = await openAsking(PLAIN[type], values, filter);
+    expect(plan(as(kind)).removedFilterCount).toBe(recoded ? 0 : 1);
     await save(as(kind));
     expect(asked()).toMatchObject(recoded ? [[recoded], [recoded]] : [[], []]);
   },
@@ -88,7 +89,8 @@ test.each([
   ['string', ['yes', 'no'], 'contains', 'o', 'yesNo'],
   ['string', ['5', 'n/a'], 'eq', 'n/a', 'money'],
 ])('a view of the %ss %j that are %s %s loses that as %s', async (type, values, op, operand, kind) => {
-  const { save, as, view } = await openFiltered(PLAIN[type], values, op, operand);
+  const { plan, save, as, view } = await openFiltered(PLAIN[type], values, op, operand);
+  expect(plan(as(kind)).removedFilterCount).toBe(1);
   await save(as(kind));
   expect(view().slots[2].filters).toEqual([]);
 });

@@ -4,6 +4,7 @@ import {
   NEUTRAL_NOTATION,
   parseValue,
   rulesOf,
+  sumOf,
   type Edit,
   type Filter,
   type Key,
@@ -12,7 +13,15 @@ import {
   type ValueType,
   type ViewSetting,
 } from '@rowlark/core';
-import { holdsAlike, mapConditions, mapOperands, mapSlots, OPERATORS, type Filtered } from '../views';
+import {
+  filtersIn,
+  holdsAlike,
+  mapConditions,
+  mapOperands,
+  mapSlots,
+  OPERATORS,
+  type Filtered,
+} from '../views';
 import { changedFields } from './design';
 
 /** A property's change to another kind of value. */
@@ -113,4 +122,18 @@ export function recodeViews(
     const fields = changedFields(stored, recodeView(view, slots, recodings), ['slots', 'filters', 'rulers']);
     return Object.keys(fields).length > 0 ? { id, classId, index, ...fields } : [];
   });
+}
+
+/** How many filters on the recoded properties the `edits` remove, so that their views come to show more. */
+export function countRemovedFilters(
+  views: readonly ViewSetting[],
+  edits: readonly Edit<'views'>[],
+  recodings: Recodings,
+): number {
+  const countIn = (view: Filtered): number =>
+    filtersIn(view).filter(({ propertyId }) => recodings.has(propertyId)).length;
+  return sumOf(
+    views,
+    (view) => countIn(view) - countIn({ ...view, ...edits.find(({ id }) => id === view.id) }),
+  );
 }

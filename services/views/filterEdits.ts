@@ -25,6 +25,12 @@ export interface FilterPlace {
 /** Each of these gives only the fields that change, so that a save leaves the others alone. */
 export type FilterEdit = Partial<Filtered>;
 
+/** Those of the slots, and the view's own. */
+export function filtersIn({ slots, filters }: Filtered): (Filter & Pick<Slot, 'propertyId'>)[] {
+  const inSlots = slots.flatMap(({ propertyId, filters: own }) => own.map((one) => ({ ...one, propertyId })));
+  return [...inSlots, ...(filters ?? [])];
+}
+
 export function filterEditBetween(before: Filtered, { slots, filters }: Filtered): FilterEdit {
   return {
     ...(!isDeepEqual(slots, before.slots) && { slots }),

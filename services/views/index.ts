@@ -26,6 +26,7 @@ export {
   changeFilter,
   conditionsOfSlot,
   filterEditBetween,
+  filtersIn,
   mapConditions,
   mapOperands,
   placeAfterChange,
