@@ -60,7 +60,14 @@ export {
   wordedFor,
 } from './labels';
 export { OPERATORS, type OperandKind } from './operators';
-export { createPlanner, type FilterCondition, type PlannedView, type Planner, type ViewPlan } from './plan';
+export {
+  createPlanner,
+  groupOrderOf,
+  type FilterCondition,
+  type PlannedView,
+  type Planner,
+  type ViewPlan,
+} from './plan';
 export { rowComparison, type Row, type RowOrder } from './rows';
 export { assignSlot, changeSlot, fittingPrecision, holdsAlike, mapSlots, type Slots } from './slots';
 export {

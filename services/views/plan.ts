@@ -74,11 +74,17 @@ function arrange(
   return { keyed: [...columns, first], order };
 }
 
-function planGroupOrder({ groupOrder }: PlannedView, columns: Columns): ViewPlan['groupOrder'] {
-  if (!groupOrder) return undefined;
-  const { slot, sort } = groupOrder;
+/** An order by an aggregate that is gone has no effect. */
+export function groupOrderOf({ slots, groupOrder }: PlannedView): PlannedView['groupOrder'] {
+  return groupOrder && (groupOrder.slot === null || slots[groupOrder.slot]?.aggregation) ? groupOrder : null;
+}
+
+function planGroupOrder(view: PlannedView, columns: Columns): ViewPlan['groupOrder'] {
+  const order = groupOrderOf(view);
+  if (!order) return undefined;
+  const { slot, sort } = order;
   if (slot === null) return { column: null, sort };
-  return columns[slot]?.aggregation ? { column: columns[slot], sort } : undefined;
+  return columns[slot] ? { column: columns[slot], sort } : undefined;
 }
 
 function planConditions(

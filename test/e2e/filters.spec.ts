@@ -218,9 +218,13 @@ test('a slot says what it compares, keeps its filters, and has periods, orders a
 
   await button(page, 'Order: Amount, High to low').click();
   await choose(page, 'Sort rows by', 'When added');
+  await setSlot(page, 2, { aggregation: 'None' });
+  await setSlot(page, 0);
+  await expect(radio(page, 'Ascending')).toBeChecked();
+  await button(page, /^Order(?!:)/).click();
   await choose(page, 'Sort groups by', 'Number of objects');
-  await expectRows(page, ['Tickets', 'Market', 'Garage', 'Crèche', 'Café']);
+  await expectRows(page, ['Market', 'Garage', 'Crèche', 'Café', 'Tickets']);
   await setSlot(page, 1);
   await radio(page, 'Ascending').click();
-  await expectRows(page, ['Tickets', 'Café', 'Crèche', 'Garage', 'Market']);
+  await expectRows(page, ['Café', 'Crèche', 'Garage', 'Market', 'Tickets']);
 });

@@ -6,6 +6,7 @@ import {
   aggregateLabel,
   directionLabel,
   filledColumns,
+  groupOrderOf,
   kindLabel,
   type ViewResult,
 } from '../../../services/views';
@@ -23,8 +24,7 @@ export function OrderCard({ draft: { dataClass, view, change }, result, ...foldi
   const { t } = useTranslation();
   const { rowOrder } = view;
   const [grouping, ...shown] = result.columns;
-  // One by an aggregate that is gone has no effect.
-  const groupOrder = grouping && result.groupOrder ? view.groupOrder : undefined;
+  const groupOrder = grouping && groupOrderOf(view);
   const orderedBy = dataClass.properties.find(({ id }) => id === rowOrder?.propertyId);
 
   const rowChoices = [

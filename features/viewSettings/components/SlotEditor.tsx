@@ -10,7 +10,14 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorSwatches, Field, RadioChips, Select } from '../../../components/ui';
-import { changeSlot, kindLabel, reassignSlot, wordedFor, type Column } from '../../../services/views';
+import {
+  changeSlot,
+  groupOrderOf,
+  kindLabel,
+  reassignSlot,
+  wordedFor,
+  type Column,
+} from '../../../services/views';
 import { SlotFilters, SlotHighlights, type ViewDraft } from '../../filters';
 import { DirectionTabs } from './DirectionTabs';
 import { PrecisionField } from './PrecisionField';
@@ -26,8 +33,7 @@ export interface SlotProps {
 const OVERRIDING_ORDERS = ['groupOrder', 'rowOrder'] as const;
 
 export function isSortOverridden(view: ViewSetting, index: number): boolean {
-  const order = OVERRIDING_ORDERS[index];
-  return Boolean(order && view[order]);
+  return Boolean([groupOrderOf(view), view.rowOrder][index]);
 }
 
 function AggregationField({
