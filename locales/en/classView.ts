@@ -45,7 +45,7 @@ export const classView = {
     title: 'No objects yet',
     message: 'Add one by hand, or bring in many from Excel, CSV or JSON.',
     add: 'Add the first object',
-    import: 'Import CSV or JSON',
+    import: 'Import a file',
   },
   noMatches: {
     title: 'Nothing matches',

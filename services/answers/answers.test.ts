@@ -99,16 +99,16 @@ test('an answer keeps its meaning when slots change, and says what is missing un
   await store.save({ views: [{ id: plan.classes[1]!.views[1]!.id, slots: viewOf([]).slots }] });
   expect(cards()).toEqual(asPinned);
   await store.save({ properties: [{ id: idOf('Pay'), presence: 'deleted' }] });
-  expect(cards()).toEqual([
-    'The formula of Unbilled is broken. Tap to pin another answer.',
-    'Pay was deleted. Tap to pin another answer.',
-  ]);
+  expect(cards()).toEqual(['2 To bill', 'Pay was deleted. Tap to pin another answer.']);
   await store.save({ properties: [{ id: idOf('Pay'), presence: 'live' }] });
   expect(cards()).toEqual(asPinned);
   await store.save({ objects: [{ id: objects[1]!.id, values: { [idOf('Hourly rate')]: 100 } }] });
   expect(cards()[1]).toBe('$650.00 Pay, Unbilled');
   await store.save({ properties: [{ id: idOf('Billed'), presence: 'deleted' }] });
-  expect(cards()[1]).toBe('$1,680.00 Pay');
+  expect(cards()).toEqual([
+    'The formula of Entries to bill is broken. Tap to pin another answer.',
+    '$1,680.00 Pay',
+  ]);
   await store.save({ properties: [{ id: idOf('Pay'), type: 'string' }] });
   expect(cards()[1]).toBe('Pay has another type now. Tap to pin another answer.');
 });

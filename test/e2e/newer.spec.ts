@@ -73,7 +73,7 @@ test('the editors name a newer property and guard its name, and a newer view doe
   await rewritePulls(page, { double: 'location' });
   const leftOut = text(page, 'Where is left out here. Its values are kept.');
   await open('/');
-  await text(page, 'Where').click();
+  await text(page, 'Places').click();
 
   await page.getByRole('toolbar').getByRole('button', { name: 'View settings' }).click();
   await expect(text(page, 'Changing this needs a newer Rowlark.')).toBeVisible();
