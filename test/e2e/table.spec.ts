@@ -116,8 +116,15 @@ test('the keys go on past chips, a picture and a row that is deleted meanwhile',
 }) => {
   const { id, ids, objectIds } = await account.api.createClass(
     'Shelf',
-    { Name: 'string', Notes: 'text', Read: { kind: 'yesNo' }, Cover: 'picture', Pages: 'integer' },
-    ['Dune', 'Emma', 'Ivanhoe', 'Kim'].map((name) => [name, 'Lent', 0, null, 1]),
+    {
+      Name: 'string',
+      Notes: 'text',
+      Read: { kind: 'yesNo' },
+      Cover: 'picture',
+      Pages: 'integer',
+      Owner: { kind: 'email' },
+    },
+    ['Dune', 'Emma', 'Ivanhoe', 'Kim'].map((name) => [name, 'Lent', 0, null, 1, 'ann@example.com']),
   );
   await seedView(account.api, { id, ids }, [null, 'Name'], { layout: 'table' });
   await open(`/class/${id}`);
@@ -131,11 +138,13 @@ test('the keys go on past chips, a picture and a row that is deleted meanwhile',
   await expect.poll(() => names(page)).toEqual(['Dune', 'Ivanhoe', 'Kim']);
   await page.keyboard.type('\n528\n');
   await page.keyboard.press('Escape');
-  await page.keyboard.type('368\n');
+  await page.keyboard.type('368');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('bo@example.com\n');
   await expectStored(account, id, [
-    ['Dune', 'Lent to Ann', 1, null, 412],
-    ['Ivanhoe', 'Lent', 0, null, 528],
-    ['Kim', 'Lent', 0, null, 368],
+    ['Dune', 'Lent to Ann', 1, null, 412, 'ann@example.com'],
+    ['Ivanhoe', 'Lent', 0, null, 528, 'ann@example.com'],
+    ['Kim', 'Lent', 0, null, 368, 'bo@example.com'],
   ]);
 });
 

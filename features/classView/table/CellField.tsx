@@ -59,6 +59,11 @@ export function CellField({
   const isReplaced = isUntouched && isBasic(property);
   const firstText = holdsDates(property) ? splitDateDraft(text).day : text;
   const selection = useSelectionOf(firstText, isReplaced, cursor);
+  useLayoutEffect(() => {
+    // A browser's e-mail field takes no selection but this one.
+    const focused = Platform.OS === 'web' && isReplaced && document.activeElement;
+    if (focused && focused instanceof HTMLInputElement && focused.selectionStart === null) focused.select();
+  }, [isReplaced, selection]);
 
   function enter(draft: string): void {
     placeCaret(cursor);

@@ -60,15 +60,19 @@ export function useEntries(classId: string): Entries {
     });
   }
 
-  function put(cell: Cell, entry: Entry | undefined): void {
+  function putInMemory(cell: Cell, entry: Entry | undefined): void {
     const others = shared.read().filter((other) => !isSameCell(other, cell));
     shared.write(entry ? [...others, entry] : others);
+  }
+
+  function put(cell: Cell, entry: Entry | undefined): void {
+    putInMemory(cell, entry);
     keep();
   }
 
   function amend(cell: Cell, patchOf: (entry: Entry) => Partial<Entry>): void {
     const entry = entryAt(cell);
-    if (entry) put(cell, { ...entry, ...patchOf(entry) });
+    if (entry) putInMemory(cell, { ...entry, ...patchOf(entry) });
   }
 
   const overrule: Entries['overrule'] = (cell, value) =>
@@ -96,9 +100,11 @@ export function useEntries(classId: string): Entries {
       isPlanned;
     // Otherwise the user has come back and entered something else.
     if (entryAt(submitted)?.text === submitted.text) {
-      if (isStored) put(submitted, undefined);
+      if (isStored) putInMemory(submitted, undefined);
       else amend(submitted, () => ({ isSaving: false, wasSubmitted: true, failure }));
     }
+    // Writing the draft between saves would only hold up those that wait.
+    if (!shared.read().some(({ isSaving }) => isSaving)) keep();
     return isStored;
   }
 
