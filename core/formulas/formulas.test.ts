@@ -126,6 +126,7 @@ test.each([
   ['LEFT([Name], -1)', 'noSuchPosition'],
   ['SWITCH(1, 2, 3)', 'noCase'],
   ['IF(TRUE, 2 * [None], 1 / 0)', 'blankValue'],
+  ['IFBLANK([None], 1 / 0)', 'divisionByZero'],
   ['[Nothing] & ""', 'emptyText'],
 ])('%s is blank, because of %s', (formula, cause) => {
   const { values, reasons } = tryFormula(formula, [thing]);

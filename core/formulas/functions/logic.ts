@@ -47,6 +47,8 @@ export const LOGIC_FUNCTIONS = {
     gives: eitherType,
     calculate: () =>
       eachRow((value: Cell, instead: Cell) => (isBlank(value) ? instead : value), TAKES_BLANKS),
+    // The first part may be blank, so it is the second that is missing.
+    whyBlank: () => 1,
   },
   ISBLANK: {
     takes: { value: 'any' },
