@@ -58,7 +58,8 @@ export function useSignIn(): SignIn {
 
   async function send(claim: Claim, code?: string): Promise<void> {
     const answer = await call(backend, requestFor(claim, code), answerSchema);
-    if (!('token' in answer)) return awaitCode({ email: answer.email, ...claim });
+    // The server's spelling, since a browser's e-mail field hands müller.de over as xn--mller-kva.de.
+    if (!('token' in answer)) return awaitCode({ ...claim, email: answer.email ?? claim.email });
     keepAwaitedCode(services, undefined);
     begin(answer);
   }

@@ -6,7 +6,7 @@ import { findOrCreateAccount } from '../accounts/queries';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/errors';
 import { createRateLimit, networkOf } from '../http/rateLimit';
-import { addressSchema } from '../mail/addresses';
+import { addressSchema, readableAddress } from '../mail/addresses';
 import { isMarkedAsDeleted } from './deletionMarks';
 import { createEmailCodes } from './emailCodes';
 import { hashOf } from './secrets';
@@ -27,7 +27,7 @@ export function authRoutes(context: ServerContext): Router {
     await callers.use(networkOf(request));
     if (code === undefined) {
       await codes.send(email);
-      response.status(202).json({ sent: true } satisfies CodeSent);
+      response.status(202).json({ sent: true, email: readableAddress(email) } satisfies CodeSent);
       return;
     }
     await codes.redeem(email, code);

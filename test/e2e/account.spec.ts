@@ -111,7 +111,11 @@ test('/delete-account is reached through Sign-in, which says how long too many t
   await signInByMail(page, server, locked);
   await expect(page.getByRole('alert')).toContainText(/Try again in (9|10) minutes\./);
   await button(page, 'Use another address').click();
-  await signInByMail(page, server, email);
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+  await expect(text(page, /^The code that we sent to r&d@müller\.de /)).toBeVisible();
+  await field(page, 'Code').fill(server.codeFor(email)!);
+  await button(page, 'Sign in').click();
   await expect(text(page, 'This does not end store billing')).toBeVisible();
   await expect(text(page, email)).toBeVisible();
 
