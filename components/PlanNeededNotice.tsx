@@ -5,8 +5,9 @@ import { Notice } from './ui';
 
 /** For a form's footer: says that saving will offer the plans. With a plan it shows nothing. */
 export function PlanNeededNotice(): ReactNode {
-  const { standing } = usePlan();
+  const { standing, isUnconfirmed } = usePlan();
   const { t } = useTranslation();
   if (standing !== 'none' && standing !== 'lapsed') return null;
-  return <Notice kind="warning" icon="lock-closed-outline" message={t(`paywall.atSave.${standing}`)} />;
+  const key = isUnconfirmed ? 'unconfirmed' : standing;
+  return <Notice kind="warning" icon="lock-closed-outline" message={t(`paywall.atSave.${key}`)} />;
 }

@@ -65,6 +65,7 @@ export const paywall = {
   atSave: {
     none: 'Saving needs a plan. You choose one next, and your work stays here.',
     lapsed: 'Your plan has ended. Saving offers the plans, and your work stays here.',
+    unconfirmed: 'You can save once your purchase is confirmed. Your work stays here.',
   },
   subscribed: 'Your plan now holds {{cap, number}} objects.',
   changesLater: 'Your plan changes to {{cap, number}} objects when the current one ends.',

@@ -5,6 +5,7 @@ import { buyPlan, paywall, planOption } from './support/account';
 import { chooseAction, expectStored } from './support/entry';
 import { feedStatus, fillFeed, test } from './support/feeds';
 import { pasteForImport, startImport } from './support/importing';
+import { seedView } from './support/views';
 
 const LAPSE_NOTE = /^Your plan has ended\. Saving offers the plans/;
 
@@ -68,6 +69,27 @@ test('a lapse while typing keeps each form, whose save goes ahead after a purcha
   await buyPlan(page, 't99');
   await expect(feedStatus(page)).toContainText('Running');
   await expectStored(account, books.id, [['Dune Messiah'], ['Emma'], ['Walden'], ['Beowulf']]);
+});
+
+test('a lapse while typing in a cell keeps the entry, which is saved after a purchase', async ({
+  page,
+  server,
+  account,
+  open,
+}) => {
+  const books = await account.api.createClass('Books', { Title: 'string', Pages: 'integer' }, [['Dune', 1]]);
+  await seedView(account.api, books, [null, 'Title', 'Pages'], { layout: 'table' });
+  await open(`/class/${books.id}`);
+  await button(page, /^Pages of Dune: /).click();
+  await field(page, 'Pages of Dune').fill('412');
+  await server.setPlan(account.id, 't99', -1);
+  await button(page, 'Save').click();
+  await button(page, 'Close').click();
+  await expect(text(page, 'You entered “412”.')).toBeVisible();
+  await button(page, 'Save').click();
+  await buyPlan(page, 't99');
+  await expectStored(account, books.id, [['Dune', 412]]);
+  await expect(text(page, 'Pages of Dune is not saved')).toBeHidden();
 });
 
 test('an object that meets the cap at Save is added once the plan is larger', async ({

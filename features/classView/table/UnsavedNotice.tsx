@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { Button, Notice } from '../../../components/ui';
+import { useSnapshot } from '../../../context/account';
+import { usePlanOffer } from '../../../context/paywall';
 import type { ClassData } from '../../../services/store/snapshot';
 import { shortened } from '../../../services/views';
 import { Answers } from './Answers';
@@ -21,6 +23,8 @@ interface Props {
 /** An entry whose save failed, or that was left with a problem. It stays until it is saved or discarded. */
 export function UnsavedNotice({ dataClass, entry, moreCount, editing }: Props): ReactNode {
   const { t } = useTranslation();
+  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
+  const offerPlans = usePlanOffer();
   const target = targetOf(dataClass, entry);
   const title = useObjectTitle(dataClass.properties, target?.object);
   const sentences = [
@@ -30,6 +34,11 @@ export function UnsavedNotice({ dataClass, entry, moreCount, editing }: Props): 
     target ? entry.failure : t('table.unsaved.gone'),
     moreCount > 0 && t('table.unsaved.more', { count: moreCount }),
   ];
+
+  async function saveAfterPurchase(): Promise<void> {
+    if (await offerPlans({ reason: 'lapsed' })) await editing.entries.submit(entry);
+  }
+
   return (
     <View style={styles.frame}>
       <Notice
@@ -47,8 +56,11 @@ export function UnsavedNotice({ dataClass, entry, moreCount, editing }: Props): 
             label={t('table.unsaved.discard')}
             onPress={() => editing.entries.discard(entry)}
           />
-          {target ? (
+          {target && canWrite ? (
             <Button look="plain" label={t('table.unsaved.show')} onPress={() => editing.open(entry)} />
+          ) : null}
+          {target && !canWrite ? (
+            <Button look="plain" label={t('common.save')} onPress={() => void saveAfterPurchase()} />
           ) : null}
         </Answers>
       </Notice>
