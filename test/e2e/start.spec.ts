@@ -110,11 +110,12 @@ test('templates bring formats, defaults, formulas, links and an answer', async (
   await expect(text(page, 'Create your first class')).toBeVisible();
   await startTemplate(page, 'Clients with Hours');
   await expect(button(page, '$0.00, Pay, Unbilled')).toBeVisible();
-  await button(page, 'Add to Clients').click();
-  await saveObject(page, { Name: 'Museum', 'Hourly rate': '80' });
   await button(page, 'Add to Hours').click();
   await button(page, 'Client: Choose from Clients').click();
-  await button(page, /^Museum/).click();
+  await field(page, 'Search or add').fill('Museum');
+  await button(page, 'Add “Museum” to Clients').click();
+  await saveObject(page, { 'Hourly rate': '80' });
+  await expect(button(page, 'Client: Museum')).toBeVisible();
   await saveObject(page, { Task: 'Poster', Time: '1:30' });
   await expect(button(page, '1, To bill')).toBeVisible();
   await button(page, '$120.00, Pay, Unbilled').click();

@@ -35,7 +35,7 @@ export function LinkField({
   const [isPicking, setPicking] = useState(false);
   const [latestIds] = useState(() => usedLabels(property, objects).slice(0, LATEST_OFFERED));
   const candidates = useMemo(() => isPicking && linked && inPickingOrder(linked), [isPicking, linked]);
-  const { additionOf, failure } = useTargetAdding(linked, choose, onPending);
+  const { additionOf, failure } = useTargetAdding(linked, chooseAdded, onPending);
 
   const findLive = (objectId: string): DataObject | undefined =>
     linked?.objects.find(({ id }) => id === objectId);
@@ -53,6 +53,15 @@ export function LinkField({
   function choose(objectId: string): void {
     onChange(objectId);
     onChosen?.();
+  }
+
+  function chooseAdded(objectId: string, lacksRequired: boolean): void {
+    choose(objectId);
+    if (lacksRequired && isInObjectForm) openTarget(objectId);
+  }
+
+  function openTarget(objectId: string): void {
+    if (linked) router.push(`/class/${linked.id}/object/${objectId}`);
   }
 
   function openPicker(): void {
@@ -90,7 +99,7 @@ export function LinkField({
             icon="arrow-forward-circle-outline"
             tone="primary"
             label={t('fields.link.open', { title: shown })}
-            onPress={() => router.push(`/class/${target.classId}/object/${target.id}`)}
+            onPress={() => openTarget(target.id)}
           />
         ) : null}
       </View>

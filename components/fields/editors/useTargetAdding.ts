@@ -1,8 +1,8 @@
-import { isCalculated, titlePropertyOf, type DataObject } from '@rowlark/core';
+import { isCalculated, storedProperties, titlePropertyOf, type DataObject } from '@rowlark/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSave } from '../../../context/save';
-import { defaultValues } from '../../../services/entry';
+import { defaultValues, needsValue } from '../../../services/entry';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { EditorSetting } from '../props';
 import { useDrafts } from '../useDrafts';
@@ -17,7 +17,7 @@ interface TargetAdding {
 /** Adds the object that a link's picker does not find, with that title and its class's defaults. */
 export function useTargetAdding(
   linked: ClassData | undefined,
-  onAdded: (objectId: string) => void,
+  onAdded: (objectId: string, lacksRequired: boolean) => void,
   onPending: EditorSetting['onPending'],
 ): TargetAdding {
   const drafts = useDrafts();
@@ -30,7 +30,10 @@ export function useTargetAdding(
     const values = { ...defaultValues(dataClass, Date.now()), ...titled };
     const result = await save({ objects: [{ classId: dataClass.id, values }] }, { showFailure });
     const objectId = result?.skipped === 0 ? result.objectIds[0] : undefined;
-    if (objectId) onAdded(objectId);
+    const lacksRequired = storedProperties(dataClass.properties).some(
+      (property) => needsValue(property) && (values[property.id] ?? null) === null,
+    );
+    if (objectId) onAdded(objectId, lacksRequired);
     return objectId !== undefined;
   }
 

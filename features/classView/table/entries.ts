@@ -1,8 +1,8 @@
 import { isCalculated, propertyValue, type DataObject, type Property, type Value } from '@rowlark/core';
 import { z } from 'zod';
 import type { Drafts } from '../../../components/fields';
+import { needsValue } from '../../../services/entry';
 import type { ClassData } from '../../../services/store/snapshot';
-import { isTick } from './cellKinds';
 import type { Cell } from './cursor';
 
 const entrySchema = z.object({
@@ -59,6 +59,6 @@ export function problemOf(entry: Entry, target: Target, drafts: Drafts): Problem
   const value = valueOf(entry, target, drafts);
   if (value === stored) return undefined;
   if (value === undefined) return 'unreadable';
-  if (value === null && property.required && !isTick(property)) return 'required';
+  if (value === null && needsValue(property)) return 'required';
   return entry.known.includes(stored) ? undefined : 'overtaken';
 }

@@ -1,4 +1,4 @@
-import { holdsNumbers, isComparable, rulesOf, valueKindOf, type DataObject, type Value } from '@rowlark/core';
+import { holdsNumbers, isComparable, valueKindOf, type DataObject, type Value } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { fieldKindOf, useDrafts, ValueField } from '../../../components/fields';
 import { Card, Field, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { measureOf } from '../../../services/classes';
+import { needsValue } from '../../../services/entry';
 import { isChanged, wasRetyped, type FormField, type ObjectForm } from '../objectForm';
 
 interface Props {
@@ -34,11 +35,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   const formatter = useFormatter();
   const { t } = useTranslation();
   const typeNow = { type: t(`common.types.${valueKindOf(stored ?? edited)}`) };
-  // A blank tick is an answer too.
-  const isRequired =
-    Boolean(stored?.required) &&
-    edited === stored &&
-    rulesOf(edited).keysAt({ precision: 0 }, formatter).blankKey === undefined;
+  const isRequired = stored !== undefined && edited === stored && needsValue(stored);
 
   function validate(text: string | undefined): string | undefined {
     if (drafts.read(edited, text ?? initial) === null)
