@@ -59,8 +59,10 @@ test('an address and a code are taken as people type and paste them', async () =
 });
 
 test('known and unknown addresses get the same answer', async () => {
-  const { email } = await server.createAccount();
-  assert.deepEqual(await signIn({ email }), await signIn({ email: freshEmail() }));
+  const email = freshEmail();
+  const whileUnknown = await signIn({ email });
+  assert.equal((await signIn({ email, code: server.codeFor(email) })).status, 200);
+  assert.deepEqual(await signIn({ email }), whileUnknown);
 });
 
 test('a code is good for its own address only, and for ten minutes', async () => {
