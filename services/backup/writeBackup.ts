@@ -95,7 +95,7 @@ export function writeBackup(
       if (!chunks) continue;
       const { extension, content } = await withExtension(kind, track(chunks, byteSize));
       const path = `media/${key}.${extension}`;
-      yield { path, content, isStored: true };
+      yield { path, content, packing: 'stored' };
       mediaFiles.set(key, path);
     }
 

@@ -2,16 +2,20 @@ import { nameKey, uniqueName } from '@rowlark/core';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { safeFileName, type StreamedFile } from '../files';
 
-// Without a JIT, as on a phone, even level 1 makes a backup take five times as long.
-const DEFLATE_LEVEL = 0;
+/**
+ * `stored` is for what is compressed already, such as a picture. `framed` deflates without compressing: with no JIT, as on
+ * a phone, even level 1 makes a backup take five times as long.
+ */
+const PACKINGS = {
+  stored: (path: string) => new ZipPassThrough(path),
+  framed: (path: string) => new ZipDeflate(path, { level: 0 }),
+  compressed: (path: string) => new ZipDeflate(path, { level: 1 }),
+};
 
 export interface NewZipEntry {
   path: string;
   content: AsyncIterable<Uint8Array>;
-  /** For what is compressed already, such as a picture. */
-  isStored?: boolean;
-  /** For what is worth that time, such as a workbook's XML. */
-  isCompressed?: boolean;
+  packing?: keyof typeof PACKINGS;
 }
 
 type Entries = Iterable<NewZipEntry> | AsyncIterable<NewZipEntry>;
@@ -22,10 +26,8 @@ async function* zipChunks(entries: Entries): AsyncGenerator<Uint8Array> {
     if (error) throw error;
     written.push(chunk);
   });
-  for await (const { path, content, isStored, isCompressed } of entries) {
-    const entry = isStored
-      ? new ZipPassThrough(path)
-      : new ZipDeflate(path, { level: isCompressed ? 1 : DEFLATE_LEVEL });
+  for await (const { path, content, packing = 'framed' } of entries) {
+    const entry = PACKINGS[packing](path);
     zip.add(entry);
     for await (const chunk of content) {
       entry.push(chunk);

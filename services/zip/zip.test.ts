@@ -25,7 +25,7 @@ test('any bytes come back from an archive, also those that look like its own hea
   const file = fc.record({
     bytes: fc.array(piece, { maxLength: 8 }).map((pieces) => Buffer.concat(pieces)),
     chunkBytes: fc.integer({ min: 999, max: 99_999 }),
-    isStored: fc.boolean(),
+    packing: fc.constantFrom('stored', 'framed', 'compressed'),
   });
   const comesBack = fc.asyncProperty(fc.array(file, { maxLength: 4 }), async (files) => {
     const entries = files.map(({ bytes, chunkBytes, isStored }, i) => ({

@@ -130,7 +130,7 @@ function* entriesOf(sheets: Sheets, onProgress: Progress): Generator<NewZipEntry
   const entry = (path: string, xml: Iterable<string>): NewZipEntry => ({
     path,
     content: encodeInTurns(xml),
-    isCompressed: true,
+    packing: 'compressed',
   });
   yield entry('[Content_Types].xml', [contentTypesXml(parts)]);
   yield entry('_rels/.rels', [
