@@ -28,10 +28,10 @@ test('any bytes come back from an archive, also those that look like its own hea
     packing: fc.constantFrom('stored', 'framed', 'compressed'),
   });
   const comesBack = fc.asyncProperty(fc.array(file, { maxLength: 4 }), async (files) => {
-    const entries = files.map(({ bytes, chunkBytes, isStored }, i) => ({
+    const entries = files.map(({ bytes, chunkBytes, packing }, i) => ({
       path: `Bücher/${i}`,
       content: chunksOf(inMemory(bytes), chunkBytes),
-      isStored,
+      packing,
     }));
     const unpacked = await unpack(await buffer(zipFile('Archive', entries).content));
     expect(unpacked.map(([path, bytes], i) => [path, files[i].bytes.equals(bytes as Buffer)])).toEqual(
