@@ -86,6 +86,7 @@ async function createFullAccount() {
     rulers: [{ axis: 'y', value: 1, scale: 'number', label: '' }],
   });
   const { body } = await api.get('/changes');
+  body.profile.tierChange = { tier: 't99', at: body.profile.subscriptionExpiresAt };
   body.media.push({
     key: 'file-0123456789abcdef',
     kind: 'picture',
@@ -162,8 +163,11 @@ const FUTURE_CASES = {
   ],
   profile: [
     profileSchema,
-    ({ snapshot }) =>
-      assert.deepEqual([snapshot.profile.tier, snapshot.canWrite, snapshot.cap], ['newer', true, 9_999]),
+    ({ snapshot: { profile, canWrite, cap } }, [field]) =>
+      assert.deepEqual(
+        [profile.tier, profile.tierChange.tier, canWrite, cap],
+        field === 'tier' ? ['newer', 't99', true, 9_999] : ['t99', 'newer', true, 99],
+      ),
   ],
 };
 
