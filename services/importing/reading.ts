@@ -141,14 +141,12 @@ export function countWarnings({ columns }: Rows): number {
 export function listWarnings({ table, columns }: Rows, limit: number): Warning[] {
   return columns
     .flatMap((column) =>
-      column.unreadable
-        .slice(0, limit)
-        .map((row) => ({
-          line: table.lines[row] ?? 0,
-          column,
-          text: excerpt(textAt(column, row)),
-          isError: column.source.errorRows?.includes(row),
-        })),
+      column.unreadable.slice(0, limit).map((row) => ({
+        line: table.lines[row] ?? 0,
+        column,
+        text: excerpt(textAt(column, row)),
+        isError: column.source.errorRows?.includes(row),
+      })),
     )
     .sort((a, b) => a.line - b.line)
     .slice(0, limit);
