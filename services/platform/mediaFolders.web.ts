@@ -1,16 +1,17 @@
+import { MINUTE_MS } from '@rowlark/core';
 import type { MediaFolder, MediaFolders } from '../media/folder';
 import { openFileBytes } from './fileBytes';
+
+/** A picture can still be drawn from its old address after its file has moved, until the query cache forgets that. */
+function revokeLater(uri = ''): void {
+  setTimeout(() => URL.revokeObjectURL(uri), 10 * MINUTE_MS);
+}
 
 /** The browser's Cache Storage, which keeps its blobs on disk. */
 function openFolder(cacheName: string): MediaFolder {
   const cache = caches.open(cacheName);
   const uris = new Map<string, string>();
   const addressOf = (name: string): string => `/${name}`;
-
-  function revoke(name: string): void {
-    URL.revokeObjectURL(uris.get(name) ?? '');
-    uris.delete(name);
-  }
 
   async function put(name: string, body: BodyInit | undefined): Promise<void> {
     await (await cache).put(addressOf(name), new Response(body));
@@ -32,14 +33,16 @@ function openFolder(cacheName: string): MediaFolder {
     },
     async take(name, { uri, file }) {
       await put(name, file);
-      URL.revokeObjectURL(uri);
+      revokeLater(uri);
     },
     async remove(name) {
-      revoke(name);
+      revokeLater(uris.get(name));
+      uris.delete(name);
       await (await cache).delete(addressOf(name));
     },
     async destroy() {
-      for (const name of uris.keys()) revoke(name);
+      for (const uri of uris.values()) URL.revokeObjectURL(uri);
+      uris.clear();
       await caches.delete(cacheName);
     },
   };
