@@ -8,7 +8,14 @@ import {
 } from '@rowlark/core';
 import { asPart, type Steps } from './steps';
 import type { ClassData } from './store/snapshot';
-import { createViewEngine, foldForSearch, shortened, type Formatter, type PlannedView } from './views';
+import {
+  createViewEngine,
+  foldForSearch,
+  keywordsOf,
+  shortened,
+  type Formatter,
+  type PlannedView,
+} from './views';
 
 export interface ClassMatches {
   dataClass: ClassData;
@@ -25,10 +32,6 @@ const EVERYTHING: PlannedView = {
 };
 
 const LEAD_CHARACTERS = 24;
-
-function keywordsOf(search: string): string[] {
-  return foldForSearch(search).split(/\s+/).filter(Boolean);
-}
 
 /** Searches every property of every class, as a view's search does. Keep it while the user types: it narrows. */
 export function createClassSearch(locale: string, firstWeekday: number): ClassSearch {

@@ -18,3 +18,7 @@ const foldCharacter = memoize((character: string) => {
 export function foldForSearch(text: string): string {
   return text.replace(/[\u00a0-\uffff]/g, foldCharacter).toLowerCase();
 }
+
+export function keywordsOf(search: string): string[] {
+  return foldForSearch(search).split(/\s+/).filter(Boolean);
+}

@@ -39,7 +39,7 @@ export {
   type FilterEdit,
   type FilterPlace,
 } from './filterEdits';
-export { foldForSearch } from './folding';
+export { foldForSearch, keywordsOf } from './folding';
 export { formatterFor, type Formatter } from './formatter';
 export type { Group, Summary } from './group';
 export {
@@ -74,7 +74,6 @@ export {
   changeTableColumn,
   columnSettingOf,
   tableColumnOf,
-  tableColumnsOf,
   tablePropertiesOf,
   totalAggregationOf,
   type TotalledColumn,

@@ -13,7 +13,7 @@ import {
 } from '@rowlark/core';
 import type { Steps } from '../steps';
 import { filledColumns, type Columns } from './columns';
-import { foldForSearch } from './folding';
+import { foldForSearch, keywordsOf } from './folding';
 import type { Formatter } from './formatter';
 import type { Row } from './rows';
 
@@ -87,7 +87,7 @@ export interface RowSearch {
 const CHARACTERS_PER_STEP = 20_000;
 
 export function createRowSearch(search: string, slotText: TextReader, objectText: TextReader): RowSearch {
-  const keywords = foldForSearch(search).split(/\s+/).filter(Boolean);
+  const keywords = keywordsOf(search);
   const keywordsSince = memoize((earlier: string) => keywords.filter((word) => !earlier.includes(word)));
   let characters = 0;
 

@@ -1,6 +1,9 @@
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
 import { formatterFor } from './formatter';
-import { changeTableColumn, tableColumnsOf } from './tableColumns';
+import { changeTableColumn, tableColumnOf, tablePropertiesOf } from './tableColumns';
+
+const tableColumnsOf = (view, { properties, objects }, formatter) =>
+  tablePropertiesOf(view, properties).map((one) => tableColumnOf(view, one, objects, formatter));
 
 const table = tableOf(
   {

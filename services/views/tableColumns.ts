@@ -71,15 +71,6 @@ export function tableColumnOf(
   return { ...column, aggregation: totalAggregationOf(view, property) };
 }
 
-/** A view's visible columns, in order. */
-export function tableColumnsOf(
-  view: TableView,
-  { properties, objects }: { properties: readonly Property[]; objects: readonly DataObject[] },
-  formatter: Formatter,
-): TotalledColumn[] {
-  return tablePropertiesOf(view, properties).map((one) => tableColumnOf(view, one, objects, formatter));
-}
-
 /** The settings with one column's changed. Columns that are left as they come are not stored. */
 export function changeTableColumn(
   view: TableView,
