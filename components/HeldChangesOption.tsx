@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FileContent } from '../context/heldChanges';
-import { describeBatches } from '../services/describeRecords';
+import { describeBatches } from '../services/i18n/describeRecords';
 import { Button, Card, Notice, SwitchRow } from './ui';
 
 /** Says how much of Not saved an export or a backup holds. Nothing while that is empty. */

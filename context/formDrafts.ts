@@ -2,7 +2,7 @@ import { createId } from '@rowlark/core';
 import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import type { z } from 'zod';
-import { createDraftWriter, findFormDraft, takeDraftToResume } from '../services/formDrafts';
+import { createDraftWriter, findFormDraft, takeDraftToResume } from '../services/store/formDrafts';
 import { useOpenAccount } from './account';
 
 /** What a form would need after a restart, or undefined while it has no changes. */

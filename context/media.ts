@@ -8,7 +8,7 @@ import { mediaStateOf, type MediaState } from '../services/media/mediaState';
 import { findOwnFile } from '../services/media/ownFiles';
 import { shrinkPicture } from '../services/platform/shrinkPicture';
 import { gatherThumbnails, type Thumbnails } from '../services/report';
-import type { Progress } from '../services/steps';
+import type { Progress } from '../services/async/steps';
 import { useOpenAccount, useSnapshot, useSyncState } from './account';
 import { useFeedback } from './feedback';
 import { openPaywall } from './paywall';

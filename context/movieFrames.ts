@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { MediaState } from '../services/media/mediaState';
 import { FRAME_PIXELS, type MovieFrame } from '../services/media/movieFrame';
 import { readMovieFrame } from '../services/platform/readMovieFrame';
-import { throwIfCancelled } from '../services/steps';
+import { throwIfCancelled } from '../services/async/steps';
 import { useOpenAccount, useSyncState } from './account';
 
 // A phone has few video decoders, so frames are read in turn. A row that has scrolled away loses its turn.

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { nowAndThen, throwIfCancelled, type Progress } from '../services/steps';
+import { nowAndThen, throwIfCancelled, type Progress } from '../services/async/steps';
 import { useFeedback } from './feedback';
 
 type Track = <T>(

@@ -1,7 +1,7 @@
 import { LIMIT_FIGURES } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Progress, Steps } from '../services/steps';
+import type { Progress, Steps } from '../services/async/steps';
 import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
 import { useOpenAccount, useSnapshotReader } from './account';
 import { useFeedback } from './feedback';

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { AppServices } from '../services/appServices';
+import type { AppServices } from '../services/session/appServices';
 import { useRequiredContext } from './requiredContext';
 
 export const ServicesContext = createContext<AppServices | undefined>(undefined);

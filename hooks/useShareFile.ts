@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 import { useFeedback } from '../context/feedback';
 import { useCancellableProgress } from '../context/progress';
 import { useSoleMutation } from '../context/soleMutation';
-import type { Delivery, OutgoingFile } from '../services/files';
+import type { Delivery, OutgoingFile } from '../services/files/files';
 import { shareFile, type Destination } from '../services/platform/shareFile';
-import { throwIfCancelled, type Progress } from '../services/steps';
+import { throwIfCancelled, type Progress } from '../services/async/steps';
 
 const DESTINATIONS: Destination[] = ['shareSheet', 'folder'];
 

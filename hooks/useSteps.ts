@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { runInSlices, type Steps } from '../services/steps';
+import { runInSlices, type Steps } from '../services/async/steps';
 
 // Finer progress would only render the screen more often.
 const PROGRESS_NOTCHES = 25;

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isCalculatedColumn, type Reading } from '../../services/importing';
+import { isCalculatedColumn, type ImportReading } from '../../services/importing';
 import { Button, Card, SectionTitle } from '../ui';
 import { ColumnRow } from './ColumnRow';
 import type { ImportSession } from './useImportSession';
@@ -10,7 +10,13 @@ const COLUMNS_AT_FIRST = 12;
 // Hiding only a few would save no room.
 const FEWEST_HIDDEN = 4;
 
-export function ColumnMapping({ session, reading }: { session: ImportSession; reading: Reading }): ReactNode {
+export function ColumnMapping({
+  session,
+  reading,
+}: {
+  session: ImportSession;
+  reading: ImportReading;
+}): ReactNode {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const total = reading.table.columns.length;

@@ -16,7 +16,7 @@ import {
   isCalculatedColumn,
   type Destination,
   type ReadColumn,
-  type Rows,
+  type CheckedTable,
   type SourceColumn,
 } from '../../services/importing';
 import { hintedKind, kindHint } from '../../services/views';
@@ -37,7 +37,7 @@ const VALUE_KINDS = [...propertyTypeSchema.options, ...(Object.keys(FORMAT_TYPES
 
 interface Props {
   session: ImportSession;
-  reading: Rows;
+  reading: CheckedTable;
   source: SourceColumn;
   /** Undefined while the column is ignored. */
   column: ReadColumn | undefined;

@@ -2,7 +2,7 @@ import { LIMITS, type ValueKind } from '@rowlark/core';
 import { useLocales } from 'expo-localization';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { rankCurrencies } from '../../services/currencies';
+import { rankCurrencies } from '../../services/i18n/currencies';
 import type { ColumnChoice, ReadColumn } from '../../services/importing';
 import { Select, TextField } from '../ui';
 import { Nested } from './Nested';

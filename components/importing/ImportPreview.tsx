@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeMessage, findObstruction } from '../../services/importing';
+import { describeMessage, findImportProblem } from '../../services/importing';
 import { Notice } from '../ui';
 import { ColumnMapping } from './ColumnMapping';
 import { LeftOutList } from './LeftOutList';
@@ -39,7 +39,7 @@ export function ImportPreview({
 }: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
   const { reading, choices } = session;
-  const problem = session.problem ?? (reading && findObstruction(reading));
+  const problem = session.problem ?? (reading && findImportProblem(reading));
   const needsEncoding = problem?.code === 'needsEncoding';
   // It stays in sight once it has been chosen, since the first guess is often wrong.
   const showsEncoding =

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeObject } from '../../services/describeRecords';
+import { describeObject } from '../../services/i18n/describeRecords';
 import { asList, type LinkDoubts, type RepeatedTitle } from '../../services/importing';
 import { shortened } from '../../services/views';
 import { Button, Card, Notice, Select, SwitchRow } from '../ui';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeMessage, type Notice as ReadingNotice, type Reading } from '../../services/importing';
+import { describeMessage, type Notice as ReadingNotice, type ImportReading } from '../../services/importing';
 import { Notice } from '../ui';
 
 /** Notices that mean that something in the file will be lost. */
@@ -16,7 +16,7 @@ const LOSSES = new Set<ReadingNotice['code']>([
   'mixedCurrencies',
 ]);
 
-export function Notices({ reading, kind }: { reading: Reading; kind: 'warning' | 'info' }): ReactNode {
+export function Notices({ reading, kind }: { reading: ImportReading; kind: 'warning' | 'info' }): ReactNode {
   const { t } = useTranslation();
   const notices = reading.notices.filter(({ code }) => LOSSES.has(code) === (kind === 'warning'));
   if (notices.length === 0) return null;

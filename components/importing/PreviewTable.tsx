@@ -2,12 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { Rows } from '../../services/importing';
+import type { CheckedTable } from '../../services/importing';
 import { PREVIEW_ROWS, PreviewGrid } from '../PreviewGrid';
 import { SectionTitle } from '../ui';
 import { previewColumn } from './previewModel';
 
-export const PreviewTable = memo(function PreviewTable({ reading }: { reading: Rows }): ReactNode {
+export const PreviewTable = memo(function PreviewTable({ reading }: { reading: CheckedTable }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const count = reading.rowCount;

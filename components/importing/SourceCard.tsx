@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
-import { describeSeparator, type Reading } from '../../services/importing';
+import { describeSeparator, type ImportReading } from '../../services/importing';
 import { CORNERS } from '../../theme';
 import { Icon, IconButton, Meter, Text } from '../ui';
 import type { ImportSession } from './useImportSession';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** "CSV · semicolons · header on line 5 · 84 rows" */
-function describeTable({ table, rowCount }: Reading, t: TFunction): string {
+function describeTable({ table, rowCount }: ImportReading, t: TFunction): string {
   const { separator, headerLine = 1, location } = table.layout;
   return [
     t(`importing.options.${table.format}`),

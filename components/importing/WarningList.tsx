@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countWarnings, describeWarning, listWarnings, type Rows } from '../../services/importing';
+import { countWarnings, describeWarning, listWarnings, type CheckedTable } from '../../services/importing';
 import { Button, ListRow } from '../ui';
 import { Disclosure } from './Disclosure';
 
 const PAGE = 25;
 
 /** The cells that could not be read, each with its line, column and original text. */
-export function WarningList({ reading }: { reading: Rows }): ReactNode {
+export function WarningList({ reading }: { reading: CheckedTable }): ReactNode {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
   const count = countWarnings(reading);

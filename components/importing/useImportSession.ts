@@ -18,7 +18,7 @@ import {
   type LayoutChoices,
   type LinkedClass,
   type Problem,
-  type Reading,
+  type ImportReading,
   type SourceColumn,
 } from '../../services/importing';
 
@@ -26,7 +26,7 @@ type SessionTarget = Omit<ImportTarget, 'classes' | 'notation' | 'locale' | 't'>
 
 export interface ImportSession {
   /** While `isReading`, these are still those from before the latest choice. */
-  reading: Reading | undefined;
+  reading: ImportReading | undefined;
   problem: Problem | undefined;
   isReading: boolean;
   progress: number | undefined;

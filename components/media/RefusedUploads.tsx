@@ -7,7 +7,7 @@ import { useFeedback } from '../../context/feedback';
 import { useMediaFiles, useMediaRetry } from '../../context/media';
 import { useSave } from '../../context/save';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeObject } from '../../services/describeRecords';
+import { describeObject } from '../../services/i18n/describeRecords';
 import { mayPassLater, type OwnFile } from '../../services/media/ownFiles';
 import { editsToPutBack, findRefusedPlaces } from '../../services/media/refusedFiles';
 import { ButtonRow } from '../ButtonRow';

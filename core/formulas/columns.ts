@@ -11,17 +11,17 @@ export type Cells<C = Cell> = readonly C[];
 /** It may remember its last answer, so each use in a formula gets one of its own. */
 export type ColumnFunction<C = Cell> = (...columns: Cells<C>[]) => Cells;
 
-export type Rows = readonly number[];
+export type RowIndexes = readonly number[];
 
 type CellFunction = (...cells: never[]) => Cell;
 
 /** Stands for a column without keeping it alive. */
 const tokenOf = memoize((_column: object) => ({}), new WeakMap());
-const knownChanges = new WeakMap<object, { since: object; rows: Rows }>();
+const knownChanges = new WeakMap<object, { since: object; rows: RowIndexes }>();
 
-export const allRows = memoizeOne((count: number): Rows => [...new Array(count).keys()]);
+export const allRows = memoizeOne((count: number): RowIndexes => [...new Array(count).keys()]);
 
-function changesIn<C>(before: Cells<C>, after: Cells<C>): Rows {
+function changesIn<C>(before: Cells<C>, after: Cells<C>): RowIndexes {
   const since = tokenOf(before);
   const known = knownChanges.get(after);
   if (known?.since === since) return known.rows;
@@ -32,7 +32,7 @@ function changesIn<C>(before: Cells<C>, after: Cells<C>): Rows {
 }
 
 /** The rows in which any of the columns may differ from what it was. */
-export function changedRows<C>(before: Cells<C>[], after: Cells<C>[]): Rows {
+export function changedRows<C>(before: Cells<C>[], after: Cells<C>[]): RowIndexes {
   const changes = after.flatMap((column, at) =>
     column === before[at] ? [] : [changesIn(before[at] ?? [], column)],
   );
@@ -41,7 +41,7 @@ export function changedRows<C>(before: Cells<C>[], after: Cells<C>[]): Rows {
 
 /** Has `fill` work out only the rows in which a column has changed. If they come out as before, so does the list. */
 export function incremental<C>(
-  fill: (results: Cell[], rows: Rows, columns: Cells<C>[]) => void,
+  fill: (results: Cell[], rows: RowIndexes, columns: Cells<C>[]) => void,
 ): ColumnFunction<C> {
   let lastColumns: Cells<C>[] | undefined;
   let last: Cells = [];
@@ -75,7 +75,12 @@ export function blanks(count: number): Cell[] {
   return new Array<Cell>(count).fill(null);
 }
 
-function fillFromOne(results: Cell[], rows: Rows, cells: Cells, calculate: (cell: unknown) => Cell): void {
+function fillFromOne(
+  results: Cell[],
+  rows: RowIndexes,
+  cells: Cells,
+  calculate: (cell: unknown) => Cell,
+): void {
   for (let at = 0, count = rows.length; at < count; at++) {
     const row = rows[at] as number;
     const cell = cells[row];

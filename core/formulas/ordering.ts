@@ -2,7 +2,7 @@ import { concatenate, memoize } from '../collections';
 import { isCalendarDay } from '../values/dates';
 import type { ValueType } from '../values/formats';
 import { rulesOf, type Key } from '../values/kinds';
-import { allRows, type Cell, type Cells, type Rows } from './columns';
+import { allRows, type Cell, type Cells, type RowIndexes } from './columns';
 import { compareDates, instantOf } from './dates';
 import { compareNumbers, withoutNoise } from './noise';
 import { sortOf, type Sort } from './types';
@@ -60,7 +60,7 @@ export function orderingOf(type: ValueType): Ordering {
 }
 
 /** The rows by the key of their cell, which is worked out once for each different cell. */
-function rowsByKey<K>(cells: Cells, rows: Rows, keyOf: (cell: Cell) => K): Map<K, number[]> {
+function rowsByKey<K>(cells: Cells, rows: RowIndexes, keyOf: (cell: Cell) => K): Map<K, number[]> {
   const byKey = new Map<K, number[]>();
   const rowsWithKey = memoize((_key: K): number[] => [], byKey);
   const byCell = new Map<Cell, number[]>();
@@ -74,11 +74,11 @@ function rowsByKey<K>(cells: Cells, rows: Rows, keyOf: (cell: Cell) => K): Map<K
   return byKey;
 }
 
-const knownOrders = new WeakMap<Cells, Rows>();
+const knownOrders = new WeakMap<Cells, RowIndexes>();
 
 /** The rows that are not blank, ascending. Equals keep their order. Formulas that go by one column share the work. */
-export function ascendingRows(column: Cells, type: ValueType): Rows {
-  function sort(cells: Cells): Rows {
+export function ascendingRows(column: Cells, type: ValueType): RowIndexes {
+  function sort(cells: Cells): RowIndexes {
     const values = new Set(cells);
     values.delete(null);
     const placeOf = orderingOf(type).placesIn([...values] as Key[]);
@@ -88,13 +88,13 @@ export function ascendingRows(column: Cells, type: ValueType): Rows {
     byPlace.delete(NaN);
     // A typed array sorts without a comparison function, which is many times quicker.
     const places = new Float64Array([...byPlace.keys()]).sort();
-    return concatenate(Array.from(places, (place) => byPlace.get(place) as Rows));
+    return concatenate(Array.from(places, (place) => byPlace.get(place) as RowIndexes));
   }
   return memoize(sort, knownOrders)(column);
 }
 
 /** The rows in groups of equal values. Blanks are a group too, except that an empty tick goes with no. */
-export function splitRows(rows: Rows, cells?: Cells, type?: ValueType): Rows[] {
+export function splitRows(rows: RowIndexes, cells?: Cells, type?: ValueType): RowIndexes[] {
   if (!cells || !type) return [rows];
   const { keyOf } = orderingOf(type);
   const blank = rulesOf(type).dimension === 'truth' ? 0 : null;

@@ -1,5 +1,5 @@
 import { DevSettings, Platform } from 'react-native';
-import type { TextStore } from '../../services/appServices';
+import type { TextStore } from '../../services/session/appServices';
 import { PURCHASE_RESULTS, RESULT_KEY } from './standIn';
 
 /** Lets a developer say how purchases end: `?purchase=pending` in a browser, the developer menu on a phone. */

@@ -1,5 +1,5 @@
 import { DAY_MS, type PaidTier } from '@rowlark/core';
-import type { TextStore } from '../../services/appServices';
+import type { TextStore } from '../../services/session/appServices';
 import type { Billing, Offer, Purchase } from '../../services/billing/billing';
 
 export const PURCHASE_RESULTS = ['success', 'cancelled', 'failed', 'pending', 'expired'] as const;

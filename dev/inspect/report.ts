@@ -7,7 +7,7 @@ import {
   describeQuestion,
   describeRetype,
   describeWarning,
-  findObstruction,
+  findImportProblem,
   leftOutNotices,
   listWarnings,
   readImportNow,
@@ -76,8 +76,8 @@ export function inspect(
   const messages = [...leftOutNotices(reading.table), ...reading.notices].map((notice) =>
     describeMessage(notice, t),
   );
-  const obstruction = findObstruction(reading);
-  if (obstruction) return { messages: [describeMessage(obstruction, t), ...messages] };
+  const importProblem = findImportProblem(reading);
+  if (importProblem) return { messages: [describeMessage(importProblem, t), ...messages] };
 
   const { tables, sheets = [] } = reading.table;
   if (sheets.length > 1)

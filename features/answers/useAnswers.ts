@@ -5,7 +5,7 @@ import { useRegion } from '../../context/locale';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useSteps } from '../../hooks/useSteps';
 import { createAnswerer, type Caption, type Outcome } from '../../services/answers';
-import { nextTurn } from '../../services/steps';
+import { nextTurn } from '../../services/async/steps';
 import type { ClassData } from '../../services/store/snapshot';
 
 export interface ShownAnswer {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useSoleMutation } from '../../context/soleMutation';
-import type { SliceOptions } from '../../services/steps';
+import type { SliceOptions } from '../../services/async/steps';
 
 export interface Job<Result> {
   start(): void;

@@ -1,7 +1,7 @@
 import { LIMITS, optionsOf, PLAIN } from '@rowlark/core';
 import { openWork } from '../../test/support/classEditing';
 import { chooseKind, likeliestContact, unitQuestionOf } from './chooseKind';
-import { nameOfCurrency, rankCurrencies } from '../../services/currencies';
+import { nameOfCurrency, rankCurrencies } from '../../services/i18n/currencies';
 
 test.each([
   ['en-GB', ['5'], 'money', { currency: 'GBP' }],

@@ -6,7 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNotation } from '../../hooks/useNotation';
 import { everyObjectOf } from '../../services/classes';
 import type { PropertyScene } from './chooseKind';
-import { rankCurrencies } from '../../services/currencies';
+import { rankCurrencies } from '../../services/i18n/currencies';
 
 export function usePropertyScene(
   name: string,

@@ -1,7 +1,7 @@
 /** How far the list has to go one way before the controls follow. */
 const TRAVEL = 32;
 
-export interface Reading {
+export interface ScrollPosition {
   offset: number;
   /** The list's own height, and that of all its rows. */
   height: number;
@@ -23,7 +23,12 @@ export const AT_TOP: Stance = { isAway: false, turn: 0, height: 0 };
  * scrolled, so a list that gains their room can still be scrolled back. While they move, and when the list changes its
  * height, the offset shifts without the user's doing and does not count.
  */
-export function stanceAfter(before: Stance, reading: Reading, room: number, isMoving: boolean): Stance {
+export function stanceAfter(
+  before: Stance,
+  reading: ScrollPosition,
+  room: number,
+  isMoving: boolean,
+): Stance {
   const { height, contentHeight } = reading;
   // iOS reports the bounce past either end.
   const offset = Math.max(0, Math.min(reading.offset, contentHeight - height));

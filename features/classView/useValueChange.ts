@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshotReader } from '../../context/account';
 import { useSave } from '../../context/save';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeObject } from '../../services/describeRecords';
-import type { Steps } from '../../services/steps';
+import { describeObject } from '../../services/i18n/describeRecords';
+import type { Steps } from '../../services/async/steps';
 import type { Change } from '../../services/store/save';
 
 export type ChangeValue = (object: DataObject, property: Property, next: (stored: Value) => Value) => void;

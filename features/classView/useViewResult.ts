@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useSteps } from '../../hooks/useSteps';
 import { useViewEngine } from '../../hooks/useViewEngine';
-import { runInSlices, type Steps } from '../../services/steps';
+import { runInSlices, type Steps } from '../../services/async/steps';
 import type { ViewQuery, ViewResult } from '../../services/views';
 
 const IDLE_AFTER_MS = 300;

@@ -7,7 +7,7 @@ import { Screen, TopBar, withRouteClass } from '../../components/layout';
 import { Card, ListRow, PillTabs, SwitchRow, Text } from '../../components/ui';
 import { UpdateNotice } from '../../components/UpdateNotice';
 import { useFileContent } from '../../context/heldChanges';
-import { describeNewerParts } from '../../services/describeRecords';
+import { describeNewerParts } from '../../services/i18n/describeRecords';
 import { unfiltered as everythingOf, WRITERS } from '../../services/exporting';
 import type { ClassData } from '../../services/store/snapshot';
 import { viewLabel, viewsOf, withoutFilters } from '../../services/views';

@@ -1,6 +1,6 @@
 import { csvText, unfiltered, WRITERS, type Dialect } from '../../services/exporting';
 import { createI18n } from '../../services/i18n';
-import { runNow } from '../../services/steps';
+import { runNow } from '../../services/async/steps';
 import { createViewEngine } from '../../services/views';
 import { inTimeZone } from '../../test/support/timeZone';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';

@@ -10,7 +10,7 @@ import {
   type Writer,
   type WriterName,
 } from '../../services/exporting';
-import type { Steps } from '../../services/steps';
+import type { Steps } from '../../services/async/steps';
 import {
   matchLabel,
   type Column,

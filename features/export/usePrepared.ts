@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSteps } from '../../hooks/useSteps';
-import { runFor, type Steps } from '../../services/steps';
+import { runFor, type Steps } from '../../services/async/steps';
 
 const PATIENCE_MS = 40;
 

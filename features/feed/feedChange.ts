@@ -1,5 +1,5 @@
 import { FEED_DEFAULTS, type Edit, type Feed } from '@rowlark/core';
-import { propertyEditsFor, type Reading, type TargetProperty } from '../../services/importing';
+import { propertyEditsFor, type ImportReading, type TargetProperty } from '../../services/importing';
 import type { Change } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
 import type { FeedSettings } from './feedForm';
@@ -7,7 +7,7 @@ import type { FeedSettings } from './feedForm';
 export interface FeedSetting {
   settings: FeedSettings;
   /** What Test read from this address, as the user mapped it. */
-  reading: Reading | undefined;
+  reading: ImportReading | undefined;
   fetchTime: TargetProperty | undefined;
   /** Given at Start. Without it the feed is only saved. */
   run?: Pick<Feed['options'], 'runId' | 'replacesAll'>;

@@ -13,7 +13,7 @@ import {
 } from '@rowlark/core';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import { newPropertiesOf, type Reading, type TargetProperty } from '../../services/importing';
+import { newPropertiesOf, type ImportReading, type TargetProperty } from '../../services/importing';
 import type { ClassData } from '../../services/store/snapshot';
 
 const { url, intervalSec, format, mode, options } = feedSchema.shape;
@@ -68,7 +68,7 @@ export type PropertyChoices = Record<'keyPropertyId' | 'fetchTimePropertyId', Ta
 /** A key has to come from the reply and a fetch time must not. `spare` is offered as a new date property. */
 export function propertyChoices(
   { properties, feed }: Pick<ClassData, 'properties' | 'feed'>,
-  reading: Reading | undefined,
+  reading: ImportReading | undefined,
   spare: { id: string; name: string },
 ): PropertyChoices {
   const all = [...properties, ...(reading ? newPropertiesOf(reading) : [])];
@@ -98,7 +98,10 @@ export interface Preset {
  * What a reply needs in order to fill a class usefully. A rolling list of events would be added again at every run
  * without a key, and a lone reading could not be charted without a time.
  */
-export function presetFor({ rowCount, columns }: Reading, choices: PropertyChoices): Preset | undefined {
+export function presetFor(
+  { rowCount, columns }: ImportReading,
+  choices: PropertyChoices,
+): Preset | undefined {
   const hasDates = columns.some(({ property }) => holdsDates(property));
   const [fetchTime] = choices.fetchTimePropertyId;
   if (rowCount === 1)

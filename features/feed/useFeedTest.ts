@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useImportSession, type ImportSession } from '../../components/importing';
 import { fetchReply, systemFeedClock, type Reply } from '../../services/feeds';
-import type { Reading } from '../../services/importing';
+import type { ImportReading } from '../../services/importing';
 import type { ClassData } from '../../services/store/snapshot';
 
 export interface FeedTest {
@@ -12,7 +12,7 @@ export interface FeedTest {
   reply: Reply | undefined;
   session: ImportSession;
   /** Undefined for an empty list too, which shows nothing to map. */
-  reading: Reading | undefined;
+  reading: ImportReading | undefined;
 }
 
 /** Fetches once and reads the reply as an import. Editing the address cancels the request and forgets the reply. */

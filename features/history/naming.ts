@@ -11,7 +11,7 @@ import {
   type WrittenValues,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import { describeObject } from '../../services/describeRecords';
+import { describeObject } from '../../services/i18n/describeRecords';
 import { aroundDifference, cutTo } from '../../services/history/differences';
 import type { Revision } from '../../services/history/revisions';
 import type { AccountSnapshot } from '../../services/store/snapshot';

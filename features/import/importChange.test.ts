@@ -1,5 +1,5 @@
 import { createImporter } from '../../test/support/importer';
-import { runNow } from '../../services/steps';
+import { runNow } from '../../services/async/steps';
 import { classNameFromFile, nextChange } from './importChange';
 
 it('updates whatever the room, adds what fits, and later adds just the rest', async () => {

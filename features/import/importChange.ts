@@ -1,7 +1,7 @@
 import { isMediaKind, sumOf, type Edit, type MediaSource } from '@rowlark/core';
-import { mediaAt, propertyEditsFor, rememberPlan, type Rows } from '../../services/importing';
+import { mediaAt, propertyEditsFor, rememberPlan, type CheckedTable } from '../../services/importing';
 import { additionOf, originCodecFor, updateOf, type Match } from '../../services/importing/recognition';
-import { forEachInSteps, type Steps } from '../../services/steps';
+import { forEachInSteps, type Steps } from '../../services/async/steps';
 import type { Change, SaveResult } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
 import { drawUpLedger, isAnswered, verdictOn, type Ledger, type Review } from './ledger';
@@ -38,7 +38,7 @@ function keyToRemember(review: Review): string | null {
 }
 
 /** Only the addresses that an edit writes are downloaded. */
-function mediaWrittenBy(edits: ReadonlyMap<number, Edit<'objects'>>, reading: Rows): MediaSource[] {
+function mediaWrittenBy(edits: ReadonlyMap<number, Edit<'objects'>>, reading: CheckedTable): MediaSource[] {
   const columns = reading.columns
     .filter(({ property }) => isMediaKind(property.type))
     .map((column) => ({

@@ -1,6 +1,6 @@
 import { NEUTRAL_NOTATION, newConversion, notationOfLocale, propertyValue, retype } from '@rowlark/core';
 import { countWarnings, propertyEditsFor, readWithPlan } from '../../services/importing';
-import { runNow } from '../../services/steps';
+import { runNow } from '../../services/async/steps';
 import { formatterFor } from '../../services/views';
 import { createImporter } from '../../test/support/importer';
 import { propertiesOf } from '../../test/support/importing';

@@ -3,7 +3,7 @@ import {
   type LeftOutLines,
   type NewTarget,
   type ReadColumn,
-  type Reading,
+  type ImportReading,
 } from '../../services/importing';
 import {
   writtenColumns,
@@ -24,7 +24,7 @@ export type Answers = ReadonlyMap<string, Verdict>;
 
 /** A file, what the class holds of it, and what the user has said about that. */
 export interface Review extends Recognition {
-  reading: Reading;
+  reading: ImportReading;
   answers: Answers;
 }
 

@@ -1,5 +1,5 @@
 import type { Edit, Value } from '@rowlark/core';
-import type { OriginCodec } from '../../services/origins';
+import type { OriginCodec } from '../../services/importing/origins';
 import { verdictOn, type Ledger, type Review } from './ledger';
 
 /** By the id that links give a row, its object's: that id, an earlier object's, or null while it is past the cap. */

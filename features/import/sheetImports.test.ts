@@ -1,6 +1,6 @@
 import { notationOfLocale } from '@rowlark/core';
 import { createI18n } from '../../services/i18n';
-import { runNow } from '../../services/steps';
+import { runNow } from '../../services/async/steps';
 import { workbookOf } from '../../test/support/workbooks';
 import { afterSave, nextJointChange } from './importChange';
 import { createSheetsReader, recordsOfSheets } from './sheetImports';

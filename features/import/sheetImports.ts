@@ -1,7 +1,7 @@
 import { createId, LIMITS, nameKey, uniqueName } from '@rowlark/core';
 import {
   createReader,
-  findObstruction,
+  findImportProblem,
   NO_CHOICES,
   type ImportChoices,
   type ImportSource,
@@ -10,7 +10,7 @@ import {
   type SheetChoice,
 } from '../../services/importing';
 import { recognizeRows } from '../../services/importing/recognition';
-import { asPart, withProgress, type Steps } from '../../services/steps';
+import { asPart, withProgress, type Steps } from '../../services/async/steps';
 import { newTargetClass, type ImportRecord } from './importChange';
 import { NEW_CLASS, type Review } from './ledger';
 
@@ -41,7 +41,7 @@ export function createSheetsReader(
       const choices = { layout, columns: answers.get(sheet.name) ?? NO_CHOICES.columns };
       const target = { ...device, classId: sheet.classId, properties: [] };
       const { reading, problem } = yield* asPart(index, readers.length, read(target, choices));
-      const obstacle = problem ?? findObstruction(reading);
+      const obstacle = problem ?? findImportProblem(reading);
       if (obstacle) imports.push({ ...sheet, problem: obstacle });
       else if (reading) {
         const recognition = yield* withProgress(

@@ -6,7 +6,7 @@ import { useSave } from '../../context/save';
 import { useSoleMutation } from '../../context/soleMutation';
 import { useUndo } from '../../context/undo';
 import { withOutgrownResults } from '../../services/classes';
-import { nextTurn, runInSlices } from '../../services/steps';
+import { nextTurn, runInSlices } from '../../services/async/steps';
 import type { SaveResult } from '../../services/store/save';
 import type { AccountSnapshot } from '../../services/store/snapshot';
 import { afterSave, ledgerOf, nextJointChange, type ImportRecord } from './importChange';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSteps } from '../../hooks/useSteps';
-import type { Reading } from '../../services/importing';
+import type { ImportReading } from '../../services/importing';
 import { recognizeRows, type Verdict } from '../../services/importing/recognition';
 import { NEW_CLASS, withAnswer, type Answers, type Review } from './ledger';
 
@@ -16,7 +16,7 @@ interface Reviewing {
 }
 
 /** Holds a reading against its class in the background, and again whenever either changes. */
-export function useReview(reading: Reading | undefined, dataClass = NEW_CLASS): Reviewing {
+export function useReview(reading: ImportReading | undefined, dataClass = NEW_CLASS): Reviewing {
   const { properties, objects, deletedObjects } = dataClass;
   const [keyPropertyId = reading?.plan.keyPropertyId ?? null, chooseKey] = useState<string | null>();
   const [answers, setAnswers] = useState<Answers>(new Map());

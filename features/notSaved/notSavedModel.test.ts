@@ -1,5 +1,5 @@
 import { NEUTRAL_NOTATION, newConversion, retype } from '@rowlark/core';
-import { describeBatches } from '../../services/describeRecords';
+import { describeBatches } from '../../services/i18n/describeRecords';
 import { csvText, fullSheet } from '../../services/exporting';
 import { createI18n } from '../../services/i18n';
 import type { NotSavedEntry } from '../../services/store/types';

@@ -46,7 +46,7 @@ export interface FormField {
   clock: Clocks[string];
 }
 
-interface Reading {
+interface FormInput {
   drafts: Drafts;
   notation: Notation;
   now: number;
@@ -68,7 +68,7 @@ function fieldOf(
   opened: PropertyShape,
   stored: Property | undefined,
   original: Value,
-  { drafts, notation }: Reading,
+  { drafts, notation }: FormInput,
 ): Omit<FormField, 'clock'> {
   const { id, name } = stored ?? opened;
   const field = { id, name, opened, stored, original, initial: drafts.write(opened, original) };
@@ -83,7 +83,7 @@ function fieldOf(
 }
 
 /** The fields stay where they were opened, whatever happens to their properties. New ones join at the end. */
-export function fieldsOf(opening: Opening, current: readonly Property[], reading: Reading): FormField[] {
+export function fieldsOf(opening: Opening, current: readonly Property[], reading: FormInput): FormField[] {
   const stored = new Map(current.map((property) => [property.id, property]));
   const openedIds = new Set(opening.properties.map(({ id }) => id));
   const values = { ...opening.values, ...readClocks(opening.clocks, reading.now) };

@@ -1,5 +1,5 @@
 import type { DataObject } from '@rowlark/core';
-import type { ClassMatches } from '../../services/classSearch';
+import type { ClassMatches } from '../../services/search/classSearch';
 import type { ClassData } from '../../services/store/snapshot';
 
 /** So that one class with many matches does not bury the others. */

@@ -4,7 +4,7 @@ import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
 import { askToKeepStorage } from '../../services/platform/homeScreen';
 import { openAccount, type OpenAccount } from '../../services/session/openAccount';
-import { nowAndThen } from '../../services/steps';
+import { nowAndThen } from '../../services/async/steps';
 
 interface Opening {
   account?: OpenAccount;

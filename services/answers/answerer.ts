@@ -1,6 +1,6 @@
 import { memoize } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import { asPart, type Steps } from '../steps';
+import { asPart, type Steps } from '../async/steps';
 import type { ClassData } from '../store/snapshot';
 import { createPlanner, createViewEngine, formatterFor } from '../views';
 import { isObstacle, readQuestion } from './question';

@@ -1,5 +1,5 @@
 import { readDateSpan, rulesOf, toWallTime, type DateSpan, type Key } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import type { ClassData } from '../store/snapshot';
 import {
   aggregate,

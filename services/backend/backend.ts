@@ -1,6 +1,6 @@
 import { accountDeletionSchema, errorBodySchema, waitSchema } from '@rowlark/core';
 import { z } from 'zod';
-import type { FileBytes } from '../files';
+import type { FileBytes } from '../files/files';
 
 interface Transfer {
   headers: Record<string, string>;

@@ -1,5 +1,5 @@
 import { LIMITS, MEDIA_BYTE_LIMITS, sumOf } from '@rowlark/core';
-import type { FileBytes } from '../files';
+import type { FileBytes } from '../files/files';
 import { readZipEntry } from '../zip/readZipEntry';
 import { listZipEntries, type ZipEntry } from '../zip/zipDirectory';
 import {

@@ -1,4 +1,4 @@
-import { throwIfCancelled, type SliceOptions } from '../steps';
+import { throwIfCancelled, type SliceOptions } from '../async/steps';
 
 /** Hands chunks on, and counts them toward the bytes that were expected of them. Rejects once the work is cancelled. */
 type Track = (chunks: AsyncIterable<Uint8Array>, expectedBytes: number) => AsyncGenerator<Uint8Array>;

@@ -8,7 +8,7 @@ import {
   type MediaSource,
 } from '@rowlark/core';
 import type { AccountMedia } from '../media/accountMedia';
-import type { SliceOptions } from '../steps';
+import type { SliceOptions } from '../async/steps';
 import type { Change } from '../store/save';
 import type { AccountSnapshot } from '../store/snapshot';
 import type { BackedUpClass } from './format';

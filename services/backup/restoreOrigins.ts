@@ -1,5 +1,5 @@
 import { isMediaKind, isUploadKey, type Property } from '@rowlark/core';
-import { coversRow, createOriginCodec, digestOf, type CellNotes } from '../origins';
+import { coversRow, createOriginCodec, digestOf, type CellNotes } from '../importing/origins';
 import type { BackedUpObject } from './format';
 
 /** The new properties, by the ids that they have in the backup. */

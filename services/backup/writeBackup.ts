@@ -1,8 +1,8 @@
 import { LIMITS, sumOf } from '@rowlark/core';
 import { csvFile, fullSheet } from '../exporting';
-import { encodeInTurns } from '../files';
+import { encodeInTurns } from '../files/files';
 import type { AccountMedia } from '../media/accountMedia';
-import type { SliceOptions } from '../steps';
+import type { SliceOptions } from '../async/steps';
 import type { ClassData } from '../store/snapshot';
 import { entriesOfFiles, type NewZipEntry } from '../zip/writeZip';
 import { objectLines, withLinkedDeletions } from './backedUpObjects';

@@ -4,7 +4,7 @@ import { formatterFor, groupLabel, type Columns, type Group } from '../views';
 import { valuesOfSign, type GroupChart, type GroupValue, type Sector } from './groups';
 import { formatMeasure } from './measures';
 import { listNames, measureLabel, oversizedNotes, titleOf } from './wording';
-import type { Description, Language, Reading } from './wording';
+import type { Description, Language, TapDetails } from './wording';
 
 const SIGNS = { negative: -1, zero: 0, positive: 1 } as const;
 
@@ -61,7 +61,7 @@ export function readGroup(
   chart: GroupChart,
   columns: Columns,
   language: Language,
-): Reading {
+): TapDetails {
   const { t } = language;
   return {
     cells: [
@@ -75,7 +75,12 @@ export function readGroup(
   };
 }
 
-export function readSector(sector: Sector, chart: GroupChart, columns: Columns, language: Language): Reading {
+export function readSector(
+  sector: Sector,
+  chart: GroupChart,
+  columns: Columns,
+  language: Language,
+): TapDetails {
   const { cells, rows } = readGroup(sector, chart, columns, language);
   const share = { label: language.t('chart.share'), value: formatShare(sector.end - sector.start, language) };
   return { cells: [...cells, share], rows };

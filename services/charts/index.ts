@@ -28,4 +28,11 @@ export { moveRuler, rulerTypeOn, rulerValue, scaleOn, suggestRuler, turnRuler } 
 export { buildSeriesChart, plotOf, type Plot, type Series, type SeriesChart } from './series';
 export { describeSeriesChart, readSpot, seriesLabel, summarizeSeries } from './seriesWording';
 export { barsPath, dotsPath, thinLine } from './shapes';
-export { listNames, measureLabel, rowLabel, type Description, type Language, type Reading } from './wording';
+export {
+  listNames,
+  measureLabel,
+  rowLabel,
+  type Description,
+  type Language,
+  type TapDetails,
+} from './wording';

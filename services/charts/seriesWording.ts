@@ -6,7 +6,7 @@ import { formatMeasure, type Measure } from './measures';
 import { fitsAxis } from './rulers';
 import type { Series, SeriesChart } from './series';
 import { measureLabel, oversizedNotes, rowLabel, sharesAggregation, titleOf } from './wording';
-import type { Description, Language, Reading } from './wording';
+import type { Description, Language, TapDetails } from './wording';
 
 export function describeSeriesChart(
   chart: SeriesChart,
@@ -75,7 +75,7 @@ export function readSpot(
   chart: SeriesChart,
   columns: Columns,
   { t }: Language,
-): Reading {
+): TapDetails {
   const { group, measure } = series;
   const [groupColumn] = columns;
   const only = mark.rows.length === 1 ? mark.rows[0] : undefined;

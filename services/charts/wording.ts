@@ -23,7 +23,7 @@ export interface Description {
 }
 
 /** What a tap shows. */
-export interface Reading {
+export interface TapDetails {
   cells: { label: string; value: string }[];
   /** The other slots of a single object, which often name it. */
   caption?: string;

@@ -7,7 +7,7 @@ import {
   type RecordSets,
   type WrittenValues,
 } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import type { Change } from '../store/save';
 import type { OpenConflict } from '../store/types';
 import { agreeAt, isBlankAt, writtenAt } from '../store/writtenValues';

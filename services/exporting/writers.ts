@@ -1,5 +1,5 @@
-import type { StreamedFile } from '../files';
-import type { Progress } from '../steps';
+import type { StreamedFile } from '../files/files';
+import type { Progress } from '../async/steps';
 import { csvFile, type Dialect } from './csv/writeCsv';
 import type { Sheets } from './sheet';
 import { workbookFile } from './xlsx/writeWorkbook';

@@ -1,6 +1,6 @@
 import { createId, justAfter, type Feed } from '@rowlark/core';
-import { createListeners } from '../listeners';
-import type { Steps } from '../steps';
+import { createListeners } from '../async/listeners';
+import type { Steps } from '../async/steps';
 import { SaveRefusedError, type Change } from '../store/save';
 import type { FeedClock } from './feedClock';
 import type { fetchReply } from './fetchReply';

@@ -1,6 +1,6 @@
 import { fnv1a, type DataObject, type Feed, type Values } from '@rowlark/core';
-import { matchRows, valuesAt, type Rows } from '../importing';
-import { inBatches, type Steps } from '../steps';
+import { matchRows, valuesAt, type CheckedTable } from '../importing';
+import { inBatches, type Steps } from '../async/steps';
 
 interface ReplyMatch {
   /** Rows that no object stands for. */
@@ -26,7 +26,7 @@ export function originOf(row: Values, keyPropertyId: string | null): string {
 
 /** The objects that a person has taken over, each with the values of the row that it came from, if that is in the reply. */
 function* asFetched(
-  rows: Rows,
+  rows: CheckedTable,
   objects: readonly DataObject[],
   keyPropertyId: string | null,
 ): Steps<DataObject[]> {
@@ -46,7 +46,7 @@ function* asFetched(
 
 /** One of `others` stands for its row before any of `owned` does, or that row would be there twice. */
 export function* matchReply(
-  rows: Rows,
+  rows: CheckedTable,
   feed: Feed,
   { owned, others }: Record<'owned' | 'others', readonly DataObject[]>,
 ): Steps<ReplyMatch> {

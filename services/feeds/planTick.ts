@@ -6,8 +6,8 @@ import {
   type Feed,
   type Values,
 } from '@rowlark/core';
-import { mediaAt, valuesAt, type Rows } from '../importing';
-import { forEachInSteps, type Steps } from '../steps';
+import { mediaAt, valuesAt, type CheckedTable } from '../importing';
+import { forEachInSteps, type Steps } from '../async/steps';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
 import { agesFor, pastNewest, type Age } from './ages';
@@ -26,7 +26,7 @@ interface Entry {
   object?: DataObject;
 }
 
-function onlyRows(reply: Rows, kept: readonly number[]): Rows {
+function onlyRows(reply: CheckedTable, kept: readonly number[]): CheckedTable {
   if (kept.length === reply.rowCount) return reply;
   const columns = reply.columns.map(({ source, values, ...column }) => ({
     ...column,
@@ -49,7 +49,7 @@ function differences({ values }: DataObject, row: Values): Values | undefined {
 }
 
 /** Rows past the newest N are dropped before matching, or every tick would add them only to remove them again. */
-function keptRows({ rowCount }: Rows, ageOf: (row: number) => Age, keepNewest: number): number[] {
+function keptRows({ rowCount }: CheckedTable, ageOf: (row: number) => Age, keepNewest: number): number[] {
   const all = Array.from({ length: rowCount }, (_, row) => ({ row, age: ageOf(row) }));
   const dropped = new Set(pastNewest(all, keepNewest));
   return all.filter((entry) => !dropped.has(entry)).map(({ row }) => row);

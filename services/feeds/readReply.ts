@@ -7,17 +7,17 @@ import {
   settledLayout,
   type ImportSource,
   type ImportTarget,
-  type Rows,
+  type CheckedTable,
   type TargetProperty,
 } from '../importing';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { lacksOrder } from './ages';
 import type { OrFailure } from './outcome';
 
 type Mapping = Feed['options']['mapping'];
 
 export interface ReadReply {
-  rows: Rows;
+  rows: CheckedTable;
   /** Some lines were not read, so a row that seems gone may still be in the reply. */
   isPartial: boolean;
   /** Set when this reply settled how the next ones are read. */
@@ -53,7 +53,7 @@ function withAwaitedColumns(plan: ImportPlan, properties: readonly TargetPropert
 }
 
 /** The plan with the awaited columns that have come. Where none has, it is the same plan. */
-function withArrivedColumns(plan: ImportPlan, { columns }: Rows): ImportPlan {
+function withArrivedColumns(plan: ImportPlan, { columns }: CheckedTable): ImportPlan {
   const arrived = columns
     .filter(({ property }) => !plan.columns.some(({ propertyId }) => propertyId === property.id))
     .map(({ source, property, format }) => ({
@@ -68,7 +68,7 @@ function withArrivedColumns(plan: ImportPlan, { columns }: Rows): ImportPlan {
 }
 
 /** A CSV plan that does not say which lines are left out takes that from its next reply with rows. */
-function withSettledLayout(plan: ImportPlan, { table, rowCount }: Rows): ImportPlan {
+function withSettledLayout(plan: ImportPlan, { table, rowCount }: CheckedTable): ImportPlan {
   const isOpen = plan.layout.format === 'csv' && !plan.layout.leavesOut && rowCount > 0;
   return isOpen ? { ...plan, layout: settledLayout(table) } : plan;
 }

@@ -1,6 +1,6 @@
 import { justAfter, type Feed, type StoredObject } from '@rowlark/core';
 import { countWarnings, type ImportTarget } from '../importing';
-import { runInSlices, type Steps } from '../steps';
+import { runInSlices, type Steps } from '../async/steps';
 import type { AccountStore } from '../store/accountStore';
 import { canWrite } from '../store/deviceState';
 import type { ClassData } from '../store/snapshot';

@@ -1,5 +1,5 @@
 import { createId, groupBy, isDeepEqual, isLive, type RecordSets } from '@rowlark/core';
-import { holdsForAll, type Steps } from '../steps';
+import { holdsForAll, type Steps } from '../async/steps';
 import type { Change, SaveResult } from '../store/save';
 import type { DeviceState } from '../store/types';
 import { isBlankAt, writtenAt } from '../store/writtenValues';

@@ -6,7 +6,7 @@ import {
   type RecordSets,
   type StoredObject,
 } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 
 /** Of the objects that the edits erase, those that a link would still lead to from an object that stays. */
 export function* linkedAmong(

@@ -11,7 +11,7 @@ import {
   type StoredObject,
   type WrittenValues,
 } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { heldObjects } from '../store/notSaved';
 import type { Change } from '../store/save';
 import type { DeviceState } from '../store/types';

@@ -15,7 +15,7 @@ import {
   type StoredObject,
   type Write,
 } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { isFeedOwned } from '../store/batches';
 import { heldObjects } from '../store/notSaved';
 import type { Change, SaveResult } from '../store/save';

@@ -1,4 +1,4 @@
-import { unescapeFormula } from '../formulaText';
+import { unescapeFormula } from '../files/spreadsheetText';
 
 const EQUALS_QUOTED = /^="((?:[^"]|"")*)"$/;
 const NO_VALUE_WORDS =

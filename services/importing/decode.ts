@@ -1,6 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { LIMITS, toMegabytes } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { ImportError, type Problem } from './messages';
 
 /** A file's bytes, or pasted text. */

@@ -1,5 +1,5 @@
 import { LIMITS } from '@rowlark/core';
-import { asPart, type Steps } from '../steps';
+import { asPart, type Steps } from '../async/steps';
 import { decode, TOO_LARGE, type ImportSource } from './decode';
 import { withoutFence } from './fence';
 import { ImportError } from './messages';

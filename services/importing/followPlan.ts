@@ -1,5 +1,5 @@
 import { rulesOf, storedProperties, type ImportPlan, type Notation } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { JOINS } from './columns/joins';
 import { knownBareUnit } from './columns/unitDoubts';
 import type { ImportSource } from './decode';
@@ -8,7 +8,7 @@ import { matchLinks, readingTitles, type LinkedClass } from './links';
 import { ImportError } from './messages';
 import { knownHeadersOf, plannedColumns } from './plans';
 import { readColumn, withSuitedFormat } from './readColumn';
-import type { ColumnRecipe, ReadColumn, Rows, TargetProperty } from './reading';
+import type { ColumnRecipe, ReadColumn, CheckedTable, TargetProperty } from './reading';
 import { headerKey, skippedLines, type Table } from './table';
 
 /** One for each property that the table has a column for, in the table's order. */
@@ -51,7 +51,7 @@ export function* followPlan(
   properties: readonly TargetProperty[],
   { dateOrder }: Notation,
   classes: readonly LinkedClass[],
-): Steps<Rows> {
+): Steps<CheckedTable> {
   // The lines above a header come and go, so it is found by its names.
   const layout = { ...plan.layout, headerLine: plan.layout.headerLine === 0 ? 0 : undefined };
   const table = yield* findTable(source, layout, knownHeadersOf(properties, [plan]));

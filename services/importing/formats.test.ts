@@ -2,7 +2,7 @@ import { importPlanSchema, newConversion, NEUTRAL_NOTATION, notationOfLocale, re
 import { createReader, readWithPlan } from '.';
 import { propertiesOf, readText } from '../../test/support/importing';
 import { createI18n } from '../i18n';
-import { runNow } from '../steps';
+import { runNow } from '../async/steps';
 
 const device = { notation: notationOfLocale('en-US'), locale: 'en-US', t: createI18n('en-US').t };
 const tableOf = (cells: string) =>

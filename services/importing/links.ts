@@ -13,7 +13,7 @@ import {
   type Values,
 } from '@rowlark/core';
 import { createTitleMatcher, titleKey } from '../links/titles';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import type { ColumnChoice, ColumnChoices } from './mapping';
 import {
   newPropertiesOf,
@@ -21,7 +21,7 @@ import {
   valuesAt,
   type ColumnRecipe,
   type ReadColumn,
-  type Rows,
+  type CheckedTable,
   type TargetProperty,
 } from './reading';
 import type { Table } from './table';
@@ -96,7 +96,7 @@ export function readingTitles(
 }
 
 /** All that links to one class can lead to. `ownRows` are given where the file goes into that class. */
-function createTargets(linked: LinkedClass, ownRows: Rows | undefined) {
+function createTargets(linked: LinkedClass, ownRows: CheckedTable | undefined) {
   const properties = [...linked.properties, ...(ownRows ? newPropertiesOf(ownRows) : [])];
   const titleProperty = titlePropertyOf(properties);
   if (!titleProperty) return undefined;
@@ -199,10 +199,10 @@ function* matchColumn(
 
 /** Turns the titles in each link's column into the ids of their objects. */
 export function* matchLinks(
-  read: Rows,
+  read: CheckedTable,
   { classes = [], classId, cannotAsk }: LinkScope,
   choices: ColumnChoices = new Map(),
-): Steps<Rows & Links> {
+): Steps<CheckedTable & Links> {
   const rows = {
     ...read,
     columns: read.columns.map((column) => (column.link ? { ...column, property: column.link } : column)),

@@ -13,7 +13,7 @@ import {
   type YearReading,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import { meaningOf } from '../meanings';
+import { meaningOf } from './meanings';
 import type { LinkScope } from './links';
 import { findPlan, plannedColumns } from './plans';
 import type { JoinedColumn, TargetProperty } from './reading';

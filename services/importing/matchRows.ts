@@ -1,6 +1,6 @@
 import type { Value, Values } from '@rowlark/core';
-import { asPart, inBatches, type Steps } from '../steps';
-import type { Rows } from './reading';
+import { asPart, inBatches, type Steps } from '../async/steps';
+import type { CheckedTable } from './reading';
 
 interface HasValues {
   values: Values;
@@ -43,7 +43,7 @@ function* pairUp<O>(
  * rows and one such object, one is fresh. Rows pair by their values first, and the rest by the key, if there is one.
  */
 export function* matchRows<O extends HasValues>(
-  rows: Rows,
+  rows: CheckedTable,
   objects: readonly O[],
   keyPropertyId: string | null,
 ): Steps<RowMatch<O>> {

@@ -10,7 +10,7 @@ import {
   type ValueType,
 } from '@rowlark/core';
 import { addOptions, countLabels, mostUsedLabels, type PropertySettings } from '../classes';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { formatterFor } from '../views';
 import { firstTexts } from './cells';
 import { convertColumn, unitOf } from './columns/convert';

@@ -2,7 +2,7 @@ import { importPlanSchema, LIMITS, notationOfLocale, rulesOf } from '@rowlark/co
 import fc from 'fast-check';
 import { propertiesOf } from '../../test/support/importing';
 import { createI18n } from '../i18n';
-import { runInSlices, runNow } from '../steps';
+import { runInSlices, runNow } from '../async/steps';
 import {
   createReader,
   matchRows,

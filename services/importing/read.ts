@@ -1,5 +1,5 @@
 import type { ImportPlan, Notation } from '@rowlark/core';
-import { asPart, runNow, type Steps } from '../steps';
+import { asPart, runNow, type Steps } from '../async/steps';
 import type { ImportSource } from './decode';
 import { findTable } from './findTable';
 import { followPlan } from './followPlan';
@@ -8,7 +8,7 @@ import type { ColumnChoices, ImportTarget } from './mapping';
 import { ImportError, type Problem } from './messages';
 import { findPlan, knownHeadersOf } from './plans';
 import { readColumns } from './readColumns';
-import type { Reading, Rows, TargetProperty } from './reading';
+import type { ImportReading, CheckedTable, TargetProperty } from './reading';
 import { chosenSheetOf, type LayoutChoices, type Table } from './table';
 
 export interface ImportChoices {
@@ -50,10 +50,10 @@ function* findTableFor(
 /** A reader for one file or text. It parses again only when it is handed another `choices.layout`. */
 export function createReader(
   source: ImportSource,
-): (target: ImportTarget, choices: ImportChoices) => Steps<Outcome<Reading>> {
+): (target: ImportTarget, choices: ImportChoices) => Steps<Outcome<ImportReading>> {
   let parsed: { layout: LayoutChoices; table: Table } | undefined;
 
-  function* read(target: ImportTarget, { layout, columns }: ImportChoices): Steps<Reading> {
+  function* read(target: ImportTarget, { layout, columns }: ImportChoices): Steps<ImportReading> {
     if (parsed?.layout !== layout) {
       // A choice such as a header line is about the sheet that was on show.
       const sheet = layout.sheet ?? (parsed && chosenSheetOf(parsed.table));
@@ -65,7 +65,7 @@ export function createReader(
 }
 
 /** Why a table that was read cannot be imported as it is mapped now. */
-export function findObstruction({ rowCount, columns, table }: Rows): Problem | undefined {
+export function findImportProblem({ rowCount, columns, table }: CheckedTable): Problem | undefined {
   if (table.problem) return table.problem;
   if (rowCount === 0 || table.columns.length === 0) return { code: 'noRows' };
   return columns.length === 0 ? { code: 'nothingMapped' } : undefined;
@@ -76,7 +76,7 @@ export function readImportNow(
   source: ImportSource,
   target: ImportTarget,
   layout: LayoutChoices = {},
-): Outcome<Reading> {
+): Outcome<ImportReading> {
   return runNow(createReader(source)(target, { ...NO_CHOICES, layout }));
 }
 
@@ -87,6 +87,6 @@ export function readWithPlan(
   properties: readonly TargetProperty[],
   notation: Notation,
   classes: readonly LinkedClass[] = [],
-): Steps<Outcome<Rows>> {
+): Steps<Outcome<CheckedTable>> {
   return orProblem(followPlan(source, plan, properties, notation, classes));
 }

@@ -1,5 +1,5 @@
 import { rulesOf, type DateOrder, type ValueType } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { cellText, isNoValueMark } from './cells';
 import { convertColumn, onlyFitting, type Converted } from './columns/convert';
 import { suitsProperty, weighDateFormats, weighNumberFormats, type Evidence } from './columns/formats';

@@ -1,6 +1,6 @@
 import { holdsDates, type CellFormat, type PlannedColumn } from '@rowlark/core';
 import { pinZone } from '../classes';
-import { asPart, withProgress, type Steps } from '../steps';
+import { asPart, withProgress, type Steps } from '../async/steps';
 import { convertColumn } from './columns/convert';
 import { isDateOrder, isDecimalMark, type Evidence } from './columns/formats';
 import { areCounts } from './columns/suggestType';
@@ -19,7 +19,7 @@ import { columnNotices, tableNotices } from './notices';
 import { findPlan, plannedColumns, toPlan } from './plans';
 import { contradicts, currencyQuestions, formatQuestions, unitQuestions, yearQuestions } from './questions';
 import { asOneColumn, readColumn, suitedJoin, weighFormats, withEarlierTypes } from './readColumn';
-import type { ColumnRecipe, ReadColumn, Reading } from './reading';
+import type { ColumnRecipe, ReadColumn, ImportReading } from './reading';
 import { findBetterType } from './retypes';
 import { headerKey, type Table } from './table';
 
@@ -36,7 +36,7 @@ interface ColumnWithDoubts {
   unitDoubts: UnitDoubts;
 }
 
-type Findings = Pick<Reading, 'columns' | 'questions' | 'retypes' | 'notices'>;
+type Findings = Pick<ImportReading, 'columns' | 'questions' | 'retypes' | 'notices'>;
 
 /** What speaks for one format or another, beside a column's own cells. */
 interface Hints {
@@ -145,7 +145,11 @@ function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoi
 }
 
 /** Maps a table's columns to properties, gives each one format and checks every cell. */
-export function* readColumns(table: Table, target: ImportTarget, choices: ColumnChoices): Steps<Reading> {
+export function* readColumns(
+  table: Table,
+  target: ImportTarget,
+  choices: ColumnChoices,
+): Steps<ImportReading> {
   const mapping = mapColumns(table, target, choices);
   const partCount = mapping.mapped.length * 2;
   const weighed: Weighed[] = [];

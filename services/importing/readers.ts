@@ -1,4 +1,4 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { readCsvTable } from './csv/csvTable';
 import type { ImportSource } from './decode';
 import { readJsonTable, startsAsJson } from './json/jsonTable';

@@ -57,7 +57,7 @@ export interface ValueColumns {
 }
 
 /** A table with every cell checked. Columns that are ignored are not among `columns`. */
-export interface Rows extends ValueColumns {
+export interface CheckedTable extends ValueColumns {
   table: Table;
   columns: ReadColumn[];
 }
@@ -88,7 +88,7 @@ export interface RetypeOffer {
   isAccepted: boolean;
 }
 
-export interface Reading extends Rows, Links {
+export interface ImportReading extends CheckedTable, Links {
   questions: Question[];
   retypes: RetypeOffer[];
   notices: Notice[];
@@ -116,7 +116,7 @@ export function textAt({ source, joined }: Pick<ReadColumn, 'source' | 'joined'>
 }
 
 /** The URLs behind the picture and movie values of the given rows, each once. */
-export function mediaAt({ columns }: Rows, rows: readonly number[]): MediaSource[] {
+export function mediaAt({ columns }: CheckedTable, rows: readonly number[]): MediaSource[] {
   const sources = new Map<Value, MediaSource>();
   for (const column of columns) {
     const kind = column.property.type;
@@ -133,12 +133,12 @@ export function newPropertiesOf({ columns }: ValueColumns): TargetProperty[] {
   return columns.filter(({ isNew }) => isNew).map(({ property }) => property);
 }
 
-export function countWarnings({ columns }: Rows): number {
+export function countWarnings({ columns }: CheckedTable): number {
   return sumOf(columns, ({ unreadable }) => unreadable.length);
 }
 
 /** The first cells that could not be read, in file order. */
-export function listWarnings({ table, columns }: Rows, limit: number): Warning[] {
+export function listWarnings({ table, columns }: CheckedTable, limit: number): Warning[] {
   return columns
     .flatMap((column) =>
       column.unreadable.slice(0, limit).map((row) => ({

@@ -1,5 +1,5 @@
 import { formatSuitsType, holdsStrings, LIMITS, rulesOf, type PropertyType } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { firstTexts } from './cells';
 import type { ImportTarget } from './mapping';
 import { draftProperty } from './newProperty';

@@ -1,10 +1,10 @@
 import { holdsDates, holdsNumbers, rulesOf, type JoinRole } from '@rowlark/core';
-import { meaningOf } from '../meanings';
+import { meaningOf } from './meanings';
 import { firstTexts } from './cells';
 import { headerWords } from './columns/codes';
 import { directionsIn, isClockTime, JOINS, suitsRole } from './columns/joins';
 import type { Destination } from './mapping';
-import type { ReadColumn, Rows, TargetProperty } from './reading';
+import type { ReadColumn, CheckedTable, TargetProperty } from './reading';
 import type { SourceColumn } from './table';
 
 const TIME_HEADER = /^$|\b(?:time|hour|heure|hora|ora|tijd|tid|aika|godzina)\b|zeit$/;
@@ -89,7 +89,7 @@ export function suggestJoin(column: SourceColumn, filled: readonly Filled[]): De
 /** The joins that a person may choose for a column. */
 export function possibleJoins(
   source: SourceColumn,
-  { columns }: Rows,
+  { columns }: CheckedTable,
 ): { role: JoinRole; first: ReadColumn }[] {
   if (columns.some((column) => column.source === source && column.joined)) return [];
   return ROLES.filter((role) => suitsRole(source, role)).flatMap((role) => {

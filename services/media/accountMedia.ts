@@ -8,9 +8,9 @@ import {
 import memoizeOne from 'memoize-one';
 import { z } from 'zod';
 import { call, download, type Backend, type BackendError } from '../backend/backend';
-import { chunksOf } from '../files';
-import { mediaKeysInFormDrafts } from '../formDrafts';
-import { runInSlices } from '../steps';
+import { chunksOf } from '../files/files';
+import { mediaKeysInFormDrafts } from '../store/formDrafts';
+import { runInSlices } from '../async/steps';
 import type { AccountStore } from '../store/accountStore';
 import type { SyncLoop } from '../sync/syncLoop';
 import type { DeviceFile, MediaFolders, PickedFile } from './folder';

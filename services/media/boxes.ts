@@ -1,5 +1,5 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
-import type { FileBytes } from '../files';
+import type { FileBytes } from '../files/files';
 
 // MP4, MOV and 3GP are nested boxes, each with its size and then its type in front (ISO/IEC 14496-12).
 

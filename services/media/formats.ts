@@ -1,6 +1,6 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { MediaKind } from '@rowlark/core';
-import type { FileBytes } from '../files';
+import type { FileBytes } from '../files/files';
 import { boxesOf } from './boxes';
 
 const SIGNATURE_BYTES = 12;

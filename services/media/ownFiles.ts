@@ -1,5 +1,5 @@
 import type { MediaFailure, MediaKind, Patch } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import type { DeviceState } from '../store/types';
 
 // A file counts as waiting work only once a save has referred to it.

@@ -6,7 +6,7 @@ import {
   type MediaKind,
 } from '@rowlark/core';
 import { errorCodeOf, type Backend } from '../backend/backend';
-import { createListeners } from '../listeners';
+import { createListeners } from '../async/listeners';
 import type { AccountStore } from '../store/accountStore';
 import { backoffDelay } from '../sync/backoff';
 import type { SyncLoop } from '../sync/syncLoop';

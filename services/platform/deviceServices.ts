@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import type { AppServices } from '../appServices';
+import type { AppServices } from '../session/appServices';
 import { systemClock } from '../store/serverClock';
 import { preferences, secrets } from './textStores';
 

@@ -1,5 +1,5 @@
 import { File, FileMode } from 'expo-file-system';
-import type { FileBytes, BytePatch } from '../files';
+import type { FileBytes, BytePatch } from '../files/files';
 import type { PickedFile } from '../media/folder';
 
 export function openFileBytes({ uri }: PickedFile): FileBytes {

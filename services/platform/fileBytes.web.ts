@@ -1,4 +1,4 @@
-import type { FileBytes, BytePatch } from '../files';
+import type { FileBytes, BytePatch } from '../files/files';
 import type { PickedFile } from '../media/folder';
 
 export function openFileBytes({ file }: { file: Blob }): FileBytes {

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { chunksOf, type OutgoingFile } from '../files';
+import { chunksOf, type OutgoingFile } from '../files/files';
 import type { Paper } from '../report';
 import { openFileBytes } from './fileBytes';
 

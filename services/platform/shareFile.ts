@@ -1,7 +1,7 @@
 import { createId } from '@rowlark/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { fileNameOf, type Delivery, type OutgoingFile } from '../files';
+import { fileNameOf, type Delivery, type OutgoingFile } from '../files/files';
 import { TEMPORARY } from './temporaryFiles';
 
 // Another app may still be reading a file after the share sheet has closed.

@@ -1,4 +1,4 @@
-import { fileNameOf, type Delivery, type OutgoingFile } from '../files';
+import { fileNameOf, type Delivery, type OutgoingFile } from '../files/files';
 
 // The download reads from the address for a while after the click.
 const KEEP_MS = 60_000;

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import { Storage } from 'expo-sqlite/kv-store';
-import type { TextStore } from '../appServices';
+import type { TextStore } from '../session/appServices';
 
 export const preferences: TextStore = {
   get: (key) => Storage.getItemSync(key),

@@ -1,4 +1,4 @@
-import type { TextStore } from '../appServices';
+import type { TextStore } from '../session/appServices';
 
 export const preferences: TextStore = {
   get: (key) => localStorage.getItem(key),

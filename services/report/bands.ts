@@ -1,6 +1,6 @@
 import { splitBySize, sumOf } from '@rowlark/core';
 import { max, quantile } from 'd3-array';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { METRICS, turned, widthWithin, type Paper } from './paper';
 import type { Cell, Line, TableContent } from './table';
 import { boldSize, textWidth } from './textFit';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { escapeMarkup } from '../markup';
-import type { Steps } from '../steps';
+import { escapeMarkup } from '../files/markup';
+import type { Steps } from '../async/steps';
 import type { Page, PlacedCell, PlacedLine } from './pages';
 import type { Report } from './report';
 import { styleSheet } from './styleSheet';

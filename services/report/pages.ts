@@ -1,6 +1,6 @@
 import { sumOf } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import { RECORDS_PER_STEP, type Steps } from '../steps';
+import { RECORDS_PER_STEP, type Steps } from '../async/steps';
 import { MOST_LINES, sizeOf, type Band } from './bands';
 import { METRICS } from './paper';
 import type { Cell, Line, TableContent } from './table';

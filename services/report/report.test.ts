@@ -4,7 +4,7 @@ import { buildReport, gatherThumbnails, paperFor, pictureKeysOf, reportHtml, typ
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
 import { BackendError } from '../backend/backend';
 import { createI18n } from '../i18n';
-import { runNow } from '../steps';
+import { runNow } from '../async/steps';
 import { createViewEngine, formatterFor } from '../views';
 import { heightWithin, widthWithin } from './paper';
 

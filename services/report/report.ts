@@ -1,6 +1,6 @@
 import { holdsPictures, LIMITS, readerOf, sumOf, toWallTime, type ViewSetting } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import { asPart, type Steps } from '../steps';
+import { asPart, type Steps } from '../async/steps';
 import {
   filterLabels,
   matchLabel,

@@ -1,7 +1,7 @@
 import { holdsPictures, propertyValue, rulesOf, type Aggregation } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { accentIn, PALETTES } from '../../theme';
-import { asPart, inBatches, type Steps } from '../steps';
+import { asPart, inBatches, type Steps } from '../async/steps';
 import {
   aggregate,
   aggregateLabel,

@@ -1,6 +1,6 @@
 import { BackendError } from '../backend/backend';
 import type { AccountMedia } from '../media/accountMedia';
-import { throwIfCancelled, type Progress } from '../steps';
+import { throwIfCancelled, type Progress } from '../async/steps';
 import type { Thumbnails } from './html';
 
 /** Few, since the device may have only the originals, each of which takes 50 MB to decode. */

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SIGN_IN_CODE_MINUTES, socialRequestSchema } from '@rowlark/core';
 import { z } from 'zod';
-import type { AppServices } from '../appServices';
+import type { AppServices } from './appServices';
 
 type Services = Pick<AppServices, 'clock' | 'secrets'>;
 

@@ -1,5 +1,5 @@
 import { accountDeletionSchema } from '@rowlark/core';
-import type { AppServices } from '../appServices';
+import type { AppServices } from './appServices';
 import { call } from '../backend/backend';
 import type { MediaFolders } from '../media/folder';
 import { openMediaFolders } from '../platform/mediaFolders';

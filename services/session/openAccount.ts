@@ -1,11 +1,11 @@
 import type { Session } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
-import type { AppServices } from '../appServices';
+import type { AppServices } from './appServices';
 import { withToken, type Backend, type SessionEnd } from '../backend/backend';
 import { AccountMedia } from '../media/accountMedia';
 import { watchForeground, watchOnline, watchZone } from '../platform/deviceStatus';
 import { openMediaFolders } from '../platform/mediaFolders';
-import type { Progress } from '../steps';
+import type { Progress } from '../async/steps';
 import { AccountStore } from '../store/accountStore';
 import { databaseNameOf } from '../store/sqlDatabase';
 import { SyncLoop } from '../sync/syncLoop';

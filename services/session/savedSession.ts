@@ -1,6 +1,6 @@
 import { sessionSchema, type Session } from '@rowlark/core';
 import { z } from 'zod';
-import type { AppServices } from '../appServices';
+import type { AppServices } from './appServices';
 
 type Stores = Pick<AppServices, 'preferences' | 'secrets'>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { AppServices } from '../appServices';
+import type { AppServices } from './appServices';
 
 type Services = Pick<AppServices, 'backend' | 'secrets'>;
 

@@ -1,5 +1,5 @@
 import { mediaKeyForUrl, type MediaSource, type Patch } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import type { DeviceState } from './types';
 
 export function isFeedOwned({ feedId }: Patch): boolean {

@@ -20,7 +20,7 @@ import {
   type ViewSetting,
 } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 
 /** What a class holds that only a newer Rowlark understands. It stays in the store, and screens are not given it. */
 interface NewerParts {

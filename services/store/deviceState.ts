@@ -12,7 +12,7 @@ import {
   type RecordSets,
   type UserProfile,
 } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import type { DeviceState, PullState, RecordChanges, StateChange } from './types';
 
 export function emptyState(profile: UserProfile): DeviceState {

@@ -19,7 +19,7 @@ import {
   type StoredObject,
 } from '@rowlark/core';
 import { findConflicts } from '../conflicts/findConflicts';
-import { filterInSteps, forEachInSteps, type Steps } from '../steps';
+import { filterInSteps, forEachInSteps, type Steps } from '../async/steps';
 import { appended, isExpendable, mediaUsedBy } from './batches';
 import { patchChains, replacePatches } from './outbox';
 import type { DeviceState, NewConflict, NotSavedEntry, StateChange } from './types';

@@ -6,7 +6,7 @@ import {
   type Patch,
   type RecordKind,
 } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { appended, isFeedOwned, mediaUsedBy } from './batches';
 import type { DeviceState, OutboxItem } from './types';
 

@@ -9,7 +9,7 @@ import {
   type RecordOf,
 } from '@rowlark/core';
 import { findConflicts } from '../conflicts/findConflicts';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { mergeVersions } from '../sync/mergeVersions';
 import { appended, mediaUsedBy } from './batches';
 import { noChanges, recordAfter, visibleAccount } from './deviceState';

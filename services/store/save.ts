@@ -14,7 +14,7 @@ import {
   type Write,
   type WriteReport,
 } from '@rowlark/core';
-import { withProgress, type Steps } from '../steps';
+import { withProgress, type Steps } from '../async/steps';
 import { mediaUsedBy } from './batches';
 import { noChanges } from './deviceState';
 import { StagedAccount } from './stagedAccount';

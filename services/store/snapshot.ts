@@ -10,7 +10,7 @@ import {
   type RecordSets,
   type UserProfile,
 } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { createCalculations } from './calculations';
 import { createClassReader, type ClassData, type ClassReader } from './classData';
 import { visibleAccount } from './deviceState';

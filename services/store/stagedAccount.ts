@@ -15,7 +15,7 @@ import {
   type Write,
   type WriteOutcome,
 } from '@rowlark/core';
-import { RECORDS_PER_STEP } from '../steps';
+import { RECORDS_PER_STEP } from '../async/steps';
 import { noChanges } from './deviceState';
 
 // Enough for all the edits to one class's properties, which are checked against each other.

@@ -1,6 +1,6 @@
 import { groupBy, RECORD_KINDS, splitBySize } from '@rowlark/core';
 import { writeEntry } from '../history/historyTables';
-import type { Progress } from '../steps';
+import type { Progress } from '../async/steps';
 import { noChanges } from './deviceState';
 import { inTransaction, type SqlDatabase } from './sqlDatabase';
 import { deleteRows, jsonOfEach, putRows, readTable, type Row, type Table } from './tables';

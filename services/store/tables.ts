@@ -1,5 +1,5 @@
 import { splitBySize, type RecordKind } from '@rowlark/core';
-import type { Progress } from '../steps';
+import type { Progress } from '../async/steps';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** Each holds JSON bodies by key. */

@@ -7,7 +7,7 @@ import {
   type MediaAsset,
   type RecordSets,
 } from '@rowlark/core';
-import { runNow } from '../steps';
+import { runNow } from '../async/steps';
 import { visibleChangesFor } from './deviceState';
 import { canRetry, retryEntries } from './retrying';
 import { createSnapshotReader, type ClassData } from './snapshot';

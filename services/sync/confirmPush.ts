@@ -1,5 +1,5 @@
 import { applyPatch, isSameStamp, pendingAssetFor, type MediaAsset } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { noChanges, recordAfter } from '../store/deviceState';
 import { withoutSuperseded } from '../store/notSaved';
 import { replacePatches } from '../store/outbox';

@@ -14,7 +14,7 @@ import {
   type RecordKind,
   type RecordOf,
 } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { isFeedOwned } from '../store/batches';
 import { noChanges, recordAfter } from '../store/deviceState';
 import type { DeviceState, RecordChanges } from '../store/types';

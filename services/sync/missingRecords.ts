@@ -8,7 +8,7 @@ import {
   type Patch,
   type RecordOf,
 } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { lastWriteBy, mediaUsedBy } from '../store/batches';
 import { noChanges } from '../store/deviceState';
 import { itemOf } from '../store/outbox';

@@ -11,7 +11,7 @@ import {
   type RecordKind,
   type RecordOf,
 } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { appended } from '../store/batches';
 import { recordAfter } from '../store/deviceState';
 import { lostValueEntries, moveToNotSaved, withoutSuperseded, type Rejection } from '../store/notSaved';

@@ -10,7 +10,7 @@ import {
   type RecordOf,
 } from '@rowlark/core';
 import { findConflicts } from '../conflicts/findConflicts';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { appended } from '../store/batches';
 import { composeChain, itemOf, patchChains, replacePatches } from '../store/outbox';
 import type { DeviceState, NewConflict, OutboxItem } from '../store/types';

@@ -1,5 +1,5 @@
 import { isStampAhead, stampAfter, type Patch } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { replacePatches } from '../store/outbox';
 import type { DeviceState, StateChange } from '../store/types';
 

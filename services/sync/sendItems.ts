@@ -1,7 +1,7 @@
 import { errorBodySchema, groupBy, pushAnswerSchema, RECORD_KINDS, type PushAnswer } from '@rowlark/core';
 import { z } from 'zod';
 import type { Backend } from '../backend/backend';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import type { AccountStore } from '../store/accountStore';
 import { moveToNotSaved, rejectItems } from '../store/notSaved';
 import { patchChains } from '../store/outbox';

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@rowlark/core';
 import type { Backend } from '../backend/backend';
-import { createListeners } from '../listeners';
+import { createListeners } from '../async/listeners';
 import type { AccountStore } from '../store/accountStore';
 import { followItem, sendableItems } from '../store/outbox';
 import type { OutboxItem } from '../store/types';

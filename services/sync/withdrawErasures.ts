@@ -1,5 +1,5 @@
 import { classIdOf, hasContent, isSameStamp } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../steps';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { appended } from '../store/batches';
 import { patchChains, replacePatches } from '../store/outbox';
 import type { DeviceState, RecordChanges } from '../store/types';

@@ -1,5 +1,5 @@
 import { decimalsOfCurrency, type Format } from '@rowlark/core';
-import { rankCurrencies } from '../currencies';
+import { rankCurrencies } from '../i18n/currencies';
 
 export type UnitSystem = 'metric' | 'us' | 'uk';
 

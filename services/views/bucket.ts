@@ -1,5 +1,5 @@
 import type { DataObject, Key } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import type { Columns } from './columns';
 import type { RowFilter } from './filters';
 import { Group } from './group';

@@ -10,7 +10,7 @@ import {
   type Values,
   type ViewSetting,
 } from '@rowlark/core';
-import { meaningOf } from '../meanings';
+import { meaningOf } from '../importing/meanings';
 import { findRoles, type Roles } from './roles';
 import { assignSlot, changeSlot, mapSlots, type PropertyShape, type Slots } from './slots';
 

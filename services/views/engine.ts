@@ -1,6 +1,6 @@
 import { isCalculated, isComparable, memoize, type DataObject, type Key, type Property } from '@rowlark/core';
 import memoizeOne from 'memoize-one';
-import { asPart, runFor, type Steps } from '../steps';
+import { asPart, runFor, type Steps } from '../async/steps';
 import type { Bucket } from './bucket';
 import { filledColumns, type Columns } from './columns';
 import { createRowFilter, type RowFilter } from './filters';

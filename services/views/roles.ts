@@ -10,7 +10,7 @@ import {
   type Value,
   type Values,
 } from '@rowlark/core';
-import { meaningOf, wordsOf, type Meaning } from '../meanings';
+import { meaningOf, wordsOf, type Meaning } from '../importing/meanings';
 import type { PropertyShape } from './slots';
 
 /** The parts that a class's properties play in its default views. */

@@ -11,7 +11,7 @@ import {
   type Key,
   type Property,
 } from '@rowlark/core';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { filledColumns, type Columns } from './columns';
 import { foldForSearch, keywordsOf } from './folding';
 import type { Formatter } from './formatter';

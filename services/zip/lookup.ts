@@ -1,4 +1,4 @@
-import type { FileBytes } from '../files';
+import type { FileBytes } from '../files/files';
 
 /** A search that asks for the bytes that it needs, so that it runs on a file and on bytes in memory alike. */
 export type Lookup<T> = Generator<{ offset: number; length: number }, T, Uint8Array>;

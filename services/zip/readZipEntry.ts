@@ -1,6 +1,6 @@
 import { Inflate } from 'fflate';
-import { chunksOf, type FileBytes } from '../files';
-import { inTurns } from '../steps';
+import { chunksOf, type FileBytes } from '../files/files';
+import { inTurns } from '../async/steps';
 import { crc32 } from './crc32';
 import { lookUpIn, lookUpNow } from './lookup';
 import { findPackedBytes, type ZipEntry } from './zipDirectory';

@@ -1,6 +1,6 @@
 import { nameKey, uniqueName } from '@rowlark/core';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-import { safeFileName, type StreamedFile } from '../files';
+import { safeFileName, type StreamedFile } from '../files/files';
 
 /**
  * `stored` is for what is compressed already, such as a picture. `framed` deflates without compressing: with no JIT, as on

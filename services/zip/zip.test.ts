@@ -3,7 +3,7 @@ import { crc32 as zlibCrc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { inMemory } from '../../test/support/backups';
-import { chunksOf, encodeInTurns } from '../files';
+import { chunksOf, encodeInTurns } from '../files/files';
 import { crc32 } from './crc32';
 import { readZipEntry } from './readZipEntry';
 import { entriesOfFiles, zipFile } from './writeZip';

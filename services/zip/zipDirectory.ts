@@ -1,7 +1,7 @@
 // fflate's streaming reader goes by the headers between the entries, which can also occur inside a movie, and
 // checks no CRC. So entries are found here, by the directory at the end of the archive (PKWARE's APPNOTE 4.3).
 import { strFromU8 } from 'fflate';
-import type { FileBytes } from '../files';
+import type { FileBytes } from '../files/files';
 import { lookUpIn, viewOf, type Lookup } from './lookup';
 import { ZipError } from './zipError';
 

@@ -1,6 +1,6 @@
 import { LONGEST_WAIT_MS } from '@rowlark/core';
 import type { BackendAnswer, BackendRequest } from '../../services/backend/backend';
-import { createListeners } from '../../services/listeners';
+import { createListeners } from '../../services/async/listeners';
 import { errorAnswer } from './recordRoutes';
 
 /** `GET /changes/wait`. `versionFor` gives nothing for a token that has no session. */

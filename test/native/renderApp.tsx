@@ -3,7 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { ServicesContext } from '../../context/services';
-import type { AppServices, TextStore } from '../../services/appServices';
+import type { AppServices, TextStore } from '../../services/session/appServices';
 import { saveSession } from '../../services/session/savedSession';
 import { systemClock } from '../../services/store/serverClock';
 import { createMemoryServer } from '../memoryBackend';

@@ -1,7 +1,7 @@
 import { MONDAY } from '@rowlark/core';
 import { createAnswerer } from '../../services/answers';
 import { createI18n } from '../../services/i18n';
-import { runNow } from '../../services/steps';
+import { runNow } from '../../services/async/steps';
 import type { ClassData } from '../../services/store/snapshot';
 
 export const newAnswerer = () => createAnswerer('en-US', MONDAY, createI18n('en-US').t);

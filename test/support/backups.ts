@@ -4,8 +4,8 @@ import { buffer } from 'node:stream/consumers';
 import { createUploadKey, type Tier } from '@rowlark/core';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { openBackup, restoreBackup, usedMedia, writeBackup } from '../../services/backup';
-import { chunksOf, type FileBytes } from '../../services/files';
-import type { SliceOptions } from '../../services/steps';
+import { chunksOf, type FileBytes } from '../../services/files/files';
+import type { SliceOptions } from '../../services/async/steps';
 import { zipFile } from '../../services/zip/writeZip';
 import { openLocalStore } from './localStore';
 

@@ -1,7 +1,7 @@
 import { CLASS_DEFAULTS, notationOfLocale, type Value, type ValueKind, type ValueType } from '@rowlark/core';
 import { chooseKind, type PropertyScene } from '../../features/classEditor/chooseKind';
 import { savedDesignOf } from '../../features/classEditor/classForm';
-import { rankCurrencies } from '../../services/currencies';
+import { rankCurrencies } from '../../services/i18n/currencies';
 import { describeValues } from '../../features/classEditor/lossTexts';
 import { everyObjectOf, planClassEdit, planNewClass, type PropertySettings } from '../../services/classes';
 import { createI18n } from '../../services/i18n';

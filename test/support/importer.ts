@@ -6,7 +6,7 @@ import { withOutgrownResults } from '../../services/classes';
 import { createI18n } from '../../services/i18n';
 import { createReader } from '../../services/importing';
 import { recognizeRows } from '../../services/importing/recognition';
-import { runNow } from '../../services/steps';
+import { runNow } from '../../services/async/steps';
 import { createKeeper } from './backups';
 import { propertiesOf } from './importing';
 

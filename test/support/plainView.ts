@@ -58,7 +58,7 @@ export interface PlainResult {
 }
 
 /** A property, and how finely it is compared. */
-type Reading = Pick<Slot, 'propertyId' | 'period'> & { precision?: number };
+type Granularity = Pick<Slot, 'propertyId' | 'period'> & { precision?: number };
 
 const collator = new Intl.Collator('en-US', { numeric: true });
 const localTimeIn = memoize((timeZone: string) => {
@@ -107,12 +107,12 @@ export function plainView({
   firstWeekday,
 }: PlainQuery): PlainResult {
   const { slots, rowOrder, groupOrder } = view;
-  const typeOf = (slot: Reading) => properties.find(({ id }) => id === slot.propertyId)?.type;
-  const valueOf = (object: DataObject, slot: Reading) => object.values[slot.propertyId ?? ''] ?? null;
+  const typeOf = (slot: Granularity) => properties.find(({ id }) => id === slot.propertyId)?.type;
+  const valueOf = (object: DataObject, slot: Granularity) => object.values[slot.propertyId ?? ''] ?? null;
   const localTime = localTimeIn(timeZone);
   const today = localTime(new Date(now).toISOString()).slice(0, 10);
 
-  function atPrecision(value: Value, slot: Reading): Value {
+  function atPrecision(value: Value, slot: Granularity): Value {
     const { precision, period } = slot;
     if (typeof value === 'number')
       return precision === undefined ? value : roundFraction(billionths(value), UNIT, precision);
@@ -122,15 +122,15 @@ export function plainView({
     const isNamed = (period === 'week' && usual === 'day') || (period === 'quarter' && usual === 'month');
     return periodAt(localTime(value), isNamed ? period : usual, firstWeekday);
   }
-  const keyOf = (object: DataObject, slot: Reading) => atPrecision(valueOf(object, slot), slot);
-  const textOf = (key: Value, slot: Reading) =>
+  const keyOf = (object: DataObject, slot: Granularity) => atPrecision(valueOf(object, slot), slot);
+  const textOf = (key: Value, slot: Granularity) =>
     typeOf(slot) === 'double' && slot.precision !== undefined
       ? Number(key).toFixed(slot.precision)
       : String(key);
   const compare = (a: Value, b: Value) =>
     typeof a === 'number' ? a - Number(b) : collator.compare(String(a), String(b));
 
-  function passes(object: DataObject, { op, operand, operands = [] }: Filter, given: Reading): boolean {
+  function passes(object: DataObject, { op, operand, operands = [] }: Filter, given: Granularity): boolean {
     const goesByOperand = typeOf(given) === 'date' && given.precision === undefined;
     const slot = goesByOperand ? { ...given, precision: operand.includes(':') ? 4 : 2 } : given;
     const key = keyOf(object, slot);

@@ -6,7 +6,7 @@ import { Keyboard, View } from 'react-native';
 import { useClass } from '../../../context/account';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/describeRecords';
+import { describeObject } from '../../../services/i18n/describeRecords';
 import { CORNERS } from '../../../theme';
 import { Chip, ChipRow, Icon, IconButton, Text, Touchable } from '../../ui';
 import type { EditorProps } from '../props';

@@ -11,7 +11,7 @@ import {
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/describeRecords';
+import { describeObject } from '../../../services/i18n/describeRecords';
 import { SearchDialog, type SearchDialogProps } from './SearchDialog';
 
 interface Props extends Omit<SearchDialogProps<DataObject>, 'textOf' | 'describe'> {

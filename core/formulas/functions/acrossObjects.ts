@@ -8,7 +8,7 @@ import {
   type Cell,
   type Cells,
   type ColumnFunction,
-  type Rows,
+  type RowIndexes,
 } from '../columns';
 import { add, finite } from '../noise';
 import { ascendingRows, orderingOf, splitRows } from '../ordering';
@@ -17,7 +17,7 @@ import { wholePart } from './numbers';
 import type { FormulaFunction } from './operation';
 
 /** Fills in the results of one group's rows. Those before the place `from` hold what they gave last time. */
-type GroupWork = (rows: Rows, from: number, results: Cell[], ...columns: Cells[]) => void;
+type GroupWork = (rows: RowIndexes, from: number, results: Cell[], ...columns: Cells[]) => void;
 
 // Looking for the places of more than these takes longer than starting over.
 const FEW_CHANGES = 20;
@@ -32,7 +32,7 @@ function eachGroup(
   work: GroupWork,
 ): ColumnFunction {
   const groupsOf = memoizeOne(splitRows);
-  let last: { groups: Rows[]; columns: Cells[]; results: Cells } | undefined;
+  let last: { groups: RowIndexes[]; columns: Cells[]; results: Cells } | undefined;
   return memoizeOne((...columns: Cells[]) => {
     const count = columns[0]?.length ?? 0;
     const groups = groupsOf(
@@ -55,7 +55,7 @@ function eachGroup(
 }
 
 /** The place among `rows` before which none has changed. */
-function firstOf(changed: Rows | undefined, rows: Rows): number {
+function firstOf(changed: RowIndexes | undefined, rows: RowIndexes): number {
   if (!changed || changed.length > FEW_CHANGES) return 0;
   return Math.min(rows.length, ...changed.map((row) => rows.indexOf(row)).filter((place) => place >= 0));
 }

@@ -12,7 +12,7 @@ import { useMediaFiles } from '../../../context/media';
 import { useServices } from '../../../context/services';
 import { useDeliverFile } from '../../../hooks/useShareFile';
 import { BackupError, usedMedia, writeBackup } from '../../../services/backup';
-import type { Delivery } from '../../../services/files';
+import type { Delivery } from '../../../services/files/files';
 import { withUnsentAssets } from '../../../services/store/withHeldChanges';
 import { zipFile } from '../../../services/zip/writeZip';
 import { useJob, type Job } from '../useJob';

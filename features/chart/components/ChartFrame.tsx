@@ -6,7 +6,7 @@ import { captureRef } from 'react-native-view-shot';
 import { Icon, IconButton, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useShareFile } from '../../../hooks/useShareFile';
-import type { Description, Reading } from '../../../services/charts';
+import type { Description, TapDetails } from '../../../services/charts';
 import { filterLabels, matchLabel } from '../../../services/views';
 import { cardSurface, SIZES } from '../../../theme';
 import type { ChartProps } from '../props';
@@ -19,7 +19,7 @@ const PINNED_HEIGHTS = { reading: 126, hint: 58 };
 const TOP_MARGIN = 12;
 
 interface Props extends ChartProps, Description {
-  reading: Reading | undefined;
+  reading: TapDetails | undefined;
   onStep(by: 1 | -1): void;
   /** Buttons below the notes. They are no part of a shared image. */
   actions?: ReactNode;

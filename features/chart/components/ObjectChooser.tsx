@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LongList } from '../../../components/layout';
 import { Dialog, Icon, Text, Touchable } from '../../../components/ui';
-import { rowLabel, type Reading } from '../../../services/charts';
+import { rowLabel, type TapDetails } from '../../../services/charts';
 import { rowComparison, type Row, type ViewResult } from '../../../services/views';
 
 const ROW_HEIGHT = 52;
 const ROWS_IN_SIGHT = 7.5;
 
 interface Props {
-  reading: Reading;
+  reading: TapDetails;
   result: ViewResult;
   onChoose(row: Row): void;
   onClose(): void;

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
-import type { Reading } from '../../../services/charts';
+import type { TapDetails } from '../../../services/charts';
 import { type Row, type ViewResult } from '../../../services/views';
 import { cardSurface, SIZES, TEXT_STYLES } from '../../../theme';
 import { ObjectChooser } from './ObjectChooser';
 
 interface Props {
   result: ViewResult;
-  reading: Reading | undefined;
+  reading: TapDetails | undefined;
   onOpenObject(objectId: string): void;
   onStep(by: 1 | -1): void;
 }

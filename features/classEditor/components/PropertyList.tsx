@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button, SectionTitle, Text } from '../../../components/ui';
 import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useFirstScreenful } from '../../../hooks/useFirstScreenful';
-import { describeNewerProperties } from '../../../services/describeRecords';
+import { describeNewerProperties } from '../../../services/i18n/describeRecords';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { ClassForm } from '../classForm';
 import { useDragging } from '../useDragging';

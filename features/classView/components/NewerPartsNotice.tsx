@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { UpdateNotice } from '../../../components/UpdateNotice';
-import { describeNewerParts } from '../../../services/describeRecords';
+import { describeNewerParts } from '../../../services/i18n/describeRecords';
 import type { ClassData } from '../../../services/store/snapshot';
 
 /** It stays above the list and the chart alike, since it says how far their figures can be trusted. */

@@ -4,7 +4,7 @@ import { useDrafts } from '../../../components/fields';
 import { useSnapshotReader } from '../../../context/account';
 import { useFormDraft } from '../../../context/formDrafts';
 import { useSave } from '../../../context/save';
-import type { Steps } from '../../../services/steps';
+import type { Steps } from '../../../services/async/steps';
 import type { Change } from '../../../services/store/save';
 import { isSameCell, type Cell } from './cursor';
 import { keptEntriesSchema, lockOf, problemOf, targetOf, valueOf, type Entry, type Target } from './entries';

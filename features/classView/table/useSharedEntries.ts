@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useAccountMemory } from '../../../context/accountMemory';
-import { createListeners, type Listeners } from '../../../services/listeners';
+import { createListeners, type Listeners } from '../../../services/async/listeners';
 import type { Entry } from './entries';
 
 export interface SharedEntries extends Pick<Listeners, 'subscribe'> {

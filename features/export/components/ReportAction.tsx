@@ -7,7 +7,7 @@ import { useThumbnails } from '../../../context/media';
 import { useShareFile } from '../../../hooks/useShareFile';
 import { printToPdf } from '../../../services/platform/print';
 import { pictureKeysOf, reportHtml, type Report } from '../../../services/report';
-import { runInSlices } from '../../../services/steps';
+import { runInSlices } from '../../../services/async/steps';
 
 /** Of the work on a report that has any. */
 const PICTURES_SHARE = 0.9;

@@ -7,7 +7,7 @@ import {
   countWarnings,
   describeWarning,
   listWarnings,
-  type Reading,
+  type ImportReading,
   type SourceColumn,
   type Warning,
 } from '../../../services/importing';
@@ -18,7 +18,7 @@ import { CountedList, type Entry } from './CountedList';
 const FIRST_WARNINGS = 200;
 
 /** The cells that cannot be read. */
-export function WarningCount({ reading }: { reading: Reading }): ReactNode {
+export function WarningCount({ reading }: { reading: ImportReading }): ReactNode {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(FIRST_WARNINGS);
   const warnings = useMemo(() => listWarnings(reading, limit), [reading, limit]);
@@ -47,7 +47,13 @@ function firstTextOf({ cells }: SourceColumn): string {
 }
 
 /** The columns that hold something and go to no property. */
-export function IgnoredCount({ reading, session }: { reading: Reading; session?: ImportSession }): ReactNode {
+export function IgnoredCount({
+  reading,
+  session,
+}: {
+  reading: ImportReading;
+  session?: ImportSession;
+}): ReactNode {
   const { t } = useTranslation();
   const ignored = useMemo(
     () =>

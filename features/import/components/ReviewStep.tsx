@@ -11,7 +11,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { nameError } from '../../../services/classes';
 import {
   blankPropertyIdsOf,
-  findObstruction,
+  findImportProblem,
   NO_CHOICES,
   type SheetChoice,
 } from '../../../services/importing';
@@ -63,7 +63,7 @@ export function ReviewStep({
     plans: dataClass?.importPlans,
     blankPropertyIds: useMemo(() => dataClass && blankPropertyIdsOf(dataClass), [dataClass]),
   });
-  const reading = session.reading && !findObstruction(session.reading) ? session.reading : undefined;
+  const reading = session.reading && !findImportProblem(session.reading) ? session.reading : undefined;
   const { review, isWorking, keyPropertyId, chooseKey, answer } = useReview(reading, dataClass);
   useLeaveGuard(session.choices !== NO_CHOICES || source.fileName === undefined || !!review?.answers.size);
 

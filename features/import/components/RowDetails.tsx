@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowTexts, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/describeRecords';
+import { describeObject } from '../../../services/i18n/describeRecords';
 import { valuesAt, type ReadColumn } from '../../../services/importing';
 import { writtenColumns, type Match } from '../../../services/importing/recognition';
 import { verdictOn, type Review } from '../ledger';

@@ -14,7 +14,7 @@ import { ObjectPicker } from '../../../components/fields';
 import { Button, Card, ListRow, SectionTitle } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/describeRecords';
+import { describeObject } from '../../../services/i18n/describeRecords';
 import type { ClassData } from '../../../services/store/snapshot';
 import { useAdding } from '../useAdding';
 

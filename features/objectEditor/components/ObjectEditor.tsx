@@ -12,7 +12,7 @@ import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeNewerProperties, describeObject } from '../../../services/describeRecords';
+import { describeNewerProperties, describeObject } from '../../../services/i18n/describeRecords';
 import { leadingDateOf } from '../../../services/entry';
 import { ConflictNotice, openHistory } from '../../history';
 import { addingPath } from '../addingPath';

@@ -10,7 +10,7 @@ import { useSoleMutation } from '../../../context/soleMutation';
 import { useDialect } from '../../../hooks/useDialect';
 import { useShareFile } from '../../../hooks/useShareFile';
 import { csvFile, fullSheet } from '../../../services/exporting';
-import type { OutgoingFile } from '../../../services/files';
+import type { OutgoingFile } from '../../../services/files/files';
 import { entriesOfFiles, zipFile } from '../../../services/zip/writeZip';
 import { changeTo, describeDeletions, type Deletion } from '../deletedModel';
 

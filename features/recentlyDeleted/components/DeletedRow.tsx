@@ -6,7 +6,7 @@ import { READABLE_COLUMN } from '../../../components/layout';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useAccent } from '../../../hooks/useAccent';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/describeRecords';
+import { describeObject } from '../../../services/i18n/describeRecords';
 import { cardSurface, CORNERS } from '../../../theme';
 import { recordsOf, type DeletedItem } from '../deletedModel';
 

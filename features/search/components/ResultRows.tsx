@@ -7,8 +7,8 @@ import { Icon, RowTexts, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useAccent } from '../../../hooks/useAccent';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { excerptOf } from '../../../services/classSearch';
-import { describeObject } from '../../../services/describeRecords';
+import { excerptOf } from '../../../services/search/classSearch';
+import { describeObject } from '../../../services/i18n/describeRecords';
 import type { ClassData } from '../../../services/store/snapshot';
 import { cardSurface, CORNERS, SIZES } from '../../../theme';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../../components/ui';
 import { useClass, useSnapshot } from '../../../context/account';
 import { useSyncActions } from '../../../context/syncActions';
-import { describeBatches } from '../../../services/describeRecords';
+import { describeBatches } from '../../../services/i18n/describeRecords';
 import type { OutboxItem } from '../../../services/store/types';
 
 export function StuckNotice({ item }: { item: OutboxItem }): ReactNode {

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { basicSheet, csvFile, csvText, csvTextInTurns, fullSheet, type Dialect } from '..';
 import { inTimeZone } from '../../../test/support/timeZone';
 import { tableOf } from '../../../test/support/viewFixtures';
-import { fileNameOf } from '../../files';
+import { fileNameOf } from '../../files/files';
 
 function sheetOf(...table: Parameters<typeof tableOf>) {
   const { properties, objects } = tableOf(...table);

@@ -1,8 +1,8 @@
 import { holdsDates, holdsFractions, holdsNumbers, rulesOf, sumOf, type Value } from '@rowlark/core';
 import Papa from 'papaparse';
-import { encodeInTurns, type StreamedFile } from '../../files';
-import { escapeFormula } from '../../formulaText';
-import { inTurns, type Progress } from '../../steps';
+import { encodeInTurns, type StreamedFile } from '../../files/files';
+import { escapeFormula } from '../../files/spreadsheetText';
+import { inTurns, type Progress } from '../../async/steps';
 import type { Sheet, SheetColumn } from '../sheet';
 
 const CELLS_PER_PART = 6_000;

@@ -1,6 +1,6 @@
 import { rulesOf, type Key, type Value } from '@rowlark/core';
 import { quantile } from 'd3-array';
-import type { Progress } from '../../steps';
+import type { Progress } from '../../async/steps';
 import type { Sheet, SheetColumn } from '../sheet';
 import { cellKindOf, TEXT_FORMAT, type NumberCells } from './cellKinds';
 import { HEADER_STYLES, type Styles } from './styles';

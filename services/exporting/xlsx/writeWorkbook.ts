@@ -1,6 +1,6 @@
 import { nameKey, splitBySize, sumOf, uniqueName } from '@rowlark/core';
-import { encodeInTurns, type StreamedFile } from '../../files';
-import type { Progress } from '../../steps';
+import { encodeInTurns, type StreamedFile } from '../../files/files';
+import type { Progress } from '../../async/steps';
 import { zipFile, type NewZipEntry } from '../../zip/writeZip';
 import type { Sheet, Sheets } from '../sheet';
 import { Styles } from './styles';

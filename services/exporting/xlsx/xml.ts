@@ -1,4 +1,4 @@
-import { escapeMarkup } from '../../markup';
+import { escapeMarkup } from '../../files/markup';
 
 export const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 export const SCHEMAS = 'http://schemas.openxmlformats.org';

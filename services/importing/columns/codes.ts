@@ -1,5 +1,5 @@
-import { meaningOf, wordsOf } from '../../meanings';
-import { holdsForAll, type Steps } from '../../steps';
+import { meaningOf, wordsOf } from '../meanings';
+import { holdsForAll, type Steps } from '../../async/steps';
 import { cellText, firstTexts, isEqualsQuoted } from '../cells';
 import type { SourceColumn } from '../table';
 

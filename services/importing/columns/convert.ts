@@ -10,7 +10,7 @@ import {
   type Notation,
   type Value,
 } from '@rowlark/core';
-import type { Steps } from '../../steps';
+import type { Steps } from '../../async/steps';
 import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
 import { unitAfterNumber, withoutUnit } from '../units';

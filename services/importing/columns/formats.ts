@@ -1,5 +1,5 @@
 import { rulesOf, type CellFormat, type DateOrder, type Notation, type ValueType } from '@rowlark/core';
-import type { Steps } from '../../steps';
+import type { Steps } from '../../async/steps';
 import { kindOf } from '../cellKinds';
 import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';

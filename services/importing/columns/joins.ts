@@ -1,5 +1,5 @@
 import { isCalendarDay, readDate, sumOf, type JoinRole, type TypeFamily, type Value } from '@rowlark/core';
-import { inBatches, type Steps } from '../../steps';
+import { inBatches, type Steps } from '../../async/steps';
 import { isSameKind, kindOf } from '../cellKinds';
 import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';

@@ -11,7 +11,7 @@ import {
   type FormatKind,
   type ValueType,
 } from '@rowlark/core';
-import { holdsForAll, type Steps } from '../../steps';
+import { holdsForAll, type Steps } from '../../async/steps';
 import { firstTexts, isNoValueMark } from '../cells';
 import type { SourceColumn } from '../table';
 import { unitAfterNumber } from '../units';

@@ -8,7 +8,7 @@ import {
   type PropertyType,
   type ValueKind,
 } from '@rowlark/core';
-import { holdsForAll, type Steps } from '../../steps';
+import { holdsForAll, type Steps } from '../../async/steps';
 import { kindOf } from '../cellKinds';
 import { cellText, firstTexts, isNoValueMark } from '../cells';
 import type { ReadColumn } from '../reading';

@@ -9,7 +9,7 @@ import {
   type Notation,
   type ValueType,
 } from '@rowlark/core';
-import { forEachInSteps, type Steps } from '../../steps';
+import { forEachInSteps, type Steps } from '../../async/steps';
 import { cellText } from '../cells';
 import type { TargetProperty } from '../reading';
 import type { SourceColumn } from '../table';

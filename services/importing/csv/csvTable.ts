@@ -1,4 +1,4 @@
-import { asPart, type Steps } from '../../steps';
+import { asPart, type Steps } from '../../async/steps';
 import type { ImportSource } from '../decode';
 import { withoutMargin } from '../grid/grid';
 import { placeTable, readGridTable } from '../grid/gridTable';

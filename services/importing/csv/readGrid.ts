@@ -1,5 +1,5 @@
 import { cleanText, LIMITS } from '@rowlark/core';
-import type { Steps } from '../../steps';
+import type { Steps } from '../../async/steps';
 import type { Grid } from '../grid/grid';
 import { ImportError } from '../messages';
 import { checkTableSize } from '../table';

@@ -1,4 +1,4 @@
-import { inBatches, type Steps } from '../../steps';
+import { inBatches, type Steps } from '../../async/steps';
 import { extentOf } from '../cells';
 import type { LeftOutReason } from '../messages';
 import { checkTableSize, type LayoutChoices, type LeftOutLines } from '../table';

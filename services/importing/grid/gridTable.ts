@@ -1,4 +1,4 @@
-import { asPart, type Steps } from '../../steps';
+import { asPart, type Steps } from '../../async/steps';
 import {
   toSourceColumns,
   type FoundTable,

@@ -1,5 +1,5 @@
 import { sumOf } from '@rowlark/core';
-import type { Steps } from '../../steps';
+import type { Steps } from '../../async/steps';
 import { isValueKind } from '../cellKinds';
 import { countFilled, isBlank } from '../cells';
 import { excerpt } from '../messages';

@@ -1,4 +1,4 @@
-import { inBatches, type Steps } from '../../steps';
+import { inBatches, type Steps } from '../../async/steps';
 import { isSameKind, isValueKind, kindOf, type CellKind } from '../cellKinds';
 import { countFilled } from '../cells';
 import { rowsBetween, type Grid } from './grid';

@@ -1,4 +1,4 @@
-import { inBatches, RECORDS_PER_STEP, type Steps } from '../../steps';
+import { inBatches, RECORDS_PER_STEP, type Steps } from '../../async/steps';
 import { checkTableSize, headerKey, type RawColumn } from '../table';
 import { isObject, isScalar, type Json } from './parseJson';
 import type { JsonRows } from './rows';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { runNow } from '../../steps';
+import { runNow } from '../../async/steps';
 import { ImportError } from '../messages';
 import { parseJson } from './parseJson';
 

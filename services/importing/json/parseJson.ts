@@ -1,6 +1,6 @@
 import { LIMITS } from '@rowlark/core';
 import { parse as parseWithPositions } from 'lossless-json';
-import type { Steps } from '../../steps';
+import type { Steps } from '../../async/steps';
 import { excerpt, ImportError, lineAt } from '../messages';
 import { oneLine } from '../table';
 import { closersOf, graft, reopenersOf, type OpenContainer } from './pieces';

@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
-import { BLANK, comparableText, coversRow, type OriginCodec } from '../../origins';
-import type { Steps } from '../../steps';
-import type { ReadColumn, Rows } from '../reading';
+import { BLANK, comparableText, coversRow, type OriginCodec } from '../origins';
+import type { Steps } from '../../async/steps';
+import type { ReadColumn, CheckedTable } from '../reading';
 import {
   comparedValue,
   digestObjects,
@@ -38,7 +38,7 @@ export interface Comparer extends ObjectDigests {
 }
 
 export function* createComparer(
-  { columns, rowCount }: Rows,
+  { columns, rowCount }: CheckedTable,
   rows: Digests,
   objects: readonly KnownObject[],
   codec: OriginCodec,

@@ -1,8 +1,8 @@
 import { holdsDates, type DataObject, type Value } from '@rowlark/core';
 import { titleKey } from '../../links/titles';
-import { BLANK, coversRow, digestOf, type CellNote, type OriginCodec } from '../../origins';
-import { forEachInSteps, type Steps } from '../../steps';
-import type { ReadColumn, Rows } from '../reading';
+import { BLANK, coversRow, digestOf, type CellNote, type OriginCodec } from '../origins';
+import { forEachInSteps, type Steps } from '../../async/steps';
+import type { ReadColumn, CheckedTable } from '../reading';
 import { deviceOffsetOf, hasLocalTimes, isInstant } from './localTimes';
 
 export type KnownObject = Pick<DataObject, 'id' | 'values' | 'origin'>;
@@ -33,7 +33,7 @@ export function offsetFor(column: ReadColumn, value: Value, note: CellNote | und
   return hasLocalTimes(column) && isInstant(value) ? (note?.offset ?? deviceOffsetOf(value)) : undefined;
 }
 
-export function* digestRows({ columns, rowCount, table }: Rows): Steps<Digests> {
+export function* digestRows({ columns, rowCount, table }: CheckedTable): Steps<Digests> {
   const digests = new Int32Array(rowCount * columns.length);
   let at = 0;
   yield* forEachInSteps(table.lines.keys(), (row) => {

@@ -1,5 +1,5 @@
 import { groupBy, holdsStrings, memoize, type Value } from '@rowlark/core';
-import { coversRow } from '../../origins';
+import { coversRow } from '../origins';
 import type { ReadColumn } from '../reading';
 import { areDaysApart, differInDetail, isInPeriod, mayBeZonesApart } from './dateGaps';
 import { differencesOf, isDated } from './likeness';

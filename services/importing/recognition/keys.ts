@@ -1,6 +1,6 @@
 import { groupBy, holdsDates, holdsStrings } from '@rowlark/core';
-import { BLANK } from '../../origins';
-import { forEachInSteps, type Steps } from '../../steps';
+import { BLANK } from '../origins';
+import { forEachInSteps, type Steps } from '../../async/steps';
 import type { ReadColumn } from '../reading';
 import type { Comparer, Comparison } from './comparer';
 import type { Likeness } from './likeness';

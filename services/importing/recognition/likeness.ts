@@ -1,6 +1,6 @@
 import { holdsDates, holdsFractions, sumOf } from '@rowlark/core';
-import { BLANK } from '../../origins';
-import type { Steps } from '../../steps';
+import { BLANK } from '../origins';
+import type { Steps } from '../../async/steps';
 import type { ReadColumn } from '../reading';
 import type { Comparer, Comparison } from './comparer';
 import type { Digests } from './digests';

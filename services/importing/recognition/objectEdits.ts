@@ -1,6 +1,6 @@
 import type { Edit, Values } from '@rowlark/core';
-import { BLANK, type CellNotes, type OriginCodec } from '../../origins';
-import { valuesAt, type ReadColumn, type Rows } from '../reading';
+import { BLANK, type CellNotes, type OriginCodec } from '../origins';
+import { valuesAt, type ReadColumn, type CheckedTable } from '../reading';
 import { noteOf } from './digests';
 import type { Match, Verdict } from './recognizeRows';
 
@@ -22,7 +22,7 @@ export function writtenColumns(
   return verdict === 'update' ? [...conflicts, ...fills] : fills;
 }
 
-export function additionOf(reading: Rows, row: number, codec: OriginCodec): Edit<'objects'> {
+export function additionOf(reading: CheckedTable, row: number, codec: OriginCodec): Edit<'objects'> {
   const origin = codec.begin();
   reading.columns.forEach((column) => {
     const { digest, offset } = noteOf(column, row);
@@ -36,7 +36,7 @@ export function additionOf(reading: Rows, row: number, codec: OriginCodec): Edit
  * later imports. Other notes stay, so that the file which the object first came from is still recognised.
  */
 export function updateOf(
-  { columns }: Rows,
+  { columns }: CheckedTable,
   row: number,
   match: Match,
   { verdict, isGiven }: { verdict: Verdict | undefined; isGiven: boolean },

@@ -1,7 +1,7 @@
 import { holdsFractions, holdsStrings } from '@rowlark/core';
-import type { OriginCodec } from '../../origins';
-import type { Steps } from '../../steps';
-import type { Rows } from '../reading';
+import type { OriginCodec } from '../origins';
+import type { Steps } from '../../async/steps';
+import type { CheckedTable } from '../reading';
 import { createComparer, type Comparison } from './comparer';
 import { digestRows } from './digests';
 import type { DoubtJudge } from './doubts';
@@ -40,7 +40,7 @@ export function* pairDoubtful(
 /** Pairs the rows that would be known if their day and month were read as in the last file. */
 export function* pairSwappedDates(
   singles: Singles,
-  reading: Rows,
+  reading: CheckedTable,
   codec: OriginCodec,
   onPair: OnPair,
 ): Steps<void> {

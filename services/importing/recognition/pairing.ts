@@ -1,6 +1,6 @@
 import { groupBy } from '@rowlark/core';
-import { BLANK } from '../../origins';
-import { forEachInSteps, type Steps } from '../../steps';
+import { BLANK } from '../origins';
+import { forEachInSteps, type Steps } from '../../async/steps';
 import type { Comparer, Comparison } from './comparer';
 import type { Digests } from './digests';
 import type { Likeness } from './likeness';

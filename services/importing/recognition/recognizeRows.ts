@@ -1,7 +1,7 @@
 import { isMediaKind } from '@rowlark/core';
-import { createOriginCodec, type OriginCodec } from '../../origins';
-import type { Steps } from '../../steps';
-import type { ReadColumn, Rows } from '../reading';
+import { createOriginCodec, type OriginCodec } from '../origins';
+import type { Steps } from '../../async/steps';
+import type { ReadColumn, CheckedTable } from '../reading';
 import { createComparer, type Comparison } from './comparer';
 import { digestRows, type KnownObject } from './digests';
 import { createDoubtJudge } from './doubts';
@@ -49,7 +49,7 @@ export interface KnownClass {
 }
 
 export function originCodecFor(
-  { columns }: Rows,
+  { columns }: CheckedTable,
   { properties }: Pick<KnownClass, 'properties'>,
 ): OriginCodec {
   return createOriginCodec([...properties, ...columns.map(({ property }) => property)].map(({ id }) => id));
@@ -57,7 +57,7 @@ export function originCodecFor(
 
 /** Finds the rows that a class holds already, has had deleted, or might hold. */
 export function* recognizeRows(
-  reading: Rows,
+  reading: CheckedTable,
   known: KnownClass,
   keyPropertyId: string | null,
 ): Steps<Recognition> {

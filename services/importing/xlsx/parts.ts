@@ -1,7 +1,7 @@
 // A workbook is a zip archive of XML parts that name each other in relationships (ECMA-376, part 2).
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { LIMITS, toMegabytes } from '@rowlark/core';
-import type { Steps } from '../../steps';
+import type { Steps } from '../../async/steps';
 import { lookUpNow } from '../../zip/lookup';
 import { unpackZipEntry } from '../../zip/readZipEntry';
 import { findEntries, type ZipEntry } from '../../zip/zipDirectory';

@@ -4,7 +4,7 @@ import { inspect } from '../../../dev/inspect/report';
 import { VERSION_1_BACKUP } from '../../../test/support/backups';
 import { workbookOf, workbookParts, zipOf } from '../../../test/support/workbooks';
 import { findTable } from '../findTable';
-import { runNow } from '../../steps';
+import { runNow } from '../../async/steps';
 
 const SHEET = 'xl/worksheets/0.xml';
 const sheet = {

@@ -1,4 +1,4 @@
-import { forEachInSteps, withProgress, type Steps } from '../../steps';
+import { forEachInSteps, withProgress, type Steps } from '../../async/steps';
 import { readPart, readRelationships } from './parts';
 import { createRowReader, type SheetRows } from './readRows';
 import { readRange, type CellRange } from './references';

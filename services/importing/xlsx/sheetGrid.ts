@@ -1,5 +1,5 @@
 import { cleanText } from '@rowlark/core';
-import { inBatches, withProgress, type Steps } from '../../steps';
+import { inBatches, withProgress, type Steps } from '../../async/steps';
 import type { Grid } from '../grid/grid';
 import type { CellRange } from './references';
 import type { SheetCells, SheetColumn } from './sheetCells';

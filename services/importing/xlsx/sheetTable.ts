@@ -1,4 +1,4 @@
-import { withProgress, type Steps } from '../../steps';
+import { withProgress, type Steps } from '../../async/steps';
 import { placeTable, readGridTable, type Placement } from '../grid/gridTable';
 import { asList, type Notice } from '../messages';
 import type { FoundTable, KnownHeaders, LayoutChoices, SourceColumn } from '../table';

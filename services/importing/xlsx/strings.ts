@@ -1,6 +1,6 @@
 import { LIMITS } from '@rowlark/core';
-import { escapeFormula } from '../../formulaText';
-import type { Steps } from '../../steps';
+import { escapeFormula } from '../../files/spreadsheetText';
+import type { Steps } from '../../async/steps';
 import { ImportError } from '../messages';
 import { readPart, type Archive } from './parts';
 import { decodeXml, elementsIn, named, type XmlElement } from './xml';

@@ -1,5 +1,5 @@
 import { cleanText, memoize, sumOf } from '@rowlark/core';
-import { withProgress, type Steps } from '../../steps';
+import { withProgress, type Steps } from '../../async/steps';
 import { ImportError } from '../messages';
 import { builtInCode } from './formatCodes';
 import type { Counting, NumberFormat } from './numberFormat';

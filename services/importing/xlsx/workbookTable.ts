@@ -1,4 +1,4 @@
-import { asPart, withProgress, type Steps } from '../../steps';
+import { asPart, withProgress, type Steps } from '../../async/steps';
 import { ZipError } from '../../zip/zipError';
 import { isValueKind, kindOf } from '../cellKinds';
 import { firstTexts } from '../cells';

@@ -1,4 +1,4 @@
-import type { BytePatch } from '../../files';
+import type { BytePatch } from '../../files/files';
 import { offsetsOf } from './texts';
 
 const TIFF_HEADERS = [

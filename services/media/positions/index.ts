@@ -1,6 +1,6 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { MediaKind } from '@rowlark/core';
-import type { FileBytes, BytePatch } from '../../files';
+import type { FileBytes, BytePatch } from '../../files/files';
 import { formatOf } from '../formats';
 import { blankExifPositions } from './exif';
 import { blankMetadataBoxes, findEmbeddedMovies } from './movieBoxes';

@@ -1,5 +1,5 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
-import type { FileBytes, BytePatch } from '../../files';
+import type { FileBytes, BytePatch } from '../../files/files';
 import { boxesOf, SIZE_BYTES } from '../boxes';
 import { offsetsOf } from './texts';
 

@@ -1,6 +1,6 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { ZipPassThrough } from 'fflate';
-import type { BytePatch } from '../../files';
+import type { BytePatch } from '../../files/files';
 import { blankExifPositions } from './exif';
 
 const SIGNATURE = '\x89PNG\r\n\x1a\n';

@@ -1,5 +1,5 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
-import type { BytePatch } from '../../files';
+import type { BytePatch } from '../../files/files';
 
 // Each `text` here is a file with one character for each byte, so an index is an offset.
 

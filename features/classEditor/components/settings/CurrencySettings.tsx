@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SearchDialog } from '../../../../components/fields';
 import { Card, Field, ListRow } from '../../../../components/ui';
 import { useFormatter } from '../../../../hooks/useFormatter';
-import { nameOfCurrency } from '../../../../services/currencies';
+import { nameOfCurrency } from '../../../../services/i18n/currencies';
 import type { SettingsProps } from './props';
 
 const searchTextOf = (currency: string): string => `${currency} ${nameOfCurrency(currency)}`;

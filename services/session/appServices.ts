@@ -1,7 +1,7 @@
-import type { Backend } from './backend/backend';
-import type { Billing } from './billing/billing';
-import type { Clock } from './store/serverClock';
-import type { SqlDatabases } from './store/sqlDatabase';
+import type { Backend } from '../backend/backend';
+import type { Billing } from '../billing/billing';
+import type { Clock } from '../store/serverClock';
+import type { SqlDatabases } from '../store/sqlDatabase';
 
 /** Small pieces of text by key. Null removes one. */
 export interface TextStore {

@@ -6,8 +6,8 @@ import {
   type DataObject,
   type Property,
 } from '@rowlark/core';
-import { asPart, type Steps } from './steps';
-import type { ClassData } from './store/snapshot';
+import { asPart, type Steps } from '../async/steps';
+import type { ClassData } from '../store/snapshot';
 import {
   createViewEngine,
   foldForSearch,
@@ -15,7 +15,7 @@ import {
   shortened,
   type Formatter,
   type PlannedView,
-} from './views';
+} from '../views';
 
 export interface ClassMatches {
   dataClass: ClassData;

@@ -1,9 +1,9 @@
 import { MONDAY } from '@rowlark/core';
-import { tableOf } from '../test/support/viewFixtures';
+import { tableOf } from '../../test/support/viewFixtures';
 import { createClassSearch, excerptOf } from './classSearch';
-import { runNow } from './steps';
-import type { ClassData } from './store/snapshot';
-import { formatterFor } from './views';
+import { runNow } from '../async/steps';
+import type { ClassData } from '../store/snapshot';
+import { formatterFor } from '../views';
 
 const classOf = (name: string, rows: string[][]) =>
   ({ id: name, name, ...tableOf({ Title: 'string', Notes: 'text' }, rows) }) as ClassData;

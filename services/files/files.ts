@@ -1,5 +1,5 @@
 import { cleanText } from '@rowlark/core';
-import { inTurns } from './steps';
+import { inTurns } from '../async/steps';
 
 const CHUNK_BYTES = 512 * 1024;
 

@@ -10,9 +10,9 @@ import {
   type ValueType,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import { resultText } from './formulas/wording';
-import type { ClassData } from './store/snapshot';
-import { shortened, type Formatter } from './views';
+import { resultText } from '../formulas/wording';
+import type { ClassData } from '../store/snapshot';
+import { shortened, type Formatter } from '../views';
 
 const SHOWN_VALUES = 5;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { AccountStore } from './store/accountStore';
-import type { DeviceState, StateChange } from './store/types';
+import type { AccountStore } from './accountStore';
+import type { DeviceState, StateChange } from './types';
 
 const KEY_PREFIX = 'draft:form:';
 
