@@ -18,7 +18,7 @@ export interface Purchase {
 
 export type PurchaseResult = Purchase | { outcome: 'cancelled' | 'failed' | 'pending' };
 
-/** An app store's billing. docs/releasing.md says what an implementation has to do. */
+/** An app store's billing. docs/operating/releasing.md says what an implementation has to do. */
 export interface Billing {
   store: StoreName;
   getOffers(): Promise<Offer[]>;
