@@ -9,7 +9,7 @@ import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '../services/backend/backend';
 import type { Billing } from '../services/billing/billing';
-import { checkOut, type Ending, type Order } from '../services/billing/checkOut';
+import { checkOut, type CheckoutResult, type Order } from '../services/billing/checkOut';
 import { hasKeptReceipt, watchReceipts } from '../services/billing/receipts';
 import { standingOf, type Standing } from '../services/billing/standing';
 import { formatterFor } from '../services/views';
@@ -68,7 +68,11 @@ export function useBillingStore(): NonNullable<SubscriptionStatus['store']> | un
 }
 
 /** Buys or restores in the device's store, and has the server check the receipt. */
-export function useStoreOrder(): UseMutationResult<Ending, Error, { billing: Billing; order: Order }> {
+export function useStoreOrder(): UseMutationResult<
+  CheckoutResult,
+  Error,
+  { billing: Billing; order: Order }
+> {
   const account = useOpenAccount();
   return useSoleMutation({ mutationFn: ({ billing, order }) => checkOut(account, billing, order) });
 }

@@ -3,11 +3,11 @@ import { Platform } from 'react-native';
 import { useFeedback } from '../context/feedback';
 import { useCancellableProgress } from '../context/progress';
 import { useSoleMutation } from '../context/soleMutation';
-import type { Delivery, OutgoingFile } from '../services/files/files';
-import { shareFile, type Destination } from '../services/platform/shareFile';
+import type { ShareOutcome, OutgoingFile } from '../services/files/files';
+import { shareFile, type ShareDestination } from '../services/platform/shareFile';
 import { throwIfCancelled, type Progress } from '../services/async/steps';
 
-const DESTINATIONS: Destination[] = ['shareSheet', 'folder'];
+const DESTINATIONS: ShareDestination[] = ['shareSheet', 'folder'];
 
 /** Undefined if it has reached the user another way. */
 type MakeFile = (
@@ -16,7 +16,7 @@ type MakeFile = (
 ) => OutgoingFile | Promise<OutgoingFile | undefined>;
 
 /** Hands a file to the user. Resolves with undefined if they back out, and rejects if it cannot be written. */
-export function useDeliverFile(): (file: OutgoingFile) => Promise<Delivery | undefined> {
+export function useDeliverFile(): (file: OutgoingFile) => Promise<ShareOutcome | undefined> {
   const { ask, toast } = useFeedback();
   const { t } = useTranslation();
   return async (file) => {

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeMessage, type Notice as ReadingNotice, type ImportReading } from '../../services/importing';
+import {
+  describeMessage,
+  type ImportNotice as ReadingNotice,
+  type ImportReading,
+} from '../../services/importing';
 import { Notice } from '../ui';
 
 /** Notices that mean that something in the file will be lost. */

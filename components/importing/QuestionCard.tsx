@@ -2,12 +2,12 @@ import { rulesOf, toWallTime, type Key } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeQuestion, type Question } from '../../services/importing';
+import { describeQuestion, type ColumnQuestion } from '../../services/importing';
 import { Notice, PillTabs, RadioChips } from '../ui';
 import type { ImportSession } from './useImportSession';
 
 interface Props {
-  question: Question;
+  question: ColumnQuestion;
   onAnswer: ImportSession['chooseForColumn'];
 }
 

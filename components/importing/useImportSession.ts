@@ -17,7 +17,7 @@ import {
   type ImportTarget,
   type LayoutChoices,
   type LinkedClass,
-  type Problem,
+  type ImportProblem,
   type ImportReading,
   type SourceColumn,
 } from '../../services/importing';
@@ -27,7 +27,7 @@ type SessionTarget = Omit<ImportTarget, 'classes' | 'notation' | 'locale' | 't'>
 export interface ImportSession {
   /** While `isReading`, these are still those from before the latest choice. */
   reading: ImportReading | undefined;
-  problem: Problem | undefined;
+  problem: ImportProblem | undefined;
   isReading: boolean;
   progress: number | undefined;
   /** Only bytes have an encoding to choose. */

@@ -42,7 +42,7 @@ const cellFormatSchema = z.enum([
 ]);
 
 /** Two-digit years run from 1950 to 2049, or end with this year; or years count in the Buddhist era. */
-const yearReadingSchema = z.enum(['usual', 'past', 'buddhist']);
+const yearNumberingSchema = z.enum(['usual', 'past', 'buddhist']);
 
 /** What a duration such as 3:45 counts. */
 export const CLOCK_FORMS = ['hoursMinutes', 'minutesSeconds'] as const;
@@ -59,7 +59,7 @@ export const importPlanSchema = z.object({
         header: textUpTo(LIMITS.stringLength),
         propertyId: propertyIdSchema.nullable(),
         format: cellFormatSchema.nullable(),
-        years: yearReadingSchema.optional(),
+        years: yearNumberingSchema.optional(),
         bareUnit: z.enum(BARE_UNIT_NAMES).optional(),
         clockForm: z.enum(CLOCK_FORMS).optional(),
         role: joinRoleSchema.optional(),
@@ -76,6 +76,6 @@ export type TableLayout = z.infer<typeof tableLayoutSchema>;
 export type CellFormat = z.infer<typeof cellFormatSchema>;
 export type ImportPlan = z.infer<typeof importPlanSchema>;
 export type PlannedColumn = ImportPlan['columns'][number];
-export type YearReading = z.infer<typeof yearReadingSchema>;
+export type YearNumbering = z.infer<typeof yearNumberingSchema>;
 export type ClockForm = (typeof CLOCK_FORMS)[number];
 export type JoinRole = z.infer<typeof joinRoleSchema>;

@@ -85,7 +85,7 @@ export function countDecimals(value: number): number {
 }
 
 /** With a point, no separators and at least `minDecimals` decimals. Unlike `toFixed`, it adds no binary noise. */
-export function plainNumber(value: number, minDecimals = 0): string {
+export function writePlainNumber(value: number, minDecimals = 0): string {
   const text = String(value);
   if (minDecimals === 0 || text.includes('e') || !Number.isFinite(value)) return text;
   const point = text.indexOf('.');

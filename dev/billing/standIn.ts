@@ -1,6 +1,6 @@
 import { DAY_MS, type PaidTier } from '@rowlark/core';
 import type { TextStore } from '../../services/session/appServices';
-import type { Billing, Offer, Purchase } from '../../services/billing/billing';
+import type { Billing, PlanOffer, Purchase } from '../../services/billing/billing';
 
 export const PURCHASE_RESULTS = ['success', 'cancelled', 'failed', 'pending', 'expired'] as const;
 
@@ -13,7 +13,7 @@ const OWNED_KEY = 'rowlark.dev.ownedPurchase';
 const PENDING_KEY = 'rowlark.dev.pendingPurchase';
 const APPROVAL_POLL_MS = 500;
 
-const OFFERS: Offer[] = [
+const OFFERS: PlanOffer[] = [
   { tier: 't99', price: '$0.99', period: 'month' },
   { tier: 't999', price: '$2.99', period: 'month' },
   { tier: 't9999', price: '$5.99', period: 'month' },

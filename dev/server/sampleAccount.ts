@@ -6,7 +6,7 @@ import type { ServerContext } from '../../server/context';
 import { storeFile } from '../../server/media/storeFile';
 import { writeRecords } from '../../server/records/writeRecords';
 import { createI18n } from '../../services/i18n';
-import { objectsOfRows, planTemplate, TEMPLATE_NAMES } from '../../services/templates';
+import { exampleObjectsOf, planTemplate, TEMPLATE_NAMES } from '../../services/templates';
 import { addSampleFeedClass } from './sampleFeedClass';
 import { drawPicture } from './samplePictures';
 import { sampleRows } from './sampleRows';
@@ -32,7 +32,7 @@ async function addSampleClasses(context: ServerContext, ownerId: string): Promis
     for (const planned of plan.classes) {
       const { name, examples } = planned.source;
       const rows = rowsByClass[name] ?? examples;
-      const objects = objectsOfRows(rows, planned, plan, setting);
+      const objects = exampleObjectsOf(rows, planned, plan, setting);
       const picture = planned.properties.find(({ type }) => isMediaKind(type));
       for (const [position, { values }] of objects.entries()) {
         const bytes = await drawPicture(name, rows[position] ?? []);

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useRegion } from '../../context/locale';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useSteps } from '../../hooks/useSteps';
-import { createAnswerer, type Caption, type Outcome } from '../../services/answers';
+import { createAnswerer, type Caption, type AnswerOutcome } from '../../services/answers';
 import { nextTurn } from '../../services/async/steps';
 import type { ClassData } from '../../services/store/snapshot';
 
 export interface ShownAnswer {
   caption: Caption;
   /** Undefined until it is worked out. */
-  outcome: Outcome | undefined;
+  outcome: AnswerOutcome | undefined;
 }
 
 /** An effect alone may run before the first frame is drawn. */

@@ -1,5 +1,5 @@
 import { isAnswerUnderstood, type Answer } from '@rowlark/core';
-import { measureLabel } from '../../services/answers';
+import { answerMeasureLabel } from '../../services/answers';
 import { propertyOf, type Wording } from './naming';
 
 /** "Amount sum in view 1, This month, by Date" */
@@ -10,7 +10,7 @@ export function answerText(answer: Answer, wording: Wording): string {
   const date = propertyOf(datePropertyId, wording);
   return [
     t('answers.history.inView', {
-      measure: measureLabel(measure, propertyOf(propertyId, wording), t),
+      measure: answerMeasureLabel(measure, propertyOf(propertyId, wording), t),
       number: viewIndex + 1,
     }),
     period && t(`answers.periods.${period}`),

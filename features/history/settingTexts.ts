@@ -21,7 +21,7 @@ import {
   type TableColumn,
   type ViewSetting,
 } from '@rowlark/core';
-import { measureOf } from '../../services/classes';
+import { currencyOrUnitOf } from '../../services/classes';
 import {
   columnToCompare,
   operandLabel,
@@ -55,7 +55,7 @@ function typeText(property: Property, { snapshot, t }: Wording): string {
   const { max, isWhole } = rulesOf(property);
   const text = t(`common.types.${valueKindOf(property)}`);
   const details = [
-    measureOf(property),
+    currencyOrUnitOf(property),
     unitOf(property) && isWhole && t('common.types.integer'),
     max && t('classEditor.stars', { max }),
     snapshot.records.classes.get(linkedClassIdOf(property) ?? '')?.name,

@@ -6,7 +6,7 @@ import {
   type ImportChoices,
   type ImportSource,
   type ImportTarget,
-  type Problem,
+  type ImportProblem,
   type SheetChoice,
 } from '../../services/importing';
 import { recognizeRows } from '../../services/importing/recognition';
@@ -16,7 +16,7 @@ import { NEW_CLASS, type Review } from './ledger';
 
 /** A sheet that can become a class, or why it cannot. */
 export type SheetImport = SheetChoice & { classId: string } & (
-    { review: Review; problem?: undefined } | { review?: undefined; problem: Problem }
+    { review: Review; problem?: undefined } | { review?: undefined; problem: ImportProblem }
   );
 
 /** The answers for each sheet's columns, by the sheet's name. */

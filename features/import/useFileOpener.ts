@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeMessage, TOO_LARGE } from '../../services/importing';
 import { openFileBytes } from '../../services/platform/fileBytes';
-import type { PickedFile } from '../../services/platform/pickFile';
+import type { PickedDocument } from '../../services/platform/pickFile';
 
 interface ReadFile {
   fileName: string;
@@ -11,13 +11,13 @@ interface ReadFile {
 }
 
 interface FileOpener {
-  openFile(picking: PickedFile | Promise<PickedFile | undefined>): Promise<void>;
+  openFile(picking: PickedDocument | Promise<PickedDocument | undefined>): Promise<void>;
   /** Why the last file was not read. */
   fileError: string | undefined;
 }
 
 /** Undefined for a file past the limit, which is not read at all. */
-export async function readForImport(picked: PickedFile): Promise<ReadFile | undefined> {
+export async function readForImport(picked: PickedDocument): Promise<ReadFile | undefined> {
   const file = openFileBytes(picked);
   if (file.size > LIMITS.importBytes) return undefined;
   return { fileName: picked.name, content: await file.read(0, file.size) };
@@ -27,7 +27,7 @@ export function useFileOpener(onRead: (file: ReadFile) => void): FileOpener {
   const { t } = useTranslation();
   const [fileError, setFileError] = useState<string>();
   const openFile = useCallback(
-    async (picking: PickedFile | Promise<PickedFile | undefined>) => {
+    async (picking: PickedDocument | Promise<PickedDocument | undefined>) => {
       try {
         const picked = await picking;
         if (!picked) return;

@@ -7,7 +7,7 @@ import { Screen, TopBar } from '../../components/layout';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useSnapshot } from '../../context/account';
 import { themedStyles } from '../../hooks/themedStyles';
-import { propertiesOf, TEMPLATE_NAMES, TEMPLATES, type TemplateName } from '../../services/templates';
+import { propertyEntriesOf, TEMPLATE_NAMES, TEMPLATES, type TemplateName } from '../../services/templates';
 import { cardSurface } from '../../theme';
 import { useTemplateStart } from './useTemplateStart';
 
@@ -24,7 +24,7 @@ export function TemplatesScreen(): ReactNode {
       {TEMPLATE_NAMES.map((template) => {
         const name = t(`templates.names.${template}`);
         const [main] = TEMPLATES[template];
-        const propertyNames = propertiesOf(main).map(([key]) => t(`templates.properties.${key}`));
+        const propertyNames = propertyEntriesOf(main).map(([key]) => t(`templates.properties.${key}`));
         return (
           <Touchable key={template} disabled={isSaving} onPress={() => choose(template)} style={styles.card}>
             <ClassBadge icon={main.icon} color={main.color} />

@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next';
 import { asPart, type Steps } from '../async/steps';
 import type { ClassData } from '../store/snapshot';
 import { createPlanner, createViewEngine, formatterFor } from '../views';
-import { isObstacle, readQuestion } from './question';
+import { isObstacle, resolveAnswer } from './resolveAnswer';
 import { captionOf, obstacleText } from './wording';
-import { workOut, type Outcome } from './workOut';
+import { workOut, type AnswerOutcome } from './workOut';
 
 export interface Caption {
   text: string;
@@ -14,7 +14,7 @@ export interface Caption {
 }
 
 /** With the caption that it belongs to, since a newer one may be on screen by now. */
-export type CaptionedOutcome = Outcome & { caption: string };
+export type CaptionedOutcome = AnswerOutcome & { caption: string };
 
 export interface Answerer {
   /** It reads no object, so it can be shown at once. Undefined where nothing is pinned. */
@@ -33,12 +33,12 @@ export function createAnswerer(locale: string, firstWeekday: number, t: TFunctio
   function* outcomeOf(dataClass: ClassData, now: number): Steps<CaptionedOutcome | undefined> {
     const last = known.get(dataClass);
     if (last?.now === now) return last.outcome;
-    const question = dataClass.answer && readQuestion(dataClass, dataClass.answer);
-    if (!question || isObstacle(question)) return undefined;
+    const resolved = dataClass.answer && resolveAnswer(dataClass, dataClass.answer);
+    if (!resolved || isObstacle(resolved)) return undefined;
     const context = { engine: engineOf(dataClass.id), planOf, formatter, now };
     const outcome = {
-      ...(yield* workOut(question, dataClass, context)),
-      caption: captionOf(question, dataClass.properties, context, t),
+      ...(yield* workOut(resolved, dataClass, context)),
+      caption: captionOf(resolved, dataClass.properties, context, t),
     };
     known.set(dataClass, { now, outcome });
     return outcome;
@@ -47,9 +47,9 @@ export function createAnswerer(locale: string, firstWeekday: number, t: TFunctio
   return {
     captionOf(dataClass, now) {
       if (!dataClass.answer) return undefined;
-      const question = readQuestion(dataClass, dataClass.answer);
-      if (isObstacle(question)) return { text: obstacleText(question, t), isObstacle: true };
-      return { text: captionOf(question, dataClass.properties, { planOf, now }, t), isObstacle: false };
+      const resolved = resolveAnswer(dataClass, dataClass.answer);
+      if (isObstacle(resolved)) return { text: obstacleText(resolved, t), isObstacle: true };
+      return { text: captionOf(resolved, dataClass.properties, { planOf, now }, t), isObstacle: false };
     },
 
     *outcomesOf(classes, now) {

@@ -1,4 +1,4 @@
 export { createAnswerer, type Answerer, type Caption, type CaptionedOutcome } from './answerer';
 export { filterDigestOf } from './filterDigest';
-export type { Outcome } from './workOut';
-export { measureLabel } from './wording';
+export type { AnswerOutcome } from './workOut';
+export { answerMeasureLabel } from './wording';

@@ -3,11 +3,11 @@ import type { TFunction } from 'i18next';
 import { aggregateLabel, conditionLabel, isApplied, wordedFor } from '../views';
 import { answerViewOf } from './answerView';
 import { filterDigestOf } from './filterDigest';
-import type { Obstacle, Question } from './question';
+import type { AnswerObstacle, ResolvedAnswer } from './resolveAnswer';
 import { spanConditionOf, type AnswerContext } from './workOut';
 
 /** "Amount sum", "Weight, latest" or "Objects". */
-export function measureLabel(
+export function answerMeasureLabel(
   measure: Answer['measure'],
   property: Property | undefined,
   t: TFunction,
@@ -19,13 +19,13 @@ export function measureLabel(
 
 /** Says what the figure is, as the view's filters are now. */
 export function captionOf(
-  question: Question,
+  resolved: ResolvedAnswer,
   properties: readonly Property[],
   { planOf, now }: Pick<AnswerContext, 'planOf' | 'now'>,
   t: TFunction,
 ): string {
-  const { view, property, measure, filterDigest } = question;
-  const { conditions } = planOf(answerViewOf(question, properties), properties, now);
+  const { view, property, measure, filterDigest } = resolved;
+  const { conditions } = planOf(answerViewOf(resolved, properties), properties, now);
   const span = spanConditionOf(conditions);
   const others = conditions.filter((condition) => condition !== span && isApplied(condition));
   const isAsPinned = filterDigest === filterDigestOf(view, properties) && conditions.every(isApplied);
@@ -33,7 +33,7 @@ export function captionOf(
   const what =
     property && measure === 'sum'
       ? t('answers.sumOf', { property: property.name, ...wordedFor(property) })
-      : measureLabel(measure, property, t);
+      : answerMeasureLabel(measure, property, t);
   return [
     ...(name && !property ? [] : [what]),
     ...(name ? [name] : others.map((condition) => conditionLabel(condition, t))),
@@ -41,6 +41,6 @@ export function captionOf(
   ].join(', ');
 }
 
-export function obstacleText({ obstacle, name }: Obstacle, t: TFunction): string {
+export function obstacleText({ obstacle, name }: AnswerObstacle, t: TFunction): string {
   return t(`answers.obstacles.${obstacle}`, { name: name ?? t('answers.itsProperty') });
 }

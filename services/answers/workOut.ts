@@ -17,7 +17,7 @@ import {
   type ViewResult,
 } from '../views';
 import { answerViewOf, DATE_SLOT, VALUE_SLOT } from './answerView';
-import type { Question } from './question';
+import type { ResolvedAnswer } from './resolveAnswer';
 import { spansUpTo, TREND_LENGTH } from './trendSpans';
 
 export interface AnswerContext {
@@ -27,7 +27,7 @@ export interface AnswerContext {
   now: number;
 }
 
-export interface Outcome {
+export interface AnswerOutcome {
   /** Undefined where there is no value to show. */
   text: string | undefined;
   /** That of a highlight in the view. */
@@ -46,7 +46,7 @@ export function spanConditionOf(conditions: readonly FilterCondition[]): FilterC
   return conditions.find((condition) => condition.filter.op === 'within' && isApplied(condition));
 }
 
-function totalOf(rows: readonly Row[], { measure }: Question, { columns }: ViewResult): number | null {
+function totalOf(rows: readonly Row[], { measure }: ResolvedAnswer, { columns }: ViewResult): number | null {
   const column = columns[VALUE_SLOT];
   if (!column || measure === 'latest') return rows.length;
   // A month without expenses has cost nothing, though it has no average.
@@ -55,17 +55,17 @@ function totalOf(rows: readonly Row[], { measure }: Question, { columns }: ViewR
 
 /** The same total for the spans before the answer's own, or for one over all time, by month. */
 function* trendOfTotal(
-  question: Question,
+  resolved: ResolvedAnswer,
   result: ViewResult,
   contents: Contents,
   { engine, formatter: { firstWeekday }, now }: AnswerContext,
-): Steps<Outcome['trend']> {
+): Steps<AnswerOutcome['trend']> {
   const condition = spanConditionOf(result.conditions);
   const dates = condition?.column ?? result.columns[DATE_SLOT];
   if (!dates) return [];
   const latest = (condition?.operands ?? readDateSpan('this month', now, firstWeekday)) as DateSpan;
   const spans = spansUpTo(latest, toWallTime(now), firstWeekday);
-  const view = answerViewOf(question, contents.properties);
+  const view = answerViewOf(resolved, contents.properties);
   const filters = view.filters?.filter((_, position) => position !== condition?.place.position);
   const { members } = engine.run({ ...contents, view: { ...view, filters }, now }).total;
   yield 0.5;
@@ -74,7 +74,7 @@ function* trendOfTotal(
     members.filter((_, at) => (times[at] as number) >= start && (times[at] as number) < end),
   );
   const hasEarlier = rowsIn.slice(0, -1).some((rows) => rows.length > 0);
-  return hasEarlier ? rowsIn.map((rows) => totalOf(rows, question, result)) : [];
+  return hasEarlier ? rowsIn.map((rows) => totalOf(rows, resolved, result)) : [];
 }
 
 /** A count of objects takes the colour of the first highlight that one of them meets, as of a date that has passed. */
@@ -87,11 +87,11 @@ function colorOfCount(rows: readonly Row[], view: ViewPlan): string | undefined 
   return undefined;
 }
 
-function isNegativeAmount(value: Key | null | undefined, { property }: Question): boolean {
+function isNegativeAmount(value: Key | null | undefined, { property }: ResolvedAnswer): boolean {
   return Boolean(property && rulesOf(property).marksNegatives) && Number(value) < 0;
 }
 
-function latestOutcome(question: Question, { columns, total, highlightOf }: ViewResult): Outcome {
+function latestOutcome(resolved: ResolvedAnswer, { columns, total, highlightOf }: ViewResult): AnswerOutcome {
   const column = columns[VALUE_SLOT];
   const newestFirst = rowComparison({ columns: filledColumns(columns.slice(DATE_SLOT)), creation: 'desc' });
   const rows = total.members.filter((row) => column?.keyIn(row) !== null).sort(newestFirst);
@@ -102,30 +102,34 @@ function latestOutcome(question: Question, { columns, total, highlightOf }: View
   return {
     text: figure?.text,
     color: latest && figure && highlightOf(latest, figure.column),
-    isNegativeAmount: isNegativeAmount(figure?.value, question),
+    isNegativeAmount: isNegativeAmount(figure?.value, resolved),
     trend: dated.length > 1 ? dated.map((row) => Number(column?.keyIn(row))).reverse() : [],
     isLevel: true,
   };
 }
 
-export function* workOut(question: Question, contents: Contents, context: AnswerContext): Steps<Outcome> {
+export function* workOut(
+  resolved: ResolvedAnswer,
+  contents: Contents,
+  context: AnswerContext,
+): Steps<AnswerOutcome> {
   const { engine, planOf, formatter, now } = context;
   const { properties, objects } = contents;
-  const { measure } = question;
-  const result = engine.run({ properties, objects, view: answerViewOf(question, properties), now });
+  const { measure } = resolved;
+  const result = engine.run({ properties, objects, view: answerViewOf(resolved, properties), now });
   yield 0.3;
-  if (measure === 'latest') return latestOutcome(question, result);
+  if (measure === 'latest') return latestOutcome(resolved, result);
 
   const column = result.columns[VALUE_SLOT];
   const { members } = result.total;
-  const value = totalOf(members, question, result);
+  const value = totalOf(members, resolved, result);
   const format = (total: number): string =>
     column ? formatAggregate(total, column, measure) : formatter.number(total);
   return {
     text: value === null ? undefined : format(value),
-    color: column ? undefined : colorOfCount(members, planOf(question.view, properties, now)),
-    isNegativeAmount: isNegativeAmount(value, question),
-    trend: yield* trendOfTotal(question, result, { properties, objects }, context),
+    color: column ? undefined : colorOfCount(members, planOf(resolved.view, properties, now)),
+    isNegativeAmount: isNegativeAmount(value, resolved),
+    trend: yield* trendOfTotal(resolved, result, { properties, objects }, context),
     isLevel: measure !== 'sum' && measure !== 'count',
   };
 }

@@ -1,5 +1,5 @@
 import { isMediaKind, isUploadKey, type Property } from '@rowlark/core';
-import { coversRow, createOriginCodec, digestOf, type CellNotes } from '../importing/origins';
+import { coversRow, createOriginCodec, digestValue, type CellNotes } from '../importing/origins';
 import type { BackedUpObject } from './format';
 
 /** The new properties, by the ids that they have in the backup. */
@@ -21,7 +21,7 @@ export function createOriginRestorer(
       if (note) notes.set(id, note);
       // A restored file gets a new key, which no longer tells the address that it was downloaded from.
       else if (value && isMediaKind(type) && !isUploadKey(`${value}`))
-        notes.set(id, { digest: digestOf(value) });
+        notes.set(id, { digest: digestValue(value) });
     });
     return notes.size > 0 ? newCodec.write(notes, { coversRow: coversRow(origin) }) : undefined;
   };

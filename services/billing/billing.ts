@@ -1,6 +1,6 @@
 import type { PaidTier, Receipt, StoreName } from '@rowlark/core';
 
-export interface Offer {
+export interface PlanOffer {
   tier: PaidTier;
   /** As the store writes it, with its currency. */
   price: string;
@@ -21,7 +21,7 @@ export type PurchaseResult = Purchase | { outcome: 'cancelled' | 'failed' | 'pen
 /** An app store's billing. docs/operating/releasing.md says what an implementation has to do. */
 export interface Billing {
   store: StoreName;
-  getOffers(): Promise<Offer[]>;
+  getOffers(): Promise<PlanOffer[]>;
   purchase(tier: PaidTier, accountId: string): Promise<PurchaseResult>;
   restore(): Promise<PurchaseResult | { outcome: 'nothingToRestore' }>;
   /** Reports purchases that complete by themselves, such as a pending one, until the returned function is called. */

@@ -21,7 +21,7 @@ const VERIFY_TIMEOUT_MS = 40_000;
 /** What the store itself has said. With all but the first, the server holds the purchase and follows it. */
 const VERDICTS = ['invalidReceipt', 'otherAccount', 'purchaseEnded', 'purchasePending'] as const;
 
-export type Delivery = SubscriptionStatus | (typeof VERDICTS)[number] | 'unconfirmed';
+export type ReceiptOutcome = SubscriptionStatus | (typeof VERDICTS)[number] | 'unconfirmed';
 
 type LocalData = Pick<AccountSnapshot, 'local'>;
 
@@ -42,7 +42,7 @@ export async function deliverReceipt(
   { store, sync, backend }: Account,
   receipt: Receipt,
   key = `${KEY_PREFIX} ${sha256Of(receipt.receipt)}`,
-): Promise<Delivery> {
+): Promise<ReceiptOutcome> {
   // A full disk must not stop the receipt from being sent, and Restore can always fetch it again.
   const keep = (kept?: Receipt): Promise<void> => store.setLocal(key, kept).catch(() => undefined);
   await keep(receipt);
@@ -51,7 +51,7 @@ export async function deliverReceipt(
     { method: 'POST', path: '/subscription/verify', body: receipt, timeoutMs: VERIFY_TIMEOUT_MS },
     subscriptionStatusSchema,
   ).catch(
-    ({ code }: BackendError): Delivery => VERDICTS.find((verdict) => verdict === code) ?? 'unconfirmed',
+    ({ code }: BackendError): ReceiptOutcome => VERDICTS.find((verdict) => verdict === code) ?? 'unconfirmed',
   );
   if (delivery === 'unconfirmed') return delivery;
   // The plan first, so that there is no moment with neither, in which it would be offered again.
@@ -61,7 +61,7 @@ export async function deliverReceipt(
 }
 
 /** Resolves with how the delivery of each kept receipt ended. */
-export function resendReceipts(account: Account): Promise<Delivery[]> {
+export function resendReceipts(account: Account): Promise<ReceiptOutcome[]> {
   const kept = keptReceipts(account.store.snapshot());
   return Promise.all(kept.map(({ key, receipt }) => deliverReceipt(account, receipt, key)));
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '@rowlark/core';
 import { max, min, pairs } from 'd3-array';
 import { clamp, type Domain } from './axes';
-import { addsUp } from './measures';
+import { isAdditive } from './measures';
 import type { Mark, SeriesChart } from './series';
 
 const MOST_BARS_SIDE_BY_SIDE = 48;
@@ -27,7 +27,7 @@ export function arrangeBars(marks: readonly Mark[], { ys }: SeriesChart, widest 
   const shared = [...marksAt.values()].filter((together) => together.length > 1);
   const mostShared = max(shared, (together) => together.length) ?? 1;
   const isCrowded = mostShared > 1 && mostShared * marksAt.size > MOST_BARS_SIDE_BY_SIDE;
-  const isStacked = isCrowded && ys.length === 1 && addsUp(ys[0]);
+  const isStacked = isCrowded && ys.length === 1 && isAdditive(ys[0]);
   const laneCount = isStacked ? 1 : mostShared;
 
   const bases = new Map<Mark, number>();

@@ -3,7 +3,7 @@ import { greatest } from 'd3-array';
 import { formatterFor, groupLabel, type Columns, type Group } from '../views';
 import { valuesOfSign, type GroupChart, type GroupValue, type Sector } from './groups';
 import { formatMeasure } from './measures';
-import { listNames, measureLabel, oversizedNotes, titleOf } from './wording';
+import { listNames, measureLabel, oversizedNotes, chartTitle } from './wording';
 import type { Description, Language, TapDetails } from './wording';
 
 const SIGNS = { negative: -1, zero: 0, positive: 1 } as const;
@@ -30,7 +30,7 @@ export function describeGroupChart(
         valuesOfSign(chart, SIGNS[reason]).map(({ group }) => group),
       ),
     );
-  const title = titleOf(chart.measure ? [chart.measure] : [], columns[0], t);
+  const title = chartTitle(chart.measure ? [chart.measure] : [], columns[0], t);
   return {
     title: sign === -1 ? t('chart.title.negative', { title }) : title,
     notes: [...omitted, ...noteOn('blank', chart.blanks), ...oversizedNotes(chart.oversizedCount, t)],

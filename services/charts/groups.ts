@@ -2,7 +2,7 @@ import type { ViewSetting } from '@rowlark/core';
 import { extent, sort, sum } from 'd3-array';
 import { filledColumns, type Column, type Columns, type Group, type ViewResult } from '../views';
 import type { Colorable } from './colors';
-import { addsUp, isDrawable, measureRows, type Measure } from './measures';
+import { isAdditive, isDrawable, measureRows, type Measure } from './measures';
 
 type GroupSettings = Pick<ViewSetting, 'sectorMode' | 'sectorSlot'>;
 
@@ -23,12 +23,12 @@ export interface GroupChart {
 }
 
 /** From where to where something runs, as shares of a whole. */
-export interface Span {
+export interface ShareRange {
   start: number;
   end: number;
 }
 
-export type Sector = GroupValue & Span;
+export type Sector = GroupValue & ShareRange;
 
 export function isGroupKind(kind: ViewSetting['chartKind']): boolean {
   return kind === 'sector' || kind === 'groupBar';
@@ -77,7 +77,7 @@ export function totalOf(values: readonly GroupValue[], { measure }: GroupChart):
   // An object with several tags is in several groups, and counts once.
   const rows = [...new Set(values.flatMap(({ group }) => group.members))];
   if (!measure) return rows.length;
-  return addsUp(measure) ? measureRows(rows, measure) : null;
+  return isAdditive(measure) ? measureRows(rows, measure) : null;
 }
 
 /** Clockwise from the top, as shares of a turn. */
@@ -98,7 +98,7 @@ export function sectorAt(sectors: readonly Sector[], right: number, down: number
 }
 
 /** Bars on one track from the least value to the greatest, each running from zero. */
-export function groupBarsOf(values: readonly GroupValue[]): (GroupValue & Span)[] {
+export function groupBarsOf(values: readonly GroupValue[]): (GroupValue & ShareRange)[] {
   const [least, greatest] = extent([0, ...values.map(({ value }) => value)]) as [number, number];
   const shareOf = (value: number): number => (value - least) / (greatest - least || 1);
   return values.map((item) => ({

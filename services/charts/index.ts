@@ -12,7 +12,7 @@ export {
   valuesOfSign,
   type GroupChart,
   type GroupValue,
-  type Span,
+  type ShareRange,
 } from './groups';
 export {
   describeGroupChart,

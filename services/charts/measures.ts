@@ -43,6 +43,6 @@ export function formatMeasure(value: number, { column, aggregation }: Measure): 
   return aggregation ? formatAggregate(value, column, aggregation) : column.format(value);
 }
 
-export function addsUp({ aggregation }: Measure): boolean {
+export function isAdditive({ aggregation }: Measure): boolean {
   return aggregation === 'sum' || aggregation === 'count';
 }

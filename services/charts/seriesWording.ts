@@ -5,7 +5,7 @@ import type { SeriesLayout, Spot } from './layout';
 import { formatMeasure, type Measure } from './measures';
 import { fitsAxis } from './rulers';
 import type { Series, SeriesChart } from './series';
-import { measureLabel, oversizedNotes, rowLabel, sharesAggregation, titleOf } from './wording';
+import { measureLabel, oversizedNotes, rowLabel, sharesAggregation, chartTitle } from './wording';
 import type { Description, Language, TapDetails } from './wording';
 
 export function describeSeriesChart(
@@ -20,7 +20,7 @@ export function describeSeriesChart(
     .filter((ruler) => !fitsAxis(ruler, chart))
     .map(({ axis }) => t(`chart.notes.unfitRuler.${axis}`));
   return {
-    title: titleOf(chart.ys, chart.x.column, t),
+    title: chartTitle(chart.ys, chart.x.column, t),
     notes: [...new Set([...blanks, ...oversizedNotes(chart.oversizedCount, t), ...unfit])],
   };
 }

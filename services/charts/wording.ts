@@ -50,7 +50,11 @@ export function sharesAggregation(measures: readonly Measure[]): boolean {
 }
 
 /** "High and Low, average by month". Without measures, it is about the number of objects. */
-export function titleOf(measures: readonly Measure[], by: Column | null | undefined, t: TFunction): string {
+export function chartTitle(
+  measures: readonly Measure[],
+  by: Column | null | undefined,
+  t: TFunction,
+): string {
   const aggregation = sharesAggregation(measures) && measures[0]?.aggregation;
   const names = listNames(
     measures.map((measure) => (aggregation ? measure.column.property.name : measureLabel(measure, t))),

@@ -33,7 +33,7 @@ const ALTERS_TEXT: Record<TypeFamily, (text: string, after: TypedValue, notation
 };
 
 /** The currency or unit that numbers are in. */
-export function measureOf({ format }: ValueType): string | undefined {
+export function currencyOrUnitOf({ format }: ValueType): string | undefined {
   if (format && 'currency' in format) return format.currency;
   return format && 'unit' in format ? format.unit : undefined;
 }
@@ -42,6 +42,6 @@ export function measureOf({ format }: ValueType): string | undefined {
 export function isAltered(before: TypedValue, after: TypedValue, notation: Notation): boolean {
   if (rulesOf(before.type).family === 'text')
     return ALTERS_TEXT[rulesOf(after.type).family](String(before.value), after, notation);
-  const measure = measureOf(before.type);
-  return typeof after.value === 'number' && measure !== undefined && measure !== measureOf(after.type);
+  const measure = currencyOrUnitOf(before.type);
+  return typeof after.value === 'number' && measure !== undefined && measure !== currencyOrUnitOf(after.type);
 }

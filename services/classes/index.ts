@@ -1,4 +1,4 @@
-export { measureOf, type TypedValue } from './alteration';
+export { currencyOrUnitOf, type TypedValue } from './alteration';
 export { planClassEdit, planNewClass } from './classEdits';
 export {
   changeSettings,

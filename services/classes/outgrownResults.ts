@@ -15,7 +15,7 @@ import {
 import type { Change } from '../store/save';
 import { byId } from './design';
 
-function withFractions<P extends ValueType>(property: P): P {
+function asDouble<P extends ValueType>(property: P): P {
   return { ...property, type: PLAIN.double.type };
 }
 
@@ -29,11 +29,11 @@ function givesFractions({ formula, classId }: FormulaProperty, catalog: Catalog)
 function findOutgrownResults(before: Catalog, after: readonly FormulaClass[]): FormulaProperty[] {
   const exactSoFar = after
     .flatMap(({ properties }) => properties.filter(isCalculated))
-    .filter((one) => rulesOf(one).isWhole && formatSuitsType(withFractions(one)))
+    .filter((one) => rulesOf(one).isWhole && formatSuitsType(asDouble(one)))
     .filter((one) => givesFractions(one, before) === false);
 
   const outgrown = new Set<FormulaProperty>();
-  const widen = (one: FormulaProperty): FormulaProperty => (outgrown.has(one) ? withFractions(one) : one);
+  const widen = (one: FormulaProperty): FormulaProperty => (outgrown.has(one) ? asDouble(one) : one);
   // Each round reaches the formulas that read those of the last.
   for (;;) {
     const catalog = createCatalog(after.map((one) => ({ ...one, properties: one.properties.map(widen) })));
@@ -55,7 +55,7 @@ function classAfter(dataClass: FormulaClass, { properties: edits = [] }: Change)
 export function withOutgrownResults(change: Change, classes: readonly FormulaClass[]): Change {
   const after = classes.map((dataClass) => classAfter(dataClass, change));
   const widened = findOutgrownResults(createCatalog(classes), after)
-    .map(withFractions)
+    .map(asDouble)
     .map(({ id, classId, type }) => ({ id, classId, type }));
   return widened.length > 0 ? { ...change, properties: [...(change.properties ?? []), ...widened] } : change;
 }

@@ -13,4 +13,4 @@ export {
   type FeedStatus,
   type LocalRuns,
 } from './status';
-export { describeFailure, hideSecrets } from './wording';
+export { describeFeedFailure, hideSecrets } from './wording';

@@ -1,5 +1,5 @@
 import type { Feed, Refusal } from '@rowlark/core';
-import type { Problem } from '../importing';
+import type { ImportProblem } from '../importing';
 
 export const FETCH_TIMEOUT_SEC = 15;
 export const FAILURES_UNTIL_ERROR = 3;
@@ -9,7 +9,7 @@ export type FeedFailure =
   | { code: 'timeout' | 'tooLarge' | 'unreachable' | 'blocked' | 'keyMissing' | 'orderUnknown' | 'notStored' }
   | { code: 'http'; status: number }
   | { code: 'refused'; refusal: Refusal }
-  | { code: 'unreadable'; problem: Problem };
+  | { code: 'unreadable'; problem: ImportProblem };
 
 export type OrFailure<T> = (T & { failure?: undefined }) | { failure: FeedFailure };
 

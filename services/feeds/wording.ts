@@ -9,7 +9,7 @@ export function hideSecrets(text: string): string {
   return text.replace(/\/\/[^\s/?]*@/g, '//').replace(/\?[^\s”]+/g, '?…');
 }
 
-export function describeFailure(failure: FeedFailure, t: TFunction): string {
+export function describeFeedFailure(failure: FeedFailure, t: TFunction): string {
   if (failure.code === 'http') return t('feed.failures.http', { status: failure.status });
   if (failure.code === 'refused') {
     const { reason, detail } = failure.refusal;
@@ -38,7 +38,7 @@ function describeReport(report: TickReport, t: TFunction): string {
 }
 
 export function lastRunOf(outcome: TickOutcome, at: string, t: TFunction): LastRun {
-  if (outcome.failure) return { at, message: describeFailure(outcome.failure, t), isTrouble: true };
+  if (outcome.failure) return { at, message: describeFeedFailure(outcome.failure, t), isTrouble: true };
   const { rowCount, halt, brokenRows, unreadableCells, readInPart } = outcome;
   const isTrouble = halt !== undefined || readInPart !== undefined || brokenRows + unreadableCells > 0;
   return { at, message: describeReport(outcome, t), rowCount, isTrouble };

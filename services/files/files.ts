@@ -18,7 +18,7 @@ export interface OutgoingFile {
 }
 
 /** A share sheet has only `offered` a file: it ends alike whether the user chose a place or closed it. */
-export type Delivery = 'saved' | 'offered';
+export type ShareOutcome = 'saved' | 'offered';
 
 export type StreamedFile = Omit<OutgoingFile, 'content'> & { content: AsyncIterable<Uint8Array> };
 

@@ -1,5 +1,5 @@
 import { dimensionOf, groupBy, isCalculated, rulesOf, sumOf, type Dimension, type Key } from '@rowlark/core';
-import { call, changeIn, type Fillers } from './recipes';
+import { writeCall, changeIn, type Fillers } from './recipes';
 import type { Filler, Reference } from './references';
 
 // What a class's formats and values tell of its properties. Names play no part, so they can be in any language.
@@ -84,7 +84,7 @@ export function findUsedUp(
     .slice(0, MOST_TRIED)
     .flatMap((quantity) => {
       const rate = { ...quantity, text: `${quantity.text} / (${changeIn(meter, order, per)})` };
-      const swings = valuesOf(`ABS(LN(${rate.text} / ${call('PREVIOUS', rate, order, per)}))`);
+      const swings = valuesOf(`ABS(LN(${rate.text} / ${writeCall('PREVIOUS', rate, order, per)}))`);
       return swings.length > 0 ? { quantity, swing: sumOf(swings, Number) / swings.length } : [];
     })
     .sort((a, b) => a.swing - b.swing);
@@ -106,7 +106,7 @@ export function findInAndOut(
   return used
     .flatMap((rarer, at) => used.slice(at + 1).map((other): [Reference, Reference] => [rarer, other]))
     .filter(([a, b]) => dimensionOf(a.property) === dimensionOf(b.property))
-    .find(([a, b]) => countOf(call('AND', a, b)) === 0);
+    .find(([a, b]) => countOf(writeCall('AND', a, b)) === 0);
 }
 
 /** The two, with the one that is mostly the smaller or earlier first. */

@@ -15,7 +15,7 @@ import {
 import {
   formulaOf,
   isQuantity,
-  placesOf,
+  placesOfRecipe,
   type Fillers,
   type Offer,
   type PlaceName,
@@ -138,7 +138,7 @@ function proposeForLinks({ numbers, factors, linked, linking }: Fillers, classId
 
 /** Undefined where the class has nothing for one of the places. */
 function offerOf({ name, picked }: Proposal, fillers: Fillers): Offer | undefined {
-  const entries = placesOf(name).map(([place, list]) => {
+  const entries = placesOfRecipe(name).map(([place, list]) => {
     const given = picked[place];
     return [
       place,

@@ -68,12 +68,12 @@ function recipe<Place extends PlaceName>(definition: Recipe<Place>): Recipe {
   return definition as Recipe;
 }
 
-export function call(name: string, ...parts: Filler[]): string {
+export function writeCall(name: string, ...parts: Filler[]): string {
   return `${name}(${parts.flatMap(({ text }) => text || []).join(', ')})`;
 }
 
 export function changeIn(value: Filler, order: Filler, per: Filler): string {
-  return `${value.text} - ${call('PREVIOUS', value, order, per)}`;
+  return `${value.text} - ${writeCall('PREVIOUS', value, order, per)}`;
 }
 
 const dimensionIn = ({ property }: Filler): string | undefined => property && dimensionOf(property);
@@ -81,7 +81,7 @@ const unitIn = ({ property }: Filler): string | undefined => property && unitOf(
 
 /** Rates and speeds are by the hour. */
 function inHours(filler: Filler): string {
-  return dimensionIn(filler) === 'time' ? call('HOURS', filler) : filler.text;
+  return dimensionIn(filler) === 'time' ? writeCall('HOURS', filler) : filler.text;
 }
 
 export const RECIPES = {
@@ -111,22 +111,22 @@ export const RECIPES = {
   }),
   runningTotal: recipe({
     places: { value: 'numbers', order: 'orders', per: 'groups' },
-    write: ({ value, order, per }) => call('RUNNINGSUM', value, order, per),
+    write: ({ value, order, per }) => writeCall('RUNNINGSUM', value, order, per),
   }),
   balance: recipe({
     places: { value: 'numbers', sign: 'signs', other: 'numbers', order: 'orders', per: 'groups' },
     write({ value, sign, other, order, per }) {
       const text = `IFBLANK(${value.text}, 0) ${sign.text} IFBLANK(${other.text}, 0)`;
-      return call('RUNNINGSUM', { ...value, text }, order, per);
+      return writeCall('RUNNINGSUM', { ...value, text }, order, per);
     },
   }),
   movingAverage: recipe({
     places: { value: 'numbers', last: 'counts', order: 'orders', per: 'groups' },
-    write: ({ value, last, order, per }) => call('MOVINGAVERAGE', value, last, order, per),
+    write: ({ value, last, order, per }) => writeCall('MOVINGAVERAGE', value, last, order, per),
   }),
   share: recipe({
     places: { value: 'numbers', per: 'groups' },
-    write: ({ value, per }) => `${value.text} / ${call('TOTAL', value, per)}`,
+    write: ({ value, per }) => `${value.text} / ${writeCall('TOTAL', value, per)}`,
     type: () => SHARE,
   }),
   between: recipe({
@@ -134,7 +134,7 @@ export const RECIPES = {
     write({ start, end, unit }) {
       if (unit.text === 'days') return `${end.text} - ${start.text}`;
       return unit.text === 'clock'
-        ? call('DURATION', start, end)
+        ? writeCall('DURATION', start, end)
         : `DATEDIF(${start.text}, ${end.text}, "${unit.text}")`;
     },
   }),
@@ -146,7 +146,7 @@ export const RECIPES = {
   linkedValue: recipe({ places: { value: 'linked' }, write: ({ value }) => value.text }),
   linkingTotal: recipe({
     places: { aggregate: 'aggregates', value: 'linking' },
-    write: ({ aggregate, value }) => call(aggregate.text, value),
+    write: ({ aggregate, value }) => writeCall(aggregate.text, value),
   }),
 };
 
@@ -158,7 +158,7 @@ export interface Offer {
   picked: Record<PlaceName, Filler>;
 }
 
-export function placesOf(name: RecipeName): [PlaceName, keyof Fillers][] {
+export function placesOfRecipe(name: RecipeName): [PlaceName, keyof Fillers][] {
   return Object.entries(RECIPES[name].places) as [PlaceName, keyof Fillers][];
 }
 
@@ -181,7 +181,7 @@ export function recognizeOffer(formula: string, fillers: Fillers): Offer | undef
   }
   return (Object.keys(RECIPES) as RecipeName[])
     .flatMap((name) =>
-      placesOf(name)
+      placesOfRecipe(name)
         .reduce<object[]>(
           (partial, [place, list]) =>
             candidatesFor(list).flatMap((filler) =>

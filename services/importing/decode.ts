@@ -1,7 +1,7 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { LIMITS, toMegabytes } from '@rowlark/core';
 import type { Steps } from '../async/steps';
-import { ImportError, type Problem } from './messages';
+import { ImportError, type ImportProblem } from './messages';
 
 /** A file's bytes, or pasted text. */
 export type ImportSource = Uint8Array | string;
@@ -27,7 +27,7 @@ export const ENCODINGS = [
 
 const BYTES_PER_STEP = 131_072;
 
-export const TOO_LARGE: Problem = { code: 'tooLarge', limit: toMegabytes(LIMITS.importBytes) };
+export const TOO_LARGE: ImportProblem = { code: 'tooLarge', limit: toMegabytes(LIMITS.importBytes) };
 
 // How PDF, PNG, JPEG, gzip and SQLite start.
 const BINARY_STARTS = ['%PDF-', '\x89PNG', '\xff\xd8\xff', '\x1f\x8b', 'SQLite format'];

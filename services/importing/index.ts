@@ -8,14 +8,20 @@ export {
   type ImportTarget,
 } from './mapping';
 export { matchRows } from './matchRows';
-export { asList, describeMessage, type LeftOutReason, type Notice, type Problem } from './messages';
+export {
+  asList,
+  describeMessage,
+  type LeftOutReason,
+  type ImportNotice,
+  type ImportProblem,
+} from './messages';
 export { leftOutNotices } from './notices';
 export * from './read';
 export { binaryFormatOf } from './readers';
 export { holdsTable } from './xlsx/workbookTable';
 export * from './reading';
 export {
-  cellsAt,
+  rowCellsOf,
   chosenSheetOf,
   columnLabel,
   skippedLines,

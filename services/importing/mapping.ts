@@ -10,7 +10,7 @@ import {
   type Notation,
   type PlannedColumn,
   type ValueKind,
-  type YearReading,
+  type YearNumbering,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { meaningOf } from './meanings';
@@ -49,7 +49,7 @@ export type Destination =
 export interface ColumnChoice extends CellUnits {
   destination?: Destination;
   format?: CellFormat;
-  years?: YearReading;
+  years?: YearNumbering;
   /** The answer to an offer to change the type of its property. */
   retypes?: boolean;
   /** These three complete the format of a new property. An empty one leaves it plain. */

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 /** Why nothing can be imported. */
-export type Problem =
+export type ImportProblem =
   | { code: 'empty' | 'noRows' | 'webPage' | 'xml' | 'workbook' | 'notText' | 'needsEncoding' }
   | { code: 'noTable' | 'jsonCutOff' | 'tooSparse' | 'nothingMapped' }
   | { code: 'damagedWorkbook' | 'password' | 'xls' | 'xlsb' | 'ods' | 'numbers' | 'backup' | 'archive' }
@@ -22,7 +22,7 @@ export type LeftOutReason =
   | 'tooManyCells';
 
 /** What a person should know about how a file was read. */
-export type Notice =
+export type ImportNotice =
   | { code: LeftOutReason; line: number; lastLine: number; count: number }
   | { code: 'garbled' | 'noHeader' }
   | { code: 'brokenRows' | 'unevenRows' | 'blankHeaders' | 'unmatchedColumns'; list: string; count: number }
@@ -34,15 +34,15 @@ export type Notice =
   | { code: 'unitDropped' | 'mixedCurrencies' | 'keptAsText'; column: string; text: string };
 
 export class ImportError extends Error {
-  readonly problem: Problem;
+  readonly problem: ImportProblem;
 
-  constructor(problem: Problem) {
+  constructor(problem: ImportProblem) {
     super(problem.code);
     this.problem = problem;
   }
 }
 
-export function describeMessage({ code, ...details }: Problem | Notice, t: TFunction): string {
+export function describeMessage({ code, ...details }: ImportProblem | ImportNotice, t: TFunction): string {
   return t(`importing.messages.${code}`, details);
 }
 

@@ -13,7 +13,7 @@ import { addOptions, countLabels, mostUsedLabels, type PropertySettings } from '
 import type { Steps } from '../async/steps';
 import { formatterFor } from '../views';
 import { firstTexts } from './cells';
-import { convertColumn, unitOf } from './columns/convert';
+import { convertColumn, commonUnitOf } from './columns/convert';
 import { possibleCurrencies, stringsOf } from './columns/suggestFormat';
 import { suggestKind } from './columns/suggestType';
 import { asValuesOf } from './columns/variants';
@@ -26,7 +26,7 @@ export interface PropertyDraft {
   /** It becomes an integer if its numbers turn out to be whole. */
   mayNarrow?: boolean;
   /** The cell that kept a column of numbers or dates from being suggested as such. */
-  obstacle?: string;
+  strayCell?: string;
   /** What the cells' sign may stand for, where the device's region does not settle it. */
   doubtfulCurrencies?: string[];
 }
@@ -68,7 +68,7 @@ function unitShownBy(column: SourceColumn): string | undefined {
   const stated = column.statedType?.format;
   if (stated && 'unit' in stated) return stated.unit;
   const [, afterNumber] = /\d\s*(\D{1,20})$/.exec(firstTexts(column.cells, 1).join()) ?? [];
-  return unitOf(column) ?? afterNumber ?? /[([]([^()[\]]{1,20})[)\]]$/.exec(column.header)?.[1];
+  return commonUnitOf(column) ?? afterNumber ?? /[([]([^()[\]]{1,20})[)\]]$/.exec(column.header)?.[1];
 }
 
 /** For the formats that have settings: as chosen, or else as the cells show them. */
@@ -96,12 +96,12 @@ export function* draftProperty(
   { notation, locale = 'en' }: ImportTarget,
 ): Steps<PropertyDraft> {
   const chosen = choice.destination?.kind === 'new' ? choice.destination.holds : undefined;
-  const { kind, obstacle } = chosen
-    ? { kind: chosen, obstacle: undefined }
+  const { kind, strayCell } = chosen
+    ? { kind: chosen, strayCell: undefined }
     : yield* suggestKind(column, notation.dateOrder);
   if (!isFormatKind(kind)) {
     const valueType = { type: kind };
-    return { valueType, obstacle, mayNarrow: !chosen && holdsFractions(valueType) };
+    return { valueType, strayCell, mayNarrow: !chosen && holdsFractions(valueType) };
   }
 
   const settingsOf = SETTINGS[kind];

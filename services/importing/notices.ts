@@ -1,17 +1,17 @@
 import { currencyIn, LIMITS, type CellFormat } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { kindOf } from './cellKinds';
-import { currenciesOf, unitOf } from './columns/convert';
+import { currenciesOf, commonUnitOf } from './columns/convert';
 import { isDecimalMark } from './columns/formats';
 import type { Mapping } from './mapping';
-import { asList, excerpt, type Notice } from './messages';
+import { asList, excerpt, type ImportNotice } from './messages';
 import { textAt, type ReadColumn } from './reading';
 import { columnLabel, oneLine, type Table } from './table';
 import { describeAnswer, describeSources } from './wording';
 
 /** One notice for each run of lines that were left out for the same reason. */
-export function leftOutNotices({ leftOut }: Table): Notice[] {
-  const runs: Extract<Notice, { lastLine: number }>[] = [];
+export function leftOutNotices({ leftOut }: Table): ImportNotice[] {
+  const runs: Extract<ImportNotice, { lastLine: number }>[] = [];
   for (const { reason, line, lastLine } of leftOut) {
     if (reason === 'tooManyCells') continue;
     const last = runs.at(-1);
@@ -21,7 +21,11 @@ export function leftOutNotices({ leftOut }: Table): Notice[] {
   return runs;
 }
 
-export function tableNotices(table: Table, { unmatched, isOverLimit }: Mapping, t: TFunction): Notice[] {
+export function tableNotices(
+  table: Table,
+  { unmatched, isOverLimit }: Mapping,
+  t: TFunction,
+): ImportNotice[] {
   const notices = [...(table.notices ?? [])];
   const nameless = table.columns.filter(({ header }) => header === '').map(({ position }) => position);
   const repeated = table.columns.filter(
@@ -53,7 +57,7 @@ function currenciesIn(read: ReadColumn): string[] {
 
 interface Circumstances {
   isMixed: boolean | undefined;
-  obstacle: string | undefined;
+  strayCell: string | undefined;
   /** The order that the last file was read in, where this one's dates contradict it. */
   earlierOrder: CellFormat | null | undefined;
 }
@@ -61,14 +65,14 @@ interface Circumstances {
 /** What reading a column left out or assumed. */
 export function columnNotices(
   read: ReadColumn,
-  { isMixed, obstacle, earlierOrder }: Circumstances,
+  { isMixed, strayCell, earlierOrder }: Circumstances,
   t: TFunction,
-): Notice[] {
-  const notices: Notice[] = [];
+): ImportNotice[] {
+  const notices: ImportNotice[] = [];
   const column = excerpt(columnLabel(read.source, t));
   const isNumeric = isDecimalMark(read.format);
   const isPlainNumber = isNumeric && !read.property.format;
-  const unit = isPlainNumber && unitOf(read.source);
+  const unit = isPlainNumber && commonUnitOf(read.source);
   const currencies = isPlainNumber ? currenciesIn(read) : [];
 
   if (isMixed) notices.push({ code: isNumeric ? 'mixedDecimalMarks' : 'mixedDateOrders', column });
@@ -84,6 +88,6 @@ export function columnNotices(
   if (unit) notices.push({ code: 'unitDropped', column, text: unit });
   if (currencies.length > 1) notices.push({ code: 'mixedCurrencies', column, text: asList(currencies).list });
   if (read.format === 'serialDays') notices.push({ code: 'serialDates', column });
-  if (obstacle !== undefined) notices.push({ code: 'keptAsText', column, text: excerpt(obstacle, 40) });
+  if (strayCell !== undefined) notices.push({ code: 'keptAsText', column, text: excerpt(strayCell, 40) });
   return notices;
 }

@@ -79,7 +79,7 @@ export function comparableText(value: Value, offset: number | undefined): string
   return offset === undefined ? `${value}` : `${Date.parse(`${value}`) + offset * MINUTE_MS}`;
 }
 
-export function digestOf(value: Value, offset?: number): number {
+export function digestValue(value: Value, offset?: number): number {
   return value === null ? BLANK : shortHash(comparableText(value, offset), DIGEST_LENGTH) || BLANK + 1;
 }
 

@@ -6,7 +6,7 @@ import type { Evidence } from './columns/formats';
 import type { UnitDoubts } from './columns/unitDoubts';
 import type { YearDoubt } from './columns/years';
 import { asOneColumn, asRecipeSays } from './readColumn';
-import type { Answer, ColumnRecipe, Question, ReadColumn } from './reading';
+import type { FormatAnswer, ColumnRecipe, ColumnQuestion, ReadColumn } from './reading';
 import { describeAnswer } from './wording';
 
 /** Any other can be chosen under the column. */
@@ -20,9 +20,9 @@ function ask(
   column: ReadColumn,
   topic: 'format' | 'years',
   row: number,
-  answers: readonly Answer[],
+  answers: readonly FormatAnswer[],
   t: TFunction,
-): Question {
+): ColumnQuestion {
   const text = cellText(asOneColumn(column).cells[row] ?? '');
   return {
     column,
@@ -42,7 +42,7 @@ export function formatQuestions(
   evidence: Evidence | undefined,
   fileUsesPoint: boolean,
   t: TFunction,
-): Question[] {
+): ColumnQuestion[] {
   if (evidence?.disputedRow === undefined) return [];
   const question = ask(column, 'format', evidence.disputedRow, evidence.possible, t);
   // Beside other columns with a decimal point, 1.005 is as plain as they are.
@@ -50,11 +50,15 @@ export function formatQuestions(
   return isPlain ? [] : [question];
 }
 
-export function yearQuestions(column: ReadColumn, doubt: YearDoubt | undefined, t: TFunction): Question[] {
+export function yearQuestions(
+  column: ReadColumn,
+  doubt: YearDoubt | undefined,
+  t: TFunction,
+): ColumnQuestion[] {
   return doubt ? [ask(column, 'years', doubt.row, [doubt.other, 'usual'], t)] : [];
 }
 
-export function unitQuestions(column: ReadColumn, doubts: UnitDoubts, t: TFunction): Question[] {
+export function unitQuestions(column: ReadColumn, doubts: UnitDoubts, t: TFunction): ColumnQuestion[] {
   return (['bareUnit', 'clockForm'] as const).flatMap((topic) => {
     const doubt = doubts[topic];
     if (!doubt) return [];
@@ -73,7 +77,7 @@ export function currencyQuestions(
   currencies: readonly string[] | undefined,
   chosen: string | undefined,
   t: TFunction,
-): Question[] {
+): ColumnQuestion[] {
   if (!currencies) return [];
   const offered = new Set([...currencies.slice(0, OFFERED_CURRENCIES), chosen ?? '', '']);
   const answers = Array.from(offered, (answer) => ({ answer, name: answer || t('importing.noCurrency') }));

@@ -5,7 +5,7 @@ import { findTable } from './findTable';
 import { followPlan } from './followPlan';
 import type { LinkedClass } from './links';
 import type { ColumnChoices, ImportTarget } from './mapping';
-import { ImportError, type Problem } from './messages';
+import { ImportError, type ImportProblem } from './messages';
 import { findPlan, knownHeadersOf } from './plans';
 import { readColumns } from './readColumns';
 import type { ImportReading, CheckedTable, TargetProperty } from './reading';
@@ -18,9 +18,10 @@ export interface ImportChoices {
 
 export const NO_CHOICES: ImportChoices = { layout: {}, columns: new Map() };
 
-export type Outcome<T> = { reading: T; problem?: undefined } | { reading?: undefined; problem: Problem };
+export type ReadResult<T> =
+  { reading: T; problem?: undefined } | { reading?: undefined; problem: ImportProblem };
 
-function* orProblem<T>(steps: Steps<T>): Steps<Outcome<T>> {
+function* orProblem<T>(steps: Steps<T>): Steps<ReadResult<T>> {
   try {
     return { reading: yield* steps };
   } catch (error) {
@@ -50,7 +51,7 @@ function* findTableFor(
 /** A reader for one file or text. It parses again only when it is handed another `choices.layout`. */
 export function createReader(
   source: ImportSource,
-): (target: ImportTarget, choices: ImportChoices) => Steps<Outcome<ImportReading>> {
+): (target: ImportTarget, choices: ImportChoices) => Steps<ReadResult<ImportReading>> {
   let parsed: { layout: LayoutChoices; table: Table } | undefined;
 
   function* read(target: ImportTarget, { layout, columns }: ImportChoices): Steps<ImportReading> {
@@ -65,7 +66,7 @@ export function createReader(
 }
 
 /** Why a table that was read cannot be imported as it is mapped now. */
-export function findImportProblem({ rowCount, columns, table }: CheckedTable): Problem | undefined {
+export function findImportProblem({ rowCount, columns, table }: CheckedTable): ImportProblem | undefined {
   if (table.problem) return table.problem;
   if (rowCount === 0 || table.columns.length === 0) return { code: 'noRows' };
   return columns.length === 0 ? { code: 'nothingMapped' } : undefined;
@@ -76,7 +77,7 @@ export function readImportNow(
   source: ImportSource,
   target: ImportTarget,
   layout: LayoutChoices = {},
-): Outcome<ImportReading> {
+): ReadResult<ImportReading> {
   return runNow(createReader(source)(target, { ...NO_CHOICES, layout }));
 }
 
@@ -87,6 +88,6 @@ export function readWithPlan(
   properties: readonly TargetProperty[],
   notation: Notation,
   classes: readonly LinkedClass[] = [],
-): Steps<Outcome<CheckedTable>> {
+): Steps<ReadResult<CheckedTable>> {
   return orProblem(followPlan(source, plan, properties, notation, classes));
 }

@@ -3,7 +3,7 @@ import type { Steps } from '../async/steps';
 import { cellText, isNoValueMark } from './cells';
 import { convertColumn, onlyFitting, type Converted } from './columns/convert';
 import { suitsProperty, weighDateFormats, weighNumberFormats, type Evidence } from './columns/formats';
-import { JOINS, joinValues } from './columns/joins';
+import { JOINS, combineColumns } from './columns/joins';
 import { asValuesOf } from './columns/variants';
 import { withYears } from './columns/years';
 import type { ColumnRecipe, JoinedColumn, ReadColumn } from './reading';
@@ -53,7 +53,7 @@ function* withJoined(recipe: ColumnRecipe, first: Converted, joined: JoinedColum
     joined.role === 'minus'
       ? yield* convertColumn(asRecipeSays(joined.source, recipe), format ?? '.')
       : undefined;
-  const { values, unreadable } = yield* joinValues(
+  const { values, unreadable } = yield* combineColumns(
     first,
     JOINS[joined.role].prepare(joined.source, second?.values ?? [], first.values),
   );

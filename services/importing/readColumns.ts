@@ -121,7 +121,7 @@ function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoi
     }
   }
 
-  const { evidence, obstacle, doubtfulCurrencies } = weighed;
+  const { evidence, strayCell, doubtfulCurrencies } = weighed;
   const inBothOrders = yield* withEarlierOrder(read.column, remembered?.format);
   const column = yield* withEarlierTypes(inBothOrders, target.notation.dateOrder);
   reading.columns.push(column);
@@ -136,7 +136,7 @@ function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoi
       column,
       {
         isMixed: evidence?.isMixed,
-        obstacle,
+        strayCell,
         earlierOrder: contradicts(column) ? remembered?.format : undefined,
       },
       t,

@@ -10,12 +10,12 @@ import {
   type Value,
   type Values,
   type ValueType,
-  type YearReading,
+  type YearNumbering,
 } from '@rowlark/core';
 import { cellText } from './cells';
 import type { Converted } from './columns/convert';
 import type { Links } from './links';
-import { excerpt, type Notice } from './messages';
+import { excerpt, type ImportNotice } from './messages';
 import type { CellUnits, SourceColumn, Table } from './table';
 
 export type TargetProperty = Pick<Property, 'id' | 'name' | 'isTitle' | 'formula' | keyof ValueType> &
@@ -40,7 +40,7 @@ export interface ColumnRecipe extends CellUnits {
   /** Set where the import changes the property's type. */
   retypedWith?: Required<Notation>;
   format: CellFormat | null;
-  years?: YearReading;
+  years?: YearNumbering;
 }
 
 export interface ReadColumn extends ColumnRecipe, Converted {
@@ -62,10 +62,10 @@ export interface CheckedTable extends ValueColumns {
   columns: ReadColumn[];
 }
 
-export type Answer = CellFormat | YearReading;
+export type FormatAnswer = CellFormat | YearNumbering;
 
 /** A column that reads more than one way. */
-export interface Question {
+export interface ColumnQuestion {
   column: ReadColumn;
   /** The field of the column's choice that takes the answer. */
   topic: 'format' | 'years' | 'currency' | keyof CellUnits;
@@ -89,9 +89,9 @@ export interface RetypeOffer {
 }
 
 export interface ImportReading extends CheckedTable, Links {
-  questions: Question[];
+  questions: ColumnQuestion[];
   retypes: RetypeOffer[];
-  notices: Notice[];
+  notices: ImportNotice[];
   /** Reads the next file of this kind the same way. Its key is the one remembered for these headers. */
   plan: ImportPlan;
 }

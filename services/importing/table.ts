@@ -7,23 +7,23 @@ import {
   type PlannedColumn,
   type TableLayout,
   type ValueType,
-  type YearReading,
+  type YearNumbering,
 } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import { cellText, isBlank } from './cells';
-import { ImportError, type LeftOutReason, type Notice, type Problem } from './messages';
+import { ImportError, type LeftOutReason, type ImportNotice, type ImportProblem } from './messages';
 import type { FileFormat } from './readers';
 
 /** What cells that name no unit are counted in. */
 export type CellUnits = Pick<PlannedColumn, 'bareUnit' | 'clockForm'>;
 
 /** What decides how cells read, beside their column's format. */
-export interface ColumnReading extends CellUnits {
-  years?: YearReading;
+export interface CellOptions extends CellUnits {
+  years?: YearNumbering;
   valueType?: ValueType;
 }
 
-export interface SourceColumn extends ColumnReading {
+export interface SourceColumn extends CellOptions {
   /** The id that a property made from this column gets. */
   id: string;
   /** Counted from 1. */
@@ -88,9 +88,9 @@ export interface Table {
   /** A workbook's. */
   sheets?: SheetChoice[];
   /** What only this format's reader can know. */
-  notices?: Notice[];
+  notices?: ImportNotice[];
   /** Why this sheet has no rows, in a workbook whose other sheets can still be chosen. */
-  problem?: Problem;
+  problem?: ImportProblem;
   isGarbled?: boolean;
 }
 
@@ -133,7 +133,7 @@ export function toSourceColumns(rawColumns: readonly RawColumn[], margin = 0): S
 }
 
 /** A row's cells as the file has them, one for each of `columns`. */
-export function cellsAt({ columns }: Table, row: number): string[] {
+export function rowCellsOf({ columns }: Table, row: number): string[] {
   return columns.map(({ cells }) => cells[row] ?? '');
 }
 

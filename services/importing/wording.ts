@@ -1,15 +1,15 @@
 import { valueKindOf, type ValueType } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { LeftOutReason } from './messages';
-import type { Answer, ColumnRecipe, Question, RetypeOffer, Warning } from './reading';
+import type { FormatAnswer, ColumnRecipe, ColumnQuestion, RetypeOffer, Warning } from './reading';
 import { columnLabel, type Table } from './table';
 
-export function describeQuestion({ column, text }: Question, t: TFunction): string {
+export function describeQuestion({ column, text }: ColumnQuestion, t: TFunction): string {
   return t('importing.question', { column: describeSources(column, t), text });
 }
 
 /** Names a way to read a column that a question can be about. */
-export function describeAnswer(answer: Answer, t: TFunction): string {
+export function describeAnswer(answer: FormatAnswer, t: TFunction): string {
   if (answer === '.' || answer === ',') return t(`importing.formats.${answer === ',' ? 'comma' : 'point'}`);
   const isCount = answer === 'epochSeconds' || answer === 'epochMilliseconds' || answer === 'serialDays';
   return t(`importing.formats.${isCount ? 'usual' : answer}`);

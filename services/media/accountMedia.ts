@@ -16,8 +16,8 @@ import type { SyncLoop } from '../sync/syncLoop';
 import type { DeviceFile, MediaFolders, PickedFile } from './folder';
 import {
   deliveredFiles,
-  fileNameOf,
-  filesThatChangedSides,
+  ownFileName,
+  filesWithChangedUse,
   findOwnFile,
   listOwnFiles,
   localChange,
@@ -29,7 +29,7 @@ import { UploadQueue } from './uploadQueue';
 const SIZES_TO_FALL_BACK_ON: PictureSize[] = ['preview', 'original', 'thumbnail'];
 
 function seenNameOf(key: string, size: PictureSize): string {
-  return `${size}-${fileNameOf({ key, kind: 'picture' })}`;
+  return `${size}-${ownFileName({ key, kind: 'picture' })}`;
 }
 
 /** One account's pictures and movies: those on their way to the server, and those fetched from it. */
@@ -170,7 +170,9 @@ export class AccountMedia {
     const { unsent } = this.folders;
     // The entry comes first, so that no crash leaves a file that nothing knows of.
     await this.store.update(() => localChange([own]));
-    await ('uri' in content ? unsent.take(fileNameOf(own), content) : unsent.write(fileNameOf(own), content));
+    await ('uri' in content
+      ? unsent.take(ownFileName(own), content)
+      : unsent.write(ownFileName(own), content));
   }
 
   /** A picture that the server has lost is sent again if its original is still among the seen ones. */
@@ -187,14 +189,14 @@ export class AccountMedia {
 
   private async openOwn(key: string): Promise<DeviceFile | undefined> {
     const own = findOwnFile(this.store.state.local, key);
-    return own && this.folders.unsent.open(fileNameOf(own));
+    return own && this.folders.unsent.open(ownFileName(own));
   }
 
   /** Brings the device's own files in line with the records. What fails here is taken up by the next review. */
   private review(isUnwanted: (own: OwnFile) => boolean = () => false): Promise<void> {
     const run = async (): Promise<void> => {
       await this.store.updateInSteps(function* (state) {
-        return localChange(yield* filesThatChangedSides(state));
+        return localChange(yield* filesWithChangedUse(state));
       });
       this.uploads.wake();
       await this.reclaimMissing();
@@ -202,7 +204,7 @@ export class AccountMedia {
       const delivered = onServer.filter(({ key }) => !this.heldKeys.has(key));
       for (const own of delivered) if (own.kind === 'picture') await this.moveToSeen(own.key);
       const dropped = [...delivered, ...listOwnFiles(this.store.state.local).filter(isUnwanted)];
-      for (const own of dropped) await this.folders.unsent.remove(fileNameOf(own));
+      for (const own of dropped) await this.folders.unsent.remove(ownFileName(own));
       await this.store.update(() => localChange([], dropped));
     };
     return (this.lastReview = this.lastReview.then(run).catch(() => undefined));

@@ -20,7 +20,7 @@ export interface OwnFile {
 }
 
 /** iOS picks a player by the extension, though not the format within it. */
-export function fileNameOf({ key, kind }: Pick<OwnFile, 'key' | 'kind'>): string {
+export function ownFileName({ key, kind }: Pick<OwnFile, 'key' | 'kind'>): string {
   return `${key}.${kind === 'movie' ? 'mp4' : 'jpg'}`;
 }
 
@@ -83,7 +83,7 @@ function unusedFiles(state: DeviceState, files: readonly OwnFile[]): Steps<OwnFi
  * A draft becomes saved when an object refers to it, and then uploads whatever happens to that object, since an undo
  * may need it. A refused file that was taken out of its object is a draft again.
  */
-export function* filesThatChangedSides(state: DeviceState): Steps<OwnFile[]> {
+export function* filesWithChangedUse(state: DeviceState): Steps<OwnFile[]> {
   const candidates = listOwnFiles(state.local).filter(({ isSaved, failure }) => !isSaved || failure);
   const unused = new Set(yield* unusedFiles(state, candidates));
   return candidates

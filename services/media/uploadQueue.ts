@@ -11,12 +11,12 @@ import type { AccountStore } from '../store/accountStore';
 import { backoffDelay } from '../sync/backoff';
 import type { SyncLoop } from '../sync/syncLoop';
 import type { MediaFolder } from './folder';
-import { fileNameOf, findOwnFile, listOwnFiles, localChange, type OwnFile } from './ownFiles';
+import { ownFileName, findOwnFile, listOwnFiles, localChange, type OwnFile } from './ownFiles';
 
 // After the last byte, the server still has to check the file.
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-const receiptSchema = mediaAssetSchema.pick({ key: true });
+const uploadedSchema = mediaAssetSchema.pick({ key: true });
 
 /** Sends saved files beside the sync loop: one picture and one movie at a time, so that a movie holds nothing up. */
 export class UploadQueue {
@@ -91,7 +91,7 @@ export class UploadQueue {
   /** Throws when it is worth trying again. */
   private async deliver(own: OwnFile): Promise<void> {
     const { key, kind } = own;
-    const file = await this.folder.open(fileNameOf(own));
+    const file = await this.folder.open(ownFileName(own));
     if (!file) return this.markRefused(own, 'notStored');
     this.setProgress(key, 0);
     const answer = await this.backend.request({
@@ -103,7 +103,7 @@ export class UploadQueue {
       // A last report can trail behind a failure.
       onProgress: (bytesSent) => this.progress.has(key) && this.setProgress(key, bytesSent / file.size),
     });
-    if (receiptSchema.safeParse(answer.body).success) return this.setProgress(key, 1);
+    if (uploadedSchema.safeParse(answer.body).success) return this.setProgress(key, 1);
     const { data: failure } = fileFailureSchema.safeParse(errorCodeOf(answer));
     // A proxy's own size limit will not give way either.
     if (failure || answer.status === 413) return this.markRefused(own, failure ?? 'notStored');

@@ -1,7 +1,7 @@
-import type { PickedFile } from './pickFile';
+import type { PickedDocument } from './pickFile';
 
 export interface IncomingHandlers {
-  onFile(file: PickedFile): void;
+  onFile(file: PickedDocument): void;
   onText(text: string): void;
   /** Longer text is handed to `onText` even when it is pasted into a field. */
   longestFieldText: number;

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { copyAsync, moveAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
-import type { PickedFile } from './pickFile';
+import type { PickedDocument } from './pickFile';
 import { TEMPORARY } from './temporaryFiles';
 
 /**
@@ -19,7 +19,7 @@ function nameIn(address: string): string {
 }
 
 /** Takes the file into the cache, where it can be read until the next one is opened. */
-export async function takeOpenedFile(address: string): Promise<PickedFile> {
+export async function takeOpenedFile(address: string): Promise<PickedDocument> {
   const { uri } = new File(Paths.cache, TEMPORARY.openedDocument);
   // Nothing else would empty the Inbox.
   await (Platform.OS === 'ios' ? moveAsync : copyAsync)({ from: address, to: uri });

@@ -4,13 +4,13 @@ import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { TEMPORARY } from './temporaryFiles';
 
-export type PickedFile = Pick<DocumentPickerAsset, 'name' | 'uri' | 'file'>;
+export type PickedDocument = Pick<DocumentPickerAsset, 'name' | 'uri' | 'file'>;
 
 /**
  * Offers every file, since the types that apps give to CSV and JSON vary. Undefined when the user cancels. The file
  * can be read until the next one is picked.
  */
-export async function pickFile(): Promise<PickedFile | undefined> {
+export async function pickFile(): Promise<PickedDocument | undefined> {
   // Android's picker would copy on the main thread, and a large file would freeze the app. iOS only clones it.
   const copyToCacheDirectory = Platform.OS !== 'android';
   const picked = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0];

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from './pickFile';
+import type { PickedDocument } from './pickFile';
 
-export async function pickFile(): Promise<PickedFile | undefined> {
+export async function pickFile(): Promise<PickedDocument | undefined> {
   return (await getDocumentAsync({ base64: false })).assets?.[0];
 }

@@ -1,13 +1,13 @@
 import { createId } from '@rowlark/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { fileNameOf, type Delivery, type OutgoingFile } from '../files/files';
+import { fileNameOf, type ShareOutcome, type OutgoingFile } from '../files/files';
 import { TEMPORARY } from './temporaryFiles';
 
 // Another app may still be reading a file after the share sheet has closed.
 const KEEP_MS = 3_600_000;
 
-export type Destination = 'shareSheet' | 'folder';
+export type ShareDestination = 'shareSheet' | 'folder';
 
 function createCacheFolder(): Directory {
   const root = new Directory(Paths.cache, TEMPORARY.exports);
@@ -18,7 +18,7 @@ function createCacheFolder(): Directory {
   return folder;
 }
 
-async function createFile(outgoing: OutgoingFile, destination: Destination): Promise<File | undefined> {
+async function createFile(outgoing: OutgoingFile, destination: ShareDestination): Promise<File | undefined> {
   if (destination === 'shareSheet') {
     const file = new File(createCacheFolder(), fileNameOf(outgoing));
     file.create();
@@ -33,8 +33,8 @@ async function createFile(outgoing: OutgoingFile, destination: Destination): Pro
 /** Resolves with undefined when the user picks no folder. If it fails, no part of the file is left behind. */
 export async function shareFile(
   outgoing: OutgoingFile,
-  destination: Destination,
-): Promise<Delivery | undefined> {
+  destination: ShareDestination,
+): Promise<ShareOutcome | undefined> {
   const { content, mimeType, title } = outgoing;
   const file = await createFile(outgoing, destination);
   if (!file) return undefined;

@@ -1,4 +1,4 @@
-import { fileNameOf, type Delivery, type OutgoingFile } from '../files/files';
+import { fileNameOf, type ShareOutcome, type OutgoingFile } from '../files/files';
 
 // The download reads from the address for a while after the click.
 const KEEP_MS = 60_000;
@@ -12,7 +12,7 @@ async function partsOf(content: OutgoingFile['content']): Promise<BlobPart[]> {
 }
 
 /** Downloads the file. */
-export async function shareFile(outgoing: OutgoingFile): Promise<Delivery> {
+export async function shareFile(outgoing: OutgoingFile): Promise<ShareOutcome> {
   const href = URL.createObjectURL(new Blob(await partsOf(outgoing.content), { type: outgoing.mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileNameOf(outgoing) }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);

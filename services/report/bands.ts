@@ -2,8 +2,8 @@ import { splitBySize, sumOf } from '@rowlark/core';
 import { max, quantile } from 'd3-array';
 import type { Steps } from '../async/steps';
 import { METRICS, turned, widthWithin, type Paper } from './paper';
-import type { Cell, Line, TableContent } from './table';
-import { boldSize, textWidth } from './textFit';
+import type { ReportCell, ReportLine, TableContent } from './table';
+import { boldSize, printedWidth } from './textFit';
 
 const { size, across } = METRICS.cell;
 
@@ -15,7 +15,7 @@ const MEASURED_LENGTH = 150;
 const USUAL_EM = 0.6;
 
 /** With these a header, a group and an object always fit on a page that lies on its side. */
-export const MOST_LINES: Record<Line['kind'], number> = { header: 6, group: 3, object: 26, total: 10 };
+export const MOST_LINES: Record<ReportLine['kind'], number> = { header: 6, group: 3, object: 26, total: 10 };
 
 interface Need {
   index: number;
@@ -28,22 +28,22 @@ interface Need {
 /** The columns that share a page. Each band starts with the table's first column. */
 export type Band = { index: number; width: number }[];
 
-export function sizeOf({ isHighlighted }: Cell, kind: Line['kind']): number {
+export function sizeOf({ isHighlighted }: ReportCell, kind: ReportLine['kind']): number {
   return isHighlighted || kind !== 'object' ? boldSize(size) : size;
 }
 
 function needOf({ columns, header, lines }: TableContent, index: number): Need {
-  function widthIn({ kind, cells }: Line): number | undefined {
-    const cell = cells[index] as Cell;
+  function widthIn({ kind, cells }: ReportLine): number | undefined {
+    const cell = cells[index] as ReportCell;
     if (cell.pictureKey) return METRICS.picture;
     if (!cell.text) return undefined;
-    const width = textWidth(cell.text.slice(0, MEASURED_LENGTH), sizeOf(cell, kind));
-    return Math.max(width, textWidth((cell.note ?? '').slice(0, MEASURED_LENGTH), size));
+    const width = printedWidth(cell.text.slice(0, MEASURED_LENGTH), sizeOf(cell, kind));
+    return Math.max(width, printedWidth((cell.note ?? '').slice(0, MEASURED_LENGTH), size));
   }
   const widths = lines.map(widthIn) as number[];
   const widest = max(widths) ?? 0;
-  const words = (header.cells[index] as Cell).text.split(' ');
-  const name = Math.min(max(words, (word) => textWidth(word, boldSize(size))) ?? 0, WIDTHS.name);
+  const words = (header.cells[index] as ReportCell).text.split(' ');
+  const name = Math.min(max(words, (word) => printedWidth(word, boldSize(size))) ?? 0, WIDTHS.name);
   const values =
     columns[index]?.family === 'number'
       ? Math.min(widest, WIDTHS.number)

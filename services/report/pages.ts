@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { RECORDS_PER_STEP, type Steps } from '../async/steps';
 import { MOST_LINES, sizeOf, type Band } from './bands';
 import { METRICS } from './paper';
-import type { Cell, Line, TableContent } from './table';
+import type { ReportCell, ReportLine, TableContent } from './table';
 import { fitText } from './textFit';
 
 // WebKit, which prints on an iPhone, neither repeats a table's header nor keeps a row in one piece. So the rows are
@@ -11,14 +11,14 @@ import { fitText } from './textFit';
 
 const { size, line: lineHeight, across, down } = METRICS.cell;
 
-export interface PlacedCell extends Cell {
+export interface PlacedCell extends ReportCell {
   /** The place in its band where it starts. */
   start: number;
   span: number;
 }
 
 export interface PlacedLine {
-  kind: Line['kind'];
+  kind: ReportLine['kind'];
   cells: PlacedCell[];
   height: number;
   isShortened: boolean;
@@ -33,20 +33,20 @@ export interface Page {
 }
 
 /** The name of a group or of the total runs on over the blank cells beside it. */
-function spanOfName({ kind, cells }: Line, band: Band): number {
+function spanOfName({ kind, cells }: ReportLine, band: Band): number {
   if (kind !== 'group' && kind !== 'total') return 1;
   const next = band.findIndex(({ index }, at) => at > 0 && cells[index]?.text);
   return next < 0 ? band.length : next;
 }
 
-function place(line: Line, band: Band): PlacedLine {
+function place(line: ReportLine, band: Band): PlacedLine {
   const { kind } = line;
   const span = spanOfName(line, band);
   const name = { index: 0, width: sumOf(band.slice(0, span), ({ width }) => width) };
   let tallest: number = lineHeight;
   let isShortened = false;
   const cells = [name, ...band.slice(span)].map(({ index, width }, at) => {
-    const cell = line.cells[index] as Cell;
+    const cell = line.cells[index] as ReportCell;
     const room = width - 2 * across;
     const text = fitText(cell.text, sizeOf(cell, kind), room, MOST_LINES[kind]);
     const note = cell.note ? fitText(cell.note, size, room, MOST_LINES[kind]) : undefined;
@@ -65,7 +65,7 @@ function place(line: Line, band: Band): PlacedLine {
   return { kind, cells, height: tallest + 2 * down + 1, isShortened };
 }
 
-function continuationOf({ cells }: Line, t: TFunction): Line {
+function continuationOf({ cells }: ReportLine, t: TFunction): ReportLine {
   const name = t('report.continued', { name: cells[0]?.text });
   return { kind: 'group', cells: cells.map((_, index) => ({ text: index === 0 ? name : '' })) };
 }
@@ -81,7 +81,7 @@ export function* paginate(
   let page: Page = { band, lines: [] };
   const pages = [page];
   let room = height - taken;
-  let group: Line | undefined;
+  let group: ReportLine | undefined;
   /** A group waits for its first object, so that it never ends a page. */
   let waiting: PlacedLine[] = [];
   const isOneOfSeveral = band.length < header.cells.length;

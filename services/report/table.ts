@@ -18,7 +18,7 @@ import {
 
 const CELLS_PER_STEP = 1_000;
 
-export interface Cell {
+export interface ReportCell {
   text: string;
   /** Smaller, below the text. */
   note?: string;
@@ -31,24 +31,24 @@ export interface Cell {
 }
 
 /** A line has a cell for each column. In a group's and the total's, the first one names it. */
-export interface Line {
+export interface ReportLine {
   kind: 'header' | 'group' | 'object' | 'total';
-  cells: Cell[];
+  cells: ReportCell[];
 }
 
 export interface TableContent {
   columns: readonly TotalledColumn[];
-  header: Line;
-  lines: Line[];
+  header: ReportLine;
+  lines: ReportLine[];
 }
 
-const BLANK: Cell = { text: '' };
+const BLANK: ReportCell = { text: '' };
 
 function cellReader(
   column: TotalledColumn,
   { columns, highlightOf }: ViewResult,
   { t, hasPictures }: TableOptions,
-): (row: Row) => Cell {
+): (row: Row) => ReportCell {
   const { property, family } = column;
   const { marksNegatives } = rulesOf(property);
   const slots = filledColumns(columns).filter((slot) => slot.property.id === property.id);
@@ -78,7 +78,7 @@ function summaryCells(
   columns: readonly TotalledColumn[],
   { columns: slots }: ViewResult,
   t: TFunction,
-): Cell[] {
+): ReportCell[] {
   function textOf(column: ValueColumn, aggregation: Aggregation): string {
     const value = aggregate(summary.members, column, aggregation);
     return value === null ? '' : formatAggregate(value, column, aggregation);
@@ -123,7 +123,7 @@ export function* tableContent(
 ): Steps<TableContent> {
   const { t } = options;
   const readers = columns.map((column) => cellReader(column, result, options));
-  const lines: Line[] = [];
+  const lines: ReportLine[] = [];
   for (const [index, group] of result.groups.entries()) {
     const name = groupLabel(group.key, result.columns, t);
     if (result.columns[0])
@@ -139,7 +139,7 @@ export function* tableContent(
     );
   }
   lines.push({ kind: 'total', cells: summaryCells(t('report.total'), result.total, columns, result, t) });
-  const header: Line = {
+  const header: ReportLine = {
     kind: 'header',
     cells: columns.map(({ property, family }) => ({ text: property.name, isNumeric: family === 'number' })),
   };

@@ -22,7 +22,7 @@ export function boldSize(size: number): number {
   return size * BOLD;
 }
 
-export function textWidth(text: string, size: number): number {
+export function printedWidth(text: string, size: number): number {
   let ems = 0;
   for (let at = 0; at < text.length; at++) ems += emsOf(text.charCodeAt(at));
   return ems * size;

@@ -14,14 +14,14 @@ import { createLinker } from '../store/links';
 import type { ClassData } from '../store/snapshot';
 import { planTemplate, type PlannedClass, type TemplatePlan, type TemplateSetting } from './planTemplate';
 import {
-  propertiesOf,
+  propertyEntriesOf,
   type ClassKey,
   type ExampleRow,
   type OptionKey,
   type TemplateName,
   type TemplateProperty,
 } from './template';
-import { measureIn } from './units';
+import { quantityIn } from './units';
 
 export interface ExampleSetting extends TemplateSetting {
   /** The instant that the examples' dates count from. */
@@ -44,9 +44,9 @@ function storedValue(
 ): Value {
   if ('linkTo' in property) return exampleId(plan, property.linkTo, Number(given));
   if ('choice' in property) return t(`templates.options.${given as OptionKey}`, { defaultValue: `${given}` });
-  if ('measure' in property)
+  if ('quantity' in property)
     return roundDecimal(
-      Number(given) * measureIn(regionCode, property.measure).scale,
+      Number(given) * quantityIn(regionCode, property.quantity).scale,
       property.isWhole ? 0 : 2,
     );
   if (!holdsDates(property)) return given;
@@ -56,7 +56,7 @@ function storedValue(
 }
 
 /** Rows, written as a template's examples are, as objects of one of the plan's classes. */
-export function objectsOfRows(
+export function exampleObjectsOf(
   rows: readonly ExampleRow[],
   { source, dataClass, properties }: PlannedClass,
   plan: TemplatePlan,
@@ -66,7 +66,7 @@ export function objectsOfRows(
     id: exampleId(plan, source.name, position),
     classId: dataClass.id,
     values: Object.fromEntries(
-      propertiesOf(source).flatMap(([, property], column) => {
+      propertyEntriesOf(source).flatMap(([, property], column) => {
         const given = row[column] ?? null;
         return given === null ? [] : [[properties[column]?.id, storedValue(given, property, plan, setting)]];
       }),
@@ -89,7 +89,7 @@ export function previewTemplate(name: TemplateName, setting: ExampleSetting): Cl
     ...stamped(planned.dataClass),
     properties: planned.properties.map(stamped),
     views: planned.views.map(stamped),
-    objects: objectsOfRows(planned.source.examples, planned, plan, setting).map((object) =>
+    objects: exampleObjectsOf(planned.source.examples, planned, plan, setting).map((object) =>
       stamped({ ...object, feedId: null }),
     ),
     deletedObjects: [],

@@ -19,16 +19,16 @@ import { filterDigestOf } from '../answers';
 import type { Change } from '../store/save';
 import { mapSlots, type NewView } from '../views';
 import {
-  propertiesOf,
+  propertyEntriesOf,
   type ClassKey,
-  type Holding,
+  type TemplateType,
   type PropertyKey,
   type TemplateClass,
   type TemplateName,
   type TemplateView,
 } from './template';
 import { TEMPLATES } from './templates';
-import { measureIn, unitSystemOf } from './units';
+import { quantityIn, unitSystemOf } from './units';
 
 export interface TemplateSetting {
   t: TFunction;
@@ -58,16 +58,20 @@ export interface TemplatePlan {
 
 type IdOf<Key> = (key: Key) => string;
 
-function typeOf(holding: Holding, { t, regionCode }: TemplateSetting, classIdOf: IdOf<ClassKey>): ValueType {
-  if ('type' in holding) return { type: holding.type, format: holding.format };
-  if ('linkTo' in holding)
-    return { type: 'string', format: { kind: 'link', classId: classIdOf(holding.linkTo) } };
-  if ('measure' in holding)
+function typeOf(
+  templateType: TemplateType,
+  { t, regionCode }: TemplateSetting,
+  classIdOf: IdOf<ClassKey>,
+): ValueType {
+  if ('type' in templateType) return { type: templateType.type, format: templateType.format };
+  if ('linkTo' in templateType)
+    return { type: 'string', format: { kind: 'link', classId: classIdOf(templateType.linkTo) } };
+  if ('quantity' in templateType)
     return {
-      type: holding.isWhole ? 'integer' : 'double',
-      format: measureIn(regionCode, holding.measure).format,
+      type: templateType.isWhole ? 'integer' : 'double',
+      format: quantityIn(regionCode, templateType.quantity).format,
     };
-  const options = holding.choice.map((key) => ({ label: t(`templates.options.${key}`) }));
+  const options = templateType.choice.map((key) => ({ label: t(`templates.options.${key}`) }));
   return { type: 'string', format: { kind: 'choice', options } };
 }
 
@@ -95,7 +99,7 @@ function planClass(source: TemplateClass, setting: TemplateSetting, classIdOf: I
   const { t, regionCode, takenNames = [] } = setting;
   const classId = classIdOf(source.name);
   const idOf = memoize((_key: PropertyKey) => createShortId());
-  const properties = propertiesOf(source).map(([key, property], order) => ({
+  const properties = propertyEntriesOf(source).map(([key, property], order) => ({
     ...typeOf(property, setting, classIdOf),
     id: idOf(key),
     classId,

@@ -10,7 +10,7 @@ import type {
 } from '@rowlark/core';
 import type { templates as texts } from '../../locales/en';
 import type { NewView } from '../views';
-import type { Measure, UnitSystem } from './units';
+import type { Quantity, UnitSystem } from './units';
 
 // Templates name everything by the key of its text, in formulas too.
 type Texts = typeof texts;
@@ -20,13 +20,13 @@ export type PropertyKey = keyof Texts['properties'];
 export type OptionKey = keyof Texts['options'];
 
 /** A type or a format, or what becomes a format once the language, the region and the ids are known. */
-export type Holding =
+export type TemplateType =
   | { type: PropertyType; format?: Format }
   | { choice: OptionKey[] }
-  | { measure: Measure; isWhole?: true }
+  | { quantity: Quantity; isWhole?: true }
   | { linkTo: ClassKey };
 
-export type TemplateProperty = Holding & {
+export type TemplateProperty = TemplateType & {
   default?: PropertyDefault;
   required?: true;
   formula?: string | Record<UnitSystem, string>;
@@ -45,7 +45,7 @@ export interface TemplateView extends Partial<
 }
 
 /**
- * An object's stored values, in the order of the properties. A date is a number of days from today, a measure is
+ * An object's stored values, in the order of the properties. A date is a number of days from today, a quantity is
  * metric, a choice is the key of its option, and a link is the position of a row of the other class.
  */
 export type ExampleRow = Value[];
@@ -63,6 +63,6 @@ export interface TemplateClass {
 /** The first class is the one that opens. */
 export type Template = [TemplateClass, ...TemplateClass[]];
 
-export function propertiesOf({ properties }: TemplateClass): [PropertyKey, TemplateProperty][] {
+export function propertyEntriesOf({ properties }: TemplateClass): [PropertyKey, TemplateProperty][] {
   return Object.entries(properties) as [PropertyKey, TemplateProperty][];
 }

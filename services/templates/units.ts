@@ -16,7 +16,7 @@ const UNITS = {
   weight: { metric: ['kg'], us: ['lb', 2.2], uk: ['kg'] },
 } satisfies Record<string, Record<UnitSystem, Unit>>;
 
-export type Measure = keyof typeof UNITS | 'money';
+export type Quantity = keyof typeof UNITS | 'money';
 
 // A browser does not tell its system of measurement, so it goes by the region.
 const SYSTEMS: Record<string, UnitSystem | undefined> = { US: 'us', LR: 'us', GB: 'uk' };
@@ -25,12 +25,12 @@ export function unitSystemOf(regionCode: string | null): UnitSystem {
   return SYSTEMS[regionCode ?? ''] ?? 'metric';
 }
 
-/** A measure as the region has it. */
-export function measureIn(regionCode: string | null, measure: Measure): { format: Format; scale: number } {
-  if (measure === 'money') {
+/** A quantity as the region has it. */
+export function quantityIn(regionCode: string | null, quantity: Quantity): { format: Format; scale: number } {
+  if (quantity === 'money') {
     const [currency = ''] = rankCurrencies([], regionCode);
     return { format: { kind: 'money', currency }, scale: decimalsOfCurrency(currency) === 0 ? 100 : 1 };
   }
-  const [unit, scale = 1]: Unit = UNITS[measure][unitSystemOf(regionCode)];
+  const [unit, scale = 1]: Unit = UNITS[quantity][unitSystemOf(regionCode)];
   return { format: { kind: 'unit', unit }, scale };
 }

@@ -2,7 +2,7 @@ import {
   gregorianDateFormat,
   memoize,
   MONDAY,
-  plainNumber,
+  writePlainNumber,
   plainWallTime,
   rulesOf,
   truncateWallTime,
@@ -39,7 +39,7 @@ function createNumberFormat(locale: string, style?: Intl.NumberFormatOptions): F
     );
   });
   return (value, minDecimals) => {
-    const plain = plainNumber(value, minDecimals);
+    const plain = writePlainNumber(value, minDecimals);
     if (plain.includes('e')) return plain;
     const shape = plain.replace(/\d/g, '1');
     const pattern = patternOf(shape);

@@ -77,7 +77,7 @@ function withDeviceOffset(date: string): string {
   return local.slice(0, local.endsWith('.000Z') ? 19 : 23) + offsetText(offset);
 }
 
-export const DATE: ValueRules<string> = {
+export const DATE_RULES: ValueRules<string> = {
   family: 'date',
   isBasic: true,
   expects: 'an ISO 8601 date',

@@ -11,22 +11,30 @@ import {
 } from '../formats';
 import type { Notation } from '../notation';
 import type { PropertyType, Value } from '../value';
-import { DATE } from './dateKind';
+import { DATE_RULES } from './dateKind';
 import { linkKind } from './linkKind';
 import { mediaKind } from './mediaKind';
 import {
-  COUNT,
-  DOUBLE,
-  DURATION,
-  INTEGER,
+  COUNT_RULES,
+  DOUBLE_RULES,
+  DURATION_RULES,
+  INTEGER_RULES,
   moneyKind,
-  PERCENT,
+  PERCENT_RULES,
   ratingKind,
   unitKind,
-  YES_NO,
+  YES_NO_RULES,
 } from './numberKinds';
 import { TALLY, type Aggregation, type ValueRules } from './rules';
-import { choiceKind, EMAIL, PHONE, STRING, tagsKind, TEXT, WEB } from './textKinds';
+import {
+  choiceKind,
+  EMAIL_RULES,
+  PHONE_RULES,
+  STRING_RULES,
+  tagsKind,
+  TEXT_RULES,
+  WEB_RULES,
+} from './textKinds';
 
 export * from './rules';
 export { joinTags, splitTags } from '../../conversions/version2/tags';
@@ -35,26 +43,26 @@ type FormatRow<F extends Format = Format> = (format: F, property: ValueType) => 
 
 /** How each type and format parses, shows, compares, filters, aggregates and exports. */
 const VALUE_KINDS: Record<PropertyType, ValueRules> & { [K in FormatKind]: FormatRow<FormatOf<K>> } = {
-  integer: INTEGER,
-  double: DOUBLE,
-  string: STRING,
-  date: DATE,
-  text: TEXT,
+  integer: INTEGER_RULES,
+  double: DOUBLE_RULES,
+  string: STRING_RULES,
+  date: DATE_RULES,
+  text: TEXT_RULES,
   picture: mediaKind('picture'),
   movie: mediaKind('movie'),
 
-  yesNo: () => YES_NO,
+  yesNo: () => YES_NO_RULES,
   choice: choiceKind,
   tags: tagsKind,
   rating: ratingKind,
-  count: () => COUNT,
+  count: () => COUNT_RULES,
   money: moneyKind,
-  percent: () => PERCENT,
+  percent: () => PERCENT_RULES,
   unit: unitKind,
-  duration: () => DURATION,
-  web: () => WEB,
-  phone: () => PHONE,
-  email: () => EMAIL,
+  duration: () => DURATION_RULES,
+  web: () => WEB_RULES,
+  phone: () => PHONE_RULES,
+  email: () => EMAIL_RULES,
   link: (_format, property) => linkKind(property, rulesOf),
 };
 

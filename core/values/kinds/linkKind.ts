@@ -3,7 +3,7 @@ import { idSchema } from '../../ids';
 import type { ValueType } from '../formats';
 import type { Value } from '../value';
 import { BLANK_OPERATORS, LIST_OPERATORS, type Key, type LocaleFormats, type ValueRules } from './rules';
-import { STRING, textKeys, type TextRules } from './textKinds';
+import { STRING_RULES, textKeys, type TextRules } from './textKinds';
 
 /** A link is stored as an object's id, and shown, sorted, searched and exported as that object's title. */
 export function linkKind({ findTarget }: ValueType, rulesOf: (type: ValueType) => ValueRules): TextRules {
@@ -29,7 +29,7 @@ export function linkKind({ findTarget }: ValueType, rulesOf: (type: ValueType) =
   }
 
   return {
-    ...STRING,
+    ...STRING_RULES,
     isCoded: true,
     isCategory: true,
     expects: 'the id of an object',

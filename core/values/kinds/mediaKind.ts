@@ -2,14 +2,14 @@ import { isMediaKey, mediaKeyForUrl, type MediaKind } from '../../records/media'
 import { cleanText } from '../../text';
 import { isHttpUrl } from '../../urls';
 import { BLANK_OPERATORS } from './rules';
-import { TEXT, type TextRules } from './textKinds';
+import { TEXT_RULES, type TextRules } from './textKinds';
 
 const nothing = (): string => '';
 
 /** A picture or movie can only be shown and counted: it cannot be the group, and a filter can only ask whether there is one. */
 export function mediaKind(kind: MediaKind): TextRules {
   return {
-    ...TEXT,
+    ...TEXT_RULES,
     family: 'media',
     expects: 'a media key',
     check: (value) => (typeof value === 'string' && isMediaKey(value) ? value : undefined),

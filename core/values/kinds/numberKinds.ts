@@ -2,7 +2,7 @@ import { readDuration, writeDuration } from '../../conversions/version2/duration
 import { shiftPoint } from '../../conversions/version2/shiftPoint';
 import { readYesNo } from '../../conversions/version2/yesNo';
 import { createCurrencyRemover, decimalsOfCurrency } from '../currencies';
-import { plainNumber, roundDecimal } from '../decimals';
+import { writePlainNumber, roundDecimal } from '../decimals';
 import type { FormatOf, ValueType } from '../formats';
 import { NEUTRAL_NOTATION, type Notation } from '../notation';
 import { readNumber } from '../numbers';
@@ -105,24 +105,24 @@ function mayBeYear(value: number): boolean {
   return Number.isInteger(value) && Math.abs(value) < 10_000;
 }
 
-export const INTEGER = numberKind({
+export const INTEGER_RULES = numberKind({
   isWhole: true,
   show: (value, locale) => (mayBeYear(value) ? String(value) : locale.number(value)),
   aggregateTypes: { sum: TALLY },
 });
 
-export const DOUBLE = numberKind({
+export const DOUBLE_RULES = numberKind({
   show: (value, locale, precision) => locale.number(value, precision),
-  plain: plainNumber,
+  plain: writePlainNumber,
 });
 
-export const COUNT = numberKind({
+export const COUNT_RULES = numberKind({
   isWhole: true,
   addsUp: true,
   show: (value, locale) => locale.number(value),
 });
 
-export const YES_NO = numberKind({
+export const YES_NO_RULES = numberKind({
   dimension: 'truth',
   isWhole: true,
   isCoded: true,
@@ -165,9 +165,9 @@ export function moneyKind({ currency }: FormatOf<'money'>): NumberRules {
     addsUp: true,
     read: (text, readDigits) => readDigits(withoutCurrency(text)),
     marksNegatives: true,
-    write: (value, { decimalMark }) => plainNumber(value, decimals).replace('.', decimalMark),
+    write: (value, { decimalMark }) => writePlainNumber(value, decimals).replace('.', decimalMark),
     show: (value, locale) => locale.money(value, currency, decimals),
-    plain: (value) => plainNumber(value, decimals),
+    plain: (value) => writePlainNumber(value, decimals),
     leastPrecision: decimals,
     usualPrecision: decimals,
   });
@@ -193,7 +193,7 @@ function inHundredths(percentage: string): string {
 
 const plainPercent = (fraction: number): string => `${percentageOf(fraction)}%`;
 
-export const PERCENT = numberKind({
+export const PERCENT_RULES = numberKind({
   dimension: 'ratio',
   isCoded: true,
   showsMeasure: true,
@@ -233,7 +233,7 @@ export function unitKind({ unit }: FormatOf<'unit'>, { type }: ValueType): Numbe
 const MARKED_AMOUNT = /\d{1,9}(?:[.,]\d{3}){1,3}(?= ?[a-z])/gi;
 const SECOND_STEPS = [1, 2, 5, 10, 15, 30];
 
-export const DURATION = numberKind({
+export const DURATION_RULES = numberKind({
   dimension: 'time',
   isCoded: true,
   showsMeasure: true,

@@ -47,21 +47,21 @@ function textKind(isBasic: boolean, maxLength: number): TextRules {
   };
 }
 
-export const STRING = textKind(true, LIMITS.stringLength);
-export const TEXT = textKind(false, LIMITS.textLength);
+export const STRING_RULES = textKind(true, LIMITS.stringLength);
+export const TEXT_RULES = textKind(false, LIMITS.textLength);
 
 const BARE_HOST = /^[^\s/?#:@]+\.[^\s/?#:@.]{2,}(?::\d+)?(?:[/?#]|$)/;
 
-export const WEB: TextRules = {
-  ...STRING,
+export const WEB_RULES: TextRules = {
+  ...STRING_RULES,
   addressOf(text) {
     const address = BARE_HOST.test(text) ? `https://${text}` : text;
     return isHttpUrl(address) ? address : undefined;
   },
 };
 
-export const PHONE: TextRules = {
-  ...STRING,
+export const PHONE_RULES: TextRules = {
+  ...STRING_RULES,
   addressOf(text) {
     // An extension or a note may follow the number. The zero in "+44 (0)20" is not dialled.
     const [written = ''] = /\+?\(?\d[\d\s()./\u2010-\u2015-]*/.exec(withLatinDigits(text)) ?? [];
@@ -70,8 +70,8 @@ export const PHONE: TextRules = {
   },
 };
 
-export const EMAIL: TextRules = {
-  ...STRING,
+export const EMAIL_RULES: TextRules = {
+  ...STRING_RULES,
   // Escaped, so that a "?" or "&" in it cannot add a recipient or a body.
   addressOf: (text) =>
     isMailAddress(text) ? `mailto:${text.split('@').map(encodeURIComponent).join('@')}` : undefined,
@@ -94,9 +94,9 @@ function createOrder(options: readonly Option[], locale: LocaleFormats): (a: str
 export function choiceKind({ options }: FormatOf<'choice'>): TextRules {
   const spell = createSpeller(options);
   return {
-    ...STRING,
+    ...STRING_RULES,
     isCategory: true,
-    parse: (text) => STRING.check(spell(text)),
+    parse: (text) => STRING_RULES.check(spell(text)),
     keysAt: (_grain, locale) => textKeys(createOrder(options, locale)),
     usualOperator: 'eq',
   };
@@ -105,11 +105,11 @@ export function choiceKind({ options }: FormatOf<'choice'>): TextRules {
 export function tagsKind({ options }: FormatOf<'tags'>): TextRules {
   const spell = createSpeller(options);
   return {
-    ...STRING,
+    ...STRING_RULES,
     isCategory: true,
     check: (value) =>
-      typeof value === 'string' ? STRING.check(joinTags(splitTags(cleanText(value)))) : undefined,
-    parse: (text) => STRING.check(joinTags(splitTags(cleanText(text)).map(spell))),
+      typeof value === 'string' ? STRING_RULES.check(joinTags(splitTags(cleanText(value)))) : undefined,
+    parse: (text) => STRING_RULES.check(joinTags(splitTags(cleanText(text)).map(spell))),
     partsOf: splitTags,
     keysAt(_grain, locale) {
       const compareTags = createOrder(options, locale);

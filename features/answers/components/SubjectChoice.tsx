@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Card, RadioChips, Select } from '../../../components/ui';
-import { measureLabel } from '../../../services/answers';
+import { answerMeasureLabel } from '../../../services/answers';
 import { wordedFor } from '../../../services/views';
 import { isSameSubject, likeliestProperty, measuresOf, totalsOf, type Subject } from '../answerDraft';
 
@@ -41,7 +41,9 @@ export function SubjectChoice({ view, properties, subject, onChange }: Props): R
           <ChoiceRow
             key={at}
             role="radio"
-            title={total.property ? measureLabel(total.measure, total.property, t) : t('answers.objectCount')}
+            title={
+              total.property ? answerMeasureLabel(total.measure, total.property, t) : t('answers.objectCount')
+            }
             isChosen={total === listed}
             onPress={() => choose(total)}
           />

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../../context/appearance';
-import type { Outcome } from '../../../services/answers';
+import type { AnswerOutcome } from '../../../services/answers';
 import { barHeights } from '../barHeights';
 
 const HEIGHT = 32;
 const STUB = 3;
 
 /** A few bars, the latest in full colour. Their room is kept before they come, or the caption would wrap anew. */
-export function Trend({ outcome, color }: { outcome: Outcome | undefined; color: string }): ReactNode {
+export function Trend({ outcome, color }: { outcome: AnswerOutcome | undefined; color: string }): ReactNode {
   const { error } = usePalette();
   if (!outcome?.trend.length) return <View style={styles.bars} />;
   const { trend, isLevel } = outcome;

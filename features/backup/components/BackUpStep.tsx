@@ -12,13 +12,16 @@ import { useMediaFiles } from '../../../context/media';
 import { useServices } from '../../../context/services';
 import { useDeliverFile } from '../../../hooks/useShareFile';
 import { BackupError, usedMedia, writeBackup } from '../../../services/backup';
-import type { Delivery } from '../../../services/files/files';
+import type { ShareOutcome } from '../../../services/files/files';
 import { withUnsentAssets } from '../../../services/store/withHeldChanges';
 import { zipFile } from '../../../services/zip/writeZip';
 import { useJob, type Job } from '../useJob';
 import { JobFooter } from './JobFooter';
 
-function Outcome({ result, error }: Job<{ delivery: Delivery; unfetched: number } | undefined>): ReactNode {
+function Outcome({
+  result,
+  error,
+}: Job<{ delivery: ShareOutcome; unfetched: number } | undefined>): ReactNode {
   const { t } = useTranslation();
   if (error) {
     const message =

@@ -9,7 +9,7 @@ import {
   groupBarsOf,
   readGroup,
   type GroupValue,
-  type Span,
+  type ShareRange,
 } from '../../../services/charts';
 import { groupLabel } from '../../../services/views';
 import { CORNERS, SIZES } from '../../../theme';
@@ -37,7 +37,7 @@ export function GroupBarsView(props: ChartProps): ReactNode {
   const count = chart.values.length;
   const hasMore = count > limit;
 
-  function renderBar(bar: GroupValue & Span): ReactNode {
+  function renderBar(bar: GroupValue & ShareRange): ReactNode {
     const { id, group, value, start, end } = bar;
     return (
       <Touchable key={id} onPress={() => toggle(bar)} style={[styles.row, bar === chosen && styles.chosen]}>

@@ -4,7 +4,7 @@ import Svg, { G } from 'react-native-svg';
 import { Slice, VictoryPie } from 'victory-native';
 import { Text } from '../../../components/ui';
 import { usePalette } from '../../../context/appearance';
-import type { Span } from '../../../services/charts';
+import type { ShareRange } from '../../../services/charts';
 import { PaintedPath } from './victoryShapes';
 
 const HOLE = 0.62;
@@ -15,7 +15,7 @@ const SHORTEST_HALO = 0.006;
 interface Props {
   size: number;
   parts: { share: number; color: string }[];
-  chosen: Span | undefined;
+  chosen: ShareRange | undefined;
   centre: { label: string; value: string } | undefined;
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/ui';
 import { useClass } from '../../../context/account';
-import { measureOf, type PropertySettings } from '../../../services/classes';
+import { currencyOrUnitOf, type PropertySettings } from '../../../services/classes';
 import { kindHint } from '../../../services/views';
 
 /** What a row's pill does not say: "EUR · Required". */
@@ -15,7 +15,7 @@ export function SettingsSummary({ settings }: { settings: PropertySettings }): R
   const start = settings.default?.kind ?? 'none';
   const parts = [
     !isCalculated(settings) && kindHint(valueKindOf(settings), t),
-    measureOf(settings),
+    currencyOrUnitOf(settings),
     options && t('classEditor.options.count', { count: options.length }),
     linked && t('classEditor.summary.link', { name: linked.name }),
     start !== 'none' && t(`classEditor.summary.${start}`),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ImportPreview } from '../../../components/importing';
 import { Notice, SectionTitle } from '../../../components/ui';
-import { describeFailure } from '../../../services/feeds';
+import { describeFeedFailure } from '../../../services/feeds';
 import { newPropertiesOf } from '../../../services/importing';
 import type { FormTest } from '../useFeedForm';
 
@@ -27,7 +27,7 @@ export function TestReply({ test: { reply, session, reading, preset }, onAppear 
     <View style={styles.part} onLayout={noteLayout}>
       <SectionTitle title={t('feed.reply.title')} />
       {reply?.failure ? (
-        <Notice kind="error" message={describeFailure(reply.failure, t)} />
+        <Notice kind="error" message={describeFeedFailure(reply.failure, t)} />
       ) : (
         <ImportPreview session={session} name={t('feed.reply.name')} hidesFormat>
           {newCount > 0 ? <Notice message={t('feed.reply.newProperties', { count: newCount })} /> : null}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { fieldKindOf, useDrafts, ValueField } from '../../../components/fields';
 import { Card, Field, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { measureOf } from '../../../services/classes';
+import { currencyOrUnitOf } from '../../../services/classes';
 import { needsValue } from '../../../services/entry';
 import { isChanged, wasRetyped, type FormField, type ObjectForm } from '../objectForm';
 
@@ -57,7 +57,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   function hint(): string | undefined {
     if (!stored) return t('objectEditor.propertyDeleted');
     if (wasRetyped(field)) return t('objectEditor.propertyRetyped', typeNow);
-    const [before, now] = [field.opened, stored].map(measureOf);
+    const [before, now] = [field.opened, stored].map(currencyOrUnitOf);
     if (before && now && before !== now) return t('objectEditor.measureChanged', { before, now });
     const lastText = last !== null && t('objectEditor.last', { value: formatter.value(edited, last) });
     return [isRequired && t('objectEditor.required'), lastText].filter(Boolean).join(' · ');

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { Icon, SelectionMark, Text, Touchable } from '../../../components/ui';
 import { usePlan } from '../../../context/subscription';
 import { themedStyles } from '../../../hooks/themedStyles';
-import type { Offer } from '../../../services/billing/billing';
+import type { PlanOffer } from '../../../services/billing/billing';
 import { cardSurface } from '../../../theme';
 
 interface Props {
   tier: PaidTier;
   /** Without one, the plan is shown but cannot be chosen. */
-  offer: Offer | undefined;
+  offer: PlanOffer | undefined;
   isChosen: boolean;
   onChoose(): void;
 }

@@ -39,7 +39,7 @@ const CELL_COST = 128;
 export const IN_DEVICE_ZONE: Notation = { decimalMark: '.', dateOrder: 'ymd' };
 
 /** The unit that most of a column's numbers carry. Cells in any other stay unread, since 300 g is not 300 kg. */
-export function unitOf({ cells }: SourceColumn): string | undefined {
+export function commonUnitOf({ cells }: SourceColumn): string | undefined {
   const units = firstTexts(cells, 20).map(unitAfterNumber);
   return units.find((unit) => units.filter((other) => other === unit).length * 2 > units.length);
 }
@@ -53,7 +53,7 @@ export function currenciesOf({ cells }: SourceColumn): string[] {
 
 /** As with units, a column has one currency: €5 among dollars stays unread. */
 function numberReader(column: SourceColumn, decimalMark: '.' | ','): CellReader {
-  const unit = unitOf(column);
+  const unit = commonUnitOf(column);
   let [currency] = currenciesOf(column);
   return (text) => {
     const number = readNumberWith(decimalMark, withoutUnit(text, unit));

@@ -92,7 +92,7 @@ export function directionsIn({ cells }: SourceColumn): string[] {
   return DIRECTIONS.some((pair) => words.every((word) => pair.includes(word))) ? words : [];
 }
 
-export function* joinValues(first: Converted, combine: Combine): Steps<Converted> {
+export function* combineColumns(first: Converted, combine: Combine): Steps<Converted> {
   const values = [...first.values];
   const unreadable: number[] = [];
   yield* inBatches(values.length, (from, to) => {

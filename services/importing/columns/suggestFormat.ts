@@ -15,7 +15,7 @@ import { holdsForAll, type Steps } from '../../async/steps';
 import { firstTexts, isNoValueMark } from '../cells';
 import type { SourceColumn } from '../table';
 import { unitAfterNumber } from '../units';
-import { convertColumn, unitOf } from './convert';
+import { convertColumn, commonUnitOf } from './convert';
 import { formattedNumberReader } from './formattedNumbers';
 import { asValuesOf } from './variants';
 
@@ -112,7 +112,7 @@ export function possibleCurrencies({ cells }: SourceColumn): string[] {
 }
 
 function* suggestForNumbers(column: SourceColumn): Steps<FormatKind | undefined> {
-  const unit = unitOf(column);
+  const unit = commonUnitOf(column);
   if (!unit && possibleCurrencies(column).length === 0) return undefined;
   const showsIt = (text: string): boolean => (unit ? unitAfterNumber(text) === unit : !!currencyMarkIn(text));
   if (!(yield* allShow(yield* stringsOf(column), showsIt))) return undefined;

@@ -44,7 +44,7 @@ const MEDIA_HINTS = [
 interface Suggestion {
   type: PropertyType;
   /** The cell that kept a column of numbers or dates from being suggested as such. */
-  obstacle?: string;
+  strayCell?: string;
 }
 
 /** 20240301 and 1709298000 look like any other number, so it takes the header to make dates of them. */
@@ -75,11 +75,11 @@ function suggestMedia(column: SourceColumn, texts: readonly string[]): Suggestio
   );
   if (!media || urls.length === 0) return { type: 'string' };
   if (urls.length * 2 >= texts.length) return { type: media.type };
-  return { type: 'string', obstacle: texts.find((text) => !isHttpUrl(text)) };
+  return { type: 'string', strayCell: texts.find((text) => !isHttpUrl(text)) };
 }
 
 /** The first cell that no possible format reads, marks for "no value" aside. */
-function* findObstacle(column: SourceColumn, { possible }: Evidence): Steps<string | undefined> {
+function* findStrayCell(column: SourceColumn, { possible }: Evidence): Steps<string | undefined> {
   let rows: number[] | undefined;
   for (const format of possible) {
     if (rows?.length === 0) break;
@@ -92,8 +92,8 @@ function* findObstacle(column: SourceColumn, { possible }: Evidence): Steps<stri
 function* suggestNumber(column: SourceColumn): Steps<Suggestion> {
   const evidence = yield* weighNumberFormats(column);
   if (yield* holdsCodes(column)) return { type: 'string' };
-  const obstacle = yield* findObstacle(column, evidence);
-  if (obstacle !== undefined) return { type: 'string', obstacle };
+  const strayCell = yield* findStrayCell(column, evidence);
+  if (strayCell !== undefined) return { type: 'string', strayCell };
   return { type: 'double' };
 }
 
@@ -110,13 +110,13 @@ function* suggestByContent(column: SourceColumn, localOrder: DateOrder): Steps<S
 
   if (areNumericDates(column, texts) || mostlyAre('date')) {
     if (onlyResembleDates(column, texts)) return { type: 'string' };
-    const obstacle = yield* findObstacle(inLikelyEra(column), yield* weighDateFormats(column, localOrder));
-    return obstacle === undefined ? { type: 'date' } : { type: 'string', obstacle };
+    const strayCell = yield* findStrayCell(inLikelyEra(column), yield* weighDateFormats(column, localOrder));
+    return strayCell === undefined ? { type: 'date' } : { type: 'string', strayCell };
   }
   return mostlyAre('number', 'year') ? yield* suggestNumber(column) : suggestMedia(column, texts);
 }
 
-type SuggestedKind = Pick<Suggestion, 'obstacle'> & { kind: ValueKind };
+type SuggestedKind = Pick<Suggestion, 'strayCell'> & { kind: ValueKind };
 
 const suggestions = new WeakMap<SourceColumn, SuggestedKind>();
 
@@ -132,7 +132,7 @@ export function* suggestKind(column: SourceColumn, localOrder: DateOrder): Steps
   const fitsString = (cell: string): boolean => cell.length <= LIMITS.stringLength;
   if (holdsStrings(plain) && !(yield* holdsForAll(column.cells, fitsString))) plain.type = 'text';
   const format = yield* suggestFormat(column, plain);
-  const suggestion = format ? { kind: format } : { kind: plain.type, obstacle: plain.obstacle };
+  const suggestion = format ? { kind: format } : { kind: plain.type, strayCell: plain.strayCell };
   suggestions.set(column, suggestion);
   return suggestion;
 }

@@ -1,14 +1,14 @@
 import { holdsDates, holdsNumbers, memoize, type ValueType } from '@rowlark/core';
-import type { CellUnits, ColumnReading, SourceColumn } from '../table';
+import type { CellUnits, CellOptions, SourceColumn } from '../table';
 
 const variantsOf = memoize(
   (column: SourceColumn) =>
-    memoize((reading: string): SourceColumn => ({ ...column, ...(JSON.parse(reading) as ColumnReading) })),
+    memoize((reading: string): SourceColumn => ({ ...column, ...(JSON.parse(reading) as CellOptions) })),
   new WeakMap(),
 );
 
 /** Conversions are kept by column, so each way to read a column has to keep its identity. */
-export function variantOf(column: SourceColumn, reading: ColumnReading): SourceColumn {
+export function variantOf(column: SourceColumn, reading: CellOptions): SourceColumn {
   return variantsOf(column)(JSON.stringify(reading));
 }
 

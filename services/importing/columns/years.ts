@@ -1,4 +1,4 @@
-import { usualYear, withLatinDigits, type Value, type YearReading } from '@rowlark/core';
+import { usualYear, withLatinDigits, type Value, type YearNumbering } from '@rowlark/core';
 import { firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
 import { variantOf } from './variants';
@@ -11,13 +11,13 @@ const NEAR_FUTURE = 10;
 
 const thisYear = (): number => new Date().getUTCFullYear();
 
-export const YEAR_RULES: Record<YearReading, (written: string) => number> = {
+export const YEAR_RULES: Record<YearNumbering, (written: string) => number> = {
   usual: usualYear,
   past: (written) => usualYear(written) - (written.length === 2 && usualYear(written) > thisYear() ? 100 : 0),
   buddhist: (written) => usualYear(written) - (BUDDHIST_YEAR.test(written) ? BUDDHIST_ERA : 0),
 };
 
-export function withYears(column: SourceColumn, years: YearReading = 'usual'): SourceColumn {
+export function withYears(column: SourceColumn, years: YearNumbering = 'usual'): SourceColumn {
   return years === 'usual' ? column : variantOf(column, { years });
 }
 
@@ -34,8 +34,8 @@ export function inLikelyEra(column: SourceColumn): SourceColumn {
 export interface YearDoubt {
   /** One that shows the difference. */
   row: number;
-  other: YearReading;
-  likelier: YearReading;
+  other: YearNumbering;
+  likelier: YearNumbering;
 }
 
 /** Whether dates that were read the usual way landed so far ahead that their years may mean something else. */

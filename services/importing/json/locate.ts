@@ -29,7 +29,7 @@ function countCells(row: Json | undefined): number {
 }
 
 /** pandas writes a list as {"0": …, "1": …}. */
-function asList(value: Json): Json[] | undefined {
+function asScalarList(value: Json): Json[] | undefined {
   const isIndexed = isObject(value) && '0' in value && Object.keys(value).every((key, at) => key === `${at}`);
   const list = isIndexed ? Object.values(value) : value;
   return Array.isArray(list) && list.every(isScalar) ? list : undefined;
@@ -38,7 +38,7 @@ function asList(value: Json): Json[] | undefined {
 /** The lists of an object that holds one for each column. */
 export function columnArrays(object: JsonObject): [string, Json[]][] {
   return Object.entries(object).flatMap(([name, value]): [string, Json[]][] => {
-    const list = asList(value);
+    const list = asScalarList(value);
     return list ? [[name, list]] : [];
   });
 }

@@ -12,7 +12,7 @@ import {
 } from './digests';
 
 /** How a row stands to an object, column by column. */
-export interface Comparison {
+export interface ObjectComparison {
   /** The row has what the object has, or what it was imported with. */
   agreed: ReadColumn[];
   /** The row has a value, and the object never had one. */
@@ -34,7 +34,7 @@ export interface Comparer extends ObjectDigests {
   rows: Digests;
   /** A quick look at the digests alone, which rules out most pairs. */
   hasMoreConflictsThan(limit: number, row: number, object: number): boolean;
-  compare(row: number, object: number): Comparison;
+  compare(row: number, object: number): ObjectComparison;
 }
 
 export function* createComparer(
@@ -70,10 +70,17 @@ export function* createComparer(
     return conflicts > limit;
   }
 
-  function compare(row: number, index: number): Comparison {
+  function compare(row: number, index: number): ObjectComparison {
     const object = objects[index] as KnownObject;
     const hasOrigin = coversRow(object.origin);
-    const found: Comparison = { agreed: [], fills: [], lacks: [], conflicts: [], edited: [], hasOrigin };
+    const found: ObjectComparison = {
+      agreed: [],
+      fills: [],
+      lacks: [],
+      conflicts: [],
+      edited: [],
+      hasOrigin,
+    };
     columns.forEach((column, position) => {
       const digest = rows[row * width + position];
       const now = current[index * width + position];

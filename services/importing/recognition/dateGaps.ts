@@ -13,14 +13,14 @@ function gapOf([inFile, inObject]: DatePair): number {
   return Math.abs(Date.parse(`${inFile}`) - Date.parse(`${inObject}`));
 }
 
-const periodOf = memoize(({ values }: ReadColumn) => {
+const dateRangeOf = memoize(({ values }: ReadColumn) => {
   const dates = values.filter((value) => typeof value === 'string').sort();
   return { first: dates[0] ?? '', last: dates.at(-1) ?? '' };
 }, new WeakMap());
 
 /** Whether a date lies from a column's first to its last. */
-export function isInPeriod(column: ReadColumn, date: Value): boolean {
-  const { first, last } = periodOf(column);
+export function isInDateRange(column: ReadColumn, date: Value): boolean {
+  const { first, last } = dateRangeOf(column);
   return typeof date === 'string' && date >= first && date <= last;
 }
 

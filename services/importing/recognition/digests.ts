@@ -1,6 +1,6 @@
 import { holdsDates, type DataObject, type Value } from '@rowlark/core';
 import { titleKey } from '../../links/titles';
-import { BLANK, coversRow, digestOf, type CellNote, type OriginCodec } from '../origins';
+import { BLANK, coversRow, digestValue, type CellNote, type OriginCodec } from '../origins';
 import { forEachInSteps, type Steps } from '../../async/steps';
 import type { ReadColumn, CheckedTable } from '../reading';
 import { deviceOffsetOf, hasLocalTimes, isInstant } from './localTimes';
@@ -25,7 +25,7 @@ export function comparedValue({ property }: ReadColumn, value: Value = null): Va
 export function noteOf(column: ReadColumn, row: number): CellNote {
   const value = comparedValue(column, column.values[row]);
   const offset = holdsDates(column.property) && hasLocalTimes(column) ? deviceOffsetOf(value) : undefined;
-  return { digest: digestOf(value, offset), offset };
+  return { digest: digestValue(value, offset), offset };
 }
 
 /** The offset at which an object's value compares with a column: its time as the clock showed it when it was imported. */
@@ -47,7 +47,7 @@ function* convertDigests(column: ReadColumn): Steps<Map<number, number>> {
   const converted = new Map<number, number>();
   for (const values of column.inEarlierTypes ?? [])
     yield* forEachInSteps(values.keys(), (row) => {
-      converted.set(digestOf(values[row] ?? null), noteOf(column, row).digest);
+      converted.set(digestValue(values[row] ?? null), noteOf(column, row).digest);
     });
   converted.delete(BLANK);
   return converted;
@@ -70,9 +70,9 @@ export function* digestObjects(
       const value = comparedValue(column, values[column.property.id]);
       const note = notes.get(column.property.id);
       const offset = offsetFor(column, value, note);
-      const digest = digestOf(value, offset);
+      const digest = digestValue(value, offset);
       const noted = note?.digest ?? (hasOrigin ? BLANK : digest);
-      const isUnedited = noted === (note?.offset === offset ? digest : digestOf(value, note?.offset));
+      const isUnedited = noted === (note?.offset === offset ? digest : digestValue(value, note?.offset));
       current[at] = digest;
       imported[at++] = isUnedited ? digest : (conversions.get(column)?.get(noted) ?? noted);
     }

@@ -1,10 +1,10 @@
 import { groupBy, holdsStrings, memoize, type Value } from '@rowlark/core';
 import { coversRow } from '../origins';
 import type { ReadColumn } from '../reading';
-import { areDaysApart, differInDetail, isInPeriod, mayBeZonesApart } from './dateGaps';
+import { areDaysApart, differInDetail, isInDateRange, mayBeZonesApart } from './dateGaps';
 import { differencesOf, isDated } from './likeness';
 import { hasLocalTimes } from './localTimes';
-import type { Accepts, Singles } from './pairing';
+import type { Accepts, Unpaired } from './pairing';
 
 // A handful of bills have the same names every month, and are still new ones.
 const FEWEST_NAMES_OF_A_LIST = 10;
@@ -29,17 +29,17 @@ function shareAllWordsOfOne(texts: readonly Value[]): boolean {
   return all.size === Math.max(new Set(first).size, new Set(second).size);
 }
 
-/** `singles` are what is left once the certain pairs have been made. */
-export function createDoubtJudge(singles: Singles): DoubtJudge {
-  const { objects } = singles.comparer;
-  const { name, agreesOnName } = singles.likeness;
-  const missed = [...singles.objects];
+/** `unpaired` are what is left once the certain pairs have been made. */
+export function createDoubtJudge(unpaired: Unpaired): DoubtJudge {
+  const { objects } = unpaired.comparer;
+  const { name, agreesOnName } = unpaired.likeness;
+  const missed = [...unpaired.objects];
   const certainCount = objects.length - missed.length;
   const holdsMostObjects = certainCount >= missed.length;
   const holdsMostNames =
     name !== undefined && name.sharedCount >= Math.max(FEWEST_NAMES_OF_A_LIST, name.distinctCount / 2);
   const mayBeExport = objects.some(
-    ({ origin }, object) => !singles.objects.has(object) && !coversRow(origin),
+    ({ origin }, object) => !unpaired.objects.has(object) && !coversRow(origin),
   );
 
   const valueOf = ({ property }: ReadColumn, object: number): Value =>
@@ -53,7 +53,7 @@ export function createDoubtJudge(singles: Singles): DoubtJudge {
   );
   // Where the class also holds another account, it tells nothing that the file lacks an object.
   const holdsItsPeriod = memoize((column: ReadColumn) => {
-    const lacking = missed.filter((object) => isInPeriod(column, valueOf(column, object)));
+    const lacking = missed.filter((object) => isInDateRange(column, valueOf(column, object)));
     return certainCount > 0 && lacking.length <= Math.max(USUAL_PENDING_PAYMENTS, certainCount / 2);
   });
 
@@ -72,7 +72,7 @@ export function createDoubtJudge(singles: Singles): DoubtJudge {
       return otherDates.every((column) => {
         const dates = bothOf(column, row, object);
         return (
-          (holdsItsPeriod(column) && isInPeriod(column, valueOf(column, object))) ||
+          (holdsItsPeriod(column) && isInDateRange(column, valueOf(column, object))) ||
           differInDetail(dates) ||
           (mayBeFromOtherZone && hasLocalTimes(column) && mayBeZonesApart(dates))
         );
@@ -82,7 +82,7 @@ export function createDoubtJudge(singles: Singles): DoubtJudge {
     mayBeBookedLater: (amount) => (comparison, row, object) => {
       const date = [...comparison.agreed, ...comparison.conflicts].find(isDated);
       if (!date || !areDaysApart(bothOf(date, row, object))) return false;
-      const mayBePending = comparison.fills.length > 0 || isInPeriod(date, valueOf(date, object));
+      const mayBePending = comparison.fills.length > 0 || isInDateRange(date, valueOf(date, object));
       // A fare or a coffee costs the same every time, so only an amount that nothing else has tells anything.
       return mayBePending && occurrencesIn(amount).get(valueOf(amount, object))?.length === 2;
     },

@@ -2,9 +2,9 @@ import { groupBy, holdsDates, holdsStrings } from '@rowlark/core';
 import { BLANK } from '../origins';
 import { forEachInSteps, type Steps } from '../../async/steps';
 import type { ReadColumn } from '../reading';
-import type { Comparer, Comparison } from './comparer';
+import type { Comparer, ObjectComparison } from './comparer';
 import type { Likeness } from './likeness';
-import { pair, type Accepts, type OnPair, type Singles } from './pairing';
+import { pair, type Accepts, type OnPair, type Unpaired } from './pairing';
 
 function hasRepeats(keys: readonly unknown[]): boolean {
   const filled = keys.filter((key) => key !== null && key !== undefined);
@@ -21,7 +21,7 @@ export function isUniqueKey(key: ReadColumn, { objects }: Pick<Comparer, 'object
  * nothing that a person typed. With a payee or a line number as the key, it is more likely another thing.
  */
 export function isPlainUpdate(
-  { agreed, conflicts, edited, hasOrigin }: Comparison,
+  { agreed, conflicts, edited, hasOrigin }: ObjectComparison,
   { identifying }: Likeness,
 ): boolean {
   const isDefining = (column: ReadColumn): boolean =>
@@ -35,19 +35,19 @@ export function isPlainUpdate(
 
 /** Pairs each row with the one object that has its key. A key that several objects have pairs nothing. */
 export function* pairByKey(
-  singles: Singles,
+  unpaired: Unpaired,
   key: ReadColumn,
   onPair: OnPair,
   accepts: Accepts = () => true,
 ): Steps<void> {
-  if (singles.rows.size === 0) return;
-  const { columns, rows, current, imported, compare } = singles.comparer;
+  if (unpaired.rows.size === 0) return;
+  const { columns, rows, current, imported, compare } = unpaired.comparer;
   const at = (index: number): number => index * columns.length + columns.indexOf(key);
   const holders = [current, imported].map((digests) =>
-    groupBy(singles.objects, (object) => digests[at(object)]),
+    groupBy(unpaired.objects, (object) => digests[at(object)]),
   );
 
-  yield* forEachInSteps(singles.rows, (row) => {
+  yield* forEachInSteps(unpaired.rows, (row) => {
     const digest = rows[at(row)];
     if (digest === BLANK) return;
     const sharers = holders[0]?.get(digest) ?? holders[1]?.get(digest) ?? [];
@@ -56,9 +56,9 @@ export function* pairByKey(
       .slice(0, 3)
       .map((object) => ({ object, comparison: compare(row, object) }))
       .filter(({ comparison }) => comparison.agreed.includes(key));
-    if (!found || another || !singles.objects.has(found.object)) return;
+    if (!found || another || !unpaired.objects.has(found.object)) return;
     if (!accepts(found.comparison, row, found.object)) return;
-    pair(singles, row, found.object);
+    pair(unpaired, row, found.object);
     onPair(found.comparison, row, found.object);
   });
 }

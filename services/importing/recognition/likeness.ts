@@ -2,7 +2,7 @@ import { holdsDates, holdsFractions, sumOf } from '@rowlark/core';
 import { BLANK } from '../origins';
 import type { Steps } from '../../async/steps';
 import type { ReadColumn } from '../reading';
-import type { Comparer, Comparison } from './comparer';
+import type { Comparer, ObjectComparison } from './comparer';
 import type { Digests } from './digests';
 
 // Two books can share a title, and it still names them.
@@ -27,11 +27,11 @@ export interface Likeness {
   name: ColumnProfile | undefined;
   /** All such columns. */
   identifying: ReadonlySet<ReadColumn>;
-  agreesOnName(comparison: Comparison): boolean;
+  agreesOnName(comparison: ObjectComparison): boolean;
   /** Nothing speaks against the row being the object, and enough speaks for it. */
-  isCertain(comparison: Comparison): boolean;
+  isCertain(comparison: ObjectComparison): boolean;
   /** Higher for more alike. Zero unless more speaks for it than against it, or just one of several cells differs. */
-  scoreOf(comparison: Comparison): number;
+  scoreOf(comparison: ObjectComparison): number;
 }
 
 function distinctIn(digests: Digests, position: number, width: number): Set<number | undefined> {
@@ -71,7 +71,7 @@ export function isDated({ property }: ReadColumn): boolean {
  * A blank cell counts like a conflict where its value may have moved, as from Debit to Credit, and where it leaves
  * the row without a date: a pending coffee is like every earlier one.
  */
-export function differencesOf({ agreed, conflicts, fills, lacks }: Comparison): ReadColumn[] {
+export function differencesOf({ agreed, conflicts, fills, lacks }: ObjectComparison): ReadColumn[] {
   if (lacks.length === 0) return conflicts;
   if (fills.length > 0) return [...conflicts, ...lacks];
   return agreed.some(isDated) ? conflicts : [...conflicts, ...lacks.filter(isDated)];
@@ -89,9 +89,9 @@ export function* weighColumns(comparer: Comparer): Steps<Likeness> {
   const weights = new Map(all.map(({ column, weight }) => [column, weight]));
   const weightOf = (columns: ReadColumn[]): number => sumOf(columns, (column) => weights.get(column) ?? 0);
 
-  const agreesOnName = ({ agreed }: Comparison): boolean =>
+  const agreesOnName = ({ agreed }: ObjectComparison): boolean =>
     name !== undefined && agreed.includes(name.column);
-  const agreesEnough = (comparison: Comparison): boolean =>
+  const agreesEnough = (comparison: ObjectComparison): boolean =>
     comparison.agreed.length >= Math.min(2, profiles.length) || agreesOnName(comparison);
 
   return {

@@ -1,7 +1,7 @@
 import { groupBy } from '@rowlark/core';
 import { BLANK } from '../origins';
 import { forEachInSteps, type Steps } from '../../async/steps';
-import type { Comparer, Comparison } from './comparer';
+import type { Comparer, ObjectComparison } from './comparer';
 import type { Digests } from './digests';
 import type { Likeness } from './likeness';
 
@@ -10,11 +10,11 @@ const MOST_CANDIDATES = 50;
 const MOST_INDEXED_COLUMNS = 8;
 const MOST_BLANK_PATTERNS = 8;
 
-export type Accepts = (comparison: Comparison, row: number, object: number) => boolean;
-export type OnPair = (comparison: Comparison, row: number, object: number) => void;
+export type Accepts = (comparison: ObjectComparison, row: number, object: number) => boolean;
+export type OnPair = (comparison: ObjectComparison, row: number, object: number) => void;
 
 /** The rows and objects that have no partner yet. Each gets one at most, so two equal coffees stay two. */
-export interface Singles {
+export interface Unpaired {
   comparer: Comparer;
   likeness: Likeness;
   rows: Set<number>;
@@ -28,9 +28,9 @@ function addTo(index: Index, key: number, object: number): void {
   if (!index.get(key)?.add(object)) index.set(key, new Set([object]));
 }
 
-export function pair(singles: Singles, row: number, object: number): void {
-  singles.rows.delete(row);
-  singles.objects.delete(object);
+export function pair(unpaired: Unpaired, row: number, object: number): void {
+  unpaired.rows.delete(row);
+  unpaired.objects.delete(object);
 }
 
 function signatureOf(digests: Digests, start: number, positions: readonly number[]): number {
@@ -42,19 +42,19 @@ function signatureOf(digests: Digests, start: number, positions: readonly number
 
 /** Pairs rows with those of `objects` that have the same digests at `positions`, first with first. */
 function* pairEqual(
-  singles: Singles,
+  unpaired: Unpaired,
   objects: readonly number[],
   digests: Digests,
   positions: readonly number[],
   onPair: OnPair,
 ): Steps<void> {
-  const { comparer, likeness } = singles;
+  const { comparer, likeness } = unpaired;
   const width = comparer.columns.length;
   const index: Index = new Map();
-  yield* forEachInSteps(singles.rows.size > 0 ? objects : [], (object) => {
-    if (singles.objects.has(object)) addTo(index, signatureOf(digests, object * width, positions), object);
+  yield* forEachInSteps(unpaired.rows.size > 0 ? objects : [], (object) => {
+    if (unpaired.objects.has(object)) addTo(index, signatureOf(digests, object * width, positions), object);
   });
-  yield* forEachInSteps(index.size > 0 ? singles.rows : [], (row) => {
+  yield* forEachInSteps(index.size > 0 ? unpaired.rows : [], (row) => {
     const waiting = index.get(signatureOf(comparer.rows, row * width, positions));
     let tries = MOST_CANDIDATES;
     for (const object of waiting ?? []) {
@@ -63,44 +63,44 @@ function* pairEqual(
       const comparison = comparer.compare(row, object);
       if (!likeness.isCertain(comparison)) continue;
       waiting?.delete(object);
-      pair(singles, row, object);
+      pair(unpaired, row, object);
       return onPair(comparison, row, object);
     }
   });
 }
 
 /** An edited object is known both as it was and as it is. The form that the file has more often goes first. */
-function* pairIdentical(singles: Singles, onPair: OnPair): Steps<void> {
-  const { columns, rows, current, imported } = singles.comparer;
+function* pairIdentical(unpaired: Unpaired, onPair: OnPair): Steps<void> {
+  const { columns, rows, current, imported } = unpaired.comparer;
   const all = [...columns.keys()];
   const signatureAt = (digests: Digests, index: number): number =>
     signatureOf(digests, index * all.length, all);
 
   const inFile = new Set<number>();
-  yield* forEachInSteps(singles.rows, (row) => inFile.add(signatureAt(rows, row)));
+  yield* forEachInSteps(unpaired.rows, (row) => inFile.add(signatureAt(rows, row)));
   const unedited: number[] = [];
   const edited: number[] = [];
   let leadOfCurrent = 0;
-  yield* forEachInSteps(singles.objects, (object) => {
+  yield* forEachInSteps(unpaired.objects, (object) => {
     const [now, then] = [signatureAt(current, object), signatureAt(imported, object)];
     (now === then ? unedited : edited).push(object);
     leadOfCurrent += Number(inFile.has(now)) - Number(inFile.has(then));
   });
 
-  yield* pairEqual(singles, unedited, current, all, onPair);
+  yield* pairEqual(unpaired, unedited, current, all, onPair);
   for (const digests of leadOfCurrent > 0 ? [current, imported] : [imported, current])
-    yield* pairEqual(singles, edited, digests, all, onPair);
+    yield* pairEqual(unpaired, edited, digests, all, onPair);
 }
 
 /** Objects with the same blanks, such as all pending payments, are looked up by the cells that they do have. */
-function* pairCompleted(singles: Singles, onPair: OnPair): Steps<void> {
-  const { columns, imported } = singles.comparer;
+function* pairCompleted(unpaired: Unpaired, onPair: OnPair): Steps<void> {
+  const { columns, imported } = unpaired.comparer;
   const all = [...columns.keys()];
   const filledIn = (object: number): number[] =>
     all.filter((position) => imported[object * all.length + position] !== BLANK);
 
   const patterns = new Map<number, string>();
-  yield* forEachInSteps(singles.rows.size > 0 ? singles.objects : [], (object) => {
+  yield* forEachInSteps(unpaired.rows.size > 0 ? unpaired.objects : [], (object) => {
     const filled = filledIn(object);
     if (filled.length > 0 && filled.length < all.length) patterns.set(object, filled.join());
   });
@@ -110,25 +110,25 @@ function* pairCompleted(singles: Singles, onPair: OnPair): Steps<void> {
     .map((objects) => ({ objects, filled: filledIn(objects[0] ?? 0) }))
     .sort((a, b) => b.filled.length - a.filled.length);
   for (const { objects, filled } of fullestFirst)
-    yield* pairEqual(singles, objects, imported, filled, onPair);
+    yield* pairEqual(unpaired, objects, imported, filled, onPair);
 }
 
 /** Pairs each row with the most similar of the objects that share its rarest values, if `accepts` takes any. */
 export function* pairSimilar(
-  singles: Singles,
+  unpaired: Unpaired,
   mostConflicts: number,
   accepts: Accepts,
   onPair: OnPair,
 ): Steps<void> {
-  if (singles.rows.size === 0 || singles.objects.size === 0) return;
-  const { comparer, likeness } = singles;
+  if (unpaired.rows.size === 0 || unpaired.objects.size === 0) return;
+  const { comparer, likeness } = unpaired;
   const width = comparer.columns.length;
   const indexes = [...likeness.profiles]
     .sort((a, b) => b.sharedCount - a.sharedCount)
     .slice(0, MOST_INDEXED_COLUMNS)
     .map(({ position }) => ({ position, index: new Map() as Index }));
 
-  yield* forEachInSteps(singles.objects, (object) => {
+  yield* forEachInSteps(unpaired.objects, (object) => {
     for (const { position, index } of indexes)
       for (const digests of [comparer.current, comparer.imported])
         addTo(index, digests[object * width + position] ?? BLANK, object);
@@ -144,7 +144,7 @@ export function* pairSimilar(
     for (const sharers of rarestFirst) {
       for (const object of sharers) {
         if (candidates.length === MOST_CANDIDATES) return candidates;
-        if (!singles.objects.has(object)) sharers.delete(object);
+        if (!unpaired.objects.has(object)) sharers.delete(object);
         else if (lastOfferedTo[object] !== row) candidates.push(object);
         lastOfferedTo[object] = row;
       }
@@ -152,8 +152,8 @@ export function* pairSimilar(
     return candidates;
   }
 
-  yield* forEachInSteps(singles.rows, (row) => {
-    let best: { object: number; comparison: Comparison; score: number } | undefined;
+  yield* forEachInSteps(unpaired.rows, (row) => {
+    let best: { object: number; comparison: ObjectComparison; score: number } | undefined;
     for (const object of candidatesFor(row)) {
       if (comparer.hasMoreConflictsThan(mostConflicts, row, object)) continue;
       const comparison = comparer.compare(row, object);
@@ -162,14 +162,14 @@ export function* pairSimilar(
         best = { object, comparison, score };
     }
     if (!best) return;
-    pair(singles, row, best.object);
+    pair(unpaired, row, best.object);
     onPair(best.comparison, row, best.object);
   });
 }
 
 /** Makes the pairs that need no question, the plainest first. */
-export function* pairCertain(singles: Singles, onPair: OnPair): Steps<void> {
-  yield* pairIdentical(singles, onPair);
-  yield* pairCompleted(singles, onPair);
-  yield* pairSimilar(singles, 0, singles.likeness.isCertain, onPair);
+export function* pairCertain(unpaired: Unpaired, onPair: OnPair): Steps<void> {
+  yield* pairIdentical(unpaired, onPair);
+  yield* pairCompleted(unpaired, onPair);
+  yield* pairSimilar(unpaired, 0, unpaired.likeness.isCertain, onPair);
 }

@@ -2,13 +2,13 @@ import { isMediaKind } from '@rowlark/core';
 import { createOriginCodec, type OriginCodec } from '../origins';
 import type { Steps } from '../../async/steps';
 import type { ReadColumn, CheckedTable } from '../reading';
-import { createComparer, type Comparison } from './comparer';
+import { createComparer, type ObjectComparison } from './comparer';
 import { digestRows, type KnownObject } from './digests';
 import { createDoubtJudge } from './doubts';
 import { isPlainUpdate, isUniqueKey, pairByKey } from './keys';
 import { differencesOf, weighColumns } from './likeness';
 import { pairDoubtful, pairSwappedDates } from './pairDoubtful';
-import { pairCertain, type OnPair, type Singles } from './pairing';
+import { pairCertain, type OnPair, type Unpaired } from './pairing';
 
 /** "same" fills the object's blanks, "update" also replaces its values, and "add" makes another object. */
 export type Verdict = 'same' | 'update' | 'add';
@@ -72,14 +72,14 @@ export function* recognizeRows(
   const digests = yield* digestRows(reading);
   const rows = new Set(reading.table.lines.keys());
 
-  function* singlesAmong(objects: readonly KnownObject[]): Steps<Singles> {
+  function* unpairedAmong(objects: readonly KnownObject[]): Steps<Unpaired> {
     const comparer = yield* createComparer(reading, digests, objects, codec);
     const likeness = yield* weighColumns(comparer);
     return { comparer, likeness, rows, objects: new Set(likeness.profiles.length > 0 ? objects.keys() : []) };
   }
 
   function record(
-    comparison: Comparison,
+    comparison: ObjectComparison,
     row: number,
     object: KnownObject | undefined,
     judgement: Pick<Match, 'standing' | 'suggested'>,
@@ -98,14 +98,14 @@ export function* recognizeRows(
     });
   }
 
-  const live = yield* singlesAmong(known.objects);
+  const live = yield* unpairedAmong(known.objects);
   yield* pairCertain(live, (comparison, row, object) =>
     record(comparison, row, known.objects[object], { standing: 'known', suggested: 'same' }),
   );
   const certainCount = matches.size;
 
   const mayHaveDeleted = rows.size > 0 && known.deletedObjects.length > 0;
-  const deleted = mayHaveDeleted ? yield* singlesAmong(known.deletedObjects) : undefined;
+  const deleted = mayHaveDeleted ? yield* unpairedAmong(known.deletedObjects) : undefined;
   const recordDeleted: OnPair = (comparison, row, object) =>
     record(comparison, row, known.deletedObjects[object], { standing: 'deleted', suggested: 'same' });
   if (deleted) {
@@ -115,7 +115,7 @@ export function* recognizeRows(
   }
 
   const judge = createDoubtJudge(live);
-  function recordDoubt(comparison: Comparison, row: number, object: number): void {
+  function recordDoubt(comparison: ObjectComparison, row: number, object: number): void {
     const suggested = judge.isLikelySame(comparison, row, object) ? 'same' : undefined;
     record(comparison, row, known.objects[object], { standing: 'doubtful', suggested });
   }
@@ -135,7 +135,8 @@ export function* recognizeRows(
       yield* pairByKey(deleted, key, recordDeleted, (comparison) => isPlainUpdate(comparison, live.likeness));
   }
 
-  const hasOtherKey = ({ conflicts }: Comparison): boolean => !!key && !keyRepeats && conflicts.includes(key);
+  const hasOtherKey = ({ conflicts }: ObjectComparison): boolean =>
+    !!key && !keyRepeats && conflicts.includes(key);
   yield* pairDoubtful(live, judge, hasOtherKey, recordDoubt);
   return recognition;
 }

@@ -1,6 +1,6 @@
 import { MANIFEST_PATH } from '../../backup/format';
 import { startsWithMark } from '../decode';
-import type { Problem } from '../messages';
+import type { ImportProblem } from '../messages';
 import type { Archive } from './parts';
 
 const ZIP_START = 'PK\x03\x04';
@@ -29,13 +29,13 @@ function hasStream(bytes: Uint8Array, name: string): boolean {
   return false;
 }
 
-export function problemOfCompoundFile(bytes: Uint8Array): Problem | undefined {
+export function problemOfCompoundFile(bytes: Uint8Array): ImportProblem | undefined {
   if (!startsWithMark(bytes, [COMPOUND_START])) return undefined;
   return { code: hasStream(bytes, 'EncryptedPackage') ? 'password' : 'xls' };
 }
 
 /** For an archive in which no workbook was found. */
-export function problemOfArchive({ entries }: Archive): Problem {
+export function problemOfArchive({ entries }: Archive): ImportProblem {
   const paths = [...entries.keys()];
   const telling = TELLING_PATHS.find(([pattern]) => paths.some((path) => pattern.test(path)));
   return { code: telling?.[1] ?? 'archive' };

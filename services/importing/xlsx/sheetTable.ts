@@ -1,6 +1,6 @@
 import { withProgress, type Steps } from '../../async/steps';
 import { placeTable, readGridTable, type Placement } from '../grid/gridTable';
-import { asList, type Notice } from '../messages';
+import { asList, type ImportNotice } from '../messages';
 import type { FoundTable, KnownHeaders, LayoutChoices, SourceColumn } from '../table';
 import { likeliestTable, placeDefinedTable, tableChoices, withOwnReason } from './definedTables';
 import type { Sheet } from './sheet';
@@ -29,9 +29,9 @@ function* placeInGrid(
     : found;
 }
 
-function noticesOf({ hiddenLines, uncalculatedLines }: Sheet, { lines }: FoundTable): Notice[] {
+function noticesOf({ hiddenLines, uncalculatedLines }: Sheet, { lines }: FoundTable): ImportNotice[] {
   const hidden = hiddenLines.size > 0 ? lines.filter((line) => hiddenLines.has(line)) : [];
-  const notices: Notice[] = [];
+  const notices: ImportNotice[] = [];
   if (uncalculatedLines.size > 0) notices.push({ code: 'uncalculated', ...asList([...uncalculatedLines]) });
   if (hidden.length > 0) notices.push({ code: 'hiddenRows', ...asList(hidden) });
   return notices;

@@ -1,6 +1,6 @@
 import { readNumberWith, type ValueType } from '@rowlark/core';
 import { isBlank, isNoValueMark } from '../cells';
-import { unitOf } from '../columns/convert';
+import { commonUnitOf } from '../columns/convert';
 import type { SourceColumn } from '../table';
 import type { NumberFormat } from './numberFormat';
 import type { SheetColumn } from './sheetCells';
@@ -23,7 +23,7 @@ function cellsInOneScale(
   used: readonly NumberFormat[],
 ): SourceColumn['cells'] {
   const percent = used.find(({ isPercent }) => isPercent);
-  if (!percent || unitOf(column) !== '%') return column.cells;
+  if (!percent || commonUnitOf(column) !== '%') return column.cells;
   return column.cells.map((cell, row) =>
     formats[row]?.holds === 'number' && Number.isFinite(+cell) ? percent.spell(+cell) : cell,
   );

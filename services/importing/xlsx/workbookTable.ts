@@ -2,7 +2,7 @@ import { asPart, withProgress, type Steps } from '../../async/steps';
 import { ZipError } from '../../zip/zipError';
 import { isValueKind, kindOf } from '../cellKinds';
 import { firstTexts } from '../cells';
-import { ImportError, type Problem } from '../messages';
+import { ImportError, type ImportProblem } from '../messages';
 import { headerKey, type FoundTable, type KnownHeaders, type LayoutChoices } from '../table';
 import { readSheet, type Sheet } from './sheet';
 import { readSheetTable } from './sheetTable';
@@ -11,7 +11,7 @@ import { refuseAsDamaged } from './xml';
 
 /** In an export of our own, every line under the first is an object, also one that looks like a total. */
 const EXPORT_LAYOUT: LayoutChoices = { headerLine: 1, tableCount: 1, leavesOut: [] };
-const SHEET_LIMITS: Problem['code'][] = ['tooManyColumns', 'tooSparse', 'tooManyFilledCells'];
+const SHEET_LIMITS: ImportProblem['code'][] = ['tooManyColumns', 'tooSparse', 'tooManyFilledCells'];
 const MOST_DETAILS = 8;
 const SENTENCE = /(?:\S+\s+){4}\S|:$/;
 

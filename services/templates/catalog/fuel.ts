@@ -32,14 +32,14 @@ export const FUEL: TemplateClass = {
     date: TODAY,
     // Fill-ups without a car would count as those of another one.
     car: { choice: ['myCar'], ...LAST_USED, ...REQUIRED },
-    odometer: { measure: 'distance', isWhole: true, ...REQUIRED },
-    fuel: { measure: 'volume', ...REQUIRED },
+    odometer: { quantity: 'distance', isWhole: true, ...REQUIRED },
+    fuel: { quantity: 'volume', ...REQUIRED },
     cost: MONEY,
     fullTank: { ...TICK, ...STARTS_AT_ONE },
     price: { ...MONEY, formula: 'ROUND([cost] / [fuel], 3)' },
-    distance: { measure: 'distance', isWhole: true, formula: '[odometer] - PREVIOUS([odometer], [odometer], [car])' },
+    distance: { quantity: 'distance', isWhole: true, formula: '[odometer] - PREVIOUS([odometer], [odometer], [car])' },
     consumption: {
-      measure: 'consumption',
+      quantity: 'consumption',
       formula: {
         metric: `IF([fullTank], ROUND(${USED} / ${DRIVEN} * 100, 1))`,
         us: `IF([fullTank], ROUND(${DRIVEN} / ${USED}, 1))`,

@@ -9,10 +9,10 @@ export const WEIGHT: TemplateClass = {
   color: ACCENTS.teal.light,
   properties: {
     date: TODAY,
-    weight: { measure: 'weight', ...REQUIRED },
+    weight: { quantity: 'weight', ...REQUIRED },
     notes: TEXT,
-    change: { measure: 'weight', formula: '[weight] - PREVIOUS([weight], [date])' },
-    smoothed: { measure: 'weight', formula: 'ROUND(MOVINGAVERAGE([weight], 7, [date]), 1)' },
+    change: { quantity: 'weight', formula: '[weight] - PREVIOUS([weight], [date])' },
+    smoothed: { quantity: 'weight', formula: 'ROUND(MOVINGAVERAGE([weight], 7, [date]), 1)' },
   },
   views: [
     { name: 'log', slots: [['date', newest('month')], ['date', newest('day')], ['weight', AVERAGE], ['change', { ...SUM, ...TENTHS }], ['notes']] },

@@ -24,9 +24,9 @@ export const WORKOUTS: TemplateClass = {
     date: TODAY,
     activity: { choice: ['run', 'ride', 'walk', 'swim', 'strength'], ...LAST_USED },
     time: { ...DURATION, ...REQUIRED },
-    distance: { measure: 'distance' },
+    distance: { quantity: 'distance' },
     notes: TEXT,
-    speed: { measure: 'speed', formula: '[distance] / HOURS([time])' },
+    speed: { quantity: 'speed', formula: '[distance] / HOURS([time])' },
   },
   views: [
     {

@@ -11,19 +11,19 @@ import type { ClassData } from '../store/snapshot';
 import { filtersIn, viewsOf } from '../views';
 
 /** A pinned answer, with what it names in today's class. */
-export interface Question extends Answer {
+export interface ResolvedAnswer extends Answer {
   view: ViewSetting;
   property: Property | undefined;
   date: Property | undefined;
 }
 
 /** Why an answer cannot be given. It comes back once that is undone. */
-export interface Obstacle {
+export interface AnswerObstacle {
   obstacle: 'deleted' | 'retyped' | 'brokenFormula' | 'newerView';
   name?: string;
 }
 
-export function isObstacle(read: Question | Obstacle): read is Obstacle {
+export function isObstacle(read: ResolvedAnswer | AnswerObstacle): read is AnswerObstacle {
   return 'obstacle' in read;
 }
 
@@ -32,11 +32,11 @@ export function spanOfPeriod(period: AnswerPeriod): string {
   return period === 'day' ? 'today' : `this ${period}`;
 }
 
-function findObstacle(
+function obstacleInProperty(
   { properties, deletedProperties }: ClassData,
   id: string | null | undefined,
   suits: (property: Property) => boolean,
-): Obstacle | undefined {
+): AnswerObstacle | undefined {
   if (!id) return undefined;
   const property = properties.find((one) => one.id === id);
   if (!property) return { obstacle: 'deleted', name: deletedProperties?.find((one) => one.id === id)?.name };
@@ -44,19 +44,19 @@ function findObstacle(
   return property.calculation?.mistake() && { obstacle: 'brokenFormula', name: property.name };
 }
 
-export function readQuestion(dataClass: ClassData, answer: Answer): Question | Obstacle {
+export function resolveAnswer(dataClass: ClassData, answer: Answer): ResolvedAnswer | AnswerObstacle {
   const { viewIndex, measure, propertyId, datePropertyId, period } = answer;
   if (dataClass.newer?.viewIndexes.includes(viewIndex)) return { obstacle: 'newerView' };
-  const valueObstacle = findObstacle(dataClass, propertyId, (property) =>
+  const valueObstacle = obstacleInProperty(dataClass, propertyId, (property) =>
     measure === 'latest' ? isComparable(property) : rulesOf(property).aggregations.includes(measure),
   );
   if (valueObstacle) return valueObstacle;
-  const dateObstacle = findObstacle(dataClass, datePropertyId, holdsDates);
+  const dateObstacle = obstacleInProperty(dataClass, datePropertyId, holdsDates);
   // A total over all time only loses its trend.
   if (dateObstacle && (period || measure === 'latest')) return dateObstacle;
   const view = viewsOf(dataClass)[viewIndex] as ViewSetting;
   const filterObstacle = filtersIn(view)
-    .map((filter) => findObstacle(dataClass, filter.propertyId, () => true))
+    .map((filter) => obstacleInProperty(dataClass, filter.propertyId, () => true))
     .find(Boolean);
   if (filterObstacle) return filterObstacle;
   return {
