@@ -1,6 +1,6 @@
 import { isDeepEqual, MINUTE_MS } from '@rowlark/core';
+import { isComposite } from '../conflicts/replayChange';
 import type { HistoryEntry, NewEntry } from './entries';
-import { isComposite } from './revisions';
 
 const TYPING_PAUSE_MS = MINUTE_MS;
 

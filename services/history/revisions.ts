@@ -46,10 +46,6 @@ export const SHOWN_REVISIONS = 100;
 /** Mere switches, and what Import notes for itself. Undo takes them back with the rest, but they make no entry. */
 export const INCIDENTAL_FIELDS: readonly string[] = ['displayMode', 'layout', 'importPlans', 'origin'];
 
-export function isComposite(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
-
 // Odd, so that a product loses none of a value's hash.
 const factorOf = memoize((propertyId: string) => fnv1a(propertyId) | 1);
 

@@ -16,6 +16,7 @@ import {
   type Stamp,
   type StoredObject,
 } from '@rowlark/core';
+import { mergeViewList, VIEW_LISTS } from '../conflicts/mergeViews';
 import { isFeedOwned } from '../store/batches';
 
 /** Two versions of a record, of which neither has seen the other. */
@@ -63,7 +64,18 @@ function mergeSettings(
   const won = content.map((field) => unitOf(kind, field, mine)).filter(didIChangeLast);
   // Of an edit and a deletion, the later decides whether the record lives.
   if (didIChangeLast(fieldsOf(mine).filter((field) => !SIDE_EFFECTS.includes(field)))) won.push(['presence']);
-  return patchBetween(kind, theirs, mine, won.flat());
+
+  // A view that was stored before has a base, unless it waited in Not saved. Then the later list wins whole.
+  const canMergeLists = kind === 'views' && (base !== undefined || !changed.basedOn);
+  const lists = canMergeLists ? VIEW_LISTS.filter((field) => content.includes(field)) : [];
+  const mergedLists = lists.map((field) => {
+    const [earlier, later] = didIChangeLast([field]) ? [theirs, mine] : [mine, theirs];
+    return [field, mergeViewList(field, base, earlier, later)];
+  });
+  return patchBetween(kind, theirs, { ...mine, ...Object.fromEntries(mergedLists) }, [
+    ...won.flat(),
+    ...lists,
+  ]);
 }
 
 /** The object as this device has it, but for properties that it never had a value or a blank for. */
@@ -92,6 +104,14 @@ function mergeContent(kind: RecordKind, conflict: Conflict, isMineLater: boolean
   return isMineLater || fieldsOf(patch).length > 0 ? patch : undefined;
 }
 
+/** What is left of a change that is later than the record's erasure. */
+function outlastErasure({ changed, mine, theirs }: Conflict): Patch | undefined {
+  if (changed.presence === 'live' || changed.values) return mine;
+  if (mine.presence === 'live') return undefined;
+  // The tombstone takes the deletion's stamp, or a third device's edit from between the two would revive the record.
+  return 'feedId' in mine ? { ...theirs, feedId: mine.feedId } : theirs;
+}
+
 /** A third version needs a stamp of its own, which beats both. */
 function mergedStamp({ mine, theirs }: Conflict, isMineLater: boolean): Stamp {
   if (isMineLater) return { updatedAt: justAfter(mine), changeId: mine.changeId };
@@ -101,12 +121,10 @@ function mergedStamp({ mine, theirs }: Conflict, isMineLater: boolean): Stamp {
 
 /** What is left of this device's change, as a patch on their version. Undefined if nothing is. */
 export function mergeVersions(kind: RecordKind, conflict: Conflict): Patch | undefined {
-  const { changed, mine, theirs } = conflict;
+  const { mine, theirs } = conflict;
   const isMineLater = compareVersions(mine, theirs) > 0;
   if (!isMineLater && !(hasContent(mine) && hasContent(theirs))) return undefined;
-  const stamp = mergedStamp(conflict, isMineLater);
-  if (theirs.presence === 'erased')
-    return changed.presence === 'live' || changed.values ? { ...mine, ...stamp } : undefined;
-  const patch = mergeContent(kind, conflict, isMineLater);
-  return patch && { ...patch, ...stamp };
+  const patch =
+    theirs.presence === 'erased' ? outlastErasure(conflict) : mergeContent(kind, conflict, isMineLater);
+  return patch && { ...patch, ...mergedStamp(conflict, isMineLater) };
 }

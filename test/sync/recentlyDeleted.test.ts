@@ -107,3 +107,16 @@ test('an account that cannot be cleared up does not keep the others waiting', as
     assert.equal((await account.api.get('/changes')).body.objects[0].presence, 'erased');
   assert.equal(logged.mock.callCount(), 1);
 });
+
+test('deleting an object that is already erased still beats an edit from between the two', async () => {
+  const { account, phone, tablet, classId, dune, setPages, rowsOnBoth } = await world.twoDevices();
+  await account.api.patch(`/objects/${dune}`, { presence: 'erased' });
+  world.pass(HOUR_MS);
+  await setPages(tablet, 500);
+  world.pass(HOUR_MS);
+  await phone.store.save({ objects: [{ id: dune, presence: 'deleted' }] });
+  await phone.sync();
+  assert.deepEqual(await rowsOnBoth(), twice([]));
+  assert.deepEqual(phone.classOf(classId)?.deletedObjects, []);
+  assert.equal(tablet.store.state.conflicts[0]?.removed?.id, dune);
+});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE_MS, NEUTRAL_NOTATION, newConversion, retype, viewIdOf } from '@rowlark/core';
+import { MINUTE_MS, NEUTRAL_NOTATION, newConversion, retype, VIEW_DEFAULTS, viewIdOf } from '@rowlark/core';
 import { notSavedOn, setUpWorld, twice } from './world';
 
 const world = setUpWorld();
@@ -71,6 +71,75 @@ test('a filter from one device and an order from another both stay', async () =>
     views.map((view) => [view.filters, view.rowOrder]),
     twice([filters, rowOrder]),
   );
+});
+
+for (const isStored of [true, false]) {
+  test(`the filters and highlights that two devices add to a ${isStored ? 'stored' : 'standard'} view all stay`, async () => {
+    for (const earlierArrivesFirst of [true, false]) {
+      const { phone, tablet, classId, ids, syncBoth } = await world.twoDevices();
+      const slotsWith = (settings) => VIEW_DEFAULTS.slots.with(1, { ...VIEW_DEFAULTS.slots[1], ...settings });
+      const slots = slotsWith({ propertyId: ids.Pages });
+      const standard = { id: viewIdOf(classId, 0), classId, index: 0, slots };
+      if (isStored) await phone.store.save({ views: [standard] });
+      await syncBoth();
+      for (const [device, op] of [
+        [tablet, 'gt'],
+        [phone, 'lt'],
+      ] as const) {
+        const condition = { op, operand: '100' };
+        const edit = {
+          id: standard.id,
+          filters: [{ ...condition, propertyId: ids.Title }],
+          slots: slotsWith({
+            ...slots[1],
+            filters: [condition],
+            highlights: [{ ...condition, color: '#DC2626' }],
+          }),
+        };
+        await device.store.save({ views: isStored ? [edit] : [standard, edit] });
+        world.pass(MINUTE_MS);
+      }
+      if (earlierArrivesFirst) await tablet.sync();
+      await syncBoth();
+      for (const device of [phone, tablet]) {
+        const [
+          {
+            filters,
+            slots: [, slot],
+          },
+        ] = device.classOf(classId).views;
+        for (const list of [filters, slot.filters, slot.highlights])
+          assert.deepEqual(
+            list.map(({ op }) => op),
+            ['gt', 'lt'],
+          );
+      }
+    }
+  });
+}
+
+test('of two edits to one filter the later wins, and a filter that one device removed stays away', async () => {
+  const { phone, tablet, classId, ids, syncBoth } = await world.twoDevices();
+  const saveFilters = (device, ...operands) => {
+    const filters = operands.map((operand) => ({ propertyId: ids.Title, op: 'neq', operand }));
+    world.pass(MINUTE_MS);
+    return device.store.save({ views: [{ classId, index: 0, filters }] });
+  };
+  async function operandsOnBoth() {
+    await syncBoth();
+    return [phone, tablet].map((device) =>
+      device.classOf(classId).views[0].filters.map(({ operand }) => operand),
+    );
+  }
+  await saveFilters(phone, 'A');
+  await syncBoth();
+  await saveFilters(tablet, 'Earlier');
+  await saveFilters(phone, 'Later');
+  assert.deepEqual(await operandsOnBoth(), twice(['Later']));
+
+  await saveFilters(tablet);
+  await saveFilters(phone, 'Later', 'Added');
+  assert.deepEqual(await operandsOnBoth(), twice(['Added']));
 });
 
 const namesOn = (devices, classId) =>
