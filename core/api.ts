@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { idSchema } from './ids';
 import { LIMITS } from './limits';
-import { EDIT_SCHEMAS, type Edit } from './records/kinds';
+import { EDIT_SCHEMAS } from './records/kinds';
 import { mediaSourceSchema } from './records/media';
-import { refusalReasonSchema, refusalSchema } from './writes/refusal';
+import type { Refusal, RefusalReason } from './writes/refusal';
 
 /** The body of every answer that is not a success. Some carry more fields beside `error`. */
 export const errorBodySchema = z.looseObject({ error: z.object({ code: z.string(), message: z.string() }) });
@@ -15,19 +15,14 @@ export const bulkRequestSchema = z.strictObject({
   media: z.array(mediaSourceSchema).max(LIMITS.editsPerRequest).default([]),
 });
 
-export const writeReportSchema = z.object({
-  added: z.int(),
-  updated: z.int(),
-  deleted: z.int(),
-  skipped: z.int(),
-  reason: refusalReasonSchema.nullable(),
-  refused: z.array(refusalSchema),
-});
-
 export type ErrorBody = z.infer<typeof errorBodySchema>;
-export type BulkRequest = z.infer<typeof bulkRequestSchema>;
-export type WriteReport = z.infer<typeof writeReportSchema>;
 
-export function editsOfBulkRequest({ puts, deletes }: BulkRequest): Edit<'objects'>[] {
-  return deletes.map((id): Edit<'objects'> => ({ id, presence: 'deleted' })).concat(puts);
+/** What a write did, as the API reports it. */
+export interface WriteReport {
+  added: number;
+  updated: number;
+  deleted: number;
+  skipped: number;
+  reason: RefusalReason | null;
+  refused: Refusal[];
 }

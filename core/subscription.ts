@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const PAID_TIERS = ['t99', 't999', 't9999'] as const;
-export const tierSchema = z.enum(['none', ...PAID_TIERS]);
+const tierSchema = z.enum(['none', ...PAID_TIERS]);
 
 export type Tier = z.infer<typeof tierSchema>;
 export type PaidTier = (typeof PAID_TIERS)[number];

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/useFormatter';
-import { describeObject } from '../../services/i18n/describeRecords';
+import { useDescribeObject } from '../../hooks/useDescribeObject';
 import { asList, type LinkDoubts, type RepeatedTitle } from '../../services/importing';
 import { shortened } from '../../services/views';
 import { Button, Card, Notice, Select, SwitchRow } from '../ui';
@@ -21,11 +20,11 @@ function TargetChoice({
   repeat,
 }: Props & { repeat: RepeatedTitle }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const { text, candidates, chosenId } = repeat;
-  const choices = candidates.slice(0, MOST_CANDIDATES).map(({ id, values }, index) => {
-    const { title, note } = describeObject(linked.properties, values, formatter, t);
-    return { value: id, label: note ? `${title} · ${note}` : `${title} (${index + 1})` };
+  const choices = candidates.slice(0, MOST_CANDIDATES).map((candidate, index) => {
+    const { title, note } = describeObject(linked.properties, candidate);
+    return { value: candidate.id, label: note ? `${title} · ${note}` : `${title} (${index + 1})` };
   });
 
   function choose(id: string | undefined): void {

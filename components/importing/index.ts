@@ -3,4 +3,3 @@ export { Notices } from './Notices';
 export { QuestionCard } from './QuestionCard';
 export { SourceCard } from './SourceCard';
 export { useImportSession, type ImportSession } from './useImportSession';
-export { WarningList } from './WarningList';

@@ -1,4 +1,4 @@
-import { allValuesOf, type MediaKind } from '@rowlark/core';
+import type { MediaKind } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,7 @@ import { useSnapshot } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
 import { useMediaFiles, useMediaRetry } from '../../context/media';
 import { useSave } from '../../context/save';
-import { useFormatter } from '../../hooks/useFormatter';
-import { describeObject } from '../../services/i18n/describeRecords';
+import { useDescribeObject } from '../../hooks/useDescribeObject';
 import { mayPassLater, type OwnFile } from '../../services/media/ownFiles';
 import { editsToPutBack, findRefusedPlaces } from '../../services/media/refusedFiles';
 import { ButtonRow } from '../ButtonRow';
@@ -22,7 +21,7 @@ export function RefusedUploads({ files }: { files: readonly OwnFile[] }): ReactN
   const { t } = useTranslation();
   const media = useMediaFiles();
   const save = useSave();
-  const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const { confirm } = useFeedback();
   const { retry } = useMediaRetry();
   const classes = useSnapshot((snapshot) => snapshot.classes);
@@ -48,10 +47,7 @@ export function RefusedUploads({ files }: { files: readonly OwnFile[] }): ReactN
         <ListRow
           key={`${object.id} ${property.id}`}
           icon={KIND_ICONS[property.type as MediaKind]}
-          title={
-            describeObject(dataClass.properties, allValuesOf(object, dataClass.properties), formatter, t)
-              .title
-          }
+          title={describeObject(dataClass.properties, object).title}
           note={t('media.uploads.place', { className: dataClass.name, property: property.name })}
           onPress={() => router.push(`/class/${dataClass.id}/object/${object.id}`)}
         />

@@ -18,4 +18,4 @@ export type { Pitfall } from './pitfalls';
 export * from './program';
 export type { BlankCause, BlankReason, FormulaData, Outcome } from './step';
 export { mapFormulaIds, writeReference } from './syntax';
-export { DAYS, dimensionOf, rateType, SECONDS, SHARE } from './types';
+export { dimensionOf, rateType, SHARE } from './types';

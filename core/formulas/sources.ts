@@ -38,7 +38,7 @@ export function constantStep(classId: string, type: ValueType, constant: Value):
   };
 }
 
-export function propertyStep(property: FormulaProperty): Step {
+function propertyStep(property: FormulaProperty): Step {
   return {
     type: property,
     isAsStored: isBasic(property) && !isCalculated(property),

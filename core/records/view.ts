@@ -18,7 +18,7 @@ export const VIEW_INDEXES = [0, 1, 2] as const;
 
 export const MAX_PRECISION = 6;
 
-export const LAYOUT_NAMES = ['rows', 'table', 'gallery'] as const;
+const LAYOUT_NAMES = ['rows', 'table', 'gallery'] as const;
 
 /** In points. */
 export const COLUMN_WIDTHS = { least: 44, most: 800 } as const;
@@ -28,7 +28,7 @@ const directionSchema = z.enum(['asc', 'desc']);
 const precisionSchema = z.int().min(0).max(MAX_PRECISION);
 const periodSchema = z.enum(NAMED_PERIODS).nullish();
 
-export const filterSchema = z.object({
+const filterSchema = z.object({
   op: z.enum(OPERATOR_NAMES),
   operand: operandSchema,
   /** For `anyOf` and `noneOf`. An empty one stands for a blank. */
@@ -54,7 +54,7 @@ const propertyFilterSchema = filterSchema.extend({
 /** Colours the values that meet its condition. */
 const highlightSchema = filterSchema.extend({ color: colorSchema });
 
-export const aggregationSchema = z.enum(AGGREGATION_NAMES);
+const aggregationSchema = z.enum(AGGREGATION_NAMES);
 
 export const slotSchema = z.object({
   propertyId: propertyIdSchema.nullable(),

@@ -79,6 +79,17 @@ export interface ValueType {
   findTarget?(objectId: string): LinkTarget | undefined;
 }
 
+export interface TypedValue {
+  value: NonNullable<Value>;
+  type: ValueType;
+}
+
+/** The title of the object that a link leads to. Undefined where it is blank, or the object is gone for good. */
+export function linkedTitleOf({ findTarget }: ValueType, objectId: string): TypedValue | undefined {
+  const target = findTarget?.(objectId);
+  return target && target.title !== null ? { value: target.title, type: target.titleType } : undefined;
+}
+
 /** For values that belong to no property. */
 export const PLAIN = Object.fromEntries(propertyTypeSchema.options.map((type) => [type, { type }])) as Record<
   PropertyType,

@@ -1,6 +1,6 @@
-import { convertsValues, isCalculated, sumOf, valueKindOf, type Key } from '@rowlark/core';
+import { convertsValues, isCalculated, sumOf, valueKindOf, type Key, type TypedValue } from '@rowlark/core';
 import type { TFunction } from 'i18next';
-import { countOf, type Loss, type TypedValue } from '../../services/classes';
+import { countOf, type Loss } from '../../services/classes';
 import type { Formatter } from '../../services/views';
 
 const EXAMPLES = 3;

@@ -1,10 +1,10 @@
-import { allValuesOf, type DataObject, type Property, type Value } from '@rowlark/core';
+import type { DataObject, Property, Value } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshotReader } from '../../context/account';
 import { useSave } from '../../context/save';
+import { useDescribeObject } from '../../hooks/useDescribeObject';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeObject } from '../../services/i18n/describeRecords';
 import type { Steps } from '../../services/async/steps';
 import type { Change } from '../../services/store/save';
 
@@ -14,6 +14,7 @@ export type ChangeValue = (object: DataObject, property: Property, next: (stored
 export function useValueChange(): ChangeValue {
   const readSnapshot = useSnapshotReader();
   const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const save = useSave();
   const { t } = useTranslation();
   return useCallback(
@@ -24,12 +25,7 @@ export function useValueChange(): ChangeValue {
         const object = dataClass?.objects.find((other) => other.id === id);
         if (!dataClass || !object) return {};
         const value = next(object.values[property.id] ?? null);
-        const { title } = describeObject(
-          dataClass.properties,
-          allValuesOf(object, dataClass.properties),
-          formatter,
-          t,
-        );
+        const { title } = describeObject(dataClass.properties, object);
         message = t('classView.valueChanged', {
           title,
           property: property.name,
@@ -39,6 +35,6 @@ export function useValueChange(): ChangeValue {
       }
       void save(plan, { undoMessage: ({ updated }) => (updated > 0 ? message : '') });
     },
-    [formatter, readSnapshot, save, t],
+    [describeObject, formatter, readSnapshot, save, t],
   );
 }

@@ -7,15 +7,6 @@ export const ASSET_FIELDS = 'key, kind, source_url AS "sourceUrl", byte_size AS 
 
 type Outcome = { byteSize: number; contentType: string } | { failure: MediaFailure };
 
-export async function assetsChangedSince(
-  db: Queryable,
-  ownerId: string,
-  since: number,
-): Promise<MediaAsset[]> {
-  const sql = `SELECT ${ASSET_FIELDS} FROM media_assets WHERE owner_id = $1 AND version > $2`;
-  return (await db.query<MediaAsset>(sql, [ownerId, since])).rows;
-}
-
 export async function findAsset(db: Queryable, { ownerId, key }: AssetId): Promise<MediaAsset | undefined> {
   const sql = `SELECT ${ASSET_FIELDS} FROM media_assets WHERE owner_id = $1 AND key = $2`;
   return (await db.query<MediaAsset>(sql, [ownerId, key])).rows[0];

@@ -1,4 +1,4 @@
-export { createAnswerer, type Answerer, type Caption, type CaptionedOutcome } from './answerer';
+export { createAnswerer, type Caption } from './answerer';
 export { filterDigestOf } from './filterDigest';
 export type { AnswerOutcome } from './workOut';
 export { answerMeasureLabel } from './wording';

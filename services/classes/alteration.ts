@@ -2,16 +2,11 @@ import {
   PLAIN,
   rulesOf,
   withPlainDigits,
-  type Key,
   type Notation,
+  type TypedValue,
   type TypeFamily,
   type ValueType,
 } from '@rowlark/core';
-
-export interface TypedValue {
-  value: Key;
-  type: ValueType;
-}
 
 /** A postcode's leading zero, a phone number's plus, or a code that reads as an exponent. */
 const CODE = /^[^\d.,]*0\d|^\+[\d ]{7}|^\d+e\d+$/i;

@@ -1,4 +1,4 @@
-export { currencyOrUnitOf, type TypedValue } from './alteration';
+export { currencyOrUnitOf } from './alteration';
 export { planClassEdit, planNewClass } from './classEdits';
 export {
   changeSettings,

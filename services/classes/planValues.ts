@@ -6,6 +6,7 @@ import {
   isLive,
   justAfter,
   linkedClassIdOf,
+  linkedTitleOf,
   memoize,
   nameKey,
   newConversion,
@@ -16,10 +17,11 @@ import {
   type Key,
   type Notation,
   type Property,
+  type TypedValue,
   type Value,
   type ValueType,
 } from '@rowlark/core';
-import { isAltered, type TypedValue } from './alteration';
+import { isAltered } from './alteration';
 import { changedFields, type PropertySettings } from './design';
 import type { LinkTargets } from './linkTargets';
 import { createRelabeller } from './options';
@@ -71,9 +73,7 @@ export function isReshaped(property: Property, to: PropertySettings): boolean {
 
 /** A link stands for its object's title, and any other value for itself. */
 function contentOf(property: Property, value: Key): TypedValue | undefined {
-  if (!linkedClassIdOf(property)) return { value, type: property };
-  const target = property.findTarget?.(String(value));
-  return target && target.title !== null ? { value: target.title, type: target.titleType } : undefined;
+  return linkedClassIdOf(property) ? linkedTitleOf(property, String(value)) : { value, type: property };
 }
 
 function conversionFor(

@@ -16,13 +16,22 @@ import { shortened, type Formatter } from '../views';
 
 const SHOWN_VALUES = 5;
 
-/** An object outside any view: its title, or else its first value, and a few others. */
+export type DescribedProperty = Pick<Property, 'id' | 'name' | 'isTitle' | 'formula' | keyof ValueType>;
+
+export interface ObjectDescription {
+  /** The value of its title property, or else its first value. */
+  title: string;
+  /** A few of its other values. */
+  note: string;
+}
+
+/** Names an object outside any view. `values` include the calculated ones. */
 export function describeObject(
-  properties: readonly Pick<Property, 'id' | 'name' | 'isTitle' | 'formula' | keyof ValueType>[],
+  properties: readonly DescribedProperty[],
   values: Values,
   formatter: Formatter,
   t: TFunction,
-): { title: string; note: string } {
+): ObjectDescription {
   const filled = properties.filter(({ id }) => (values[id] ?? null) !== null);
   const titleProperty = titlePropertyOf(filled);
   const titleFirst = new Set(titleProperty ? [titleProperty, ...filled] : filled);

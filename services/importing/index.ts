@@ -8,13 +8,7 @@ export {
   type ImportTarget,
 } from './mapping';
 export { matchRows } from './matchRows';
-export {
-  asList,
-  describeMessage,
-  type LeftOutReason,
-  type ImportNotice,
-  type ImportProblem,
-} from './messages';
+export { asList, describeMessage, type ImportNotice, type ImportProblem } from './messages';
 export { leftOutNotices } from './notices';
 export * from './read';
 export { binaryFormatOf } from './readers';

@@ -1,12 +1,5 @@
 export { reportHtml, type Thumbnails } from './html';
 export { METRICS, paperFor, type Paper } from './paper';
-export {
-  buildReport,
-  pictureKeysOf,
-  type Picture,
-  type Report,
-  type ReportSource,
-  type TooLarge,
-} from './report';
+export { buildReport, pictureKeysOf, type Picture, type Report } from './report';
 export type { Page, PlacedLine } from './pages';
 export { gatherThumbnails } from './thumbnails';

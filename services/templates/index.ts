@@ -1,4 +1,4 @@
-export { exampleObjectsOf, previewTemplate, type ExampleSetting } from './examples';
-export { planTemplate, type TemplatePlan, type TemplateSetting } from './planTemplate';
+export { exampleObjectsOf, previewTemplate } from './examples';
+export { planTemplate } from './planTemplate';
 export { propertyEntriesOf, type ClassKey, type ExampleRow, type TemplateName } from './template';
 export { TEMPLATE_NAMES, TEMPLATES } from './templates';

@@ -2,7 +2,6 @@ import {
   bulkRequestSchema,
   describeZodError,
   EDIT_SCHEMAS,
-  editsOfBulkRequest,
   classIdOf,
   pushRequestSchema,
   RECORD_KINDS,
@@ -39,7 +38,11 @@ export function routeRecords(
   if (first === 'changes') return { status: 200, body: account.changes(Number(query.get('since')), now) };
   if (route === '/objects/bulk') {
     const bulk = parse(bulkRequestSchema, body);
-    return { status: 200, body: account.write('objects', editsOfBulkRequest(bulk), bulk.media, now).report };
+    const deletions = bulk.deletes.map((id): Edit<'objects'> => ({ id, presence: 'deleted' }));
+    return {
+      status: 200,
+      body: account.write('objects', deletions.concat(bulk.puts), bulk.media, now).report,
+    };
   }
 
   const kind = RECORD_KINDS.find((known) => known === first);

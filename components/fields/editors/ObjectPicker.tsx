@@ -1,5 +1,4 @@
 import {
-  allValuesOf,
   PLAIN,
   propertyValue,
   titlePropertyOf,
@@ -10,8 +9,8 @@ import {
 } from '@rowlark/core';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/i18n/describeRecords';
 import { SearchDialog, type SearchDialogProps } from './SearchDialog';
 
 interface Props extends Omit<SearchDialogProps<DataObject>, 'textOf' | 'describe'> {
@@ -28,6 +27,7 @@ function repeatedValues(objects: readonly DataObject[], read: ValueReader): Set<
 /** Finds an object by its title. Its other values, and when it was added, tell equal titles apart. */
 export function ObjectPicker({ properties, ...dialog }: Props): ReactNode {
   const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const { t } = useTranslation();
   const titleProperty = useMemo(() => titlePropertyOf(properties), [properties]);
   const titleOf = useCallback<ValueReader>(
@@ -38,12 +38,12 @@ export function ObjectPicker({ properties, ...dialog }: Props): ReactNode {
   const textOf = useCallback(
     (object: DataObject) =>
       (titleProperty && formatter.value(titleProperty, propertyValue(object, titleProperty))) ||
-      describeObject(properties, allValuesOf(object, properties), formatter, t).title,
-    [formatter, properties, t, titleProperty],
+      describeObject(properties, object).title,
+    [describeObject, formatter, properties, titleProperty],
   );
 
   function describe(object: DataObject): { title: string; note: string } {
-    const { title, note } = describeObject(properties, allValuesOf(object, properties), formatter, t);
+    const { title, note } = describeObject(properties, object);
     const added =
       repeated.has(titleOf(object)) &&
       t('classView.addedOn', { date: formatter.value(PLAIN.date, object.createdAt) });

@@ -1,31 +1,24 @@
 import { memoize } from '../../collections';
 import { idSchema } from '../../ids';
-import type { ValueType } from '../formats';
+import { linkedTitleOf, type ValueType } from '../formats';
 import type { Value } from '../value';
-import { BLANK_OPERATORS, LIST_OPERATORS, type Key, type LocaleFormats, type ValueRules } from './rules';
+import { BLANK_OPERATORS, LIST_OPERATORS, type LocaleFormats, type ValueRules } from './rules';
 import { STRING_RULES, textKeys, type TextRules } from './textKinds';
 
 /** A link is stored as an object's id, and shown, sorted, searched and exported as that object's title. */
-export function linkKind({ findTarget }: ValueType, rulesOf: (type: ValueType) => ValueRules): TextRules {
+export function linkKind(link: ValueType, rulesOf: (type: ValueType) => ValueRules): TextRules {
   const check = (value: unknown): Value | undefined => (value === '' ? null : idSchema.safeParse(value).data);
 
-  function titleOf(objectId: string): { title: Key; rules: ValueRules } | undefined {
-    const target = findTarget?.(objectId);
-    return target && target.title !== null
-      ? { title: target.title, rules: rulesOf(target.titleType) }
-      : undefined;
-  }
-
   function show(objectId: string, locale: LocaleFormats): string {
-    const found = titleOf(objectId);
-    const title = found?.rules.show(found.title, locale);
-    const isLive = findTarget?.(objectId)?.isDeleted === false;
-    return isLive ? (title ?? locale.words.untitled) : `${title ?? ''} ${locale.words.deleted}`.trim();
+    const title = linkedTitleOf(link, objectId);
+    const text = title && rulesOf(title.type).show(title.value, locale);
+    const isLive = link.findTarget?.(objectId)?.isDeleted === false;
+    return isLive ? (text ?? locale.words.untitled) : `${text ?? ''} ${locale.words.deleted}`.trim();
   }
 
   function toCell(objectId: string): string | null {
-    const found = titleOf(objectId);
-    return found ? String(found.rules.toCell?.(found.title) ?? found.title) : null;
+    const title = linkedTitleOf(link, objectId);
+    return title ? String(rulesOf(title.type).toCell?.(title.value) ?? title.value) : null;
   }
 
   return {
@@ -40,10 +33,11 @@ export function linkKind({ findTarget }: ValueType, rulesOf: (type: ValueType) =
     keysAt(_grain, locale) {
       const keysOf = memoize((rules: ValueRules) => rules.keysAt({ precision: null }, locale));
       function compare(a: string, b: string): number {
-        const [first, second] = [titleOf(a), titleOf(b)];
+        const [first, second] = [linkedTitleOf(link, a), linkedTitleOf(link, b)];
+        // Objects without a title come last.
         if (!first || !second) return Number(!first) - Number(!second);
-        const keys = keysOf(first.rules);
-        return keys.compare(keys.keyOf(first.title), keys.keyOf(second.title));
+        const keys = keysOf(rulesOf(first.type));
+        return keys.compare(keys.keyOf(first.value), keys.keyOf(second.value));
       }
       return {
         ...textKeys(compare),

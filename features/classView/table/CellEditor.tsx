@@ -6,6 +6,7 @@ import { Button, Icon, IconButton, Text, Touchable } from '../../../components/u
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import type { ClassData } from '../../../services/store/snapshot';
 import { CORNERS, SIZES, TEXT_GROWTH } from '../../../theme';
 import type { Scrolling } from '../useScrolling';
@@ -14,7 +15,6 @@ import type { Cursor } from './cursor';
 import { lockOf, type Target } from './entries';
 import { LockedCell } from './LockedCell';
 import type { Editing } from './useEditing';
-import { useObjectTitle } from './useObjectTitle';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TEXT_GROWTH.bar } as const;
 
@@ -33,7 +33,8 @@ export function CellEditor({ dataClass, cursor, target, editing, makeRoom }: Pro
   const { t } = useTranslation();
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const lock = lockOf(target, canWrite);
-  const title = useObjectTitle(dataClass.properties, target.object);
+  const describeObject = useDescribeObject();
+  const { title } = describeObject(dataClass.properties, target.object);
   const label = t('table.editor.label', { property: target.property.name, title });
   const { hideToast } = useFeedback();
   useEffect(hideToast, [hideToast]);

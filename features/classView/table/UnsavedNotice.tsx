@@ -5,13 +5,13 @@ import { READABLE_COLUMN } from '../../../components/layout';
 import { Button, Notice } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
 import { usePlanOffer } from '../../../context/paywall';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import type { ClassData } from '../../../services/store/snapshot';
 import { shortened } from '../../../services/views';
 import { Answers } from './Answers';
 import { isTyped } from './cellKinds';
 import { targetOf, type Entry } from './entries';
 import type { Editing } from './useEditing';
-import { useObjectTitle } from './useObjectTitle';
 
 interface Props {
   dataClass: ClassData;
@@ -26,7 +26,7 @@ export function UnsavedNotice({ dataClass, entry, moreCount, editing }: Props): 
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const offerPlans = usePlanOffer();
   const target = targetOf(dataClass, entry);
-  const title = useObjectTitle(dataClass.properties, target?.object);
+  const describeObject = useDescribeObject();
   const sentences = [
     entry.text &&
       (!target || isTyped(target.property)) &&
@@ -45,7 +45,10 @@ export function UnsavedNotice({ dataClass, entry, moreCount, editing }: Props): 
         kind="error"
         title={
           target
-            ? t('table.unsaved.title', { property: target.property.name, title })
+            ? t('table.unsaved.title', {
+                property: target.property.name,
+                title: describeObject(dataClass.properties, target.object).title,
+              })
             : t('table.unsaved.titleWhenGone')
         }
         message={sentences.filter(Boolean).join(' ')}

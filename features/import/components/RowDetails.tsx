@@ -3,8 +3,8 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowTexts, Text } from '../../../components/ui';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/i18n/describeRecords';
 import { valuesAt, type ReadColumn } from '../../../services/importing';
 import { writtenColumns, type Match } from '../../../services/importing/recognition';
 import { verdictOn, type Review } from '../ledger';
@@ -70,7 +70,7 @@ function Changes({ review, row, match }: Props & { match: Match }): ReactNode {
 /** A row of the file: where it stands, what it holds, and what it does to its object. */
 export function RowDetails({ review, row }: Props): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const { table, columns } = review.reading;
   const match = review.matches.get(row);
   const isDoubtful = match?.standing === 'doubtful';
@@ -91,7 +91,7 @@ export function RowDetails({ review, row }: Props): ReactNode {
         <BothSides review={review} row={row} match={match} />
       ) : (
         <RowTexts
-          {...describeObject(properties, valuesAt(review.reading, row), formatter, t)}
+          {...describeObject(properties, { values: valuesAt(review.reading, row) })}
           numberOfLines={2}
         />
       )}

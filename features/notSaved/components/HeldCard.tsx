@@ -10,9 +10,9 @@ import { useClassPresence } from '../../../context/heldChanges';
 import { useSyncActions } from '../../../context/syncActions';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useDialect } from '../../../hooks/useDialect';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import { useShareFile } from '../../../hooks/useShareFile';
-import { describeBatches, describeObject } from '../../../services/i18n/describeRecords';
+import { describeBatches } from '../../../services/i18n/describeRecords';
 import { csvFile, fullSheet } from '../../../services/exporting';
 import type { OutgoingFile } from '../../../services/files/files';
 import { canRetry } from '../../../services/store/retrying';
@@ -34,7 +34,7 @@ export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
   const snapshot = useSnapshot((whole) => whole);
   const { cap, usedObjects: used } = snapshot;
   const obstacle = obstacleTo(held, useClassPresence(held.classId), snapshot);
-  const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const [dialect] = useDialect();
   const { share, isSharing } = useShareFile();
   const { discard } = useSyncActions();
@@ -75,7 +75,7 @@ export function HeldCard({ held, isRetrying, onRetry }: Props): ReactNode {
       {objects.slice(0, SHOWN_OBJECTS).map(({ id, values }) => (
         <RowTexts
           key={id}
-          {...describeObject(properties, values, formatter, t)}
+          {...describeObject(properties, { values })}
           numberOfLines={1}
           style={styles.object}
         />

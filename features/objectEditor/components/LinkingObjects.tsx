@@ -1,11 +1,4 @@
-import {
-  allValuesOf,
-  isCalculated,
-  linkedClassIdOf,
-  propertyValue,
-  type DataObject,
-  type Property,
-} from '@rowlark/core';
+import { isCalculated, linkedClassIdOf, propertyValue, type DataObject, type Property } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +6,7 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { ObjectPicker } from '../../../components/fields';
 import { Button, Card, ListRow, SectionTitle } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/i18n/describeRecords';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import type { ClassData } from '../../../services/store/snapshot';
 import { useAdding } from '../useAdding';
 
@@ -30,7 +22,7 @@ interface SectionProps {
 }
 
 function LinkSection({ linking, link, title, objectId }: SectionProps): ReactNode {
-  const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const add = useAdding();
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
@@ -48,11 +40,7 @@ function LinkSection({ linking, link, title, objectId }: SectionProps): ReactNod
       <SectionTitle title={title} note={t('common.objectCount', { count: objects.length })} />
       <Card role="group" aria-label={title}>
         {objects.slice(0, SHOWN_AT_ONCE).map((object) => (
-          <ListRow
-            key={object.id}
-            {...describeObject(properties, allValuesOf(object, properties), formatter, t)}
-            onPress={() => open(object)}
-          />
+          <ListRow key={object.id} {...describeObject(properties, object)} onPress={() => open(object)} />
         ))}
         <ButtonRow>
           {objects.length > SHOWN_AT_ONCE ? (

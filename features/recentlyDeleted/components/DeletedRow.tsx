@@ -5,8 +5,7 @@ import { ChoiceRow } from '../../../components/ChoiceRow';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useAccent } from '../../../hooks/useAccent';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/i18n/describeRecords';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import { cardSurface, CORNERS } from '../../../theme';
 import { recordsOf, type DeletedItem } from '../deletedModel';
 
@@ -20,12 +19,12 @@ export function DeletedRow({ item, chosenIds, onToggle }: Props): ReactNode {
   const { name: className, color, properties } = item.dataClass;
   const styles = useStyles();
   const borderLeftColor = useAccent()(color);
-  const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const { t } = useTranslation();
   const records = item.kind === 'object' ? [item.object] : recordsOf(item);
 
   function texts(): { title: string; note: string } {
-    if (item.kind === 'object') return describeObject(properties, item.object.values, formatter, t);
+    if (item.kind === 'object') return describeObject(properties, item.object);
     const objects = t('common.objectCount', { count: item.objects.length });
     const daysLeft = t('recentlyDeleted.daysLeft', { count: item.daysLeft });
     return {

@@ -1,4 +1,4 @@
-import { allValuesOf, type DataObject } from '@rowlark/core';
+import type { DataObject } from '@rowlark/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +6,9 @@ import { ClassBadge } from '../../../components/ClassBadge';
 import { Icon, RowTexts, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useAccent } from '../../../hooks/useAccent';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { excerptOf } from '../../../services/search/classSearch';
-import { describeObject } from '../../../services/i18n/describeRecords';
 import type { ClassData } from '../../../services/store/snapshot';
 import { cardSurface, CORNERS, SIZES } from '../../../theme';
 
@@ -45,13 +45,13 @@ interface MatchProps {
 export function MatchRow({ dataClass: { id, color, properties }, object, search }: MatchProps): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const accent = useAccent();
   const { t } = useTranslation();
-  const values = allValuesOf(object, properties);
-  const { title } = describeObject(properties, values, formatter, t);
+  const { title } = describeObject(properties, object);
   const excerpt = excerptOf(object, properties, search, title, formatter);
   const others = properties.filter(({ name }) => name !== excerpt?.name);
-  const notes = [excerpt && t('search.excerpt', excerpt), describeObject(others, values, formatter, t).note];
+  const notes = [excerpt && t('search.excerpt', excerpt), describeObject(others, object).note];
   return (
     <Touchable
       testID="match"

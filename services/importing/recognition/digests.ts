@@ -1,4 +1,4 @@
-import { holdsDates, type DataObject, type Value } from '@rowlark/core';
+import { holdsDates, linkedTitleOf, type DataObject, type Value } from '@rowlark/core';
 import { titleKey } from '../../links/titles';
 import { BLANK, coversRow, digestValue, type CellNote, type OriginCodec } from '../origins';
 import { forEachInSteps, type Steps } from '../../async/steps';
@@ -18,8 +18,8 @@ export interface ObjectDigests {
 
 /** A file knows a link by its title, which also outlasts a restore. */
 export function comparedValue({ property }: ReadColumn, value: Value = null): Value {
-  const target = value === null ? undefined : property.findTarget?.(`${value}`);
-  return target && target.title !== null ? titleKey(target.titleType, target.title) : value;
+  const title = value === null ? undefined : linkedTitleOf(property, `${value}`);
+  return title ? titleKey(title.type, title.value) : value;
 }
 
 export function noteOf(column: ReadColumn, row: number): CellNote {
