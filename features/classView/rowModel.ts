@@ -18,10 +18,3 @@ export const shownColumns = memoize((columns: Columns): readonly Column[] => {
 }, new WeakMap());
 
 export const isPicture = ({ family }: Column): boolean => family === 'media';
-
-/** The colour that the first of a property's slots to have one gives to the row's value. */
-export function highlightIn(row: Row, property: Property, plan: RowPlan): string | undefined {
-  return plan.columns
-    .map((column) => (column?.property === property ? plan.highlightOf(row, column) : undefined))
-    .find(Boolean);
-}

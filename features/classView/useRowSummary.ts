@@ -1,8 +1,8 @@
 import { PLAIN } from '@rowlark/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { figureOf, spoken, type Column, type Figure, type Row } from '../../services/views';
-import { highlightIn, type RowPlan } from './rowModel';
+import { figureOf, highlightIn, spoken, type Column, type Figure, type Row } from '../../services/views';
+import type { RowPlan } from './rowModel';
 
 export interface RowFigure extends Figure {
   highlight?: string;

@@ -2,7 +2,7 @@ import { LIMITS, type Highlight } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorSwatches, Field } from '../../components/ui';
-import { changeSlot, columnToCompare, readCondition, type Column } from '../../services/views';
+import { changeSlot, readHighlight, type Column } from '../../services/views';
 import { ACCENTS } from '../../theme';
 import { AddButton } from './components/AddButton';
 import { ConditionEditor } from './components/ConditionEditor';
@@ -38,11 +38,7 @@ export function SlotHighlights({ draft, column }: { draft: ViewDraft; column: Co
             key={position}
             kind="highlight"
             number={number}
-            condition={readCondition(
-              highlight,
-              columnToCompare(property, highlight, moment.formatter),
-              moment,
-            )}
+            condition={readHighlight(highlight, column, moment)}
             objects={dataClass.objects}
             onChange={(filter) => replace({ ...filter, color: highlight.color })}
             onRemove={() => set(highlights.filter((other) => other !== highlight))}

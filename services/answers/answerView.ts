@@ -44,5 +44,6 @@ export function answerViewOf(resolved: ResolvedAnswer, properties: readonly Prop
     index: -1,
     slots: mapSlots(VIEW_DEFAULTS.slots, (empty, index) => ({ ...empty, ...slots[index] })),
     filters: filtersOf(resolved, properties),
+    filterSlots: resolved.view.slots,
   };
 }

@@ -5,7 +5,7 @@ import { openLocalStore } from '../../test/support/localStore';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
 import { createI18n } from '../i18n';
 import type { ClassData } from '../store/snapshot';
-import { objectsOfRows, planTemplate, previewTemplate, TEMPLATE_NAMES } from '../templates';
+import { exampleObjectsOf, planTemplate, previewTemplate, TEMPLATE_NAMES } from '../templates';
 import { createViewEngine } from '../views';
 import { filterDigestOf } from '.';
 
@@ -41,6 +41,16 @@ test('a period narrows a total, those before it are its trend, and midnight move
     text: '$0.00',
     trend: [0, 0, 0, 7, 0, 35.3, 0],
   });
+});
+
+test.each([
+  ['rounded', { propertyId: 'Weight', precision: 1 }, '2'],
+  ['in full', null, '1'],
+])('a condition on a number that the view shows %s lets the same objects pass', (_, slot, count) => {
+  const view = viewOf([null, slot], { filters: [{ propertyId: 'Weight', op: 'gte', operand: '2.5' }] });
+  const answer = { viewIndex: 0, measure: 'count', propertyId: 'Weight' };
+  const table = tableOf({ Weight: 'double' }, [[2.499], [3]]);
+  expect(cardOf({ id: 'class', ...table, views: [view], answer } as ClassData, now).text).toBe(count);
 });
 
 test.each([
@@ -85,7 +95,7 @@ test('an answer keeps its meaning when slots change, and says what is missing un
   const store = await openLocalStore();
   const setting = { t: createI18n('en-US').t, regionCode: 'US', now };
   const plan = planTemplate('clients', setting);
-  const objects = plan.classes.flatMap((one) => objectsOfRows(one.source.examples, one, plan, setting));
+  const objects = plan.classes.flatMap((one) => exampleObjectsOf(one.source.examples, one, plan, setting));
   await store.save({ ...plan.change, objects });
   const answerer = newAnswerer();
   const cards = () =>

@@ -1,12 +1,12 @@
 import { cardOf } from '../../test/support/answers';
 import { createKeeper } from '../../test/support/backups';
 import { createI18n } from '../i18n';
-import { objectsOfRows, planTemplate } from '../templates';
+import { exampleObjectsOf, planTemplate } from '../templates';
 
 test('a restored class has its answer, unless that lacked its property', async () => {
   const setting = { t: createI18n('en-US').t, regionCode: 'US', now: Date.now() };
   const plan = planTemplate('clients', setting);
-  const objects = plan.classes.flatMap((one) => objectsOfRows(one.source.examples, one, plan, setting));
+  const objects = plan.classes.flatMap((one) => exampleObjectsOf(one.source.examples, one, plan, setting));
   const keeper = await createKeeper();
   await keeper.store.save({ ...plan.change, objects });
   async function restoredHours() {

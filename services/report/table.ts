@@ -8,6 +8,7 @@ import {
   filledColumns,
   formatAggregate,
   groupLabel,
+  highlightIn,
   wordedFor,
   type Row,
   type Summary,
@@ -46,12 +47,11 @@ const BLANK: ReportCell = { text: '' };
 
 function cellReader(
   column: TotalledColumn,
-  { columns, highlightOf }: ViewResult,
+  result: ViewResult,
   { t, hasPictures }: TableOptions,
 ): (row: Row) => ReportCell {
   const { property, family } = column;
   const { marksNegatives } = rulesOf(property);
-  const slots = filledColumns(columns).filter((slot) => slot.property.id === property.id);
   const isPicture = hasPictures && holdsPictures(property);
   const mediaText =
     family === 'media' && t(isPicture ? 'report.noPicture' : 'report.media', { ...wordedFor(property) });
@@ -60,7 +60,7 @@ function cellReader(
     if (key === null) return BLANK;
     if (mediaText)
       return { text: mediaText, color: PALETTES.light.muted, pictureKey: isPicture ? `${key}` : undefined };
-    const highlight = slots.map((slot) => highlightOf(row, slot)).find(Boolean);
+    const highlight = highlightIn(row, property, result);
     const usual = marksNegatives && Number(key) < 0 ? PALETTES.light.error : undefined;
     return {
       text: column.format(key, propertyValue(row.object, property)),

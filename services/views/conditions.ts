@@ -1,4 +1,12 @@
-import { readDateSpan, rulesOf, type Filter, type Grain, type Key, type Property } from '@rowlark/core';
+import {
+  holdsFractions,
+  readDateSpan,
+  rulesOf,
+  type Filter,
+  type Grain,
+  type Key,
+  type Property,
+} from '@rowlark/core';
 import { createValueColumn, isKeyed, type ValueColumn } from './columns';
 import type { Formatter } from './formatter';
 import { OPERATORS, type OperandKind, type Operands } from './operators';
@@ -50,14 +58,18 @@ const OPERAND_READERS: Record<OperandKind, OperandReader> = {
 
 const AS_STORED: Grain = { precision: null };
 
-/** Outside a slot nothing is rounded, and a date is compared as finely as its operand is written. */
+/**
+ * For a condition that is no slot's filter. Unless it has a precision of its own, it compares a number with decimals at
+ * the precision that it is `shownAt`, and a date as finely as the operand is written.
+ */
 export function columnToCompare(
   property: Property,
-  filter: Filter & Partial<Grain>,
+  { precision, period, operand }: Filter & Partial<Grain>,
   formatter: Formatter,
+  shownAt: Grain['precision'] = null,
 ): ValueColumn {
-  const { precision, period, operand } = filter;
-  const grain = precision === undefined ? rulesOf(property).grainOf?.(operand) : { precision, period };
+  if (precision !== undefined) return createValueColumn(property, { precision, period }, formatter);
+  const grain = holdsFractions(property) ? { precision: shownAt } : rulesOf(property).grainOf?.(operand);
   return createValueColumn(property, grain ?? AS_STORED, formatter);
 }
 

@@ -53,7 +53,7 @@ export function placeAfterChange(place: FilterPlace, changed: Filter): FilterPla
   return place.slot === null || fitsSlot(changed) ? place : { slot: null, position: 0 };
 }
 
-/** Only a slot's operators round, so a filter that changes to another loses its precision. */
+/** A filter that changes to an operator that no slot can hold gives up the precision that it brought from one. */
 export function changeFilter(view: Filtered, place: FilterPlace, changed: Filter): FilterEdit {
   const own = view.filters ?? [];
   const replaceIn = <F extends Filter>(filters: readonly F[], replace: (old: F) => F): F[] =>

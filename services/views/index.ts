@@ -42,6 +42,7 @@ export {
 export { foldForSearch, keywordsOf } from './folding';
 export { formatterFor, type Formatter } from './formatter';
 export type { Group, Summary } from './group';
+export { highlightIn, readHighlight } from './highlights';
 export {
   aggregateLabel,
   conditionLabel,

@@ -14,22 +14,23 @@ import {
   keyedAt,
   type Column,
   type Columns,
-  type ValueColumn,
 } from './columns';
-import {
-  columnToCompare,
-  isApplied,
-  prepareTest,
-  readCondition,
-  type Condition,
-  type Moment,
-} from './conditions';
+import { columnToCompare, readCondition, type Condition, type Moment } from './conditions';
 import type { FilterPlace } from './filterEdits';
 import type { Formatter } from './formatter';
-import type { Row, RowOrder } from './rows';
+import { planHighlights, type HighlightReader } from './highlights';
+import type { RowOrder } from './rows';
+import { shownPrecision } from './shownPrecision';
+import type { Slots } from './slots';
 
 /** The settings that decide a view's result. */
-export type PlannedView = Pick<ViewSetting, 'index' | 'slots' | 'filters' | 'rowOrder' | 'groupOrder'>;
+export interface PlannedView extends Pick<
+  ViewSetting,
+  'index' | 'slots' | 'filters' | 'rowOrder' | 'groupOrder'
+> {
+  /** Where `filters` are borrowed from another view, that view's slots, whose precisions they compare at. */
+  filterSlots?: Slots;
+}
 
 export interface FilterCondition extends Condition {
   place: FilterPlace;
@@ -47,8 +48,7 @@ export interface ViewPlan {
   /** Without one, groups go by their value. Without a column, by their number of objects. */
   groupOrder: { column: Column | null; sort: Direction } | undefined;
   conditions: readonly FilterCondition[];
-  /** The colour that a highlight gives to a row's value, if any. */
-  highlightOf(row: Row, column: ValueColumn): string | undefined;
+  highlightOf: HighlightReader;
 }
 
 type Arrangement = Pick<ViewPlan, 'keyed' | 'order'>;
@@ -88,7 +88,7 @@ function planGroupOrder(view: PlannedView, columns: Columns): ViewPlan['groupOrd
 }
 
 function planConditions(
-  { slots, filters }: PlannedView,
+  { slots, filters, filterSlots = slots }: PlannedView,
   columns: Columns,
   properties: readonly Property[],
   moment: Moment,
@@ -102,24 +102,10 @@ function planConditions(
   const others = (filters ?? []).flatMap((filter, position) => {
     const property = properties.find(({ id }) => id === filter.propertyId);
     if (!property) return [];
-    const column = columnToCompare(property, filter, moment.formatter);
+    const column = columnToCompare(property, filter, moment.formatter, shownPrecision(filterSlots, property));
     return { ...readCondition(filter, column, moment), place: { slot: null, position } };
   });
   return [...inSlots, ...others];
-}
-
-const noHighlight = (): undefined => undefined;
-
-function planHighlights({ slots }: PlannedView, columns: Columns, moment: Moment): ViewPlan['highlightOf'] {
-  const highlights = filledColumns(columns).flatMap((column) =>
-    (slots[column.index]?.highlights ?? []).flatMap((highlight) => {
-      const compared = columnToCompare(column.property, highlight, moment.formatter);
-      const condition = readCondition(highlight, compared, moment);
-      return isApplied(condition) ? { column, color: highlight.color, passes: prepareTest(condition) } : [];
-    }),
-  );
-  if (highlights.length === 0) return noHighlight;
-  return (row, column) => highlights.find((one) => one.column === column && one.passes(row))?.color;
 }
 
 export type Planner = (view: PlannedView, properties: readonly Property[], now: number) => ViewPlan;
@@ -137,7 +123,7 @@ export function createPlanner(formatter: Formatter): Planner {
       ...arrangementOf(columns, view.rowOrder, properties, formatter),
       groupOrder: planGroupOrder(view, columns),
       conditions: planConditions(view, columns, properties, moment),
-      highlightOf: planHighlights(view, columns, moment),
+      highlightOf: planHighlights(view.slots, columns, moment),
     };
   });
 }

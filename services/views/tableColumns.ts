@@ -1,7 +1,5 @@
 import {
   holdsFractions,
-  isCalculated,
-  readerOf,
   rulesOf,
   titlePropertyOf,
   type Aggregation,
@@ -12,6 +10,7 @@ import {
 } from '@rowlark/core';
 import { createValueColumn, type ValueColumn } from './columns';
 import type { Formatter } from './formatter';
+import { shownPrecision } from './shownPrecision';
 import { fittingPrecision } from './slots';
 
 type TableView = Pick<ViewSetting, 'slots' | 'tableColumns'>;
@@ -50,13 +49,12 @@ export function totalAggregationOf(view: TableView, property: Property): Aggrega
 function precisionOf(view: TableView, property: Property, objects: readonly DataObject[]): number | null {
   const { family, usualPrecision } = rulesOf(property);
   if (family !== 'number') return null;
-  const slot = view.slots.slice(1).find(({ propertyId }) => propertyId === property.id);
-  if (slot) return slot.precision;
+  const shown = shownPrecision(view.slots, property);
+  if (shown !== undefined) return shown;
   if (!holdsFractions(property)) return usualPrecision;
-  const read = readerOf(property);
   return fittingPrecision(
     property,
-    objects.map((object) => (isCalculated(property) ? { [property.id]: read(object) } : object.values)),
+    objects.map(({ values }) => values),
   );
 }
 

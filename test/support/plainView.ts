@@ -159,6 +159,13 @@ export function plainView({
     }[op];
   }
 
+  /** A double without a precision of its own takes the finest of the slots that show it. */
+  function asShown(given: Granularity, among: Slot[]): Granularity {
+    const showing = among.filter(({ propertyId }) => propertyId === given.propertyId);
+    if (typeOf(given) !== 'double' || given.precision !== undefined || showing.length === 0) return given;
+    return { ...given, precision: Math.max(...showing.map(({ precision }) => precision)) };
+  }
+
   function matches(object: DataObject): boolean {
     const texts = slots.flatMap((slot) =>
       keyOf(object, slot) === null ? [] : fold(textOf(keyOf(object, slot), slot)),
@@ -183,7 +190,9 @@ export function plainView({
     );
   const rows = objects
     .filter((object) => slots.every((slot) => slot.filters.every((filter) => passes(object, filter, slot))))
-    .filter((object) => (view.filters ?? []).every((filter) => passes(object, filter, filter)))
+    .filter((object) =>
+      (view.filters ?? []).every((filter) => passes(object, filter, asShown(filter, shownSlots))),
+    )
     .filter(matches);
   const goesByTime = rowOrder && (rowOrder.propertyId === null || typeOf(rowOrder) === 'date');
   const sortedBy = [...(rowOrder ? [rowOrder] : []), ...(goesByTime ? [] : shownSlots)];
@@ -211,7 +220,9 @@ export function plainView({
 
   const highlightsOf = (row: DataObject) =>
     slots.map(
-      ({ propertyId, highlights }) => highlights?.find((one) => passes(row, one, { propertyId }))?.color,
+      (slot) =>
+        slot.highlights?.find((one) => passes(row, one, asShown({ propertyId: slot.propertyId }, [slot])))
+          ?.color,
     );
   return {
     total: aggregatesOf(rows),

@@ -7,11 +7,11 @@ import { SelectionMark, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useAccent } from '../../../hooks/useAccent';
 import { useIsCramped } from '../../../hooks/useIsCramped';
-import { figureOf, type Column, type Row } from '../../../services/views';
+import { figureOf, highlightIn, type Column, type Row } from '../../../services/views';
 import { cardSurface, CORNERS } from '../../../theme';
 import { FigureCell } from '../components/FigureCell';
 import { RowControls } from '../components/RowControls';
-import { highlightIn, isPicture, shownColumns, type RowPlan } from '../rowModel';
+import { isPicture, shownColumns, type RowPlan } from '../rowModel';
 import type { RowActions } from '../useRowActions';
 import { useRowSummary, type RowFigure } from '../useRowSummary';
 
