@@ -5,7 +5,8 @@ import { profileSchema } from './subscription';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
 
-// RFC 5322's unquoted form, with the letters of any script. Nothing in it can part recipients or headers.
+// RFC 5322's unquoted form, with the letters of any script. It allows no comma or line break, with which an address
+// could add a recipient or a header to a mail.
 const ATOM = "[\\p{L}\\p{M}\\p{N}!#$%&'*+/=?^_`{|}~-]+";
 const LABEL = '(?!-)[\\p{L}\\p{M}\\p{N}-]+';
 const ADDRESS = new RegExp(`^${ATOM}(\\.${ATOM})*@(${LABEL}\\.)+(?=\\p{L})${LABEL}$`, 'u');
@@ -18,7 +19,7 @@ export const emailSchema = z
   .max(254)
   .pipe(z.email({ pattern: ADDRESS }));
 
-/** Spaces are what a code picks up when it is copied from a mail. */
+/** Spaces are dropped, since a code that is copied from a mail often has some. */
 export const mailedCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/\s/g, ''))
@@ -42,10 +43,10 @@ export const sessionSchema = z.object({ token: z.string(), profile: profileSchem
 /** `email` is given where the caller did not name the address. */
 export const codeSentSchema = z.object({ sent: z.literal(true), email: z.string().optional() });
 
-/** Also beside the `error` of a 401, where the token's account was deleted. */
+/** The answer to deleting an account. A 401 carries it too, beside its `error`, if the token's account was deleted. */
 export const accountDeletionSchema = z.object({ accountDeleted: z.boolean() });
 
-/** Beside the `error` of a 429, as in its `Retry-After` header. */
+/** A 429 carries this beside its `error`, with the same figure as its `Retry-After` header. */
 export const waitSchema = z.object({ retryAfterSeconds: z.number() });
 
 export const serverInfoSchema = z.object({

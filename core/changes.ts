@@ -9,7 +9,8 @@ import type { IdentifiedEdit } from './writes/applyEdits';
 import type { Patch } from './writes/patch';
 import { refusalSchema } from './writes/refusal';
 
-// They are stored as they come, so that an update of the app finds them whole. `isUnderstood` says which can be used.
+// Pulled records are not checked against a schema, which would strip the fields that a newer Rowlark has added. The
+// device stores them whole, and `isUnderstood` says which of them this release can use.
 function asSent<T>(): z.ZodType<T[]> {
   return z.custom<T[]>(Array.isArray);
 }
@@ -40,7 +41,7 @@ export const changesPageSchema = z.object({
   version: z.int(),
   /** Tombstones up to this version may have been dropped. */
   forgottenVersion: z.int().default(0),
-  /** Null but on the last page, and when the account is still at the version asked for. */
+  /** The sum of every record's `checksumShare`. Null on all pages but the last, and where nothing has changed. */
   checksum: z.int().nullable(),
   /** The `after` of the next page, or null on the last. */
   next: z.string().nullable(),
@@ -82,7 +83,7 @@ const batchSchema: z.ZodType<Batch<IdentifiedEdit<RecordKind>>> = z.discriminate
 
 /** The body of `POST /changes`. All its batches, with those of a transfer's earlier parts, are one transaction. */
 export const pushRequestSchema = z.strictObject({
-  /** The sender holds all up to this version, and what it wrote itself in the `own` ones. */
+  /** The sender has pulled everything up to this version. Of later versions, it has those that it wrote: `own`. */
   since: z.int().min(0),
   own: z.array(z.int()).max(1_000),
   batches: z.array(batchSchema).max(BATCHES_PER_REQUEST),

@@ -13,17 +13,17 @@ export const LIMITS = {
   rulerLabelLength: 20,
   rulersPerView: 2,
   filtersPerSlot: 20,
-  // Beside those of its slots.
+  // The filters in a view's slots do not count toward this.
   filtersPerView: 100,
   valuesPerFilter: 500,
   highlightsPerSlot: 5,
   optionsPerProperty: 500,
   unitLength: 20,
   formulaLength: 2_000,
-  // With the longest id in place of each name.
+  // A formula is stored with ids in place of names, which can make it much longer.
   storedFormulaLength: 50_000,
   formulaDepth: 64,
-  // By all of a formula's steps, over all objects.
+  // The text that one formula may read, added up over all of its functions and all objects.
   formulaCharactersRead: 100_000_000,
   stringLength: 2_000,
   textLength: 100_000,
@@ -44,14 +44,14 @@ export const LIMITS = {
   mediaBytesPerAccount: 5 * 1024 * MEGABYTE,
   mediaRedirects: 5,
   thumbnailsFetchedAhead: 10_000,
-  // The largest import, once every cell carries its property's id.
+  // Room for the largest import as JSON, in which every value carries its property's id.
   objectRequestBytes: 100 * MEGABYTE,
   recordRequestBytes: 10 * MEGABYTE,
-  // A device sends small parts, unless a single object is larger.
+  // One request of a push. Devices keep far below it, unless a single object is very large.
   pushPartBytes: 25 * MEGABYTE,
   pushBytes: 400 * MEGABYTE,
   editsPerRequest: 100_000,
-  // Over twice what the largest class has. Checking millions of wrong ones would take seconds and fill the heap.
+  // Over twice the values in the largest valid record. Validating millions would take seconds and fill the heap.
   jsonValuesPerRecord: 120_000,
   recordRequestsPerMinute: 3_000,
   // A backup asks for every file as fast as it can.
@@ -66,8 +66,9 @@ export const LIMITS = {
   recentlyDeletedObjects: 50_000,
   // Of classes in an account, and of properties in a class.
   recentlyDeletedRecords: 1_000,
-  // An account also keeps no more tombstones than it keeps deleted records.
+  // How long the server remembers that a record was erased. The limits on deleted records cap their number too.
   tombstoneDays: 365,
+  // How far a device's stamp may be ahead of the server's clock.
   clockLeadMs: 60_000,
   // No longer than Recently deleted, since Undo needs what the server keeps for that long.
   historyDays: 30,

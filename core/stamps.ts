@@ -13,7 +13,8 @@ interface Version extends Stamp {
 
 /** Positive when `a` wins over `b`. The later stamp wins, except that a hand edit always beats a feed's write. */
 export function compareVersions(a: Version, b: Version): number {
-  if (!a.feedId !== !b.feedId) return a.feedId ? -1 : 1;
+  const isOnlyOneFromFeed = Boolean(a.feedId) !== Boolean(b.feedId);
+  if (isOnlyOneFromFeed) return a.feedId ? -1 : 1;
   if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? 1 : -1;
   if (a.changeId !== b.changeId) return a.changeId > b.changeId ? 1 : -1;
   return 0;

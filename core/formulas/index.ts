@@ -13,7 +13,7 @@ export {
   type Mistake,
   type Span,
 } from './mistakes';
-export { withoutNoise } from './noise';
+export { add as addWithoutNoise, withoutNoise } from './noise';
 export type { Pitfall } from './pitfalls';
 export * from './program';
 export type { BlankCause, BlankReason, FormulaData, Outcome } from './step';

@@ -16,7 +16,7 @@ export const answerSchema = z
     datePropertyId: propertyIdSchema.nullish(),
     /** Narrows a total to today, this week, and so on. */
     period: z.enum(ANSWER_PERIODS).nullish(),
-    /** Of the view's filters at the time of pinning. While they stay, the view's name stands for them. */
+    /** A hash of the view's filters when it was pinned. While it fits, the caption gives the view's name for them. */
     filterDigest: z.int().nullish(),
   })
   .refine(({ measure, propertyId }) => measure === 'count' || propertyId, {

@@ -26,7 +26,7 @@ export const storedObjectSchema = recordBaseSchema.extend({
   writtenAs: z.record(propertyIdSchema, writtenAsSchema),
   /** The feed that made this object, until a person edits it. */
   feedId: idSchema.nullable(),
-  /** Of its values. It is worked out on every write, so that no limit check has to read them. */
+  /** The size of its values. It is worked out on every write, so that no limit check has to read them. */
   byteSize: z.int().optional(),
   /** What Import noted of the row that this object came from, so as to know that row again. Edits keep it. */
   origin: textUpTo(LIMITS.stringLength).nullish(),

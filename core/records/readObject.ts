@@ -17,14 +17,16 @@ export function readValue(object: Written, property: Property): Value {
   const { retypes } = property;
   const written = object.writtenAs[property.id];
   if (!written && retypes.length === 0) return value;
-  const seen = written ? retypes.findIndex(({ id }) => id === written.retypeId) + 1 : 0;
-  // A value written under a change that was undone, or lost to another device's, converts in one step.
-  if (written && seen === 0) {
+  const retypesBeforeWrite = written ? retypes.findIndex(({ id }) => id === written.retypeId) + 1 : 0;
+
+  // The change of type that it was written under has been undone, or has lost to another device's. No chain of
+  // changes leads from there to today's type, so it converts in one step.
+  if (written && retypesBeforeWrite === 0) {
     const from = { type: written.type, format: written.format ? { kind: written.format } : null };
     const { notation = NEUTRAL_NOTATION, version } = retypes.at(-1) ?? {};
     return convertValue(value, from, property, { notation, version, unitSize: written.unitSize });
   }
-  for (let step = seen, retype = retypes[step]; retype; retype = retypes[++step]) {
+  for (let step = retypesBeforeWrite, retype = retypes[step]; retype; retype = retypes[++step]) {
     const to = { type: retypes[step + 1]?.from ?? property.type, format: retype.toFormat };
     value = convertValue(value, { type: retype.from, format: retype.fromFormat }, to, retype);
   }
@@ -62,11 +64,13 @@ export function createObjectReader(properties: readonly Property[]): (object: St
   const live = properties.filter((property) => isLive(property) && isUnderstood('properties', property));
   const neverChanged = live.length === properties.length && live.every(({ retypes }) => retypes.length === 0);
   const [stored, calculated] = [storedProperties(live), live.filter(isCalculated)];
+  // A property that was made calculated may still have stored values from before.
   const hidesValues = ({ values }: StoredObject): boolean =>
     calculated.some(({ id }) => (values[id] ?? null) !== null);
   return (object) => {
-    if (neverChanged && !hasKeys(object.writtenAs) && !(calculated.length > 0 && hidesValues(object)))
-      return object;
+    const readsAsStored =
+      neverChanged && !hasKeys(object.writtenAs) && (calculated.length === 0 || !hidesValues(object));
+    if (readsAsStored) return object;
     const values: Values = {};
     for (const property of stored) values[property.id] = readValue(object, property);
     return { ...object, values };

@@ -44,7 +44,7 @@ const slotFilterSchema = z.object({
   operand: operandSchema,
 });
 
-/** A filter in no slot. It has a precision only if it comes from one, and so keeps its meaning. */
+/** A filter outside the slots. One that was moved out of a slot keeps that slot's precision, and so its result. */
 const propertyFilterSchema = filterSchema.extend({
   propertyId: propertyIdSchema,
   precision: precisionSchema.optional(),
@@ -96,14 +96,14 @@ export const viewSchema = settingBaseSchema.extend({
   /** Plots slots 3 and 4 on the Y axis beside slot 2. */
   plotsExtraSlots: z.boolean(),
   rulers: z.array(rulerSchema).max(LIMITS.rulersPerView),
-  /** Of the list. Rows, unless it says otherwise. */
+  /** How the list is drawn. Without one, as rows. */
   layout: z.enum(LAYOUT_NAMES).nullish(),
   filters: z.array(propertyFilterSchema).max(LIMITS.filtersPerView).nullish(),
   /** Goes before the slots' own order. Without a property, and among equal dates, rows go by when they were added. */
   rowOrder: z.object({ propertyId: propertyIdSchema.nullable(), sort: directionSchema }).nullish(),
   /** By a slot's aggregate, or without a slot by the number of objects. */
   groupOrder: z.object({ slot: z.int().min(1).max(4).nullable(), sort: directionSchema }).nullish(),
-  /** Only those that were changed. */
+  /** The Table layout's columns that the user has resized, hidden or given another total. */
   tableColumns: z.array(tableColumnSchema).max(LIMITS.propertiesPerClass).nullish(),
 });
 
@@ -147,12 +147,12 @@ export function viewIdOf(classId: string, index: number): string {
   return `${classId}-v${index}`;
 }
 
-/** The list itself where nothing is left out. */
+/** Like `filter`, but gives the same list if nothing is left out, so that what is cached by it stays valid. */
 function keeping<T>(list: T[], isKept: (item: T) => boolean): T[] {
   return list.every(isKept) ? list : list.filter(isKept);
 }
 
-/** The settings themselves where no part differs. */
+/** Like `{ ...settings, ...parts }`, but gives the same object if no part differs. */
 function withParts<T extends object>(settings: T, parts: Partial<T>): T {
   const changed = Object.entries(parts).filter(([name, part]) => part !== settings[name as keyof T]);
   return changed.length > 0 ? { ...settings, ...Object.fromEntries(changed) } : settings;

@@ -11,14 +11,24 @@ export interface DayParts {
   day: number;
 }
 
-// Fixed, so that a file gives the same dates in every year.
+// Two-digit years run from 1950 to 2049. The range is fixed, so that a file gives the same dates in every year.
 const FIRST_SHORT_YEAR = 1950;
 
+/** "1/3/24", "2024-03-01" and "1. 3. 2024". */
 const THREE_NUMBERS = /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})\.?$/;
+/** "20240301", and the month "2024-03". */
 const YEAR_FIRST = /^((?:1[6-9]|2[01])\d\d)(?:(\d\d)(\d\d)|-(\d\d))$/;
+/** "01032024". */
 const EIGHT_DIGITS_YEAR_LAST = /^(\d\d)(\d\d)((?:19|20)\d\d)$/;
 /** 2024年3月1日, and a camera's 2024:03:01. */
 const OTHER_MARKS = /^(\d{4}) ?[年년:] ?(\d\d?) ?[月월:] ?(\d\d?) ?[日일]?$/;
+
+/** Accents, once they are split from their letters, and the Russian " г." for "year". */
+const IGNORED_MARKS = /[\u0300-\u036f]| г\./g;
+/** The day and the year in either order, or the year alone, as they are left when the month's name is taken out. */
+const NUMBERS_BESIDE_MONTH = /^[ ,]*(\d+)(?:[-/., ']+(\d+))?[., ]*$/;
+/** French and Spanish shorten Tuesday to "mar", which is also March: "mar. 2 avr. 2024". */
+const LEADING_TUESDAY = /^mart?\.?,? (?=\d)/i;
 
 function toParts(year = '', month: string | number = '', day = ''): DayParts | undefined {
   if ((year.length !== 2 && year.length !== 4) || `${month}`.length > 2 || day.length > 2) return undefined;
@@ -41,30 +51,39 @@ function readNumericDay(text: string, order: DateOrder): DayParts | undefined {
   return other ? inOrder(order, other[1], other[2], other[3]) : undefined;
 }
 
-function readWordedDay(text: string, order: DateOrder): DayParts | undefined {
+/** The months that a text names, and the text with a space in place of each month, weekday and joining word. */
+function takeOutWords(text: string): { months: number[]; rest: string } {
   const months: number[] = [];
-  const rest = text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]| г\./g, '')
-    .toLowerCase()
-    .replace(/[a-z]+\.?/g, (found) => {
-      const word = found.replace('.', '');
-      const month = monthNamed(word);
-      if (month) months.push(month);
-      return month || isFillerWord(word) ? ' ' : found;
-    });
-  if (months.length === 0) return readNumericDay(rest.replaceAll(',', ' ').trim(), order);
-  const [, first = '', second] =
-    /^[ ,]*(\d+)(?:[-/., ']+(\d+))?[., ]*$/.exec(rest.replace(/^ [-/]/, '')) ?? [];
-  if (months.length > 1) return undefined;
-  // "Mar 24" could name a day as well as a year.
-  if (second === undefined) return first.length === 4 ? toParts(first, months[0], '1') : undefined;
-  return first.length === 4 ? toParts(first, months[0], second) : toParts(second, months[0], first);
+  const plain = text.normalize('NFD').replace(IGNORED_MARKS, '').toLowerCase();
+  const rest = plain.replace(/[a-z]+\.?/g, (found) => {
+    const word = found.replace('.', '');
+    const month = monthNamed(word);
+    if (month) months.push(month);
+    return month || isFillerWord(word) ? ' ' : found;
+  });
+  return { months, rest };
+}
+
+function readWordedDay(text: string, order: DateOrder): DayParts | undefined {
+  const { months, rest } = takeOutWords(text);
+  const [month, otherMonth] = months;
+  if (!month) return readNumericDay(rest.replaceAll(',', ' ').trim(), order);
+  if (otherMonth) return undefined;
+
+  // "Mar-01-2024" has left its first dash behind.
+  const numbers = rest.replace(/^ [-/]/, '');
+  const [, first = '', second] = NUMBERS_BESIDE_MONTH.exec(numbers) ?? [];
+  const startsWithYear = first.length === 4;
+  // A month with one number needs the full year: "Mar 24" could name a day as well.
+  if (second === undefined) return startsWithYear ? toParts(first, month, '1') : undefined;
+  return startsWithYear ? toParts(first, month, second) : toParts(second, month, first);
 }
 
 /** Reads a date without a time. A month alone stands for its first day. */
 export function readDayParts(text: string, order: DateOrder): DayParts | undefined {
-  return readNumericDay(text, order) ?? readWordedDay(text, order);
+  const parts = readNumericDay(text, order) ?? readWordedDay(text, order);
+  if (parts || !LEADING_TUESDAY.test(text)) return parts;
+  return readWordedDay(text.replace(LEADING_TUESDAY, ''), order);
 }
 
 /** The year that two or four digits usually stand for. */

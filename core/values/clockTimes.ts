@@ -8,13 +8,13 @@ const ZONE_HOURS = new Map(
   }),
 );
 
-const TIME = new RegExp(
-  '(^|[ T_,])(\\d\\d?)(?=:\\d\\d| ?[ap]\\.? ?m\\b)(?::(\\d\\d)(?::(\\d\\d)(?:[.,](\\d+))?)?)?' +
-    '(?: ?([ap])\\.? ?m\\b\\.?)?' +
-    `(?: ?(${[...ZONE_HOURS.keys()].join('|')})\\b)?` +
-    '(?: ?([-+])(\\d\\d?)(?::?([0-5]\\d))?(?!\\d)(?: \\([^()]+\\)|\\[[\\w/]+\\])?)?',
-  'i',
-);
+// The parts of "2:30:15.5 pm CET" and "14:30+01:00". A bare hour needs its "am" or "pm".
+const CLOCK = '(\\d\\d?)(?=:\\d\\d| ?[ap]\\.? ?m\\b)(?::(\\d\\d)(?::(\\d\\d)(?:[.,](\\d+))?)?)?';
+const HALF_OF_DAY = '(?: ?([ap])\\.? ?m\\b\\.?)?';
+const ZONE_NAME = `(?: ?(${[...ZONE_HOURS.keys()].join('|')})\\b)?`;
+/** The zone's full name may follow it, as "(Central European Time)" or "[Europe/Paris]". */
+const OFFSET = '(?: ?([-+])(\\d\\d?)(?::?([0-5]\\d))?(?!\\d)(?: \\([^()]+\\)|\\[[\\w/]+\\])?)?';
+const TIME = new RegExp(`(?:^|[ T_,])${CLOCK}${HALF_OF_DAY}${ZONE_NAME}${OFFSET}`, 'i');
 /** Times without colons: 20240301T1430, a weather service's 2024030114, and the Finnish 1.3.2024 14.30. */
 const OTHER_TIMES = [
   /^(\d{8})[T _-]?(\d\d)(\d\d)(\d\d)?(?!\d)/,
@@ -31,7 +31,7 @@ interface ClockTime {
   rest: string;
 }
 
-function onDayClock(hour: number, half: string | undefined): number {
+function to24Hours(hour: number, half: string | undefined): number {
   if (!half) return hour;
   return hour > 12 ? NaN : (hour % 12) + (half.toLowerCase() === 'p' ? 12 : 0);
 }
@@ -53,14 +53,15 @@ function withColons(text: string): string {
 export function findClockTime(text: string): ClockTime | undefined {
   const match = TIME.exec(text) ?? TIME.exec(withColons(text));
   if (!match) return undefined;
-  const minute = Number(match[3] ?? 0);
-  const second = Number(match[4] ?? 0);
-  const millisecond = match[5] ? Number(match[5].padEnd(3, '0').slice(0, 3)) : 0;
-  const time = ((onDayClock(Number(match[2]), match[6]) * 60 + minute) * 60 + second) * 1000 + millisecond;
+  const [, hours, minutes, seconds, fraction, half, zone, offsetSign, offsetHours, offsetMinutes] = match;
+  const minute = Number(minutes ?? 0);
+  const second = Number(seconds ?? 0);
+  const millisecond = fraction ? Number(fraction.padEnd(3, '0').slice(0, 3)) : 0;
+  const time = ((to24Hours(Number(hours), half) * 60 + minute) * 60 + second) * 1000 + millisecond;
   return {
     // ISO 8601 lets a day end at 24:00.
     sinceMidnight: minute < 60 && second < 60 && time <= DAY_MS ? time : NaN,
-    offset: readOffset(match[7], match[8], match[9], match[10]),
+    offset: readOffset(zone, offsetSign, offsetHours, offsetMinutes),
     rest: `${match.input.slice(0, match.index)} ${match.input.slice(match.index + match[0].length)}`.trim(),
   };
 }

@@ -2,7 +2,7 @@ import { memoize } from '../collections';
 import { withPlainDigits } from './plainDigits';
 
 const USUAL_DECIMALS = 2;
-/** Whatever stands beside the digits and is no sign. It may end in a point, as "kr." does. */
+/** A run of letters and currency signs, such as "€", "US$" or "kr.". */
 const CURRENCY_MARK = /[\p{L}\p{Sc}]+(?:(?<=\p{L})\.)?/gu;
 
 /** What each sign can stand for. A phone's Intl knows only the signs for abroad, such as CA$. */
@@ -73,7 +73,7 @@ const homeSignOf = memoize((currency: string) =>
     .toUpperCase(),
 );
 
-/** A code starts with its country's, which may stand beside the sign: "$ US". */
+/** An ISO code starts with its country's two letters, so the "US" of "5 $ US" names USD too. */
 function namesCurrency(written: string, currency: string): boolean {
   const mark = spelledPlainly(written);
   return (
@@ -89,8 +89,9 @@ export function createCurrencyRemover(currency: string): (text: string) => strin
   return (given) => {
     const text = withPlainDigits(given);
     const amount = text.replace(CURRENCY_MARK, (mark, at: number) => {
-      const partsDigits = /^\d\d$/.test(text.charAt(at - 1) + text.charAt(at + mark.length));
-      return isOwn(mark) && !partsDigits ? '' : mark;
+      // Taking the mark out of "3€50" would leave 350.
+      const isBetweenDigits = /^\d\d$/.test(text.charAt(at - 1) + text.charAt(at + mark.length));
+      return isOwn(mark) && !isBetweenDigits ? '' : mark;
     });
     // A spreadsheet's accounting format writes 0 as "$ -".
     return amount !== text && amount.trim() === '-' ? '0' : amount;

@@ -21,7 +21,10 @@ interface Zone {
   offsetAt(instant: number): number;
 }
 
-/** Takes the text apart itself, since Hermes's `formatToParts` only guesses on iOS. */
+/**
+ * The zone's offset at an instant, from the weekday and time that its clock shows. The text is taken apart here, since
+ * Hermes's `formatToParts` is unreliable on iOS.
+ */
 function askOffset(clock: Intl.DateTimeFormat, instant: number): number {
   const [, weekday = '', hour, minute, second, half] = CLOCK_TEXT.exec(clock.format(instant)) ?? [];
   const hourOfDay = half ? (Number(hour) % 12) + (half === 'PM' ? 12 : 0) : Number(hour);
@@ -30,7 +33,10 @@ function askOffset(clock: Intl.DateTimeFormat, instant: number): number {
   return ahead - Math.round(ahead / WEEK_MS) * WEEK_MS;
 }
 
-/** Each answer is a call to the operating system, so it asks only at the ends of a span, and within one if they differ. */
+/**
+ * Asking for an offset is a slow call to the operating system. So time is cut into spans of three days, and only their
+ * ends are asked about. Where those differ, a binary search finds the moment at which the clocks changed.
+ */
 function readZone(): Zone {
   // eslint-disable-next-line no-restricted-syntax -- the one formatter in the device's zone
   const clock = new Intl.DateTimeFormat('en-US', CLOCK);

@@ -71,11 +71,11 @@ export interface LinkTarget {
   isDeleted: boolean;
 }
 
-/** All that decides how values behave. Every property is one. */
+/** A type with its format, which together decide how values behave. A property can be passed as one. */
 export interface ValueType {
   type: PropertyType;
   format?: Format | null;
-  /** A snapshot gives it to each link. Undefined for an object that is gone for good. */
+  /** Only a snapshot's link properties have this. It gives undefined for an object that is gone for good. */
   findTarget?(objectId: string): LinkTarget | undefined;
 }
 

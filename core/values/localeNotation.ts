@@ -2,10 +2,13 @@ import { DAY_MS } from '../limits';
 import { systemDateFormat } from './localeDates';
 import type { Notation } from './notation';
 
-/** In no calendar is this the last day of a month. */
+/** The day after it is in the same month, in every calendar. */
 const SAMPLE_DAY = Date.UTC(2024, 2, 14);
 
-/** Goes by how the first number behaves and not by its value, which depends on the locale's calendar. */
+/**
+ * Looks at the first number of a short date: a long one is the year, and one that changes overnight is the day. Its
+ * value would not tell, since the locale may have another calendar.
+ */
 function dateOrderOf(locale: string): Notation['dateOrder'] {
   const format = systemDateFormat(locale, { year: 'numeric', month: 'numeric', day: 'numeric' });
   const firstNumberOn = (day: number): string => /\d+/.exec(format(day))?.[0] ?? '';

@@ -4,7 +4,7 @@ import type { WallTime } from './wallTime';
 /** The precision that stands for each period. Higher precisions also mean minutes. */
 export const DATE_PRECISIONS = { year: 0, month: 1, day: 2, hour: 3, minute: 4 } as const;
 
-/** No precision stands for these, so a slot names them beside the next finer one. */
+/** These have no precision of their own. A slot stores one as its `period`, with the precision of a month or a day. */
 export const NAMED_PERIODS = ['quarter', 'week'] as const;
 
 /** From the longest to the shortest. */
@@ -86,7 +86,10 @@ export const PERIODS: Record<Period, PeriodRules> = {
 
 const PERIODS_BY_PRECISION = Object.keys(DATE_PRECISIONS) as Period[];
 
-/** A named period holds only beside its own precision, so a program that changes just the precision gets what it asks. */
+/**
+ * "Week" counts only with the precision of a day, and "quarter" with that of a month. So a program that sets just a
+ * slot's precision through the API gets that precision, whatever `period` is left over.
+ */
 export function periodOf({ precision, period }: Grain): Period {
   if (period && PERIODS[period].grain.precision === precision) return period;
   return PERIODS_BY_PRECISION[precision ?? minute] ?? 'minute';

@@ -25,7 +25,9 @@ const COUNTED = new RegExp(`^(in )?(\\d{1,4}) (${RELATIVE_UNITS.join('|')})s?( a
 export function readRelativeDate(operand: string): RelativeDate | undefined {
   const text = operand.trim().toLowerCase();
   const [, ahead, count, unit, ago] = COUNTED.exec(text) ?? [];
-  if (!ahead === !ago) return NAMED.get(text);
+  // A count needs either "in" or "ago", and not both.
+  const hasOneDirection = Boolean(ahead) !== Boolean(ago);
+  if (!hasOneDirection) return NAMED.get(text);
   return { amount: ago ? 0 - Number(count) : Number(count), unit: unit as RelativeUnit };
 }
 

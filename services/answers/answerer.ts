@@ -9,7 +9,7 @@ import { workOut, type AnswerOutcome } from './workOut';
 
 export interface Caption {
   text: string;
-  /** It tells why there is no figure. */
+  /** The text says why there is no figure, in place of what the figure is. */
   isObstacle: boolean;
 }
 

@@ -17,7 +17,7 @@ export interface ResolvedAnswer extends Answer {
   date: Property | undefined;
 }
 
-/** Why an answer cannot be given. It comes back once that is undone. */
+/** Why a pinned answer has no figure. It stays pinned, so undoing the cause brings the figure back. */
 export interface AnswerObstacle {
   obstacle: 'deleted' | 'retyped' | 'brokenFormula' | 'newerView';
   name?: string;
@@ -27,7 +27,7 @@ export function isObstacle(read: ResolvedAnswer | AnswerObstacle): read is Answe
   return 'obstacle' in read;
 }
 
-/** As a `within` filter writes it. */
+/** The operand of the `within` filter for a period: "today", "this month". */
 export function spanOfPeriod(period: AnswerPeriod): string {
   return period === 'day' ? 'today' : `this ${period}`;
 }

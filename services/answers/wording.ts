@@ -29,16 +29,18 @@ export function captionOf(
   const span = spanConditionOf(conditions);
   const others = conditions.filter((condition) => condition !== span && isApplied(condition));
   const isAsPinned = filterDigest === filterDigestOf(view, properties) && conditions.every(isApplied);
-  const name = isAsPinned && others.length > 0 && view.name.trim();
-  const what =
+  // While the filters are those that were pinned, the view's name stands for them: "Expiring".
+  const viewName = isAsPinned && others.length > 0 ? view.name.trim() : '';
+  const filters = viewName ? [viewName] : others.map((condition) => conditionLabel(condition, t));
+  const period = span ? [span.filter.operand.trim()] : [];
+  // "Objects" would add nothing to a view's name.
+  if (viewName && !property) return [...filters, ...period].join(', ');
+
+  const subject =
     property && measure === 'sum'
       ? t('answers.sumOf', { property: property.name, ...wordedFor(property) })
       : answerMeasureLabel(measure, property, t);
-  return [
-    ...(name && !property ? [] : [what]),
-    ...(name ? [name] : others.map((condition) => conditionLabel(condition, t))),
-    ...(span ? [span.filter.operand.trim()] : []),
-  ].join(', ');
+  return [subject, ...filters, ...period].join(', ');
 }
 
 export function obstacleText({ obstacle, name }: AnswerObstacle, t: TFunction): string {

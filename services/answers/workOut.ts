@@ -30,12 +30,12 @@ export interface AnswerContext {
 export interface AnswerOutcome {
   /** Undefined where there is no value to show. */
   text: string | undefined;
-  /** That of a highlight in the view. */
+  /** The colour of a highlight that the figure meets in its view. */
   color: string | undefined;
   isNegativeAmount: boolean;
-  /** The oldest first, with null for a period without values. Empty where there is no course to show. */
+  /** The oldest first, with null for a period without values. Empty where there is no trend to show. */
   trend: (number | null)[];
-  /** Whether the trend's bars are amounts, which start at zero, or levels, such as a weight. */
+  /** True where the trend's bars are levels, such as a weight, and not amounts, which start at zero. */
   isLevel: boolean;
 }
 
@@ -77,7 +77,7 @@ function* trendOfTotal(
   return hasEarlier ? rowsIn.map((rows) => totalOf(rows, resolved, result)) : [];
 }
 
-/** A count of objects takes the colour of the first highlight that one of them meets, as of a date that has passed. */
+/** A count takes the colour of the first highlight that one of its objects meets: red, say, if one is past its date. */
 function colorOfCount(rows: readonly Row[], view: ViewPlan): string | undefined {
   for (const column of filledColumns(view.columns))
     for (const row of rows) {

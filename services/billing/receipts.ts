@@ -18,7 +18,7 @@ const RESEND_MS = 120_000;
 // The server may have to wait for the store more than once.
 const VERIFY_TIMEOUT_MS = 40_000;
 
-/** What the store itself has said. With all but the first, the server holds the purchase and follows it. */
+/** The server's error codes that pass on what the store said of a receipt. After one of these, it is not sent again. */
 const VERDICTS = ['invalidReceipt', 'otherAccount', 'purchaseEnded', 'purchasePending'] as const;
 
 export type ReceiptOutcome = SubscriptionStatus | (typeof VERDICTS)[number] | 'unconfirmed';
@@ -54,7 +54,7 @@ export async function deliverReceipt(
     ({ code }: BackendError): ReceiptOutcome => VERDICTS.find((verdict) => verdict === code) ?? 'unconfirmed',
   );
   if (delivery === 'unconfirmed') return delivery;
-  // The plan first, so that there is no moment with neither, in which it would be offered again.
+  // The new plan is pulled before the receipt is dropped. With neither on the device, the paywall would offer it again.
   await sync.syncNow();
   await keep(undefined);
   return delivery;

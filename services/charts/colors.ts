@@ -6,13 +6,13 @@ import { MAX_COLORS, type LegendEntry } from './legend';
 /** Red comes last, since rulers are red. */
 const HUES = ['blue', 'amber', 'green', 'violet', 'pink', 'teal', 'olive', 'red'] as const;
 
-/** As a distance in CIELAB. The two greys that slots 3 and 4 start with are closer. */
+/** Colours closer than this in CIELAB look alike, as the two greys do that slots 3 and 4 start with. */
 const LEAST_DIFFERENCE = 15;
 
 /** A series or a sector. */
 export interface Colorable {
   id: string;
-  /** Its turn in the palette. It counts all of the class's groups, so no filter or search changes it. */
+  /** Its index in the palette. It counts all of the class's groups, so no filter or search changes it. */
   place: number;
   /** A slot's colour, where there are no groups to tell apart. */
   ownColor: string | undefined;
@@ -53,8 +53,8 @@ function withOwnColors<T extends Colorable>(entries: readonly LegendEntry<T>[], 
 }
 
 /**
- * Colours one chart's legends. With more groups than colours, a place cannot decide, so the painter remembers what it
- * gave to whom.
+ * Colours one chart's legends. An item gets the colour at its `place`. With more groups than colours some places have
+ * none, so the painter hands out free ones and remembers them, and an item keeps its colour while the user filters.
  */
 export function createPainter(): Painter {
   const given = new Map<string, number>();

@@ -83,12 +83,13 @@ export function totalOf(values: readonly GroupValue[], { measure }: GroupChart):
 /** Clockwise from the top, as shares of a turn. */
 export function sectorsOf(values: readonly GroupValue[]): Sector[] {
   const whole = sum(values, ({ value }) => value);
-  let passed = 0;
-  return values.map((item) => ({
-    ...item,
-    start: Math.abs(passed / whole),
-    end: (passed += item.value) / whole,
-  }));
+  let sumSoFar = 0;
+  return values.map((item) => {
+    // Where the values are negative, the first start would be -0.
+    const start = Math.abs(sumSoFar / whole);
+    sumSoFar += item.value;
+    return { ...item, start, end: sumSoFar / whole };
+  });
 }
 
 /** The sector in the direction of a point, given from the centre. */

@@ -54,7 +54,7 @@ export function layOutSeries(
     rulers.filter(({ axis }) => axis === on).map((ruler) => positionOf(ruler, chart));
   const marks = shown.flatMap((series) => series.marks);
   const period = periodOn(chart.x);
-  // Bars spread into empty periods beside them, unless a ruler may stand there.
+  // A bar may be wider than its period where its neighbours are far off, unless it could then cover a ruler's date.
   const widest = period && ruled('x').length > 0 ? PERIODS[period].usualLength : undefined;
   const bars = kind === 'bar' ? arrangeBars(marks, chart, widest) : undefined;
   const topOf = (mark: Mark): number => mark.y + (bars?.bases.get(mark) ?? 0);

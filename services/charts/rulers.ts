@@ -67,7 +67,7 @@ export function suggestRuler(axis: Ruler['axis'], chart: SeriesChart | undefined
     chart?.series.flatMap(({ marks }) => marks) ?? [],
     (mark) => mark[axis],
   ).sort();
-  return { axis, value: values[values.length >> 1] ?? 0, label: '', scale: scaleOn(axis, chart) };
+  return { axis, value: values[Math.floor(values.length / 2)] ?? 0, label: '', scale: scaleOn(axis, chart) };
 }
 
 /** The ruler on another axis. A value that the user has set goes with it if it can. */
@@ -147,6 +147,7 @@ export function placeRulers(
     const texts = { label: ruler.label.trim(), value: formatRuler(ruler, chart, locale) };
     if (ruler.axis === 'y') {
       const at = y.place(positionOf(ruler, chart));
+      // Just above the line if that is free, else just below it, and so on outwards.
       const top = takeStrip([-1, 0, -2, 1, -3, 2].map((steps) => at + 1 + steps * step));
       const line = { x1: plot.left, x2: plot.right, y1: at, y2: at };
       return { ...texts, line, strip: { top, height, side: clearerSide(top), indent: 0 } };

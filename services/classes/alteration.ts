@@ -16,11 +16,14 @@ const LINES_OR_NUMBER_WITH_COMMA = /[\r\n]|\d,\d/;
 
 /** Whether a text says something that is gone, or new, once it is a value of each family. */
 const ALTERS_TEXT: Record<TypeFamily, (text: string, after: TypedValue, notation: Notation) => boolean> = {
-  // What the property's own field would take is only spelled anew. "$5" and "(1979)" are no plain numbers there.
+  // A text is unaltered if typing it into the property's field gives the same number. For a plain number, "$5" and
+  // "(1979)" would not.
   number(text, { value, type }, notation) {
     const { parse, isCoded } = rulesOf(type);
     const isBare = rulesOf(PLAIN.double).parse(text, notation) !== undefined;
-    return (!isCoded && CODE.test(withPlainDigits(text))) || !(isBare || parse(text, notation) === value);
+    const looksLikeCode = !isCoded && CODE.test(withPlainDigits(text));
+    const couldBeTyped = isBare || parse(text, notation) === value;
+    return looksLikeCode || !couldBeTyped;
   },
   date: (text) => MONTH_ALONE.test(withPlainDigits(text)),
   text: (text, { value }) => value !== text && LINES_OR_NUMBER_WITH_COMMA.test(text),

@@ -11,6 +11,7 @@ import {
   type ValueType,
 } from '@rowlark/core';
 
+/** The class's own fields that the Class editor sets. */
 export const LOOKS = ['name', 'icon', 'color'] as const;
 
 /** Those of a property's fields that are stored and merged one by one. Its type, format and formula go together. */

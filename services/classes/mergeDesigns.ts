@@ -30,7 +30,10 @@ function mergeLists<T>(
   });
 }
 
-/** Another kind of value or formula goes before other settings of the old kind. Two lists of options are merged. */
+/**
+ * Whose type, format and formula to keep. A side that changed the kind of value or the formula wins over one that only
+ * changed a setting of the old kind, such as its currency. Two lists of options are merged.
+ */
 function mergeShapes(base: PropertyDesign, mine: PropertyDesign, theirs: PropertyDesign): PropertyDesign {
   const retyped = [mine, theirs].find(
     (side) => convertsValues(base, side) || (base.formula ?? null) !== (side.formula ?? null),
@@ -49,15 +52,16 @@ function mergeShapes(base: PropertyDesign, mine: PropertyDesign, theirs: Propert
 function mergeProperty(base: PropertyDesign, mine: PropertyDesign, theirs: PropertyDesign): PropertyDesign {
   const myFields = changedFields(base, mine, SINGLE_FIELDS);
   const shape = mergeShapes(base, mine, theirs);
-  const chooser = 'default' in myFields ? mine : theirs;
-  const keepsDefault = chooser.default && defaultCarriesOver(chooser.default, chooser, shape);
+  const sideWithDefault = 'default' in myFields ? mine : theirs;
+  const keepsDefault =
+    sideWithDefault.default && defaultCarriesOver(sideWithDefault.default, sideWithDefault, shape);
   return {
     ...storedFieldsOf({
       ...theirs,
       ...myFields,
       format: null,
       formula: null,
-      default: keepsDefault ? chooser.default : null,
+      default: keepsDefault ? sideWithDefault.default : null,
     }),
     ...changedFields(undefined, shape, SHAPE_FIELDS),
   };

@@ -54,9 +54,8 @@ export function createRelabeller(property: ValueType, relabels: readonly Relabel
   return (value) => {
     const labels = renamed.size > 0 ? labelsIn(property, value) : [];
     if (!labels.some((label) => renamed.has(label))) return value;
-    return (
-      joinTags(labels.flatMap((label) => (renamed.has(label) ? (renamed.get(label) ?? []) : label))) || null
-    );
+    const kept = labels.flatMap((label) => (renamed.has(label) ? (renamed.get(label) ?? []) : label));
+    return joinTags(kept) || null;
   };
 }
 
@@ -74,7 +73,7 @@ export function relabelOption<S extends PropertySettings>(settings: S, [from, to
     first,
     last === from ? to : last,
   ]);
-  // Objects that had this label before it was given to another option have gone their own way.
+  // After A was renamed to B and C to A, renaming A is about C's objects. Those stored with A still become B.
   if (!relabels.some(([first]) => first === from)) relabels.push([from, to]);
 
   const relabelled = { ...withOptions(settings, remaining), relabels };

@@ -40,12 +40,14 @@ function operandsOf({ operand, operands = [] }: Filter): string[] {
   return [operand, ...operands].filter((text) => text !== '');
 }
 
-/** Tags are matched one by one, and any other text whole. */
+/** Whether a filter still asks the same after a change to or from tags, which are matched one by one and not whole. */
 function matchesAlike(filter: Filter, { from, to }: Recoding): boolean {
-  const [before, after] = [rulesOf(from).partsOf, rulesOf(to).partsOf];
-  if (!before === !after) return true;
-  if (!after || OPERATORS[filter.op].comparesOrder) return false;
-  return filter.op === 'containedIn' || operandsOf(filter).every((operand) => after(operand).length === 1);
+  const [splitBefore, splitAfter] = [rulesOf(from).partsOf, rulesOf(to).partsOf];
+  if (Boolean(splitBefore) === Boolean(splitAfter)) return true;
+  if (!splitAfter || OPERATORS[filter.op].comparesOrder) return false;
+  return (
+    filter.op === 'containedIn' || operandsOf(filter).every((operand) => splitAfter(operand).length === 1)
+  );
 }
 
 /** Null where the condition would come to ask something else. */

@@ -38,8 +38,9 @@ export function pinZone(notation: Notation, values: readonly Value[]): Required<
     const isInstant = date === value;
     return [isInstant ? offsetAt(time) : [time, (time - wallTimeToInstant(time, notation)) / MINUTE_MS]];
   });
+  const instantOf = ([wallTime, minutesAhead]: Offset): number => wallTime - minutesAhead * MINUTE_MS;
   const offsets = [...ofValues, offsetAt(Date.now())]
-    .sort(([a, aheadA], [b, aheadB]) => a - aheadA * MINUTE_MS - (b - aheadB * MINUTE_MS))
+    .sort((a, b) => instantOf(a) - instantOf(b))
     .filter(([, offset], index, all) => offset !== all[index - 1]?.[1]);
   return { ...notation, offsets };
 }

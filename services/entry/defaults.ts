@@ -63,7 +63,9 @@ function settledDefault(property: Property, { objects }: Contents): Value {
   const { default: chosen, findTarget } = property;
   const fixed = chosen?.kind === 'value' ? rulesOf(property).check(chosen.value) : null;
   const value = (chosen?.kind === 'last' ? lastUsed(property, objects) : fixed) ?? null;
-  return findTarget && findTarget(String(value))?.isDeleted !== false ? null : value;
+  if (!findTarget) return value;
+  const target = findTarget(String(value));
+  return target && !target.isDeleted ? value : null;
 }
 
 /** What a new object starts with. */

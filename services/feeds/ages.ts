@@ -4,7 +4,7 @@ import type { ReadReply } from './readReply';
 /** Sorts after every date, since the reply in hand came after all that is stored. */
 const JUST_NOW = '~';
 
-/** The later fields break ties. */
+/** How old a row or an object is, for "Keep newest": by its own date, then by when it was fetched, then by position. */
 export interface Age {
   time: string;
   fetchedAt: string;
@@ -29,7 +29,7 @@ export function lacksOrder(
   return rowCount > harmlessCount && !columns.some(({ property }) => holdsDates(property));
 }
 
-/** From the plan, since an empty reply has no columns. */
+/** The date property that tells a row's age. It is looked up in the plan, since an empty reply has no columns. */
 function firstDateId(
   { options }: Feed,
   { newMapping }: ReadReply,

@@ -81,7 +81,7 @@ export class FeedPoller {
     await Promise.all([this.saveEnd(feed, state), this.rememberRuns()]);
   }
 
-  /** A lapse or a full disk refuses it. The run has ended on this device all the same. */
+  /** Saves in the feed that its run has ended. A lapse or a full disk may refuse that, and the run ends here all the same. */
   private saveEnd(ended: Feed, state: Feed['state']): Promise<unknown> {
     const { store } = this.services;
     const lastRun = lastRunFields(ended, this.current.runs);
@@ -90,14 +90,17 @@ export class FeedPoller {
       if (!feed || runKey(feed) !== runKey(ended)) return {};
       const hasEnded = feed.state === state;
       if (hasEnded && (feed.lastRunAt ?? '') >= (lastRun.lastRunAt ?? '')) return {};
-      // No person chose an error or a late report, so these lose to whatever one has done elsewhere.
+      // An error or a late report is no user's action, so its stamp loses to a Start or Stop on another device.
       const updatedAt = hasEnded || state === 'error' ? justAfter(feed) : undefined;
       return { feeds: [{ id: feed.id, state, updatedAt, ...lastRun }] };
     }
     return store.save(change).catch(() => undefined);
   }
 
-  /** Other devices would show these feeds as live for ever, or, where one of them pressed Stop, as never run. */
+  /**
+   * Saves the ends of runs that are known only here: one that ended while saving was refused, which other devices would
+   * show as running for ever, and one that another device stopped, which they would show as never run.
+   */
   private saveOverdueEnds(): void {
     for (const { feed } of this.services.store.snapshot().classes) {
       const run = feed && this.current.runs[runKey(feed)];

@@ -7,9 +7,9 @@ interface ReplyMatch {
   fresh: number[];
   /** The feed's objects that stand for a row. */
   paired: { row: number; object: DataObject }[];
-  /** Those that were added while their row's first object was deleted, which has since been restored. */
+  /** Duplicates: the user deleted a row's object, the feed added the row again, and the user then restored the first. */
   twins: DataObject[];
-  /** Those whose rows have left the reply. */
+  /** The feed's objects whose rows are no longer in the reply. */
   earlier: DataObject[];
 }
 
@@ -44,7 +44,7 @@ function* asFetched(
   });
 }
 
-/** One of `others` stands for its row before any of `owned` does, or that row would be there twice. */
+/** Rows are matched with `others` first. An object that was edited by hand still stands for its row, which is not added again. */
 export function* matchReply(
   rows: CheckedTable,
   feed: Feed,
@@ -63,8 +63,9 @@ export function* matchReply(
     else if (origin) takenSince.set(origin, createdAt);
   }
   for (const object of unpaired) {
-    const since = takenSince.get(object.origin);
-    (since && since < object.createdAt ? result.twins : result.earlier).push(object);
+    const firstCreatedAt = takenSince.get(object.origin);
+    if (firstCreatedAt && firstCreatedAt < object.createdAt) result.twins.push(object);
+    else result.earlier.push(object);
   }
   return result;
 }

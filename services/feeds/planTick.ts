@@ -44,7 +44,11 @@ function blankRow({ mapping, fetchTimePropertyId }: Feed['options']): Values {
 
 function differences({ values }: DataObject, row: Values): Values | undefined {
   let changed: Values | undefined;
-  for (const id in row) if (row[id] !== (values[id] ?? null)) (changed ??= {})[id] = row[id] ?? null;
+  for (const id in row) {
+    if (row[id] === (values[id] ?? null)) continue;
+    changed ??= {};
+    changed[id] = row[id] ?? null;
+  }
   return changed;
 }
 
@@ -68,7 +72,7 @@ export function* planTick(
   const kept = keptRows(reply.rows, ages.ofRow, keepNewest ?? Infinity);
   const rows = onlyRows(reply.rows, kept);
   const { owned, others } = splitByOwner(objects, feedId);
-  // An object's row may be among the lines that were not read.
+  // A replace removes nothing after a reply that was read in part: an object's row may be among the unread lines.
   const holdsBack = reply.isPartial && mode === 'replace';
   const replaced = isReplacingAll(feed) && !holdsBack ? others : [];
   const staying = replaced.length > 0 ? [] : [...others, ...held];

@@ -1,6 +1,6 @@
 import { justAfter, type Feed, type StoredObject } from '@rowlark/core';
 import { countWarnings, type ImportTarget } from '../importing';
-import { runInSlices, type Steps } from '../async/steps';
+import { runInSlices, throwIfCancelled, type Steps } from '../async/steps';
 import type { AccountStore } from '../store/accountStore';
 import { canWrite } from '../store/deviceState';
 import type { ClassData } from '../store/snapshot';
@@ -18,7 +18,7 @@ function classOf(store: AccountStore, { classId }: Feed): ClassData {
   return dataClass;
 }
 
-/** Rows that it appended and the server has not taken. Adding them again would leave twins after a retry. */
+/** The objects that the feed appended and that wait in Not saved. Added again, they would be there twice after a retry. */
 function heldRows({ state }: AccountStore, { id, mode }: Feed): StoredObject[] {
   const entries = state.notSaved.filter(({ kind }) => kind === 'objects' && mode === 'append');
   const objects = entries.flatMap(({ records }) => records as StoredObject[]);
@@ -54,7 +54,7 @@ export async function storeReply(
 
   let halt: TickReport['halt'];
   const saved = await store.save(function* () {
-    if (signal.aborted) throw new Error('The tick was cancelled.');
+    throwIfCancelled(signal);
     // An edit or a pull may have come between the slices.
     const latest = classOf(store, feed);
     if (latest !== dataClass) change = yield* planFor(latest);

@@ -33,8 +33,9 @@ function describeReport(report: TickReport, t: TFunction): string {
     .map((name): string => t(`feed.report.${name}`, { count: figures[name] }));
   if (halt) counts.splice(1, 0, t(`feed.report.${halt.reason}`, { count: halt.skipped }));
   const summary = counts.join(', ') || t('feed.report.unchanged');
-  const isSaid = readInPart === 'append' && brokenRows > 0;
-  return readInPart && !isSaid ? t(`feed.report.readInPart.${readInPart}`, { summary }) : summary;
+  // For an append, the count of broken rows already says that the reply was read in part.
+  const countSaysSo = readInPart === 'append' && brokenRows > 0;
+  return readInPart && !countSaysSo ? t(`feed.report.readInPart.${readInPart}`, { summary }) : summary;
 }
 
 export function lastRunOf(outcome: TickOutcome, at: string, t: TFunction): LastRun {

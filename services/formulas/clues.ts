@@ -17,7 +17,7 @@ export const measures =
     dimensionOf(reference.property) === dimension;
 export const isMoney = measures('currency');
 
-/** The first that passes the first test that any passes, or else the first of all. */
+/** Picks by `tests`, the most wanted quality first. Where no reference passes any, it picks the first. */
 export function best(
   references: readonly Reference[],
   ...tests: ((reference: Reference) => unknown)[]
@@ -25,7 +25,7 @@ export function best(
   return tests.map((test) => references.find(test)).find(Boolean) ?? references[0];
 }
 
-/** Those that split a log into series, such as its cars. */
+/** The properties that could split a log into series, as Car does a fuel log. */
 function seriesOf({ groups }: Fillers, valuesOf: ValuesOf): Filler[] {
   return groups.slice(0, MOST_TRIED).filter(({ property, text }) => {
     if (!property || dimensionOf(property) || rulesOf(property).partsOf) return false;
@@ -57,9 +57,11 @@ export function findMeter(fillers: Fillers, valuesOf: ValuesOf): { meter?: Refer
         steps.length > 0 && steps.filter((step) => step > 0).length >= RISING_SHARE * steps.length,
     )
     .sort((a, b) => sizeOf(b.meter) - sizeOf(a.meter));
-  if (largest || tried.some(({ steps }) => steps.length > 0)) return largest ?? { per: series[0] };
+  if (largest) return largest;
+  const hasValues = tried.some(({ steps }) => steps.length > 0);
+  if (hasValues) return { per: series[0] };
 
-  // Without values to go by: one of several measures.
+  // A class without values yet: of two or more numbers with units, the whole one is likely the meter.
   const measured = stored.filter(measures('unit'));
   return {
     meter: measured[1] && best(measured, ({ property }) => rulesOf(property).isWhole),
@@ -74,7 +76,7 @@ export function areSerial(values: readonly Key[]): boolean {
   return sorted.length > 1 && sorted.every((value, at) => value === Math.trunc(first) + at);
 }
 
-/** The one that keeps step with a meter best, as litres do with the distance and their price does not. */
+/** The quantity that rises most evenly with a meter, as litres do with the distance and the price of a litre does not. */
 export function findUsedUp(
   quantities: readonly Reference[],
   [meter, order, per]: Parameters<typeof changeIn>,

@@ -25,17 +25,19 @@ import type { Filler, Reference } from './references';
 import type { Workbench } from './workbench';
 
 const SAMPLE_SIZE = 200;
-/** What holds for so few may be chance. */
+/** With no more objects than this, a pattern in their values may be chance. */
 const FEW_OBJECTS = 3;
+
+const RANKS = { likely: 0, possible: 1, useless: 2 };
 
 interface Proposal {
   name: RecipeName;
-  /** A text stands for the filler that has it. */
+  /** A filler may be given by its `text`, such as '100' or 'SUM'. */
   picked: Partial<Record<PlaceName, Filler | string>>;
   isLikely?: unknown;
 }
 
-/** Serial numbers come last. They are left out once there are too many to be quantities that happen to be 1, 2, 3. */
+/** Leaves out numbers that only count the objects off. With few objects they just go last: 1, 2, 3 may be quantities. */
 function withoutSerials(fillers: Fillers, valuesOf: ValuesOf, objectCount: number): Fillers {
   function rest(references: Reference[], read: ValuesOf): Reference[] {
     const serials = references
@@ -126,7 +128,7 @@ function proposeForLinks({ numbers, factors, linked, linking }: Fillers, classId
     isMoney,
     ({ property }) => rulesOf(property).addsUp,
   );
-  // Any other property may be blank, and would go uncounted.
+  // COUNT skips blanks, and the link is the one property that every linking object has a value for.
   const counted = linking.find(({ property }) => linkedClassIdOf(property) === classId);
   const linkedNumber = best(factors.slice(numbers.length), isMoney);
   return [
@@ -171,7 +173,8 @@ export function findOffers(workbench: Workbench, allFillers: Fillers): Offer[] {
       const trial = offer && trialOf(formulaOf(offer));
       if (!trial || isMistake(trial)) return [];
       const isBlank = dataClass.objects.length > FEW_OBJECTS && valuesOf(formulaOf(offer)).length === 0;
-      return { offer, rank: isBlank || taken.has(trial.stored) ? 2 : Number(!proposal.isLikely) };
+      if (isBlank || taken.has(trial.stored)) return { offer, rank: RANKS.useless };
+      return { offer, rank: proposal.isLikely ? RANKS.likely : RANKS.possible };
     })
     .sort((a, b) => a.rank - b.rank);
   return [...new Map(ranked.map(({ offer }) => [formulaOf(offer), offer])).values()];

@@ -140,7 +140,7 @@ export const RECIPES = {
   }),
   fromToday: recipe({
     places: { direction: 'directions', date: 'dates' },
-    // A date with a time lies a fraction of a day past its midnight.
+    // INT drops a date's time of day, so that noon tomorrow is 1 day ahead and not 1.5.
     write: ({ direction, date }) => `${direction.text === 'since' ? '-' : ''}INT(${date.text} - TODAY())`,
   }),
   linkedValue: recipe({ places: { value: 'linked' }, write: ({ value }) => value.text }),
@@ -179,17 +179,18 @@ export function recognizeOffer(formula: string, fillers: Fillers): Offer | undef
     const named = fillers[list].filter(({ property, text }) => property && formula.includes(text));
     return [...fillers[list].filter(({ property }) => !property), ...named.slice(0, MOST_REFERENCES)];
   }
+  function everyOfferOf(name: RecipeName): Offer[] {
+    let combinations: object[] = [{}];
+    for (const [place, list] of placesOfRecipe(name)) {
+      const soFar = combinations;
+      combinations = candidatesFor(list).flatMap((filler) =>
+        soFar.map((picked) => ({ ...picked, [place]: filler })),
+      );
+    }
+    return combinations.map((picked) => ({ name, picked }) as Offer);
+  }
+
   return (Object.keys(RECIPES) as RecipeName[])
-    .flatMap((name) =>
-      placesOfRecipe(name)
-        .reduce<object[]>(
-          (partial, [place, list]) =>
-            candidatesFor(list).flatMap((filler) =>
-              partial.map((picked) => ({ ...picked, [place]: filler })),
-            ),
-          [{}],
-        )
-        .map((picked) => ({ name, picked }) as Offer),
-    )
+    .flatMap(everyOfferOf)
     .find((offer) => formulaOf(offer) === formula);
 }

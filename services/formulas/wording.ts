@@ -12,7 +12,7 @@ import type { TFunction } from 'i18next';
 import { shortened, type Formatter } from '../views';
 import type { Offer } from './recipes';
 
-/** Rounded as a new view would, unless nothing were left of it. */
+/** A result, rounded as a new view would. One that would round to 0, such as 0.0042, shows two digits instead. */
 export function resultText(type: ValueType, value: Key, formatter: Formatter): string {
   if (typeof value === 'string') return shortened(formatter.value(type, value));
   const { keysAt, usualPrecision } = rulesOf(type);

@@ -123,6 +123,7 @@ function findDestinations(
     if (destination.kind === 'join') return unjoinedKeys.delete(destination.key);
     return destination.kind !== 'property' || freeIds.delete(destination.propertyId);
   };
+  /** The columns that fill a property, and to which no second column has been joined yet. */
   const filled = (): { source: SourceColumn; property: TargetProperty }[] =>
     table.columns.flatMap((source) => {
       const destination = destinations.get(source);
@@ -130,6 +131,7 @@ function findDestinations(
         destination?.kind === 'property' && properties.find(({ id }) => id === destination.propertyId);
       return property && unjoinedKeys.has(source.key) ? { source, property } : [];
     });
+  /** One pass over the columns that have no destination yet. Earlier passes win, and each property is given once. */
   const assign = (find: (column: SourceColumn) => Destination | undefined): void => {
     for (const column of table.columns) {
       const found = destinations.has(column) ? undefined : find(column);
@@ -140,7 +142,7 @@ function findDestinations(
     propertyId ? { kind: 'property', propertyId } : undefined;
   const asPlanned = (planned: PlannedColumn | undefined): Destination | undefined =>
     planned?.role ? undefined : to(planned?.propertyId);
-  // Only to the column that the same plan had as its partner.
+  // A column is joined only to the one that the same plan joined it to, as Debit to that bank's Credit.
   const joinAsPlanned = (planned: ReadonlyMap<string, PlannedColumn>): void =>
     assign(({ key }) => {
       const { role, propertyId } = planned.get(headerKey(key)) ?? {};
@@ -164,7 +166,7 @@ function findDestinations(
   });
   joinAsPlanned(inThisPlan);
   assignByName(headerKey, (column) => columnLabel(column, t));
-  // The third nameless column of one bank has nothing to do with another's.
+  // A header is known from any earlier file. A column without one is not: "#3" is something else at each bank.
   assign(({ header, key }) => (header === '' ? undefined : asPlanned(inAnyPlan.get(headerKey(key)))));
   for (const other of plans) joinAsPlanned(plannedColumns([other]));
   const nameProperty = createNamer([], t);
@@ -215,8 +217,9 @@ export function mapColumns(table: Table, target: ImportTarget, choices: ColumnCh
       // The column of a calculated property is passed over.
       const property = storedProperties(properties).find(({ id }) => id === destination.propertyId);
       if (property) mapping.mapped.push({ source, id: property.id, name: property.name, existing: property });
-    } else if (room-- <= 0) mapping.isOverLimit = true;
+    } else if (room <= 0) mapping.isOverLimit = true;
     else {
+      room -= 1;
       const name = nameProperty(source, destination.name);
       mapping.mapped.push({ source, id: source.id, name, existing: undefined });
     }

@@ -9,7 +9,10 @@ export function wordsOf(name: string): string {
     .toLowerCase();
 }
 
-/** What banks and reading sites call the same thing. Each pattern has to match a whole name. */
+/**
+ * What banks and reading sites call the same thing. A file's columns have no formats yet, and a format could not tell
+ * a statement's amount from its balance anyway. Each pattern has to match a whole name.
+ */
 const NAMES = {
   date: /^(?:(?:transaction |posting |booking )?date|datum|buchung(?:stag|sdatum)?)$/,
   amount: /^(?:(?:transaction )?amount|betrag|umsatz|montant|importe|bedrag)$/,

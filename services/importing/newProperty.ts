@@ -37,7 +37,10 @@ function isFormatKind(kind: ValueKind): kind is FormatKind {
   return Object.hasOwn(FORMAT_TYPES, kind);
 }
 
-/** An ISO code starts with its country's. Letters such as "Ft" are no sure sign of money elsewhere. */
+/**
+ * The currency, where there is no need to ask: the workbook states it, the sign means only one, or it is that of the
+ * device's region, with whose letters its ISO code starts. Outside Hungary, "Ft" may be feet.
+ */
 function settledCurrency(column: SourceColumn, locale: string): string | undefined {
   const stated = column.statedType?.format;
   if (stated && 'currency' in stated) return stated.currency;

@@ -14,9 +14,11 @@ export function leftOutNotices({ leftOut }: Table): ImportNotice[] {
   const runs: Extract<ImportNotice, { lastLine: number }>[] = [];
   for (const { reason, line, lastLine } of leftOut) {
     if (reason === 'tooManyCells') continue;
-    const last = runs.at(-1);
-    const first = last?.code === reason && last.lastLine === line - 1 ? (runs.pop()?.line ?? line) : line;
-    runs.push({ code: reason, line: first, lastLine, count: lastLine - first + 1 });
+    const previous = runs.at(-1);
+    if (previous?.code === reason && previous.lastLine === line - 1) {
+      previous.lastLine = lastLine;
+      previous.count = lastLine - previous.line + 1;
+    } else runs.push({ code: reason, line, lastLine, count: lastLine - line + 1 });
   }
   return runs;
 }

@@ -16,7 +16,7 @@ function hasLostLines(
   );
 }
 
-/** As an error message has, which may share its `id` with the rows. */
+/** Whether half of the mapped columns are gone and unknown ones have come, as when an API answers `{ id, error }`. */
 function hasOtherColumns({ columns }: Table, plan: ImportPlan): boolean {
   const planned = plannedColumns([plan]);
   const found = new Set(columns.map(({ key }) => headerKey(key)));

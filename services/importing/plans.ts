@@ -44,7 +44,7 @@ export function knownHeadersOf(
   ]);
 }
 
-/** In `leavesOut`: rows leave out their last cells, so a short one was not cut off. */
+/** Noted in `leavesOut` for a source whose rows omit their last cells. A short last row is then no sign of a cut. */
 export const UNEVEN_ROWS = 'unevenRows';
 
 /** A table's layout, with the kinds of line that may be left out of the next one too. A broken row is never one. */
@@ -55,7 +55,7 @@ export function settledLayout({ layout, leftOut, unevenLines }: Table): TableLay
   return { ...layout, leavesOut: [...leavesOut] };
 }
 
-/** A column without values has not shown it yet, and a workbook's numbers say nothing about the next CSV file. */
+/** Whether a column's format is worth remembering: not if it is blank, or holds a workbook's numbers, which have none. */
 function showsNotation({ values, source }: ReadColumn, { format }: Table): boolean {
   return !(format === 'xlsx' && source.holdsTypedNumbers) && values.some((value) => value !== null);
 }
@@ -69,7 +69,7 @@ export function toPlan(
 ): ImportPlan {
   const keyPropertyId = earlier?.keyPropertyId ?? null;
   return {
-    // A month without an accent in it says nothing about the bank's encoding.
+    // A statement that happens to be plain ASCII needs no encoding, but the next one may: the earlier choice stays.
     layout: { ...settledLayout(table), encoding: table.layout.encoding ?? earlier?.layout.encoding },
     columns: table.columns.map((source) => {
       const read = columns.find((column) => column.source === source || column.joined?.source === source);

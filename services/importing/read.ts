@@ -56,7 +56,7 @@ export function createReader(
 
   function* read(target: ImportTarget, { layout, columns }: ImportChoices): Steps<ImportReading> {
     if (parsed?.layout !== layout) {
-      // A choice such as a header line is about the sheet that was on show.
+      // The sheet that was on show stays, or choosing a header line could make the reader pick another.
       const sheet = layout.sheet ?? (parsed && chosenSheetOf(parsed.table));
       parsed = { layout, table: yield* asPart(0, 2, findTableFor(target, source, { ...layout, sheet })) };
     }

@@ -1,5 +1,6 @@
 import {
   cleanText,
+  isMediaKind,
   sumOf,
   type CellFormat,
   type ImportPlan,
@@ -120,7 +121,7 @@ export function mediaAt({ columns }: CheckedTable, rows: readonly number[]): Med
   const sources = new Map<Value, MediaSource>();
   for (const column of columns) {
     const kind = column.property.type;
-    if (kind !== 'picture' && kind !== 'movie') continue;
+    if (!isMediaKind(kind)) continue;
     for (const row of rows) {
       const key = column.values[row];
       if (key) sources.set(key, { kind, sourceUrl: cleanText(textAt(column, row)).trim() });

@@ -46,7 +46,7 @@ function givesSign(column: SourceColumn, { source, property }: Filled): boolean 
   return isClear && !source.cells.some((cell) => /[-−(]/.test(cell));
 }
 
-/** "Credits" are money only beside debits, so only here does the plural count. */
+/** Like `meaningOf`, but takes plurals. "Credits" alone may be a course's, so they count only here, beside debits. */
 function sideOf({ header }: SourceColumn): string | undefined {
   return meaningOf(header.replace(/s$/i, ''));
 }

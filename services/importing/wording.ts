@@ -28,7 +28,7 @@ export function describeRetype(
   t: TFunction,
 ): { offer: string; reason: string } {
   const { name } = property;
-  // A measure stays one, so it is the stored type that changes.
+  // A property with a unit keeps that format, so the offer names its stored type: from integer to double.
   const kindOf = property.format ? ({ type }: ValueType) => type : valueKindOf;
   return {
     offer: t('importing.retype.offer', {

@@ -19,12 +19,12 @@ export interface OwnFile {
   replacedKey?: string;
 }
 
-/** iOS picks a player by the extension, though not the format within it. */
+/** iOS plays a file only if its extension is a movie's. It need not be that of the file's real format. */
 export function ownFileName({ key, kind }: Pick<OwnFile, 'key' | 'kind'>): string {
   return `${key}.${kind === 'movie' ? 'mp4' : 'jpg'}`;
 }
 
-/** Whether the refusal was for something other than the file itself. */
+/** Whether another try could succeed, because the server refused the file for no fault of its own. */
 export function mayPassLater({ failure }: OwnFile): boolean {
   return failure === 'overQuota' || failure === 'notStored';
 }
@@ -86,9 +86,10 @@ function unusedFiles(state: DeviceState, files: readonly OwnFile[]): Steps<OwnFi
 export function* filesWithChangedUse(state: DeviceState): Steps<OwnFile[]> {
   const candidates = listOwnFiles(state.local).filter(({ isSaved, failure }) => !isSaved || failure);
   const unused = new Set(yield* unusedFiles(state, candidates));
-  return candidates
-    .filter((file) => file.isSaved === unused.has(file))
-    .map((file) => ({ ...file, isSaved: !file.isSaved }));
+  return candidates.flatMap((file) => {
+    const isUsed = !unused.has(file);
+    return isUsed === file.isSaved ? [] : { ...file, isSaved: isUsed };
+  });
 }
 
 /** The device's copy is no longer needed when both the file and every object with it are on the server. */

@@ -3,10 +3,10 @@ import type { AccountStore } from '../store/accountStore';
 import { sendableItems } from '../store/outbox';
 import type { DeviceState } from '../store/types';
 import type { SyncLoop } from '../sync/syncLoop';
-import { listOwnFiles } from './ownFiles';
+import { splitSavedFiles } from './ownFiles';
 
 const PAUSE_MS = { afterFetch: 20, afterFailure: 10_000, beforeStart: 2_000 };
-/** Looking for a file never lets the screen draw, so a pass pauses this often. */
+/** Checking that a file is there gives the screen no turn to draw, so a pass pauses after this many checks. */
 const CHECKS_PER_PAUSE = 50;
 
 interface Thumbnails {
@@ -15,7 +15,7 @@ interface Thumbnails {
 }
 
 function hasWorkToSync(state: DeviceState): boolean {
-  const isUploading = listOwnFiles(state.local).some(({ isSaved, failure }) => isSaved && !failure);
+  const isUploading = splitSavedFiles(state.local).waiting.length > 0;
   return isUploading || state.inbox.length > 0 || sendableItems(state).length > 0;
 }
 

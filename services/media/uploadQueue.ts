@@ -11,7 +11,7 @@ import type { AccountStore } from '../store/accountStore';
 import { backoffDelay } from '../sync/backoff';
 import type { SyncLoop } from '../sync/syncLoop';
 import type { MediaFolder } from './folder';
-import { ownFileName, findOwnFile, listOwnFiles, localChange, type OwnFile } from './ownFiles';
+import { ownFileName, findOwnFile, localChange, splitSavedFiles, type OwnFile } from './ownFiles';
 
 // After the last byte, the server still has to check the file.
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -62,8 +62,9 @@ export class UploadQueue {
     if (this.stopping.signal.aborted || !isOnline || !isServerReachable || !pull.wasSubscribed)
       return undefined;
     const attemptsAt = ({ key }: OwnFile): number => this.lostAttempts.get(key) ?? 0;
-    return listOwnFiles(local)
-      .filter((file) => file.kind === kind && file.isSaved && !file.failure)
+    const { waiting } = splitSavedFiles(local);
+    return waiting
+      .filter((file) => file.kind === kind)
       .filter(({ key }) => !this.progress.has(key) && !this.isStored(key))
       .sort((a, b) => attemptsAt(a) - attemptsAt(b))[0];
   }

@@ -1,11 +1,11 @@
-import { createId } from '@rowlark/core';
+import { createId, HOUR_MS } from '@rowlark/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { fileNameOf, type ShareOutcome, type OutgoingFile } from '../files/files';
 import { TEMPORARY } from './temporaryFiles';
 
 // Another app may still be reading a file after the share sheet has closed.
-const KEEP_MS = 3_600_000;
+const KEEP_MS = HOUR_MS;
 
 export type ShareDestination = 'shareSheet' | 'folder';
 

@@ -14,7 +14,7 @@ export const secrets: TextStore = {
   get: (key) => SecureStore.getItem(key),
   set(key, value) {
     if (value !== null) SecureStore.setItem(key, value, KEYCHAIN);
-    // A token that stays behind signs no one in without its profile.
+    // A failed delete does no harm: without the stored profile, a leftover token signs no one in.
     else SecureStore.deleteItemAsync(key).catch(() => undefined);
   },
 };

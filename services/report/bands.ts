@@ -7,21 +7,27 @@ import { boldSize, printedWidth } from './textFit';
 
 const { size, across } = METRICS.cell;
 
-/** Of a column's text. Beyond `squeezed` a text may have to wrap, and beyond `number` even a number. */
+/**
+ * Widths of a column's text, in points. On a full page a column is sure of no more than `name` for a word of its
+ * header, `squeezed` for its texts and `number` for its numbers. What is wider may wrap.
+ */
 const WIDTHS = { least: 20, name: 60, squeezed: 90, number: 130, most: 320 };
-/** No column is as wide as this many characters. */
+/** Only this many characters of a text are measured, since no column is wider. */
 const MEASURED_LENGTH = 150;
-/** Of a character, with its share of the room that is lost at the ends of lines. */
+/** The usual width of a character, in font sizes, with its share of the room that is lost at the ends of lines. */
 const USUAL_EM = 0.6;
 
 /** With these a header, a group and an object always fit on a page that lies on its side. */
 export const MOST_LINES: Record<ReportLine['kind'], number> = { header: 6, group: 3, object: 26, total: 10 };
 
+/** The widths that a column could use. */
 interface Need {
   index: number;
+  /** Enough for most of its values. */
   least: number;
-  /** Spares its longest text from being shortened, as far as a column can. */
+  /** Enough that its longest text wraps without being shortened. */
   whole: number;
+  /** Enough that nothing wraps. */
   wanted: number;
 }
 

@@ -22,7 +22,7 @@ export interface PlacedLine {
   cells: PlacedCell[];
   height: number;
   isShortened: boolean;
-  /** An object's, by which it is found again in another band. */
+  /** An object's running number, by which the reader finds its line again in another band. */
   number?: number;
 }
 
@@ -57,7 +57,7 @@ function place(line: ReportLine, band: Band): PlacedLine {
       ...cell,
       text: text.text,
       note: note?.text,
-      start: at && at + span - 1,
+      start: at === 0 ? 0 : at + span - 1,
       span: at === 0 ? span : 1,
     };
   });

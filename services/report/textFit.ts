@@ -4,6 +4,8 @@
 const EM = { usual: 0.57, capital: 0.73, otherAlphabet: 0.66, ideograph: 1.02, halfAnEmoji: 0.68 };
 const FIRST_IDEOGRAPH = 0x1100;
 const BOLD = 1.09;
+const LINE_FEED = 10;
+const SPACE = 32;
 
 const ASCII_EMS = Array.from({ length: 128 }, (_, code) => {
   const sign = String.fromCharCode(code);
@@ -43,13 +45,15 @@ export function fitText(text: string, size: number, width: number, mostLines: nu
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
     const ems = emsOf(code);
-    const isBreak = code === 10;
-    const isSpace = code === 32;
+    const isBreak = code === LINE_FEED;
+    const isSpace = code === SPACE;
     if (isBreak || (!isSpace && line > 0 && line + ems > room)) {
       if (lineCount === mostLines) return { text: cutBefore(text, at), lineCount, isShortened: true };
       lineCount++;
       // A word moves to the next line whole, unless it fills this one.
-      word = line = isBreak || word === line ? 0 : word;
+      const fillsLine = word === line;
+      if (isBreak || fillsLine) word = 0;
+      line = word;
     }
     if (isBreak) continue;
     line += ems;

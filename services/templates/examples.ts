@@ -2,9 +2,7 @@ import {
   calendarDayAt,
   DAY_MS,
   holdsDates,
-  plainWallTime,
   roundDecimal,
-  toWallTime,
   type DataObject,
   type RecordBase,
   type Value,
@@ -50,9 +48,9 @@ function storedValue(
       property.isWhole ? 0 : 2,
     );
   if (!holdsDates(property)) return given;
-  const offset = Number(given) * DAY_MS;
-  if (property.default?.kind === 'now') return new Date(now + offset).toISOString();
-  return plainWallTime(toWallTime(calendarDayAt(now)) + offset, 'day');
+  const daysFromNow = Number(given);
+  if (property.default?.kind === 'now') return new Date(now + daysFromNow * DAY_MS).toISOString();
+  return calendarDayAt(now, daysFromNow);
 }
 
 /** Rows, written as a template's examples are, as objects of one of the plan's classes. */

@@ -110,7 +110,7 @@ export function holdsFractions(property: ValueType): boolean {
   return holdsNumbers(property) && !rulesOf(property).isWhole;
 }
 
-/** What a whole number is compared with need not be whole. It keeps its unit. */
+/** The type of a value that the property is compared with, such as a filter's: 2.5 kg beside whole kilograms. */
 export function withFractions(property: ValueType): ValueType {
   if (!rulesOf(property).isWhole) return property;
   const widened: ValueType = { type: 'double', format: property.format };

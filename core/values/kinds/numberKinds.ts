@@ -27,7 +27,7 @@ type NumberRules = ValueRules<number>;
 /** How a kind of number differs from a plain double. */
 interface NumberDesign extends Partial<Omit<NumberRules, 'show'>> {
   fits?(value: number): boolean;
-  /** Also numbers that do not fit, since an integer can be compared with 2.5. */
+  /** Reads numbers that the property cannot store too, since a filter may compare an integer with 2.5. */
   read?(text: string, readDigits: DigitReader): number | undefined;
   /** `precision` is the view's, or 0 outside any view. */
   show(value: number, locale: LocaleFormats, precision: number): string;
@@ -173,7 +173,7 @@ export function moneyKind({ currency }: FormatOf<'money'>): NumberRules {
   });
 }
 
-// Both ways the point is moved in the text, since a float in between could change the last of 17 digits.
+// 0.07 * 100 is 7.000000000000001, so these two turn a fraction into a percentage and back by editing its text.
 
 function percentageOf(fraction: number): string {
   const [digits = '', exponent] = String(fraction).split('e');
@@ -229,7 +229,7 @@ export function unitKind({ unit }: FormatOf<'unit'>, { type }: ValueType): Numbe
   });
 }
 
-/** The notation decides what "1,500 min" is. */
+/** An amount before its unit whose mark may be a decimal or a thousands mark, as in "1,500 min". */
 const MARKED_AMOUNT = /\d{1,9}(?:[.,]\d{3}){1,3}(?= ?[a-z])/gi;
 const SECOND_STEPS = [1, 2, 5, 10, 15, 30];
 

@@ -113,14 +113,15 @@ export function tagsKind({ options }: FormatOf<'tags'>): TextRules {
     partsOf: splitTags,
     keysAt(_grain, locale) {
       const compareTags = createOrder(options, locale);
+      // Two lists go by the first tag in which they differ. One that is the start of the other comes first.
       return textKeys((a, b) => {
-        const [first, second] = [splitTags(a), splitTags(b)];
-        const at = first.findIndex((tag, place) => tag !== second[place]);
-        const [x, y] = [first[at], second[at]];
-        return x && y ? compareTags(x, y) : first.length - second.length;
+        const [tagsOfA, tagsOfB] = [splitTags(a), splitTags(b)];
+        const difference = tagsOfA.findIndex((tag, place) => tag !== tagsOfB[place]);
+        const [tagOfA, tagOfB] = [tagsOfA[difference], tagsOfB[difference]];
+        return tagOfA && tagOfB ? compareTags(tagOfA, tagOfB) : tagsOfA.length - tagsOfB.length;
       });
     },
-    // On tags, `neq` and `containedIn` ask what the lists do.
+    // `neq` and `containedIn` are not offered, since on tags they would only repeat `noneOf` and `anyOf`.
     operators: ['eq', ...LIST_OPERATORS, ...BLANK_OPERATORS],
     usualOperator: 'eq',
   };

@@ -13,10 +13,14 @@ const MONEY_HEADER = /\b(?:amount|balance|price|cost|fee|saldo|preis)(?: ?\(.*\)
 /** A leading zero, more digits than a double holds, a phone number, or letters before digits. */
 const CODE = /^(?:0\d+(?: .*)?|-?\d{16,}|-?\d+(?:[,. ]\d{3}){5,}|\+\d[\d ]{8,}|[A-Za-z]+-?\d+)$/;
 const IP_ADDRESS = /^\d{1,3}(?:\.(?:1\d\d|2[0-4]\d|25[0-5])){3}$/;
-/** A bank would mean a number by "(1979)", "RM 101", "8+", "2008-" and "4dr". Nobody else would. */
+/**
+ * Brackets, a currency code in front, or a sign or "DR" behind. On a statement these mark amounts, but elsewhere
+ * "(1979)" is a year, "RM 101" a room, "8+" an age and "4dr" a car.
+ */
 const BANK_NOTATION = /^\(|^[a-z]{2,3}\.? ?\d|(?:\d ?[-+–]|[cd]r\.?\)?)$/i;
-/** Cents, thousands or a currency sign. "1,000+" is a lower bound all the same. */
+/** What shows such a cell to be an amount: cents, a thousands mark or a currency sign. "1,000+" means "at least". */
 const SURE_AMOUNT = /\d[.,]\d\d(?!\d)|(?:\d[.,']\d{3}|[$€£¥₹])[^+]*$/;
+/** The number of a section or a version: "3", "3.1", "3.10". */
 const LEVEL = /^\d+(?:\.(?:0|[1-9]\d?))?$/;
 const BARE_EXPONENT = /^\d+e\d+$/i;
 
@@ -42,7 +46,7 @@ function* someCell({ cells }: SourceColumn, test: (text: string) => boolean): St
   return !(yield* holdsForAll(cells, (cell) => !cell || !test(cellText(cell))));
 }
 
-/** A bank's notations are read in a column of amounts, but are no sign that a column is one. */
+/** Whether some cells are written in a bank's notation, and none of those is surely an amount. */
 function* onlyResemblesAmounts(column: SourceColumn): Steps<boolean> {
   if (!(yield* someCell(column, (text) => BANK_NOTATION.test(text)))) return false;
   return !(yield* someCell(
@@ -55,12 +59,13 @@ function* onlyResemblesAmounts(column: SourceColumn): Steps<boolean> {
 function* areLevels(column: SourceColumn): Steps<boolean> {
   if (yield* someCell(column, (text) => /\d/.test(text) && !LEVEL.test(text))) return false;
   const texts = new Set(column.cells.map(cellText));
-  return yield* someCell(
-    column,
-    (text) =>
-      /\.[12]0$/.test(text) &&
-      [text.slice(0, -1), text.replace(/10$/, '9')].some((other) => other !== text && texts.has(other)),
-  );
+  return yield* someCell(column, (text) => {
+    if (!/\.[12]0$/.test(text)) return false;
+    // As decimals, 1.10 would not be written beside 1.1 or 1.9.
+    const withoutZero = text.slice(0, -1);
+    const levelBefore = text.replace(/10$/, '9');
+    return texts.has(withoutZero) || (levelBefore !== text && texts.has(levelBefore));
+  });
 }
 
 function isIsbn10(digits: string): boolean {

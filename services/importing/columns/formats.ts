@@ -8,6 +8,8 @@ import { countFormatOf } from './countedDates';
 import { inLikelyEra } from './years';
 
 const PROBED_CELLS = 50;
+/** A date such as 25/03/24, whose year could stand at either end. */
+const ALL_SHORT_DATE = /^\d\d[-/.] ?\d\d?[-/.] ?\d\d?(?!\d)/;
 
 /** What a column's own cells say about its format. */
 export interface Evidence {
@@ -98,23 +100,24 @@ export function* weighDateFormats(written: SourceColumn, localOrder: DateOrder):
   const column = inLikelyEra(written);
   const texts = firstTexts(column.cells, 9);
   const counts = texts.flatMap((text) => countFormatOf(text) ?? []).sort();
-  const commonCount = counts[counts.length >> 1];
+  const commonCount = counts[Math.floor(counts.length / 2)];
   if (commonCount && counts.length > texts.filter((text) => kindOf(text) === 'date').length)
     return undisputed(commonCount);
 
   const evidence = yield* compare(column, 'dmy', 'mdy');
-  if (!texts.some((text) => /^\d\d[-/.] ?\d\d?[-/.] ?\d\d?(?!\d)/.test(text))) return evidence;
+  if (!texts.some((text) => ALL_SHORT_DATE.test(text))) return evidence;
 
   // Nearly every 25/03/24 could also be 24 March 2025. That is worth asking only where people write the year
   // first, or where it brings the dates closer together.
   const yearFirst = yield* attempt(column, 'ymd');
   const yearLast = yield* attempt(column, evidence.best[0] ?? 'dmy');
-  const surplus = yearLast.unreadable.length - yearFirst.unreadable.length;
-  if (surplus < 0 || (localOrder !== 'ymd' && countYears(yearFirst) >= countYears(yearLast))) return evidence;
+  const moreCellsRead = yearLast.unreadable.length - yearFirst.unreadable.length;
+  if (moreCellsRead < 0) return evidence;
+  if (localOrder !== 'ymd' && countYears(yearFirst) >= countYears(yearLast)) return evidence;
   return {
-    best: surplus > 0 ? ['ymd'] : [...evidence.best, 'ymd'],
+    best: moreCellsRead > 0 ? ['ymd'] : [...evidence.best, 'ymd'],
     possible: [...evidence.possible, 'ymd'],
-    isMixed: evidence.isMixed && surplus === 0,
+    isMixed: evidence.isMixed && moreCellsRead === 0,
     disputedRow: evidence.disputedRow ?? findDispute(yearLast, yearFirst),
   };
 }

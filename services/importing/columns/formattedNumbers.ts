@@ -2,6 +2,7 @@ import {
   currencyIn,
   readNumberWith,
   rulesOf,
+  withoutNoise,
   type DigitReader,
   type Notation,
   type Value,
@@ -38,7 +39,6 @@ export function formattedNumberReader(
     const bare = readDigits(text);
     if (bare === undefined) return parseWith?.(withClockUnits(text, units), readDigits);
     if (bare === 0 || size === 1) return check(bare);
-    // Fifteen digits leave the noise of 7 * 0.01 behind.
-    return size && check(Number((bare * size).toPrecision(15)));
+    return size && check(withoutNoise(bare * size));
   };
 }

@@ -35,6 +35,7 @@ it.each([
 it('subtracts exactly, takes a minus among unsigned debits for a reversal, and warns of either side', () => {
   const text = 'Debit,Credit\n0.1,0.3\n-5,\n7,\nsoon,0\n,later';
   expect(amountsOf(text)).toEqual([0.2, 5, -7, null, null]);
+  expect(amountsOf('Debit,Credit\n1000.00,1000.10')).toEqual([0.1]);
   expect(readText(text, { into }).warnings).toBe(2);
 });
 

@@ -1,11 +1,19 @@
-import { isCalendarDay, readDate, sumOf, type JoinRole, type TypeFamily, type Value } from '@rowlark/core';
+import {
+  addWithoutNoise,
+  isCalendarDay,
+  readDate,
+  sumOf,
+  type JoinRole,
+  type TypeFamily,
+  type Value,
+} from '@rowlark/core';
 import { inBatches, type Steps } from '../../async/steps';
 import { isSameKind, kindOf } from '../cellKinds';
 import { cellText, firstTexts } from '../cells';
 import type { SourceColumn } from '../table';
 import { IN_DEVICE_ZONE, type Converted } from './convert';
 
-/** How banks say money out and money in. */
+/** The pairs of words with which banks mark an amount as money out or money in, in that order. */
 const DIRECTIONS = (
   '-/+ s/h d/c dr/cr db/cr debit/credit dbit/crdt soll/haben af/bij debet/credit débit/crédit out/in ' +
   'expense/income withdrawal/deposit ausgabe/einnahme'
@@ -52,8 +60,8 @@ export const JOINS: Record<JoinRole, Join> = {
       return (value, row) => {
         if (value === null && debits[row] === null) return null;
         const [credit, debit] = [creditSign * Number(value), debitSign * Number(debits[row])];
-        // Fifteen digits leave the noise of 0.3 - 0.1 behind, and adding zero turns -0 into 0.
-        return credit && debit ? Number((credit - debit).toPrecision(15)) : credit - debit + 0;
+        // Adding zero turns -0 into 0.
+        return addWithoutNoise(credit, -debit) + 0;
       };
     },
   },

@@ -22,12 +22,15 @@ import { asValuesOf } from './variants';
 const MOST_CHOICES = 15;
 const MOST_TAGS = 60;
 const FEWEST_MENTIONS = 6;
-/** The labels that come only once tell how often the next cell would bring another. */
+/** Where more of the cells have a label that comes only once, new labels will keep coming, and no list would hold. */
 const MOST_SINGLES_SHARE = 0.2;
 
 const LABEL = /^(?=.{1,40}$).*\p{L}/u;
 const INTERNATIONAL_PHONE = /^\+[1-9](?:[ ()/-]{0,2}\d){7,14}$/;
-/** Past midnight, below zero, a lap time, or with units. "14h30" is a time of day in France, and "400m" a distance. */
+/**
+ * Durations that cannot be a time of day: "26:15", "-0:30", the lap time "1:23.4", "1h 30m" and "45 min". "14h30" is
+ * not among them, being a time of day in France, nor is the distance "400m".
+ */
 const NO_TIME_OF_DAY =
   /^(?:-\d+|2[5-9]|[3-9]\d|\d{3,}):|^\d+:\d\d[.,]|\d ?[dhm],? ?[\d.,]+ ?[hms]|hour|hr|min|sec/i;
 
@@ -86,7 +89,8 @@ function* areTags(texts: readonly string[]): Steps<boolean> {
     tags.forEach((tag, place) => (place === 0 ? first : later).add(tag));
     return new Set(tags).size === text.split(',').length;
   });
-  return losesNothing && [...later].filter((tag) => first.has(tag)).length * 3 > later.size;
+  const inBothPlaces = [...later].filter((tag) => first.has(tag));
+  return losesNothing && inBothPlaces.length > later.size / 3;
 }
 
 function* areChoices(texts: readonly string[]): Steps<boolean> {

@@ -24,7 +24,7 @@ const DAY_HEADER = /(?<!to )\b(?:date|fecha|yyyymmdd|buchungstag)\b|datum\b|^(?:
 const MOMENT_HEADER = new RegExp(
   `${DAY_HEADER.source}|\\b(?:time|timestamp|datetime|epoch|unix|created|updated|modified|sunrise|sunset)\\b| at$|^(?:t|ts|dt|dat[ao])$`,
 );
-/** The counts from about the year 2000 to 2040. */
+/** A spreadsheet's day numbers, and Unix seconds or milliseconds, from about the year 2000 to 2040. */
 const RECENT_SERIAL_DAY = /^(?:3[6-9]|4\d)\d{3}(?!\d)/;
 const RECENT_EPOCH = /^(?:9|1\d|2[01])\d{8}(?:\d{3})?(?!\d)/;
 /** Like the version 1.2.12 or the shelf 3-4-15. Dates with such short years have their zeros. */
@@ -51,11 +51,12 @@ interface Suggestion {
 function areNumericDates(column: SourceColumn, texts: readonly string[]): boolean {
   const words = headerWords(column);
   if (texts.every((text) => RECENT_SERIAL_DAY.test(text))) return DAY_HEADER.test(words);
-  // Rows without names nearly always start with their time.
+  // In a log without headers, or a JSON list of lists, the first column is nearly always the time.
   const mayBeTime = MOMENT_HEADER.test(words) || (column.position === 1 && /^1?$/.test(words));
   return mayBeTime && (texts.every(spellsDate) || texts.every((text) => RECENT_EPOCH.test(text)));
 }
 
+/** "2011-12" may be the season 2011/2012 and not December. */
 function isSeason(text: string): boolean {
   return /^\d{4}-\d\d$/.test(text) && (Number(text.slice(0, 4)) + 1) % 100 === Number(text.slice(5));
 }
@@ -67,7 +68,7 @@ function onlyResembleDates(column: SourceColumn, texts: readonly string[]): bool
   return texts.some((text) => VERSION.test(text)) || texts.every(isSeason);
 }
 
-/** A cell that is no address is then a warning, like a word among numbers. */
+/** Pictures or movies, if at least half of the cells are their addresses. The other cells then become warnings. */
 function suggestMedia(column: SourceColumn, texts: readonly string[]): Suggestion {
   const urls = texts.filter(isHttpUrl);
   const media = MEDIA_HINTS.find(

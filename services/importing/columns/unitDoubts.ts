@@ -18,13 +18,13 @@ import { digitReader, TWO_PART_CLOCK } from './formattedNumbers';
 import { asValuesOf } from './variants';
 
 interface Doubt<Answer> {
-  /** One that shows the difference. */
+  /** A row whose value depends on the answer. */
   row: number;
   answers: readonly Answer[];
   likelier: Answer | undefined;
 }
 
-/** About cells that name no unit. */
+/** Whether "90" is minutes or seconds, or "15" a percentage, and whether "3:45" is hours or minutes. */
 export interface UnitDoubts {
   bareUnit?: Doubt<BareUnit>;
   clockForm?: Doubt<ClockForm>;

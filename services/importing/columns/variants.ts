@@ -7,7 +7,7 @@ const variantsOf = memoize(
   new WeakMap(),
 );
 
-/** Conversions are kept by column, so each way to read a column has to keep its identity. */
+/** The column with options for reading it. Equal options give the same object, since conversions are cached by that. */
 export function variantOf(column: SourceColumn, reading: CellOptions): SourceColumn {
   return variantsOf(column)(JSON.stringify(reading));
 }

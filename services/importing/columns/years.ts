@@ -4,7 +4,7 @@ import type { SourceColumn } from '../table';
 import { variantOf } from './variants';
 
 const BUDDHIST_ERA = 543;
-/** 1857 to 2156. */
+/** The Buddhist years 2400 to 2699, which are 1857 to 2156. */
 const BUDDHIST_YEAR = /(?:^|\D)2[4-6]\d\d(?!\d)/;
 /** Due dates lie this many years ahead without raising a doubt. */
 const NEAR_FUTURE = 10;
@@ -32,7 +32,7 @@ export function inLikelyEra(column: SourceColumn): SourceColumn {
 }
 
 export interface YearDoubt {
-  /** One that shows the difference. */
+  /** A row whose date differs between the usual numbering and the `other`. */
   row: number;
   other: YearNumbering;
   likelier: YearNumbering;

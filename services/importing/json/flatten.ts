@@ -30,8 +30,12 @@ function mergeSpellings(columns: readonly RawColumn[]): RawColumn[] {
   const firstByKey = new Map<string, RawColumn>();
   return columns.filter((column) => {
     const first = firstByKey.get(headerKey(column.header));
-    if (!first) return firstByKey.set(headerKey(column.header), column);
-    if (column.cells.some((cell, row) => cell && first.cells[row])) return true;
+    if (!first) {
+      firstByKey.set(headerKey(column.header), column);
+      return true;
+    }
+    const someRowHasBoth = column.cells.some((cell, row) => cell && first.cells[row]);
+    if (someRowHasBoth) return true;
     first.cells = first.cells.map((cell, row) => cell || (column.cells[row] ?? ''));
     first.holdsTypedNumbers ||= column.holdsTypedNumbers;
     return false;

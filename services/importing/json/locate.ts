@@ -78,7 +78,8 @@ function findInArray(array: Json[], path: string[], isWrapped: boolean): Found[]
   const weight = isTable ? Math.max(1, array.length * countCells(firstRow)) : 0;
   const own: Found = { location: { path, shape: 'rows' }, rowCount: array.length, weight };
   if (array.length !== 1) return [own];
-  // The lists inside a lone row are its cells, as they would be with a second row. Only a page holds far more.
+  // A list inside the only row is one of its cells, as it would be with a second row. But if it is far larger than the
+  // row, that "row" is only a wrapper around the table.
   const isInRow = ({ weight: inner }: Found): boolean =>
     path.length === 0 || (isWrapped && inner < weight * 4);
   return [own, ...children().map((found) => (isInRow(found) ? { ...found, weight: 0 } : found))];

@@ -47,7 +47,7 @@ export function* createComparer(
   const width = columns.length;
   const notesOf = memoizeOne(codec.read);
 
-  // Digests are short, so one is believed only where an edit has replaced the value itself.
+  // Two values can share a digest, so a match is confirmed by the values wherever the object still has its own.
   function isSameValue(column: ReadColumn, row: number, { values, origin }: KnownObject): boolean {
     const { id } = column.property;
     const inFile = comparedValue(column, column.values[row]);
@@ -85,11 +85,14 @@ export function* createComparer(
       const digest = rows[row * width + position];
       const now = current[index * width + position];
       const then = imported[index * width + position];
-      if (now !== then && now !== digest) found.edited.push(column);
+      const isEdited = now !== then;
+      if (isEdited && now !== digest) found.edited.push(column);
       if (digest === BLANK) {
         if (then !== BLANK && now !== BLANK) found.lacks.push(column);
-      } else if (digest === now ? isSameValue(column, row, object) : digest === then)
-        found.agreed.push(column);
+        return;
+      }
+      const agrees = digest === now ? isSameValue(column, row, object) : digest === then;
+      if (agrees) found.agreed.push(column);
       else if (now === BLANK && then === BLANK) found.fills.push(column);
       else found.conflicts.push(column);
     });

@@ -6,7 +6,7 @@ import { differencesOf, isDated } from './likeness';
 import { hasLocalTimes } from './localTimes';
 import type { Accepts, Unpaired } from './pairing';
 
-// A handful of bills have the same names every month, and are still new ones.
+// A file that shares this many names with the class is the same list again. With fewer it may be next month's bills.
 const FEWEST_NAMES_OF_A_LIST = 10;
 const USUAL_PENDING_PAYMENTS = 5;
 
@@ -14,7 +14,7 @@ const USUAL_PENDING_PAYMENTS = 5;
 export interface DoubtJudge {
   /** The file is most likely a later state of the whole class. */
   holdsMostObjects: boolean;
-  /** Otherwise the row is new. */
+  /** Whether to ask the user about the pair. If not, the row is added as a new object. */
   isWorthAsking: Accepts;
   /** For a pair with the same `amount`. Booking can change all else that a pending payment says. */
   mayBeBookedLater(amount: ReadColumn): Accepts;
@@ -22,7 +22,7 @@ export interface DoubtJudge {
   isLikelySame: Accepts;
 }
 
-/** As "Bakery" and "Corner bakery" do. */
+/** Whether one of two texts has all the words of the other, as "Corner bakery" has those of "Bakery". */
 function shareAllWordsOfOne(texts: readonly Value[]): boolean {
   const [first = [], second = []] = texts.map((text) => `${text}`.toLowerCase().split(/[\s\p{P}]+/u));
   const all = new Set([...first, ...second]);
@@ -51,7 +51,8 @@ export function createDoubtJudge(unpaired: Unpaired): DoubtJudge {
   const occurrencesIn = memoize((column: ReadColumn) =>
     groupBy([...column.values, ...objects.map((_, object) => valueOf(column, object))], (value) => value),
   );
-  // Where the class also holds another account, it tells nothing that the file lacks an object.
+  // Whether the file has nearly all the objects from its range of dates. One that it lacks may then be in it under another
+  // date. That does not follow where many are lacking, as when the class also holds a second bank account.
   const holdsItsPeriod = memoize((column: ReadColumn) => {
     const lacking = missed.filter((object) => isInDateRange(column, valueOf(column, object)));
     return certainCount > 0 && lacking.length <= Math.max(USUAL_PENDING_PAYMENTS, certainCount / 2);

@@ -43,15 +43,14 @@ export function* pairByKey(
   if (unpaired.rows.size === 0) return;
   const { columns, rows, current, imported, compare } = unpaired.comparer;
   const at = (index: number): number => index * columns.length + columns.indexOf(key);
-  const holders = [current, imported].map((digests) =>
-    groupBy(unpaired.objects, (object) => digests[at(object)]),
-  );
+  const byCurrentKey = groupBy(unpaired.objects, (object) => current[at(object)]);
+  const byImportedKey = groupBy(unpaired.objects, (object) => imported[at(object)]);
 
   yield* forEachInSteps(unpaired.rows, (row) => {
     const digest = rows[at(row)];
     if (digest === BLANK) return;
-    const sharers = holders[0]?.get(digest) ?? holders[1]?.get(digest) ?? [];
-    // Now and then two keys have one digest.
+    const sharers = byCurrentKey.get(digest) ?? byImportedKey.get(digest) ?? [];
+    // Two different keys can share a digest, so the first few objects are compared in full.
     const [found, another] = sharers
       .slice(0, 3)
       .map((object) => ({ object, comparison: compare(row, object) }))

@@ -32,8 +32,9 @@ export function additionOf(reading: CheckedTable, row: number, codec: OriginCode
 }
 
 /**
- * Brings a row into its object. Differences are noted only once they are settled, since that ends the question for
- * later imports. Other notes stay, so that the file which the object first came from is still recognised.
+ * The edit that brings a row into its object. A cell that differs goes into the object's origin only once the user has
+ * answered or the row updates it, since later imports do not ask about a cell that is noted there. The origin's other
+ * notes stay, so that the file which the object first came from is still recognised.
  */
 export function updateOf(
   { columns }: CheckedTable,

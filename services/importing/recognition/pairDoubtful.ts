@@ -9,7 +9,7 @@ import { pairByKey } from './keys';
 import { pairCertain, pairSimilar, type Accepts, type OnPair, type Unpaired } from './pairing';
 
 const MOST_CONFLICTS = 8;
-// Debit, Credit and Balance.
+// Enough for a statement's Debit, Credit and Balance.
 const MOST_AMOUNT_COLUMNS = 3;
 
 /** Makes the pairs that the user is asked about. Near misses go first, so that a far one cannot take their object. */

@@ -25,7 +25,9 @@ export interface Unpaired {
 type Index = Map<number, Set<number>>;
 
 function addTo(index: Index, key: number, object: number): void {
-  if (!index.get(key)?.add(object)) index.set(key, new Set([object]));
+  const objects = index.get(key);
+  if (objects) objects.add(object);
+  else index.set(key, new Set([object]));
 }
 
 export function pair(unpaired: Unpaired, row: number, object: number): void {
