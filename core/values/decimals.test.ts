@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import fc from 'fast-check';
-import { plainNumber, roundDecimal, roundSum } from './decimals';
+import { writePlainNumber, roundDecimal, roundSum } from './decimals';
 
 test.each([
   [1.005, 2, 1.01],
@@ -37,5 +37,5 @@ test('a small term survives beside large ones that cancel', () => {
 });
 
 test('padding adds only zeros', () => {
-  expect(plainNumber(123456789012.34, 6)).toBe('123456789012.340000');
+  expect(writePlainNumber(123456789012.34, 6)).toBe('123456789012.340000');
 });

@@ -1,7 +1,7 @@
 import { notationOfLocale } from '@rowlark/core';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { cellsAt, readImportNow, skippedLines } from '.';
+import { rowCellsOf, readImportNow, skippedLines } from '.';
 import { propertiesOf } from '../../test/support/importing';
 import { createI18n } from '../i18n';
 
@@ -56,7 +56,7 @@ it('makes each line with content the header, a row or a line left out, which can
       const whole = read([...content.keys()]);
       expect(skippedLines(whole)).toEqual([]);
       content.delete(whole.layout.headerLine);
-      expect(whole.lines.map((_, row) => lettersOf(cellsAt(whole, row)))).toEqual(
+      expect(whole.lines.map((_, row) => lettersOf(rowCellsOf(whole, row)))).toEqual(
         [...content.values()].map(lettersOf),
       );
     }),

@@ -1,10 +1,10 @@
 import { LIMITS } from '@rowlark/core';
-import { coversRow, createOriginCodec, digestOf } from './origins';
+import { coversRow, createOriginCodec, digestValue } from './origins';
 
 const notes = new Map([
-  ['payee', { digest: digestOf('Corner bakery') }],
-  ['amount', { digest: digestOf(-6.14) }],
-  ['time', { digest: digestOf('2026-03-30T12:00:00.000Z', -210), offset: -210 }],
+  ['payee', { digest: digestValue('Corner bakery') }],
+  ['amount', { digest: digestValue(-6.14) }],
+  ['time', { digest: digestValue('2026-03-30T12:00:00.000Z', -210), offset: -210 }],
 ]);
 
 it('keeps the form that stored objects have', () => {

@@ -21,8 +21,8 @@ export interface OriginCodec {
   /** Empty for no origin, and for a form that this release does not know. */
   read(origin: Origin): CellNotes;
   write(notes: CellNotes, options?: { coversRow: boolean }): string;
-  /** Writes note by note, which spares an import a map for each row. */
-  begin(options?: { coversRow: boolean }): OriginWriter;
+  /** Writes a row's origin note by note, which spares an import a map for each row. */
+  begin(): OriginWriter;
 }
 
 /** The digest of a blank cell, and of no value. */
