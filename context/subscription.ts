@@ -36,9 +36,13 @@ export interface Plan {
 
 export function usePlan(): Plan {
   const { store } = useOpenAccount();
-  const { profile, canWrite, cap, usedObjects, local } = useSnapshot((snapshot) => snapshot);
+  const profile = useSnapshot((snapshot) => snapshot.profile);
+  const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
+  const cap = useSnapshot((snapshot) => snapshot.cap);
+  const used = useSnapshot((snapshot) => snapshot.usedObjects);
+  const isUnconfirmed = useSnapshot(hasKeptReceipt);
   const { date } = formatterFor(useLocale());
-  const standing = standingOf(profile, canWrite, store.now());
+  const standing = useSnapshot((snapshot) => standingOf(snapshot.profile, snapshot.canWrite, store.now()));
   const next = profile.tierChange ?? profile;
   const end = (standing === 'changing' && profile.tierChange?.at) || profile.subscriptionExpiresAt;
   return {
@@ -46,11 +50,11 @@ export function usePlan(): Plan {
     standing,
     isActive: canWrite,
     renewsAs: canWrite && profile.willRenew ? next.tier : undefined,
-    isUnconfirmed: hasKeptReceipt({ local }),
+    isUnconfirmed,
     date: end === null ? '' : date(toWallTime(end), 'day'),
     cap,
     nextCap: capOf(next),
-    used: usedObjects,
+    used,
   };
 }
 

@@ -4,6 +4,7 @@ import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
 import { usePalette } from '../../context/appearance';
 import { CORNERS, FONTS, SIZES, TEXT_GROWTH, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { memoWithHandlers } from './memoWithHandlers';
 
 const LOOKS = {
   filled: { fill: 'primary', ink: 'onPrimary' },
@@ -26,7 +27,15 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, look = 'filled', icon, isBusy, style, ...props }: Props): ReactNode {
+export const Button = memoWithHandlers(function Button({
+  label,
+  onPress,
+  look = 'filled',
+  icon,
+  isBusy,
+  style,
+  ...props
+}: Props): ReactNode {
   const palette = usePalette();
   const { fill, ink } = LOOKS[look];
   const isAtWork = useRef(false);
@@ -61,7 +70,7 @@ export function Button({ label, onPress, look = 'filled', icon, isBusy, style, .
       {label}
     </PaperButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: { maxWidth: '100%', borderRadius: CORNERS.pill },

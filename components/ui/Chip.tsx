@@ -5,6 +5,7 @@ import { themedStyles } from '../../hooks/themedStyles';
 import { CORNERS, SIZES, tintIn } from '../../theme';
 import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
+import { memoWithHandlers } from './memoWithHandlers';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,7 +23,7 @@ interface Props {
 }
 
 /** Looks 34 points tall, within a target of 44. Paper's chip cannot tell a browser whether it is chosen. */
-export function Chip({
+export const Chip = memoWithHandlers(function Chip({
   label,
   onPress,
   isChosen = false,
@@ -68,7 +69,7 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});
 
 export function ChipRow({ style, ...props }: PropsWithChildren<ViewProps>): ReactNode {
   return <View {...props} style={[useStyles().row, style]} />;

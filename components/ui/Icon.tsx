@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { usePalette } from '../../context/appearance';
 import type { Tone } from '../../theme';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 20, tone = 'secondary', color }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'secondary', color }: Props): ReactNode {
   const palette = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? palette[tone]} />;
-}
+});

@@ -3,6 +3,7 @@ import { IconButton as PaperIconButton } from 'react-native-paper';
 import { themedStyles } from '../../hooks/themedStyles';
 import { CORNERS, SIZES, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { memoWithHandlers } from './memoWithHandlers';
 
 interface Props {
   icon: IconName;
@@ -14,7 +15,7 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memoWithHandlers(function IconButton({
   icon,
   label,
   onPress,
@@ -35,7 +36,7 @@ export function IconButton({
       contentStyle={styles.content}
     />
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   target: { width: SIZES.target, height: SIZES.target, margin: 0, borderRadius: CORNERS.pill },

@@ -6,6 +6,7 @@ import { themedStyles } from '../../hooks/themedStyles';
 import { CORNERS, FONTS, SIZES } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { memoWithHandlers } from './memoWithHandlers';
 
 interface Props {
   value: string;
@@ -13,7 +14,11 @@ interface Props {
   autoFocus?: boolean;
 }
 
-export function SearchField({ value, onChange, autoFocus }: Props): ReactNode {
+export const SearchField = memoWithHandlers(function SearchField({
+  value,
+  onChange,
+  autoFocus,
+}: Props): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const { t } = useTranslation();
@@ -47,7 +52,7 @@ export function SearchField({ value, onChange, autoFocus }: Props): ReactNode {
       inputStyle={styles.input}
     />
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   bar: { flex: 1, height: SIZES.target, borderRadius: CORNERS.pill, backgroundColor: palette.tonal },

@@ -5,6 +5,7 @@ import { usePalette } from '../../context/appearance';
 import { themedStyles } from '../../hooks/themedStyles';
 import { CORNERS } from '../../theme';
 import { Field, type FieldProps } from './Field';
+import { memoWithHandlers } from './memoWithHandlers';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, keyof FieldProps | 'ref'> {
   ref?: Ref<NativeInput>;
@@ -24,7 +25,7 @@ const WRAPPING = {
 };
 const GROWING: object = IN_BROWSER ? { fieldSizing: 'content' } : {};
 
-export function TextField({
+export const TextField = memoWithHandlers(function TextField({
   label,
   hidesLabel,
   hint,
@@ -56,7 +57,7 @@ export function TextField({
       />
     </Field>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   // Under 16 points, a phone's browser zooms in on focus.

@@ -10,6 +10,7 @@ export * from './Icon';
 export * from './IconBadge';
 export * from './IconButton';
 export * from './ListRow';
+export * from './memoWithHandlers';
 export * from './Meter';
 export * from './Notice';
 export * from './Overlay';

@@ -1,5 +1,5 @@
 import type { ViewSetting } from '@rowlark/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
@@ -8,7 +8,11 @@ import { SIZES, TEXT_GROWTH } from '../../theme';
 import { openPinning } from './openPinning';
 
 /** Stands beside a view's totals. A class that is not stored has no card, and so no button. */
-export function PinButton({ view: { classId, index } }: { view: ViewSetting }): ReactNode {
+export const PinButton = memo(function PinButton({
+  view: { classId, index },
+}: {
+  view: ViewSetting;
+}): ReactNode {
   const { t } = useTranslation();
   const hasCard = useSnapshot(({ classes }) => classes.some(({ id }) => id === classId));
   if (!hasCard) return null;
@@ -24,7 +28,7 @@ export function PinButton({ view: { classId, index } }: { view: ViewSetting }): 
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

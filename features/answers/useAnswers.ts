@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegion } from '../../context/locale';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
@@ -14,14 +14,17 @@ export interface ShownAnswer {
   outcome: AnswerOutcome | undefined;
 }
 
-/** An effect alone may run before the first frame is drawn. */
-function useHasPainted(): boolean {
-  const [hasPainted, setPainted] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => void nextTurn().then(() => setPainted(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return hasPainted;
+/** The latest `work` that the screen has been drawn with while in front. Leaving the screen renders nothing. */
+function useAfterPaint<Work>(work: Work): Work | undefined {
+  const [painted, setPainted] = useState<Work>();
+  useFocusEffect(
+    useCallback(() => {
+      // An effect alone may run before the frame is drawn.
+      const frame = requestAnimationFrame(() => void nextTurn().then(() => setPainted(() => work)));
+      return () => cancelAnimationFrame(frame);
+    }, [work]),
+  );
+  return painted;
 }
 
 /** Gives each class's answer. Figures are worked out in slices, after the first paint and only on the screen in front. */
@@ -29,11 +32,11 @@ export function useAnswers(classes: readonly ClassData[]): (dataClass: ClassData
   const region = useRegion();
   const { t } = useTranslation();
   const now = useCurrentMinute();
-  const isFocused = useIsFocused();
-  const isWanted = useHasPainted() && isFocused && classes.some(({ answer }) => answer);
   const answerer = useMemo(() => createAnswerer(region.locale, region.firstWeekday, t), [region, t]);
   const start = useCallback(() => answerer.outcomesOf(classes, now), [answerer, classes, now]);
-  const { result: outcomes } = useSteps(isWanted ? start : undefined);
+  const { result: outcomes } = useSteps(
+    useAfterPaint(classes.some(({ answer }) => answer) ? start : undefined),
+  );
 
   return (dataClass) => {
     const caption = answerer.captionOf(dataClass, now);

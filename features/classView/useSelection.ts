@@ -1,7 +1,5 @@
 import { toggled, type DataObject } from '@rowlark/core';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useSnapshot } from '../../context/account';
 import type { Row } from '../../services/views';
 
@@ -47,17 +45,6 @@ export function useSelection(
   );
   const clear = useCallback(() => setChosen(NOTHING), []);
   const end = useCallback(() => setChosen(undefined), []);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== 'android') return undefined;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        end();
-        return true;
-      });
-      return () => listener.remove();
-    }, [end, isActive]),
-  );
 
   return useMemo(
     () => ({ isAllowed, isActive, ids, hiddenCount, toggle, clear, end }),

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
@@ -24,7 +24,7 @@ function useHasLasted(isTrue: boolean, milliseconds: number): boolean {
 }
 
 /** The cloud in a header, which opens Sync. */
-export function SyncStatusButton(): ReactNode {
+export const SyncStatusButton = memo(function SyncStatusButton(): ReactNode {
   const { kind, icon, tone, title, waiting, count } = useSyncStatus();
   const isSlow = useHasLasted(waiting > 0, QUIET_MS);
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function SyncStatusButton(): ReactNode {
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

@@ -29,8 +29,10 @@ interface SyncStatus {
 
 export function useSyncStatus(): SyncStatus {
   const { isOnline, isServerReachable, needsUpdate, stuckItem } = useSyncState();
-  const { unsent, awaitingPlan, conflicts, waiting: sendable } = useSnapshot((snapshot) => snapshot);
-  const waiting = sendable + awaitingPlan;
+  const unsent = useSnapshot((snapshot) => snapshot.unsent);
+  const conflicts = useSnapshot((snapshot) => snapshot.conflicts);
+  const awaitingPlan = useSnapshot((snapshot) => snapshot.awaitingPlan);
+  const waiting = useSnapshot((snapshot) => snapshot.waiting) + awaitingPlan;
   const { t } = useTranslation();
 
   function kindOf(): StatusKind {

@@ -10,6 +10,7 @@ import {
   type RecordSets,
   type UserProfile,
 } from '@rowlark/core';
+import memoizeOne from 'memoize-one';
 import type { Steps } from '../async/steps';
 import { createCalculations } from './calculations';
 import { createClassReader, type ClassData, type ClassReader } from './classData';
@@ -59,6 +60,8 @@ export function createSnapshotReader(clock: Clock = systemClock): SnapshotReader
   const readerOf = memoize<string, ClassReader>(createClassReader, readers);
   const calculations = createCalculations();
   const withLinks = createLinker();
+  // The same classes give the same list, so that a form's draft or a sync round renders no list of them again.
+  const listOf = memoizeOne((...classes: ClassData[]) => classes);
   return {
     isOutdated: () => calculations.areOutdatedAt(clock.now()),
 
@@ -82,7 +85,7 @@ export function createSnapshotReader(clock: Clock = systemClock): SnapshotReader
         canWrite: isSubscribed,
         cap,
         usedObjects: totalUsage(usage.values()).liveObjects,
-        classes: all.filter(isLive),
+        classes: listOf(...all.filter(isLive)),
         deletedClasses: all.filter(({ presence }) => presence === 'deleted'),
         newerClassCount: stored.length - all.length,
         assets: state.assets,

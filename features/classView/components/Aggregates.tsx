@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextCell } from '../../../components/fields';
@@ -6,7 +6,13 @@ import { useAccent } from '../../../hooks/useAccent';
 import type { Columns, Summary } from '../../../services/views';
 import { aggregateFigures } from '../listModel';
 
-export function Aggregates({ summary, columns }: { summary: Summary; columns: Columns }): ReactNode {
+export const Aggregates = memo(function Aggregates({
+  summary,
+  columns,
+}: {
+  summary: Summary;
+  columns: Columns;
+}): ReactNode {
   const { t } = useTranslation();
   const accent = useAccent();
   const figures = aggregateFigures(summary, columns, t);
@@ -24,6 +30,6 @@ export function Aggregates({ summary, columns }: { summary: Summary; columns: Co
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 } });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { ValueCell } from '../../../components/fields';
 import { READABLE_COLUMN } from '../../../components/layout';
-import { Icon, SelectionMark, Text, Touchable } from '../../../components/ui';
+import { Icon, memoWithHandlers, SelectionMark, Text, Touchable } from '../../../components/ui';
 import { usePalette } from '../../../context/appearance';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useIsCramped } from '../../../hooks/useIsCramped';
@@ -23,7 +23,15 @@ interface Props {
   style?: ViewStyle;
 }
 
-export function GroupHeader({ group, columns, color, isFolded, selection, onFold, style }: Props): ReactNode {
+export const GroupHeader = memoWithHandlers(function GroupHeader({
+  group,
+  columns,
+  color,
+  isFolded,
+  selection,
+  onFold,
+  style,
+}: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const palette = usePalette();
@@ -78,7 +86,7 @@ export function GroupHeader({ group, columns, color, isFolded, selection, onFold
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   header: { ...READABLE_COLUMN, flexDirection: 'row', backgroundColor: palette.ground },

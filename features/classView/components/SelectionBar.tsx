@@ -1,5 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Button } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
@@ -15,11 +17,26 @@ interface Props {
   folded: number;
 }
 
+/** Android's Back calls `onBack`, and does not leave the screen. */
+function useHardwareBack(onBack: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [onBack]),
+  );
+}
+
 export function SelectionBar({ dataClass, selection, folded }: Props): ReactNode {
   const actions = useBulkActions(selection);
   const { t } = useTranslation();
   const [isEditing, setEditing] = useState(false);
   const count = selection.ids.size;
+  useHardwareBack(selection.end);
   return (
     <>
       <OutOfSightNote selection={selection} folded={folded} />

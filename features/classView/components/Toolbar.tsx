@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text, Touchable } from '../../../components/ui';
+import { Icon, memoWithHandlers, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { CORNERS, FONTS, SIZES, TEXT_GROWTH } from '../../../theme';
 import type { ClassRoutes } from '../useClassRoutes';
@@ -13,7 +13,11 @@ interface Props {
   onOpenSettings(): void;
 }
 
-export function Toolbar({ routes, onExport, onOpenSettings }: Props): ReactNode {
+export const Toolbar = memoWithHandlers(function Toolbar({
+  routes,
+  onExport,
+  onOpenSettings,
+}: Props): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -49,7 +53,7 @@ export function Toolbar({ routes, onExport, onOpenSettings }: Props): ReactNode 
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   bar: {

@@ -2,7 +2,7 @@ import { VIEW_INDEXES, viewSchema, type ViewSetting } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { PillTabs } from '../../../components/ui';
+import { memoWithHandlers, PillTabs } from '../../../components/ui';
 import { viewLabel } from '../../../services/views';
 import type { ChangeView } from '../useEditableView';
 
@@ -17,7 +17,12 @@ interface Props {
 }
 
 /** The three views, and the switch between list and chart. */
-export function ViewTabs({ view, savedViews, onChoose, onChange }: Props): ReactNode {
+export const ViewTabs = memoWithHandlers(function ViewTabs({
+  view,
+  savedViews,
+  onChoose,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const names = VIEW_INDEXES.map(
@@ -47,6 +52,6 @@ export function ViewTabs({ view, savedViews, onChoose, onChange }: Props): React
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ views: { flex: 1 } });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClassBadge } from '../../../components/ClassBadge';
-import { IconButton, Text, Touchable } from '../../../components/ui';
+import { IconButton, memoWithHandlers, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useIsCramped } from '../../../hooks/useIsCramped';
 import type { ClassData } from '../../../services/store/snapshot';
@@ -19,7 +19,11 @@ interface Props {
 }
 
 /** Its buttons lie beside each other and none inside another, where a screen reader would not find it. */
-export function ClassCard({ dataClass, answer, onMenu }: Props): ReactNode {
+export const ClassCard = memoWithHandlers(function ClassCard({
+  dataClass,
+  answer,
+  onMenu,
+}: Props): ReactNode {
   const styles = useStyles();
   const add = useAdding();
   const isCramped = useIsCramped();
@@ -75,7 +79,7 @@ export function ClassCard({ dataClass, answer, onMenu }: Props): ReactNode {
       ) : null}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   card: cardSurface(palette),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../components/ui';
+import { Icon, memoWithHandlers, Text, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { conditionLabel, isApplied, type Condition } from '../../../services/views';
 import { CORNERS, SIZES } from '../../../theme';
@@ -13,7 +13,11 @@ interface Props {
 }
 
 /** Two targets in one pill: the words edit the condition, and the cross removes it. */
-export function FilterChip({ condition, onEdit, onRemove }: Props): ReactNode {
+export const FilterChip = memoWithHandlers(function FilterChip({
+  condition,
+  onEdit,
+  onRemove,
+}: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const works = isApplied(condition);
@@ -42,7 +46,7 @@ export function FilterChip({ condition, onEdit, onRemove }: Props): ReactNode {
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   chip: { flexDirection: 'row', maxWidth: 288 },
