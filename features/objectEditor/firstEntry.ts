@@ -1,33 +1,17 @@
-import { DATE_PRECISIONS, holdsDates, isCalendarDay, type Slot, type Values } from '@rowlark/core';
+import { holdsDates, type Values } from '@rowlark/core';
 import type { Change } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
-import { mapSlots } from '../../services/views';
+import { raisePrecisions } from '../../services/views/slots';
 
 type Log = Pick<ClassData, 'properties' | 'objects' | 'views'>;
-
-const { day, minute } = DATE_PRECISIONS;
 
 /** A class's lists show days until its first object tells them that a date has times. */
 export function viewsShowingTimes({ properties, objects, views }: Log, values: Values): Change['views'] {
   if (objects.length > 0) return [];
-  const hidesTime = ({ propertyId, precision, period, filters }: Slot, index: number): boolean => {
-    const property = properties.filter(holdsDates).find(({ id }) => id === propertyId);
-    const date = property && values[property.id];
-    return (
-      index > 0 &&
-      precision === day &&
-      !period &&
-      filters.length === 0 &&
-      typeof date === 'string' &&
-      !isCalendarDay(date)
-    );
-  };
-  return views
-    .filter(({ displayMode, slots }) => displayMode === 'list' && slots.some(hidesTime))
-    .map(({ id, slots }) => ({
-      id,
-      slots: mapSlots(slots, (slot, index) =>
-        hidesTime(slot, index) ? { ...slot, precision: minute } : slot,
-      ),
-    }));
+  const dates = properties.filter(holdsDates);
+  return views.flatMap((view) => {
+    const slots = raisePrecisions(view, dates, [values]);
+    const isRaised = slots.some((slot, index) => slot !== view.slots[index]);
+    return isRaised ? { id: view.id, slots } : [];
+  });
 }
