@@ -1,4 +1,4 @@
-// The words that may stand in a written date, such as "Friday, 1st of March 2024". All are in lower case and without accents.
+// The words in a date such as "Friday, 1st of March 2024". All are in lower case and without accents.
 
 /** One line for each month, in English, German, French, Spanish, Italian, Portuguese, Dutch and Scandinavian. */
 const MONTH_NAMES = [

@@ -81,7 +81,7 @@ export class FeedPoller {
     await Promise.all([this.saveEnd(feed, state), this.rememberRuns()]);
   }
 
-  /** Saves in the feed that its run has ended. A lapse or a full disk may refuse that, and the run ends here all the same. */
+  /** Saves that the run has ended. If a lapse or a full disk refuses that, it ends on this device all the same. */
   private saveEnd(ended: Feed, state: Feed['state']): Promise<unknown> {
     const { store } = this.services;
     const lastRun = lastRunFields(ended, this.current.runs);

@@ -44,7 +44,7 @@ function* asFetched(
   });
 }
 
-/** Rows are matched with `others` first. An object that was edited by hand still stands for its row, which is not added again. */
+/** Rows are matched with `others` first, so that the row of an object that was edited by hand is not added again. */
 export function* matchReply(
   rows: CheckedTable,
   feed: Feed,

@@ -18,7 +18,7 @@ function classOf(store: AccountStore, { classId }: Feed): ClassData {
   return dataClass;
 }
 
-/** The objects that the feed appended and that wait in Not saved. Added again, they would be there twice after a retry. */
+/** The feed's objects that wait in Not saved. If their rows were appended again, a retry would leave duplicates. */
 function heldRows({ state }: AccountStore, { id, mode }: Feed): StoredObject[] {
   const entries = state.notSaved.filter(({ kind }) => kind === 'objects' && mode === 'append');
   const objects = entries.flatMap(({ records }) => records as StoredObject[]);

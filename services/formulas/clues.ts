@@ -76,7 +76,7 @@ export function areSerial(values: readonly Key[]): boolean {
   return sorted.length > 1 && sorted.every((value, at) => value === Math.trunc(first) + at);
 }
 
-/** The quantity that rises most evenly with a meter, as litres do with the distance and the price of a litre does not. */
+/** The quantity that is most nearly in proportion to a meter's steps: litres, and not the price of a litre. */
 export function findUsedUp(
   quantities: readonly Reference[],
   [meter, order, per]: Parameters<typeof changeIn>,

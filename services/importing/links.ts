@@ -80,7 +80,7 @@ export interface Links {
   rowIds?: readonly string[];
 }
 
-// When the user picks a row as a link's target, the choice holds its id. So a table's rows keep their ids when it is read again.
+// A row that the user picks as a link's target is known by its id, so rows keep their ids when read again.
 const rowIdsOf = memoize(({ lines }: Table) => lines.map(createIdSequence()), new WeakMap());
 
 /** A link's cells are read as titles first, which may be numbers or dates. */

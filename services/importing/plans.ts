@@ -55,7 +55,7 @@ export function settledLayout({ layout, leftOut, unevenLines }: Table): TableLay
   return { ...layout, leavesOut: [...leavesOut] };
 }
 
-/** Whether a column's format is worth remembering: not if it is blank, or holds a workbook's numbers, which have none. */
+/** Whether a column's format is worth remembering. A blank column has none, nor have a workbook's numbers. */
 function showsNotation({ values, source }: ReadColumn, { format }: Table): boolean {
   return !(format === 'xlsx' && source.holdsTypedNumbers) && values.some((value) => value !== null);
 }

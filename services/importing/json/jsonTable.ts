@@ -10,7 +10,7 @@ import {
 } from '../table';
 import { flatten } from './flatten';
 import { locateTables, type JsonTable } from './locate';
-import { isObject, isScalar, parseJson, type Json } from './parseJson';
+import { isObject, isScalar, parseJsonInSteps, type Json } from './parseJson';
 import { rowsAt } from './rows';
 
 const GEOJSON_PREFIX = 'properties.';
@@ -42,7 +42,7 @@ export function* readJsonTable(
   { location: chosen }: LayoutChoices,
   knownHeaders: KnownHeaders,
 ): Steps<FoundTable> {
-  const root = yield* asPart(0, 2, parseJson(text));
+  const root = yield* asPart(0, 2, parseJsonInSteps(text));
   const jsonTables = locateTables(root);
   const fitsClass = ({ location }: JsonTable): boolean => {
     const rows = rowsAt(root, location);

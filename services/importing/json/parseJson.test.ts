@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { runNow } from '../../async/steps';
 import { ImportError } from '../messages';
-import { parseJson } from './parseJson';
+import { parseJsonInSteps } from './parseJson';
 
 function outcomeOf(text: string, pieceLength: number) {
   try {
-    return JSON.stringify(runNow(parseJson(text, pieceLength)));
+    return JSON.stringify(runNow(parseJsonInSteps(text, pieceLength)));
   } catch (error) {
     if (!(error instanceof ImportError)) throw error;
     return { ...error.problem, text: undefined };

@@ -44,7 +44,7 @@ function locateFault(document: string, firstLine: number): ImportError {
 }
 
 /** Parses one document, a long one in pieces. Several in a row, as in JSON Lines, give an array of them. */
-export function* parseJson(text: string, pieceLength = PIECE_LENGTH): Steps<Json> {
+export function* parseJsonInSteps(text: string, pieceLength = PIECE_LENGTH): Steps<Json> {
   const tokens = new RegExp(TOKEN);
   const documents: Json[] = [];
   const open: OpenContainer[] = [];

@@ -51,8 +51,8 @@ export function createDoubtJudge(unpaired: Unpaired): DoubtJudge {
   const occurrencesIn = memoize((column: ReadColumn) =>
     groupBy([...column.values, ...objects.map((_, object) => valueOf(column, object))], (value) => value),
   );
-  // Whether the file has nearly all the objects from its range of dates. One that it lacks may then be in it under another
-  // date. That does not follow where many are lacking, as when the class also holds a second bank account.
+  // Whether the file has nearly all the objects from its range of dates. One that it lacks may then be in it under
+  // another date. That does not follow where many are lacking, as when the class holds a second bank account too.
   const holdsItsPeriod = memoize((column: ReadColumn) => {
     const lacking = missed.filter((object) => isInDateRange(column, valueOf(column, object)));
     return certainCount > 0 && lacking.length <= Math.max(USUAL_PENDING_PAYMENTS, certainCount / 2);
