@@ -18,6 +18,12 @@ export function watchForeground(onChange: (isForeground: boolean) => void): () =
   return () => subscription.remove();
 }
 
+/** Calls back when the app may be ended without further notice. On iOS that starts in the app switcher. */
+export function watchLeaving(onLeaving: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => state !== 'active' && onLeaving());
+  return () => subscription.remove();
+}
+
 /**
  * Renews the device's time zone on each return to the foreground and each minute there, since a phone that has just
  * landed learns its zone late. Calls back with the zone's name, until the returned function is called.

@@ -5,6 +5,7 @@ import type { MediaFolders } from '../media/folder';
 import { openMediaFolders } from '../platform/mediaFolders';
 import { clearTemporaryFiles } from '../platform/temporaryFiles';
 import { databaseNameOf } from '../store/sqlDatabase';
+import { forgetWaitingDrafts } from './waitingDrafts';
 
 const ACCOUNTS_KEY = 'rowlark.accounts';
 
@@ -31,6 +32,7 @@ export async function removeAccountData(
   await folders.unsent.destroy();
   await folders.seen.destroy();
   await services.databases.remove(databaseNameOf(id));
+  forgetWaitingDrafts(services.preferences, id);
   const others = listAccounts(services).filter((other) => other !== id);
   services.preferences.set(ACCOUNTS_KEY, JSON.stringify(others));
   clearTemporaryFiles();

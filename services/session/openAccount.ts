@@ -3,13 +3,14 @@ import memoizeOne from 'memoize-one';
 import type { AppServices } from './appServices';
 import { withToken, type Backend, type SessionEnd } from '../backend/backend';
 import { AccountMedia } from '../media/accountMedia';
-import { watchForeground, watchOnline, watchZone } from '../platform/deviceStatus';
+import { watchForeground, watchLeaving, watchOnline, watchZone } from '../platform/deviceStatus';
 import { openMediaFolders } from '../platform/mediaFolders';
 import type { Progress } from '../async/steps';
 import { AccountStore } from '../store/accountStore';
 import { databaseNameOf } from '../store/sqlDatabase';
 import { SyncLoop } from '../sync/syncLoop';
 import { noteAccount, removeAccountData } from './deviceAccounts';
+import { recoverWaitingDrafts, secureWaitingDrafts } from './waitingDrafts';
 
 /** All that runs while an account is signed in. */
 export interface OpenAccount {
@@ -32,6 +33,8 @@ export async function openAccount(
   noteAccount(services, profile.id);
   const database = await services.databases.open(databaseNameOf(profile.id));
   const store = await AccountStore.open(database, profile, services.clock, onProgress);
+  // A full disk must not keep the account from opening.
+  await recoverWaitingDrafts(store, services.preferences, profile.id).catch(() => undefined);
   const backend = withToken(services.backend, token, onUnauthorized);
   const sync = new SyncLoop(store, backend);
   const folders = openMediaFolders(profile.id);
@@ -39,6 +42,7 @@ export async function openAccount(
   const stops = [
     watchOnline((isOnline) => sync.setOnline(isOnline)),
     watchForeground((isForeground) => sync.setForeground(isForeground)),
+    watchLeaving(() => secureWaitingDrafts(store, services.preferences, profile.id).catch(() => undefined)),
     watchZone(() => store.followClock()),
     () => sync.stop(),
     () => media.stop(),

@@ -69,31 +69,48 @@ export interface DraftWriter {
   end(): Promise<void>;
 }
 
+/** For each store, the last write of each draft, until it is on the disk. */
+const waitingWrites = new WeakMap<AccountStore, Map<string, { read(): FormDraft | undefined }>>();
+
+/** The drafts that still wait to be written, by their key in the store. Undefined is one that is to be removed. */
+export function waitingDraftsOf(store: AccountStore): [string, FormDraft | undefined][] {
+  return [...(waitingWrites.get(store) ?? [])].map(([key, { read }]) => [key, read()]);
+}
+
 /** Changes that come while a write waits for its turn join that write. */
 export function createDraftWriter(store: AccountStore, path: string): DraftWriter {
   const key = KEY_PREFIX + path;
   let readLatest: Parameters<DraftWriter['keep']>[0] | undefined;
   let isQueued = false;
   let hasEnded = false;
+  const waiting = waitingWrites.get(store) ?? new Map();
+  waitingWrites.set(store, waiting);
+
+  function read(): FormDraft | undefined {
+    const parts = hasEnded ? undefined : readLatest?.();
+    return parts && { path, ...parts };
+  }
 
   function planWrite({ local }: DeviceState): StateChange | undefined {
     isQueued = false;
-    const parts = hasEnded ? undefined : readLatest?.();
-    const json = JSON.stringify(parts && { path, ...parts });
+    const json = JSON.stringify(read());
     if (JSON.stringify(local.get(key)) === json) return undefined;
     // A copy, since react-hook-form changes its values in place.
     return { local: new Map([[key, json && JSON.parse(json)]]) };
   }
 
-  function write(): Promise<void> {
+  async function write(): Promise<void> {
     isQueued = true;
+    const thisWrite = { read };
+    waiting.set(key, thisWrite);
     // The form itself stays filled, and Save says if the disk is full.
-    return store.update(planWrite).catch(() => undefined);
+    await store.update(planWrite).catch(() => undefined);
+    if (waiting.get(key) === thisWrite) waiting.delete(key);
   }
 
   return {
-    keep(read) {
-      readLatest = read;
+    keep(readParts) {
+      readLatest = readParts;
       if (!isQueued && !hasEnded) void write();
     },
     end() {
