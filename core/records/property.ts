@@ -109,12 +109,16 @@ export function canBeTitle(property: ValueType): boolean {
   return isBasic(property) && !linkedClassIdOf(property);
 }
 
-/** The chosen one, or else the first string, or else the first that can be. */
-export function titlePropertyOf<P extends ValueType & Pick<Property, 'isTitle'>>(
+/**
+ * The chosen one, or else the first string, or else the first that can be. Tags name no one object, and a new formula
+ * must not rename them all, so these come last.
+ */
+export function titlePropertyOf<P extends ValueType & Pick<Property, 'isTitle' | 'formula'>>(
   properties: readonly P[],
 ): P | undefined {
   const possible = properties.filter(canBeTitle);
-  return possible.find(({ isTitle }) => isTitle) ?? possible.find(holdsStrings) ?? possible[0];
+  const likely = possible.filter((property) => !isCalculated(property) && !rulesOf(property).partsOf);
+  return possible.find(({ isTitle }) => isTitle) ?? likely.find(holdsStrings) ?? likely[0] ?? possible[0];
 }
 
 export function byOrder(a: Property, b: Property): number {

@@ -108,6 +108,7 @@ function planClass(source: TemplateClass, setting: TemplateSetting, classIdOf: I
     retypes: [],
     default: property.default,
     required: property.required,
+    isTitle: property.isTitle,
     formula:
       typeof property.formula === 'object' ? property.formula[unitSystemOf(regionCode)] : property.formula,
   }));

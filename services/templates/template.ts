@@ -29,6 +29,7 @@ export type TemplateType =
 export type TemplateProperty = TemplateType & {
   default?: PropertyDefault;
   required?: true;
+  isTitle?: true;
   formula?: string | Record<UnitSystem, string>;
 };
 

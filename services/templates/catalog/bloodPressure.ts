@@ -15,7 +15,10 @@ export const BLOOD_PRESSURE: TemplateClass = {
     diastolic: PRESSURE,
     pulse: { type: 'integer', format: { kind: 'unit', unit: 'bpm' } },
     notes: TEXT,
-    reading: { ...STRING, formula: 'IF(AND([systolic] > 0, [diastolic] > 0), [systolic] & "/" & [diastolic])' },
+    reading: {
+      ...STRING, isTitle: true,
+      formula: 'IF(AND([systolic] > 0, [diastolic] > 0), [systolic] & "/" & [diastolic])',
+    },
   },
   views: [
     {
