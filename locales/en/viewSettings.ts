@@ -11,6 +11,12 @@ export const viewSettings = {
   none: 'None',
   highlightCount_one: '{{count}} highlight',
   highlightCount_other: '{{count}} highlights',
+  highlightLoss: {
+    title_one: 'Remove {{count}} highlight?',
+    title_other: 'Remove {{count}} highlights?',
+    message: 'To keep the highlights of {{property}}, put it in another slot first.',
+    confirm: 'Remove',
+  },
   filterCount_one: '{{count}} filter',
   filterCount_other: '{{count}} filters',
   aggregation: {

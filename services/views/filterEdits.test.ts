@@ -38,6 +38,21 @@ test('highlights go with their property, and never pass to another', () => {
   expect(slots.filter((slot) => slot.highlights)).toMatchObject([{ propertyId: 'Read', highlights }]);
 });
 
+test('highlights outlast a swap of two slots, and the choice of the same property', () => {
+  const highlights = [{ op: 'lt', operand: 'today', color: '#DC2626' }];
+  const before = viewOf([null, 'Title', { propertyId: 'Read', highlights }, 'Price']);
+  expect(reassignSlot(before, 2, [read, read])).toEqual({});
+  const halfway = { ...before, ...reassignSlot(before, 3, [price, read]) };
+  const { slots } = reassignSlot(halfway, 2, [read, price]);
+  expect(slots.map((slot) => slot.highlights)).toEqual([
+    undefined,
+    undefined,
+    undefined,
+    highlights,
+    undefined,
+  ]);
+});
+
 test('a filter that its slot cannot hold becomes the view’s own, and rounds as the slot does', () => {
   const [place, atLeast] = [
     { slot: 2, position: 0 },

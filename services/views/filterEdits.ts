@@ -1,6 +1,7 @@
 import {
   fitsSlot,
   isDeepEqual,
+  LIMITS,
   rulesOf,
   type Filter,
   type PropertyFilter,
@@ -12,7 +13,7 @@ import {
 import type { Column } from './columns';
 import { OPERATORS } from './operators';
 import type { FilterCondition } from './plan';
-import { assignSlot, changeSlot, editSlot, mapSlots, type PropertyShape } from './slots';
+import { assignSlot, changeSlot, editSlot, mapSlots, type PropertyShape, type Slots } from './slots';
 
 export type Filtered = Pick<ViewSetting, 'slots' | 'filters'>;
 
@@ -79,7 +80,25 @@ export function releasedFilters(
   return propertyId === null ? [] : filters.map((filter) => ({ ...filter, propertyId, ...grain }));
 }
 
-/** Puts another property in a slot, or none. The slot's filters stay on the property that it `held`. */
+/** Gives the highlights of a slot that was replaced to another slot with its property, if one has room for them. */
+function passHighlights({ propertyId, highlights }: Slot, slots: Slots): Slots {
+  if (!highlights?.length || slots.some((slot) => slot.highlights === highlights)) return slots;
+  const heir = slots.findLastIndex(
+    (slot) =>
+      slot.propertyId === propertyId &&
+      (slot.highlights?.length ?? 0) + highlights.length <= LIMITS.highlightsPerSlot,
+  );
+  return changeSlot(slots, heir, { highlights: [...(slots[heir]?.highlights ?? []), ...highlights] });
+}
+
+export function countHighlights(slots: Slots): number {
+  return slots.flatMap(({ highlights }) => highlights ?? []).length;
+}
+
+/**
+ * Puts another property in a slot, or none. The slot's filters stay on the property that it `held`, and so do its
+ * highlights if another slot shows that.
+ */
 export function reassignSlot(
   view: Filtered,
   index: number,
@@ -87,12 +106,12 @@ export function reassignSlot(
   rows?: readonly Values[],
 ): FilterEdit {
   const slot = view.slots[index];
-  if (!slot) return {};
+  if (!slot || slot.propertyId === wanted?.id) return {};
   const released = held ? releasedFilters(slot, held) : [];
   // What `assignSlot` leaves out must be cleared.
   const assigned = { period: undefined, highlights: undefined, ...assignSlot(slot, wanted, rows) };
   return {
-    slots: editSlot(view.slots, index, assigned),
+    slots: passHighlights(slot, editSlot(view.slots, index, assigned)),
     ...(released.length > 0 && { filters: [...released, ...(view.filters ?? [])] }),
   };
 }

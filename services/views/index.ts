@@ -30,6 +30,7 @@ export {
   mapConditions,
   mapOperands,
   placeAfterChange,
+  countHighlights,
   reassignSlot,
   releasedFilters,
   removeFilter,

@@ -10,8 +10,10 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorSwatches, Field, RadioChips, Select } from '../../../components/ui';
+import { useFeedback } from '../../../context/feedback';
 import {
   changeSlot,
+  countHighlights,
   groupOrderOf,
   kindLabel,
   reassignSlot,
@@ -80,6 +82,7 @@ function SortField({ draft: { view, change }, index, slot }: SlotProps): ReactNo
 
 export function SlotEditor(props: SlotProps): ReactNode {
   const { t } = useTranslation();
+  const { confirm } = useFeedback();
   const { draft, index, slot, column } = props;
   const { dataClass, view, change } = draft;
   const { properties, objects } = dataClass;
@@ -94,9 +97,19 @@ export function SlotEditor(props: SlotProps): ReactNode {
   const compared = column && isComparable(column.property) ? column : undefined;
   const edit = (patch: Partial<Slot>): void => change({ slots: changeSlot(view.slots, index, patch) });
 
-  function assign(property: Property | undefined): void {
+  function confirmLoss(count: number): Promise<boolean> {
+    return confirm({
+      title: t('viewSettings.highlightLoss.title', { count }),
+      message: t('viewSettings.highlightLoss.message', { property: column?.property.name }),
+      confirmLabel: t('viewSettings.highlightLoss.confirm'),
+    });
+  }
+
+  async function assign(property: Property | undefined): Promise<void> {
     const rows = property && objects.map((object) => ({ [property.id]: propertyValue(object, property) }));
-    change(reassignSlot(view, index, [column?.property, property], rows));
+    const patch = reassignSlot(view, index, [column?.property, property], rows);
+    const lostCount = countHighlights(view.slots) - countHighlights(patch.slots ?? view.slots);
+    if (lostCount === 0 || (await confirmLoss(lostCount))) change(patch);
   }
 
   return (
