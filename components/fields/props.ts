@@ -21,8 +21,10 @@ export interface EditorSetting {
   isIdle?: boolean;
   /** The value is only compared with, so nothing is added or opened for it. */
   isOperand?: boolean;
-  /** In an object's own form a link can be opened, and a blank tick is a no. Elsewhere it is no answer yet. */
+  /** In an object's own form a blank tick is a no. Elsewhere it is no answer yet. */
   isInObjectForm?: boolean;
+  /** A linked object's form can open over this screen. Under a dialog it would be hidden. */
+  opensLinks?: boolean;
   /** One tap has entered the whole value, so a form can move on. */
   onChosen?(): void;
   /** A value is on its way, and a form's Save has to wait for it. `outcome` is false if it was refused. */

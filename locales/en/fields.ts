@@ -24,6 +24,7 @@ export const fields = {
   options: {
     new: 'New value for {{label}}',
     add: 'Add “{{typed}}”',
+    addSeveral: 'Add {{count}} tags: “{{tags}}”',
     all: 'All {{count, number}}',
     allOf: 'All {{count, number}} values of {{label}}',
   },
@@ -31,6 +32,7 @@ export const fields = {
     choose: 'Choose from {{className}}',
     classGone: 'The linked class is deleted',
     add: 'Add “{{typed}}” to {{className}}',
+    addThere: 'Nothing matches. Add it in {{className}} first, where {{property}} is required.',
     clear: 'Clear {{label}}',
     open: 'Open {{title}}',
   },

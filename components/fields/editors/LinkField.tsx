@@ -22,7 +22,7 @@ export function LinkField({
   property,
   objects,
   isOperand,
-  isInObjectForm,
+  opensLinks,
   onChosen,
   onPending,
   field,
@@ -35,7 +35,11 @@ export function LinkField({
   const [isPicking, setPicking] = useState(false);
   const [latestIds] = useState(() => usedLabels(property, objects).slice(0, LATEST_OFFERED));
   const candidates = useMemo(() => isPicking && linked && inPickingOrder(linked), [isPicking, linked]);
-  const { additionOf, failure } = useTargetAdding(linked, chooseAdded, onPending);
+  const { additionOf, failure } = useTargetAdding(linked, {
+    onAdded: choose,
+    onIncomplete: opensLinks ? openTarget : undefined,
+    onPending,
+  });
 
   const findLive = (objectId: string): DataObject | undefined =>
     linked?.objects.find(({ id }) => id === objectId);
@@ -53,11 +57,6 @@ export function LinkField({
   function choose(objectId: string): void {
     onChange(objectId);
     onChosen?.();
-  }
-
-  function chooseAdded(objectId: string, lacksRequired: boolean): void {
-    choose(objectId);
-    if (lacksRequired && isInObjectForm) openTarget(objectId);
   }
 
   function openTarget(objectId: string): void {
@@ -93,7 +92,7 @@ export function LinkField({
             onPress={() => onChange('')}
           />
         ) : null}
-        {target && isInObjectForm ? (
+        {target && opensLinks ? (
           <IconButton
             isBare
             icon="arrow-forward-circle-outline"

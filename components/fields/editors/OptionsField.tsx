@@ -35,7 +35,16 @@ export function OptionsField({ property, objects, isOperand, onChosen, field }: 
 
   function additionOf(typed: string): Addition | undefined {
     if (all.some((option) => nameKey(option) === nameKey(typed))) return undefined;
-    return { label: t('fields.options.add', { typed }), onPress: () => choose(labelsIn(property, typed)) };
+    const labels = labelsIn(property, typed);
+    if (labels.length === 0) return undefined;
+    return {
+      // A comma separates tags, also in "3,5%".
+      label:
+        labels.length > 1
+          ? t('fields.options.addSeveral', { count: labels.length, tags: labels.join('”, “') })
+          : t('fields.options.add', { typed }),
+      onPress: () => choose(labels),
+    };
   }
 
   function openSearch(): void {

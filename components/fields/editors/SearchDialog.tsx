@@ -22,7 +22,8 @@ const ROWS_IN_SIGHT = 6.5;
 
 export interface Addition {
   label: string;
-  onPress(): void;
+  /** Without it, the label says why this cannot be added here. */
+  onPress?(): void;
 }
 
 export interface SearchDialogProps<T> {
@@ -55,6 +56,7 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   const addition = typed.trim() ? additionOf?.(typed.trim()) : undefined;
+  const canAdd = addition?.onPress !== undefined;
   const searchLabel = t(additionOf ? 'fields.picker.searchOrAdd' : 'fields.picker.search');
 
   function pick(item: T): void {
@@ -64,14 +66,14 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
 
   function add(): void {
     onClose();
-    addition?.onPress();
+    addition?.onPress?.();
   }
 
   /** The return key acts only where there is one thing that it can mean. */
   function submit(): void {
     const [first, second] = find(typed);
-    if (first === undefined && addition) add();
-    else if (first !== undefined && second === undefined && !addition && typed.trim()) pick(first);
+    if (first === undefined && canAdd) add();
+    else if (first !== undefined && second === undefined && !canAdd && typed.trim()) pick(first);
   }
 
   function renderItem({ item }: { item: T }): ReactElement {
@@ -107,9 +109,9 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
         onSubmitEditing={submit}
       />
       <View style={[styles.list, { height: Math.min(items.length + 1.5, ROWS_IN_SIGHT) * ROW_HEIGHT }]}>
-        {found.length === 0 && !addition ? (
+        {found.length === 0 && !canAdd ? (
           <Text tone="muted" style={styles.nothing}>
-            {t(items.length > 0 ? 'fields.picker.noMatch' : 'fields.picker.empty')}
+            {addition?.label ?? t(items.length > 0 ? 'fields.picker.noMatch' : 'fields.picker.empty')}
           </Text>
         ) : null}
         {found.length > 0 ? (
@@ -121,7 +123,7 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
             keyboardShouldPersistTaps="handled"
           />
         ) : null}
-        {addition ? (
+        {canAdd ? (
           <Touchable onPress={add} style={styles.row}>
             <Icon name="add-circle-outline" tone="primary" />
             <RowTexts title={addition.label} tone="primary" numberOfLines={2} style={styles.texts} />

@@ -1,4 +1,4 @@
-import { isCalculated, storedProperties, titlePropertyOf, type DataObject } from '@rowlark/core';
+import { isCalculated, storedProperties, titlePropertyOf, type Property, type Values } from '@rowlark/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSave } from '../../../context/save';
@@ -14,27 +14,41 @@ interface TargetAdding {
   failure: string | undefined;
 }
 
+interface Callbacks extends Pick<EditorSetting, 'onPending'> {
+  onAdded(objectId: string): void;
+  /** Lets the user fill in the required values that the new object lacks. Without it, no such object is added. */
+  onIncomplete: ((objectId: string) => void) | undefined;
+}
+
+function startingValues(dataClass: ClassData, titled: Values): Values {
+  return { ...defaultValues(dataClass, Date.now()), ...titled };
+}
+
+function firstMissing({ properties }: ClassData, values: Values): Property | undefined {
+  return storedProperties(properties).find(
+    (property) => needsValue(property) && (values[property.id] ?? null) === null,
+  );
+}
+
 /** Adds the object that a link's picker does not find, with that title and its class's defaults. */
 export function useTargetAdding(
   linked: ClassData | undefined,
-  onAdded: (objectId: string, lacksRequired: boolean) => void,
-  onPending: EditorSetting['onPending'],
+  { onAdded, onIncomplete, onPending }: Callbacks,
 ): TargetAdding {
   const drafts = useDrafts();
   const save = useSave();
   const { t } = useTranslation();
   const [failure, showFailure] = useState<string>();
 
-  async function add(dataClass: ClassData, titled: DataObject['values']): Promise<boolean> {
+  async function add(dataClass: ClassData, titled: Values): Promise<boolean> {
     showFailure(undefined);
-    const values = { ...defaultValues(dataClass, Date.now()), ...titled };
+    const values = startingValues(dataClass, titled);
     const result = await save({ objects: [{ classId: dataClass.id, values }] }, { showFailure });
     const objectId = result?.skipped === 0 ? result.objectIds[0] : undefined;
-    const lacksRequired = storedProperties(dataClass.properties).some(
-      (property) => needsValue(property) && (values[property.id] ?? null) === null,
-    );
-    if (objectId) onAdded(objectId, lacksRequired);
-    return objectId !== undefined;
+    if (!objectId) return false;
+    onAdded(objectId);
+    if (firstMissing(dataClass, values)) onIncomplete?.(objectId);
+    return true;
   }
 
   function additionOf(typed: string): Addition | undefined {
@@ -42,10 +56,14 @@ export function useTargetAdding(
     const title = (property && drafts.read(property, typed)) ?? null;
     if (!linked || !property || isCalculated(property) || title === null) return undefined;
     if (linked.objects.some(({ values }) => values[property.id] === title)) return undefined;
+    const titled = { [property.id]: title };
+    const missing = !onIncomplete && firstMissing(linked, startingValues(linked, titled));
+    if (missing)
+      return { label: t('fields.link.addThere', { className: linked.name, property: missing.name }) };
     return {
       label: t('fields.link.add', { typed, className: linked.name }),
       onPress() {
-        const outcome = add(linked, { [property.id]: title });
+        const outcome = add(linked, titled);
         onPending?.(outcome);
       },
     };

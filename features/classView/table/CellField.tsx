@@ -97,6 +97,7 @@ export function CellField({
         key={isOwnField ? object.id : undefined}
         ref={keepInput}
         hidesLabel
+        opensLinks
         property={property}
         objects={objects}
         label={label}

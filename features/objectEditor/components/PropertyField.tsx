@@ -78,6 +78,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   return (
     <ValueField
       isInObjectForm
+      opensLinks
       ref={ref}
       property={edited}
       objects={objects}
