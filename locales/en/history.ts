@@ -117,6 +117,10 @@ export const history = {
       title: '{{name}} was changed on one device and deleted on another',
       message: 'The deletion came later. Keep both brings the object back.',
     },
+    restored: {
+      title: '{{name}} was changed on one device and deleted on another',
+      message: 'It has been restored since. The change was:',
+    },
     classKept: {
       title: '{{name}} was not deleted for good',
       message: 'Another device had worked on it meanwhile, so it stays among your classes.',

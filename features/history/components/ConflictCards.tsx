@@ -57,10 +57,11 @@ export function ConflictCard({ conflict, wording }: { conflict: OpenConflict; wo
   const name = objectId ? objectTitle(classId, objectId, removed ?? lost, wording) : dataClass?.name;
   const clashes = clashesOf(conflict, records);
 
-  function kindOf(): 'changed' | 'deleted' | 'classKept' | 'classDeleted' | 'classErased' {
+  function kindOf(): 'changed' | 'deleted' | 'restored' | 'classKept' | 'classDeleted' | 'classErased' {
     if (!hasContent(dataClass)) return 'classErased';
     if (!objectId) return isLive(dataClass) ? 'classKept' : 'classDeleted';
-    return removed ? 'deleted' : 'changed';
+    if (!removed) return 'changed';
+    return isLive(records.objects.get(objectId)) ? 'restored' : 'deleted';
   }
 
   const title = t(`history.conflict.${kindOf()}.title`, { name });
