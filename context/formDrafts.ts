@@ -23,11 +23,12 @@ export function useFormDraft<Content>(
   path: string,
   classId: string | undefined,
   schema: z.ZodType<Content>,
+  { startsEmpty = false } = {},
 ): DraftControl<Content> {
   const { store, media } = useOpenAccount();
   return useMemo(() => {
     const writer = createDraftWriter(store, path);
-    const found = findFormDraft(store.state, path);
+    const found = startsEmpty ? undefined : findFormDraft(store.state, path);
     const newId = found?.newId ?? createId();
     return {
       restored: schema.safeParse(found?.content).data,
@@ -42,7 +43,7 @@ export function useFormDraft<Content>(
         if (found?.mediaKeys) void media.discard(found.mediaKeys);
       },
     };
-  }, [classId, media, path, schema, store]);
+  }, [classId, media, path, schema, startsEmpty, store]);
 }
 
 /** Whether the form at `path` had a draft when the caller was mounted. */

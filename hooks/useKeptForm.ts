@@ -10,6 +10,10 @@ interface KeptForm<Content, Values extends FieldValues> {
   subscribe: UseFormSubscribe<Values>;
   hasChanges: boolean;
   readDraft: ReadDraft<Content>;
+  /** False while the draft at this address is still another form's. */
+  ownsDraft?: boolean;
+  /** False for a form that is being saved out of sight. */
+  asksToLeave?: boolean;
 }
 
 /**
@@ -21,20 +25,23 @@ export function useKeptForm<Content, Values extends FieldValues>({
   subscribe,
   hasChanges,
   readDraft,
+  ownsDraft = true,
+  asksToLeave = true,
 }: KeptForm<Content, Values>): () => Promise<void> {
   const { toast } = useFeedback();
   const { t } = useTranslation();
-  const allowLeaving = useLeaveGuard(hasChanges, draft.end);
+  const allowLeaving = useLeaveGuard(hasChanges && asksToLeave, draft.end);
 
   useEffect(() => {
     if (draft.restored) toast({ message: t('common.formRestored') });
   }, [draft, t, toast]);
 
   useEffect(() => {
+    if (!ownsDraft) return undefined;
     const keep = (): void => draft.keep(() => (hasChanges ? readDraft() : undefined));
     keep();
     return subscribe({ formState: { values: true }, callback: keep });
-  }, [draft, hasChanges, readDraft, subscribe]);
+  }, [draft, hasChanges, ownsDraft, readDraft, subscribe]);
 
   return () => {
     allowLeaving();

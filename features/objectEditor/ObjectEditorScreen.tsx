@@ -2,12 +2,22 @@ import { linkedClassIdOf, type DataObject } from '@rowlark/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { DeadEnd, withRouteClass } from '../../components/layout';
+import { useFeedback } from '../../context/feedback';
 import { useHadFormDraft } from '../../context/formDrafts';
 import { useLastKnown } from '../../hooks/useLastKnown';
 import type { ClassData } from '../../services/store/snapshot';
 import { addingPath, type AddingParams } from './addingPath';
 import { ObjectEditor } from './components/ObjectEditor';
+import {
+  afterRefusal,
+  afterSave,
+  afterSubmit,
+  shownForm,
+  type OpenForm,
+  type PendingObject,
+} from './openForms';
 import type { Purpose } from './openings';
 import { useNeighbours, type Neighbours } from './useNeighbours';
 
@@ -29,7 +39,8 @@ function purposeOf({ objectId, copyOf, repeatOf }: Params): Purpose {
 function ObjectPage({ dataClass, params, neighbours }: Props): ReactNode {
   const { objectId, copyOf, repeatOf, link, to } = params;
   const { t } = useTranslation();
-  const [addedCount, setAddedCount] = useState(0);
+  const { toast } = useFeedback();
+  const [forms, setForms] = useState<OpenForm[]>([{ number: 0 }]);
   const path = objectId ? `/class/${dataClass.id}/object/${objectId}` : addingPath(dataClass.id, params);
   // A half-filled form comes back even if its object was deleted meanwhile, as an open one stays.
   const hadDraft = useHadFormDraft(path);
@@ -39,20 +50,31 @@ function ObjectPage({ dataClass, params, neighbours }: Props): ReactNode {
   const linkProperty = dataClass.properties.filter(linkedClassIdOf).find(({ id }) => id === link);
   const linked = linkProperty && to ? { [linkProperty.id]: to } : {};
 
+  async function addAnother(number: number, pending: PendingObject): Promise<void> {
+    setForms((open) => afterSubmit(open, number, pending));
+    const isSaved = await pending.isSaved;
+    setForms((open) => (isSaved ? afterSave(open, number) : afterRefusal(open, number)));
+    if (isSaved) toast({ message: t('objectEditor.added') });
+  }
+
   if (objectId && !source && !hadDraft)
     return <DeadEnd title={t('objectEditor.missing')} message={t('common.missingClass.message')} />;
-  return (
-    <ObjectEditor
-      key={addedCount}
-      dataClass={dataClass}
-      path={path}
-      objectId={objectId}
-      purpose={addedCount > 0 ? 'addAnother' : purposeOf(params)}
-      values={source && addedCount === 0 ? source.values : linked}
-      neighbours={neighbours}
-      onAddAnother={() => setAddedCount(addedCount + 1)}
-    />
-  );
+  const shownNumber = shownForm(forms)?.number;
+  return forms.map(({ number, pending }, index) => (
+    <View key={number} style={number === shownNumber ? styles.shown : styles.hidden}>
+      <ObjectEditor
+        dataClass={dataClass}
+        path={path}
+        objectId={objectId}
+        purpose={number > 0 ? 'addAnother' : purposeOf(params)}
+        values={source && number === 0 ? source.values : linked}
+        earlier={forms.slice(0, index)}
+        isPending={pending !== undefined}
+        neighbours={neighbours}
+        onAddAnother={(added) => addAnother(number, added)}
+      />
+    </View>
+  ));
 }
 
 function ObjectRoute({ dataClass }: { dataClass: ClassData }): ReactNode {
@@ -69,3 +91,5 @@ function ObjectRoute({ dataClass }: { dataClass: ClassData }): ReactNode {
 }
 
 export const ObjectEditorScreen = withRouteClass(ObjectRoute, { keepsOpen: true });
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

@@ -4,6 +4,7 @@ import {
   isComparable,
   linkedClassIdOf,
   newConversion,
+  type DataObject,
   type Notation,
   type Property,
   type Value,
@@ -109,6 +110,21 @@ export function changedValues(fields: readonly FormField[], { entered }: ObjectF
     return isChanged(field, text) ? [[field.id, drafts.read(field.edited, text) ?? null] as const] : [];
   });
   return Object.fromEntries(entries);
+}
+
+/** An object as it will be once the store has it, for the next form to take defaults and suggestions from. */
+export function unsavedObject(id: string, classId: string, values: Values): DataObject {
+  const now = new Date().toISOString();
+  return {
+    id,
+    classId,
+    values,
+    presence: 'live',
+    createdAt: now,
+    updatedAt: now,
+    changeId: id,
+    feedId: null,
+  };
 }
 
 export function untouchedValues(fields: readonly FormField[]): Values {

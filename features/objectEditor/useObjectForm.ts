@@ -18,10 +18,12 @@ import {
   changedValues,
   fieldsOf,
   hasChanges,
+  unsavedObject,
   untouchedValues,
   type FormField,
   type ObjectForm,
 } from './objectForm';
+import type { OpenForm, PendingObject } from './openForms';
 import { isWorthAdding, openingFor, type Purpose } from './openings';
 import { useOvertakenQuestion } from './useOvertakenQuestion';
 import { usePicks } from './usePicks';
@@ -35,6 +37,10 @@ export interface Subject {
   purpose: Purpose;
   /** What the fields start with, beside any defaults. */
   values: Values;
+  /** The forms before this one that are still open. */
+  earlier: readonly OpenForm[];
+  /** Its object is being saved, and the next form has opened. */
+  isPending: boolean;
 }
 
 interface ObjectFormControl {
@@ -51,6 +57,8 @@ interface ObjectFormControl {
   trackPick(fieldId: string, pick: Promise<boolean>): void;
   /** Waits for picked files, validates and stores the form, and calls `onSaved` only if all three succeed. */
   submit(onSaved: () => void): void;
+  /** The same, but `onSaving` is called as soon as the form is found valid, so that the next can open at once. */
+  submitAndGoOn(onSaving: (pending: PendingObject) => void): void;
   remove(): Promise<void>;
   leave(): void;
 }
@@ -61,6 +69,8 @@ export function useObjectForm({
   objectId,
   purpose,
   values: given,
+  earlier,
+  isPending,
 }: Subject): ObjectFormControl {
   const { id: classId, objects } = dataClass;
   const properties = storedProperties(dataClass.properties);
@@ -73,9 +83,13 @@ export function useObjectForm({
   // The screen's own copy may still lack the object that was added a moment ago.
   const [openedClass] = useState(() => {
     const latest = readSnapshot().classes.find(({ id }) => id === classId) ?? dataClass;
-    return { ...latest, properties: storedProperties(latest.properties) };
+    return {
+      ...latest,
+      properties: storedProperties(latest.properties),
+      objects: latest.objects.concat(earlier.flatMap(({ pending }) => pending?.object ?? [])),
+    };
   });
-  const draft = useFormDraft(path, classId, objectDraftSchema);
+  const draft = useFormDraft(path, classId, objectDraftSchema, { startsEmpty: purpose === 'addAnother' });
   const { restored } = draft;
   const savedId = objectId ?? draft.newId;
   const [start] = useState(() => openingWith(restored, openingFor(purpose, openedClass, given, Date.now())));
@@ -95,11 +109,14 @@ export function useObjectForm({
     draft,
     subscribe: form.subscribe,
     hasChanges: isUnsaved,
+    ownsDraft: earlier.length === 0,
+    asksToLeave: !isPending,
     readDraft: () => draftOf(fields, form.getValues(), { isStored, pickingId }),
   });
   const settleChanges = useOvertakenQuestion(fields);
   // A second tap or return key can come before the next render, and must not add the object twice.
   const isSaving = useRef(false);
+  const [isStoring, setStoring] = useState(false);
 
   // An error can lose its cause on another device too, as when a property is no longer required.
   const {
@@ -114,23 +131,16 @@ export function useObjectForm({
     goBack(`/class/${classId}`);
   }
 
-  async function store(entries: ObjectForm): Promise<boolean> {
+  /** Undefined if the user cancels, or has entered nothing. */
+  async function valuesToSave(entries: ObjectForm): Promise<Values | undefined> {
     const changed = changedValues(fields, entries, drafts);
     // Sending only what changed keeps what another device or a feed wrote into the other properties.
-    const values = isStored
-      ? await settleChanges(changed, stored.values)
-      : {
-          ...untouchedValues(fieldsOf(start, properties, { drafts, notation, now: Date.now() })),
-          ...changed,
-        };
-    if (!values) return false;
-    if (isStored && Object.keys(values).length === 0) return true;
-    if (!objectId && !isWorthAdding(purpose, dataClass, values, changed)) {
-      toast({ message: t('objectEditor.blank') });
-      return false;
-    }
-    const views = viewsShowingTimes(dataClass, values);
-    return (await save({ objects: [{ id: savedId, classId, values }], views }))?.skipped === 0;
+    if (isStored) return settleChanges(changed, stored.values);
+    const fieldsNow = fieldsOf(start, properties, { drafts, notation, now: Date.now() });
+    const values = { ...untouchedValues(fieldsNow), ...changed };
+    if (objectId || isWorthAdding(purpose, dataClass, values, changed)) return values;
+    toast({ message: t('objectEditor.blank') });
+    return undefined;
   }
 
   /** The form scrolls to a field that is typed in. Any other may be out of sight. */
@@ -140,22 +150,40 @@ export function useObjectForm({
       toast({ message: `${field.name}: ${entered?.[field.id]?.message}` });
   }
 
-  async function validateAndStore(): Promise<boolean> {
+  async function validate(): Promise<Values | undefined> {
     // An object that is only looked at may lack a required value.
-    if (isStored && !hasChanges(fields, form.getValues())) return true;
-    let isSaved = false;
-    await form.handleSubmit(async (entries) => (isSaved = await store(entries)), pointOut)();
+    if (isStored && !hasChanges(fields, form.getValues())) return {};
+    let values: Values | undefined;
+    await form.handleSubmit(async (entries) => (values = await valuesToSave(entries)), pointOut)();
+    return values;
+  }
+
+  async function store(values: Values): Promise<boolean> {
+    const hasNothingNew = isStored && Object.keys(values).length === 0;
+    const views = viewsShowingTimes(dataClass, values);
+    setStoring(true);
+    const isSaved =
+      hasNothingNew || (await save({ objects: [{ id: savedId, classId, values }], views }))?.skipped === 0;
+    if (isSaved) await finish();
+    setStoring(false);
+    isSaving.current = isSaved;
     return isSaved;
   }
 
-  async function submit(onSaved: () => void): Promise<void> {
+  async function submitAndGoOn(onSaving: (pending: PendingObject) => void): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
-    const isSaved = (await picks.finish()) && (await validateAndStore());
-    isSaving.current = isSaved;
-    if (!isSaved) return;
-    await finish();
-    onSaved();
+    const values = (await picks.finish()) && (await validate());
+    if (values) onSaving({ object: unsavedObject(savedId, classId, values), isSaved: store(values) });
+    else isSaving.current = false;
+  }
+
+  function submit(onSaved: () => void): void {
+    void submitAndGoOn(async ({ isSaved }) => {
+      // An earlier form that is refused comes back, and must not be left.
+      const outcomes = await Promise.all([...earlier.map(({ pending }) => pending?.isSaved), isSaved]);
+      if (outcomes.every(Boolean)) onSaved();
+    });
   }
 
   async function remove(): Promise<void> {
@@ -178,10 +206,11 @@ export function useObjectForm({
     restored,
     fields,
     isGone: objectId !== undefined && !isStored,
-    isBusy: form.formState.isSubmitting || picks.isWaitedFor,
+    isBusy: isStoring || picks.isWaitedFor,
     isUnsaved,
     trackPick: picks.track,
     submit,
+    submitAndGoOn,
     remove,
     leave,
   };

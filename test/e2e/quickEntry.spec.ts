@@ -111,7 +111,7 @@ test('every form starts with the defaults, and asks for what is required', async
   await expect(text(page, 'This needs a value.')).toBeVisible();
   for (const Amount of ['1', '2', '3']) {
     await expect(field(page, 'Amount')).toBeFocused();
-    await fillObject(page, { Amount });
+    await page.keyboard.type(Amount);
     await button(page, 'Save and add another').click();
     await expect(text(page, `Required · Last: ${Amount}`)).toBeVisible();
   }

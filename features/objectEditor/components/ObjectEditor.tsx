@@ -16,6 +16,7 @@ import { describeNewerProperties, describeObject } from '../../../services/i18n/
 import { leadingDateOf } from '../../../services/entry';
 import { ConflictNotice, openHistory } from '../../history';
 import { addingPath } from '../addingPath';
+import type { PendingObject } from '../openForms';
 import type { Neighbours } from '../useNeighbours';
 import { useObjectForm, type Subject } from '../useObjectForm';
 import { FieldList } from './FieldList';
@@ -25,7 +26,7 @@ import { NeighbourButtons } from './NeighbourButtons';
 
 interface Props extends Subject {
   neighbours: Neighbours | undefined;
-  onAddAnother(): void;
+  onAddAnother(pending: PendingObject): void;
 }
 
 export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): ReactNode {
@@ -41,6 +42,7 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
     isUnsaved,
     trackPick,
     submit,
+    submitAndGoOn,
     remove,
     leave,
   } = useObjectForm(subject);
@@ -60,11 +62,6 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
   const place =
     neighbours && t('objectEditor.place', { number: neighbours.position + 1, total: neighbours.count });
   const leftOut = describeNewerProperties(dataClass, t);
-
-  function addAnother(): void {
-    toast({ message: t('objectEditor.added') });
-    onAddAnother();
-  }
 
   function afterSaving(goOn: () => void): void {
     if (!isUnsaved) return goOn();
@@ -90,7 +87,11 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
   const buttons = (
     <ButtonRow>
       {objectId ? null : (
-        <Button look="tonal" label={t('objectEditor.saveAndAdd')} onPress={() => submit(addAnother)} />
+        <Button
+          look="tonal"
+          label={t('objectEditor.saveAndAdd')}
+          onPress={() => submitAndGoOn(onAddAnother)}
+        />
       )}
       {objectId && !isGone && leadingDateOf(dataClass.properties) ? (
         <Button look="tonal" label={t('objectEditor.repeat')} onPress={() => afterSaving(repeat)} />
