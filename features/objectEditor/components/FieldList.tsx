@@ -7,7 +7,7 @@ import { latestEntry, subjectOf } from '../../../services/entry';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { FormField, ObjectForm } from '../objectForm';
 import type { Purpose } from '../openings';
-import { PropertyField } from './PropertyField';
+import { PropertyField, type Focusable } from './PropertyField';
 
 interface Props {
   form: UseFormReturn<ObjectForm>;
@@ -31,6 +31,10 @@ const isTypedNumber = ({ edited }: FormField): boolean =>
 function isStop({ edited, initial }: FormField): boolean {
   const { entry } = fieldKindOf(edited);
   return entry === 'typed' || (entry === 'chosen' && initial === '');
+}
+
+function stopAfter(fields: readonly FormField[], fromId: string): FormField | undefined {
+  return fields.slice(fields.findIndex(({ id }) => id === fromId) + 1).find(isStop);
 }
 
 function coverFirst(fields: readonly FormField[]): readonly FormField[] {
@@ -88,14 +92,23 @@ export function FieldList(props: Props): ReactNode {
     [onPicking],
   );
 
-  const focusAfter = useCallback(
-    (fromId: string): boolean => {
-      const next = fields.slice(fields.findIndex(({ id }) => id === fromId) + 1).find(isStop);
+  const focusAfterChoice = useCallback(
+    (id: string) => {
+      const next = stopAfter(fields, id);
       if (next) setFocus(`entered.${next.id}`);
-      return next !== undefined;
     },
     [fields, setFocus],
   );
+
+  const [inputs] = useState(() => new Map<string, Focusable | null>());
+  const noteInput = useCallback((id: string, input: Focusable | null) => void inputs.set(id, input), [inputs]);
+
+  /** `setFocus` waits for a timer, and keys that are already on their way would go to the old field. */
+  function goOnFrom(id: string): void {
+    const next = stopAfter(fields, id);
+    if (next) inputs.get(next.id)?.focus();
+    else onDone();
+  }
 
   return useFirstScreenful(coverFirst(fields)).map((field) => (
     <PropertyField
@@ -110,10 +123,11 @@ export function FieldList(props: Props): ReactNode {
       isLast={field === stops.at(-1)}
       isReadOnly={isReadOnly}
       wasPicking={field.id === interruptedId}
+      onInputRef={noteInput}
       onFocus={noteFocus}
       onPicking={notePick}
-      onChosen={purpose === 'edit' ? undefined : focusAfter}
-      onReturnKey={field.id === activeId ? () => focusAfter(field.id) || onDone() : undefined}
+      onChosen={purpose === 'edit' ? undefined : focusAfterChoice}
+      onReturnKey={field.id === activeId ? () => goOnFrom(field.id) : undefined}
     />
   ));
 }

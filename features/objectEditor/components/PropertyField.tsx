@@ -1,5 +1,5 @@
 import { holdsNumbers, isComparable, valueKindOf, type DataObject, type Value } from '@rowlark/core';
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fieldKindOf, useDrafts, ValueField } from '../../../components/fields';
@@ -8,6 +8,10 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { currencyOrUnitOf } from '../../../services/classes';
 import { needsValue } from '../../../services/entry';
 import { isChanged, wasRetyped, type FormField, type ObjectForm } from '../objectForm';
+
+export interface Focusable {
+  focus(): void;
+}
 
 interface Props {
   control: Control<ObjectForm>;
@@ -22,6 +26,7 @@ interface Props {
   isLast: boolean;
   isReadOnly: boolean;
   wasPicking: boolean;
+  onInputRef(id: string, input: Focusable | null): void;
   onFocus(id: string): void;
   onPicking(id: string, pick: Promise<boolean>): void;
   onChosen?(id: string): void;
@@ -53,6 +58,14 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
     fieldState: { error },
   } = useController({ control, name: `entered.${id}`, rules: { validate } });
   const value = entered ?? initial;
+  const { onInputRef } = props;
+  const shareInput = useCallback(
+    (input: Focusable | null) => {
+      ref(input);
+      onInputRef(id, input);
+    },
+    [id, onInputRef, ref],
+  );
 
   function hint(): string | undefined {
     if (!stored) return t('objectEditor.propertyDeleted');
@@ -79,7 +92,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
     <ValueField
       isInObjectForm
       opensLinks
-      ref={ref}
+      ref={shareInput}
       property={edited}
       objects={objects}
       label={name}

@@ -196,6 +196,15 @@ test('an entry outlasts a change from elsewhere, another layout and a restart', 
     ['Diaz', 40, 1, 'Adult', null],
   ]);
 
+  // Keys that come just before the end are kept, though their saves have not had their turn.
+  await page.goto(`/class/${id}`);
+  await cell(page, 'Fee of Chen').click();
+  await page.keyboard.type('32\n41');
+  await page.reload();
+  await expect(text(page, 'You entered “41”.')).toBeVisible();
+  await button(page, 'Discard').click();
+  await expect(cell(page, 'Fee of Chen')).toHaveText('$32.00');
+
   await server.setPlan(account.id, 't9999', -1);
   await page.goto(`/class/${id}`);
   await expect(text(page, /^Nothing was deleted/)).toBeVisible();
