@@ -35,7 +35,7 @@ export const propertySchema = settingBaseSchema.extend({
   retypes: z.array(retypeSchema).max(1_000),
   /** Null until the user has chosen one. */
   default: defaultSchema.nullish(),
-  /** It holds in forms only. */
+  /** Only forms insist on a value. Imports, feeds and the API may leave it blank. */
   required: z.boolean().nullish(),
   /** Chosen to be the title of the class's objects. */
   isTitle: z.boolean().nullish(),
@@ -64,7 +64,7 @@ export function convertsValues(from: ValueType, to: ValueType): boolean {
   return from.type !== to.type || valueKindOf(from) !== valueKindOf(to) || maxOf(from) !== maxOf(to);
 }
 
-/** No conversion needs them. */
+/** A stored change of format leaves out the list of options, which is long and plays no part in converting values. */
 function withoutOptions(format: Format | null = null): Format | null {
   return format && 'options' in format ? { ...format, options: [] } : format;
 }
@@ -72,7 +72,8 @@ function withoutOptions(format: Format | null = null): Format | null {
 /** The fields to save in order to give a property another type or format. */
 export function retype(property: TypeHistory, to: ValueType, conversion: Conversion): TypeHistory {
   const { type: from, retypes } = property;
-  const fields = { type: to.type, ...((property.format ?? to.format) && { format: to.format ?? null }) };
+  const involvesFormat = Boolean(property.format ?? to.format);
+  const fields = { type: to.type, ...(involvesFormat && { format: to.format ?? null }) };
   if (!convertsValues(property, to)) return { ...fields, retypes };
   const formats = { fromFormat: withoutOptions(property.format), toFormat: withoutOptions(to.format) };
   return { ...fields, retypes: [...retypes, { id: createShortId(), from, ...formats, ...conversion }] };
@@ -82,14 +83,14 @@ export function isCalculated({ formula }: Pick<Property, 'formula'>): boolean {
   return Boolean(formula);
 }
 
-/** Those that can be written to. */
+/** The properties that are not calculated, and so can be written to. */
 export function storedProperties<P extends Pick<Property, 'formula'>>(
   properties: readonly P[],
 ): readonly P[] {
   return withoutCalculated(properties) as readonly P[];
 }
 
-// The same list for the same properties, since much is kept for as long as that stays.
+// Memoized, because callers cache their own work by the identity of this list.
 const withoutCalculated = memoize(
   (properties: readonly Pick<Property, 'formula'>[]) => properties.filter((one) => !isCalculated(one)),
   new WeakMap(),

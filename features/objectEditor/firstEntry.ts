@@ -1,7 +1,7 @@
 import { holdsDates, type Values } from '@rowlark/core';
 import type { Change } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
-import { raisePrecisions } from '../../services/views/slots';
+import { raisePrecisions } from '../../services/views';
 
 type Log = Pick<ClassData, 'properties' | 'objects' | 'views'>;
 

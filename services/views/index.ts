@@ -71,7 +71,7 @@ export {
   type ViewPlan,
 } from './plan';
 export { rowComparison, type Row, type RowOrder } from './rows';
-export { assignSlot, changeSlot, fittingPrecision, holdsAlike, mapSlots, type Slots } from './slots';
+export { changeSlot, fittingPrecision, holdsAlike, mapSlots, raisePrecisions, type Slots } from './slots';
 export {
   changeTableColumn,
   columnSettingOf,

@@ -1,12 +1,12 @@
-import { allValuesOf, linkedClassIdOf, type DataObject } from '@rowlark/core';
+import { linkedClassIdOf, type DataObject } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useClass } from '../../../context/account';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeObject } from '../../../services/i18n/describeRecords';
 import { CORNERS } from '../../../theme';
 import { Chip, ChipRow, Icon, IconButton, Text, Touchable } from '../../ui';
 import type { EditorProps } from '../props';
@@ -30,6 +30,7 @@ export function LinkField({
   const { label, value, onChange } = field;
   const styles = useStyles();
   const formatter = useFormatter();
+  const describeObject = useDescribeObject();
   const { t } = useTranslation();
   const linked = useClass(linkedClassIdOf(property));
   const [isPicking, setPicking] = useState(false);
@@ -43,9 +44,7 @@ export function LinkField({
 
   const findLive = (objectId: string): DataObject | undefined =>
     linked?.objects.find(({ id }) => id === objectId);
-  const titleOf = (object: DataObject): string =>
-    describeObject(linked?.properties ?? [], allValuesOf(object, linked?.properties ?? []), formatter, t)
-      .title;
+  const titleOf = (object: DataObject): string => describeObject(linked?.properties ?? [], object).title;
   const target = value ? findLive(value) : undefined;
   const latest = value ? [] : latestIds.flatMap((id) => findLive(id) ?? []);
   const placeholder = linked

@@ -1,4 +1,4 @@
-import { allValuesOf, isCalculated } from '@rowlark/core';
+import { isCalculated } from '@rowlark/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +11,8 @@ import { BlankSlate, Button, IconButton, Notice } from '../../../components/ui';
 import { UpdateNotice } from '../../../components/UpdateNotice';
 import { useSnapshot } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { describeNewerProperties, describeObject } from '../../../services/i18n/describeRecords';
+import { useDescribeObject } from '../../../hooks/useDescribeObject';
+import { describeNewerProperties } from '../../../services/i18n/describeRecords';
 import { leadingDateOf } from '../../../services/entry';
 import { ConflictNotice, openHistory } from '../../history';
 import { addingPath } from '../addingPath';
@@ -53,12 +53,8 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
   const { toast } = useFeedback();
   const { t } = useTranslation();
   const classPath = `/class/${dataClass.id}` as const;
-  const { title } = describeObject(
-    dataClass.properties,
-    allValuesOf({ id: objectId, values }, dataClass.properties),
-    useFormatter(),
-    t,
-  );
+  const describeObject = useDescribeObject();
+  const { title } = describeObject(dataClass.properties, { id: objectId, values });
   const place =
     neighbours && t('objectEditor.place', { number: neighbours.position + 1, total: neighbours.count });
   const leftOut = describeNewerProperties(dataClass, t);
