@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
 import { usePalette } from '../../context/appearance';
 import { CORNERS, FONTS, SIZES, TEXT_GROWTH, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -52,7 +52,7 @@ export const Button = memoWithHandlers(function Button({
     icon && !isBusy ? (
       <Icon name={icon} size={18} color={color} />
     ) : (
-      <ActivityIndicator aria-hidden size={16} color={color} />
+      <ActivityIndicator aria-hidden color={color} />
     );
   return (
     <PaperButton

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { usePalette } from '../../context/appearance';
 import { themedStyles } from '../../hooks/themedStyles';
 import type { Tone } from '../../theme';
@@ -12,27 +11,28 @@ interface Props {
   tone?: Tone;
 }
 
-/** Progress, or how much of something is used. */
+/** Progress, or how much of something is used. It is not animated, which would take time from the work that it shows. */
 export function Meter({ label, fraction, tone = 'primary' }: Props): ReactNode {
   const styles = useStyles();
-  const color = usePalette()[tone];
-  const percent = Math.ceil(Math.min(fraction, 1) * 100);
+  const backgroundColor = usePalette()[tone];
+  // A share of nothing, as under a plan with no room, is no number.
+  const percent = Math.ceil(Math.min(fraction || 0, 1) * 100);
   return (
-    // In a browser, Paper's bar is as tall as its parent.
-    <View>
-      <ProgressBar
-        aria-label={label}
-        aria-valuenow={percent}
-        progress={percent / 100}
-        color={color}
-        style={styles.track}
-        fillStyle={styles.fill}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor }]} />
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   track: { height: 6, borderRadius: 3, backgroundColor: palette.tonal },
-  fill: { borderRadius: 3 },
+  fill: { flex: 1, borderRadius: 3 },
 }));

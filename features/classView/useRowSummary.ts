@@ -1,6 +1,6 @@
 import { PLAIN } from '@rowlark/core';
-import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useRowTranslation } from '../../hooks/useRowTranslation';
 import { figureOf, highlightIn, spoken, type Column, type Figure, type Row } from '../../services/views';
 import type { RowPlan } from './rowModel';
 
@@ -22,7 +22,7 @@ interface RowSummary {
 /** The values that a row or a tile writes out. */
 export function useRowSummary(row: Row, written: readonly Column[], plan: RowPlan): RowSummary {
   const formatter = useFormatter();
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const figures = written.map((column) => {
     const figure = figureOf(row, column);
     return figure && { ...figure, highlight: highlightIn(row, column.property, plan) };

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextCell } from '../../../components/fields';
 import { useAccent } from '../../../hooks/useAccent';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import type { Columns, Summary } from '../../../services/views';
 import { aggregateFigures } from '../listModel';
 
@@ -13,7 +13,7 @@ export const Aggregates = memo(function Aggregates({
   summary: Summary;
   columns: Columns;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const accent = useAccent();
   const figures = aggregateFigures(summary, columns, t);
   if (figures.length === 0) return null;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { ValueCell } from '../../../components/fields';
 import { READABLE_COLUMN } from '../../../components/layout';
@@ -7,6 +6,7 @@ import { Icon, memoWithHandlers, SelectionMark, Text, Touchable } from '../../..
 import { usePalette } from '../../../context/appearance';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useIsCramped } from '../../../hooks/useIsCramped';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { groupLabel, wordedFor, type Columns, type Group } from '../../../services/views';
 import { SIZES } from '../../../theme';
 import type { Selection } from '../useSelection';
@@ -33,7 +33,7 @@ export const GroupHeader = memoWithHandlers(function GroupHeader({
   style,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const palette = usePalette();
   const [grouping] = columns;
   const value = groupLabel(group.key, columns, t);

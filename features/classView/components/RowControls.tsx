@@ -1,9 +1,9 @@
 import { rulesOf, type DataObject, type Property } from '@rowlark/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fieldKindOf } from '../../../components/fields';
 import { IconButton } from '../../../components/ui';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import type { RowActions } from '../useRowActions';
 import { Highlighted } from './Highlighted';
 
@@ -20,7 +20,7 @@ interface Props {
 
 /** What a row can do without opening its object. */
 export function RowControls({ object, title, controlled, showsNames, actions, disabled }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const { changeValue, repeat } = actions;
   return (
     <View style={styles.controls}>

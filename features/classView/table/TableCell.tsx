@@ -1,12 +1,12 @@
 import { isCalculated, isMediaKind } from '@rowlark/core';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ValueCell } from '../../../components/fields';
 import { MediaThumbnail } from '../../../components/media';
 import { Icon, SelectionMark, Text, Touchable } from '../../../components/ui';
 import { useAppearance, usePalette } from '../../../context/appearance';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { figureOf, shortened, type Row, type TotalledColumn } from '../../../services/views';
 import { tintIn } from '../../../theme';
 import { isRightAligned, isTick } from './cellKinds';
@@ -41,7 +41,7 @@ export const TableCell = memo(function TableCell(props: Props): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const { scheme } = useAppearance();
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const frame = useCellFrame(place, isFrozen);
   const figure = figureOf(row, column);
   const tint = highlight ? tintIn(scheme, highlight) : undefined;

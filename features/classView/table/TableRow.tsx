@@ -1,6 +1,6 @@
 import type { DataObject, Key, Property } from '@rowlark/core';
 import { memo, useCallback, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { figureOf, type Row, type TotalledColumn } from '../../../services/views';
 import { isTyped } from './cellKinds';
 import type { Cursor } from './cursor';
@@ -28,7 +28,7 @@ interface Props {
 
 export const TableRow = memo(function TableRow(props: Props): ReactNode {
   const { object, groupKey, window, cursorAt, entries, isSelected, columnOf, onPress, onSelect } = props;
-  const { t } = useTranslation();
+  const { t } = useRowTranslation();
   const row = useMemo(() => ({ ...props.row, object }), [props.row, object]);
   const title = figureOf(row, columnOf(window.frozen.property))?.text || t('records.blankObject');
   const isSelecting = isSelected !== undefined;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/ui';
 import { useSnapshot } from '../../../context/account';
+import { usePalette } from '../../../context/appearance';
 import { useFeedback } from '../../../context/feedback';
 import { useSave } from '../../../context/save';
 import { useSoleMutation } from '../../../context/soleMutation';
@@ -26,6 +26,7 @@ export function DeletedActions({ chosen, onDone }: Props): ReactNode {
   const { share, isSharing } = useShareFile();
   const { confirm, toast } = useFeedback();
   const { t } = useTranslation();
+  const { primary } = usePalette();
   const what = describeDeletions(chosen, t);
 
   const { mutate, isPending, variables } = useSoleMutation({
@@ -59,7 +60,7 @@ export function DeletedActions({ chosen, onDone }: Props): ReactNode {
   if (isPending) {
     return (
       <View style={[styles.row, styles.working]}>
-        <ActivityIndicator aria-hidden size={18} />
+        <ActivityIndicator aria-hidden color={primary} />
         <Text tone="secondary">{t(`recentlyDeleted.working.${variables}`)}</Text>
       </View>
     );

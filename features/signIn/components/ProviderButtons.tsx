@@ -1,8 +1,7 @@
 import type { ProviderName } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 import { Text, Touchable } from '../../../components/ui';
 import { useAppearance } from '../../../context/appearance';
 import { useServerInfo } from '../../../context/serverInfo';
@@ -49,7 +48,7 @@ export function ProviderButtons({ signIn }: { signIn: SignIn }): ReactNode {
             style={[styles.button, { backgroundColor: fill, borderColor: border }]}
           >
             {signIn.underWay === provider ? (
-              <ActivityIndicator aria-hidden size={20} color={ink} />
+              <ActivityIndicator aria-hidden color={ink} />
             ) : (
               <ProviderLogo provider={provider} ink={ink} />
             )}
