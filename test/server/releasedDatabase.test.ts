@@ -1,49 +1,26 @@
 import assert from 'node:assert/strict';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { checksumShare, createId, RECORD_KINDS, sumOf } from '@rowlark/core';
-import { Client } from 'pg';
-import { dropDatabase, ensureDatabase } from '../../dev/server/database';
+import { checksumShare, RECORD_KINDS, sumOf } from '@rowlark/core';
 import { unseal } from '../../server/auth/secrets';
 import { apiClient } from '../support/apiClient';
+import { schemaOf, startServerOnDump } from '../support/databaseDumps';
 import { TEST_MOVIE } from '../support/mediaHost';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { createViewEngine } from '../../services/views';
 import { createDevice } from '../sync/device';
 
 const TOKEN = 'sample-token';
-const SCHEMA = `
-  SELECT concat_ws(' ', table_name, column_name, udt_name, collation_name, is_nullable, column_default) AS line
-  FROM information_schema.columns WHERE table_schema = 'public'
-  UNION SELECT regexp_replace(indexdef, 'INDEX \\S+', 'INDEX') FROM pg_indexes WHERE schemaname = 'public'
-  UNION SELECT conrelid::regclass || ' ' || pg_get_constraintdef(oid) FROM pg_constraint
-    WHERE connamespace = 'public'::regnamespace
-  UNION SELECT pg_get_functiondef(oid) FROM pg_proc WHERE pronamespace = 'public'::regnamespace
-  UNION SELECT enumtypid::regtype || ' ' || enumlabel FROM pg_enum
-  ORDER BY line`;
-
-const databaseName = `rowlark_test_${createId().toLowerCase()}`;
 const now = () => Date.UTC(2027, 0, 10);
 let server: TestServer;
 
-before(async () => {
-  const databaseUrl = await ensureDatabase(databaseName);
-  const client = new Client(databaseUrl);
-  await client.connect();
-  await client.query(await readFile(path.join(__dirname, 'databases', 'release1.sql'), 'utf8'));
-  await client.end();
-  server = await startTestServer({ databaseUrl, now });
-});
-after(async () => {
-  await server.close();
-  await dropDatabase(databaseName);
-});
+before(async () => void (server = await startServerOnDump('release1.sql', now)));
+after(() => server.close());
 
 test("release 1's database migrates to the schema of a new one, so no released migration was edited", async (t) => {
   const fresh = await startTestServer();
   t.after(() => fresh.close());
-  const schemaOf = async ({ context }: TestServer) => (await context.pool.query(SCHEMA)).rows;
   assert.deepEqual(await schemaOf(server), await schemaOf(fresh));
 });
 
