@@ -1,10 +1,19 @@
 import type { PullQuery } from '@rowlark/core';
+import type { Response } from 'express';
 import { z } from 'zod';
 import { findAccount } from '../accounts/queries';
 import type { ServerContext } from '../context';
 import { inSnapshot, type Queryable } from '../database/pool';
 import { parseInput } from '../http/errors';
-import { findChangedLists, LISTS, readChecksum, readListPage, type Position } from './queries';
+import { PageWriter } from './pageWriter';
+import {
+  findChangedLists,
+  findPageEnd,
+  LISTS,
+  readChecksum,
+  readRecordTexts,
+  type Position,
+} from './queries';
 
 const PAGE_BYTES = 8 * 1024 * 1024;
 
@@ -23,46 +32,55 @@ const afterSchema = z.object({
     ),
 });
 
-function pageJson(lists: readonly string[], rest: object): string {
-  const fields = LISTS.map((list, index) => `"${list}":${lists[index] ?? '[]'}`);
-  return `{${fields.join()},${JSON.stringify({ checksum: null, next: null, ...rest }).slice(1)}`;
-}
+const NO_LISTS = Object.fromEntries(LISTS.map((list) => [list, []]));
 
-async function readPage(
+/** Writes the lists until the page is full, and resolves with the page's other fields. */
+async function writeLists(
   db: Queryable,
   ownerId: string,
   query: PullQuery,
-  serverTime: string,
-): Promise<string> {
+  page: PageWriter,
+): Promise<object> {
   const account = await findAccount(db, ownerId);
   const positions = query.after
     ? parseInput(afterSchema, query).after
     : LISTS.map((): Position => [String(query.since), LAST_ID]);
   const hasChanges = await findChangedLists(db, ownerId, query, positions);
-  const lists: string[] = [];
   let room = Math.min(query.pageBytes ?? PAGE_BYTES, PAGE_BYTES);
+  let isFull = false;
   for (const [index, list] of LISTS.entries()) {
-    if (!hasChanges[index]) continue;
-    const { json, end } = await readListPage(db, ownerId, list, query, positions[index] as Position, room);
-    lists[index] = json;
-    room -= json.length;
-    positions[index] = end ?? [String(account.version), LAST_ID];
-    if (end) {
-      const next = positions.map((position) => position.join(':')).join();
-      return pageJson(lists, { ...account, serverTime, next });
+    page.beginList(list);
+    if (hasChanges[index] && !isFull) {
+      const rest = { ownerId, list, query, after: positions[index] as Position };
+      const end = await findPageEnd(db, rest, room);
+      await readRecordTexts(db, rest, end, (json) => {
+        page.addRecord(json);
+        room -= json.length;
+      });
+      positions[index] = end ?? [String(account.version), LAST_ID];
+      isFull = end !== undefined;
     }
+    page.endList();
   }
-  return pageJson(lists, { ...account, serverTime, ...(await readChecksum(db, ownerId)) });
+  return isFull
+    ? { ...account, checksum: null, next: positions.map((position) => position.join(':')).join() }
+    : { ...account, ...(await readChecksum(db, ownerId)), next: null };
 }
 
-/** A page of `GET /changes`, as JSON text. */
-export async function pullChanges(
+/** Answers with a page of `GET /changes`. */
+export async function sendChanges(
   { pool, now }: ServerContext,
-  ownerId: string,
+  response: Response,
   query: PullQuery,
-): Promise<string> {
+): Promise<void> {
+  const ownerId = response.locals.userId;
   const serverTime = new Date(now()).toISOString();
   const account = query.since > 0 && !query.after ? await findAccount(pool, ownerId) : undefined;
-  if (account?.version === query.since) return pageJson([], { ...account, serverTime });
-  return inSnapshot(pool, (db) => readPage(db, ownerId, query, serverTime));
+  if (account?.version === query.since) {
+    response.json({ ...NO_LISTS, ...account, checksum: null, next: null, serverTime });
+    return;
+  }
+  const page = new PageWriter(response.type('json'));
+  const fields = await inSnapshot(pool, (db) => writeLists(db, ownerId, query, page));
+  page.end({ ...fields, serverTime });
 }

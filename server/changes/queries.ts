@@ -1,5 +1,5 @@
 import { RECORD_KINDS, type PullQuery } from '@rowlark/core';
-import type { Queryable } from '../database/pool';
+import { forEachRow, type Queryable } from '../database/pool';
 import { ASSET_FIELDS } from '../media/queries';
 import { TABLES } from '../records/tables';
 
@@ -11,17 +11,19 @@ export type List = (typeof LISTS)[number];
 /** Rows are read in the order of their version and id. */
 export type Position = [version: string, id: string];
 
-export interface ListPage {
-  /** A JSON array, left as text because parsing it only to write it again would double a first pull's time. */
-  json: string;
-  /** The last row, unless the list has ended. */
-  end: Position | undefined;
+/** The part of one of an account's lists that a pull has yet to send. */
+export interface ListRest {
+  ownerId: string;
+  list: List;
+  query: PullQuery;
+  after: Position;
 }
 
 const ROWS_PER_PAGE = 10_000;
 // What an object's fields other than its values come to in JSON.
 const OBJECT_FRAME_BYTES = 250;
 
+/** The pieces of SQL in which the lists differ. */
 interface Source {
   table: string;
   id: string;
@@ -36,7 +38,7 @@ function sourceOf(list: List, { since, patches, own, erasedAfter }: PullQuery): 
   const whole = `(SELECT row_to_json(record)::text FROM (SELECT ${fields}) AS record)`;
   const plain = { table: list, id: 'id', isWanted: 'true', json: whole, bytes: `octet_length(${whole})` };
   if (list === 'media') return { ...plain, table: 'media_assets', id: 'key' };
-  // Their ids come back, so a device needs their tombstones in order to stamp past them.
+  // A new view or feed reuses the id of an erased one, so a device needs the tombstone to give it a later stamp.
   if (list === 'views' || list === 'feeds') return plain;
   const isWanted = `(presence <> 'erased' OR version > ${erasedAfter})`;
   if (list !== 'objects') return { ...plain, isWanted };
@@ -71,20 +73,15 @@ export async function findChangedLists(
   return rows[0] ?? [];
 }
 
-/** The rows after a position, up to and including the one that fills `room` bytes. */
-export async function readListPage(
+/** The row that fills `room` bytes. Undefined if the list ends first. */
+export async function findPageEnd(
   db: Queryable,
-  ownerId: string,
-  list: List,
-  query: PullQuery,
-  after: Position,
+  { ownerId, list, query, after }: ListRest,
   room: number,
-): Promise<ListPage> {
+): Promise<Position | undefined> {
   const source = sourceOf(list, query);
-  const { id, json, bytes } = source;
-  const {
-    rows: [end],
-  } = await db.query<Position>({
+  const { id, bytes } = source;
+  const { rows } = await db.query<Position>({
     text: `SELECT version, id FROM (
         SELECT version, ${id} AS id, row_number() OVER so_far AS rows, sum(${bytes}) OVER so_far AS bytes
         FROM ${rowsAfter(source, 2)} WINDOW so_far AS (ORDER BY version, ${id} ROWS UNBOUNDED PRECEDING)
@@ -92,12 +89,24 @@ export async function readListPage(
     values: [ownerId, ...after, room],
     rowMode: 'array',
   });
-  const { rows } = await db.query<{ json: string | null }>(
-    `SELECT string_agg(${json}, ',') AS json
-     FROM ${rowsAfter(source, 2)} AND ($4::bigint IS NULL OR (version, ${id}) <= ($4, $5))`,
+  return rows[0];
+}
+
+/** Hands on each row up to and including `end`, as JSON text. Parsing it only to write it again would double a pull's time. */
+export function readRecordTexts(
+  db: Queryable,
+  { ownerId, list, query, after }: ListRest,
+  end: Position | undefined,
+  onRecord: (json: string) => void,
+): Promise<void> {
+  const source = sourceOf(list, query);
+  return forEachRow<{ json: string }>(
+    db,
+    `SELECT ${source.json} AS json
+     FROM ${rowsAfter(source, 2)} AND ($4::bigint IS NULL OR (version, ${source.id}) <= ($4, $5))`,
     [ownerId, ...after, end?.[0], end?.[1]],
+    ({ json }) => onRecord(json),
   );
-  return { json: `[${rows[0]?.json ?? ''}]`, end };
 }
 
 /** What lets a device check that it holds all that the server does. */

@@ -7,7 +7,7 @@ import type { ServerContext } from '../context';
 import { parseInput } from '../http/errors';
 import { readJson } from '../http/readJson';
 import { takeTurns } from '../http/takeTurns';
-import { pullChanges } from './pull';
+import { sendChanges } from './pull';
 import { pushChanges } from './push';
 
 const takeGzippedJson: RequestHandler = (request, _response, next) => {
@@ -25,10 +25,7 @@ export function changesRoutes(context: ServerContext): Router {
   return Router()
     .get('/', takeTurns(pool, 'pulls'), compressQuickly, async (request, response) => {
       const query = parseInput(pullQuerySchema, request.query);
-      const { userId } = response.locals;
-      response
-        .type('json')
-        .send(await inTurn(pool, 'reads', userId, () => pullChanges(context, userId, query)));
+      await inTurn(pool, 'reads', response.locals.userId, () => sendChanges(context, response, query));
     })
     .post('/', compressQuickly, takeGzippedJson, async (_request, response) => {
       const reply = await readJson(pool, response, { limit: LIMITS.pushPartBytes }, ({ outline }) =>

@@ -1,4 +1,4 @@
-import { Pool, type PoolClient } from 'pg';
+import { Pool, Query, type PoolClient, type QueryResultRow } from 'pg';
 import type { Logger } from 'pino';
 
 /** A pool, or a client within a transaction. */
@@ -20,6 +20,19 @@ export function createPool(connectionString: string, logger: Logger): Pool {
   pool.on('error', logLostConnection);
   pool.on('connect', (client) => client.on('error', logLostConnection));
   return pool;
+}
+
+/** Hands on each row while PostgreSQL is still making the next ones. `client` cannot be a pool. */
+export function forEachRow<Row extends QueryResultRow>(
+  client: Queryable,
+  text: string,
+  values: unknown[],
+  onRow: (row: Row) => void,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const query = new Query<Row>(text, values, (error) => (error ? reject(error) : resolve()));
+    client.query(query).on('row', onRow);
+  });
 }
 
 async function runTransaction<T>(
