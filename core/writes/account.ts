@@ -7,7 +7,7 @@ export interface AccountState {
   isSubscribed: boolean;
   cap: number;
   find<K extends RecordKind>(kind: K, id: string): RecordOf<K> | undefined;
-  /** With the deleted and erased ones. It gives the same array for as long as they are unchanged. */
+  /** All of the class's properties, deleted and erased ones too. The same array comes back until one changes. */
   propertiesOf(classId: string): readonly Property[];
   /** By the id of each class that is not erased. */
   usage: ReadonlyMap<string, ClassUsage>;

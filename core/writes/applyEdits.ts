@@ -8,7 +8,7 @@ import { classRules } from './classRules';
 import { objectRules } from './objectRules';
 import { applyPatch, composePatches, hasContent, isBasedOn, type Patch } from './patch';
 import { propertyRules } from './propertyRules';
-import { isRefusal, type Refusal } from './refusal';
+import { invalidEdit, isRefusal, type Refusal } from './refusal';
 import type { Write, WriteOutcome, WriteRules } from './rules';
 import { feedRules, viewRules } from './settingRules';
 
@@ -23,7 +23,9 @@ const RULES: { [K in RecordKind]: WriteRules<K> } = {
 /** The fields that the steps below read, whatever the kind. */
 type AnyEdit = Partial<RecordBase & { classId: string; feedId: string | null }> & {
   id: string;
-  /** Given by a device: the edit holds only for this version of the record, or with null, only where there is none. */
+  /**
+   * Set by a device: the edit applies only to this version of the record. With null, only where there is no record.
+   */
   basedOn?: Stamp | null;
 };
 
@@ -60,10 +62,9 @@ function checkClass(
 ): Refusal | undefined {
   const classId = edit.classId ?? stored?.classId;
   if (classId === undefined) return undefined;
-  if (stored && stored.classId !== classId)
-    return { id: edit.id, reason: 'invalid', detail: 'classId: Cannot be changed.' };
+  if (stored && stored.classId !== classId) return invalidEdit(edit.id, 'classId: Cannot be changed.');
   const dataClass = account.find('classes', classId);
-  // Removing something from a deleted class loses nothing that its restore should bring back.
+  // A deleted class takes no additions or edits. Deleting one of its records is allowed, since that loses no work.
   const isRemoval = dataClass?.presence === 'deleted' && presence !== 'live';
   return isRemoval || isLive(dataClass) ? undefined : { id: edit.id, reason: 'classDeleted' };
 }
@@ -75,7 +76,7 @@ function resolveEdit<K extends RecordKind>(
   stored: RecordOf<K> | undefined,
   account: AccountState,
   now: Stamp,
-  place: number,
+  indexInBatch: number,
 ): Patch | Refusal | undefined {
   const { id, basedOn, feedId } = edit;
   const base = baseFor(edit, stored, now);
@@ -85,7 +86,7 @@ function resolveEdit<K extends RecordKind>(
   if (!account.isSubscribed) return { id, reason: 'lapsed' };
   return (
     checkClass(edit, base.presence, stored, account) ??
-    RULES[kind].patchFor(edit, base, stored, account, place)
+    RULES[kind].patchFor(edit, base, stored, account, indexInBatch)
   );
 }
 

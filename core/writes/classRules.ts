@@ -5,31 +5,27 @@ import { isPlanUnderstood } from '../records/understood';
 import { admitEach, checkedPatch, ERASED_NAME, liveDelta, type WriteRules } from './rules';
 import { noUsage, totalUsage } from './usage';
 
-// An edit that leaves the answer alone must pass even where a newer Rowlark pinned it.
+// An edit that leaves the answer alone must pass, even if a newer Rowlark pinned one that this schema refuses.
 const withUncheckedAnswer = dataClassSchema.extend({ answer: z.unknown().optional() });
+
+const ERASED_CLASS = { ...CLASS_DEFAULTS, name: ERASED_NAME, answer: null };
 
 export const classRules: WriteRules<'classes'> = {
   idFor: (_edit, nextId) => nextId(),
 
   patchFor(edit, base, stored) {
     if (base.presence === 'erased')
-      return checkedPatch('classes', dataClassSchema, stored, {
-        ...CLASS_DEFAULTS,
-        name: ERASED_NAME,
-        answer: null,
-        ...base,
-      });
-    // Its properties and objects are gone, so there is nothing left to bring back.
+      return checkedPatch('classes', dataClassSchema, stored, { ...ERASED_CLASS, ...base });
+    // An erased class cannot be restored, since its properties and objects are gone.
     if (stored?.presence === 'erased') return { id: base.id, reason: 'classDeleted' };
     const wanted = { ...CLASS_DEFAULTS, ...stored, ...edit, ...base };
     const schema = wanted.answer === stored?.answer ? withUncheckedAnswer : dataClassSchema;
     const newerPlans = stored?.importPlans.filter((plan) => !isPlanUnderstood(plan)) ?? [];
     if (newerPlans.length === 0) return checkedPatch('classes', schema, stored, wanted);
-    // No screen is shown the plans of a newer Rowlark, so no edit means to drop them.
-    const importPlans = [...new Set([...wanted.importPlans, ...newerPlans])].slice(
-      0,
-      REMEMBERED_IMPORT_PLANS,
-    );
+
+    // Import plans that a newer Rowlark wrote are hidden from the screens, so an edit's list lacks them. They stay.
+    const allPlans = [...new Set([...wanted.importPlans, ...newerPlans])];
+    const importPlans = allPlans.slice(0, REMEMBERED_IMPORT_PLANS);
     const withUncheckedPlans = schema.extend({ importPlans: z.array(z.unknown()) });
     return checkedPatch('classes', withUncheckedPlans, stored, { ...wanted, importPlans });
   },

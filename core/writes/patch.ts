@@ -6,6 +6,7 @@ import { byteSizeOf } from '../values/byteSize';
 
 export { isDeepEqual };
 
+/** The fields of every kind of record. Properties and feeds each have a `format` of their own. */
 type AnyFields = RecordOf<'classes'> &
   Omit<RecordOf<'properties'>, 'format'> &
   RecordOf<'views'> &
@@ -38,6 +39,7 @@ const BOOKKEEPING = [
   'byteSize',
 ];
 
+/** The fields that say something about the record, and not about the write. */
 export function fieldsOf(patch: Patch): Field[] {
   return Object.keys(patch).filter((field) => !BOOKKEEPING.includes(field)) as Field[];
 }
@@ -77,6 +79,7 @@ export function pickValues(source: Partial<WrittenValues>, isWanted: (id: string
   return picked;
 }
 
+/** Whether both hold the same value for the property, written under the same type. */
 export function hasSameValue(a: WrittenValues, b: WrittenValues, id: string): boolean {
   return a.values[id] === b.values[id] && a.writtenAs[id]?.retypeId === b.writtenAs[id]?.retypeId;
 }
@@ -120,10 +123,34 @@ export function composePatches(kind: RecordKind, first: Patch, second: Patch): P
   return { ...first, ...second, ...values, basedOn };
 }
 
-/** Never past the record's own stamp, which is set back where the device's clock ran ahead. */
+/**
+ * When the field last changed. A device whose clock ran ahead corrects the record's stamp but not these times, so the
+ * stamp caps them.
+ */
 export function timeOfChange({ changedAt, updatedAt }: Patch, field: Field): string | undefined {
   const time = changedAt?.[field];
   return time && time > updatedAt ? updatedAt : time;
+}
+
+function settingPatchBetween(before: Patch, after: Patch, fields: readonly Field[]): Patch {
+  const patch = emptyPatch(before, after);
+  // A field that a record lacks counts as null, since JSON would drop it from the patch.
+  const changed = fields.filter((field) => !isDeepEqual(before[field] ?? null, after[field] ?? null));
+  if (changed.length === 0) return patch;
+  const times = changed.map((field) => [field, timeOfChange(after, field) ?? after.updatedAt]);
+  return {
+    ...patch,
+    changedAt: { ...before.changedAt, ...Object.fromEntries(times) },
+    ...Object.fromEntries(changed.map((field) => [field, after[field] ?? null])),
+  };
+}
+
+function objectPatchBetween(before: StoredObject, after: StoredObject, fields: readonly Field[]): Patch {
+  const patch: Patch = { ...emptyPatch(before, after), presence: after.presence, feedId: after.feedId };
+  if (fields.includes('origin') && after.origin !== undefined && after.origin !== before.origin)
+    patch.origin = after.origin;
+  if (!fields.includes('values') || after.presence === 'erased') return patch;
+  return { ...patch, ...pickValues(after, (id) => !hasSameValue(before, after, id)) };
 }
 
 /** The patch that gives `before` the stamp of `after`, and its content in the given fields. */
@@ -134,21 +161,7 @@ export function patchBetween(
   fields: readonly Field[] = fieldsOf(after),
 ): Patch {
   if (!hasContent(before)) return after;
-  const patch = emptyPatch(before, after);
-  if (kind !== 'objects') {
-    // A field that a record lacks counts as null, since JSON would drop it from the patch.
-    const changed = fields.filter((field) => !isDeepEqual(before[field] ?? null, after[field] ?? null));
-    for (const field of changed)
-      patch.changedAt = {
-        ...(patch.changedAt ?? before.changedAt),
-        [field]: timeOfChange(after, field) ?? after.updatedAt,
-      };
-    return { ...patch, ...Object.fromEntries(changed.map((field) => [field, after[field] ?? null])) };
-  }
-  const [from, to] = [before, after] as [StoredObject, StoredObject];
-  Object.assign(patch, { presence: to.presence, feedId: to.feedId });
-  if (fields.includes('origin') && to.origin !== undefined && to.origin !== from.origin)
-    patch.origin = to.origin;
-  if (!fields.includes('values') || to.presence === 'erased') return patch;
-  return { ...patch, ...pickValues(to, (id) => !hasSameValue(from, to, id)) };
+  return kind === 'objects'
+    ? objectPatchBetween(before as StoredObject, after as StoredObject, fields)
+    : settingPatchBetween(before, after, fields);
 }

@@ -13,7 +13,7 @@ function convertedDefault(before: Property, after: Property): Property['default'
   return value === null ? null : (suitedDefault({ ...after, default: { kind: 'value', value } }) ?? null);
 }
 
-/** The default to store, where that is not the one that `wanted` has. */
+/** The default in its stored form, or converted to a new type. Undefined where it can stay as `wanted` has it. */
 export function defaultAfter(
   edit: Edit<'properties'>,
   stored: Property | undefined,

@@ -11,6 +11,7 @@ import { isBasic } from '../values/kinds';
 import { NEUTRAL_NOTATION } from '../values/notation';
 import type { AccountState } from './account';
 import { defaultAfter, findSettingFault } from './propertyChecks';
+import { invalidEdit } from './refusal';
 import {
   admitEach,
   checkedPatch,
@@ -20,6 +21,8 @@ import {
   type WriteOutcome,
   type WriteRules,
 } from './rules';
+
+const ERASED_PROPERTY = { name: ERASED_NAME, format: null, default: null, formula: null };
 
 const nextOrder = memoize(
   (siblings: readonly Property[]) =>
@@ -38,15 +41,18 @@ function admitToClass(
 ): WriteOutcome<'properties'> {
   const live = account.propertiesOf(classId).filter(isLive);
   let room = LIMITS.propertiesPerClass - live.length + writes.filter((write) => liveDelta(write) < 0).length;
-  const outcome = admitEach(writes, (write) =>
-    liveDelta(write) > 0 && room-- <= 0 ? 'tooManyProperties' : undefined,
-  );
+  const outcome = admitEach(writes, (write) => {
+    if (liveDelta(write) <= 0) return undefined;
+    if (room <= 0) return 'tooManyProperties';
+    room--;
+    return undefined;
+  });
 
   // Two devices may pick one name while apart. Both properties stay, and the later arrival is numbered.
-  const moving = outcome.writes.filter((write) => !keepsItsName(write));
-  const movingIds = new Set(moving.map(({ after }) => after.id));
-  const taken = new Set(live.filter(({ id }) => !movingIds.has(id)).map(({ name }) => nameKey(name)));
-  for (const write of moving.filter(({ after }) => isLive(after))) {
+  const renamed = outcome.writes.filter((write) => !keepsItsName(write));
+  const renamedIds = new Set(renamed.map(({ after }) => after.id));
+  const taken = new Set(live.filter(({ id }) => !renamedIds.has(id)).map(({ name }) => nameKey(name)));
+  for (const write of renamed.filter(({ after }) => isLive(after))) {
     const name = uniqueName(write.after.name, taken, LIMITS.propertyNameLength);
     taken.add(nameKey(name));
     if (name === write.after.name) continue;
@@ -78,35 +84,32 @@ export function typeAfter(edit: Edit<'properties'>, stored: ValueType): ValueTyp
 export const propertyRules: WriteRules<'properties'> = {
   idFor: createShortId,
 
-  patchFor(edit, base, stored, account, place) {
+  patchFor(edit, base, stored, account, indexInBatch) {
     const current = stored
       ? { ...stored, ...retype(stored, typeAfter(edit, stored), newConversion(NEUTRAL_NOTATION)) }
-      : { retypes: [], order: nextOrder(account.propertiesOf(edit.classId ?? '')) + place };
-    const erasure = base.presence === 'erased' && {
-      name: ERASED_NAME,
-      format: null,
-      default: null,
-      formula: null,
-    };
+      : { retypes: [], order: nextOrder(account.propertiesOf(edit.classId ?? '')) + indexInBatch };
+    const erasure = base.presence === 'erased' && ERASED_PROPERTY;
     const wanted = { ...current, ...edit, ...erasure, ...base };
     if (stored && firstTypeOf({ ...stored, ...wanted }).type !== firstTypeOf(stored).type)
-      return {
-        id: base.id,
-        reason: 'invalid',
-        detail: "retypes: Must start from the property's first type.",
-      };
-    // What sync brings has a stamp, and was checked when it was saved. Another device's change must not undo that.
-    const fresh = edit.changeId === undefined ? suitedPropertySchema.safeParse(wanted).data : undefined;
-    const detail = fresh && findSettingFault(edit, stored, fresh, account);
-    if (detail) return { id: base.id, reason: 'invalid', detail };
-    const settled = { ...wanted, ...(fresh && defaultAfter(edit, stored, fresh)) };
-    return checkedPatch('properties', suitedPropertySchema, stored, settled);
+      return invalidEdit(base.id, "retypes: Must start from the property's first type.");
+
+    // An edit that comes by sync has a stamp, and its link and default were checked when it was saved. They are not
+    // checked again, since what another device has changed meanwhile must not get the edit refused.
+    const newlySaved = edit.changeId === undefined ? suitedPropertySchema.safeParse(wanted).data : undefined;
+    if (!newlySaved) return checkedPatch('properties', suitedPropertySchema, stored, wanted);
+    const fault = findSettingFault(edit, stored, newlySaved, account);
+    if (fault) return invalidEdit(base.id, fault);
+    const withDefault = { ...wanted, ...defaultAfter(edit, stored, newlySaved) };
+    return checkedPatch('properties', suitedPropertySchema, stored, withDefault);
   },
 
   admit(writes, account) {
     const outcomes = [...groupBy(writes, ({ after }) => after.classId)].map(([classId, classWrites]) =>
       admitToClass(classId, classWrites, account),
     );
-    return { writes: outcomes.flatMap((o) => o.writes), refused: outcomes.flatMap((o) => o.refused) };
+    return {
+      writes: outcomes.flatMap((outcome) => outcome.writes),
+      refused: outcomes.flatMap((outcome) => outcome.refused),
+    };
   },
 };

@@ -26,7 +26,7 @@ export class RecordSet<R extends RecordOf> {
     return [...this.byId.values()];
   }
 
-  /** Only a set of objects has any. */
+  /** What the class's objects take of the limits. All zero for the other kinds. */
   usageOf(classId: string): Usage {
     return this.byClass.get(classId)?.usage ?? noUsage();
   }
@@ -37,10 +37,13 @@ export class RecordSet<R extends RecordOf> {
     if (group.list) return group.list;
     const list = [...group.members.values()];
     // Records nearly always arrive in order, and checking costs far less than sorting on Hermes.
-    if (list.some((record, i) => i > 0 && byCreation(list[i - 1] as R, record) > 0)) {
-      group.members = new Map(list.sort(byCreation).map((record) => [record.id, record]));
+    const isOutOfOrder = list.some((record, i) => i > 0 && byCreation(list[i - 1] as R, record) > 0);
+    if (isOutOfOrder) {
+      list.sort(byCreation);
+      group.members = new Map(list.map((record) => [record.id, record]));
     }
-    return (group.list = list);
+    group.list = list;
+    return list;
   }
 
   /** Undefined removes the record. */
@@ -63,7 +66,10 @@ export class RecordSet<R extends RecordOf> {
 
   private groupOf(classId: string): ClassGroup<R> {
     let group = this.byClass.get(classId);
-    if (!group) this.byClass.set(classId, (group = { members: new Map(), usage: noUsage() }));
+    if (!group) {
+      group = { members: new Map(), usage: noUsage() };
+      this.byClass.set(classId, group);
+    }
     return group;
   }
 }

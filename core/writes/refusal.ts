@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMIT_FIGURES, LIMITS } from '../limits';
 
-// A reason that only a newer server knows must not hold up an older app's outbox.
+// A reason that only a newer server knows reads as `needsUpdate`, so that it cannot hold up an older app's outbox.
 export const refusalReasonSchema = z
   .enum([
     'limit',
@@ -49,6 +49,10 @@ export const REFUSALS: Record<RefusalReason, { status: number; message: string }
   invalid: { status: 422, message: 'The record is not valid.' },
   needsUpdate: { status: 409, message: 'The record was written by a newer Rowlark.' },
 };
+
+export function invalidEdit(id: string, detail: string): Refusal {
+  return { id, reason: 'invalid', detail };
+}
 
 export function isRefusal(outcome: object): outcome is Refusal {
   return !('changeId' in outcome);

@@ -47,8 +47,9 @@ export function isStampAhead({ updatedAt }: { updatedAt?: string }, now: number)
 }
 
 /**
- * A stamp from the future would beat every honest edit until then, so its whole request is refused. One that only
- * follows its stored record passes, or a server whose clock once ran fast would hold up every outbox.
+ * A stamp from the future would beat every honest edit until then, so its whole request is refused. There is one
+ * exception. If the server's own clock once ran fast, a stored record is in the future too, and an edit has to be
+ * stamped just past it.
  */
 export function answerToFutureStamps(
   kind: RecordKind,

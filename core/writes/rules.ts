@@ -3,7 +3,7 @@ import type { RecordBase } from '../records/base';
 import type { Edit, RecordKind, RecordOf } from '../records/kinds';
 import type { AccountState } from './account';
 import { patchBetween, type Patch } from './patch';
-import { describeZodError, type Refusal } from './refusal';
+import { describeZodError, invalidEdit, type Refusal } from './refusal';
 
 export interface Write<K extends RecordKind> {
   before: RecordOf<K> | undefined;
@@ -22,16 +22,13 @@ export interface WriteOutcome<K extends RecordKind> {
 export interface WriteRules<K extends RecordKind> {
   /** The id of an edit that brings none. `nextId` gives ids in creation order. */
   idFor(edit: Edit<K>, nextId: () => string): string;
-  /**
-   * What an edit changes in the stored record. `base` holds its id, presence and stamp, and `place` counts the
-   * records before it in its batch.
-   */
+  /** What an edit changes in the stored record. `base` holds the record's id, presence and new stamp. */
   patchFor(
     edit: Edit<K>,
     base: RecordBase,
     stored: RecordOf<K> | undefined,
     account: AccountState,
-    place: number,
+    indexInBatch: number,
   ): Patch | Refusal;
   /** Applies the rules that concern the batch as a whole, such as the cap. */
   admit?(writes: Write<K>[], account: AccountState): WriteOutcome<K>;
@@ -59,10 +56,10 @@ export function checkedPatch(
   stored: RecordOf | undefined,
   { basedOn, changedAt = null, ...fields }: RecordBase & Record<string, unknown>,
 ): Patch | Refusal {
-  // Only a device's patch tells when its fields were changed. Any other edit changes them now.
+  // A device's patch brings the times at which its fields were changed. Those of any other edit count as changed now.
   const wanted = { ...fields, changedAt: basedOn === undefined ? null : changedAt };
   const { data, error } = schema.safeParse(wanted);
-  if (error) return { id: wanted.id, reason: 'invalid', detail: describeZodError(error) };
+  if (error) return invalidEdit(wanted.id, describeZodError(error));
   return patchBetween(kind, stored, withUnknownFields(wanted, data) as Patch);
 }
 
@@ -71,14 +68,14 @@ export function liveDelta({ before, after }: Write<RecordKind>): number {
   return Number(after.presence === 'live') - Number(before?.presence === 'live');
 }
 
-/** Keeps the writes for which `objection`, asked in order, finds no reason to refuse. */
+/** Goes through the writes in order, and refuses each for which `findReason` gives a reason. */
 export function admitEach<K extends RecordKind>(
   writes: Write<K>[],
-  objection: (write: Write<K>) => Refusal['reason'] | undefined,
+  findReason: (write: Write<K>) => Refusal['reason'] | undefined,
 ): WriteOutcome<K> {
   const outcome: WriteOutcome<K> = { writes: [], refused: [] };
   for (const write of writes) {
-    const reason = objection(write);
+    const reason = findReason(write);
     if (reason) outcome.refused.push({ id: write.after.id, reason });
     else outcome.writes.push(write);
   }

@@ -2,7 +2,7 @@ import { memoize } from '@rowlark/core';
 import { Semaphore } from 'async-mutex';
 import type { Pool } from 'pg';
 
-interface Width {
+interface LaneLimits {
   perAccount: number;
   inAll?: number;
 }
@@ -11,9 +11,9 @@ interface Width {
 export const ORDINARY_BYTES = 8 * 1024 * 1024;
 
 /**
- * How much may be under way at once in one process. The rest waits, and holds neither a connection nor its data.
- * A lane that moves at a caller's pace has no limit in all, or slow callers would hold everyone up.
- * Turns nest only in this order.
+ * How many tasks of each kind may run at once in one process. The others wait, and hold neither a connection nor
+ * their data. A lane that moves at a caller's pace has no limit in all, or slow callers would hold everyone up. To
+ * rule out deadlocks, a task may enter only lanes that are listed after its own.
  */
 const LANES = {
   // These two go by session, since the account is not known yet.
@@ -38,15 +38,15 @@ const LANES = {
   // Leaves one of Node's four threads to files and compression.
   fileChecks: { perAccount: 2, inAll: 3 },
 
-  /** A second would only wait for the account's lock. */
+  /** A second write would only wait for the account's lock, and hold a connection meanwhile. */
   writes: { perAccount: 1 },
-} satisfies Record<string, Width>;
+} satisfies Record<string, LaneLimits>;
 
 export type Lane = keyof typeof LANES;
 
 type TakeTurn = <T>(ownerId: string, work: () => Promise<T>) => Promise<T>;
 
-function createLane({ perAccount, inAll = Infinity }: Width): TakeTurn {
+function createLane({ perAccount, inAll = Infinity }: LaneLimits): TakeTurn {
   const shared = new Semaphore(inAll);
   const accounts = new Map<string, Semaphore>();
   return async (ownerId, work) => {

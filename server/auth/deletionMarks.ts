@@ -1,7 +1,10 @@
 import type { Queryable } from '../database/pool';
 import { hashOf } from './secrets';
 
-/** The marks name no one, and stay for good, since a device may lie in a drawer for years. */
+/**
+ * Keeps the hashes of the account's id and tokens, so that its devices can learn of the deletion. They name no one,
+ * and stay for good, since a device may lie in a drawer for years.
+ */
 export async function markAsDeleted(db: Queryable, userId: string): Promise<void> {
   await db.query(
     'INSERT INTO deletion_marks SELECT token_hash FROM sessions WHERE user_id = $1 UNION SELECT $2::bytea',

@@ -24,7 +24,7 @@ function unauthorized(extras = {}): HttpError {
   return new HttpError({ status: 401, body }, { headers: { 'WWW-Authenticate': 'Bearer' } });
 }
 
-/** The 401 for a token or an account's id that is not known, by its hash. */
+/** The 401 for an unknown token or account id, given by its hash. It says so if the account was deleted. */
 export async function refusalOfUnknown(db: Queryable, hash: Buffer): Promise<HttpError> {
   return unauthorized((await isMarkedAsDeleted(db, hash)) ? { accountDeleted: true } : {});
 }

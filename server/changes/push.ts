@@ -18,8 +18,11 @@ import { addPart, keepAnswer, openTransfer, takeBatches } from './transfers';
 type Batch = PushRequest['batches'][number];
 type Reply = PushAnswer | { received: number };
 
-/** Values that were converted under the same stamp, or a property that may no longer take the sender's values. */
-async function missedSomething(
+/**
+ * Whether the sender must pull before it can trust its own copy of what it pushed. That is so if a property has
+ * changed unseen, or if the server has rewritten one of the objects without a new stamp, as when it converts values.
+ */
+async function hasMissedChanges(
   { db, ownerId, version }: AccountTransaction,
   { since, own }: PushRequest,
 ): Promise<boolean> {
@@ -33,7 +36,10 @@ async function missedSomething(
   return rows[0]?.missed ?? true;
 }
 
-/** One property may take a name that another gives up, so none of their patches may overtake one that has to wait. */
+/**
+ * Whether another device has changed one of the batch's properties. The push then stops here, since a later patch may
+ * take a name that this one was to give up.
+ */
 async function meetsChangedProperty(
   { db, ownerId }: AccountTransaction,
   { kind, patches }: Batch,
@@ -84,7 +90,7 @@ async function storeBatches(
     if (!isSubscribed(profile, time)) notApplied += media.length;
     else if (media.length > 0) await registerSources(transaction, media, downloads);
   }
-  const needsPull = isHeldUp || notApplied > 0 || (await missedSomething(transaction, request));
+  const needsPull = isHeldUp || notApplied > 0 || (await hasMissedChanges(transaction, request));
   return { version: transaction.version, needsPull, refused };
 }
 
@@ -102,7 +108,8 @@ export function pushChanges(context: ServerContext, ownerId: string, request: Pu
 
   async function takePart(db: Queryable, finish?: () => Promise<PushAnswer>): Promise<Reply> {
     const { received, answer } = await openTransfer(db, transferId, since);
-    // By now the sender may have begun to pull its own patches.
+    // The answer to the last part was lost. The sender may have begun to pull its own patches since, so it has to
+    // finish that pull.
     if (answer) return { ...answer, needsPull: true };
     if (offset !== received) return { received };
     const next = await addPart(db, transferId, offset, batches);

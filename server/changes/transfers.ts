@@ -24,7 +24,8 @@ export async function openTransfer(
   { ownerId, id }: TransferId,
   since: number,
 ): Promise<Transfer> {
-  // A sender that has pulled past the answer and still sends the same patches needs them stored anew.
+  // Drops the account's oldest transfers. This one goes too if the sender has pulled past its answer and still sends
+  // it, since the patches then have to be stored anew.
   await db.query(
     `DELETE FROM transfers WHERE owner_id = $1 AND (
        id = $2 AND (answer ->> 'version')::bigint <= $3

@@ -29,6 +29,10 @@ export function notFound(): HttpError {
   return httpError(404, 'notFound', 'There is nothing at this address.');
 }
 
+export function tooLarge(limit: number): HttpError {
+  return httpError(413, 'tooLarge', `The request is over the limit of ${limit} bytes.`);
+}
+
 /** Checks a request's body, query or parameters, or the part of its body that lies at `path`. */
 export function parseInput<T>(schema: z.ZodType<T>, input: unknown, path: PropertyKey[] = []): T {
   const { data, error } = schema.safeParse(input);
@@ -53,8 +57,7 @@ function toHttpError(error: unknown): HttpError {
     expose,
     message,
   } = error as Error & { status?: number; limit?: number; expose?: boolean };
-  if (status === 413 && limit)
-    return httpError(413, 'tooLarge', `The request is over the limit of ${limit} bytes.`);
+  if (status === 413 && limit) return tooLarge(limit);
   if (status === 404) return notFound();
   if (status >= 400 && status < 500)
     return httpError(status, 'badRequest', expose ? message : `${STATUS_CODES[status]}.`);

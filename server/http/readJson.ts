@@ -8,7 +8,8 @@ import { splitJson, type SplitJson } from './splitJson';
 import { splitLargeJson } from './splitLargeJson';
 import { withSpool, type Spool } from './spool';
 
-// Each takes far more time and memory to parse than its two bytes suggest.
+// An empty object or array is two bytes, but takes far more time and memory to parse. So a body's brackets are
+// counted too.
 const ORDINARY_BRACKETS = 350_000;
 
 interface Expected {

@@ -4,7 +4,7 @@ import { createBrotliDecompress, createGunzip, createInflate } from 'node:zlib';
 import type { Request, Response } from 'express';
 import type { Pool } from 'pg';
 import { inTurn, ORDINARY_BYTES, type Lane } from '../accounts/fairShare';
-import { httpError } from './errors';
+import { httpError, tooLarge } from './errors';
 import { SPOOL_MEMORY_BYTES, withSpool, type Spool } from './spool';
 import { STALL_MS } from './takeTurns';
 
@@ -16,7 +16,7 @@ const DECODERS = new Map<string, () => Transform>([
 ]);
 
 function checkSize(bytes: number, limit: number): void {
-  if (bytes > limit) throw httpError(413, 'tooLarge', `The request is over the limit of ${limit} bytes.`);
+  if (bytes > limit) throw tooLarge(limit);
 }
 
 function decoderFor(request: Request): Transform {

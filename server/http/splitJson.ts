@@ -38,7 +38,8 @@ function checkValuesIn(record: unknown): void {
     const container = unvisited.pop();
     if (typeof container !== 'object' || container === null) continue;
     const values: unknown[] = Array.isArray(container) ? container : Object.values(container);
-    checkValueCount((count += values.length));
+    count += values.length;
+    checkValueCount(count);
     for (const value of values) if (typeof value === 'object') unvisited.push(value);
   }
 }

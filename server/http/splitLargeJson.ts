@@ -51,7 +51,8 @@ class ShelvedList implements JsonList {
 
   async shelve(): Promise<void> {
     const start = this.shelf.size;
-    checkItemCount((this.shelvedCount += this.items.length));
+    this.shelvedCount += this.items.length;
+    checkItemCount(this.shelvedCount);
     this.unshelvedBytes = 0;
     await this.shelf.append(serialize(this.items.splice(0)));
     this.ranges.push([start, this.shelf.size]);
@@ -83,15 +84,17 @@ export async function splitLargeJson(
       }
 
       if (!/^(end|key)/.test(token.name)) checkValueCount(++valueCounts[list ? 'item' : 'outline']);
-      // Measuring a string also joins it: until then, each escape in it is a piece of its own in memory.
+      // Measuring a string also flattens it. Until then V8 holds each escape in it as a piece of its own.
       const textBytes = 'value' in token ? Buffer.byteLength(String(token.value)) : 0;
       if (list) list.unshelvedBytes += TOKEN_BYTES + textBytes;
       assembler.consume(token);
 
       if (!list && token.name === 'startArray' && assembler.depth <= 2) {
         const path = ['$', ...assembler.path].join('.');
-        if (paths.includes(path))
-          lists.set(path, (list = new ShelvedList(assembler.current as unknown[], shelf)));
+        if (paths.includes(path)) {
+          list = new ShelvedList(assembler.current as unknown[], shelf);
+          lists.set(path, list);
+        }
       }
     }
   }

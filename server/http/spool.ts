@@ -9,7 +9,7 @@ export const SPOOL_MEMORY_BYTES = 1024 * 1024;
 
 const CHUNK_BYTES = 256 * 1024;
 
-/** Without a name, it is gone as soon as it is closed or the process dies. */
+/** The file is unlinked at once, so it is gone as soon as it is closed or the process dies. */
 async function openNamelessFile(): Promise<FileHandle> {
   const name = path.join(tmpdir(), `rowlark-${randomUUID()}`);
   const file = await open(name, 'wx+', 0o600);

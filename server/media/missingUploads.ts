@@ -12,8 +12,8 @@ export interface ExpectedUpload extends Target {
 }
 
 /**
- * For an upload that has no asset. After the database was restored from a backup, its file may still be in the
- * media directory. Otherwise devices stop showing it as on its way after a day, though it is still taken later.
+ * An object refers to an upload that the database lacks. After a restore of the database, the file may still be in
+ * the media directory. If not, it is marked as missing after a day, and is still taken if it comes later.
  */
 export async function lookForUpload(context: ServerContext, upload: ExpectedUpload): Promise<void> {
   const file = await open(path.join(assetFolder(context.media, upload), 'original')).catch(() => undefined);

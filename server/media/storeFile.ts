@@ -37,7 +37,8 @@ export async function storeFile(
   let byteSize = 0;
   async function* counted(): AsyncIterable<Uint8Array> {
     for await (const chunk of chunks) {
-      checkSize((byteSize += chunk.length), storedAtStart);
+      byteSize += chunk.length;
+      checkSize(byteSize, storedAtStart);
       yield chunk;
     }
   }

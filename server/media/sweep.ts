@@ -7,10 +7,13 @@ import { assetFolder, removeAbandonedFolders, removeFolder } from './folders';
 import { lookForUpload, type ExpectedUpload } from './missingUploads';
 import { findReferences } from './references';
 
-// Of files that are removed, and of those that are looked for. The rest waits for the next round.
+// How many files one round removes, and how many missing uploads it looks for. The rest waits for the next round.
 const FILES_PER_ROUND = 10_000;
 
-/** An upload stays as a failed asset, so that a device whose object has waited all this time sends its copy again. */
+/**
+ * Forgets the assets that were unused for too long, and gives their keys. An upload stays as a failed asset, so that
+ * a device whose object was offline all this time sends its copy again.
+ */
 async function expireAssets({ db, ownerId, version }: AccountTransaction, cutoff: Date): Promise<string[]> {
   const { rows } = await db.query<{ key: string }>(
     `WITH expired AS (
@@ -53,8 +56,9 @@ async function sweepAccount(
     if (unasked.length > 0) await registerSources(transaction, unasked, media.downloads);
     for (const upload of uploads.filter(({ key }) => unknown.has(key))) {
       const other = awaited.get(upload.key);
-      if (other ? upload.savedAt < other.savedAt : awaited.size < FILES_PER_ROUND)
-        awaited.set(upload.key, upload);
+      const isEarlierUse = other !== undefined && upload.savedAt < other.savedAt;
+      const hasRoom = other === undefined && awaited.size < FILES_PER_ROUND;
+      if (isEarlierUse || hasRoom) awaited.set(upload.key, upload);
     }
   }
 
@@ -70,7 +74,8 @@ async function sweepAccount(
   for (const key of await expireAssets(transaction, cutoff))
     await removeFolder(assetFolder(media, { ownerId, key }));
 
-  // Without this row, the account is looked through again in the next round.
+  // The account counts as swept at this version. While uploads are awaited it does not, and the next round looks
+  // again.
   if (awaited.size === 0) {
     await db.query(
       'INSERT INTO media_sweeps VALUES ($1, $2) ON CONFLICT (owner_id) DO UPDATE SET version = $2',

@@ -19,7 +19,8 @@ function startRunner(context: ServerContext): Promise<Runner> {
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
     parsedCronItems: [],
-    // With batches, a job's outcome that cannot be written stops the runner. Without them, it ends the process.
+    // With these set, a failure to record a job's outcome stops the runner, which is then replaced. Without them it
+    // would end the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level, message) => context.logger[level === 'error' ? 'warn' : 'debug'](message),

@@ -5,7 +5,8 @@ import type { AccountTransaction } from '../accounts/changeAccount';
 import type { Queryable } from '../database/pool';
 import { defineTable } from '../records/table';
 
-// A longer patch would be stored out of line, and saves little against the object itself.
+// An object keeps its last patch, for pulls to send. PostgreSQL would store a longer one out of line, and it would
+// save little.
 const LONGEST_KEPT_PATCH = 1_500;
 
 export const objectTable = defineTable('objects', {

@@ -13,7 +13,10 @@ export function hasFormula(record: object): boolean {
   return 'formula' in record && Boolean(record.formula);
 }
 
-/** Without what can be large: lists of choices, and the formulas of classes that `edits` leave alone. */
+/**
+ * The classes and properties that formulas can name. What can be large is left out: lists of choices, and the
+ * formulas of classes that `edits` leave alone.
+ */
 async function selectCatalogRecords(
   db: Queryable,
   ownerId: string,

@@ -18,7 +18,8 @@ import { storeWrites } from './storeEdits';
 
 const FEED_TOMBSTONE_MS = HOUR_MS;
 
-// Each is one transaction, for which the account's own writes wait. An object's values are not read.
+// How many are erased in one transaction, for which the account's own writes wait. Objects are cheap, as their values
+// are not read.
 const ERASED_AT_ONCE: Record<RecordKind, number> = {
   classes: 5,
   properties: 1_000,
@@ -27,7 +28,8 @@ const ERASED_AT_ONCE: Record<RecordKind, number> = {
   objects: 2_000,
 };
 
-// Older than any record, so each erasure lands 1 ms past its deletion and an edit made since still wins.
+// An edit is stamped at least 1 ms past its record. With this time, each erasure lands just past its deletion, so an
+// offline edit made since still wins.
 const EARLIEST = new Date(0).toISOString();
 
 /** The records of a presence that are older than $1, or beyond the newest that an account keeps. */
@@ -73,7 +75,10 @@ function eraseSome<K extends RecordKind>(
   });
 }
 
-/** A device whose cursor is below `forgotten_version` knows from it that what the server lacks was erased. */
+/**
+ * Drops old tombstones, and notes up to which version. A device that has not pulled since then takes what the server
+ * lacks as erased.
+ */
 function forgetTombstones(
   { pool }: ServerContext,
   ownerId: string,

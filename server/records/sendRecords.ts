@@ -18,7 +18,7 @@ import { hasFormula, loadCatalog } from '../properties/formulas';
 import { TABLES } from './tables';
 
 const BATCH_BYTES = 2 * 1024 * 1024;
-// A record's other fields, and the nulls that it is shown with.
+// Allowed for a record beside its stored values: its other fields, and the nulls of its empty properties.
 const RECORD_BYTES = 1_000;
 
 /** The records of account $1 that meet `condition`, which may use `parameter` as $2. */

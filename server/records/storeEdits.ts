@@ -27,10 +27,13 @@ const BATCH_BYTES = 4 * 1024 * 1024;
 const OBJECTS_PER_GROUP = 100;
 // What any record costs in memory and time, whatever it holds. Other requests wait while a batch is checked.
 const RECORD_BYTES = 4_000;
-// These are checked in small groups within their batch.
+// New objects count for less, since they are checked in small groups, between which other requests get a turn.
 const NEW_OBJECT_BYTES = 400;
 
-/** Counting the account is the dearest part of a small write, and most writes cannot meet a limit. */
+/**
+ * Counting the account's objects is the slowest part of a small write, so it is done only for one that could pass a
+ * limit.
+ */
 function mayMeetALimit(kind: RecordKind, write: Write<RecordKind>): boolean {
   if (kind === 'classes') return liveDelta(write) > 0;
   if (kind !== 'objects') return false;
@@ -44,7 +47,8 @@ export async function storeWrites<K extends RecordKind>(
   kind: K,
   writes: readonly Write<K>[],
 ): Promise<void> {
-  // An object was not read whole, so only one that starts or ends empty can be written whole.
+  // An object was loaded with only the edited values, so it is patched in place. Only a new or an erased one is
+  // written whole.
   const isPartial = ({ after, patch }: Write<K>): boolean =>
     kind === 'objects' && patch?.basedOn !== undefined && after.presence !== 'erased';
   const whole = writes.filter((write) => write.patch && !isPartial(write));

@@ -18,7 +18,7 @@ interface Release {
 export function configureRelease(environment: Environment): Release {
   const parts = Object.fromEntries(Object.keys(releaseSettings.shape).map((part) => [part, environment]));
   const { server, proxy, apple, google, appStore, play } = readSettings(releaseSettings, parts);
-  const outside = { fetch, now: Date.now };
+  const access = { fetch, now: Date.now };
 
   const signInProviders = {
     apple:
@@ -41,10 +41,10 @@ export function configureRelease(environment: Environment): Release {
     checksRevocation: true,
   };
   const stores = {
-    appStore: appStoreSettings && createAppStoreVerifier(appStoreSettings, outside),
+    appStore: appStoreSettings && createAppStoreVerifier(appStoreSettings, access),
     googlePlay:
       play &&
-      createGooglePlayVerifier({ packageName: play.PLAY_PACKAGE_NAME, ...play.PLAY_KEY_FILE }, outside),
+      createGooglePlayVerifier({ packageName: play.PLAY_PACKAGE_NAME, ...play.PLAY_KEY_FILE }, access),
   };
 
   const services: ServerServices = {

@@ -59,7 +59,7 @@ export const databaseSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
 });
 
-/** Each part reads the whole environment. */
+/** Each group of settings is given the whole environment, and picks its own from it. */
 export const releaseSettings = z.object({
   server: databaseSettings.extend({
     PUBLIC_URL: publicUrl,

@@ -18,7 +18,7 @@ import {
   invalidReceipt,
   STORE_TIMEOUT_MS,
   tierOfProduct,
-  type Outside,
+  type StoreAccess,
   type StorePurchase,
   type StoreVerifier,
 } from './storeVerifier';
@@ -50,12 +50,12 @@ const UNKNOWN_TRANSACTION = [
 
 const claimSchema = z.object({ originalTransactionId: z.string().regex(/^\d{1,32}$/) });
 
-type Realm = keyof typeof HOSTS;
+type StoreEnvironment = keyof typeof HOSTS;
 
 function createApiClient(
   { key, keyId, issuerId, bundleId }: AppStoreSettings,
-  realm: Realm,
-  { fetch }: Outside,
+  environment: StoreEnvironment,
+  { fetch }: StoreAccess,
 ): AppStoreServerAPIClient {
   // The library's own request has no timeout.
   class TimedClient extends AppStoreServerAPIClient {
@@ -68,10 +68,10 @@ function createApiClient(
     ): Promise<never> {
       const signal = AbortSignal.timeout(STORE_TIMEOUT_MS);
       // It is typed for node-fetch, and reads only what the standard response has too.
-      return fetch(`${HOSTS[realm]}${path}?${query}`, { method, headers, signal }) as Promise<never>;
+      return fetch(`${HOSTS[environment]}${path}?${query}`, { method, headers, signal }) as Promise<never>;
     }
   }
-  return new TimedClient(key, keyId, issuerId, bundleId, realm);
+  return new TimedClient(key, keyId, issuerId, bundleId, environment);
 }
 
 /** The library's exceptions carry no message, and do not tell a refusal from an outage. */
@@ -87,7 +87,7 @@ function explain(error: unknown): never {
   throw error;
 }
 
-/** Read without the signature, so it may be anyone's. */
+/** The transaction id that a receipt claims. The signature is not checked here, so it may be anyone's. */
 function claimedIdOf(signedTransaction: string): string {
   try {
     return claimSchema.parse(decodeJwt(signedTransaction)).originalTransactionId;
@@ -109,12 +109,22 @@ function accessEndOf(
 }
 
 /** A signature only proves that something was once bought, so every answer comes from the current status. */
-function verifierFor(realm: Realm, settings: AppStoreSettings, outside: Outside): Required<StoreVerifier> {
+function verifierFor(
+  environment: StoreEnvironment,
+  settings: AppStoreSettings,
+  access: StoreAccess,
+): Required<StoreVerifier> {
   const { rootCertificates, checksRevocation, bundleId, appAppleId } = settings;
-  const signatures = new SignedDataVerifier(rootCertificates, checksRevocation, realm, bundleId, appAppleId);
+  const signatures = new SignedDataVerifier(
+    rootCertificates,
+    checksRevocation,
+    environment,
+    bundleId,
+    appAppleId,
+  );
   // A receipt only names a purchase, and may outlive its certificate. Revocation is checked on the status.
-  const receipts = new SignedDataVerifier(rootCertificates, false, realm, bundleId, appAppleId);
-  const api = createApiClient(settings, realm, outside);
+  const receipts = new SignedDataVerifier(rootCertificates, false, environment, bundleId, appAppleId);
+  const api = createApiClient(settings, environment, access);
 
   async function refresh(originalId: string): Promise<StorePurchase> {
     const { data = [] } = await api.getAllSubscriptionStatuses(originalId);
@@ -131,11 +141,11 @@ function verifierFor(realm: Realm, settings: AppStoreSettings, outside: Outside)
         "The App Store's answer could not be verified. Check the root certificates, and the way to Apple's OCSP responder.",
       );
     });
-    const now = outside.now();
+    const now = access.now();
     const expiresAt = accessEndOf(latest.status, transaction, renewal, now);
     return {
-      id: `${realm}:${originalId}`,
-      reference: `${realm}:${originalId}`,
+      id: `${environment}:${originalId}`,
+      reference: `${environment}:${originalId}`,
       accountId: transaction.appAccountToken,
       tier: tierOfProduct(bundleId, transaction.productId),
       expiresAt,
@@ -164,11 +174,11 @@ function verifierFor(realm: Realm, settings: AppStoreSettings, outside: Outside)
   return { verify, refresh, readNotification };
 }
 
-export function createAppStoreVerifier(settings: AppStoreSettings, outside: Outside): StoreVerifier {
-  const production = verifierFor(Environment.PRODUCTION, settings, outside);
-  const sandbox = verifierFor(Environment.SANDBOX, settings, outside);
+export function createAppStoreVerifier(settings: AppStoreSettings, access: StoreAccess): StoreVerifier {
+  const production = verifierFor(Environment.PRODUCTION, settings, access);
+  const sandbox = verifierFor(Environment.SANDBOX, settings, access);
 
-  // Each refuses what was signed for the other, before it calls its host.
+  // Tries production and then the sandbox. Each refuses what was signed for the other, before it calls Apple.
   function inEither<T>(read: (verifier: Required<StoreVerifier>) => Promise<T>): Promise<T> {
     return read(production)
       .catch(explain)
@@ -181,8 +191,8 @@ export function createAppStoreVerifier(settings: AppStoreSettings, outside: Outs
     verify: (receipt) => inEither(({ verify }) => verify(receipt)),
     readNotification: (signedPayload) => inEither(({ readNotification }) => readNotification(signedPayload)),
     refresh(reference) {
-      const [realm, originalId = ''] = reference.split(':');
-      return (realm === Environment.SANDBOX ? sandbox : production).refresh(originalId).catch(explain);
+      const [environment, originalId = ''] = reference.split(':');
+      return (environment === Environment.SANDBOX ? sandbox : production).refresh(originalId).catch(explain);
     },
   };
 }

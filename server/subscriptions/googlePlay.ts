@@ -5,7 +5,7 @@ import {
   invalidReceipt,
   STORE_TIMEOUT_MS,
   tierOfProduct,
-  type Outside,
+  type StoreAccess,
   type StorePurchase,
   type StoreVerifier,
 } from './storeVerifier';
@@ -23,7 +23,7 @@ const GRANTING_STATES = [
   'SUBSCRIPTION_STATE_CANCELED',
 ];
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
-// These come with the same statuses.
+// Google gives these with the same statuses, but they mean that our package name is wrong, not the token.
 const WRONG_PACKAGE_REASONS = ['applicationNotFound', 'purchaseTokenDoesNotMatchPackageName'];
 // A token becomes a segment of a path, which ".." would climb out of.
 const PURCHASE_TOKEN = /^[\w-][\w.-]{0,2000}$/;
@@ -71,7 +71,7 @@ function resumeCheckOf(
 
 export function createGooglePlayVerifier(
   { packageName, email, key }: GooglePlaySettings,
-  { fetch, now }: Outside,
+  { fetch, now }: StoreAccess,
 ): StoreVerifier {
   const purchasesUrl = `https://androidpublisher.googleapis.com/androidpublisher/v3/applications/${packageName}/purchases`;
   const client = new JWT({

@@ -38,6 +38,7 @@ export async function storePurchase(
   const expiry = expiresAt === null ? null : new Date(expiresAt);
   const checks = [new Date(askedAt), nextCheckOf(purchase, askedAt)];
   await db.query(upsert, [seller, userId, tier, id, reference, expiry, willRenew, ...checks]);
+  // The purchase that an upgrade replaced ends, and its `checked_at` keeps any late answer from reviving it.
   if (replaces) await db.query(upsert, [seller, userId, tier, replaces, '', null, false, 'infinity', null]);
 }
 

@@ -11,7 +11,10 @@ interface DuePurchase {
   userId: string;
 }
 
-/** Moves the check past the start of this round, so that it is made once, and again next round if it fails. */
+/**
+ * Takes one purchase that is due, and moves its check past the start of this round. So it is checked once, and again
+ * next round if that fails.
+ */
 async function takeDue({ pool, now }: ServerContext, roundStart: number): Promise<DuePurchase | undefined> {
   const { rows } = await pool.query<DuePurchase>(
     `UPDATE purchases SET next_check_at = $2 WHERE (store, id) = (

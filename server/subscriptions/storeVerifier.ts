@@ -33,7 +33,7 @@ export interface StoreVerifier {
 export type StoreVerifiers = Partial<Record<StoreName, StoreVerifier>>;
 
 /** How a verifier reaches its store, and tells the time. */
-export interface Outside {
+export interface StoreAccess {
   fetch: typeof fetch;
   now(): number;
 }

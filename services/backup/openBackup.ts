@@ -11,7 +11,8 @@ import {
   type Manifest,
 } from './format';
 
-// Settings and media never shrink this much. Objects can, since one long text may be set on thousands.
+// Of unpacked to packed size, past which the archive is a zip bomb. Objects are not held to it, since thousands may
+// share one long text.
 const LARGEST_RATIO = 200;
 
 export interface Backup {

@@ -3,7 +3,7 @@ import { backedUpObjectSchema, BackupError, type BackedUpClass, type BackedUpObj
 import { decoded, parseJson } from './openBackup';
 import { createOriginRestorer, type PropertyMap } from './restoreOrigins';
 
-// JSON spends at most six characters on one.
+// JSON takes up to six characters for one (\u0001). The seventh leaves room for the line's keys.
 const LONGEST_CELL = 7 * LIMITS.textLength;
 
 function readValues(given: Values, properties: PropertyMap): Values | undefined {
@@ -34,7 +34,10 @@ export async function readObjects(
     if (line.trim() === '') return;
     const object = backedUpObjectSchema.safeParse(parseJson(line, place)).data;
     const values = object && readValues(object.values, properties);
-    if (!values || awaited[object.presence ?? 'live']-- === 0) throw new BackupError('damaged', place);
+    if (!values) throw new BackupError('damaged', place);
+    const presence = object.presence ?? 'live';
+    if (awaited[presence] === 0) throw new BackupError('damaged', place);
+    awaited[presence]--;
     objects.push({ ...object, values, origin: restoreOrigin(object) });
   }
 

@@ -78,9 +78,8 @@ export async function restoreBackup<Result>(
   const newKeys = new Map<string, string>();
   const downloads: MediaSource[] = [];
   try {
-    for (const { key, kind, file, sourceUrl } of manifest.media.filter((listed) =>
-      usedKeys.delete(listed.key),
-    )) {
+    for (const { key, kind, file, sourceUrl } of manifest.media) {
+      if (!usedKeys.has(key) || newKeys.has(key)) continue;
       if (file !== null) newKeys.set(key, await target.media.add(kind, readTracked(file)));
       else if (sourceUrl !== null) {
         newKeys.set(key, mediaKeyForUrl({ kind, sourceUrl }));
@@ -97,7 +96,7 @@ export async function restoreBackup<Result>(
       media: downloads,
     });
   } finally {
-    // The files that a saved object refers to stay.
+    // This removes the files only if the save failed. Those that a saved object refers to stay.
     await target.media.discard(newKeys.values());
   }
 }

@@ -97,12 +97,13 @@ export function settleProperties(restored: NewClass, accountClassIds: ReadonlySe
       property.format = null;
       replaceValues(restored, property, (id) => rulesOf(PLAIN.string).check(titles.get(`${id}`)) ?? null);
     }
-    // What is not restored keeps its id, and so is the account's own if that has it.
+    // A formula may use a class that is not being restored. It keeps that id, and so uses the account's own class if
+    // that is still there.
     property.formula &&= mapFormulaIds(property.formula, {
       classId: (id) => ids.classId(id) ?? id,
       propertyId: (id) => ids.propertyId(id) ?? id,
     });
-    // Two devices may have given it a default and a type that do not go together.
+    // One device may have set the default while another changed the type. A default that no longer fits is dropped.
     property.default &&= suitedDefault(property) ?? null;
   }
 }

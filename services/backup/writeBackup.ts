@@ -37,7 +37,10 @@ function expectedBytesOf({ objects, properties }: ClassData): number {
   return objects.length * properties.length * TYPICAL_CELL_BYTES;
 }
 
-/** A backup holds no deleted property, and without it the answer would be another one. */
+/**
+ * A backup holds no deleted property. An answer that uses one is left out, since it would mean something else without
+ * it.
+ */
 function answerToKeep({ answer, properties }: ClassData): ClassData['answer'] {
   const needed = [answer?.propertyId, answer?.datePropertyId].filter(Boolean);
   return needed.every((id) => properties.some((property) => property.id === id)) ? answer : null;

@@ -1,5 +1,5 @@
 import { hasContent, isLive, type Patch, type StoredObject } from '@rowlark/core';
-import { isFeedOwned } from '../store/batches';
+import { isFeedOwned } from '../store/feedRows';
 import type { NewConflict } from '../store/types';
 import { agreeAt, isBlankAt, writtenAt } from '../store/writtenValues';
 
@@ -15,7 +15,7 @@ function conflictOf(base: Patch | undefined, version: Patch, outcome: Patch): Ne
   });
 
   if (outcome.presence === 'live') {
-    // A blank that gave way to a new value has nothing to keep.
+    // Where this version cleared a value and the winner wrote a new one, there is nothing to bring back.
     const lost = written.filter(
       (id) =>
         object.values[id] !== (outcome.values?.[id] ?? null) &&
@@ -29,7 +29,10 @@ function conflictOf(base: Patch | undefined, version: Patch, outcome: Patch): Ne
     : undefined;
 }
 
-/** What versions of an object had changed since `base`, and `outcome` lacks. Other records have no conflicts. */
+/**
+ * For each version of an object, what it had changed since `base` and the merged `outcome` lacks. Other records have
+ * no conflicts.
+ */
 export function findConflicts(
   base: Patch | undefined,
   versions: readonly Patch[],

@@ -9,7 +9,10 @@ import {
 } from '@rowlark/core';
 import { sharedEnds } from '../history/differences';
 
-/** The lines that both start or end with stand once. Texts that share none are parted by an empty line. */
+/**
+ * Both texts in one. Lines that they share at the start or end stand once, and texts that share none are parted by an
+ * empty line.
+ */
 function joinTexts(kept: string, lost: string): string {
   const [first, second] = [kept.split('\n'), lost.split('\n')];
   const { head, tail } = sharedEnds(first, second);

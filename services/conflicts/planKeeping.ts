@@ -13,7 +13,10 @@ import type { OpenConflict } from '../store/types';
 import { agreeAt, isBlankAt, writtenAt } from '../store/writtenValues';
 import { joinValues } from './joinValues';
 
-/** "replaced" puts the losing values in the place of those that both devices set. */
+/**
+ * "both" keeps the winning values too, in a second object if need be. "replaced" puts the losing values in their
+ * place.
+ */
 export type Keeping = 'both' | 'replaced';
 
 /** Sorts the lost values into those that fit into the object as it is now, and those that need a second object. */
@@ -49,7 +52,7 @@ export function* planKeeping(
 ): Steps<{ change: Change; objectIds: Map<OpenConflict, string[]> }> {
   const objects: Edit<'objects'>[] = [];
   const objectIds = new Map<OpenConflict, string[]>();
-  // An object may have lost more than once.
+  // An object may be in several conflicts, so each one builds on what the earlier ones planned.
   const planned = new Map<string, WrittenValues>();
 
   yield* forEachInSteps(conflicts, (conflict) => {

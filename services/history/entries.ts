@@ -20,7 +20,7 @@ export interface HistoryEntry {
   id: string;
   classId: string;
   savedAt: string;
-  /** The revision that says most about it, cut short. */
+  /** The revision that names the entry in History, with its values cut short. */
   lead: Revision;
   revisionCount: number;
   objectCounts: Partial<Record<Verb, number>>;
@@ -35,7 +35,7 @@ export interface HistoryEntry {
   answersConflicts?: boolean;
   /** The entries that it takes back. */
   undoes?: readonly string[];
-  /** It left some of those as they were. */
+  /** The undo could not take all of those entries back. */
   isPartial?: boolean;
 }
 
@@ -44,7 +44,10 @@ export interface NewEntry {
   revisions: readonly Revision[];
 }
 
-type Occasion = Pick<HistoryEntry, 'savedAt' | 'importedFrom' | 'answersConflicts' | 'undoes' | 'isPartial'>;
+type SaveDetails = Pick<
+  HistoryEntry,
+  'savedAt' | 'importedFrom' | 'answersConflicts' | 'undoes' | 'isPartial'
+>;
 
 const LEAD_VALUES = 3;
 const LEAD_CHARACTERS = 200;
@@ -93,7 +96,7 @@ function countValues(lead: Revision, { objects }: RecordSets): number | undefine
 export function* entriesOf(
   change: Change,
   result: SaveResult,
-  occasion: Occasion,
+  details: SaveDetails,
   before: DeviceState,
 ): Steps<NewEntry[]> {
   const all = yield* revisionsOf(change, result, before);
@@ -104,7 +107,7 @@ export function* entriesOf(
     const objects = revisions.filter(({ kind }) => kind === 'objects');
     const counts = [...groupBy(objects, verbOf)].map(([verb, { length }]) => [verb, length]);
     const entry = {
-      ...occasion,
+      ...details,
       id: createId(),
       classId,
       lead: cutShort(lead),

@@ -23,7 +23,7 @@ function solePartOf({ lead, undoes }: HistoryEntry): ChangedPart | undefined {
   return parts.length === 1 ? parts[0] : undefined;
 }
 
-/** View settings are saved at each keystroke. Those that go on with one part of a view stay one entry. */
+/** View settings are saved at each keystroke. Saves in a row that change the same part of a view stay one entry. */
 export function foldedInto(last: HistoryEntry | undefined, next: NewEntry): NewEntry {
   const { entry, revisions } = next;
   if (!last || revisions.length > 1 || last.lead.id !== entry.lead.id) return next;

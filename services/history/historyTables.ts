@@ -16,14 +16,17 @@ function cutoffAt(now: number): string {
   return new Date(now - LIMITS.historyDays * DAY_MS).toISOString();
 }
 
-/** SQLite finds this much faster than it parses JSON, and every part holds the empty text. */
+/**
+ * The text by which to find an object's revisions, which SQLite does much faster than parsing JSON. An empty one
+ * matches all.
+ */
 function markOf(objectId: string | undefined): string {
   return objectId === undefined ? '' : `"id":"${objectId}"`;
 }
 
 /**
- * Runs in the save's transaction. `end_byte` counts all that has been written, so it orders the entries, and tells
- * without a sum which of them have more than the limit after them.
+ * Runs in the save's transaction. `end_byte` is the running total of bytes written. It orders the entries, and shows
+ * without a sum which ones are past the limit on bytes.
  */
 export async function writeEntry(database: SqlDatabase, { entry, revisions }: NewEntry): Promise<void> {
   const { id, classId, savedAt } = entry;

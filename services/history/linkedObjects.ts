@@ -34,7 +34,7 @@ export function* linkedAmong(
     yield* forEachInSteps(objects.ofClass(classId), (object) => {
       if ((edits.get(object.id)?.presence ?? object.presence) === 'live') followLinks(object);
     });
-  // The set grows while it is read, since what is spared spares what it links to.
+  // An object that is spared may link to further ones. They join the set, and this loop reaches them too.
   for (const id of linked) {
     const spared = objects.get(id);
     if (spared) followLinks(spared);

@@ -56,6 +56,7 @@ interface Plan {
   propertyOf(id: string): Property | undefined;
   /** The properties whose change of type cannot be taken back. */
   keptTypeIds: Set<string>;
+  /** Counts something that has to stay as it is. */
   leave(obstacle: Obstacle): undefined;
 }
 
@@ -110,7 +111,7 @@ function isUsed({ id, classId }: Revision, plan: Plan, test: (holder: WrittenVal
 
 function reverseNewSetting(revision: Revision, plan: Plan): Edit<RecordKind> | undefined {
   const { kind, id, classId, after } = revision;
-  // The class's own tombstone hides these, and restoring it should bring them back.
+  // Undoing a new class deletes only the class. That hides its properties and views, and a restore brings them back.
   if (kind !== 'classes' && plan.newClassIds.has(classId)) return undefined;
   const current = plan.records[kind].get(id);
   if (!current) return { ...after, id, ...(kind !== 'classes' && { classId }), presence: 'deleted' };
@@ -141,7 +142,7 @@ function reverseSetting(revision: Revision, plan: Plan): Edit<RecordKind> | unde
   return { id, presence: current.presence, ...fields };
 }
 
-function* planAround(
+function* planKeepingTypes(
   keptTypeIds: Set<string>,
   revisions: readonly Revision[],
   { visible: records, notSaved }: DeviceState,
@@ -174,7 +175,9 @@ function* planAround(
   };
   const isReachable = memoize((classId: string): boolean => {
     const isOwn = plan.revivedIds.has(classId) || plan.newClassIds.has(classId);
-    return isOwn || isLive(records.classes.get(classId)) || (plan.leave('deletedClasses') ?? false);
+    if (isOwn || isLive(records.classes.get(classId))) return true;
+    plan.leave('deletedClasses');
+    return false;
   });
 
   yield* forEachInSteps(revisions, (revision) => {
@@ -198,7 +201,8 @@ function* planAround(
 /** The change that takes the revisions back, value by value. What has changed since stays, with all that it needs. */
 export function* planUndo(revisions: readonly Revision[], state: DeviceState): Steps<PlannedUndo> {
   const keptTypeIds = new Set<string>();
-  const planned = yield* planAround(keptTypeIds, revisions, state);
-  // The values were planned for the earlier types, so one that turns out to stay calls for a second look at them.
-  return keptTypeIds.size === 0 ? planned : yield* planAround(keptTypeIds, revisions, state);
+  const planned = yield* planKeepingTypes(keptTypeIds, revisions, state);
+  // The first plan assumes that every change of type is taken back. If one has to stay, the values are planned again
+  // for it.
+  return keptTypeIds.size === 0 ? planned : yield* planKeepingTypes(keptTypeIds, revisions, state);
 }

@@ -2,7 +2,10 @@ import { fieldsOf, formatSchema, isDeepEqual, TYPE_FIELDS, type Field, type Patc
 import { replayChange } from '../conflicts/replayChange';
 import { INCIDENTAL_FIELDS, pickFields, type Fields } from './revisions';
 
-/** A list of options can be taken back among later changes to it, for as long as no value was converted. */
+/**
+ * Takes back a change to a format, such as an added option, although it has changed again since. That works only
+ * while no change of type or formula lies between.
+ */
 function revertFormat(before: Fields, after: Fields, current: Fields, leave: () => void): Fields {
   const isSameType = [before, after].every(
     (side) => isDeepEqual(side.retypes, current.retypes) && side.formula === (current.formula ?? null),

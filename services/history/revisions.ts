@@ -16,7 +16,7 @@ import {
   type Write,
 } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../async/steps';
-import { isFeedOwned } from '../store/batches';
+import { isFeedOwned } from '../store/feedRows';
 import { heldObjects } from '../store/notSaved';
 import type { Change, SaveResult } from '../store/save';
 import type { DeviceState } from '../store/types';
@@ -40,16 +40,22 @@ export type Verb = 'added' | 'edited' | 'deleted' | 'restored' | 'erased';
 
 type Sides = Pick<Revision, 'before' | 'after' | 'digest'>;
 
-/** An entry lists this many records. Undo needs no values of new objects, so those of the others are not kept. */
+/**
+ * History lists this many records of an entry. New objects past these keep only a digest, which is all that Undo
+ * needs.
+ */
 export const SHOWN_REVISIONS = 100;
 
-/** Mere switches, and what Import notes for itself. Undo takes them back with the rest, but they make no entry. */
+/**
+ * Switching between list and chart or layouts, and what Import remembers. These make no entry, but Undo takes them
+ * back with the rest of a save.
+ */
 export const INCIDENTAL_FIELDS: readonly string[] = ['displayMode', 'layout', 'importPlans', 'origin'];
 
 // Odd, so that a product loses none of a value's hash.
 const factorOf = memoize((propertyId: string) => fnv1a(propertyId) | 1);
 
-/** The same in any order, since the server keeps values in its own. */
+/** A hash of the values that ignores their order, since PostgreSQL reorders an object's keys. */
 export function digestOf({ values }: StoredObject): number {
   let digest = 0;
   for (const id in values) {
@@ -126,7 +132,8 @@ export function* revisionsOf(
     if (kind === 'objects')
       return objectSides({ ...write, before } as Write<'objects'>, index < SHOWN_REVISIONS);
     if (kind !== 'views' || before) return settingSides(before, after);
-    // A standard view is there for the user before it is stored. Of two edits, the first only stores it as it was.
+    // A standard view shows before it is stored. Its first change is saved as two edits: the view as it showed, and
+    // then the change. Only the second belongs in History.
     const [standard, edit] = change.views?.filter(({ id }) => id === after.id) ?? [];
     return edit && settingSides({ ...VIEW_DEFAULTS, presence: 'live', ...standard } as Patch, after);
   }

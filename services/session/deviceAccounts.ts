@@ -39,8 +39,8 @@ export async function removeAccountData(
 }
 
 /**
- * An account that left its data here when its session ended has no token left by which to hear of its deletion.
- * Resolves with whether there was one.
+ * Removes the data of signed-out accounts that have been deleted since. They have no token left, so the server is
+ * asked by id. Resolves with whether there was one.
  */
 export async function removeDeletedAccounts(
   services: AppServices,

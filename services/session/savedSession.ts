@@ -13,7 +13,10 @@ const endingSchema = z.enum(['signedOut', 'expired', 'deleted']);
 /** "expired" stands for any sign-in that the server no longer accepts. */
 export type SessionEnding = z.infer<typeof endingSchema>;
 
-/** It takes both halves, so a token that outlived a reinstall in the keychain signs no one in. */
+/**
+ * A session needs its profile as well as its token, so a token that outlived a reinstall in the keychain signs no one
+ * in.
+ */
 export function loadSession({ preferences, secrets }: Stores): Session | undefined {
   const profile: unknown = JSON.parse(preferences.get(PROFILE_KEY) ?? 'null');
   try {
@@ -29,7 +32,7 @@ export function wasSignedIn({ preferences }: Stores): boolean {
   return preferences.get(PROFILE_KEY) !== null;
 }
 
-/** It is kept because a session can end in the background, long before anyone looks. */
+/** Why the last session ended. It is stored because a session can end in the background, long before anyone looks. */
 export function loadEnding({ preferences }: Stores): SessionEnding | undefined {
   return endingSchema.safeParse(preferences.get(ENDING_KEY)).data;
 }
@@ -41,7 +44,8 @@ export function saveSession(
   ending?: SessionEnding,
 ): void {
   try {
-    // The profile goes first and comes last, so that no failure pairs it with another account's token.
+    // The old profile is removed first and the new one written last, so that no failure pairs a profile with another
+    // account's token.
     preferences.set(PROFILE_KEY, null);
     secrets.set(TOKEN_KEY, session?.token ?? null);
     if (session) preferences.set(PROFILE_KEY, JSON.stringify(session.profile));

@@ -35,7 +35,10 @@ async function sendSignOut(services: Services, token: string): Promise<void> {
     );
 }
 
-/** Ends a token on the server once `lastRequests` are done. Until that succeeds, it is kept for nothing else. */
+/**
+ * Ends a token on the server once `lastRequests` are done. Until that succeeds, the token is kept only for trying
+ * again.
+ */
 export async function signOutOnServer(
   services: Services,
   token: string,

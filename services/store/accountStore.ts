@@ -6,7 +6,7 @@ import { planUndo, type Leftovers } from '../history/planUndo';
 import { SHOWN_REVISIONS, type Revision } from '../history/revisions';
 import { createListeners } from '../async/listeners';
 import { runInSlices, type Progress, type Steps } from '../async/steps';
-import { appended } from './batches';
+import { appended } from './appended';
 import { applyChange, canWrite, emptyState, visibleAccount, visibleChangesFor } from './deviceState';
 import { migrateStore } from './migrations';
 import { rejectItems } from './notSaved';
@@ -64,7 +64,7 @@ export class AccountStore {
     this.snapshots = createSnapshotReader(clock);
   }
 
-  /** `profile` stands in until the first pull. */
+  /** `profile` is the one from sign-in, and is used until the first pull. */
   static async open(
     database: SqlDatabase,
     profile: UserProfile,
@@ -128,7 +128,7 @@ export class AccountStore {
     return this.inTurn(() => readEntries(this.database, scope, this.now()));
   }
 
-  /** The first few of an entry. */
+  /** An entry's first revisions, as many as History lists. */
   async readRevisions(entryId: string, scope: HistoryScope): Promise<Revision[]> {
     const revisions = await this.inTurn(() => readRevisions(this.database, entryId, scope, SHOWN_REVISIONS));
     return revisions.slice(0, SHOWN_REVISIONS);
@@ -143,20 +143,13 @@ export class AccountStore {
     return this.inTurn(async () => {
       const { conflicts, visible } = this.current;
       const open = new Set(conflicts);
-      const { change, objectIds } = await runInSlices(
-        planKeeping(
-          chosen.filter((conflict) => open.has(conflict)),
-          keeping,
-          visible,
-        ),
-      );
+      const stillOpen = chosen.filter((conflict) => open.has(conflict));
+      const { change, objectIds } = await runInSlices(planKeeping(stillOpen, keeping, visible));
       const alongWith = ({ refused }: SaveResult): StateChange => {
         const refusedIds = new Set(refused.map(({ id }) => id));
-        return {
-          conflicts: conflicts.filter(
-            (each) => objectIds.get(each)?.some((id) => refusedIds.has(id)) ?? true,
-          ),
-        };
+        const isAnswered = (conflict: OpenConflict): boolean =>
+          objectIds.get(conflict)?.every((id) => !refusedIds.has(id)) ?? false;
+        return { conflicts: conflicts.filter((conflict) => !isAnswered(conflict)) };
       };
       return this.write(change, { onProgress, alongWith, answersConflicts: true });
     });
@@ -213,7 +206,10 @@ export class AccountStore {
 
   /** Lets the writes that were asked for finish first. */
   async close(): Promise<void> {
-    if (this.isClosed) return void (await this.lastTurn);
+    if (this.isClosed) {
+      await this.lastTurn;
+      return;
+    }
     const closed = this.inTurn(() => this.database.closeAsync());
     this.isClosed = true;
     await closed;
@@ -224,9 +220,10 @@ export class AccountStore {
     change: Change,
     { onProgress, undo, answersConflicts, alongWith }: WriteOptions,
   ): Promise<SaveResult> {
-    const [savedAt, now] = [this.clock.now(), this.now()];
+    const savedAt = this.clock.now();
+    const now = this.now();
     const state = this.current;
-    // A plan can run out with no pull to say so.
+    // A subscription can expire between two pulls. The screens learn of it here, before the save is refused.
     if (this.latestSnapshot?.canWrite && !canWrite(state.pull, now)) this.publish();
     const stamp = { updatedAt: new Date(now).toISOString(), changeId: createShortId() };
     const { batches, visible, result } = await runInSlices(
@@ -237,14 +234,14 @@ export class AccountStore {
     );
     if (batches.length === 0) return result;
 
-    const occasion = {
+    const details = {
       savedAt: stamp.updatedAt,
       importedFrom: change.importedFrom,
       answersConflicts,
       ...undo,
     };
-    if (undo && result.skipped > 0) occasion.isPartial = true;
-    const history = await runInSlices(entriesOf(change, result, occasion, state));
+    if (undo && result.skipped > 0) details.isPartial = true;
+    const history = await runInSlices(entriesOf(change, result, details, state));
     const outbox = await runInSlices(enqueue(state.outbox, batches, savedAt, this.underWay));
     const onlyAppends = state.outbox.every((item, index) => item === outbox[index]);
     await this.commit(

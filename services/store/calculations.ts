@@ -24,7 +24,7 @@ import type { ClassData } from './classData';
 export interface Calculations {
   /** Gives each calculated property its `calculation`. A class without formulas passes as it is. */
   attach(classes: readonly ClassData[], now: number): readonly ClassData[];
-  /** Whether the clock or the time zone has moved a result that has been read. */
+  /** Whether the clock or the time zone has changed a result that has been read. */
   areOutdatedAt(now: number): boolean;
 }
 
@@ -48,7 +48,7 @@ function withObject(objects: readonly FormulaObject[], object: FormulaObject): F
   return changed.includes(object) ? changed : [...objects, object];
 }
 
-/** For as long as the classes keep their properties, and the device its zone. */
+/** Calculates for one set of properties in one time zone. A change to either needs a new stage. */
 function createStage(first: readonly ClassData[], startedAt: number): Calculations {
   const calculator = createCalculator(createCatalog(first));
   let time = startedAt;
@@ -82,8 +82,8 @@ function createStage(first: readonly ClassData[], startedAt: number): Calculatio
     };
   }
 
-  function movedClassIds(objectsOf: Inputs['objectsOf'], now: number): Set<string> {
-    const moved = [...watched].filter((property) => {
+  function outdatedClassIds(objectsOf: Inputs['objectsOf'], now: number): Set<string> {
+    const outdated = [...watched].filter((property) => {
       const plan = calculator.planOf(property);
       if (isMistake(plan)) return false;
       return (
@@ -91,7 +91,7 @@ function createStage(first: readonly ClassData[], startedAt: number): Calculatio
         [...plan.clocks].some((readClock) => readClock(now) !== readClock(time))
       );
     });
-    return new Set(moved.map(({ classId }) => classId));
+    return new Set(outdated.map(({ classId }) => classId));
   }
 
   const calculatedProperties = memoize((properties: readonly Property[]) =>
@@ -99,12 +99,13 @@ function createStage(first: readonly ClassData[], startedAt: number): Calculatio
   );
   const shown = new Map<string, { from: ClassData; dataClass: ClassData }>();
 
-  function show(from: ClassData, hasMoved: boolean): ClassData {
+  function show(from: ClassData, isOutdated: boolean): ClassData {
     const last = shown.get(from.id);
-    if (last?.from === from && !hasMoved) return last.dataClass;
-    // Whatever is kept for a list of objects is made anew with a new list.
+    if (last?.from === from && !isOutdated) return last.dataClass;
+    // Views cache by the identity of the objects' array, so changed results need a new array even for the same
+    // objects.
     const objects =
-      last?.from.objects === from.objects && !hasMoved ? last.dataClass.objects : from.objects.slice();
+      last?.from.objects === from.objects && !isOutdated ? last.dataClass.objects : from.objects.slice();
     const dataClass = { ...from, objects, properties: calculatedProperties(from.properties) };
     shown.set(from.id, { from, dataClass });
     return dataClass;
@@ -113,15 +114,15 @@ function createStage(first: readonly ClassData[], startedAt: number): Calculatio
   return {
     attach(classes, now) {
       const objectsOf = objectsIn(classes);
-      const moved = movedClassIds(objectsOf, now);
+      const outdated = outdatedClassIds(objectsOf, now);
       time = now;
-      if (moved.size > 0 || classes.some(({ id, objects }) => objects !== latest.objectsOf(id)))
+      if (outdated.size > 0 || classes.some(({ id, objects }) => objects !== latest.objectsOf(id)))
         latest = calculator.run({ now: latest.now, objectsOf });
-      return classes.map((one) => (hasFormulas(one.properties) ? show(one, moved.has(one.id)) : one));
+      return classes.map((one) => (hasFormulas(one.properties) ? show(one, outdated.has(one.id)) : one));
     },
     areOutdatedAt(now) {
-      if (movedClassIds(latest.objectsOf, now).size > 0) return true;
-      // For the formulas that have not been read yet.
+      if (outdatedClassIds(latest.objectsOf, now).size > 0) return true;
+      // No result that was read has changed. Those that are read later should still use the new time.
       time = now;
       return false;
     },

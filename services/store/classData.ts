@@ -34,7 +34,7 @@ interface NewerParts {
 export interface ClassData extends DataClass {
   /** Live ones, in their order. */
   properties: readonly Property[];
-  /** A formula that used one still shows its name. */
+  /** Kept so that a formula which used one can still show its name. */
   deletedProperties?: readonly Property[];
   /** Live ones, in creation order. */
   objects: readonly DataObject[];
@@ -146,7 +146,7 @@ export function createClassReader(): ClassReader {
     },
   );
 
-  // A generator runs only once, so a class that is unchanged costs nothing.
+  // An unchanged class gets its finished generator back, so preparing it again costs nothing.
   const preparation = memoizeOne((stored: readonly StoredObject[], read: Readers) =>
     forEachInSteps(
       stored,

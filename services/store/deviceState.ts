@@ -86,7 +86,10 @@ function patched<T>(
 ): ReadonlyMap<string, T> {
   if (!changes?.size) return map;
   const result = new Map(map);
-  changes.forEach((value, key) => (value === undefined ? result.delete(key) : result.set(key, value)));
+  changes.forEach((value, key) => {
+    if (value === undefined) result.delete(key);
+    else result.set(key, value);
+  });
   return result;
 }
 

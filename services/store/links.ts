@@ -38,10 +38,11 @@ function areSame(before: Targets, after: Targets): boolean {
 function createClassLinks() {
   let known: Targets = new Map();
   return {
-    // Views of the classes that link here start afresh when these change, which most edits need not cause.
+    // A new map makes every view that links here start afresh. Most edits change no title, and keep the old map.
     targets: memoizeOne((dataClass: ClassData) => {
       const current = targetsIn(dataClass);
-      return areSame(known, current) ? known : (known = current);
+      if (!areSame(known, current)) known = current;
+      return known;
     }),
     properties: memoizeOne((properties: readonly Property[], ...targetsOfEach: (Targets | undefined)[]) =>
       properties.map((property, at): Property => {

@@ -6,7 +6,10 @@ function withByteSize(object: string): string {
     FROM json_each(${object}, '$.values')))`;
 }
 
-/** In SQL, because an item of version 1 may be too large to be read in one piece. Its whole records are valid patches. */
+/**
+ * Splits each item of a version 1 list into rows. It is done in SQL, since an item may be too large to read in one
+ * piece. Its whole records need no change, as they are valid patches.
+ */
 function splitIntoParts(table: string, list: string): string {
   const partsFrom = (path: string, field: string, element: string): string =>
     `INSERT INTO ${table} SELECT item.key || ':${field}' || element.key,

@@ -5,27 +5,24 @@ import {
   fieldsOf,
   groupBy,
   hasContent,
-  isCalculated,
-  isLive,
-  isUnderstood,
   memoize,
-  readValue,
   timeOfChange,
   type DataClass,
   type Field,
-  type Property,
   type RecordKind,
   type RecordOf,
   type StoredObject,
 } from '@rowlark/core';
 import { findConflicts } from '../conflicts/findConflicts';
 import { filterInSteps, forEachInSteps, type Steps } from '../async/steps';
-import { appended, isExpendable, mediaUsedBy } from './batches';
+import { appended } from './appended';
+import { isExpendable } from './feedRows';
+import { mediaUsedBy } from './mediaUsedBy';
 import { patchChains, replacePatches } from './outbox';
 import type { DeviceState, NewConflict, NotSavedEntry, StateChange } from './types';
 
-type NewEntry = Omit<NotSavedEntry, 'position'>;
-type Held = Pick<NotSavedEntry, 'kind' | 'records' | 'bases' | 'fields' | 'media'>;
+export type NewEntry = Omit<NotSavedEntry, 'position'>;
+export type Held = Pick<NotSavedEntry, 'kind' | 'records' | 'bases' | 'fields' | 'media'>;
 
 export type Rejection = Pick<NotSavedEntry, 'reason' | 'detail'>;
 
@@ -50,7 +47,8 @@ export const heldObjects = memoize((entries: readonly NotSavedEntry[]): Readonly
   return new Map(objects.map((object) => [object.id, object]));
 }, new WeakMap());
 
-function* entriesFor(
+/** One entry for each class. */
+export function* entriesFor(
   state: DeviceState,
   { kind, records, bases = [], fields, media }: Held,
   { reason, detail }: Rejection,
@@ -96,11 +94,14 @@ export function* withoutRecords(
   return entries.every((entry, index) => entry === result[index]) ? entries : result;
 }
 
-/** A newer version of a class, property or view leaves the held fields that it has not changed since. */
+/**
+ * Whether `other` makes a held record needless. A newer class, property or view does so only if it has also changed
+ * each of the held `fields` since.
+ */
 export function isSuperseded(record: RecordOf, other: RecordOf, fields: readonly Field[] = []): boolean {
-  const isLeft = (field: Field): boolean =>
+  const isStillNewer = (field: Field): boolean =>
     hasContent(other) && (timeOfChange(record, field) ?? '') > (timeOfChange(other, field) ?? '');
-  return compareVersions(other, record) >= 0 && !fields.some(isLeft);
+  return compareVersions(other, record) >= 0 && !fields.some(isStillNewer);
 }
 
 const basesById = memoize(
@@ -108,14 +109,14 @@ const basesById = memoize(
   new WeakMap(),
 );
 
-/** What the user's change to a held object started from. Undefined where an earlier release did not note it. */
+/** The version that the user's change to a held object started from. Undefined for an entry of a version 1 store. */
 export function baseOf(record: RecordOf, { bases }: NotSavedEntry): RecordOf | undefined {
   return bases && (basesById(bases).get(record.id) ?? record);
 }
 
 /**
- * Drops what `find` shows the same or a newer version of, and keeps as a conflict what that version lacks. Values that
- * were lost to a changed property stay, since no version holds them.
+ * Drops the held records of which `find` gives the same or a newer version, and keeps as a conflict the values which
+ * that version lacks. Values that were lost to a changed property stay, since no version holds them.
  */
 export function* withoutSuperseded(
   state: DeviceState,
@@ -170,7 +171,7 @@ export function* moveToNotSaved(
   };
 }
 
-/** The same for all that these items change. */
+/** Moves every record that these items change to Not saved. */
 export function* rejectItems(
   state: DeviceState,
   items: DeviceState['outbox'],
@@ -181,28 +182,4 @@ export function* rejectItems(
     moved = yield* moveToNotSaved(moved, kind, new Map(patches.map(({ id }) => [id, rejection])));
   const { outbox, notSaved, conflicts } = moved;
   return { outbox: outbox.filter((item) => !items.includes(item)), notSaved, conflicts };
-}
-
-/** Entries for the unsent values that a property, deleted or retyped elsewhere, can no longer show. */
-export function* lostValueEntries(
-  state: DeviceState,
-  unsent: Held,
-  before: Property,
-  after: Property,
-): Steps<NewEntry[]> {
-  if (unsent.kind !== 'objects' || !isLive(before) || isCalculated(before) || before === after) return [];
-  if (!isUnderstood('properties', before) || !isUnderstood('properties', after)) return [];
-  const records = yield* filterInSteps(unsent.records as RecordOf<'objects'>[], (object) => {
-    if (object.classId !== before.classId || !isLive(object) || isExpendable(state, object)) return false;
-    const synced = state.mirror.objects.get(object.id);
-    if (!isUnderstood('objects', object) || !isUnderstood('objects', synced ?? object)) return false;
-    const value = readValue(object, before);
-    const isOwnValue = value !== null && !(synced && readValue(synced, before) === value);
-    return isOwnValue && (!isLive(after) || isCalculated(after) || readValue(object, after) === null);
-  });
-  return yield* entriesFor(
-    state,
-    { ...unsent, records, bases: [] },
-    { reason: 'propertyChanged', detail: before.name },
-  );
 }

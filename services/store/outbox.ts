@@ -7,7 +7,9 @@ import {
   type RecordKind,
 } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../async/steps';
-import { appended, isFeedOwned, mediaUsedBy } from './batches';
+import { appended } from './appended';
+import { isFeedOwned } from './feedRows';
+import { mediaUsedBy } from './mediaUsedBy';
 import type { DeviceState, OutboxItem } from './types';
 
 export function itemOf({ kind, patches, media }: Batch, savedAt: number): Omit<OutboxItem, 'position'> {
@@ -43,13 +45,13 @@ export function composeChain(kind: RecordKind, chain: readonly Patch[]): Patch {
 }
 
 /**
- * Settings change with every keystroke and a feed writes without end, so the unsent batches of one such source are
- * folded into one. The outbox then stops growing, however long the server is away.
+ * View settings are saved at each keystroke, and a feed writes at each run. Unsent batches of these with the same key
+ * are folded into one, so the outbox stops growing while the server is away. Undefined for any other batch.
  */
-function restlessSourceOf({ kind, patches }: Batch): string | undefined {
+function foldKeyOf({ kind, patches }: Batch): string | undefined {
   const classId = patches[0]?.classId;
-  const isRestless = kind === 'views' || kind === 'feeds' || patches.every(isFeedOwned);
-  return classId && isRestless && patches.every((patch) => patch.classId === classId)
+  const writesOften = kind === 'views' || kind === 'feeds' || patches.every(isFeedOwned);
+  return classId && writesOften && patches.every((patch) => patch.classId === classId)
     ? `${kind} ${classId}`
     : undefined;
 }
@@ -62,7 +64,7 @@ function* foldIn(
 ): Steps<readonly OutboxItem[]> {
   const { kind } = batch;
   const earlier = outbox.filter(canFold);
-  // A patch cannot move behind one that is based on it.
+  // Folding moves patches to the end of the outbox. One stays where it is if a later, unfolded patch is based on it.
   const pinned = new Set<string>();
   const moved = new Set<Patch>();
   for (const item of outbox.filter((other) => other.kind === kind).reverse()) {
@@ -78,6 +80,7 @@ function* foldIn(
   const patches: Patch[] = [];
   yield* forEachInSteps([...groupBy(inOrder, ({ id }) => id).values()], (chain) => {
     const patch = composeChain(kind, chain);
+    // A record that was added and erased without being sent needs no patch at all.
     if (patch.presence !== 'erased' || patch.basedOn) patches.push(patch);
   });
   const media = yield* mediaUsedBy(
@@ -95,9 +98,9 @@ export function followItem(
   after: readonly OutboxItem[],
 ): OutboxItem | undefined {
   if (after.includes(item)) return item;
-  const source = restlessSourceOf(item);
-  if (source === undefined) return undefined;
-  return after.find((other) => !before.includes(other) && restlessSourceOf(other) === source);
+  const foldKey = foldKeyOf(item);
+  if (foldKey === undefined) return undefined;
+  return after.find((other) => !before.includes(other) && foldKeyOf(other) === foldKey);
 }
 
 /** `underWay` holds the items that the server may already have, which are left as they are. */
@@ -109,9 +112,9 @@ export function* enqueue(
 ): Steps<readonly OutboxItem[]> {
   let queued = outbox;
   for (const batch of batches) {
-    const source = restlessSourceOf(batch);
-    const canFold = (item: OutboxItem): boolean => !underWay.has(item) && restlessSourceOf(item) === source;
-    if (source === undefined) queued = appended(queued, [itemOf(batch, savedAt)]);
+    const foldKey = foldKeyOf(batch);
+    const canFold = (item: OutboxItem): boolean => !underWay.has(item) && foldKeyOf(item) === foldKey;
+    if (foldKey === undefined) queued = appended(queued, [itemOf(batch, savedAt)]);
     else queued = yield* foldIn(queued, batch, savedAt, canFold);
   }
   return queued;

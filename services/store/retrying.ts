@@ -10,15 +10,20 @@ import {
 } from '@rowlark/core';
 import { findConflicts } from '../conflicts/findConflicts';
 import { forEachInSteps, type Steps } from '../async/steps';
-import { mergeVersions } from '../sync/mergeVersions';
-import { appended, mediaUsedBy } from './batches';
+import { mergeVersions } from '../conflicts/mergeVersions';
+import { appended } from './appended';
+import { mediaUsedBy } from './mediaUsedBy';
 import { noChanges, recordAfter, visibleAccount } from './deviceState';
-import { baseOf, isSuperseded, lostValueEntries, withoutRecords } from './notSaved';
+import { lostValueEntries } from './lostValues';
+import { baseOf, isSuperseded, withoutRecords, type NewEntry } from './notSaved';
 import { itemOf } from './outbox';
 import { StagedAccount } from './stagedAccount';
 import type { DeviceState, NewConflict, NotSavedEntry, NotSavedReason, StateChange } from './types';
 
-/** These wait for a person. The others are sent again as soon as a pull shows that they would be taken. */
+/**
+ * Entries with these reasons stay until the user acts. The others are sent again once a pull shows that they would be
+ * taken.
+ */
 const NEEDS_A_PERSON: readonly NotSavedReason[] = [
   'invalid',
   'needsUpdate',
@@ -31,7 +36,10 @@ export function needsAPerson(reason: NotSavedReason): boolean {
   return NEEDS_A_PERSON.includes(reason);
 }
 
-/** The rest of an edit whose value was lost to a changed property is already saved. */
+/**
+ * An entry for a changed property is only a copy of the lost value. The rest of its edit is saved, so there is
+ * nothing to send.
+ */
 export function canRetry({ reason }: NotSavedEntry): boolean {
   return reason !== 'propertyChanged';
 }
@@ -80,11 +88,11 @@ function* requeue(
       ]);
   }
 
-  const lost: Omit<NotSavedEntry, 'position'>[] = [];
+  const lost: NewEntry[] = [];
   for (const entry of entries) {
-    for (const then of entry.properties) {
-      const now = state.visible.properties.get(then.id) ?? then;
-      lost.push(...(yield* lostValueEntries(state, entry, then, now)));
+    for (const asItWas of entry.properties) {
+      const asItIs = state.visible.properties.get(asItWas.id) ?? asItWas;
+      lost.push(...(yield* lostValueEntries(state, entry, asItWas, asItIs)));
     }
   }
   const moved = new Set(entries.flatMap(({ records }) => records));

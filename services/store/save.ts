@@ -15,7 +15,7 @@ import {
   type WriteReport,
 } from '@rowlark/core';
 import { withProgress, type Steps } from '../async/steps';
-import { mediaUsedBy } from './batches';
+import { mediaUsedBy } from './mediaUsedBy';
 import { noChanges } from './deviceState';
 import { StagedAccount } from './stagedAccount';
 import type { RecordChanges } from './types';
@@ -48,10 +48,10 @@ export class SaveRefusedError extends Error {
 }
 
 function objectsRestoredBy({ classes = [] }: Change, { usage }: AccountState): number {
-  const restored = classes.flatMap(
-    ({ id = '', presence = 'live' }) => (presence === 'live' && usage.get(id)) || [],
-  );
-  return sumOf(restored, ({ isLive, liveObjects }) => (isLive ? 0 : liveObjects));
+  return sumOf(classes, ({ id = '', presence = 'live' }) => {
+    const used = usage.get(id);
+    return used && !used.isLive && presence === 'live' ? used.liveObjects : 0;
+  });
 }
 
 /** Runs a change through the same rules as the server will, and returns what to queue and what to show. */
@@ -78,7 +78,7 @@ export function* planSave(
     }
 
     const patches = writes.flatMap(({ patch }) => patch ?? []);
-    const offered = (kind === 'objects' && change.media) || [];
+    const offered = kind === 'objects' ? (change.media ?? []) : [];
     // Objects past the cap need no downloads.
     const media = refused.length > 0 ? yield* withProgress(1, mediaUsedBy(patches, offered)) : offered;
     if (patches.length + media.length > 0) batches.push({ kind, patches, media });

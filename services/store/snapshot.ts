@@ -41,7 +41,10 @@ export interface AccountSnapshot extends UnsentWork {
   notSaved: readonly NotSavedEntry[];
   conflicts: readonly OpenConflict[];
   lastEntry: DeviceState['lastEntry'];
-  /** Every record as it is stored, deleted ones too. Unlike the rest, it also shows later changes. */
+  /**
+   * Every record as it is stored, deleted ones too. These sets are changed in place, so an old snapshot shows
+   * today's.
+   */
   records: RecordSets;
   local: ReadonlyMap<string, unknown>;
 }

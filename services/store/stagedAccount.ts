@@ -39,7 +39,10 @@ export class StagedAccount {
     };
   }
 
-  /** Runs the edits through the write rules a few at a time, so removals have to come before what needs their room. */
+  /**
+   * Runs the edits through the write rules, a few at a time. So a removal makes room only for the edits that come
+   * after it.
+   */
   *apply(
     kind: RecordKind,
     edits: readonly IdentifiedEdit<RecordKind>[],

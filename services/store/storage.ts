@@ -17,10 +17,8 @@ const PART_CHARACTERS = 128 * 1024;
 /** `onProgress` is told what share of a list is written. */
 function* rowsOfItems(items: readonly ListItem[], onProgress?: Progress): Generator<Row> {
   for (const item of items) {
-    const lists = Object.entries<unknown>({ ...item }).filter(([field]) => LONG_FIELDS.includes(field)) as [
-      string,
-      unknown[],
-    ][];
+    const fields = Object.entries<unknown>({ ...item });
+    const lists = fields.filter(([field]) => LONG_FIELDS.includes(field)) as [string, unknown[]][];
     const head = { ...item, ...Object.fromEntries(lists.map(([field]) => [field, []])) };
     let count = 0;
     yield [`${item.position}:${count++}`, JSON.stringify(head)];
@@ -56,15 +54,10 @@ async function writeList(
   if (after === before) return;
   const [old, current] = [new Set(before), new Set(after)];
   const gone = before.filter((item) => !current.has(item)).map(({ position }) => position);
+  // A key is "position:part", of which the cast leaves the position.
   await deleteRows(database, table, gone, 'CAST(key AS INTEGER)');
-  await putRows(
-    database,
-    table,
-    rowsOfItems(
-      after.filter((item) => !old.has(item)),
-      onProgress,
-    ),
-  );
+  const added = after.filter((item) => !old.has(item));
+  await putRows(database, table, rowsOfItems(added, onProgress));
 }
 
 function* rowsOfMap(bodies: ReadonlyMap<string, unknown>): Generator<Row> {

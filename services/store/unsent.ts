@@ -1,6 +1,6 @@
 import { groupBy, memoize, sumOf } from '@rowlark/core';
 import { splitSavedFiles } from '../media/ownFiles';
-import { isExpendable } from './batches';
+import { isExpendable } from './feedRows';
 import { sendableItems } from './outbox';
 import type { DeviceState, OutboxItem } from './types';
 
@@ -17,7 +17,10 @@ export interface UnsentWork {
   refusedFiles: number;
 }
 
-/** Patches that are alike to `isExpendable`, so that a large item is gone through only once. */
+/**
+ * An item's patches, grouped by all that `isExpendable` looks at. Counting a large item then takes one call for each
+ * group.
+ */
 const groupsOf = memoize(
   ({ patches }: OutboxItem) => [
     ...groupBy(patches, ({ feedId, presence }) => feedId && `${feedId} ${presence}`).values(),

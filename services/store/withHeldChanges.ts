@@ -33,7 +33,10 @@ function recordsAfterRetry(state: DeviceState, entries: readonly NotSavedEntry[]
   return records;
 }
 
-/** The classes with what waits in Not saved, for a file. A held deletion is passed over, so that the file lacks nothing. */
+/**
+ * The classes with what waits in Not saved laid over them, for an export or backup. A deletion that waits there is
+ * left out, so that the file lacks nothing.
+ */
 export function withHeldChanges(state: DeviceState, shown: readonly ClassData[]): HeldOverlay {
   const entries = state.notSaved
     .map((entry) => ({ ...entry, records: entry.records.filter(isLive) }))

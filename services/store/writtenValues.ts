@@ -6,7 +6,7 @@ export function isBlankAt(source: Source, id: string): boolean {
   return (source?.values?.[id] ?? null) === null;
 }
 
-/** Unlike `hasSameValue`, it takes a missing value for a blank. */
+/** Whether both hold the same value for the property. Unlike `hasSameValue`, it takes a missing value for a blank. */
 export function agreeAt(a: Source, b: Source, id: string): boolean {
   if (isBlankAt(a, id)) return isBlankAt(b, id);
   return a?.values?.[id] === b?.values?.[id] && a?.writtenAs?.[id]?.retypeId === b?.writtenAs?.[id]?.retypeId;

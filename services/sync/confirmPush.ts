@@ -6,7 +6,8 @@ import { replacePatches } from '../store/outbox';
 import type { DeviceState, OutboxItem, StateChange } from '../store/types';
 import { checksumAfter, dropOldTombstones } from './mirrorChanges';
 
-// They travel in the next pull's address. More than this only pile up while every pull fails.
+// The next pull names these versions in its query string, so the list must stay short. It only grows while pulls
+// fail.
 const MOST_OWN_VERSIONS = 200;
 
 /** Moves patches that the server has stored as they are from the outbox into the mirror, so that no pull has to bring them back. */

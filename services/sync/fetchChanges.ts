@@ -1,7 +1,7 @@
 import { changesPageSchema, RECORD_KINDS, type ChangesPage } from '@rowlark/core';
 import { call, type Backend } from '../backend/backend';
 import type { AccountStore } from '../store/accountStore';
-import { appended } from '../store/batches';
+import { appended } from '../store/appended';
 import type { DeviceState, InboxPage } from '../store/types';
 
 export const SYNC_TIMEOUT_MS = 30_000;
@@ -20,13 +20,14 @@ export interface Pulled extends ChangesPage {
 type PullScope = Pick<InboxPage, 'since' | 'erasedAfter'>;
 
 function scopeOf({ inbox, pull, outbox }: DeviceState, wantsAll: boolean): PullScope {
-  const holdsNothing = pull.cursor === null && pull.ownVersions.length + outbox.length === 0;
-  return (
-    inbox[0] ?? {
-      since: wantsAll ? 0 : (pull.cursor ?? 0),
-      erasedAfter: holdsNothing ? Number.MAX_SAFE_INTEGER : 0,
-    }
-  );
+  // A pull that broke off goes on as it began.
+  if (inbox[0]) return inbox[0];
+  // A device that holds no records needs no tombstones.
+  const holdsNothing = pull.cursor === null && pull.ownVersions.length === 0 && outbox.length === 0;
+  return {
+    since: wantsAll ? 0 : (pull.cursor ?? 0),
+    erasedAfter: holdsNothing ? Number.MAX_SAFE_INTEGER : 0,
+  };
 }
 
 function pathOfNextPage({ inbox, pull }: DeviceState, { since, erasedAfter }: PullScope): string {

@@ -15,7 +15,7 @@ import {
   type RecordOf,
 } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../async/steps';
-import { isFeedOwned } from '../store/batches';
+import { isFeedOwned } from '../store/feedRows';
 import { noChanges, recordAfter } from '../store/deviceState';
 import type { DeviceState, RecordChanges } from '../store/types';
 import type { Pulled } from './fetchChanges';
@@ -24,7 +24,7 @@ export function erasedClassIds({ classes }: Pulled): Set<string> {
   return new Set(classes.filter(({ presence }) => presence === 'erased').map(({ id }) => id));
 }
 
-/** A class's tombstone stands for all that the class held. */
+/** The server sends no tombstones for an erased class's records, so they are dropped by their class. */
 function dropContentOf(
   { mirror }: DeviceState,
   changes: RecordChanges,
@@ -48,12 +48,16 @@ export function* mirrorChangesFor(state: DeviceState, pulled: Pulled): Steps<Rec
     const unpatchable = new Set<string>();
     yield* forEachInSteps<Patch>(pulled[kind], (entry) => {
       const held = recordAfter(mirror, changes, kind, entry.id);
-      // The device's own write has overtaken a page that came earlier.
+      // This page was read before a push of this device's, whose newer version the mirror already holds.
       if (held && !pulled.isWhole && compareVersions(entry, held) < 0) return;
-      if (entry.basedOn && !isBasedOn(entry, held)) return void unpatchable.add(entry.id);
+      if (entry.basedOn && !isBasedOn(entry, held)) {
+        unpatchable.add(entry.id);
+        return;
+      }
       unpatchable.delete(entry.id);
       const record = applyPatch(kind, entry.basedOn && held, entry);
-      // Keeping the device's own copy spares every open view from redoing its work.
+      // Where the screen already shows an equal record, that very object is kept, so that open views need not redo
+      // their work.
       const shown = visible[kind].get(entry.id);
       changes[kind].set(entry.id, isSameStamp(shown, record) && isDeepEqual(shown, record) ? shown : record);
     });
@@ -82,6 +86,7 @@ export function dropOldTombstones({ mirror }: DeviceState, changes: RecordChange
     const arriving = [...changes[kind].values()].filter(
       (record) => record?.presence === 'erased',
     ) as RecordOf[];
+    // A feed erases rows at each run, which must not cost a pass over the whole mirror.
     const held = arriving.every(isFeedOwned) ? [] : setOf(mirror, kind).all();
     for (const record of [...arriving, ...held.filter(({ id }) => !changes[kind].has(id))]) {
       if (record.presence === 'erased' && (isFeedOwned(record) || record.updatedAt < cutoff))

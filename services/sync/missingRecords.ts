@@ -9,7 +9,8 @@ import {
   type RecordOf,
 } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../async/steps';
-import { lastWriteBy, mediaUsedBy } from '../store/batches';
+import { lastWriteBy } from '../store/feedRows';
+import { mediaUsedBy } from '../store/mediaUsedBy';
 import { noChanges } from '../store/deviceState';
 import { itemOf } from '../store/outbox';
 import type { DeviceState, OutboxItem, RecordChanges } from '../store/types';
@@ -24,8 +25,9 @@ interface MissingRecords {
 }
 
 /**
- * The server soon forgets what a feed has erased. So a row that it lacks is lost only if the feed appends, and cannot
- * have erased any since this device last heard of it.
+ * A feed's row that the server lacks was either lost in a restore, or erased by the feed, whose tombstones last only
+ * an hour. It counts as lost only if the feed appends, and cannot have erased any row since this device last heard of
+ * it.
  */
 function areMissingRowsLost({ mirror, visible }: DeviceState, pulled: Pulled, feedId: string): boolean {
   const known = mirror.feeds.get(feedId);
@@ -60,7 +62,7 @@ export function findMissingRecords(
   return missing;
 }
 
-/** They go ahead of the outbox, since what waits there builds on them. */
+/** Outbox items for what the server has lost. They go first, since the unsent changes build on them. */
 export function* itemsToSendAgain(
   { outbox, assets }: DeviceState,
   lost: RecordChanges,

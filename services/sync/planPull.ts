@@ -12,9 +12,10 @@ import {
   type RecordOf,
 } from '@rowlark/core';
 import type { Steps } from '../async/steps';
-import { appended } from '../store/batches';
+import { appended } from '../store/appended';
 import { recordAfter } from '../store/deviceState';
-import { lostValueEntries, moveToNotSaved, withoutSuperseded, type Rejection } from '../store/notSaved';
+import { lostValueEntries } from '../store/lostValues';
+import { moveToNotSaved, withoutSuperseded, type Rejection } from '../store/notSaved';
 import { patchChains, replacePatches } from '../store/outbox';
 import type { DeviceState, PullState, RecordChanges, StateChange } from '../store/types';
 import type { Pulled } from './fetchChanges';
@@ -31,11 +32,13 @@ function pullStateAfter({ checksum, clockOffset }: PullState, pulled: Pulled): P
     checksum: pulled.checksum ?? checksum,
     profile: pulled.profile,
     wasSubscribed: isSubscribed(pulled.profile, Date.parse(pulled.serverTime)),
-    // Moved only as far as the evidence demands, so that network delay does not make a right clock jitter.
+    // Network delay makes the offset uncertain. It is moved only where it lies outside the range, so it does not
+    // jitter.
     clockOffset: Math.min(Math.max(clockOffset, least), most),
   };
 }
 
+/** Copies to Not saved the unsent values that a property, deleted or retyped elsewhere, can no longer show. */
 function* keepLostValues(state: DeviceState, pulled: Pulled): Steps<DeviceState> {
   const { outbox, visible } = state;
   if (pulled.properties.length === 0) return state;
@@ -62,7 +65,8 @@ function* keepOrphans(state: DeviceState, pulled: Pulled, forgotten: RecordChang
   let result = state;
   for (const kind of RECORD_KINDS) {
     const rejections = new Map<string, Rejection>();
-    for (const [id, [{ classId = '' } = {}]] of patchChains(state.outbox, kind)) {
+    for (const [id, chain] of patchChains(state.outbox, kind)) {
+      const classId = chain[0]?.classId ?? '';
       if (state.visible.classes.get(classId)?.presence === 'erased') continue;
       if (goneClassIds.has(classId)) rejections.set(id, { reason: 'classDeleted' });
       else if (forgotten[kind].has(id) && state.visible[kind].get(id)?.presence === 'live')
@@ -82,7 +86,8 @@ function assetChanges(
 ): Map<string, MediaAsset | undefined> {
   const changes = new Map<string, MediaAsset | undefined>();
   for (const asset of isWhole ? assets.values() : []) {
-    // A server forgets an upload only by being restored from a backup. A URL is simply asked for again.
+    // A whole pull lacks an upload only after a restore of the server. Marked as missing, it is uploaded again. A
+    // download is just dropped, and asked for again.
     const missing = { ...asset, status: 'failed', failure: 'missing' } as const;
     changes.set(asset.key, isUploadKey(asset.key) ? missing : undefined);
   }
@@ -110,13 +115,8 @@ export function* planPull(state: DeviceState, pulled: Pulled): Steps<StateChange
   // Done while the device still knows the classes and properties as the user saw them.
   const kept = yield* keepOrphans(yield* keepLostValues(spared, pulled), pulled, forgotten);
   const rebased = yield* rebaseOutbox(kept, (kind, id) => lost[kind].get(id) ?? onServer(kind, id));
-  if (
-    !pulled.isWhole &&
-    pulled.pageCount === 1 &&
-    rebased.outbox === state.outbox &&
-    isDeepEqual(pull, state.pull)
-  )
-    return undefined;
+  const isShortUpdate = !pulled.isWhole && pulled.pageCount === 1;
+  if (isShortUpdate && rebased.outbox === state.outbox && isDeepEqual(pull, state.pull)) return undefined;
 
   const serverTime = Date.parse(pulled.serverTime);
   const assets = assetChanges(state, pulled);

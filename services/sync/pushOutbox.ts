@@ -12,13 +12,15 @@ export async function pushOutbox(
   onPartSent: () => void,
 ): Promise<OutboxItem | undefined> {
   const { underWay } = store;
-  // While the server is away, what has been tried cannot be folded, so no more is tried than has to be.
+  // After a failed push, only one save goes at a time. Items that were tried can no longer be folded, and the outbox
+  // would grow for as long as the server is away.
   let goesOneByOne = underWay.size > 0;
   let wasRejected = false;
   let wasRestamped = false;
   for (let itemsLeft = sendableItems(store.state).length; itemsLeft > 0;) {
     let items: OutboxItem[] = [];
-    // In the store's turn, or a save that is being committed might have folded these very items.
+    // Picked within the store's queue of writes, since a save that is being committed may be folding these very
+    // items.
     await store.update((state) => {
       const sendable = sendableItems(state);
       items = goesOneByOne && sendable[0] ? throughSaveOf(sendable, sendable[0]) : savesForOnePush(sendable);

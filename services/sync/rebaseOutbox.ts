@@ -11,17 +11,17 @@ import {
 } from '@rowlark/core';
 import { findConflicts } from '../conflicts/findConflicts';
 import { forEachInSteps, type Steps } from '../async/steps';
-import { appended } from '../store/batches';
+import { appended } from '../store/appended';
 import { composeChain, itemOf, patchChains, replacePatches } from '../store/outbox';
 import type { DeviceState, NewConflict, OutboxItem } from '../store/types';
-import { mergeVersions } from './mergeVersions';
+import { mergeVersions } from '../conflicts/mergeVersions';
 
 /** Whether a server that holds `record` would take the patch. */
-export function followsOn(patch: Patch, record: Patch | undefined): boolean {
+export function wouldApplyTo(patch: Patch, record: Patch | undefined): boolean {
   return isBasedOn(patch, record) && (!record || compareVersions(patch, record) > 0);
 }
 
-/** An item whose patches have moved into a later one still holds the URLs behind their pictures and movies. */
+/** Keeps the items that lost all their patches but still name URLs, which the server has yet to download. */
 function keepDownloads(before: readonly OutboxItem[], after: readonly OutboxItem[]): readonly OutboxItem[] {
   if (after.length === before.length) return after;
   const left = new Map(after.map((item) => [item.position, item]));
@@ -50,18 +50,20 @@ export function* rebaseOutbox(
     held: RecordOf | undefined,
   ): void {
     let [base, theirs] = [start, held];
-    // An object wins or loses whole. Other patches keep their places, since the saves between may depend on them.
+    // An object's patches are merged as one, since it wins or loses whole. Those of other records are merged one by
+    // one and keep their places, since the saves between may depend on them.
     for (const patches of kind === 'objects' ? [unsent] : unsent.map((patch) => [patch])) {
       const changed = composeChain(kind, patches);
       const mine = applyPatch(kind, base, changed);
-      // The server soon forgets what a feed has removed.
-      const anew = isLive(mine) ? mine : undefined;
-      const merged = theirs ? mergeVersions(kind, { base, changed, mine, theirs }) : anew;
+      // The server may have neither the record nor a tombstone, as for a row that a feed removed. An edit adds it
+      // again.
+      const addedAgain = isLive(mine) ? mine : undefined;
+      const merged = theirs ? mergeVersions(kind, { base, changed, mine, theirs }) : addedAgain;
       for (const patch of patches) replacements.set(patch, undefined);
-      // In the last one's place, since it may need a property that was added after the first.
+      // The merged patch takes the last one's place, since it may need a property that was added after the first.
       replacements.set(patches[patches.length - 1] as Patch, merged);
       const outcome = merged ? applyPatch(kind, theirs, merged) : theirs;
-      // Any version of a record that this device made started from its first patch.
+      // A record that this device made has no base. Its first patch is what every version started from.
       if (theirs && outcome) found.push(...findConflicts(base ?? patches[0], [mine, theirs], outcome));
       [base, theirs] = [mine, outcome];
     }
@@ -70,10 +72,12 @@ export function* rebaseOutbox(
   for (const kind of RECORD_KINDS) {
     yield* forEachInSteps([...patchChains(outbox, kind)], ([id, chain]) => {
       const theirs = onServer(kind, id);
-      const unsent = chain.splice(chain.findLastIndex((patch) => isSameStamp(patch, theirs)) + 1);
-      for (const stored of chain) replacements.set(stored, undefined);
-      if (!unsent[0] || followsOn(unsent[0], theirs)) return;
-      rebase(kind, unsent, chain.length > 0 ? theirs : mirror[kind].get(id), theirs);
+      // The server may hold some of the patches already, if its answer was lost.
+      const storedCount = chain.findLastIndex((patch) => isSameStamp(patch, theirs)) + 1;
+      for (const stored of chain.slice(0, storedCount)) replacements.set(stored, undefined);
+      const unsent = chain.slice(storedCount);
+      if (!unsent[0] || wouldApplyTo(unsent[0], theirs)) return;
+      rebase(kind, unsent, storedCount > 0 ? theirs : mirror[kind].get(id), theirs);
     });
   }
   const rebased = yield* replacePatches(outbox, (patch) =>

@@ -7,13 +7,14 @@ import { moveToNotSaved, rejectItems } from '../store/notSaved';
 import { patchChains } from '../store/outbox';
 import type { DeviceState, OutboxItem, StateChange } from '../store/types';
 import { confirmPush } from './confirmPush';
-import { followsOn } from './rebaseOutbox';
+import { wouldApplyTo } from './rebaseOutbox';
 import { restampOutbox } from './restamp';
 import { transmit } from './transmit';
 
 /**
- * "settled": the items have left the outbox. "restamped": they are still in it, changed so that the server can take
- * them. "rejected": the server cannot take them together, and may take them one by one.
+ * "settled": the items have left the outbox. "awaitsPull": only a pull can tell what became of them. "restamped":
+ * their stamps were corrected, and they can go again. "rejected": the server cannot take them together, and may take
+ * them one by one.
  */
 export type Delivery = 'settled' | 'awaitsPull' | 'restamped' | 'rejected' | 'failed';
 
@@ -25,10 +26,15 @@ const clockAheadSchema = z.object({
   serverTime: z.iso.datetime(),
 });
 
-/** Only the outbox of a store from before patches is not. A pull sets that right, and spares sending whole objects. */
+/**
+ * False for an outbox that was migrated from a version 1 store, which queued whole records. A pull first turns them
+ * into patches.
+ */
 function areBasedOnMirror({ mirror }: DeviceState, items: readonly OutboxItem[]): boolean {
   return RECORD_KINDS.every((kind) =>
-    [...patchChains(items, kind)].every(([id, [first]]) => first && followsOn(first, mirror[kind].get(id))),
+    [...patchChains(items, kind)].every(
+      ([id, [first]]) => first && wouldApplyTo(first, mirror[kind].get(id)),
+    ),
   );
 }
 

@@ -68,11 +68,15 @@ export class SyncLoop {
   /** Resolves after a round that began after this call. */
   syncNow(): Promise<void> {
     if (this.isStopped) return Promise.resolve();
-    if (!this.running) return (this.running = this.runRound());
-    return (this.queued ??= this.running.then(() => {
+    if (!this.running) {
+      this.running = this.runRound();
+      return this.running;
+    }
+    this.queued ??= this.running.then(() => {
       this.queued = undefined;
       return this.syncNow();
-    }));
+    });
+    return this.queued;
   }
 
   setOnline(isOnline: boolean): void {
@@ -99,7 +103,7 @@ export class SyncLoop {
     void this.syncNow();
   }
 
-  /** A feed's next rows take the stuck ones in, which does not end their failing. */
+  /** A stuck item may be folded into a later one, as at a feed's next run. That one is then the stuck item. */
   private followStuckItem(outboxBefore: readonly OutboxItem[]): void {
     if (!this.current.stuckItem) return;
     const stuckItem = followItem(this.current.stuckItem, outboxBefore, this.store.state.outbox);
@@ -120,7 +124,9 @@ export class SyncLoop {
     // A transfer that keeps breaking off on a poor link is slow, not stuck.
     if (hasAdvanced) this.failedRounds = this.itemFailures = 0;
     this.failedRounds = hasPulled && !failedItem ? 0 : this.failedRounds + 1;
-    this.itemFailures = failedItem ? this.itemFailures + Number(hasPulled) : 0;
+    // A failure counts against an item only while the server answers otherwise.
+    if (!failedItem) this.itemFailures = 0;
+    else if (hasPulled) this.itemFailures++;
     if (hasPulled) this.lastSyncedAt = this.store.clock.now();
     if (hasPulled && beganOffline) this.publish({ isOnline: true });
     const isStuck =
@@ -146,9 +152,8 @@ export class SyncLoop {
     // The system can be wrong about being offline, so it is still tried now and then.
     if (!this.current.isOnline) return LONGEST_BACKOFF_MS;
     if (this.failedRounds > 0) return backoffDelay(this.failedRounds);
-    return hasWork
-      ? 0
-      : Math.min(Math.max(this.untilPlanEnds(), IDLE_ROUND_MS.soonest), IDLE_ROUND_MS.latest);
+    if (hasWork) return 0;
+    return Math.min(Math.max(this.untilPlanEnds(), IDLE_ROUND_MS.soonest), IDLE_ROUND_MS.latest);
   }
 
   /** A plan runs out without any write, so the server does not tell of it. */

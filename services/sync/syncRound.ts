@@ -70,7 +70,8 @@ export async function runSyncRound(store: AccountStore, backend: Backend): Promi
     const needsUpdate = error instanceof BackendError && error.code === UPDATE_REQUIRED.code;
     return { hasPulled: false, hasAdvanced, needsUpdate, failedItem };
   }
-  // What was answered and is still or again in the outbox has failed too, and must not go out again without a pause.
+  // An item that the server answered for, and that is still or again in the outbox, counts as failed. Otherwise the
+  // loop would send it again without a pause.
   const unconfirmed = sendableItems(store.state).find(
     (item) => store.underWay.has(item) || item.patches.some(({ id }) => refusedIds.has(id)),
   );

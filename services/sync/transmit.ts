@@ -54,7 +54,10 @@ export function throughSaveOf(items: readonly OutboxItem[], last: OutboxItem): O
   return items.slice(0, end < 0 ? items.length : end);
 }
 
-/** The saves that begin within one part. Later saves never join a push of several parts, so it can be resumed. */
+/**
+ * The saves that begin within the first part. No later save joins them, so a push that broke off has the same content
+ * next time, and can be resumed.
+ */
 export function savesForOnePush(items: readonly OutboxItem[]): OutboxItem[] {
   const last = firstPart(entriesOf(items), PART_CHARACTERS).pop();
   return last ? throughSaveOf(items, last.item) : [];

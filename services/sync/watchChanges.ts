@@ -73,7 +73,8 @@ export async function watchChanges(
     } else if (version === since && wasHeld) {
       follower.onUpToDate();
     } else {
-      await pause(backoffDelay(++failures), signal);
+      failures++;
+      await pause(backoffDelay(failures), signal);
       if (!hasChanged && !signal.aborted) await follower.pull();
     }
   }

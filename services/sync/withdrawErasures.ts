@@ -1,6 +1,6 @@
 import { classIdOf, hasContent, isSameStamp } from '@rowlark/core';
 import { forEachInSteps, type Steps } from '../async/steps';
-import { appended } from '../store/batches';
+import { appended } from '../store/appended';
 import { patchChains, replacePatches } from '../store/outbox';
 import type { DeviceState, RecordChanges } from '../store/types';
 import { writtenAt } from '../store/writtenValues';

@@ -10,7 +10,7 @@ import { useLocale } from '../../../context/locale';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { FAILURES_UNTIL_ERROR, splitByOwner, type FeedStatus } from '../../../services/feeds';
-import { lastWriteBy } from '../../../services/store/batches';
+import { lastWriteBy } from '../../../services/store/feedRows';
 import { PHASE_LOOKS } from '../phaseLooks';
 
 const TO_THE_SECOND = {

@@ -16,11 +16,11 @@ import {
   type Stamp,
   type StoredObject,
 } from '@rowlark/core';
-import { mergeViewList, VIEW_LISTS } from '../conflicts/mergeViews';
-import { isFeedOwned } from '../store/batches';
+import { mergeViewList, VIEW_LISTS } from './mergeViews';
+import { isFeedOwned } from '../store/feedRows';
 
 /** Two versions of a record, of which neither has seen the other. */
-export interface Conflict<R = Patch> {
+export interface Versions<R = Patch> {
   /** What this device started from, unless it made the record. */
   base: R | undefined;
   /** All that it changed since. */
@@ -29,14 +29,14 @@ export interface Conflict<R = Patch> {
   theirs: R;
 }
 
-/** These change without anyone meaning to edit their record. */
-const SIDE_EFFECTS: readonly Field[] = ['importPlans', 'order'];
+/** A reordering or an import changes these in passing. That is no edit, so it revives no deleted record. */
+const INCIDENTAL_FIELDS: readonly Field[] = ['importPlans', 'order'];
 
-// Two of these make a valid id.
+// A merged version's `changeId` joins this much of each side's, which keeps it within the length of an id.
 const CHANGE_ID_PART = 16;
 
 /** Fields that only make sense together. Any other field of a class, property or view is merged on its own. */
-function unitOf(kind: RecordKind, field: Field, record: Patch): Field[] {
+function fieldsMergedWith(kind: RecordKind, field: Field, record: Patch): Field[] {
   if (kind === 'feeds') return fieldsOf(record);
   return TYPE_FIELDS.some((typeField) => typeField === field) ? [...TYPE_FIELDS] : [field];
 }
@@ -44,7 +44,8 @@ function unitOf(kind: RecordKind, field: Field, record: Patch): Field[] {
 /** When a version last changed any of the fields. Empty if it never did. */
 function lastChangeOf(version: Patch, fields: readonly Field[], base: Patch | undefined): string {
   const times = fields.map((field) => {
-    // A new record notes no times, nor does one that the first release changed.
+    // `changedAt` is missing from a new record, and from one that release 1.0.0 changed. The record's stamp stands
+    // in.
     const isChanged = base ? !isDeepEqual(base[field], version[field]) : !version.changedAt;
     return timeOfChange(version, field) ?? (isChanged ? version.updatedAt : '');
   });
@@ -53,7 +54,7 @@ function lastChangeOf(version: Patch, fields: readonly Field[], base: Patch | un
 
 function mergeSettings(
   kind: RecordKind,
-  { base, changed, mine, theirs }: Conflict,
+  { base, changed, mine, theirs }: Versions,
   isMineLater: boolean,
 ): Patch {
   function didIChangeLast(fields: Field[]): boolean {
@@ -61,11 +62,13 @@ function mergeSettings(
     return myTime === theirTime ? myTime !== '' && isMineLater : myTime > theirTime;
   }
   const content = fieldsOf(changed).filter((field) => field !== 'presence');
-  const won = content.map((field) => unitOf(kind, field, mine)).filter(didIChangeLast);
+  const won = content.map((field) => fieldsMergedWith(kind, field, mine)).filter(didIChangeLast);
   // Of an edit and a deletion, the later decides whether the record lives.
-  if (didIChangeLast(fieldsOf(mine).filter((field) => !SIDE_EFFECTS.includes(field)))) won.push(['presence']);
+  if (didIChangeLast(fieldsOf(mine).filter((field) => !INCIDENTAL_FIELDS.includes(field))))
+    won.push(['presence']);
 
-  // A view that was stored before has a base, unless it waited in Not saved. Then the later list wins whole.
+  // Merging lists needs the version that both started from. Not saved keeps none, so a retry's list wins or loses
+  // whole.
   const canMergeLists = kind === 'views' && (base !== undefined || !changed.basedOn);
   const lists = canMergeLists ? VIEW_LISTS.filter((field) => content.includes(field)) : [];
   const mergedLists = lists.map((field) => {
@@ -78,14 +81,17 @@ function mergeSettings(
   ]);
 }
 
-/** The object as this device has it, but for properties that it never had a value or a blank for. */
-function winningObject({ changed, mine, theirs }: Conflict<StoredObject>): Patch {
+/** This device's version is the later. It replaces theirs, except for values of properties that only they know. */
+function winningObject({ changed, mine, theirs }: Versions<StoredObject>): Patch {
   const known = pickValues(mine, (id) => id in theirs.values || id in (changed.values ?? {}));
   return patchBetween('objects', theirs, { ...mine, ...known }, fieldsOf(changed));
 }
 
-/** Values that their version has no place for yet. If it only deletes the object, the deleted copy takes them all. */
-function losingObject({ base, changed, mine, theirs }: Conflict<StoredObject>): Patch | undefined {
+/**
+ * Their version is the later. This device's values are added only for properties that theirs does not know, or all of
+ * them if they only deleted the object, so that the copy in Recently deleted holds the edit.
+ */
+function losingObject({ base, changed, mine, theirs }: Versions<StoredObject>): Patch | undefined {
   const onlyDeletes =
     theirs.presence === 'deleted' &&
     base &&
@@ -97,34 +103,36 @@ function losingObject({ base, changed, mine, theirs }: Conflict<StoredObject>): 
   return { ...emptyPatch(theirs, mine), presence: theirs.presence, feedId: null, ...kept };
 }
 
-function mergeContent(kind: RecordKind, conflict: Conflict, isMineLater: boolean): Patch | undefined {
-  if (kind === 'objects')
-    return (isMineLater ? winningObject : losingObject)(conflict as Conflict<StoredObject>);
-  const patch = mergeSettings(kind, conflict, isMineLater);
+function mergeContent(kind: RecordKind, versions: Versions, isMineLater: boolean): Patch | undefined {
+  if (kind === 'objects') {
+    const objects = versions as Versions<StoredObject>;
+    return isMineLater ? winningObject(objects) : losingObject(objects);
+  }
+  const patch = mergeSettings(kind, versions, isMineLater);
   return isMineLater || fieldsOf(patch).length > 0 ? patch : undefined;
 }
 
 /** What is left of a change that is later than the record's erasure. */
-function outlastErasure({ changed, mine, theirs }: Conflict): Patch | undefined {
+function outlastErasure({ changed, mine, theirs }: Versions): Patch | undefined {
   if (changed.presence === 'live' || changed.values) return mine;
   if (mine.presence === 'live') return undefined;
   // The tombstone takes the deletion's stamp, or a third device's edit from between the two would revive the record.
   return 'feedId' in mine ? { ...theirs, feedId: mine.feedId } : theirs;
 }
 
-/** A third version needs a stamp of its own, which beats both. */
-function mergedStamp({ mine, theirs }: Conflict, isMineLater: boolean): Stamp {
+/** The merged record differs from both versions, so it needs a stamp of its own that beats both. */
+function mergedStamp({ mine, theirs }: Versions, isMineLater: boolean): Stamp {
   if (isMineLater) return { updatedAt: justAfter(mine), changeId: mine.changeId };
   const changeId = theirs.changeId.slice(0, CHANGE_ID_PART) + mine.changeId.slice(-CHANGE_ID_PART);
   return { updatedAt: justAfter(theirs), changeId };
 }
 
 /** What is left of this device's change, as a patch on their version. Undefined if nothing is. */
-export function mergeVersions(kind: RecordKind, conflict: Conflict): Patch | undefined {
-  const { mine, theirs } = conflict;
+export function mergeVersions(kind: RecordKind, versions: Versions): Patch | undefined {
+  const { mine, theirs } = versions;
   const isMineLater = compareVersions(mine, theirs) > 0;
   if (!isMineLater && !(hasContent(mine) && hasContent(theirs))) return undefined;
   const patch =
-    theirs.presence === 'erased' ? outlastErasure(conflict) : mergeContent(kind, conflict, isMineLater);
-  return patch && { ...patch, ...mergedStamp(conflict, isMineLater) };
+    theirs.presence === 'erased' ? outlastErasure(versions) : mergeContent(kind, versions, isMineLater);
+  return patch && { ...patch, ...mergedStamp(versions, isMineLater) };
 }

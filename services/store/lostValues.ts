@@ -1,0 +1,29 @@
+import { isCalculated, isLive, isUnderstood, readValue, type Property, type RecordOf } from '@rowlark/core';
+import { filterInSteps, type Steps } from '../async/steps';
+import { isExpendable } from './feedRows';
+import { entriesFor, type Held, type NewEntry } from './notSaved';
+import type { DeviceState } from './types';
+
+/** Not saved entries for the unsent values that a property, deleted or retyped elsewhere, can no longer show. */
+export function* lostValueEntries(
+  state: DeviceState,
+  unsent: Held,
+  before: Property,
+  after: Property,
+): Steps<NewEntry[]> {
+  if (unsent.kind !== 'objects' || !isLive(before) || isCalculated(before) || before === after) return [];
+  if (!isUnderstood('properties', before) || !isUnderstood('properties', after)) return [];
+  const records = yield* filterInSteps(unsent.records as RecordOf<'objects'>[], (object) => {
+    if (object.classId !== before.classId || !isLive(object) || isExpendable(state, object)) return false;
+    const synced = state.mirror.objects.get(object.id);
+    if (!isUnderstood('objects', object) || !isUnderstood('objects', synced ?? object)) return false;
+    const value = readValue(object, before);
+    const isOwnValue = value !== null && !(synced && readValue(synced, before) === value);
+    return isOwnValue && (!isLive(after) || isCalculated(after) || readValue(object, after) === null);
+  });
+  return yield* entriesFor(
+    state,
+    { ...unsent, records, bases: [] },
+    { reason: 'propertyChanged', detail: before.name },
+  );
+}
