@@ -6,7 +6,9 @@ import { startServerProcess } from '../support/serverProcess';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 describe('the in-memory backend', () => {
-  const server = createMemoryServer();
+  // In memory, two requests can fall into one millisecond, which would leave their records' order to chance.
+  let time = 0;
+  const server = createMemoryServer({ now: () => (time = Math.max(time + 1, Date.now())) });
   testContract(() => server);
 });
 
