@@ -2,6 +2,7 @@ import { LIMIT_FIGURES } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Progress, Steps } from '../services/async/steps';
+import { isOutdated } from '../services/store/outdated';
 import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
 import { useOpenAccount, useSnapshotReader } from './account';
 import { useFeedback } from './feedback';
@@ -26,9 +27,14 @@ type Save = (
   options?: SaveOptions,
 ) => Promise<SaveResult | undefined>;
 
+interface AttemptOptions extends Pick<SaveOptions, 'showFailure'> {
+  /** What is written, unless the write works that out anew each time. */
+  planned?: Change;
+}
+
 type Attempt = (
   write: (onProgress: Progress) => Promise<SaveResult>,
-  showFailure?: ShowFailure,
+  options?: AttemptOptions,
 ) => Promise<SaveResult | undefined>;
 
 /**
@@ -42,13 +48,15 @@ export function useAttempt(): Attempt {
   const readSnapshot = useSnapshotReader();
   const { t } = useTranslation();
   return useCallback(
-    async function attempt(write, showFailure = (message) => toast({ message })): ReturnType<Attempt> {
+    async function attempt(write, options = {}): ReturnType<Attempt> {
+      const { planned, showFailure = (message) => toast({ message }) } = options;
+
       async function afterPurchase(cause: PaywallCause): ReturnType<Attempt> {
         const before = readSnapshot().classes;
         if (!(await offerPlans(cause))) return undefined;
-        // The change was planned from these. If any has changed since, its screen plans it anew at the next Save.
-        const { classes } = readSnapshot();
-        return before.every((known) => classes.includes(known)) ? attempt(write, showFailure) : undefined;
+        if (!planned || !isOutdated(planned, before, readSnapshot().classes)) return attempt(write, options);
+        showFailure(t('common.changedMeanwhile'));
+        return undefined;
       }
 
       try {
@@ -82,7 +90,8 @@ export function useSave(): Save {
   const undo = useUndo();
   return useCallback(
     async (change, { undoMessage, closesScreen, showFailure } = {}) => {
-      const result = await attempt((onProgress) => store.save(change, onProgress), showFailure);
+      const planned = typeof change === 'function' ? undefined : change;
+      const result = await attempt((onProgress) => store.save(change, onProgress), { planned, showFailure });
       if (result && undoMessage) {
         const onPress = (): void => void undo([result]);
         const message = typeof undoMessage === 'string' ? undoMessage : undoMessage(result);

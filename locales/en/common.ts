@@ -62,6 +62,7 @@ export const common = {
   },
   goToClasses: 'Go to Classes',
   saveFailed: 'Not saved: this device could not store the change. Free some space and try again.',
+  changedMeanwhile: 'Not saved yet: the class changed while you chose a plan. Check it and try again.',
   refusals: {
     limit: 'Your plan’s object limit is reached.',
     lapsed: 'Without a subscription, your data can only be read and exported.',
