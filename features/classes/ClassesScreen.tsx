@@ -10,7 +10,6 @@ import { UpdateNotice } from '../../components/UpdateNotice';
 import { UsageMeter } from '../../components/UsageMeter';
 import { useSnapshot, useSyncState } from '../../context/account';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useWhenSubscribed } from '../../hooks/useWhenSubscribed';
 import { SIZES } from '../../theme';
 import { useAnswers } from '../answers';
 import { LapseNotice } from '../paywall';
@@ -26,7 +25,6 @@ export function ClassesScreen(): ReactNode {
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
   const newerCount = useSnapshot((snapshot) => snapshot.newerClassCount);
   const { needsUpdate } = useSyncState();
-  const whenSubscribed = useWhenSubscribed();
   const menu = useClassMenu();
   const answerOf = useAnswers(classes);
   const refreshControl = usePullToRefresh();
@@ -38,7 +36,7 @@ export function ClassesScreen(): ReactNode {
     <Button
       icon="add"
       label={t('classes.newClass')}
-      onPress={whenSubscribed(() => router.navigate('/new-class'))}
+      onPress={() => router.navigate('/new-class')}
     />
   );
   const actions = (

@@ -17,7 +17,7 @@ interface ClassMenu {
   dialog: ReactNode;
 }
 
-/** Rename, edit, pin, back up and delete. */
+/** The menu that a long press on a class opens, and its three dots too. */
 export function useClassMenu(): ClassMenu {
   const showMenu = useActionMenu();
   const whenSubscribed = useWhenSubscribed();

@@ -50,7 +50,7 @@ export const paywall = {
   lapse: {
     none: {
       title: 'No plan yet',
-      message: 'Look at a template, or preview a file of your own. Saving needs a plan.',
+      message: 'Design a class, preview a file or look at a template. Saving needs a plan.',
     },
     lapsed: {
       title: 'Your plan ended on {{date}}',

@@ -92,9 +92,14 @@ test('a new user signs in with the mailed code, subscribes and stays signed in',
   await button(page, 'Sign in').click();
 
   await expect(planOption(page, 't9999')).toContainText('$5.99 a month');
+  await button(page, 'Close').click();
+  await button(page, 'New class').click();
+  await field(page, 'Name').fill('Books');
+  await field(page, 'Property name').fill('Title');
+  await button(page, 'Save').click();
   await buyPlan(page, 't9999');
   await reloadAt(page, '/');
-  await expect(text(page, 'Create your first class')).toBeVisible();
+  await expect(button(page, 'Books, 0 objects')).toBeVisible();
 });
 
 test('/delete-account is reached through Sign-in, which says how long too many tries last', async ({

@@ -18,7 +18,7 @@ interface Props {
   onMenu(): void;
 }
 
-/** Its buttons lie beside each other and none inside another, where a screen reader would not find it. */
+/** Its buttons are siblings, since a screen reader does not find a button inside another. */
 export const ClassCard = memoWithHandlers(function ClassCard({
   dataClass,
   answer,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui';
 
-/** The two ways to a class besides designing it. Without a plan, both go as far as Save. */
+/** The two ways to a class besides designing it. Without a plan, all three go as far as Save. */
 export function OtherStarts({ look }: { look: 'tonal' | 'plain' }): ReactNode {
   const { t } = useTranslation();
   return (
