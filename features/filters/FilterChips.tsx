@@ -25,7 +25,7 @@ interface Props {
   onEditOrder(): void;
 }
 
-/** A view's conditions and the order of its rows. Its children go first. */
+/** A strip of chips: its children, then the view's conditions and the order of its rows. */
 export function FilterChips(props: PropsWithChildren<Props>): ReactNode {
   const { dataClass, view, conditions, onChangeView, onEdit, onEditOrder, children } = props;
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import {
   type Key,
   type Property,
 } from '@rowlark/core';
+import { sort } from 'd3-array';
 import {
   createValueColumn,
   foldForSearch,
@@ -38,7 +39,7 @@ export function objectsPassing(
   objects: readonly DataObject[],
   formatter: Formatter,
 ): readonly DataObject[] {
-  // Made anew, since a slot's own column reads the keys of the engine's rows.
+  // A slot's column reads what the view engine has prepared for its rows, so plain objects need a column of their own.
   const tests = conditions.filter(isApplied).map((condition) => {
     const { property, grain } = condition.column;
     return prepareTest({ ...condition, column: createValueColumn(property, grain, formatter) });
@@ -47,7 +48,7 @@ export function objectsPassing(
 }
 
 /** Puts "Book 2" before "Book 10". A phone's collator is too slow for thousands. */
-function rankOfText(text: string): string {
+function sortKeyOf(text: string): string {
   return foldForSearch(text).replace(/\d+/g, (digits) => digits.padStart(16, '0'));
 }
 
@@ -61,14 +62,11 @@ export function listValues(
   const options = new Set<Key>(optionsOf(property)?.map(({ label }) => label));
   const others = [...new Set(keys)].filter((key) => key !== null).filter((key) => !options.has(key));
   const isNumeric = holdsNumbers(property);
-  const sorted = others
-    .map(listed)
-    .map((value) => ({ value, rank: isNumeric ? value.key : rankOfText(value.text) }))
-    .sort((a, b) => (a.rank < b.rank ? -1 : Number(a.rank > b.rank)));
-  return [...[...options].map(listed), ...sorted.map(({ value }) => value)];
+  const sorted = sort(others.map(listed), ({ key, text }) => (isNumeric ? key : sortKeyOf(text)));
+  return [...[...options].map(listed), ...sorted];
 }
 
-/** A list's operand for a value. */
+/** A value as `anyOf` and `noneOf` store it. */
 export function operandOf(property: Property, key: Key | null): string {
   return key === null ? '' : rulesOf(property).write(key, NEUTRAL_NOTATION);
 }

@@ -19,7 +19,7 @@ import { operandOf } from './checklist';
 export interface Correction {
   kind: 'spelling' | 'wholeValues' | 'span';
   filter: Filter;
-  /** What its wording names. */
+  /** The value that its hint quotes. */
   value: string;
 }
 

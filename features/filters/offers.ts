@@ -45,10 +45,12 @@ export function withOperator({ filter, column: { property }, status }: Condition
   }
   if (from === 'list' && to === 'value') {
     const values = operands.filter((value) => value !== '');
-    return { op, operand: partsOf ? joinTags(values) : values.length === 1 ? values.join() : '' };
+    if (partsOf) return { op, operand: joinTags(values) };
+    const [first = '', ...others] = values;
+    return { op, operand: others.length === 0 ? first : '' };
   }
   if (to === 'span' && isDateSpan(operand)) return { op, operand: operand.trim().toLowerCase() };
-  // An object's id is no part of a title, and the other way round.
+  // A coded value, such as a link's id, is not the text that "contains" looks for, so neither can stand for the other.
   const areBothTyped = !isCoded && [from, to].every((kind) => kind === 'text' || kind === 'value');
   return { op, operand: from === to || areBothTyped ? operand : '' };
 }

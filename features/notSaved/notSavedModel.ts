@@ -10,6 +10,7 @@ import {
   type Presence,
   type Property,
   type StoredObject,
+  type Value,
   type Values,
 } from '@rowlark/core';
 import { needsAPerson } from '../../services/store/retrying';
@@ -26,23 +27,40 @@ export interface HeldChanges extends Pick<NotSavedEntry, 'classId' | 'className'
   objects: { id: string; values: Values }[];
 }
 
+interface RescuedColumn {
+  property: Property;
+  /** One for each object. */
+  values: Value[];
+}
+
 /** Keeps every value: also those of a deleted property, and as text those that a new type cannot hold. */
+function rescueColumn(property: Property, objects: readonly StoredObject[]): RescuedColumn | undefined {
+  if (!isUnderstood('properties', property)) return undefined;
+  const written = objects.map(({ values }) => values[property.id] ?? null);
+  const isBlank = written.every((value) => value === null);
+  if (isBlank && (!isLive(property) || isCalculated(property))) return undefined;
+
+  const read = objects.map((object, row) => (written[row] === null ? null : readValue(object, property)));
+  const losesValues = read.some((value, row) => value === null && written[row] !== null);
+  if (!losesValues) return { property, values: read };
+  return {
+    property: { ...property, type: 'text', format: null },
+    values: written.map((value) => (value === null ? null : String(value))),
+  };
+}
+
 function rescue(
   stored: readonly StoredObject[],
   known: readonly Property[],
 ): Pick<HeldChanges, 'properties' | 'objects'> {
-  const objects = stored.map((object) => ({ id: object.id, values: {} as Values, object }));
-  const properties = known.flatMap((property): Property[] => {
-    if (!isUnderstood('properties', property)) return [];
-    const { id } = property;
-    const filled = objects.filter(({ object }) => (object.values[id] ?? null) !== null);
-    if (filled.length === 0 && (!isLive(property) || isCalculated(property))) return [];
-    for (const { object, values } of filled) values[id] = readValue(object, property);
-    if (filled.every(({ values }) => values[id] !== null)) return [property];
-    for (const { object, values } of filled) values[id] = String(object.values[id]);
-    return [{ ...property, type: 'text', format: null }];
-  });
-  return { properties, objects };
+  const columns = known.flatMap((property) => rescueColumn(property, stored) ?? []);
+  return {
+    properties: columns.map(({ property }) => property),
+    objects: stored.map(({ id }, row) => ({
+      id,
+      values: Object.fromEntries(columns.map(({ property, values }) => [property.id, values[row] ?? null])),
+    })),
+  };
 }
 
 export function groupHeldChanges(notSaved: readonly NotSavedEntry[]): HeldChanges[] {
@@ -75,13 +93,13 @@ export function obstacleTo(
   classPresence: Presence | undefined,
   { notSaved, canWrite }: Pick<AccountSnapshot, 'notSaved' | 'canWrite'>,
 ): Obstacle {
-  const bringsClass = (entry: NotSavedEntry): boolean =>
+  const wouldAddClass = (entry: NotSavedEntry): boolean =>
     entry.kind === 'classes' &&
     entry.classId === classId &&
     !['classDeleted', 'erasedElsewhere'].includes(entry.reason);
   if (reason === 'propertyChanged') return reason;
-  if (classPresence === 'erased' || (!classPresence && !notSaved.some(bringsClass))) return 'classGone';
-  if (needsAPerson(reason) || entries.some(bringsClass)) return reason;
+  if (classPresence === 'erased' || (!classPresence && !notSaved.some(wouldAddClass))) return 'classGone';
+  if (needsAPerson(reason) || entries.some(wouldAddClass)) return reason;
   if (classPresence !== 'live') return classPresence ? 'classDeleted' : 'classNotSaved';
   if (!canWrite) return 'lapsed';
   // With their class and a plan back, they would have gone out if there were room.

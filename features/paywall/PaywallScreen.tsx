@@ -49,10 +49,10 @@ export function PaywallScreen(): ReactNode {
   const chosen = offers.data?.find((offer) => offer.tier === tier);
   const hasOffers = Boolean(offers.data?.length);
   const isBuying = PAID_TIERS.some((paid) => paid === underWay);
-  // Every receipt is unconfirmed for a moment, which is no news.
+  // A receipt is always unconfirmed while its order runs, so only one that outlasts the order is pointed out.
   const isWaiting = plan.isUnconfirmed && !isBuying && underWay !== 'restore';
   const otherStore = billing && plan.renewsAs && billedBy !== billing.store ? billedBy : undefined;
-  // On a full disk the receipt could not be kept, and only the order knows of it.
+  // `UnconfirmedNotice` already says the same, unless a full disk kept the receipt from being stored.
   const shownSetback = plan.isUnconfirmed && setback === 'unconfirmed' ? undefined : setback;
   const hasNewerPlan = plan.isActive && plan.tier === 'newer';
 

@@ -13,9 +13,12 @@ export function SubscriptionWatcher(): null {
   useReceiptDelivery();
 
   useEffect(() => {
-    const shouldOffer = !canWrite && !hasOffered.current && pathname === '/';
-    hasOffered.current = !canWrite && (hasOffered.current || shouldOffer || pathname === '/paywall');
-    if (shouldOffer) openPaywall();
+    if (canWrite) hasOffered.current = false;
+    else if (pathname === '/paywall') hasOffered.current = true;
+    else if (pathname === '/' && !hasOffered.current) {
+      hasOffered.current = true;
+      openPaywall();
+    }
   }, [canWrite, pathname]);
 
   return null;

@@ -35,7 +35,7 @@ export function useCheckout(): Checkout {
   );
 
   return {
-    place: (billing, order) => void (isPending || mutate({ billing, order })),
+    place: (billing, order) => mutate({ billing, order }),
     underWay: isPending ? variables.order : undefined,
     setback: isError ? 'failed' : data?.setback,
   };

@@ -19,7 +19,7 @@ export function SignInScreen(): ReactNode {
   const { isUnreadable, ending } = useSession();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: '' } });
   const { field, fieldState } = useController({ control, name: 'email' });
-  const submit = handleSubmit(({ email }) => signIn.take({ claim: { email } }));
+  const submit = handleSubmit(({ email }) => signIn.takeStep({ claim: { email } }));
 
   if (signIn.awaitingCode) return <CodeStep signIn={signIn} claim={signIn.awaitingCode} />;
   return (

@@ -29,7 +29,7 @@ export interface SignIn {
   problem: (typeof PROBLEMS)[number] | 'unreachable' | undefined;
   /** After too many tries, the device's time at which the server takes another. */
   retryAt: number | undefined;
-  take(step: Step, onSuccess?: () => void): void;
+  takeStep(step: Step, onSuccess?: () => void): void;
   startOver(): void;
 }
 
@@ -74,7 +74,7 @@ export function useSignIn(): SignIn {
       onError: ({ retryAfterSeconds }) =>
         setRetryAt(retryAfterSeconds && clock.now() + retryAfterSeconds * 1_000),
     },
-    // A provider's popup may be left open for ever, so it holds nothing else up.
+    // A provider's popup may be left open for ever, so signing in by mail does not wait for it.
     (step) => !step.provider,
   );
 
@@ -83,7 +83,7 @@ export function useSignIn(): SignIn {
     underWay: isPending ? nameOf(variables) : undefined,
     problem: error ? (PROBLEMS.find((known) => known === error.code) ?? 'unreachable') : undefined,
     retryAt,
-    take: (step, onSuccess) => mutate(step, { onSuccess }),
+    takeStep: (step, onSuccess) => mutate(step, { onSuccess }),
     startOver() {
       reset();
       awaitCode(undefined);

@@ -1,4 +1,4 @@
-import { toWallTime } from '@rowlark/core';
+import { MINUTE_MS, toWallTime } from '@rowlark/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -16,8 +16,6 @@ import { ConflictNotice, openHistory } from '../history';
 import { StuckNotice } from './components/StuckNotice';
 import { useSyncStatus } from './useSyncStatus';
 
-const JUST_NOW_MS = 60_000;
-
 function LastSyncRow(): ReactNode {
   const last = useLastSync();
   const formatter = useFormatter();
@@ -25,7 +23,7 @@ function LastSyncRow(): ReactNode {
 
   function when(): string {
     if (!last) return t('syncStatus.notSinceLaunch');
-    return last.ageMs < JUST_NOW_MS ? t('syncStatus.justNow') : formatter.date(toWallTime(last.at), 'minute');
+    return last.ageMs < MINUTE_MS ? t('syncStatus.justNow') : formatter.date(toWallTime(last.at), 'minute');
   }
 
   return <ListRow icon="time-outline" title={t('syncStatus.lastSync')} note={when()} />;

@@ -6,7 +6,7 @@ import { Icon, Text, Touchable } from '../../components/ui';
 import { CORNERS, SIZES, TEXT_GROWTH } from '../../theme';
 import { useSyncStatus } from './useSyncStatus';
 
-// An ordinary save reaches the server sooner, and meanwhile the cloud only loses its tick.
+// Most saves reach the server within this time. Until it has passed, the cloud only loses its tick.
 const QUIET_MS = 1_500;
 const LARGEST_COUNT = 99;
 

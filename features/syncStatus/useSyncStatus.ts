@@ -33,11 +33,12 @@ export function useSyncStatus(): SyncStatus {
   const conflicts = useSnapshot((snapshot) => snapshot.conflicts);
   const awaitingPlan = useSnapshot((snapshot) => snapshot.awaitingPlan);
   const waiting = useSnapshot((snapshot) => snapshot.waiting) + awaitingPlan;
+  const hasRefusals = useSnapshot(({ held, refusedFiles }) => held + refusedFiles > 0);
   const { t } = useTranslation();
 
   function kindOf(): StatusKind {
     if (needsUpdate) return 'outdated';
-    if (unsent > waiting + conflicts.length || stuckItem) return 'attention';
+    if (hasRefusals || stuckItem) return 'attention';
     if (conflicts.length > 0) return 'conflicts';
     if (awaitingPlan > 0) return 'awaitingPlan';
     if (!isOnline) return 'offline';

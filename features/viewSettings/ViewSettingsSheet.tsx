@@ -22,7 +22,7 @@ interface Props {
   onClose(): void;
 }
 
-/** A slot's index, or the order. */
+/** A slot's index, or the Order card. */
 type CardName = number | 'order';
 
 /** Every change is saved as it is made, so there is nothing to confirm or to lose. */

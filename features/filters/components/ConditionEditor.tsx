@@ -15,7 +15,7 @@ interface Props extends Omit<OperandProps, 'label'> {
   /** Names its controls for screen readers, with its number. */
   kind: 'filter' | 'highlight';
   number: number;
-  /** Where conditions on several properties stand together. */
+  /** Shows the property's name, for a sheet with conditions on several properties. */
   namesProperty?: boolean;
   onRemove(): void;
 }
@@ -42,7 +42,7 @@ export function ConditionEditor({
   const { op } = condition.filter;
   const { property } = condition.column;
   const OperandEditor = OPERAND_EDITORS[OPERATORS[op].takes];
-  // The API may have set an operator that is not offered. It stands in for one of the same name.
+  // The API may have set an operator that is not offered. It is listed too, in place of any with the same label.
   const operators = new Map(
     [...rulesOf(property).operators, op].map((one) => [operatorLabel(one, property, t), one]),
   );

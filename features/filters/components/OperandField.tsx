@@ -29,7 +29,8 @@ const INPUT = {
 function TextOperand({ label, condition: { column, filter }, objects, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { property } = column;
-  const isShownOtherwise = holdsDates(property) || holdsFractions(property);
+  // These are shown for the locale, but "contains" looks at a form that is the same everywhere.
+  const hasPlainForm = holdsDates(property) || holdsFractions(property);
   return (
     <ValueField
       {...INPUT}
@@ -38,7 +39,7 @@ function TextOperand({ label, condition: { column, filter }, objects, onChange }
       label={label}
       placeholder={t('filters.placeholders.text')}
       hint={
-        isShownOtherwise
+        hasPlainForm
           ? t('filters.plainForm', { example: column.plain(exampleKey(column, objects)) })
           : undefined
       }
@@ -65,6 +66,7 @@ function NumberOrDateOperand({
   const operandType = withFractions(column.property);
   const value = typed?.stored === filter.operand ? typed.text : typedOperand(filter.operand, column, drafts);
   const isRounded = isKeyed(column) || 'precision' in filter;
+  // Whether the value that is compared may differ from what was typed.
   const isAdjusted =
     typeof operand === 'number' &&
     (kind === 'date'

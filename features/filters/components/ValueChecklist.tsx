@@ -28,18 +28,18 @@ export function ValueChecklist({
   const search = useDeferredValue(typed).trim();
   const [rowCount, setRowCount] = useState(FIRST_ROWS);
   // What was ticked stays in sight, so that no row leaves from under the thumb.
-  const [firstTicked] = useState(ticked);
+  const [tickedAtFirst] = useState(ticked);
   const [everTicked, setEverTicked] = useState(ticked);
 
   const { valueCount, hasBlanks, find } = useMemo(() => {
     const held = countValues(property, objects);
-    const values = listValues(property, [...held.keys(), ...firstTicked], formatter);
+    const values = listValues(property, [...held.keys(), ...tickedAtFirst], formatter);
     return {
       valueCount: values.length,
       hasBlanks: held.has(null),
       find: createFinder(values, ({ text }) => text),
     };
-  }, [property, objects, firstTicked, formatter]);
+  }, [property, objects, tickedAtFirst, formatter]);
   const counts = countValues(property, objectsPassing(others, objects, formatter));
   const countOf = (key: Key | null): number => counts.get(key) ?? 0;
   const keepsOrder = search !== '' || holdsNumbers(property) || optionsOf(property) !== undefined;

@@ -5,9 +5,9 @@ export interface OperandProps {
   /** For screen readers. */
   label: string;
   condition: Condition;
-  /** All of the class's. */
+  /** Every object of the class, whatever the view's filters. */
   objects: readonly DataObject[];
-  /** The conditions that a checklist's counts go by. */
+  /** The view's other conditions. A checklist counts only the objects that pass them. */
   others?: readonly Condition[];
   onChange(filter: Filter): void;
 }

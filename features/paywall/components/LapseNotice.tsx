@@ -12,8 +12,8 @@ export function LapseNotice({ offersPlans = true }: { offersPlans?: boolean }): 
   const { standing, date, isUnconfirmed } = usePlan();
   const { t } = useTranslation();
   if (isUnconfirmed) return <UnconfirmedNotice />;
-  if (standing !== 'lapsed' && standing !== 'endingSoon' && (standing !== 'none' || !offersPlans))
-    return null;
+  if (standing !== 'none' && standing !== 'lapsed' && standing !== 'endingSoon') return null;
+  if (standing === 'none' && !offersPlans) return null;
   return (
     <Notice
       kind="warning"

@@ -18,14 +18,14 @@ interface Props {
 export function PaywallIntro({ reason, added, skipped, needed }: Props): ReactNode {
   const { tier, cap, used, standing, isActive, isUnconfirmed } = usePlan();
   const { t } = useTranslation();
-  const way = tier === PAID_TIERS.at(-1) ? 'largest' : 'upgrade';
+  const advice = tier === PAID_TIERS.at(-1) ? 'largest' : 'upgrade';
   const excess = used + needed - cap;
   if (reason === 'limit' && isActive && needed > 0 && excess > 0)
     return (
       <Notice
         kind="warning"
         title={t('paywall.misfit.title', { count: needed })}
-        message={t(`paywall.misfit.${way}`, { used, cap, excess })}
+        message={t(`paywall.misfit.${advice}`, { used, cap, excess })}
       />
     );
   if (reason === 'limit' && isActive)
@@ -37,7 +37,7 @@ export function PaywallIntro({ reason, added, skipped, needed }: Props): ReactNo
             ? t('paywall.limit.summary', { added, skipped })
             : t(used < cap ? 'paywall.limit.tight' : 'paywall.limit.title', { used, cap })
         }
-        message={t(`paywall.limit.${way}`, { cap })}
+        message={t(`paywall.limit.${advice}`, { cap })}
       />
     );
   const isEnding = standing === 'lapsed' || standing === 'endingSoon';

@@ -19,12 +19,13 @@ export function CodeStep({ signIn, claim }: { signIn: SignIn; claim: Claim }): R
   const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { code: '' } });
   const { field, fieldState } = useController({ control, name: 'code' });
   const [isResent, setIsResent] = useState(false);
-  const { take, underWay, problem, startOver } = signIn;
-  const submit = handleSubmit(({ code }) => take({ claim, code }));
-  const fieldError = fieldState.error ? 'code' : problem === 'wrongCode' && problem;
+  const { takeStep, underWay, problem, startOver } = signIn;
+  const submit = handleSubmit(({ code }) => takeStep({ claim, code }));
+  const isWrongCode = problem === 'wrongCode';
+  const refusal = isWrongCode ? t('signIn.errors.wrongCode') : undefined;
 
   function resend(): void {
-    take({ claim }, () => {
+    takeStep({ claim }, () => {
       reset();
       setIsResent(true);
     });
@@ -41,13 +42,13 @@ export function CodeStep({ signIn, claim }: { signIn: SignIn; claim: Claim }): R
         value={field.value}
         onChangeText={field.onChange}
         onSubmitEditing={() => submit()}
-        error={fieldError ? t(`signIn.errors.${fieldError}`) : undefined}
+        error={fieldState.error ? t('signIn.errors.code') : refusal}
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
         contentStyle={styles.digits}
       />
-      {problem === 'wrongCode' ? null : <ProblemNotice signIn={signIn} />}
+      {isWrongCode ? null : <ProblemNotice signIn={signIn} />}
       {isResent && !problem ? <Notice kind="success" message={t('signIn.resent')} /> : null}
       <Button label={t('signIn.submit')} isBusy={underWay === 'code'} onPress={submit} />
       <Button look="tonal" label={t('signIn.resend')} isBusy={underWay === 'mail'} onPress={resend} />

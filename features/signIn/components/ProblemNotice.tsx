@@ -7,7 +7,7 @@ import { Notice } from '../../../components/ui';
 import { useServices } from '../../../context/services';
 import type { SignIn } from '../useSignIn';
 
-const MOST_MINUTES = 90;
+const MOST_MINUTES_SHOWN = 90;
 
 /** Counts the wait down. */
 function WaitNotice({ retryAt }: { retryAt: number }): ReactNode {
@@ -23,7 +23,7 @@ function WaitNotice({ retryAt }: { retryAt: number }): ReactNode {
   });
   if (minutes <= 0) return <Notice message={t('signIn.wait.over')} />;
   const message =
-    minutes > MOST_MINUTES
+    minutes > MOST_MINUTES_SHOWN
       ? t('signIn.wait.hours', { count: Math.ceil(minutes / 60) })
       : t('signIn.wait.minutes', { count: minutes });
   return <Notice kind="error" message={message} />;

@@ -43,7 +43,7 @@ export function ProviderButtons({ signIn }: { signIn: SignIn }): ReactNode {
         return (
           <Touchable
             key={provider}
-            onPress={() => signIn.take({ provider })}
+            onPress={() => signIn.takeStep({ provider })}
             disabled={signIn.underWay !== undefined}
             style={[styles.button, { backgroundColor: fill, borderColor: border }]}
           >

@@ -10,11 +10,11 @@ export function StuckNotice({ item }: { item: OutboxItem }): ReactNode {
   const { setAside } = useSyncActions();
   const { t } = useTranslation();
   const outbox = useSnapshot((snapshot) => snapshot.outbox);
-  const save = outbox
+  const batchesOfSave = outbox
     .filter(({ savedAt }) => savedAt === item.savedAt)
     .map((each) => ({ ...each, records: each.patches }));
   const className = useClass(item.patches[0]?.classId ?? item.patches[0]?.id)?.name;
-  const what = [className, describeBatches(save, t)].filter(Boolean).join(': ');
+  const what = [className, describeBatches(batchesOfSave, t)].filter(Boolean).join(': ');
   return (
     <Notice
       kind="warning"

@@ -19,7 +19,7 @@ interface Props extends Folding {
   result: ViewResult;
 }
 
-/** The orders that go before the slots' own. */
+/** Sorts rows and groups by something other than the slots' directions. */
 export function OrderCard({ draft: { dataClass, view, change }, result, ...folding }: Props): ReactNode {
   const { t } = useTranslation();
   const { rowOrder } = view;
@@ -27,6 +27,7 @@ export function OrderCard({ draft: { dataClass, view, change }, result, ...foldi
   const groupOrder = grouping && groupOrderOf(view);
   const orderedBy = dataClass.properties.find(({ id }) => id === rowOrder?.propertyId);
 
+  // In both lists, undefined removes the setting, and null is the setting without a property or a slot.
   const rowChoices = [
     { value: undefined, label: t('viewSettings.order.bySlots') },
     { value: null, label: t('viewSettings.order.added') },

@@ -6,7 +6,7 @@ import { ColorDot } from '../../../components/ui';
 import { conditionsOfSlot, directionLabel, wordedFor, type Column } from '../../../services/views';
 import type { ViewDraft } from '../../filters';
 import { FoldingCard, type Folding } from './FoldingCard';
-import { isSortOverridden, SlotEditor, type SlotProps } from './SlotEditor';
+import { overridingOrder, SlotEditor, type SlotProps } from './SlotEditor';
 
 /** The slot's direction, and on a second line what else it does. */
 function summaryOf(
@@ -23,7 +23,7 @@ function summaryOf(
     highlights?.length && t('viewSettings.highlightCount', { count: highlights.length }),
     aggregation && t(`viewSettings.aggregation.${aggregation}`, { ...wordedFor(column.property) }),
   ];
-  const direction = !isSortOverridden(draft.view, column.index) && directionLabel(sort, column.property, t);
+  const direction = !overridingOrder(draft.view, column.index) && directionLabel(sort, column.property, t);
   return [direction, extras.filter(Boolean).join(' · ')].filter(Boolean).join('\n');
 }
 

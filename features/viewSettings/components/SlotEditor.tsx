@@ -31,11 +31,11 @@ export interface SlotProps {
   column: Column | null;
 }
 
-/** By slot, the order that takes the place of its direction. The later slots only ever break ties. */
-const OVERRIDING_ORDERS = ['groupOrder', 'rowOrder'] as const;
-
-export function isSortOverridden(view: ViewSetting, index: number): boolean {
-  return Boolean([groupOrderOf(view), view.rowOrder][index]);
+/** The setting of the Order card that takes the place of a slot's direction. Slots 2 to 4 only ever break ties. */
+export function overridingOrder(view: ViewSetting, index: number): 'groupOrder' | 'rowOrder' | undefined {
+  if (index === 0 && groupOrderOf(view)) return 'groupOrder';
+  if (index === 1 && view.rowOrder) return 'rowOrder';
+  return undefined;
 }
 
 function AggregationField({
@@ -65,7 +65,7 @@ function AggregationField({
 
 function SortField({ draft: { view, change }, index, slot }: SlotProps): ReactNode {
   const { t } = useTranslation();
-  const overriding = isSortOverridden(view, index) ? OVERRIDING_ORDERS[index] : undefined;
+  const overriding = overridingOrder(view, index);
   const choose = (sort: Direction): void =>
     change({ slots: changeSlot(view.slots, index, { sort }), ...(overriding && { [overriding]: null }) });
   return (
@@ -94,7 +94,7 @@ export function SlotEditor(props: SlotProps): ReactNode {
       label: property.name,
       note: kindLabel(property, t),
     }));
-  const compared = column && isComparable(column.property) ? column : undefined;
+  const comparable = column && isComparable(column.property) ? column : undefined;
   const edit = (patch: Partial<Slot>): void => change({ slots: changeSlot(view.slots, index, patch) });
 
   function confirmLoss(count: number): Promise<boolean> {
@@ -122,10 +122,10 @@ export function SlotEditor(props: SlotProps): ReactNode {
       />
       {column ? <SlotFilters draft={draft} column={column} /> : null}
       {column && !isGroup ? <AggregationField column={column} onChange={edit} /> : null}
-      {compared ? (
+      {comparable ? (
         <>
           <SortField {...props} />
-          <PrecisionField column={compared} objects={objects} onChange={edit} />
+          <PrecisionField column={comparable} objects={objects} onChange={edit} />
         </>
       ) : null}
       <Field label={t('viewSettings.color')}>
@@ -135,7 +135,7 @@ export function SlotEditor(props: SlotProps): ReactNode {
           onChange={(color) => edit({ color })}
         />
       </Field>
-      {compared ? <SlotHighlights draft={draft} column={compared} /> : null}
+      {comparable ? <SlotHighlights draft={draft} column={comparable} /> : null}
     </>
   );
 }
