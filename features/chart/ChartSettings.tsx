@@ -76,23 +76,19 @@ function SeriesOptions({ view, result, onChange }: ChartSettingsProps): ReactNod
     );
   }
   const [y, ...extras] = plot.ys.map(({ column }) => column.property.name);
-  const hasExtras = extras.length > 0;
   return (
     <>
       <Text variant="caption" tone="muted">
         {t('chart.settings.plots', { x: plot.x.column.property.name, y })}
       </Text>
-      <SwitchRow
-        label={t('chart.settings.extraSlots')}
-        note={
-          hasExtras
-            ? t('chart.settings.extraSlotsNote', { names: listNames(extras, t) })
-            : t('chart.settings.noExtraSlots')
-        }
-        value={view.plotsExtraSlots}
-        disabled={!hasExtras && !view.plotsExtraSlots}
-        onChange={(plotsExtraSlots) => onChange({ plotsExtraSlots })}
-      />
+      {extras.length > 0 ? (
+        <SwitchRow
+          label={t('chart.settings.extraSlots')}
+          note={t('chart.settings.extraSlotsNote', { names: listNames(extras, t) })}
+          value={view.plotsExtraSlots}
+          onChange={(plotsExtraSlots) => onChange({ plotsExtraSlots })}
+        />
+      ) : null}
     </>
   );
 }

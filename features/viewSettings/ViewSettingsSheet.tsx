@@ -52,9 +52,6 @@ export function ViewSettingsSheet({
       onClose={onClose}
     >
       {startsWithOrder ? orderCard : null}
-      <Text variant="caption" tone="muted">
-        {t(view.displayMode === 'chart' ? 'viewSettings.chartSlotHint' : 'viewSettings.slotHint')}
-      </Text>
       {draft.view.slots.map((slot, index) => (
         <SlotCard
           key={index}
@@ -66,6 +63,12 @@ export function ViewSettingsSheet({
           {...foldingOf(index)}
         />
       ))}
+      <Text variant="caption" tone="muted">
+        {t(view.displayMode === 'chart' ? 'viewSettings.chartSlotHint' : 'viewSettings.slotHint')}
+      </Text>
+      <SectionTitle title={t('viewSettings.chart')} />
+      <ChartSettings view={view} result={result} onChange={onChange} />
+      <SectionTitle title={t('classView.more')} />
       {startsWithOrder ? null : orderCard}
       <TextField
         label={t('viewSettings.name')}
@@ -74,8 +77,6 @@ export function ViewSettingsSheet({
         maxLength={LIMITS.viewNameLength}
         onChangeText={(name) => onChange({ name })}
       />
-      <SectionTitle title={t('viewSettings.chart')} />
-      <ChartSettings view={view} result={result} onChange={onChange} />
     </Sheet>
   );
 }

@@ -94,7 +94,6 @@ export const chart = {
     sectorSlotHint: 'Each property uses the aggregation that is set for it above.',
     extraSlots: 'Also plot the third and fourth',
     extraSlotsNote: 'Draws {{names}} on the Y axis too.',
-    noExtraSlots: 'They need to be numbers or dates, like the second.',
     ruler: 'Ruler {{number}}',
     addRuler: 'Add ruler',
     rulerHint: 'A ruler is a line across the chart that marks a goal, a limit or a date.',

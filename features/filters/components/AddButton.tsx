@@ -6,4 +6,5 @@ export function AddButton(props: { label: string; onPress(): void }): ReactNode 
   return <Button {...props} look="plain" icon="add" style={styles.button} />;
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', marginLeft: -10 } });
+// The button has no fill, so its padding may overlap the gaps around it.
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', marginLeft: -10, marginVertical: -6 } });
