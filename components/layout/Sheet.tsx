@@ -3,11 +3,11 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROOM_BELOW_CARET } from './Screen';
 import { Button, Overlay, Text } from '../ui';
@@ -17,6 +17,7 @@ import { CORNERS, MOTION_MS, SIZES, TEXT_GROWTH } from '../../theme';
 interface Props {
   title: string;
   subtitle: string;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   onClose(): void;
 }
 
@@ -42,7 +43,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 /** Open for as long as it is mounted. */
-export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<Props>): ReactNode {
+export function Sheet({ title, subtitle, scrollRef, onClose, children }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
@@ -94,6 +95,7 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
               </View>
             </View>
             <KeyboardAwareScrollView
+              ref={scrollRef}
               ScrollViewComponent={SheetScrollView}
               mode="layout"
               bottomOffset={ROOM_BELOW_CARET}

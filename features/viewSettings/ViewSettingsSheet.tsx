@@ -1,6 +1,7 @@
 import { LIMITS, type ViewSetting } from '@rowlark/core';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Sheet } from '../../components/layout';
 import { SectionTitle, Text, TextField } from '../../components/ui';
 import { isGroupKind } from '../../services/charts';
@@ -37,10 +38,16 @@ export function ViewSettingsSheet({
   const { t } = useTranslation();
   const draft = useViewDraft(dataClass, view, onChange);
   const [openCard, setOpenCard] = useState<CardName | undefined>(startsWithOrder ? 'order' : undefined);
-  const foldingOf = (card: CardName): Folding => ({
-    isOpen: card === openCard,
-    onToggle: () => setOpenCard(card === openCard ? undefined : card),
-  });
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+
+  function toggle(card: CardName): void {
+    const isAnotherOpen = openCard !== undefined && openCard !== card;
+    // The other card folds, which would pull this slot's first fields out at the top.
+    if (isAnotherOpen && card !== 'order') scroller.current?.scrollTo({ y: 0, animated: false });
+    setOpenCard(card === openCard ? undefined : card);
+  }
+
+  const foldingOf = (card: CardName): Folding => ({ isOpen: card === openCard, onToggle: () => toggle(card) });
   const hasAxes = view.displayMode === 'chart' && !isGroupKind(view.chartKind);
   const slotNames = t(hasAxes ? 'viewSettings.axisSlots' : 'viewSettings.slots', { returnObjects: true });
   const matches = matchLabel(result.total.count, dataClass.objects.length, t);
@@ -49,6 +56,7 @@ export function ViewSettingsSheet({
     <Sheet
       title={t('viewSettings.title')}
       subtitle={t('viewSettings.subtitle', { view: viewLabel(view, t), matches })}
+      scrollRef={scroller}
       onClose={onClose}
     >
       {startsWithOrder ? orderCard : null}

@@ -54,6 +54,7 @@ test('each operator filters the list as it is typed', async ({ page, account, op
     await expectRows(page, ['Beowulf', 'Dune Messiah', 'Emma']);
 
     await setSlot(page, 4);
+    await expect(page.getByRole('button', { name: /^Fourth/ })).toBeInViewport();
     await addFilter(page, 'greater than', 'soon');
     await expect(page.getByRole('alert')).toContainText('Not applied');
     await expectRows(page, ['Beowulf', 'Dune Messiah', 'Emma']);
