@@ -7,7 +7,11 @@ import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react'
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROOM_BELOW_CARET } from './Screen';
 import { Button, Overlay, Text } from '../ui';
@@ -43,7 +47,13 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 /** Open for as long as it is mounted. */
-export function Sheet({ title, subtitle, scrollRef, onClose, children }: PropsWithChildren<Props>): ReactNode {
+export function Sheet({
+  title,
+  subtitle,
+  scrollRef,
+  onClose,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();

@@ -33,11 +33,7 @@ export function ClassesScreen(): ReactNode {
   const hasClasses = classes.length > 0;
 
   const newClass = (
-    <Button
-      icon="add"
-      label={t('classes.newClass')}
-      onPress={() => router.navigate('/new-class')}
-    />
+    <Button icon="add" label={t('classes.newClass')} onPress={() => router.navigate('/new-class')} />
   );
   const actions = (
     <>

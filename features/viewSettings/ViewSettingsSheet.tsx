@@ -47,7 +47,10 @@ export function ViewSettingsSheet({
     setOpenCard(card === openCard ? undefined : card);
   }
 
-  const foldingOf = (card: CardName): Folding => ({ isOpen: card === openCard, onToggle: () => toggle(card) });
+  const foldingOf = (card: CardName): Folding => ({
+    isOpen: card === openCard,
+    onToggle: () => toggle(card),
+  });
   const hasAxes = view.displayMode === 'chart' && !isGroupKind(view.chartKind);
   const slotNames = t(hasAxes ? 'viewSettings.axisSlots' : 'viewSettings.slots', { returnObjects: true });
   const matches = matchLabel(result.total.count, dataClass.objects.length, t);
@@ -76,7 +79,7 @@ export function ViewSettingsSheet({
       </Text>
       <SectionTitle title={t('viewSettings.chart')} />
       <ChartSettings view={view} result={result} onChange={onChange} />
-      <SectionTitle title={t('classView.more')} />
+      <SectionTitle title={t('viewSettings.more')} />
       {startsWithOrder ? null : orderCard}
       <TextField
         label={t('viewSettings.name')}

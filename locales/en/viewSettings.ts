@@ -3,6 +3,7 @@ export const viewSettings = {
   subtitle: '{{view}} · {{matches}}',
   name: 'View name',
   chart: 'Chart',
+  more: 'More',
   slotHint: 'Five slots: a property to group by, and four to show.',
   chartSlotHint: 'Five slots: a property to group by, and four to chart.',
   slots: ['Group by', 'First', 'Second', 'Third', 'Fourth'],

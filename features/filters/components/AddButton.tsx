@@ -7,4 +7,6 @@ export function AddButton(props: { label: string; onPress(): void }): ReactNode 
 }
 
 // The button has no fill, so its padding may overlap the gaps around it.
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', marginLeft: -10, marginVertical: -6 } });
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', marginLeft: -10, marginVertical: -6 },
+});
