@@ -107,7 +107,9 @@ export interface Warning {
 
 export function valuesAt({ columns }: ValueColumns, row: number): Values {
   const values: Values = {};
-  for (const column of columns) values[column.property.id] = column.values[row] ?? null;
+  // By index, since without a JIT an iterator for each row takes longer than copying its values.
+  for (let at = 0, column = columns[0]; column; column = columns[++at])
+    values[column.property.id] = column.values[row] ?? null;
   return values;
 }
 

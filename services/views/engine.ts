@@ -5,7 +5,7 @@ import type { Bucket } from './bucket';
 import { filledColumns, type Columns } from './columns';
 import { createRowFilter, type RowFilter } from './filters';
 import { formatterFor, type Formatter } from './formatter';
-import { orderGroups, Total, uniteRows, type Group } from './group';
+import { createTotals, orderGroups, uniteRows, type Group, type Total } from './group';
 import { createPlanner, type PlannedView, type ViewPlan } from './plan';
 import { RowIndex } from './rowIndex';
 import { type Row, type RowOrder } from './rows';
@@ -92,6 +92,7 @@ function createPlanRunner(
   const placesOf = memoizeOne(
     (buckets: readonly Bucket[]) => new Map(buckets.map(({ key }, place) => [key, place])),
   );
+  const totalOf = createTotals();
   const filters = new Map<number, RowFilter>();
   let last: { found: Found; columns: Columns } | undefined;
 
@@ -126,7 +127,7 @@ function createPlanRunner(
     const found = runFor(steps, patienceMs);
     if (found) last = { found, columns };
     const shown = last?.columns === columns ? last.found : NOTHING_FOUND;
-    const total = new Total(shown.groups, columns);
+    const total = totalOf(shown.groups, columns);
     function* prepareSearch(): Steps<void> {
       for (const [position, row] of total.members.entries()) {
         slotText(row);

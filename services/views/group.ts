@@ -88,8 +88,26 @@ export class Total extends Summary {
     );
   }
 
+  isOf(groups: readonly Group[]): boolean {
+    return groups.length === this.groups.length && groups.every((group, at) => group === this.groups[at]);
+  }
+
   sample(column: Column): Sample {
     if (groupsMayOverlap(this.columns)) return sampleOf(this.members, column);
     return Sample.unite(this.groups.map((group) => group.sample(column)));
   }
+}
+
+/** Gives the same total again for the same groups, as when a key of the search is deleted. */
+export function createTotals(): (groups: readonly Group[], columns: Columns) => Total {
+  // By their first group, so that a total is forgotten when that group is.
+  const totals = new WeakMap<Group, Total>();
+  return (groups, columns) => {
+    const [first] = groups;
+    const known = first && totals.get(first);
+    if (known?.isOf(groups)) return known;
+    const total = new Total(groups, columns);
+    if (first) totals.set(first, total);
+    return total;
+  };
 }
