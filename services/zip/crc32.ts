@@ -12,7 +12,10 @@ function afterZeroByte(remainder: number): number {
   return (BY_BYTE[remainder & 0xff] as number) ^ (remainder >>> 8);
 }
 
-/** What the lower and the upper half of four bytes each leave. */
+/**
+ * "Slicing by four", with its four tables joined into two: the remainders for the lower and the upper 16 bits of a
+ * word.
+ */
 const halfTables = memoizeOne((): [low: Int32Array, high: Int32Array] => {
   const second = BY_BYTE.map(afterZeroByte);
   const third = second.map(afterZeroByte);

@@ -3,10 +3,9 @@ import { chunksOf, type FileBytes } from '../files/files';
 import { inTurns } from '../async/steps';
 import { crc32 } from './crc32';
 import { lookUpIn, lookUpNow } from './lookup';
-import { findPackedBytes, type ZipEntry } from './zipDirectory';
+import { findPackedBytes, METHODS, type ZipEntry } from './zipDirectory';
 import { ZipError } from './zipError';
 
-const METHODS = { stored: 0, deflate: 8 };
 // Deflate can unpack to a thousand times its size.
 const PACKED_CHUNK_BYTES = 16 * 1024;
 const PACKED_BYTES_PER_STEP = 4 * 1024;
@@ -24,7 +23,9 @@ function createUnpacker(entry: ZipEntry, chunkBytes = Infinity): Unpacker {
   if (entry.isEncrypted || !Object.values(METHODS).includes(method)) throw new ZipError('unsupported', path);
   const inflated: Uint8Array[] = [];
   const inflate = new Inflate((chunk) => inflated.push(chunk));
-  let [remaining, size, crc] = [entry.packedSize, 0, 0];
+  let remaining = entry.packedSize;
+  let size = 0;
+  let crc = 0;
 
   function inflateNext(packed: Uint8Array): Uint8Array[] {
     remaining -= packed.length;

@@ -16,6 +16,8 @@ const LONGEST_DIRECTORY = 32 * 1024 * 1024;
 const IN_ZIP64_FIELD = 0xffffffff;
 const ZIP64_FIELD_ID = 1;
 
+export const METHODS = { stored: 0, deflate: 8 };
+
 export interface ZipEntry {
   path: string;
   isEncrypted: boolean;
