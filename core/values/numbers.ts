@@ -44,14 +44,22 @@ const AMOUNTS: Record<DecimalMark, RegExp> = {
   ',': amountPattern(',', '\\.'),
 };
 
-/** Most numbers are bare digits, which `Number` reads far sooner than a pattern does. */
-function readBareNumber(text: string): number | undefined {
+const PLUS = '+'.charCodeAt(0);
+const ZERO = '0'.charCodeAt(0);
+const NINE = '9'.charCodeAt(0);
+
+/**
+ * Most numbers are bare digits with a point, which `Number` reads far sooner than a pattern does. Undefined for
+ * any other.
+ */
+export function readBareNumber(text: string): number | undefined {
   // Adding zero turns -0 into 0.
   const value = +text + 0;
-  // Blanks, "Infinity" and "0x1F" are numbers to `Number` alone.
   const first = text.charCodeAt(0);
-  const isBare = first > 48 ? first < 58 : first > 42 && !(text.charCodeAt(1) > 57);
-  return isBare && value - value === 0 ? value : undefined;
+  // `Number` also takes blanks, which come before the signs, and "0x1F", whose second character is a letter.
+  const isBare = first > ZERO || (first >= PLUS && !(text.charCodeAt(1) > NINE));
+  const isFinite = value < Infinity && value > -Infinity;
+  return isBare && first <= NINE && isFinite ? value : undefined;
 }
 
 function readDecorated(text: string, decimalMark: DecimalMark): number | undefined {

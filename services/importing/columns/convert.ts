@@ -1,5 +1,7 @@
 import {
+  currenciesNamedBy,
   currencyIn,
+  currencyMarkIn,
   holdsStrings,
   memoize,
   PLAIN,
@@ -16,7 +18,7 @@ import type { SourceColumn } from '../table';
 import { unitAfterNumber, withoutUnit } from '../units';
 import { readCountedDate } from './countedDates';
 import { formattedNumberReader } from './formattedNumbers';
-import { plainDate, plainNumber, plainString } from './plainCells';
+import { bareNumber, plainDate, plainString } from './plainCells';
 import { YEAR_RULES } from './years';
 
 export interface Converted {
@@ -51,6 +53,12 @@ export function currenciesOf({ cells }: SourceColumn): string[] {
   return [...new Set(all)].sort((a, b) => count(b) - count(a));
 }
 
+/** Among "A$5", a bare "$6" is Australian too. */
+function mayBeIn(currency: string | undefined, text: string): boolean {
+  const [code = ''] = currenciesNamedBy(currency ?? '');
+  return currenciesNamedBy(currencyMarkIn(text) ?? '').includes(code);
+}
+
 /** As with units, a column has one currency: €5 among dollars stays unread. */
 function numberReader(column: SourceColumn, decimalMark: '.' | ','): CellReader {
   const unit = commonUnitOf(column);
@@ -59,7 +67,7 @@ function numberReader(column: SourceColumn, decimalMark: '.' | ','): CellReader 
     const number = readNumberWith(decimalMark, withoutUnit(text, unit));
     const own = number ? currencyIn(text) : undefined;
     currency ??= own;
-    return own && own !== currency ? undefined : number;
+    return !own || own === currency || mayBeIn(currency, text) ? number : undefined;
   };
 }
 
@@ -95,11 +103,10 @@ function plainReader({ isClean, years, valueType }: SourceColumn, readAs: ReadAs
   if (valueType) {
     const { check, isCoded, isCategory } = rulesOf(valueType);
     if (isCoded || isCategory) return needsCloserLook;
-    // `plainNumber` alone would take any currency.
-    if (readAs === '.') return (cell) => (Number.isNaN(+cell) ? undefined : check(plainNumber(cell)));
+    if (readAs === '.') return (cell) => check(bareNumber(cell));
     return isClean && holdsStrings(valueType) ? plainString : needsCloserLook;
   }
-  if (readAs === '.') return plainNumber;
+  if (readAs === '.') return bareNumber;
   return readAs === 'dmy' && !years ? plainDate : needsCloserLook;
 }
 

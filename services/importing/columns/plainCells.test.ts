@@ -1,8 +1,9 @@
 import { cleanText } from '@rowlark/core';
 import fc from 'fast-check';
+import { runNow } from '../../async/steps';
 import { cellText } from '../cells';
-import { cellReader } from './convert';
-import { plainDate, plainNumber, plainString } from './plainCells';
+import { cellReader, convertColumn } from './convert';
+import { bareNumber, plainDate, plainString } from './plainCells';
 
 const pieces = [
   ...' 019.,-+ex\'="＝\0\u0301\u00a0\ud800',
@@ -14,7 +15,7 @@ const pieces = [
 ];
 
 it.each([
-  ['.', plainNumber],
+  ['.', bareNumber],
   ['dmy', plainDate],
   [null, plainString],
 ])('the quick way to read cells in the format %j never differs from the reader', (readAs, readPlain) => {
@@ -26,4 +27,12 @@ it.each([
     }),
     { seed: 1, numRuns: 10_000 },
   );
+});
+
+it.each([
+  ['€1.50', '$5', '€2'],
+  ['A$1.50', 'US$5', '$2'],
+])('beside %s, %s stays unread and %s does not', (...cells) => {
+  const converted = runNow(convertColumn({ cells: [cells[0], ...cells] }, '.'));
+  expect(converted).toEqual({ values: [1.5, 1.5, null, 2], unreadable: [2] });
 });

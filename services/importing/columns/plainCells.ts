@@ -1,18 +1,14 @@
-import { LIMITS, readNumberWith, STORED_DATE, type Value } from '@rowlark/core';
+import { LIMITS, readBareNumber, STORED_DATE, type Value } from '@rowlark/core';
 
 // Most cells are already as they will be stored. Without a JIT, seeing that is far quicker than going through the
 // reader. Each function gives undefined for a cell that needs a closer look.
 
 const { stringLength } = LIMITS;
-const [APOSTROPHE, ONE, NINE, EQUALS] = [39, 49, 57, 61];
+const APOSTROPHE = "'".charCodeAt(0);
+const EQUALS = '='.charCodeAt(0);
 
-export function plainNumber(cell: string): Value | undefined {
-  if (!cell) return null;
-  // `Number` also takes blanks and "0x1F", but those are never negative and start with no digit from 1 to 9.
-  const first = cell.charCodeAt(0);
-  const value = +cell;
-  if (first >= ONE) return first <= NINE && value < Infinity ? value : undefined;
-  return value < 0 && value > -Infinity ? value : readNumberWith('.', cell);
+export function bareNumber(cell: string): Value | undefined {
+  return cell ? readBareNumber(cell) : null;
 }
 
 export function plainDate(cell: string): Value | undefined {
