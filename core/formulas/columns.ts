@@ -15,8 +15,9 @@ export type RowIndexes = readonly number[];
 
 type CellFunction = (...cells: never[]) => Cell;
 
-/** Stands for a column without keeping it alive. */
+/** Stands for a column without keeping it alive, or each column would hold on to all of its predecessors. */
 const tokenOf = memoize((_column: object) => ({}), new WeakMap());
+/** For a column, the rows in which it differs from the one before it, so that its next reader need not compare them. */
 const knownChanges = new WeakMap<object, { since: object; rows: RowIndexes }>();
 
 export const allRows = memoizeOne((count: number): RowIndexes => [...new Array(count).keys()]);

@@ -14,7 +14,7 @@ import { pitfallOfAggregate, pitfallOfOperator, pitfallOfParts } from './pitfall
 import { constantStep, routeStep, uniformStep } from './sources';
 import type { Step } from './step';
 import { writeBinding } from './syntax';
-import { countsDays, dimensionOf, sortOf, TRUTH, type Sort } from './types';
+import { countsDays, dimensionOf, familyOf, TRUTH, type Family } from './types';
 
 type Node<T extends Expression['type']> = Extract<Expression, { type: T }>;
 
@@ -87,7 +87,7 @@ function compileToken(node: Exclude<Expression, Node<'BinaryExpression'>>, scope
 }
 
 function compileExpression(node: Expression, scope: Scope): Operand {
-  // A long sum leans a thousand levels to the left, so this side is a loop.
+  // A sum of a thousand terms nests a thousand levels deep on its left, so that side is a loop and no recursion.
   const chain: Node<'BinaryExpression'>[] = [];
   let first = node;
   for (; first.type === 'BinaryExpression'; first = first.left) chain.push(first);
@@ -107,7 +107,7 @@ function compileValue(node: Expression, scope: Scope): Operand {
   return single(compileExpression(node, scope), scope);
 }
 
-const UNFIT_RESULTS: Record<Sort, MistakeCode> = {
+const UNFIT_RESULTS: Record<Family, MistakeCode> = {
   number: 'givesNumber',
   text: 'givesText',
   date: 'givesDate',
@@ -116,12 +116,12 @@ const UNFIT_RESULTS: Record<Sort, MistakeCode> = {
 };
 
 function asResult(operand: Operand, wanted: ValueType, scope: Scope): Step {
-  const { step } = sortOf(wanted) === 'link' ? operand : titled(operand, scope);
-  const sort = sortOf(step.type);
-  if (sortOf(wanted) === 'text' && sort !== 'media')
+  const { step } = familyOf(wanted) === 'link' ? operand : titled(operand, scope);
+  const family = familyOf(step.type);
+  if (familyOf(wanted) === 'text' && family !== 'media')
     return converted({ ...operand, step }, 'text', scope).step;
-  if (sort !== sortOf(wanted) || linkedClassIdOf(step.type) !== linkedClassIdOf(wanted))
-    throw new FormulaError(UNFIT_RESULTS[sort], operand);
+  if (family !== familyOf(wanted) || linkedClassIdOf(step.type) !== linkedClassIdOf(wanted))
+    throw new FormulaError(UNFIT_RESULTS[family], operand);
   if (dimensionOf(wanted) === 'currency' && dimensionOf(step.type) === 'time')
     throw new FormulaError('useHours', operand);
   if (dimensionOf(wanted) === 'time' && countsDays(step.type)) throw new FormulaError('useDuration', operand);

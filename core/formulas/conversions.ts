@@ -7,7 +7,7 @@ import { toWallTime } from '../values/wallTime';
 import { eachRow } from './columns';
 import type { Operation } from './functions/operation';
 import { withoutNoise } from './noise';
-import { sortOf } from './types';
+import { familyOf } from './types';
 
 function dateText(date: string): string {
   return isCalendarDay(date) ? date : plainWallTime(toWallTime(date), 'minute').replace('T', ' ');
@@ -25,7 +25,7 @@ export const TO_TEXT: Operation = {
 /** A formula's result as a value of its property. A whole number is rounded as views do. */
 export function toValueOf(property: ValueType): Operation {
   const { check, isWhole, isCoded } = rulesOf(property);
-  if (sortOf(property) !== 'number')
+  if (familyOf(property) !== 'number')
     return {
       gives: () => property,
       calculate: () => eachRow((value: string) => check(value) ?? null),

@@ -4,7 +4,7 @@ import type { Value } from '../values/value';
 import type { Cells } from './columns';
 import type { CompiledFormula } from './compile';
 import type { BlankReason, FormulaData, Step } from './step';
-import { sortOf } from './types';
+import { familyOf } from './types';
 
 /** A formula's results for all objects of its class. */
 export interface Evaluation {
@@ -37,7 +37,7 @@ export function evaluate(
   for (const step of steps) {
     // No step writes much more text than it reads, so this bounds both time and memory.
     const texts = step.inputs.filter(
-      ({ type, constant }) => sortOf(type) === 'text' && constant === undefined,
+      ({ type, constant }) => familyOf(type) === 'text' && constant === undefined,
     );
     characters += sumOf(texts.map(outputOf), countCharacters);
     if (characters > LIMITS.formulaCharactersRead)

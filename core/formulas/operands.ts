@@ -13,7 +13,7 @@ import type { Pitfall } from './pitfalls';
 import { constantStep, linkedStep } from './sources';
 import type { Step } from './step';
 import { CLASS_ENCODING, type Binding } from './syntax';
-import { sortOf } from './types';
+import { familyOf } from './types';
 
 /** A step, and the part of the formula that it works out. */
 export interface Operand extends Span {
@@ -75,9 +75,9 @@ type PlainNeed = keyof typeof MISMATCHES;
 export function converted(given: Operand, need: PlainNeed, scope: Scope): Operand {
   const operand = titled(given, scope);
   const { type, constant } = operand.step;
-  const sort = sortOf(type);
-  if (sort === (need === 'condition' ? 'number' : need)) return operand;
-  if (need === 'text' && (sort === 'number' || sort === 'date'))
+  const family = familyOf(type);
+  if (family === (need === 'condition' ? 'number' : need)) return operand;
+  if (need === 'text' && (family === 'number' || family === 'date'))
     return applied(TO_TEXT, [operand.step], operand);
   // Spreadsheets have taught people to write "" for a blank.
   if (constant === '')
@@ -87,16 +87,16 @@ export function converted(given: Operand, need: PlainNeed, scope: Scope): Operan
     };
   if (need === 'date' && typeof constant === 'string' && isStoredDate(constant))
     return { ...operand, step: constantStep(scope.classId, PLAIN.date, constant) };
-  const code = need === 'number' && sort === 'text' ? 'textForNumber' : MISMATCHES[need];
+  const code = need === 'number' && family === 'text' ? 'textForNumber' : MISMATCHES[need];
   throw new FormulaError(code, operand, scope.quote(operand));
 }
 
-/** The sort that parts with a shared need are brought to. */
+/** The family that parts with a shared need are brought to. */
 function commonNeed(operands: readonly Operand[], need: Need): PlainNeed {
   const steps = operands.map(({ step }) => step).filter(({ constant }) => constant !== '');
-  const sorts = steps.map(({ type }) => sortOf(type));
-  if (need === 'result' && sorts.includes('text')) return 'text';
-  const first = sorts.find((sort) => sort === 'number' || sort === 'date');
+  const families = steps.map(({ type }) => familyOf(type));
+  if (need === 'result' && families.includes('text')) return 'text';
+  const first = families.find((family) => family === 'number' || family === 'date');
   return first ?? (need === 'quantity' ? 'number' : 'text');
 }
 

@@ -5,7 +5,7 @@ import { rulesOf, type Key } from '../values/kinds';
 import { allRows, type Cell, type Cells, type RowIndexes } from './columns';
 import { compareDates, instantOf } from './dates';
 import { compareNumbers, withoutNoise } from './noise';
-import { sortOf, type Sort } from './types';
+import { familyOf, type Family } from './types';
 
 interface Ordering<V extends Key = Key> {
   compare(a: V, b: V): number;
@@ -56,7 +56,7 @@ const IDS = textOrdering((id) => id);
 const ORDERINGS = { number: NUMBERS, date: DATES, text: textOrdering(withoutCase), link: IDS, media: IDS };
 
 export function orderingOf(type: ValueType): Ordering {
-  return (ORDERINGS as Record<Sort, unknown>)[sortOf(type)] as Ordering;
+  return (ORDERINGS as Record<Family, unknown>)[familyOf(type)] as Ordering;
 }
 
 /** The rows by the key of their cell, which is worked out once for each different cell. */

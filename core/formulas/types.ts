@@ -21,9 +21,10 @@ export const SECONDS: ValueType = { type: 'double', format: { kind: 'duration' }
 export const SHARE: ValueType = { type: 'double', format: { kind: 'percent' } };
 export const DAYS: ValueType = { type: 'double', format: { kind: 'unit', unit: 'days' } };
 
-export type Sort = TypeFamily | 'link';
+/** What a value can be used as. A link is stored as text, but is none to a formula. */
+export type Family = TypeFamily | 'link';
 
-export function sortOf(type: ValueType): Sort {
+export function familyOf(type: ValueType): Family {
   return linkedClassIdOf(type) ? 'link' : rulesOf(type).family;
 }
 
@@ -94,11 +95,11 @@ export function quotientType(dividend: Typed, divisor: Typed): ValueType | Mista
   return numberLike(above === 'unit' && !keepsUnit(divisor) ? undefined : dividend, false);
 }
 
-/** Of a result that is one of several, which are all of one sort. */
+/** Of a result that is one of several, which are all of one family. */
 export function eitherType(...operands: Typed[]): ValueType {
   const choices = operands.filter(({ constant }) => constant !== null);
   const [{ type } = { type: PLAIN.string }] = choices;
   if (choices.every((choice) => rulesOf(choice.type) === rulesOf(type))) return type;
-  if (sortOf(type) === 'number') return numberLike(choices.find(hasMeasure), areWhole(...choices));
-  return sortOf(type) === 'text' ? PLAIN.string : type;
+  if (familyOf(type) === 'number') return numberLike(choices.find(hasMeasure), areWhole(...choices));
+  return familyOf(type) === 'text' ? PLAIN.string : type;
 }

@@ -23,7 +23,8 @@ import type { ColumnRecipe, ReadColumn, ImportReading } from './reading';
 import { findBetterType } from './retypes';
 import { headerKey, type Table } from './table';
 
-interface Weighed
+/** A column with its property, and the evidence of its own cells for each format. */
+interface WeighedColumn
   extends
     Pick<ColumnRecipe, 'source' | 'joined' | 'property' | 'link' | 'isNew'>,
     Omit<PropertyDraft, 'valueType'> {
@@ -47,7 +48,11 @@ interface Hints {
   target: ImportTarget;
 }
 
-function* weighColumn(mapped: MappedColumn, target: ImportTarget, choice: ColumnChoice = {}): Steps<Weighed> {
+function* weighColumn(
+  mapped: MappedColumn,
+  target: ImportTarget,
+  choice: ColumnChoice = {},
+): Steps<WeighedColumn> {
   const { source, id, name, existing } = mapped;
   const { valueType, ...draft } = existing
     ? { valueType: existing }
@@ -58,7 +63,10 @@ function* weighColumn(mapped: MappedColumn, target: ImportTarget, choice: Column
   return { ...draft, source, joined, property, link, isNew: !existing, evidence };
 }
 
-function chooseFormat(column: Weighed, { choice, remembered, inThisFile, target }: Hints): CellFormat | null {
+function chooseFormat(
+  column: WeighedColumn,
+  { choice, remembered, inThisFile, target }: Hints,
+): CellFormat | null {
   if (!column.evidence) return null;
   const { best, possible, disputedRow } = column.evidence;
   const disputed = disputedRow === undefined ? undefined : asOneColumn(column).cells[disputedRow];
@@ -69,7 +77,7 @@ function chooseFormat(column: Weighed, { choice, remembered, inThisFile, target 
   return preferences.find((format) => format && best.includes(format)) ?? null;
 }
 
-function* readWeighed(weighed: Weighed, hints: Hints): Steps<ColumnWithDoubts> {
+function* readWeighed(weighed: WeighedColumn, hints: Hints): Steps<ColumnWithDoubts> {
   const { source, joined, property, link, isNew, mayNarrow } = weighed;
   const { choice, remembered, target } = hints;
   const format = chooseFormat(weighed, hints);
@@ -90,24 +98,31 @@ function* readWeighed(weighed: Weighed, hints: Hints): Steps<ColumnWithDoubts> {
   return { column, yearDoubt, unitDoubts };
 }
 
+/** Adds the dates as the last such file's order of day and month reads them, by which its objects are recognised. */
 function* withEarlierOrder(column: ReadColumn, format: CellFormat | null | undefined): Steps<ReadColumn> {
   if (!isDateOrder(format) || !isDateOrder(column.format) || format === column.format) return column;
   return { ...column, inEarlierOrder: (yield* readColumn({ ...column, format })).values };
 }
 
 /** Adds a column to the reading, in the better type if there is one and it is accepted. */
-function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoint: boolean): Steps<void> {
+function* addColumn(
+  reading: Findings,
+  given: WeighedColumn,
+  hints: Hints,
+  fileUsesPoint: boolean,
+): Steps<void> {
   const { choice, remembered, target } = hints;
   const { t } = target;
   let weighed = given;
-  let read = yield* readWeighed(weighed, hints);
+  let attempt = yield* readWeighed(weighed, hints);
 
-  const better = yield* findBetterType(read.column, target);
+  const better = yield* findBetterType(attempt.column, target);
   if (better) {
     const { source, joined, property } = given;
-    // 1.250 needs no wider type if it turns out to be over a thousand.
+    // While it is still asked whether 1.250 has decimals, an integer property is not widened for it.
     const isOpen =
-      better.text !== undefined && formatQuestions(read.column, given.evidence, fileUsesPoint, t).length > 0;
+      better.text !== undefined &&
+      formatQuestions(attempt.column, given.evidence, fileUsesPoint, t).length > 0;
     const isAccepted = choice?.retypes ?? !isOpen;
     reading.retypes.push({ ...better, source, property, isAccepted });
     if (isAccepted) {
@@ -116,19 +131,19 @@ function* addColumn(reading: Findings, given: Weighed, hints: Hints, fileUsesPoi
         { source, joined, id: property.id, name: property.name, existing },
         target,
       );
-      read = yield* readWeighed(weighed, hints);
-      read.column.retypedWith = pinZone(target.notation, []);
+      attempt = yield* readWeighed(weighed, hints);
+      attempt.column.retypedWith = pinZone(target.notation, []);
     }
   }
 
   const { evidence, strayCell, doubtfulCurrencies } = weighed;
-  const inBothOrders = yield* withEarlierOrder(read.column, remembered?.format);
+  const inBothOrders = yield* withEarlierOrder(attempt.column, remembered?.format);
   const column = yield* withEarlierTypes(inBothOrders, target.notation.dateOrder);
   reading.columns.push(column);
   reading.questions.push(
     ...formatQuestions(column, evidence, fileUsesPoint, t),
-    ...yearQuestions(column, read.yearDoubt, t),
-    ...unitQuestions(column, read.unitDoubts, t),
+    ...yearQuestions(column, attempt.yearDoubt, t),
+    ...unitQuestions(column, attempt.unitDoubts, t),
     ...currencyQuestions(column, doubtfulCurrencies, choice?.currency, t),
   );
   reading.notices.push(
@@ -152,7 +167,7 @@ export function* readColumns(
 ): Steps<ImportReading> {
   const mapping = mapColumns(table, target, choices);
   const partCount = mapping.mapped.length * 2;
-  const weighed: Weighed[] = [];
+  const weighed: WeighedColumn[] = [];
   for (const mapped of mapping.mapped) {
     const steps = weighColumn(mapped, target, choices.get(mapped.source.key));
     weighed.push(yield* asPart(weighed.length, partCount, steps));

@@ -12,16 +12,16 @@ import { isKeyed, type ValueColumn } from './columns';
 import type { Row } from './rows';
 
 /** Some rows' stored values that are not null. They pass for numbers, since other types are only ever counted. */
-export class Sample {
+export class ColumnValues {
   private added: FloatSum | undefined;
 
   constructor(
     readonly values: readonly number[],
-    private readonly parts?: readonly Sample[],
+    private readonly parts?: readonly ColumnValues[],
   ) {}
 
-  static unite(parts: readonly Sample[]): Sample {
-    return new Sample(concatenate(parts.map(({ values }) => values)), parts);
+  static unite(parts: readonly ColumnValues[]): ColumnValues {
+    return new ColumnValues(concatenate(parts.map(({ values }) => values)), parts);
   }
 
   /** A total adds up its groups' sums, and not all of their values again. */
@@ -33,12 +33,13 @@ export class Sample {
 }
 
 /** Each is given at least one value. */
-const AGGREGATIONS: Record<Aggregation, (sample: Sample, decimals: number) => number> = {
+const AGGREGATIONS: Record<Aggregation, (present: ColumnValues, decimals: number) => number> = {
   count: ({ values }) => values.length,
-  sum: (sample, decimals) => roundSum(sample.values, 1, decimals, sample.floatSum()),
+  sum: (present, decimals) => roundSum(present.values, 1, decimals, present.floatSum()),
   min: ({ values }, decimals) => roundDecimal(values.reduce(lesser), decimals),
   max: ({ values }, decimals) => roundDecimal(values.reduce(greater), decimals),
-  average: (sample, decimals) => roundSum(sample.values, sample.values.length, decimals, sample.floatSum()),
+  average: (present, decimals) =>
+    roundSum(present.values, present.values.length, decimals, present.floatSum()),
   median({ values }, decimals) {
     const sorted = new Float64Array(values).sort();
     const middle = [sorted[(values.length - 1) >> 1], sorted[values.length >> 1]] as number[];
@@ -54,7 +55,7 @@ function greater(a: number, b: number): number {
   return b > a ? b : a;
 }
 
-export function sampleOf(rows: readonly Row[], column: ValueColumn): Sample {
+export function collectValues(rows: readonly Row[], column: ValueColumn): ColumnValues {
   const { property, blankKey = null } = column;
   const index = isKeyed(column) ? column.index : -1;
   const read = readerOf(property);
@@ -62,20 +63,20 @@ export function sampleOf(rows: readonly Row[], column: ValueColumn): Sample {
   const values: number[] = [];
   for (let i = 0; i < length; i++) {
     const row = rows[i] as Row;
-    // A key is much quicker to reach than the value that it was made from.
+    // A key is much quicker to reach than the value that it was made from, and equals it unless it was rounded.
     const value = index < 0 || row.isRounded ? (read(row.object) ?? blankKey) : row.keys[index];
     if (value !== null) values.push(value as number);
   }
-  return new Sample(values);
+  return new ColumnValues(values);
 }
 
-export function aggregateSample(
-  sample: Sample,
+export function aggregateValues(
+  present: ColumnValues,
   column: ValueColumn,
   aggregation: Aggregation,
 ): number | null {
-  if (sample.values.length === 0) return aggregation === 'count' ? 0 : null;
-  return AGGREGATIONS[aggregation](sample, column.aggregateRules(aggregation).decimals ?? 0);
+  if (present.values.length === 0) return aggregation === 'count' ? 0 : null;
+  return AGGREGATIONS[aggregation](present, column.aggregateRules(aggregation).decimals ?? 0);
 }
 
 /**
@@ -87,5 +88,5 @@ export function aggregate(
   column: ValueColumn,
   aggregation: Aggregation,
 ): number | null {
-  return aggregateSample(sampleOf(rows, column), column, aggregation);
+  return aggregateValues(collectValues(rows, column), column, aggregation);
 }

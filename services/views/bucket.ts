@@ -6,7 +6,7 @@ import { Group } from './group';
 import { mergeSorted, type Comparison, type Row } from './rows';
 import type { Matches, RowSearch } from './search';
 
-// Fewer changed rows than this are sooner sorted in one by one.
+// When a smaller share of the rows has changed, sorting each one in is quicker than checking the old order.
 const SHARE_WORTH_CHECKING = 0.05;
 
 /** What a search matched, and the shorter search that it narrowed. */
@@ -17,7 +17,7 @@ interface Searched {
 }
 
 /** The longest search so far that `text` goes on from. Typing on can only narrow what that has matched. */
-function longestIn(text: string, last: Searched): Searched {
+function longestPrefixOf(text: string, last: Searched): Searched {
   let searched = last;
   while (searched.earlier && !text.startsWith(searched.text)) searched = searched.earlier;
   return searched;
@@ -55,11 +55,12 @@ export class Bucket {
     );
   }
 
-  /** For when values in no slot may have changed. */
+  /** Forgets the search text and its matches, for when calculated values in no slot may have changed. */
   forgetSearch(): void {
     for (const row of this.rows) row.objectText = undefined;
     // A search that is under way keeps the old record.
-    if (this.filtered) this.filtered = { ...this.filtered, searched: longestIn('', this.filtered.searched) };
+    if (this.filtered)
+      this.filtered = { ...this.filtered, searched: longestPrefixOf('', this.filtered.searched) };
   }
 
   /** The matches if they are known, as they are when a key is deleted. Otherwise the steps that find them. */
@@ -69,7 +70,7 @@ export class Bucket {
       this.filtered = { signature: filter.signature, searched: { text: '', matches } };
     }
     const { filtered } = this;
-    const searched = (filtered.searched = longestIn(search.text, filtered.searched));
+    const searched = (filtered.searched = longestPrefixOf(search.text, filtered.searched));
     return searched.text === search.text ? searched.matches : narrow(filtered, searched, search);
   }
 

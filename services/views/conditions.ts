@@ -78,8 +78,8 @@ export function readCondition(filter: Filter, given: ValueColumn, moment: Moment
   // A span means its days, whatever the precision.
   const column = takes === 'span' ? createValueColumn(given.property, AS_STORED, moment.formatter) : given;
   const operands = OPERAND_READERS[takes](filter, column, moment);
-  const status = operands ? 'applied' : operands === null ? 'blank' : 'unreadable';
-  return { column, filter, status, operands: operands ?? [] };
+  if (operands) return { column, filter, operands, status: 'applied' };
+  return { column, filter, operands: [], status: operands === null ? 'blank' : 'unreadable' };
 }
 
 export function isApplied({ status }: Condition): boolean {

@@ -11,6 +11,7 @@ export interface RowFilter {
 }
 
 let resultCount = 0;
+/** A number that stands for a calculated property's results in a signature, and changes when they do. */
 const numberOf = memoize((_results: Results) => ++resultCount, new WeakMap());
 
 /** A calculated value that rows keep no key for can change while its row stays the same. */

@@ -1,5 +1,5 @@
 import { concatenate, rulesOf, type Key } from '@rowlark/core';
-import { aggregateSample, Sample, sampleOf } from './aggregations';
+import { aggregateValues, ColumnValues, collectValues } from './aggregations';
 import type { Column, Columns } from './columns';
 import type { ViewPlan } from './plan';
 import { signOf, type Row } from './rows';
@@ -14,7 +14,7 @@ export abstract class Summary {
     protected readonly columns: Columns,
   ) {}
 
-  abstract sample(column: Column): Sample;
+  abstract valuesIn(column: Column): ColumnValues;
 
   get count(): number {
     return this.members.length;
@@ -24,14 +24,14 @@ export abstract class Summary {
   get aggregates(): readonly (number | null)[] {
     return (this.aggregated ??= this.columns.map((column) =>
       column?.aggregation && column.index > 0
-        ? aggregateSample(this.sample(column), column, column.aggregation)
+        ? aggregateValues(this.valuesIn(column), column, column.aggregation)
         : null,
     ));
   }
 }
 
 export class Group extends Summary {
-  private readonly samples: Sample[] = [];
+  private readonly collected: ColumnValues[] = [];
   private sorted: readonly Row[] | undefined;
 
   constructor(
@@ -44,8 +44,8 @@ export class Group extends Summary {
     super(members, columns);
   }
 
-  sample(column: Column): Sample {
-    return (this.samples[column.index] ??= sampleOf(this.members, column));
+  valuesIn(column: Column): ColumnValues {
+    return (this.collected[column.index] ??= collectValues(this.members, column));
   }
 
   /** In the view's order. Sorted when first read, so that a chart or a group off screen never pays for it. */
@@ -60,7 +60,10 @@ export function orderGroups(groups: Group[], { groupOrder }: Pick<ViewPlan, 'gro
   const { column, sort } = groupOrder;
   const sizeOf = (group: Group): number | null =>
     column ? (group.aggregates[column.index] ?? null) : group.count;
-  const rankOf = (group: Group): number => (group.key === null ? 2 : Number(sizeOf(group) === null));
+  function rankOf(group: Group): number {
+    if (group.key === null) return 2;
+    return sizeOf(group) === null ? 1 : 0;
+  }
   return groups.sort((a, b) => rankOf(a) - rankOf(b) || signOf(sort) * ((sizeOf(a) ?? 0) - (sizeOf(b) ?? 0)));
 }
 
@@ -92,9 +95,9 @@ export class Total extends Summary {
     return groups.length === this.groups.length && groups.every((group, at) => group === this.groups[at]);
   }
 
-  sample(column: Column): Sample {
-    if (groupsMayOverlap(this.columns)) return sampleOf(this.members, column);
-    return Sample.unite(this.groups.map((group) => group.sample(column)));
+  valuesIn(column: Column): ColumnValues {
+    if (groupsMayOverlap(this.columns)) return collectValues(this.members, column);
+    return ColumnValues.unite(this.groups.map((group) => group.valuesIn(column)));
   }
 }
 

@@ -88,9 +88,9 @@ export class RowIndex {
     const results = columns.map((column) => column?.property.calculation?.results());
     const renewed = recalculated(objects, this.results, results);
     const gone = new Set(removed.concat(renewed));
-    const come = renewed.length > 0 ? [...new Set(added.concat(renewed))] : added;
+    const toBuild = renewed.length > 0 ? [...new Set(added.concat(renewed))] : added;
     const leaving = byGroupKey(createRows([...gone], columns.slice(0, 1), this.results), columns);
-    const arriving = byGroupKey(createRows(come, columns, results), columns);
+    const arriving = byGroupKey(createRows(toBuild, columns, results), columns);
     if (this.hasFormulas) for (const bucket of this.buckets) bucket.forgetSearch();
 
     const kept = this.buckets

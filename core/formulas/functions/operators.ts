@@ -5,7 +5,7 @@ import { eachRow } from '../columns';
 import { addDays, addSeconds, daysBetween } from '../dates';
 import { add, finite, withoutNoise } from '../noise';
 import { orderingOf } from '../ordering';
-import { DAYS, dimensionOf, productType, quotientType, sortOf, sumType, TRUTH, type Typed } from '../types';
+import { DAYS, dimensionOf, productType, quotientType, familyOf, sumType, TRUTH, type Typed } from '../types';
 import type { Need, Operation } from './operation';
 
 type Operator = Operation & { needs: Need[] };
@@ -131,7 +131,7 @@ export const NEGATION: Operator = {
 
 export function operatorFor(written: string, left: Typed, right: Typed): Operator {
   const symbol = TYPOGRAPHIC[written] ?? written;
-  const [startsWithDate, endsWithDate] = [left, right].map(({ type }) => sortOf(type) === 'date');
+  const [startsWithDate, endsWithDate] = [left, right].map(({ type }) => familyOf(type) === 'date');
   if (symbol === '-' && startsWithDate)
     return endsWithDate ? DATE_DIFFERENCE : dateShift(-1, ['date', 'number']);
   if (symbol === '+' && startsWithDate) return dateShift(1, ['date', 'number']);

@@ -37,10 +37,11 @@ function spelled(column: SheetColumn<unknown>, items: readonly unknown[], dialec
   const { toCell } = rulesOf(column.valueType);
   const values = items.map(column.cellOf);
   const { blankLabel = null } = column;
-  const cells =
-    toCell || blankLabel
-      ? values.map((value) => (value === null ? blankLabel : toCell ? toCell(value) : value))
-      : values;
+  function cellOf(value: Value): Value {
+    if (value === null) return blankLabel;
+    return toCell ? toCell(value) : value;
+  }
+  const cells = toCell || blankLabel ? values.map(cellOf) : values;
   if (holdsText(column)) return cells.map((cell) => cell && escapeFormula(cell as string));
   const hasCommas = holdsFractions(column.valueType) && dialect === 'semicolon';
   return hasCommas ? cells.map((cell) => cell && `${cell}`.replace('.', ',')) : cells;

@@ -57,7 +57,7 @@ function decimalsIn(values: readonly number[], least = 0): number | undefined {
 }
 
 function largestOf(values: readonly number[]): number {
-  return values.reduce((most, value) => (value > most ? value : -value > most ? -value : most), 0);
+  return values.reduce((most, value) => Math.max(most, Math.abs(value)), 0);
 }
 
 function withDecimals(format: string, decimals: number): string {
@@ -132,7 +132,8 @@ function dates(values: readonly string[]): NumberCells<string> {
   const instants = values.filter((date) => !isCalendarDay(date));
   if (instants.length === 0) return { numberOf: serialOf, format: DAY_FORMAT, width: 11 };
   const allEndIn = (end: string): boolean => instants.every((instant) => instant.endsWith(end));
-  const clock = allEndIn(':00.000Z') ? 'hh:mm' : allEndIn('.000Z') ? 'hh:mm:ss' : 'hh:mm:ss.000';
+  const withSeconds = allEndIn('.000Z') ? 'hh:mm:ss' : 'hh:mm:ss.000';
+  const clock = allEndIn(':00.000Z') ? 'hh:mm' : withSeconds;
   const format = `${DAY_FORMAT}\\ ${clock}`;
   const formatOf = (date: string): string => (isCalendarDay(date) ? DAY_FORMAT : format);
   return { numberOf: serialOf, format, formatOf, width: 12 + clock.length };

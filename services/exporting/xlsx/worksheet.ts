@@ -56,6 +56,7 @@ function planColumn(
     WIDTHS.least,
   );
 
+  // A cell's reference is optional and a quarter of the bytes, but some viewers misplace cells that have none.
   const start = `<c r="${columnLetters(index)}`;
   const style = styles.styleOf(numbers?.format ?? TEXT_FORMAT);
   const asText = `" s="${styles.styleOf(TEXT_FORMAT)}" t="s"><v>`;
@@ -65,8 +66,9 @@ function planColumn(
     const value = cellOf(item);
     const number = value === null ? undefined : numbers?.numberOf(value);
     if (number !== undefined) {
-      const format = numbers?.formatOf?.(value as Key);
-      return `${start}${row}${format ? `" s="${styles.styleOf(format)}"><v>` : asNumber}${number}</v></c>`;
+      const ownFormat = numbers?.formatOf?.(value as Key);
+      const attributes = ownFormat ? `" s="${styles.styleOf(ownFormat)}"><v>` : asNumber;
+      return `${start}${row}${attributes}${number}</v></c>`;
     }
     const text = value === null ? blankLabel : toCell(value);
     return text ? `${start}${row}${asText}${strings.numberOf(`${text}`)}</v></c>` : '';

@@ -16,7 +16,7 @@ function quoted(cell: string): string {
   return Papa.unparse([[cell]], { quotes: true });
 }
 
-function inPattern(separator: string): string {
+function escapedForPattern(separator: string): string {
   return separator.replace(/\W/, '\\$&');
 }
 
@@ -27,7 +27,8 @@ export function parseLines(lines: string, separator: string, newline: Newline = 
   const isPadded = (cell: string): boolean => /^ +"/.test(cell) && !lines.includes(quoted(cell));
   const closed = result.errors.at(-1)?.code === 'MissingQuotes' ? result.data.slice(0, -1) : result.data;
   if (!lines.includes(' "') || !closed.some((cells) => cells.some(isPadded))) return result;
-  const edge = inPattern(separator);
+  const edge = escapedForPattern(separator);
+  // Spaces at the start of a cell, before an opening quote or an empty pair of them.
   const padding = new RegExp(`(^|${edge}) +(?="(?:"")*(?!")|"" *(?:${edge}|$))`, 'gm');
   return parse(lines.replace(padding, '$1'), separator, newline);
 }
@@ -40,7 +41,8 @@ export function parseStrayQuotes(line: string, separator: string): string[] | un
   const escaped = line.includes('\\"') ? parse(line, separator, '\n', '\\') : undefined;
   if (escaped?.errors.length === 0) return escaped.data[0];
 
-  const edge = inPattern(separator);
+  const edge = escapedForPattern(separator);
+  // A cell that starts with a quotation and goes on after it.
   const quotation = new RegExp(
     `(^|${edge})("[^"\\n]*[^"\\n${edge}]"(?!")[^\\n${edge}]*[^"\\s${edge}]) *(?=${edge}|$)`,
     'g',

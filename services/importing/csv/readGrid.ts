@@ -1,4 +1,4 @@
-import { cleanText, LIMITS } from '@rowlark/core';
+import { cleanText, concatenate, LIMITS } from '@rowlark/core';
 import type { Steps } from '../../async/steps';
 import type { Grid } from '../grid/grid';
 import { ImportError } from '../messages';
@@ -23,17 +23,18 @@ export function* readGrid(text: string, separator: string, firstLine: number): S
   const sparseRows: number[] = [];
   const lengths: number[] = [];
   const lines: number[] = [];
-  let [start, isClean] = [0, true];
+  let start = 0;
+  let isClean = true;
 
   for (const batch of rowBatchesOf(text, separator, firstLine)) {
     if (batch.unclosedLine) throw new ImportError({ code: 'unclosedQuote', line: batch.unclosedLine });
     const chunk = text.slice(start, batch.end);
     // One row stands for a chunk of empty lines, so that millions of those take no room.
-    const from = chunk.trim() === '' ? -1 : 0;
-    const rows = batch.rows.slice(from);
+    const firstKept = chunk.trim() === '' ? batch.rows.length - 1 : 0;
+    const rows = batch.rows.slice(firstKept);
     if (lines.length === 0) columnParts = Array.from({ length: usualWidth(rows) }, () => []);
     const width = columnParts.length;
-    lines.push(...batch.lines.slice(from));
+    lines.push(...batch.lines.slice(firstKept));
     checkTableSize(lines.length, width);
     rows.forEach((cells) => {
       if (isSparse(cells)) sparseRows.push(lengths.length);
@@ -48,7 +49,7 @@ export function* readGrid(text: string, separator: string, firstLine: number): S
 
   const columns: string[][] = [];
   for (const parts of columnParts) {
-    columns.push(([] as string[]).concat(...parts));
+    columns.push(concatenate(parts));
     yield 1;
   }
   const rowAt = (row: number): string[] =>

@@ -35,20 +35,24 @@ function parseChunk(
   separator: string,
   firstLine: number,
 ): ParsedRows & { nextLine: number; fault: string | undefined } {
-  const [lineFeeds, returns] = [countOf('\n', chunk), countOf('\r', chunk)];
+  const lineFeeds = countOf('\n', chunk);
+  const returns = countOf('\r', chunk);
   const isCrLf = lineFeeds === returns && countOf('\r\n', chunk) === returns;
   // papaparse takes one kind of line end. Those inside cells get their own kind back.
   const uniform = isCrLf || returns === 0 ? chunk : chunk.replace(LINE_END, '\n');
   const { data, errors } = parseLines(uniform, separator, isCrLf ? '\r\n' : '\n');
+  // Without a fault, only the empty row after the last line end is left off.
   const rows = data.slice(0, errors[0]?.row ?? -1);
-  const hasLongCells = uniform !== chunk || rows.length !== lineFeeds || !chunk.endsWith('\n');
-  const lineEnds = (hasLongCells && chunk.match(LINE_END)) || [];
+  const cellsMaySpanLines = uniform !== chunk || rows.length !== lineFeeds || !chunk.endsWith('\n');
+  const lineEnds = cellsMaySpanLines ? (chunk.match(LINE_END) ?? []) : [];
 
   let line = firstLine;
-  const restore = (cell: string): string => cell.replace(/\r?\n/g, () => lineEnds[line++ - firstLine] ?? '');
+  // Each line end inside a cell also moves `line` on.
+  const restoreLineEnds = (cell: string): string =>
+    cell.replace(/\r?\n/g, () => lineEnds[line++ - firstLine] ?? '');
   const lines = rows.map((cells, index) => {
     const start = line;
-    if (hasLongCells && cells.join('').includes('\n')) rows[index] = cells.map(restore);
+    if (cellsMaySpanLines && cells.join('').includes('\n')) rows[index] = cells.map(restoreLineEnds);
     line++;
     return start;
   });
@@ -61,35 +65,48 @@ function readStrayRow(
   start: number,
   separator: string,
 ): { cells: string[]; end: number; lineCount: number } | undefined {
-  for (let [end, lineCount] = [start, 1]; end < text.length && lineCount <= LONGEST_STRAY_ROW; lineCount++) {
+  let end = start;
+  for (let lineCount = 1; end < text.length && lineCount <= LONGEST_STRAY_ROW; lineCount++) {
     end = endOfLine(text, end);
-    const cells = parseStrayQuotes(
-      text.slice(start, end).replace(LINE_END, '\n').replace(/\n$/, ''),
-      separator,
-    );
+    const rowText = text.slice(start, end).replace(LINE_END, '\n').replace(/\n$/, '');
+    const cells = parseStrayQuotes(rowText, separator);
     if (cells) return { cells, end, lineCount };
   }
   return undefined;
 }
 
-export function* rowBatchesOf(text: string, separator: string, firstLine = 1): Generator<RowBatch, void> {
-  let [start, line, length] = [0, firstLine, CHUNK_LENGTH];
-  while (start < text.length) {
-    const end = endOfLine(text, start + length);
-    const { rows, lines, nextLine, fault } = parseChunk(text.slice(start, end), separator, line);
-    if (fault) for (; line < nextLine; line++) start = endOfLine(text, start);
-    else [start, line] = [end, nextLine];
+function skipLines(text: string, from: number, count: number): number {
+  let end = from;
+  for (let skipped = 0; skipped < count; skipped++) end = endOfLine(text, end);
+  return end;
+}
 
-    if (!fault) length = Math.min(length * 2, CHUNK_LENGTH);
-    // The chunk ended inside a cell.
-    else if (fault === 'MissingQuotes' && end < text.length) length *= rows.length === 0 ? 2 : 1;
-    else {
+/** Parses a text in chunks of whole lines. A row with stray quotes is read by itself, and parsing goes on after it. */
+export function* rowBatchesOf(text: string, separator: string, firstLine = 1): Generator<RowBatch, void> {
+  let start = 0;
+  let line = firstLine;
+  let chunkLength = CHUNK_LENGTH;
+  while (start < text.length) {
+    const end = endOfLine(text, start + chunkLength);
+    const { rows, lines, nextLine, fault } = parseChunk(text.slice(start, end), separator, line);
+    start = fault ? skipLines(text, start, nextLine - line) : end;
+    line = nextLine;
+
+    const endsInsideCell = fault === 'MissingQuotes' && end < text.length;
+    if (!fault) {
+      chunkLength = Math.min(chunkLength * 2, CHUNK_LENGTH);
+    } else if (endsInsideCell) {
+      // The next chunk starts at that cell's row, and must be longer if the row filled this one.
+      if (rows.length === 0) chunkLength *= 2;
+    } else {
       const row = readStrayRow(text, start, separator);
       if (!row) return yield { rows, lines, end: start, unclosedLine: line };
       rows.push(row.cells);
       lines.push(line);
+      start = row.end;
+      line += row.lineCount;
       // The next line may have the same fault, and all that is parsed beyond it is wasted.
-      [start, line, length] = [row.end, line + row.lineCount, 1];
+      chunkLength = 1;
     }
     yield { rows, lines, end: start };
   }

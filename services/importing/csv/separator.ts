@@ -1,4 +1,4 @@
-import { SEPARATORS } from '@rowlark/core';
+import { SEPARATORS, sumOf } from '@rowlark/core';
 import { isValueKind, kindOf } from '../cellKinds';
 import { findTableStart, type TableStart } from '../grid/header';
 import type { SampleRow } from '../grid/sample';
@@ -32,27 +32,23 @@ function isOneColumn({ separator, rows, start }: Split): boolean {
 }
 
 function countInText({ cells, kinds }: SampleRow, mark: string): number {
-  return cells.reduce(
-    (sum, cell, column) => sum + (kinds()[column] === 'text' ? cell.split(mark).length - 1 : 0),
-    0,
-  );
+  const texts = cells.filter((_, column) => kinds()[column] === 'text');
+  return sumOf(texts, (text) => text.split(mark).length - 1);
 }
 
 /** High when the rows are as wide as the header and little is left in their cells that could be a separator. */
 function score({ separator, rows, start }: Split): number {
   const table = rows.slice(start.index);
   const width = table[0]?.cells.length;
-  const evenness =
-    table.reduce((sum, { cells }) => sum + Number(cells.length > 1) + Number(cells.length === width), 0) /
-    table.length;
+  const splitRows = table.filter(({ cells }) => cells.length > 1);
+  const fullRows = table.filter(({ cells }) => cells.length === width);
+  const evenness = (splitRows.length + fullRows.length) / table.length;
 
   const top = table.slice(0, ROWS_TO_WEIGH);
   const others = SEPARATORS.filter((other) => other !== separator);
-  const used = top.reduce((sum, { cells }) => sum + cells.length - 1, 0);
-  const leftOver = top
-    .flatMap((row) => others.map((other) => countInText(row, other)))
-    .reduce((a, b) => a + b);
-  // Tags such as "a|b" split every row but the true header.
+  const used = sumOf(top, ({ cells }) => cells.length - 1);
+  const leftOver = sumOf(top, (row) => sumOf(others, (other) => countInText(row, other)));
+  // A wrong separator, such as the bar in the tags "a|b", splits the rows but not the header above them.
   const unsplit = rows.slice(0, start.index + ROWS_TO_WEIGH).filter(({ cells }) => cells.length === 1);
   const missesHeader = others.some(
     (other) =>
@@ -73,7 +69,8 @@ export function findSeparator(text: string, knownHeaders: KnownHeaders): string 
     .sort((a, b) => b.start.knownCount - a.start.knownCount || score(b) - score(a));
   if (best && (best.start.index === 0 || best.start.knownCount > 0)) return best.separator;
 
-  // Semicolons would imply decimal commas, so they never stand in for no separator.
+  // It may be one column, which any separator that the text lacks will read. Not the semicolon, which implies
+  // decimal commas.
   const unused = SEPARATORS.find((separator) => separator !== ';' && !text.includes(separator));
   const whole = splitWith(text, unused ?? '\t', knownHeaders);
   return (best && whole.start.knownCount === 0 ? best : whole).separator;

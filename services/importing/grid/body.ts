@@ -9,7 +9,7 @@ import { createRowJudge, toLeftOut } from './leftOut';
 import type { Section } from './sections';
 import { findSubtotals } from './subtotals';
 
-/** A line that looks like one of these could be data all the same. */
+/** A line that looks like one of these could be data all the same, so a plan's `leavesOut` says which of them apply. */
 const GUESSES: readonly LeftOutReason[] = ['unitsRow', 'totalRow', 'closingNote'];
 
 /** Every row of a grid but the header is in one of `rows` and `leftOut`. */
@@ -18,9 +18,9 @@ interface Body {
   leftOut: LeftOutLines[];
 }
 
-type Verdict = (reason: LeftOutReason, line: number) => boolean;
+type LeftOutTest = (reason: LeftOutReason, line: number) => boolean;
 
-function* sortRows(grid: Grid, section: Section, head: Head, isLeftOut: Verdict): Steps<Body> {
+function* judgeRows(grid: Grid, section: Section, head: Head, isLeftOut: LeftOutTest): Steps<Body> {
   const { lines, rowAt } = grid;
   const judge = createRowJudge(grid, section, head);
   const rows: number[] = [];
@@ -46,22 +46,22 @@ function* sortRows(grid: Grid, section: Section, head: Head, isLeftOut: Verdict)
 }
 
 /** Leaves out the rows that only the whole table shows to be no data. */
-function takeOffTotals(body: Body, grid: Grid, { kinds }: Head, isLeftOut: Verdict): void {
+function leaveOutTotalsAndNotes(body: Body, grid: Grid, { kinds }: Head, isLeftOut: LeftOutTest): void {
   const lineOf = (row = 0): number => grid.lines[row] ?? 0;
-  const viewOf = (rows: readonly number[]): BodyRows => ({
+  const asBodyRows = (rows: readonly number[]): BodyRows => ({
     rowCount: rows.length,
     rowAt: (index) => grid.rowAt(rows[index] ?? -1),
     columnAt: (column) => columnOf(grid, rows, column),
     kinds,
   });
-  const subtotals = findSubtotals(viewOf(body.rows)).map((index) => body.rows[index] ?? 0);
+  const subtotals = findSubtotals(asBodyRows(body.rows)).map((index) => body.rows[index] ?? 0);
   const reasons = new Map<number, LeftOutReason>(subtotals.map((row) => [row, 'totalRow']));
 
   const rows = reasons.size > 0 ? body.rows.filter((row) => !reasons.has(row)) : body.rows;
   const lastLine = lineOf(rows.at(-1));
   const lastGap = body.leftOut.findLast(({ reason, line }) => reason === 'emptyLines' && line < lastLine);
   const rowAfterGap = lastGap ? rows.findLastIndex((row) => lineOf(row) < lastGap.line) + 1 : 0;
-  findFooter({ ...viewOf(rows), rowAfterGap }).forEach((reason, fromEnd) =>
+  findFooter({ ...asBodyRows(rows), rowAfterGap }).forEach((reason, fromEnd) =>
     reasons.set(rows.at(-1 - fromEnd) ?? 0, reason),
   );
 
@@ -110,9 +110,9 @@ export function* readBody(
   { keptLines, leavesOut }: LayoutChoices,
 ): Steps<Body> {
   const kept = new Set(keptLines);
-  const isLeftOut: Verdict = (reason, line) =>
+  const isLeftOut: LeftOutTest = (reason, line) =>
     !kept.has(line) && (!leavesOut || leavesOut.includes(reason) || !GUESSES.includes(reason));
-  const body = yield* sortRows(grid, section, head, isLeftOut);
-  takeOffTotals(body, grid, head, isLeftOut);
+  const body = yield* judgeRows(grid, section, head, isLeftOut);
+  leaveOutTotalsAndNotes(body, grid, head, isLeftOut);
   return body;
 }

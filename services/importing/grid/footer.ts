@@ -44,7 +44,10 @@ function isUndated({ columnAt, kinds }: Body, row: number): boolean {
   });
 }
 
-/** "Total" is also a petrol station and a workout, and sums happen by chance. So it takes two signs. */
+/**
+ * "Total" is also a petrol station and a workout, and sums happen by chance. So a total needs two of: its label, a
+ * sum, no date.
+ */
 function isTotal(body: Body, row: number): boolean {
   const cells = body.rowAt(row);
   const kinds = cells.map(kindOf);
@@ -53,10 +56,11 @@ function isTotal(body: Body, row: number): boolean {
   const numberColumns = [...kinds.keys()].filter((column) => isValueKind(kinds[column]));
   const isSum = (column: number): boolean => addsUp(body.columnAt(column), row);
 
+  // An average or a count belongs to the footer only under a total.
   if (STATISTIC.test(label)) return body.rowCount - row < LONGEST_FOOTER && isTotal(body, row - 1);
   if (label !== '' && !MENTIONS_TOTAL.test(label)) return false;
   if (body.kinds[labelColumn] === 'date') return true;
-  // Lists that stand side by side each have their own word for it.
+  // A date or other text makes it a row. The same label again does not: lists side by side each have their "Total".
   const hasOwnData = cells.some(
     (cell, column) =>
       kinds[column] === 'date' ||

@@ -52,7 +52,10 @@ function followsDetails(row: SampleRow, current: SampleRow, rows: readonly Sampl
   );
 }
 
-/** A name for every column. Two cells could as well be a detail and its value, and a sentence has its commas. */
+/**
+ * Whether `current` has a name for each cell of `row`. Two cells may be a label and its value, and a sentence has
+ * commas too.
+ */
 function namesEveryColumn(current: SampleRow, row: SampleRow): boolean {
   const { cells, filled, kinds } = current;
   const isProse = cells

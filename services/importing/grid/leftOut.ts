@@ -29,7 +29,7 @@ export function createRowJudge(
   const isDated = kinds[0] === 'date';
   const repeatsHeader = (row: number): boolean =>
     secondCells[row] === headers[1] && isSameRow(rowAt(row), headers);
-  // As "Page 2" does.
+  // A lone cell such as "Page 2" may stand above a repeated header.
   const isTitleOfRepeat = (row: number): boolean =>
     repeatsHeader(row + 1) &&
     countFilled(rowAt(row)) === 1 &&

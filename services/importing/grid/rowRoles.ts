@@ -3,7 +3,10 @@ import { isBlank } from '../cells';
 import { SOURCE_NOTE } from './closingWords';
 import { kindsBelow, type SampleRow } from './sample';
 
-/** As in "Name, 1, 2, 3", "Sample, 400, 450, 500" and "Name, 2023, 2024". */
+/**
+ * Numbers that rise evenly are the names of columns, as in "Name, 1, 2, 3", "Sample, 400, 450, 500" and "Name,
+ * 2023, 2024".
+ */
 function countsUp({ cells, kinds }: SampleRow): boolean {
   const numbers = cells.filter((_, column) => isValueKind(kinds()[column])).map(Number);
   const [first = NaN, second = NaN] = numbers;
@@ -26,7 +29,7 @@ export function roleOf(row: SampleRow, rows: readonly SampleRow[]): 'data' | 'he
   return role;
 }
 
-/** As in "Exported by Ledger, version 2" and "Account:, Household". */
+/** A line about the file is no part of its table, as with "Exported by Ledger, version 2" and "Account:, Household". */
 export function isAboutTheFile({ cells, extent }: SampleRow): boolean {
   const first = cells[0]?.trim() ?? '';
   return (SOURCE_NOTE.test(first) || first.endsWith(':')) && !cells[extent - 1]?.endsWith(':');

@@ -12,7 +12,10 @@ import { commonKinds, SAMPLE_ROWS, sampleOf, type SampleRow } from './sample';
 import { SECTION_NAME, type TableBreak } from './tableBreaks';
 
 const MOST_CHOICES = 50;
-/** Or a few long remarks would outweigh many rows. */
+/**
+ * When tables are compared by size, a cell counts for this many characters at most, or a few remarks would
+ * outweigh many rows.
+ */
 const LONGEST_COUNTED_CELL = 16;
 
 /** The rows of a file that belong to one table, its titles and notes included. */
@@ -24,7 +27,10 @@ export interface Section {
   start: TableStart;
 }
 
-/** As an account's number, period and totals above its entries. */
+/**
+ * Whether a section is no table but details about the next, as an account's number and totals above its entries
+ * are.
+ */
 function holdsOnlyDetails({ title = '', sample, start }: Section, next: Section): boolean {
   const [first, ...rest] = sample.slice(start.index);
   if (!first || first.filled < 2 || rest.length === 0 || isAboutTheFile(first)) return true;
@@ -40,17 +46,15 @@ export function* toSections(
   knownHeaders: KnownHeaders,
 ): Steps<Section[]> {
   const sections: Section[] = [];
-  for (const [index, { from, header, title }] of [
-    { from: 0, header: 0 } as TableBreak,
-    ...breaks,
-  ].entries()) {
-    const to = breaks[index]?.from ?? grid.lines.length;
+  const starts: TableBreak[] = [{ from: 0, header: 0, title: undefined }, ...breaks];
+  for (const [index, { from, header, title }] of starts.entries()) {
+    const to = starts[index + 1]?.from ?? grid.lines.length;
     const sample = sampleOf(grid, header, to);
     const start = findTableStart(sample, knownHeaders);
     const lineAbove = sample[start.index - 1];
     const isTitled = lineAbove?.filled === 1 && !sample[start.index]?.followsGap;
     sections.push({ from, to, title: isTitled ? lineAbove.cells.join('') : title, sample, start });
-    yield index / (breaks.length + 1);
+    yield index / starts.length;
   }
   const firstTable = sections.findIndex((section, index) => {
     const next = sections[index + 1];
@@ -64,14 +68,18 @@ export function* toSections(
 /** About how much text a table holds. */
 function sizeOf({ to, sample, start }: Section): number {
   const rows = sample.slice(start.index);
-  const [first = 0, last = 0] = [rows[0]?.gridRow, rows.at(-1)?.gridRow];
+  const first = rows[0]?.gridRow ?? 0;
+  const last = rows.at(-1)?.gridRow ?? 0;
   const size = sumOf(rows, ({ cells }) =>
     sumOf(cells, ({ length }) => Math.min(length, LONGEST_COUNTED_CELL)),
   );
   return sample.length < SAMPLE_ROWS ? size : (size * (to - first)) / (last + 1 - first);
 }
 
-/** The table with most of the class's names comes first, and of those the largest. One name may be chance. */
+/**
+ * The table with most of the class's names comes first, and of those the largest. A single name may match by
+ * chance.
+ */
 function byLikelihood(sections: readonly Section[]): Section[] {
   if (sections.length === 1) return [...sections];
   return sections

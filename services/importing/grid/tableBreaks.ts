@@ -28,7 +28,8 @@ function rowsUnder(sample: readonly SampleRow[]): SampleRow[] {
   return sample.slice(1, end === -1 ? undefined : end);
 }
 
-function clash(above: readonly CellKind[], below: readonly CellKind[]): boolean {
+/** Whether some column changes its kind, as from dates to text. */
+function kindsClash(above: readonly CellKind[], below: readonly CellKind[]): boolean {
   return below.some((kind, column) => {
     const before = above[column];
     // A column of remarks may hold a number now and then.
@@ -42,7 +43,8 @@ function isBreak(grid: Grid, tableStart: number, { from, header, title }: TableB
   const cells = grid.rowAt(header);
   if (cells.some((cell) => ['number', 'date'].includes(kindOf(cell)))) return false;
   const sample = sampleOf(grid, header, header + ROWS_COMPARED);
-  const [names, below] = [sample[0], rowsUnder(sample)];
+  const [names] = sample;
+  const below = rowsUnder(sample);
   const topEnd = Math.min(from, tableStart + ROWS_SEARCHED);
   const aboveStart = Math.max(tableStart + 1, from - ROWS_COMPARED);
   const earlier = [...rowsBetween(grid, tableStart, topEnd), ...rowsBetween(grid, aboveStart, from)];
@@ -67,7 +69,7 @@ function isBreak(grid: Grid, tableStart: number, { from, header, title }: TableB
     entries.some((entry) => hasKinds(entry, later.kinds()) && hasKinds(later, entry.kinds()));
   if (sampleOf(grid, header, header + ROWS_SEARCHED).some(goesOn)) return false;
   const isWider = earlier.every((row) => countFilled(row) < names.filled);
-  return (hasOwnWidth && namedValues > 0) || isWider || clash(commonKinds(above), kinds);
+  return (hasOwnWidth && namedValues > 0) || isWider || kindsClash(commonKinds(above), kinds);
 }
 
 /** `between` are the empty lines and lone cells right above `header`. */

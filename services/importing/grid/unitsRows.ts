@@ -3,9 +3,16 @@ import { cellText, isBlank } from '../cells';
 import { isUnitLabel } from '../units';
 import type { SampleRow } from './sample';
 
-function textsOver({ cells, kinds }: SampleRow, below: readonly CellKind[], values: boolean): string[] {
+/** The row's texts over the columns that hold numbers or dates, or over the others. */
+function textsOver(
+  { cells, kinds }: SampleRow,
+  below: readonly CellKind[],
+  columns: 'values' | 'others',
+): string[] {
   return cells
-    .filter((_, column) => kinds()[column] === 'text' && isValueKind(below[column]) === values)
+    .filter(
+      (_, column) => kinds()[column] === 'text' && isValueKind(below[column]) === (columns === 'values'),
+    )
     .map(cellText);
 }
 
@@ -19,9 +26,9 @@ export function isUnitsRow(row: SampleRow, below: readonly CellKind[]): boolean 
       cells.some((cell, column) => cell.includes(isValueKind(below[column]) ? '-' : '---'))
     );
 
-  const words = textsOver(row, below, true);
+  const words = textsOver(row, below, 'values');
   // "Ann, (not measured), (declined)" is a row with unreadable cells.
-  const hasName = textsOver(row, below, false).some((text) => !/^(?:[([]|units?$)/i.test(text));
+  const hasName = textsOver(row, below, 'others').some((text) => !/^(?:[([]|units?$)/i.test(text));
   // No list has every unit, but a nameless row of words over numbers holds nothing that could be stored.
   const isNameless = !hasName && isBlank(cells[0] ?? '') && words.length > 0;
   if (hasName) return words.filter(isUnitLabel).length > 1;
@@ -32,6 +39,6 @@ export function isUnitsRow(row: SampleRow, below: readonly CellKind[]): boolean 
 export function findUnitsRows(body: readonly SampleRow[], kinds: readonly CellKind[]): SampleRow[] {
   const [first, second] = body;
   if (!first || !isUnitsRow(first, kinds)) return [];
-  const isLabels = (row: SampleRow): boolean => textsOver(row, kinds, true).length === row.filled;
+  const isLabels = (row: SampleRow): boolean => textsOver(row, kinds, 'values').length === row.filled;
   return second && isLabels(second) ? [first, second] : [first];
 }

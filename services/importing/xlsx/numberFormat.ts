@@ -12,8 +12,8 @@ export interface NumberFormat {
 }
 
 /** How a workbook's numbers are to be taken. */
-export interface Counting {
+export interface Conventions {
   countsFrom1904: boolean;
   /** Rowlark wrote it, so no digit is noise. */
-  isExact: boolean;
+  isOwnExport: boolean;
 }

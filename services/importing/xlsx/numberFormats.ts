@@ -1,7 +1,7 @@
 import { currenciesNamedBy, currencyMarkIn, LIMITS, PLAIN, rulesOf, type ValueType } from '@rowlark/core';
 import { unitAfterNumber } from '../units';
 import { isDigit, isPlaceholder, isSymbol, sectionsOf, textOf, type Token } from './formatCodes';
-import type { Counting, NumberFormat } from './numberFormat';
+import type { Conventions, NumberFormat } from './numberFormat';
 import { timeFormatOf } from './timeFormats';
 
 /** As many as a spreadsheet shows, and writes into a CSV file. Any more are the noise of its arithmetic. */
@@ -16,25 +16,25 @@ const REGIONS = new Map(
   }),
 );
 
-/** Its scale is worked out from the cells. */
+/** Export writes a rating with a star after it. The top of its scale is worked out later, from the cells. */
 const RATING: ValueType = { type: 'integer', format: { kind: 'rating', max: 5 } };
 
 const isZero = isSymbol(/^0$/);
 
-function withoutNoise(value: number, { isExact }: Counting): number {
-  const isClean = isExact || Number.isInteger(value) || String(value).length <= SHOWN_DIGITS;
+function toShownDigits(value: number, { isOwnExport }: Conventions): number {
+  const isClean = isOwnExport || Number.isInteger(value) || String(value).length <= SHOWN_DIGITS;
   return isClean ? value : Number(value.toPrecision(SHOWN_DIGITS));
 }
 
 /** A number is never rounded to its format. The zeros of 12.00 are added, since they show that it is no count. */
-function plainFormat(tokens: readonly Token[], counting: Counting): NumberFormat {
+function plainFormat(tokens: readonly Token[], conventions: Conventions): NumberFormat {
   const point = tokens.findIndex(isSymbol(/^\.$/));
   const isScientific = tokens.some(isSymbol(/^e[+-]$/i));
   const decimals = point === -1 || isScientific ? 0 : tokens.slice(point).filter(isZero).length;
   return {
     holds: 'number',
     spell(value) {
-      const digits = String(withoutNoise(value, counting));
+      const digits = String(toShownDigits(value, conventions));
       if (decimals === 0 || digits.includes('e')) return digits;
       const marked = digits.includes('.') ? digits : `${digits}.`;
       return marked.padEnd(marked.indexOf('.') + 1 + decimals, '0');
@@ -42,12 +42,12 @@ function plainFormat(tokens: readonly Token[], counting: Counting): NumberFormat
   };
 }
 
-function percentFormat(counting: Counting): NumberFormat {
+function percentFormat(conventions: Conventions): NumberFormat {
   const { toCell = String } = rulesOf({ type: 'double', format: { kind: 'percent' } });
   return {
     holds: 'number',
     isPercent: true,
-    spell: (value) => String(toCell(withoutNoise(value, counting))),
+    spell: (value) => String(toCell(toShownDigits(value, conventions))),
   };
 }
 
@@ -104,12 +104,12 @@ function labelsOf(tokens: readonly Token[]): [before: string, after: string] {
   return [label(tokens.slice(0, digits[0])), label(tokens.slice(digits[1]))];
 }
 
-function statedMoney({ text, locale = '' }: Token, { isExact }: Counting): ValueType | undefined {
+function statedMoney({ text, locale = '' }: Token, { isOwnExport }: Conventions): ValueType | undefined {
   const region = /-([A-Z]{2})$/.exec(locale)?.[1] ?? REGIONS.get(String(parseInt(locale.slice(-4), 16)));
   const named = currenciesNamedBy(text);
   // An export of ours has a sign only for the commonest of its currencies.
   const currency =
-    named.length === 1 || isExact ? named[0] : named.find((code) => region && code.startsWith(region));
+    named.length === 1 || isOwnExport ? named[0] : named.find((code) => region && code.startsWith(region));
   return currency ? { type: 'double', format: { kind: 'money', currency } } : undefined;
 }
 
@@ -117,21 +117,21 @@ function statedMoney({ text, locale = '' }: Token, { isExact }: Counting): Value
 function labelledFormat(
   [tokens = [], negative = tokens]: readonly Token[][],
   plain: NumberFormat,
-  counting: Counting,
+  conventions: Conventions,
 ): NumberFormat {
   const [before, after] = labelsOf(tokens);
   const followedBy = (label: string) => (value: number) => `${plain.spell(value)} ${label}`;
   const currency = tokens.find(({ role }) => role === 'currency');
   const mark = [before, after].find((label) => label && currencyMarkIn(label) === label);
   if (currency || mark) {
-    const statedType = currency && statedMoney(currency, counting);
+    const statedType = currency && statedMoney(currency, conventions);
     if (!mark) return { ...plain, statedType };
     const leads = mark === before && /\p{Sc}$/u.test(mark);
     const ledByMark = (value: number): string => plain.spell(value).replace(/^-?/, (sign) => sign + mark);
     return { ...plain, statedType, spell: leads ? ledByMark : followedBy(mark) };
   }
 
-  if (after === '★' && counting.isExact) return { ...plain, statedType: RATING };
+  if (after === '★' && conventions.isOwnExport) return { ...plain, statedType: RATING };
   if (after === '%') return { ...plain, spell: (value) => `${plain.spell(value)}%` };
   // "Cr" beside "Dr" is a sign, and the "K" of `0,"K"` a scale.
   const isScaled = tokens[tokens.findLastIndex(isPlaceholder) + 1]?.text === ',';
@@ -145,15 +145,15 @@ function labelledFormat(
   };
 }
 
-export function numberFormatOf(code: string, counting: Counting): NumberFormat {
+export function numberFormatOf(code: string, conventions: Conventions): NumberFormat {
   const sections = sectionsOf(code);
   const [tokens = []] = sections;
-  const time = timeFormatOf(tokens, counting);
+  const time = timeFormatOf(tokens, conventions);
   if (time) return time;
-  const plain = plainFormat(tokens, counting);
+  const plain = plainFormat(tokens, conventions);
   if (!tokens.some(isPlaceholder)) return sections.length > 1 ? wordFormat(sections, plain) : plain;
-  if (tokens.some(isSymbol(/^%$/))) return percentFormat(counting);
-  const labelled = labelledFormat(sections, plain, counting);
+  if (tokens.some(isSymbol(/^%$/))) return percentFormat(conventions);
+  const labelled = labelledFormat(sections, plain, conventions);
 
   return labelled === plain && isCode(tokens) ? codeFormat(code, sections, plain) : labelled;
 }

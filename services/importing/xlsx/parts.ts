@@ -24,7 +24,7 @@ export interface Relationship {
 }
 
 /** The long list in a part, such as a sheet's rows. Patterns read it several times sooner than a parser. */
-export interface BulkList {
+interface BulkList {
   container: string;
   item: string;
   /** Takes whole items, without prefixes. */
@@ -52,7 +52,10 @@ function resolvePath(folder: string, target: string): string {
 }
 
 /** Hands the list's items to its reader, and all the rest to `writeRest`. The last call has `isLast`. */
-function divert(list: BulkList, writeRest: (xml: string) => void): (text: string, isLast?: boolean) => void {
+function splitOffList(
+  list: BulkList,
+  writeRest: (xml: string) => void,
+): (text: string, isLast?: boolean) => void {
   const opening = new RegExp(`<([\\w.-]{1,40}:)?${list.container}(?:\\s[^<>]*[^/<>])?\\s?>`);
   let place: 'before' | 'inside' | 'after' = 'before';
   let prefix = '';
@@ -70,7 +73,10 @@ function divert(list: BulkList, writeRest: (xml: string) => void): (text: string
     if (place === 'before') {
       const start = opening.exec(pending);
       writeRest(take(start ? start.index + start[0].length : Math.max(0, pending.lastIndexOf('<'))));
-      if (start) [place, prefix] = ['inside', start[1] ?? ''];
+      if (start) {
+        place = 'inside';
+        prefix = start[1] ?? '';
+      }
     }
     if (place === 'inside') {
       const end = pending.indexOf(`</${prefix}${list.container}`);
@@ -92,7 +98,7 @@ export function* readPart(
   const entry = entries.get(path) ?? refuseAsDamaged();
   checkUnpackedSize(entry.size);
   const collector = collectElements(wanted);
-  const write: ReturnType<typeof divert> = list ? divert(list, collector.write) : collector.write;
+  const write: ReturnType<typeof splitOffList> = list ? splitOffList(list, collector.write) : collector.write;
   let decoder: InstanceType<typeof TextDecoder> | undefined;
   let unpacked = 0;
   for (const chunk of unpackZipEntry(bytes, entry)) {

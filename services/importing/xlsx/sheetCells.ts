@@ -45,8 +45,11 @@ export function setCell(
 export function createCellStore(): CellStore {
   const cells: SheetCells = { lines: [], filled: [], columns: [] };
   const { lines, filled, columns } = cells;
-  let [currentLine, row] = [NaN, -1];
-  let [cellCount, columnCount, characters] = [0, 0, 0];
+  let currentLine: number | undefined;
+  let row = -1;
+  let cellCount = 0;
+  let columnCount = 0;
+  let characters = 0;
 
   function addRow(line: number): void {
     row = lines.push(line) - 1;

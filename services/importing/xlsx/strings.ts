@@ -19,7 +19,10 @@ export function unescapeText(text: string): string {
   return text.replace(/_x([\da-fA-F]{4})_/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
 }
 
-/** A workbook's text is meant as it stands, so it gets the mark that reading a cell takes off again. */
+/**
+ * Reading a cell takes off a CSV file's `'` or `="…"`. In a workbook those are part of the text, so they are
+ * escaped.
+ */
 export function toCell(text: string): string {
   const plain = unescapeText(text);
   return /^\s*['=]/.test(plain) ? escapeFormula(plain.trim()) : plain;

@@ -1,7 +1,7 @@
 import { DAY_MS, memoize, rulesOf, type ValueType } from '@rowlark/core';
 import { SERIAL_DAY_OF_1970 } from '../columns/countedDates';
 import { isPlaceholder, isSymbol, type Token } from './formatCodes';
-import type { Counting, NumberFormat } from './numberFormat';
+import type { Conventions, NumberFormat } from './numberFormat';
 
 const SERIAL_DAY_OF_1970_FROM_1904 = 24_107;
 /** Excel counts a 29 February 1900, so the days before it are one off. */
@@ -21,18 +21,18 @@ interface Clock {
 
 const FULL_CLOCK: Clock = { padsHour: true, showsSeconds: true, isTwelveHour: false };
 
-function serialDayOf1970({ countsFrom1904 }: Counting): number {
+function serialDayOf1970({ countsFrom1904 }: Conventions): number {
   return countsFrom1904 ? SERIAL_DAY_OF_1970_FROM_1904 : SERIAL_DAY_OF_1970;
 }
 
 /** Strict workbooks write a date out. A cell has no zone, even where its writer adds a Z. */
-export function serialOfIsoText(text: string, counting: Counting): number {
+export function serialOfIsoText(text: string, conventions: Conventions): number {
   const [found, day, time = '00:00'] = ISO_MOMENT.exec(text) ?? [];
   if (!found) return NaN;
   const days = Date.parse(`${day ?? '1970-01-01'}T${time}Z`) / DAY_MS;
   if (!day) return days;
-  const serial = days + serialDayOf1970(counting);
-  return !counting.countsFrom1904 && serial >= 2 && serial < FALSE_LEAP_DAY + 1 ? serial - 1 : serial;
+  const serial = days + serialDayOf1970(conventions);
+  return !conventions.countsFrom1904 && serial >= 2 && serial < FALSE_LEAP_DAY + 1 ? serial - 1 : serial;
 }
 
 function spellClock(milliseconds: number, { padsHour, showsSeconds, isTwelveHour }: Clock): string {
@@ -48,11 +48,11 @@ function spellClock(milliseconds: number, { padsHour, showsSeconds, isTwelveHour
 function dateFormat(
   showsTime: boolean,
   toMilliseconds: (serial: number) => number,
-  counting: Counting,
+  conventions: Conventions,
 ): NumberFormat {
   const spellDay = memoize((serialDay: number) => {
-    const isEarly = !counting.countsFrom1904 && serialDay > 0 && serialDay <= FALSE_LEAP_DAY;
-    const day = serialDay - serialDayOf1970(counting) + (isEarly ? 1 : 0);
+    const isEarly = !conventions.countsFrom1904 && serialDay > 0 && serialDay <= FALSE_LEAP_DAY;
+    const day = serialDay - serialDayOf1970(conventions) + (isEarly ? 1 : 0);
     return day < FIRST_DAY || day > LAST_DAY ? undefined : new Date(day * DAY_MS).toISOString().slice(0, 10);
   });
   return {
@@ -62,7 +62,7 @@ function dateFormat(
       const serialDay = Math.floor(milliseconds / DAY_MS);
       const sinceMidnight = milliseconds - serialDay * DAY_MS;
       // Day 0 is no date. A formula gives it for a blank cell.
-      if (serialDay === 0 && !counting.countsFrom1904 && !counting.isExact)
+      if (serialDay === 0 && !conventions.countsFrom1904 && !conventions.isOwnExport)
         return sinceMidnight === 0 ? '-' : spellClock(sinceMidnight, FULL_CLOCK);
       const day = spellDay(serialDay);
       if (day === undefined) return '#NUM!';
@@ -71,7 +71,7 @@ function dateFormat(
   };
 }
 
-function durationFormat({ isExact }: Counting): NumberFormat {
+function durationFormat({ isOwnExport }: Conventions): NumberFormat {
   const { toCell = String } = rulesOf(DURATION);
   return {
     holds: 'time',
@@ -79,25 +79,25 @@ function durationFormat({ isExact }: Counting): NumberFormat {
     spell(days) {
       const seconds = (days * DAY_MS) / 1000;
       if (!Number.isFinite(seconds)) return '#NUM!';
-      return String(toCell(Number(isExact ? seconds.toPrecision(15) : seconds.toFixed(3))));
+      return String(toCell(Number(isOwnExport ? seconds.toPrecision(15) : seconds.toFixed(3))));
     },
   };
 }
 
 /** Undefined for a format that shows no date, time of day or elapsed time. */
-export function timeFormatOf(tokens: readonly Token[], counting: Counting): NumberFormat | undefined {
+export function timeFormatOf(tokens: readonly Token[], conventions: Conventions): NumberFormat | undefined {
   // The letters of `0.0 days` are a unit.
   if (tokens.some(isPlaceholder)) return undefined;
   const shows = (pattern: RegExp): boolean => tokens.some(isSymbol(pattern));
   const [showsHours, showsSeconds] = [shows(/^h/i), shows(/^s/i)];
   // A serial number often falls just beside the second.
-  const unit = counting.isExact || shows(/0$/) ? 1 : 1000;
+  const unit = conventions.isOwnExport || shows(/0$/) ? 1 : 1000;
   const toMilliseconds = (serial: number): number => Math.round((serial * DAY_MS) / unit) * unit;
 
-  if (shows(/^\[/)) return durationFormat(counting);
+  if (shows(/^\[/)) return durationFormat(conventions);
   if (shows(/^[yd]/i) || (shows(/^m/i) && !showsHours && !showsSeconds))
-    return dateFormat(showsHours || showsSeconds, toMilliseconds, counting);
-  if (!showsHours) return showsSeconds ? durationFormat(counting) : undefined;
+    return dateFormat(showsHours || showsSeconds, toMilliseconds, conventions);
+  if (!showsHours) return showsSeconds ? durationFormat(conventions) : undefined;
   const clock = { padsHour: shows(/^hh/i), showsSeconds, isTwelveHour: shows(/^am?\/p/i) };
   return {
     holds: 'time',

@@ -2,7 +2,7 @@ import { cleanText, memoize, sumOf } from '@rowlark/core';
 import { withProgress, type Steps } from '../../async/steps';
 import { ImportError } from '../messages';
 import { builtInCode } from './formatCodes';
-import type { Counting, NumberFormat } from './numberFormat';
+import type { Conventions, NumberFormat } from './numberFormat';
 import { numberFormatOf } from './numberFormats';
 import { problemOfArchive, problemOfCompoundFile } from './otherFormats';
 import {
@@ -29,7 +29,7 @@ export interface Workbook {
   /** Those with cells, and none that is only a chart. */
   sheets: SheetEntry[];
   strings: string[];
-  counting: Counting;
+  conventions: Conventions;
   /** Its writer leaves it to the spreadsheet app to work the formulas out. */
   asksForCalculation: boolean;
   formatOfStyle(style: number): NumberFormat;
@@ -39,7 +39,7 @@ function findPart(relationships: readonly Relationship[], type: string): string 
   return relationships.find((other) => other.type === type)?.path;
 }
 
-function* isOwnExport(archive: Archive, relationships: readonly Relationship[]): Steps<boolean> {
+function* namesOwnApplication(archive: Archive, relationships: readonly Relationship[]): Steps<boolean> {
   const path = findPart(relationships, 'extended-properties') ?? '';
   const [application] = archive.entries.has(path) ? yield* readPart(archive, path, ['Application']) : [];
   return application?.text === OWN_APPLICATION;
@@ -92,19 +92,19 @@ export function* openWorkbook(bytes: Uint8Array): Steps<Workbook> {
   const paths = [stylesPath, stringsPath, ...sheets.map((sheet) => sheet.path)];
   checkUnpackedSize(sumOf(paths, (other = '') => archive.entries.get(other)?.size ?? 0));
 
-  const counting = {
+  const conventions = {
     countsFrom1904: isTrue(named(elements, 'workbookPr', 'workbook')[0]?.attributes.date1904),
-    isExact: yield* withProgress(0, isOwnExport(archive, atRoot)),
+    isOwnExport: yield* withProgress(0, namesOwnApplication(archive, atRoot)),
   };
   const codes = stylesPath ? yield* withProgress(0, readStyles(archive, stylesPath)) : [];
-  const formatOfCode = memoize((code: string) => numberFormatOf(code, counting));
+  const formatOfCode = memoize((code: string) => numberFormatOf(code, conventions));
   return {
     archive,
     sheets,
     // Some writers name this part although they have no use for it.
     strings:
       stringsPath && archive.entries.has(stringsPath) ? yield* readSharedStrings(archive, stringsPath) : [],
-    counting,
+    conventions,
     asksForCalculation: isTrue(named(elements, 'calcPr')[0]?.attributes.fullCalcOnLoad),
     formatOfStyle: (style) => formatOfCode(codes[style] ?? 'General'),
   };

@@ -29,7 +29,7 @@ function* readOrRefuse(
   knownHeaders: KnownHeaders,
 ): Steps<FoundTable> {
   const { headerLine = EXPORT_LAYOUT.headerLine } = layout;
-  const settled = workbook.counting.isExact ? { ...EXPORT_LAYOUT, ...layout, headerLine } : layout;
+  const settled = workbook.conventions.isOwnExport ? { ...EXPORT_LAYOUT, ...layout, headerLine } : layout;
   try {
     const sheet = workbook.readSheets.get(entry) ?? (yield* readSheet(workbook, entry.path));
     workbook.readSheets.set(entry, sheet);
@@ -86,6 +86,16 @@ export function holdsTable(table: FoundTable): boolean {
   return namedColumns > 1 || columns.length > 2 || (lines.length > 1 && !isProse) || lines.length > 20;
 }
 
+const SHEET_RANKS = { empty: 0, cover: 1, table: 2 };
+
+/** A table ranks higher for each header that the class knows, if there are several: one may match by chance. */
+function rankOf(table: FoundTable, knownCount: number): number {
+  const hasRows = table.lines.length > 0;
+  if (hasRows && knownCount > 1) return SHEET_RANKS.table + knownCount;
+  if (holdsTable(table)) return SHEET_RANKS.table;
+  return hasRows ? SHEET_RANKS.cover : SHEET_RANKS.empty;
+}
+
 /** The first visible sheet that holds a table, unless a later one has more of the class's names. */
 function* likeliestTable(
   workbook: OpenWorkbook,
@@ -97,11 +107,9 @@ function* likeliestTable(
   for (const entry of visible.length > 0 ? visible : workbook.sheets) {
     const table = yield* tableOn(entry, workbook, layout, knownHeaders);
     const known = table.columns.filter(({ key }) => knownHeaders.has(headerKey(key))).length;
-    // One name may be chance.
-    const hasNames = known > 1 && table.lines.length > 0;
-    const rank = hasNames ? 2 + known : holdsTable(table) ? 2 : Math.sign(table.lines.length);
+    const rank = rankOf(table, known);
     if (rank > (best?.rank ?? -1)) best = { table, rank };
-    if (rank > 1 && known >= knownHeaders.size) break;
+    if (rank >= SHEET_RANKS.table && known >= knownHeaders.size) break;
   }
   if (!best) throw new ImportError({ code: 'noRows' });
   return best.table;
