@@ -9,7 +9,6 @@ import type { ClassData } from '../../services/store/snapshot';
 import { matchLabel, viewLabel, type ViewResult } from '../../services/views';
 import { ChartSettings } from '../chart';
 import { useViewDraft } from '../filters';
-import type { Folding } from './components/FoldingCard';
 import { OrderCard } from './components/OrderCard';
 import { SlotCard } from './components/SlotCard';
 
@@ -47,14 +46,12 @@ export function ViewSettingsSheet({
     setOpenCard(card === openCard ? undefined : card);
   }
 
-  const foldingOf = (card: CardName): Folding => ({
-    isOpen: card === openCard,
-    onToggle: () => toggle(card),
-  });
   const hasAxes = view.displayMode === 'chart' && !isGroupKind(view.chartKind);
   const slotNames = t(hasAxes ? 'viewSettings.axisSlots' : 'viewSettings.slots', { returnObjects: true });
   const matches = matchLabel(result.total.count, dataClass.objects.length, t);
-  const orderCard = <OrderCard draft={draft} result={result} {...foldingOf('order')} />;
+  const orderCard = (
+    <OrderCard draft={draft} result={result} isOpen={openCard === 'order'} onToggle={() => toggle('order')} />
+  );
   return (
     <Sheet
       title={t('viewSettings.title')}
@@ -71,7 +68,8 @@ export function ViewSettingsSheet({
           index={index}
           slot={slot}
           column={result.columns[index] ?? null}
-          {...foldingOf(index)}
+          isOpen={openCard === index}
+          onToggle={() => toggle(index)}
         />
       ))}
       <Text variant="caption" tone="muted">
