@@ -36,11 +36,12 @@ function findHalt(store: AccountStore, { mode }: Feed, { objects }: TickChange):
 
 /** Reads a reply and saves what it changes in one step. Rejects, having saved nothing, once `signal` aborts. */
 export async function storeReply(
-  { store, notation, t }: TickContext,
+  context: TickContext,
   feed: Feed,
   body: Uint8Array,
   signal: AbortSignal,
 ): Promise<TickOutcome> {
+  const { store, notation, t } = context;
   const fetchedAt = new Date(store.now()).toISOString();
   const dataClass = classOf(store, feed);
   const { properties } = dataClass;
@@ -53,10 +54,13 @@ export async function storeReply(
   let change = await runInSlices(planFor(dataClass), { signal });
 
   let halt: TickReport['halt'];
+  let isOutdated = false;
   const saved = await store.save(function* () {
     throwIfCancelled(signal);
     // An edit or a pull may have come between the slices.
     const latest = classOf(store, feed);
+    isOutdated = latest.properties !== properties;
+    if (isOutdated) return {};
     if (latest !== dataClass) change = yield* planFor(latest);
     halt = findHalt(store, feed, change);
     if (halt) return {};
@@ -67,6 +71,9 @@ export async function storeReply(
       feeds: [{ id: feed.id, options: { ...feed.options, mapping }, updatedAt: justAfter(feed) }],
     };
   });
+  // The cells were read for the types that the properties had then.
+  if (isOutdated) return storeReply(context, feed, body, signal);
+
   const replacedIds = (halt ? [] : change.objects).flatMap(
     ({ id, presence }) => (presence === 'deleted' && id) || [],
   );
