@@ -3,6 +3,7 @@ import { placeTable, readGridTable, type Placement } from '../grid/gridTable';
 import { asList, type ImportNotice } from '../messages';
 import type { FoundTable, KnownHeaders, LayoutChoices, SourceColumn } from '../table';
 import { likeliestTable, placeDefinedTable, tableChoices, withOwnReason } from './definedTables';
+import { withGroupNames } from './groupNames';
 import type { Sheet } from './sheet';
 import { rowFrom } from './sheetCells';
 import { toGrid, type SheetGrid } from './sheetGrid';
@@ -59,7 +60,7 @@ export function* readSheetTable(
   );
 
   const columns: SourceColumn[] = [];
-  for (const column of table.columns) {
+  for (const column of withGroupNames(table, grid)) {
     const source = grid.sources[column.position - 1];
     columns.push(source ? withCellTypes(column, source, rows) : column);
     yield 1;

@@ -66,6 +66,20 @@ describe('where cells are', () => {
     const { properties } = inspect(workbookOf([{ rows, merges: ['A1:A2', 'B1:C1'] }]));
     expect(properties.map(({ name }) => name)).toEqual(['Town', 'May', 'June']);
   });
+
+  it.each([
+    [['Town', 2023, null, 2024, null], ['B1:C1', 'D1:E1'], 'Town,2023 Units,Price,2024 Units,Cost'],
+    [['Sales'], ['A1:E1'], 'Town,Units,Price,Units (2),Cost'],
+  ])('tells repeated names apart by the groups in %j', (upperTier, merges, names) => {
+    const rows = [
+      upperTier,
+      ['Town', 'Units', 'Price', 'Units', 'Cost'],
+      ['Leeds', 50, 1.5, 61, 2.5],
+      ['York', 44, 1.75, 52, 2.25],
+    ];
+    const { properties } = inspect(workbookOf([{ rows, merges }]));
+    expect(properties.map(({ name }) => name).join()).toBe(names);
+  });
 });
 
 it.each([
