@@ -1,12 +1,13 @@
-import { rulesOf, type DateOrder, type ValueType } from '@rowlark/core';
+import { holdsDates, rulesOf, type DateOrder, type ValueType } from '@rowlark/core';
 import type { Steps } from '../async/steps';
 import { cellText, isNoValueMark } from './cells';
 import { convertColumn, onlyFitting, type Converted } from './columns/convert';
 import { suitsProperty, weighDateFormats, weighNumberFormats, type Evidence } from './columns/formats';
 import { JOINS, combineColumns } from './columns/joins';
+import { withRepeatedHour } from './columns/repeatedHour';
 import { asValuesOf } from './columns/variants';
 import { withYears } from './columns/years';
-import type { ColumnRecipe, JoinedColumn, ReadColumn } from './reading';
+import { textAt, type ColumnRecipe, type JoinedColumn, type ReadColumn } from './reading';
 import type { SourceColumn } from './table';
 
 const REMEMBERED_TYPES = 3;
@@ -69,16 +70,19 @@ function* withJoined(recipe: ColumnRecipe, first: Converted, joined: JoinedColum
   return { values, unreadable: [...all].sort((a, b) => a - b) };
 }
 
-export function* readColumn(recipe: ColumnRecipe): Steps<ReadColumn> {
+function* convertCells(recipe: ColumnRecipe): Steps<Converted> {
   const { source, property, format, joined } = recipe;
   const { check, isWhole } = rulesOf(property);
   const own = yield* convertColumn(asRecipeSays(source, recipe), format);
-  if (!joined) return { ...recipe, ...(isWhole ? onlyFitting(own, Number.isSafeInteger) : own) };
+  if (!joined) return isWhole ? onlyFitting(own, Number.isSafeInteger) : own;
   const both = yield* withJoined(recipe, own, joined);
-  return {
-    ...recipe,
-    ...onlyFitting(both, (value) => typeof value === 'string' || check(value) !== undefined),
-  };
+  return onlyFitting(both, (value) => typeof value === 'string' || check(value) !== undefined);
+}
+
+export function* readColumn(recipe: ColumnRecipe): Steps<ReadColumn> {
+  const column = { ...recipe, ...(yield* convertCells(recipe)) };
+  if (!holdsDates(recipe.property)) return column;
+  return { ...column, values: withRepeatedHour(column.values, (row) => textAt(recipe, row)) };
 }
 
 /** Adds what the cells were read as before the property's last changes of type or format. */

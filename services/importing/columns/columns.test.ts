@@ -1,4 +1,5 @@
 import { readText } from '../../../test/support/importing';
+import { inTimeZone } from '../../../test/support/timeZone';
 
 function readColumn(cells, { header = 'Value', type = '', locale = 'en-US', separator = '\t' } = {}) {
   const text = [`Name${separator}${header}`, ...cells.map((cell) => `x${separator}${cell}`)].join('\n');
@@ -129,4 +130,17 @@ describe('suggested types', () => {
   it('names the cell that keeps numbers from being numbers', () => {
     expect(readColumn(['4', 'about 5', '6']).said).toContain('stays a string because it holds “about 5”');
   });
+});
+
+it.each([
+  ['01:30 02:00 02:30 02:00 02:30 03:00', '23:30 00:00 00:30 01:00 01:30 02:00'],
+  ['03:00 02:00 02:00 01:00', '02:00 01:00 00:00 23:00'],
+  // Two sensors, rows out of order, and times that name their zone.
+  ['02:00 02:00 02:30 02:30', '00:00 00:00 00:30 00:30'],
+  ['02:30 02:00 01:00 04:00', '00:30 00:00 23:00 03:00'],
+  ['01:00+02:00 02:00+02:00 02:00+02:00', '23:00 00:00 00:00'],
+])('in the night when the clocks go back, %s is %s UTC', (times, inUtc) => {
+  const cells = times.split(' ').map((time) => `2026-10-25 ${time}`);
+  const { values } = inTimeZone('Europe/Amsterdam', () => readColumn(cells));
+  expect(values.map((value) => value.slice(11, 16)).join(' ')).toBe(inUtc);
 });
