@@ -110,6 +110,18 @@ describe('rulers', () => {
     expect(placed.map(({ strip }) => strip.side)).toEqual(['right', 'left']);
   });
 
+  test('have their labels at a height where they hide no mark', () => {
+    const rulers: Ruler[] = [
+      { axis: 'y', value: 96, label: 'Limit' },
+      { axis: 'x', value: 5, label: 'Moved' },
+    ];
+    const rows = Array.from({ length: 20 }, (_, x) => [x, x === 10 ? 0 : 99]);
+    const { rulers: placed, spots } = chartOf(rows, { rulers }).layOut();
+    const heights = [...spots.values()].flat().map(({ y }) => y);
+    for (const { strip } of placed)
+      expect(heights.filter((y) => y > strip.top && y < strip.top + strip.height)).toEqual([]);
+  });
+
   test('start amid the data, and take a value that was set to the other axis', () => {
     const { chart } = chartOf(ROWS);
     const suggested = suggestRuler('y', chart);

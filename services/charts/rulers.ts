@@ -13,17 +13,29 @@ import {
   type Value,
   type ValueType,
 } from '@rowlark/core';
+import { least, range, sum } from 'd3-array';
 import { formatterFor } from '../views';
-import type { Axis, Box } from './axes';
+import { textWidth, type Axis, type Box } from './axes';
 import { isDrawable, periodOn, scaleOf, valueTypeOf, type Measure, type Scale } from './measures';
 import type { Plot, SeriesChart } from './series';
+
+const SIDES = ['right', 'left'] as const;
+const MARK_RADIUS = 4;
+const LABEL_PADDING = 10;
+
+/** A label has a strip across the plot to itself, and starts `indent` in from one side where it can. */
+interface Strip {
+  top: number;
+  height: number;
+  side: (typeof SIDES)[number];
+  indent: number;
+}
 
 export interface PlacedRuler {
   line: { x1: number; y1: number; x2: number; y2: number };
   label: string;
   value: string;
-  /** The label has a strip across the plot to itself, and starts `indent` in from one side where it can. */
-  strip: { top: number; height: number; side: 'left' | 'right'; indent: number };
+  strip: Strip;
 }
 
 function measureOn(axis: Ruler['axis'], { x, ys }: Plot): Measure {
@@ -124,38 +136,50 @@ export function placeRulers(
     .map((ruler) => y.place(positionOf(ruler, chart)))
     .map((at) => ({ top: at, bottom: at }));
 
-  function takeStrip(tops: number[]): number {
-    const isFree = (top: number): boolean =>
-      top >= 0 &&
-      top + height <= plot.bottom &&
-      taken.every((other) => top + height <= other.top || top >= other.bottom);
-    const top = tops.find(isFree) ?? plot.top;
-    taken.push({ top, bottom: top + height });
-    return top;
+  const isFree = (top: number): boolean =>
+    top >= 0 &&
+    top + height <= plot.bottom &&
+    taken.every((other) => top + height <= other.top || top >= other.bottom);
+
+  /** Right above or below its line, and further off only where another ruler is in the way. */
+  function stripsAlong(at: number): Strip[] {
+    const topsAt = (...offsets: number[]): number[] =>
+      offsets.map((steps) => at + 1 + steps * step).filter(isFree);
+    const tops = [topsAt(-1, 0), topsAt(-2, 1), topsAt(-3, 2)].find(({ length }) => length > 0) ?? [];
+    return tops.flatMap((top) => SIDES.map((side) => ({ top, height, side, indent: 0 })));
   }
 
-  /** The side on which a label hides fewer marks. */
-  function clearerSide(top: number): 'left' | 'right' {
-    const inStrip = spots.filter((spot) => Math.abs(spot.y - top - height / 2) < height);
-    const countBy = (edge: number): number =>
-      inStrip.filter((spot) => Math.abs(spot.x - edge) < (plot.right - plot.left) / 3).length;
-    // The newest values are on the right, so a tie keeps those in sight.
-    return countBy(plot.right) >= Math.max(1, countBy(plot.left)) ? 'left' : 'right';
+  /** At any height, on the side of its line that has more room. */
+  function stripsBeside(at: number): Strip[] {
+    const side = at - plot.left < plot.right - at ? 'left' : 'right';
+    const indent = Math.abs(at - plot[side]) + 2;
+    return range(plot.top, plot.bottom, step)
+      .filter(isFree)
+      .map((top) => ({ top, height, side, indent }));
+  }
+
+  function countHiddenMarks({ top, side, indent }: Strip, labelWidth: number): number {
+    const start = Math.min(indent, plot.right - plot.left - labelWidth);
+    return sum(spots, (spot) => {
+      const inset = Math.abs(spot.x - plot[side]);
+      const isInStrip = spot.y > top - MARK_RADIUS && spot.y < top + height + MARK_RADIUS;
+      return Number(isInStrip && inset > start - MARK_RADIUS && inset < start + labelWidth + MARK_RADIUS);
+    });
   }
 
   return rulers.map((ruler) => {
-    const texts = { label: ruler.label.trim(), value: formatRuler(ruler, chart, locale) };
-    if (ruler.axis === 'y') {
-      const at = y.place(positionOf(ruler, chart));
-      // Just above the line if that is free, else just below it, and so on outwards.
-      const top = takeStrip([-1, 0, -2, 1, -3, 2].map((steps) => at + 1 + steps * step));
-      const line = { x1: plot.left, x2: plot.right, y1: at, y2: at };
-      return { ...texts, line, strip: { top, height, side: clearerSide(top), indent: 0 } };
-    }
-    const at = x.place(positionOf(ruler, chart));
-    const top = takeStrip([0, 1, 2, 3].map((steps) => plot.top + steps * step));
-    const side = at - plot.left < plot.right - at ? 'left' : 'right';
-    const line = { x1: at, x2: at, y1: plot.top, y2: plot.bottom };
-    return { ...texts, line, strip: { top, height, side, indent: Math.abs(at - plot[side]) + 2 } };
+    const label = ruler.label.trim();
+    const value = formatRuler(ruler, chart, locale);
+    const labelWidth = textWidth(`${label} ${value}`, fontSize) + LABEL_PADDING;
+    const isLevel = ruler.axis === 'y';
+    const at = (isLevel ? y : x).place(positionOf(ruler, chart));
+    const line = isLevel
+      ? { x1: plot.left, x2: plot.right, y1: at, y2: at }
+      : { x1: at, x2: at, y1: plot.top, y2: plot.bottom };
+    const strips = isLevel ? stripsAlong(at) : stripsBeside(at);
+    const clearest = least(strips, (candidate) => countHiddenMarks(candidate, labelWidth));
+    const strip = clearest ?? { top: plot.top, height, side: 'right', indent: 0 };
+    taken.push({ top: strip.top, bottom: strip.top + height });
+    return { label, value, line, strip };
   });
 }
