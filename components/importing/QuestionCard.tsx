@@ -2,6 +2,7 @@ import { rulesOf, toWallTime, type Key } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useNotation } from '../../hooks/useNotation';
 import { describeQuestion, type ColumnQuestion } from '../../services/importing';
 import { Notice, PillTabs, RadioChips } from '../ui';
 import type { ImportSession } from './useImportSession';
@@ -14,6 +15,7 @@ interface Props {
 export function QuestionCard({ question, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { decimalMark } = useNotation();
   const { column, topic } = question;
   const title = describeQuestion(question, t);
 
@@ -21,7 +23,7 @@ export function QuestionCard({ question, onAnswer }: Props): ReactNode {
   const show = (value: Key): string =>
     typeof value === 'string'
       ? formatter.date(toWallTime(value), 'day')
-      : String(rulesOf(column.property).toCell?.(value) ?? value);
+      : String(rulesOf(column.property).toCell?.(value) ?? value).replace('.', decimalMark);
   const choices = question.answers.map(({ answer, name, value = null }) => ({
     value: answer,
     label: value === null ? name : show(value),

@@ -150,7 +150,7 @@ export const formulas = {
     RUNNINGSUM: 'The total so far, such as a balance',
     MOVINGAVERAGE: 'The mean of the last few values',
     TOTAL: 'The sum over all objects',
-    RANK: 'The place, with 1 for the largest',
+    RANK: 'The place, with 1 for the largest, or after a minus sign for the smallest',
     TODAY: 'The current day',
     NOW: 'The current minute',
     DURATION: 'The time between two dates',

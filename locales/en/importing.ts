@@ -211,7 +211,7 @@ export const importing = {
       'This is a web page (HTML), not CSV or JSON. The site may want you to sign in, or offer a download link. If it is named as a workbook, open it in a spreadsheet app and save it as .xlsx.',
     xml: 'This is XML, not CSV or JSON. Export the data as CSV or .xlsx and try again.',
     workbook:
-      'This is a workbook (such as .xlsx) or a zip archive, not CSV or JSON. Save the sheet as CSV, or copy its cells and paste them.',
+      'This is a workbook or a zip archive, and a feed reads only CSV or JSON. Use an address that gives one of those, or download the workbook and import it.',
     notText: 'This is a PDF, a picture or another binary file, not CSV, JSON or a workbook.',
     damagedWorkbook:
       'This workbook is damaged or incomplete. Download it again, or open it in a spreadsheet app and save a new copy.',

@@ -6,7 +6,9 @@ import type { Filler, Reference } from './references';
 
 export const MOST_TRIED = 5;
 /** A meter may have been misread now and then. */
-const RISING_SHARE = 0.9;
+const MOST_FALLING_SHARE = 0.1;
+/** It may also stand still, as a solar panel's does at night. */
+const LEAST_RISING_SHARE = 0.3;
 
 /** The results that are not blank. */
 export type ValuesOf = (formula: string) => Key[];
@@ -34,6 +36,12 @@ function seriesOf({ groups }: Fillers, valuesOf: ValuesOf): Filler[] {
   });
 }
 
+function keepsRising(steps: readonly number[]): boolean {
+  const risingShare = steps.filter((step) => step > 0).length / steps.length;
+  const fallingShare = steps.filter((step) => step < 0).length / steps.length;
+  return risingShare >= LEAST_RISING_SHARE && fallingShare <= MOST_FALLING_SHARE;
+}
+
 /** A number that only rises, as an odometer does, and the series within which it does. */
 export function findMeter(fillers: Fillers, valuesOf: ValuesOf): { meter?: Reference; per?: Filler } {
   const [order] = fillers.dates;
@@ -52,10 +60,7 @@ export function findMeter(fillers: Fillers, valuesOf: ValuesOf): { meter?: Refer
     );
   const sizeOf = ({ text }: Filler): number => sumOf(valuesOf(text), Number);
   const [largest] = tried
-    .filter(
-      ({ steps }) =>
-        steps.length > 0 && steps.filter((step) => step > 0).length >= RISING_SHARE * steps.length,
-    )
+    .filter(({ steps }) => keepsRising(steps))
     .sort((a, b) => sizeOf(b.meter) - sizeOf(a.meter));
   if (largest) return largest;
   const hasValues = tried.some(({ steps }) => steps.length > 0);

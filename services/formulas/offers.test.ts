@@ -74,6 +74,13 @@ test('a meter that rises over all objects is not split by who read it', () => {
   );
 });
 
+test('a meter that stands still at night is a meter all the same', () => {
+  const rows = [500, 500, 500, 504, 509].map((kWh, at) => [`2024-03-01T0${at}:00:00.000Z`, kWh, at % 2]);
+  expect(offersFor(classOf('Sun', { Time: 'date', Meter: 'double', Power: 'integer' }, rows))[0]).toBe(
+    'Change in Meter | by Time | 5',
+  );
+});
+
 test('a class’s only number is offered its totals and average, even if it happens to rise', () => {
   const weights = classOf('Log', { Day: 'date', Kg: 'double' }, [
     ['2024-03-01', 70],
