@@ -28,7 +28,7 @@ test.each([
   [['+49 30 123456'], 'phone'],
   [[], 'web'],
 ])('the contacts %j are of the kind %s', async (values, kind) => {
-  expect(likeliestContact((await openWork(PLAIN.string, values)).scene())).toBe(kind);
+  expect(likeliestContact((await openWork(PLAIN.string, values)).context())).toBe(kind);
 });
 
 test('of more values than a list holds, the most used become options and none is lost', async () => {
@@ -39,20 +39,20 @@ test('of more values than a list holds, the most used become options and none is
 });
 
 test('what numbers count is asked with a value to which it matters, in both directions', async () => {
-  const { as, save, scene, shown } = await openWork(PLAIN.string, ['1:15', '90']);
-  expect(unitQuestionOf(scene(), as('duration'))).toMatchObject({
+  const { as, save, context, shown } = await openWork(PLAIN.string, ['1:15', '90']);
+  expect(unitQuestionOf(context(), as('duration'))).toMatchObject({
     example: '90',
     answers: [{ result: 324_000 }, { result: 5_400 }, { result: 90 }],
   });
   await save(as('duration'));
-  expect(unitQuestionOf(scene(), as('string'))).toBeUndefined();
-  expect(unitQuestionOf(scene(), as('double'))?.example).toBe(5_400);
+  expect(unitQuestionOf(context(), as('string'))).toBeUndefined();
+  expect(unitQuestionOf(context(), as('double'))?.example).toBe(5_400);
   await save({ ...as('double'), unitSize: 3_600 });
   expect(shown()).toEqual(['1.25', '1.5']);
 });
 
 test('a default goes where it would mean something else, and comes back with the saved kind', async () => {
-  const { as, save, scene, settings } = await openWork(PLAIN.integer, []);
+  const { as, save, context, settings } = await openWork(PLAIN.integer, []);
   const thirty = { kind: 'value', value: 30 } as const;
   await save({ ...settings(), default: thirty });
   expect(['money', 'duration', 'rating', 'date'].map((kind) => as(kind).default)).toEqual([
@@ -61,5 +61,5 @@ test('a default goes where it would mean something else, and comes back with the
     null,
     null,
   ]);
-  expect(chooseKind(as('duration'), 'integer', scene())).toEqual(settings());
+  expect(chooseKind(as('duration'), 'integer', context())).toEqual(settings());
 });

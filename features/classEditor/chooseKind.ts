@@ -34,7 +34,7 @@ import {
 import { unitAfterNumber } from '../../services/importing/units';
 
 /** What a property's settings start from. */
-export interface PropertyScene {
+export interface PropertyContext {
   name: string;
   /** Undefined for a property that is being added. */
   saved: Property | undefined;
@@ -55,52 +55,57 @@ function shapeOf(format: Format): ValueType {
 }
 
 /** The values that are there, as they would be in another shape. */
-export function valuesIn({ saved, objects, notation }: PropertyScene, shape: ValueType): Key[] {
+export function valuesIn({ saved, objects, notation }: PropertyContext, shape: ValueType): Key[] {
   return saved ? valuesAs(objects, saved, shape, notation) : [];
 }
 
-/** The values, as texts, that carry the mark that most of them do. */
-function withUsualMark(scene: PropertyScene, markOf: (text: string) => string | undefined): string[] {
-  const byMark = groupBy(valuesIn(scene, PLAIN.string).map(String), markOf);
+/** The values as texts, but only those with the commonest mark, such as a currency sign or a unit. */
+function textsWithCommonestMark(
+  context: PropertyContext,
+  markOf: (text: string) => string | undefined,
+): string[] {
+  const byMark = groupBy(valuesIn(context, PLAIN.string).map(String), markOf);
   byMark.delete(undefined);
   return [...byMark.values()].sort((a, b) => b.length - a.length)[0] ?? [];
 }
 
-type Start = (scene: PropertyScene, current: PropertySettings) => Partial<PropertySettings>;
+type InitialSettings = (context: PropertyContext, current: PropertySettings) => Partial<PropertySettings>;
 
-function startList(kind: 'choice' | 'tags'): Start {
-  return (scene, current) => {
+function initialOptions(kind: 'choice' | 'tags'): InitialSettings {
+  return (context, current) => {
     const empty = { id: current.id, ...shapeOf({ kind, options: [] }) };
-    const counts = countLabels(empty, valuesIn(scene, empty));
-    const listed = optionsOf(scene.saved && counts.size > 0 ? scene.saved : current) ?? [];
+    const counts = countLabels(empty, valuesIn(context, empty));
+    const listed = optionsOf(context.saved && counts.size > 0 ? context.saved : current) ?? [];
     return addOptions(empty, [
       ...listed.flatMap(({ label }) => labelsIn(empty, label)),
-      ...mostUsedLabels(counts).sort(scene.compareText),
+      ...mostUsedLabels(counts).sort(context.compareText),
     ]);
   };
 }
 
 /** The first settings of the formats that have any. */
-const STARTS: Partial<Record<ValueKind, Start>> = {
-  choice: startList('choice'),
-  tags: startList('tags'),
-  rating(scene) {
+const INITIAL_SETTINGS: Partial<Record<ValueKind, InitialSettings>> = {
+  choice: initialOptions('choice'),
+  tags: initialOptions('tags'),
+  rating(context) {
     const outOfTen = shapeOf({ kind: 'rating', max: 10 });
-    const needsTen = valuesIn(scene, outOfTen).some((stars) => Number(stars) > 5);
+    const needsTen = valuesIn(context, outOfTen).some((stars) => Number(stars) > 5);
     return needsTen ? outOfTen : shapeOf({ kind: 'rating', max: 5 });
   },
-  money(scene) {
-    const [amount = '0'] = withUsualMark(scene, (text) => (/\d/.test(text) ? currencyIn(text) : undefined));
-    const shapes = scene.currencies.map((currency) => shapeOf({ kind: 'money', currency }));
+  money(context) {
+    const [amount = '0'] = textsWithCommonestMark(context, (text) =>
+      /\d/.test(text) ? currencyIn(text) : undefined,
+    );
+    const shapes = context.currencies.map((currency) => shapeOf({ kind: 'money', currency }));
     return {
-      ...(shapes.find((shape) => rulesOf(shape).parse(amount, scene.notation) !== undefined) ?? shapes[0]),
+      ...(shapes.find((shape) => rulesOf(shape).parse(amount, context.notation) !== undefined) ?? shapes[0]),
     };
   },
-  unit(scene) {
-    const [measure = ''] = withUsualMark(scene, unitAfterNumber);
-    const inName = /\((\S{1,8})\)\s*$/.exec(scene.name)?.[1];
+  unit(context) {
+    const [measure = ''] = textsWithCommonestMark(context, unitAfterNumber);
+    const inName = /\((\S{1,8})\)\s*$/.exec(context.name)?.[1];
     return {
-      type: scene.saved && rulesOf(scene.saved).isWhole ? 'integer' : 'double',
+      type: context.saved && rulesOf(context.saved).isWhole ? 'integer' : 'double',
       format: { kind: 'unit', unit: unitAfterNumber(measure) ?? inName ?? USUAL_UNITS[0] },
     };
   },
@@ -114,10 +119,10 @@ const STARTS: Partial<Record<ValueKind, Start>> = {
 };
 
 /** The kind of contact that most values are. An address may hold digits, so a phone number is tried last. */
-export function likeliestContact(scene: PropertyScene): ValueKind {
+export function likeliestContact(context: PropertyContext): ValueKind {
   const kindOf = (text: string): ValueKind | undefined =>
     (['email', 'web', 'phone'] as const).find((kind) => rulesOf(shapeOf({ kind })).addressOf?.(text));
-  return kindOf(withUsualMark(scene, kindOf)[0] ?? '') ?? CONTACT_KINDS[0];
+  return kindOf(textsWithCommonestMark(context, kindOf)[0] ?? '') ?? CONTACT_KINDS[0];
 }
 
 interface UnitAnswer {
@@ -134,7 +139,7 @@ export interface UnitQuestion {
 
 /** Undefined unless what the numbers count makes a difference to one of the values. */
 export function unitQuestionOf(
-  { saved, objects, notation }: PropertyScene,
+  { saved, objects, notation }: PropertyContext,
   to: ValueType,
 ): UnitQuestion | undefined {
   const units = saved && convertsValues(saved, to) && (rulesOf(to).bareUnits ?? rulesOf(saved).bareUnits);
@@ -165,17 +170,17 @@ function likeliestAnswer({ answers }: UnitQuestion, to: ValueType): UnitAnswer |
 export function chooseKind(
   current: PropertySettings,
   kind: ValueKind,
-  scene: PropertyScene,
+  context: PropertyContext,
 ): PropertySettings {
   if (kind === valueKindOf(current)) return current;
-  const { saved } = scene;
+  const { saved } = context;
   const { unitSize: _size, relabels: _relabels, createsTargets: _creates, ...lasting } = current;
   if (saved && kind === valueKindOf(saved))
     return { ...lasting, type: saved.type, format: saved.format, default: saved.default };
 
   const bare =
     kind in FORMAT_TYPES ? shapeOf({ kind } as Format) : { type: kind as PropertyType, format: null };
-  const chosen = changeSettings(lasting, STARTS[kind]?.(scene, current) ?? bare);
-  const question = unitQuestionOf(scene, chosen);
+  const chosen = changeSettings(lasting, INITIAL_SETTINGS[kind]?.(context, current) ?? bare);
+  const question = unitQuestionOf(context, chosen);
   return question ? { ...chosen, unitSize: likeliestAnswer(question, chosen)?.unitSize } : chosen;
 }

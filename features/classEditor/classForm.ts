@@ -75,14 +75,12 @@ export function moved<T>(items: readonly T[], from: number, to: number): T[] {
 export function dropIndex(heights: readonly number[], from: number, distance: number): number {
   const step = distance < 0 ? -1 : 1;
   let index = from;
-  let left = Math.abs(distance);
-  for (
-    let next = heights[index + step];
-    next !== undefined && left > next / 2;
-    next = heights[index + step]
-  ) {
-    left -= next;
+  let remaining = Math.abs(distance);
+  let nextHeight = heights[index + step];
+  while (nextHeight !== undefined && remaining > nextHeight / 2) {
+    remaining -= nextHeight;
     index += step;
+    nextHeight = heights[index + step];
   }
   return index;
 }

@@ -1,4 +1,5 @@
 import { groupBy, holdsDates, memoize, storedProperties, titlePropertyOf } from '@rowlark/core';
+import { descending } from 'd3-array';
 import type { TFunction } from 'i18next';
 import { reasonText, resultText, type DraftClass, type Trial } from '../../services/formulas';
 import { shortened, type Formatter } from '../../services/views';
@@ -16,9 +17,7 @@ export interface PreviewLine {
 const latestFirstIn = memoize(({ properties, objects }: DraftClass): number[] => {
   const dateId = storedProperties(properties).find(holdsDates)?.id ?? '';
   const dateOf = (row: number): string => String(objects[row]?.values[dateId] ?? '');
-  return [...objects.keys()].sort((a, b) =>
-    dateOf(a) === dateOf(b) ? b - a : dateOf(a) < dateOf(b) ? 1 : -1,
-  );
+  return [...objects.keys()].sort((a, b) => descending(dateOf(a), dateOf(b)) || b - a);
 }, new WeakMap());
 
 /** The result of the latest object that has one. A zero shows little, so any other goes before it. */
@@ -39,15 +38,15 @@ export function previewOf(
   const { properties, objects } = dataClass;
   const { values, whyBlank } = evaluate();
   const stored = storedProperties(properties);
-  const naming = [...new Set([stored.find(holdsDates) ?? stored[0], titlePropertyOf(stored)])];
-  const titleOf = (row: number): string =>
-    naming
-      .map(
-        (property) =>
-          property && shortened(formatter.value(property, objects[row]?.values[property.id] ?? null)),
-      )
-      .filter(Boolean)
-      .join(' · ') || t('records.blankObject');
+  const namingProperties = new Set([stored.find(holdsDates) ?? stored[0], titlePropertyOf(stored)]);
+
+  function titleOf(row: number): string {
+    const texts = [...namingProperties].map(
+      (property) =>
+        property && shortened(formatter.value(property, objects[row]?.values[property.id] ?? null)),
+    );
+    return texts.filter(Boolean).join(' · ') || t('records.blankObject');
+  }
 
   const latestFirst = latestFirstIn(dataClass);
   const blankRows = latestFirst.filter((row) => values[row] === null);

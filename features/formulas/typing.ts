@@ -13,6 +13,8 @@ function replaced(text: string, { start, end }: Span, piece: string): Typing {
 
 const ENDS_VALUE = /[\])\d"”]$/;
 const STARTS_VALUE = /^[[A-Z]/;
+/** A [name], a function with its opening parenthesis, or one character, with a space on either side. */
+const LAST_PIECE = /\s?(?:\[[^[\]]*\]|[A-Z]+\(|\S)?\s?$/u;
 
 /** Puts a piece in the selection's place, with the space or comma before it that a person would type. */
 export function insertPiece({ text, selection }: Typing, piece: string): Typing {
@@ -30,7 +32,7 @@ export function insertPiece({ text, selection }: Typing, piece: string): Typing 
 export function insertCall(typing: Typing, name: string, takesParts: boolean): Typing {
   const inner = takesParts ? typing.text.slice(typing.selection.start, typing.selection.end) : '';
   const { text, selection } = insertPiece(typing, `${name}(${inner})`);
-  const caret = selection.end - Number(takesParts);
+  const caret = takesParts ? selection.end - 1 : selection.end;
   return { text, selection: { start: caret, end: caret } };
 }
 
@@ -38,7 +40,7 @@ export function insertCall(typing: Typing, name: string, takesParts: boolean): T
 export function deleteBack({ text, selection }: Typing): Typing {
   const { start, end } = selection;
   if (start < end) return replaced(text, selection, '');
-  const [last = ''] = /\s?(?:\[[^[\]]*\]|[A-Z]+\(|\S)?\s?$/u.exec(text.slice(0, start)) ?? [];
-  const closes = last.endsWith('(') && text[end] === ')';
-  return replaced(text, { start: start - last.length, end: end + Number(closes) }, '');
+  const [last = ''] = LAST_PIECE.exec(text.slice(0, start)) ?? [];
+  const isEmptyCall = last.endsWith('(') && text[end] === ')';
+  return replaced(text, { start: start - last.length, end: isEmptyCall ? end + 1 : end }, '');
 }

@@ -9,11 +9,11 @@ import { useConflicts } from '../../context/conflicts';
 import { useHistory } from '../../context/history';
 import { goBack } from '../../hooks/goBack';
 import { SIZES } from '../../theme';
-import { ActDialog } from './components/ActDialog';
-import { ActRow } from './components/ActRow';
+import { EntryDialog } from './components/EntryDialog';
+import { EntryRow } from './components/EntryRow';
 import { AllConflictsCard, ConflictCard } from './components/ConflictCards';
 import { DayTitle } from './components/DayTitle';
-import { actsOf, layOutHistory, type HistoryItem } from './historyModel';
+import { listedEntriesOf, layOutHistory, type HistoryItem } from './historyModel';
 import { isErased, objectTitle } from './naming';
 import { useWording } from './useWording';
 
@@ -34,22 +34,22 @@ export function HistoryScreen(): ReactNode {
   const wording = useWording();
   const { snapshot, t } = wording;
 
-  const acts = useMemo(
+  const listedEntries = useMemo(
     () =>
-      actsOf(entries ?? []).filter(
+      listedEntriesOf(entries ?? []).filter(
         ({ entry, state }) =>
           hasContent(wording.snapshot.records.classes.get(entry.classId)) &&
           (state !== 'done' || entry.revisionCount > 1 || !isErased(entry.lead, wording)),
       ),
     [entries, wording],
   );
-  const items = useMemo(() => layOutHistory(conflicts, acts), [conflicts, acts]);
-  const opened = acts.find(({ entry }) => entry.id === openId);
+  const items = useMemo(() => layOutHistory(conflicts, listedEntries), [conflicts, listedEntries]);
+  const opened = listedEntries.find(({ entry }) => entry.id === openId);
 
   const dataClass = snapshot.records.classes.get(classId ?? '');
   const name =
     classId && objectId
-      ? objectTitle(classId, objectId, acts.at(-1)?.entry.lead.after ?? {}, wording)
+      ? objectTitle(classId, objectId, listedEntries.at(-1)?.entry.lead.after ?? {}, wording)
       : dataClass?.name;
   // An Undo may have deleted the class whose screen lies behind this one.
   const leave = (): void =>
@@ -66,8 +66,10 @@ export function HistoryScreen(): ReactNode {
     if (item.kind === 'allConflicts') return <AllConflictsCard conflicts={conflicts} wording={wording} />;
     if (item.kind === 'conflict') return <ConflictCard conflict={item.conflict} wording={wording} />;
     if (item.kind === 'day') return <DayTitle day={item.key} />;
-    const { act, isFirst, isLast } = item;
-    return <ActRow {...{ act, isFirst, isLast, scope, wording }} onOpen={() => setOpenId(act.entry.id)} />;
+    const { listed, isFirst, isLast } = item;
+    return (
+      <EntryRow {...{ listed, isFirst, isLast, scope, wording }} onOpen={() => setOpenId(listed.entry.id)} />
+    );
   }
 
   if (items.length === 0) {
@@ -105,7 +107,7 @@ export function HistoryScreen(): ReactNode {
         contentContainerStyle={{ paddingTop: 4, paddingBottom: SIZES.margin + bottom }}
       />
       {opened ? (
-        <ActDialog act={opened} scope={scope} wording={wording} onClose={() => setOpenId(undefined)} />
+        <EntryDialog listed={opened} scope={scope} wording={wording} onClose={() => setOpenId(undefined)} />
       ) : null}
     </Screen>
   );
@@ -115,5 +117,5 @@ const styles = StyleSheet.create({
   allConflicts: { paddingTop: 12 },
   conflict: { paddingTop: 12 },
   day: { paddingVertical: 10 },
-  act: {},
+  entry: {},
 });

@@ -16,7 +16,7 @@ interface Side extends Owner {
   settings: object;
 }
 
-/** They mean nothing to a reader, or are told with the type or the precision. */
+/** `retypes` and `order` mean nothing to a reader. A format shows in the type's line, and a period in the precision's. */
 const UNSHOWN_FIELDS: readonly string[] = ['format', 'retypes', 'order', 'period'];
 
 function settingLines(
@@ -45,7 +45,7 @@ function settingLines(
     });
 }
 
-function detailed(lines: ChangeLine[], detail: string | undefined, { t }: Wording): ChangeLine[] {
+function withDetail(lines: ChangeLine[], detail: string | undefined, { t }: Wording): ChangeLine[] {
   return lines.map((line) => ({ ...line, label: t('history.detailed', { text: line.label, detail }) }));
 }
 
@@ -58,7 +58,7 @@ function slotLines(before: Slot | undefined, after: Slot, index: number, wording
   });
   const property = before?.propertyId === after.propertyId ? sideOf(after).property : undefined;
   const name = property?.name ?? wording.t('viewSettings.slots', { returnObjects: true })[index];
-  return detailed(
+  return withDetail(
     settingLines(Object.keys({ ...before, ...after }), before && sideOf(before), sideOf(after), wording),
     name,
     wording,
@@ -79,13 +79,16 @@ function optionLines(
     const lines = earlier
       ? settingLines(['color'], { settings: earlier }, { settings: option }, wording)
       : [];
-    return detailed(lines, option.label, wording);
+    return withDetail(lines, option.label, wording);
   });
   return [...settingLines(['options'], before && listOf(before), listOf(after), wording), ...colorLines];
 }
 
 function valueLines({ classId, before, after }: Revision, wording: Wording): ChangeLine[] {
-  const [old, shown] = before && after.presence === 'erased' ? [undefined, before] : [before, after];
+  // An erased object has no values left, so the ones that it had are shown.
+  const isErased = before !== undefined && after.presence === 'erased';
+  const old = isErased ? undefined : before;
+  const shown = isErased ? before : after;
   return propertiesOf(classId, shown, wording)
     .filter(({ id }) => old || !isBlankAt(shown, id))
     .map((property) => ({

@@ -4,7 +4,7 @@ import { formatterFor } from '../../services/views';
 import { optionsOf } from '../../test/support/formattedClasses';
 import { openBooks } from '../../test/support/historyScene';
 import { describeEntry } from './describeEntry';
-import { actsOf } from './historyModel';
+import { listedEntriesOf } from './historyModel';
 
 const { t } = createI18n('en-US');
 const BOTH = ['dune', 'emma'];
@@ -12,7 +12,7 @@ const BOTH = ['dune', 'emma'];
 /** Oldest first. */
 async function linesOf(store, scope = {}) {
   const wording = { snapshot: store.snapshot(), formatter: formatterFor('en-US'), t };
-  return actsOf(await store.readHistory(scope))
+  return listedEntriesOf(await store.readHistory(scope))
     .map(({ entry, state }) => {
       const { title, notes } = describeEntry(entry, wording);
       return [title, ...notes, ...(state === 'done' ? [] : [state])].join(' · ');

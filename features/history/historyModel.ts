@@ -3,7 +3,7 @@ import type { HistoryEntry } from '../../services/history/entries';
 import type { OpenConflict } from '../../services/store/types';
 
 /** Something that the user did, and what has become of it. */
-export interface Act {
+export interface ListedEntry {
   entry: HistoryEntry;
   state: 'done' | 'partlyUndone' | 'undone';
   /** The entries that took it back and still hold, newest first. Undoing them is Redo. */
@@ -14,37 +14,49 @@ export type HistoryItem =
   | { kind: 'allConflicts'; key: string }
   | { kind: 'conflict'; key: string; conflict: OpenConflict }
   | { kind: 'day'; key: string }
-  | { kind: 'act'; key: string; act: Act; isFirst: boolean; isLast: boolean };
+  | { kind: 'entry'; key: string; listed: ListedEntry; isFirst: boolean; isLast: boolean };
 
-/** An undo shows as the state of what it took back, and has a line of its own only once that is no longer kept. */
-export function actsOf(entries: readonly HistoryEntry[]): Act[] {
+/** An Undo is not listed: it marks the entry that it took back as undone. Only if that has expired is it listed itself. */
+export function listedEntriesOf(entries: readonly HistoryEntry[]): ListedEntry[] {
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
   const byTarget = groupBy(entries, ({ undoes, classId }) =>
     undoes?.find((id) => byId.get(id)?.classId === classId),
   );
   const undosOf = ({ id }: HistoryEntry): HistoryEntry[] => byTarget.get(id) ?? [];
-  return (byTarget.get(undefined) ?? []).map((entry) => {
-    const holding = undosOf(entry).filter((undo) => undosOf(undo).every(({ isPartial }) => isPartial));
-    const isWhole =
-      holding.some(({ isPartial }) => !isPartial) && holding.every((undo) => undosOf(undo).length === 0);
-    const state = holding.length === 0 ? 'done' : isWhole ? 'undone' : 'partlyUndone';
-    return { entry, state, undoIds: holding.map(({ id }) => id) };
+  const isRedone = (undo: HistoryEntry): boolean => undosOf(undo).some(({ isPartial }) => !isPartial);
+
+  function stateAfter(undos: readonly HistoryEntry[]): ListedEntry['state'] {
+    if (undos.length === 0) return 'done';
+    const wasUndoneWhole = undos.some(({ isPartial }) => !isPartial);
+    const isPartlyRedone = undos.some((undo) => undosOf(undo).length > 0);
+    return wasUndoneWhole && !isPartlyRedone ? 'undone' : 'partlyUndone';
+  }
+
+  const withoutTarget = byTarget.get(undefined) ?? [];
+  return withoutTarget.map((entry) => {
+    const undos = undosOf(entry).filter((undo) => !isRedone(undo));
+    return { entry, state: stateAfter(undos), undoIds: undos.map(({ id }) => id) };
   });
 }
 
-export function layOutHistory(conflicts: readonly OpenConflict[], acts: readonly Act[]): HistoryItem[] {
+export function layOutHistory(
+  conflicts: readonly OpenConflict[],
+  listedEntries: readonly ListedEntry[],
+): HistoryItem[] {
   const items: HistoryItem[] = conflicts.length > 1 ? [{ kind: 'allConflicts', key: 'conflicts' }] : [];
   for (const conflict of conflicts)
     items.push({ kind: 'conflict', key: `conflict ${conflict.position}`, conflict });
-  for (const [day, ofDay] of groupBy(acts, ({ entry }) => calendarDayAt(Date.parse(entry.savedAt)))) {
+  for (const [day, ofDay] of groupBy(listedEntries, ({ entry }) =>
+    calendarDayAt(Date.parse(entry.savedAt)),
+  )) {
     items.push({ kind: 'day', key: day });
-    for (const act of ofDay)
+    for (const listed of ofDay)
       items.push({
-        kind: 'act',
-        key: act.entry.id,
-        act,
-        isFirst: act === ofDay[0],
-        isLast: act === ofDay.at(-1),
+        kind: 'entry',
+        key: listed.entry.id,
+        listed,
+        isFirst: listed === ofDay[0],
+        isLast: listed === ofDay.at(-1),
       });
   }
   return items;

@@ -36,11 +36,11 @@ export interface FormField {
   opened: PropertyShape;
   /** The property today, or undefined once it is deleted. */
   stored: Property | undefined;
-  /** Whose editor the field has. It is `stored`, unless what was entered cannot move there. */
+  /** The property whose editor shows. That is `stored`, unless it was deleted, or retyped from or to a link or a file. */
   edited: PropertyShape;
   /** The value that the form was opened with. */
   original: Value;
-  /** That value in today's type. The field stands for it while untouched, though it may show it rounded. */
+  /** That value in today's type. It is what an untouched field saves, even if the field shows it rounded. */
   untouched: Value;
   /** The text that the field starts with. */
   initial: string;
@@ -84,17 +84,17 @@ function fieldOf(
 }
 
 /** The fields stay where they were opened, whatever happens to their properties. New ones join at the end. */
-export function fieldsOf(opening: Opening, current: readonly Property[], reading: FormInput): FormField[] {
+export function fieldsOf(opening: Opening, current: readonly Property[], input: FormInput): FormField[] {
   const stored = new Map(current.map((property) => [property.id, property]));
   const openedIds = new Set(opening.properties.map(({ id }) => id));
-  const values = { ...opening.values, ...readClocks(opening.clocks, reading.now) };
+  const values = { ...opening.values, ...readClocks(opening.clocks, input.now) };
   return [...opening.properties, ...current.filter(({ id }) => !openedIds.has(id))].map((opened) => ({
-    ...fieldOf(opened, stored.get(opened.id), values[opened.id] ?? null, reading),
+    ...fieldOf(opened, stored.get(opened.id), values[opened.id] ?? null, input),
     clock: opening.clocks[opened.id],
   }));
 }
 
-/** A date that follows the clock stops at any touch, also one that enters what it showed. */
+/** A date that defaults to today or now counts as changed once it is touched, even if its text is the same. */
 export function isChanged({ initial, clock }: FormField, entered: string | undefined): entered is string {
   return entered !== undefined && (entered !== initial || clock !== undefined);
 }

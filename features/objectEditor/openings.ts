@@ -7,7 +7,7 @@ export type Purpose = 'edit' | 'add' | 'addAnother' | 'copy' | 'repeat';
 
 type Contents = Pick<ClassData, 'properties' | 'objects' | 'views'>;
 
-/** The same entry now. Its pictures and movies showed the earlier occasion, and stay with that. */
+/** A copy of a log's entry, dated now. Its pictures and movies are left out, since they show the earlier occasion. */
 function repeatOf(contents: Contents, entry: Values): Opening {
   const { properties } = contents;
   const clocks = clocksOf(contents);
@@ -25,6 +25,10 @@ export function openingFor(purpose: Purpose, contents: Contents, given: Values, 
   return { properties, values: { ...defaultValues(contents, now), ...given }, clocks: clocksOf(contents) };
 }
 
+function hasValue(values: Values): boolean {
+  return Object.values(values).some((value) => value !== null);
+}
+
 /**
  * Whether a new object holds anything that the user asked for. A date that was filled in unasked does not count, and
  * after "Save and add another" no default does, or a double tap would add two.
@@ -35,8 +39,10 @@ export function isWorthAdding(
   values: Values,
   changed: Values,
 ): boolean {
+  if (purpose === 'addAnother') return hasValue(changed);
   const isCopied = purpose === 'copy' || purpose === 'repeat';
   const date = properties.length > 1 && !isCopied ? leadingDateOf(properties) : undefined;
-  const asked = { ...values, ...(date && !date.default && { [date.id]: null }), ...changed };
-  return Object.values(purpose === 'addAnother' ? changed : asked).some((value) => value !== null);
+  const isDateUnasked = date !== undefined && !date.default && !(date.id in changed);
+  const entered = { ...values, ...changed };
+  return hasValue(isDateUnasked ? { ...entered, [date.id]: null } : entered);
 }

@@ -7,6 +7,7 @@ import {
   type Presence,
   type RecordBase,
 } from '@rowlark/core';
+import { descending } from 'd3-array';
 import type { TFunction } from 'i18next';
 import type { Change } from '../../services/store/save';
 import type { AccountSnapshot, ClassData } from '../../services/store/snapshot';
@@ -41,7 +42,7 @@ function daysLeftAfter(instant: string, now: number): number {
 }
 
 function newestFirst<T>(items: T[], instantOf: (item: T) => string): T[] {
-  return items.sort((a, b) => Number(instantOf(a) < instantOf(b)) - Number(instantOf(a) > instantOf(b)));
+  return items.sort((a, b) => descending(instantOf(a), instantOf(b)));
 }
 
 /** Objects that were deleted together stay together. Those deleted one by one are gathered by the day. */

@@ -1,5 +1,5 @@
 import { CLASS_DEFAULTS, notationOfLocale, type Value, type ValueKind, type ValueType } from '@rowlark/core';
-import { chooseKind, type PropertyScene } from '../../features/classEditor/chooseKind';
+import { chooseKind, type PropertyContext } from '../../features/classEditor/chooseKind';
 import { savedDesignOf } from '../../features/classEditor/classForm';
 import { rankCurrencies } from '../../services/i18n/currencies';
 import { describeValues } from '../../features/classEditor/lossTexts';
@@ -34,7 +34,7 @@ export async function openWork(shape: ValueType, values: Value[], { locale = 'en
     values,
   );
 
-  const scene = (at = 0): PropertyScene => ({
+  const context = (at = 0): PropertyContext => ({
     name: classOf().properties[at]!.name,
     saved: classOf().properties[at],
     objects: everyObjectOf(classOf()),
@@ -58,10 +58,10 @@ export async function openWork(shape: ValueType, values: Value[], { locale = 'en
     store,
     classOf,
     addClass,
-    scene,
+    context,
     settings,
     plan,
-    as: (kind: ValueKind, at = 0) => chooseKind(settings(at), kind, scene(at)),
+    as: (kind: ValueKind, at = 0) => chooseKind(settings(at), kind, context(at)),
     save: (...edit: Parameters<typeof plan>) => store.save(plan(...edit).change),
     warning: (changed: PropertySettings) =>
       plan(changed).losses.flatMap((loss) => describeValues(loss, formatter, createI18n(locale).t)),

@@ -7,6 +7,7 @@ import {
   titlePropertyOf,
   type DataObject,
 } from '@rowlark/core';
+import { ascending } from 'd3-array';
 import type { ClassData } from '../../../services/store/snapshot';
 import { foldForSearch } from '../../../services/views';
 import type { EditorSetting } from '../props';
@@ -17,6 +18,8 @@ type Objects = readonly Pick<DataObject, 'values'>[];
 /** A longer list shows only its latest labels as chips, and the others through a search. */
 const MOST_CHIPS = 12;
 const CHIPS_OF_LONG_LIST = 6;
+
+const SORTS_LAST = '\uffff';
 
 /** What the objects hold in a property, each once, that of the newest object first. */
 export function usedLabels(property: Offering, objects: Objects = []): string[] {
@@ -60,7 +63,10 @@ export function inPickingOrder({
   const property = titlePropertyOf(properties);
   if (!property || !holdsStrings(property)) return [...objects].reverse();
   return objects
-    .map((object) => ({ object, title: foldForSearch(String(propertyValue(object, property) ?? '\uffff')) }))
-    .sort((a, b) => (a.title < b.title ? -1 : Number(a.title > b.title)))
+    .map((object) => ({
+      object,
+      title: foldForSearch(String(propertyValue(object, property) ?? SORTS_LAST)),
+    }))
+    .sort((a, b) => ascending(a.title, b.title))
     .map(({ object }) => object);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SectionTitle, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { CONTACT_KINDS, likeliestContact, type PropertyScene } from '../chooseKind';
+import { CONTACT_KINDS, likeliestContact, type PropertyContext } from '../chooseKind';
 import { KINDS } from '../kinds';
 import { Tile } from './Tile';
 
@@ -38,7 +38,7 @@ function tileOf(kind: ValueKind): TileName {
 }
 
 /** A tile's texts, with its example written as this device would. */
-function useTileTexts({ currencies: [currency = 'USD'] }: PropertyScene) {
+function useTileTexts({ currencies: [currency = 'USD'] }: PropertyContext) {
   const { value } = useFormatter();
   const { t } = useTranslation();
   const examples = {
@@ -55,19 +55,19 @@ function useTileTexts({ currencies: [currency = 'USD'] }: PropertyScene) {
 
 interface Props {
   kind: ValueKind;
-  scene: PropertyScene;
+  context: PropertyContext;
   /** For a calculated property. */
   onlyBasic: boolean;
   onChoose(kind: ValueKind): void;
 }
 
-export function KindTiles({ kind, scene, onlyBasic, onChoose }: Props): ReactNode {
+export function KindTiles({ kind, context, onlyBasic, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
-  const textsOf = useTileTexts(scene);
+  const textsOf = useTileTexts(context);
 
   function choose(tile: TileName): void {
     if (tile === tileOf(kind)) onChoose(kind);
-    else onChoose(tile === 'contact' ? likeliestContact(scene) : tile);
+    else onChoose(tile === 'contact' ? likeliestContact(context) : tile);
   }
 
   return SECTIONS.filter(({ name }) => !onlyBasic || name !== 'data').map(({ name, columns, tiles }) => (

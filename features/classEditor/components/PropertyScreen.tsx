@@ -19,7 +19,7 @@ import { chooseKind } from '../chooseKind';
 import type { ClassForm } from '../classForm';
 import { KINDS } from '../kinds';
 import type { RowActions } from '../usePropertyRows';
-import { usePropertyScene } from '../usePropertyScene';
+import { usePropertyContext } from '../usePropertyContext';
 import { useValuePlan } from '../useValuePlan';
 import { EndFormulaRow } from './EndFormulaRow';
 import { FormulaPage } from './FormulaPage';
@@ -59,7 +59,7 @@ export function PropertyScreen({
   const settings = useWatch({ control, name: `rows.${id}.settings` });
   const name = useWatch({ control, name: `rows.${id}.name` }).trim();
   const className = useWatch({ control, name: 'name' }).trim() || t('classes.newClass');
-  const scene = usePropertyScene(name, saved, classId, className);
+  const context = usePropertyContext(name, saved, classId, className);
   const plan = useValuePlan(saved, settings, title);
 
   const [opened] = useState(actions.allSettings);
@@ -79,10 +79,10 @@ export function PropertyScreen({
   const { Settings } = KINDS[kind];
   const heading = name || t('classEditor.unnamedProperty');
   const isTitle = title?.id === id;
-  const shared = { settings, scene, plan, onChange: actions.change };
+  const shared = { settings, context, plan, onChange: actions.change };
 
   function choose(chosenKind: ValueKind): void {
-    const chosen = chooseKind(settings, chosenKind, scene);
+    const chosen = chooseKind(settings, chosenKind, context);
     actions.change(chosen);
     if (!hasShownSettings && !chosen.format && !chosen.unitSize) return actions.close();
     setShowsTiles(false);
@@ -161,7 +161,7 @@ export function PropertyScreen({
               </>
             ) : null}
             {showsTiles ? (
-              <KindTiles kind={kind} scene={scene} onlyBasic={hasFormula} onChoose={choose} />
+              <KindTiles kind={kind} context={context} onlyBasic={hasFormula} onChoose={choose} />
             ) : (
               <ChosenKind kind={kind} onPress={() => setShowsTiles(true)} />
             )}

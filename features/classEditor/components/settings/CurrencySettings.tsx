@@ -9,7 +9,7 @@ import type { SettingsProps } from './props';
 
 const searchTextOf = (currency: string): string => `${currency} ${nameOfCurrency(currency)}`;
 
-export function CurrencySettings({ settings, scene, onChange }: SettingsProps): ReactNode {
+export function CurrencySettings({ settings, context, onChange }: SettingsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [isSearching, setSearching] = useState(false);
@@ -26,7 +26,7 @@ export function CurrencySettings({ settings, scene, onChange }: SettingsProps): 
       {isSearching ? (
         <SearchDialog
           title={t('classEditor.currency')}
-          items={scene.currencies}
+          items={context.currencies}
           textOf={searchTextOf}
           describe={(currency) => ({ title: nameOfCurrency(currency), note: currency })}
           isChosen={(currency) => currency === format.currency}

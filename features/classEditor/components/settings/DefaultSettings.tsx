@@ -18,7 +18,7 @@ interface Props extends SettingsProps {
   siblings: readonly PropertySettings[];
 }
 
-export function DefaultSettings({ settings, scene, siblings, onChange, ref }: Props): ReactNode {
+export function DefaultSettings({ settings, context, siblings, onChange, ref }: Props): ReactNode {
   const { t } = useTranslation();
   const drafts = useDrafts();
   const fixed = settings.default?.kind === 'value' ? settings.default.value : undefined;
@@ -27,7 +27,7 @@ export function DefaultSettings({ settings, scene, siblings, onChange, ref }: Pr
   const [wasRefused, setRefused] = useState(false);
   const input = useRef<{ focus(): void }>(null);
   const { objects = [], views = [] } =
-    useClass(scene.saved && holdsDates(scene.saved) ? scene.saved.classId : undefined) ?? {};
+    useClass(context.saved && holdsDates(context.saved) ? context.saved.classId : undefined) ?? {};
   const inForce = defaultOf(settings, { properties: siblings, objects, views });
 
   function errorOf(text: string): string | undefined {
@@ -73,7 +73,7 @@ export function DefaultSettings({ settings, scene, siblings, onChange, ref }: Pr
       {draft === undefined ? null : (
         <ValueField
           ref={(field) => void (input.current = field)}
-          objects={scene.objects}
+          objects={context.objects}
           property={settings}
           label={t('classEditor.defaults.field')}
           value={draft}

@@ -8,7 +8,7 @@ import { listExamples, quote } from '../../lossTexts';
 import { useSurroundings } from '../../useValuePlan';
 import type { SettingsProps } from './props';
 
-export function LinkSettings({ settings, scene: { classes }, plan, onChange }: SettingsProps): ReactNode {
+export function LinkSettings({ settings, context: { classes }, plan, onChange }: SettingsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { room } = useSurroundings();

@@ -17,14 +17,14 @@ import { OptionList } from './OptionList';
 import type { SettingsProps } from './props';
 
 /** The list of a choice or of tags. */
-export function OptionSettings({ settings, scene, onChange, ref }: SettingsProps): ReactNode {
+export function OptionSettings({ settings, context, onChange, ref }: SettingsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [typed, setTyped] = useState('');
   const counts = useMemo(() => {
     const relabel = createRelabeller(settings, settings.relabels ?? []);
-    return countLabels(settings, valuesIn(scene, settings).map(relabel));
-  }, [scene, settings]);
+    return countLabels(settings, valuesIn(context, settings).map(relabel));
+  }, [context, settings]);
 
   const options = optionsOf(settings) ?? [];
   const listed = new Set(options.map(({ label }) => label));
@@ -34,7 +34,7 @@ export function OptionSettings({ settings, scene, onChange, ref }: SettingsProps
   const show = (label: string | null): string => quote({ type: settings, value: label ?? '' }, formatter);
 
   function addTyped(): true {
-    const value = parseValue(settings, typed, scene.notation);
+    const value = parseValue(settings, typed, context.notation);
     if (value) onChange(addOptions(settings, labelsIn(settings, value)));
     setTyped('');
     return true;

@@ -8,13 +8,13 @@ import { useShape } from '../../useShape';
 import type { SettingsProps } from './props';
 
 /** Asks what bare numbers count, where they become percentages or durations or are made of them. */
-export function UnitQuestion({ settings, scene, onChange }: SettingsProps): ReactNode {
+export function UnitQuestion({ settings, context, onChange }: SettingsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const shape = useShape(settings);
-  const question = useMemo(() => unitQuestionOf(scene, shape), [scene, shape]);
-  if (!question || !scene.saved) return null;
-  const example = formatter.value(scene.saved, question.example);
+  const question = useMemo(() => unitQuestionOf(context, shape), [context, shape]);
+  if (!question || !context.saved) return null;
+  const example = formatter.value(context.saved, question.example);
   return (
     <Card role="radiogroup" aria-label={t('classEditor.counts.question')}>
       <Text variant="strong">{t('classEditor.counts.question')}</Text>

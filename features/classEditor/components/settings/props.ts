@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import type { PropertySettings, ValuePlan } from '../../../../services/classes';
-import type { PropertyScene } from '../../chooseKind';
+import type { PropertyContext } from '../../chooseKind';
 
 /** A setting whose field may hold text that is not in the settings yet. */
 export interface TypedSetting {
@@ -10,7 +10,7 @@ export interface TypedSetting {
 
 export interface SettingsProps {
   settings: PropertySettings;
-  scene: PropertyScene;
+  context: PropertyContext;
   plan: ValuePlan | undefined;
   onChange(settings: PropertySettings): void;
   ref?: Ref<TypedSetting>;

@@ -7,7 +7,7 @@ import { useUndo } from '../../../context/undo';
 import type { HistoryScope } from '../../../services/history/historyTables';
 import type { ChangeLine } from '../changeLines';
 import { describeEntry, describeRevisions } from '../describeEntry';
-import type { Act } from '../historyModel';
+import type { ListedEntry } from '../historyModel';
 import { isErased, type Wording } from '../naming';
 import { ValueView } from './ValueView';
 
@@ -37,14 +37,19 @@ function Line({
 }
 
 interface Props {
-  act: Act;
+  listed: ListedEntry;
   scope: HistoryScope;
   wording: Wording;
   onClose(): void;
 }
 
 /** The old and new values of one entry. */
-export function ActDialog({ act: { entry, state, undoIds }, scope, wording, onClose }: Props): ReactNode {
+export function EntryDialog({
+  listed: { entry, state, undoIds },
+  scope,
+  wording,
+  onClose,
+}: Props): ReactNode {
   const { data: revisions, isPending, isError } = useRevisions(entry, scope);
   const undo = useUndo();
   const { formatter, t } = wording;

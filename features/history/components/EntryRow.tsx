@@ -7,11 +7,11 @@ import { themedStyles } from '../../../hooks/themedStyles';
 import type { HistoryScope } from '../../../services/history/historyTables';
 import { CORNERS, SIZES } from '../../../theme';
 import { describeEntry } from '../describeEntry';
-import type { Act } from '../historyModel';
+import type { ListedEntry } from '../historyModel';
 import type { Wording } from '../naming';
 
 interface Props {
-  act: Act;
+  listed: ListedEntry;
   scope: HistoryScope;
   wording: Wording;
   /** A day's rows together make one card. */
@@ -20,7 +20,14 @@ interface Props {
   onOpen(): void;
 }
 
-export function ActRow({ act: { entry, state }, scope, wording, isFirst, isLast, onOpen }: Props): ReactNode {
+export function EntryRow({
+  listed: { entry, state },
+  scope,
+  wording,
+  isFirst,
+  isLast,
+  onOpen,
+}: Props): ReactNode {
   const styles = useStyles();
   const undo = useUndo();
   const { snapshot, formatter, t } = wording;

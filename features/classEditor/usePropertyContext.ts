@@ -5,15 +5,15 @@ import { useSnapshot } from '../../context/account';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNotation } from '../../hooks/useNotation';
 import { everyObjectOf } from '../../services/classes';
-import type { PropertyScene } from './chooseKind';
+import type { PropertyContext } from './chooseKind';
 import { rankCurrencies } from '../../services/i18n/currencies';
 
-export function usePropertyScene(
+export function usePropertyContext(
   name: string,
   saved: Property | undefined,
   classId: string,
   className: string,
-): PropertyScene {
+): PropertyContext {
   const classes = useSnapshot((snapshot) => snapshot.classes);
   const notation = useNotation();
   const { compareText } = useFormatter();
