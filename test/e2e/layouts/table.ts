@@ -180,8 +180,10 @@ test('an entry outlasts a change from elsewhere, another layout and a restart', 
   await page.keyboard.type('31x');
   await chooseLayout(page, 'Rows');
   await expect(text(page, 'Fee is not saved. Your entry waits in the table.')).toBeVisible();
+  const storedLayout = async () => (await account.api.get(`/views?classId=${id}`)).body[0].layout;
+  await expect.poll(storedLayout).not.toBe('table');
   await chooseLayout(page, 'Table');
-  await expect.poll(async () => (await account.api.get(`/views?classId=${id}`)).body[0].layout).toBe('table');
+  await expect.poll(storedLayout).toBe('table');
   await reloadAt(page, `/class/${id}`);
   await expect(text(page, 'Fee of Chen is not saved')).toBeVisible();
   await button(page, 'Show').click();
@@ -197,10 +199,10 @@ test('an entry outlasts a change from elsewhere, another layout and a restart', 
   ]);
 
   // Keys that come just before the end are kept, though their saves have not had their turn.
-  await page.goto(`/class/${id}`);
+  await button(page, 'Close').click();
   await cell(page, 'Fee of Chen').click();
   await page.keyboard.type('32\n41');
-  await page.reload();
+  await reloadAt(page, `/class/${id}`);
   await expect(text(page, 'You entered “41”.')).toBeVisible();
   await button(page, 'Discard').click();
   await expect(cell(page, 'Fee of Chen')).toHaveText('$32.00');
