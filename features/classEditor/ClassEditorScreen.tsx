@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
 import { PlanNeededNotice } from '../../components/PlanNeededNotice';
 import { Button, TextField } from '../../components/ui';
+import { focusNow } from '../../hooks/useFocusRef';
 import { nameError } from '../../services/classes';
 import type { ClassData } from '../../services/store/snapshot';
 import { LooksPicker } from './components/LooksPicker';
@@ -46,7 +47,7 @@ function ClassEditor({ dataClass }: { dataClass?: ClassData }): ReactNode {
             enterKeyHint="next"
             submitBehavior="submit"
             onChangeText={onChange}
-            onSubmitEditing={() => form.setFocus(`rows.${form.getValues('order')[0]}.name`)}
+            onSubmitEditing={() => focusNow(form.control, `rows.${form.getValues('order')[0]}.name`)}
             error={fieldState.error?.message}
           />
         )}

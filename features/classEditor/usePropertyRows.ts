@@ -2,6 +2,7 @@ import { isDeepEqual, LIMITS, titlePropertyOf } from '@rowlark/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { focusNow } from '../../hooks/useFocusRef';
 import type { PropertySettings } from '../../services/classes';
 import { blankRow, designOf, moved, withoutUnset, type ClassForm, type TypedFormula } from './classForm';
 import type { Movable } from './useDragging';
@@ -43,7 +44,7 @@ function titleOf(form: ClassForm): PropertySettings | undefined {
 
 /** The actions keep their identity, so that unchanged rows need not render again. */
 export function usePropertyRows(form: UseFormReturn<ClassForm>): PropertyRows {
-  const { control, getFieldState, getValues, setValue, setFocus, subscribe, trigger } = form;
+  const { control, getFieldState, getValues, setValue, subscribe, trigger } = form;
   const [addedId, setAddedId] = useState<string>();
   const [openRow, setOpenRow] = useState((): OpenRow | undefined => {
     const typed = getValues('typedFormula');
@@ -77,7 +78,7 @@ export function usePropertyRows(form: UseFormReturn<ClassForm>): PropertyRows {
       move: (id, to) => setOrder(moved(ids(), ids().indexOf(id), to)),
       focusAfter(id) {
         const next = ids()[ids().indexOf(id) + 1];
-        if (next) setFocus(`rows.${next}.name`);
+        if (next) focusNow(control, `rows.${next}.name`);
         else if (getValues(`rows.${id}.name`) !== '') add();
       },
       change(settings) {
@@ -92,7 +93,7 @@ export function usePropertyRows(form: UseFormReturn<ClassForm>): PropertyRows {
       },
       close: () => setOpenRow(undefined),
     };
-  }, [getValues, setFocus, setValue]);
+  }, [control, getValues, setValue]);
 
   // A name's error may be ended by a change to another row.
   useEffect(() => {

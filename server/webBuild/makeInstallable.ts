@@ -41,8 +41,10 @@ const HEAD_TAGS = `
 <script src="/register.js" defer></script>
 `;
 
-// A file of its own, since the content policy allows no script in the page.
-const REGISTRATION = "addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'));\n";
+// A file of its own, since the content policy allows no script in the page. Registering fails if the connection
+// drops, and the next visit tries again.
+const REGISTRATION =
+  "addEventListener('load', () => navigator.serviceWorker?.register('/sw.js').catch(() => {}));\n";
 
 async function addTags(page: string): Promise<void> {
   const html = (await readFile(page, 'utf8'))

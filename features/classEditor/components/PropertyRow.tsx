@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, TextField, Touchable } from '../../../components/ui';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { useFocusRef } from '../../../hooks/useFocusRef';
 import { useIsCramped } from '../../../hooks/useIsCramped';
 import { isReshaped, nameError, type PropertySettings } from '../../../services/classes';
 import { CORNERS, SIZES } from '../../../theme';
@@ -68,6 +69,7 @@ export const PropertyRow = memo(function PropertyRow({
     field: { onChange, ...nameField },
     fieldState,
   } = useController({ control, name: `rows.${id}.name`, rules: { validate } });
+  const nameRef = useFocusRef(control, nameField);
   const name = nameField.value.trim() || t('classEditor.unnamedProperty');
   const kindName = t(isCalculated(settings) ? 'formulas.kind' : `common.types.${valueKindOf(settings)}`);
   const isStacked = isCramped || name.length > LONGEST_SHARED_NAME;
@@ -77,6 +79,7 @@ export const PropertyRow = memo(function PropertyRow({
       <View style={[styles.inputs, isStacked && styles.stacked]}>
         <TextField
           {...nameField}
+          ref={nameRef}
           hidesLabel
           wraps
           label={t('classEditor.propertyName')}

@@ -3,11 +3,12 @@ import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { fieldKindOf, useDrafts } from '../../../components/fields';
 import { useFirstScreenful } from '../../../hooks/useFirstScreenful';
+import { focusNow } from '../../../hooks/useFocusRef';
 import { latestEntry, subjectOf } from '../../../services/entry';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { FormField, ObjectForm } from '../objectForm';
 import type { Purpose } from '../openings';
-import { PropertyField, type Focusable } from './PropertyField';
+import { PropertyField } from './PropertyField';
 
 interface Props {
   form: UseFormReturn<ObjectForm>;
@@ -100,13 +101,9 @@ export function FieldList(props: Props): ReactNode {
     [fields, setFocus],
   );
 
-  const [inputs] = useState(() => new Map<string, Focusable | null>());
-  const noteInput = useCallback((id: string, input: Focusable | null) => void inputs.set(id, input), [inputs]);
-
-  /** `setFocus` waits for a timer, and keys that are already on their way would go to the old field. */
   function goOnFrom(id: string): void {
     const next = stopAfter(fields, id);
-    if (next) inputs.get(next.id)?.focus();
+    if (next) focusNow(form.control, `entered.${next.id}`);
     else onDone();
   }
 
@@ -123,7 +120,6 @@ export function FieldList(props: Props): ReactNode {
       isLast={field === stops.at(-1)}
       isReadOnly={isReadOnly}
       wasPicking={field.id === interruptedId}
-      onInputRef={noteInput}
       onFocus={noteFocus}
       onPicking={notePick}
       onChosen={purpose === 'edit' ? undefined : focusAfterChoice}

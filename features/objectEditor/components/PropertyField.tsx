@@ -1,17 +1,14 @@
 import { holdsNumbers, isComparable, valueKindOf, type DataObject, type Value } from '@rowlark/core';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fieldKindOf, useDrafts, ValueField } from '../../../components/fields';
 import { Card, Field, Text } from '../../../components/ui';
+import { useFocusRef } from '../../../hooks/useFocusRef';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { currencyOrUnitOf } from '../../../services/classes';
 import { needsValue } from '../../../services/entry';
 import { isChanged, wasRetyped, type FormField, type ObjectForm } from '../objectForm';
-
-export interface Focusable {
-  focus(): void;
-}
 
 interface Props {
   control: Control<ObjectForm>;
@@ -26,7 +23,6 @@ interface Props {
   isLast: boolean;
   isReadOnly: boolean;
   wasPicking: boolean;
-  onInputRef(id: string, input: Focusable | null): void;
   onFocus(id: string): void;
   onPicking(id: string, pick: Promise<boolean>): void;
   onChosen?(id: string): void;
@@ -54,18 +50,11 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
   }
 
   const {
-    field: { value: entered, onChange, ref },
+    field: { value: entered, onChange, ...registration },
     fieldState: { error },
   } = useController({ control, name: `entered.${id}`, rules: { validate } });
   const value = entered ?? initial;
-  const { onInputRef } = props;
-  const shareInput = useCallback(
-    (input: Focusable | null) => {
-      ref(input);
-      onInputRef(id, input);
-    },
-    [id, onInputRef, ref],
-  );
+  const ref = useFocusRef(control, registration);
 
   function hint(): string | undefined {
     if (!stored) return t('objectEditor.propertyDeleted');
@@ -92,7 +81,7 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
     <ValueField
       isInObjectForm
       opensLinks
-      ref={shareInput}
+      ref={ref}
       property={edited}
       objects={objects}
       label={name}
