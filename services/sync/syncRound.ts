@@ -1,6 +1,7 @@
 import { isStampAhead, UPDATE_REQUIRED } from '@rowlark/core';
 import { BackendError, type Backend } from '../backend/backend';
 import type { AccountStore } from '../store/accountStore';
+import { dropRegainedValues } from '../store/lostValues';
 import { sendableItems } from '../store/outbox';
 import { retryWhatFits } from '../store/retrying';
 import type { OutboxItem, StateChange } from '../store/types';
@@ -41,7 +42,9 @@ async function pull(
     if (wantsAll) throw new Error('The pull does not add up.');
     return pull(store, backend, afterPage, true);
   }
-  if (plan) await store.updateInSteps((state) => retryWhatFits(state, store.now()));
+  if (!plan) return;
+  await store.updateInSteps(dropRegainedValues);
+  await store.updateInSteps((state) => retryWhatFits(state, store.now()));
 }
 
 /** Sends the outbox in order, then pulls. It never throws, and only one round may run at a time. */

@@ -200,12 +200,16 @@ test('late values pass through a change of type, and those that fail go to Not s
   assert.match(JSON.stringify(tablet.store.snapshot().notSaved[0]?.records), /Emma/);
 });
 
-test('a late value for a deleted property goes to Not saved, and the rest of the edit is saved', async () => {
+test('a late value for a deleted property waits in Not saved until that is back, and the rest of the edit is saved', async () => {
   const { phone, tablet, dune, ids, rowsOnBoth } = await world.twoDevices();
   await phone.store.save({ properties: [{ id: ids.Pages, presence: 'deleted' }] });
   await tablet.store.save({ objects: [{ id: dune, values: { [ids.Title]: 'Dune II', [ids.Pages]: 256 } }] });
   assert.deepEqual(await rowsOnBoth(), twice([['Dune II']]));
   assert.deepEqual([notSavedOn(phone), notSavedOn(tablet)], [[], [['objects', 'propertyChanged', 1]]]);
+
+  await phone.store.save({ properties: [{ id: ids.Pages, presence: 'live' }] });
+  assert.deepEqual(await rowsOnBoth(), twice([['Dune II', 256]]));
+  assert.deepEqual(notSavedOn(tablet), []);
 });
 
 for (const order of ['first', 'last']) {
