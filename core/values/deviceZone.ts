@@ -16,7 +16,7 @@ const CLOCK = { weekday: 'short', hour: 'numeric', minute: '2-digit', second: '2
 // An iPhone's 24-hour switch can overrule the locale.
 const CLOCK_TEXT = /(\w{3})\D+(\d+):(\d+):(\d+)\s*([AP]M)?/;
 
-interface Zone {
+export interface Zone {
   name: string;
   offsetAt(instant: number): number;
 }
@@ -37,9 +37,9 @@ function askOffset(clock: Intl.DateTimeFormat, instant: number): number {
  * Asking for an offset is a slow call to the operating system. So time is cut into spans of three days, and only their
  * ends are asked about. Where those differ, a binary search finds the moment at which the clocks changed.
  */
-function readZone(): Zone {
+function readZone(timeZone?: string): Zone {
   // eslint-disable-next-line no-restricted-syntax -- the one formatter in the device's zone
-  const clock = new Intl.DateTimeFormat('en-US', CLOCK);
+  const clock = new Intl.DateTimeFormat('en-US', timeZone ? { ...CLOCK, timeZone } : CLOCK);
   const offsetAtStartOf = memoize((span: number) => askOffset(clock, span * SPAN_MS));
 
   const offsetsIn = memoize((span: number) => {
@@ -62,6 +62,15 @@ function readZone(): Zone {
       return instant < offsets.transition ? offsets.before : offsets.after;
     },
   };
+}
+
+/** Undefined for a name that the device does not know. */
+export function zoneNamed(name: string): Zone | undefined {
+  try {
+    return readZone(name);
+  } catch {
+    return undefined;
+  }
 }
 
 let zone: Zone | undefined;

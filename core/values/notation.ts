@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY_MS } from '../limits';
-import { deviceOffsetAt } from './deviceZone';
+import { deviceOffsetAt, type Zone } from './deviceZone';
 
 /** How numbers and dates are written in a piece of text. */
 export const notationSchema = z.object({
@@ -20,14 +20,18 @@ export type Notation = z.infer<typeof notationSchema>;
 
 export const NEUTRAL_NOTATION: Required<Notation> = { decimalMark: '.', dateOrder: 'ymd', offsets: [] };
 
+/** A time that the clocks skip or repeat is read with the offset from before they changed, as Date does. */
+export function instantInZone(wallTime: number, offsetAt: Zone['offsetAt']): number {
+  const before = offsetAt(wallTime - DAY_MS);
+  const after = offsetAt(wallTime - before);
+  return wallTime - (after === before || offsetAt(wallTime - after) === after ? after : before);
+}
+
 /** The instant at which clocks in the notation's zone show `wallTime`. */
 export function wallTimeToInstant(wallTime: number, { offsets }: Pick<Notation, 'offsets'> = {}): number {
   if (offsets) {
     const inForce = offsets.findLast(([from]) => from <= wallTime) ?? offsets[0];
     return wallTime - (inForce?.[1] ?? 0) * 60_000;
   }
-  // A time that the clocks skip or repeat is read with the offset from before they changed, as Date does.
-  const before = deviceOffsetAt(wallTime - DAY_MS);
-  const after = deviceOffsetAt(wallTime - before);
-  return wallTime - (after === before || deviceOffsetAt(wallTime - after) === after ? after : before);
+  return instantInZone(wallTime, deviceOffsetAt);
 }

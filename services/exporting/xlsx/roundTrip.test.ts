@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { notationOfLocale, PLAIN, rulesOf } from '@rowlark/core';
 import fc from 'fast-check';
 import { basicSheet, workbookFile } from '..';
-import { inTimeZoneAsync } from '../../../test/support/timeZone';
+import { inTimeZone, inTimeZoneAsync } from '../../../test/support/timeZone';
 import { tableOf } from '../../../test/support/viewFixtures';
 import { createI18n } from '../../i18n';
 import { countWarnings, readImportNow, valuesAt } from '../../importing';
@@ -129,4 +129,22 @@ test('a new class gets the formats back, and a last row that looks like a total'
   });
   expect(reading.columns.slice(1).map(({ property }) => property.format)).toEqual(formats);
   expect(reading.rowCount).toBe(3);
+});
+
+test('a device in another zone gets the same days and moments back', async () => {
+  const dates = [
+    '2026-07-01T10:00:00.000Z',
+    '2026-10-25T00:30:00.000Z',
+    '2026-10-25T01:30:00.000Z',
+    '2026-12-24',
+  ];
+  const table = tableOf(
+    { Name: 'string', When: 'date' },
+    dates.map((date) => ['Roof', date]),
+  );
+  const file = await inTimeZoneAsync('Europe/Amsterdam', () => workbookOf(table));
+  const { reading } = inTimeZone('Australia/Sydney', () =>
+    readImportNow(file, { properties: [], notation: notationOfLocale('en-AU'), t }),
+  );
+  expect(reading.columns[1].values).toEqual(dates);
 });

@@ -1,6 +1,7 @@
-import { nameKey, splitBySize, sumOf, uniqueName } from '@rowlark/core';
+import { deviceZoneName, nameKey, splitBySize, sumOf, uniqueName } from '@rowlark/core';
 import { encodeInTurns, type StreamedFile } from '../../files/files';
 import type { Progress } from '../../async/steps';
+import { ZONE_CONSTANT } from '../../importing/xlsx/workbookZone';
 import { zipFile, type NewZipEntry } from '../../zip/writeZip';
 import type { Sheet, Sheets } from '../sheet';
 import { Styles } from './styles';
@@ -56,10 +57,11 @@ function workbookXml(sheets: Sheets): string {
     const range = `'${names[at]?.replaceAll("'", "''")}'!${rangeOf(sheet).replace(/[A-Z]+|\d+/g, '$$$&')}`;
     return `<definedName name="_xlnm._FilterDatabase" localSheetId="${at}" hidden="1">${range}</definedName>`;
   });
+  const zone = `<definedName name="${ZONE_CONSTANT}" hidden="1">"${deviceZoneName()}"</definedName>`;
   return (
     `${DECLARATION}<workbook xmlns="${MAIN_NAMESPACE}" xmlns:r="${RELATIONSHIPS}">` +
     '<bookViews><workbookView/></bookViews>' +
-    `<sheets>${tabs.join('')}</sheets><definedNames>${ranges.join('')}</definedNames></workbook>`
+    `<sheets>${tabs.join('')}</sheets><definedNames>${ranges.join('')}${zone}</definedNames></workbook>`
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ValueType } from '@rowlark/core';
+import type { ValueType, Zone } from '@rowlark/core';
 
 /** What a number format makes of a cell. */
 export interface NumberFormat {
@@ -16,4 +16,6 @@ export interface Conventions {
   countsFrom1904: boolean;
   /** Rowlark wrote it, so no digit is noise. */
   isOwnExport: boolean;
+  /** Its times are those of another zone than the device's. */
+  zone?: Zone;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, memoize, rulesOf, type ValueType } from '@rowlark/core';
+import { DAY_MS, instantInZone, memoize, rulesOf, type ValueType } from '@rowlark/core';
 import { SERIAL_DAY_OF_1970 } from '../columns/countedDates';
 import { isPlaceholder, isSymbol, type Token } from './formatCodes';
 import type { Conventions, NumberFormat } from './numberFormat';
@@ -66,7 +66,10 @@ function dateFormat(
         return sinceMidnight === 0 ? '-' : spellClock(sinceMidnight, FULL_CLOCK);
       const day = spellDay(serialDay);
       if (day === undefined) return '#NUM!';
-      return showsTime ? `${day} ${spellClock(sinceMidnight, FULL_CLOCK)}` : day;
+      if (!showsTime) return day;
+      if (!conventions.zone) return `${day} ${spellClock(sinceMidnight, FULL_CLOCK)}`;
+      const instant = instantInZone(Date.parse(day) + sinceMidnight, conventions.zone.offsetAt);
+      return new Date(instant).toISOString();
     },
   };
 }

@@ -14,6 +14,7 @@ import {
   type Relationship,
 } from './parts';
 import { readSharedStrings, unescapeText } from './strings';
+import { foreignZoneOf } from './workbookZone';
 import { isTrue, named, refuseAsDamaged } from './xml';
 
 const OWN_APPLICATION = 'Rowlark';
@@ -70,7 +71,7 @@ export function* openWorkbook(bytes: Uint8Array): Steps<Workbook> {
   const atRoot = yield* withProgress(0, readRelationships(archive, ''));
   const path = findPart(atRoot, 'officeDocument');
   const elements = path?.endsWith('.xml')
-    ? yield* withProgress(0, readPart(archive, path, ['sheet', 'workbookPr', 'calcPr']))
+    ? yield* withProgress(0, readPart(archive, path, ['sheet', 'workbookPr', 'calcPr', 'definedName']))
     : [];
   const listed = named(elements, 'sheet', 'sheets');
   if (!path || listed.length === 0) throw new ImportError(problemOfArchive(archive));
@@ -95,6 +96,7 @@ export function* openWorkbook(bytes: Uint8Array): Steps<Workbook> {
   const conventions = {
     countsFrom1904: isTrue(named(elements, 'workbookPr', 'workbook')[0]?.attributes.date1904),
     isOwnExport: yield* withProgress(0, namesOwnApplication(archive, atRoot)),
+    zone: foreignZoneOf(elements),
   };
   const codes = stylesPath ? yield* withProgress(0, readStyles(archive, stylesPath)) : [];
   const formatOfCode = memoize((code: string) => numberFormatOf(code, conventions));
