@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { describeMessage, findImportProblem } from '../../services/importing';
 import { Notice } from '../ui';
 import { ColumnMapping } from './ColumnMapping';
+import { ColumnQuestions } from './ColumnQuestions';
 import { LeftOutList } from './LeftOutList';
 import { LinkQuestions } from './LinkQuestions';
 import { Notices } from './Notices';
 import { PreviewTable } from './PreviewTable';
-import { QuestionCard } from './QuestionCard';
 import { EncodingChoice, FormatChoice, ReadingOptions, SheetChoice, TableChoice } from './ReadingOptions';
 import { RetypeCard } from './RetypeCard';
 import { SourceCard } from './SourceCard';
@@ -59,13 +59,7 @@ export function ImportPreview({
         <>
           <TableChoice session={session} table={reading.table} />
           <Notices reading={reading} kind="warning" />
-          {reading.questions.map((question) => (
-            <QuestionCard
-              key={`${question.topic} ${question.column.source.key}`}
-              question={question}
-              onAnswer={session.chooseForColumn}
-            />
-          ))}
+          <ColumnQuestions questions={reading.questions} onAnswer={session.chooseForColumn} />
           {reading.linkDoubts.map((doubts) => (
             <LinkQuestions key={doubts.column.source.key} doubts={doubts} session={session} />
           ))}

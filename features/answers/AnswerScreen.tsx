@@ -27,14 +27,15 @@ function Pinning({ dataClass }: { dataClass: ClassData }): ReactNode {
   const [draft, setDraft] = useState(() => startAt(Number(params.view ?? pinned?.viewIndex)));
   const change = (part: Partial<AnswerDraft>): void => setDraft({ ...draft, ...part });
   const view = viewAt(draft.viewIndex);
-  const tried = useMemo(
-    (): [ClassData] => [{ ...dataClass, answer: answerOf(draft, view, dataClass.properties) }],
+  const withDraft = useMemo(
+    () => ({ ...dataClass, answer: answerOf(draft, view, dataClass.properties) }),
     [dataClass, draft, view],
   );
-  const preview = useAnswers(tried)(tried[0]);
+  const answerFor = useAnswers(useMemo(() => [withDraft], [withDraft]));
+  const preview = answerFor(withDraft);
 
   const { mutate: pin, isPending } = useSoleMutation({
-    async mutationFn(answer: Answer | null | undefined) {
+    async mutationFn(answer: Answer | null) {
       const undoMessage = t(answer ? 'answers.pinned' : 'answers.unpinned', { name });
       if (await save({ classes: [{ id, answer }] }, { undoMessage, closesScreen: true })) goBack();
     },
@@ -52,7 +53,7 @@ function Pinning({ dataClass }: { dataClass: ClassData }): ReactNode {
           {pinned ? (
             <Button look="tonal" label={t('answers.unpin')} disabled={isPending} onPress={() => pin(null)} />
           ) : null}
-          <Button label={t('answers.save')} disabled={isPending} onPress={() => pin(tried[0].answer)} />
+          <Button label={t('answers.save')} disabled={isPending} onPress={() => pin(withDraft.answer)} />
         </ButtonRow>
       }
     >

@@ -13,9 +13,12 @@ export function useChoice<T>(items: readonly T[], idOf: (item: T) => string): Ch
   const position = id === undefined ? -1 : items.findIndex((item) => idOf(item) === id);
   const chosen = items[position];
   const choose = (item: T | undefined): void => setId(item && idOf(item));
-  return {
-    chosen,
-    toggle: (item) => choose(item === chosen ? undefined : item),
-    step: (by) => choose(items.at(Math.max(position + by, -1) % items.length)),
-  };
+
+  /** Goes round at both ends. */
+  function step(by: 1 | -1): void {
+    const next = position + by;
+    choose(next < 0 ? items.at(-1) : (items[next] ?? items[0]));
+  }
+
+  return { chosen, step, toggle: (item) => choose(item === chosen ? undefined : item) };
 }

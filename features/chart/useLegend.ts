@@ -21,10 +21,9 @@ export function useLegend<T extends Colorable>(
     const layers = paint(legendOf(items, weightOf), scheme);
     const unhidden = layers.filter(({ id }) => !hiddenIds.includes(id));
     const shown = unhidden.length > 0 ? unhidden : layers;
-    const toggle = (toggled: Layer<T>): void =>
-      setHiddenIds(
-        layers.filter((layer) => shown.includes(layer) === (layer === toggled)).map(({ id }) => id),
-      );
+    const hidden = layers.filter((layer) => !shown.includes(layer)).map(({ id }) => id);
+    const toggle = ({ id }: Layer<T>): void =>
+      setHiddenIds(hidden.includes(id) ? hidden.filter((other) => other !== id) : [...hidden, id]);
     return { layers, shown, toggle };
   }, [items, weightOf, paint, scheme, hiddenIds]);
 }

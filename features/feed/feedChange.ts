@@ -4,7 +4,7 @@ import type { Change } from '../../services/store/save';
 import type { ClassData } from '../../services/store/snapshot';
 import type { FeedSettings } from './feedForm';
 
-export interface FeedSetting {
+export interface FeedSubmission {
   settings: FeedSettings;
   /** What Test read from this address, as the user mapped it. */
   reading: ImportReading | undefined;
@@ -13,7 +13,10 @@ export interface FeedSetting {
   run?: Pick<Feed['options'], 'runId' | 'replacesAll'>;
 }
 
-function feedEdit({ id: classId, feed }: ClassData, { settings, reading, run }: FeedSetting): Edit<'feeds'> {
+function feedEdit(
+  { id: classId, feed }: ClassData,
+  { settings, reading, run }: FeedSubmission,
+): Edit<'feeds'> {
   const { url, intervalSec, format, mode, ...chosen } = settings;
   const saved = (feed ?? FEED_DEFAULTS).options;
   const mapping = reading ? { url, plan: reading.plan } : saved.mapping;
@@ -24,8 +27,8 @@ function feedEdit({ id: classId, feed }: ClassData, { settings, reading, run }: 
 }
 
 /** The feed, with the properties that it needs and the class lacks. */
-export function feedChange(dataClass: ClassData, setting: FeedSetting): Change {
-  const { reading, fetchTime } = setting;
+export function feedChange(dataClass: ClassData, submission: FeedSubmission): Change {
+  const { reading, fetchTime } = submission;
   const { rowCount = 1, columns = [] } = reading ?? {};
   const timeColumns = (fetchTime ? [fetchTime] : []).map((property) => ({
     property,
@@ -35,6 +38,6 @@ export function feedChange(dataClass: ClassData, setting: FeedSetting): Change {
   }));
   return {
     ...propertyEditsFor({ rowCount, columns: [...columns, ...timeColumns] }, dataClass),
-    feeds: [feedEdit(dataClass, setting)],
+    feeds: [feedEdit(dataClass, submission)],
   };
 }

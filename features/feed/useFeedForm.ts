@@ -8,8 +8,9 @@ import { useFormDraft } from '../../context/formDrafts';
 import { goBack } from '../../hooks/goBack';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { lacksOrder } from '../../services/feeds';
+import type { TargetProperty } from '../../services/importing';
 import type { ClassData } from '../../services/store/snapshot';
-import type { FeedSetting } from './feedChange';
+import type { FeedSubmission } from './feedChange';
 import {
   draftOf,
   feedFormSchema,
@@ -85,14 +86,15 @@ export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) =>
   });
   const saving = useFeedSaving(dataClass);
 
-  function submit(action: (setting: FeedSetting) => Promise<void>): void {
+  function submit(action: (submission: FeedSubmission) => Promise<void>): void {
     void handleSubmit(
       async (settings) => {
-        const chosen = PROPERTY_OPTIONS.map((name) => choices[name].find(({ id }) => id === settings[name]));
+        const propertyFor = (option: keyof PropertyChoices): TargetProperty | undefined =>
+          choices[option].find(({ id }) => id === settings[option]);
         // A property that was chosen may since have been deleted, or mapped otherwise.
-        const stale = PROPERTY_OPTIONS.find((name, i) => settings[name] !== null && !chosen[i]);
+        const stale = PROPERTY_OPTIONS.find((option) => settings[option] !== null && !propertyFor(option));
         const unfit = stale ?? (reading && lacksOrder(settings, reading) ? 'newestRows' : undefined);
-        if (!unfit) return action({ settings, reading, fetchTime: chosen[1] });
+        if (!unfit) return action({ settings, reading, fetchTime: propertyFor('fetchTimePropertyId') });
         setError(unfit, { type: 'unfit' });
         onInvalid('run');
       },
@@ -106,14 +108,14 @@ export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) =>
     test.run();
   }
 
-  async function saveAndLeave(setting: FeedSetting): Promise<void> {
-    if (!(await saving.save(setting))) return;
+  async function saveAndLeave(submission: FeedSubmission): Promise<void> {
+    if (!(await saving.save(submission))) return;
     await finish();
     goBack(`/class/${dataClass.id}`);
   }
 
-  async function start(setting: FeedSetting): Promise<void> {
-    if (await saving.start(setting)) await finish();
+  async function start(submission: FeedSubmission): Promise<void> {
+    if (await saving.start(submission)) await finish();
   }
 
   return {

@@ -5,13 +5,13 @@ import { useFeedPoller } from '../../context/feeds';
 import { useSave } from '../../context/save';
 import { splitByOwner } from '../../services/feeds';
 import type { ClassData } from '../../services/store/snapshot';
-import { feedChange, type FeedSetting } from './feedChange';
+import { feedChange, type FeedSubmission } from './feedChange';
 import type { FeedSettings } from './feedForm';
 
 /** Both resolve with whether the feed was stored. */
 interface FeedSaving {
-  save(setting: FeedSetting): Promise<boolean>;
-  start(setting: FeedSetting): Promise<boolean>;
+  save(submission: FeedSubmission): Promise<boolean>;
+  start(submission: FeedSubmission): Promise<boolean>;
 }
 
 export function useFeedSaving(dataClass: ClassData): FeedSaving {
@@ -25,7 +25,8 @@ export function useFeedSaving(dataClass: ClassData): FeedSaving {
   async function acceptsLoss({ mode, keepNewest }: FeedSettings): Promise<boolean> {
     const collected =
       dataClass.feed?.mode === 'append' ? splitByOwner(dataClass.objects, feedId).owned.length : 0;
-    const count = collected - (mode === 'replace' ? 0 : (keepNewest ?? collected));
+    const kept = mode === 'replace' ? 0 : (keepNewest ?? collected);
+    const count = collected - kept;
     return (
       count <= 0 ||
       confirm({
@@ -36,15 +37,15 @@ export function useFeedSaving(dataClass: ClassData): FeedSaving {
     );
   }
 
-  async function save(setting: FeedSetting): Promise<boolean> {
-    if (!(await acceptsLoss(setting.settings))) return false;
-    return (await saveChange(feedChange(dataClass, setting))) !== undefined;
+  async function save(submission: FeedSubmission): Promise<boolean> {
+    if (!(await acceptsLoss(submission.settings))) return false;
+    return (await saveChange(feedChange(dataClass, submission))) !== undefined;
   }
 
-  async function start(setting: FeedSetting): Promise<boolean> {
+  async function start(submission: FeedSubmission): Promise<boolean> {
     const count = splitByOwner(dataClass.objects, feedId).others.length;
     const replacesAll =
-      setting.settings.mode === 'replace' &&
+      submission.settings.mode === 'replace' &&
       count > 0 &&
       (await ask({
         title: t('feed.replaceQuestion.title'),
@@ -55,7 +56,7 @@ export function useFeedSaving(dataClass: ClassData): FeedSaving {
         ],
       }));
     if (replacesAll === undefined) return false;
-    return save({ ...setting, run: { runId: await poller.claimRun(feedId), replacesAll } });
+    return save({ ...submission, run: { runId: await poller.claimRun(feedId), replacesAll } });
   }
 
   return { save, start };

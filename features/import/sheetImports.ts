@@ -40,9 +40,9 @@ export function createSheetsReader(
     for (const [index, { sheet, layout, read }] of readers.entries()) {
       const choices = { layout, columns: answers.get(sheet.name) ?? NO_CHOICES.columns };
       const target = { ...device, classId: sheet.classId, properties: [] };
-      const { reading, problem } = yield* asPart(index, readers.length, read(target, choices));
-      const obstacle = problem ?? findImportProblem(reading);
-      if (obstacle) imports.push({ ...sheet, problem: obstacle });
+      const { reading, problem: readProblem } = yield* asPart(index, readers.length, read(target, choices));
+      const problem = readProblem ?? findImportProblem(reading);
+      if (problem) imports.push({ ...sheet, problem });
       else if (reading) {
         const recognition = yield* withProgress(
           (index + 1) / readers.length,

@@ -16,7 +16,8 @@ export interface Importer {
   records: ImportRecord[] | undefined;
   /** How many more objects the plan allows. */
   room: number;
-  canWrite: boolean;
+  /** What a preview counts on. Without a subscription it is not the limit that keeps rows out. */
+  previewRoom: number;
   isSaving: boolean;
   /** Saves as much more of an import as fits. */
   advance(records: ImportRecord[]): void;
@@ -64,5 +65,5 @@ export function useImporter(): Importer {
     return isUndone;
   }
 
-  return { records: done?.records, room, canWrite, isSaving, advance, undo };
+  return { records: done?.records, room, previewRoom: canWrite ? room : Infinity, isSaving, advance, undo };
 }

@@ -64,7 +64,7 @@ export const chart = {
     firstGroups: 'These are the first {{shown, number}} of {{count, number}} groups.',
     ungrouped: 'Choose a property to group by, and each of its values gets a part of the chart.',
   },
-  reading: {
+  details: {
     label: 'Selected values',
     hint: 'Tap the chart to see values',
     previous: 'Previous value',

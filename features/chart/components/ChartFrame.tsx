@@ -10,16 +10,16 @@ import type { Description, TapDetails } from '../../../services/charts';
 import { filterLabels, matchLabel } from '../../../services/views';
 import { cardSurface, SIZES } from '../../../theme';
 import type { ChartProps } from '../props';
-import { ReadingCard } from './ReadingCard';
+import { TapDetailsCard } from './TapDetailsCard';
 
 /** On a phone held sideways, or with large text, pinned values would leave no room for the chart. */
 const LEAST_HEIGHT_TO_PIN = 500;
 /** The card below the chart, with tapped values and without. */
-const PINNED_HEIGHTS = { reading: 126, hint: 58 };
+const PINNED_HEIGHTS = { details: 126, hint: 58 };
 const TOP_MARGIN = 12;
 
 interface Props extends ChartProps, Description {
-  reading: TapDetails | undefined;
+  details: TapDetails | undefined;
   onStep(by: 1 | -1): void;
   /** Buttons below the notes. They are no part of a shared image. */
   actions?: ReactNode;
@@ -29,7 +29,7 @@ interface Props extends ChartProps, Description {
 
 /** The card around a drawing, which is its child, and the tapped values below it. */
 export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
-  const { dataClass, result, title, notes, reading, onStep, actions, fillsRoom, children } = props;
+  const { dataClass, result, title, notes, details, onStep, actions, fillsRoom, children } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { share, isSharing } = useShareFile();
@@ -41,8 +41,8 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
   const picture = props.pictureRef ?? ownPicture;
   const { height, fontScale } = useWindowDimensions();
   const hasRoomToPin = height / fontScale >= LEAST_HEIGHT_TO_PIN;
-  const readingCard = children ? (
-    <ReadingCard onOpenObject={props.onOpenObject} result={result} reading={reading} onStep={onStep} />
+  const detailsCard = children ? (
+    <TapDetailsCard onOpenObject={props.onOpenObject} result={result} details={details} onStep={onStep} />
   ) : null;
   // A report says this itself.
   const scope = (
@@ -58,10 +58,10 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
     </>
   );
   const grows = fillsRoom && styles.grows;
-  const pinnedHeight = PINNED_HEIGHTS[reading ? 'reading' : 'hint'] * fontScale;
+  const pinnedHeight = PINNED_HEIGHTS[details ? 'details' : 'hint'] * fontScale;
 
   // Where even the smallest drawing leaves too little room, the title gives way and not the axis or the legend.
-  const needsRoom = fillsRoom && hasRoomToPin && reading !== undefined;
+  const needsRoom = fillsRoom && hasRoomToPin && details !== undefined;
   useEffect(() => {
     if (needsRoom) scroller.current?.scrollTo({ y: TOP_MARGIN + titlesEnd.current });
   }, [needsRoom]);
@@ -120,13 +120,13 @@ export function ChartFrame(props: PropsWithChildren<Props>): ReactNode {
           ) : null}
         </View>
         {actions}
-        {hasRoomToPin ? null : readingCard}
+        {hasRoomToPin ? null : detailsCard}
       </ScrollView>
       {hasRoomToPin ? (
         <>
-          <View style={[styles.pinned, fillsRoom && { minHeight: pinnedHeight }]}>{readingCard}</View>
+          <View style={[styles.pinned, fillsRoom && { minHeight: pinnedHeight }]}>{detailsCard}</View>
           <View
-            style={fillsRoom && [styles.spare, { height: PINNED_HEIGHTS.reading * fontScale - pinnedHeight }]}
+            style={fillsRoom && [styles.spare, { height: PINNED_HEIGHTS.details * fontScale - pinnedHeight }]}
           />
         </>
       ) : null}

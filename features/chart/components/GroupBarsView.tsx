@@ -63,7 +63,7 @@ export function GroupBarsView(props: ChartProps): ReactNode {
       {...props}
       title={title}
       notes={hasMore ? [t('chart.notes.firstGroups', { shown: limit, count }), ...notes] : notes}
-      reading={chosen && readGroup(chosen, chart, columns, language)}
+      details={chosen && readGroup(chosen, chart, columns, language)}
       onStep={step}
       actions={
         hasMore ? (

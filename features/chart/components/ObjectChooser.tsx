@@ -10,7 +10,7 @@ const ROW_HEIGHT = 52;
 const ROWS_IN_SIGHT = 7.5;
 
 interface Props {
-  reading: TapDetails;
+  details: TapDetails;
   result: ViewResult;
   onChoose(row: Row): void;
   onClose(): void;
@@ -18,7 +18,7 @@ interface Props {
 
 /** The objects behind a mark that stands for several. */
 export function ObjectChooser({
-  reading: { rows, cells },
+  details: { rows, cells },
   result: { columns, order },
   onChoose,
   onClose,

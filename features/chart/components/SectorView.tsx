@@ -90,7 +90,7 @@ export function SectorView(props: ChartProps): ReactNode {
     <ChartFrame
       {...props}
       {...describeGroupChart(chart, columns, language, sign)}
-      reading={choice.chosen && readSector(choice.chosen, chart, columns, language)}
+      details={choice.chosen && readSector(choice.chosen, chart, columns, language)}
       onStep={choice.step}
       actions={
         <>

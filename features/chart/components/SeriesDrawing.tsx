@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { memo, type ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import Svg, { G, Line, Path } from 'react-native-svg';
 import { Area, Curve, VictoryArea, VictoryLine } from 'victory-native';
 import { usePalette } from '../../../context/appearance';
@@ -62,6 +62,7 @@ function Bars({ layout, layer, runs }: MarksProps): ReactNode {
   return <Path testID="chart-bars" d={barsPath(runs.flat(), layout)} fill={layer.color} />;
 }
 
+/** A layer without an `item` gathers the smallest series as "Others", and is drawn faintly. */
 function Lines({ layout, layer: { color, item }, runs }: MarksProps): ReactNode {
   // A point without Y lifts the pen between two series.
   const data = runs
@@ -70,10 +71,10 @@ function Lines({ layout, layer: { color, item }, runs }: MarksProps): ReactNode 
     .map(({ x, y }, order) => ({ x, y, y0: layout.baseValue, order }));
   const shared = { ...victoryFrame(layout), data, sortKey: 'order', groupComponent: <G /> };
   const isDense = data.length > layout.width / 2;
-  const strokeWidth = item ? (isDense ? 1.25 : 2) : 1;
+  const ownWidth = isDense ? 1.25 : 2;
   const stroke = {
     stroke: color,
-    strokeWidth,
+    strokeWidth: item ? ownWidth : 1,
     strokeOpacity: item ? 1 : 0.5,
     strokeLinejoin: 'round',
   } as const;
@@ -100,6 +101,11 @@ function Lines({ layout, layer: { color, item }, runs }: MarksProps): ReactNode 
   );
 }
 
+function marksFor({ kind }: SeriesLayout): ComponentType<MarksProps> {
+  if (kind === 'bar') return Bars;
+  return kind === 'point' ? Points : Lines;
+}
+
 interface Props {
   layout: SeriesLayout;
   layers: readonly Layer<Series>[];
@@ -107,7 +113,7 @@ interface Props {
 
 export const SeriesDrawing = memo(function SeriesDrawing({ layout, layers }: Props): ReactNode {
   const { error } = usePalette();
-  const Marks = layout.kind === 'bar' ? Bars : layout.kind === 'point' ? Points : Lines;
+  const Marks = marksFor(layout);
   const backToFront = [...layers].reverse();
   return (
     <Svg width={layout.width} height={layout.height}>

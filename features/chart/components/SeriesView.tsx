@@ -87,7 +87,7 @@ export function SeriesView({ chart, ...props }: ChartProps & { chart: SeriesChar
     <ChartFrame
       {...props}
       {...describeSeriesChart(chart, rulers, language)}
-      reading={choice.chosen && readSpot(choice.chosen, chart, columns, language)}
+      details={choice.chosen && readSpot(choice.chosen, chart, columns, language)}
       onStep={choice.step}
       fillsRoom={shown.length > 0}
     >

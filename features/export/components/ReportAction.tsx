@@ -9,7 +9,7 @@ import { printToPdf } from '../../../services/platform/print';
 import { pictureKeysOf, reportHtml, type Report } from '../../../services/report';
 import { runInSlices } from '../../../services/async/steps';
 
-/** Of the work on a report that has any. */
+/** The part of the progress bar that fetching pictures takes, in a report that has any. */
 const PICTURES_SHARE = 0.9;
 
 export function ReportAction({ report }: { report: Report | undefined }): ReactNode {

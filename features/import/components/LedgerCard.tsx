@@ -74,7 +74,7 @@ export function LedgerCard({ review, ledger, room, openGroup, onOpen, session, o
 }
 
 /** For a table that can be looked into, but not changed. */
-export function ClosedLedger(props: Pick<Props, 'review' | 'ledger' | 'room'>): ReactNode {
+export function ReadOnlyLedger(props: Pick<Props, 'review' | 'ledger' | 'room'>): ReactNode {
   const [openGroup, setOpenGroup] = useState<RowGroup>();
   return <LedgerCard {...props} openGroup={openGroup} onOpen={setOpenGroup} />;
 }

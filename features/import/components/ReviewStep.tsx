@@ -65,15 +65,15 @@ export function ReviewStep({
   });
   const reading = session.reading && !findImportProblem(session.reading) ? session.reading : undefined;
   const { review, isWorking, keyPropertyId, chooseKey, answer } = useReview(reading, dataClass);
-  useLeaveGuard(session.choices !== NO_CHOICES || source.fileName === undefined || !!review?.answers.size);
+  const isPasted = source.fileName === undefined;
+  const hasAnswered = session.choices !== NO_CHOICES || Boolean(review?.answers.size);
+  useLeaveGuard(isPasted || hasAnswered);
 
   const [name, setName] = useState(useSuggestedName(source));
   const nameField = useRef<TextInput>(null);
   const badName = nameError(t, name, LIMITS.classNameLength);
 
-  const { canWrite, isSaving } = importer;
-  // Without a subscription it is not the limit that keeps rows out.
-  const room = canWrite ? importer.room : Infinity;
+  const { previewRoom: room, isSaving } = importer;
   const ledger = useMemo(() => review && drawUpLedger(review, { room, isSaved: false }), [review, room]);
   const [openGroup, setOpenGroup] = useState<RowGroup>();
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../../components/ChoiceRow';
-import { Notices, QuestionCard, type ImportSession } from '../../../components/importing';
+import { ColumnQuestions, Notices, type ImportSession } from '../../../components/importing';
 import { Notice } from '../../../components/ui';
 import { asList, describeMessage } from '../../../services/importing';
 import type { Ledger } from '../ledger';
 import type { SheetImport } from '../sheetImports';
-import { ClosedLedger } from './LedgerCard';
+import { ReadOnlyLedger } from './LedgerCard';
 
 interface Props {
   sheet: SheetImport;
@@ -39,15 +39,9 @@ export function SheetCard({ sheet, ledger, room, onToggle, onAnswer }: Props): R
       />
       {ledger ? (
         <>
-          <ClosedLedger review={review} ledger={ledger} room={room} />
+          <ReadOnlyLedger review={review} ledger={ledger} room={room} />
           <Notices reading={reading} kind="warning" />
-          {reading.questions.map((question) => (
-            <QuestionCard
-              key={`${question.topic} ${question.column.source.key}`}
-              question={question}
-              onAnswer={onAnswer}
-            />
-          ))}
+          <ColumnQuestions questions={reading.questions} onAnswer={onAnswer} />
         </>
       ) : null}
     </>

@@ -62,8 +62,7 @@ export function SheetsStep({ header, source, sheets, importer, onOneSheet, onCan
       classes.map(({ name }) => name),
     );
   }, [imports, switched, source, classes]);
-  // Without a subscription it is not the limit that keeps rows out.
-  const room = importer.canWrite ? importer.room : Infinity;
+  const room = importer.previewRoom;
   const ledgers = useMemo(
     () => new Map(afterSave(records, room).map((record) => [record.into.id, ledgerOf(record)])),
     [records, room],

@@ -11,7 +11,7 @@ import { ledgerOf, type ImportRecord } from '../importChange';
 import { countTogether } from '../ledger';
 import { summarize } from '../ledgerWording';
 import type { Importer } from '../useImporter';
-import { ClosedLedger } from './LedgerCard';
+import { ReadOnlyLedger } from './LedgerCard';
 
 interface Props {
   header: ReactNode;
@@ -64,7 +64,7 @@ export function SummaryStep({ header, records, importer, isNewClass }: Props): R
       {parts.map(({ into, review, ledger }) => (
         <Fragment key={into.id}>
           {only ? null : <SectionTitle title={into.name} />}
-          <ClosedLedger review={review} ledger={ledger} room={importer.room} />
+          <ReadOnlyLedger review={review} ledger={ledger} room={importer.room} />
         </Fragment>
       ))}
       <Button

@@ -12,7 +12,7 @@ interface Props {
   onAnswer: ImportSession['chooseForColumn'];
 }
 
-export function QuestionCard({ question, onAnswer }: Props): ReactNode {
+function QuestionCard({ question, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { decimalMark } = useNotation();
@@ -40,4 +40,18 @@ export function QuestionCard({ question, onAnswer }: Props): ReactNode {
       />
     </Notice>
   );
+}
+
+/** A card for each column that can be read in more than one way. */
+export function ColumnQuestions({
+  questions,
+  onAnswer,
+}: Pick<Props, 'onAnswer'> & { questions: readonly ColumnQuestion[] }): ReactNode {
+  return questions.map((question) => (
+    <QuestionCard
+      key={`${question.topic} ${question.column.source.key}`}
+      question={question}
+      onAnswer={onAnswer}
+    />
+  ));
 }

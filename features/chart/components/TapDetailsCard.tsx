@@ -10,13 +10,13 @@ import { ObjectChooser } from './ObjectChooser';
 
 interface Props {
   result: ViewResult;
-  reading: TapDetails | undefined;
+  details: TapDetails | undefined;
   onOpenObject(objectId: string): void;
   onStep(by: 1 | -1): void;
 }
 
 /** The tapped values. Its arrows reach every mark, also by keyboard and with a screen reader. */
-export function ReadingCard({ result, reading, onOpenObject, onStep }: Props): ReactNode {
+export function TapDetailsCard({ result, details, onOpenObject, onStep }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const labelHeight = TEXT_STYLES.small.lineHeight * useWindowDimensions().fontScale;
@@ -28,10 +28,10 @@ export function ReadingCard({ result, reading, onOpenObject, onStep }: Props): R
   }
 
   return (
-    <View role="region" aria-label={t('chart.reading.label')} style={styles.card}>
+    <View role="region" aria-label={t('chart.details.label')} style={styles.card}>
       <View aria-live="polite">
         <View style={[styles.row, styles.cells]}>
-          {reading?.cells.map(({ label, value }, index) => (
+          {details?.cells.map(({ label, value }, index) => (
             <View
               key={index}
               accessible
@@ -50,9 +50,9 @@ export function ReadingCard({ result, reading, onOpenObject, onStep }: Props): R
             </View>
           ))}
         </View>
-        {reading?.caption ? (
+        {details?.caption ? (
           <Text variant="small" tone="secondary" numberOfLines={1} style={[styles.centred, styles.caption]}>
-            {reading.caption}
+            {details.caption}
           </Text>
         ) : null}
       </View>
@@ -60,25 +60,25 @@ export function ReadingCard({ result, reading, onOpenObject, onStep }: Props): R
         <IconButton
           isBare
           icon="chevron-back"
-          label={t('chart.reading.previous')}
+          label={t('chart.details.previous')}
           onPress={() => onStep(-1)}
         />
-        {reading ? (
+        {details ? (
           <Button
             look="plain"
-            label={t('chart.reading.open', { count: reading.rows.length })}
-            onPress={() => (reading.rows.length > 1 ? setChoosing(true) : openRow(reading.rows[0] as Row))}
+            label={t('chart.details.open', { count: details.rows.length })}
+            onPress={() => (details.rows.length > 1 ? setChoosing(true) : openRow(details.rows[0] as Row))}
           />
         ) : (
           <Text variant="caption" tone="muted" style={styles.hint}>
-            {t('chart.reading.hint')}
+            {t('chart.details.hint')}
           </Text>
         )}
-        <IconButton isBare icon="chevron-forward" label={t('chart.reading.next')} onPress={() => onStep(1)} />
+        <IconButton isBare icon="chevron-forward" label={t('chart.details.next')} onPress={() => onStep(1)} />
       </View>
-      {reading && isChoosing ? (
+      {details && isChoosing ? (
         <ObjectChooser
-          reading={reading}
+          details={details}
           result={result}
           onChoose={openRow}
           onClose={() => setChoosing(false)}
