@@ -12,7 +12,7 @@ export type List = (typeof LISTS)[number];
 export type Position = [version: string, id: string];
 
 /** The part of one of an account's lists that a pull has yet to send. */
-export interface ListRest {
+interface ListRest {
   ownerId: string;
   list: List;
   query: PullQuery;
