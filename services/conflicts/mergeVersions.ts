@@ -30,7 +30,7 @@ export interface Versions<R = Patch> {
 }
 
 /** A reordering or an import changes these in passing. That is no edit, so it revives no deleted record. */
-const INCIDENTAL_FIELDS: readonly Field[] = ['importPlans', 'order'];
+const CHANGED_IN_PASSING: readonly Field[] = ['importPlans', 'order'];
 
 // A merged version's `changeId` joins this much of each side's, which keeps it within the length of an id.
 const CHANGE_ID_PART = 16;
@@ -44,8 +44,7 @@ function fieldsMergedWith(kind: RecordKind, field: Field, record: Patch): Field[
 /** When a version last changed any of the fields. Empty if it never did. */
 function lastChangeOf(version: Patch, fields: readonly Field[], base: Patch | undefined): string {
   const times = fields.map((field) => {
-    // `changedAt` is missing from a new record, and from one that release 1.0.0 changed. The record's stamp stands
-    // in.
+    // A new record has no `changedAt`, nor has one that release 1.0.0 changed. Its stamp stands in.
     const isChanged = base ? !isDeepEqual(base[field], version[field]) : !version.changedAt;
     return timeOfChange(version, field) ?? (isChanged ? version.updatedAt : '');
   });
@@ -64,21 +63,18 @@ function mergeSettings(
   const content = fieldsOf(changed).filter((field) => field !== 'presence');
   const won = content.map((field) => fieldsMergedWith(kind, field, mine)).filter(didIChangeLast);
   // Of an edit and a deletion, the later decides whether the record lives.
-  if (didIChangeLast(fieldsOf(mine).filter((field) => !INCIDENTAL_FIELDS.includes(field))))
+  if (didIChangeLast(fieldsOf(mine).filter((field) => !CHANGED_IN_PASSING.includes(field))))
     won.push(['presence']);
 
-  // Merging lists needs the version that both started from. Not saved keeps none, so a retry's list wins or loses
-  // whole.
+  // Not saved does not keep the version that both started from, so a retry's list wins or loses whole.
   const canMergeLists = kind === 'views' && (base !== undefined || !changed.basedOn);
   const lists = canMergeLists ? VIEW_LISTS.filter((field) => content.includes(field)) : [];
   const mergedLists = lists.map((field) => {
     const [earlier, later] = didIChangeLast([field]) ? [theirs, mine] : [mine, theirs];
     return [field, mergeViewList(field, base, earlier, later)];
   });
-  return patchBetween(kind, theirs, { ...mine, ...Object.fromEntries(mergedLists) }, [
-    ...won.flat(),
-    ...lists,
-  ]);
+  const merged = { ...mine, ...Object.fromEntries(mergedLists) };
+  return patchBetween(kind, theirs, merged, [...won.flat(), ...lists]);
 }
 
 /** This device's version is the later. It replaces theirs, except for values of properties that only they know. */

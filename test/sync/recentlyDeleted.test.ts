@@ -120,3 +120,23 @@ test('deleting an object that is already erased still beats an edit from between
   assert.deepEqual(phone.classOf(classId)?.deletedObjects, []);
   assert.equal(tablet.store.state.conflicts[0]?.removed?.id, dune);
 });
+
+test('deleting a property, view, feed or class that is already erased leaves nothing unsent', async () => {
+  const { account, phone, classId, ids } = await world.twoDevices();
+  const view = await account.api.mustPost('/views', { classId, index: 0 });
+  const feed = await account.api.mustPost('/feeds', { classId, url: 'https://example.com/books.json' });
+  await phone.sync();
+  for (const [kind, id] of Object.entries({
+    properties: ids.Pages,
+    views: view.id,
+    feeds: feed.id,
+    classes: classId,
+  })) {
+    await account.api.patch(`/${kind}/${id}`, { presence: 'erased' });
+    world.pass(HOUR_MS);
+    await phone.store.save({ [kind]: [{ id, presence: 'deleted' }] });
+    await phone.sync();
+    const { unsent, records } = phone.store.snapshot();
+    assert.deepEqual([kind, unsent, records[kind].get(id).presence], [kind, 0, 'erased']);
+  }
+});
