@@ -53,9 +53,7 @@ export function* followPlan(
   classes: readonly LinkedClass[],
 ): Steps<CheckedTable> {
   // The lines above a header come and go, so it is found by its names.
-  const headerLine = plan.layout.headerLine === 0 ? 0 : undefined;
-  // A total or another table may appear at any time. `isPartial` holds what is found against what the plan expects.
-  const layout = { ...plan.layout, headerLine, tableCount: undefined, leavesOut: undefined };
+  const layout = { ...plan.layout, headerLine: plan.layout.headerLine === 0 ? 0 : undefined };
   const table = yield* findTable(source, layout, knownHeadersOf(properties, [plan]));
 
   const columns: ReadColumn[] = [];
