@@ -16,8 +16,8 @@ export interface PreviewLine {
 /** By the class's first date, which the preview shows, and then by creation. */
 const latestFirstIn = memoize(({ properties, objects }: DraftClass): number[] => {
   const dateId = storedProperties(properties).find(holdsDates)?.id ?? '';
-  const dateOf = (row: number): string => String(objects[row]?.values[dateId] ?? '');
-  return [...objects.keys()].sort((a, b) => descending(dateOf(a), dateOf(b)) || b - a);
+  const dates = objects.map(({ values }) => String(values[dateId] ?? ''));
+  return [...objects.keys()].sort((a, b) => descending(dates[a], dates[b]) || b - a);
 }, new WeakMap());
 
 /** The result of the latest object that has one. A zero shows little, so any other goes before it. */
