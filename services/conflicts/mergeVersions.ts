@@ -16,6 +16,7 @@ import {
   type Stamp,
   type StoredObject,
 } from '@rowlark/core';
+import { mergeTypes } from './mergeTypes';
 import { mergeViewList, VIEW_LISTS } from './mergeViews';
 import { isFeedOwned } from '../store/feedRows';
 
@@ -66,15 +67,20 @@ function mergeSettings(
   if (didIChangeLast(fieldsOf(mine).filter((field) => !CHANGED_IN_PASSING.includes(field))))
     won.push(['presence']);
 
-  // Not saved does not keep the version that both started from, so a retry's list wins or loses whole.
-  const canMergeLists = kind === 'views' && (base !== undefined || !changed.basedOn);
-  const lists = canMergeLists ? VIEW_LISTS.filter((field) => content.includes(field)) : [];
-  const mergedLists = lists.map((field) => {
-    const [earlier, later] = didIChangeLast([field]) ? [theirs, mine] : [mine, theirs];
-    return [field, mergeViewList(field, base, earlier, later)];
-  });
-  const merged = { ...mine, ...Object.fromEntries(mergedLists) };
-  return patchBetween(kind, theirs, merged, [...won.flat(), ...lists]);
+  const inOrder = (fields: Field[]): [Patch, Patch] =>
+    didIChangeLast(fields) ? [theirs, mine] : [mine, theirs];
+  // Not saved does not keep the version that both started from, so a retry's list or format wins or loses whole.
+  const merged: Partial<Record<Field, unknown>> = {};
+  if (kind === 'views' && (base || !changed.basedOn)) {
+    for (const field of VIEW_LISTS.filter((list) => content.includes(list)))
+      merged[field] = mergeViewList(field, base, ...inOrder([field]));
+  }
+  if (kind === 'properties' && base && TYPE_FIELDS.some((field) => content.includes(field))) {
+    const typed = mergeTypes(base, ...inOrder([...TYPE_FIELDS]));
+    for (const field of TYPE_FIELDS) merged[field] = typed[field];
+  }
+  const fields = [...won.flat(), ...(Object.keys(merged) as Field[])];
+  return patchBetween(kind, theirs, { ...mine, ...merged } as Patch, fields);
 }
 
 /** This device's version is the later. It replaces theirs, except for values of properties that only they know. */

@@ -1,18 +1,11 @@
-import { fieldsOf, formatSchema, isDeepEqual, TYPE_FIELDS, type Field, type Patch } from '@rowlark/core';
+import { fieldsOf, isDeepEqual, TYPE_FIELDS, type Field, type Patch } from '@rowlark/core';
+import { replayFormatChange } from '../conflicts/mergeTypes';
 import { replayChange } from '../conflicts/replayChange';
 import { INCIDENTAL_FIELDS, pickFields, type Fields } from './revisions';
 
-/**
- * Takes back a change to a format, such as an added option, although it has changed again since. That works only
- * while no change of type or formula lies between.
- */
+/** Takes back a change to a format although it has changed again since. */
 function revertFormat(before: Fields, after: Fields, current: Fields, leave: () => void): Fields {
-  const isSameType = [before, after].every(
-    (side) => isDeepEqual(side.retypes, current.retypes) && side.formula === (current.formula ?? null),
-  );
-  const { data: format } = formatSchema.safeParse(
-    isSameType && replayChange('format', after.format, before.format, current.format, leave),
-  );
+  const format = replayFormatChange(after, before, current, leave);
   if (!format) leave();
   return format && !isDeepEqual(format, current.format) ? { format } : {};
 }

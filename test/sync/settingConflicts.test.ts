@@ -214,3 +214,44 @@ test('a rename that waits in Not saved outlives a later import elsewhere', async
   const merged = tablet.classOf(classId);
   assert.deepEqual([merged.name, merged.importPlans, notSavedOn(phone)], ['Novels', importPlans, []]);
 });
+
+const choiceOf = (...labels: string[]) => ({ kind: 'choice', options: labels.map((label) => ({ label })) });
+
+for (const tabletArrivesFirst of [true, false]) {
+  const order = `when the ${tabletArrivesFirst ? 'later' : 'earlier'} change arrives first`;
+
+  /** The phone changes a choice, and then the tablet adds two options to it, while they are apart. */
+  async function afterAddingOptions(changeOn) {
+    const scene = await world.twoDevices();
+    const { phone, tablet, classId, ids, syncBoth } = scene;
+    const setFormat = ({ store }, format) => store.save({ properties: [{ id: ids.Title, format }] });
+    await setFormat(phone, choiceOf('Dune', 'Emma'));
+    await syncBoth();
+    await phone.store.save(changeOn(scene));
+    world.pass(MINUTE_MS);
+    await setFormat(tablet, choiceOf('Dune', 'Emma', 'Kim'));
+    await setFormat(tablet, choiceOf('Dune', 'Emma', 'Kim', 'Walden'));
+    if (tabletArrivesFirst) await tablet.sync();
+    const rows = await scene.rowsOnBoth();
+    const formats = [phone, tablet].map((device) => device.classOf(classId).properties[0].format);
+    return { ...scene, rows, formats };
+  }
+
+  test(`an option that one device renames and those that another adds all stay, ${order}`, async () => {
+    const { rows, formats } = await afterAddingOptions(({ ids, dune }) => ({
+      properties: [{ id: ids.Title, format: choiceOf('Duna', 'Emma') }],
+      objects: [{ id: dune, values: { [ids.Title]: 'Duna' } }],
+    }));
+    assert.deepEqual(formats, twice(choiceOf('Duna', 'Emma', 'Kim', 'Walden')));
+    assert.deepEqual(rows, twice([['Duna', 412]]));
+  });
+
+  test(`an added option takes back no change to a link, nor its values, ${order}`, async () => {
+    const { rows, formats, classId, dune } = await afterAddingOptions(({ classId, ids, dune }) => ({
+      properties: [{ id: ids.Title, format: { kind: 'link', classId } }],
+      objects: [{ id: dune, values: { [ids.Title]: dune } }],
+    }));
+    assert.deepEqual(rows, twice([[dune, 412]]));
+    assert.deepEqual(formats, twice({ kind: 'link', classId }));
+  });
+}
