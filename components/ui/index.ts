@@ -26,3 +26,4 @@ export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';
 export * from './Touchable';
+export * from './WarningLink';

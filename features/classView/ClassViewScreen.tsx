@@ -4,6 +4,7 @@ import { READABLE_COLUMN, withRouteClass } from '../../components/layout';
 import { useLastView } from '../../context/lastView';
 import type { ClassData } from '../../services/store/snapshot';
 import { ConflictNotice } from '../history';
+import { NotSavedNotice } from '../notSaved';
 import { ClassBrowser } from './ClassBrowser';
 import { ClassHeader } from './components/ClassHeader';
 import { ClassNotices } from './components/ClassNotices';
@@ -43,6 +44,7 @@ function ClassView({ dataClass }: { dataClass: ClassData }): ReactNode {
       )}
       banners={
         <>
+          <NotSavedNotice classId={dataClass.id} style={styles.notice} />
           <ConflictNotice classId={dataClass.id} style={styles.notice} />
           <NewerPartsNotice dataClass={dataClass} viewIndex={viewIndex} />
         </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, TopBar } from '../../components/layout';
 import { BlankSlate, Button } from '../../components/ui';
 import { useSnapshot } from '../../context/account';
+import { useFileContent } from '../../context/heldChanges';
 import { useSyncActions } from '../../context/syncActions';
 import { goBack } from '../../hooks/goBack';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -11,7 +12,13 @@ import { groupHeldChanges, type HeldChanges } from './notSavedModel';
 
 export function NotSavedScreen(): ReactNode {
   const notSaved = useSnapshot((snapshot) => snapshot.notSaved);
-  const current = useMemo(() => groupHeldChanges(notSaved), [notSaved]);
+  // What a link leads to may itself wait here, or be in a deleted class.
+  const { classes } = useFileContent(undefined);
+  const deletedClasses = useSnapshot((snapshot) => snapshot.deletedClasses);
+  const current = useMemo(
+    () => groupHeldChanges(notSaved, [...classes, ...deletedClasses]),
+    [classes, deletedClasses, notSaved],
+  );
   // A retry takes its changes off the list, and a refusal puts them back. The cards hold still until the answer.
   const [retrying, setRetrying] = useState<{ held: HeldChanges; among: HeldChanges[] }>();
   const { retry } = useSyncActions();

@@ -1,1 +1,2 @@
 export { NotSavedScreen } from './NotSavedScreen';
+export { NotSavedNotice } from './components/NotSavedNotice';

@@ -19,12 +19,15 @@ function entry(fields: Partial<NotSavedEntry>): NotSavedEntry {
 }
 
 test('saves that one class has waiting for one reason are shown as one', () => {
-  const held = groupHeldChanges([
-    entry({ kind: 'properties', records: properties.slice(0, 1) }),
-    entry({}),
-    entry({ reason: 'setAside' }),
-    entry({ records: [{ ...emma, presence: 'deleted' }] }),
-  ]);
+  const held = groupHeldChanges(
+    [
+      entry({ kind: 'properties', records: properties.slice(0, 1) }),
+      entry({}),
+      entry({ reason: 'setAside' }),
+      entry({ records: [{ ...emma, presence: 'deleted' }] }),
+    ],
+    [],
+  );
   expect(
     held.map(({ reason, entries, objects }) => [reason, describeBatches(entries, t), objects.length]),
   ).toEqual([
@@ -40,9 +43,19 @@ test('an export rescues the values that a deleted or retyped property can no lon
     { ...shelf, ...retype(shelf, { type: 'integer' }, newConversion(NEUTRAL_NOTATION)) },
     ...[notes, old].map((property) => ({ ...property, presence: 'deleted' as const })),
   ];
-  const [held] = groupHeldChanges([entry({ records: [dune, emma], properties: changed })]);
+  const [held] = groupHeldChanges([entry({ records: [dune, emma], properties: changed })], []);
   const sheet = fullSheet(held.properties, held.objects, () => null);
   expect(csvText(sheet, 'comma')).toBe('Title,Shelf,Notes\r\nDune,Top,Lent to Ana\r\nEmma,007,');
+});
+
+test('an export holds the titles that links lead to', () => {
+  const shelves = { id: 'shelves', ...tableOf({ Name: 'string' }, [['Attic']]), deletedObjects: [] };
+  const [title, shelf] = properties;
+  const link = { ...shelf, format: { kind: 'link', classId: shelves.id } };
+  const shelved = { ...dune, values: { ...dune.values, [shelf.id]: shelves.objects[0].id } };
+  const [held] = groupHeldChanges([entry({ records: [shelved], properties: [title, link] })], [shelves]);
+  const sheet = fullSheet(held.properties, held.objects, () => null);
+  expect(csvText(sheet, 'comma')).toBe('Title,Shelf\r\nDune,Attic');
 });
 
 test.each([
@@ -56,12 +69,14 @@ test.each([
   ['setAside', 'deleted', 'setAside'],
 ] as const)('refused as %s, in a class that is now %s, the obstacle is %s', (reason, presence, obstacle) => {
   const notSaved = [entry({ reason })];
-  expect(obstacleTo(groupHeldChanges(notSaved)[0], presence, { notSaved, canWrite: true })).toBe(obstacle);
+  expect(obstacleTo(groupHeldChanges(notSaved, [])[0], presence, { notSaved, canWrite: true })).toBe(
+    obstacle,
+  );
 });
 
 test('objects wait for a class that is itself held', () => {
   const notSaved = [entry({ kind: 'classes', reason: 'tooManyClasses' }), entry({ reason: 'classDeleted' })];
-  const obstacles = groupHeldChanges(notSaved).map((held) =>
+  const obstacles = groupHeldChanges(notSaved, []).map((held) =>
     obstacleTo(held, undefined, { notSaved, canWrite: true }),
   );
   expect(obstacles).toEqual(['tooManyClasses', 'classNotSaved']);

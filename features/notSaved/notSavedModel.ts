@@ -13,9 +13,10 @@ import {
   type Value,
   type Values,
 } from '@rowlark/core';
+import { withLinkTargets } from '../../services/store/links';
 import { needsAPerson } from '../../services/store/retrying';
 import type { Change } from '../../services/store/save';
-import type { AccountSnapshot } from '../../services/store/snapshot';
+import type { AccountSnapshot, ClassData } from '../../services/store/snapshot';
 import type { NotSavedEntry, NotSavedReason } from '../../services/store/types';
 
 /** All that one class has waiting for one reason. */
@@ -63,7 +64,11 @@ function rescue(
   };
 }
 
-export function groupHeldChanges(notSaved: readonly NotSavedEntry[]): HeldChanges[] {
+/** Links find their titles in `classes`. */
+export function groupHeldChanges(
+  notSaved: readonly NotSavedEntry[],
+  classes: readonly ClassData[],
+): HeldChanges[] {
   const groups = groupBy(notSaved, ({ classId, reason, detail }) => [classId, reason, detail].join());
   return [...groups].map(([key, entries]) => {
     const { classId, className, reason, detail } = entries[entries.length - 1] as NotSavedEntry;
@@ -73,6 +78,9 @@ export function groupHeldChanges(notSaved: readonly NotSavedEntry[]): HeldChange
     const stored = entries.flatMap(({ kind, records }) =>
       kind === 'objects' ? (records as StoredObject[]) : [],
     );
+    const properties = [...known.values()]
+      .sort(byOrder)
+      .map((property) => withLinkTargets(property, classes));
     return {
       key,
       entries,
@@ -80,7 +88,7 @@ export function groupHeldChanges(notSaved: readonly NotSavedEntry[]): HeldChange
       className,
       reason,
       detail,
-      ...rescue(stored.filter(isLive), [...known.values()].sort(byOrder)),
+      ...rescue(stored.filter(isLive), properties),
     };
   });
 }

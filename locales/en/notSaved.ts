@@ -1,6 +1,7 @@
 export const notSaved = {
   title: 'Not saved',
   subtitle: 'Only on this device',
+  notice: '{{what}} not saved',
   empty: {
     title: 'Nothing is held back',
     message: 'A change that your account cannot take waits here, so it is never lost.',

@@ -13,6 +13,10 @@ import type { ClassData } from './classData';
 
 type Targets = ReadonlyMap<string, LinkTarget>;
 
+function withTargets(property: Property, targets: Targets | undefined): Property {
+  return targets ? { ...property, findTarget: (objectId) => targets.get(objectId) } : property;
+}
+
 function targetsIn(dataClass: ClassData): Targets {
   const titleProperty = titlePropertyOf(dataClass.properties);
   const readTitle = titleProperty && readerOf(titleProperty);
@@ -24,6 +28,12 @@ function targetsIn(dataClass: ClassData): Targets {
       isDeleted: !isLive(object) || !isLive(dataClass),
     });
   return targets;
+}
+
+/** For a property that is not in a snapshot, and so has no `findTarget` yet. */
+export function withLinkTargets(property: Property, classes: readonly ClassData[]): Property {
+  const linked = classes.find(({ id }) => id === linkedClassIdOf(property));
+  return withTargets(property, linked && targetsIn(linked));
 }
 
 function areSame(before: Targets, after: Targets): boolean {
@@ -45,10 +55,7 @@ function createClassLinks() {
       return known;
     }),
     properties: memoizeOne((properties: readonly Property[], ...targetsOfEach: (Targets | undefined)[]) =>
-      properties.map((property, at): Property => {
-        const targets = targetsOfEach[at];
-        return targets ? { ...property, findTarget: (objectId) => targets.get(objectId) } : property;
-      }),
+      properties.map((property, at) => withTargets(property, targetsOfEach[at])),
     ),
     dataClass: memoizeOne((dataClass: ClassData, properties: readonly Property[]) => ({
       ...dataClass,

@@ -143,9 +143,8 @@ test('offline adds past the cap wait in Not saved, can be exported, and arrive a
   await account.api.createClass('Filler', BOOK, new Array(97).fill(['Filler']));
   await context.setOffline(false);
 
-  await button(page, 'Sync: Needs attention').click();
+  await button(page, '1 object not saved').click();
   expect(await countOnServer(account)).toBe(99);
-  await button(page, /^Not saved/).click();
   expect((await savedFile(page, button(page, 'Export'))).buffer.toString()).toMatch(
     /Title,Pages\r\nWalden,\s*$/,
   );

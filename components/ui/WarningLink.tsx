@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles } from '../../hooks/themedStyles';
+import { CORNERS } from '../../theme';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A warning of one line, which leads to the screen that deals with it. */
+export function WarningLink({ style, ...row }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={style}>
+      <View style={styles.box}>
+        <ListRow tone="warning" {...row} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: CORNERS.card,
+    borderColor: `${palette.warning}40`,
+    backgroundColor: palette.warningTint,
+  },
+}));
