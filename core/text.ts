@@ -39,7 +39,8 @@ export function nameUpTo(length: number): z.ZodString {
 
 /** Two names with the same key count as the same name. */
 export function nameKey(name: string): string {
-  return cleanText(name).trim().toLowerCase();
+  // Left to `toLowerCase`, the Turkish İ would become an i with a second dot.
+  return cleanText(name).trim().replaceAll('İ', 'i').toLowerCase();
 }
 
 /** "Price", or else "Price (2)", "Price (3)"…, shortened to fit. `takenKeys` holds `nameKey`s. */

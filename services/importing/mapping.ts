@@ -82,9 +82,9 @@ export interface Mapping {
   isOverLimit: boolean;
 }
 
-/** "Date read", "date_read" and "dateRead" share one. */
+/** "Date read", "date_read" and "dateRead" share one. So do the Turkish "Sıcaklık" and "SICAKLIK". */
 function looseKey(name: string): string {
-  return headerKey(name).replace(/[ _-]/g, '');
+  return headerKey(name).replace(/[ _-]/g, '').toUpperCase();
 }
 
 /** The "Amount" of "Amount (€)". The number of a repeated header is no unit. */

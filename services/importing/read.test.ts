@@ -236,6 +236,12 @@ describe('plans', () => {
     expect(rowsOf(read(text, { properties: created }))).toEqual(rowsOf(first));
   });
 
+  it('match headers in Turkish capitals', () => {
+    const first = read('İsim,Sıcaklık\nİznik,1240', { properties: [] });
+    const again = read('İSİM,SICAKLIK\nİznik,1240', { properties: newPropertiesOf(first) });
+    expect(rowsOf(again)).toEqual(rowsOf(first));
+  });
+
   describe('followed without asking', () => {
     const follow = (text, fixed) => runNow(readWithPlan(text, fixed, properties, device.notation));
     const jsonPlan = read('{"data":[{"Payee":"a","Date":null}]}').plan;

@@ -132,6 +132,17 @@ describe('search', () => {
     expect(firstValues(run(table, slots, { search }, locale))).toEqual(names);
   });
 
+  test.each([
+    ['すずき', ['スズキ', 'ｽｽﾞｷ']],
+    ['ヤマダ', ['やまだ']],
+    ['IŞIK', ['ışık']],
+    ['iznik', ['İznik']],
+  ])('"%s" finds %j', (search, names) => {
+    const rows = ['スズキ', 'ｽｽﾞｷ', 'ススキ', 'やまだ', 'ışık', 'İznik'].map((name) => [name]);
+    const found = run(tableOf({ Name: 'string' }, rows), [null, 'Name'], { search });
+    expect(firstValues(found).sort()).toEqual(names);
+  });
+
   test('counts the objects that match in other properties, and shows them on request', () => {
     expect(run(table, slots, { search: 'cafe' })).toMatchObject({ total: { count: 1 }, matchesElsewhere: 1 });
     expect(firstValues(run(table, slots, { search: 'cash lodz', searchesAllProperties: true }))).toEqual([
