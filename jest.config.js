@@ -1,3 +1,8 @@
+const TRANSFORMER = '<rootDir>/test/support/transformer.js';
+
+// Reading a global is very slow in Jest's sandbox, so each module gets these as its own variables.
+const HOT_GLOBALS = ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Symbol'];
+
 const sourceRoots = ['core', 'services', 'features', 'components', 'hooks', 'context'];
 
 /** Pure logic runs in plain Node, which starts far sooner than the native presets. */
@@ -5,8 +10,9 @@ const logic = {
   displayName: 'logic',
   testEnvironment: '<rootDir>/test/support/logicEnvironment.js',
   testMatch: sourceRoots.map((root) => `<rootDir>/${root}/**/*.test.ts`),
+  sandboxInjectedGlobals: HOT_GLOBALS,
   // d3 comes as .mjs files, which Jest leaves alone unless told.
-  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+  transform: { '\\.m?[jt]sx?$': TRANSFORMER },
   transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble|d3-|internmap|country-to-currency|saxen)'],
 };
 
@@ -29,13 +35,16 @@ const untranspiled = [
 function native(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [expoPattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  const transformer = [TRANSFORMER, babelOptions];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/*.test.tsx'],
+    sandboxInjectedGlobals: HOT_GLOBALS,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['<rootDir>/test/native/setup.ts'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       expoPattern.replace('(?!(', `(?!(${untranspiled.join('|')}|`),
       ...otherPatterns,
