@@ -1,7 +1,7 @@
 const TRANSFORMER = '<rootDir>/test/support/transformer.js';
 
 // Reading a global is very slow in Jest's sandbox, so each module gets these as its own variables.
-const HOT_GLOBALS = ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Symbol'];
+const HOT_GLOBALS = ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'];
 
 const sourceRoots = ['core', 'services', 'features', 'components', 'hooks', 'context'];
 

@@ -3,13 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
-import { createStandInBilling } from '../../dev/billing/standIn';
-import { loadSession, saveSession } from '../../services/session/savedSession';
-import { expectText, press, type } from './gestures';
-import { createPhone } from './renderApp';
-
-jest.mock('expo-web-browser');
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+import { createStandInBilling } from '../../../dev/billing/standIn';
+import { loadSession, saveSession } from '../../../services/session/savedSession';
+import { expectText, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
 const status = (store: string) => ({ tier: 't999', expiresAt: null, willRenew: true, store });
 
@@ -84,7 +81,7 @@ test('prices that fail to load can be fetched again, and a purchase returns to C
   await screen.findByText(/^Renews each month at \$2.99/);
   await press('Subscribe');
   await expectText('Your plan now holds 999 objects.');
-  await waitFor(() => expect(screen.queryByText('Choose a plan')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Choose a plan')).not.toBeOnTheScreen());
 });
 
 test('a plan that the other store bills is managed there, and cannot be bought twice', async () => {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createWork, someWork } from '../support/formattedClasses';
-import { viewOf } from '../support/viewFixtures';
-import { expectText, press, type } from './gestures';
-import { createPhone } from './renderApp';
+import { createWork, someWork } from '../../support/formattedClasses';
+import { viewOf } from '../../support/viewFixtures';
+import { expectText, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
 test('each format is entered with a keypad, chips, stars, a switch or a picker', async () => {
   const { account, open } = await createPhone();

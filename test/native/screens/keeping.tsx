@@ -8,13 +8,10 @@ import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
 import { Platform } from 'react-native';
-import { VERSION_1_BACKUP } from '../support/backups';
-import { expectText, press } from './gestures';
-import { createPhone } from './renderApp';
-
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+import { VERSION_1_BACKUP } from '../../support/backups';
+import { cachedFile } from '../files';
+import { expectText, press } from '../gestures';
+import { createPhone } from '../renderApp';
 
 /** From the share sheet on iOS, and from the folder that the picker gives on Android. */
 async function deliveredFile() {
@@ -33,9 +30,7 @@ async function deliveredFile() {
 }
 
 async function chooseBackup(bytes: Uint8Array) {
-  const file = new File(Paths.cache, 'picked.zip');
-  file.create({ overwrite: true });
-  file.write(new Uint8Array(bytes));
+  const file = cachedFile('picked.zip', bytes);
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name: file.name, uri: file.uri }] } as any);
   jest
     .mocked(copyAsync)

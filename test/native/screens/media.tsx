@@ -1,23 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
 import { createVideoPlayer, useVideoPlayer } from 'expo-video';
 import { Linking } from 'react-native';
-import { BARE_JPEG, COORDINATES, PLACED_MOVIE } from '../support/placedMedia';
-import { press } from './gestures';
-import { createPhone } from './renderApp';
-
-jest.mock('expo-image-picker', () => ({
-  ...jest.requireActual('expo-image-picker'),
-  requestCameraPermissionsAsync: jest.fn(),
-  requestMediaLibraryPermissionsAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-}));
+import { BARE_JPEG, COORDINATES, PLACED_MOVIE } from '../../support/placedMedia';
+import { cachedFile } from '../files';
+import { press } from '../gestures';
+import { createPhone } from '../renderApp';
 
 const system = picker as unknown as Record<keyof typeof picker, jest.Mock>;
-
-beforeEach(() => jest.clearAllMocks());
 
 async function openEditor({ granted }: { granted: boolean }) {
   system.requestCameraPermissionsAsync.mockResolvedValue({ granted });
@@ -33,9 +24,7 @@ async function openEditor({ granted }: { granted: boolean }) {
 }
 
 function pickerResult(bytes: number[]) {
-  const file = new File(Paths.cache, 'picked');
-  file.create({ overwrite: true });
-  file.write(new Uint8Array(bytes));
+  const file = cachedFile('picked', bytes);
   return { canceled: false, assets: [{ uri: file.uri, width: 4_032, height: 3_024 }] };
 }
 

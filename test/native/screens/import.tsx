@@ -1,20 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { expectText, press } from './gestures';
-import { createPhone } from './renderApp';
-
-const mockFile = Buffer.from('\ufeffTown\tVisited\nŁódź\t03/04/2024\n京都\t05/06/2024', 'utf16le');
-
-jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: async () => ({
-    canceled: false,
-    assets: [{ name: 'trips.txt', uri: 'file:///trips.txt' }],
-  }),
-}));
-jest.mock('../../services/platform/fileBytes', () => ({
-  openFileBytes: () => ({ size: mockFile.length, read: async () => new Uint8Array(mockFile) }),
-}));
+import { getDocumentAsync } from 'expo-document-picker';
+import { expectText, press } from '../gestures';
+import { cachedFile } from '../files';
+import { createPhone } from '../renderApp';
 
 test('a picked UTF-16 file is previewed and becomes a class', async () => {
+  const text = '\ufeffTown\tVisited\nŁódź\t03/04/2024\n京都\t05/06/2024';
+  const { name, uri } = cachedFile('trips.txt', Buffer.from(text, 'utf16le'));
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ name, uri }] } as any);
   (await createPhone()).open('/import');
   await press('Choose a file');
   await expectText('In Visited, what is 03/04/2024?');

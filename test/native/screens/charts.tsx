@@ -1,7 +1,7 @@
 import type { PropertyType, ViewSetting } from '@rowlark/core';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { viewOf } from '../support/viewFixtures';
-import { createPhone } from './renderApp';
+import { viewOf } from '../../support/viewFixtures';
+import { createPhone } from '../renderApp';
 
 // The drawing is hidden from screen readers, which get its summary.
 const DRAWN = { includeHiddenElements: true };

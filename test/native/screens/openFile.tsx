@@ -2,28 +2,19 @@ import { act, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { copyAsync, moveAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
-import { redirectSystemPath } from '../../app/+native-intent';
-import { saveSession } from '../../services/session/savedSession';
-import { VERSION_1_BACKUP } from '../support/backups';
-import { workbookOf } from '../support/workbooks';
-import { expectText, press, type } from './gestures';
-import { createPhone } from './renderApp';
-
-let mockBytes = new Uint8Array();
-
-jest.mock('expo-file-system/legacy', () => ({ copyAsync: jest.fn(), moveAsync: jest.fn() }));
-jest.mock('../../services/platform/fileBytes', () => ({
-  openFileBytes: () => ({
-    size: mockBytes.length,
-    read: async (offset: number, length: number) => mockBytes.slice(offset, offset + length),
-  }),
-}));
+import { redirectSystemPath } from '../../../app/+native-intent';
+import { saveSession } from '../../../services/session/savedSession';
+import { VERSION_1_BACKUP } from '../../support/backups';
+import { workbookOf } from '../../support/workbooks';
+import { cachedFile } from '../files';
+import { expectText, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
 const takeFile = jest.mocked(Platform.OS === 'ios' ? moveAsync : copyAsync);
 
 /** The address at which this system hands over a file. */
 function hand(name: string, bytes: Uint8Array) {
-  mockBytes = new Uint8Array(bytes);
+  takeFile.mockImplementation(async ({ to }) => void cachedFile(new File(to).name, bytes));
   return Platform.OS === 'ios'
     ? `file:///private/var/mobile/Containers/Data/Application/1/Documents/Inbox/${encodeURIComponent(name)}`
     : `content://com.android.externalstorage.documents/document/${encodeURIComponent(`primary:Download/${name}`)}`;

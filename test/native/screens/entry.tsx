@@ -1,14 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { ActionSheetIOS, Platform } from 'react-native';
-import { createTestDatabases } from '../support/sqlite';
-import { expectText, press, type } from './gestures';
-import { createPhone } from './renderApp';
-
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  notificationAsync: jest.fn(async () => undefined),
-}));
+import { createTestDatabases } from '../../support/sqlite';
+import { expectText, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
 type Phone = Awaited<ReturnType<typeof createPhone>>;
 
@@ -89,7 +84,7 @@ test('a write that the device cannot store keeps the form filled, and can be tri
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dune Messiah');
   isFull = false;
   await press('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen());
 });
 
 test('after a lapse an object can be read, but not changed', async () => {

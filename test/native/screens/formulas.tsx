@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { expectText, press, type } from './gestures';
-import { createPhone } from './renderApp';
+import { expectText, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
 async function withLedger() {
   const phone = await createPhone();

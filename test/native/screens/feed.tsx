@@ -1,14 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { fetchReply } from '../../services/feeds/fetchReply';
-import { expectText, moveAppTo, press, type } from './gestures';
-import { createPhone } from './renderApp';
-
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-jest.mock('../../services/feeds/fetchReply', () => ({
-  fetchReply: jest.fn(async () => ({ body: new Uint8Array(Buffer.from('{"temperature": 21.5}')) })),
-}));
+import { fetchReply } from '../../../services/feeds/fetchReply';
+import { expectText, moveAppTo, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
 test('a sensor is tested, started with its fetch time, and polled only in the foreground', async () => {
   const phone = await createPhone();

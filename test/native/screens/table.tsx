@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createTestDatabases } from '../support/sqlite';
-import { viewOf } from '../support/viewFixtures';
-import { createPhone } from './renderApp';
+import { createTestDatabases } from '../../support/sqlite';
+import { viewOf } from '../../support/viewFixtures';
+import { createPhone } from '../renderApp';
 
 async function openBooks() {
   const databases = createTestDatabases();

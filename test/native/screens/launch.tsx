@@ -1,6 +1,6 @@
-import { loadSession, saveSession } from '../../services/session/savedSession';
-import { expectText, moveAppTo, press, type } from './gestures';
-import { createPhone } from './renderApp';
+import { loadSession, saveSession } from '../../../services/session/savedSession';
+import { expectText, moveAppTo, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
 function fail(): never {
   throw new Error('The store is not available.');

@@ -1,22 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
-import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
-import { saveSession } from '../../services/session/savedSession';
-import { BARE_JPEG } from '../support/placedMedia';
-import { expectText, moveAppTo, press, type } from './gestures';
-import { createPhone } from './renderApp';
+import { Directory, Paths } from 'expo-file-system';
+import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { saveSession } from '../../../services/session/savedSession';
+import { BARE_JPEG } from '../../support/placedMedia';
+import { cachedFile } from '../files';
+import { expectText, moveAppTo, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
-jest.mock('expo-image-picker', () => ({
-  ...jest.requireActual('expo-image-picker'),
-  requestCameraPermissionsAsync: async () => ({ granted: true }),
-  launchCameraAsync: jest.fn(),
-  getPendingResultAsync: jest.fn(),
-}));
+beforeEach(() => {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true } as any);
+});
 
 function photo() {
-  const file = new File(Paths.cache, 'taken');
-  file.create({ overwrite: true });
-  file.write(new Uint8Array(BARE_JPEG));
+  const file = cachedFile('taken', BARE_JPEG);
   return { canceled: false as const, assets: [{ uri: file.uri, width: 4, height: 3 }] };
 }
 
@@ -242,7 +238,7 @@ test.each([
   await phone.restart();
   await expectField(label, text);
   await press('Save');
-  await waitFor(() => expect(screen.queryByLabelText(label)).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(label)).not.toBeOnTheScreen());
   await phone.expectNoDraft();
 });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Animated } from 'react-native';
-import { viewOf } from '../support/viewFixtures';
-import { createPhone } from './renderApp';
+import { viewOf } from '../../support/viewFixtures';
+import { createPhone } from '../renderApp';
 
 async function openBooks() {
   const phone = await createPhone();
@@ -13,6 +13,10 @@ async function openBooks() {
   phone.open(`/class/${books.id}`);
   await screen.findByLabelText('Kim, Pages 100');
 }
+
+// Only the count is compared, since Jest would print each row's whole tree at every failed try.
+const expectRowCount = (count: number) =>
+  waitFor(() => expect(screen.getAllByTestId('object-row').length).toBe(count));
 
 test('View settings filters and aggregates the list', async () => {
   await openBooks();
@@ -31,9 +35,9 @@ test('the Filters sheet ticks values, and the chip’s cross removes the conditi
   fireEvent.press(await screen.findByLabelText('Condition 1: at least'));
   fireEvent.press(await screen.findByText('is any of'));
   fireEvent.press(await screen.findByLabelText('300, 1 object'));
-  await waitFor(() => expect(screen.getAllByTestId('object-row')).toHaveLength(1));
+  await expectRowCount(1);
   fireEvent.press(screen.getByLabelText('Remove filter Pages: 300'));
-  await waitFor(() => expect(screen.getAllByTestId('object-row')).toHaveLength(3));
+  await expectRowCount(3);
 });
 
 test('a long press selects objects to delete', async () => {
@@ -43,7 +47,7 @@ test('a long press selects objects to delete', async () => {
   fireEvent.press(screen.getByText('Delete'));
   await screen.findByText('Delete 2 objects?');
   fireEvent.press(screen.getAllByText('Delete').at(-1));
-  await waitFor(() => expect(screen.getAllByTestId('object-row')).toHaveLength(1));
+  await expectRowCount(1);
   expect(await screen.findByRole('button', { name: 'Emma, Pages 300' })).toBeOnTheScreen();
 });
 

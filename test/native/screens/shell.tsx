@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Appearance } from 'react-native';
-import { loadSession } from '../../services/session/savedSession';
-import { createPhone } from './renderApp';
+import { loadSession } from '../../../services/session/savedSession';
+import { createPhone } from '../renderApp';
 
 test('the app opens on the classes that the server holds', async () => {
   const phone = await createPhone();
@@ -26,7 +26,9 @@ test('a first launch without a connection says so instead of looking empty', asy
 });
 
 test('the chosen theme reaches what the system draws', async () => {
-  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const setColorScheme = jest.fn();
+  const watched = { ...Appearance, setColorScheme };
+  jest.spyOn(jest.requireActual<any>('react-native'), 'Appearance', 'get').mockReturnValue(watched);
   (await createPhone()).open('/settings');
   fireEvent.press(await screen.findByText('Dark'));
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');

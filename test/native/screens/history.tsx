@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { expectText, moveAppTo, press, type } from './gestures';
-import { createPhone } from './renderApp';
+import { expectText, moveAppTo, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
 test('History shows a conflict and an entry with its values, and Undo takes Keep both back', async () => {
   const { account, server, open } = await createPhone();

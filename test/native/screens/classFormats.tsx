@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { expectText, press, type } from './gestures';
-import { createPhone } from './renderApp';
+import { expectText, press, type } from '../gestures';
+import { createPhone } from '../renderApp';
 
 test("every kind's settings open, and a choice is saved with a renamed option", async () => {
   const phone = await createPhone();
