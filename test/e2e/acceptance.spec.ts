@@ -12,6 +12,8 @@ import { pasteForImport, previewRows, startImport } from './support/importing';
 import { expectPicture } from './support/media';
 import { addFilter, inViewSettings, rowTitles, search, setSlot, showAs, showView } from './support/views';
 
+test.use({ reducedMotion: 'no-preference' });
+
 function createBooks({ api }: TestAccount, rows: Value[][] = []) {
   return api.createClass(
     'Books',

@@ -10,7 +10,7 @@ import { pasteForImport, previewRows, startImport } from './support/importing';
 import { feedStatus, fillFeed } from './support/feeds';
 import { inFilters, inViewSettings, radio, seedView, setSlot, showView } from './support/views';
 
-test.use({ viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
+test.use({ viewport: { width: 320, height: 640 } });
 
 const CLASS = 'Migratory birds of the northern Wadden Sea, spring to autumn';
 const SPECIES = 'Scientific name of the observed species';

@@ -7,7 +7,6 @@ import { savedFile } from './support/exporting';
 import { pickForImport, previewRows, startImport } from './support/importing';
 import { misfits, printedReport, watchPrinting } from './support/report';
 import { radio, seedView } from './support/views';
-import './excel/import';
 
 const TRIPS = {
   Place: 'string',

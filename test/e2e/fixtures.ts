@@ -1,7 +1,8 @@
-import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 import { saveSession } from '../../services/session/savedSession';
 import { startTestServer, type TestAccount, type TestServer } from '../support/testServer';
 import { WEB_BUILD } from '../support/webBuild';
+import { test as base } from './support/warmBrowser';
 
 export { expect };
 

@@ -4,7 +4,6 @@ import { buyPlan, paywall } from './support/account';
 import { chooseAction, fromClassMenu, saveObject, undo } from './support/entry';
 import { pickForImport, previewRows, startImport } from './support/importing';
 import { radio, search, seedView, showView } from './support/views';
-import './start/homeScreen';
 
 function back(page: Page) {
   return button(page, 'Back').click();

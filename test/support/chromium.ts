@@ -6,10 +6,12 @@ const MAC_APPS = ['Chromium', 'Google Chrome'].map(
   (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
 );
 
-export function chromiumLaunchOptions(): { executablePath: string; args: string[] } {
-  const onPath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((folder: string) => COMMANDS.map((name) => path.join(folder, name)));
+/** `preferred` names commands to try before the usual ones. */
+export function chromiumLaunchOptions(...preferred: string[]): { executablePath: string; args: string[] } {
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const onPath = [...preferred, ...COMMANDS].flatMap((name) =>
+    folders.map((folder: string) => path.join(folder, name)),
+  );
   const executablePath =
     process.env.CHROMIUM_PATH ?? [...onPath, ...MAC_APPS].find((file) => existsSync(file));
   if (!executablePath) throw new Error('Install Chromium or Chrome, or set CHROMIUM_PATH.');

@@ -1,6 +1,6 @@
-import { button, choose, expect, field, test, text } from '../fixtures';
-import { expectAccessible } from '../support/accessibility';
-import { addFilter, inFilters, inViewSettings, radio, rowTitles, seedView, setSlot } from '../support/views';
+import { button, choose, expect, field, test, text } from './fixtures';
+import { expectAccessible } from './support/accessibility';
+import { addFilter, inFilters, inViewSettings, radio, rowTitles, seedView, setSlot } from './support/views';
 
 const CATEGORIES = ['Groceries', 'Childcare', 'Car'].map((label) => ({ label }));
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { UPDATE_REQUIRED } from '@rowlark/core';
-import { mediaApi } from '../../support/mediaApi';
-import { testPicture } from '../../support/mediaHost';
+import { mediaApi } from '../support/mediaApi';
+import { testPicture } from '../support/mediaHost';
 import {
   button,
   expect,
@@ -11,10 +11,10 @@ import {
   reloadAt,
   test as base,
   text,
-} from '../fixtures';
-import { expectStored } from '../support/entry';
-import { expectPicture } from '../support/media';
-import { startReleaseSite } from '../support/releases';
+} from './fixtures';
+import { expectStored } from './support/entry';
+import { expectPicture } from './support/media';
+import { startReleaseSite } from './support/releases';
 
 const test = base.extend<{ site: Awaited<ReturnType<typeof startReleaseSite>> }>({
   site: async ({}, provide) => {

@@ -1,8 +1,8 @@
-import { workbookOf, type TestSheet } from '../../support/workbooks';
-import { button, choose, expect, test, text } from '../fixtures';
-import { expectAccessible, expectNoOverflow } from '../support/accessibility';
-import { buyPlan, paywall } from '../support/account';
-import { pickForImport, previewRows, startImport } from '../support/importing';
+import { workbookOf, type TestSheet } from '../support/workbooks';
+import { button, choose, expect, test, text } from './fixtures';
+import { expectAccessible, expectNoOverflow } from './support/accessibility';
+import { buyPlan, paywall } from './support/account';
+import { pickForImport, previewRows, startImport } from './support/importing';
 
 const EUROS = '#,##0.00\\ [$€-407]';
 const ORDERS: TestSheet = {
