@@ -7,7 +7,6 @@ import { chooseAction, fromClassMenu } from './support/entry';
 import { copyExport } from './support/exporting';
 import { filesOnDevice } from './support/media';
 import { inViewSettings, radio, rowTitles, search, seedView, setSlot, showView } from './support/views';
-import './layouts/table';
 
 const RED = '#DC2626';
 

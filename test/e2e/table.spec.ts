@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { ViewSetting } from '@rowlark/core';
-import type { TestAccount } from '../../support/testServer';
-import { button, expect, field, reloadAt, test, text } from '../fixtures';
-import { expectAccessible, expectNoOverflow } from '../support/accessibility';
-import { answer, chooseAction, expectStored, fromClassMenu } from '../support/entry';
-import { offerFile, pictureFile } from '../support/media';
-import { search, seedView } from '../support/views';
+import type { TestAccount } from '../support/testServer';
+import { button, expect, field, reloadAt, test, text } from './fixtures';
+import { expectAccessible, expectNoOverflow } from './support/accessibility';
+import { answer, chooseAction, expectStored, fromClassMenu } from './support/entry';
+import { offerFile, pictureFile } from './support/media';
+import { search, seedView } from './support/views';
 
 const JOINED = '2024-03-14T13:30:45.123Z';
 
