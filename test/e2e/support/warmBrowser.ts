@@ -5,9 +5,9 @@ import path from 'node:path';
 
 const CACHES = ['Cache', 'Code Cache'];
 
-async function withFolder(use: (folder: string) => Promise<void>) {
+async function withFolder(work: (folder: string) => Promise<void>) {
   const folder = await mkdtemp(path.join(tmpdir(), 'rowlark-browser-'));
-  await use(folder);
+  await work(folder);
   await rm(folder, { recursive: true, maxRetries: 5 });
 }
 
