@@ -19,7 +19,8 @@ import {
   type FeedStatus,
 } from '../services/feeds';
 import { deviceNotation } from '../services/platform/deviceNotation';
-import { watchForeground, watchOnline } from '../services/platform/deviceStatus';
+import { watchForeground } from '../services/platform/deviceStatus';
+import { watchOnline } from '../services/platform/onlineStatus';
 import { useOpenAccount, useSnapshot } from './account';
 import { useFeedback } from './feedback';
 import { useLocale } from './locale';

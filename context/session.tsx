@@ -8,7 +8,8 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { watchForeground, watchOnline } from '../services/platform/deviceStatus';
+import { watchForeground } from '../services/platform/deviceStatus';
+import { watchOnline } from '../services/platform/onlineStatus';
 import { removeDeletedAccounts } from '../services/session/deviceAccounts';
 import {
   loadEnding,
