@@ -1,5 +1,6 @@
 import type { PictureSize } from '@rowlark/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { sum } from 'd3-array';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackendError } from '../services/backend/backend';
@@ -88,9 +89,7 @@ export function useUploadProgress(keys: readonly string[]): number | undefined {
   const { uploads } = useOpenAccount().media;
   return useSyncExternalStore(uploads.subscribe, () => {
     const fractions = keys.flatMap((key) => uploads.progressOf(key) ?? []);
-    return fractions.length > 0
-      ? fractions.reduce((sum, fraction) => sum + fraction) / keys.length
-      : undefined;
+    return fractions.length > 0 ? sum(fractions) / keys.length : undefined;
   });
 }
 

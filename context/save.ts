@@ -1,7 +1,7 @@
-import { LIMIT_FIGURES } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Progress, Steps } from '../services/async/steps';
+import { describeRefusal } from '../services/i18n/describeRefusal';
 import { isOutdated } from '../services/store/outdated';
 import { SaveRefusedError, type Change, type SaveResult } from '../services/store/save';
 import { useOpenAccount, useSnapshotReader } from './account';
@@ -72,8 +72,7 @@ export function useAttempt(): Attempt {
         if (!refusal) showFailure(t('common.saveFailed'));
         else if (isPaywallReason(refusal.reason))
           return afterPurchase({ reason: refusal.reason, needed: roomNeeded });
-        else
-          showFailure(t(`common.refusals.${refusal.reason}`, { ...LIMIT_FIGURES, detail: refusal.detail }));
+        else showFailure(describeRefusal(refusal, t));
         return undefined;
       }
     },

@@ -5,11 +5,11 @@ const always = (): boolean => true;
 
 /**
  * A mutation whose `mutate` does nothing while an earlier call runs. `isPending` cannot do that: a second tap
- * can arrive before the button has rendered as busy.
+ * can arrive before the button has rendered as busy. A call for which `blocksOthers` is false lets later ones through.
  */
 export function useSoleMutation<Data, Failure = Error, Variables = void>(
   options: UseMutationOptions<Data, Failure, Variables>,
-  holdsOthersUp: (variables: Variables) => boolean = always,
+  blocksOthers: (variables: Variables) => boolean = always,
 ): UseMutationResult<Data, Failure, Variables> {
   const mutation = useMutation(options);
   const { mutateAsync } = mutation;
@@ -17,14 +17,15 @@ export function useSoleMutation<Data, Failure = Error, Variables = void>(
   const mutate = useCallback(
     (...call: Parameters<typeof mutateAsync>) => {
       if (isRunning.current) return;
-      const holdsUp = (isRunning.current = holdsOthersUp(call[0] as Variables));
+      const blocks = blocksOthers(call[0] as Variables);
+      isRunning.current = blocks;
       const finish = (): void => {
-        if (holdsUp) isRunning.current = false;
+        if (blocks) isRunning.current = false;
       };
       // A failure shows as the mutation's `error`.
       mutateAsync(...call).then(finish, finish);
     },
-    [mutateAsync, holdsOthersUp],
+    [mutateAsync, blocksOthers],
   );
   return { ...mutation, mutate };
 }

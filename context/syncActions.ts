@@ -32,12 +32,9 @@ export function useSyncActions(): SyncActions {
       await sync.syncNow();
       const { notSaved, outbox } = store.snapshot();
       const isWaiting = outbox.some(({ patches }) => holdsAny(patches));
-      const outcome = notSaved.some(({ records }) => holdsAny(records))
-        ? 'refused'
-        : isWaiting
-          ? 'waiting'
-          : 'saved';
-      toast({ message: t(`notSaved.retried.${outcome}`) });
+      if (notSaved.some(({ records }) => holdsAny(records)))
+        toast({ message: t('notSaved.retried.refused') });
+      else toast({ message: t(isWaiting ? 'notSaved.retried.waiting' : 'notSaved.retried.saved') });
     }
 
     const reportFailure = (): void => toast({ message: t('common.saveFailed') });

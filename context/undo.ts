@@ -1,6 +1,7 @@
-import { groupBy, LIMIT_FIGURES, sumOf } from '@rowlark/core';
+import { groupBy, sumOf } from '@rowlark/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeRefusal } from '../services/i18n/describeRefusal';
 import type { UndoResult, UndoTarget } from '../services/store/accountStore';
 import { SaveRefusedError } from '../services/store/save';
 import { useOpenAccount } from './account';
@@ -28,11 +29,7 @@ export function useUndo(): Undo {
       } catch (error) {
         const refusal = error instanceof SaveRefusedError ? error.refusal : undefined;
         refusedFor = refusal?.reason;
-        reasons.push(
-          refusal
-            ? t(`common.refusals.${refusal.reason}`, { ...LIMIT_FIGURES, detail: refusal.detail })
-            : t('common.saveFailed'),
-        );
+        reasons.push(refusal ? describeRefusal(refusal, t) : t('common.saveFailed'));
       }
       const left = groupBy(
         results.flatMap((result) => [...result.left]),

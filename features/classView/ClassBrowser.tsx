@@ -7,7 +7,7 @@ import type { FilterPlace } from '../../services/views';
 import { LiveMark } from '../feed';
 import { FilterButton, FilterChips, FiltersSheet } from '../filters';
 import { ViewSettingsSheet } from '../viewSettings';
-import { GivingWayFrame } from './components/GivingWayFrame';
+import { CollapsingFrame } from './components/CollapsingFrame';
 import { HeaderControls } from './components/HeaderControls';
 import { LayoutButton } from './components/LayoutButton';
 import { ResultArea } from './components/ResultArea';
@@ -20,7 +20,7 @@ import { countFolded } from './listModel';
 import type { ResultRoutes } from './useClassRoutes';
 import type { ChangeView } from './useEditableView';
 import { useFolds } from './useFolds';
-import { useGivingWay } from './useGivingWay';
+import { useCollapsingControls } from './useCollapsingControls';
 import { useSearch, type Search } from './useSearch';
 import { useSearchResult } from './useSearchResult';
 import { useSelection } from './useSelection';
@@ -50,10 +50,10 @@ export function ClassBrowser(props: Props): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet>();
   const search = useSearch();
   const { filtered, shown, filteredOut, searchProgress } = useSearchResult(dataClass, view, search);
-  // The matches follow what is typed, and must not take back a fold that came first.
+  // By what is typed, not by the deferred text, whose late arrival would undo a fold made meanwhile.
   const folds = useFolds(view, search.typed.trim());
   const selection = useSelection(shown.total.members, dataClass.objects, !routes.refuseChange);
-  const givingWay = useGivingWay(selection.isActive || search.typed !== '');
+  const collapsing = useCollapsingControls(selection.isActive || search.typed !== '');
   const hasObjects = dataClass.objects.length > 0;
   const canSelect = hasObjects && view.displayMode === 'list' && selection.isAllowed && !selection.isActive;
 
@@ -109,7 +109,7 @@ export function ClassBrowser(props: Props): ReactNode {
         ) : null
       }
     >
-      <GivingWayFrame givingWay={givingWay} controls={controls}>
+      <CollapsingFrame collapsing={collapsing} controls={controls}>
         {searchProgress === undefined ? null : <SearchProgress fraction={searchProgress} />}
         {props.banners}
         <SearchScopeLines
@@ -128,11 +128,11 @@ export function ClassBrowser(props: Props): ReactNode {
           selection={selection}
           routes={routes}
           notices={props.notices}
-          givingWay={givingWay}
+          collapsing={collapsing}
           onOpenSettings={openSettings}
           onOpenFilters={openFilters}
         />
-      </GivingWayFrame>
+      </CollapsingFrame>
       {selection.isActive ? null : props.renderToolbar(search, openSettings)}
       {sheet?.kind === 'settings' ? (
         <ViewSettingsSheet {...sheetProps} result={filtered} startsWithOrder={sheet.startsWithOrder} />

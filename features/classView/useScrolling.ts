@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, type ScrollViewProps } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import type { GivingWay } from './useGivingWay';
+import type { CollapsingControls } from './useCollapsingControls';
 
 /** For the list that scrolls up and down: `<LongList key={scrolling.key} {...scrolling.props} />`. */
 export interface Scrolling {
   key: number;
   /** It changes when other objects are asked for, or another order. */
   query: string;
-  makeRoom: GivingWay['makeRoom'];
+  keepCollapsed: CollapsingControls['keepCollapsed'];
   props: Pick<
     ScrollViewProps,
     'onScroll' | 'onScrollBeginDrag' | 'keyboardShouldPersistTaps' | 'refreshControl'
@@ -19,7 +19,10 @@ export interface Scrolling {
  * FlashList holds on to the first item in sight, which suits objects that arrive but not a new `query`.
  * The key starts a list afresh if it has been scrolled when the query changes.
  */
-export function useScrolling(query: string, { follow, restart, makeRoom }: GivingWay): Scrolling {
+export function useScrolling(
+  query: string,
+  { follow, restart, keepCollapsed }: CollapsingControls,
+): Scrolling {
   const refreshControl = usePullToRefresh();
   const [isScrolled, setScrolled] = useState(false);
   const [shown, setShown] = useState({ query, key: 0 });
@@ -31,7 +34,7 @@ export function useScrolling(query: string, { follow, restart, makeRoom }: Givin
   return {
     key: shown.key,
     query,
-    makeRoom,
+    keepCollapsed,
     props: {
       refreshControl,
       keyboardShouldPersistTaps: 'handled',

@@ -17,7 +17,7 @@ import { signOutOnServer } from '../../services/session/signOuts';
 import { NewerStoreError } from '../../services/store/migrations';
 import { OpenedFileWatcher } from '../openFile';
 import { SubscriptionWatcher } from '../paywall';
-import { useWayToDestination } from './destination';
+import { useRedirectToDestination } from './destination';
 import { FeedbackHost } from './FeedbackHost';
 import { useAccountOpening } from './useAccountOpening';
 
@@ -61,14 +61,19 @@ function FormResumer(): null {
 
 function AccountStack({ session }: { session: Session }): ReactNode {
   const hasPulled = useSnapshot((snapshot) => snapshot.hasPulled);
-  const isOnItsWay = useWayToDestination(hasPulled);
+  const isRedirecting = useRedirectToDestination(hasPulled);
   if (!hasPulled) return <FirstPull session={session} />;
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
-      {isOnItsWay ? null : <SubscriptionWatcher />}
-      {isOnItsWay ? null : <FormResumer />}
-      {isOnItsWay ? null : <OpenedFileWatcher />}
+      {/* Each of these may open a screen, which the redirect would cover. */}
+      {isRedirecting ? null : (
+        <>
+          <SubscriptionWatcher />
+          <FormResumer />
+          <OpenedFileWatcher />
+        </>
+      )}
     </>
   );
 }

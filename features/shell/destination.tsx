@@ -23,7 +23,7 @@ export function DestinationProvider({ children }: PropsWithChildren): ReactNode 
 }
 
 /** Opens that page once the account's screens can be shown, and says whether it has yet to appear. */
-export function useWayToDestination(isReady: boolean): boolean {
+export function useRedirectToDestination(isReady: boolean): boolean {
   const { path, arrive } = useRequiredContext(DestinationContext);
   const pathname = usePathname();
   useEffect(() => {

@@ -1,5 +1,6 @@
-import { LIMIT_FIGURES, LIMITS, toMegabytes } from '@rowlark/core';
+import { LIMITS, toMegabytes } from '@rowlark/core';
 import type { TFunction } from 'i18next';
+import { describeRefusal } from '../i18n/describeRefusal';
 import { describeMessage } from '../importing';
 import { FETCH_TIMEOUT_SEC, type FeedFailure, type TickOutcome, type TickReport } from './outcome';
 import type { LastRun } from './status';
@@ -11,10 +12,7 @@ export function hideSecrets(text: string): string {
 
 export function describeFeedFailure(failure: FeedFailure, t: TFunction): string {
   if (failure.code === 'http') return t('feed.failures.http', { status: failure.status });
-  if (failure.code === 'refused') {
-    const { reason, detail } = failure.refusal;
-    return t(`common.refusals.${reason}`, { ...LIMIT_FIGURES, detail });
-  }
+  if (failure.code === 'refused') return describeRefusal(failure.refusal, t);
   if (failure.code !== 'unreadable') {
     const limits = { seconds: FETCH_TIMEOUT_SEC, megabytes: toMegabytes(LIMITS.feedReplyBytes) };
     return t(`feed.failures.${failure.code}`, limits);

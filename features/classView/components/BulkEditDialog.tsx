@@ -1,4 +1,3 @@
-import { kindLabel } from '../../../services/views';
 import { isMediaKind, LIMITS, rulesOf, storedProperties, type Property, type Value } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useDrafts, ValueField } from '../../../components/fields';
 import { Button, Dialog, Notice, Select, Text } from '../../../components/ui';
 import type { ShowFailure } from '../../../context/save';
 import type { ClassData } from '../../../services/store/snapshot';
+import { kindLabel } from '../../../services/views';
 
 interface Props {
   dataClass: ClassData;
@@ -33,9 +33,9 @@ export function BulkEditDialog({ dataClass, count, isBusy, onApply, onDismiss }:
   const [form, setForm] = useState<Form>({ draft: '' });
   const { propertyId, draft, error, failure } = form;
   const property = properties.find(({ id }) => id === propertyId);
-  const typed = property && !isMediaKind(property.type) ? property : undefined;
-  const value = typed ? drafts.read(typed, draft) : null;
-  const changeDraft = (typed: string): void => setForm({ propertyId, draft: typed });
+  const settable = property && !isMediaKind(property.type) ? property : undefined;
+  const value = settable ? drafts.read(settable, draft) : null;
+  const changeDraft = (text: string): void => setForm({ propertyId, draft: text });
 
   function apply(to: Value): void {
     const showFailure: ShowFailure = (message) =>
@@ -44,7 +44,7 @@ export function BulkEditDialog({ dataClass, count, isBusy, onApply, onDismiss }:
   }
 
   function set(): void {
-    if (value === undefined) setForm({ ...form, error: typed && drafts.errorOf(typed, draft) });
+    if (value === undefined) setForm({ ...form, error: settable && drafts.errorOf(settable, draft) });
     else if (value === null) setForm({ ...form, error: t('classView.bulkEdit.needsValue') });
     else apply(value);
   }
@@ -84,7 +84,7 @@ export function BulkEditDialog({ dataClass, count, isBusy, onApply, onDismiss }:
           <Button
             look="plain"
             label={t('classView.bulkEdit.set')}
-            disabled={!typed || count === 0}
+            disabled={!settable || count === 0}
             isBusy={isBusy}
             onPress={set}
           />
@@ -95,7 +95,7 @@ export function BulkEditDialog({ dataClass, count, isBusy, onApply, onDismiss }:
         <Select
           label={t('classView.bulkEdit.property')}
           placeholder={t('classView.bulkEdit.choose')}
-          choices={storedProperties(properties).map((choice) => ({
+          choices={properties.map((choice) => ({
             value: choice.id,
             label: choice.name,
             note: kindLabel(choice, t),
@@ -103,18 +103,18 @@ export function BulkEditDialog({ dataClass, count, isBusy, onApply, onDismiss }:
           value={propertyId}
           onChange={(chosen) => setForm({ propertyId: chosen, draft: '' })}
         />
-        {typed ? (
+        {settable ? (
           <ValueField
-            property={typed}
+            property={settable}
             objects={dataClass.objects}
             label={t('classView.bulkEdit.value')}
-            hint={rulesOf(typed).partsOf && t('classView.bulkEdit.replacesTags')}
+            hint={rulesOf(settable).partsOf && t('classView.bulkEdit.replacesTags')}
             error={error}
             value={draft}
             onChange={changeDraft}
           />
         ) : null}
-        {property && !typed ? (
+        {property && !settable ? (
           <Text variant="caption" tone="muted">
             {t('classView.bulkEdit.mediaClears')}
           </Text>

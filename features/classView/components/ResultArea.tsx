@@ -1,5 +1,5 @@
 import type { ViewSetting } from '@rowlark/core';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Spinner } from '../../../components/ui';
 import type { ClassData } from '../../../services/store/snapshot';
 import type { ViewResult } from '../../../services/views';
@@ -9,9 +9,10 @@ import { EmptyResult } from './EmptyResult';
 import { layoutOf } from '../layouts';
 import { arrangementOf } from '../listModel';
 import type { ChangeView } from '../useEditableView';
-import type { GivingWay } from '../useGivingWay';
+import type { CollapsingControls } from '../useCollapsingControls';
 import { useScrolling } from '../useScrolling';
 import type { Folds } from '../useFolds';
+import { useObjectsById } from '../useObjectsById';
 import { useRowActions } from '../useRowActions';
 import type { Search } from '../useSearch';
 import type { Selection } from '../useSelection';
@@ -29,7 +30,7 @@ interface Props {
   selection: Selection;
   routes: ResultRoutes;
   notices: ReactNode;
-  givingWay: GivingWay;
+  collapsing: CollapsingControls;
   onOpenSettings(): void;
   onOpenFilters(): void;
 }
@@ -46,17 +47,17 @@ export function ResultArea(props: Props): ReactNode {
     selection,
     routes,
     notices,
-    givingWay,
+    collapsing,
     onOpenSettings,
   } = props;
-  // The matches follow later, and must not take back a scroll that came first.
+  // By what is typed, not by the deferred text, whose late arrival would undo a scroll made meanwhile.
   const keywords = search.typed.trim();
   const listKey = `${arrangementOf(view)} ${keywords} ${search.scope}`;
   const { result, hold } = useSteadyResult(props.result, listKey);
   const actions = useRowActions(dataClass, result, routes, hold);
-  const newerObjects = result === props.result && !result.unfinishedSearch ? undefined : dataClass.objects;
-  const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
-  const scrolling = useScrolling(`${listKey} ${result.total.count === 0}`, givingWay);
+  const isBehind = result !== props.result || Boolean(result.unfinishedSearch);
+  const latestObjects = useObjectsById(dataClass.objects, isBehind);
+  const scrolling = useScrolling(`${listKey} ${result.total.count === 0}`, collapsing);
   if (result.total.count === 0 && (result.unfinishedSearch || matchesOutside === undefined))
     return <Spinner />;
   if (result.total.count === 0) {
@@ -91,7 +92,7 @@ export function ResultArea(props: Props): ReactNode {
       view={view}
       changeView={changeView}
       result={result}
-      latestOf={(object) => newer.get(object.id) ?? object}
+      latestOf={(object) => latestObjects.get(object.id) ?? object}
       folds={folds}
       selection={selection}
       actions={actions}

@@ -12,7 +12,7 @@ import { CORNERS, SIZES, TEXT_GROWTH } from '../../../theme';
 import type { Scrolling } from '../useScrolling';
 import { CellField } from './CellField';
 import type { Cursor } from './cursor';
-import { lockOf, type Target } from './entries';
+import { lockOf, type CellTarget } from './entries';
 import { LockedCell } from './LockedCell';
 import type { Editing } from './useEditing';
 
@@ -21,14 +21,14 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TEXT_GROWTH.bar } as
 interface Props {
   dataClass: ClassData;
   cursor: Cursor;
-  target: Target;
+  target: CellTarget;
   editing: Editing;
-  /** Given while the keyboard is open, which may be for the search field. */
-  makeRoom: Scrolling['makeRoom'] | undefined;
+  /** Frees the header's room for the table. Given while the keyboard is open, even for the search field. */
+  keepCollapsed: Scrolling['keepCollapsed'] | undefined;
 }
 
 /** The bar below the table in which the open cell is edited. */
-export function CellEditor({ dataClass, cursor, target, editing, makeRoom }: Props): ReactNode {
+export function CellEditor({ dataClass, cursor, target, editing, keepCollapsed }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const canWrite = useSnapshot((snapshot) => snapshot.canWrite);
@@ -41,7 +41,7 @@ export function CellEditor({ dataClass, cursor, target, editing, makeRoom }: Pro
   // A field that makes way for another column's reports no blur.
   const [focusedColumn, setFocusedColumn] = useState<string>();
   const hasFocus = focusedColumn === cursor.propertyId;
-  useEffect(() => (hasFocus ? makeRoom?.() : undefined), [hasFocus, makeRoom]);
+  useEffect(() => (hasFocus ? keepCollapsed?.() : undefined), [hasFocus, keepCollapsed]);
   return (
     <View style={styles.bar}>
       <View style={styles.head}>

@@ -6,15 +6,15 @@ import { splitDateDraft, useDrafts, ValueField } from '../../../components/field
 import { Button, Notice } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { shortened } from '../../../services/views';
-import { Answers } from './Answers';
+import { NoticeButtons } from './NoticeButtons';
 import { isTyped } from './cellKinds';
 import { isSameCell, type Cursor } from './cursor';
-import { problemOf, type Target } from './entries';
+import { problemOf, type CellTarget } from './entries';
 import type { Entries } from './useEntries';
 
 interface Props {
   cursor: Cursor;
-  target: Target;
+  target: CellTarget;
   label: string;
   objects: readonly DataObject[];
   entries: Entries;
@@ -53,7 +53,7 @@ export function CellField({
   const keepInput = useCallback((field: { focus(): void } | null) => void (input.current = field), []);
   useLayoutEffect(() => input.current?.focus(), [cursor]);
 
-  // A short value gives way to the first key, and a Text is continued, until the user places the caret.
+  // The first key replaces a basic value and continues a text, until the user places the caret.
   const [caretPlacedAt, placeCaret] = useState<Cursor>();
   const isUntouched = !entry && caretPlacedAt !== cursor;
   const isReplaced = isUntouched && isBasic(property);
@@ -88,13 +88,14 @@ export function CellField({
     return problem === 'unreadable' ? drafts.errorOf(property, text) : entry.failure;
   }
 
-  // A pick that is under way must not end in the next cell, nor a line break make its Enter write one.
-  const isOwnField = !isTyped(property) || /[\r\n]/.test(String(stored));
+  // A shared field would put a file that is being picked into the next cell. And one that has held a line break would
+  // go on writing one for Enter.
+  const needsOwnField = !isTyped(property) || /[\r\n]/.test(String(stored));
   const shown = shortened(formatter.value(property, stored));
   return (
     <>
       <ValueField
-        key={isOwnField ? object.id : undefined}
+        key={needsOwnField ? object.id : undefined}
         ref={keepInput}
         hidesLabel
         opensLinks
@@ -118,10 +119,10 @@ export function CellField({
       />
       {problem === 'overtaken' ? (
         <Notice kind="warning" message={t(`table.editor.overtaken${shown ? '' : 'Blank'}`, { shown })}>
-          <Answers>
+          <NoticeButtons>
             <Button look="plain" label={t('objectEditor.overtaken.keepNewer')} onPress={keepNewer} />
             <Button look="danger" label={t('objectEditor.overtaken.useMine')} onPress={keepMine} />
-          </Answers>
+          </NoticeButtons>
         </Notice>
       ) : null}
     </>

@@ -33,7 +33,7 @@ export function Line({ window, look, renderCell }: Props): ReactNode {
   return (
     <View style={[styles.line, styles[look], { height }]}>
       <View style={{ width: frozen.width }}>{renderCell(frozen, true)}</View>
-      <View style={styles.sight}>
+      <View style={styles.viewport}>
         <Animated.View style={[styles.strip, { width: scrollWidth, transform: [{ translateX: shift }] }]}>
           {drawn.map((place) => renderCell(place, false))}
         </Animated.View>
@@ -52,7 +52,7 @@ const useStyles = themedStyles((palette) => ({
   row: { backgroundColor: palette.card },
   selected: { backgroundColor: palette.primaryTint },
   band: { backgroundColor: palette.tonal, borderBottomColor: palette.outline },
-  sight: { flex: 1, ...CLIPPED },
+  viewport: { flex: 1, ...CLIPPED },
   strip: { flex: 1 },
   cell: {
     position: 'absolute',

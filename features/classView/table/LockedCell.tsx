@@ -4,10 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../../context/account';
 import { Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
-import type { Target } from './entries';
+import type { CellTarget } from './entries';
 
 /** A value in full, and why it cannot be changed. */
-export function LockedCell({ target, lock }: { target: Target; lock: 'calculated' | 'lapsed' }): ReactNode {
+export function LockedCell({
+  target,
+  lock,
+}: {
+  target: CellTarget;
+  lock: 'calculated' | 'lapsed';
+}): ReactNode {
   const { property, stored } = target;
   const { t } = useTranslation();
   const shown = useFormatter().value(property, stored);

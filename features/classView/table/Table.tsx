@@ -74,7 +74,7 @@ export function Table({ width, ...props }: LayoutProps & { width: number }): Rea
           cursor={cursor}
           target={target}
           editing={editing}
-          makeRoom={isKeyboardOpen ? scrolling.makeRoom : undefined}
+          keepCollapsed={isKeyboardOpen ? scrolling.keepCollapsed : undefined}
         />
       ) : null}
     </View>

@@ -8,7 +8,7 @@ import { usePlanOffer } from '../../../context/paywall';
 import { useDescribeObject } from '../../../hooks/useDescribeObject';
 import type { ClassData } from '../../../services/store/snapshot';
 import { shortened } from '../../../services/views';
-import { Answers } from './Answers';
+import { NoticeButtons } from './NoticeButtons';
 import { isTyped } from './cellKinds';
 import { targetOf, type Entry } from './entries';
 import type { Editing } from './useEditing';
@@ -53,7 +53,7 @@ export function UnsavedNotice({ dataClass, entry, moreCount, editing }: Props): 
         }
         message={sentences.filter(Boolean).join(' ')}
       >
-        <Answers>
+        <NoticeButtons>
           <Button
             look="danger"
             label={t('table.unsaved.discard')}
@@ -65,7 +65,7 @@ export function UnsavedNotice({ dataClass, entry, moreCount, editing }: Props): 
           {target && !canWrite ? (
             <Button look="plain" label={t('common.save')} onPress={() => void saveAfterPurchase()} />
           ) : null}
-        </Answers>
+        </NoticeButtons>
       </Notice>
     </View>
   );

@@ -7,7 +7,7 @@ const sizesOf = (widths: number[], isFitted = true) =>
 test('columns fill a wide screen, and the frozen one leaves room on a narrow one', () => {
   const wide = placeColumns([...sizesOf([100, 100]), ...sizesOf([60], false)], 1_000, 40);
   expect([wide.frozen, ...wide.others].map(({ width }) => width)).toEqual([450, 450, 60]);
-  expect(placeColumns(sizesOf([800, 100], false), 320, 0).sightWidth).toBe(112);
+  expect(placeColumns(sizesOf([800, 100], false), 320, 0).viewportWidth).toBe(112);
 });
 
 test('exactly the columns that reach into a stretch are drawn', () => {

@@ -24,7 +24,7 @@ export interface ColumnPlaces {
   /** Of all the others, with the room after them. */
   scrollWidth: number;
   /** How much of that is in sight. */
-  sightWidth: number;
+  viewportWidth: number;
 }
 
 export function withinLimits(width: number): number {
@@ -49,7 +49,7 @@ export function placeColumns(
     if (index > 0) end += place.width;
     return place;
   }) as [ColumnPlace, ...ColumnPlace[]];
-  return { frozen, others, scrollWidth: end + endRoom, sightWidth: tableWidth - frozen.width };
+  return { frozen, others, scrollWidth: end + endRoom, viewportWidth: tableWidth - frozen.width };
 }
 
 const byLeftEdge = bisector((place: ColumnPlace) => place.left);
@@ -60,6 +60,6 @@ export function columnsBetween(others: readonly ColumnPlace[], from: number, to:
 }
 
 /** The nearest offset at which a stretch is in sight. Of one that is too long, the start shows. */
-export function offsetShowing(start: number, length: number, offset: number, sight: number): number {
-  return Math.min(start, Math.max(offset, start + length - sight));
+export function offsetShowing(start: number, length: number, offset: number, viewport: number): number {
+  return Math.min(start, Math.max(offset, start + length - viewport));
 }

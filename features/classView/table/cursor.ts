@@ -35,8 +35,11 @@ export function cellBeyond(
   step: 1 | -1,
   propertyId: string,
 ): Cursor | undefined {
-  for (let next = index + step, item = items[next]; item; item = items[(next += step)])
-    if (item.kind === 'row') return { objectId: rowOf(item).object.id, propertyId, groupKey: item.group.key };
+  for (let next = index + step; next >= 0 && next < items.length; next += step) {
+    const item = items[next];
+    if (item?.kind === 'row')
+      return { objectId: rowOf(item).object.id, propertyId, groupKey: item.group.key };
+  }
   return undefined;
 }
 

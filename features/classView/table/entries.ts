@@ -27,7 +27,7 @@ export interface Entry extends z.infer<typeof entrySchema> {
 }
 
 /** A cell's object and property as they are now. */
-export interface Target {
+export interface CellTarget {
   object: DataObject;
   property: Property;
   stored: Value;
@@ -38,23 +38,27 @@ export type Problem = 'unreadable' | 'required' | 'overtaken';
 export function targetOf(
   dataClass: Pick<ClassData, 'objects' | 'properties'> | undefined,
   { objectId, propertyId }: Cell,
-): Target | undefined {
+): CellTarget | undefined {
   const object = dataClass?.objects.find(({ id }) => id === objectId);
   const property = dataClass?.properties.find(({ id }) => id === propertyId);
   return object && property && { object, property, stored: propertyValue(object, property) };
 }
 
-export function lockOf({ property }: Target, canWrite: boolean): 'calculated' | 'lapsed' | undefined {
+export function lockOf({ property }: CellTarget, canWrite: boolean): 'calculated' | 'lapsed' | undefined {
   if (isCalculated(property)) return 'calculated';
   return canWrite ? undefined : 'lapsed';
 }
 
 /** A text that reads as the stored value does stands for that value, so a time keeps its seconds. */
-export function valueOf({ text }: Entry, { property, stored }: Target, drafts: Drafts): Value | undefined {
+export function valueOf(
+  { text }: Entry,
+  { property, stored }: CellTarget,
+  drafts: Drafts,
+): Value | undefined {
   return text === drafts.write(property, stored) ? stored : drafts.read(property, text);
 }
 
-export function problemOf(entry: Entry, target: Target, drafts: Drafts): Problem | undefined {
+export function problemOf(entry: Entry, target: CellTarget, drafts: Drafts): Problem | undefined {
   const { property, stored } = target;
   const value = valueOf(entry, target, drafts);
   if (value === stored) return undefined;

@@ -8,7 +8,7 @@ import { rowOf, type ListLines } from '../listModel';
 import { useClassRoutes } from '../useClassRoutes';
 import { isTick } from './cellKinds';
 import { cellBeyond, indexOfCursor, neighbourOf, type Cursor, type Move } from './cursor';
-import { lockOf, targetOf, type Target } from './entries';
+import { lockOf, targetOf, type CellTarget } from './entries';
 import { layOutTable } from './tableLines';
 import { useEntries, type Entries } from './useEntries';
 import { useHeldGroups } from './useHeldGroups';
@@ -22,7 +22,7 @@ export interface Editing extends ListLines {
   /** Whether the cursor's cell is open in the editor. */
   isOpen: boolean;
   /** The open cell. */
-  target: Target | undefined;
+  target: CellTarget | undefined;
   /** The open cell can be changed. */
   hasField: boolean;
   /** Opens a cell, or toggles its tick. It keeps its identity. */
@@ -77,16 +77,16 @@ export function useEditing(props: LayoutProps, propertyIds: readonly string[]): 
     const mayLeave = submit() !== undefined;
     if (opens || isOpen) hold();
     // A new object either way, which brings the cell into sight and the focus to its field.
-    setPlace(
-      mayLeave ? { cursor: next && { ...next }, isOpen: opens } : { cursor: cursor && { ...cursor }, isOpen },
-    );
+    const cell = mayLeave ? next : cursor;
+    setPlace({ cursor: cell && { ...cell }, isOpen: mayLeave ? opens : isOpen });
     return mayLeave;
   }
 
   function press(cell: Cursor): void {
     const pressed = targetOf(dataClass, cell);
     const toggles = pressed && isTick(pressed.property) && !lockOf(pressed, canWrite);
-    if (!goTo(cell, !toggles) || !toggles) return;
+    const hasMoved = goTo(cell, !toggles);
+    if (!hasMoved || !toggles) return;
     hold();
     actions.changeValue(pressed.object, pressed.property, (stored) => (stored ? 0 : 1));
   }
@@ -112,7 +112,8 @@ export function useEditing(props: LayoutProps, propertyIds: readonly string[]): 
   useLayoutEffect(() => {
     latest.current = { press, leave };
   });
-  // Another screen, view or layout, or the start of a selection.
+  // The cleanup leaves the open cell: for another screen or layout, and, since `setting` changes then, for another view
+  // or the start of a selection.
   const setting = `${view.id} ${selection.isActive}`;
   useFocusEffect(useCallback(() => () => void (setting && latest.current.leave()), [setting]));
 
@@ -129,7 +130,9 @@ export function useEditing(props: LayoutProps, propertyIds: readonly string[]): 
     press: useCallback((cell) => latest.current.press(cell), []),
     open: (cell) => void goTo(cell, true),
     move,
-    next: () => void (move('down') || goTo(cursor, false)),
+    next() {
+      if (!move('down')) goTo(cursor, false);
+    },
     finish: () => void goTo(cursor, false),
     cancel() {
       if (cursor && isOpen) entries.discard(cursor);

@@ -7,13 +7,21 @@ import { useSave } from '../../../context/save';
 import type { Steps } from '../../../services/async/steps';
 import type { Change } from '../../../services/store/save';
 import { isSameCell, type Cell } from './cursor';
-import { keptEntriesSchema, lockOf, problemOf, targetOf, valueOf, type Entry, type Target } from './entries';
+import {
+  keptEntriesSchema,
+  lockOf,
+  problemOf,
+  targetOf,
+  valueOf,
+  type Entry,
+  type CellTarget,
+} from './entries';
 import { useSharedEntries } from './useSharedEntries';
 
 export interface Entries {
   all: readonly Entry[];
   /** `seen` is the cell as the screen showed it. */
-  enter(cell: Cell, seen: Target, text: string): void;
+  enter(cell: Cell, seen: CellTarget, text: string): void;
   /** Lets the entry replace a value that came from elsewhere. */
   overrule(cell: Cell, newer: Value): void;
   discard(cell: Cell): void;
@@ -31,7 +39,7 @@ export function useEntries(classId: string): Entries {
   const readSnapshot = useSnapshotReader();
   const draft = useFormDraft(`/class/${classId}`, classId, keptEntriesSchema);
 
-  function currentTarget(cell: Cell): Target | undefined {
+  function readTarget(cell: Cell): CellTarget | undefined {
     return targetOf(
       readSnapshot().classes.find(({ id }) => id === classId),
       cell,
@@ -41,18 +49,18 @@ export function useEntries(classId: string): Entries {
   // The app can end after a save and before its entry is removed.
   const [all, shared] = useSharedEntries(classId, () =>
     (draft.restored ?? []).flatMap((entry) => {
-      const target = currentTarget(entry);
+      const target = readTarget(entry);
       const isStored = target && valueOf(entry, target, drafts) === target.stored;
       return isStored ? [] : { ...entry, wasInterrupted: entry.isSaving };
     }),
   );
   const entryAt = (cell: Cell): Entry | undefined => shared.read().find((entry) => isSameCell(entry, cell));
 
-  function keep(): void {
+  function writeDraft(): void {
     draft.keep(() => {
       const content = keptEntriesSchema.parse(shared.read());
       const isMedia = (entry: Entry): boolean => {
-        const target = currentTarget(entry);
+        const target = readTarget(entry);
         return target !== undefined && !isComparable(target.property);
       };
       const mediaKeys = content.filter(isMedia).map(({ text }) => text);
@@ -67,7 +75,7 @@ export function useEntries(classId: string): Entries {
 
   function put(cell: Cell, entry: Entry | undefined): void {
     putInMemory(cell, entry);
-    keep();
+    writeDraft();
   }
 
   function amend(cell: Cell, patchOf: (entry: Entry) => Partial<Entry>): void {
@@ -83,7 +91,7 @@ export function useEntries(classId: string): Entries {
     let failure: string | undefined;
     // A sync can come between the check and the save's turn.
     function* plan(): Steps<Change> {
-      const target = currentTarget(submitted);
+      const target = readTarget(submitted);
       const entry = { ...submitted, known: (entryAt(submitted) ?? submitted).known };
       if (!target || problemOf(entry, target, drafts)) return {};
       const value = valueOf(entry, target, drafts) ?? null;
@@ -93,25 +101,25 @@ export function useEntries(classId: string): Entries {
         ? {}
         : { objects: [{ id: entry.objectId, values: { [entry.propertyId]: value } }] };
     }
-    // After a lapse, each save that was waiting would open the paywall again.
+    // Without the check of `canWrite`, each save that was waiting at a lapse would open the paywall again.
     const isStored =
       readSnapshot().canWrite &&
       Boolean(await save(plan, { showFailure: (message) => (failure = message) })) &&
       isPlanned;
-    // Otherwise the user has come back and entered something else.
+    // If the text differs, the user has come back and entered something else, which stays.
     if (entryAt(submitted)?.text === submitted.text) {
       if (isStored) putInMemory(submitted, undefined);
       else amend(submitted, () => ({ isSaving: false, wasSubmitted: true, failure }));
     }
     // Writing the draft between saves would only hold up those that wait.
-    if (!shared.read().some(({ isSaving }) => isSaving)) keep();
+    if (!shared.read().some(({ isSaving }) => isSaving)) writeDraft();
     return isStored;
   }
 
   function submit(cell: Cell): Promise<boolean> | undefined {
     const entry = entryAt(cell);
     if (!entry) return Promise.resolve(true);
-    const target = currentTarget(cell);
+    const target = readTarget(cell);
     if (!target || lockOf(target, readSnapshot().canWrite)) return Promise.resolve(false);
     const hasProblem = problemOf(entry, target, drafts) !== undefined;
     put(cell, { ...entry, isSaving: !hasProblem, wasSubmitted: hasProblem, failure: undefined });
@@ -119,7 +127,7 @@ export function useEntries(classId: string): Entries {
   }
 
   const resume = useEffectEvent(() => {
-    keep();
+    writeDraft();
     for (const entry of shared.read().filter(({ wasInterrupted }) => wasInterrupted)) {
       put(entry, { ...entry, isSaving: false, wasInterrupted: false });
       void submit(entry);

@@ -2,6 +2,7 @@ import type { DataObject } from '@rowlark/core';
 import { useEffect, useMemo, useState } from 'react';
 import type { Group } from '../../../services/views';
 import type { LayoutProps } from '../layoutProps';
+import { useObjectsById } from '../useObjectsById';
 import { HOLD_MS } from '../useSteadyResult';
 
 interface HeldGroups {
@@ -14,7 +15,7 @@ interface HeldGroups {
 
 const NONE: ReadonlySet<string> = new Set();
 
-/** None missing is always the same set, so that a save does not lay the table out again. */
+/** An empty result is always the same set, so that a save does not lay the table out again. */
 function missingFrom(
   objects: ReadonlyMap<string, DataObject>,
   groups: readonly Group[],
@@ -40,16 +41,16 @@ export function useHeldGroups(props: LayoutProps, isEditing: boolean): HeldGroup
     return () => clearTimeout(timer);
   }, [held, isEditing]);
 
-  const newerObjects = groups === result.groups ? undefined : dataClass.objects;
-  const newer = useMemo(() => new Map(newerObjects?.map((object) => [object.id, object])), [newerObjects]);
+  const isBehind = groups !== result.groups;
+  const latestObjects = useObjectsById(dataClass.objects, isBehind);
   const deletedIds = useMemo(
-    () => (newerObjects ? missingFrom(newer, groups) : NONE),
-    [groups, newer, newerObjects],
+    () => (isBehind ? missingFrom(latestObjects, groups) : NONE),
+    [groups, isBehind, latestObjects],
   );
   return {
     groups,
     deletedIds,
-    latestOf: (object) => newer.get(object.id) ?? props.latestOf(object),
+    latestOf: (object) => latestObjects.get(object.id) ?? props.latestOf(object),
     hold: () => setHeld({ groups, scope }),
   };
 }

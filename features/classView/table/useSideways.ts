@@ -24,7 +24,7 @@ export interface Sideways {
 }
 
 export function useSideways(places: ColumnPlaces, endRoom: number): Sideways {
-  const { frozen, others, scrollWidth, sightWidth } = places;
+  const { frozen, others, scrollWidth, viewportWidth } = places;
   const scroller = useRef<ScrollView>(null);
   const [step, setStep] = useState(0);
   const [{ offset, shift, onScroll, latest }] = useState(() => {
@@ -45,7 +45,11 @@ export function useSideways(places: ColumnPlaces, endRoom: number): Sideways {
   });
 
   const start = step * STEP;
-  const [from, to] = columnsBetween(others, start - DRAW_DISTANCE, start + STEP + sightWidth + DRAW_DISTANCE);
+  const [from, to] = columnsBetween(
+    others,
+    start - DRAW_DISTANCE,
+    start + STEP + viewportWidth + DRAW_DISTANCE,
+  );
   const window = useMemo(
     () => ({ frozen, drawn: others.slice(from, to), scrollWidth, shift }),
     [from, frozen, others, scrollWidth, shift, to],
@@ -55,10 +59,10 @@ export function useSideways(places: ColumnPlaces, endRoom: number): Sideways {
     (propertyId: string) => {
       const place = others.find(({ property }) => property.id === propertyId);
       if (!place) return;
-      const x = offsetShowing(place.left, place.width + endRoom, latest.x, sightWidth);
+      const x = offsetShowing(place.left, place.width + endRoom, latest.x, viewportWidth);
       if (x !== latest.x) scroller.current?.scrollTo({ x, animated: false });
     },
-    [endRoom, latest, others, sightWidth],
+    [endRoom, latest, others, viewportWidth],
   );
 
   return { scroller, offset, onScroll, window, reveal };

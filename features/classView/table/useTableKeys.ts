@@ -28,7 +28,7 @@ function keysTakenFrom(
 }
 
 /** False leaves the key to the browser, so that Tab can leave the table. */
-function act({ key, shiftKey }: KeyboardEvent, editing: Editing): boolean {
+function handleKey({ key, shiftKey }: KeyboardEvent, editing: Editing): boolean {
   const { cursor, isOpen } = editing;
   if (key === 'Tab') {
     const hasMoved = cursor !== undefined && editing.move(shiftKey ? 'left' : 'right');
@@ -61,7 +61,7 @@ export function useTableKeys(
       if (!isOurs || event.altKey || event.ctrlKey || event.metaKey) return;
       const rows = list.current?.getScrollableNode();
       if (keysTakenFrom(focused, event.currentTarget, rows).includes(event.key)) {
-        if (!act(event, editing)) return;
+        if (!handleKey(event, editing)) return;
         event.preventDefault();
         event.stopPropagation();
       } else if (focused === rows && cursor && event.key.length === 1) {

@@ -1,14 +1,14 @@
-import { AT_TOP, stanceAfter } from './givingWay';
+import { AT_TOP, stateAfterScroll } from './collapseOnScroll';
 
 const ROOM = 100;
 
 /** Whether the controls are away after each offset. The list gains their room while they are. */
 function scroll(contentHeight: number, offsets: number[], movingAt = -1) {
-  let stance = AT_TOP;
+  let state = AT_TOP;
   return offsets.map((offset, step) => {
-    const height = 500 + (stance.isAway ? ROOM : 0);
-    stance = stanceAfter(stance, { offset, height, contentHeight }, ROOM, step === movingAt);
-    return stance.isAway;
+    const height = 500 + (state.isCollapsed ? ROOM : 0);
+    state = stateAfterScroll(state, { offset, height, contentHeight }, ROOM, step === movingAt);
+    return state.isCollapsed;
   });
 }
 

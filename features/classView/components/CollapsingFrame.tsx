@@ -3,21 +3,21 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { themedStyles } from '../../../hooks/themedStyles';
-import type { GivingWay } from '../useGivingWay';
+import type { CollapsingControls } from '../useCollapsingControls';
 
 interface Props {
-  givingWay: GivingWay;
+  collapsing: CollapsingControls;
   /** They slide under the top bar, and the children take their room. */
   controls: ReactNode;
 }
 
-export function GivingWayFrame({ givingWay, controls, children }: PropsWithChildren<Props>): ReactNode {
+export function CollapsingFrame({ collapsing, controls, children }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
-  const { progress, room, measure, show } = givingWay;
+  const { progress, height, measure, show } = collapsing;
   // The list takes its full height in one step and then only slides, so that it is not laid out for each frame.
   const slide = useAnimatedStyle(() => ({
-    marginBottom: progress.get() > 0 ? -room.get() : 0,
-    transform: [{ translateY: -room.get() * progress.get() }],
+    marginBottom: progress.get() > 0 ? -height.get() : 0,
+    transform: [{ translateY: -height.get() * progress.get() }],
   }));
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
