@@ -1,8 +1,5 @@
 import { useEffect, useState } from 'react';
-import { runInSlices, type Steps } from '../services/async/steps';
-
-// Finer progress would only render the screen more often.
-const PROGRESS_NOTCHES = 25;
+import { nowAndThen, runInSlices, type Steps } from '../services/async/steps';
 
 interface Work<T> {
   /** The latest result. While `isWorking`, it is still that of the work before. */
@@ -21,9 +18,7 @@ export function useSteps<T>(start: (() => Steps<T>) | undefined): Work<T> {
     if (!start) return undefined;
     const controller = new AbortController();
     const { signal } = controller;
-    const onProgress = (fraction: number): void =>
-      setProgress(Math.floor(fraction * PROGRESS_NOTCHES) / PROGRESS_NOTCHES);
-    runInSlices(start(), { signal, onProgress }).then(
+    runInSlices(start(), { signal, onProgress: nowAndThen(setProgress) }).then(
       (result) => {
         setDone({ start, result });
         setProgress(undefined);

@@ -1,7 +1,9 @@
 import type { Property } from '@rowlark/core';
 import { useMemo } from 'react';
 import { useSnapshot } from '../../context/account';
+import { useLastKnown } from '../../hooks/useLastKnown';
 import { useNotation } from '../../hooks/useNotation';
+import { usePrepared } from '../../hooks/usePrepared';
 import {
   createLinkTargets,
   everyObjectOf,
@@ -29,10 +31,15 @@ export function useValuePlan(
   const surroundings = useSurroundings();
   const shape = useShape(settings);
   const titleShape = useShape(title);
-  return useMemo(() => {
+  const start = useMemo(() => {
     const dataClass = surroundings.classes.find(({ id }) => id === saved?.classId);
     if (!saved || !dataClass || !isReshaped(saved, shape)) return undefined;
-    const targets = createLinkTargets(dataClass, titleShape, surroundings);
-    return planValues(everyObjectOf(dataClass), saved, shape, targets, surroundings.notation);
+    return () => {
+      const targets = createLinkTargets(dataClass, titleShape, surroundings);
+      return planValues(everyObjectOf(dataClass), saved, shape, targets, surroundings.notation);
+    };
   }, [saved, shape, surroundings, titleShape]);
+  // The last plan stays while the next is worked out, so that its switches stay under the thumb.
+  const plan = useLastKnown(usePrepared(start).prepared);
+  return start && plan;
 }

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Meter, Notice, SwitchRow } from '../../components/ui';
 import { useFormatter } from '../../hooks/useFormatter';
+import { usePrepared } from '../../hooks/usePrepared';
 import { useViewEngine } from '../../hooks/useViewEngine';
 import { buildReport, paperFor, type Picture } from '../../services/report';
 import { tablePropertiesOf, type ViewResult } from '../../services/views';
@@ -12,7 +13,6 @@ import { ReportAction } from './components/ReportAction';
 import { ReportPreview } from './components/ReportPreview';
 import { runView } from './exportModel';
 import type { ExportParts, ExportSource } from './exportParts';
-import { usePrepared } from './usePrepared';
 
 interface CapturedChart {
   of: ViewResult;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Card, Meter, Notice, SwitchRow } from '../../components/ui';
 import { useDialect } from '../../hooks/useDialect';
+import { usePrepared } from '../../hooks/usePrepared';
 import { useViewEngine } from '../../hooks/useViewEngine';
 import type { Writer } from '../../services/exporting';
 import { CsvPreview } from './components/CsvPreview';
@@ -10,7 +11,6 @@ import { SheetActions } from './components/SheetActions';
 import { WorkbookPreview } from './components/WorkbookPreview';
 import { EXPORT_KINDS, prepareSheets, type ExportKind } from './exportModel';
 import type { ExportParts, ExportSource } from './exportParts';
-import { usePrepared } from './usePrepared';
 
 /** Undefined while no writer is chosen. */
 export function useSheetExport(

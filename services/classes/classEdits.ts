@@ -6,6 +6,7 @@ import {
   type Edit,
   type MediaSource,
 } from '@rowlark/core';
+import { runNow } from '../async/steps';
 import type { Change } from '../store/save';
 import type { ClassData } from '../store/snapshot';
 import { adaptViews, defaultViews } from '../views';
@@ -93,12 +94,8 @@ export function planClassEdit(
       'order',
     ]);
     if (isReshaped(before, design)) {
-      const { conversion, edits, loss, counterpartOf } = planValues(
-        objects,
-        before,
-        design,
-        targets,
-        surroundings.notation,
+      const { conversion, edits, loss, counterpartOf } = runNow(
+        planValues(objects, before, design, targets, surroundings.notation),
       );
       Object.assign(fields, retype(before, design, conversion), changedFields(before, design, ['formula']));
       objectEdits.push(edits);

@@ -21,6 +21,7 @@ import {
   type Value,
   type ValueType,
 } from '@rowlark/core';
+import { forEachInSteps, type Steps } from '../async/steps';
 import { isAltered } from './alteration';
 import { changedFields, type PropertySettings } from './design';
 import type { LinkTargets } from './linkTargets';
@@ -115,13 +116,13 @@ function editOf(object: DataObject, propertyId: string, value: Value): Edit<'obj
 }
 
 /** What becomes of each value when a property takes other settings. The warning and the save both go by this. */
-export function planValues(
+export function* planValues(
   objects: readonly DataObject[],
   property: Property,
   to: PropertySettings,
   targets: LinkTargets,
   notation: Notation,
-): ValuePlan {
+): Steps<ValuePlan> {
   const classId = linkedClassIdOf(to);
   const type = (classId && targets.titleOf(classId)) || to;
   const conversion = conversionFor(contentsOf(objects, property), type, notation, to.unitSize);
@@ -158,13 +159,13 @@ export function planValues(
   const readUnedited = memoize((value: Key) => convert({ value, type: property }, to, conversion));
 
   const read = readerOf(property);
-  for (const object of objects) {
+  yield* forEachInSteps(objects, (object) => {
     const before = read(object);
     // Blank results are stored too, over any value from before the property was calculated.
     const storesResult = isCalculated(property) && isLive(object);
     if (before === null) {
       if (storesResult) plan.edits.push(editOf(object, property.id, null));
-      continue;
+      return;
     }
     const { value, alteredTo, isAmbiguous } = outcomeOf(before);
     if (storesResult || value !== readUnedited(before)) plan.edits.push(editOf(object, property.id, value));
@@ -172,8 +173,8 @@ export function planValues(
     if (value === null) loss.cleared.push(before);
     else if (isAmbiguous) loss.ambiguous.push(before);
     else if (alteredTo) loss.altered.push({ before, after: alteredTo });
-    else continue;
+    else return;
     if (!isLive(object)) loss.deletedCount++;
-  }
+  });
   return plan;
 }

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useSteps } from '../../hooks/useSteps';
-import { runFor, type Steps } from '../../services/async/steps';
+import { useSteps } from './useSteps';
+import { runFor, type Steps } from '../services/async/steps';
 
 const PATIENCE_MS = 40;
 
-/** Long work goes on in slices. Meanwhile there is nothing to export, and `progress` says how far it is. */
+/** Quick work is done at once, and long work in slices. Meanwhile nothing is `prepared`, and `progress` says how far it is. */
 export function usePrepared<T>(start: (() => Steps<T>) | undefined): {
   prepared: T | undefined;
   progress: number;
