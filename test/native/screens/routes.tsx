@@ -112,7 +112,9 @@ test('a class renders in every layout, with its sheets and its kinds of export',
   await visit(`/class/${id}/export`);
   await press('Excel', 'radio');
   await press('PDF', 'radio');
-  await screen.findByTestId('report-page');
+  const firstPage = await screen.findByLabelText('The report’s first page');
+  fireEvent(firstPage, 'layout', { nativeEvent: { layout: { width: 358 } } });
+  await screen.findByTestId('report-page', { includeHiddenElements: true });
 });
 
 test('an answer, a search, History and the formula editor render with something in them', async () => {
