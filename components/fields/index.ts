@@ -6,7 +6,6 @@ export { createFinder } from './editors/offers';
 export { ObjectPicker } from './editors/ObjectPicker';
 export { SearchDialog } from './editors/SearchDialog';
 export { fieldKindOf } from './fieldKinds';
-export { optionColorOf } from './optionColors';
 export type { CellProps, DraftFieldProps } from './props';
 export { useDrafts } from './useDrafts';
 export { ValueCell } from './ValueCell';

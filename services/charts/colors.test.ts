@@ -8,8 +8,14 @@ const TYPES = { Name: 'string', X: 'integer', High: 'integer', Low: 'integer', M
 const SLOTS = ['Name', 'X', 'High'];
 const ROWS = ['ash', 'beech', 'birch'].map((name, i) => [name, 1, i + 1, 0, 0]);
 
-function colorsOf(rows: Value[][], view: ViewSetting, search = '', paint = createPainter()) {
-  const result = createViewEngine('en-US').run({ ...tableOf(TYPES, rows), view, search });
+function colorsOf(
+  rows: Value[][],
+  view: ViewSetting,
+  search = '',
+  paint = createPainter(),
+  types: Parameters<typeof tableOf>[0] = TYPES,
+) {
+  const result = createViewEngine('en-US').run({ ...tableOf(types, rows), view, search });
   const items =
     view.chartKind === 'sector'
       ? buildGroupChart(view, result).values
@@ -27,6 +33,17 @@ function colorsOf(rows: Value[][], view: ViewSetting, search = '', paint = creat
 
 describe.each(['line', 'sector'] as const)('in a %s chart', (chartKind) => {
   const view = viewOf(SLOTS, { chartKind });
+
+  test('an option has the colour that it has in the list', () => {
+    const options = [{ label: 'birch' }, { label: 'ash' }, { label: 'beech', color: ACCENTS.pink.light }];
+    expect(
+      colorsOf(ROWS, view, '', createPainter(), { ...TYPES, Name: { kind: 'choice', options } }),
+    ).toEqual({
+      birch: ACCENTS.blue.light,
+      ash: ACCENTS.green.light,
+      beech: ACCENTS.pink.light,
+    });
+  });
 
   test('no search, filter or order changes the colour of a group', () => {
     const { ash, beech, birch } = colorsOf(ROWS, view);

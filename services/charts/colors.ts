@@ -1,6 +1,8 @@
+import { optionsOf } from '@rowlark/core';
 import { range } from 'd3-array';
 import Color from 'color';
 import { accentIn, ACCENTS, PALETTES, type Scheme } from '../../theme';
+import { optionColorOf, type Group, type ViewResult } from '../views';
 import { MAX_COLORS, type LegendEntry } from './legend';
 
 /** Red comes last, since rulers are red. */
@@ -14,7 +16,7 @@ export interface Colorable {
   id: string;
   /** Its index in the palette. It counts all of the class's groups, so no filter or search changes it. */
   place: number;
-  /** A slot's colour, where there are no groups to tell apart. */
+  /** An option's colour, or a slot's where there are no groups to tell apart. */
   ownColor: string | undefined;
 }
 
@@ -23,6 +25,15 @@ export interface Layer<T> extends LegendEntry<T> {
 }
 
 export type Painter = <T extends Colorable>(entries: readonly LegendEntry<T>[], scheme: Scheme) => Layer<T>[];
+
+/** A group of a choice or a tag keeps the colour that it has in the list, while there are hues enough for all. */
+export function groupColorOf(
+  { key }: Group,
+  { columns: [column], groupPlaces }: ViewResult,
+): string | undefined {
+  if (!column || !optionsOf(column.property) || groupPlaces.size > HUES.length) return undefined;
+  return key === null ? ACCENTS.grey.light : optionColorOf(column.property, String(key));
+}
 
 function paler(color: string, scheme: Scheme): string {
   return Color(color).mix(Color(PALETTES[scheme].card), 0.45).hex();
@@ -40,7 +51,7 @@ function areAlike(a: string, b: string): boolean {
   return Math.hypot(...first.map((part, i) => part - (second[i] as number))) < LEAST_DIFFERENCE;
 }
 
-/** A slot's colour that looks like an earlier one gives way to the palette. */
+/** An own colour that looks like an earlier one gives way to the palette. */
 function withOwnColors<T extends Colorable>(entries: readonly LegendEntry<T>[], scheme: Scheme): Layer<T>[] {
   const wishes = entries.map(({ item }) => accentIn(scheme, item?.ownColor as string));
   const spares = HUES.map((_, turn) => colorAt(turn, scheme)).filter(

@@ -1,7 +1,7 @@
 import type { ViewSetting } from '@rowlark/core';
 import { extent, sort, sum } from 'd3-array';
 import { filledColumns, type Column, type Columns, type Group, type ViewResult } from '../views';
-import type { Colorable } from './colors';
+import { groupColorOf, type Colorable } from './colors';
 import { isAdditive, isDrawable, measureRows, type Measure } from './measures';
 
 type GroupSettings = Pick<ViewSetting, 'sectorMode' | 'sectorSlot'>;
@@ -51,13 +51,14 @@ export function sectorColumnOf({ sectorSlot }: GroupSettings, columns: Columns):
 
 export function buildGroupChart(settings: GroupSettings, result: ViewResult): GroupChart {
   const { columns, groups, groupPlaces, groupOrder } = result;
-  const ownColor = groupPlaces.size > 1 ? undefined : columns[0]?.color;
+  const slotColor = groupPlaces.size > 1 ? undefined : columns[0]?.color;
   const column = settings.sectorMode === 'aggregate' ? sectorColumnOf(settings, columns) : undefined;
   const measure = column ? groupMeasureOf(column) : null;
   const chart: GroupChart = { measure, values: [], blanks: [], oversizedCount: 0 };
   for (const group of groups) {
     const value = measure ? measureRows(group.members, measure) : group.count;
     const place = groupPlaces.get(group.key) as number;
+    const ownColor = groupColorOf(group, result) ?? slotColor;
     if (value === null) chart.blanks.push(group);
     else if (isDrawable(value))
       chart.values.push({ id: JSON.stringify(group.key), place, ownColor, group, value });

@@ -1,6 +1,6 @@
 import { groupBy, type Aggregation, type ViewSetting } from '@rowlark/core';
 import type { Column, Columns, Group, Row, ViewResult } from '../views';
-import type { Colorable } from './colors';
+import { groupColorOf, type Colorable } from './colors';
 import { isDrawable, measureRows, scaleOf, type Measure } from './measures';
 
 type SeriesSettings = Pick<ViewSetting, 'chartKind' | 'plotsExtraSlots'>;
@@ -80,13 +80,14 @@ export function buildSeriesChart(settings: SeriesSettings, result: ViewResult): 
   for (const group of isSplit ? result.groups : [null]) {
     const rows = rowsWith(plot.x.column, (group ?? result.total).members);
     const groupPlace = group ? (result.groupPlaces.get(group.key) as number) : 0;
+    const groupColor = group && plot.ys.length === 1 ? groupColorOf(group, result) : undefined;
     for (const [position, measure] of plot.ys.entries()) {
       const all = marksOf(rowsWith(measure.column, rows), measure);
       const marks = all.filter(({ x, y }) => isDrawable(x) && isDrawable(y));
       chart.oversizedCount += all.length - marks.length;
       const id = JSON.stringify([group?.key, measure.column.index]);
       const place = groupPlace * plot.ys.length + position;
-      const ownColor = hasSeveralGroups ? undefined : measure.column.color;
+      const ownColor = hasSeveralGroups ? groupColor : measure.column.color;
       if (marks.length > 0) chart.series.push({ id, place, ownColor, group, measure, marks });
     }
   }

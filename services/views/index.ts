@@ -62,6 +62,7 @@ export {
   wordedFor,
 } from './labels';
 export { OPERATORS, type OperandKind } from './operators';
+export { optionColorOf } from './optionColors';
 export {
   createPlanner,
   groupOrderOf,

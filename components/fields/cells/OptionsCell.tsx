@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../../context/appearance';
 import { CORNERS, FONTS, tintIn } from '../../../theme';
 import { Text } from '../../ui';
-import { optionColorOf } from '../optionColors';
+import { optionColorOf } from '../../../services/views';
 import type { CellProps } from '../props';
 
 const MOST_PILLS = 4;

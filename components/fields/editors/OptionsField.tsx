@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Chip, ChipRow, ColorDot, Icon } from '../../ui';
-import { optionColorOf } from '../optionColors';
+import { optionColorOf } from '../../../services/views';
 import type { EditorProps } from '../props';
 import { ChosenField } from './ChosenField';
 import { offerLabels, usedLabels } from './offers';

@@ -1,7 +1,7 @@
 import { PLAIN, type DataObject } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { optionColorOf } from '../../../components/fields';
+import { optionColorOf } from '../../../services/views';
 import { MediaThumbnail } from '../../../components/media';
 import { Icon, Text } from '../../../components/ui';
 import { useAppearance } from '../../../context/appearance';

@@ -16,7 +16,7 @@ export const WEIGHT: TemplateClass = {
   },
   views: [
     { name: 'log', slots: [['date', newest('month')], ['date', newest('day')], ['weight', AVERAGE], ['change', { ...SUM, ...TENTHS }], ['notes']] },
-    { name: 'trend', ...LINES, plotsExtraSlots: true, slots: [[], ['date'], ['weight', AVERAGE], ['smoothed', AVERAGE]] },
+    { name: 'trend', ...LINES, plotsExtraSlots: true, slots: [[], ['date'], ['weight', AVERAGE], ['smoothed', { ...AVERAGE, color: ACCENTS.amber.light }]] },
     { name: 'months', ...BARS, slots: [[], ['date', MONTHLY], ['change', { ...SUM, ...TENTHS }], ['weight', AVERAGE]] },
   ],
   answer: { viewIndex: 0, measure: 'latest', of: 'weight', by: 'date' },

@@ -2,7 +2,7 @@ import { cleanText, labelsIn, LIMITS, optionsOf, type Option } from '@rowlark/co
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { optionColorOf } from '../../../../components/fields';
+import { optionColorOf } from '../../../../services/views';
 import {
   Button,
   ColorSwatches,

@@ -2,7 +2,7 @@ import { optionsOf } from '@rowlark/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { optionColorOf } from '../../../../components/fields';
+import { optionColorOf } from '../../../../services/views';
 import { Button, ColorDot, Icon, Text, Touchable } from '../../../../components/ui';
 import { themedStyles } from '../../../../hooks/themedStyles';
 import { withOptions, type LabelCounts } from '../../../../services/classes';
