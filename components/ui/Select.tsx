@@ -71,12 +71,12 @@ export function Select<T>({
             variant={isPill ? 'label' : 'body'}
             tone={chosen && !isPill ? 'text' : noteTone}
             numberOfLines={1}
-            style={look === 'word' ? styles.wordLabel : styles.label}
+            style={look === 'word' || (!isPill && chosen?.note) ? styles.fittedLabel : styles.label}
           >
             {shown}
           </Text>
           {chosen?.note ? (
-            <Text variant="caption" tone={noteTone}>
+            <Text variant="caption" tone={noteTone} numberOfLines={1} style={!isPill && styles.note}>
               {chosen.note}
             </Text>
           ) : null}
@@ -133,7 +133,9 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.primaryTint,
   },
   label: { flex: 1 },
-  wordLabel: { flexShrink: 1 },
+  fittedLabel: { flexShrink: 1 },
+  // It takes the room that the label leaves.
+  note: { flex: 1, textAlign: 'right' },
   menu: { marginHorizontal: -14 },
   itemLabel: { flexGrow: 1, flexShrink: 1 },
   item: {

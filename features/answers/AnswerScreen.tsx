@@ -2,6 +2,7 @@ import type { Answer, ViewSetting } from '@rowlark/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Screen, TopBar, withRouteClass } from '../../components/layout';
 import { Button, Card, PillTabs, SwitchRow, Text } from '../../components/ui';
@@ -10,6 +11,7 @@ import { useSoleMutation } from '../../context/soleMutation';
 import { goBack } from '../../hooks/goBack';
 import type { ClassData } from '../../services/store/snapshot';
 import { filtersIn, viewLabel, viewsOf } from '../../services/views';
+import { SIZES } from '../../theme';
 import { answerOf, draftFor, type AnswerDraft } from './answerDraft';
 import { AnswerFigure } from './components/AnswerFigure';
 import { SubjectChoice } from './components/SubjectChoice';
@@ -45,7 +47,9 @@ function Pinning({ dataClass }: { dataClass: ClassData }): ReactNode {
     <Screen
       header={
         <TopBar exit="close" title={t('answers.pin')} subtitle={name}>
-          <Card testID="answer-preview">{preview && <AnswerFigure answer={preview} color={color} />}</Card>
+          <Card testID="answer-preview" style={styles.preview}>
+            {preview && <AnswerFigure answer={preview} color={color} />}
+          </Card>
         </TopBar>
       }
       footer={
@@ -83,3 +87,7 @@ function Pinning({ dataClass }: { dataClass: ClassData }): ReactNode {
 }
 
 export const AnswerScreen = withRouteClass(Pinning);
+
+const styles = StyleSheet.create({
+  preview: { width: '100%', maxWidth: SIZES.readableWidth - 2 * SIZES.margin, alignSelf: 'center' },
+});

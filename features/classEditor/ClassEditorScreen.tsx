@@ -52,8 +52,8 @@ function ClassEditor({ dataClass }: { dataClass?: ClassData }): ReactNode {
           />
         )}
       />
-      <LooksPicker control={form.control} />
       <PropertyList form={form} classId={classId} dataClass={dataClass} />
+      <LooksPicker control={form.control} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { calendarDayAt, PLAIN } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, ChipRow, Field, Icon, IconButton } from '../../ui';
 import { CalendarDialog } from '../calendar/CalendarDialog';
 import { joinDateDraft, splitDateDraft } from '../drafts';
@@ -9,12 +9,16 @@ import type { EditorProps } from '../props';
 import { useDrafts } from '../useDrafts';
 import { AffixedField } from './AffixedField';
 
+/** The least that holds a whole day or time, at the usual text size. */
+const WIDTHS = { day: 168, time: 144 };
+
 /** A day that is typed or picked, with a time beside it for those who want one. */
 export function DateField({ field }: EditorProps): ReactNode {
   const { label, hidesLabel, hint, error, style, value, onChange, ref, autoFocus, selection, ...input } =
     field;
   const drafts = useDrafts();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [isPicking, setPicking] = useState(false);
   const { day, time } = splitDateDraft(value);
   const shared = { ...input, hidesLabel: true };
@@ -45,7 +49,7 @@ export function DateField({ field }: EditorProps): ReactNode {
           label={label}
           value={day}
           onChangeText={(typed) => onChange(joinDateDraft(typed, time))}
-          style={styles.day}
+          style={[styles.day, { flexBasis: WIDTHS.day * fontScale }]}
           isInvalid={Boolean(error) && !isTimeWrong}
           trailing={
             <IconButton
@@ -70,7 +74,7 @@ export function DateField({ field }: EditorProps): ReactNode {
             label={t('fields.timeOf', { label })}
             value={time}
             onChangeText={(typed) => onChange(joinDateDraft(day, typed))}
-            style={styles.time}
+            style={[styles.time, { flexBasis: WIDTHS.time * fontScale }]}
             isInvalid={Boolean(error) && isTimeWrong}
             trailing={
               <IconButton
@@ -97,7 +101,7 @@ export function DateField({ field }: EditorProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  day: { flexGrow: 3, flexBasis: 168, minWidth: 0 },
-  time: { flexGrow: 1, flexBasis: 144, minWidth: 0 },
+  day: { flexGrow: 3, minWidth: 0 },
+  time: { flexGrow: 1, minWidth: 0 },
   shortcuts: { marginVertical: -4 },
 });

@@ -8,7 +8,7 @@ import { themedStyles } from '../../../hooks/themedStyles';
 import { CORNERS, SIZES } from '../../../theme';
 import type { ClassForm } from '../classForm';
 
-/** Folded away at first, so that the properties are in sight. */
+/** Folded away at first, since a class needs neither. */
 export function LooksPicker({ control }: { control: Control<ClassForm> }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();

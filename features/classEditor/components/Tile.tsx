@@ -30,7 +30,7 @@ export function Tile(props: PropsWithChildren<Props>): ReactNode {
       role={role}
       aria-checked={role === 'radio' ? isChosen : undefined}
       onPress={() => onPress()}
-      style={[styles.tile, columns === 3 && styles.narrow, share, isChosen && styles.chosen]}
+      style={[styles.tile, columns === 3 && !isCramped && styles.narrow, share, isChosen && styles.chosen]}
     >
       <Icon name={icon} tone={isChosen ? 'primary' : 'secondary'} />
       <View style={styles.texts}>
@@ -38,7 +38,7 @@ export function Tile(props: PropsWithChildren<Props>): ReactNode {
           {title}
         </Text>
         {note ? (
-          <Text variant="small" tone={isChosen ? 'secondary' : 'muted'}>
+          <Text variant="small" tone={isChosen ? 'secondary' : 'muted'} numberOfLines={2}>
             {note}
           </Text>
         ) : null}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { ValueCell } from '../../../components/fields';
 import { READABLE_COLUMN } from '../../../components/layout';
 import { Icon, memoWithHandlers, SelectionMark, Text, Touchable } from '../../../components/ui';
@@ -8,9 +8,12 @@ import { themedStyles } from '../../../hooks/themedStyles';
 import { useIsCramped } from '../../../hooks/useIsCramped';
 import { useRowTranslation } from '../../../hooks/useRowTranslation';
 import { groupLabel, wordedFor, type Columns, type Group } from '../../../services/views';
-import { SIZES } from '../../../theme';
+import { SIZES, TEXT_STYLES } from '../../../theme';
 import type { Selection } from '../useSelection';
 import { Aggregates } from './Aggregates';
+
+const TOP_PADDING = 11;
+const BAR_HEIGHT = 18;
 
 interface Props {
   group: Group;
@@ -42,6 +45,8 @@ export const GroupHeader = memoWithHandlers(function GroupHeader({
     : value;
   const isSelected = group.members.every(({ object }) => selection.ids.has(object.id));
   const isCramped = useIsCramped();
+  // The mark stands beside the title's first line.
+  const height = 2 * TOP_PADDING + TEXT_STYLES.section.lineHeight * useWindowDimensions().fontScale;
   const count = (
     <Text variant="caption" tone="muted" isNumeric>
       {t('common.objectCount', { count: group.count })}
@@ -55,12 +60,12 @@ export const GroupHeader = memoWithHandlers(function GroupHeader({
           aria-checked={isSelected}
           aria-label={t('classView.selection.group', { group: title })}
           onPress={() => selection.toggle(group.members)}
-          style={styles.check}
+          style={[styles.check, { height }]}
         >
           <SelectionMark isSelected={isSelected} />
         </Touchable>
       ) : (
-        <View style={[styles.bar, { backgroundColor: color }]} />
+        <View style={[styles.bar, { marginTop: (height - BAR_HEIGHT) / 2, backgroundColor: color }]} />
       )}
       <Touchable aria-expanded={!isFolded} onPress={() => onFold()} style={styles.summary}>
         <View style={styles.line}>
@@ -90,9 +95,9 @@ export const GroupHeader = memoWithHandlers(function GroupHeader({
 
 const useStyles = themedStyles((palette) => ({
   header: { ...READABLE_COLUMN, flexDirection: 'row', backgroundColor: palette.ground },
-  bar: { width: 4, height: 18, borderRadius: 2, marginTop: 13, marginRight: 10 },
-  check: { width: SIZES.target + 7, height: SIZES.target, paddingLeft: 15, justifyContent: 'center' },
-  summary: { flex: 1, minHeight: SIZES.target, paddingTop: 11, paddingBottom: 8, gap: 1 },
+  bar: { width: 4, height: BAR_HEIGHT, borderRadius: 2, marginRight: 10 },
+  check: { width: SIZES.target + 7, minHeight: SIZES.target, paddingLeft: 15, justifyContent: 'center' },
+  summary: { flex: 1, minHeight: SIZES.target, paddingTop: TOP_PADDING, paddingBottom: 8, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
 }));

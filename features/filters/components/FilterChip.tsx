@@ -33,7 +33,7 @@ export const FilterChip = memoWithHandlers(function FilterChip({
         style={styles.words}
       >
         {works ? null : <Icon name="warning-outline" size={16} tone={tone} />}
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="label" tone={tone} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
       </Touchable>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Button, SectionTitle, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import {
   formulaOf,
   offerTexts,
@@ -37,7 +38,7 @@ const OfferResult = memo(function OfferResult({
   const formatter = useFormatter();
   const trial = workbench.tryOut(formulaOf(offer), resultTypeOf(offer));
   return (
-    <Text variant="caption" tone="muted" isNumeric numberOfLines={2} style={styles.result}>
+    <Text variant="caption" tone="muted" isNumeric numberOfLines={1} style={styles.result}>
       {isMistake(trial) ? '' : latestResult(trial, workbench.dataClass, formatter)}
     </Text>
   );
@@ -45,6 +46,7 @@ const OfferResult = memo(function OfferResult({
 
 export function OfferList({ workbench, offers, chosen, fillers, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const [showsAll, setShowsAll] = useState(offers.length <= SHOWN_AT_FIRST + 1);
   if (offers.length === 0) return null;
   return (
@@ -57,7 +59,7 @@ export function OfferList({ workbench, offers, chosen, fillers, onChoose }: Prop
               role="radio"
               {...offerTexts(offer, t)}
               isChosen={offer === chosen}
-              trailing={<OfferResult workbench={workbench} offer={offer} />}
+              trailing={isCramped ? null : <OfferResult workbench={workbench} offer={offer} />}
               onPress={() => onChoose(offer)}
               style={styles.row}
             />
@@ -76,5 +78,5 @@ export function OfferList({ workbench, offers, chosen, fillers, onChoose }: Prop
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: 8 },
-  result: { maxWidth: '35%', textAlign: 'right' },
+  result: { maxWidth: '40%', textAlign: 'right' },
 });

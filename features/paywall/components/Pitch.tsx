@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from '../../../components/ui';
+
+/** On a smaller screen, or with large text, it would push a plan out of sight. */
+const LEAST_HEIGHT = 700;
 
 export function Pitch(): ReactNode {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < LEAST_HEIGHT) return null;
   return (
     <View style={styles.pitch}>
       <Text role="heading" variant="display">

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, SelectionMark, Text, Touchable } from '../../../components/ui';
 import { usePlan } from '../../../context/subscription';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import type { PlanOffer } from '../../../services/billing/billing';
 import { cardSurface } from '../../../theme';
 
@@ -20,8 +21,9 @@ export function PlanCard({ tier, offer, isChosen, onChoose }: Props): ReactNode 
   const styles = useStyles();
   const { t } = useTranslation();
   const { tier: ownTier, isActive, used } = usePlan();
+  const isCramped = useIsCramped();
   const name = (
-    <View style={styles.name}>
+    <View style={[styles.name, isCramped && styles.ownLine]}>
       <Text variant="headline">{t('common.objectCount', { count: OBJECT_CAPS[tier] })}</Text>
       {isActive && tier === ownTier ? (
         <Text variant="label" tone="success">
@@ -75,4 +77,5 @@ const useStyles = themedStyles((palette) => ({
   chosen: { borderColor: palette.primary, borderWidth: 2, padding: 13 },
   terms: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
   name: { flexGrow: 1, flexBasis: 110 },
+  ownLine: { flexBasis: '100%' },
 }));
