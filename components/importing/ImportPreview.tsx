@@ -20,7 +20,7 @@ interface Props {
   name?: string;
   /** For a screen that has its own choice between CSV and JSON. */
   hidesFormat?: boolean;
-  /** For a screen that lists the warnings and the lines left out itself. */
+  /** For a screen that lists the warnings, and the lines and columns left out, itself. */
   hidesLists?: boolean;
   /** What else can be done with a workbook's sheets. */
   belowSheet?: ReactNode;
@@ -68,7 +68,7 @@ export function ImportPreview({
           ))}
           {children}
           {reading.table.columns.length > 0 ? <ColumnMapping session={session} reading={reading} /> : null}
-          <Notices reading={reading} kind="info" />
+          <Notices reading={reading} kind="info" except={hidesLists ? 'unmatchedColumns' : undefined} />
           {problem ? null : <PreviewTable reading={reading} />}
           {hidesLists ? null : <WarningList reading={reading} />}
           {hidesLists ? null : <LeftOutList session={session} table={reading.table} />}

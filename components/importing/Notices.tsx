@@ -20,9 +20,18 @@ const LOSSES = new Set<ReadingNotice['code']>([
   'mixedCurrencies',
 ]);
 
-export function Notices({ reading, kind }: { reading: ImportReading; kind: 'warning' | 'info' }): ReactNode {
+interface Props {
+  reading: ImportReading;
+  kind: 'warning' | 'info';
+  /** One that the screen says elsewhere. */
+  except?: ReadingNotice['code'];
+}
+
+export function Notices({ reading, kind, except }: Props): ReactNode {
   const { t } = useTranslation();
-  const notices = reading.notices.filter(({ code }) => LOSSES.has(code) === (kind === 'warning'));
+  const notices = reading.notices.filter(
+    ({ code }) => code !== except && LOSSES.has(code) === (kind === 'warning'),
+  );
   if (notices.length === 0) return null;
   return <Notice kind={kind} message={notices.map((notice) => describeMessage(notice, t)).join('\n')} />;
 }

@@ -14,8 +14,8 @@ export const PinButton = memo(function PinButton({
   view: ViewSetting;
 }): ReactNode {
   const { t } = useTranslation();
-  const hasCard = useSnapshot(({ classes }) => classes.some(({ id }) => id === classId));
-  if (!hasCard) return null;
+  const canPin = useSnapshot(({ classes, canWrite }) => canWrite && classes.some(({ id }) => id === classId));
+  if (!canPin) return null;
   return (
     <Touchable
       aria-label={t('answers.pin')}

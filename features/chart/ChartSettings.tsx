@@ -75,22 +75,15 @@ function SeriesOptions({ view, result, onChange }: ChartSettingsProps): ReactNod
       </Text>
     );
   }
-  const [y, ...extras] = plot.ys.map(({ column }) => column.property.name);
-  return (
-    <>
-      <Text variant="caption" tone="muted">
-        {t('chart.settings.plots', { x: plot.x.column.property.name, y })}
-      </Text>
-      {extras.length > 0 ? (
-        <SwitchRow
-          label={t('chart.settings.extraSlots')}
-          note={t('chart.settings.extraSlotsNote', { names: listNames(extras, t) })}
-          value={view.plotsExtraSlots}
-          onChange={(plotsExtraSlots) => onChange({ plotsExtraSlots })}
-        />
-      ) : null}
-    </>
-  );
+  const extras = plot.ys.slice(1).map(({ column }) => column.property.name);
+  return extras.length > 0 ? (
+    <SwitchRow
+      label={t('chart.settings.extraSlots')}
+      note={t('chart.settings.extraSlotsNote', { names: listNames(extras, t) })}
+      value={view.plotsExtraSlots}
+      onChange={(plotsExtraSlots) => onChange({ plotsExtraSlots })}
+    />
+  ) : null;
 }
 
 /** A list offers only the kinds, each of which switches to the chart. */

@@ -11,7 +11,7 @@ import { describeNewerParts } from '../../services/i18n/describeRecords';
 import { unfiltered as everythingOf, WRITERS } from '../../services/exporting';
 import type { ClassData } from '../../services/store/snapshot';
 import { viewLabel, viewsOf, withoutFilters } from '../../services/views';
-import { EXPORT_FORMATS, type ExportFormat } from './exportModel';
+import { EXPORT_FORMATS, mayLeaveOut, type ExportFormat } from './exportModel';
 import { useReportExport } from './useReportExport';
 import { useSheetExport } from './useSheetExport';
 
@@ -45,6 +45,14 @@ function Export({ dataClass: shown }: { dataClass: ClassData }): ReactNode {
   const report = useReportExport(source, format === 'pdf');
   const parts = useSheetExport(source, format === 'pdf' ? undefined : WRITERS[format]) ?? report;
   const everything = parts.rounds ? 'rounded' : 'exact';
+  const everythingSwitch = mayLeaveOut({ properties, objects, view, search }, parts.rounds) ? (
+    <SwitchRow
+      label={t(`exporting.everything.${everything}`)}
+      note={t(`exporting.everythingNotes.${everything}`)}
+      value={isEverything}
+      onChange={setEverything}
+    />
+  ) : null;
 
   return (
     <Screen
@@ -68,15 +76,12 @@ function Export({ dataClass: shown }: { dataClass: ClassData }): ReactNode {
         {t(`exporting.formatNotes.${format}`)}
       </Text>
       {parts.choices}
-      <Card>
-        <SwitchRow
-          label={t(`exporting.everything.${everything}`)}
-          note={t(`exporting.everythingNotes.${everything}`)}
-          value={isEverything}
-          onChange={setEverything}
-        />
-        {parts.switches}
-      </Card>
+      {everythingSwitch || parts.switches ? (
+        <Card>
+          {everythingSwitch}
+          {parts.switches}
+        </Card>
+      ) : null}
       <HeldChangesOption content={content} />
       {parts.preview}
       {properties.every(isBasic) ? null : (

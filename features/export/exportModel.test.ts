@@ -4,7 +4,7 @@ import { runNow } from '../../services/async/steps';
 import { createViewEngine } from '../../services/views';
 import { inTimeZone } from '../../test/support/timeZone';
 import { tableOf, viewOf } from '../../test/support/viewFixtures';
-import { prepareSheets, type ExportKind } from './exportModel';
+import { mayLeaveOut, prepareSheets, type ExportKind } from './exportModel';
 
 const { t } = createI18n('en-US');
 
@@ -109,4 +109,14 @@ test.each([
   [{ propertyId: 'Weight', precision: 1 }, ['Weight;Count', '0,3;1', '1;1', '31,5;1', '(empty);1']],
 ])('the summary names the groups of %j', (group, lines) => {
   expect(exported([group], { kind: 'summary', dialect: 'semicolon' }).lines).toEqual(lines);
+});
+
+test('"All objects" is offered only where a search, a filter or rounding could change the file', () => {
+  const plain = { ...parcels, view: viewOf([null, 'Name', 'Sent']) };
+  const weighed = { ...parcels, view: viewOf([null, 'Weight']) };
+  const filtered = viewOf([null, 'Name'], { filters: [{ propertyId: 'Name', op: 'eq', operand: 'Lamp' }] });
+  expect([mayLeaveOut(plain, true), mayLeaveOut(weighed, false)]).toEqual([false, false]);
+  expect(mayLeaveOut(weighed, true)).toBe(true);
+  expect(mayLeaveOut({ ...plain, search: 'post' })).toBe(true);
+  expect(mayLeaveOut({ ...plain, view: filtered })).toBe(true);
 });

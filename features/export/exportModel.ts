@@ -1,4 +1,4 @@
-import { readerOf, type DataObject } from '@rowlark/core';
+import { holdsFractions, readerOf, type DataObject, type Property } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import {
   basicSheet,
@@ -12,6 +12,7 @@ import {
 } from '../../services/exporting';
 import type { Steps } from '../../services/async/steps';
 import {
+  filtersIn,
   matchLabel,
   type Column,
   type ViewEngine,
@@ -46,6 +47,13 @@ export type PreparedSheets = readonly [PreparedSheet, ...PreparedSheet[]];
 export function* runView(engine: ViewEngine, query: ViewQuery): Steps<ViewResult> {
   yield* engine.run(query, 0).unfinishedSearch ?? [];
   return engine.run(query);
+}
+
+/** Whether "All objects" could give another file than the view does. */
+export function mayLeaveOut({ view, properties, search }: ViewQuery, rounds = false): boolean {
+  const isRounded = (property: Property): boolean =>
+    holdsFractions(property) && view.slots.some(({ propertyId }) => propertyId === property.id);
+  return Boolean(search) || filtersIn(view).length > 0 || (rounds && properties.some(isRounded));
 }
 
 function changesAny({ property, keyOf }: Column, objects: readonly DataObject[]): boolean {

@@ -9,6 +9,7 @@ import {
   changeFilter,
   removeFilter,
   rowOrderLabel,
+  tablePropertiesOf,
   type FilterCondition,
   type FilterPlace,
 } from '../../services/views';
@@ -29,8 +30,11 @@ interface Props {
 export function FilterChips(props: PropsWithChildren<Props>): ReactNode {
   const { dataClass, view, conditions, onChangeView, onEdit, onEditOrder, children } = props;
   const { t } = useTranslation();
-  const rowOrder = view.displayMode === 'list' ? view.rowOrder : undefined;
+  const layout = view.displayMode === 'list' ? (view.layout ?? 'rows') : undefined;
+  const rowOrder = layout && view.rowOrder;
   const orderedBy = dataClass.properties.find(({ id }) => id === rowOrder?.propertyId);
+  const isMarkedInTable =
+    layout === 'table' && orderedBy && tablePropertiesOf(view, dataClass.properties).includes(orderedBy);
 
   function renderCondition(condition: FilterCondition, position: number): ReactNode {
     const { place } = condition;
@@ -58,12 +62,12 @@ export function FilterChips(props: PropsWithChildren<Props>): ReactNode {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
+      style={[styles.strip, layout === 'rows' && styles.overRows]}
+      contentContainerStyle={[styles.chips, layout === 'table' && styles.overTable]}
     >
       {children}
       {conditions.filter(({ status }) => status !== 'blank').map(renderCondition)}
-      {rowOrder ? (
+      {rowOrder && !isMarkedInTable ? (
         <Chip
           label={orderedBy?.name ?? t(`viewSettings.sort.date.${rowOrder.sort}`)}
           accessibilityLabel={t('filters.order', { order: rowOrderLabel(rowOrder, orderedBy, t) })}
@@ -76,6 +80,8 @@ export function FilterChips(props: PropsWithChildren<Props>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { ...READABLE_COLUMN, paddingHorizontal: 0, flexGrow: 0, flexShrink: 0 },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  overRows: { ...READABLE_COLUMN, paddingHorizontal: 0 },
+  overTable: { paddingTop: 0 },
   chips: { alignItems: 'center', gap: 6, paddingTop: 6, paddingHorizontal: SIZES.margin },
 });

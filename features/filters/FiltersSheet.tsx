@@ -62,7 +62,7 @@ export function FiltersSheet({ dataClass, view, matchCount, place, onChange, onC
         </Card>
       ))}
       {conditions.length === 0 ? (
-        <Field label={t('filters.filterBy')} hint={t('filters.hint')}>
+        <Field label={t('filters.filterBy')}>
           <ChipRow>
             {properties.slice(0, MOST_PROPERTY_CHIPS).map((property) => (
               <Chip key={property.id} label={property.name} onPress={() => add(property)} />

@@ -64,18 +64,22 @@ export function SyncScreen(): ReactNode {
       {stuckItem ? <StuckNotice item={stuckItem} /> : null}
       <Card>
         <LastSyncRow />
-        <ListRow
-          icon="cloud-upload-outline"
-          title={t('syncStatus.waitingRow')}
-          note={t('syncStatus.changeCount', { count: waiting })}
-        />
-        <ListRow
-          icon="alert-circle-outline"
-          title={t('notSaved.title')}
-          note={t('syncStatus.changeCount', { count: held })}
-          tone={held > 0 ? 'error' : undefined}
-          onPress={() => router.push('/not-saved')}
-        />
+        {waiting > 0 ? (
+          <ListRow
+            icon="cloud-upload-outline"
+            title={t('syncStatus.waitingRow')}
+            note={t('syncStatus.changeCount', { count: waiting })}
+          />
+        ) : null}
+        {held > 0 ? (
+          <ListRow
+            icon="alert-circle-outline"
+            title={t('notSaved.title')}
+            note={t('syncStatus.changeCount', { count: held })}
+            tone="error"
+            onPress={() => router.push('/not-saved')}
+          />
+        ) : null}
         <ListRow icon="arrow-undo-outline" title={t('history.title')} onPress={() => openHistory({})} />
       </Card>
     </Screen>

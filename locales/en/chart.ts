@@ -86,7 +86,6 @@ export const chart = {
     kind: 'Chart kind',
     kindHint: 'Sector is a pie chart, with a slice for each group. Group bars give each group one bar.',
     needsAxes: 'This kind needs numbers or dates as the first and second property.',
-    plots: 'X, along the bottom, is {{x}}. Y, up the side, is {{y}}.',
     sectorMode: 'Value of each group',
     sectorModes: { count: 'Object count', aggregate: 'Aggregate' },
     sectorModeHint: 'An aggregate is one figure for a whole group, such as a sum or an average.',

@@ -8,7 +8,6 @@ const BY_THE_CLOCK = {
 export const filters = {
   title: 'Filters',
   filterBy: 'Filter by',
-  hint: 'A property need not be shown to be filtered by.',
   add: 'Add condition',
   and: 'and',
   showAll: 'Show all {{count}} conditions',

@@ -28,7 +28,6 @@ export const syncStatus = {
   justNow: 'Just now',
   notSinceLaunch: 'Not since the app was opened',
   waitingRow: 'Waiting to be sent',
-  changeCount_zero: 'Nothing',
   changeCount_one: '{{count, number}} change',
   changeCount_other: '{{count, number}} changes',
   syncNow: 'Sync now',

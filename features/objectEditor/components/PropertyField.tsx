@@ -62,10 +62,10 @@ export const PropertyField = memo(function PropertyField(props: Props): ReactNod
     const [before, now] = [field.opened, stored].map(currencyOrUnitOf);
     if (before && now && before !== now) return t('objectEditor.measureChanged', { before, now });
     const lastText = last !== null && t('objectEditor.last', { value: formatter.value(edited, last) });
-    return [isRequired && t('objectEditor.required'), lastText].filter(Boolean).join(' · ');
+    return [isRequired && initial === '' && t('objectEditor.required'), lastText].filter(Boolean).join(' · ');
   }
 
-  if (isReadOnly && isComparable(edited)) {
+  if (isReadOnly && (isComparable(edited) || !value)) {
     const shown = formatter.value(edited, drafts.read(edited, value) ?? null) || value;
     return (
       <Card>
