@@ -1,16 +1,17 @@
 import type { Locator, Page } from '@playwright/test';
 import { startFeedSource } from '../support/feedSource';
 import type { TestAccount } from '../support/testServer';
+import { workbookOf } from '../support/workbooks';
 import { button, choose, expect, FAILED_REQUEST, field, test, text } from './fixtures';
 import { expectAccessible, expectNoOverflow } from './support/accessibility';
 import { planOption } from './support/account';
 import { selectedValues } from './support/chart';
-import { answer, fromClassMenu, kindTile, openProperty, saveObject } from './support/entry';
-import { pasteForImport, previewRows, startImport } from './support/importing';
+import { answer, chooseAction, fromClassMenu, kindTile, openProperty, saveObject } from './support/entry';
+import { pasteForImport, pickForImport, previewRows, startImport } from './support/importing';
 import { feedStatus, fillFeed } from './support/feeds';
 import { inFilters, inViewSettings, radio, seedView, setSlot, showView } from './support/views';
 
-test.use({ viewport: { width: 320, height: 640 } });
+test.use({ viewport: { width: 320, height: 568 } });
 
 const CLASS = 'Migratory birds of the northern Wadden Sea, spring to autumn';
 const SPECIES = 'Scientific name of the observed species';
@@ -84,7 +85,12 @@ test('sign-in, the legal pages and an unknown address', async ({ page }) => {
 test('an empty account, its three starts and its settings', async ({ page, open }) => {
   await open();
   await inspect(text(page, 'Create your first class'));
-  await visit(page, 'New class', button(page, 'Add property'));
+  await button(page, 'New class').click();
+  await button(page, 'Add property').click();
+  await inspect(field(page, 'Property name').nth(1));
+  for (const name of ['Add property', 'Save']) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await leave(page);
+  await answer(page, 'Discard');
   await visit(page, 'Start from a file', button(page, 'Paste'));
   await visit(page, 'Start from a template', text(page, 'Workouts'));
   await button(page, 'Settings').click();
@@ -92,9 +98,42 @@ test('an empty account, its three starts and its settings', async ({ page, open 
   await inspect(button(page, 'Sign out'));
   await visit(page, 'Change plan', planOption(page, 't99'));
   await visit(page, 'Delete account', button(page, 'Back up first'));
+  await page.goto('/not-saved');
+  await inspect(text(page, 'Nothing is held back'));
 });
 
-test('a class as list and charts, with its settings and export', async ({ page, account, open }) => {
+test('without a plan: the plans in sight, a template’s preview and a workbook’s sheets', async ({
+  page,
+  server,
+  open,
+}) => {
+  await open('/', await server.createAccount('none'));
+  await inspect(planOption(page, 't9999'));
+  await expect(planOption(page, 't9999')).toBeInViewport({ ratio: 1 });
+  await leave(page);
+  await button(page, 'Start from a template').click();
+  await visit(page, /^Clients with Hours/, page.getByTestId('object-row'));
+  await leave(page);
+
+  await button(page, 'Start from a file').click();
+  const sheets = ['Spring migration of waders', 'Autumn'].map((name) => ({
+    name,
+    rows: [
+      [SPECIES, SEEN],
+      ['Lark', '03/04/2024'],
+    ],
+  }));
+  await pickForImport(page, `${CLASS}.xlsx`, Buffer.from(workbookOf(sheets)));
+  await inspect(previewRows(page));
+  await button(page, 'Make a class of each sheet').click();
+  await inspect(page.getByRole('checkbox', { name: /^Autumn/ }));
+});
+
+test('a class in each layout and as charts, with its settings and export', async ({
+  page,
+  account,
+  open,
+}) => {
   await open(await createBirds(account));
   await inspect(page.getByTestId('object-row'));
   await fromClassMenu(page, 'Select objects');
@@ -111,11 +150,25 @@ test('a class as list and charts, with its settings and export', async ({ page, 
   });
   await button(page, 'Export').click();
   await inspect(button(page, 'Copy'));
+  for (const control of [page.getByRole('radio', { name: /^Group summary/ }), button(page, 'Save/Share')])
+    await expect(control).toBeInViewport({ ratio: 1 });
   await radio(page, 'Excel').click();
   await inspect(page.getByRole('table', { name: 'Preview' }));
   await radio(page, 'PDF').click();
   await inspect(page.getByTestId('report-page'));
   await leave(page);
+
+  await button(page, 'Layout: Rows').click();
+  await chooseAction(page, 'Gallery');
+  await inspect(page.getByTestId('object-tile'));
+  await button(page, 'Layout: Gallery').click();
+  await chooseAction(page, 'Table');
+  await button(page, new RegExp(`^Column ${SPECIES}`)).click();
+  await inspect(button(page, 'Hide column'));
+  await answer(page, 'Close');
+  await button(page, new RegExp(`^${SPECIES} of .* 2: `)).click();
+  await inspect(button(page, 'Cancel this edit'));
+  await button(page, 'Cancel this edit').click();
   for (const [view, summary] of [
     ['V2', /^Line chart.*2 series/],
     ['V3', /^Sector chart.*largest is/],
@@ -148,7 +201,6 @@ test('the editors and what keeps data safe, offline and in the dark', async ({
   await answer(page, 'Delete');
   await button(page, /^Sync: Offline/).click();
   await inspect(button(page, 'Sync now'));
-  await visit(page, /^Not saved/, text(page, 'Nothing is held back'));
   await leave(page);
   await leave(page);
   await inspect(button(page, 'New class'));
@@ -182,6 +234,9 @@ test("a property's own screen", async ({ page, account, open }) => {
   await button(page, 'Choice Change').click();
   await kindTile(page, 'Link').click();
   await inspect(text(page, 'Create the 2 missing objects'));
+  await button(page, 'Link Change').click();
+  await kindTile(page, 'Measure').click();
+  await inspect(field(page, 'Unit'));
 });
 
 test('History, with a conflict and an open entry', async ({ page, context, account, open, consoleGuard }) => {
