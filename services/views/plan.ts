@@ -108,22 +108,32 @@ function planConditions(
   return [...inSlots, ...others];
 }
 
+/** The results of the formulas that the view filters by, on which those filters' precisions depend. */
+function filteredResults({ filters }: PlannedView, properties: readonly Property[]): unknown[] {
+  return (filters ?? []).map(({ propertyId }) =>
+    properties.find(({ id }) => id === propertyId)?.calculation?.results(),
+  );
+}
+
 export type Planner = (view: PlannedView, properties: readonly Property[], now: number) => ViewPlan;
 
 /** Compiles stored views. A plan, and its columns, keep their identity for as long as what they are made of does. */
 export function createPlanner(formatter: Formatter): Planner {
   const columnsOf = memoizeOne(createColumns);
   const arrangementOf = memoizeOne(arrange);
-  return memoizeOne((view, properties, now) => {
-    const columns = columnsOf(view.slots, properties, formatter);
-    const moment = { now, formatter };
-    return {
-      id: view.index,
-      columns,
-      ...arrangementOf(columns, view.rowOrder, properties, formatter),
-      groupOrder: planGroupOrder(view, columns),
-      conditions: planConditions(view, columns, properties, moment),
-      highlightOf: planHighlights(view.slots, columns, moment),
-    };
-  });
+  const planOf = memoizeOne(
+    (view: PlannedView, properties: readonly Property[], now: number, ..._results: unknown[]): ViewPlan => {
+      const columns = columnsOf(view.slots, properties, formatter);
+      const moment = { now, formatter };
+      return {
+        id: view.index,
+        columns,
+        ...arrangementOf(columns, view.rowOrder, properties, formatter),
+        groupOrder: planGroupOrder(view, columns),
+        conditions: planConditions(view, columns, properties, moment),
+        highlightOf: planHighlights(view.slots, columns, moment),
+      };
+    },
+  );
+  return (view, properties, now) => planOf(view, properties, now, ...filteredResults(view, properties));
 }

@@ -1,5 +1,6 @@
 import { calculated, classOf, EUROS } from '../../test/support/formulas';
 import { viewOf } from '../../test/support/viewFixtures';
+import { createCalculations } from '../store/calculations';
 import { createViewEngine, formatterFor, highlightIn, tableColumnOf } from '.';
 
 /** Amounts, and a third of each as the calculated property `result`. */
@@ -30,4 +31,17 @@ test('a highlight compares what its slot shows', () => {
   const highlights = [{ op: 'gte', operand: '142.92', color: '#DC2626' }];
   const found = run(viewOf([null, { propertyId: result.id, highlights }]));
   expect(found.total.members.map((row) => highlightIn(row, result, found))).toEqual(['#DC2626', undefined]);
+});
+
+test('a filter follows the precision when other results change it', () => {
+  const kinds = { Amount: 'double', Third: { type: 'double', formula: '[Amount] / 3' } };
+  const bills = classOf('Bills', kinds, [[3], [0.012]]);
+  const view = viewOf([], { filters: [{ propertyId: bills.properties[1].id, op: 'gt', operand: '0' }] });
+  const [calculations, engine] = [createCalculations(), createViewEngine('en-US')];
+  function passingAmong(objects) {
+    const [dataClass] = calculations.attach([{ ...bills, objects }], 0);
+    return engine.run({ ...dataClass, view, now: 0 }).total.members.map(({ object }) => object.id);
+  }
+  expect(passingAmong(bills.objects)).toEqual(['Bills0']);
+  expect(passingAmong(bills.objects.slice(1))).toEqual(['Bills1']);
 });
