@@ -60,7 +60,7 @@ export function* readSheetTable(
   );
 
   const columns: SourceColumn[] = [];
-  for (const column of withGroupNames(table, grid)) {
+  for (const column of withGroupNames(table, grid, knownHeaders)) {
     const source = grid.sources[column.position - 1];
     columns.push(source ? withCellTypes(column, source, rows) : column);
     yield 1;

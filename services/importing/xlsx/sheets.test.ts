@@ -77,8 +77,11 @@ describe('where cells are', () => {
       ['Leeds', 50, 1.5, 61, 2.5],
       ['York', 44, 1.75, 52, 2.25],
     ];
-    const { properties } = inspect(workbookOf([{ rows, merges }]));
+    const workbook = workbookOf([{ rows, merges }]);
+    const { properties } = inspect(workbook);
     expect(properties.map(({ name }) => name).join()).toBe(names);
+    const numbered = ['Units', 'Units (2)'].map((name) => ({ name, type: 'integer' }));
+    expect(inspect(workbook, { properties: numbered }).rows[0]).toEqual([50, 61]);
   });
 });
 
