@@ -12,8 +12,10 @@ interface KeptForm<Content, Values extends FieldValues> {
   readDraft: ReadDraft<Content>;
   /** False while the draft at this address is still another form's. */
   ownsDraft?: boolean;
-  /** False for a form that is being saved out of sight. */
-  asksToLeave?: boolean;
+  /** A form that is out of sight leaves the asking to the one that shows. */
+  isHidden?: boolean;
+  /** Those of the forms before it, which must end before the screen is left. */
+  earlierSaves?: readonly Promise<boolean>[];
 }
 
 /**
@@ -26,11 +28,15 @@ export function useKeptForm<Content, Values extends FieldValues>({
   hasChanges,
   readDraft,
   ownsDraft = true,
-  asksToLeave = true,
+  isHidden = false,
+  earlierSaves,
 }: KeptForm<Content, Values>): () => Promise<void> {
   const { toast } = useFeedback();
   const { t } = useTranslation();
-  const allowLeaving = useLeaveGuard(hasChanges && asksToLeave, draft.end);
+  const allowLeaving = useLeaveGuard(hasChanges && !isHidden, {
+    onDiscard: draft.end,
+    saves: isHidden ? [] : earlierSaves,
+  });
 
   useEffect(() => {
     if (draft.restored) toast({ message: t('common.formRestored') });

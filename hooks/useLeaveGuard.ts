@@ -4,21 +4,28 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/feedback';
 
+interface Options {
+  onDiscard?(): Promise<void>;
+  /** Saves that are under way. Leaving waits for them, and is called off if one resolves with false. */
+  saves?: readonly Promise<boolean>[];
+}
+
 /** Asks before a changed form is left. Call the returned function once it is saved, before leaving. */
-export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => Promise<void>): () => void {
+export function useLeaveGuard(hasChanges: boolean, { onDiscard, saves = [] }: Options = {}): () => void {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const { t } = useTranslation();
   const mayLeave = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  usePreventRemove(hasChanges || saves.length > 0, async ({ data }) => {
+    if (saves.length > 0 && (await Promise.all(saves)).includes(false)) return;
     const {
       title,
       message,
       confirm: confirmLabel,
       cancel: cancelLabel,
     } = t('common.discard', { returnObjects: true });
-    if (!mayLeave.current) {
+    if (hasChanges && !mayLeave.current) {
       if (!(await confirm({ title, message, confirmLabel, cancelLabel }))) return;
       await onDiscard?.();
     }

@@ -12,9 +12,9 @@ import { addingPath, type AddingParams } from './addingPath';
 import { ObjectEditor } from './components/ObjectEditor';
 import {
   afterRefusal,
-  afterSave,
   afterSubmit,
   shownForm,
+  withoutForm,
   type OpenForm,
   type PendingObject,
 } from './openForms';
@@ -53,7 +53,7 @@ function ObjectPage({ dataClass, params, neighbours }: Props): ReactNode {
   async function addAnother(number: number, pending: PendingObject): Promise<void> {
     setForms((open) => afterSubmit(open, number, pending));
     const isSaved = await pending.isSaved;
-    setForms((open) => (isSaved ? afterSave(open, number) : afterRefusal(open, number)));
+    setForms((open) => (isSaved ? withoutForm(open, number) : afterRefusal(open, number)));
     if (isSaved) toast({ message: t('objectEditor.added') });
   }
 
@@ -69,9 +69,12 @@ function ObjectPage({ dataClass, params, neighbours }: Props): ReactNode {
         purpose={number > 0 ? 'addAnother' : purposeOf(params)}
         values={source && number === 0 ? source.values : linked}
         earlier={forms.slice(0, index)}
-        isPending={pending !== undefined}
+        isHidden={number !== shownNumber}
+        isWaiting={number !== shownNumber && !pending}
+        hasNext={forms.slice(index + 1).some((later) => !later.pending)}
         neighbours={neighbours}
         onAddAnother={(added) => addAnother(number, added)}
+        onClose={() => setForms((open) => withoutForm(open, number))}
       />
     </View>
   ));

@@ -26,13 +26,11 @@ export function afterSubmit(forms: readonly OpenForm[], number: number, pending:
   return shownForm(saving) ? saving : [...saving, { number: lastNumber + 1 }];
 }
 
-export function afterSave(forms: readonly OpenForm[], number: number): OpenForm[] {
+export function withoutForm(forms: readonly OpenForm[], number: number): OpenForm[] {
   return forms.filter((form) => form.number !== number);
 }
 
-/** The form that was opened in the meantime makes way. */
+/** The form that was opened in the meantime waits behind it. */
 export function afterRefusal(forms: readonly OpenForm[], number: number): OpenForm[] {
-  return forms
-    .filter((form) => form.number <= number || form.pending)
-    .map((form) => (form.number === number ? { number } : form));
+  return forms.map((form) => (form.number === number ? { number } : form));
 }

@@ -39,8 +39,8 @@ export interface Subject {
   values: Values;
   /** The forms before this one that are still open. */
   earlier: readonly OpenForm[];
-  /** Its object is being saved, and the next form has opened. */
-  isPending: boolean;
+  /** Another form shows in its place. */
+  isHidden: boolean;
 }
 
 interface ObjectFormControl {
@@ -70,7 +70,7 @@ export function useObjectForm({
   purpose,
   values: given,
   earlier,
-  isPending,
+  isHidden,
 }: Subject): ObjectFormControl {
   const { id: classId, objects } = dataClass;
   const properties = storedProperties(dataClass.properties);
@@ -105,18 +105,20 @@ export function useObjectForm({
   const isUnsaved = isChanged || pickingId !== undefined;
   const stored = objects.find(({ id }) => id === objectId);
   const isStored = stored !== undefined;
+  const earlierSaves = earlier.flatMap(({ pending }) => pending?.isSaved ?? []);
   const finish = useKeptForm({
     draft,
     subscribe: form.subscribe,
     hasChanges: isUnsaved,
     ownsDraft: earlier.length === 0,
-    asksToLeave: !isPending,
+    isHidden,
+    earlierSaves,
     readDraft: () => draftOf(fields, form.getValues(), { isStored, pickingId }),
   });
   const settleChanges = useOvertakenQuestion(fields);
   // A second tap or return key can come before the next render, and must not add the object twice.
   const isSaving = useRef(false);
-  const [isStoring, setStoring] = useState(false);
+  const [stage, setStage] = useState<'editing' | 'storing' | 'saved'>('editing');
 
   // An error can lose its cause on another device too, as when a property is no longer required.
   const {
@@ -161,11 +163,11 @@ export function useObjectForm({
   async function store(values: Values): Promise<boolean> {
     const hasNothingNew = isStored && Object.keys(values).length === 0;
     const views = viewsShowingTimes(dataClass, values);
-    setStoring(true);
+    setStage('storing');
     const isSaved =
       hasNothingNew || (await save({ objects: [{ id: savedId, classId, values }], views }))?.skipped === 0;
     if (isSaved) await finish();
-    setStoring(false);
+    setStage(isSaved ? 'saved' : 'editing');
     isSaving.current = isSaved;
     return isSaved;
   }
@@ -181,7 +183,7 @@ export function useObjectForm({
   function submit(onSaved: () => void): void {
     void submitAndGoOn(async ({ isSaved }) => {
       // An earlier form that is refused comes back, and must not be left.
-      const outcomes = await Promise.all([...earlier.map(({ pending }) => pending?.isSaved), isSaved]);
+      const outcomes = await Promise.all([...earlierSaves, isSaved]);
       if (outcomes.every(Boolean)) onSaved();
     });
   }
@@ -206,8 +208,8 @@ export function useObjectForm({
     restored,
     fields,
     isGone: objectId !== undefined && !isStored,
-    isBusy: isStoring || picks.isWaitedFor,
-    isUnsaved,
+    isBusy: stage === 'storing' || picks.isWaitedFor,
+    isUnsaved: isUnsaved && stage !== 'saved',
     trackPick: picks.track,
     submit,
     submitAndGoOn,

@@ -1,6 +1,6 @@
 import { isCalculated } from '@rowlark/core';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen, TopBar } from '../../../components/layout';
@@ -26,10 +26,16 @@ import { NeighbourButtons } from './NeighbourButtons';
 
 interface Props extends Subject {
   neighbours: Neighbours | undefined;
+  /** It is hidden behind an earlier form that the store has refused. */
+  isWaiting: boolean;
+  /** A form that was typed in waits behind this one, so Save goes on to that. */
+  hasNext: boolean;
   onAddAnother(pending: PendingObject): void;
+  onClose(): void;
 }
 
-export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): ReactNode {
+export function ObjectEditor(props: Props): ReactNode {
+  const { neighbours, isWaiting, hasNext, onAddAnother, onClose, ...subject } = props;
   const { dataClass, objectId, purpose, values } = subject;
   const {
     form,
@@ -58,6 +64,12 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
   const place =
     neighbours && t('objectEditor.place', { number: neighbours.position + 1, total: neighbours.count });
   const leftOut = describeNewerProperties(dataClass, t);
+
+  useEffect(() => {
+    if (isWaiting && !isUnsaved) onClose();
+  }, [isUnsaved, isWaiting, onClose]);
+
+  const save = (): void => (hasNext ? submitAndGoOn(onAddAnother) : submit(leave));
 
   function afterSaving(goOn: () => void): void {
     if (!isUnsaved) return goOn();
@@ -92,7 +104,7 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
       {objectId && !isGone && leadingDateOf(dataClass.properties) ? (
         <Button look="tonal" label={t('objectEditor.repeat')} onPress={() => afterSaving(repeat)} />
       ) : null}
-      <Button label={t('common.save')} isBusy={isBusy} onPress={() => submit(leave)} />
+      <Button label={t('common.save')} isBusy={isBusy} onPress={save} />
     </ButtonRow>
   );
   // The notice goes into the footer, where it cannot push the field that is being typed in out of sight.
@@ -130,7 +142,7 @@ export function ObjectEditor({ neighbours, onAddAnother, ...subject }: Props): R
         isReadOnly={!isEditable}
         onPicking={trackPick}
         interruptedId={restored?.pickingId}
-        onDone={() => submit(leave)}
+        onDone={save}
       />
       {dataClass.properties.some(isCalculated) ? (
         <FormResults control={form.control} fields={fields} dataClass={dataClass} objectId={savedId} />
