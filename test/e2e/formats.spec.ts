@@ -111,6 +111,7 @@ test('rows, groups, aggregates, filters and bulk edit follow the formats', async
 
 test('a link adds and opens its object, which lists what links to it', async ({ page, account, open }) => {
   const { work, clients } = await createWork(account.api, someWork);
+  await account.api.mustPost('/properties', { classId: clients.id, name: 'Town', type: 'string', order: 9, required: true });
   await open(`/class/${work.id}/object/${work.objectIds[2]}`);
   await button(page, 'Open Birch & Co').click();
   const linking = page.getByRole('group', { name: 'Work' }).getByRole('button');
@@ -125,6 +126,8 @@ test('a link adds and opens its object, which lists what links to it', async ({ 
   await button(page, 'Client: Birch & Co (deleted)').click();
   await field(page, 'Search or add').fill('Cedar');
   await answer(page, 'Add “Cedar” to Clients');
+  // The new client opens for its required value.
+  await saveObject(page, { Town: 'Leeds' });
   await expect(button(page, 'Client: Cedar')).toBeVisible();
   await button(page, 'Save').click();
   const newest = async (classId: string) =>

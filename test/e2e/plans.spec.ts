@@ -2,7 +2,7 @@ import { setSubscription } from '../../server/accounts/setSubscription';
 import { setGrant } from '../../server/subscriptions/grant';
 import { button, expect, FAILED_REQUEST, field, text } from './fixtures';
 import { buyPlan, paywall, planOption } from './support/account';
-import { chooseAction, expectStored } from './support/entry';
+import { chooseAction, expectStored, holdStore } from './support/entry';
 import { feedStatus, fillFeed, test } from './support/feeds';
 import { pasteForImport, startImport } from './support/importing';
 import { seedView } from './support/views';
@@ -101,11 +101,23 @@ test('an object that meets the cap at Save is added once the plan is larger', as
   const rows = Array.from({ length: 99 }, (_, n) => [`Book ${n}`]);
   const books = await account.api.createClass('Books', { Title: 'string' }, rows);
   await open(`/class/${books.id}/new-object`, account);
+  await expect(field(page, 'Title')).toBeVisible();
+  const releaseStore = await holdStore(page);
   await field(page, 'Title').fill('Emma');
-  await button(page, 'Save').click();
+  await button(page, 'Save and add another').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+  await field(page, 'Title').fill('Kim');
+  await releaseStore();
   await expect(paywall(page)).toBeVisible();
+  await button(page, 'Close').click();
+
+  // The refused form comes back, and then the one that was typed in meanwhile.
+  await expect(field(page, 'Title')).toHaveValue('Emma');
+  await button(page, 'Save').click();
   await buyPlan(page, 't999');
-  await expect(button(page, /^Books, 100 objects/)).toBeVisible();
+  await expect(field(page, 'Title')).toHaveValue('Kim');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Books, 101 objects/)).toBeVisible();
 });
 
 test('Settings gives each tier its own date, and an ending plan is offered again', async ({

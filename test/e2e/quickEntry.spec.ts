@@ -3,7 +3,7 @@ import { mediaApi } from '../support/mediaApi';
 import { testPicture } from '../support/mediaHost';
 import { button, expect, FAILED_REQUEST, field, test, text } from './fixtures';
 import { expectAccessible } from './support/accessibility';
-import { expectStored, fillObject, saveObject, undo } from './support/entry';
+import { expectStored, fillObject, holdStore, saveObject, undo } from './support/entry';
 import { radio, seedView } from './support/views';
 
 test('a tin is used up in one tap, every quick tap counts, and a tick is undone', async ({
@@ -109,12 +109,18 @@ test('every form starts with the defaults, and asks for what is required', async
   await open(`/class/${id}/new-object`);
   await saveObject(page, { Payee: 'Bakery' });
   await expect(text(page, 'This needs a value.')).toBeVisible();
+  const releaseStore = await holdStore(page);
   for (const Amount of ['1', '2', '3']) {
     await expect(field(page, 'Amount')).toBeFocused();
     await page.keyboard.type(Amount);
     await button(page, 'Save and add another').click();
     await expect(text(page, `Required · Last: ${Amount}`)).toBeVisible();
   }
+  // Leaving waits for the saves, or Add would reopen the draft of one.
+  await button(page, 'Close').click();
+  await expect(text(page, 'Required · Last: 3')).toBeVisible();
+  await releaseStore();
+  await expect(button(page, 'Save and add another')).toBeHidden();
   const day = expect.stringMatching(/^\d{4}-\d\d-\d\d$/);
   await expectStored(
     account,

@@ -13,6 +13,22 @@ export async function saveObject(page: Page, texts: Record<string, string>) {
   await button(page, 'Save').click();
 }
 
+/** Keeps the device's database from answering, as a long import does, until the returned function is called. */
+export async function holdStore(page: Page) {
+  const release = await page.evaluateHandle(() => {
+    const { postMessage } = Worker.prototype;
+    const held: [Worker, unknown][] = [];
+    Worker.prototype.postMessage = function (message) {
+      held.push([this, message]);
+    };
+    return () => {
+      Worker.prototype.postMessage = postMessage;
+      for (const [worker, message] of held) worker.postMessage(message);
+    };
+  });
+  return () => release.evaluate((run) => run());
+}
+
 /** In Class view, for a class with a Title. */
 export async function addBook(page: Page, Title: string) {
   await page.getByRole('toolbar').getByRole('button', { name: 'Add' }).click();
