@@ -20,7 +20,8 @@ export async function secureWaitingDrafts(
   accountId: string,
 ): Promise<void> {
   const drafts: DraftsByKey = waitingDraftsOf(store);
-  if (drafts.length === 0) return;
+  // What an earlier leaving put there is out of date either way.
+  if (drafts.length === 0) return forgetWaitingDrafts(preferences, accountId);
   const json = JSON.stringify(drafts);
   preferences.set(preferenceKeyOf(accountId), json);
   // An empty write, whose turn comes after those of the drafts.
