@@ -111,7 +111,7 @@ test('rows, groups, aggregates, filters and bulk edit follow the formats', async
 
 test('a link adds and opens its object, which lists what links to it', async ({ page, account, open }) => {
   const { work, clients } = await createWork(account.api, someWork);
-  await account.api.mustPost('/properties', { classId: clients.id, name: 'Town', type: 'string', order: 9, required: true });
+  await account.api.patch(`/properties/${clients.ids.Town}`, { required: true });
   await open(`/class/${work.id}/object/${work.objectIds[2]}`);
   await button(page, 'Open Birch & Co').click();
   const linking = page.getByRole('group', { name: 'Work' }).getByRole('button');
