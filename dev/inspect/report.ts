@@ -1,4 +1,5 @@
 import { isComparable, linkedClassIdOf, notationOfLocale, type Property, type Value } from '@rowlark/core';
+import type { TFunction } from 'i18next';
 import { createI18n } from '../../services/i18n';
 import {
   chosenSheetOf,
@@ -12,6 +13,7 @@ import {
   listWarnings,
   readImportNow,
   textAt,
+  type ImportReading,
   type ImportSource,
   type LinkedClass,
 } from '../../services/importing';
@@ -49,6 +51,37 @@ function emptyClass(id: string): LinkedClass {
   };
 }
 
+/** The choices that the preview would offer, as they are preselected, and its first warnings. */
+function describeChoices(reading: ImportReading, t: TFunction): string[] {
+  const messages: string[] = [];
+  const { tables, sheets = [] } = reading.table;
+  if (sheets.length > 1)
+    messages.push(
+      `${t('importing.options.sheet')}: ${chosenSheetOf(reading.table)}. ${t('importing.options.sheetHint', { count: sheets.length })}`,
+    );
+  const chosenTable = tables.find(({ isChosen }) => isChosen)?.name;
+  if (chosenTable)
+    messages.push(
+      `${t('importing.options.table')}: ${chosenTable}. ${t('importing.options.tableHint', { count: tables.length })}`,
+    );
+  for (const question of reading.questions) {
+    const taken = question.answers.filter(({ answer }) => answer === question.chosen);
+    const assumed = taken.map(({ name, value }) =>
+      t('importing.assumedAnswer', { answer: value === undefined ? name : `${value} (${name})` }),
+    );
+    messages.push([describeQuestion(question, t), ...assumed].join(' '));
+  }
+  for (const accepted of reading.retypes.filter(({ isAccepted }) => isAccepted)) {
+    const { offer, reason } = describeRetype(accepted, t);
+    messages.push(`${offer}. ${reason}`);
+  }
+  for (const warning of listWarnings(reading, LISTED_WARNINGS)) {
+    const { place, fault } = describeWarning(warning, reading.table, t);
+    messages.push(`${place}: ${fault}`);
+  }
+  return messages;
+}
+
 /** What Import would make of a file, with the preselected answer to every question. */
 export function inspect(
   source: ImportSource,
@@ -79,31 +112,7 @@ export function inspect(
   const importProblem = findImportProblem(reading);
   if (importProblem) return { messages: [describeMessage(importProblem, t), ...messages] };
 
-  const { tables, sheets = [] } = reading.table;
-  if (sheets.length > 1)
-    messages.push(
-      `${t('importing.options.sheet')}: ${chosenSheetOf(reading.table)}. ${t('importing.options.sheetHint', { count: sheets.length })}`,
-    );
-  const chosenTable = tables.find(({ isChosen }) => isChosen)?.name;
-  if (chosenTable)
-    messages.push(
-      `${t('importing.options.table')}: ${chosenTable}. ${t('importing.options.tableHint', { count: tables.length })}`,
-    );
-  for (const question of reading.questions) {
-    const taken = question.answers.filter(({ answer }) => answer === question.chosen);
-    const assumed = taken.map(({ name, value }) =>
-      t('importing.assumedAnswer', { answer: value === undefined ? name : `${value} (${name})` }),
-    );
-    messages.push([describeQuestion(question, t), ...assumed].join(' '));
-  }
-  for (const accepted of reading.retypes.filter(({ isAccepted }) => isAccepted)) {
-    const { offer, reason } = describeRetype(accepted, t);
-    messages.push(`${offer}. ${reason}`);
-  }
-  for (const warning of listWarnings(reading, LISTED_WARNINGS)) {
-    const { place, fault } = describeWarning(warning, reading.table, t);
-    messages.push(`${place}: ${fault}`);
-  }
+  messages.push(...describeChoices(reading, t));
 
   const shown = (given.length > 0 ? given : reading.columns.map(({ property }) => property)).map(
     (property) => ({

@@ -75,6 +75,7 @@ function initialOptions(kind: 'choice' | 'tags'): InitialSettings {
   return (context, current) => {
     const empty = { id: current.id, ...shapeOf({ kind, options: [] }) };
     const counts = countLabels(empty, valuesIn(context, empty));
+    // Stored values use the saved labels, and not those that the form has renamed since.
     const listed = optionsOf(context.saved && counts.size > 0 ? context.saved : current) ?? [];
     return addOptions(empty, [
       ...listed.flatMap(({ label }) => labelsIn(empty, label)),
@@ -97,9 +98,8 @@ const INITIAL_SETTINGS: Partial<Record<ValueKind, InitialSettings>> = {
       /\d/.test(text) ? currencyIn(text) : undefined,
     );
     const shapes = context.currencies.map((currency) => shapeOf({ kind: 'money', currency }));
-    return {
-      ...(shapes.find((shape) => rulesOf(shape).parse(amount, context.notation) !== undefined) ?? shapes[0]),
-    };
+    const fitting = shapes.find((shape) => rulesOf(shape).parse(amount, context.notation) !== undefined);
+    return fitting ?? shapes[0] ?? {};
   },
   unit(context) {
     const [measure = ''] = textsWithCommonestMark(context, unitAfterNumber);
@@ -137,12 +137,13 @@ export interface UnitQuestion {
   answers: UnitAnswer[];
 }
 
-/** Undefined unless what the numbers count makes a difference to one of the values. */
+/** Asks whether a bare 90 means minutes or hours, say. Undefined unless the answer changes one of the values. */
 export function unitQuestionOf(
   { saved, objects, notation }: PropertyContext,
   to: ValueType,
 ): UnitQuestion | undefined {
-  const units = saved && convertsValues(saved, to) && (rulesOf(to).bareUnits ?? rulesOf(saved).bareUnits);
+  if (!saved || !convertsValues(saved, to)) return undefined;
+  const units = rulesOf(to).bareUnits ?? rulesOf(saved).bareUnits;
   if (!units) return undefined;
   const inUtc = { ...notation, offsets: [] };
   const sizeOf = (value: Key): number => Math.abs(parseFloat(String(value))) || 0;

@@ -52,7 +52,7 @@ export function formOf(design: ClassDesign | undefined, typedFormula: TypedFormu
   };
 }
 
-/** With its blank rows and untrimmed name. */
+/** The design exactly as it is typed, with its blank rows and untrimmed name. */
 export function typedDesignOf({ order, rows, name, icon, color }: ClassForm): ClassDesign {
   const properties = order
     .flatMap((id) => rows[id] ?? [])
@@ -60,11 +60,13 @@ export function typedDesignOf({ order, rows, name, icon, color }: ClassForm): Cl
   return { name, icon, color, properties };
 }
 
+/** The design as Save stores it. */
 export function designOf(form: ClassForm): ClassDesign {
   const order = form.order.filter((id) => form.rows[id] && !isBlankRow(form.rows[id]));
   return typedDesignOf({ ...form, name: form.name.trim(), order });
 }
 
+/** A copy with the item at `from` put at `to`. */
 export function moved<T>(items: readonly T[], from: number, to: number): T[] {
   const result = [...items];
   result.splice(to, 0, ...result.splice(from, 1));

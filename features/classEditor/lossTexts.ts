@@ -21,15 +21,20 @@ export function listExamples<T>(items: readonly T[], show: (item: T) => string):
   return shown.length > 0 ? `: ${shown.join(', ')}${items.length > EXAMPLES ? '…' : '.'}` : '.';
 }
 
+/** The key of the sentence that says why values are cleared. */
+function clearingOf({ property, to }: Loss): 'deletes' | 'replaces' | 'clears' | 'removes' {
+  if (!to) return 'deletes';
+  if (isCalculated(to)) return 'replaces';
+  return convertsValues(property, to) ? 'clears' : 'removes';
+}
+
 /** A sentence for each way in which values suffer: "1 value will be altered: “02134” → “2134”." */
 export function describeValues(loss: Loss, formatter: Formatter, t: TFunction): string[] {
-  const { property, to, cleared, altered, ambiguous, deletedCount } = loss;
+  const { property, cleared, altered, ambiguous, deletedCount } = loss;
   const show = (value: Key): string => quote({ type: property, value }, formatter);
   const changes = [...new Map(altered.map(({ before, after }) => [before, after]))];
-  const clearing =
-    to && (isCalculated(to) ? 'replaces' : convertsValues(property, to) ? 'clears' : 'removes');
   const sentences = [
-    [clearing ?? 'deletes', cleared.length, listExamples([...new Set(cleared)], show)],
+    [clearingOf(loss), cleared.length, listExamples([...new Set(cleared)], show)],
     [
       'alters',
       altered.length,

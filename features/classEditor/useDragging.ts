@@ -23,7 +23,7 @@ export function useDragging({ ids, move }: Movable): {
   const [edge, setEdge] = useState<DropEdge>();
   const [heights] = useState(() => new Map<string, number>());
   const dragging = useMemo((): Dragging => {
-    const landing = (id: string, distance: number): number =>
+    const landingIndex = (id: string, distance: number): number =>
       dropIndex(
         ids().map((row) => heights.get(row) ?? 0),
         ids().indexOf(id),
@@ -32,13 +32,13 @@ export function useDragging({ ids, move }: Movable): {
     return {
       measure: (id, height) => heights.set(id, height),
       hover(id, distance) {
-        const target = ids()[landing(id, distance)];
+        const target = ids()[landingIndex(id, distance)];
         setTargetId(target === id ? undefined : target);
         setEdge(distance < 0 ? 'top' : 'bottom');
       },
       drop(id, distance) {
         setTargetId(undefined);
-        move(id, landing(id, distance));
+        move(id, landingIndex(id, distance));
       },
     };
   }, [heights, ids, move]);

@@ -10,7 +10,7 @@ interface Props {
   onPress(): void;
 }
 
-/** Makes a calculated property a stored one. What it stores are the saved formula's results, so a changed one waits. */
+/** Makes a calculated property a stored one. It stores the saved formula's results, so a changed formula must be saved first. */
 export function EndFormulaRow({ saved, formula, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   if (!saved?.formula)

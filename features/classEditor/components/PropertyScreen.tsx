@@ -62,7 +62,7 @@ export function PropertyScreen({
   const context = usePropertyContext(name, saved, classId, className);
   const plan = useValuePlan(saved, settings, title);
 
-  const [opened] = useState(actions.allSettings);
+  const [openedSettings] = useState(actions.allSettings);
   const [showsTiles, setShowsTiles] = useState(startsWithTiles);
   const [hasShownSettings, setShownSettings] = useState(!startsWithTiles);
   const [formulaEditor, setFormulaEditor] = useState<{ restored?: string } | undefined>(
@@ -81,12 +81,17 @@ export function PropertyScreen({
   const isTitle = title?.id === id;
   const shared = { settings, context, plan, onChange: actions.change };
 
+  function showSettings(): void {
+    setShowsTiles(false);
+    setShownSettings(true);
+  }
+
   function choose(chosenKind: ValueKind): void {
     const chosen = chooseKind(settings, chosenKind, context);
     actions.change(chosen);
-    if (!hasShownSettings && !chosen.format && !chosen.unitSize) return actions.close();
-    setShowsTiles(false);
-    setShownSettings(true);
+    const needsSettings = chosen.format || chosen.unitSize;
+    if (!hasShownSettings && !needsSettings) return actions.close();
+    showSettings();
     scroll.current?.scrollTo({ y: 0, animated: false });
   }
 
@@ -98,8 +103,7 @@ export function PropertyScreen({
   function takeFormula(calculated: Partial<PropertySettings>): void {
     actions.change({ id, type: settings.type, isTitle: settings.isTitle, ...calculated });
     closeFormula();
-    setShowsTiles(false);
-    setShownSettings(true);
+    showSettings();
   }
 
   function finish(): void {
@@ -109,14 +113,15 @@ export function PropertyScreen({
   function leave(): void {
     if (formulaEditor) return formulaPage.current?.isChanged ? setLeaving(true) : closeFormula();
     kindSetting.current?.settle();
-    if (isDeepEqual(actions.allSettings(), opened)) actions.close();
+    if (isDeepEqual(actions.allSettings(), openedSettings)) actions.close();
     else setLeaving(true);
   }
 
   function discard(): void {
     setLeaving(false);
     if (formulaEditor) return closeFormula();
-    opened.filter((earlier) => earlier.id === id || earlier.isTitle).forEach(actions.change);
+    // Making this property the title took that from another.
+    openedSettings.filter((earlier) => earlier.id === id || earlier.isTitle).forEach(actions.change);
     actions.close();
   }
 
@@ -177,7 +182,7 @@ export function PropertyScreen({
                   // A typed default starts afresh with what the property holds.
                   key={JSON.stringify([settings.type, settings.format])}
                   {...shared}
-                  siblings={opened.map((sibling) => (sibling.id === id ? settings : sibling))}
+                  siblings={openedSettings.map((sibling) => (sibling.id === id ? settings : sibling))}
                   ref={defaultSetting}
                 />
               ) : null}

@@ -26,8 +26,9 @@ export function DefaultSettings({ settings, context, siblings, onChange, ref }: 
   const [draft, setDraft] = useState(fixed === undefined ? undefined : drafts.write(settings, fixed));
   const [wasRefused, setRefused] = useState(false);
   const input = useRef<{ focus(): void }>(null);
-  const { objects = [], views = [] } =
-    useClass(context.saved && holdsDates(context.saved) ? context.saved.classId : undefined) ?? {};
+  // Only a date's usual default depends on the class's objects and views.
+  const dateClass = useClass(context.saved && holdsDates(context.saved) ? context.saved.classId : undefined);
+  const { objects = [], views = [] } = dateClass ?? {};
   const inForce = defaultOf(settings, { properties: siblings, objects, views });
 
   function errorOf(text: string): string | undefined {
