@@ -1,7 +1,7 @@
 import { sumOf } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeMessage, type Table } from '../../services/importing';
+import { describeMessage, type SourceTable } from '../../services/importing';
 import { Button, IconButton, ListRow } from '../ui';
 import { Disclosure } from './Disclosure';
 import type { ImportSession } from './useImportSession';
@@ -14,7 +14,7 @@ export function LeftOutList({
   table: { leftOut, keptLines: kept = [] },
 }: {
   session: ImportSession;
-  table: Table;
+  table: SourceTable;
 }): ReactNode {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);

@@ -1,7 +1,7 @@
 import { SEPARATORS, type TableLayout } from '@rowlark/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { chosenSheetOf, describeSeparator, ENCODINGS, type Table } from '../../services/importing';
+import { chosenSheetOf, describeSeparator, ENCODINGS, type SourceTable } from '../../services/importing';
 import { PillTabs, Select, TextField } from '../ui';
 import { Disclosure } from './Disclosure';
 import type { ImportSession } from './useImportSession';
@@ -42,7 +42,7 @@ export function EncodingChoice({ session: { choices, problem, reading, chooseLay
   );
 }
 
-export function SheetChoice({ session, table }: Props & { table: Table }): ReactNode {
+export function SheetChoice({ session, table }: Props & { table: SourceTable }): ReactNode {
   const { t } = useTranslation();
   const { sheets = [] } = table;
   if (sheets.length < 2) return null;
@@ -61,7 +61,10 @@ export function SheetChoice({ session, table }: Props & { table: Table }): React
   );
 }
 
-export function TableChoice({ session, table: { tables, sheets } }: Props & { table: Table }): ReactNode {
+export function TableChoice({
+  session,
+  table: { tables, sheets },
+}: Props & { table: SourceTable }): ReactNode {
   const { t } = useTranslation();
   if (tables.length === 0) return null;
   return (

@@ -2,12 +2,12 @@ import { createCatalog, isCalculated, isMistake, linkedClassIdOf, type FormulaPr
 import type { TFunction } from 'i18next';
 import { mistakeText } from '../../services/formulas';
 import { createCalculator } from '../../services/formulas/calculator';
-import type { Report } from './report';
+import type { Inspection } from './report';
 
 const classId = 'inspected';
 
 /** The report with each formula's results in its property's place. Its rows hold a link as a title. */
-export function withResults(report: Required<Report>, t: TFunction): Report {
+export function withResults(report: Required<Inspection>, t: TFunction): Inspection {
   if (!report.properties.some(isCalculated)) return report;
   const properties = report.properties.map((property, at): FormulaProperty => ({
     ...property,

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { formatSchema, formatSuitsType, propertyTypeSchema } from '@rowlark/core';
 import { z } from 'zod';
-import { inspect, type Report } from './report';
+import { inspect, type Inspection } from './report';
 
 const USAGE =
   'Usage: npm run -s inspect -- FILE [--locale en-US] [--encoding utf-8] [--sheet NAME] [--properties FILE.json]';
@@ -24,7 +24,7 @@ const propertiesFileSchema = z.object({
 // npm runs scripts from the project's root, and says in INIT_CWD where it was called.
 const read = (path: string): Buffer => readFileSync(resolve(process.env.INIT_CWD ?? '', path));
 
-function run(): Report {
+function run(): Inspection {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
@@ -41,7 +41,7 @@ function run(): Report {
   return inspect(read(positionals[0]), { ...values, properties: given?.properties });
 }
 
-function print(report: Report): void {
+function print(report: Inspection): void {
   console.log(JSON.stringify(report));
   process.exitCode = report.rows ? 0 : 1;
 }

@@ -33,7 +33,7 @@ interface InspectOptions {
 }
 
 /** A refused file has only `messages`. */
-export interface Report {
+export interface Inspection {
   properties?: (GivenProperty & { column: string | null })[];
   rows?: Value[][];
   warnings?: number;
@@ -86,7 +86,7 @@ function describeChoices(reading: ImportReading, t: TFunction): string[] {
 export function inspect(
   source: ImportSource,
   { locale = 'en-US', encoding, sheet, properties = [] }: InspectOptions = {},
-): Report {
+): Inspection {
   const { t } = createI18n(locale);
   const given = properties.map(({ name, type, format, formula }, index) => ({
     id: `p${index}`,

@@ -1,7 +1,7 @@
-import { blankRow, designOf, dropIndex, formOf } from './classForm';
+import { blankRow, designOf, dropIndex, classFormOf } from './classForm';
 
 test('rows that were removed or never filled in are not part of the design', () => {
-  const form = formOf(undefined);
+  const form = classFormOf(undefined);
   const [named, removed] = [
     { ...blankRow(), name: 'Title' },
     { ...blankRow(), name: 'Pages' },

@@ -2,7 +2,7 @@ import { CLASS_DEFAULTS, createShortId, holdsStrings } from '@rowlark/core';
 import { storedFieldsOf, type ClassDesign, type PropertySettings } from '../../services/classes';
 
 /** The name stands apart, so that typing it leaves the settings, and all that is worked out from them, alone. */
-export interface Row {
+export interface RowValues {
   name: string;
   settings: PropertySettings;
 }
@@ -16,16 +16,16 @@ export interface TypedFormula {
 /** Rows are kept by id, apart from their order, so that moving or deleting one renders none of the others' inputs. */
 export interface ClassForm extends Omit<ClassDesign, 'properties'> {
   order: string[];
-  rows: Record<string, Row>;
+  rows: Record<string, RowValues>;
   typedFormula: TypedFormula | null;
 }
 
-export function blankRow(): Row {
+export function blankRow(): RowValues {
   return { name: '', settings: { id: createShortId(), type: 'string' } };
 }
 
 /** A row that was added and never filled in is left out, rather than held against the user. */
-export function isBlankRow({ name, settings }: Row): boolean {
+export function isBlankRow({ name, settings }: RowValues): boolean {
   return name.trim() === '' && holdsStrings(settings) && !settings.format && !settings.formula;
 }
 
@@ -39,7 +39,10 @@ export function savedDesignOf({ name, icon, color, properties }: ClassDesign): C
   return { name, icon, color, properties: properties.map(storedFieldsOf) };
 }
 
-export function formOf(design: ClassDesign | undefined, typedFormula: TypedFormula | null = null): ClassForm {
+export function classFormOf(
+  design: ClassDesign | undefined,
+  typedFormula: TypedFormula | null = null,
+): ClassForm {
   const { name, icon, color } = design ?? { ...CLASS_DEFAULTS, name: '' };
   const rows = design?.properties.map(({ name, ...settings }) => ({ name, settings })) ?? [blankRow()];
   return {

@@ -7,7 +7,7 @@ import { useKeptForm } from '../../hooks/useKeptForm';
 import { rebaseDesign } from '../../services/classes';
 import type { ClassData } from '../../services/store/snapshot';
 import { classDraftSchema, isSavedAs } from './classDraft';
-import { designOf, formOf, savedDesignOf, typedDesignOf, type ClassForm } from './classForm';
+import { designOf, classFormOf, savedDesignOf, typedDesignOf, type ClassForm } from './classForm';
 import { useSaveClass } from './useSaveClass';
 
 interface ClassFormControl {
@@ -27,7 +27,7 @@ export function useClassForm(dataClass: ClassData | undefined): ClassFormControl
   );
   const { restored } = draft;
   const [defaultValues] = useState(() =>
-    formOf(restored?.edited ?? (dataClass && savedDesignOf(dataClass)), restored?.typedFormula),
+    classFormOf(restored?.edited ?? (dataClass && savedDesignOf(dataClass)), restored?.typedFormula),
   );
   const form = useForm({ defaultValues });
   const { getValues, reset, subscribe } = form;
@@ -40,7 +40,10 @@ export function useClassForm(dataClass: ClassData | undefined): ClassFormControl
     const current = savedDesignOf(dataClass);
     if (isDeepEqual(current, opened.current)) return;
     reset(
-      formOf(rebaseDesign(opened.current, typedDesignOf(getValues()), current), getValues('typedFormula')),
+      classFormOf(
+        rebaseDesign(opened.current, typedDesignOf(getValues()), current),
+        getValues('typedFormula'),
+      ),
     );
     opened.current = current;
   }, [dataClass, getValues, reset, restored]);

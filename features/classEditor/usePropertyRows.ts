@@ -13,7 +13,7 @@ interface OpenRow {
   restoredFormula?: string;
 }
 
-export interface RowActions extends Movable {
+export interface PropertyRowActions extends Movable {
   add(): void;
   remove(id: string): void;
   /** Goes to the next row's name. After the last one it adds a row, so that a class can be typed in one go. */
@@ -34,7 +34,7 @@ interface PropertyRows {
   openRow: OpenRow | undefined;
   /** The property that gives the class's objects their titles. */
   title: PropertySettings | undefined;
-  actions: RowActions;
+  actions: PropertyRowActions;
 }
 
 function titleOf(form: ClassForm): PropertySettings | undefined {
@@ -51,7 +51,7 @@ export function usePropertyRows(form: UseFormReturn<ClassForm>): PropertyRows {
     return typed ? { id: typed.id, startsWithTiles: false, restoredFormula: typed.text } : undefined;
   });
 
-  const actions = useMemo((): RowActions => {
+  const actions = useMemo((): PropertyRowActions => {
     const ids = (): string[] => getValues('order');
     const setOrder = (order: string[]): void => setValue('order', order, { shouldDirty: true });
     const allSettings = (): PropertySettings[] => ids().map((id) => getValues(`rows.${id}.settings`));

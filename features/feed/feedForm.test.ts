@@ -1,10 +1,10 @@
 import { notationOfLocale } from '@rowlark/core';
 import { createI18n } from '../../services/i18n';
 import { readImportNow } from '../../services/importing';
-import { draftOf, feedFormSchema, formatNamedIn, presetFor, propertyChoices } from './feedForm';
+import { feedDraftOf, feedFormSchema, formatNamedIn, presetFor, propertyChoices } from './feedForm';
 
 const parse = (fields: object) =>
-  feedFormSchema.safeParse({ ...draftOf(undefined), url: 'https://feed.invalid/a', ...fields });
+  feedFormSchema.safeParse({ ...feedDraftOf(undefined), url: 'https://feed.invalid/a', ...fields });
 
 test('a new feed appends, with every option off', () => {
   expect(parse({}).data).toMatchObject({

@@ -41,7 +41,7 @@ export type FeedDraft = z.input<typeof feedFormSchema>;
 export type FeedSettings = z.output<typeof feedFormSchema>;
 export type FeedControl = Control<FeedDraft, unknown, FeedSettings>;
 
-export function draftOf(feed: Feed | undefined): FeedDraft {
+export function feedDraftOf(feed: Feed | undefined): FeedDraft {
   const saved = feed ?? { ...FEED_DEFAULTS, url: '' };
   return {
     url: saved.url,

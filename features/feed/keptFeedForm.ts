@@ -2,7 +2,7 @@ import { feedSchema, type Feed } from '@rowlark/core';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { draftOf, feedFormSchema, type FeedDraft } from './feedForm';
+import { feedDraftOf, feedFormSchema, type FeedDraft } from './feedForm';
 
 const fieldsSchema: z.ZodType<FeedDraft> = feedSchema.pick({ format: true, mode: true }).extend({
   url: z.string(),
@@ -38,7 +38,7 @@ export function useRestoredSettings(
 
   useEffect(() => {
     if (!restored) return;
-    const saved = draftOf(feed);
+    const saved = feedDraftOf(feed);
     for (const name of differingFields(restored.opened, saved))
       if (getValues(name) === restored.edited[name]) setValue(name, saved[name], { shouldDirty: true });
   }, [feed, getValues, restored, setValue]);

@@ -12,7 +12,7 @@ import type { TargetProperty } from '../../services/importing';
 import type { ClassData } from '../../services/store/snapshot';
 import type { FeedSubmission } from './feedChange';
 import {
-  draftOf,
+  feedDraftOf,
   feedFormSchema,
   presetFor,
   propertyChoices,
@@ -46,7 +46,7 @@ interface FeedForm {
 
 export function useFeedForm(dataClass: ClassData, onInvalid: (part: FormPart) => void): FeedForm {
   const { t } = useTranslation();
-  const saved = draftOf(dataClass.feed);
+  const saved = feedDraftOf(dataClass.feed);
   const { control, handleSubmit, trigger, setError, getValues, setValue, subscribe, formState } = useForm({
     resolver: zodResolver(feedFormSchema),
     values: saved,

@@ -5,7 +5,7 @@ import {
   describeReason,
   type LeftOutLines,
   type ReadColumn,
-  type Table,
+  type SourceTable,
 } from '../../services/importing';
 import { writtenColumns, type Match } from '../../services/importing/recognition';
 import { shortened, type Formatter } from '../../services/views';
@@ -18,7 +18,11 @@ export function namesOf(columns: Iterable<ReadColumn>): { list: string; count: n
 }
 
 /** What the counts add up to. */
-export function describeTotal({ groups, leftOut }: Ledger, { format, layout }: Table, t: TFunction): string {
+export function describeTotal(
+  { groups, leftOut }: Ledger,
+  { format, layout }: SourceTable,
+  t: TFunction,
+): string {
   const count = sumOf(ROW_GROUPS, (group) => groups[group].length) + leftOut.length;
   const hasHeaderLine = format !== 'json' && layout.headerLine !== 0;
   return t(hasHeaderLine ? 'importLedger.total.lines' : 'importLedger.total.rows', { count });

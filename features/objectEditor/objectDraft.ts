@@ -17,7 +17,7 @@ export const objectDraftSchema = z.object({
 export type ObjectDraft = z.infer<typeof objectDraftSchema>;
 
 /** Of a stored object it keeps only the changed fields, so that the others come back as they are by then. */
-export function draftOf(
+export function objectDraftOf(
   fields: readonly FormField[],
   { entered }: ObjectForm,
   { isStored, pickingId }: { isStored: boolean; pickingId: string | undefined },
@@ -52,6 +52,6 @@ export function openingWith(
   };
 }
 
-export function formOf(draft: ObjectDraft | undefined): ObjectForm {
+export function objectFormOf(draft: ObjectDraft | undefined): ObjectForm {
   return { entered: Object.fromEntries(draft?.fields.map(({ id, entered }) => [id, entered]) ?? []) };
 }

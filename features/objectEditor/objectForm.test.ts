@@ -1,7 +1,7 @@
 import { notationOfLocale, type Format, type PropertyType } from '@rowlark/core';
 import { createDrafts } from '../../components/fields/drafts';
 import { tableOf } from '../../test/support/viewFixtures';
-import { draftOf, objectDraftSchema, openingWith } from './objectDraft';
+import { objectDraftOf, objectDraftSchema, openingWith } from './objectDraft';
 import { changedValues, fieldsOf, untouchedValues } from './objectForm';
 
 const notation = notationOfLocale('en-US');
@@ -56,7 +56,11 @@ test('a kept draft knows its formats, and its untouched "now" goes on following 
   const after = tableOf({ at: 'date', done: 'string', note: 'string' }, []).properties;
   const opening = { properties: before, values: { done: 1 }, clocks: { at: 'now' } } as const;
   const fields = fieldsOf(opening, before, { drafts, notation, now: 0 });
-  const { content } = draftOf(fields, { entered: { note: 'x' } }, { isStored: false, pickingId: undefined });
+  const { content } = objectDraftOf(
+    fields,
+    { entered: { note: 'x' } },
+    { isStored: false, pickingId: undefined },
+  );
 
   const kept = objectDraftSchema.parse(JSON.parse(JSON.stringify(content)));
   const reopened = openingWith(kept, { properties: after, values: {}, clocks: {} });

@@ -13,7 +13,7 @@ import { useKeptForm } from '../../hooks/useKeptForm';
 import { useNotation } from '../../hooks/useNotation';
 import type { ClassData } from '../../services/store/snapshot';
 import { viewsShowingTimes } from './firstEntry';
-import { draftOf, formOf, objectDraftSchema, openingWith, type ObjectDraft } from './objectDraft';
+import { objectDraftOf, objectFormOf, objectDraftSchema, openingWith, type ObjectDraft } from './objectDraft';
 import {
   changedValues,
   fieldsOf,
@@ -28,7 +28,7 @@ import { isWorthAdding, openingFor, type Purpose } from './openings';
 import { useOvertakenQuestion } from './useOvertakenQuestion';
 import { usePicks } from './usePicks';
 
-export interface Subject {
+export interface FormSubject {
   dataClass: ClassData;
   /** The form's address. */
   path: string;
@@ -71,7 +71,7 @@ export function useObjectForm({
   values: given,
   earlier,
   isHidden,
-}: Subject): ObjectFormControl {
+}: FormSubject): ObjectFormControl {
   const { id: classId, objects } = dataClass;
   const properties = storedProperties(dataClass.properties);
   const drafts = useDrafts();
@@ -98,7 +98,7 @@ export function useObjectForm({
     () => fieldsOf(start, properties, { drafts, notation, now }),
     [start, properties, drafts, notation, now],
   );
-  const form = useForm<ObjectForm>({ defaultValues: formOf(restored) });
+  const form = useForm<ObjectForm>({ defaultValues: objectFormOf(restored) });
   const isChanged = useWatch({ control: form.control, compute: (entries) => hasChanges(fields, entries) });
   const picks = usePicks();
   const { pickingId } = picks;
@@ -113,7 +113,7 @@ export function useObjectForm({
     ownsDraft: earlier.length === 0,
     isHidden,
     earlierSaves,
-    readDraft: () => draftOf(fields, form.getValues(), { isStored, pickingId }),
+    readDraft: () => objectDraftOf(fields, form.getValues(), { isStored, pickingId }),
   });
   const settleChanges = useOvertakenQuestion(fields);
   // A second tap or return key can come before the next render, and must not add the object twice.

@@ -1,5 +1,5 @@
 import { isMediaKind, readerOf, type Property, type Value, type Valued } from '@rowlark/core';
-import type { Sheet } from './sheet';
+import type { ExportSheet } from './sheet';
 
 /** Turns a stored value into what is written. */
 type Rewrite = (value: number | string) => Value;
@@ -9,7 +9,7 @@ export function objectSheet(
   properties: readonly Property[],
   objects: readonly Valued[],
   rewriteOf: (property: Property) => Rewrite | undefined,
-): Sheet<Valued> {
+): ExportSheet<Valued> {
   const columns = properties.map((property) => {
     const read = readerOf(property);
     const rewrite = rewriteOf(property);
@@ -27,7 +27,7 @@ export function fullSheet(
   properties: readonly Property[],
   objects: readonly Valued[],
   locate: (mediaKey: string) => string | null | undefined,
-): Sheet {
+): ExportSheet {
   return objectSheet(properties, objects, ({ type }) =>
     isMediaKind(type) ? (key) => locate(String(key)) ?? null : undefined,
   );

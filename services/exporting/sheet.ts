@@ -1,6 +1,6 @@
 import type { Value, ValueType } from '@rowlark/core';
 
-export interface SheetColumn<Item> {
+export interface ExportColumn<Item> {
   name: string;
   valueType: ValueType;
   /** As it is stored. */
@@ -10,15 +10,15 @@ export interface SheetColumn<Item> {
 }
 
 /** One row for each item. */
-export interface Sheet<Item = unknown> {
-  columns: readonly SheetColumn<Item>[];
+export interface ExportSheet<Item = unknown> {
+  columns: readonly ExportColumn<Item>[];
   items: readonly Item[];
 }
 
-export interface NamedSheet extends Sheet {
+export interface NamedSheet extends ExportSheet {
   /** Any text. */
   name: string;
 }
 
 /** What one file holds. */
-export type Sheets = readonly [NamedSheet, ...NamedSheet[]];
+export type ExportSheets = readonly [NamedSheet, ...NamedSheet[]];

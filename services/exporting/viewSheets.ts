@@ -20,7 +20,7 @@ import {
   type ViewQuery,
   type ViewResult,
 } from '../views';
-import type { Sheet, SheetColumn } from './sheet';
+import type { ExportSheet, ExportColumn } from './sheet';
 import { objectSheet } from './objectSheet';
 
 /** The same groups and order, with no filter or search. */
@@ -46,7 +46,7 @@ export function basicSheet(
   properties: readonly Property[],
   objects: readonly DataObject[],
   rounding: readonly Column[] = [],
-): Sheet {
+): ExportSheet {
   return objectSheet(
     properties.filter(isBasic),
     objects,
@@ -54,7 +54,7 @@ export function basicSheet(
   );
 }
 
-function groupColumn(columns: Columns, t: TFunction): SheetColumn<Group> {
+function groupColumn(columns: Columns, t: TFunction): ExportColumn<Group> {
   const [grouping] = columns;
   const name = grouping?.property.name ?? t('exporting.groupHeader');
   const unnamed = groupLabel(null, columns, t);
@@ -69,7 +69,7 @@ function groupColumn(columns: Columns, t: TFunction): SheetColumn<Group> {
   };
 }
 
-function aggregateColumn(column: Column, t: TFunction): SheetColumn<Group> | [] {
+function aggregateColumn(column: Column, t: TFunction): ExportColumn<Group> | [] {
   const { aggregation } = column;
   if (!aggregation) return [];
   const name = aggregateLabel(column, aggregation, t);
@@ -80,7 +80,7 @@ function aggregateColumn(column: Column, t: TFunction): SheetColumn<Group> | [] 
 }
 
 /** One row for each group: its value, its count, and the aggregate of each slot that has one. */
-export function summarySheet({ columns, groups }: ViewResult, t: TFunction): Sheet<Group> {
+export function summarySheet({ columns, groups }: ViewResult, t: TFunction): ExportSheet<Group> {
   return {
     items: groups,
     columns: [

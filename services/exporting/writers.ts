@@ -1,7 +1,7 @@
 import type { StreamedFile } from '../files/files';
 import type { Progress } from '../async/steps';
 import { csvFile, type Dialect } from './csv/writeCsv';
-import type { Sheets } from './sheet';
+import type { ExportSheets } from './sheet';
 import { workbookFile } from './xlsx/writeWorkbook';
 
 interface WriteOptions {
@@ -14,7 +14,7 @@ export interface Writer {
   isText: boolean;
   /** It gets the objects and their summary, where another format gets the one that was chosen. */
   holdsSeveralSheets: boolean;
-  write(title: string, sheets: Sheets, options: WriteOptions): StreamedFile;
+  write(title: string, sheets: ExportSheets, options: WriteOptions): StreamedFile;
 }
 
 /** The formats that sheets can be written in, the default first. */

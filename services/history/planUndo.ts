@@ -21,7 +21,7 @@ import { revertSettings } from './revertSettings';
 import { digestOf, verbOf, type Revision } from './revisions';
 
 /** Why something could not be taken back. */
-export type Obstacle =
+export type LeftoverReason =
   | 'changedValues'
   | 'unfitValues'
   | 'editedObjects'
@@ -35,7 +35,7 @@ export type Obstacle =
   | 'limit';
 
 /** How many things each obstacle held back. */
-export type Leftovers = Map<Obstacle, number>;
+export type Leftovers = Map<LeftoverReason, number>;
 
 interface PlannedUndo {
   change: Change;
@@ -57,7 +57,7 @@ interface Plan {
   /** The properties whose change of type cannot be taken back. */
   keptTypeIds: Set<string>;
   /** Counts something that has to stay as it is. */
-  leave(obstacle: Obstacle): undefined;
+  leave(reason: LeftoverReason): undefined;
 }
 
 /** False where the property would show a blank, or a link into another class than its own. */

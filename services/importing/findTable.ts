@@ -4,7 +4,7 @@ import { decode, TOO_LARGE, type ImportSource } from './decode';
 import { withoutFence } from './fence';
 import { ImportError } from './messages';
 import { binaryFormatOf, READERS, textFormatOf } from './readers';
-import type { KnownHeaders, LayoutChoices, Table } from './table';
+import type { KnownHeaders, LayoutChoices, SourceTable } from './table';
 
 const WEB_PAGE =
   /<(?:!doctype html|html|head|body|table|div|script|meta|h1|title|br|p|pre|span|center)[\s>]/i;
@@ -15,7 +15,7 @@ function* findTableInText(
   source: ImportSource,
   layout: LayoutChoices,
   knownHeaders: KnownHeaders,
-): Steps<Table> {
+): Steps<SourceTable> {
   const decoded = yield* asPart(0, 2, decode(source, layout.encoding));
   const { text, around } = withoutFence(decoded.text, layout.keptLines);
   const start = text.trimStart().slice(0, 1_000).trimEnd();
@@ -39,7 +39,7 @@ export function* findTable(
   source: ImportSource,
   layout: LayoutChoices,
   knownHeaders: KnownHeaders,
-): Steps<Table> {
+): Steps<SourceTable> {
   if (source.length > LIMITS.importBytes) throw new ImportError(TOO_LARGE);
   const format = binaryFormatOf(source);
   if (!format || typeof source === 'string') return yield* findTableInText(source, layout, knownHeaders);

@@ -9,12 +9,12 @@ import { ImportError } from './messages';
 import { knownHeadersOf, plannedColumns } from './plans';
 import { readColumn, withSuitedFormat } from './readColumn';
 import type { ColumnRecipe, ReadColumn, CheckedTable, TargetProperty } from './reading';
-import { headerKey, skippedLines, type Table } from './table';
+import { headerKey, skippedLines, type SourceTable } from './table';
 
 /** One for each property that the table has a column for, in the table's order. */
 function recipesOf(
   plan: ImportPlan,
-  table: Table,
+  table: SourceTable,
   properties: readonly TargetProperty[],
   classes: readonly LinkedClass[],
 ): ColumnRecipe[] {

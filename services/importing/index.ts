@@ -23,7 +23,7 @@ export {
   type LeftOutLines,
   type SheetChoice,
   type SourceColumn,
-  type Table,
+  type SourceTable,
 } from './table';
 export * from './wording';
 export { isPartial } from './partial';

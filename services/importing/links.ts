@@ -24,7 +24,7 @@ import {
   type CheckedTable,
   type TargetProperty,
 } from './reading';
-import type { Table } from './table';
+import type { SourceTable } from './table';
 
 /** An object that a link could lead to, or a row that would become one. */
 export interface Candidate {
@@ -81,7 +81,7 @@ export interface Links {
 }
 
 // A row that the user picks as a link's target is known by its id, so rows keep their ids when read again.
-const rowIdsOf = memoize(({ lines }: Table) => lines.map(createIdSequence()), new WeakMap());
+const rowIdsOf = memoize(({ lines }: SourceTable) => lines.map(createIdSequence()), new WeakMap());
 
 /** A link's cells are read as titles first, which may be numbers or dates. */
 export function readingTitles(

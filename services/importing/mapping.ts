@@ -18,7 +18,14 @@ import type { LinkScope } from './links';
 import { findPlan, plannedColumns } from './plans';
 import type { JoinedColumn, TargetProperty } from './reading';
 import { suggestDifference, suggestJoin } from './suggestJoins';
-import { columnLabel, headerKey, oneLine, type CellUnits, type SourceColumn, type Table } from './table';
+import {
+  columnLabel,
+  headerKey,
+  oneLine,
+  type CellUnits,
+  type SourceColumn,
+  type SourceTable,
+} from './table';
 
 /** The class that rows are read for, and the device that reads them. */
 export interface ImportTarget extends LinkScope {
@@ -111,7 +118,7 @@ function createNamer(
 
 /** Where each column goes: by a person's choice, else as remembered, else by name, else by meaning. */
 function findDestinations(
-  table: Table,
+  table: SourceTable,
   { properties: all, plans = [], t }: ImportTarget,
   choices: ColumnChoices,
 ): Map<SourceColumn, Destination> {
@@ -201,7 +208,7 @@ function findDestinations(
   return destinations;
 }
 
-export function mapColumns(table: Table, target: ImportTarget, choices: ColumnChoices): Mapping {
+export function mapColumns(table: SourceTable, target: ImportTarget, choices: ColumnChoices): Mapping {
   const { properties, addsProperties = properties.length === 0, t } = target;
   const destinations = findDestinations(table, target, choices);
   const nameProperty = createNamer(properties, t);

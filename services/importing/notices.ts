@@ -6,11 +6,11 @@ import { isDecimalMark } from './columns/formats';
 import type { Mapping } from './mapping';
 import { asList, excerpt, type ImportNotice } from './messages';
 import { textAt, type ReadColumn } from './reading';
-import { columnLabel, oneLine, type Table } from './table';
+import { columnLabel, oneLine, type SourceTable } from './table';
 import { describeAnswer, describeSources } from './wording';
 
 /** One notice for each run of lines that were left out for the same reason. */
-export function leftOutNotices({ leftOut }: Table): ImportNotice[] {
+export function leftOutNotices({ leftOut }: SourceTable): ImportNotice[] {
   const runs: Extract<ImportNotice, { lastLine: number }>[] = [];
   for (const { reason, line, lastLine } of leftOut) {
     if (reason === 'tooManyCells') continue;
@@ -24,7 +24,7 @@ export function leftOutNotices({ leftOut }: Table): ImportNotice[] {
 }
 
 export function tableNotices(
-  table: Table,
+  table: SourceTable,
   { unmatched, isOverLimit }: Mapping,
   t: TFunction,
 ): ImportNotice[] {

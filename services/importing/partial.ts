@@ -1,9 +1,9 @@
 import type { ImportPlan } from '@rowlark/core';
 import { plannedColumns, UNEVEN_ROWS } from './plans';
-import { headerKey, type Table } from './table';
+import { headerKey, type SourceTable } from './table';
 
 function hasLostLines(
-  { lines, leftOut, unevenLines, layout }: Table,
+  { lines, leftOut, unevenLines, layout }: SourceTable,
   { layout: fixed }: ImportPlan,
 ): boolean {
   const { leavesOut = [], tableCount = 1, headerLine = 0 } = fixed;
@@ -17,7 +17,7 @@ function hasLostLines(
 }
 
 /** Whether half of the mapped columns are gone and unknown ones have come, as when an API answers `{ id, error }`. */
-function hasOtherColumns({ columns }: Table, plan: ImportPlan): boolean {
+function hasOtherColumns({ columns }: SourceTable, plan: ImportPlan): boolean {
   const planned = plannedColumns([plan]);
   const found = new Set(columns.map(({ key }) => headerKey(key)));
   const mapped = [...planned].filter(([, { propertyId }]) => propertyId !== null);
@@ -26,6 +26,6 @@ function hasOtherColumns({ columns }: Table, plan: ImportPlan): boolean {
 }
 
 /** Whether a table that was read by `plan` shows signs that rows are missing from it. */
-export function isPartial(table: Table, plan: ImportPlan): boolean {
+export function isPartial(table: SourceTable, plan: ImportPlan): boolean {
   return hasLostLines(table, plan) || hasOtherColumns(table, plan);
 }

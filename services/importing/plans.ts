@@ -5,7 +5,7 @@ import {
   type TableLayout,
 } from '@rowlark/core';
 import type { ReadColumn, TargetProperty } from './reading';
-import { headerKey, type KnownHeaders, type SourceColumn, type Table } from './table';
+import { headerKey, type KnownHeaders, type SourceColumn, type SourceTable } from './table';
 
 function signature(headers: readonly string[]): string {
   return headers.map(headerKey).sort().join('\n');
@@ -16,7 +16,7 @@ function signatureOf(plan: ImportPlan): string {
 }
 
 /** The plan that was made for the same set of headers, in any order. */
-export function findPlan(plans: readonly ImportPlan[], { columns }: Table): ImportPlan | undefined {
+export function findPlan(plans: readonly ImportPlan[], { columns }: SourceTable): ImportPlan | undefined {
   const wanted = signature(columns.map(({ key }) => key));
   return plans.find((plan) => signatureOf(plan) === wanted);
 }
@@ -48,7 +48,7 @@ export function knownHeadersOf(
 export const UNEVEN_ROWS = 'unevenRows';
 
 /** A table's layout, with the kinds of line that may be left out of the next one too. A broken row is never one. */
-export function settledLayout({ layout, leftOut, unevenLines }: Table): TableLayout {
+export function settledLayout({ layout, leftOut, unevenLines }: SourceTable): TableLayout {
   const foreseeable = leftOut.filter(({ reason, text }) => text !== '' && reason !== 'tooManyCells');
   const leavesOut = new Set<string>(foreseeable.map(({ reason }) => reason));
   if (unevenLines.length > 0) leavesOut.add(UNEVEN_ROWS);
@@ -56,13 +56,13 @@ export function settledLayout({ layout, leftOut, unevenLines }: Table): TableLay
 }
 
 /** Whether a column's format is worth remembering. A blank column has none, nor have a workbook's numbers. */
-function showsNotation({ values, source }: ReadColumn, { format }: Table): boolean {
+function showsNotation({ values, source }: ReadColumn, { format }: SourceTable): boolean {
   return !(format === 'xlsx' && source.holdsTypedNumbers) && values.some((value) => value !== null);
 }
 
 /** `earlier` is the plan that the class has for the same headers. */
 export function toPlan(
-  table: Table,
+  table: SourceTable,
   columns: readonly ReadColumn[],
   declined: readonly SourceColumn[],
   earlier: ImportPlan | undefined,

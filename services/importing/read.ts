@@ -9,7 +9,7 @@ import { ImportError, type ImportProblem } from './messages';
 import { findPlan, knownHeadersOf } from './plans';
 import { readColumns } from './readColumns';
 import type { ImportReading, CheckedTable, TargetProperty } from './reading';
-import { chosenSheetOf, type LayoutChoices, type Table } from './table';
+import { chosenSheetOf, type LayoutChoices, type SourceTable } from './table';
 
 export interface ImportChoices {
   layout: LayoutChoices;
@@ -35,7 +35,7 @@ function* findTableFor(
   { properties, plans = [] }: ImportTarget,
   source: ImportSource,
   layout: LayoutChoices,
-): Steps<Table> {
+): Steps<SourceTable> {
   const knownHeaders = knownHeadersOf(properties, plans);
   const { reading: table, problem } = yield* orProblem(findTable(source, layout, knownHeaders));
   if (!problem) return table;
@@ -52,7 +52,7 @@ function* findTableFor(
 export function createReader(
   source: ImportSource,
 ): (target: ImportTarget, choices: ImportChoices) => Steps<ReadResult<ImportReading>> {
-  let parsed: { layout: LayoutChoices; table: Table } | undefined;
+  let parsed: { layout: LayoutChoices; table: SourceTable } | undefined;
 
   function* read(target: ImportTarget, { layout, columns }: ImportChoices): Steps<ImportReading> {
     if (parsed?.layout !== layout) {

@@ -21,7 +21,7 @@ import { contradicts, currencyQuestions, formatQuestions, unitQuestions, yearQue
 import { asOneColumn, readColumn, suitedJoin, weighFormats, withEarlierTypes } from './readColumn';
 import type { ColumnRecipe, ReadColumn, ImportReading } from './reading';
 import { findBetterType } from './retypes';
-import { headerKey, type Table } from './table';
+import { headerKey, type SourceTable } from './table';
 
 /** A column with its property, and the evidence of its own cells for each format. */
 interface WeighedColumn
@@ -161,7 +161,7 @@ function* addColumn(
 
 /** Maps a table's columns to properties, gives each one format and checks every cell. */
 export function* readColumns(
-  table: Table,
+  table: SourceTable,
   target: ImportTarget,
   choices: ColumnChoices,
 ): Steps<ImportReading> {

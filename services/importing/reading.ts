@@ -17,7 +17,7 @@ import { cellText } from './cells';
 import type { Converted } from './columns/convert';
 import type { Links } from './links';
 import { excerpt, type ImportNotice } from './messages';
-import type { CellUnits, SourceColumn, Table } from './table';
+import type { CellUnits, SourceColumn, SourceTable } from './table';
 
 export type TargetProperty = Pick<Property, 'id' | 'name' | 'isTitle' | 'formula' | keyof ValueType> &
   Partial<Pick<Property, 'retypes'>>;
@@ -59,7 +59,7 @@ export interface ValueColumns {
 
 /** A table with every cell checked. Columns that are ignored are not among `columns`. */
 export interface CheckedTable extends ValueColumns {
-  table: Table;
+  table: SourceTable;
   columns: ReadColumn[];
 }
 

@@ -70,7 +70,7 @@ export interface SheetChoice {
   isChosen: boolean;
 }
 
-export interface Table {
+export interface SourceTable {
   format: FileFormat;
   /** As chosen or worked out. */
   layout: TableLayout;
@@ -95,7 +95,7 @@ export interface Table {
 }
 
 /** A table as its format's reader gives it. */
-export type FoundTable = Omit<Table, 'format'>;
+export type FoundTable = Omit<SourceTable, 'format'>;
 
 export interface LayoutChoices extends TableLayout {
   /** Lines to read as data although they look like something else. */
@@ -135,11 +135,11 @@ export function toSourceColumns(rawColumns: readonly RawColumn[], margin = 0): S
 }
 
 /** A row's cells as the file has them, one for each of `columns`. */
-export function rowCellsOf({ columns }: Table, row: number): string[] {
+export function rowCellsOf({ columns }: SourceTable, row: number): string[] {
   return columns.map(({ cells }) => cells[row] ?? '');
 }
 
-export function chosenSheetOf({ sheets }: Table): string | undefined {
+export function chosenSheetOf({ sheets }: SourceTable): string | undefined {
   return sheets?.find(({ isChosen }) => isChosen)?.name;
 }
 

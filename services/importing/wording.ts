@@ -2,7 +2,7 @@ import { valueKindOf, type ValueType } from '@rowlark/core';
 import type { TFunction } from 'i18next';
 import type { LeftOutReason } from './messages';
 import type { FormatAnswer, ColumnRecipe, ColumnQuestion, RetypeOffer, Warning } from './reading';
-import { columnLabel, type Table } from './table';
+import { columnLabel, type SourceTable } from './table';
 
 export function describeQuestion({ column, text }: ColumnQuestion, t: TFunction): string {
   return t('importing.question', { column: describeSources(column, t), text });
@@ -45,7 +45,7 @@ export function describeRetype(
 
 export function describeWarning(
   { line, column, text, isError }: Warning,
-  { format }: Table,
+  { format }: SourceTable,
   t: TFunction,
 ): { place: string; fault: string } {
   return {

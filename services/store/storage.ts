@@ -3,7 +3,7 @@ import { writeEntry } from '../history/historyTables';
 import type { Progress } from '../async/steps';
 import { noChanges } from './deviceState';
 import { inTransaction, type SqlDatabase } from './sqlDatabase';
-import { deleteRows, jsonOfEach, putRows, readTable, type Row, type Table } from './tables';
+import { deleteRows, jsonOfEach, putRows, readTable, type StoredRow, type TableName } from './tables';
 import type { DeviceState, PullState, StateChange } from './types';
 
 interface ListItem {
@@ -15,7 +15,7 @@ const LONG_FIELDS = ['patches', 'records', 'bases', 'media'];
 const PART_CHARACTERS = 128 * 1024;
 
 /** `onProgress` is told what share of a list is written. */
-function* rowsOfItems(items: readonly ListItem[], onProgress?: Progress): Generator<Row> {
+function* rowsOfItems(items: readonly ListItem[], onProgress?: Progress): Generator<StoredRow> {
   for (const item of items) {
     const fields = Object.entries<unknown>({ ...item });
     const lists = fields.filter(([field]) => LONG_FIELDS.includes(field)) as [string, unknown[]][];
@@ -33,7 +33,7 @@ function* rowsOfItems(items: readonly ListItem[], onProgress?: Progress): Genera
   }
 }
 
-async function readList<T extends ListItem>(database: SqlDatabase, table: Table): Promise<T[]> {
+async function readList<T extends ListItem>(database: SqlDatabase, table: TableName): Promise<T[]> {
   const rows = await readTable<ListItem & Record<string, unknown>>(database, table);
   const items = [...groupBy(rows.values(), ({ position }) => position).values()].map((parts) => {
     const item: Record<string, unknown> = { ...parts[0] };
@@ -46,7 +46,7 @@ async function readList<T extends ListItem>(database: SqlDatabase, table: Table)
 
 async function writeList(
   database: SqlDatabase,
-  table: Table,
+  table: TableName,
   before: readonly ListItem[],
   after = before,
   onProgress?: Progress,
@@ -60,13 +60,13 @@ async function writeList(
   await putRows(database, table, rowsOfItems(added, onProgress));
 }
 
-function* rowsOfMap(bodies: ReadonlyMap<string, unknown>): Generator<Row> {
+function* rowsOfMap(bodies: ReadonlyMap<string, unknown>): Generator<StoredRow> {
   for (const [key, body] of bodies) if (body !== undefined) yield [key, JSON.stringify(body)];
 }
 
 async function writeMap(
   database: SqlDatabase,
-  table: Table,
+  table: TableName,
   bodies?: ReadonlyMap<string, unknown>,
 ): Promise<void> {
   if (!bodies) return;

@@ -3,9 +3,10 @@ import type { Progress } from '../async/steps';
 import type { SqlDatabase } from './sqlDatabase';
 
 /** Each holds JSON bodies by key. */
-export type Table = RecordKind | 'assets' | 'outbox' | 'not_saved' | 'conflicts' | 'inbox' | 'sync' | 'local';
+export type TableName =
+  RecordKind | 'assets' | 'outbox' | 'not_saved' | 'conflicts' | 'inbox' | 'sync' | 'local';
 
-export type Row = [key: string, json: string];
+export type StoredRow = [key: string, json: string];
 
 // About six times as fast as a statement for each row.
 const ROWS_PER_STATEMENT = 500;
@@ -19,7 +20,7 @@ export function* jsonOfEach(values: readonly unknown[]): Generator<string> {
 /** A page arrives as one text, because each value that crosses from SQLite costs more than parsing it. */
 export async function readTable<T>(
   database: SqlDatabase,
-  table: Table,
+  table: TableName,
   onProgress?: Progress,
 ): Promise<Map<string, T>> {
   const rows = new Map<string, T>();
@@ -49,7 +50,7 @@ export async function readTable<T>(
 /** `keyExpression` turns a row's key into what `keys` lists. */
 export async function deleteRows(
   database: SqlDatabase,
-  table: Table,
+  table: TableName,
   keys: readonly (string | number)[],
   keyExpression = 'key',
 ): Promise<void> {
@@ -62,8 +63,13 @@ export async function deleteRows(
 }
 
 /** The rows are asked for one statement at a time, so they can be made as they go. */
-export async function putRows(database: SqlDatabase, table: Table, rows: Iterable<Row>): Promise<void> {
-  const sizeOf = ([, json]: Row): number => Math.max(json.length, BYTES_PER_STATEMENT / ROWS_PER_STATEMENT);
+export async function putRows(
+  database: SqlDatabase,
+  table: TableName,
+  rows: Iterable<StoredRow>,
+): Promise<void> {
+  const sizeOf = ([, json]: StoredRow): number =>
+    Math.max(json.length, BYTES_PER_STATEMENT / ROWS_PER_STATEMENT);
   for (const some of splitBySize(rows, sizeOf, BYTES_PER_STATEMENT)) {
     await database.runAsync(
       `INSERT INTO ${table} (key, body) VALUES ${some.map(() => '(?, ?)').join()}

@@ -10,7 +10,7 @@ import { useIsCramped } from '../../../hooks/useIsCramped';
 import { isReshaped, nameError, type PropertySettings } from '../../../services/classes';
 import { CORNERS, SIZES } from '../../../theme';
 import { isBlankRow, type ClassForm } from '../classForm';
-import type { RowActions } from '../usePropertyRows';
+import type { PropertyRowActions } from '../usePropertyRows';
 import { useValuePlan } from '../useValuePlan';
 import { DraggableRow, type DraggableRowProps } from './DraggableRow';
 import { FormulaSummary } from './FormulaSummary';
@@ -31,7 +31,7 @@ interface Props extends DraggableRowProps {
   unlistedNames: readonly string[] | undefined;
   /** The row that was added last takes the focus. */
   isAdded: boolean;
-  actions: RowActions;
+  actions: PropertyRowActions;
 }
 
 const RowWarning = memo(function RowWarning({

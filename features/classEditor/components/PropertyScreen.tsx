@@ -18,7 +18,7 @@ import { countOf, type PropertySettings } from '../../../services/classes';
 import { chooseKind } from '../chooseKind';
 import type { ClassForm } from '../classForm';
 import { KINDS } from '../kinds';
-import type { RowActions } from '../usePropertyRows';
+import type { PropertyRowActions } from '../usePropertyRows';
 import { usePropertyContext } from '../usePropertyContext';
 import { useValuePlan } from '../useValuePlan';
 import { EndFormulaRow } from './EndFormulaRow';
@@ -28,7 +28,7 @@ import { ChosenKind, KindTiles } from './KindTiles';
 import { RetypeWarning } from './RetypeWarning';
 import { DefaultSettings } from './settings/DefaultSettings';
 import type { TypedSetting } from './settings/props';
-import { UnitQuestion } from './settings/UnitQuestion';
+import { UnitQuestionCard } from './settings/UnitQuestionCard';
 
 interface Props {
   id: string;
@@ -41,7 +41,7 @@ interface Props {
   startsWithTiles: boolean;
   /** Opens on the formula editor, with the text that it held when the app ended. */
   restoredFormula?: string;
-  actions: RowActions;
+  actions: PropertyRowActions;
 }
 
 /** What a property holds, and how it is entered. It writes to the class's form at once, so the draft has it too. */
@@ -171,7 +171,7 @@ export function PropertyScreen({
               <ChosenKind kind={kind} onPress={() => setShowsTiles(true)} />
             )}
             {Settings ? <Settings {...shared} ref={kindSetting} /> : null}
-            {hasFormula ? null : <UnitQuestion {...shared} />}
+            {hasFormula ? null : <UnitQuestionCard {...shared} />}
             {plan && countOf(plan.loss) > 0 ? <RetypeWarning loss={plan.loss} /> : null}
             {hasFormula ? null : formulaTile}
 

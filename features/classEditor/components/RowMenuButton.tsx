@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/ui';
 import { useActionMenu } from '../../../hooks/useActionMenu';
-import type { RowActions } from '../usePropertyRows';
+import type { PropertyRowActions } from '../usePropertyRows';
 
 export function RowMenuButton({
   id,
@@ -11,7 +11,7 @@ export function RowMenuButton({
 }: {
   id: string;
   name: string;
-  actions: RowActions;
+  actions: PropertyRowActions;
 }): ReactNode {
   const showMenu = useActionMenu();
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PREVIEW_ROWS } from '../../../components/PreviewGrid';
 import { SectionTitle } from '../../../components/ui';
-import type { Sheet } from '../../../services/exporting';
+import type { ExportSheet } from '../../../services/exporting';
 
-export function PreviewTitle({ sheet }: { sheet: Sheet }): ReactNode {
+export function PreviewTitle({ sheet }: { sheet: ExportSheet }): ReactNode {
   const { t } = useTranslation();
   const count = sheet.items.length;
   return (

@@ -10,8 +10,8 @@ import { useShareFile } from '../../../hooks/useShareFile';
 import {
   csvTextInTurns,
   type Dialect,
-  type Sheet,
-  type Sheets,
+  type ExportSheet,
+  type ExportSheets,
   type Writer,
 } from '../../../services/exporting';
 
@@ -19,7 +19,7 @@ interface Props {
   fileTitle: string;
   writer: Writer;
   /** Undefined while there is nothing to write. */
-  sheets: Sheets | undefined;
+  sheets: ExportSheets | undefined;
   dialect: Dialect;
 }
 
@@ -30,7 +30,7 @@ export function SheetActions({ fileTitle, writer, sheets, dialect }: Props): Rea
   const { t } = useTranslation();
 
   const { mutate: copy, isPending: isCopying } = useSoleMutation({
-    async mutationFn(sheet: Sheet) {
+    async mutationFn(sheet: ExportSheet) {
       const text = await track(t('exporting.preparing'), (onProgress) =>
         csvTextInTurns(sheet, dialect, onProgress),
       );

@@ -2,12 +2,12 @@ import { sumOf } from '@rowlark/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportSession } from '../../../components/importing';
-import { asList, type LeftOutLines, type Table } from '../../../services/importing';
+import { asList, type LeftOutLines, type SourceTable } from '../../../services/importing';
 import { describeLeftOut } from '../ledgerWording';
 import { CountedList, type Entry } from './CountedList';
 
 interface Props {
-  table: Table;
+  table: SourceTable;
   /** Those of the table's left-out lines that count as skipped. */
   skipped: readonly LeftOutLines[];
   /** Undefined once the import is saved. */

@@ -18,13 +18,13 @@ import { ConflictNotice, openHistory } from '../../history';
 import { addingPath } from '../addingPath';
 import type { PendingObject } from '../openForms';
 import type { Neighbours } from '../useNeighbours';
-import { useObjectForm, type Subject } from '../useObjectForm';
+import { useObjectForm, type FormSubject } from '../useObjectForm';
 import { FieldList } from './FieldList';
 import { FormResults } from './FormResults';
 import { LinkingObjects } from './LinkingObjects';
 import { NeighbourButtons } from './NeighbourButtons';
 
-interface Props extends Subject {
+interface Props extends FormSubject {
   neighbours: Neighbours | undefined;
   /** It is hidden behind an earlier form that the store has refused. */
   isWaiting: boolean;

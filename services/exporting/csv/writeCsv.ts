@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { encodeInTurns, type StreamedFile } from '../../files/files';
 import { escapeFormula } from '../../files/spreadsheetText';
 import { inTurns, type Progress } from '../../async/steps';
-import type { Sheet, SheetColumn } from '../sheet';
+import type { ExportSheet, ExportColumn } from '../sheet';
 
 const CELLS_PER_PART = 6_000;
 const CHARACTERS_PER_PART = 192 * 1024;
@@ -28,12 +28,12 @@ function quoted(texts: readonly Value[]): Value[] {
   return written;
 }
 
-function holdsText({ valueType }: SheetColumn<unknown>): boolean {
+function holdsText({ valueType }: ExportColumn<unknown>): boolean {
   return !holdsNumbers(valueType) && !holdsDates(valueType);
 }
 
 /** A column's cells as a spreadsheet should see them. */
-function spelled(column: SheetColumn<unknown>, items: readonly unknown[], dialect: Dialect): Value[] {
+function spelled(column: ExportColumn<unknown>, items: readonly unknown[], dialect: Dialect): Value[] {
   const { toCell } = rulesOf(column.valueType);
   const values = items.map(column.cellOf);
   const { blankLabel = null } = column;
@@ -55,11 +55,11 @@ function countCharacters(texts: readonly Value[]): number {
 
 /** The cells of some items, by column. Items with too much text for one part are halved until they fit. */
 function* inRuns(
-  { columns, items }: Sheet,
+  { columns, items }: ExportSheet,
   dialect: Dialect,
 ): Generator<{ run: readonly unknown[]; cells: Value[][] }> {
   const cells = columns.map((column) => spelled(column, items, dialect));
-  const texts = cells.filter((_, at) => holdsText(columns[at] as SheetColumn<unknown>));
+  const texts = cells.filter((_, at) => holdsText(columns[at] as ExportColumn<unknown>));
   if (items.length === 1 || sumOf(texts, countCharacters) <= CHARACTERS_PER_PART)
     return yield { run: items, cells };
   const half = items.length >> 1;
@@ -67,7 +67,12 @@ function* inRuns(
   yield* inRuns({ columns, items: items.slice(half) }, dialect);
 }
 
-function* csvParts(sheet: Sheet, dialect: Dialect, start: string, onProgress?: Progress): Generator<string> {
+function* csvParts(
+  sheet: ExportSheet,
+  dialect: Dialect,
+  start: string,
+  onProgress?: Progress,
+): Generator<string> {
   const { columns, items } = sheet;
   const separator = dialect === 'semicolon' ? ';' : ',';
   const isOneNumber = columns.length === 1 && columns.every(({ valueType }) => holdsFractions(valueType));
@@ -100,11 +105,15 @@ function* csvParts(sheet: Sheet, dialect: Dialect, start: string, onProgress?: P
 }
 
 /** In one go, as for a preview. */
-export function csvText(sheet: Sheet, dialect: Dialect): string {
+export function csvText(sheet: ExportSheet, dialect: Dialect): string {
   return [...csvParts(sheet, dialect, '')].join('');
 }
 
-export async function csvTextInTurns(sheet: Sheet, dialect: Dialect, onProgress: Progress): Promise<string> {
+export async function csvTextInTurns(
+  sheet: ExportSheet,
+  dialect: Dialect,
+  onProgress: Progress,
+): Promise<string> {
   let text = '';
   for await (const part of inTurns(csvParts(sheet, dialect, '', onProgress))) text += part;
   return text;
@@ -113,7 +122,7 @@ export async function csvTextInTurns(sheet: Sheet, dialect: Dialect, onProgress:
 /** Starts with a byte order mark, without which Excel misreads accents. */
 export function csvFile(
   title: string,
-  sheet: Sheet,
+  sheet: ExportSheet,
   dialect: Dialect = 'comma',
   onProgress?: Progress,
 ): StreamedFile {

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { read, utils } from '@e965/xlsx';
 import { strFromU8, unzipSync } from 'fflate';
-import { basicSheet, summarySheet, workbookFile, type Sheets } from '..';
+import { basicSheet, summarySheet, workbookFile, type ExportSheets } from '..';
 import { inTimeZoneAsync } from '../../../test/support/timeZone';
 import { tableOf, viewOf } from '../../../test/support/viewFixtures';
 import { createI18n } from '../../i18n';
@@ -15,7 +15,7 @@ function sheetOf(...table: Parameters<typeof tableOf>) {
   return { name: 'Data', ...basicSheet(properties, objects) };
 }
 
-const bytesOf = (...sheets: Sheets) => buffer(workbookFile('Book', sheets).content);
+const bytesOf = (...sheets: ExportSheets) => buffer(workbookFile('Book', sheets).content);
 
 /** As another program reads them: each cell's kind, and what it shows. */
 async function cellsOf(type, values) {

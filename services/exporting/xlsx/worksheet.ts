@@ -1,7 +1,7 @@
 import { rulesOf, type Key, type Value } from '@rowlark/core';
 import { quantile } from 'd3-array';
 import type { Progress } from '../../async/steps';
-import type { Sheet, SheetColumn } from '../sheet';
+import type { ExportSheet, ExportColumn } from '../sheet';
 import { cellKindOf, TEXT_FORMAT, type NumberCells } from './cellKinds';
 import { HEADER_STYLES, type Styles } from './styles';
 import { columnLetters, DECLARATION, MAIN_NAMESPACE, type Numbering } from './xml';
@@ -40,7 +40,7 @@ function widthOfTexts(texts: readonly string[]): number {
 }
 
 function planColumn(
-  { name, valueType, cellOf, blankLabel }: SheetColumn<unknown>,
+  { name, valueType, cellOf, blankLabel }: ExportColumn<unknown>,
   index: number,
   items: readonly unknown[],
   { styles, strings }: Shared,
@@ -84,12 +84,12 @@ function planColumn(
 }
 
 /** The header and every row, such as `A1:F20`. */
-export function rangeOf({ columns, items }: Sheet): string {
+export function rangeOf({ columns, items }: ExportSheet): string {
   return `A1:${columnLetters(columns.length - 1)}${items.length + 1}`;
 }
 
 /** The XML of a sheet with at least one column, in small parts. Excel insists on the order of its elements. */
-export function* worksheetParts(sheet: Sheet, shared: Shared, onProgress: Progress): Generator<string> {
+export function* worksheetParts(sheet: ExportSheet, shared: Shared, onProgress: Progress): Generator<string> {
   const { items } = sheet;
   yield `${DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}"><dimension ref="${rangeOf(sheet)}"/>`;
   yield `${FROZEN_HEADER}<sheetFormatPr defaultRowHeight="15"/><cols>`;

@@ -3,7 +3,7 @@ import { encodeInTurns, type StreamedFile } from '../../files/files';
 import type { Progress } from '../../async/steps';
 import { ZONE_CONSTANT } from '../../importing/xlsx/workbookZone';
 import { zipFile, type NewZipEntry } from '../../zip/writeZip';
-import type { Sheet, Sheets } from '../sheet';
+import type { ExportSheet, ExportSheets } from '../sheet';
 import { Styles } from './styles';
 import { rangeOf, worksheetParts } from './worksheet';
 import { DECLARATION, escapeText, MAIN_NAMESPACE, Numbering, SCHEMAS } from './xml';
@@ -35,7 +35,7 @@ interface Part {
   xml(): Iterable<string>;
 }
 
-function legalNames(sheets: Sheets): string[] {
+function legalNames(sheets: ExportSheets): string[] {
   const taken = new Set([RESERVED_SHEET_NAME]);
   return sheets.map(({ name }) => {
     const short = name
@@ -49,7 +49,7 @@ function legalNames(sheets: Sheets): string[] {
 }
 
 /** The sheets are the first of the relationships. */
-function workbookXml(sheets: Sheets): string {
+function workbookXml(sheets: ExportSheets): string {
   const names = legalNames(sheets).map(escapeText);
   const tabs = names.map((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="rId${at + 1}"/>`);
   // Excel expects a filter's range under this name too.
@@ -104,9 +104,9 @@ function* stringsParts(texts: readonly string[], onProgress: Progress): Generato
   yield '</sst>';
 }
 
-function* entriesOf(sheets: Sheets, onProgress: Progress): Generator<NewZipEntry> {
+function* entriesOf(sheets: ExportSheets, onProgress: Progress): Generator<NewZipEntry> {
   const shared = { styles: new Styles(), strings: new Numbering() };
-  const sizeOf = ({ columns, items }: Sheet): number => columns.length * (items.length + 1);
+  const sizeOf = ({ columns, items }: ExportSheet): number => columns.length * (items.length + 1);
   const startOf = (at: number): number =>
     (SHEETS_SHARE * sumOf(sheets.slice(0, at), sizeOf)) / sumOf(sheets, sizeOf);
   const between =
@@ -151,7 +151,7 @@ function* entriesOf(sheets: Sheets, onProgress: Progress): Generator<NewZipEntry
 /** Each sheet has at least one column. */
 export function workbookFile(
   title: string,
-  sheets: Sheets,
+  sheets: ExportSheets,
   onProgress: Progress = () => undefined,
 ): StreamedFile {
   return {

@@ -4,7 +4,7 @@ import type { Grid } from '../grid/grid';
 import type { Placement } from '../grid/gridTable';
 import { commonKinds, sampleOf } from '../grid/sample';
 import { headerKey, type KnownHeaders, type LeftOutLines, type TableChoice } from '../table';
-import type { DefinedTable, Sheet } from './sheet';
+import type { DefinedTable, SourceSheet } from './sheet';
 import { rowFrom, type SheetCells } from './sheetCells';
 import { columnsIn } from './sheetGrid';
 
@@ -21,7 +21,7 @@ function countKnown(cells: SheetCells, table: DefinedTable, knownHeaders: KnownH
 
 /** The one with most of the class's names, or else the largest. None where most of the sheet lies outside them. */
 export function likeliestTable(
-  { cells, definedTables }: Sheet,
+  { cells, definedTables }: SourceSheet,
   knownHeaders: KnownHeaders,
 ): DefinedTable | undefined {
   const ranked = definedTables
@@ -37,7 +37,7 @@ export function likeliestTable(
 
 /** There is nothing to choose where one table takes all of a sheet's columns. */
 export function tableChoices(
-  { cells, definedTables }: Sheet,
+  { cells, definedTables }: SourceSheet,
   chosen: DefinedTable | undefined,
 ): TableChoice[] {
   const isAlone = definedTables.length === 1 && columnsIn(cells, chosen).length === columnsIn(cells).length;
@@ -82,7 +82,7 @@ export function placeDefinedTable(grid: Grid, table: DefinedTable): Omit<Placeme
 export function withOwnReason(
   lines: LeftOutLines,
   table: DefinedTable,
-  { definedTables }: Sheet,
+  { definedTables }: SourceSheet,
 ): LeftOutLines {
   if (lines.reason !== 'otherTable') return lines;
   if (table.hasTotal && lines.line === table.lastLine) return { ...lines, reason: 'totalRow' };

@@ -18,7 +18,7 @@ export interface DefinedTable extends CellRange {
   hasTotal: boolean;
 }
 
-export interface Sheet extends Omit<SheetRows, 'zeroResults'> {
+export interface SourceSheet extends Omit<SheetRows, 'zeroResults'> {
   merges: CellRange[];
   definedTables: DefinedTable[];
 }
@@ -64,7 +64,7 @@ function* readDefinedTables({ archive }: Workbook, sheetPath: string): Steps<Def
   return tables;
 }
 
-export function* readSheet(workbook: Workbook, path: string): Steps<Sheet> {
+export function* readSheet(workbook: Workbook, path: string): Steps<SourceSheet> {
   const { rows, read } = createRowReader(workbook);
   const list = { container: 'sheetData', item: 'row', read };
   const elements = yield* readPart(workbook.archive, path, ['mergeCell'], list);

@@ -4,7 +4,7 @@ import { asList, type ImportNotice } from '../messages';
 import type { FoundTable, KnownHeaders, LayoutChoices, SourceColumn } from '../table';
 import { likeliestTable, placeDefinedTable, tableChoices, withOwnReason } from './definedTables';
 import { withGroupNames } from './groupNames';
-import type { Sheet } from './sheet';
+import type { SourceSheet } from './sheet';
 import { rowFrom } from './sheetCells';
 import { toGrid, type SheetGrid } from './sheetGrid';
 import { withCellTypes } from './typedColumns';
@@ -14,7 +14,7 @@ const TALLEST_HEADER = 3;
 /** In a header of two tiers, the names without a group are merged down, and the lower tier has them all. */
 function* placeInGrid(
   grid: SheetGrid,
-  { merges }: Sheet,
+  { merges }: SourceSheet,
   layout: LayoutChoices,
   knownHeaders: KnownHeaders,
 ): Steps<Placement> {
@@ -30,7 +30,7 @@ function* placeInGrid(
     : found;
 }
 
-function noticesOf({ hiddenLines, uncalculatedLines }: Sheet, { lines }: FoundTable): ImportNotice[] {
+function noticesOf({ hiddenLines, uncalculatedLines }: SourceSheet, { lines }: FoundTable): ImportNotice[] {
   const hidden = hiddenLines.size > 0 ? lines.filter((line) => hiddenLines.has(line)) : [];
   const notices: ImportNotice[] = [];
   if (uncalculatedLines.size > 0) notices.push({ code: 'uncalculated', ...asList([...uncalculatedLines]) });
@@ -40,7 +40,7 @@ function noticesOf({ hiddenLines, uncalculatedLines }: Sheet, { lines }: FoundTa
 
 /** A sheet is read as its CSV file would be, unless it says itself where its table lies. */
 export function* readSheetTable(
-  sheet: Sheet,
+  sheet: SourceSheet,
   layout: LayoutChoices,
   knownHeaders: KnownHeaders,
 ): Steps<FoundTable> {

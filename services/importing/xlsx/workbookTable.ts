@@ -4,7 +4,7 @@ import { isValueKind, kindOf } from '../cellKinds';
 import { firstTexts } from '../cells';
 import { ImportError, type ImportProblem } from '../messages';
 import { headerKey, type FoundTable, type KnownHeaders, type LayoutChoices } from '../table';
-import { readSheet, type Sheet } from './sheet';
+import { readSheet, type SourceSheet } from './sheet';
 import { readSheetTable } from './sheetTable';
 import { openWorkbook, type SheetEntry, type Workbook } from './workbook';
 import { refuseAsDamaged } from './xml';
@@ -16,7 +16,7 @@ const MOST_DETAILS = 8;
 const SENTENCE = /(?:\S+\s+){4}\S|:$/;
 
 interface OpenWorkbook extends Workbook {
-  readSheets: Map<SheetEntry, Sheet>;
+  readSheets: Map<SheetEntry, SourceSheet>;
 }
 
 // Each choice in the preview reads the table again, which should not mean unpacking it again.

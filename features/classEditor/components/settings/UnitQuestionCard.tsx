@@ -8,7 +8,7 @@ import { useShape } from '../../useShape';
 import type { SettingsProps } from './props';
 
 /** Asks what bare numbers count, where they become percentages or durations or are made of them. */
-export function UnitQuestion({ settings, context, onChange }: SettingsProps): ReactNode {
+export function UnitQuestionCard({ settings, context, onChange }: SettingsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const shape = useShape(settings);
