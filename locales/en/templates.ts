@@ -6,7 +6,7 @@ export const templates = {
     intro: 'Open one to see its lists and charts, with example rows. Only saving it needs a plan.',
     count_one: '{{count, number}} example row',
     count_other: '{{count, number}} example rows',
-    note: 'These rows are examples, and are not saved with it.',
+    note: 'The example rows are not saved.',
     readOnly: 'This row is only an example. Save the template to add your own.',
     classes: 'Classes of this template',
     save: 'Save this template',

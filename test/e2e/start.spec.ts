@@ -172,7 +172,7 @@ test('without a plan a template shows its examples, and saving it goes on after 
   await button(page, 'Save this template').click();
   await expect(paywall(page)).toBeVisible();
   await button(page, 'Close').click();
-  await expect(text(page, 'These rows are examples, and are not saved with it.')).toBeVisible();
+  await expect(text(page, 'The example rows are not saved.')).toBeVisible();
   await button(page, 'Save this template').click();
   await buyPlan(page, 't99');
   await expect(text(page, 'No objects yet')).toBeVisible();

@@ -32,7 +32,7 @@ export function FormulaField({ value, marked, ...input }: Props): ReactNode {
               {value.slice(start, end) || '\u00a0\u00a0'}
             </Text>
           ) : null}
-          {`${value.slice(end)}\u200b`}
+          {`${value ? value.slice(end) : (input.placeholder ?? '')}\u200b`}
         </Text>
       </View>
       <TextInput

@@ -111,7 +111,11 @@ export function ObjectEditor(props: Props): ReactNode {
   const footer = (
     <>
       {isGone && canWrite ? <Notice kind="warning" message={t('objectEditor.isGone')} /> : null}
-      {isEditable ? <PlanNeededNotice /> : <Notice message={t('common.refusals.lapsed')} />}
+      {isEditable ? (
+        <PlanNeededNotice />
+      ) : (
+        <Notice kind="warning" icon="lock-closed-outline" message={t('common.refusals.lapsed')} />
+      )}
       <NeighbourButtons neighbours={neighbours} onStep={afterSaving}>
         {isEditable ? buttons : <SeePlansButton reason="lapsed" />}
       </NeighbourButtons>
