@@ -88,9 +88,10 @@ function planGroupOrder(view: PlannedView, columns: Columns): ViewPlan['groupOrd
 }
 
 function planConditions(
-  { slots, filters, filterSlots = slots }: PlannedView,
+  { slots, filters }: PlannedView,
   columns: Columns,
   properties: readonly Property[],
+  precisions: readonly (number | undefined)[],
   moment: Moment,
 ): FilterCondition[] {
   const inSlots = filledColumns(columns).flatMap((column) =>
@@ -102,17 +103,21 @@ function planConditions(
   const others = (filters ?? []).flatMap((filter, position) => {
     const property = properties.find(({ id }) => id === filter.propertyId);
     if (!property) return [];
-    const column = columnToCompare(property, filter, moment.formatter, shownPrecision(filterSlots, property));
+    const column = columnToCompare(property, filter, moment.formatter, precisions[position]);
     return { ...readCondition(filter, column, moment), place: { slot: null, position } };
   });
   return [...inSlots, ...others];
 }
 
-/** The results of the formulas that the view filters by, on which those filters' precisions depend. */
-function filteredResults({ filters }: PlannedView, properties: readonly Property[]): unknown[] {
-  return (filters ?? []).map(({ propertyId }) =>
-    properties.find(({ id }) => id === propertyId)?.calculation?.results(),
-  );
+/** That of a calculated property can change with its results, while the view and the properties stay the same. */
+function filterPrecisions(
+  { slots, filters, filterSlots = slots }: PlannedView,
+  properties: readonly Property[],
+): (number | undefined)[] {
+  return (filters ?? []).map(({ propertyId }) => {
+    const property = properties.find(({ id }) => id === propertyId);
+    return property && shownPrecision(filterSlots, property);
+  });
 }
 
 export type Planner = (view: PlannedView, properties: readonly Property[], now: number) => ViewPlan;
@@ -122,7 +127,12 @@ export function createPlanner(formatter: Formatter): Planner {
   const columnsOf = memoizeOne(createColumns);
   const arrangementOf = memoizeOne(arrange);
   const planOf = memoizeOne(
-    (view: PlannedView, properties: readonly Property[], now: number, ..._results: unknown[]): ViewPlan => {
+    (
+      view: PlannedView,
+      properties: readonly Property[],
+      now: number,
+      ...precisions: (number | undefined)[]
+    ): ViewPlan => {
       const columns = columnsOf(view.slots, properties, formatter);
       const moment = { now, formatter };
       return {
@@ -130,10 +140,10 @@ export function createPlanner(formatter: Formatter): Planner {
         columns,
         ...arrangementOf(columns, view.rowOrder, properties, formatter),
         groupOrder: planGroupOrder(view, columns),
-        conditions: planConditions(view, columns, properties, moment),
+        conditions: planConditions(view, columns, properties, precisions, moment),
         highlightOf: planHighlights(view.slots, columns, moment),
       };
     },
   );
-  return (view, properties, now) => planOf(view, properties, now, ...filteredResults(view, properties));
+  return (view, properties, now) => planOf(view, properties, now, ...filterPrecisions(view, properties));
 }
