@@ -126,7 +126,8 @@ test('the keys go on past chips, a picture and a row that is deleted meanwhile',
     },
     ['Dune', 'Emma', 'Ivanhoe', 'Kim'].map((name) => [name, 'Lent', 0, null, 1, 'ann@example.com']),
   );
-  await seedView(account.api, { id, ids }, [null, 'Name'], { layout: 'table' });
+  const slots = ['Owner', 'Name', { propertyId: 'Pages', aggregation: 'sum' as const }];
+  await seedView(account.api, { id, ids }, slots, { layout: 'table' });
   await open(`/class/${id}`);
 
   await cell(page, 'Notes of Dune').click();
@@ -137,6 +138,7 @@ test('the keys go on past chips, a picture and a row that is deleted meanwhile',
   await account.api.delete(`/objects/${objectIds[1]}`);
   await expect.poll(() => names(page)).toEqual(['Dune', 'Ivanhoe', 'Kim']);
   await page.keyboard.type('\n528\n');
+  await expect(button(page, /3 objects Pages sum 941$/)).toBeVisible();
   await page.keyboard.press('Escape');
   await page.keyboard.type('368');
   await page.keyboard.press('Tab');

@@ -48,9 +48,11 @@ export function GroupedList(props: Props): ReactNode {
           if (target === 'StickyHeader') void list.current?.scrollToIndex({ index });
           folds.toggle([item.group]);
         };
+        // While cells are edited the lines are held as they were, but their totals must follow.
+        const latest = result.groups.find(({ key }) => key === item.group.key);
         return (
           <GroupHeader
-            group={item.group}
+            group={latest ?? item.group}
             isFolded={item.isFolded}
             columns={columns}
             color={groupColor}
