@@ -29,7 +29,6 @@ export function DeleteAccountScreen(): ReactNode {
       footer={
         <>
           {isError ? <Notice kind="error" message={t('settings.deletion.failed')} /> : null}
-          <Button look="tonal" label={t('settings.deletion.backUp')} onPress={() => router.push('/backup')} />
           <Button
             look="danger"
             label={t('settings.deletion.title')}
@@ -47,6 +46,7 @@ export function DeleteAccountScreen(): ReactNode {
         <ManageSubscriptionRow />
       </Notice>
       <Text tone="secondary">{t('settings.deletion.intro')}</Text>
+      <Button look="tonal" label={t('settings.deletion.backUp')} onPress={() => router.push('/backup')} />
       <Card>
         <ListRow icon="grid-outline" title={t('settings.deletion.classes', { count: classes.length })} />
         <ListRow
