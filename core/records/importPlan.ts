@@ -22,9 +22,9 @@ const tableLayoutSchema = z
     /** Counted from 1. With 0 there is no header. */
     headerLine: z.int().min(0),
     location: jsonLocationSchema,
-    /** How many tables a CSV file held. A feed's reply with another number counts as read in part. */
+    /** How many tables a CSV file holds. With 1, no others are looked for. */
     tableCount: z.int().min(1),
-    /** The kinds of line that were not data, such as totals. A reply with others counts as read in part. */
+    /** The kinds of line that are not data, such as totals. Given these, no others are looked for. */
     leavesOut: z.array(textUpTo(40)).max(20),
   })
   .partial();

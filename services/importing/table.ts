@@ -100,8 +100,6 @@ export type FoundTable = Omit<SourceTable, 'format'>;
 export interface LayoutChoices extends TableLayout {
   /** Lines to read as data although they look like something else. */
   keptLines?: readonly number[];
-  /** There is one table, and none of its rows is taken for units, a total or a note. */
-  takesEveryRow?: boolean;
   /** The name of a workbook's sheet. */
   sheet?: string;
   /** The cells of a table that the sheet defines, such as "A5:F15". Empty for the whole sheet. */

@@ -59,7 +59,8 @@ export function* readCsvTable(
   source: ImportSource,
 ): Steps<FoundTable> {
   const table = yield* readWithLayout(text, layout, knownHeaders);
-  if (layout.keptLines) return { ...table, keptLines: layout.keptLines };
+  const areLinesChosen = Boolean(layout.keptLines ?? layout.leavesOut);
+  if (areLinesChosen) return { ...table, keptLines: layout.keptLines };
 
   const keptLines = skippedLines(table).map(({ line }) => line);
   if (keptLines.length === 0 || !hasExportForm(source, text, table)) return table;

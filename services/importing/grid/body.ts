@@ -9,7 +9,7 @@ import { createRowJudge, toLeftOut } from './leftOut';
 import type { Section } from './sections';
 import { findSubtotals } from './subtotals';
 
-/** A line that looks like one of these could be data all the same. */
+/** A line that looks like one of these could be data all the same, so a plan's `leavesOut` says which of them apply. */
 const GUESSES: readonly LeftOutReason[] = ['unitsRow', 'totalRow', 'closingNote'];
 
 /** Every row of a grid but the header is in one of `rows` and `leftOut`. */
@@ -107,11 +107,11 @@ export function* readBody(
   grid: Grid,
   section: Section,
   head: Head,
-  { keptLines, takesEveryRow }: LayoutChoices,
+  { keptLines, leavesOut }: LayoutChoices,
 ): Steps<Body> {
   const kept = new Set(keptLines);
   const isLeftOut: LeftOutTest = (reason, line) =>
-    !kept.has(line) && !(takesEveryRow && GUESSES.includes(reason));
+    !kept.has(line) && (!leavesOut || leavesOut.includes(reason) || !GUESSES.includes(reason));
   const body = yield* judgeRows(grid, section, head, isLeftOut);
   leaveOutTotalsAndNotes(body, grid, head, isLeftOut);
   return body;

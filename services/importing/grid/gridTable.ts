@@ -20,7 +20,7 @@ export interface Placement {
 }
 
 export function* placeTable(grid: Grid, layout: LayoutChoices, knownHeaders: KnownHeaders): Steps<Placement> {
-  const breaks = layout.takesEveryRow ? [] : yield* asPart(0, 2, findTableBreaks(grid));
+  const breaks = layout.tableCount === 1 ? [] : yield* asPart(0, 2, findTableBreaks(grid));
   const sections = yield* asPart(1, 2, toSections(grid, breaks, knownHeaders));
   return { ...chooseSection(grid, sections, layout.headerLine), tableCount: sections.length };
 }

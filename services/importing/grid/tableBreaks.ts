@@ -55,8 +55,7 @@ function isBreak(grid: Grid, tableStart: number, { from, header, title }: TableB
   const kinds = commonKinds(below);
   const namedValues = kinds.filter((kind, at) => isValueKind(kind) && names.kinds()[at] === 'text').length;
   const followsGap = countFilled(grid.rowAt(from)) === 0;
-  const enoughNamedValues = SECTION_NAME.test(title ?? '') ? 1 : 2;
-  if (followsGap && title !== undefined && namedValues >= enoughNamedValues) return true;
+  if (followsGap && title !== undefined && namedValues > 1) return true;
   const hasOwnWidth =
     below.every((row) => row.cells.length === cells.length) &&
     earlier.every(({ length }) => length !== cells.length);

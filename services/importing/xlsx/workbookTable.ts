@@ -10,7 +10,7 @@ import { openWorkbook, type SheetEntry, type Workbook } from './workbook';
 import { refuseAsDamaged } from './xml';
 
 /** In an export of our own, every line under the first is an object, also one that looks like a total. */
-const EXPORT_LAYOUT: LayoutChoices = { headerLine: 1, takesEveryRow: true };
+const EXPORT_LAYOUT: LayoutChoices = { headerLine: 1, tableCount: 1, leavesOut: [] };
 const SHEET_LIMITS: ImportProblem['code'][] = ['tooManyColumns', 'tooSparse', 'tooManyFilledCells'];
 const MOST_DETAILS = 8;
 const SENTENCE = /(?:\S+\s+){4}\S|:$/;
