@@ -20,6 +20,6 @@ export function moveAppTo(state: AppStateStatus) {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   for (const [index, [event, listener]] of [...calls].entries()) {
     const isRemoved = results[index]!.value.remove.mock.calls.length > 0;
-    if (event === 'change' && !isRemoved) act(() => listener(state));
+    if (event === 'change' && !isRemoved) act(() => void listener(state));
   }
 }
