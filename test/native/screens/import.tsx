@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
 import { expectText, press } from '../gestures';
-import { cachedFile } from '../files';
+import { offerDocument } from '../files';
 import { createPhone } from '../renderApp';
 
 test('a picked UTF-16 file is previewed and becomes a class', async () => {
   const text = '\ufeffTown\tVisited\nŁódź\t03/04/2024\n京都\t05/06/2024';
-  const { name, uri } = cachedFile('trips.txt', Buffer.from(text, 'utf16le'));
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ name, uri }] } as any);
+  offerDocument('trips.txt', Buffer.from(text, 'utf16le'));
   (await createPhone()).open('/import');
   await press('Choose a file');
   await expectText('In Visited, what is 03/04/2024?');

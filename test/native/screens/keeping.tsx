@@ -2,14 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { copyAsync } from 'expo-file-system/legacy';
 import { printToFileAsync } from 'expo-print';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
 import { Platform } from 'react-native';
 import { VERSION_1_BACKUP } from '../../support/backups';
-import { cachedFile } from '../files';
+import { offerDocument } from '../files';
 import { expectText, press } from '../gestures';
 import { createPhone } from '../renderApp';
 
@@ -30,11 +29,7 @@ async function deliveredFile() {
 }
 
 async function chooseBackup(bytes: Uint8Array) {
-  const file = cachedFile('picked.zip', bytes);
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name: file.name, uri: file.uri }] } as any);
-  jest
-    .mocked(copyAsync)
-    .mockImplementation(async ({ from, to }) => new File(from).copy(new File(to), { overwrite: true }));
+  offerDocument('picked.zip', bytes);
   await press(/^Choose a backup/);
 }
 
