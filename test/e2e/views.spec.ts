@@ -184,7 +184,7 @@ test('scroll position, search and folds outlast new objects and a visit to one',
   await expect(text(page, 'Item 200')).toBeInViewport();
   await expect(button(page, 'Shelf 0 120 objects')).toHaveAttribute('aria-expanded', 'false');
   await search(page, '');
-  await expect(page.getByText(/^Total/)).toBeInViewport();
+  await expect(page.getByText(/ objects in \d+ groups$/)).toBeInViewport();
 });
 
 test('after a lapse nothing can be selected, but a filter can still be lifted', async ({
