@@ -1,5 +1,5 @@
 import { memoize, type Property } from '@rowlark/core';
-import { filledColumns, type Column, type Columns, type Row, type ViewResult } from '../../services/views';
+import { filledColumns, type Column, type Columns, type ViewResult } from '../../services/views';
 
 /** What a row or a tile needs of its view's result. */
 export type RowPlan = Pick<ViewResult, 'columns' | 'highlightOf'>;
