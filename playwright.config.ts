@@ -12,8 +12,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/support/webBuild.ts',
   fullyParallel: true,
-  // Each has a server, and PostgreSQL takes only 100 connections unless told otherwise.
-  workers: Math.min(availableParallelism(), 4),
+  // One more than the cores, since tests also wait. Each has a server, and PostgreSQL takes only 100 connections by default.
+  workers: Math.min(availableParallelism() + 1, 5),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,

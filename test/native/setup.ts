@@ -62,3 +62,6 @@ jest.mock('expo-web-browser');
 jest.mock('../../services/feeds/fetchReply', () => ({
   fetchReply: jest.fn(async () => ({ body: new Uint8Array(Buffer.from('{"temperature": 21.5}')) })),
 }));
+
+// React takes a stack trace for every element, and Jest has raised their length to 100.
+Error.stackTraceLimit = 10;

@@ -11,7 +11,7 @@ export async function startServerProcess(
 ) {
   const settings = [context.databaseUrl, inbox.smtpUrl, String(port), context.webRoot ?? ''];
   const child = fork(path.join(__dirname, 'serverProcessMain.ts'), settings, {
-    execArgv: ['--import', 'tsx', ...nodeOptions],
+    execArgv: ['--require', 'tsx/cjs', ...nodeOptions],
   });
   const exited = once(child, 'exit');
   const [chosenPort] = await Promise.race([
