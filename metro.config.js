@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -13,5 +15,17 @@ config.resolver.resolveRequest = (context, name, platform) =>
     name,
     platform,
   );
+
+const filesIn = (folder) => readdirSync(folder, { recursive: true }).map((file) => path.join(folder, file));
+
+// A module is loaded when it is first used, so a launch does not wait for screens that are not shown. That makes each
+// use of an import a call, which the logic's loops over every object cannot afford.
+const logicFiles = ['core', 'services'].flatMap((folder) => filesIn(path.join(__dirname, folder)));
+config.transformer.getTransformOptions = async () => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: { blockList: Object.fromEntries(logicFiles.map((file) => [file, true])) },
+  },
+});
 
 module.exports = config;

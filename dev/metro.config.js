@@ -7,5 +7,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
 config.resolver.assetExts = release.resolver.assetExts;
 config.resolver.resolveRequest = release.resolver.resolveRequest;
+config.transformer.getTransformOptions = release.transformer.getTransformOptions;
 
 module.exports = config;

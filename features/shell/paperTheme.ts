@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { FONTS, PALETTES, type Scheme } from '../../theme';
 
 function inInter(fonts: MD3Theme['fonts']): MD3Theme['fonts'] {
@@ -16,13 +16,13 @@ function inInter(fonts: MD3Theme['fonts']): MD3Theme['fonts'] {
 
 /** Sets every one of Paper's colours, so that none of its stock purple can show. */
 function paperThemeFor(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = PALETTES[scheme];
   const inverse = PALETTES[scheme === 'dark' ? 'light' : 'dark'];
   const { card, primary, onPrimary, primaryTint, onPrimaryTint } = palette;
   return {
-    ...base,
-    fonts: inInter(base.fonts),
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    fonts: inInter(DefaultTheme.fonts),
     colors: {
       primary,
       onPrimary,
@@ -53,8 +53,8 @@ function paperThemeFor(scheme: Scheme): MD3Theme {
       inverseSurface: inverse.card,
       inverseOnSurface: inverse.text,
       inversePrimary: inverse.primary,
-      shadow: base.colors.shadow,
-      scrim: base.colors.scrim,
+      shadow: DefaultTheme.colors.shadow,
+      scrim: DefaultTheme.colors.scrim,
       backdrop: palette.backdrop,
       elevation: {
         level0: 'transparent',
