@@ -19,6 +19,7 @@ export async function printedReport(page: Page, press = () => button(page, 'Prin
     await page.waitForFunction(() => (window as any).printed, null, { timeout: 60_000 })
   ).jsonValue();
   const report = await page.context().newPage();
+  await report.emulateMedia({ media: 'print' });
   await report.setContent(html as string);
   const pdf = await report.pdf({ preferCSSPageSize: true });
   return { report, pdf, pageCount: pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length };
