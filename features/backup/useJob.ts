@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useSoleMutation } from '../../context/soleMutation';
-import type { SliceOptions } from '../../services/async/steps';
+import { nowAndThen, type SliceOptions } from '../../services/async/steps';
 
 export interface Job<Result> {
   start(): void;
@@ -21,8 +21,9 @@ export function useJob<Result>(work: (options: SliceOptions) => Promise<Result>)
     mutationFn() {
       const { signal } = (controller.current = new AbortController());
       setPercent(0);
-      return work({ signal, onProgress: (done) => setPercent(Math.floor(done * 100)) }).catch(
-        (thrown: unknown) => (signal.aborted ? undefined : Promise.reject(thrown)),
+      const onProgress = nowAndThen((done) => setPercent(Math.floor(done * 100)));
+      return work({ signal, onProgress }).catch((thrown: unknown) =>
+        signal.aborted ? undefined : Promise.reject(thrown),
       );
     },
   });

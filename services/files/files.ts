@@ -45,9 +45,9 @@ export function fileNameOf({ title, extension }: OutgoingFile): string {
   return `${safeFileName(title)}.${extension}`;
 }
 
-export async function* chunksOf(file: FileBytes, chunkBytes = CHUNK_BYTES): AsyncGenerator<Uint8Array> {
-  for (let offset = 0; offset < file.size; offset += chunkBytes)
-    yield await file.read(offset, Math.min(chunkBytes, file.size - offset));
+export async function* chunksOf(file: FileBytes): AsyncGenerator<Uint8Array> {
+  for (let offset = 0; offset < file.size; offset += CHUNK_BYTES)
+    yield await file.read(offset, Math.min(CHUNK_BYTES, file.size - offset));
 }
 
 export async function* encodeInTurns(parts: Iterable<string>): AsyncGenerator<Uint8Array> {

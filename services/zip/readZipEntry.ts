@@ -7,7 +7,7 @@ import { findPackedBytes, METHODS, type ZipEntry } from './zipDirectory';
 import { ZipError } from './zipError';
 
 // Deflate can unpack to a thousand times its size.
-const PACKED_CHUNK_BYTES = 16 * 1024;
+const PACKED_PIECE_BYTES = 16 * 1024;
 const PACKED_BYTES_PER_STEP = 4 * 1024;
 const UNPACKED_BYTES_PER_STEP = 64 * 1024;
 
@@ -16,6 +16,10 @@ interface Unpacker {
   unpack(packed: Uint8Array): Generator<Uint8Array>;
   /** Throws unless all of the entry has come, and unchanged. */
   verify(): void;
+}
+
+function* piecesOf(bytes: Uint8Array, size: number): Generator<Uint8Array> {
+  for (let from = 0; from < bytes.length; from += size) yield bytes.subarray(from, from + size);
 }
 
 function createUnpacker(entry: ZipEntry, chunkBytes = Infinity): Unpacker {
@@ -42,8 +46,7 @@ function createUnpacker(entry: ZipEntry, chunkBytes = Infinity): Unpacker {
       for (const bytes of method === METHODS.stored ? [packed] : inflateNext(packed)) {
         size += bytes.length;
         if (size > entry.size) throw new ZipError('damaged', path);
-        for (let from = 0; from < bytes.length; from += chunkBytes) {
-          const chunk = bytes.subarray(from, from + chunkBytes);
+        for (const chunk of piecesOf(bytes, chunkBytes)) {
           crc = crc32(chunk, crc);
           yield chunk;
         }
@@ -60,8 +63,12 @@ export async function* readZipEntry(file: FileBytes, entry: ZipEntry): AsyncGene
   const { unpack, verify } = createUnpacker(entry);
   const start = await lookUpIn(file, findPackedBytes(file.size, entry));
   const packed: FileBytes = { size: entry.packedSize, read: (at, length) => file.read(start + at, length) };
-  const chunkBytes = entry.method === METHODS.stored ? undefined : PACKED_CHUNK_BYTES;
-  for await (const chunk of inTurns(chunksOf(packed, chunkBytes))) yield* unpack(chunk);
+  const pieceBytes = entry.method === METHODS.stored ? Infinity : PACKED_PIECE_BYTES;
+  // Each read of the file has its price, so one read gives many pieces.
+  async function* pieces(): AsyncGenerator<Uint8Array> {
+    for await (const chunk of chunksOf(packed)) yield* piecesOf(chunk, pieceBytes);
+  }
+  for await (const piece of inTurns(pieces())) yield* unpack(piece);
   verify();
 }
 
@@ -70,7 +77,6 @@ export function* unpackZipEntry(archive: Uint8Array, entry: ZipEntry): Generator
   const { unpack, verify } = createUnpacker(entry, UNPACKED_BYTES_PER_STEP);
   const start = lookUpNow(archive, findPackedBytes(archive.length, entry));
   const packed = archive.subarray(start, start + entry.packedSize);
-  for (let from = 0; from < packed.length; from += PACKED_BYTES_PER_STEP)
-    yield* unpack(packed.subarray(from, from + PACKED_BYTES_PER_STEP));
+  for (const piece of piecesOf(packed, PACKED_BYTES_PER_STEP)) yield* unpack(piece);
   verify();
 }

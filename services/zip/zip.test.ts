@@ -3,7 +3,7 @@ import { crc32 as zlibCrc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { inMemory } from '../../test/support/backups';
-import { chunksOf, encodeInTurns } from '../files/files';
+import { encodeInTurns } from '../files/files';
 import { crc32 } from './crc32';
 import { readZipEntry } from './readZipEntry';
 import { entriesOfFiles, zipFile } from './writeZip';
@@ -13,6 +13,10 @@ async function unpack(archive: Uint8Array) {
   const file = inMemory(archive);
   const entries = await listZipEntries(file);
   return Promise.all(entries.map(async (entry) => [entry.path, await buffer(readZipEntry(file, entry))]));
+}
+
+async function* inChunks(bytes: Uint8Array, size: number) {
+  for (let from = 0; from < bytes.length; from += size) yield bytes.subarray(from, from + size);
 }
 
 test('any bytes come back from an archive, also those that look like its own headers', async () => {
@@ -30,7 +34,7 @@ test('any bytes come back from an archive, also those that look like its own hea
   const comesBack = fc.asyncProperty(fc.array(file, { maxLength: 4 }), async (files) => {
     const entries = files.map(({ bytes, chunkBytes, packing }, i) => ({
       path: `Bücher/${i}`,
-      content: chunksOf(inMemory(bytes), chunkBytes),
+      content: inChunks(bytes, chunkBytes),
       packing,
     }));
     const unpacked = await unpack(await buffer(zipFile('Archive', entries).content));
