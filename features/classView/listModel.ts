@@ -60,7 +60,7 @@ export function layOutList(
 }
 
 export function rowOf({ group, position }: ListItem & { kind: 'row' }): Row {
-  return group.rows[position] as Row;
+  return group.rowAt(position) as Row;
 }
 
 export function itemKey(item: ListItem): string {

@@ -8,6 +8,11 @@ import type { ViewQuery, ViewResult } from '../../services/views';
 const IDLE_AFTER_MS = 300;
 const SEARCH_PATIENCE_MS = 60;
 
+function* prepareAhead(result: ViewResult): Steps<void> {
+  for (const group of result.groups) yield* group.finishSorting();
+  yield* result.prepareSearch();
+}
+
 /** A long search goes on in slices, and `searchProgress` says how far it is. */
 export function useViewResult(
   { properties, objects, view, search, searchesAllProperties }: ViewQuery,
@@ -55,7 +60,7 @@ export function useViewResult(
   useEffect(() => {
     const controller = new AbortController();
     // It rejects only when a newer result has cut it short.
-    const prepare = (): void => void runInSlices(result.prepareSearch(), controller).catch(() => undefined);
+    const prepare = (): void => void runInSlices(prepareAhead(result), controller).catch(() => undefined);
     const timer = setTimeout(prepare, IDLE_AFTER_MS);
     return () => {
       clearTimeout(timer);

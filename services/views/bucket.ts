@@ -1,4 +1,5 @@
 import type { DataObject, Key } from '@rowlark/core';
+import { quickselect } from 'd3-array';
 import type { Steps } from '../async/steps';
 import type { Columns } from './columns';
 import type { RowFilter } from './filters';
@@ -8,6 +9,8 @@ import type { Matches, RowSearch } from './search';
 
 // When a smaller share of the rows has changed, sorting each one in is quicker than checking the old order.
 const SHARE_WORTH_CHECKING = 0.05;
+// Fewer rows than this are sorted in about the time that picking the first ones takes.
+const WORTH_PICKING_FROM = 1_000;
 
 /** What a search matched, and the shorter search that it narrowed. */
 interface Searched {
@@ -92,6 +95,14 @@ export class Bucket {
     if (unplaced.size === 0) return placed;
     this.sorted = mergeSorted(this.sorted, unplaced, this.compare);
     return this.sort(rows);
+  }
+
+  /** The first of the rows in order, for a tenth of the comparisons. Undefined where `sort` would do as well. */
+  pickFirst(rows: readonly Row[], count: number): readonly Row[] | undefined {
+    if (rows.length - this.sorted.length < WORTH_PICKING_FROM) return undefined;
+    // Its types allow a comparison of plain values only, though it takes any.
+    const parted = quickselect(rows.slice(), count, 0, rows.length - 1, this.compare as never);
+    return parted.slice(0, count).sort(this.compare);
   }
 
   /** The sorted rows, with those that were only recalculated in their old places. Undefined if that breaks the order. */

@@ -209,3 +209,29 @@ test('conditions that are edited, added and removed in any order always let the 
     { seed: 1 },
   );
 });
+
+test('a long list has one order, whether its top is shown first, it is sorted in steps or it is sorted at once', () => {
+  const agrees = fc.property(
+    fc.array(fc.tuple(fc.option(text), fc.option(integer)), { minLength: 1_100, maxLength: 1_400 }),
+    sort,
+    fc.nat(4),
+    (rows, direction, stepCount) => {
+      const table = tableOf({ Name: 'string', Count: 'integer' }, rows);
+      const view = viewOf([null, { propertyId: 'Name', sort: direction }, { propertyId: 'Count' }]);
+      const engine = createViewEngine('en-US');
+      // The second round follows a deletion, with whatever the first has left half sorted.
+      for (const objects of [table.objects, table.objects.slice(1)]) {
+        const query = { ...table, objects, view };
+        const [atOnce] = createViewEngine('en-US').run(query).groups;
+        const expected = atOnce.rows.map(({ object }) => object.id);
+        const [group] = engine.run(query).groups;
+        const shown = (count) => Array.from({ length: count }, (_, at) => group.rowAt(at).object.id);
+        expect(shown(100)).toEqual(expected.slice(0, 100));
+        const steps = group.finishSorting();
+        for (let step = 0; step < stepCount; step++) steps.next();
+        if (objects !== table.objects) expect(shown(group.count)).toEqual(expected);
+      }
+    },
+  );
+  fc.assert(agrees, { seed: 1, numRuns: 12 });
+});

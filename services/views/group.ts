@@ -1,4 +1,5 @@
 import { concatenate, rulesOf, type Key } from '@rowlark/core';
+import { inBatches, type Steps } from '../async/steps';
 import { aggregateValues, ColumnValues, collectValues } from './aggregations';
 import type { Column, Columns } from './columns';
 import type { ViewPlan } from './plan';
@@ -30,16 +31,25 @@ export abstract class Summary {
   }
 }
 
+interface Sorter {
+  sort(rows: readonly Row[]): readonly Row[];
+  pickFirst(rows: readonly Row[], count: number): readonly Row[] | undefined;
+}
+
+/** More than a list draws when it opens. */
+const FIRST_ROWS = 100;
+
 export class Group extends Summary {
   private readonly collected: ColumnValues[] = [];
   private sorted: readonly Row[] | undefined;
+  private firstRows: readonly Row[] | undefined;
 
   constructor(
     /** Null for the objects without a value, and for the one group of a view that has no slot 0. */
     readonly key: Key | null,
     members: readonly Row[],
     columns: Columns,
-    private readonly sorter: { sort(rows: readonly Row[]): readonly Row[] },
+    private readonly sorter: Sorter,
   ) {
     super(members, columns);
   }
@@ -51,6 +61,19 @@ export class Group extends Summary {
   /** In the view's order. Sorted when first read, so that a chart or a group off screen never pays for it. */
   get rows(): readonly Row[] {
     return (this.sorted ??= this.sorter.sort(this.members));
+  }
+
+  /** One of `rows`. The top of a long group shows before the rest is sorted. */
+  rowAt(position: number): Row | undefined {
+    if (this.sorted || position >= FIRST_ROWS) return this.rows[position];
+    this.firstRows ??= this.sorter.pickFirst(this.members, FIRST_ROWS);
+    return (this.firstRows ?? this.rows)[position];
+  }
+
+  /** Sorts the rest of a group whose top has been shown, for a caller with time to spare. */
+  *finishSorting(): Steps<void> {
+    if (!this.firstRows || this.sorted) return;
+    yield* inBatches(this.count, (from, to) => this.sorter.sort(this.members.slice(from, to)));
   }
 }
 

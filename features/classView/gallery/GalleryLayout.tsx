@@ -24,7 +24,7 @@ export function GalleryLayout(props: LayoutProps): ReactNode {
   const renderLine = (group: Group, position: number): ReactNode => (
     <View style={[styles.column, styles.line]}>
       {Array.from({ length: perLine }, (_, place) => {
-        const row = group.rows[position + place];
+        const row = group.rowAt(position + place);
         return (
           <View key={place} style={styles.place}>
             {row && (

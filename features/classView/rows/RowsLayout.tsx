@@ -11,7 +11,7 @@ export function RowsLayout(props: LayoutProps): ReactNode {
   const lines = useMemo(() => layOutList(result.groups, folds.ids), [result.groups, folds.ids]);
 
   function renderRow(group: Group, position: number): ReactNode {
-    const row = group.rows[position] as Row;
+    const row = group.rowAt(position) as Row;
     return (
       <ObjectRow
         row={row}

@@ -47,7 +47,7 @@ export function TableRows({ list, editing, sideways, columnOf, ...props }: Props
   const cursorItem = items[editing.cursorIndex];
 
   function renderRow(group: Group, position: number): ReactNode {
-    const row = group.rows[position] as Row;
+    const row = group.rowAt(position) as Row;
     const { id } = row.object;
     const hasCursor = cursorItem?.kind === 'row' && cursorItem.group === group && cursor?.objectId === id;
     return (
