@@ -22,13 +22,17 @@ const knownChanges = new WeakMap<object, { since: object; rows: RowIndexes }>();
 
 export const allRows = memoizeOne((count: number): RowIndexes => [...new Array(count).keys()]);
 
+/** `rows` holds every row in which the columns differ, and may hold others. */
+export function noteChanges(before: object, after: object, rows: RowIndexes): void {
+  knownChanges.set(after, { since: tokenOf(before), rows });
+}
+
 function changesIn<C>(before: Cells<C>, after: Cells<C>): RowIndexes {
-  const since = tokenOf(before);
   const known = knownChanges.get(after);
-  if (known?.since === since) return known.rows;
+  if (known?.since === tokenOf(before)) return known.rows;
   const rows: number[] = [];
   for (let row = 0, count = after.length; row < count; row++) if (after[row] !== before[row]) rows.push(row);
-  knownChanges.set(after, { since, rows });
+  noteChanges(before, after, rows);
   return rows;
 }
 
@@ -54,7 +58,7 @@ export function incremental<C>(
     results.length = count;
     fill(results, rows, columns);
     if (count === last.length && rows.every((row) => results[row] === last[row])) return last;
-    knownChanges.set(results, { since: tokenOf(last), rows });
+    noteChanges(last, results, rows);
     return results;
   }
 

@@ -1,10 +1,12 @@
 import memoizeOne from 'memoize-one';
+import { concatenate } from '../../collections';
 import { PLAIN, type ValueType } from '../../values/formats';
 import type { Key } from '../../values/kinds';
 import {
   allRows,
   blanks,
   changedRows,
+  noteChanges,
   type Cell,
   type Cells,
   type ColumnFunction,
@@ -24,11 +26,11 @@ const FEW_CHANGES = 20;
 
 /**
  * Goes through each group of objects. `perAt` is the part that makes the groups, and `orderAt` the one that orders
- * their rows, which leaves out those where it is blank.
+ * their rows, which leaves out those where it is blank. Work that `looksOnlyBack` goes on from a group's first change.
  */
 function eachGroup(
   types: ValueType[],
-  { orderAt, perAt }: { orderAt?: number; perAt: number },
+  { orderAt, perAt, looksOnlyBack }: { orderAt?: number; perAt: number; looksOnlyBack?: boolean },
   work: GroupWork,
 ): ColumnFunction {
   const groupsOf = memoizeOne(splitRows);
@@ -45,10 +47,15 @@ function eachGroup(
     const kept = last?.groups === groups ? last : undefined;
     const changed = kept && changedRows(kept.columns, columns);
     const results = kept ? kept.results.slice() : blanks(count);
+    const redone: RowIndexes[] = [];
     for (const rows of groups) {
-      const from = firstOf(changed, rows);
-      if (from < rows.length) work(rows, from, results, ...columns);
+      const first = firstOf(changed, rows);
+      if (first === rows.length) continue;
+      const from = looksOnlyBack ? first : 0;
+      work(rows, from, results, ...columns);
+      if (kept) redone.push(rows.slice(from));
     }
+    if (kept) noteChanges(kept.results, results, concatenate(redone));
     last = { groups, columns, results };
     return results;
   });
@@ -127,7 +134,7 @@ export const FUNCTIONS_ACROSS_OBJECTS = {
     optional: 1,
     example: 'PREVIOUS([Odometer], [Date], [Car])',
     gives: ({ type }) => type,
-    calculate: (...types) => eachGroup(types, { orderAt: 1, perAt: 2 }, previous),
+    calculate: (...types) => eachGroup(types, { orderAt: 1, perAt: 2, looksOnlyBack: true }, previous),
     whyBlank: ([, order]) => (order === null ? 1 : 'noEarlier'),
   },
   RUNNINGSUM: {
@@ -135,7 +142,7 @@ export const FUNCTIONS_ACROSS_OBJECTS = {
     optional: 1,
     example: 'RUNNINGSUM([Amount], [Date])',
     gives: (value) => sumType(value),
-    calculate: (...types) => eachGroup(types, { orderAt: 1, perAt: 2 }, runningSum),
+    calculate: (...types) => eachGroup(types, { orderAt: 1, perAt: 2, looksOnlyBack: true }, runningSum),
     whyBlank: ([, order]) => (order === null ? 1 : 'tooLarge'),
   },
   MOVINGAVERAGE: {
