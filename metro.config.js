@@ -19,13 +19,12 @@ config.resolver.resolveRequest = (context, name, platform) =>
 const filesIn = (folder) => readdirSync(folder, { recursive: true }).map((file) => path.join(folder, file));
 
 // A module is loaded when it is first used, so a launch does not wait for screens that are not shown. That makes each
-// use of an import a call, which the logic's loops over every object cannot afford.
-const logicFiles = ['core', 'services'].flatMap((folder) => filesIn(path.join(__dirname, folder)));
-config.transformer.getTransformOptions = async () => ({
-  transform: {
-    experimentalImportSupport: true,
-    inlineRequires: { blockList: Object.fromEntries(logicFiles.map((file) => [file, true])) },
-  },
-});
+// use of an import a call, which the logic's loops cannot afford. The entry needs its imports in their order.
+config.transformer.getTransformOptions = async (entryFiles) => {
+  const logicFiles = ['core', 'services'].flatMap((folder) => filesIn(path.join(__dirname, folder)));
+  const eager = [...entryFiles, path.join(__dirname, 'registerApp.tsx'), ...logicFiles];
+  const blockList = Object.fromEntries(eager.map((file) => [file, true]));
+  return { transform: { experimentalImportSupport: true, inlineRequires: { blockList } } };
+};
 
 module.exports = config;
