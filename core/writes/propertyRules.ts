@@ -4,7 +4,14 @@ import { createShortId } from '../ids';
 import { LIMITS } from '../limits';
 import { isLive } from '../records/base';
 import type { Edit } from '../records/kinds';
-import { firstTypeOf, isCalculated, propertySchema, retype, type Property } from '../records/property';
+import {
+  convertsValues,
+  firstTypeOf,
+  isCalculated,
+  propertySchema,
+  retype,
+  type Property,
+} from '../records/property';
 import { nameKey, uniqueName } from '../text';
 import { FORMAT_TYPES, formatSuitsType, type ValueType } from '../values/formats';
 import { isBasic } from '../values/kinds';
@@ -81,10 +88,26 @@ export function typeAfter(edit: Edit<'properties'>, stored: ValueType): ValueTyp
   return { type, format };
 }
 
+/**
+ * Release 1.0.0 sends a property's changes of type with every edit, but without their formats and version, so that the
+ * values would read differently. A stored change therefore stays as it is, and one that is taken back takes its format
+ * with it.
+ */
+function withStoredRetypes(edit: Edit<'properties'>, stored: Property): Edit<'properties'> {
+  if (!edit.retypes) return edit;
+  const retypes = edit.retypes.map((sent) => stored.retypes.find(({ id }) => id === sent.id) ?? sent);
+  const takenBack = stored.retypes.find((one) => !retypes.includes(one) && one.fromFormat !== undefined);
+  const earlier = { type: stored.type, format: takenBack?.fromFormat ?? null };
+  return takenBack && convertsValues(earlier, stored)
+    ? { ...edit, retypes, ...typeAfter(edit, earlier) }
+    : { ...edit, retypes };
+}
+
 export const propertyRules: WriteRules<'properties'> = {
   idFor: createShortId,
 
-  patchFor(edit, base, stored, account, indexInBatch) {
+  patchFor(sent, base, stored, account, indexInBatch) {
+    const edit = stored ? withStoredRetypes(sent, stored) : sent;
     const current = stored
       ? { ...stored, ...retype(stored, typeAfter(edit, stored), newConversion(NEUTRAL_NOTATION)) }
       : { retypes: [], order: nextOrder(account.propertiesOf(edit.classId ?? '')) + indexInBatch };

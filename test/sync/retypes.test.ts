@@ -77,3 +77,28 @@ test('a value that an offline device wrote in the old type is converted when it 
   );
   assert.doesNotMatch(await onServer(), /\$7/);
 });
+
+/** Release 1.0.0 sends the whole property, in the fields that it knows. */
+function renamedByFirstRelease({ id, classId, type, order, retypes }) {
+  world.pass(1_000);
+  const stamp = { updatedAt: new Date(world.now()).toISOString(), changeId: 'first' };
+  const known = retypes.map(({ id, from, notation }) => ({ id, from, notation }));
+  return { id, classId, name: 'Renamed', type, order, retypes: known, ...stamp };
+}
+
+test('a rename by release 1.0.0 leaves converted values as they are', async () => {
+  const { account, ids, rowsOnBoth } = await world.twoDevices([['1:30', 1]]);
+  const duration = { type: 'double', format: { kind: 'duration' } };
+  const { body: seen } = await account.api.patch(`/properties/${ids.Title}`, duration);
+  const { name, format } = await account.api.mustPost('/properties', renamedByFirstRelease(seen));
+  assert.deepEqual([name, format, await rowsOnBoth()], ['Renamed', duration.format, twice([[5_400, 1]])]);
+});
+
+test('release 1.0.0 takes back the whole of a change of format that it has not seen', async () => {
+  const { account, ids, rowsOnBoth } = await world.twoDevices([['Dune', 15]]);
+  const path = `/properties/${ids.Pages}`;
+  const { body: seen } = await account.api.patch(path, { type: 'double' });
+  await account.api.patch(path, { format: { kind: 'percent' } });
+  const { format } = await account.api.mustPost('/properties', renamedByFirstRelease(seen));
+  assert.deepEqual([format, await rowsOnBoth()], [null, twice([['Dune', 15]])]);
+});
