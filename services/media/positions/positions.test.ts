@@ -90,11 +90,11 @@ test('boxes with a 64-bit size, or none, are followed', async () => {
   expect(await blanked('movie', movieWith(box('udta', 'here')))).toEqual(movieWith(box('free', '\0\0\0\0')));
 });
 
-test('a WebM loses the position in its tags, and nothing else', async () => {
+test.each([COORDINATES, '+8.5+2.29/'])('a WebM loses %s in its tags, and nothing else', async (place) => {
   const movie = readFileSync('test/support/movie.webm');
   const tagged = (value: string) =>
     Buffer.concat([movie.subarray(0, 200), Buffer.from(`LOCATION${value}`), movie.subarray(200)]);
-  expect(await blanked('movie', tagged(COORDINATES))).toEqual(tagged(' '.repeat(COORDINATES.length)));
+  expect(await blanked('movie', tagged(place))).toEqual(tagged(' '.repeat(place.length)));
 });
 
 test.each(['jpeg', 'png', 'gif', 'webp', 'avif'] as const)(

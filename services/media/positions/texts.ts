@@ -5,7 +5,8 @@ import type { BytePatch } from '../../files/files';
 
 // Besides Exif's own fields, this takes those of drones, some of which write "Longtitude".
 const XMP_POSITION = /(?:Latitude|Longt?itude|Altitude|Coordinates)(?:=["']|>)([^"'<]+)/g;
-const ISO_6709 = /([+-]\d{2}\.\d+[+-]\d{3}\.[\d.+-]+\/)/g;
+// The standard pads degrees with zeros, but a tag is free text.
+const ISO_6709 = /([+-]\d{1,2}\.\d+[+-]\d{1,3}\.[\d.+-]+\/)/g;
 
 export function offsetsOf(text: string, marker: string): number[] {
   const offsets: number[] = [];
