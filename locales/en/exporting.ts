@@ -35,7 +35,7 @@ export const exporting = {
   nothingBasic: {
     title: 'No basic properties',
     message:
-      'This class has only text, pictures or movies, which this format leaves out. A PDF report has them.',
+      'This class has only text, pictures or movies, which this format leaves out. A PDF report has the text and pictures.',
   },
   sheets: 'Sheets',
   summarySheet: 'Summary',
