@@ -46,6 +46,8 @@ export interface CellProps {
   caption?: string;
   variant: keyof typeof TEXT_STYLES;
   color: string;
+  /** In points, where the value has one line and cannot wrap, as in a table. */
+  lineWidth?: number;
   style?: StyleProp<TextStyle & ViewStyle>;
 }
 

@@ -8,6 +8,8 @@ import type { ColumnWindow } from './useSideways';
 /** With the rule below it. */
 export const LEAST_LINE_HEIGHT = SIZES.target + 1;
 
+export const CELL_PADDING = 10;
+
 // A browser would scroll what is merely hidden, to show a focused cell.
 const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
 
@@ -61,7 +63,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    paddingHorizontal: 10,
+    paddingHorizontal: CELL_PADDING,
     overflow: 'hidden',
     outlineOffset: -2,
   },

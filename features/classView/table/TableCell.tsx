@@ -11,7 +11,7 @@ import { figureOf, shortened, type Row, type TotalledColumn } from '../../../ser
 import { tintIn } from '../../../theme';
 import { isRightAligned, isTick } from './cellKinds';
 import type { ColumnPlace } from './columnPlaces';
-import { ANYWHERE_SIDEWAYS, useCellFrame } from './Line';
+import { ANYWHERE_SIDEWAYS, CELL_PADDING, useCellFrame } from './Line';
 
 const THUMBNAIL_SIZE = 36;
 
@@ -72,6 +72,7 @@ export const TableCell = memo(function TableCell(props: Props): ReactNode {
         value={value}
         text={isTick(property) ? '' : text}
         variant={variant}
+        lineWidth={place.width - 2 * CELL_PADDING}
         color={tint?.ink ?? (isCalculated(property) ? palette.secondary : palette.text)}
         style={style}
       />
@@ -103,7 +104,7 @@ export const TableCell = memo(function TableCell(props: Props): ReactNode {
 });
 
 const useStyles = themedStyles((palette) => ({
-  value: { flex: 1, flexWrap: 'nowrap' },
+  value: { flex: 1 },
   digits: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   typed: { backgroundColor: palette.primaryTint },
   cursor: { ...StyleSheet.absoluteFill, borderWidth: 2, borderColor: palette.primary, pointerEvents: 'none' },

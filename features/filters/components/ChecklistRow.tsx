@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
+    paddingVertical: 3,
     paddingRight: 4,
     borderRadius: CORNERS.input,
   },
