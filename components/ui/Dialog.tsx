@@ -10,6 +10,8 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
+  /** Cuts a long title short, where the content needs the room. */
+  titleLines?: number;
   /** Called by the cancel button, a tap outside, Android's Back and the Escape key. */
   onDismiss(): void;
   cancelLabel?: string;
@@ -20,6 +22,7 @@ interface Props {
 /** Open for as long as it is mounted. */
 export function Dialog({
   title,
+  titleLines,
   onDismiss,
   cancelLabel,
   actions,
@@ -36,7 +39,13 @@ export function Dialog({
           onResponderRelease={onDismiss}
         />
         <View onAccessibilityEscape={onDismiss} style={styles.box}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
+          <Text
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={TEXT_GROWTH.bar}
+            numberOfLines={titleLines}
+            style={styles.title}
+          >
             {title}
           </Text>
           {children}
@@ -68,5 +77,6 @@ const useStyles = themedStyles((palette) => ({
     paddingBottom: 14,
     gap: 12,
   },
+  title: { flexShrink: 0 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, marginRight: -10 },
 }));

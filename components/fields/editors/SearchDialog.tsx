@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { CORNERS } from '../../../theme';
 import { LongList } from '../../layout';
@@ -18,7 +18,10 @@ import { AffixedField } from './AffixedField';
 import { createFinder } from './offers';
 
 const ROW_HEIGHT = 52;
+/** Keeps chosen neighbours apart. */
+const ROW_GAP = 3;
 const ROWS_IN_SIGHT = 6.5;
+const MOST_LINES = 3;
 
 export interface Addition {
   label: string;
@@ -57,6 +60,8 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   const addition = typed.trim() ? additionOf?.(typed.trim()) : undefined;
   const canAdd = addition?.onPress !== undefined;
+  const height = Math.min(items.length + 1.5, ROWS_IN_SIGHT) * ROW_HEIGHT * useWindowDimensions().fontScale;
+  const lines = props.wraps ? undefined : MOST_LINES;
   const searchLabel = t(additionOf ? 'fields.picker.searchOrAdd' : 'fields.picker.search');
 
   function pick(item: T): void {
@@ -82,11 +87,11 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
       <Touchable onPress={() => pick(item)} style={[styles.row, isChosen?.(item) && styles.chosen]}>
         {leading}
         <View style={styles.texts}>
-          <Text variant="strong" numberOfLines={props.wraps ? undefined : 1}>
+          <Text variant="strong" numberOfLines={lines}>
             {texts.title}
           </Text>
           {texts.note ? (
-            <Text variant="caption" tone="secondary" numberOfLines={props.wraps ? undefined : 2}>
+            <Text variant="caption" tone="secondary" numberOfLines={lines}>
               {texts.note}
             </Text>
           ) : null}
@@ -97,7 +102,7 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
   }
 
   return (
-    <Dialog title={title} onDismiss={onClose}>
+    <Dialog title={title} titleLines={1} onDismiss={onClose}>
       <AffixedField
         hidesLabel
         label={searchLabel}
@@ -108,7 +113,7 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
         onChangeText={setTyped}
         onSubmitEditing={submit}
       />
-      <View style={[styles.list, { height: Math.min(items.length + 1.5, ROWS_IN_SIGHT) * ROW_HEIGHT }]}>
+      <View style={[styles.list, { height }]}>
         {found.length === 0 && !canAdd ? (
           <Text tone="muted" style={styles.nothing}>
             {addition?.label ?? t(items.length > 0 ? 'fields.picker.noMatch' : 'fields.picker.empty')}
@@ -124,10 +129,12 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
           />
         ) : null}
         {canAdd ? (
-          <Touchable onPress={add} style={styles.row}>
-            <Icon name="add-circle-outline" tone="primary" />
-            <RowTexts title={addition.label} tone="primary" numberOfLines={2} style={styles.texts} />
-          </Touchable>
+          <View style={found.length > 0 && styles.belowList}>
+            <Touchable onPress={add} style={styles.row}>
+              <Icon name="add-circle-outline" tone="primary" />
+              <RowTexts title={addition.label} tone="primary" numberOfLines={2} style={styles.texts} />
+            </Touchable>
+          </View>
         ) : null}
       </View>
     </Dialog>
@@ -137,7 +144,8 @@ export function SearchDialog<T>(props: SearchDialogProps<T>): ReactNode {
 const useStyles = themedStyles((palette) => ({
   list: { flexShrink: 1, marginHorizontal: -14 },
   row: {
-    minHeight: ROW_HEIGHT,
+    minHeight: ROW_HEIGHT - ROW_GAP,
+    marginBottom: ROW_GAP,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -145,6 +153,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 6,
     borderRadius: CORNERS.row,
   },
+  belowList: { borderTopWidth: 1, borderTopColor: palette.hairline },
   chosen: { backgroundColor: palette.primaryTint },
   texts: { flex: 1 },
   nothing: { padding: 14 },

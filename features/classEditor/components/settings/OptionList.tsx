@@ -47,7 +47,7 @@ export function OptionList({ settings, counts, onChange }: Props): ReactNode {
               style={styles.option}
             >
               <ColorDot color={optionColorOf(settings, label)} />
-              <Text numberOfLines={2} style={styles.label}>
+              <Text numberOfLines={3} style={styles.label}>
                 {label}
               </Text>
               {count > 0 ? (
@@ -55,7 +55,7 @@ export function OptionList({ settings, counts, onChange }: Props): ReactNode {
                   {t('classEditor.options.uses', { count })}
                 </Text>
               ) : null}
-              <Icon name="pencil-outline" size={16} tone="muted" />
+              <Icon name="create-outline" size={16} tone="muted" />
             </Touchable>
           </DraggableRow>
         );
@@ -90,6 +90,7 @@ const useStyles = themedStyles((palette) => ({
     gap: 10,
     marginRight: 12,
     paddingHorizontal: 12,
+    paddingVertical: 6,
   },
   label: { flex: 1 },
 }));
