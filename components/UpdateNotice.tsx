@@ -1,12 +1,21 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lookForNewRelease } from '../services/platform/homeScreen';
-import { Notice } from './ui';
+import { Notice, WarningLink } from './ui';
+
+const ICON = 'arrow-up-circle-outline';
+
+interface Props {
+  message: string;
+  /** Makes it one line, which leads to the message. */
+  onOpen?(): void;
+}
 
 /** Says what is kept but cannot be used until the app is updated. Without a message it shows nothing. */
-export function UpdateNotice({ message }: { message: string }): ReactNode {
+export function UpdateNotice({ message, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   useEffect(() => void (message && lookForNewRelease()), [message]);
   if (!message) return null;
-  return <Notice kind="warning" icon="arrow-up-circle-outline" title={t('newer.title')} message={message} />;
+  if (onOpen) return <WarningLink icon={ICON} title={t('newer.title')} onPress={onOpen} />;
+  return <Notice kind="warning" icon={ICON} title={t('newer.title')} message={message} />;
 }

@@ -10,17 +10,32 @@ interface Props {
   note?: string;
   icon?: IconName;
   tone?: Tone;
+  maxFontSizeMultiplier?: number;
   /** A row that can be pressed ends in a chevron, unless this is given. */
   trailing?: ReactNode;
   onPress?(): void;
 }
 
 /** One line of a card, as in Settings. */
-export function ListRow({ title, note, icon, tone, trailing, onPress }: Props): ReactNode {
+export function ListRow({
+  title,
+  note,
+  icon,
+  tone,
+  maxFontSizeMultiplier,
+  trailing,
+  onPress,
+}: Props): ReactNode {
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} tone={tone} /> : null}
-      <RowTexts title={title} note={note} tone={tone} style={styles.texts} />
+      <RowTexts
+        title={title}
+        note={note}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        tone={tone}
+        style={styles.texts}
+      />
       {trailing ?? (onPress ? <Icon name="chevron-forward" size={18} tone="muted" /> : null)}
     </>
   );

@@ -8,17 +8,18 @@ interface Props {
   note?: string;
   tone?: Tone;
   numberOfLines?: number;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function RowTexts({ title, note, tone, numberOfLines, style }: Props): ReactNode {
+export function RowTexts({ title, note, tone, style, ...limits }: Props): ReactNode {
   return (
     <View style={style}>
-      <Text variant="strong" tone={tone} numberOfLines={numberOfLines}>
+      <Text variant="strong" tone={tone} {...limits}>
         {title}
       </Text>
       {note ? (
-        <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
+        <Text variant="caption" tone="muted" {...limits}>
           {note}
         </Text>
       ) : null}

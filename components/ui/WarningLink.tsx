@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../hooks/themedStyles';
-import { CORNERS } from '../../theme';
+import { CORNERS, TEXT_GROWTH } from '../../theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -18,7 +18,7 @@ export function WarningLink({ style, ...row }: Props): ReactNode {
   return (
     <View style={style}>
       <View style={styles.box}>
-        <ListRow tone="warning" {...row} />
+        <ListRow tone="warning" maxFontSizeMultiplier={TEXT_GROWTH.bar} {...row} />
       </View>
     </View>
   );
@@ -27,6 +27,7 @@ export function WarningLink({ style, ...row }: Props): ReactNode {
 const useStyles = themedStyles((palette) => ({
   box: {
     paddingHorizontal: 14,
+    paddingVertical: 2,
     borderWidth: 1,
     borderRadius: CORNERS.card,
     borderColor: `${palette.warning}40`,

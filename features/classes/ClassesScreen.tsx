@@ -61,6 +61,10 @@ export function ClassesScreen(): ReactNode {
     </View>
   );
 
+  const updateReasons = [
+    needsUpdate && t('newer.server'),
+    newerCount > 0 && t('newer.classes', { count: newerCount }),
+  ];
   return (
     <Screen scrolls={false} header={<TopBar exit="none" title={t('classes.title')} actions={actions} />}>
       <FlatList
@@ -72,8 +76,7 @@ export function ClassesScreen(): ReactNode {
         contentContainerStyle={[styles.column, { paddingBottom: bottom + ROOM_FOR_FLOATING_BUTTON }]}
         ListHeaderComponent={
           <View style={styles.header}>
-            {needsUpdate ? <UpdateNotice message={t('newer.server')} /> : null}
-            {newerCount > 0 ? <UpdateNotice message={t('newer.classes', { count: newerCount })} /> : null}
+            <UpdateNotice message={updateReasons.filter(Boolean).join(' ')} />
             <NewReleaseNotice />
             <LapseNotice />
           </View>

@@ -42,11 +42,11 @@ function FirstPull({ session }: { session: Session }): ReactNode {
         <Spinner message={t('shell.firstPull.loading', { count })} />
       ) : (
         <BlankSlate
-          icon="cloud-offline-outline"
+          icon={needsUpdate ? 'arrow-up-circle-outline' : 'cloud-offline-outline'}
           title={t(needsUpdate ? 'newer.title' : 'shell.firstPull.title')}
-          message={t(needsUpdate ? 'newer.server' : 'shell.firstPull.message')}
+          message={t(needsUpdate ? 'newer.firstPull' : 'shell.firstPull.message')}
         >
-          <Button label={t('common.retry')} onPress={syncNow} />
+          <Button look={needsUpdate ? 'tonal' : 'filled'} label={t('common.retry')} onPress={syncNow} />
           <Button look="plain" label={t('shell.firstPull.leave')} onPress={leave} />
         </BlankSlate>
       )}

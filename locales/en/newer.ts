@@ -10,5 +10,6 @@ export const newer = {
   feed: 'This class’s feed is kept, and can be used here once you update the app.',
   backup: 'A backup made here leaves out the parts of {{names}} that this version cannot read.',
   plan: 'Your plan is not among these. Update the app before you change it.',
+  firstPull: 'Update the app to fetch your classes.',
   server: 'Update the app to sync again. Your changes are safe on this device until then.',
 };

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@rowlark/core';
 import { button, expect, FAILED_REQUEST, field, reloadAt, test, text } from './fixtures';
-import { fromClassMenu } from './support/entry';
+import { expectAccessible, expectNoOverflow } from './support/accessibility';
+import { answer, fromClassMenu } from './support/entry';
 import { copyExport, savedFile } from './support/exporting';
 import { rowTitles, seedView, showAs } from './support/views';
 
@@ -41,6 +42,14 @@ test('what a newer Rowlark wrote is named and kept, and the rest works', async (
     text(page, /A standard view of all objects stands in for it\. Shelf is left out/),
   ).toBeVisible();
   await expect.poll(() => rowTitles(page)).toEqual(['Dune', 'Emma']);
+  await expectAccessible(page);
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await button(page, NEEDS_UPDATE).click();
+  await expect(page.getByRole('dialog')).toContainText('Shelf is left out');
+  await expectNoOverflow(page);
+  await answer(page, 'Close');
+  await expect(text(page, 'Emma')).toBeInViewport({ ratio: 1 });
   await showAs(page, 'Chart');
   await expect(text(page, 'Changing this needs a newer Rowlark.')).toBeVisible();
 
