@@ -2,7 +2,7 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useMovieUri } from '../../context/media';
 import { BlankSlate, Button, Spinner } from '../ui';
 import { FullScreenFrame } from './FullScreenFrame';
@@ -34,13 +34,15 @@ export function MoviePlayer({ mediaKey, label, onClose }: MediaProps & { onClose
   const { t } = useTranslation();
   const { data: uri, isFetching, isError, refetch } = useMovieUri(mediaKey);
   const cannotPlay = (
-    <BlankSlate
-      icon="videocam-off-outline"
-      title={t('media.cannotPlay.title')}
-      message={t('media.cannotPlay.message')}
-    >
-      <Button label={t('common.retry')} onPress={() => void refetch()} />
-    </BlankSlate>
+    <ScrollView contentContainerStyle={styles.failure}>
+      <BlankSlate
+        icon="videocam-off-outline"
+        title={t('media.cannotPlay.title')}
+        message={t('media.cannotPlay.message')}
+      >
+        <Button label={t('common.retry')} onPress={() => void refetch()} />
+      </BlankSlate>
+    </ScrollView>
   );
   const loaded = uri && !isError ? <Playback uri={uri} fallback={cannotPlay} /> : cannotPlay;
   return (
@@ -50,4 +52,7 @@ export function MoviePlayer({ mediaKey, label, onClose }: MediaProps & { onClose
   );
 }
 
-const styles = StyleSheet.create({ video: { flex: 1, width: '100%', minHeight: 0 } });
+const styles = StyleSheet.create({
+  video: { flex: 1, width: '100%', minHeight: 0 },
+  failure: { flexGrow: 1 },
+});

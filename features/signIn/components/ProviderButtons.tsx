@@ -6,7 +6,7 @@ import { Text, Touchable } from '../../../components/ui';
 import { useAppearance } from '../../../context/appearance';
 import { useServerInfo } from '../../../context/serverInfo';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { CORNERS, type Scheme } from '../../../theme';
+import { CORNERS, TEXT_GROWTH, type Scheme } from '../../../theme';
 import type { SignIn } from '../useSignIn';
 import { ProviderLogo } from './ProviderLogo';
 
@@ -52,7 +52,11 @@ export function ProviderButtons({ signIn }: { signIn: SignIn }): ReactNode {
             ) : (
               <ProviderLogo provider={provider} ink={ink} />
             )}
-            <Text variant="strong" style={[styles.label, { color: ink }]}>
+            <Text
+              variant="strong"
+              maxFontSizeMultiplier={TEXT_GROWTH.button}
+              style={[styles.label, { color: ink }]}
+            >
               {t(`signIn.providers.${provider}`)}
             </Text>
           </Touchable>
