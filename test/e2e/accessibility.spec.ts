@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { startFeedSource } from '../support/feedSource';
+import { optionsOf } from '../support/formattedClasses';
 import type { TestAccount } from '../support/testServer';
 import { workbookOf } from '../support/workbooks';
 import { button, choose, expect, FAILED_REQUEST, field, test, text } from './fixtures';
@@ -9,6 +10,7 @@ import { selectedValues } from './support/chart';
 import { answer, chooseAction, fromClassMenu, kindTile, openProperty, saveObject } from './support/entry';
 import { pasteForImport, pickForImport, previewRows, startImport } from './support/importing';
 import { feedStatus, fillFeed } from './support/feeds';
+import { MOVIE_FILE, pickFile, pictureFile } from './support/media';
 import { inFilters, inViewSettings, radio, seedView, setSlot, showView } from './support/views';
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -237,6 +239,53 @@ test("a property's own screen", async ({ page, account, open }) => {
   await button(page, 'Link Change').click();
   await kindTile(page, 'Measure').click();
   await inspect(field(page, 'Unit'));
+});
+
+test('tags in each place, and the pickers of tags, links and currencies', async ({ page, account, open }) => {
+  const tags = ['Feeding on the mudflats at low tide near the old lighthouse', 'Resting', 'Ringed'];
+  const sites = await account.api.createClass(CLASS, { Name: 'string' }, [[`${SITE} of Hallig Hooge`]]);
+  const sightings = await account.api.createClass(
+    'Sightings',
+    {
+      Tags: { kind: 'tags', options: optionsOf(...tags) },
+      Site: { kind: 'link', classId: sites.id },
+      Fee: { kind: 'money', currency: 'BAM' },
+    },
+    [[tags.join(', ')]],
+  );
+  const tableColumns = [{ propertyId: sightings.ids.Tags, width: 160 }];
+  await seedView(account.api, sightings, [null, 'Tags'], { layout: 'table', tableColumns });
+  await seedView(account.api, sightings, ['Tags', 'Tags'], { index: 1 });
+  await open(`/class/${sightings.id}`);
+  await expect(text(page, '+2')).toBeInViewport({ ratio: 1 });
+  await showView(page, 'V2');
+  await inspect(page.getByTestId('object-row'));
+  await page.getByTestId('object-row').first().click();
+  await inspect(page.getByRole('checkbox', { name: 'Resting' }));
+  for (const opener of ['New value for Tags', /^Site: /]) {
+    await button(page, opener).click();
+    await inspect(field(page, 'Search or add'));
+    await answer(page, 'Cancel');
+  }
+  await leave(page);
+  await fromClassMenu(page, 'Edit class');
+  await openProperty(page, 2);
+  await button(page, /^Bosnia/).click();
+  // As in the formula editor, axe refuses the dialog below this one.
+  await field(page, 'Search').waitFor();
+  await expectNoOverflow(page);
+});
+
+test('the picture viewer and the movie player', async ({ page, account, open }) => {
+  const { id } = await account.api.createClass(CLASS, { [SPECIES]: 'picture', [SITE]: 'movie' });
+  await open(`/class/${id}/new-object`);
+  await pickFile(page, SPECIES, await pictureFile());
+  await pickFile(page, SITE, MOVIE_FILE);
+  await button(page, `View ${SPECIES}`).click();
+  await inspect(button(page, 'Zoom in'));
+  await answer(page, 'Close');
+  await button(page, `Play ${SITE}`).click();
+  await inspect(page.locator('video'));
 });
 
 test('History, with a conflict and an open entry', async ({ page, context, account, open, consoleGuard }) => {

@@ -20,6 +20,7 @@ import {
   test as base,
   text,
 } from './fixtures';
+import { expectAccessible } from './support/accessibility';
 import { buyPlan, paywall, planOption, setPurchaseResult, signOut } from './support/account';
 import { expectPicture } from './support/media';
 
@@ -70,6 +71,8 @@ test('a new user signs in with the mailed code, subscribes and stays signed in',
   await field(page, 'E-mail').fill('not an address');
   await button(page, 'Send code').click();
   await expect(text(page, /^Enter an e-mail address/)).toBeVisible();
+  await expect(button(page, /^Continue with/)).toHaveCount(2);
+  await expectAccessible(page);
 
   await page.route('**/auth/signin', (route) => route.abort(), { times: 1 });
   await field(page, 'E-mail').fill(email);
