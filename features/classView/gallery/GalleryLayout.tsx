@@ -7,7 +7,7 @@ import { GroupedList } from '../components/GroupedList';
 import type { LayoutProps } from '../layoutProps';
 import { layOutList } from '../listModel';
 import { coverProperties, TILE_GAP, tilesPerLine } from './galleryModel';
-import { Tile } from './Tile';
+import { ObjectTile } from './ObjectTile';
 
 export function GalleryLayout(props: LayoutProps): ReactNode {
   const { dataClass, result, folds, selection, actions } = props;
@@ -28,7 +28,7 @@ export function GalleryLayout(props: LayoutProps): ReactNode {
         return (
           <View key={place} style={styles.place}>
             {row && (
-              <Tile
+              <ObjectTile
                 row={row}
                 groupKey={group.key}
                 columns={columns}

@@ -23,7 +23,7 @@ interface Props extends RowPlan {
   onSelect(rows: readonly Row[]): void;
 }
 
-export const Tile = memo(function Tile(props: Props): ReactNode {
+export const ObjectTile = memo(function ObjectTile(props: Props): ReactNode {
   const { row, groupKey, columns, highlightOf, covers, isSelected, onOpen, onSelect } = props;
   const styles = useStyles();
   const accent = useAccent();
