@@ -190,3 +190,32 @@ test('a backup made after a lapse restores into another account with every value
   await expect(button(otherPage, 'Films, 2 objects')).toBeVisible();
   await expect.poll(() => valuesOnServer(server, other)).toEqual(original);
 });
+
+test('Cancel ends a backup, but the second tap of a double tap does not', async ({
+  page,
+  server,
+  account,
+  open,
+}) => {
+  const cover = (await mediaApi(server, account).upload('picture', await testPicture())).body.key;
+  await account.api.createClass('Films', { Cover: 'picture' }, [[cover]]);
+  let letThrough!: () => void;
+  const pictureComes = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.route('**/media/*', (route) => pictureComes.then(() => route.continue()));
+  await open('/backup');
+
+  await button(page, 'Create backup').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Create backup').evaluate((start: HTMLElement) => {
+    // From within the page, so that a slow machine cannot part the two taps.
+    new MutationObserver((_changes, observer) => {
+      const cancel = [...document.querySelectorAll('button')].find(({ innerText }) => innerText === 'Cancel');
+      if (cancel) observer.disconnect();
+      cancel?.click();
+    }).observe(document.body, { childList: true, subtree: true });
+    start.click();
+  });
+  await expect(button(page, 'Cancel')).toBeEnabled();
+  letThrough();
+  await expect(text(page, 'Backup created')).toBeVisible();
+});

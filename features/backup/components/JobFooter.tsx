@@ -1,9 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Meter, Text } from '../../../components/ui';
 import type { Job } from '../useJob';
+
+// Cancel comes where the button that starts the job was, so a double tap would undo itself.
+const DOUBLE_TAP_MS = 500;
 
 interface Props {
   job: Job<unknown>;
@@ -14,6 +17,11 @@ function Progress({ job: { percent, cancel }, label }: Props): ReactNode {
   const { t } = useTranslation();
   // A phone that locks itself suspends the app, and the work with it.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const [canCancel, setCanCancel] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanCancel(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <>
       <View style={styles.line}>
@@ -23,7 +31,7 @@ function Progress({ job: { percent, cancel }, label }: Props): ReactNode {
         </Text>
       </View>
       <Meter label={label} fraction={percent / 100} />
-      <Button look="plain" label={t('common.cancel')} onPress={cancel} />
+      <Button look="plain" label={t('common.cancel')} disabled={!canCancel} onPress={cancel} />
     </>
   );
 }
