@@ -1,11 +1,8 @@
 import { challengeOf, type ProviderName, type SocialRequest } from '@rowlark/core';
 import { randomUUID } from 'expo-crypto';
 import { createURL } from 'expo-linking';
-import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import { BackendError, type Backend } from '../backend/backend';
-
-// In a browser the provider's popup ends by loading the app, which hands its address to the page that opened it.
-maybeCompleteAuthSession();
 
 /** Sends the user through the provider's page. Resolves with undefined if they back out. */
 export async function authorizeInBrowser(
