@@ -7,6 +7,7 @@ const NAMED_FILES = [
   '/index.html',
   '/sw.js',
   '/register.js',
+  '/routes.js',
   '/manifest.webmanifest',
   '/favicon.ico',
   '/icons/:name',

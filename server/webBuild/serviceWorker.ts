@@ -1,11 +1,21 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
+const API_ROOTS =
+  'info|health|ready|auth|account|subscription|changes|classes|properties|views|feeds|objects|media';
+
 /** A browser that is sent to one of these, as in a social sign-in, has to reach the server. */
-export const API_PATH =
-  /^\/(info|health|ready|auth|account|subscription|changes|classes|properties|views|feeds|objects|media)(\/|\?|$)/;
+export const API_PATH = new RegExp(`^/(${API_ROOTS})(/|\\?|$)`);
+
+// Requests to the API and to feeds go past the worker. In Chromium, one that reached it just as the user took up a new
+// release would keep the old release in charge for minutes.
+const DIRECT_ROUTES = [
+  ...API_ROOTS.split('|').map((root) => ({ urlPattern: `/${root}{/*}?` })),
+  { not: { urlPattern: '/*' } },
+].map((condition) => ({ condition, source: 'network' }));
+const ROUTES_SCRIPT = 'routes.js';
 
 function integrityOf(file: string): string {
   return `sha256-${createHash('sha256').update(readFileSync(file)).digest('base64')}`;
@@ -16,6 +26,10 @@ function integrityOf(file: string): string {
  * until the user takes it up or the app is closed.
  */
 export async function writeServiceWorker(root: string): Promise<void> {
+  writeFileSync(
+    path.join(root, ROUTES_SCRIPT),
+    `addEventListener('install', (event) => event.addRoutes?.(${JSON.stringify(DIRECT_ROUTES)}));\n`,
+  );
   const { warnings } = await generateSW({
     swDest: path.join(root, 'sw.js'),
     globDirectory: root,
@@ -30,6 +44,7 @@ export async function writeServiceWorker(root: string): Promise<void> {
         manifest: entries.map((entry) => ({ ...entry, integrity: integrityOf(path.join(root, entry.url)) })),
       }),
     ],
+    importScripts: [ROUTES_SCRIPT],
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [API_PATH],
     clientsClaim: true,

@@ -106,6 +106,8 @@ test('the web app installs, opens offline, and takes up a new release only when 
     await expect(text(page, 'A new Rowlark is ready')).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('data-release', 'first');
     await page.unrouteAll();
+    // Sync or a feed may send a request at any moment.
+    await page.evaluate(() => setInterval(() => fetch('/health?busy').catch(() => undefined), 10));
     await button(page, 'Update now').click();
     await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
     await expectStored(account, books.id, [
